@@ -1,0 +1,99 @@
+import js from '@eslint/js';
+import react from 'eslint-plugin-react';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+/** Forbids, in `files`, each import that matches a pattern. The last matching block wins. */
+const forbidImports = (files, ...bans) => ({
+  files,
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      { patterns: bans.map(([regex, message]) => ({ regex, message })) },
+    ],
+  },
+});
+
+const NO_SERVER = ['(^|/)server/', 'The app and the server share only rules/.'];
+const NO_APP = ['(^|/)src/', 'The app and the server share only rules/.'];
+const NO_NAVIGATION = ['/Navigation/', 'Imports run Navigation, Screens, then component or redux.'];
+const NO_SCREENS = ['/Screens/', 'Imports run Navigation, Screens, then component or redux.'];
+const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
+const NO_STORE = ['(^|/)(react-)?redux(/|$)|^@reduxjs/', 'Components know no store.'];
+const NO_REDUX = ['^react-redux|^@reduxjs/|/(slices|flows)/|/store', 'Services know no Redux.'];
+const NO_SQL = ['^(kysely|better-sqlite3)', 'All SQL lives in server/db/.'];
+
+export default [
+  { ignores: ['android/', 'ios/', 'dist/'] },
+  js.configs.recommended,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  { ignores: ['src/**', 'rules/**', 'index*.js'], languageOptions: { globals: globals.node } },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['**/*.web.js', 'test/browser/**', 'bench/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    // Only the globals that React Native provides on Hermes.
+    files: ['src/**', 'index*.js'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        [
+          'AbortController',
+          'clearInterval',
+          'clearTimeout',
+          'performance',
+          'setInterval',
+          'setTimeout',
+        ].map((name) => [name, 'readonly']),
+      ),
+    },
+  },
+  {
+    files: ['src/**', 'index*.js', 'test/app/**'],
+    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
+    plugins: { react, 'react-hooks': reactHooks },
+    rules: {
+      'react/jsx-key': 'error',
+      'react/jsx-no-undef': 'error',
+      'react/jsx-uses-vars': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'react-hooks/rules-of-hooks': 'error',
+    },
+  },
+
+  forbidImports(['rules/**'], ['^(?!\\./)', 'rules/ imports nothing from outside itself.']),
+  forbidImports(['server/**'], NO_APP, NO_SQL),
+  forbidImports(['server/db/**'], NO_APP),
+  forbidImports(['src/**', 'index*.js'], NO_SERVER),
+  forbidImports(['src/Screens/**'], NO_SERVER, NO_NAVIGATION),
+  forbidImports(['src/component/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_STORE),
+  forbidImports(['src/redux/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_COMPONENTS),
+  forbidImports(
+    ['src/redux/services/**'],
+    NO_SERVER,
+    NO_NAVIGATION,
+    NO_SCREENS,
+    NO_COMPONENTS,
+    NO_REDUX,
+  ),
+  {
+    files: ['src/**/*.js'],
+    ignores: ['src/App.js', 'src/{Navigation,Screens,component,redux}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Program',
+          message: 'src/ holds App.js, Navigation/, Screens/, component/ and redux/ only.',
+        },
+      ],
+    },
+  },
+];

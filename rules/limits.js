@@ -1,0 +1,25 @@
+/** The numbers that the app and the server agree on. Durations are in milliseconds. */
+
+const SECOND = 1000;
+const MINUTE = 60 * SECOND;
+const DAY = 24 * 60 * MINUTE;
+
+export const CODE_MIN_LENGTH = 6;
+export const CODE_MAX_LENGTH = 128;
+/** The longest holder name or ticket type. It bounds the size of a stored snapshot page. */
+export const LABEL_MAX_LENGTH = 200;
+
+export const REQUEST_TIMEOUT = 3 * SECOND;
+export const REPEAT_WINDOW = 3 * SECOND;
+export const CARD_DURATION = 2 * SECOND;
+export const GREEN_CARD_HOLD = 400;
+
+export const BATCH_SIZE = 50;
+export const BACKOFF_FIRST = 2 * SECOND;
+export const BACKOFF_LONGEST = MINUTE;
+export const QUEUE_WARNING = 4500;
+export const QUEUE_LIMIT = 5000;
+
+export const SNAPSHOT_STALE_AFTER = 30 * MINUTE;
+export const SCAN_RETENTION = 7 * DAY;
+export const TOKEN_LIFETIME = 14 * DAY;
