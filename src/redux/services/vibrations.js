@@ -1,0 +1,11 @@
+/** @typedef {'admit' | 'reject' | 'duplicate'} FeedbackKind */
+
+/**
+ * The rhythm of each tone, for the hand: milliseconds on, off, on and so on.
+ * @type {Record<FeedbackKind, number[]>}
+ */
+export const VIBRATIONS = {
+  admit: [80],
+  duplicate: [70, 70, 70, 70, 70],
+  reject: [260, 100, 260],
+};
