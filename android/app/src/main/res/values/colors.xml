@@ -1,0 +1,3 @@
+<resources>
+    <color name="ink">#101828</color>
+</resources>
