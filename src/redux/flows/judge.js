@@ -1,0 +1,78 @@
+import { isGreen, verdict } from '../../../rules/verdict.js';
+import { isPending } from '../scanRow.js';
+
+/** @typedef {import('../scanRow.js').Scan} Scan */
+/** @typedef {import('../services/ticketList.js').KnownTicket} KnownTicket */
+
+/**
+ * The scan that let this ticket's guest in, unless the server has left the ticket unused.
+ * @param {Scan[]} earlier
+ */
+const findAdmission = (earlier) =>
+  earlier.find(
+    ({ outcome, serverOutcome }) =>
+      isGreen(outcome) && [null, 'admitted', 'duplicate'].includes(serverOutcome),
+  );
+
+/**
+ * The scan that used this ticket up without showing green, while its guest is still outside.
+ * @param {Scan[]} earlier This phone's scans of the ticket.
+ * @param {string | null} [firstScanId] The scan that the server says checked it in.
+ */
+export const findMissedAdmission = (earlier, firstScanId) =>
+  findAdmission(earlier)
+    ? undefined
+    : earlier.find((scan) => scan.serverOutcome === 'admitted' || scan.id === firstScanId);
+
+/**
+ * Whether this phone knows something of the ticket that the server does not.
+ * @param {Scan[]} earlier
+ * @param {KnownTicket | undefined} listed
+ */
+export const knowsBetterThanServer = (earlier, listed) =>
+  earlier.some((scan) => isGreen(scan.outcome) && isPending(scan)) ||
+  findMissedAdmission(earlier, listed?.scanId) !== undefined;
+
+/**
+ * Decides a scan from the ticket list and this phone's own scans.
+ * @param {Scan} scan
+ * @param {object} known
+ * @param {boolean} known.hasAccess
+ * @param {KnownTicket | undefined} known.listed
+ * @param {Scan[]} known.earlier
+ * @returns {Scan}
+ */
+export function judge(scan, { hasAccess, listed, earlier }) {
+  const admission = findAdmission(earlier);
+  const missed = findMissedAdmission(earlier, listed?.scanId);
+  const source = listed?.holderName === undefined ? (admission ?? missed ?? listed) : listed;
+
+  /** @type {Scan['firstScan']} */
+  let firstScan;
+  if (listed?.checkedInAt && !missed && listed.scanId !== scan.id) {
+    const { scanId = null, checkedInAt, doorLabel = null } = listed;
+    firstScan = { scanId, scannedAt: checkedInAt, doorLabel };
+  } else if (admission) {
+    const { id, scannedAt, doorLabel } = admission;
+    firstScan = { scanId: id, scannedAt, doorLabel };
+  }
+
+  const outcome = verdict({
+    parsed: { code: scan.code, eventId: null },
+    eventId: scan.eventId,
+    hasAccess,
+    ticket: source && { status: listed?.status ?? 'valid', checkedInAt: firstScan?.scannedAt },
+  });
+  /** @type {Scan} */
+  const judged = { ...scan, mode: 'offline', outcome };
+  if (outcome === 'session_closed') return judged;
+  judged.ticketId = source?.ticketId;
+  judged.holderName = source?.holderName;
+  judged.ticketType = source?.ticketType;
+  if (outcome === 'duplicate') return { ...judged, firstScan };
+  if (outcome !== 'admitted') return judged;
+  // The server already has a missed admission, so this green has nothing to upload.
+  return missed
+    ? { ...judged, local: true, readmits: missed.id }
+    : { ...judged, outcome: 'provisional' };
+}

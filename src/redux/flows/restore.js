@@ -1,0 +1,62 @@
+import { statusOf } from '../selectors.js';
+import { accountRestored, storageFailed } from '../slices/account.js';
+import { connectionRestored } from '../slices/connection.js';
+import { doorRestored, doorsClosed } from '../slices/door.js';
+import { scansChanged } from '../slices/scans.js';
+import { readClock } from './ask.js';
+
+/** @typedef {import('../store.js').State} State */
+
+const PREFIX = 'state:';
+
+/**
+ * The parts of the state that outlive the app, by storage key.
+ * @type {Record<string, (state: State) => object>}
+ */
+export const SAVED_STATE = {
+  [`${PREFIX}account`]: ({ account: { deviceId, server, user } }) => ({ deviceId, server, user }),
+  [`${PREFIX}door`]: ({ door: { sessions, active } }) => ({ sessions, active }),
+  [`${PREFIX}connection`]: ({ connection: { clockOffset, lastSyncAt } }) => ({
+    clockOffset,
+    lastSyncAt,
+  }),
+};
+
+/**
+ * Loads everything that is stored, with no network.
+ * @returns {import('../store.js').Thunk<Promise<boolean>>} Whether it could.
+ */
+export const restore = () => async (dispatch, _, extra) => {
+  const { connect, keychain, newId, runtime, scanLog, serverClock, storage, ticketList } = extra;
+  try {
+    if (!(await storage.open())) {
+      dispatch(storageFailed('too_new'));
+      return false;
+    }
+    const [saved, scans, list, credentials] = await Promise.all([
+      storage.readAll(PREFIX),
+      scanLog.load(),
+      ticketList.load(),
+      keychain.load().catch(() => null),
+    ]);
+    const account = { deviceId: newId(), server: '', user: null, ...saved.get(`${PREFIX}account`) };
+    const connection = saved.get(`${PREFIX}connection`) ?? {};
+    const door = (account.user && saved.get(`${PREFIX}door`)) ?? {};
+    if (credentials && credentials.userId === account.user?.id) runtime.api = connect(credentials);
+    const active = (runtime.api && door.active) ?? null;
+
+    serverClock.restore(connection.clockOffset ?? 0);
+    dispatch(connectionRestored(connection));
+    dispatch(readClock());
+    dispatch(scansChanged(scans));
+    dispatch(doorRestored({ ...door, active, list: active && list }));
+    if (active && statusOf(active, serverClock.now()) === 'closed') {
+      dispatch(doorsClosed([active.session.id]));
+    }
+    dispatch(accountRestored({ ...account, expired: account.user !== null && !runtime.api }));
+    return true;
+  } catch {
+    dispatch(storageFailed('unreadable'));
+    return false;
+  }
+};

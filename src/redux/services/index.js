@@ -1,0 +1,46 @@
+import { createApi } from './api.js';
+import { createServerClock } from './clock.js';
+import { createScanLog } from './scanLog.js';
+import { createStorage } from './storage.js';
+import { createTicketList } from './ticketList.js';
+
+/** @typedef {{server: string, token: string, userId: string}} Credentials */
+
+/**
+ * @typedef {object} Keychain
+ * @property {() => Promise<Credentials | null>} load
+ * @property {(credentials: Credentials) => Promise<void>} save
+ * @property {() => Promise<void>} clear
+ */
+
+/**
+ * Everything outside the JavaScript engine. Each `watch` returns a function that stops it.
+ * @typedef {object} Device
+ * @property {import('./clock.js').Clock} clock
+ * @property {import('./storage.js').Disk} disk
+ * @property {{play: (kind: 'admit' | 'reject' | 'duplicate') => void}} feedback
+ * @property {Keychain} keychain
+ * @property {typeof import('./socket.js').listenToRoom} listenToRoom
+ * @property {() => string} newId
+ * @property {(onChange: (connected: boolean) => void) => () => void} watchRadio
+ * @property {(onChange: (active: boolean) => void) => () => void} watchForeground
+ * @property {import('axios').AxiosAdapter} [adapter] The platform's own HTTP when left out.
+ */
+
+/** @param {Device} device */
+export function createServices({ disk, adapter, ...device }) {
+  const storage = createStorage(disk);
+  const serverClock = createServerClock(device.clock);
+  return {
+    ...device,
+    storage,
+    serverClock,
+    scanLog: createScanLog(storage),
+    ticketList: createTicketList(storage),
+    /** @param {{server: string, token?: string}} target */
+    connect: ({ server, token }) =>
+      createApi({ server, token, clock: device.clock, serverClock, adapter }),
+  };
+}
+
+/** @typedef {ReturnType<typeof createServices>} Services */

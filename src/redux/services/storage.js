@@ -1,0 +1,103 @@
+/** Raise this with any change to what is stored, and migrate the older formats in `open`. */
+export const STORAGE_FORMAT = 1;
+
+const KEYS_PER_CALL = 500;
+
+/**
+ * @typedef {Pick<import('@react-native-async-storage/async-storage').AsyncStorage,
+ *   'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'>} Disk
+ */
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {number} size
+ */
+export function inChunks(items, size) {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+/**
+ * JSON values by key. Calls reach the disk one at a time, in the order in which they were made.
+ * @param {Disk} disk
+ */
+export function createStorage(disk) {
+  /** @type {Promise<unknown>} */
+  let last = Promise.resolve();
+
+  /**
+   * @template T
+   * @param {() => Promise<T>} job
+   */
+  function inTurn(job) {
+    const result = last.then(job);
+    last = result.catch(() => {});
+    return result;
+  }
+
+  /** @param {string} prefix */
+  const keysWith = async (prefix) =>
+    (await disk.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+  /** @param {string[]} keys */
+  async function removeKeys(keys) {
+    for (const chunk of inChunks(keys, KEYS_PER_CALL)) await disk.removeMany(chunk);
+  }
+
+  /** @param {string[]} keys */
+  async function readKeys(keys) {
+    /** @type {Map<string, any>} */
+    const values = new Map();
+    for (const chunk of inChunks(keys, KEYS_PER_CALL)) {
+      for (const [key, json] of Object.entries(await disk.getMany(chunk))) {
+        try {
+          if (json !== null) values.set(key, JSON.parse(json));
+        } catch {
+          // A damaged value must not keep the others from loading.
+        }
+      }
+    }
+    return values;
+  }
+
+  /**
+   * Resolves to whether the entries are on disk.
+   * @param {[key: string, value: unknown][]} entries
+   */
+  const write = (entries) =>
+    inTurn(async () => {
+      for (const chunk of inChunks(entries, KEYS_PER_CALL)) {
+        await disk.setMany(Object.fromEntries(chunk.map(([k, v]) => [k, JSON.stringify(v)])));
+      }
+      return true;
+    }).catch(() => false);
+
+  return {
+    /** Resolves to false when a newer version of the app wrote the data, which stays untouched. */
+    async open() {
+      const format = (await readKeys(['format'])).get('format');
+      if (format === undefined) await write([['format', STORAGE_FORMAT]]);
+      return !(format > STORAGE_FORMAT);
+    },
+    write,
+    /** @param {string} prefix */
+    readAll: (prefix) => inTurn(async () => readKeys(await keysWith(prefix))),
+    /**
+     * Resolves to whether the keys are gone.
+     * @param {string[]} keys
+     */
+    remove: (keys) =>
+      inTurn(() => removeKeys(keys)).then(
+        () => true,
+        () => false,
+      ),
+    /** @param {string} prefix */
+    removeAll: (prefix) => inTurn(async () => removeKeys(await keysWith(prefix))).catch(() => {}),
+    /** Resolves once every earlier call has finished. */
+    settled: () => last,
+  };
+}
+
+/** @typedef {ReturnType<typeof createStorage>} Storage */

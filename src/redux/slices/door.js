@@ -1,0 +1,130 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedIn, signedOut, tokenExpired } from './account.js';
+
+/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/** @typedef {import('../services/ticketList.js').ListHead} ListHead */
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+
+/**
+ * @typedef {object} Download
+ * @property {Assignment} door
+ * @property {number} bytes Received so far. The total is unknown, since the list is compressed.
+ * @property {number | null} saved The share that is on disk, from 0 to 1, once it has all arrived.
+ */
+
+/**
+ * @typedef {object} DoorState
+ * @property {Assignment[] | null} sessions Null until the server has been asked.
+ * @property {'unreachable' | 'inactive' | null} sessionsProblem
+ * @property {Assignment | null} active
+ * @property {string | null} closedDoor The label of the door that was just closed or taken away.
+ * @property {ListHead | null} list
+ * @property {Download | null} download
+ * @property {boolean} downloadFailed
+ */
+
+/** @type {DoorState} */
+const initialState = {
+  sessions: null,
+  sessionsProblem: null,
+  active: null,
+  closedDoor: null,
+  list: null,
+  download: null,
+  downloadFailed: false,
+};
+
+const NO_DOOR = { active: null, list: null, download: null, downloadFailed: false };
+
+/**
+ * @param {DoorState} state
+ * @param {(door: Assignment) => boolean} isClosed
+ */
+function leaveIfClosed(state, isClosed) {
+  if (state.download && isClosed(state.download.door)) {
+    state.closedDoor = state.download.door.session.doorLabel;
+    state.download = null;
+  }
+  if (state.active && isClosed(state.active)) {
+    state.closedDoor = state.active.session.doorLabel;
+    state.active = null;
+  }
+  if (!state.active && !state.download) Object.assign(state, NO_DOOR);
+}
+
+export const door = createSlice({
+  name: 'door',
+  initialState,
+  reducers: {
+    /** @param {Action<Partial<DoorState>>} action */
+    doorRestored: (state, action) => ({ ...state, ...action.payload }),
+    /** @param {Action<Assignment[]>} action */
+    sessionsLoaded(state, action) {
+      const sessions = action.payload;
+      /** @param {Assignment} old */
+      const current = (old) => sessions.find(({ session }) => session.id === old.session.id);
+      state.sessions = sessions;
+      state.sessionsProblem = null;
+      leaveIfClosed(state, (old) => current(old)?.session.status !== 'open');
+      state.active &&= current(state.active) ?? null;
+    },
+    sessionsUnreachable(state) {
+      state.sessionsProblem = 'unreachable';
+    },
+    organizerWentInactive(state) {
+      Object.assign(state, NO_DOOR, { sessions: [], sessionsProblem: 'inactive' });
+    },
+    /** @param {Action<Assignment>} action */
+    doorEntered(state, action) {
+      state.active = action.payload;
+      state.closedDoor = null;
+    },
+    /** @param {Action<string[]>} action The ids of the sessions. */
+    doorsClosed(state, action) {
+      leaveIfClosed(state, ({ session }) => action.payload.includes(session.id));
+    },
+    sessionEnded: (state) => ({ ...state, ...NO_DOOR }),
+    /** @param {Action<Assignment>} action */
+    downloadStarted(state, action) {
+      state.download = { door: action.payload, bytes: 0, saved: null };
+      state.downloadFailed = false;
+    },
+    /** @param {Action<Partial<Download>>} action */
+    downloadProgressed(state, action) {
+      if (state.download) Object.assign(state.download, action.payload);
+    },
+    /** @param {Action<ListHead | null>} action The new list. With or without it, the door opens. */
+    downloadEnded(state, action) {
+      const list = action.payload;
+      if (!state.download) return;
+      if (state.download.door.session.id !== state.active?.session.id) {
+        state.active = state.download.door;
+        state.closedDoor = null;
+      }
+      state.download = null;
+      state.downloadFailed = !list;
+      state.list = list ?? state.list;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(tokenExpired, (state) => ({ ...state, ...NO_DOOR }))
+      .addCase(signedIn, () => initialState)
+      .addCase(signedOut, () => initialState),
+});
+
+export const {
+  doorRestored,
+  sessionsLoaded,
+  sessionsUnreachable,
+  organizerWentInactive,
+  doorEntered,
+  doorsClosed,
+  sessionEnded,
+  downloadStarted,
+  downloadProgressed,
+  downloadEnded,
+} = door.actions;

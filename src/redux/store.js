@@ -1,0 +1,40 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { createRuntime } from './runtime.js';
+import { account } from './slices/account.js';
+import { connection } from './slices/connection.js';
+import { door } from './slices/door.js';
+import { scans } from './slices/scans.js';
+
+const reducer = combineSlices(account, connection, door, scans);
+
+/** @typedef {ReturnType<typeof reducer>} State */
+/** @typedef {import('./services/index.js').Services & {runtime: import('./runtime.js').Runtime}} Extra */
+/** @typedef {import('@reduxjs/toolkit').ThunkDispatch<State, Extra, import('@reduxjs/toolkit').UnknownAction>} Dispatch */
+/**
+ * @template [T=void]
+ * @typedef {(dispatch: Dispatch, getState: () => State, extra: Extra) => T} Thunk
+ */
+
+/**
+ * One door. Dispatch `start` from flows/start.js to load what is stored and begin syncing.
+ * @param {import('./services/index.js').Services} services
+ */
+export function createStore(services) {
+  /** @type {Extra} */
+  const extra = { ...services, runtime: createRuntime((listener) => store.subscribe(listener)) };
+  const store = configureStore({
+    reducer,
+    devTools: false,
+    enhancers: (defaults) => defaults({ autoBatch: false }),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: extra },
+        // Both checks walk every scan row on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+  return store;
+}
+
+/** @typedef {ReturnType<typeof createStore>} Store */
