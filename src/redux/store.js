@@ -25,7 +25,6 @@ export function createStore(services) {
   const store = configureStore({
     reducer,
     devTools: false,
-    enhancers: (defaults) => defaults({ autoBatch: false }),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: extra },
@@ -33,6 +32,7 @@ export function createStore(services) {
         immutableCheck: false,
         serializableCheck: false,
       }),
+    enhancers: (defaults) => defaults({ autoBatch: false }),
   });
   return store;
 }
