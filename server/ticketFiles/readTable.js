@@ -1,0 +1,53 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import { buffer } from 'node:stream/consumers';
+import { MAX_BYTES, tooLarge } from './limits.js';
+
+/**
+ * @typedef {object} Table
+ * @property {import('./columns.js').Row[]} rows Those that are not empty.
+ * @property {string} source What was read, in words.
+ * @property {string} [delimiter] For text, where cells can slip out of their columns.
+ */
+/** @typedef {{named: import('./columns.js').NamedColumns, sheet?: string, encoding?: string}} ReadOptions */
+
+/** @type {Record<string, string>} */
+const REASON_BY_ERROR = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'you have no permission to read it',
+};
+
+/**
+ * Reads CSV, TSV or .xlsx. The content decides, since downloads are often misnamed.
+ * @param {string} path
+ * @param {ReadOptions} options
+ * @returns {Promise<Table>}
+ */
+export async function readTable(path, options) {
+  const bytes = await readBytes(path);
+  if (bytes.length === 0) return { rows: [], source: 'nothing' };
+
+  // The readers load slowly, and no other command needs them.
+  const table =
+    bytes.toString('latin1', 0, 4) === 'PK\x03\x04'
+      ? (await import('./workbook.js')).readWorkbook(bytes, options)
+      : (await import('./delimitedText.js')).readDelimitedText(bytes, options);
+  if (table) return table;
+  throw new Error(
+    'The file is not CSV, TSV or .xlsx. Old .xls, .ods, Numbers, PDF, zip and password-protected ' +
+      'files cannot be read: export or save the list as CSV or .xlsx.',
+  );
+}
+
+/** @param {string} path */
+async function readBytes(path) {
+  const explain = (/** @type {NodeJS.ErrnoException} */ error) => {
+    throw new Error(`Cannot read ${path}: ${REASON_BY_ERROR[error.code ?? ''] ?? error.message}.`);
+  };
+  if ((await stat(path).catch(explain)).size > MAX_BYTES) throw tooLarge();
+  // A pipe has no size, so the read has a bound of its own.
+  const bytes = await buffer(createReadStream(path, { end: MAX_BYTES })).catch(explain);
+  if (bytes.length > MAX_BYTES) throw tooLarge();
+  return bytes;
+}

@@ -1,0 +1,97 @@
+import { TICKET_STATUSES } from '../../rules/verdict.js';
+import { Problem } from './problems.js';
+import { quote, vocabulary, wordKey } from './wording.js';
+
+/** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
+/** @typedef {TicketStatus | 'checkedIn' | 'unstated'} Standing What one cell says of a ticket. */
+
+/** @type {Map<string, Standing>} */
+const STANDING_BY_WORD = vocabulary([
+  ['valid', 'valid, active, paid, confirmed, complete, completed, attending, going, registered'],
+  ['valid', 'approved, accepted, issued, booked, sold, ok, free, comp, complimentary'],
+  ['valid', 'payment received, no payment required'],
+  ['checkedIn', 'checked in, checked out, scanned, used, redeemed, admitted, attended, arrived'],
+  ['refunded', 'refunded, refund, fully refunded, chargeback, charged back'],
+  ['revoked', 'revoked, blocked, banned'],
+  ['void', 'void, voided, cancelled, canceled, deleted, expired, invalid, inactive, abandoned'],
+  ['void', 'unpaid, not paid, pending, pending payment, payment pending, failed, payment failed'],
+  ['void', 'awaiting payment, awaiting offline payment, pending approval, rejected'],
+  ['void', 'not attending, not going, declined, waitlist, waitlisted, waiting list'],
+  ['unstated', ', n/a, null, none, not checked in, not scanned, not used, unused, not arrived'],
+]);
+
+const ANSWER_BY_WORD = vocabulary([
+  [true, 'yes, y, true, t, x, 1, ✓, ✔, ☑, ✅, ja, oui, sí, sì, sim, wahr, vrai'],
+  [false, 'no, n, false, f, 0, never, nein, non, nee, não, falsch, faux'],
+]);
+
+/** @type {Record<string, {yes: Standing, no: Standing}>} By the column's role. */
+const ANSWERS = {
+  status: { yes: 'valid', no: 'void' },
+  validIf: { yes: 'valid', no: 'void' },
+  paidIf: { yes: 'valid', no: 'void' },
+  voidIf: { yes: 'void', no: 'unstated' },
+  refundedIf: { yes: 'refunded', no: 'unstated' },
+  revokedIf: { yes: 'revoked', no: 'unstated' },
+};
+
+/** @type {TicketStatus[]} */
+const REFUSALS = ['refunded', 'revoked', 'void'];
+const ONLY_ZEROS = /^[^\p{L}1-9]*0[^\p{L}1-9]*$/u;
+const DATE = /\d[-/.]\d+[-/.]\d|\p{L}{3}.*\d{4}/u;
+
+/** @param {string} text */
+export const standingOf = (text) => STANDING_BY_WORD.get(wordKey(text));
+
+/**
+ * @param {string} text
+ * @returns {boolean | undefined} Undefined when the text is neither a yes nor a no.
+ */
+export const answerOf = (text) =>
+  ONLY_ZEROS.test(text) ? false : ANSWER_BY_WORD.get(wordKey(text));
+
+/**
+ * @param {import('./columns.js').Column} column
+ * @param {import('./columns.js').Row[]} rows
+ * @returns {(text: string) => Standing | Problem}
+ */
+export function statusReader({ index, header, role = 'status' }, rows) {
+  const { yes, no } = ANSWERS[role];
+  const holdsAmounts = role === 'paidIf' && !holdsOnesAndZeros(rows, index);
+  const unknown = new Problem(
+    `Column ${quote(header)} has a word that is no known status. Change it to one of ` +
+      `${TICKET_STATUSES.join(', ')}. If the column is not about tickets, add --column status=`,
+  );
+
+  return (text) => {
+    // A free ticket has paid 0.
+    if (holdsAmounts && /\d/.test(text)) return 'unstated';
+    const answer = answerOf(text);
+    if (answer !== undefined) return answer ? yes : no;
+    // The date of a refund or a cancellation.
+    if (no === 'unstated' && DATE.test(text)) return yes;
+    return standingOf(text) ?? unknown;
+  };
+}
+
+/**
+ * @param {import('./columns.js').Row[]} rows
+ * @param {number} index
+ */
+function holdsOnesAndZeros(rows, index) {
+  const numbers = rows.map(({ cells }) => cells[index]?.trim()).filter((text) => /\d/.test(text));
+  return numbers.includes('1') && numbers.every((text) => text === '0' || text === '1');
+}
+
+/** @param {Standing | Problem} standing */
+export const isRefusal = (standing) => REFUSALS.some((refusal) => refusal === standing);
+
+/**
+ * A refusal in any column outweighs the others.
+ * @param {Standing[]} standings
+ * @returns {TicketStatus | null} Null when no column says anything.
+ */
+export function statusFrom(standings) {
+  const refusal = REFUSALS.find((status) => standings.includes(status));
+  return refusal ?? (standings.some((standing) => standing !== 'unstated') ? 'valid' : null);
+}
