@@ -5,7 +5,8 @@ import { quote } from './wording.js';
 
 /** @typedef {'undated'} Undated Checked in, at a time that the file does not settle. */
 
-const NONE_OF_SEVERAL = /^0\s*(\/|of)\s*\d+$/i;
+/** Such as "0 of 2", "No show" or "Not checked in (day 1)". */
+const DENIAL = /^(0\s*(\/|of)\s*\d+$|not?\s)/i;
 const MONTHS = Info.months('short', { locale: 'en' }).map((name) => name.toLowerCase());
 const MONTH = `(?<name>${MONTHS.join('|')})[a-z]*\\.?`;
 const CLOCK =
@@ -33,7 +34,7 @@ export function checkInReader({ header }, { timezone, now }) {
   );
 
   return (text) => {
-    if (answerOf(text) === false || NONE_OF_SEVERAL.test(text)) return null;
+    if (answerOf(text) === false || DENIAL.test(text)) return null;
     if (/\d/.test(text)) {
       const time = parseDate(text.replace(/\s+/g, ' '), timezone);
       return time > 0 && time <= now ? time : 'undated';

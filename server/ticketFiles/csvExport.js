@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { looksDestroyed } from './codes.js';
+import { wordKey } from './wording.js';
 
 export const TICKET_COLUMNS = [
   'code',
@@ -42,9 +43,11 @@ function needsGuard(text) {
 
 /**
  * Only in this command's own export is a leading apostrophe a guard, and not part of the text.
+ * No ticketing platform has its last column.
  * @param {string[]} headers
  */
-export const isTicketExport = (headers) => TICKET_COLUMNS.every((name) => headers.includes(name));
+export const isTicketExport = (headers) =>
+  headers.some((header) => wordKey(header) === 'doorlabel');
 
 /**
  * @param {string} text A cell of an export.

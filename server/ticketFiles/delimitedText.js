@@ -14,7 +14,7 @@ const SAMPLE_LENGTH = 100_000;
 
 /** Other Latin code pages are left out: on a list of names they are mistaken for cp1252. */
 const ENCODINGS = [
-  ...['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'],
+  ...['ascii', 'utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'utf-32'],
   ...['cp1252', 'cp1251', 'cp932', 'cp949', 'gb18030'],
 ];
 

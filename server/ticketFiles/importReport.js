@@ -18,6 +18,7 @@ export function describeImport(list, plan, missingRule) {
     .filter(({ status }) => status === 'valid')
     .map(({ stored }) => stored.code);
   const missingCodes = missing.map(({ code }) => code);
+  const withApostrophe = additions.map(({ code }) => code).filter((code) => code[0] === "'");
   const unchanged = tickets.size - additions.length - changes.length;
 
   /** @type {[title: string, rows: number[]][]} */
@@ -28,6 +29,7 @@ export function describeImport(list, plan, missingRule) {
   /** @type {[title: string, codes: string[]][]} */
   const codeNotes = [
     [`Not in the file, and ${missingRule === 'void' ? 'now void' : 'kept valid'}`, missingCodes],
+    ['Added with the apostrophe that begins their code', withApostrophe],
     ['Valid again, as the file says', validAgain],
     ['Still not valid, as the file gives no status', stillRefused],
   ];

@@ -22,7 +22,7 @@ const STANDING_BY_WORD = vocabulary([
 
 const ANSWER_BY_WORD = vocabulary([
   [true, 'yes, y, true, t, x, 1, ✓, ✔, ☑, ✅, ja, oui, sí, sì, sim, wahr, vrai'],
-  [false, 'no, n, false, f, 0, never, nein, non, nee, não, falsch, faux'],
+  [false, 'no, n, false, f, 0, ✗, ✘, ❌, ×, ☐, never, nein, non, nee, não, falsch, faux'],
 ]);
 
 /** @type {Record<string, {yes: Standing, no: Standing}>} By the column's role. */
@@ -37,8 +37,8 @@ const ANSWERS = {
 
 /** @type {TicketStatus[]} */
 const REFUSALS = ['refunded', 'revoked', 'void'];
-const ONLY_ZEROS = /^[^\p{L}1-9]*0[^\p{L}1-9]*$/u;
-const DATE = /\d[-/.]\d+[-/.]\d|\p{L}{3}.*\d{4}/u;
+const ONLY_ZEROS = /^[^\p{L}\d]*0[^\p{L}1-9]*$/u;
+const DATE = /\d[-/.]\d+[-/.]\d|\p{L}{3}.{1,6}\d{4}/u;
 
 /** @param {string} text */
 export const standingOf = (text) => STANDING_BY_WORD.get(wordKey(text));

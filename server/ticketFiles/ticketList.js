@@ -87,13 +87,11 @@ export async function readTicketList(path, { event, now, ...options }) {
 function withoutRemarks(rows, codeColumn, width) {
   const standsAlone = (/** @type {Row} */ { cells }) =>
     width > 1 && cells.every((cell, index) => index === 0 || !cell.trim());
+  const hasSpace = (/** @type {Row} */ row) => textAt(row, codeColumn).includes(' ');
   const entries = rows.filter(
     (row) => !TOTAL.test(row.cells[0].trim()) && textAt(row, codeColumn) !== codeColumn.header,
   );
-  const codesHaveSpaces =
-    codeColumn.index === 0 &&
-    entries.some((row) => textAt(row, codeColumn).includes(' ') && !standsAlone(row));
-  return codesHaveSpaces
-    ? entries
-    : entries.filter((row) => !(standsAlone(row) && row.cells[0].trim().includes(' ')));
+  if (codeColumn.index > 0) return entries.filter((row) => !standsAlone(row));
+  const codesHaveSpaces = entries.some((row) => hasSpace(row) && !standsAlone(row));
+  return codesHaveSpaces ? entries : entries.filter((row) => !(standsAlone(row) && hasSpace(row)));
 }

@@ -32,15 +32,17 @@ export function listSome(items, describe = String, longest = LONGEST_LIST) {
 }
 
 /**
- * Headers and status words compare without case, spacing or punctuation.
+ * Headers and status words compare without case, spacing or punctuation. A lone tick or cross is
+ * a word, and a lone dash is a blank.
  * @param {string} text
  */
 export function wordKey(text) {
-  return text
+  const key = text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/(?<=\p{L}\s?)#/gu, 'number')
-    .replace(/[^\p{L}\p{N}✓✔☑✅]/gu, '');
+    .replace(/[^\p{L}\p{N}]/gu, '');
+  return key || text.replace(/[\s\p{Pd}\p{Variation_Selector}]/gu, '');
 }
 
 /**
