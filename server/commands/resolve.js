@@ -1,6 +1,7 @@
 import { listEvents } from '../db/events.js';
 import { listOrgs } from '../db/orgs.js';
 import { listSessions } from '../db/sessions.js';
+import { listUsers } from '../db/users.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 
@@ -37,6 +38,14 @@ export async function resolveSession(db, nameOrId, orgId) {
 }
 
 /**
+ * @param {Queries} db
+ * @param {string} emailOrId
+ */
+export async function resolveUser(db, emailOrId) {
+  return pickOne('staff account', emailOrId, await listUsers(db), (user) => user.email);
+}
+
+/**
  * @template {{id: string}} T
  * @param {string} kind
  * @param {string} nameOrId
@@ -52,7 +61,7 @@ function pickOne(kind, nameOrId, records, nameOf, describe = (record) => record.
     records.filter((record) => nameOf(record).toLowerCase() === wanted.toLowerCase()),
   ].find((found) => found.length > 0);
 
-  if (!matches) throw new Error(`No ${kind} has the name or id "${wanted}". See "checkin list".`);
+  if (!matches) throw new Error(`No ${kind} matches "${wanted}". See "checkin list".`);
   if (matches.length > 1) {
     const ids = matches.map(describe).join(', ');
     throw new Error(`More than one ${kind} is named "${wanted}". Use its id: ${ids}.`);

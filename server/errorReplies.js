@@ -1,0 +1,50 @@
+import { STATUS_CODES } from 'node:http';
+import { SERVER_TIME_HEADER } from '../rules/api.js';
+import { DatabaseBusyError } from './db/connection.js';
+import { HttpError } from './httpError.js';
+import { isoTime } from './wire.js';
+
+/** @type {Record<string, number>} */
+const STATUS_BY_CLIENT_ERROR = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };
+
+/**
+ * Every failure, at whatever depth, is answered as JSON with a message and the server's time.
+ * @param {() => number} now
+ * @param {(error: unknown) => void} onError Told of the failures that are the server's own.
+ */
+export function errorReplies(now, onError) {
+  return {
+    /**
+     * @param {Error & {statusCode?: number}} error
+     * @param {import('fastify').FastifyRequest} _request
+     * @param {import('fastify').FastifyReply} reply
+     */
+    toRequest(error, _request, reply) {
+      const status = error instanceof DatabaseBusyError ? 503 : (error.statusCode ?? 500);
+      if (status >= 500) onError(error);
+      if (error instanceof HttpError) reply.headers(error.headers);
+      reply
+        .code(status)
+        .headers({ [SERVER_TIME_HEADER]: isoTime(now()), 'cache-control': 'no-store' })
+        .send({ message: status === 500 ? 'Something went wrong on the server.' : error.message });
+    },
+
+    /**
+     * For bytes that never became a request.
+     * @param {Error & {code: string}} error
+     * @param {import('node:net').Socket} socket
+     */
+    toConnection(error, socket) {
+      const status = STATUS_BY_CLIENT_ERROR[error.code] ?? 400;
+      const body = JSON.stringify({ message: STATUS_CODES[status] });
+      const head = [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'content-type: application/json',
+        `content-length: ${body.length}`,
+        `${SERVER_TIME_HEADER}: ${isoTime(now())}`,
+      ];
+      if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+      socket.destroy();
+    },
+  };
+}
