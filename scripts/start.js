@@ -1,0 +1,5 @@
+import { setUp } from './setUp.js';
+
+setUp();
+process.argv.splice(2, 0, 'demo');
+await import('../server/checkin.js');

@@ -1,0 +1,129 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { refreshSnapshot } from '../../src/redux/flows/door.js';
+import { codeTyped } from '../../src/redux/flows/scan.js';
+import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scanRow.js';
+import { selectConflicts } from '../../src/redux/selectors.js';
+import { FAULTS } from '../support/fakeDevice.js';
+import { openVenue } from '../support/venue.js';
+
+const LATE = { code: 'SOLD-LATE', holderName: 'Late Buyer' };
+
+for (const hears of [false, true]) {
+  test(`a timeout after the commit is green with no conflict, own check-in heard: ${hears}`, async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor({ hears: () => hears });
+    phone.fail('/validate', FAULTS.replyLate);
+    assert.equal(await phone.result('GUEST-1'), 'provisional');
+    await phone.reconnect();
+    assert.deepEqual(phone.rows.map(syncStateOf), ['synced']);
+    assert.deepEqual(
+      (await venue.scans()).map(({ id, serverOutcome }) => [id, serverOutcome]),
+      [[phone.rows[0].id, 'admitted']],
+    );
+  });
+}
+
+test('a list that arrives during a slow request does not turn its guest away', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor({ hears: () => false });
+  phone.fail('/validate', FAULTS.replyLate);
+  phone.dispatch(codeTyped('GUEST-1'));
+  await venue.time.advance(1000);
+  await phone.do(refreshSnapshot());
+  await venue.time.advance(2000);
+  assert.equal(phone.cards[0].result, 'provisional');
+});
+
+for (const radio of [true, false]) {
+  test(`a new ticket answered at 3.1 s is flagged, then green once, radio on: ${radio}`, async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor({ hears: () => false });
+    await venue.sell(LATE);
+    phone.fail('/validate', FAULTS.replyLate);
+    assert.equal(await phone.result(LATE.code), 'unknown');
+    await phone.reconnect();
+    const [conflict] = selectConflicts(phone.state);
+    assert.ok(mayHaveTurnedAway(conflict));
+    assert.deepEqual([conflict.outcome, conflict.holderName], ['unknown', 'Late Buyer']);
+
+    phone.setRadio(radio);
+    const card = await phone.scan(LATE.code);
+    assert.deepEqual([card.result, card.holderName], ['admitted', 'Late Buyer']);
+    await phone.start();
+    assert.equal(await phone.result(LATE.code), 'duplicate');
+    await phone.reconnect();
+    assert.equal((await venue.scans()).filter((scan) => scan.checkedIn).length, 1);
+  });
+}
+
+test('a turned-away guest is green once even before the first scan has uploaded', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor({ hears: () => false });
+  await venue.sell(LATE);
+  phone.fail('/validate', FAULTS.replyLate);
+  await phone.scan(LATE.code);
+  phone.fail('/batch', FAULTS.serverError);
+  await venue.time.advance(2000);
+  assert.equal(await phone.result(LATE.code), 'admitted');
+  assert.equal(await phone.result(LATE.code), 'duplicate');
+});
+
+test('a turned-away guest whose ticket is known to be refunded since stays out', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor({ hears: () => false });
+  await venue.sell(LATE);
+  phone.fail('/validate', FAULTS.replyLate);
+  await phone.scan(LATE.code);
+  await phone.reconnect();
+  await venue.setStatus(LATE.code, 'refunded');
+  await phone.do(refreshSnapshot());
+  assert.equal(await phone.result(LATE.code), 'refunded');
+});
+
+/** Types a code and restarts the app, which dies at the given call to the device. */
+async function dieAt(step, phone, venue) {
+  phone.onStep = (name) => name === step && phone.kill();
+  phone.dispatch(codeTyped('GUEST-1'));
+  await venue.time.until(() => !phone.alive);
+  phone.onStep = () => {};
+  await phone.start();
+  await phone.reconnect();
+  assert.deepEqual(phone.cards, []);
+}
+
+test('an app that dies after the server admitted flags the guest and admits them once', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await dieAt('/scans/validate done', phone, venue);
+  assert.deepEqual(selectConflicts(phone.state).map(mayHaveTurnedAway), [true]);
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
+  assert.equal(await phone.result('GUEST-1'), 'duplicate');
+});
+
+test('an app that dies before its request leaves the ticket unused', async () => {
+  const venue = await openVenue();
+  await dieAt('/scans/validate', await venue.openDoor(), venue);
+  assert.equal((await venue.scans()).length, 1);
+  assert.equal((await venue.ticket('GUEST-1')).checkedInAt, null);
+});
+
+test('an app that dies between saving a green and showing it flags the guest', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await dieAt('setMany done', phone, venue);
+  assert.deepEqual(selectConflicts(phone.state).map(mayHaveTurnedAway), [true]);
+});
+
+test('an upload checks nothing in that the door refused', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await venue.sell(LATE);
+  phone.fail('/validate', FAULTS.requestLate);
+  assert.equal(await phone.result(LATE.code), 'unknown');
+  await phone.reconnect();
+  await venue.time.advance(5000);
+  assert.equal((await venue.ticket(LATE.code)).checkedInAt, null);
+  assert.equal(await phone.result(LATE.code), 'admitted');
+});

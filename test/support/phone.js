@@ -1,0 +1,130 @@
+import { signIn } from '../../src/redux/flows/account.js';
+import { chooseSession } from '../../src/redux/flows/door.js';
+import { closeCard, codeTyped } from '../../src/redux/flows/scan.js';
+import { start } from '../../src/redux/flows/start.js';
+import { syncNow } from '../../src/redux/flows/sync.js';
+import { oldestFirst } from '../../src/redux/scanRow.js';
+import { selectAllScans, selectQueueSize } from '../../src/redux/selectors.js';
+import { createServices } from '../../src/redux/services/index.js';
+import { createStore } from '../../src/redux/store.js';
+import { createFakeDevice } from './fakeDevice.js';
+import { createMemoryDisk } from './memoryDisk.js';
+
+export const SERVER = 'https://door.test';
+
+/** The app's real store and services on a fake device, whose settings a test may change. */
+export function createPhone(venue) {
+  const { time } = venue;
+  let run = { alive: false };
+
+  const phone = {
+    disk: createMemoryDisk(),
+    credentials: null,
+    radio: true,
+    clockError: 0,
+    timeAsleep: 0,
+    network: () => undefined,
+    hears: () => phone.radio,
+    diskFails: () => false,
+    latency: () => 0,
+    onStep: () => {},
+    play: (kind) => phone.tones.push(kind),
+
+    requests: [],
+    tones: [],
+    /** Every card that was shown, over all runs of the app, each with its `scan`. */
+    cards: [],
+
+    get alive() {
+      return run.alive;
+    },
+    get state() {
+      return run.store.getState();
+    },
+    get queueSize() {
+      return selectQueueSize(phone.state);
+    },
+    get rows() {
+      return selectAllScans(phone.state).sort(oldestFirst);
+    },
+    dispatch: (action) => run.store.dispatch(action),
+    /** Dispatches a flow and lets time pass until it has finished. */
+    do: (flow) => time.finish(phone.dispatch(flow)),
+
+    kill() {
+      run.alive = false;
+    },
+    /** Starts the app without waiting for it. */
+    launch() {
+      phone.kill();
+      const thisRun = (run = { alive: true });
+      const store = createStore(createServices(createFakeDevice(phone, venue, thisRun)));
+      thisRun.store = {
+        getState: store.getState,
+        dispatch: (action) => thisRun.alive && store.dispatch(action),
+      };
+      let before = store.getState();
+      store.subscribe(() => {
+        const state = store.getState();
+        const { card } = state.scans;
+        if (thisRun.alive && card && card !== before.scans.card) {
+          const known = new Set(selectAllScans(before));
+          const scan = selectAllScans(state).find((row) => !known.has(row));
+          phone.cards.push({ ...card, scan, at: time.now() });
+        }
+        before = state;
+      });
+      return store.dispatch(start());
+    },
+    start: () => time.finish(phone.launch()),
+
+    setRadio(on) {
+      phone.radio = on;
+      if (run.alive) run.onRadio?.(on);
+    },
+    setForeground: (active) => run.alive && run.onForeground?.(active),
+    async reconnect() {
+      phone.network = () => undefined;
+      phone.setRadio(true);
+      await phone.do(syncNow());
+    },
+
+    async signIn({ email }) {
+      const problem = await phone.do(signIn({ server: SERVER, email, password: venue.password }));
+      await time.until(() => !phone.state.connection.syncing);
+      return problem;
+    },
+    choose: (sessionId) =>
+      phone.do(
+        chooseSession(phone.state.door.sessions.find(({ session }) => session.id === sessionId)),
+      ),
+
+    /** Types a code, waits for its card and taps it away. */
+    async scan(text) {
+      const shown = phone.cards.length;
+      phone.dispatch(codeTyped(text));
+      await time.until(() => phone.cards.length > shown);
+      phone.dispatch(closeCard());
+      return phone.cards[shown];
+    },
+    result: async (text) => (await phone.scan(text)).result,
+
+    sent: (url) => phone.requests.filter((request) => request.url.endsWith(url)),
+    /** Applies a fault to the requests whose address ends in `url`. */
+    fail(url, fault) {
+      phone.network = (request) => (request.url.endsWith(url) ? fault : undefined);
+    },
+    stored: (prefix) => [...phone.disk.values.keys()].filter((key) => key.startsWith(prefix)),
+  };
+  return phone;
+}
+
+/** Puts `count` unsent copies of a row on a phone's disk, as if from a long spell offline. */
+export function storeQueue(disk, template, count) {
+  for (let n = 0; n < count; n += 1) {
+    const code = `GUEST-${n}`;
+    const scannedAt = new Date(Date.parse(template.scannedAt) - count + n).toISOString();
+    const scan = { ...template, id: `${template.id}-${n}`, code, rawCode: code, scannedAt };
+    disk.values.set(`scan:${scan.id}`, JSON.stringify(scan));
+  }
+}
