@@ -61,7 +61,14 @@ async function importTickets(db, eventName, file, { column = {}, missing, sheet,
   const event = await resolveEvent(db, eventName);
   const now = Date.now();
   if (process.stderr.isTTY) console.error(`Reading ${file}`);
-  const list = await readTicketList(file, { event, now, named: column, sheet, encoding });
+  const list = await readTicketList(file, {
+    event,
+    now,
+    named: column,
+    sheet,
+    encoding,
+    onProgress: progress('Checked'),
+  });
   const plan = await planImport(list.tickets, ticketPages(db, event.id), now);
 
   if (plan.missing.length > 0 && !missing) {
@@ -75,7 +82,7 @@ async function importTickets(db, eventName, file, { column = {}, missing, sheet,
     missing === 'void' ? plan.missing.map((stored) => ({ stored, status: missing })) : [];
   const work = { changes: [...voided, ...plan.changes], additions: plan.additions };
 
-  await writeImport(db, event.id, work, showProgress).catch((error) => {
+  await writeImport(db, event.id, work, progress('Saved')).catch((error) => {
     throw new Error(`The import stopped part-way. Run it again to finish. (${error.message})`, {
       cause: error,
     });
@@ -83,10 +90,9 @@ async function importTickets(db, eventName, file, { column = {}, missing, sheet,
   console.log(describeImport(list, plan, missing));
 }
 
-/**
- * @param {number} written
- * @param {number} total
- */
-function showProgress(written, total) {
-  if (written % PROGRESS_STEP === 0) console.error(`Saved ${count(written)} of ${count(total)}`);
+/** @param {string} verb */
+function progress(verb) {
+  return (/** @type {number} */ done, /** @type {number} */ total) => {
+    if (done % PROGRESS_STEP === 0) console.error(`${verb} ${count(done)} of ${count(total)}`);
+  };
 }

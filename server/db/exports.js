@@ -41,7 +41,7 @@ export async function* scanPages(db, eventId) {
   });
   for (let done = 0; ; done += PAGE_SIZE) {
     const page = await db.all(
-      `SELECT o.scan_id, s.scanned_at, d.door_label, u.email AS staff, s.code, t.holder_name,
+      `SELECT o.scan_id, s.scanned_at, d.door_label, u.display_name AS staff, s.code, t.holder_name,
          s.outcome, s.server_outcome, s.mode
        FROM scan_order o
        JOIN scans s ON s.id = o.scan_id

@@ -10,7 +10,7 @@ const DESTROYED_FORMS = [
   /^\d{1,3}(,\d{3})+(\.00)?$/,
   /^\d\d?\/\d\d?\/\d\d(\d\d)?( \d\d?:.*)?$/,
   /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d$/,
-  /^(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d(\d\d)?)?$/,
+  /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d(\d\d)?)?$/,
   /^(#[A-Z/0]+[?!]|#N\/A|#+|Err:\d{3})$/,
 ];
 const TEXT_FORMULA = /^="([^"]*)"$/;

@@ -75,8 +75,9 @@ export function findHeader(rows, named) {
     const columns = columnsOf(row);
     const hasCode = codeColumns(columns, named).length > 0;
     const known = new Set(columns.filter(({ role }) => role).map(({ header }) => header)).size;
-    // Width only settles a tie.
-    const score = known + Number(hasCode) + columns.length / (columns.length + 1);
+    // A code column that the user named settles it. Width only settles a tie.
+    const forCode = Number(hasCode) * (named.code ? ROLE_BY_HEADER.size : 1);
+    const score = known + forCode + columns.length / (columns.length + 1);
     return { row, hasCode, score };
   });
   return candidates.sort((a, b) => b.score - a.score)[0];

@@ -8,6 +8,7 @@ import { quote } from './wording.js';
 /** @typedef {import('./columns.js').Row} Row */
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
+const HAS_CONTENT = /[^\s,;|]/;
 /** A spreadsheet may pad a list with empty rows, and some programs double every line break. */
 const MAX_ROWS_WITH_EMPTY = 3 * MAX_ROWS;
 const SAMPLE_LENGTH = 100_000;
@@ -82,7 +83,7 @@ function parseRows(text, delimiter) {
     step(/** @type {Papa.ParseStepResult<string[]>} */ { data: cells, errors }) {
       number++;
       if (errors.length > 0) badQuoteRow ||= number;
-      if (cells.some((cell) => cell.trim())) rows.push({ number, cells });
+      if (cells.some((cell) => HAS_CONTENT.test(cell))) rows.push({ number, cells });
       if (rows.length > MAX_ROWS + HEADER_SEARCH_ROWS || number > MAX_ROWS_WITH_EMPTY) {
         throw tooManyRows();
       }

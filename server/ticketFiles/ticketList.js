@@ -27,10 +27,11 @@ const REPEATED = new Problem(
 /**
  * Reads and checks a whole file, so that a fault in its last row stops the import of its first.
  * @param {string} path
- * @param {import('./readTable.js').ReadOptions & {event: {id: string, timezone: string}, now: number}} options
+ * @param {import('./readTable.js').ReadOptions & {event: {id: string, timezone: string}, now: number,
+ *   onProgress?: (checked: number, total: number) => void}} options
  * @returns {Promise<TicketList>}
  */
-export async function readTicketList(path, { event, now, ...options }) {
+export async function readTicketList(path, { event, now, onProgress, ...options }) {
   const { rows, source, delimiter } = await readTable(path, options);
   const header = findHeader(rows, options.named)?.row;
   if (!header) throw new Error('The file is empty. Export the ticket list again.');
@@ -57,7 +58,8 @@ export async function readTicketList(path, { event, now, ...options }) {
   const tickets = new Map();
   const readRows = new Set();
   const narrowRows = [];
-  for (const row of entries) {
+  for (const [index, row] of entries.entries()) {
+    onProgress?.(index + 1, entries.length);
     const misshapen = checkShape?.(row);
     if (misshapen) problems.add(misshapen, row.number, row.cells.join(delimiter));
     const ticket = !misshapen && textAt(row, mapping.code) && readRow(row);

@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { assertRefused, EVENT, listWith, read, readField } from './files.js';
+
+const codeList = (codes) => ['Name,Code', ...codes.map((code) => `Ann,${code}`)].join('\n');
+
+describe('codes', () => {
+  test('stay exact text', async () => {
+    const codes = ['000123', '12345678901234567890', '=1+1+1', "'=ABC123", '1234E567', 'abc def'];
+    assert.deepEqual(await readField('code', codeList([...codes, 'ABC DEF'])), [
+      ...codes,
+      'ABC DEF',
+    ]);
+  });
+
+  test('lose only their padding, a text formula and this event’s prefix', async () => {
+    const list = codeList([' ABC123 ', '="000123"', `EV:${EVENT.id.toUpperCase()}|ABC124`]);
+    assert.deepEqual(await readField('code', list), ['ABC123', '000123', 'ABC124']);
+  });
+
+  const destroyed = ['1.23E+17', '"1,23E+17"', '1.2345e17', '1E+21', '#NAME?', '#N/A', 'Err:509'];
+  for (const code of [...destroyed, '123456.0', '"1,234,567"', '1/2/2027', '12-Mar', '########']) {
+    test(`${code} is refused as a spreadsheet's damage`, () =>
+      assertRefused(codeList(['ABC123', code]), /spreadsheet has turned.*\n {2}row 3: /));
+  }
+
+  test('rounded to 15 digits are refused, but one that happens to end in zeros is not', async () => {
+    await assertRefused(codeList(['770041223388104000', '770041229088105000']), /spreadsheet/);
+    const chance = ['770041223388104000', '770041229088105001'];
+    assert.deepEqual(await readField('code', codeList(chance)), chance);
+  });
+
+  test('that only look damaged can be written as a text formula', async () => {
+    assert.deepEqual(await readField('code', codeList(['="12-Mar"'])), ['12-Mar']);
+  });
+
+  test('are 6 to 128 printable characters', async () => {
+    const list = codeList(['SHORT', 'c'.repeat(128), 'c'.repeat(129), 'ABC\u001b[2J']);
+    await assertRefused(list, /6 to 128.*\n.*row 2: "SHORT"\n.*row 4: .*\n.*row 5: "ABC\\u\{1b\}/);
+  });
+
+  test('given twice are refused with both rows, also when one has the prefix', () =>
+    assertRefused(
+      codeList(['ABC123', 'ABC124', `EV:${EVENT.id}|ABC123`]),
+      /more than once.*\n {2}row 4: "ABC123", as in row 2/,
+    ));
+
+  test("with another event's prefix are refused", () =>
+    assertRefused(codeList(['EV:another|ABC123']), /names another event/));
+
+  test('with faults of several kinds are all reported, ten rows of each', () =>
+    assertRefused(
+      codeList([...Array(25).fill('no'), '#REF!']),
+      /row 11: "no"\n {2}and 15 more\n\nA spreadsheet.*\n {2}row 27/,
+    ));
+});
+
+describe('statuses', () => {
+  const COLUMNS = [
+    ['Status', { Valid: 'valid', PAID: 'valid', 'Checked in': 'valid', '': null, '–': null }],
+    ['Status', { Refunded: 'refunded', revoked: 'revoked', Canceled: 'void', Pending: 'void' }],
+    ['Status', { not_attending: 'void', 'Unpaid.': 'void', 'Not checked in': null }],
+    ['Attending', { Yes: 'valid', No: 'void', '✔️': 'valid', '❌': 'void' }],
+    ['Cancelled', { TRUE: 'void', FALSE: null, '2025-03-01 10:00': 'void', '': null }],
+    ['Refunded', { yes: 'refunded', no: null, '0.00': null }],
+    ['Paid', { Yes: 'valid', No: 'void' }],
+    ['Paid', { 1: 'valid', 0: 'void' }],
+    ['Paid', { 25: null, 0: null, '$0.00': null, unpaid: 'void' }],
+  ];
+  for (const [header, expected] of COLUMNS) {
+    test(`${header}: ${Object.keys(expected).join(' | ')}`, async () => {
+      const list = listWith(header, Object.keys(expected));
+      assert.deepEqual(await readField('status', list), Object.values(expected));
+    });
+  }
+
+  test('a refusal in any column outweighs the others', async () => {
+    const list = [
+      'Code,Attendee status,Order status,Blocked',
+      'ABC121,Attending,Refunded,No',
+      'ABC122,Not attending,Paid,No',
+      'ABC123,Checked in,Paid,Yes',
+    ].join('\n');
+    assert.deepEqual(await readField('status', list), ['refunded', 'void', 'revoked']);
+  });
+
+  for (const word of ['Partially refunded', 'Transferred', '?']) {
+    test(`"${word}" stops the import`, () =>
+      assertRefused(listWith('Status', ['valid', word]), /"Status" .* no known status.*\n.*row 3/));
+  }
+
+  test('a column that was not named still refuses, but its other words are passed over', async () => {
+    const list = 'Code,State,Status\nABC121,valid,Gold\nABC122,valid,Cancelled';
+    const statusesWith = (status) => readField('status', list, { named: { status } });
+    assert.deepEqual(await statusesWith(['State']), ['valid', 'void']);
+    assert.deepEqual(await statusesWith(['']), [null, 'void']);
+  });
+});
+
+describe('check-ins', () => {
+  const timesOf = (cells) => readField('checkedInAt', listWith('Checked in', cells));
+
+  test('no, in any spelling, is no check-in', async () => {
+    const cells = ['', 'No', 'FALSE', '0', '-', 'N/A', '0 of 2', '0000-00-00 00:00:00', 'No show'];
+    cells.push('Not checked in (day 1)');
+    assert.deepEqual(await timesOf(cells), Array(cells.length).fill(null));
+  });
+
+  test('a yes, or a date that is ambiguous, impossible or to come, has no time of its own', async () => {
+    const cells = ['Yes', 'x', '2', '18:42', '03/04/2025 7:15 p.m.', '2025-02-30 10:00'];
+    cells.push('2025-03-04 19:15 CST', '2026-01-01 01:01');
+    assert.deepEqual(await timesOf(cells), Array(cells.length).fill('undated'));
+  });
+
+  test("a clear time is kept, in the event's zone unless it has an offset", async () => {
+    const cells = [
+      '2025-07-24 19:15',
+      '2025-07-24T17:15:00.000Z',
+      '2025-07-24 22:45:00 +0530',
+      '2025-07-24T13:15-04:00',
+      '2025-07-24 17:15:00 UTC',
+      '07/24/2025 7:15 p.m.',
+      '24/07/2025 19:15',
+      '24.07.2025, 19:15',
+      '24 Jul 2025 19:15',
+      'July 24, 2025 at 7:15\u202fPM',
+      'Day 1 (2025-07-24 19:15:00), Day 2 (2025-07-25 09:00:00)',
+    ];
+    const expected = Date.parse('2025-07-24T17:15Z');
+    assert.deepEqual(await timesOf(cells), Array(cells.length).fill(expected));
+  });
+
+  test('a time is taken from whichever column has it', async () => {
+    const [ticket] = await read('Code,Checked in,Check-in time\nABC123,Yes,2025-01-02 12:30 AM');
+    assert.equal(ticket.checkedInAt, Date.parse('2025-01-01T23:30Z'));
+  });
+
+  test('a word that is neither yes nor no stops the import', () =>
+    assertRefused(listWith('Checked in', ['maybe']), /--column checkedInAt=\n.*row 2: "maybe"/));
+});
