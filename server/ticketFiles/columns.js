@@ -21,6 +21,7 @@ export const FIELDS = /** @type {const} */ ([
  * @property {Column[]} ticketType
  * @property {Column[]} status
  * @property {Column[]} checkedInAt
+ * @property {Column[]} maybeStatus Not read, but asked about if they say such a thing as "cancelled".
  */
 
 /** Order numbers, row ids and the like are left out on purpose: a ticket does not show them. */
@@ -49,6 +50,7 @@ const ROLE_BY_HEADER = vocabulary([
 ]);
 
 const STATUS_ROLES = ['status', 'validIf', 'paidIf', 'voidIf', 'refundedIf', 'revokedIf'];
+const STATUS_LIKE = /status|state$|rsvp|attendance/;
 
 /** The first of these that a file has in full is used: the holder comes before the buyer. */
 const NAME_CHOICES = [
@@ -134,6 +136,9 @@ export function mapColumns(header, named) {
       ...withRole(STATUS_ROLES),
     ],
     checkedInAt: namedFor('checkedInAt') ?? withRole(['checkIn']),
+    maybeStatus: named.status
+      ? []
+      : free.filter(({ role, header }) => !role && STATUS_LIKE.test(wordKey(header))),
   };
 }
 

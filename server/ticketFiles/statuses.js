@@ -87,6 +87,19 @@ function holdsOnesAndZeros(rows, index) {
 export const isRefusal = (standing) => REFUSALS.some((refusal) => refusal === standing);
 
 /**
+ * "Failed" voids a ticket if it is about the payment, but not if it is about an e-mail.
+ * @param {import('./columns.js').Column} column
+ * @returns {(text: string) => Standing | Problem}
+ */
+export function maybeStatusReader({ header }) {
+  const doubt = new Problem(
+    `Column ${quote(header)} may mean that these tickets are not valid. If so, add ` +
+      `--column ${quote(`status=${header}`)}. If not, add --column status=`,
+  );
+  return (text) => (isRefusal(standingOf(text) ?? 'unstated') ? doubt : 'unstated');
+}
+
+/**
  * A refusal in any column outweighs the others.
  * @param {Standing[]} standings
  * @returns {TicketStatus | null} Null when no column says anything.

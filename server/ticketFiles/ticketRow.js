@@ -3,7 +3,7 @@ import { checkInReader } from './checkIns.js';
 import { DESTROYED, findRounded, looksDestroyed, readCode, unwrapFormula } from './codes.js';
 import { unguard } from './csvExport.js';
 import { Problem } from './problems.js';
-import { isRefusal, statusFrom, statusReader } from './statuses.js';
+import { isRefusal, maybeStatusReader, statusFrom, statusReader } from './statuses.js';
 
 /** @typedef {import('./columns.js').Row} Row */
 /** @typedef {import('./columns.js').Column} Column */
@@ -75,6 +75,10 @@ export function ticketReader(rows, { mapping, event, now, ownExport, statusIsNam
     if (!statusIsNamed || column.named) return cellReader(column, read);
     return cellReader(column, (text) => (isRefusal(read(text)) ? read(text) : 'unstated'));
   });
+
+  for (const column of mapping.maybeStatus) {
+    standingReaders.push(cellReader(column, remembered(maybeStatusReader(column))));
+  }
 
   const checkInReaders = mapping.checkedInAt.map((column) =>
     cellReader(column, remembered(checkInReader(column, { timezone: event.timezone, now }))),

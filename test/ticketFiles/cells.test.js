@@ -89,6 +89,16 @@ describe('statuses', () => {
       assertRefused(listWith('Status', ['valid', word]), /"Status" .* no known status.*\n.*row 3/));
   }
 
+  test('an unfamiliar status column is asked about only when it could refuse a ticket', async () => {
+    assert.deepEqual(await readField('status', listWith('State', ['OK', 'NY'])), [null, null]);
+
+    const list = listWith('approval_status', ['approved', 'declined']);
+    const statusesWith = (status) => readField('status', list, { named: { status } });
+    await assertRefused(list, /--column "status=approval_status".*\n {2}row 3: "declined"/);
+    assert.deepEqual(await statusesWith(['approval_status']), ['valid', 'void']);
+    assert.deepEqual(await statusesWith(['']), [null, null]);
+  });
+
   test('a column that was not named still refuses, but its other words are passed over', async () => {
     const list = 'Code,State,Status\nABC121,valid,Gold\nABC122,valid,Cancelled';
     const statusesWith = (status) => readField('status', list, { named: { status } });
