@@ -10,7 +10,7 @@ import { bucketOf } from './slices/scans.js';
 /** @param {State} state */
 const selectBuckets = (state) => state.scans.buckets;
 /** @param {State} state */
-const selectUserId = (state) => state.account.user?.id;
+const selectUser = (state) => state.account.user;
 /** @param {State} state */
 export const selectDoor = (state) => state.door.active;
 /** @param {State} state */
@@ -24,16 +24,16 @@ const isOpenConflict = (scan) => !scan.dismissed && syncStateOf(scan) === 'confl
 const summarise = weakMapMemoize(
   /**
    * @param {Scan[]} bucket
-   * @param {string | undefined} userId
+   * @param {State['account']['user']} user
    */
-  (bucket, userId) => {
-    const own = bucket.filter((scan) => scan.userId === userId);
+  (bucket, user) => {
+    const own = bucket.filter((scan) => scan.userId === user?.id);
     return { own, pending: own.filter(isPending), conflicts: own.filter(isOpenConflict) };
   },
 );
 
-const selectSummaries = createSelector([selectBuckets, selectUserId], (buckets, userId) =>
-  buckets.map((bucket) => summarise(bucket, userId)),
+const selectSummaries = createSelector([selectBuckets, selectUser], (buckets, user) =>
+  buckets.map((bucket) => summarise(bucket, user)),
 );
 
 /**
