@@ -1,0 +1,21 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Provider } from 'react-redux';
+import { INK } from './component/theme.js';
+import { Themed } from './component/Themed.js';
+import { RootStack } from './Navigation/RootStack.js';
+
+/** @param {{store: import('./redux/store.js').Store}} props */
+export function App({ store }) {
+  return (
+    <Provider store={store}>
+      <Themed>
+        {/* Drawn edge to edge, Android no longer shrinks the window for the keyboard either. */}
+        <KeyboardAvoidingView behavior="padding" style={styles.app}>
+          <RootStack />
+        </KeyboardAvoidingView>
+      </Themed>
+    </Provider>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: INK } });

@@ -1,0 +1,50 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { useColors } from '../component/theme.js';
+import { start } from '../redux/flows/start.js';
+import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { ScanDetail } from '../Screens/ScanDetail.js';
+import { SignIn } from '../Screens/SignIn.js';
+import { Starting } from '../Screens/Starting.js';
+import { Tabs } from './Tabs.js';
+
+const Stack =
+  /** @type {ReturnType<typeof createNativeStackNavigator<import('../Screens/routes.js').StackRoutes>>} */ (
+    createNativeStackNavigator()
+  );
+
+/** Which screens exist follows from who is signed in. */
+export function RootStack() {
+  const dispatch = useAppDispatch();
+  const { ground } = useColors();
+  const { storage, user, expired } = useAppSelector((state) => state.account);
+
+  // Offered again after a sign-in has run out, but not to whoever follows a sign-out.
+  const [lastEmail, setLastEmail] = useState('');
+  const email = user && expired ? user.email : '';
+  if (user && email !== lastEmail) setLastEmail(email);
+
+  if (storage !== 'ready') return <Starting stage={storage} onRetry={() => dispatch(start())} />;
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
+        {user ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen
+              name="ScanDetail"
+              component={ScanDetail}
+              options={{ presentation: 'transparentModal' }}
+            />
+          </>
+        ) : (
+          <Stack.Screen name="SignIn">{() => <SignIn lastEmail={lastEmail} />}</Stack.Screen>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,76 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TabBar } from '../component/TabBar.js';
+import { useSoftKeyboard } from '../component/useSoftKeyboard.js';
+import { useAppSelector } from '../redux/hooks.js';
+import { selectDoor } from '../redux/selectors.js';
+import { CurrentResult } from '../Screens/CurrentResult.js';
+import { History } from '../Screens/History.js';
+import { useIsCurrentTab } from '../Screens/routes.js';
+import { Scan } from '../Screens/Scan.js';
+import { Sessions } from '../Screens/Sessions.js';
+import { Status } from '../Screens/Status.js';
+import { TabsFrame } from './TabsFrame.js';
+
+const Tab = createBottomTabNavigator();
+
+/** @type {(import('../component/TabBar.js').Tab & {screen: import('react').ComponentType<any>})[]} */
+const TABS = [
+  { name: 'Sessions', icon: 'door-open', screen: Sessions },
+  { name: 'Scan', icon: 'line-scan', screen: Scan },
+  { name: 'History', icon: 'history', screen: History },
+  { name: 'Status', icon: 'sync-circle', screen: Status },
+];
+
+export function Tabs() {
+  const atDoor = useAppSelector((state) => selectDoor(state) !== null);
+  const [firstTab] = useState(atDoor ? 'Scan' : 'Sessions');
+  return (
+    <Tab.Navigator
+      initialRouteName={firstTab}
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      layout={({ navigation, children }) => (
+        <TabsFrame navigation={navigation}>{children}</TabsFrame>
+      )}
+      screenLayout={({ route, children }) => <TabPage name={route.name}>{children}</TabPage>}
+      tabBar={(props) => <Bar {...props} />}
+    >
+      {TABS.map(({ name, screen }) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+/**
+ * Scan lays the card over its camera. On the other tabs it stands above the page and hides nothing.
+ * @param {import('react').PropsWithChildren<{name: string}>} props
+ */
+function TabPage({ name, children }) {
+  const current = useIsCurrentTab();
+  return (
+    // A browser only stacks the tabs, which would leave the lower ones in reach of the Tab key.
+    <View style={current ? styles.page : styles.hidden}>
+      <View style={styles.card}>{current && name !== 'Scan' && <CurrentResult compact />}</View>
+      <View style={styles.page}>{children}</View>
+    </View>
+  );
+}
+
+/** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
+function Bar({ state, navigation }) {
+  const current = state.routes[state.index].name;
+  return (
+    !useSoftKeyboard() && (
+      <TabBar tabs={TABS} current={current} onSelect={(name) => navigation.navigate(name)} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  card: { maxHeight: '60%' },
+  hidden: { display: 'none' },
+});

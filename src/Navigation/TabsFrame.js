@@ -1,0 +1,62 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoorBar } from '../component/DoorBar.js';
+import { INK, INK_LINE } from '../component/theme.js';
+import { OnInk } from '../component/Themed.js';
+import { useSoftKeyboard } from '../component/useSoftKeyboard.js';
+import { useAppSelector } from '../redux/hooks.js';
+import { selectDoor, selectOnline, selectQueueSize } from '../redux/selectors.js';
+import { Banners } from '../Screens/Banners.js';
+
+/**
+ * What the four tabs share: the door bar, the banners, and following the door as it comes and goes.
+ * @param {import('react').PropsWithChildren<{navigation: {navigate: (tab: string) => void}}>} props
+ */
+export function TabsFrame({ navigation, children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  const keyboardUp = useSoftKeyboard();
+  const sessionId = useAppSelector((state) => selectDoor(state)?.session.id);
+  const followed = useRef(sessionId);
+
+  useEffect(() => {
+    if (followed.current === sessionId) return;
+    followed.current = sessionId;
+    navigation.navigate(sessionId ? 'Scan' : 'Sessions');
+  }, [navigation, sessionId]);
+
+  return (
+    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <OnInk style={styles.bar}>
+        <CurrentDoor />
+      </OnInk>
+      {/* However many banners are up, the camera and the card keep most of the screen. */}
+      <View style={[styles.banners, keyboardUp && styles.hidden]}>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Banners onOpenHistory={() => navigation.navigate('History')} />
+        </ScrollView>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+function CurrentDoor() {
+  const door = useAppSelector(selectDoor);
+  const userName = useAppSelector((state) => state.account.user?.displayName ?? '');
+  return (
+    <DoorBar
+      title={door?.session.doorLabel ?? 'No door chosen'}
+      subtitle={door?.event.name ?? userName}
+      online={useAppSelector(selectOnline)}
+      queued={useAppSelector(selectQueueSize)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: INK },
+  bar: { borderBottomWidth: 1, borderColor: INK_LINE },
+  banners: { maxHeight: '30%' },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,26 @@
+import { Checking } from '../component/Checking.js';
+import { ResultCard } from '../component/ResultCard.js';
+import { closeCard } from '../redux/flows/scan.js';
+import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { selectNow } from '../redux/selectors.js';
+
+/**
+ * The latest scan's card, or the wait for it. Only the tab that is showing draws this.
+ * @param {{compact: boolean}} props
+ */
+export function CurrentResult({ compact }) {
+  const dispatch = useAppDispatch();
+  const card = useAppSelector((state) => state.scans.card);
+  const checking = useAppSelector((state) => state.scans.checking);
+  const now = useAppSelector(selectNow);
+  if (!card) return checking && <Checking />;
+  return (
+    <ResultCard
+      key={card.id}
+      card={card}
+      now={now}
+      compact={compact}
+      onClose={() => dispatch(closeCard())}
+    />
+  );
+}

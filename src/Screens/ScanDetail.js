@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { Facts } from '../component/Facts.js';
+import { formatExactTime } from '../component/format.js';
+import { Notice } from '../component/Notice.js';
+import { describeFirstScan, lookOf, RESULTS, titleOf } from '../component/results.js';
+import { ResultMark, SYNC_TAGS } from '../component/ScanRow.js';
+import { Sheet } from '../component/Sheet.js';
+import { Text } from '../component/Text.js';
+import { useAppSelector } from '../redux/hooks.js';
+import { syncStateOf } from '../redux/scanRow.js';
+import { selectNow, selectScan } from '../redux/selectors.js';
+import { explainConflict, nameOf } from './scanWords.js';
+
+/** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('./routes.js').StackRoutes, 'ScanDetail'>} props */
+export function ScanDetail({ navigation, route }) {
+  const scan = useAppSelector((state) => selectScan(state, route.params.id));
+  return (
+    <Sheet label="Scan details" onClose={() => navigation.goBack()}>
+      {scan ? <Details scan={scan} /> : <Text>This scan is no longer on this phone.</Text>}
+    </Sheet>
+  );
+}
+
+/** @param {{scan: import('../redux/scanRow.js').Scan}} props */
+function Details({ scan }) {
+  const now = useAppSelector(selectNow);
+  const staffName = useAppSelector((state) => state.account.user?.displayName);
+  const look = lookOf(scan.outcome);
+  const syncState = syncStateOf(scan);
+  const noAnswer = syncState === 'local' ? 'Not sent' : 'None yet';
+  return (
+    <>
+      <View style={styles.head}>
+        <ResultMark look={look} />
+        <Text role="heading" variant="heading" style={styles.name}>
+          {nameOf(scan)}
+        </Text>
+      </View>
+      {syncState === 'conflict' && (
+        <Notice tone="conflict" title="For a lead to follow up" detail={explainConflict(scan)} />
+      )}
+      <Facts
+        facts={[
+          ['Shown at the door', scan.outcome ? titleOf(look) : 'No verdict'],
+          ['Server’s answer', scan.serverOutcome ? RESULTS[scan.serverOutcome].word : noAnswer],
+          ['Sync state', SYNC_TAGS[syncState].label],
+          ['Ticket type', scan.ticketType],
+          ['First scan', scan.firstScan && describeFirstScan(scan.firstScan, scan.timezone, now)],
+          ['Time', formatExactTime(scan.scannedAt, scan.timezone)],
+          ['Door', scan.doorLabel],
+          ['Scanned by', staffName],
+          ['Mode', scan.mode === 'online' ? 'Online' : 'Offline'],
+          ['Code', scan.rawCode || 'Not kept'],
+          ['Ticket ID', scan.ticketId],
+          ['Scan ID', scan.id],
+          ['Session ID', scan.sessionId],
+          ['User ID', scan.userId],
+          ['Device ID', scan.deviceId],
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,11 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
+
+/** @typedef {{Sessions: undefined, Scan: undefined, History: undefined, Status: undefined}} TabRoutes */
+/** @typedef {{SignIn: undefined, Tabs: undefined, ScanDetail: {id: string}}} StackRoutes */
+/** @typedef {{navigation: Pick<import('@react-navigation/native').NavigationProp<TabRoutes & StackRoutes>, 'navigate'>}} ScreenProps */
+
+/** Whether the caller's tab is the one showing. Unlike focus, it holds under the detail sheet. */
+export function useIsCurrentTab() {
+  const { key } = useRoute();
+  return useNavigationState(({ routes, index }) => routes[index].key === key);
+}

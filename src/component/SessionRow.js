@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { dotted, formatSpan } from './format.js';
+import { Icon } from './Icon.js';
+import { Tag } from './Tag.js';
+import { Text } from './Text.js';
+import { GUTTER, RADIUS, themedStyles } from './theme.js';
+import { Touchable } from './Touchable.js';
+
+/** @typedef {import('../../rules/sessionStatus.js').SessionStatus} SessionStatus */
+
+/** @type {Record<SessionStatus, import('./Tag.js').TagProps>} */
+const STATUS_TAGS = {
+  open: { label: 'Open', icon: 'door-open', tone: 'good' },
+  scheduled: { label: 'Scheduled', icon: 'clock-outline', tone: 'muted' },
+  closed: { label: 'Closed', icon: 'door-closed-lock', tone: 'muted' },
+};
+
+/**
+ * @param {object} props
+ * @param {import('../../rules/api.js').Assignment} props.door
+ * @param {SessionStatus} props.status
+ * @param {number} props.now
+ * @param {boolean} props.active This phone is scanning at it.
+ * @param {boolean} props.opening Its ticket list is on the way.
+ * @param {() => void} props.onPress
+ */
+export function SessionRow({ door, status, now, active, opening, onPress }) {
+  const styles = useStyles();
+  const { session, event, isLead } = door;
+  const open = status === 'open';
+  return (
+    <Touchable
+      testID={`session-${session.id}`}
+      disabled={!open}
+      aria-busy={opening}
+      onPress={onPress}
+      style={[styles.row, open && styles.open, active && styles.active]}
+    >
+      <View style={styles.words}>
+        <Text variant="title" tone={open ? 'text' : 'muted'}>
+          {session.doorLabel}
+        </Text>
+        <Text tone={open ? 'text' : 'muted'}>{dotted(event.name, event.venueLabel)}</Text>
+        <Text variant="detail" tone="muted">
+          {formatSpan(session.opensAt, session.closesAt, event.timezone, now)}
+        </Text>
+        <View style={styles.tags}>
+          <Tag {...STATUS_TAGS[status]} />
+          {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
+          {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
+        </View>
+      </View>
+      {opening ? <ActivityIndicator aria-hidden /> : open && <Icon name="arrow-right" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: GUTTER - 2,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.wash,
+  },
+  open: { backgroundColor: colors.wash },
+  active: { borderColor: colors.text },
+  words: { flex: 1, gap: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, marginTop: 8 },
+}));

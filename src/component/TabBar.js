@@ -1,0 +1,54 @@
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { COLUMN, INK_LINE, WHITE } from './theme.js';
+import { OnInk } from './Themed.js';
+import { Touchable } from './Touchable.js';
+
+/** @typedef {{name: string, icon: import('./Icon.js').IconName}} Tab */
+
+/** @param {{tabs: Tab[], current: string, onSelect: (name: string) => void}} props */
+export function TabBar({ tabs, current, onSelect }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <OnInk style={[styles.bar, { paddingBottom: bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ name, icon }) => {
+          const selected = name === current;
+          const tone = selected ? 'text' : 'muted';
+          return (
+            <Touchable
+              key={name}
+              testID={`tab-${name.toLowerCase()}`}
+              // VoiceOver has no trait for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              aria-selected={selected}
+              onPress={() => onSelect(name)}
+              style={[styles.tab, selected && styles.selected]}
+            >
+              <Icon name={icon} tone={tone} />
+              <Text variant={selected ? 'label' : 'detail'} tone={tone} maxFontSizeMultiplier={1.2}>
+                {name}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </OnInk>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderColor: INK_LINE },
+  tabs: { ...COLUMN, flexDirection: 'row', marginTop: -1 },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: 6,
+    borderTopWidth: 3,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: WHITE },
+});

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+import {
+  Camera as VisionCamera,
+  useCameraDevice,
+  useCameraPermission,
+} from 'react-native-vision-camera';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+import { Button } from '../Button.js';
+import { CameraHelp } from './CameraHelp.js';
+import { Viewfinder } from './Viewfinder.js';
+
+/**
+ * A constant, since a new array would rebuild the output on each render.
+ * @type {import('react-native-vision-camera-barcode-scanner').TargetBarcodeFormat[]}
+ */
+const FORMATS = ['qr-code', 'code-128', 'pdf-417'];
+
+/** The device is undefined while cameras are being listed, and for good if there is none. */
+const DEVICE_PATIENCE = 5000;
+
+/** Android's permission dialog backgrounds the app, so asking on each mount would never end. */
+let asked = false;
+
+/** @param {import('./Scanner.js').ScannerProps} props */
+export function Camera({ onCodes }) {
+  const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
+  const [failed, setFailed] = useState(false);
+
+  useEffect(() => {
+    if (!canRequestPermission || asked) return;
+    asked = true;
+    requestPermission().catch(() => setFailed(true));
+  }, [canRequestPermission, requestPermission]);
+
+  if (hasPermission && !failed) return <Preview onCodes={onCodes} onFailed={setFailed} />;
+  return (
+    <CameraHelp problem={hasPermission ? 'failed' : 'denied'}>
+      <Button
+        testID="camera-settings"
+        kind="main"
+        label="Open settings"
+        onPress={() => Linking.openSettings()}
+      />
+      {hasPermission && <Button label="Try again" onPress={() => setFailed(false)} />}
+    </CameraHelp>
+  );
+}
+
+/** @param {import('./Scanner.js').ScannerProps & {onFailed: (failed: true) => void}} props */
+function Preview({ onCodes, onFailed }) {
+  const device = useCameraDevice('back');
+  const onError = () => onFailed(true);
+  const output = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    // A code that holds no text is still answered, as an unknown ticket.
+    onBarcodeScanned: (codes) => codes.length && onCodes(codes.map((code) => code.rawValue ?? '')),
+    onError,
+  });
+
+  useEffect(() => {
+    if (device) return;
+    const timer = setTimeout(() => onFailed(true), DEVICE_PATIENCE);
+    return () => clearTimeout(timer);
+  }, [device, onFailed]);
+
+  return (
+    <>
+      {device && (
+        <VisionCamera
+          isActive
+          device={device}
+          outputs={[output]}
+          allowHapticsAndSystemSoundsPlayback
+          onError={onError}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <Viewfinder starting={!device} />
+    </>
+  );
+}

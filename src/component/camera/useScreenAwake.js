@@ -1,0 +1,1 @@
+export { useKeepAwake as useScreenAwake } from '@sayem314/react-native-keep-awake';

@@ -1,0 +1,74 @@
+/** @type {Record<'clock' | 'day' | 'exact', Intl.DateTimeFormatOptions>} */
+const STYLES = {
+  clock: { hour: 'numeric', minute: '2-digit' },
+  day: { year: 'numeric', month: 'short', day: 'numeric' },
+  exact: { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' },
+};
+
+/**
+ * Making a formatter costs far more than using one.
+ * @type {Map<string, Intl.DateTimeFormat>}
+ */
+const formatters = new Map();
+
+/**
+ * @param {keyof typeof STYLES} style
+ * @param {string | number} time
+ * @param {string | undefined} timeZone The phone's own stands in for one that it does not know.
+ */
+function format(style, time, timeZone) {
+  const key = `${style} ${timeZone}`;
+  let formatter = formatters.get(key);
+  if (!formatter) {
+    try {
+      formatter = new Intl.DateTimeFormat(undefined, { ...STYLES[style], timeZone });
+    } catch {
+      formatter = new Intl.DateTimeFormat(undefined, STYLES[style]);
+    }
+    formatters.set(key, formatter);
+  }
+  return formatter.format(new Date(time));
+}
+
+/**
+ * The time in the event's zone, with the date unless it falls on the same day as `now`.
+ * @param {string | number} time
+ * @param {string | undefined} timeZone
+ * @param {string | number} now
+ */
+export function formatTime(time, timeZone, now) {
+  const day = format('day', time, timeZone);
+  const clock = format('clock', time, timeZone);
+  return day === format('day', now, timeZone) ? clock : `${day}, ${clock}`;
+}
+
+/**
+ * @param {string} time
+ * @param {string} timeZone
+ */
+export const formatExactTime = (time, timeZone) =>
+  `${format('day', time, timeZone)}, ${format('exact', time, timeZone)}`;
+
+/**
+ * @param {string} from
+ * @param {string} to
+ * @param {string} timeZone
+ * @param {number} now
+ */
+export const formatSpan = (from, to, timeZone, now) =>
+  `${formatTime(from, timeZone, now)} – ${formatTime(to, timeZone, from)}`;
+
+/** @param {number} number */
+export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
+
+/**
+ * @param {number} count
+ * @param {string} noun
+ */
+export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/**
+ * Joins the parts that are there.
+ * @param {(string | false | null | undefined)[]} parts
+ */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

@@ -1,0 +1,110 @@
+import { PASSWORD } from '../support/server.js';
+
+/** Generous, since it is only ever used up by a test that fails. */
+const PATIENCE = 20_000;
+
+/** Runs in the page. A card lasts 2 s, which a busy machine could miss, so each one is noted. */
+function noteCards() {
+  const seen = new WeakSet();
+  window.cards = [];
+  new MutationObserver(() => {
+    const card = document.querySelector('[data-testid="result-card"]');
+    if (!card || seen.has(card)) return;
+    seen.add(card);
+    window.cards.push({
+      at: performance.now(),
+      text: card.innerText,
+      fill: getComputedStyle(card).backgroundColor,
+      announced: card.closest('[role="alert"]') !== null,
+    });
+  }).observe(document, { childList: true, subtree: true });
+}
+
+/** Names a fill as a person would, whatever the theme's exact values. */
+export function colourOf(fill) {
+  const [red, green, blue] = fill.match(/\d+/g).map(Number);
+  if (Math.max(red, green, blue) - Math.min(red, green, blue) < 40) return 'grey';
+  if (blue > red && blue > green) return 'violet';
+  if (green > red) return 'green';
+  if (green > 0.7 * red) return 'amber';
+  return green > 0.4 * red ? 'orange' : 'red';
+}
+
+/**
+ * One member of staff's browser, with storage of its own. The camera is refused unless permitted.
+ * @param {import('playwright-core').Browser} browser
+ * @param {string} url
+ * @param {import('playwright-core').BrowserContextOptions & {prepare?: () => void}} [options]
+ *   `prepare` runs in the page before the app.
+ */
+export async function openPhone(browser, url, { prepare, ...options } = {}) {
+  const context = await browser.newContext({
+    viewport: { width: 390, height: 760 },
+    locale: 'en-GB',
+    timezoneId: 'America/Los_Angeles',
+    ...options,
+  });
+  context.setDefaultTimeout(PATIENCE);
+  await context.addInitScript(noteCards);
+  if (prepare) await context.addInitScript(prepare);
+
+  const requests = [];
+  const errors = [];
+  const page = await context.newPage();
+  context.on('request', (request) => requests.push(request.url()));
+  context.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
+  context.on('weberror', (error) => errors.push(String(error.error())));
+  page.on('websocket', (socket) => requests.push(socket.url()));
+  await page.goto(url);
+
+  const id = (testId) => page.getByTestId(testId);
+  const phone = {
+    context,
+    page,
+    requests,
+    errors,
+    id,
+    tap: (testId) => id(testId).click(),
+    press: (name) => page.getByRole('button', { name, exact: true }).click(),
+    /** Waits for text to be on screen, anywhere or within a test id. */
+    sees: (text, testId) =>
+      (testId ? id(testId).filter({ hasText: text }) : page.getByText(text))
+        .filter({ visible: true })
+        .first()
+        .waitFor(),
+    isOn: (tab) => id(`tab-${tab}`).and(page.locator('[aria-selected="true"]')).waitFor(),
+    hasQueued: (count) => phone.sees(new RegExp(`^${count}$`), 'queue-count'),
+
+    async signIn({ email }, password = PASSWORD) {
+      await id('email').fill(email);
+      await id('password').fill(password);
+      await phone.tap('sign-in');
+    },
+    async enter(staff, sessionId) {
+      await phone.signIn(staff);
+      await phone.tap(`session-${sessionId}`);
+      await id('code-input').waitFor();
+    },
+    async setOnline(online) {
+      await context.setOffline(!online);
+      await phone.sees(online ? 'Online' : 'Offline', 'connection-badge');
+    },
+    /** Resolves once the app can open with no network. */
+    isInstalled: () => page.waitForFunction(() => navigator.serviceWorker.controller !== null),
+
+    /** Every card since the page loaded, once there have been `count`. */
+    async cards(count = 0) {
+      await page.waitForFunction((least) => window.cards.length >= least, count);
+      const cards = await page.evaluate(() => window.cards);
+      return cards.map((card) => ({ ...card, colour: colourOf(card.fill) }));
+    },
+    /** Types a code and gives its card. */
+    async scan(code) {
+      const before = (await phone.cards()).length;
+      await id('code-input').fill(code);
+      await id('code-input').press('Enter');
+      return (await phone.cards(before + 1))[before];
+    },
+  };
+  return phone;
+}

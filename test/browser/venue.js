@@ -1,0 +1,62 @@
+import { after, afterEach, before, describe } from 'node:test';
+import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
+import { startServer } from '../support/server.js';
+import { openPhone } from './phone.js';
+
+export const TICKETS = [
+  { code: 'ADA-0001', holderName: 'Ada Okafor', ticketType: 'Patron' },
+  { code: 'BEN-0002', holderName: 'Ben Sato', ticketType: 'Standard' },
+  { code: 'CLEO-0003', holderName: 'Cleo Marsh', ticketType: 'Volunteer' },
+  { code: 'REFUNDED-4', holderName: 'Dev Rao', ticketType: 'Standard', status: 'refunded' },
+  { code: 'REVOKED-5', holderName: 'Eli Brandt', ticketType: 'Standard', status: 'revoked' },
+];
+
+/** Not the phones' zone, so that a time shown in the wrong one is noticed. */
+const TIMEZONE = 'Asia/Kolkata';
+
+/** A time as a card should show it. */
+export const eventTime = (time) =>
+  new Date(time).toLocaleTimeString('en-GB', {
+    timeZone: TIMEZONE,
+    hour: 'numeric',
+    minute: '2-digit',
+  });
+
+/**
+ * A suite with one real server and one browser. Each test makes its own event and phones.
+ * @param {string} name
+ * @param {(venue: object) => void} defineTests
+ */
+export function describeInBrowser(name, defineTests) {
+  const phones = [];
+  const venue = {
+    addEvent: (options) =>
+      venue.server.addEvent({ tickets: TICKETS, timezone: TIMEZONE, ...options }),
+    async phone({ browser = venue.browser, ...options } = {}) {
+      const phone = await openPhone(browser, venue.server.url, options);
+      phones.push(phone);
+      return phone;
+    },
+    /** A phone that is signed in and on Scan. */
+    async door(event, { staff = event.scanner, sessionId = event.mainDoor, ...options } = {}) {
+      const phone = await venue.phone(options);
+      await phone.enter(staff, sessionId);
+      return phone;
+    },
+    /** The codes that the server has checked in. */
+    checkedIn: async ({ eventId }) =>
+      (await venue.server.tickets(eventId))
+        .filter((ticket) => ticket.checkedInAt)
+        .map(({ code }) => code),
+  };
+
+  describe(name, { skip: skipWithoutBrowser }, () => {
+    before(async () => {
+      venue.browser = await launchBrowser();
+      venue.server = await startServer();
+    });
+    afterEach(() => Promise.all(phones.splice(0).map(({ context }) => context.close())));
+    after(() => Promise.all([venue.browser?.close(), venue.server?.stop()]));
+    defineTests(venue);
+  });
+}

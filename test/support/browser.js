@@ -1,0 +1,58 @@
+import { existsSync } from 'node:fs';
+import { homedir } from 'node:os';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+
+const { CHROME_PATH, CI, PATH = '' } = process.env;
+
+const COMMANDS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+  'chrome',
+];
+
+const INSTALLED_AT = {
+  darwin: ['/Applications', join(homedir(), 'Applications')].flatMap((folder) =>
+    ['Google Chrome', 'Chromium'].map((app) => join(folder, `${app}.app/Contents/MacOS/${app}`)),
+  ),
+  win32: ['PROGRAMFILES', 'PROGRAMFILES(X86)', 'LOCALAPPDATA']
+    .flatMap((name) => process.env[name] ?? [])
+    .flatMap((folder) =>
+      ['Google/Chrome', 'Chromium'].map((app) => join(folder, app, 'Application/chrome.exe')),
+    ),
+};
+
+export const NO_BROWSER = CHROME_PATH
+  ? `CHROME_PATH names ${CHROME_PATH}, which does not exist.`
+  : 'Neither Chrome nor Chromium was found. Install one, or set CHROME_PATH.';
+
+/** The path of Chrome or Chromium, or null. CHROME_PATH, when set, is the only place looked. */
+export function findBrowser() {
+  const suffix = process.platform === 'win32' ? '.exe' : '';
+  const onPath = PATH.split(delimiter).flatMap((folder) =>
+    COMMANDS.map((command) => join(folder, command + suffix)),
+  );
+  const places = CHROME_PATH
+    ? [CHROME_PATH]
+    : [...onPath, ...(INSTALLED_AT[process.platform] ?? [])];
+  return places.find((path) => existsSync(path)) ?? null;
+}
+
+/** For node:test's `skip`. Under CI nothing is skipped, so a missing browser fails. */
+export const skipWithoutBrowser =
+  findBrowser() || CI === 'true' ? false : `Browser tests skipped. ${NO_BROWSER}`;
+
+/**
+ * Starts the browser with a fake camera, so that no test ever opens a real one.
+ * @param {{video?: string}} [options] A .y4m file for the camera to play in a loop.
+ */
+export function launchBrowser({ video } = {}) {
+  const executablePath = findBrowser();
+  if (!executablePath) throw new Error(NO_BROWSER);
+  if (!existsSync('dist/index.html')) throw new Error('The app is not built. Run npm run build.');
+  const args = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  if (video) args.push(`--use-file-for-fake-video-capture=${video}`);
+  return chromium.launch({ executablePath, args });
+}
