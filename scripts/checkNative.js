@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
@@ -70,7 +70,6 @@ function build(platform, folder) {
     `--bundle-output=${bundle}`,
     `--assets-dest=${folder}`,
     `--sourcemap-output=${sourceMap}`,
-    `--sourcemap-sources-root=${ROOT}`,
   );
   const hermesc = join(MODULES, 'hermes-compiler/hermesc', HERMESC[process.platform]);
   run(hermesc, ['-O', '-w', '-emit-binary', '-out', bytecode, bundle]);
@@ -78,7 +77,7 @@ function build(platform, folder) {
   /** @type {string[]} */
   const sources = readJson(sourceMap).sources;
   return {
-    sources: sources.map((source) => source.replaceAll('\\', '/')),
+    sources: sources.map((source) => relative(ROOT, source).replaceAll('\\', '/')),
     bytes: statSync(bytecode).size,
   };
 }
@@ -96,6 +95,7 @@ try {
     // A library that arrives only as another's dependency is bundled but never autolinked.
     const native = [...new Set([...declared, ...sources.flatMap(packageOf)])].filter(hasNativeCode);
     const problems = [
+      ...(sources.includes('index.js') ? [] : ['the source map does not list index.js']),
       ...native
         .filter((name) => !linked[name]?.platforms[platform])
         .map((name) => `${name} has native code but is not autolinked`),
