@@ -1,0 +1,123 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { hardware } from './hardware.js';
+import { atDoor, switchOn, useServer } from './phone.js';
+
+const addEvent = useServer([
+  { code: 'VALID-1', holderName: 'Ada Okafor', ticketType: 'Donor' },
+  { code: 'VALID-2', holderName: 'Ben Ito' },
+  { code: 'USED-UP', holderName: 'Cy Novak', checkedInAt: Date.parse('2020-02-03T10:00:00Z') },
+]);
+
+test('admit, duplicate and reject each have their tone, haptic and announcement', async () => {
+  const phone = await atDoor(await addEvent());
+  AccessibilityInfo.announceForAccessibility.mockClear();
+  for (const code of ['VALID-1', 'USED-UP', 'NO-SUCH-TICKET']) await phone.scan(code);
+  expect(hardware.tones).toEqual(['admit.wav', 'duplicate.wav', 'reject.wav']);
+  expect(new Set(hardware.haptics).size).toBe(3);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls.flat()).toEqual([
+    'Admit. Ada Okafor. Donor',
+    expect.stringMatching(/^Duplicate\. Cy Novak.*Feb.* on the ticketing platform$/),
+    expect.stringMatching(/^Unknown ticket.*Spring Gala/),
+  ]);
+});
+
+test('the camera reads three formats and keeps the screen awake, on Scan only', async () => {
+  const phone = await atDoor(await addEvent());
+  const [output] = phone.camera().props.outputs;
+  expect(output.barcodeFormats).toEqual(['qr-code', 'code-128', 'pdf-417']);
+  expect(hardware.awake).toBe(1);
+  await phone.press('tab-history');
+  await phone.ui.findByText('No scans yet');
+  expect([phone.camera(), hardware.awake]).toEqual([null, 0]);
+});
+
+test('a permission given in the settings is seen on return', async () => {
+  const phone = await atDoor(await addEvent(), { cameraAllowed: false });
+  phone.setAppState('background');
+  phone.hardware.cameraAllowed = true;
+  phone.setAppState('active');
+  expect((await phone.scan('VALID-1')).text).toMatch(/Ada Okafor/);
+});
+
+test('a camera that fails is treated like a denied one', async () => {
+  const phone = await atDoor(await addEvent());
+  act(() => phone.camera().props.onError(new Error('In use')));
+  await phone.ui.findByTestId('camera-settings');
+  await phone.type('VALID-1');
+  expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
+});
+
+test('typed text that is no code is a form error, and Enter alone does nothing', async () => {
+  const phone = await atDoor(await addEvent());
+  await phone.type('');
+  expect(phone.ui.queryByText(/printable characters/)).toBeNull();
+  await phone.type('abc');
+  await phone.ui.findByText(/6 to 128 printable characters/);
+  expect(hardware.tones).toEqual([]);
+  expect(phone.ui.getByTestId('code-input').props).toMatchObject({
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  });
+});
+
+test('a restart with no network reaches Scan, with the token from the keychain', async () => {
+  const event = await addEvent();
+  const phone = await atDoor(event);
+  phone.setAirplaneMode(true);
+  await phone.scan('VALID-1');
+  phone.restart();
+  await phone.shows('queue-count', '1');
+  expect((await phone.scan('VALID-1')).text).toMatch(/Duplicate/);
+  phone.setAirplaneMode(false);
+  await phone.shows('queue-count', '0');
+  expect([...phone.hardware.keychain.values()][0].accessible).toMatch(/ThisDeviceOnly/);
+  expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(false);
+});
+
+test("another door's check-in arrives over the socket, also after a drop", async () => {
+  const event = await addEvent();
+  const phone = await atDoor(event);
+  const other = await atDoor(event, { user: event.lead, door: event.sideDoor });
+  phone.link.traffic = '';
+  phone.link.cut();
+  await waitFor(() => expect(phone.link.traffic).toContain('{"ok":true}'));
+  await other.scan('VALID-2');
+  await waitFor(() => expect([...phone.hardware.disk.values.keys()].join()).toContain('VALID-2'));
+  phone.setAirplaneMode(true);
+  expect((await phone.scan('VALID-2')).text).toMatch(/Duplicate.*Ben Ito.*Side door/);
+});
+
+test('sign-in refuses plain HTTP and a wrong password, and remembers the server', async () => {
+  const event = await addEvent();
+  const phone = await switchOn(event);
+  await phone.fill('server', 'http://door.example.org');
+  await phone.press('sign-in');
+  await phone.ui.findByText(/Enter a secure address/);
+  await phone.signIn(event.scanner, 'not the password');
+  await phone.ui.findByText('Wrong e-mail or password');
+  await phone.signIn({ email: ` ${event.scanner.email.toUpperCase()} ` });
+  await phone.press('tab-status');
+  await phone.press('sign-out');
+  await phone.ui.findByTestId('sign-in');
+  phone.restart();
+  expect((await phone.ui.findByTestId('server')).props.value).toBe(`http://${phone.link.address}`);
+});
+
+test('History filters by outcome, and a row opens its details', async () => {
+  const phone = await atDoor(await addEvent());
+  await phone.scan('USED-UP');
+  await phone.scan('NO-SUCH-TICKET');
+  phone.setAirplaneMode(true);
+  await phone.scan('VALID-1');
+  await phone.press('tab-history');
+  expect(await phone.ui.findAllByTestId('scan-row')).toHaveLength(3);
+  const only = { Duplicate: /Cy Novak/, Rejected: /NO-SUCH-TICKET/, Admitted: /Ada.*Pending/ };
+  for (const [filter, row] of Object.entries(only)) {
+    fireEvent.press(phone.ui.getAllByText(filter)[0]);
+    await phone.shows('scan-row', row);
+  }
+  await phone.press('scan-row');
+  await phone.ui.findByText('VALID-1');
+});

@@ -1,0 +1,65 @@
+/** Native modules, faked at the package boundary so that the app's own adapters run. */
+import { hardware as mockHardware } from './hardware.js';
+
+jest.mock('react-native-get-random-values', () => ({}));
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+jest.mock('@react-native-async-storage/async-storage', () => ({
+  createAsyncStorage: () => mockHardware.current.disk,
+}));
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  addEventListener(listener) {
+    const phone = mockHardware.current;
+    // A venue's network often has no internet.
+    phone.onRadio = () => listener({ isConnected: phone.connected, isInternetReachable: false });
+    phone.onRadio();
+    return () => {};
+  },
+}));
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly' },
+  getGenericPassword: async ({ service }) => mockHardware.current.keychain.get(service) ?? false,
+  setGenericPassword: async (username, password, options) =>
+    mockHardware.current.keychain.set(options.service, { username, password, ...options }),
+  resetGenericPassword: async ({ service }) => mockHardware.current.keychain.delete(service),
+}));
+
+jest.mock('react-native-haptic-feedback', () => ({
+  triggerPattern: (events) => mockHardware.haptics.push(JSON.stringify(events)),
+}));
+
+jest.mock('react-native-sound', () => {
+  function Sound(file) {
+    return { play: () => mockHardware.tones.push(file), release() {} };
+  }
+  return Object.assign(Sound, { setCategory() {} });
+});
+
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  useKeepAwake: () =>
+    require('react').useEffect(() => {
+      mockHardware.awake += 1;
+      return () => void (mockHardware.awake -= 1);
+    }, []),
+}));
+
+jest.mock('react-native-vision-camera', () => ({
+  Camera: 'NativeCamera',
+  useCameraDevice: () => 'back camera',
+  useCameraPermission: () => ({
+    hasPermission: mockHardware.current.cameraAllowed,
+    canRequestPermission: false,
+    requestPermission: async () => false,
+  }),
+}));
+
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({
+  useBarcodeScannerOutput: (options) => options,
+}));
