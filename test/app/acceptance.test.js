@@ -1,8 +1,8 @@
 import { Linking } from 'react-native';
 import { SIGNALS } from '../../src/component/theme.js';
-import { atDoor, switchOn, useServer } from './phone.js';
+import { atDoor, switchOn, withServer } from './phone.js';
 
-const addEvent = useServer([
+const addEvent = withServer([
   { code: 'VALID-1', holderName: 'Ada Okafor', ticketType: 'Donor' },
   { code: 'VALID-2', holderName: 'Ben Ito' },
   { code: 'VALID-3', holderName: 'Cy Novak' },
@@ -96,9 +96,10 @@ test('acceptance 5, 6 and 7, one after the other on one device', async () => {
 
 test('acceptance 8: offline conflict', async () => {
   const event = await addEvent();
+  const b = await atDoor(event, { user: event.lead, door: event.sideDoor });
+  // Presses reach only the phone that was switched on last.
   const a = await atDoor(event);
   await offlineAdmit(a);
-  const b = await atDoor(event, { user: event.lead, door: event.sideDoor });
   expect(await b.scan('VALID-1')).toEqual(card('admit', /Ada Okafor/));
   a.setAirplaneMode(false);
   await a.shows('conflict-banner', /Ada Okafor.*already scanned at Side door/);

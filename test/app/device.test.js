@@ -2,9 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { hardware } from './hardware.js';
-import { atDoor, switchOn, useServer } from './phone.js';
+import { atDoor, switchOn, withServer } from './phone.js';
 
-const addEvent = useServer([
+const addEvent = withServer([
   { code: 'VALID-1', holderName: 'Ada Okafor', ticketType: 'Donor' },
   { code: 'VALID-2', holderName: 'Ben Ito' },
   { code: 'USED-UP', holderName: 'Cy Novak', checkedInAt: Date.parse('2020-02-03T10:00:00Z') },

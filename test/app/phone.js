@@ -16,7 +16,7 @@ const cleanUps = [];
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 
 /** Starts the real server for a test file, and gives a function that adds an event to it. */
-export function useServer(tickets) {
+export function withServer(tickets) {
   let server;
   beforeAll(async () => void (server = await startServer()));
   afterAll(() => server.stop());
