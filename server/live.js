@@ -55,6 +55,7 @@ export function attachLive(httpServer, { db, now, isAllowed, onError }) {
   });
 
   io.on('connection', (socket) => {
+    writeBurstsAtOnce(socket.conn);
     // Joins take turns, so that the last one sent is the one that holds.
     let joining = Promise.resolve();
     socket.on('join', (...args) => {
@@ -100,4 +101,17 @@ export function attachLive(httpServer, { db, now, isAllowed, onError }) {
       io.engine.close();
     },
   };
+}
+
+/**
+ * Socket.IO makes one system call for each message, which is most of what a check-in costs when
+ * many doors listen.
+ * @param {Socket['conn']} connection
+ */
+function writeBurstsAtOnce(connection) {
+  const { socket } = connection.request;
+  connection.on('flush', () => {
+    socket.cork();
+    process.nextTick(() => socket.uncork());
+  });
 }

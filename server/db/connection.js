@@ -37,6 +37,9 @@ export function connect(file) {
     // Unlike the journal mode, this is not kept in the file.
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('secure_delete = FAST');
+    // Check-ins touch pages all over a big event. Keep those in memory, and copy them back seldom.
+    sqlite.pragma('cache_size = -48000');
+    sqlite.pragma('wal_autocheckpoint = 10000');
   } catch (error) {
     sqlite.close();
     throw error;

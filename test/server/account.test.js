@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { TOKEN_LIFETIME } from '../../rules/limits.js';
+import { issueToken } from '../../server/access.js';
+import { setOrgActive } from '../../server/db/orgs.js';
+import { findUser, setPassword } from '../../server/db/users.js';
+import { hashPassword, verifyPassword } from '../../server/passwords.js';
+import { GUESS_LIMIT, GUESS_WINDOW } from '../../server/throttle.js';
+import { PASSWORD } from '../support/server.js';
+import { ADA, BOB, client, startApp } from './harness.js';
+
+const { db, dir, url, clock, now, night, phone, stranger } = await startApp();
+
+async function signInAtOnce(count, email, password) {
+  const replies = await Promise.all(
+    Array.from({ length: count }, () => stranger.login(email, password)),
+  );
+  return replies.map(({ status }) => status).sort();
+}
+
+test('signing in gives a token and the user, whatever the case and spaces of the e-mail', async () => {
+  const { scanner, orgId } = await night();
+  const { body } = await stranger.login(`  ${scanner.email.toUpperCase()} `);
+  assert.deepEqual(body.user, { ...scanner, orgId, orgActive: true });
+  assert.equal((await client(url, body).sessions()).status, 200);
+});
+
+test('a wrong password, an unknown account and an inactive one are refused alike', async () => {
+  const { scanner, inactive } = await night();
+  for (const email of [scanner.email, 'nobody@example.com', inactive.email]) {
+    const { status, body } = await stranger.login(email, 'not the password');
+    assert.deepEqual([status, body], [401, { message: 'Wrong e-mail or password' }]);
+  }
+});
+
+test("an inactive organizer's staff learn so with the right password, and get no token", async () => {
+  const { inactive } = await night();
+  const { status, body } = await stranger.login(inactive.email);
+  assert.deepEqual([status, body.token, body.user.orgActive], [200, null, false]);
+});
+
+test('a token lasts 14 days', async () => {
+  const { scanner } = await night();
+  const signedIn = client(url, (await stranger.login(scanner.email)).body);
+  clock.time += TOKEN_LIFETIME - 1;
+  assert.equal((await signedIn.sessions()).status, 200);
+  clock.time += 1;
+  assert.equal((await signedIn.sessions()).status, 401);
+});
+
+test('the data folder holds no token and no password', async () => {
+  const { scanner } = await night();
+  const { token } = (await stranger.login(scanner.email)).body;
+  const stored = Buffer.concat(readdirSync(dir).map((name) => readFileSync(join(dir, name))));
+  assert.deepEqual(
+    [scanner.email, token, PASSWORD].map((text) => stored.includes(text)),
+    [true, false, false],
+  );
+});
+
+test('a password is salted, and matches however its accents are encoded', async () => {
+  const hashes = await Promise.all([1, 2].map(() => hashPassword('caf\u00e9 au lait')));
+  assert.match(hashes[0], /^scrypt\$16384\$8\$5\$/);
+  assert.notEqual(hashes[0], hashes[1]);
+  assert.equal(await verifyPassword('cafe\u0301 au lait', hashes[0]), true);
+});
+
+test('guesses sent at once cannot outrun the throttle, which holds one account only', async () => {
+  const { scanner, lead } = await night();
+  assert.deepEqual(await signInAtOnce(GUESS_LIMIT + 20, scanner.email, 'a wrong guess'), [
+    ...Array(GUESS_LIMIT).fill(401),
+    ...Array(20).fill(429),
+  ]);
+  const { status, headers, body } = await stranger.login(` ${scanner.email.toUpperCase()}`);
+  assert.deepEqual([status, headers.get('retry-after')], [429, '300']);
+  assert.match(body.message, /Try again in 5 min/);
+  assert.equal((await stranger.login(lead.email)).status, 200);
+
+  clock.time += GUESS_WINDOW;
+  assert.equal((await stranger.login(scanner.email)).status, 200);
+});
+
+test('the throttle does not tell which accounts exist', async () => {
+  const statuses = await signInAtOnce(GUESS_LIMIT + 1, 'stranger@example.com', 'a wrong guess');
+  assert.deepEqual(statuses, [...Array(GUESS_LIMIT).fill(401), 429]);
+});
+
+test('many phones can sign in to one account at once', async () => {
+  const { scanner } = await night();
+  assert.deepEqual(await signInAtOnce(30, scanner.email), Array(30).fill(200));
+});
+
+test('a new password ends a lock-out, and a sign-in that the old one had begun', async () => {
+  const { scanner } = await night();
+  const before = await findUser(db, scanner.email);
+  await signInAtOnce(GUESS_LIMIT, scanner.email, 'a wrong guess');
+  await setPassword(db, scanner.id, await hashPassword('a new password'));
+  assert.equal((await stranger.login(scanner.email, 'a new password')).status, 200);
+  assert.equal(await issueToken(db, before, now()), null);
+});
+
+test('signing out ends that token only, however the empty body is labelled', async () => {
+  const { main, scanner } = await night();
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    const other = await phone(scanner);
+    const { status } = await other.call('POST', '/auth/logout', '', { 'content-type': type });
+    assert.deepEqual([status, (await other.sessions()).status], [204, 401]);
+  }
+  assert.equal((await main.sessions()).status, 200);
+});
+
+test('deleting an account removes the person, and leaves tickets checked in', async () => {
+  const { main, side, scanner, lead, orgId, ticket, scans } = await night();
+  await main.validate(ADA.code);
+  await side.validate(BOB.code);
+  await setOrgActive(db, orgId, false);
+  assert.equal((await main.call('DELETE', '/me')).status, 204);
+
+  assert.equal((await stranger.login(scanner.email)).status, 401);
+  for (const table of ['tokens', 'assignments']) {
+    assert.deepEqual(await db.all(`SELECT * FROM ${table} WHERE user_id = ?`, scanner.id), []);
+  }
+  assert.deepEqual(
+    (await scans()).map(({ userId, deviceId }) => [userId, deviceId]),
+    [
+      [null, null],
+      [lead.id, 'phone-1'],
+    ],
+  );
+  assert.equal((await ticket(ADA.code)).checkedInAt, now());
+});
