@@ -20,7 +20,7 @@ const TABS = [
   { name: 'Sessions', icon: 'door-open', screen: Sessions },
   { name: 'Scan', icon: 'line-scan', screen: Scan },
   { name: 'History', icon: 'history', screen: History },
-  { name: 'Status', icon: 'sync-circle', screen: Status },
+  { name: 'Status', icon: 'sync', screen: Status },
 ];
 
 export function Tabs() {

@@ -32,7 +32,7 @@ export function TabsFrame({ navigation, children }) {
       </OnInk>
       {/* However many banners are up, the camera and the card keep most of the screen. */}
       <View style={[styles.banners, keyboardUp && styles.hidden]}>
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView style={styles.scroll} keyboardShouldPersistTaps="handled">
           <Banners onOpenHistory={() => navigation.navigate('History')} />
         </ScrollView>
       </View>
@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: INK },
   bar: { borderBottomWidth: 1, borderColor: INK_LINE },
   banners: { maxHeight: '30%' },
+  scroll: { flexGrow: 0 },
   hidden: { display: 'none' },
 });

@@ -19,7 +19,7 @@ const LIMIT = formatNumber(QUEUE_LIMIT);
 const QUEUE_BANNERS = {
   nearly_full: {
     title: 'The queue is nearly full',
-    detail: `It holds ${LIMIT} scans. Get online soon.`,
+    detail: `Get online soon: it stops at ${LIMIT}.`,
   },
   full: { title: 'The queue is full', detail: 'Get online to go on scanning.' },
 };

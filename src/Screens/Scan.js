@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../component/Button.js';
-import { Scanner } from '../component/camera/Scanner.js';
+import { Camera } from '../component/camera/Camera';
 import { ManualEntry } from '../component/ManualEntry.js';
 import { Message } from '../component/Message.js';
 import { OnInk } from '../component/Themed.js';
@@ -35,7 +35,7 @@ export function Scan({ navigation }) {
     <OnInk style={styles.fill}>
       <View style={styles.fill} onLayout={fitCard}>
         {atDoor ? (
-          current && <Scanner onCodes={onCodes} />
+          current && <Camera onCodes={onCodes} />
         ) : (
           <Message
             icon="line-scan"

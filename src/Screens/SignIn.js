@@ -4,10 +4,10 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, IconButton } from '../component/Button.js';
 import { Field } from '../component/Field.js';
-import { Icon } from '../component/Icon.js';
+import { Logo } from '../component/Logo.js';
 import { Notice } from '../component/Notice.js';
 import { Text } from '../component/Text.js';
-import { COLUMN, GUTTER, SIGNALS } from '../component/theme.js';
+import { COLUMN, GUTTER } from '../component/theme.js';
 import { OnInk } from '../component/Themed.js';
 import { signIn } from '../redux/flows/account.js';
 import { signInSchema } from '../redux/forms.js';
@@ -49,6 +49,7 @@ export function SignIn({ lastEmail }) {
   const lastServer = useAppSelector((state) => state.account.server);
   const [problem, setProblem] = useState(/** @type {SignInProblem | null} */ (null));
   const [passwordShown, setPasswordShown] = useState(false);
+  const page = useRef(/** @type {ScrollView | null} */ (null));
   const email = useRef(/** @type {Input} */ (null));
   const password = useRef(/** @type {Input} */ (null));
 
@@ -72,14 +73,19 @@ export function SignIn({ lastEmail }) {
   return (
     <View style={styles.screen}>
       <OnInk style={{ height: insets.top }} />
-      <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={page}
+        onContentSizeChange={() => problem && page.current?.scrollToEnd()}
+        contentContainerStyle={styles.page}
+        keyboardShouldPersistTaps="handled"
+      >
         <OnInk style={styles.head}>
           <View style={styles.brand}>
-            <Icon name="ticket-confirmation" size={56} color={SIGNALS.admit.fill} />
+            <Logo />
             <Text role="heading" variant="verdictSmall">
               Check-In Scanner
             </Text>
-            <Text tone="muted">Sign in with the details that your organizer gave you.</Text>
+            <Text tone="muted">Use the sign-in from your organizer.</Text>
           </View>
         </OnInk>
         <View style={[styles.form, { paddingBottom: insets.bottom + 24 }]}>

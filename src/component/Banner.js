@@ -19,7 +19,7 @@ import { Touchable } from './Touchable.js';
  */
 
 /**
- * A strip of two lines. Paper's own banner is too tall for three to share a screen with the camera.
+ * A low strip. Paper's own banner is too tall for three to share a screen with the camera.
  * @param {BannerProps} props
  */
 export function Banner({ signal, icon, title, detail, testID, progress, onPress, onDismiss }) {
@@ -31,7 +31,7 @@ export function Banner({ signal, icon, title, detail, testID, progress, onPress,
         <Body testID={testID} onPress={onPress} style={[styles.body, { backgroundColor: fill }]}>
           <Icon name={icon} size={22} color={on} />
           <View style={styles.words}>
-            <Text variant="label" color={on} maxFontSizeMultiplier={BAR_SCALE} numberOfLines={1}>
+            <Text variant="label" color={on} maxFontSizeMultiplier={BAR_SCALE} numberOfLines={2}>
               {title}
             </Text>
             <Text variant="detail" color={on} maxFontSizeMultiplier={BAR_SCALE}>

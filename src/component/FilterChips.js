@@ -1,16 +1,16 @@
-import { Platform, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from 'react-native-paper';
-import { COLUMN, GUTTER, RADIUS, themedStyles, TYPE, useColors } from './theme.js';
+import { TAB_ROLE } from './TabBar.js';
+import { COLUMN, GUTTER, RADIUS, TYPE, useColors } from './theme.js';
 
 /**
  * @template {string} T
  * @param {{labels: Record<T, string>, selected: T, onSelect: (value: T) => void}} props
  */
 export function FilterChips({ labels, selected, onSelect }) {
-  const styles = useStyles();
   const colors = useColors();
   return (
-    <View style={styles.chips}>
+    <View role="tablist" aria-label="Filter" style={styles.chips}>
       {
         /** @type {T[]} */ (Object.keys(labels)).map((value) => {
           const on = value === selected;
@@ -21,10 +21,7 @@ export function FilterChips({ labels, selected, onSelect }) {
               compact
               selected={on}
               showSelectedCheck={false}
-              // In a browser Paper's chip does not tell a screen reader that it is selected.
-              accessibilityLabel={
-                on && Platform.OS === 'web' ? `${labels[value]}, selected` : undefined
-              }
+              accessibilityRole={TAB_ROLE}
               maxFontSizeMultiplier={TYPE.heading.maxScale}
               onPress={() => onSelect(value)}
               style={[styles.chip, { backgroundColor: on ? colors.text : colors.wash }]}
@@ -39,7 +36,7 @@ export function FilterChips({ labels, selected, onSelect }) {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   chips: {
     ...COLUMN,
     flexDirection: 'row',
@@ -48,14 +45,14 @@ const useStyles = themedStyles(() => ({
     paddingHorizontal: GUTTER,
     paddingVertical: 8,
   },
-  chip: { flexGrow: 1, minWidth: 48, borderRadius: RADIUS },
+  chip: { borderRadius: RADIUS },
   label: {
-    flexGrow: 1,
+    minWidth: 36,
     marginVertical: 14,
-    marginLeft: 5,
-    marginRight: 5,
+    marginLeft: 6,
+    marginRight: 6,
     fontFamily: 'System',
     fontWeight: '600',
     textAlign: 'center',
   },
-}));
+});

@@ -35,10 +35,11 @@ export function ManualEntry({ schema, onCode, active }) {
 
   // Formik's own submit is asynchronous, and a reader's next keystrokes would get in before it.
   function submit() {
-    const code = line.take().trim();
+    const text = line.take();
+    if (!text) return;
+    const code = text.trim();
     // Cleared after an error too, or a reader's next code would be added to the bad one.
     form.resetForm();
-    if (!code) return;
     try {
       schema.validateSync({ code });
     } catch (error) {
@@ -46,7 +47,7 @@ export function ManualEntry({ schema, onCode, active }) {
       form.setFieldError('code', `${quoted(code)} was not checked. ${message}`);
       return;
     }
-    onCode(code);
+    if (code) onCode(code);
   }
 
   return (

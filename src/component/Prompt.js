@@ -11,7 +11,7 @@ export function Prompt({ title, detail, children }) {
   const styles = useStyles();
   return (
     <View testID="prompt" style={styles.dock}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
         <Announced text={`${title}. ${detail}`} style={styles.words}>
           <Text role="heading" variant="heading">
             {title}
@@ -26,11 +26,12 @@ export function Prompt({ title, detail, children }) {
 
 const useStyles = themedStyles((colors) => ({
   dock: {
-    maxHeight: '85%',
+    maxHeight: '100%',
     borderTopWidth: 2,
     borderColor: colors.text,
     backgroundColor: colors.wash,
   },
+  scroll: { flexGrow: 0 },
   content: { ...COLUMN, gap: 8, padding: GUTTER },
   words: { gap: 4, marginBottom: 4 },
 }));

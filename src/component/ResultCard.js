@@ -5,7 +5,7 @@ import { Announced } from './Announced';
 import { Icon } from './Icon.js';
 import { describeFirstScan, RESULTS, titleOf } from './results.js';
 import { Text } from './Text.js';
-import { BAR_SCALE, COLUMN, GUTTER, RADIUS, SIGNALS } from './theme.js';
+import { BAR_SCALE, COLUMN, GUTTER, SIGNALS } from './theme.js';
 import { Touchable } from './Touchable.js';
 
 /**
@@ -17,6 +17,8 @@ import { Touchable } from './Touchable.js';
  * @property {string} [ticketType]
  * @property {import('../../rules/api.js').FirstScan} [firstScan]
  */
+
+const COMPACT_SCALE = 1.15;
 
 /** A small jump on arrival, so that two equal cards in a row are seen as two. */
 function useArrival() {
@@ -44,15 +46,16 @@ export function ResultCard({ card, now, compact, onClose }) {
       : look.advice?.(eventName);
   const spoken = [titleOf(look), holderName, ticketType, advice].filter(Boolean).join('. ');
   const arrival = useArrival();
+  const scale = compact ? COMPACT_SCALE : BAR_SCALE;
 
   return (
     <Announced text={spoken} style={styles.slot}>
-      <Surface mode="flat" elevation={0} style={[styles.surface, arrival]}>
+      <Surface mode="flat" elevation={0} style={arrival}>
         <Touchable
           testID="result-card"
           accessibilityHint="Closes the card"
           onPress={onClose}
-          style={[styles.card, compact ? styles.compact : styles.roomy, { backgroundColor: fill }]}
+          style={[compact ? styles.compact : styles.roomy, { backgroundColor: fill }]}
         >
           <View style={styles.verdict}>
             <Icon name={look.icon} size={compact ? 36 : 52} color={on} />
@@ -71,7 +74,7 @@ export function ResultCard({ card, now, compact, onClose }) {
                 <Text
                   variant={compact ? 'heading' : 'title'}
                   color={on}
-                  maxFontSizeMultiplier={BAR_SCALE}
+                  maxFontSizeMultiplier={scale}
                   numberOfLines={compact && advice ? 1 : 2}
                 >
                   {holderName}
@@ -81,7 +84,7 @@ export function ResultCard({ card, now, compact, onClose }) {
                 <Text
                   variant={compact ? 'strong' : 'heading'}
                   color={on}
-                  maxFontSizeMultiplier={BAR_SCALE}
+                  maxFontSizeMultiplier={scale}
                   numberOfLines={1}
                 >
                   {ticketType}
@@ -90,11 +93,11 @@ export function ResultCard({ card, now, compact, onClose }) {
             </View>
           )}
           {!!advice && (
-            <View style={[styles.stub, { borderColor: on }]}>
+            <View style={!compact && [styles.stub, { borderColor: on }]}>
               <Text
                 variant={compact ? 'strong' : 'heading'}
                 color={on}
-                maxFontSizeMultiplier={BAR_SCALE}
+                maxFontSizeMultiplier={scale}
                 numberOfLines={4}
               >
                 {advice}
@@ -108,12 +111,17 @@ export function ResultCard({ card, now, compact, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  slot: { ...COLUMN, flexShrink: 1, padding: 8, paddingBottom: 0 },
-  surface: { flexShrink: 1 },
-  card: { flexShrink: 1, overflow: 'hidden', borderRadius: RADIUS },
-  roomy: { minHeight: 180, justifyContent: 'center', gap: 12, padding: GUTTER + 4 },
-  compact: { gap: 6, padding: 12 },
+  // Short of room, the card loses its last line and never the verdict.
+  slot: { ...COLUMN, flexShrink: 1, overflow: 'hidden' },
+  roomy: { minHeight: 208, justifyContent: 'center', gap: 12, padding: GUTTER + 4 },
+  compact: {
+    minHeight: 132,
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   word: { flex: 1 },
-  stub: { borderTopWidth: 1, paddingTop: 8 },
+  stub: { borderTopWidth: 1, paddingTop: 12 },
 });

@@ -40,7 +40,7 @@ export function ScanRow({ name, look, time, syncState, onPress }) {
       <ResultMark look={look} />
       <View style={styles.words}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={1} style={styles.name}>
+          <Text variant="strong" numberOfLines={2} style={styles.name}>
             {name}
           </Text>
           <Text variant="detail" tone="muted">

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { dotted, formatSpan } from './format.js';
+import { formatSpan } from './format.js';
 import { Icon } from './Icon.js';
 import { Tag } from './Tag.js';
 import { Text } from './Text.js';
@@ -29,6 +29,7 @@ export function SessionRow({ door, status, now, active, opening, onPress }) {
   const styles = useStyles();
   const { session, event, isLead } = door;
   const open = status === 'open';
+  const hours = formatSpan(session.opensAt, session.closesAt, event.timezone, now);
   return (
     <Touchable
       testID={`session-${session.id}`}
@@ -41,9 +42,9 @@ export function SessionRow({ door, status, now, active, opening, onPress }) {
         <Text variant="title" tone={open ? 'text' : 'muted'}>
           {session.doorLabel}
         </Text>
-        <Text tone={open ? 'text' : 'muted'}>{dotted(event.name, event.venueLabel)}</Text>
+        <Text tone={open ? 'text' : 'muted'}>{event.name}</Text>
         <Text variant="detail" tone="muted">
-          {formatSpan(session.opensAt, session.closesAt, event.timezone, now)}
+          {event.venueLabel ? `${event.venueLabel} · ${hours}` : hours}
         </Text>
         <View style={styles.tags}>
           <Tag {...STATUS_TAGS[status]} />

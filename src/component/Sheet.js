@@ -1,4 +1,12 @@
-import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from './Button.js';
@@ -11,17 +19,20 @@ import { COLUMN, GUTTER, RADIUS, SCRIM, themedStyles } from './theme.js';
 export function Sheet({ label, onClose, children }) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const sheet = (
-    <View style={[styles.layer, { paddingTop: top + 40 }]} onAccessibilityEscape={onClose}>
+    <View style={styles.layer} onAccessibilityEscape={onClose}>
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <Surface testID="sheet" mode="flat" elevation={0} style={styles.sheet}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-        <View style={{ padding: GUTTER, paddingBottom: GUTTER + bottom }}>
-          <Button kind="main" label="Close" onPress={onClose} />
-        </View>
-      </Surface>
+      <View testID="sheet" style={COLUMN}>
+        <Surface mode="flat" elevation={0} style={[styles.sheet, { maxHeight: height - top - 48 }]}>
+          <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          <View style={[styles.foot, { paddingBottom: GUTTER + bottom }]}>
+            <Button kind="main" label="Close" onPress={onClose} />
+          </View>
+        </Surface>
+      </View>
     </View>
   );
   // A phone's stack makes the screen modal. In a browser this adds Escape and keeps the focus in.
@@ -37,11 +48,11 @@ export function Sheet({ label, onClose, children }) {
 const useStyles = themedStyles((colors) => ({
   layer: { flex: 1, justifyContent: 'flex-end', backgroundColor: SCRIM },
   sheet: {
-    ...COLUMN,
-    flexShrink: 1,
     borderTopLeftRadius: 2 * RADIUS,
     borderTopRightRadius: 2 * RADIUS,
     backgroundColor: colors.ground,
   },
-  content: { gap: 12, padding: GUTTER, paddingBottom: 0 },
+  scroll: { flexGrow: 0 },
+  content: { gap: 12, padding: GUTTER },
+  foot: { padding: GUTTER, borderTopWidth: 1, borderColor: colors.line },
 }));

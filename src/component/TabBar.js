@@ -2,9 +2,12 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { COLUMN, INK_LINE, WHITE } from './theme.js';
+import { COLUMN, INK_LINE, RADIUS, WHITE } from './theme.js';
 import { OnInk } from './Themed.js';
 import { Touchable } from './Touchable.js';
+
+/** VoiceOver has no trait for a tab. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** @typedef {{name: string, icon: import('./Icon.js').IconName}} Tab */
 
@@ -21,13 +24,14 @@ export function TabBar({ tabs, current, onSelect }) {
             <Touchable
               key={name}
               testID={`tab-${name.toLowerCase()}`}
-              // VoiceOver has no trait for a tab.
-              role={Platform.OS === 'ios' ? 'button' : 'tab'}
+              role={TAB_ROLE}
               aria-selected={selected}
               onPress={() => onSelect(name)}
-              style={[styles.tab, selected && styles.selected]}
+              style={styles.tab}
             >
-              <Icon name={icon} tone={tone} />
+              <View style={[styles.mark, selected && styles.selected]}>
+                <Icon name={icon} size={22} tone={selected ? 'ground' : 'muted'} />
+              </View>
               <Text variant={selected ? 'label' : 'detail'} tone={tone} maxFontSizeMultiplier={1.2}>
                 {name}
               </Text>
@@ -41,14 +45,8 @@ export function TabBar({ tabs, current, onSelect }) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: INK_LINE },
-  tabs: { ...COLUMN, flexDirection: 'row', marginTop: -1 },
-  tab: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingVertical: 6,
-    borderTopWidth: 3,
-    borderColor: 'transparent',
-  },
-  selected: { borderColor: WHITE },
+  tabs: { ...COLUMN, flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 4 },
+  mark: { paddingHorizontal: 15, paddingVertical: 3, borderRadius: RADIUS },
+  selected: { backgroundColor: WHITE },
 });

@@ -66,9 +66,3 @@ export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+$)/
  * @param {string} noun
  */
 export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-
-/**
- * Joins the parts that are there.
- * @param {(string | false | null | undefined)[]} parts
- */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

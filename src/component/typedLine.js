@@ -4,14 +4,16 @@ const READER_PACE = 500;
 /**
  * The text typed since the last Enter.
  *
- * A phone refuses to clear a field that has had more keystrokes meanwhile, so behind a fast reader
- * the next change still begins with the line already taken. That part is dropped here.
+ * A phone refuses to rewrite a field that has had more keystrokes meanwhile, so behind a fast reader
+ * the next change may still begin with text that was already taken. That part is dropped here.
  * @param {{clearsLate: boolean}} field
  */
 export function createTypedLine({ clearsLate }) {
   let fieldText = '';
-  let taken = '';
-  let takenSeenAt = 0;
+  let line = '';
+  /** @type {string[]} What the field may still begin with, longest first. */
+  let leftovers = [];
+  let lastKeyAt = 0;
 
   return {
     /**
@@ -19,21 +21,19 @@ export function createTypedLine({ clearsLate }) {
      * @returns {string} What it should hold.
      */
     change(text) {
-      const stillThere =
-        clearsLate &&
-        performance.now() - takenSeenAt < READER_PACE &&
-        text.length > fieldText.length &&
-        text.startsWith(taken);
-      if (stillThere) takenSeenAt = performance.now();
-      else taken = '';
+      if (performance.now() - lastKeyAt > READER_PACE) leftovers = [];
+      leftovers = leftovers.filter((old) => text.length > old.length && text.startsWith(old));
+      lastKeyAt = performance.now();
       fieldText = text;
-      return text.slice(taken.length);
+      line = text.slice(leftovers[0]?.length);
+      return line;
     },
     take() {
-      const line = fieldText.slice(taken.length);
-      taken = fieldText;
-      takenSeenAt = performance.now();
-      return line;
+      const taken = line;
+      if (taken && clearsLate) leftovers = [fieldText, taken];
+      lastKeyAt = performance.now();
+      line = '';
+      return taken;
     },
   };
 }

@@ -11,12 +11,13 @@ function noteCards() {
     const card = document.querySelector('[data-testid="result-card"]');
     if (!card || seen.has(card)) return;
     seen.add(card);
-    window.cards.push({
-      at: performance.now(),
+    const note = {
       text: card.innerText,
       fill: getComputedStyle(card).backgroundColor,
       announced: card.closest('[role="alert"]') !== null,
-    });
+    };
+    window.cards.push(note);
+    requestAnimationFrame(() => (note.drawnAt = performance.now()));
   }).observe(document, { childList: true, subtree: true });
 }
 

@@ -22,14 +22,17 @@ export const eventTime = (time) =>
     minute: '2-digit',
   });
 
-/**
- * A suite with one real server and one browser. Each test makes its own event and phones.
- * @param {string} name
- * @param {(venue: object) => void} defineTests
- */
-export function describeInBrowser(name, defineTests) {
+/** A real server and a browser, with ways to add events and phones. Call `open` first. */
+export function createVenue() {
   const phones = [];
   const venue = {
+    /** @param {Parameters<typeof launchBrowser>[0]} [camera] */
+    async open(camera) {
+      venue.browser = await launchBrowser(camera);
+      venue.server = await startServer();
+    },
+    close: () => Promise.all([venue.browser?.close(), venue.server?.stop()]),
+    closePhones: () => Promise.all(phones.splice(0).map(({ context }) => context.close())),
     addEvent: (options) =>
       venue.server.addEvent({ tickets: TICKETS, timezone: TIMEZONE, ...options }),
     async phone({ browser = venue.browser, ...options } = {}) {
@@ -50,13 +53,20 @@ export function describeInBrowser(name, defineTests) {
         .map(({ code }) => code),
   };
 
+  return venue;
+}
+
+/**
+ * A suite with one venue. Each test makes its own event and phones.
+ * @param {string} name
+ * @param {(venue: ReturnType<typeof createVenue>) => void} defineTests
+ */
+export function describeInBrowser(name, defineTests) {
   describe(name, { skip: skipWithoutBrowser }, () => {
-    before(async () => {
-      venue.browser = await launchBrowser();
-      venue.server = await startServer();
-    });
-    afterEach(() => Promise.all(phones.splice(0).map(({ context }) => context.close())));
-    after(() => Promise.all([venue.browser?.close(), venue.server?.stop()]));
+    const venue = createVenue();
+    before(() => venue.open());
+    afterEach(venue.closePhones);
+    after(venue.close);
     defineTests(venue);
   });
 }

@@ -1,3 +1,4 @@
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
@@ -8,6 +9,7 @@ import {
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { Button } from '../Button.js';
 import { CameraHelp } from './CameraHelp.js';
+import { useForeground } from './useForeground.js';
 import { Viewfinder } from './Viewfinder.js';
 
 /**
@@ -19,21 +21,26 @@ const FORMATS = ['qr-code', 'code-128', 'pdf-417'];
 /** The device is undefined while cameras are being listed, and for good if there is none. */
 const DEVICE_PATIENCE = 5000;
 
-/** Android's permission dialog backgrounds the app, so asking on each mount would never end. */
-let asked = false;
+/** @typedef {{onCodes: (texts: string[]) => void}} CameraProps Called for each frame with codes. */
 
-/** @param {import('./Scanner.js').ScannerProps} props */
+/**
+ * Reads codes and keeps the screen awake. The library reads the permission again on each return.
+ * @param {CameraProps} props
+ */
 export function Camera({ onCodes }) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const [failed, setFailed] = useState(false);
+  const inView = useForeground();
+  // A camera that failed gets another try when the user comes back.
+  if (failed && !inView) setFailed(false);
+  useKeepAwake();
 
   useEffect(() => {
-    if (!canRequestPermission || asked) return;
-    asked = true;
-    requestPermission().catch(() => setFailed(true));
+    if (canRequestPermission) requestPermission().catch(() => setFailed(true));
   }, [canRequestPermission, requestPermission]);
 
-  if (hasPermission && !failed) return <Preview onCodes={onCodes} onFailed={setFailed} />;
+  if (hasPermission && !failed)
+    return <Preview active={inView} onCodes={onCodes} onFailed={setFailed} />;
   return (
     <CameraHelp problem={hasPermission ? 'failed' : 'denied'}>
       <Button
@@ -47,8 +54,8 @@ export function Camera({ onCodes }) {
   );
 }
 
-/** @param {import('./Scanner.js').ScannerProps & {onFailed: (failed: true) => void}} props */
-function Preview({ onCodes, onFailed }) {
+/** @param {CameraProps & {active: boolean, onFailed: (failed: true) => void}} props */
+function Preview({ active, onCodes, onFailed }) {
   const device = useCameraDevice('back');
   const onError = () => onFailed(true);
   const output = useBarcodeScannerOutput({
@@ -68,7 +75,7 @@ function Preview({ onCodes, onFailed }) {
     <>
       {device && (
         <VisionCamera
-          isActive
+          isActive={active}
           device={device}
           outputs={[output]}
           allowHapticsAndSystemSoundsPlayback

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Button } from '../Button.js';
 import { CameraHelp } from './CameraHelp.js';
 import { readCamera } from './readCamera.web.js';
+import { useForeground } from './useForeground.js';
 import { Viewfinder } from './Viewfinder.js';
 
 /** A page cannot open the browser's settings, so the button says where they are. */
@@ -11,12 +12,29 @@ const SETTINGS_STEPS =
 /** @type {import('react').CSSProperties} */
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
-/** @param {import('./Scanner.js').ScannerProps} props */
+/** @typedef {import('./Camera.js').CameraProps} CameraProps */
+
+/**
+ * Starts afresh on each return to the page, so a permission given meanwhile is seen.
+ * @param {CameraProps} props
+ */
 export function Camera({ onCodes }) {
+  return useForeground() && <CameraInView onCodes={onCodes} />;
+}
+
+/** @param {CameraProps} props */
+function CameraInView({ onCodes }) {
   const [problem, setProblem] = useState(
     /** @type {import('./CameraHelp.js').CameraProblem | null} */ (null),
   );
   const [showSteps, setShowSteps] = useState(false);
+
+  useEffect(() => {
+    const awake = navigator.wakeLock?.request('screen').catch(() => null);
+    return () => {
+      awake?.then((lock) => lock?.release());
+    };
+  }, []);
 
   useEffect(() => {
     const unmounted = new AbortController();
@@ -54,7 +72,7 @@ export function Camera({ onCodes }) {
 }
 
 /**
- * @param {import('./Scanner.js').ScannerProps & {
+ * @param {CameraProps & {
  *   onProblem: (problem: import('./CameraHelp.js').CameraProblem) => void}} props
  */
 function Preview({ onCodes, onProblem }) {

@@ -1,6 +1,6 @@
 import { Message } from '../Message.js';
 
-const TITLES = { denied: 'Allow the camera', failed: 'The camera did not start' };
+const TITLES = { denied: 'Allow the camera', failed: 'The camera is not working' };
 
 /** @typedef {keyof typeof TITLES} CameraProblem */
 

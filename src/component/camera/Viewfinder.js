@@ -17,22 +17,23 @@ const CORNERS = [
 export function Viewfinder({ starting }) {
   return (
     <View style={styles.layer}>
+      <Text variant="label" color={WHITE} maxFontSizeMultiplier={BAR_SCALE} style={styles.hint}>
+        {starting ? 'Starting the camera…' : 'Hold a ticket’s code in view'}
+      </Text>
       <View style={styles.frame}>
         {CORNERS.map((corner, index) => (
           <View key={index} style={[styles.corner, corner]} />
         ))}
       </View>
-      <Text variant="label" color={WHITE} maxFontSizeMultiplier={BAR_SCALE} style={styles.hint}>
-        {starting ? 'Starting the camera…' : 'Hold a ticket’s code in view'}
-      </Text>
+
       <View style={styles.rest} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12, paddingVertical: 24 },
-  frame: { flex: 4, width: '72%', maxWidth: 360, maxHeight: 280 },
+  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12, paddingTop: 12 },
+  frame: { flex: 3, width: '72%', maxWidth: 360, maxHeight: 280 },
   corner: { position: 'absolute', width: 32, height: 32, borderColor: WHITE },
   hint: {
     overflow: 'hidden',
@@ -41,5 +42,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: SCRIM,
   },
-  rest: { flex: 1, maxHeight: 160 },
+  rest: { flex: 2, maxHeight: 220 },
 });

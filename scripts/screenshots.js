@@ -1,0 +1,79 @@
+/**
+ * Photographs every screen and state into screenshots/, one sheet each, and redraws docs/cards.png.
+ * Run `npm run build` first.
+ */
+/* global document, getComputedStyle, window */
+import { mkdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { tour } from '../test/browser/tour.js';
+import { createVenue } from '../test/browser/venue.js';
+import { writeVideo } from '../test/browser/video.js';
+
+const FOLDER = 'screenshots';
+const SMALL = { width: 320, height: 568 };
+const USUAL = { width: 390, height: 760 };
+const VARIANTS = [
+  { viewport: SMALL, colorScheme: 'light', textScale: 2 },
+  { viewport: SMALL, colorScheme: 'light', textScale: 1 },
+  { viewport: SMALL, colorScheme: 'dark', textScale: 1 },
+  { viewport: USUAL, colorScheme: 'dark', textScale: 1 },
+  { viewport: USUAL, colorScheme: 'light', textScale: 1 },
+];
+const README_CARDS = ['card-admit', 'card-duplicate', 'card-refunded'];
+
+/** Runs in the page. Grows text as a phone's setting would, up to each text's own limit. */
+function scaleText(scale) {
+  const limitOf = (element) => {
+    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
+    for (fiber = fiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
+      const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
+      if (limit) return limit;
+    }
+    return 1;
+  };
+  for (const undo of window.undoScale?.splice(0) ?? []) undo();
+  if (scale === 1) return;
+  window.undoScale = [...document.querySelectorAll('[dir="auto"]')].map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    const factor = Math.min(scale, limitOf(element));
+    const grown = [fontSize, lineHeight].map((size) => `${parseFloat(size) * factor}px`);
+    const old = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
+    Object.assign(element.style, { fontSize: grown[0], lineHeight: grown[1] });
+    return () => Object.assign(element.style, old);
+  });
+}
+
+async function saveSideBySide(sheet, pictures, path, background) {
+  const images = pictures.map(
+    (png) => `<img src="data:image/png;base64,${png.toString('base64')}">`,
+  );
+  const row = `display:inline-flex;align-items:start;gap:12px;background:${background}`;
+  await sheet.setContent(`<div style="${row}">${images.join('')}</div>`);
+  await sheet.locator('div').screenshot({ path, omitBackground: true });
+}
+
+rmSync(FOLDER, { recursive: true, force: true });
+mkdirSync(FOLDER);
+const venue = createVenue();
+await venue.open({ video: writeVideo(join(FOLDER, 'camera.y4m'), [[]]) });
+try {
+  const sheet = await venue.browser.newPage({ viewport: { width: 1900, height: 800 } });
+  const cards = [];
+  await tour(venue, async (name, { page }) => {
+    const pictures = [];
+    for (const { viewport, colorScheme, textScale } of VARIANTS) {
+      await page.setViewportSize(viewport);
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(150);
+      await page.evaluate(scaleText, textScale);
+      await page.waitForTimeout(50);
+      pictures.push(await page.screenshot());
+      await page.evaluate(scaleText, 1);
+    }
+    await saveSideBySide(sheet, pictures, join(FOLDER, `${name}.png`), '#888');
+    if (README_CARDS.includes(name)) cards.push(pictures.at(-1));
+  });
+  await saveSideBySide(sheet, cards, 'docs/cards.png', 'none');
+} finally {
+  await venue.close();
+}

@@ -1,1 +1,0 @@
-export { useKeepAwake as useScreenAwake } from '@sayem314/react-native-keep-awake';

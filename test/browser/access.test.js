@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import axe from 'axe-core';
+import { tour } from './tour.js';
+import { describeInBrowser } from './venue.js';
+
+/** Runs in the page. */
+async function axeFindings() {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`));
+}
+
+/** Runs in the page. */
+function layoutFindings() {
+  const all = (selector) => [...document.querySelectorAll(selector)];
+  const shown = (selector) => all(selector).filter((node) => node.offsetParent);
+  const nameOf = (node) => node.dataset.testid ?? node.ariaLabel ?? node.innerText;
+  const isCovered = (node) => {
+    const { x, y, width, height } = node.getBoundingClientRect();
+    return !node.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  };
+  const controls = shown('button, input, [role="tab"]');
+  const ids = all('[data-testid]')
+    .map(nameOf)
+    .filter((id) =>
+      /^(result-card|code-input|queue-count|connection-badge|conflict-banner|sync-now|sign-out|tab-.*)$/.test(
+        id,
+      ),
+    );
+  const mustStayFree = all('[role="dialog"]').length
+    ? []
+    : shown('[data-testid="code-input"], [data-testid="result-card"], [role="tab"]');
+  return [
+    ...controls
+      .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 48)
+      .map((node) => `under 48 dp: ${nameOf(node)}`),
+    ...shown('[dir="auto"]')
+      .filter((node) => node.getBoundingClientRect().right > innerWidth)
+      .map((node) => `off the screen: ${nameOf(node)}`),
+    ...mustStayFree.filter(isCovered).map((node) => `covered: ${nameOf(node)}`),
+    ...ids.filter((id, index) => ids.indexOf(id) !== index).map((id) => `drawn twice: ${id}`),
+  ];
+}
+
+describeInBrowser('every screen and state, at 320 dp', (venue) => {
+  it('has no serious axe finding, light or dark, and keeps its controls in reach', async () => {
+    const findings = [];
+    await tour(venue, async (name, { page }) => {
+      await page.setViewportSize({ width: 320, height: 568 });
+      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+      for (const colorScheme of ['dark', 'light']) {
+        await page.emulateMedia({ colorScheme });
+        await page.evaluate(
+          () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+        );
+        const found = [
+          ...(await page.evaluate(axeFindings)),
+          ...(await page.evaluate(layoutFindings)),
+        ];
+        findings.push(...found.map((finding) => `${name}, ${colorScheme}: ${finding}`));
+      }
+    });
+    assert.deepEqual(findings, []);
+  });
+});

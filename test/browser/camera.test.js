@@ -1,0 +1,153 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { it } from 'node:test';
+import { launchBrowser } from '../support/browser.js';
+import { makeTempDir, removeDir } from '../support/server.js';
+import { describeInBrowser, eventTime } from './venue.js';
+import { writeVideo } from './video.js';
+
+const ZOE = 'q7hd3kx9mv2tc8wn5rb4zy6fp3ju9eas';
+const CREW = '=Vm4+c8/Rk2TnY5dGlja2V0Zml4dHVyZQ';
+
+/** Runs in the page. Keeps every camera track and wake lock that the app is given. */
+function watchDevices() {
+  Object.assign(window, { tracks: [], locks: [] });
+  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (wanted) => {
+    const stream = await open(wanted);
+    window.tracks.push(...stream.getTracks());
+    return stream;
+  };
+  navigator.wakeLock.request = async () => {
+    const lock = { held: true, release: () => (lock.held = false) };
+    window.locks.push(lock);
+    return lock;
+  };
+}
+
+describeInBrowser('the camera in a browser', (venue) => {
+  /** Options for a phone whose camera sees these codes, held steady. */
+  async function cameraOn(t, codes) {
+    const folder = makeTempDir();
+    const browser = await launchBrowser({ video: writeVideo(join(folder, 'codes.y4m'), [codes]) });
+    t.after(async () => {
+      await browser.close();
+      removeDir(folder);
+    });
+    return { browser, permissions: ['camera'] };
+  }
+
+  async function importedEvent() {
+    const event = await venue.addEvent({ tickets: [] });
+    await venue.server.checkin('import', event.eventId, 'test/fixtures/pretix.csv');
+    return event;
+  }
+
+  for (const format of ['qr', 'code128', 'pdf417']) {
+    it(`reads an imported ticket as ${format}: green, then amber at a second door`, async (t) => {
+      const event = await importedEvent();
+      const camera = await cameraOn(t, [{ format, text: ZOE }]);
+      const main = await venue.door(event, camera);
+      const [first] = await main.cards(1);
+      assert.equal(first.colour, 'green');
+      assert.match(first.text, /Admit\s+Zoë Lindqvist\s+Standard/);
+      await main.context.close();
+
+      const side = await venue.door(event, { ...camera, sessionId: event.sideDoor });
+      const [second] = await side.cards(1);
+      const { checkedInAt } = await venue.server.ticket(event.eventId, ZOE);
+      assert.equal(second.colour, 'amber');
+      assert.ok(second.text.includes(`${eventTime(checkedInAt)} at Main door`), second.text);
+    });
+  }
+
+  it('decides two codes on one sheet, each once and as exact text', async (t) => {
+    const event = await importedEvent();
+    const sheet = [`EV:${event.eventId}|${ZOE}`, CREW].map((text) => ({ format: 'qr', text }));
+    const phone = await venue.door(event, await cameraOn(t, sheet));
+    await phone.cards(2);
+    await phone.id('result-card').waitFor({ state: 'detached' });
+    assert.deepEqual(
+      (await phone.cards()).map(({ colour }) => colour),
+      ['green', 'green'],
+    );
+    assert.deepEqual(
+      await venue
+        .checkedIn(event)
+        .then((codes) => codes.filter((code) => [ZOE, CREW].includes(code))),
+      [CREW, ZOE],
+    );
+  });
+
+  it('does not dress control characters up as a ticket code', async (t) => {
+    const event = await venue.addEvent({ tickets: [{ code: 'ABC<GS>123' }] });
+    const phone = await venue.door(
+      event,
+      await cameraOn(t, [{ format: 'qr', text: 'ABC\x1d123' }]),
+    );
+    assert.match((await phone.cards(1))[0].text, /Unknown ticket.*Spring Gala/s);
+  });
+
+  it('reads codes after a reload with no network, having called no other host', async (t) => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event, await cameraOn(t, [{ format: 'qr', text: 'ADA-0001' }]));
+    await phone.cards(1);
+    await phone.isInstalled();
+    assert.deepEqual(phone.errors, []);
+
+    await phone.setOnline(false);
+    await (await phone.context.newCDPSession(phone.page)).send('Network.clearBrowserCache');
+    await phone.page.reload();
+    assert.equal((await phone.cards(1))[0].colour, 'amber');
+    assert.equal(
+      await phone.page.evaluate(
+        async () => (await document.fonts.load('24px MaterialDesignIcons')).length,
+      ),
+      1,
+    );
+    const hosts = new Set(phone.requests.map((url) => new URL(url).host));
+    assert.deepEqual([...hosts], [new URL(venue.server.url).host]);
+  });
+
+  it('runs the camera and keeps the screen awake on Scan only', async () => {
+    const phone = await venue.door(await venue.addEvent(), {
+      permissions: ['camera'],
+      prepare: watchDevices,
+    });
+    const running = (count) =>
+      phone.page.waitForFunction(
+        (wanted) =>
+          window.tracks.filter((track) => track.readyState === 'live').length === wanted &&
+          window.locks.filter((lock) => lock.held).length === wanted,
+        count,
+      );
+    await running(1);
+    await phone.tap('tab-history');
+    await running(0);
+    await phone.tap('tab-scan');
+    await running(1);
+  });
+
+  it('starts by itself once permission is given', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await phone.sees('Allow the camera');
+    await phone.context.grantPermissions(['camera']);
+    await phone.sees('Hold a ticket’s code in view');
+  });
+
+  it('explains a camera that is taken away, and tries again', async () => {
+    const phone = await venue.door(await venue.addEvent(), {
+      permissions: ['camera'],
+      prepare: watchDevices,
+    });
+    await phone.sees('Hold a ticket’s code in view');
+    await phone.page.evaluate(() => {
+      window.tracks[0].stop();
+      window.tracks[0].dispatchEvent(new Event('ended'));
+    });
+    await phone.sees('The camera is not working');
+    await phone.id('camera-settings').waitFor();
+    await phone.press('Try again');
+    await phone.sees('Hold a ticket’s code in view');
+  });
+});

@@ -1,0 +1,57 @@
+import { writeFileSync } from 'node:fs';
+import bwipjs from 'bwip-js';
+
+export const WIDTH = 1280;
+export const HEIGHT = 720;
+const [INK, PAPER, TABLE] = [40, 215, 90];
+const MARGIN = 40;
+
+/** The encoder's name for each format, and the pixels that a module takes. */
+const FORMATS = { qr: ['qrcode', 7], code128: ['code128', 3], pdf417: ['pdf417', 3] };
+
+/** A barcode as rows of dark and light modules. */
+function modulesOf({ format, text }) {
+  const [{ sbs, pixs, pixx }] = bwipjs.raw(FORMATS[format][0], text, {});
+  if (sbs) return Array(50).fill(sbs.flatMap((width, bar) => Array(width).fill(1 - (bar % 2))));
+  const rows = Array.from({ length: pixs.length / pixx }, (_, y) =>
+    pixs.slice(y * pixx, (y + 1) * pixx),
+  );
+  return format === 'pdf417' ? rows.flatMap((row) => [row, row, row]) : rows;
+}
+
+/** The brightness of each pixel: printed codes side by side, with a sensor's grain. */
+export function picture(codes) {
+  const luma = Buffer.alloc(WIDTH * HEIGHT, TABLE);
+  for (const [place, code] of codes.entries()) {
+    const modules = modulesOf(code);
+    const scale = FORMATS[code.format][1];
+    const [width, height] = [modules[0].length * scale, modules.length * scale];
+    const left = Math.round((WIDTH * (place + 0.5)) / codes.length - width / 2);
+    const top = Math.round((HEIGHT - height) / 2);
+    for (let y = -MARGIN; y < height + MARGIN; y += 1) {
+      for (let x = -MARGIN; x < width + MARGIN; x += 1) {
+        const dark = modules[Math.floor(y / scale)]?.[Math.floor(x / scale)];
+        luma[(top + y) * WIDTH + left + x] = dark ? INK : PAPER;
+      }
+    }
+  }
+  for (let pixel = 0, seed = 1; pixel < luma.length; pixel += 1) {
+    seed = (Math.imul(seed, 1103515245) + 12345) >>> 0;
+    luma[pixel] += (seed >>> 29) - 4;
+  }
+  return luma;
+}
+
+/**
+ * Writes a video for the browser's fake camera.
+ * @param {string} path
+ * @param {{format: keyof FORMATS, text: string}[][]} frames The codes in view in each frame.
+ * @param {number} [framesPerSecond]
+ */
+export function writeVideo(path, frames, framesPerSecond = 10) {
+  const grey = Buffer.alloc((WIDTH * HEIGHT) / 2, 128);
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F${framesPerSecond}:1 Ip A1:1 C420jpeg\n`;
+  const body = frames.flatMap((codes) => [Buffer.from('FRAME\n'), picture(codes), grey]);
+  writeFileSync(path, Buffer.concat([Buffer.from(header), ...body]));
+  return path;
+}
