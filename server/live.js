@@ -47,6 +47,13 @@ export function attachLive(httpServer, { db, now, isAllowed, onError }) {
     return true;
   }
 
+  /** @param {Socket} socket */
+  async function leaveUnlessAllowed(socket) {
+    const { joined } = socket.data;
+    const door = await openDoorOf(socket, joined.sessionId);
+    if (!door && socket.data.joined === joined) leave(socket);
+  }
+
   io.use(async (socket, next) => {
     const { token } = socket.handshake.auth;
     socket.data.tokenHash = hashToken(typeof token === 'string' ? token : '');
@@ -80,7 +87,7 @@ export function attachLive(httpServer, { db, now, isAllowed, onError }) {
     unsent.delete(eventId);
     for (const id of io.sockets.adapter.rooms.get(eventId) ?? []) {
       const socket = io.sockets.sockets.get(id);
-      if (socket && !(await openDoorOf(socket, socket.data.joined.sessionId))) leave(socket);
+      if (socket) await leaveUnlessAllowed(socket);
     }
     for (const checkin of checkins) io.to(eventId).emit('checkin', checkin);
   }

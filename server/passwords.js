@@ -1,4 +1,5 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
 
 /** @typedef {{N: number, r: number, p: number}} Cost */
 
@@ -8,6 +9,15 @@ const KEY_LENGTH = 32;
 
 export const PASSWORD_MIN_LENGTH = 8;
 export const PASSWORD_MAX_LENGTH = 1024;
+
+/** @type {(password: string, salt: string, length: number, cost: Cost) => Promise<Buffer>} */
+const scryptAsync = promisify(scrypt);
+
+/**
+ * Three of Node's four worker threads, so that a rush of sign-ins leaves one to compress snapshots.
+ * @type {Promise<unknown>[]}
+ */
+let lanes = Array(3).fill(Promise.resolve());
 
 /**
  * @param {string} password
@@ -37,10 +47,9 @@ export async function verifyPassword(password, hash) {
  * @returns {Promise<Buffer>}
  */
 function derive(password, salt, cost) {
-  return new Promise((resolve, reject) => {
-    // A terminal and a phone keyboard may encode one accented letter differently.
-    scrypt(password.normalize('NFKC'), salt, KEY_LENGTH, cost, (error, key) =>
-      error ? reject(error) : resolve(key),
-    );
-  });
+  // A terminal and a phone keyboard may encode one accented letter differently.
+  const text = password.normalize('NFKC');
+  const derived = lanes[0].then(() => scryptAsync(text, salt, KEY_LENGTH, cost));
+  lanes = [...lanes.slice(1), derived.catch(() => {})];
+  return derived;
 }

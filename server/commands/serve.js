@@ -28,7 +28,7 @@ export function addServeCommand(program) {
     .action(async ({ host, port, tlsCert, tlsKey, behindProxy }, command) => {
       const tls = tlsCert || tlsKey ? readCertificate(tlsCert, tlsKey) : undefined;
       requireEncryption({ host, hasTls: Boolean(tls), behindProxy });
-      // Loaded here, since the other commands start three times as fast without it.
+      // Loaded here, since the other commands start faster without it.
       const { serveUntilStopped } = await import('../listen.js');
       const address = { host: host.replace(/^\[(.*)\]$/, '$1'), port };
       await withDatabase((db) => serveUntilStopped({ db, ...address, tls, behindProxy }), {

@@ -40,10 +40,9 @@ export function addSessionCommands(program) {
         }
         const door = await resolveSession(db, name);
         const times = readTimes(options, door, door.timezone);
-        // A door may be closed for good before it has opened.
+        // A door may be closed before it has opened.
         const callsOff = options.opens === undefined && options.closes.toLowerCase() === 'now';
-        if (callsOff) times.opensAt = Math.min(times.opensAt, times.closesAt);
-        else requireOrder(times, door.timezone);
+        if (!callsOff) requireOrder(times, door.timezone);
         await setSessionTimes(db, door.id, times);
       }),
     );

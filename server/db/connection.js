@@ -2,6 +2,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { cachedQueries } from './queries.js';
 
+const LARGE_GROUP = 100;
 const LOCK_RETRY = 2;
 const LOCK_PATIENCE = 30_000;
 const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
@@ -117,9 +118,16 @@ export function connect(file) {
     }
   }
 
+  /** Lets the group grow while transactions keep arriving. A lone one waits for no timer. */
+  async function gather() {
+    for (let size = 0; waiting.length > size && size < LARGE_GROUP; await setImmediate()) {
+      size = waiting.length;
+    }
+  }
+
   async function commitWaiting() {
     while (waiting.length > 0) {
-      await setImmediate();
+      await gather();
       const group = waiting;
       waiting = [];
       await commit(group);

@@ -4,7 +4,7 @@ import { findDoor, wasRevokedAt } from '../db/assignments.js';
 import { HttpError } from '../httpError.js';
 import { recordScan } from '../recordScan.js';
 import { toFirstScan, toTicketDetails } from '../wire.js';
-import { callerOf, noAccess, requireSignIn } from './caller.js';
+import { callerOf, identify, noAccess, requireSignIn } from './caller.js';
 import { BATCH, BATCH_ITEM, SCAN } from './schemas.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
@@ -24,11 +24,16 @@ export function scanRoutes(api, context) {
     if (handled?.recorded?.checkin) announce(handled.door.eventId, handled.recorded.checkin);
   }
 
-  const validate = { onRequest: requireSignIn(context), schema: { body: SCAN } };
+  // The token is checked inside the shared transaction: a read of its own costs a tenth of the rate.
+  const validate = { schema: { body: SCAN }, attachValidation: true };
   api.post('/scans/validate', validate, async (request) => {
     const scan = /** @type {ScanRequest} */ (request.body);
-    const { userId } = callerOf(request);
-    const handled = await db.transaction((tx) => decideLive(tx, userId, scan, now()));
+    const handled = await db.transaction(async (tx) => {
+      const caller = await identify(tx, request, now());
+      if (caller instanceof HttpError) return caller;
+      return request.validationError ?? decideLive(tx, caller.userId, scan, now());
+    });
+    if (handled instanceof Error) throw handled;
     if (!handled) throw noAccess();
     if (!handled.recorded) throw new HttpError(409, 'This scan id is already in use.');
     announceCheckin(handled);

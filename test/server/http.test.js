@@ -53,6 +53,7 @@ test("a malformed request gets a 4xx with a message and the server's time", asyn
     [400, 'GET', '/sessions/%E0%A4%A/snapshot'],
     [403, 'GET', '/sessions/%00/snapshot'],
     [401, 'GET', '/sessions', undefined, { authorization: 'Basic abc' }],
+    [401, 'POST', '/scans/validate', {}, { authorization: 'Bearer wrong' }],
     [404, 'GET', '/nothing'],
     [404, 'PUT', '/me'],
   ];
