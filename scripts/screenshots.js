@@ -71,7 +71,7 @@ try {
       await page.evaluate(scaleText, 1);
     }
     await saveSideBySide(sheet, pictures, join(FOLDER, `${name}.png`), '#888');
-    if (README_CARDS.includes(name)) cards.push(pictures.at(-1));
+    if (README_CARDS.includes(name)) cards.push(await page.getByTestId('result-card').screenshot());
   });
   await saveSideBySide(sheet, cards, 'docs/cards.png', 'none');
 } finally {

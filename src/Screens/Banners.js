@@ -103,7 +103,7 @@ function ListBanner() {
             ? `${formatNumber(Math.round(bytes / 1000))} kB so far`
             : `${Math.round(saved * 100)}%`
         }
-        progress={saved ?? 0}
+        progress={saved ?? undefined}
       />
     );
   }

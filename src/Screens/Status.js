@@ -96,7 +96,8 @@ function StatusPage() {
             />
           </Section>
         )}
-        <Section title={user?.displayName ?? ''}>
+        {/* At the foot, so that a double tap on Delete lands on the question's Cancel. */}
+        <Section title={user?.displayName ?? ''} style={styles.foot}>
           <Text variant="detail" tone="muted">
             {user?.email}
           </Text>
@@ -128,10 +129,10 @@ function StatusPage() {
   );
 }
 
-/** @param {import('react').PropsWithChildren<{title: string, testID?: string}>} props */
-function Section({ title, testID, children }) {
+/** @param {import('react').PropsWithChildren<{title: string}> & import('react-native').ViewProps} props */
+function Section({ title, testID, style, children }) {
   return (
-    <View testID={testID} style={styles.section}>
+    <View testID={testID} style={[styles.section, style]}>
       <Text role="heading" variant="heading">
         {title}
       </Text>
@@ -142,6 +143,7 @@ function Section({ title, testID, children }) {
 
 const styles = StyleSheet.create({
   scroll: { flex: 1 },
-  page: { ...COLUMN, gap: 28, padding: GUTTER },
+  page: { ...COLUMN, flexGrow: 1, gap: 28, padding: GUTTER },
   section: { gap: 8 },
+  foot: { marginTop: 'auto' },
 });

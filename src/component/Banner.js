@@ -43,7 +43,7 @@ export function Banner({ signal, icon, title, detail, testID, progress, onPress,
       </View>
       {progress !== undefined && (
         <View aria-hidden style={styles.progress}>
-          <ProgressBar progress={progress} color={SIGNALS.admit.fill} />
+          <ProgressBar progress={progress} color={on} style={{ backgroundColor: fill }} />
         </View>
       )}
     </Surface>

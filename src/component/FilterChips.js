@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from 'react-native-paper';
 import { TAB_ROLE } from './TabBar.js';
 import { COLUMN, GUTTER, RADIUS, TYPE, useColors } from './theme.js';
@@ -9,6 +9,8 @@ import { COLUMN, GUTTER, RADIUS, TYPE, useColors } from './theme.js';
  */
 export function FilterChips({ labels, selected, onSelect }) {
   const colors = useColors();
+  // As roomy as one row of four allows.
+  const side = useWindowDimensions().width < 360 ? 7 : 12;
   return (
     <View role="tablist" aria-label="Filter" style={styles.chips}>
       {
@@ -25,7 +27,10 @@ export function FilterChips({ labels, selected, onSelect }) {
               maxFontSizeMultiplier={TYPE.heading.maxScale}
               onPress={() => onSelect(value)}
               style={[styles.chip, { backgroundColor: on ? colors.text : colors.wash }]}
-              textStyle={[styles.label, { color: on ? colors.ground : colors.text }]}
+              textStyle={[
+                styles.label,
+                { color: on ? colors.ground : colors.text, marginLeft: side, marginRight: side },
+              ]}
             >
               {labels[value]}
             </Chip>
@@ -47,10 +52,9 @@ const styles = StyleSheet.create({
   },
   chip: { borderRadius: RADIUS },
   label: {
-    minWidth: 36,
+    minWidth: 34,
     marginVertical: 14,
-    marginLeft: 6,
-    marginRight: 6,
+
     fontFamily: 'System',
     fontWeight: '600',
     textAlign: 'center',

@@ -3,7 +3,8 @@ import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 /** @type {import('zxing-wasm/reader').ReaderOptions} */
 const OPTIONS = {
-  formats: ['QRCode', 'Code128', 'PDF417'],
+  // Model 2 is the ordinary QR code. Its small relatives would be seen in random patterns too.
+  formats: ['QRCodeModel2', 'Code128', 'PDF417'],
   // The default rewrites the text for people to read, and a ticket code must stay exact.
   textMode: 'Plain',
 };
