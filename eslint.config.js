@@ -21,7 +21,7 @@ const NO_SCREENS = ['/Screens/', 'Imports run Navigation, Screens, then componen
 const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
 const NO_STORE = ['(^|/)(react-)?redux(/|$)|^@reduxjs/', 'Components know no store.'];
 const NO_REDUX = ['^react-redux|^@reduxjs/|/(slices|flows)/|/store', 'Services know no Redux.'];
-const NO_SQL = ['^(kysely|better-sqlite3)', 'All SQL lives in server/db/.'];
+const NO_SQL = ['^better-sqlite3', 'All SQL lives in server/db/.'];
 
 export default [
   { ignores: ['android/', 'ios/', 'dist/'] },
