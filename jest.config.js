@@ -7,7 +7,6 @@ export default {
   moduleNameMapper: {
     // Jest has no XMLHttpRequest, so real requests go through axios's Node build.
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
-    '\\.ttf$': '<rootDir>/test/app/font.js',
   },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@reduxjs|immer|react-redux|standard-navigation|uuid)/)',

@@ -5,8 +5,6 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 
-const ICONS = '@react-native-vector-icons/material-design-icons';
-
 /** React Native code keeps its JSX in `.js` files. */
 const jsxInJs = {
   name: 'jsx-in-js',
@@ -69,11 +67,7 @@ export default defineConfig({
   plugins: [jsxInJs, offline, precompress],
   define: { global: 'globalThis', __DEV__: 'false' },
   resolve: {
-    alias: [
-      { find: /^react-native$/, replacement: 'react-native-web' },
-      // The page loads the font itself.
-      { find: new RegExp(`^${ICONS}$`), replacement: `${ICONS}/static` },
-    ],
+    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions: ['.web.js', '.web.tsx', '.web.ts', '.mjs', '.js', '.tsx', '.ts', '.json'],
   },
   worker: { format: 'es' },

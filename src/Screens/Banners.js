@@ -43,12 +43,12 @@ function ConflictBanner({ onPress }) {
   const dispatch = useAppDispatch();
   const latest = useAppSelector((state) => selectConflicts(state).at(-1));
   const count = useAppSelector((state) => selectConflicts(state).length);
-  if (!latest) return null;
+  const detail = useAppSelector((state) => latest && explainConflict(state, latest));
+  if (!latest || !detail) return null;
   const title =
     count === 1
       ? `1 conflict: ${nameOf(latest)}`
       : `${formatNumber(count)} conflicts. Latest: ${nameOf(latest)}`;
-  const detail = explainConflict(latest);
   return (
     <Announced text={`${title}. ${detail}`}>
       <Banner

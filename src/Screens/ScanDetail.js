@@ -27,6 +27,9 @@ function Details({ scan }) {
   const staffName = useAppSelector((state) => state.account.user?.displayName);
   const look = lookOf(scan.outcome);
   const syncState = syncStateOf(scan);
+  const conflict = useAppSelector(
+    (state) => syncState === 'conflict' && explainConflict(state, scan),
+  );
   const noAnswer = syncState === 'local' ? 'Not sent' : 'None yet';
   return (
     <>
@@ -36,9 +39,7 @@ function Details({ scan }) {
           {nameOf(scan)}
         </Text>
       </View>
-      {syncState === 'conflict' && (
-        <Notice tone="conflict" title="For a lead to follow up" detail={explainConflict(scan)} />
-      )}
+      {conflict && <Notice tone="conflict" title="For a lead to follow up" detail={conflict} />}
       <Facts
         facts={[
           ['Shown at the door', scan.outcome ? titleOf(look) : 'No verdict'],

@@ -1,5 +1,7 @@
 import { isGreen } from '../../rules/verdict.js';
+import { findAdmission } from '../redux/flows/judge.js';
 import { mayHaveTurnedAway } from '../redux/scanRow.js';
+import { selectScansOfTicket } from '../redux/selectors.js';
 
 /** @typedef {import('../redux/scanRow.js').Scan} Scan */
 
@@ -19,12 +21,16 @@ export const nameOf = (scan) => scan.holderName || scan.code || 'Not a ticket co
 
 /**
  * What went wrong with a scan in conflict, and what to do about it.
+ * @param {import('../redux/store.js').State} state
  * @param {Scan} scan
  */
-export function explainConflict(scan) {
+export function explainConflict(state, scan) {
   if (mayHaveTurnedAway(scan)) {
-    return isGreen(scan.outcome)
-      ? 'The app closed during this scan, so a valid guest may have been turned away. If still outside, let them in.'
+    if (isGreen(scan.outcome)) {
+      return 'The app closed during this scan, so a valid guest may have been turned away. If still outside, let them in.';
+    }
+    return findAdmission(selectScansOfTicket(state, scan))
+      ? 'A valid guest may have been turned away at first. They have been let in since.'
       : 'A valid guest may have been turned away. Scan the ticket again to admit them.';
   }
   const refusal = REFUSALS[scan.serverOutcome ?? 'unknown'];

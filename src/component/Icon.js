@@ -1,4 +1,5 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+// The static entry, since the native projects and the page each carry the font themselves.
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { useColors } from './theme.js';
 
 /** @typedef {import('react').ComponentProps<typeof MaterialDesignIcons>['name']} IconName */

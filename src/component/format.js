@@ -27,7 +27,9 @@ function format(style, time, timeZone) {
     }
     formatters.set(key, formatter);
   }
-  return formatter.format(new Date(time));
+  const date = new Date(time);
+  // A formatter throws on a bad date, and one damaged row must not take History down.
+  return Number.isNaN(date.getTime()) ? '?' : formatter.format(date);
 }
 
 /**

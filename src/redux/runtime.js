@@ -19,6 +19,8 @@ export function createRuntime(subscribe) {
       failures: 0,
       /** @type {Promise<void> | null} */
       running: null,
+      /** @type {AbortController | null} */
+      attempt: null,
       runAgain: false,
       cancelWait: () => {},
     },

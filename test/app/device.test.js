@@ -49,6 +49,20 @@ test('a camera that fails is treated like a denied one', async () => {
   expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
 });
 
+test('bad frames stop the camera only when they keep coming', async () => {
+  const phone = await atDoor(await addEvent());
+  const spoil = (frames) => {
+    const [output] = phone.camera().props.outputs;
+    act(() => Array.from({ length: frames }).forEach(() => output.onError(new Error('Blurred'))));
+  };
+  spoil(20);
+  await phone.scan('VALID-1');
+  spoil(20);
+  expect(phone.camera()).not.toBeNull();
+  spoil(20);
+  await phone.ui.findByTestId('camera-settings');
+});
+
 test('typed text that is no code is a form error, and Enter alone does nothing', async () => {
   const phone = await atDoor(await addEvent());
   await phone.type('');

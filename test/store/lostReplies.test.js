@@ -4,6 +4,7 @@ import { refreshSnapshot } from '../../src/redux/flows/door.js';
 import { codeTyped } from '../../src/redux/flows/scan.js';
 import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scanRow.js';
 import { selectConflicts } from '../../src/redux/selectors.js';
+import { explainConflict } from '../../src/Screens/scanWords.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
@@ -44,12 +45,13 @@ for (const radio of [true, false]) {
     assert.equal(await phone.result(LATE.code), 'unknown');
     await phone.reconnect();
     const [conflict] = selectConflicts(phone.state);
-    assert.ok(mayHaveTurnedAway(conflict));
+    assert.match(explainConflict(phone.state, conflict), /turned away. Scan the ticket again/);
     assert.deepEqual([conflict.outcome, conflict.holderName], ['unknown', 'Late Buyer']);
 
     phone.setRadio(radio);
     const card = await phone.scan(LATE.code);
     assert.deepEqual([card.result, card.holderName], ['admitted', 'Late Buyer']);
+    assert.match(explainConflict(phone.state, conflict), /have been let in since/);
     await phone.start();
     assert.equal(await phone.result(LATE.code), 'duplicate');
     await phone.reconnect();

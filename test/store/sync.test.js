@@ -55,9 +55,38 @@ for (const [name, wake] of Object.entries(WAKE_UPS)) {
     assert.equal(phone.queueSize, 0);
     assert.equal(phone.state.connection.lastSyncAt, venue.time.now());
   });
+
+  test(`${name} does not wait for a request that hangs`, async () => {
+    const { venue, phone } = await offlineWith(['GUEST-1']);
+    Object.assign(phone, { radio: true, network: () => FAULTS.requestLost });
+    await venue.time.until(() => phone.state.connection.syncing);
+    phone.network = () => undefined;
+    wake(phone);
+    await venue.time.advance(0);
+    assert.deepEqual([phone.queueSize, phone.state.connection.online], [0, true]);
+  });
 }
 
-for (const [name, fault] of Object.entries(FAULTS)) {
+test('a network that always takes 5 s drains the queue, and keeps no guest waiting', async () => {
+  const { venue, phone } = await offlineWith(['GUEST-199'], { tickets: guests(200) });
+  storeQueue(phone.disk, phone.rows[0], 150);
+  phone.network = () => ({ replyDelay: 5000 });
+  phone.radio = true;
+  await phone.start();
+  await venue.time.until(() => phone.queueSize < 151);
+  assert.equal(await phone.result('GUEST-198'), 'provisional');
+  assert.deepEqual(phone.sent('/validate'), []);
+  await venue.time.until(() => phone.queueSize === 0);
+  assert.equal((await checkedIn(venue)).length, 152);
+});
+
+test('on such a network staff can still sign in and open a door', async () => {
+  const phone = await (await openVenue()).openDoor({ network: () => ({ replyDelay: 5000 }) });
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+const { requestLate, replyLate, ...FAILURES } = FAULTS;
+for (const [name, fault] of Object.entries(FAILURES)) {
   test(`${name} leaves the scan pending, the door open and the phone offline`, async () => {
     const { venue, phone } = await offlineWith(['GUEST-1']);
     phone.network = () => fault;

@@ -1,5 +1,5 @@
 import { useKeepAwake } from '@sayem314/react-native-keep-awake';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera as VisionCamera,
@@ -20,6 +20,8 @@ const FORMATS = ['qr-code', 'code-128', 'pdf-417'];
 
 /** The device is undefined while cameras are being listed, and for good if there is none. */
 const DEVICE_PATIENCE = 5000;
+/** The reader reports errors frame by frame, and only a run of them means that it is broken. */
+const BAD_FRAMES_ALLOWED = 30;
 
 /** @typedef {{onCodes: (texts: string[]) => void}} CameraProps Called for each frame with codes. */
 
@@ -57,12 +59,18 @@ export function Camera({ onCodes }) {
 /** @param {CameraProps & {active: boolean, onFailed: (failed: true) => void}} props */
 function Preview({ active, onCodes, onFailed }) {
   const device = useCameraDevice('back');
-  const onError = () => onFailed(true);
+  const badFrames = useRef(0);
   const output = useBarcodeScannerOutput({
     barcodeFormats: FORMATS,
-    // A code that holds no text is still answered, as an unknown ticket.
-    onBarcodeScanned: (codes) => codes.length && onCodes(codes.map((code) => code.rawValue ?? '')),
-    onError,
+    onBarcodeScanned(codes) {
+      badFrames.current = 0;
+      // A code that holds no text is still answered, as an unknown ticket.
+      if (codes.length > 0) onCodes(codes.map((code) => code.rawValue ?? ''));
+    },
+    onError() {
+      badFrames.current += 1;
+      if (badFrames.current > BAD_FRAMES_ALLOWED) onFailed(true);
+    },
   });
 
   useEffect(() => {
@@ -79,7 +87,7 @@ function Preview({ active, onCodes, onFailed }) {
           device={device}
           outputs={[output]}
           allowHapticsAndSystemSoundsPlayback
-          onError={onError}
+          onError={() => onFailed(true)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,3 +1,4 @@
+import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
 import { tokenExpired } from '../slices/account.js';
 import { clockRead, connectionLost, serverAnswered } from '../slices/connection.js';
 
@@ -30,18 +31,21 @@ export const forgetToken =
  * Makes one call as the signed-in user, and notes what it shows about the connection and the token.
  * @template T
  * @param {(api: import('../services/api.js').Api) => Promise<Reply<T>>} call
- * @param {{isProbe?: boolean}} [options] Whether a failure takes the door offline.
+ * @param {{isProbe?: boolean}} [options] Whether a failed or slow call takes the door offline.
  * @returns {Thunk<Promise<Reply<T>>>}
  */
 export const ask =
   (call, { isProbe = true } = {}) =>
-  async (dispatch, _, { runtime }) => {
+  async (dispatch, _, { clock, runtime }) => {
     const { api } = runtime;
+    const sentAt = clock.monotonic();
     const reply = api && (await call(api));
     // A reply that outlives its sign-in says nothing about the present one.
     if (!reply || api !== runtime.api) return { ok: false, failure: 'unreachable' };
     const failure = reply.ok ? null : reply.failure;
-    if (failure !== 'unreachable' && failure !== 'throttled') dispatch(serverAnswered());
+    // A network too slow for a guest's answer is no reason to go online.
+    const inTime = clock.monotonic() - sentAt <= REQUEST_TIMEOUT;
+    if (inTime && failure !== 'unreachable' && failure !== 'throttled') dispatch(serverAnswered());
     else if (isProbe) dispatch(connectionLost());
     if (failure === 'unauthorized') {
       dispatch(forgetToken());

@@ -22,13 +22,15 @@ const JOIN_PATIENCE = 1000;
 
 /**
  * Loads the user's sessions, with a lead's counts, and leaves a door that is no longer theirs.
+ * @param {AbortSignal} [signal]
  * @returns {Thunk<Promise<void>>}
  */
 export const refreshSessions =
-  () =>
-  async (dispatch, _, { runtime }) => {
+  (signal) =>
+  async (dispatch, getState, { runtime }) => {
     const { api } = runtime;
-    const reply = await dispatch(ask(({ sessions }) => sessions()));
+    const patient = !selectDoor(getState());
+    const reply = await dispatch(ask(({ sessions }) => sessions({ patient, signal })));
     if (!api || api !== runtime.api) return;
     dispatch(readClock());
     if (reply.ok) dispatch(sessionsLoaded(reply.data));

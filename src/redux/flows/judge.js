@@ -8,7 +8,7 @@ import { isPending } from '../scanRow.js';
  * The scan that let this ticket's guest in, unless the server has left the ticket unused.
  * @param {Scan[]} earlier
  */
-const findAdmission = (earlier) =>
+export const findAdmission = (earlier) =>
   earlier.find(
     ({ outcome, serverOutcome }) =>
       isGreen(outcome) && [null, 'admitted', 'duplicate'].includes(serverOutcome),

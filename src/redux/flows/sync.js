@@ -17,24 +17,28 @@ import { learnFrom } from './live.js';
 
 /** How often an idle phone checks that the server is there and its door still open. */
 const HEARTBEAT = 60_000;
+const PATIENT_AFTER = 3;
 
 /**
  * Uploads the queue as it stands. Sending an id twice is harmless, so rows need no in-flight mark.
+ * @param {AbortSignal} signal
  * @returns {Thunk<Promise<boolean>>} Whether every scan was answered.
  */
 const uploadQueue =
-  () =>
+  (signal) =>
   async (dispatch, getState, { runtime, scanLog }) => {
     const { api } = runtime;
+    // Or a network that always takes over 3 s would never drain the queue.
+    const patient = runtime.sync.failures >= PATIENT_AFTER;
     let complete = true;
     for (const batch of inChunks(selectQueue(getState()), BATCH_SIZE)) {
-      if (api !== runtime.api) return false;
+      if (api !== runtime.api || signal.aborted) return false;
       // A scan that was shown no verdict must not check its ticket in.
       const items = batch.map((scan) => ({
         ...toRequest(scan),
         outcome: scan.outcome ?? 'unknown',
       }));
-      const reply = await dispatch(ask(({ batch: send }) => send(items)));
+      const reply = await dispatch(ask(({ batch: send }) => send(items, { patient, signal })));
       if (!reply.ok) return false;
       const answers = new Map(reply.data.results.map((result) => [result?.scanId, result]));
       const answered = batch.flatMap((scan) => {
@@ -82,9 +86,11 @@ const runSync =
     let healthy;
     do {
       sync.runAgain = false;
-      const uploaded = await dispatch(uploadQueue());
+      sync.attempt = new AbortController();
+      const { signal } = sync.attempt;
+      const uploaded = await dispatch(uploadQueue(signal));
       // The probe runs even after a failed upload, which alone must not keep the door offline.
-      await dispatch(refreshSessions());
+      if (!signal.aborted) await dispatch(refreshSessions(signal));
       healthy = uploaded && selectOnline(getState());
     } while (runtime.api && (sync.runAgain || (healthy && selectQueueSize(getState()) > 0)));
     sync.running = null;
@@ -106,11 +112,13 @@ const runSync =
  */
 export const syncNow =
   () =>
-  async (dispatch, _, { runtime }) => {
+  async (dispatch, getState, { runtime }) => {
     const { sync } = runtime;
     if (!runtime.api) return;
     sync.cancelWait();
     if (sync.running) sync.runAgain = true;
+    // Offline, a request under way is most likely hanging on a network that has gone.
+    if (!selectOnline(getState())) sync.attempt?.abort();
     sync.running ??= dispatch(runSync());
     await sync.running;
   };

@@ -5,9 +5,10 @@ import { OUTCOMES } from '../../../rules/verdict.js';
 
 /** A download may take as long as it needs, but not stall for longer than this. */
 const SNAPSHOT_STALL_TIMEOUT = 20_000;
-/** Hashing a password is slow on purpose, and a whole team signs in at once. */
-const LOGIN_TIMEOUT = 15_000;
+/** For calls that keep no guest waiting, and that must get through on a slow network too. */
+const LONG_TIMEOUT = 10_000;
 
+/** @typedef {{patient?: boolean, signal?: AbortSignal}} CallOptions */
 /** @typedef {'unreachable' | 'unauthorized' | 'forbidden' | 'throttled'} Failure */
 /**
  * @template T
@@ -40,13 +41,16 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
   /**
    * @param {import('axios').AxiosRequestConfig} request
    * @param {(response: import('axios').AxiosResponse) => unknown} isExpected
-   * @param {{patience?: number, onProgress?: (bytes: number) => void}} [options]
+   * @param {CallOptions & {onProgress?: (bytes: number) => void}} [options]
    * @returns {Promise<Reply<any>>}
    */
-  async function call(request, isExpected, { patience = REQUEST_TIMEOUT, onProgress } = {}) {
+  async function call(request, isExpected, { patient, signal, onProgress } = {}) {
+    const timeout = patient ? LONG_TIMEOUT : REQUEST_TIMEOUT;
     // On iOS axios's timeout counts idle time only, so an abort backs it.
     const controller = new AbortController();
-    const startTimer = () => clock.after(patience, () => controller.abort());
+    const abort = () => controller.abort();
+    signal?.addEventListener('abort', abort);
+    const startTimer = () => clock.after(onProgress ? SNAPSHOT_STALL_TIMEOUT : timeout, abort);
     let stopTimer = startTimer();
     const sentAt = clock.monotonic();
     /** @param {import('axios').AxiosProgressEvent} progress */
@@ -58,7 +62,7 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
     try {
       const response = await http.request({
         ...request,
-        ...(onProgress ? { onDownloadProgress } : { timeout: patience }),
+        ...(onProgress ? { onDownloadProgress } : { timeout }),
         signal: controller.signal,
       });
       const time = Date.parse(response.headers[SERVER_TIME_HEADER]);
@@ -69,6 +73,7 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
     } catch {
       return { ok: false, failure: 'unreachable' };
     } finally {
+      signal?.removeEventListener('abort', abort);
       stopTimer();
     }
   }
@@ -85,15 +90,19 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
      */
     login: (data) =>
       call({ method: 'post', url: '/auth/login', data }, (reply) => reply.data?.user?.id, {
-        patience: LOGIN_TIMEOUT,
+        patient: true,
       }),
     logout: () => call({ method: 'post', url: '/auth/logout', data: {} }, isEmpty),
     deleteAccount: () => call({ method: 'delete', url: '/me' }, isEmpty),
-    /** @returns {Promise<Reply<import('../../../rules/api.js').Assignment[]>>} */
-    sessions: () =>
+    /**
+     * @param {CallOptions} options
+     * @returns {Promise<Reply<import('../../../rules/api.js').Assignment[]>>}
+     */
+    sessions: (options) =>
       call(
         { url: '/sessions' },
         ({ data }) => Array.isArray(data) && data.every((item) => item.session.id && item.event.id),
+        options,
       ),
     /**
      * @param {string} sessionId
@@ -104,7 +113,7 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
       call(
         { url: `/sessions/${sessionId}/snapshot` },
         ({ data }) => data.takenAt && Array.isArray(data.tickets),
-        { patience: SNAPSHOT_STALL_TIMEOUT, onProgress },
+        { onProgress },
       ),
     /**
      * @param {import('../../../rules/api.js').ScanRequest} data
@@ -116,12 +125,14 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
       ),
     /**
      * @param {import('../../../rules/api.js').BatchItem[]} scans
+     * @param {CallOptions} options
      * @returns {Promise<Reply<import('../../../rules/api.js').BatchReply>>}
      */
-    batch: (scans) =>
+    batch: (scans, options) =>
       call(
         { method: 'post', url: '/scans/batch', data: { scans } },
         ({ data }) => Array.isArray(data.results) && Array.isArray(data.closedSessionIds),
+        options,
       ),
   };
 }

@@ -1,13 +1,12 @@
 /**
  * Photographs every screen and state into screenshots/, one sheet each, and redraws docs/cards.png.
- * Run `npm run build` first.
+ * Run it with `npm run screenshots`.
  */
-/* global document, getComputedStyle, window */
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { tour } from '../test/browser/tour.js';
-import { createVenue } from '../test/browser/venue.js';
-import { writeVideo } from '../test/browser/video.js';
+import { tour } from './tour.js';
+import { createVenue } from './venue.js';
+import { writeVideo } from './video.js';
 
 const FOLDER = 'screenshots';
 const SMALL = { width: 320, height: 568 };
