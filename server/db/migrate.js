@@ -1,7 +1,7 @@
 import { records } from './migrations/001-records.js';
 
 /** A migration's number is its place here. Released ones never change. */
-const MIGRATIONS = [records];
+export const MIGRATIONS = [records];
 
 /** @param {import('./connection.js').Database} db */
 export async function migrate(db) {

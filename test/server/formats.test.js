@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import Sqlite from 'better-sqlite3';
+import { buildApp } from '../../server/app.js';
+import { MIGRATIONS } from '../../server/db/migrate.js';
+import { openDatabase } from '../../server/db/open.js';
+import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
+
+const STORED_AT = Date.parse('2027-01-02T18:00:00Z');
+
+// Each released format has a fixture, which is never edited.
+for (let format = 1; format <= MIGRATIONS.length; format += 1) {
+  test(`a database in format ${format} opens whole`, async (t) => {
+    const dir = makeTempDir();
+    const dump = readFileSync(`test/fixtures/server-format-${format}.sql`, 'utf8');
+    new Sqlite(join(dir, 'checkin.db')).exec(`PRAGMA foreign_keys = OFF; ${dump}`).close();
+    const db = await openDatabase(dir);
+    const app = buildApp({ db, now: () => STORED_AT });
+    t.after(async () => {
+      await app.close();
+      await db.close();
+      removeDir(dir);
+    });
+
+    const headers = {};
+    const call = async (url, payload) =>
+      (await app.inject({ method: payload ? 'POST' : 'GET', url, headers, payload })).json();
+    const signIn = { email: 'scanner@example.com', password: PASSWORD };
+    headers.authorization = `Bearer ${(await call('/auth/login', signIn)).token}`;
+    const [{ session }] = await call('/sessions');
+    const { tickets } = await call(`/sessions/${session.id}/snapshot`);
+    assert.deepEqual(
+      tickets.map(({ holderName, status, doorLabel }) => [holderName, status, doorLabel]),
+      [
+        ['Zoë One', 'valid', 'Main door'],
+        ['Guest Two', 'refunded', null],
+        ['Guest Three', 'valid', null],
+      ],
+    );
+
+    const scannedAt = new Date(STORED_AT).toISOString();
+    const scan = { sessionId: session.id, rawCode: 'GUEST-3', deviceId: 'phone', scannedAt };
+    const scans = ['scan-1', 'scan-2', 'scan-3'].map((scanId) => ({ ...scan, scanId }));
+    const { results } = await call('/scans/batch', { scans });
+    assert.deepEqual(
+      results.map(({ serverOutcome }) => serverOutcome),
+      ['admitted', 'duplicate', 'admitted'],
+    );
+  });
+}
