@@ -1,7 +1,7 @@
 import { Button } from '../component/Button.js';
 import { countOf } from '../component/format.js';
 import { Notice } from '../component/Notice.js';
-import { signInAgain } from '../redux/flows/account.js';
+import { signInAgain } from '../redux/flows/leave.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
 import { selectQueueSize } from '../redux/selectors.js';
 

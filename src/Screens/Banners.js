@@ -85,7 +85,7 @@ function QueueBanner() {
 
 function ListBanner() {
   const dispatch = useAppDispatch();
-  const { active, download, downloadFailed } = useAppSelector((state) => state.door);
+  const { active, download, downloadProblem } = useAppSelector((state) => state.door);
   const list = useAppSelector(selectList);
   const stale = useAppSelector(selectListIsStale);
   const now = useAppSelector(selectNow);
@@ -107,20 +107,22 @@ function ListBanner() {
       />
     );
   }
-  if (!active || (list && !stale && !downloadFailed)) return null;
+  if (!active || (list && !stale && !downloadProblem)) return null;
 
   const common = /** @type {const} */ ({
     signal: 'warning',
     icon: 'refresh',
     onPress: () => dispatch(refreshSnapshot()),
   });
+  const retry =
+    downloadProblem === 'not_saved' ? 'Free some storage, then tap here.' : 'Tap to retry.';
   if (!list) {
     return (
       <Banner
         {...common}
         testID="no-list-banner"
         title="No ticket list on this phone"
-        detail="Scanning works only online. Tap to retry."
+        detail={`Scanning works only online. ${retry}`}
       />
     );
   }
@@ -131,8 +133,8 @@ function ListBanner() {
       testID={stale ? 'stale-banner' : 'download-failed-banner'}
       title={stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download'}
       detail={
-        downloadFailed
-          ? `Still using the one from ${takenAt}. Tap to retry.`
+        downloadProblem
+          ? `Still using the one from ${takenAt}. ${retry}`
           : `Ticket list from ${takenAt}. Tap to refresh.`
       }
     />

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../component/Button.js';
 import { countOf } from '../component/format.js';
 import { Prompt } from '../component/Prompt.js';
-import { deleteMyData, endSession, signOut } from '../redux/flows/account.js';
+import { deleteMyData, endSession, signInAgain, signOut } from '../redux/flows/leave.js';
 import { syncNow } from '../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
 import { selectIsLead, selectQueueSize } from '../redux/selectors.js';
@@ -14,8 +14,14 @@ const WAYS = {
 };
 
 const FAILURES = {
-  unreachable: 'The server did not answer. Try again when this phone is online.',
-  expired: 'Your sign-in has ended. Sign in again, then ask once more.',
+  unreachable: {
+    title: 'The server did not answer',
+    detail: 'Your account may not have been deleted. Try again when this phone is online.',
+  },
+  expired: {
+    title: 'Nothing was deleted',
+    detail: 'Your sign-in has ended. Sign in again, then ask once more.',
+  },
 };
 
 /** @typedef {keyof typeof WAYS} Way */
@@ -56,6 +62,7 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
   const queued = useAppSelector(selectQueueSize);
   const isLead = useAppSelector(selectIsLead);
   const { online, syncing } = useAppSelector((state) => state.connection);
+  const expired = useAppSelector((state) => state.account.expired);
   if (!attempt) return null;
 
   const { way, step } = attempt;
@@ -65,7 +72,7 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
 
   if (step === 'unreachable' || step === 'expired') {
     return (
-      <Prompt title="Nothing was deleted" detail={FAILURES[step]}>
+      <Prompt {...FAILURES[step]}>
         <Button label="Close" onPress={() => setAttempt(null)} />
       </Prompt>
     );
@@ -95,9 +102,9 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
         <Button
           testID="sync-first"
           kind="main"
-          label="Sync now"
+          label={expired ? 'Sign in again to sync' : 'Sync now'}
           busy={syncing}
-          onPress={() => dispatch(syncNow())}
+          onPress={() => dispatch(expired ? signInAgain() : syncNow())}
         />
         {cancel}
         {/* Last, so that a double tap lands on the warning's Cancel. */}
@@ -116,7 +123,7 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
     return (
       <Prompt
         title="Delete your data?"
-        detail="This deletes your account and removes your scans from this phone. Guests stay checked in. It cannot be undone."
+        detail="This deletes your account and removes your scans from this phone. Guests stay checked in. It cannot be undone, so first sync any other phone that you have scanned with."
       >
         <Button
           testID="confirm-delete"

@@ -21,6 +21,13 @@ export function ScanDetail({ navigation, route }) {
   );
 }
 
+/** @param {import('../redux/scanRow.js').Scan} scan */
+function answerTo({ local, outcome, serverOutcome }) {
+  if (!serverOutcome) return local ? 'Not sent' : 'None yet';
+  // A scan with no verdict is uploaded as unknown, which says nothing about its ticket.
+  return !outcome && serverOutcome === 'unknown' ? 'Not checked in' : RESULTS[serverOutcome].word;
+}
+
 /** @param {{scan: import('../redux/scanRow.js').Scan}} props */
 function Details({ scan }) {
   const now = useAppSelector(selectNow);
@@ -30,7 +37,6 @@ function Details({ scan }) {
   const conflict = useAppSelector(
     (state) => syncState === 'conflict' && explainConflict(state, scan),
   );
-  const noAnswer = syncState === 'local' ? 'Not sent' : 'None yet';
   return (
     <>
       <View style={styles.head}>
@@ -43,7 +49,7 @@ function Details({ scan }) {
       <Facts
         facts={[
           ['Shown at the door', scan.outcome ? titleOf(look) : 'No verdict'],
-          ['Server’s answer', scan.serverOutcome ? RESULTS[scan.serverOutcome].word : noAnswer],
+          ['Server’s answer', answerTo(scan)],
           ['Sync state', SYNC_TAGS[syncState].label],
           ['Ticket type', scan.ticketType],
           ['First scan', scan.firstScan && describeFirstScan(scan.firstScan, scan.timezone, now)],

@@ -56,9 +56,8 @@ export function Sessions({ navigation }) {
 
   /** @param {Assignment} door */
   function choose(door) {
-    if (door.session.id === download?.door.session.id && !active) return;
+    dispatch(chooseSession(door));
     if (door.session.id === active?.session.id) navigation.navigate('Scan');
-    else dispatch(chooseSession(door));
   }
 
   if (expired) {

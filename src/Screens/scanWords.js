@@ -29,7 +29,7 @@ export function explainConflict(state, scan) {
     if (isGreen(scan.outcome)) {
       return 'The app closed during this scan, so a valid guest may have been turned away. If still outside, let them in.';
     }
-    return findAdmission(selectScansOfTicket(state, scan))
+    return scan.readmitted || findAdmission(selectScansOfTicket(state, scan))
       ? 'A valid guest may have been turned away at first. They have been let in since.'
       : 'A valid guest may have been turned away. Scan the ticket again to admit them.';
   }

@@ -6,6 +6,7 @@ export function createRuntime(subscribe) {
   return {
     subscribe,
     started: false,
+    keychainFailed: false,
     /**
      * The signed-in user's connection. A flow that outlives it must not use the next user's.
      * @type {import('./services/api.js').Api | null}
@@ -17,6 +18,7 @@ export function createRuntime(subscribe) {
     download: null,
     sync: {
       failures: 0,
+      patient: false,
       /** @type {Promise<void> | null} */
       running: null,
       /** @type {AbortController | null} */

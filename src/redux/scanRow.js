@@ -23,7 +23,8 @@ import { isGreen } from '../../rules/verdict.js';
  * @property {string} [ticketType]
  * @property {import('../../rules/api.js').FirstScan} [firstScan]
  * @property {boolean} [local] It stays on this phone and is never queued.
- * @property {string} [readmits] The scan that used this ticket up without showing green.
+ * @property {string} [readmits] This phone's own scan that had used the ticket up with no green.
+ * @property {boolean} [readmitted] Its guest was let in since, by a scan that has been deleted.
  * @property {boolean} [unconfirmed] Saved as green, but the app died before noting that the card
  *   had been shown, so nobody knows whether it was.
  * @property {boolean} [dismissed] Its conflict has left the banner.
@@ -45,7 +46,8 @@ export const mayHaveTurnedAway = (scan) =>
 export function syncStateOf(scan) {
   if (scan.local) return 'local';
   if (!scan.serverOutcome) return 'pending';
-  const overruled = scan.outcome === 'provisional' && scan.serverOutcome !== 'admitted';
+  const overruled =
+    scan.outcome === 'provisional' && scan.serverOutcome !== 'admitted' && !scan.readmits;
   return overruled || mayHaveTurnedAway(scan) ? 'conflict' : 'synced';
 }
 

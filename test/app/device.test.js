@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
 import { AccessibilityInfo } from 'react-native';
 import { hardware } from './hardware.js';
 import { atDoor, switchOn, withServer } from './phone.js';
@@ -101,6 +102,28 @@ test("another door's check-in arrives over the socket, also after a drop", async
   await waitFor(() => expect([...phone.hardware.disk.values.keys()].join()).toContain('VALID-2'));
   phone.setAirplaneMode(true);
   expect((await phone.scan('VALID-2')).text).toMatch(/Duplicate.*Ben Ito.*Side door/);
+});
+
+test('a door that lost access for a moment hears check-ins again after its next sync', async () => {
+  const event = await addEvent();
+  const headers = { authorization: `Bearer ${await event.server.token(event.lead)}` };
+  const scan = { sessionId: event.sideDoor, deviceId: 'other', scannedAt: new Date() };
+  const scanElsewhere = (rawCode) =>
+    axios.post(
+      `${event.server.url}/scans/validate`,
+      { ...scan, scanId: rawCode, rawCode },
+      { headers },
+    );
+  const phone = await atDoor(event);
+  await event.server.checkin('revoke', event.scanner.email, event.mainDoor);
+  await scanElsewhere('VALID-1');
+  await event.server.checkin('assign', event.scanner.email, event.mainDoor);
+  phone.link.traffic = '';
+  await phone.press('tab-status');
+  await phone.press('sync-now');
+  await waitFor(() => expect(phone.link.traffic).toContain('{"ok":true}'));
+  await scanElsewhere('VALID-2');
+  await waitFor(() => expect(phone.link.traffic).toContain('VALID-2'));
 });
 
 test('sign-in refuses plain HTTP and a wrong password, and remembers the server', async () => {

@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import {
-  deleteMyData,
-  endSession,
-  signIn,
-  signInAgain,
-  signOut,
-} from '../../src/redux/flows/account.js';
+import { signIn } from '../../src/redux/flows/account.js';
+import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/flows/leave.js';
+import { codeTyped } from '../../src/redux/flows/scan.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
 import { serverOrigin } from '../../src/redux/forms.js';
 import { syncStateOf } from '../../src/redux/scanRow.js';
-import { selectHistory } from '../../src/redux/selectors.js';
+import { selectConflicts, selectHistory } from '../../src/redux/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { SERVER, storeQueue } from '../support/phone.js';
 import { guests, openVenue } from '../support/venue.js';
@@ -138,4 +134,48 @@ test('Delete my data wipes the phone only once the server has agreed', async () 
   assert.equal(phone.credentials, null);
   assert.equal(await phone.signIn(venue.scanner), 'wrong_password');
   assert.ok((await venue.ticket('GUEST-1')).checkedInAt);
+});
+
+test('a deletion whose reply is lost wipes the phone once the token is refused', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await phone.scan('GUEST-1');
+  phone.fail('/me', FAULTS.replyLost);
+  assert.equal(await phone.do(deleteMyData()), 'unreachable');
+  await phone.start();
+  await venue.time.advance(1000);
+  assert.deepEqual([phone.state.account.user, phone.stored('scan:')], [null, []]);
+});
+
+test('a deletion that never arrived wipes nothing when the token runs out later', async () => {
+  const venue = await openVenue({ closesAt: Date.parse('2099-01-01') });
+  const phone = await venue.openDoor();
+  await phone.scan('GUEST-1');
+  phone.fail('/me', FAULTS.noRoute);
+  await phone.do(deleteMyData());
+  await phone.reconnect();
+  venue.time.skip(15 * DAY);
+  await phone.reconnect();
+  assert.deepEqual([phone.state.account.expired, phone.stored('scan:').length], [true, 1]);
+});
+
+for (const [name, leave] of Object.entries({ endSession, signOut, deleteMyData })) {
+  test(`${name} waits for a scan that is still being decided`, async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor();
+    phone.network = () => FAULTS.replyLost;
+    phone.dispatch(codeTyped('GUEST-1'));
+    await venue.time.advance(1500);
+    assert.equal(await phone.do(leave()), 'blocked');
+    assert.equal(phone.cards[0].result, 'provisional');
+  });
+}
+
+test('a conflict found after the 7 days stays on the banner', async () => {
+  const { venue, phone } = await withQueuedScan('scanner');
+  await venue.setStatus('GUEST-99', 'refunded');
+  venue.time.skip(8 * DAY);
+  await phone.reconnect();
+  await phone.start();
+  assert.equal(selectConflicts(phone.state).length, 1);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut } from '../../src/redux/flows/account.js';
+import { signOut } from '../../src/redux/flows/leave.js';
 import { refreshSessions } from '../../src/redux/flows/door.js';
 import { groupOf, syncStateOf } from '../../src/redux/scanRow.js';
 import { FAULTS } from '../support/fakeDevice.js';
@@ -143,10 +143,10 @@ test('doors that admit 3 and 2 and see one duplicate have admitted 5', async () 
 
 test('offline, a door closes on time and leaves the ticket unused', async () => {
   const venue = await openVenue();
-  await venue.closeAt(venue.mainDoor, venue.time.now() + HOUR);
+  await venue.closeAt(venue.mainDoor, venue.time.now() + HOUR / 2);
   const phone = await venue.openDoor({ clockError: -5 * HOUR });
   phone.setRadio(false);
-  await venue.time.advance(HOUR);
+  await venue.time.advance(HOUR / 2);
   assert.equal(await phone.result('GUEST-1'), 'session_closed');
   assert.equal(phone.state.door.active, null);
   await phone.reconnect();

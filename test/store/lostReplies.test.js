@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { refreshSnapshot } from '../../src/redux/flows/door.js';
+import { deleteMyData, signOut } from '../../src/redux/flows/leave.js';
 import { codeTyped } from '../../src/redux/flows/scan.js';
 import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scanRow.js';
 import { selectConflicts } from '../../src/redux/selectors.js';
@@ -50,12 +51,19 @@ for (const radio of [true, false]) {
 
     phone.setRadio(radio);
     const card = await phone.scan(LATE.code);
-    assert.deepEqual([card.result, card.holderName], ['admitted', 'Late Buyer']);
+    assert.deepEqual([card.result, card.holderName], ['provisional', 'Late Buyer']);
     assert.match(explainConflict(phone.state, conflict), /have been let in since/);
     await phone.start();
     assert.equal(await phone.result(LATE.code), 'duplicate');
     await phone.reconnect();
-    assert.equal((await venue.scans()).filter((scan) => scan.checkedIn).length, 1);
+    assert.equal(selectConflicts(phone.state).length, 1);
+    assert.deepEqual(
+      (await venue.scans()).slice(0, 2).map((scan) => [scan.outcome, scan.checkedIn]),
+      [
+        ['unknown', 1],
+        ['provisional', 0],
+      ],
+    );
   });
 }
 
@@ -67,20 +75,45 @@ test('a turned-away guest is green once even before the first scan has uploaded'
   await phone.scan(LATE.code);
   phone.fail('/batch', FAULTS.serverError);
   await venue.time.advance(2000);
-  assert.equal(await phone.result(LATE.code), 'admitted');
+  assert.equal(await phone.result(LATE.code), 'provisional');
   assert.equal(await phone.result(LATE.code), 'duplicate');
 });
 
-test('a turned-away guest whose ticket is known to be refunded since stays out', async () => {
+/** A phone whose door refused the late buyer, although the server admitted them. */
+async function afterTurningAway() {
   const venue = await openVenue();
   const phone = await venue.openDoor({ hears: () => false });
   await venue.sell(LATE);
   phone.fail('/validate', FAULTS.replyLate);
   await phone.scan(LATE.code);
   await phone.reconnect();
-  await venue.setStatus(LATE.code, 'refunded');
-  await phone.do(refreshSnapshot());
-  assert.equal(await phone.result(LATE.code), 'refunded');
+  return { venue, phone };
+}
+
+const CHANGES = {
+  refunded: (venue) => venue.setStatus(LATE.code, 'refunded'),
+  session_closed: (venue) => venue.revoke(venue.scanner, venue.mainDoor),
+};
+for (const [result, change] of Object.entries(CHANGES)) {
+  test(`a turned-away guest's second try can still be ${result}`, async () => {
+    const { venue, phone } = await afterTurningAway();
+    await change(venue);
+    assert.equal(await phone.result(LATE.code), result);
+  });
+}
+
+test('the one green stays spent when the user who gave it deletes their data', async () => {
+  const { venue, phone } = await afterTurningAway();
+  await phone.do(signOut());
+  await phone.signIn(venue.lead);
+  await phone.choose(venue.mainDoor);
+  assert.equal(await phone.result(LATE.code), 'provisional');
+  await phone.reconnect();
+  assert.equal(await phone.do(deleteMyData()), 'done');
+  await phone.start();
+  await phone.signIn(venue.scanner);
+  await phone.choose(venue.mainDoor);
+  assert.equal(await phone.result(LATE.code), 'duplicate');
 });
 
 /** Types a code and restarts the app, which dies at the given call to the device. */
@@ -99,8 +132,21 @@ test('an app that dies after the server admitted flags the guest and admits them
   const phone = await venue.openDoor();
   await dieAt('/scans/validate done', phone, venue);
   assert.deepEqual(selectConflicts(phone.state).map(mayHaveTurnedAway), [true]);
-  assert.equal(await phone.result('GUEST-1'), 'admitted');
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
   assert.equal(await phone.result('GUEST-1'), 'duplicate');
+});
+
+test('a guest rescanned offline after such a death is not accused of a duplicate', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor({ hears: () => false });
+  phone.onStep = (name) => name === '/scans/validate done' && phone.kill();
+  phone.dispatch(codeTyped('GUEST-1'));
+  await venue.time.advance(100);
+  phone.radio = false;
+  await phone.start();
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+  await phone.reconnect();
+  assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'synced']);
 });
 
 test('an app that dies before its request leaves the ticket unused', async () => {

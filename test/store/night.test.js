@@ -8,7 +8,11 @@ import { simulateNight } from './night.js';
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */
 const [first, last = first] = (process.env.NIGHTS ?? '1-40').split('-').map(Number);
 
-const greensOf = (phone) => phone.cards.filter(({ result }) => isGreen(result)).map((c) => c.scan);
+/** The row behind each green card, as it stands at the end of the night if the phone still has it. */
+const greensOf = ({ cards, rows }) =>
+  cards
+    .filter(({ result }) => isGreen(result))
+    .map(({ scan }) => rows.find(({ id }) => id === scan.id) ?? scan);
 
 function check({ phones, scans, tickets }, seen) {
   const onServer = new Map(scans.map((scan) => [scan.id, scan]));
@@ -22,7 +26,10 @@ function check({ phones, scans, tickets }, seen) {
     const letIn = new Set();
     for (const green of greensOf(phone)) {
       const record = recordOf(green);
-      assert.ok(record, `a green card for ${green.code} never reached the server`);
+      assert.ok(
+        record && onServer.has(green.id),
+        `a green card for ${green.code} never reached the server`,
+      );
       assert.ok(!letIn.has(green.code), `one phone showed green twice for ${green.code}`);
       if (record.serverOutcome === 'admitted') {
         assert.ok(record.checkedIn, `${green.code} was admitted but not checked in`);

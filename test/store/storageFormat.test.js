@@ -49,3 +49,29 @@ test('storage that cannot be read is reported, and opens whole on the next try',
   assert.equal(phone.queueSize, 1);
   assert.equal(await phone.result('GUEST-2'), 'provisional');
 });
+
+test('a keychain that fails once costs nothing, and one that keeps failing asks for a sign-in', async () => {
+  const phone = await (await openVenue()).openDoor();
+  Object.assign(phone, { radio: false, keychainFails: true });
+  await phone.start();
+  assert.equal(phone.state.account.storage, 'unreadable');
+  phone.keychainFails = false;
+  await phone.do(start());
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+
+  phone.keychainFails = true;
+  await phone.start();
+  await phone.do(start());
+  assert.deepEqual([phone.state.account.expired, phone.queueSize], [true, 1]);
+});
+
+test('the account and the door are saved once the disk works again', async () => {
+  const venue = await openVenue();
+  const diskFails = (_, entries) => Object.keys(entries ?? {})[0]?.startsWith('state:');
+  const phone = await venue.openDoor({ diskFails });
+  phone.setRadio(false);
+  phone.diskFails = () => false;
+  await venue.time.advance(2000);
+  await phone.start();
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setOrgActive } from '../../server/db/orgs.js';
+import { refreshSessions } from '../../src/redux/flows/door.js';
 import { dismissConflicts } from '../../src/redux/flows/history.js';
 import { retryNow, syncNow } from '../../src/redux/flows/sync.js';
 import { syncStateOf } from '../../src/redux/scanRow.js';
@@ -45,6 +46,15 @@ const WAKE_UPS = {
   'returning to the foreground': (phone) => phone.setForeground(true),
   'Sync now': (phone) => phone.dispatch(syncNow()),
 };
+test('the queue uploads as soon as any call finds the server again', async () => {
+  const { venue, phone } = await offlineWith(['GUEST-1']);
+  await venue.time.advance(125_000);
+  phone.radio = true;
+  await phone.do(refreshSessions());
+  await venue.time.advance(0);
+  assert.equal(phone.queueSize, 0);
+});
+
 for (const [name, wake] of Object.entries(WAKE_UPS)) {
   test(`${name} cuts the wait short`, async () => {
     const { venue, phone } = await offlineWith(['GUEST-1']);
@@ -76,7 +86,9 @@ test('a network that always takes 5 s drains the queue, and keeps no guest waiti
   await venue.time.until(() => phone.queueSize < 151);
   assert.equal(await phone.result('GUEST-198'), 'provisional');
   assert.deepEqual(phone.sent('/validate'), []);
-  await venue.time.until(() => phone.queueSize === 0);
+  await phone.do(retryNow());
+  assert.equal(phone.queueSize, 0);
+  assert.equal(phone.state.connection.lastSyncAt, venue.time.now());
   assert.equal((await checkedIn(venue)).length, 152);
 });
 

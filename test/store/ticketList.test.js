@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { endSession } from '../../src/redux/flows/account.js';
-import { refreshSnapshot } from '../../src/redux/flows/door.js';
+import { addSession } from '../../server/db/sessions.js';
+import { addEvent } from '../../server/db/events.js';
+import { endSession } from '../../src/redux/flows/leave.js';
+import { chooseSession, refreshSnapshot } from '../../src/redux/flows/door.js';
+import { syncNow } from '../../src/redux/flows/sync.js';
 import { selectList, selectListIsStale } from '../../src/redux/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { guests, openVenue } from '../support/venue.js';
@@ -123,4 +126,50 @@ test("a list is stale after 30 minutes by the server's clock, until refreshed", 
   assert.equal(selectListIsStale(phone.state), true);
   await phone.do(refreshSnapshot());
   assert.equal(selectListIsStale(phone.state), false);
+});
+
+const assignmentAt = (phone, sessionId) =>
+  phone.state.door.sessions.find(({ session }) => session.id === sessionId);
+
+test('another door of the event opens at once, however the network hangs', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.network = () => FAULTS.requestLost;
+  phone.dispatch(chooseSession(assignmentAt(phone, venue.sideDoor)));
+  assert.equal(phone.state.door.active.session.doorLabel, 'Side door');
+});
+
+test("a tap on another event's door can be taken back while its list downloads", async () => {
+  const venue = await openVenue();
+  const [opensAt, closesAt] = [venue.time.now(), venue.time.now() + 60 * MINUTE];
+  const fair = { orgId: venue.orgId, name: 'Fair', venueLabel: null, timezone: 'UTC' };
+  const eventId = await addEvent(venue.db, { ...fair, startsAt: opensAt, endsAt: closesAt });
+  const gate = await addSession(venue.db, { eventId, doorLabel: 'Gate', opensAt, closesAt });
+  const phone = await venue.openDoor();
+  await venue.assign(venue.scanner, gate);
+  await phone.do(syncNow());
+  phone.fail('/snapshot', { replyDelay: 2500 });
+  phone.dispatch(chooseSession(assignmentAt(phone, gate)));
+  await venue.time.advance(1000);
+  await phone.choose(venue.mainDoor);
+  await venue.time.advance(9000);
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+test('a list that does not fit on the disk is not downloaded again and again', async () => {
+  const venue = await openVenue();
+  const diskFails = (_, entries) => Object.keys(entries ?? {})[0]?.startsWith('list:page');
+  const phone = await venue.openDoor({ diskFails });
+  await venue.time.advance(10 * MINUTE);
+  assert.equal(phone.sent('/snapshot').length, 1);
+  assert.equal(phone.state.door.downloadProblem, 'not_saved');
+});
+
+test('the list is removed from an idle offline phone once its door has closed', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await venue.time.advance(13 * 60 * MINUTE);
+  assert.deepEqual([phone.state.door.active, phone.stored('list:')], [null, []]);
 });

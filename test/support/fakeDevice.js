@@ -70,7 +70,11 @@ export function createFakeDevice(phone, venue, run) {
       ['getAllKeys', 'getMany', 'setMany', 'removeMany'].map((name) => [name, diskCall(name)]),
     ),
     keychain: {
-      load: () => deviceCall('keychain', async () => phone.credentials),
+      load: () =>
+        deviceCall('keychain', async () => {
+          if (phone.keychainFails) throw new Error('The keychain is locked.');
+          return phone.credentials;
+        }),
       save: (value) => deviceCall('keychain', async () => void (phone.credentials = value)),
       clear: () => deviceCall('keychain', async () => void (phone.credentials = null)),
     },
@@ -84,7 +88,7 @@ export function createFakeDevice(phone, venue, run) {
       const hear = (eventId, checkin) =>
         run.alive && eventId === venue.eventId && phone.hears() && onCheckin(checkin);
       venue.rooms.add(hear);
-      return { joined: Promise.resolve(), close: () => venue.rooms.delete(hear) };
+      return { joined: Promise.resolve(), join() {}, close: () => venue.rooms.delete(hear) };
     },
     watchRadio: (onChange) => void (run.onRadio = onChange),
     watchForeground: (onChange) => void (run.onForeground = onChange),

@@ -26,6 +26,7 @@ export function createPhone(venue) {
     network: () => undefined,
     hears: () => phone.radio,
     diskFails: () => false,
+    keychainFails: false,
     latency: () => 0,
     onStep: () => {},
     play: (kind) => phone.tones.push(kind),

@@ -1,9 +1,6 @@
 import { serverOrigin } from '../forms.js';
-import { selectIsLead, selectOwnScans, selectQueueSize } from '../selectors.js';
-import { signedIn, signedOut } from '../slices/account.js';
-import { sessionEnded } from '../slices/door.js';
-import { scansRemoved } from '../slices/scans.js';
-import { ask, forgetToken, readClock } from './ask.js';
+import { signedIn } from '../slices/account.js';
+import { readClock } from './ask.js';
 import { retryNow } from './sync.js';
 
 /**
@@ -45,76 +42,4 @@ export const signIn =
     dispatch(signedIn({ server, user }));
     dispatch(retryNow());
     return null;
-  };
-
-/**
- * Whether the user may leave now. Unsent scans hold everyone back but a lead who has confirmed.
- * @param {import('../store.js').State} state
- * @param {boolean} confirmed
- */
-const mayLeave = (state, confirmed) =>
-  selectQueueSize(state) === 0 || (confirmed && selectIsLead(state));
-
-/**
- * Leaves the session on this phone only. Unsent scans go on syncing.
- * @param {{confirmed?: boolean}} [options]
- * @returns {Thunk<'done' | 'blocked'>}
- */
-export const endSession =
-  ({ confirmed = false } = {}) =>
-  (dispatch, getState) => {
-    if (!mayLeave(getState(), confirmed)) return 'blocked';
-    dispatch(sessionEnded());
-    return 'done';
-  };
-
-/**
- * Goes to the sign-in screen. The user's scans stay, and upload when they next sign in here.
- * @returns {Thunk<Promise<void>>}
- */
-const leaveAccount =
-  () =>
-  async (dispatch, _, { storage }) => {
-    await dispatch(forgetToken());
-    dispatch(signedOut());
-    await storage.settled();
-  };
-
-/**
- * Offered once the token has expired. Unlike signing out, unsent scans do not block it.
- * @returns {Thunk<Promise<void>>}
- */
-export const signInAgain = () => async (dispatch, getState) => {
-  if (getState().account.expired) await dispatch(leaveAccount());
-};
-
-/**
- * @param {{confirmed?: boolean}} [options]
- * @returns {Thunk<Promise<'done' | 'blocked'>>}
- */
-export const signOut =
-  ({ confirmed = false } = {}) =>
-  async (dispatch, getState, { runtime }) => {
-    if (!mayLeave(getState(), confirmed)) return 'blocked';
-    // Not awaited: signing out works with no network, and the token then runs out by itself.
-    runtime.api?.logout();
-    await dispatch(leaveAccount());
-    return 'done';
-  };
-
-/**
- * Not even a lead may do this with unsent scans: without the account they could never upload.
- * @returns {Thunk<Promise<'done' | 'blocked' | 'unreachable' | 'expired'>>}
- */
-export const deleteMyData =
-  () =>
-  async (dispatch, getState, { scanLog }) => {
-    if (!mayLeave(getState(), false)) return 'blocked';
-    const reply = await dispatch(ask((api) => api.deleteAccount()));
-    if (!reply.ok) return getState().account.expired ? 'expired' : 'unreachable';
-    const scans = selectOwnScans(getState());
-    scanLog.remove(scans);
-    dispatch(scansRemoved(scans));
-    await dispatch(leaveAccount());
-    return 'done';
   };

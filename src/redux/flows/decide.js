@@ -1,6 +1,6 @@
 import { namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
 import { isGreen, verdict } from '../../../rules/verdict.js';
-import { toRequest, withAnswer } from '../scanRow.js';
+import { isPending, toRequest, withAnswer } from '../scanRow.js';
 import {
   selectDoor,
   selectList,
@@ -11,7 +11,7 @@ import {
 } from '../selectors.js';
 import { checkStarted } from '../slices/scans.js';
 import { ask } from './ask.js';
-import { findMissedAdmission, judge, knowsBetterThanServer } from './judge.js';
+import { findMissedAdmission, judge } from './judge.js';
 import { learnFrom } from './live.js';
 
 /**
@@ -71,7 +71,7 @@ const decideOnPhone =
     if (judged.outcome === 'unknown' && !selectList(state)) {
       return { scan: asked ? scan : null, problem: 'no_list' };
     }
-    if (!judged.local && selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
+    if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
       return { scan: asked ? scan : null, problem: 'queue_full' };
     }
     return { scan: judged };
@@ -95,7 +95,9 @@ const decideOnServer = (scan, wasUnused) => async (dispatch, getState) => {
   const missed =
     outcome === 'duplicate' &&
     findMissedAdmission(selectScansOfTicket(getState(), scan), firstScan?.scanId);
-  return { scan: missed ? { ...answered, outcome: 'admitted', readmits: missed.id } : answered };
+  if (!missed) return { scan: answered };
+  // Queued like any provisional green, so that the server learns what the door showed.
+  return { scan: { ...answered, outcome: 'provisional', serverOutcome: null } };
 };
 
 /**
@@ -119,9 +121,10 @@ export const decide =
     }
 
     const listed = ticketList.get(eventId, scan.code);
+    // The server has not heard of an unsent admission, and would admit the ticket again.
     const asking =
       scan.mode === 'online' &&
-      !knowsBetterThanServer(selectScansOfTicket(getState(), scan), listed);
+      !selectScansOfTicket(getState(), scan).some((row) => isGreen(row.outcome) && isPending(row));
     if (asking) {
       dispatch(checkStarted());
       if (!(await scanLog.save([scan]))) return { scan: null, problem: 'not_saved' };

@@ -1,7 +1,9 @@
-import { selectDoor, selectOnline } from '../selectors.js';
+import { selectDoor, selectOnline, statusOf } from '../selectors.js';
+import { accountFound } from '../slices/account.js';
 import {
   doorEntered,
   doorsClosed,
+  downloadCancelled,
   downloadEnded,
   downloadProgressed,
   downloadStarted,
@@ -33,8 +35,12 @@ export const refreshSessions =
     const reply = await dispatch(ask(({ sessions }) => sessions({ patient, signal })));
     if (!api || api !== runtime.api) return;
     dispatch(readClock());
-    if (reply.ok) dispatch(sessionsLoaded(reply.data));
-    else dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
+    if (!reply.ok) {
+      dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
+      return;
+    }
+    dispatch(accountFound());
+    dispatch(sessionsLoaded(reply.data));
   };
 
 /**
@@ -55,26 +61,34 @@ const downloadList =
       runtime.room?.joined.then(resolve);
       clock.after(JOIN_PATIENCE, () => resolve(null));
     });
+    if (signal.aborted) return;
     const replace = ticketList.beginRefresh(signal);
     // A door with no list can only scan online, so a failed download must not take it offline.
     const reply = await dispatch(
-      ask((api) => api.snapshot(door.session.id, (bytes) => report({ bytes })), { isProbe: false }),
+      ask(
+        (api) =>
+          api.snapshot(door.session.id, { signal, onProgress: (bytes) => report({ bytes }) }),
+        { isProbe: false },
+      ),
     );
     if (signal.aborted) return;
     if (!reply.ok) {
       const refused = reply.failure === 'forbidden';
-      dispatch(refused ? doorsClosed([door.session.id]) : downloadEnded(null));
+      dispatch(
+        refused ? doorsClosed([door.session.id]) : downloadEnded({ problem: 'unreachable' }),
+      );
       return;
     }
     const { takenAt, tickets } = reply.data;
     const list = { id: newId(), eventId: door.event.id, takenAt, count: tickets.length };
     const replaced = await replace(list, tickets, (saved) => report({ saved }));
     dispatch(readClock());
-    if (!signal.aborted) dispatch(downloadEnded(replaced ? list : null));
+    if (!signal.aborted) dispatch(downloadEnded(replaced ? { list } : { problem: 'not_saved' }));
   };
 
 /**
- * Downloads the ticket list, then opens the door. Offline, the door opens at once.
+ * Downloads the ticket list, then opens the door. Offline, or with the event's list in hand, the
+ * door opens at once. Choosing the active door takes back a choice that is still downloading.
  * @param {Assignment} door
  * @returns {Thunk<Promise<void>>}
  */
@@ -82,9 +96,28 @@ export const chooseSession =
   (door) =>
   async (dispatch, getState, { runtime }) => {
     if (!runtime.api) return;
-    const download = dispatch(downloadList(door));
-    if (!selectOnline(getState())) dispatch(doorEntered(door));
-    await download;
+    const { active, download, list } = getState().door;
+    const isDownloading = download?.door.session.id === door.session.id;
+    if (active?.session.id === door.session.id) {
+      if (!isDownloading) dispatch(downloadCancelled());
+      return;
+    }
+    const downloaded = isDownloading || dispatch(downloadList(door));
+    if (!selectOnline(getState()) || list?.eventId === door.event.id) dispatch(doorEntered(door));
+    await downloaded;
+  };
+
+/**
+ * Leaves a door whose closing time has passed with no word from the server.
+ * @returns {Thunk}
+ */
+export const leaveDoorIfOver =
+  () =>
+  (dispatch, getState, { serverClock }) => {
+    const door = selectDoor(getState());
+    if (door && statusOf(door, serverClock.now()) === 'closed') {
+      dispatch(doorsClosed([door.session.id]));
+    }
   };
 
 /** @returns {Thunk<Promise<void>>} */

@@ -21,7 +21,8 @@ export const dismissConflicts =
   };
 
 /**
- * Deletes every user's scans 7 days after their session closed, except those still to upload.
+ * Deletes every user's scans 7 days after their session closed, except those still to upload
+ * and those that the conflict banner is showing.
  * @returns {Thunk<Promise<void>>}
  */
 export const purgeOldScans =
@@ -30,8 +31,12 @@ export const purgeOldScans =
     const sessions = getState().door.sessions ?? [];
     const closings = new Map(sessions.map(({ session }) => [session.id, session.closesAt]));
     const cutoff = new Date(serverClock.now() - SCAN_RETENTION).toISOString();
+    const onBanner = new Set(selectConflicts(getState()));
     const old = selectAllScans(getState()).filter(
-      (scan) => !isPending(scan) && (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff,
+      (scan) =>
+        !isPending(scan) &&
+        !onBanner.has(scan) &&
+        (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff,
     );
     if (old.length > 0 && (await scanLog.remove(old))) dispatch(scansRemoved(old));
   };

@@ -1,5 +1,4 @@
 import { isGreen, verdict } from '../../../rules/verdict.js';
-import { isPending } from '../scanRow.js';
 
 /** @typedef {import('../scanRow.js').Scan} Scan */
 /** @typedef {import('../services/ticketList.js').KnownTicket} KnownTicket */
@@ -20,18 +19,9 @@ export const findAdmission = (earlier) =>
  * @param {string | null} [firstScanId] The scan that the server says checked it in.
  */
 export const findMissedAdmission = (earlier, firstScanId) =>
-  findAdmission(earlier)
+  findAdmission(earlier) || earlier.some((scan) => scan.readmitted)
     ? undefined
     : earlier.find((scan) => scan.serverOutcome === 'admitted' || scan.id === firstScanId);
-
-/**
- * Whether this phone knows something of the ticket that the server does not.
- * @param {Scan[]} earlier
- * @param {KnownTicket | undefined} listed
- */
-export const knowsBetterThanServer = (earlier, listed) =>
-  earlier.some((scan) => isGreen(scan.outcome) && isPending(scan)) ||
-  findMissedAdmission(earlier, listed?.scanId) !== undefined;
 
 /**
  * Decides a scan from the ticket list and this phone's own scans.
@@ -70,9 +60,5 @@ export function judge(scan, { hasAccess, listed, earlier }) {
   judged.holderName = source?.holderName;
   judged.ticketType = source?.ticketType;
   if (outcome === 'duplicate') return { ...judged, firstScan };
-  if (outcome !== 'admitted') return judged;
-  // The server already has a missed admission, so this green has nothing to upload.
-  return missed
-    ? { ...judged, local: true, readmits: missed.id }
-    : { ...judged, outcome: 'provisional' };
+  return outcome === 'admitted' ? { ...judged, outcome: 'provisional' } : judged;
 }

@@ -1,9 +1,9 @@
-import { statusOf } from '../selectors.js';
 import { accountRestored, storageFailed } from '../slices/account.js';
 import { connectionRestored } from '../slices/connection.js';
-import { doorRestored, doorsClosed } from '../slices/door.js';
+import { doorRestored } from '../slices/door.js';
 import { scansChanged } from '../slices/scans.js';
 import { readClock } from './ask.js';
+import { leaveDoorIfOver } from './door.js';
 
 /** @typedef {import('../store.js').State} State */
 
@@ -14,7 +14,12 @@ const PREFIX = 'state:';
  * @type {Record<string, (state: State) => object>}
  */
 export const SAVED_STATE = {
-  [`${PREFIX}account`]: ({ account: { deviceId, server, user } }) => ({ deviceId, server, user }),
+  [`${PREFIX}account`]: ({ account: { deviceId, server, user, deletionAsked } }) => ({
+    deviceId,
+    server,
+    user,
+    deletionAsked,
+  }),
   [`${PREFIX}door`]: ({ door: { sessions, active } }) => ({ sessions, active }),
   [`${PREFIX}connection`]: ({ connection: { clockOffset, lastSyncAt } }) => ({
     clockOffset,
@@ -37,7 +42,12 @@ export const restore = () => async (dispatch, _, extra) => {
       storage.readAll(PREFIX),
       scanLog.load(),
       ticketList.load(),
-      keychain.load().catch(() => null),
+      keychain.load().catch((error) => {
+        // One failure must not cost the door its list. A second means that the token is gone.
+        if (runtime.keychainFailed) return null;
+        runtime.keychainFailed = true;
+        throw error;
+      }),
     ]);
     const account = { deviceId: newId(), server: '', user: null, ...saved.get(`${PREFIX}account`) };
     const connection = saved.get(`${PREFIX}connection`) ?? {};
@@ -50,9 +60,7 @@ export const restore = () => async (dispatch, _, extra) => {
     dispatch(readClock());
     dispatch(scansChanged(scans));
     dispatch(doorRestored({ ...door, active, list: active && list }));
-    if (active && statusOf(active, serverClock.now()) === 'closed') {
-      dispatch(doorsClosed([active.session.id]));
-    }
+    dispatch(leaveDoorIfOver());
     dispatch(accountRestored({ ...account, expired: account.user !== null && !runtime.api }));
     return true;
   } catch {

@@ -2,10 +2,12 @@ import { shallowEqual } from 'react-redux';
 import { selectOnline } from '../selectors.js';
 import { connectionLost } from '../slices/connection.js';
 import { readClock } from './ask.js';
+import { leaveDoorIfOver } from './door.js';
 import { purgeOldScans } from './history.js';
+import { wipeUser } from './leave.js';
 import { followDoor, selectFollowedDoor } from './live.js';
 import { restore, SAVED_STATE } from './restore.js';
-import { retryNow, syncNow, syncSoon } from './sync.js';
+import { retryNow, syncNow, syncOnReturn, syncSoon } from './sync.js';
 
 /**
  * @template [T=void]
@@ -13,7 +15,14 @@ import { retryNow, syncNow, syncSoon } from './sync.js';
  */
 
 const CLOCK_TICK = 10_000;
-const PURGE_INTERVAL = 60 * 60_000;
+const TIDY_INTERVAL = 60 * 60_000;
+const SAVE_RETRY = 2000;
+
+/** @returns {Thunk} */
+const tidyUp = () => (dispatch) => {
+  dispatch(leaveDoorIfOver());
+  dispatch(purgeOldScans());
+};
 
 /**
  * Keeps the disk, the socket and the sync loop in step with the state.
@@ -21,7 +30,7 @@ const PURGE_INTERVAL = 60 * 60_000;
  */
 const followState =
   () =>
-  (dispatch, getState, { runtime, storage }) => {
+  (dispatch, getState, { clock, runtime, storage }) => {
     /**
      * Runs `effect` now, and whenever the selected value changes.
      * @template T
@@ -40,7 +49,12 @@ const followState =
     }
 
     for (const [key, select] of Object.entries(SAVED_STATE)) {
-      watch(select, (value) => storage.write([[key, value]]));
+      let cancelRetry = () => {};
+      watch(select, async function save() {
+        const saved = await storage.write([[key, select(getState())]]);
+        cancelRetry();
+        if (!saved) cancelRetry = clock.after(SAVE_RETRY, save);
+      });
     }
     watch(
       (state) => state.door.download !== null,
@@ -50,7 +64,11 @@ const followState =
       (state) => selectFollowedDoor(state)?.session.id,
       () => dispatch(followDoor()),
     );
-    watch(selectOnline, (online) => online || dispatch(syncSoon()));
+    watch(selectOnline, (online) => dispatch(online ? syncOnReturn() : syncSoon()));
+    watch(
+      ({ account }) => account.expired && account.deletionAsked,
+      (deleted) => deleted && dispatch(wipeUser()),
+    );
   };
 
 /**
@@ -70,7 +88,7 @@ const followDevice =
     }
 
     every(CLOCK_TICK, readClock);
-    every(PURGE_INTERVAL, purgeOldScans);
+    every(TIDY_INTERVAL, tidyUp);
     watchRadio((connected) => {
       if (connected) dispatch(retryNow());
       else dispatch(connectionLost());
@@ -79,7 +97,7 @@ const followDevice =
       if (!active) return serverClock.pause();
       serverClock.resume();
       dispatch(readClock());
-      dispatch(purgeOldScans());
+      dispatch(tidyUp());
       dispatch(syncNow());
     });
   };

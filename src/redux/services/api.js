@@ -93,7 +93,7 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
         patient: true,
       }),
     logout: () => call({ method: 'post', url: '/auth/logout', data: {} }, isEmpty),
-    deleteAccount: () => call({ method: 'delete', url: '/me' }, isEmpty),
+    deleteAccount: () => call({ method: 'delete', url: '/me' }, isEmpty, { patient: true }),
     /**
      * @param {CallOptions} options
      * @returns {Promise<Reply<import('../../../rules/api.js').Assignment[]>>}
@@ -106,14 +106,14 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
       ),
     /**
      * @param {string} sessionId
-     * @param {(bytes: number) => void} onProgress
+     * @param {{signal: AbortSignal, onProgress: (bytes: number) => void}} options
      * @returns {Promise<Reply<import('../../../rules/api.js').Snapshot>>}
      */
-    snapshot: (sessionId, onProgress) =>
+    snapshot: (sessionId, options) =>
       call(
         { url: `/sessions/${sessionId}/snapshot` },
         ({ data }) => data.takenAt && Array.isArray(data.tickets),
-        { onProgress },
+        options,
       ),
     /**
      * @param {import('../../../rules/api.js').ScanRequest} data

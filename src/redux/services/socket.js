@@ -11,7 +11,8 @@ import { io } from 'socket.io-client';
 /**
  * Listens to the check-ins of a session's event, joining again after every drop.
  * @param {Room} room
- * @returns {{joined: Promise<void>, close: () => void}} `joined` resolves after the first attempt.
+ * @returns {{joined: Promise<void>, join: () => void, close: () => void}} `joined` resolves after
+ *   the first attempt.
  */
 export function listenToRoom({ server, token, sessionId, onCheckin }) {
   const socket = io(server, {
@@ -25,5 +26,6 @@ export function listenToRoom({ server, token, sessionId, onCheckin }) {
     socket.on('connect', () => socket.emit('join', { sessionId }, resolve));
     socket.on('connect_error', resolve);
   });
-  return { joined, close: () => socket.close() };
+  const join = () => socket.connected && socket.emit('join', { sessionId }, () => {});
+  return { joined, join, close: () => socket.close() };
 }

@@ -13,6 +13,8 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {string} server The last address that was signed in to.
  * @property {StaffUser | null} user
  * @property {boolean} expired The token is gone, but the user and their queue are kept.
+ * @property {boolean} [deletionAsked] A request to delete the account went unanswered. If the token
+ *   is now refused, it was carried out.
  */
 
 /** @type {AccountState} */
@@ -32,11 +34,27 @@ export const account = createSlice({
       state.storage = action.payload;
     },
     /** @param {Action<{server: string, user: StaffUser}>} action */
-    signedIn: (state, action) => ({ ...state, ...action.payload, expired: false }),
+    signedIn: (state, action) => ({
+      ...state,
+      ...action.payload,
+      expired: false,
+      deletionAsked: false,
+    }),
     tokenExpired: (state) => ({ ...state, expired: true }),
-    signedOut: (state) => ({ ...state, user: null, expired: false }),
+    signedOut: (state) => ({ ...state, user: null, expired: false, deletionAsked: false }),
+    deletionUnanswered: (state) => ({ ...state, deletionAsked: true }),
+    accountFound(state) {
+      state.deletionAsked &&= false;
+    },
   },
 });
 
-export const { accountRestored, storageFailed, signedIn, tokenExpired, signedOut } =
-  account.actions;
+export const {
+  accountRestored,
+  storageFailed,
+  signedIn,
+  tokenExpired,
+  signedOut,
+  deletionUnanswered,
+  accountFound,
+} = account.actions;

@@ -8,6 +8,8 @@ import { signedIn, signedOut, tokenExpired } from './account.js';
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
  */
 
+/** @typedef {'unreachable' | 'not_saved'} DownloadProblem */
+
 /**
  * @typedef {object} Download
  * @property {Assignment} door
@@ -23,7 +25,7 @@ import { signedIn, signedOut, tokenExpired } from './account.js';
  * @property {string | null} closedDoor The label of the door that was just closed or taken away.
  * @property {ListHead | null} list
  * @property {Download | null} download
- * @property {boolean} downloadFailed
+ * @property {DownloadProblem | null} downloadProblem
  */
 
 /** @type {DoorState} */
@@ -34,10 +36,10 @@ const initialState = {
   closedDoor: null,
   list: null,
   download: null,
-  downloadFailed: false,
+  downloadProblem: null,
 };
 
-const NO_DOOR = { active: null, list: null, download: null, downloadFailed: false };
+const NO_DOOR = { active: null, list: null, download: null, downloadProblem: null };
 
 /**
  * @param {DoorState} state
@@ -90,22 +92,25 @@ export const door = createSlice({
     /** @param {Action<Assignment>} action */
     downloadStarted(state, action) {
       state.download = { door: action.payload, bytes: 0, saved: null };
-      state.downloadFailed = false;
+      state.downloadProblem = null;
+    },
+    downloadCancelled(state) {
+      state.download = null;
     },
     /** @param {Action<Partial<Download>>} action */
     downloadProgressed(state, action) {
       if (state.download) Object.assign(state.download, action.payload);
     },
-    /** @param {Action<ListHead | null>} action The new list. With or without it, the door opens. */
+    /** @param {Action<{list?: ListHead, problem?: DownloadProblem}>} action Either way, the door opens. */
     downloadEnded(state, action) {
-      const list = action.payload;
+      const { list, problem = null } = action.payload;
       if (!state.download) return;
       if (state.download.door.session.id !== state.active?.session.id) {
         state.active = state.download.door;
         state.closedDoor = null;
       }
       state.download = null;
-      state.downloadFailed = !list;
+      state.downloadProblem = problem;
       state.list = list ?? state.list;
     },
   },
@@ -125,6 +130,7 @@ export const {
   doorsClosed,
   sessionEnded,
   downloadStarted,
+  downloadCancelled,
   downloadProgressed,
   downloadEnded,
 } = door.actions;
