@@ -26,7 +26,7 @@ let idsMade = 0;
  * A UUID that is random for this process and ends in a counter. Ticket ids are no secret, and
  * wholly random ones do not compress: they would add 1.7 MB to a snapshot of 100,000 tickets.
  */
-export function newTicketId() {
+function newTicketId() {
   return ID_PREFIX + (idsMade++).toString(16).padStart(8, '0');
 }
 

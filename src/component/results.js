@@ -16,7 +16,7 @@ const ADMIT = /** @type {const} */ ({ signal: 'admit', icon: 'check-bold', word:
 const REJECT = /** @type {const} */ ({ signal: 'reject', icon: 'close-octagon' });
 
 /** @type {Look} */
-export const NO_VERDICT = { signal: 'neutral', icon: 'help-circle-outline', word: 'Not checked' };
+const NO_VERDICT = { signal: 'neutral', icon: 'help-circle-outline', word: 'Not checked' };
 
 /** @type {Record<Result, Look>} */
 export const RESULTS = {

@@ -20,7 +20,7 @@ async function exchange(entries) {
   return values.map((json, index) => [keys[index], JSON.parse(json)]);
 }
 
-export const readStorage = async ({ page }) => new Map(await page.evaluate(exchange, []));
+const readStorage = async ({ page }) => new Map(await page.evaluate(exchange, []));
 
 export const writeStorage = ({ page }, entries) => page.evaluate(exchange, entries);
 

@@ -24,12 +24,12 @@ const INSTALLED_AT = {
     ),
 };
 
-export const NO_BROWSER = CHROME_PATH
+const NO_BROWSER = CHROME_PATH
   ? `CHROME_PATH names ${CHROME_PATH}, which does not exist.`
   : 'Neither Chrome nor Chromium was found. Install one, or set CHROME_PATH.';
 
 /** The path of Chrome or Chromium, or null. CHROME_PATH, when set, is the only place looked. */
-export function findBrowser() {
+function findBrowser() {
   const suffix = process.platform === 'win32' ? '.exe' : '';
   const onPath = PATH.split(delimiter).flatMap((folder) =>
     COMMANDS.map((command) => join(folder, command + suffix)),

@@ -6,7 +6,7 @@ import { readTicketList } from '../../server/ticketFiles/ticketList.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
 export const EVENT = { id: '0b9c3f6e-52a1-4d7b-9a40-6c1e8f2d7a35', timezone: 'Europe/Berlin' };
-export const NOW = Date.parse('2026-01-01T00:00:00Z');
+const NOW = Date.parse('2026-01-01T00:00:00Z');
 
 const dir = makeTempDir();
 let filesMade = 0;

@@ -24,9 +24,7 @@ export function createDevice() {
     newId: uuid,
     watchRadio: (onChange) =>
       NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false)),
-    watchForeground(onChange) {
-      const watch = AppState.addEventListener('change', (state) => onChange(state === 'active'));
-      return () => watch.remove();
-    },
+    watchForeground: (onChange) =>
+      AppState.addEventListener('change', (state) => onChange(state === 'active')),
   };
 }

@@ -14,7 +14,7 @@ import { createTicketList } from './ticketList.js';
  */
 
 /**
- * Everything outside the JavaScript engine. Each `watch` returns a function that stops it.
+ * Everything outside the JavaScript engine.
  * @typedef {object} Device
  * @property {import('./clock.js').Clock} clock
  * @property {import('./storage.js').Disk} disk
@@ -22,8 +22,8 @@ import { createTicketList } from './ticketList.js';
  * @property {Keychain} keychain
  * @property {typeof import('./socket.js').listenToRoom} listenToRoom
  * @property {() => string} newId
- * @property {(onChange: (connected: boolean) => void) => () => void} watchRadio
- * @property {(onChange: (active: boolean) => void) => () => void} watchForeground
+ * @property {(onChange: (connected: boolean) => void) => void} watchRadio
+ * @property {(onChange: (active: boolean) => void) => void} watchForeground
  * @property {import('axios').AxiosAdapter} [adapter] The platform's own HTTP when left out.
  */
 
