@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App.js';
-import { Themed } from './src/component/Themed.js';
+import { Themed } from './src/component/theme/Themed.js';
 import { start } from './src/redux/flows/start.js';
 import { createDevice } from './src/redux/services/device.js';
 import { createServices } from './src/redux/services/index.js';

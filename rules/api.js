@@ -1,54 +1,162 @@
 /** The shapes that cross the wire. Times are ISO 8601 in UTC. See docs/api.md. */
 
-/** On every reply: the server's clock, by which phones correct their own. */
+/** On every reply: the server's clock. It also tells this server's replies from a gateway's. */
 export const SERVER_TIME_HEADER = 'x-server-time';
+
+/**
+ * On a door's request: the newest cursor that the phone has heard of each event, with commas
+ * between. If one is not of this database's history, the reply is 410 and nothing is changed.
+ */
+export const SEEN_HEADER = 'x-seen';
+export const SEEN_LIMIT = 20;
+
+export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search']);
 
 /** @typedef {import('./verdict.js').Outcome} Outcome */
 /** @typedef {import('./verdict.js').Verdict} Verdict */
+/** @typedef {import('./verdict.js').Reason} Reason */
 /** @typedef {import('./verdict.js').TicketStatus} TicketStatus */
+/** @typedef {(typeof SCAN_SOURCES)[number]} ScanSource */
 
-/** @typedef {{id: string, email: string, displayName: string, orgId: string, orgActive: boolean}} StaffUser */
+/**
+ * @typedef {'signed_out' | 'account_deleted' | 'wrong_password' | 'organizer_inactive'
+ *   | 'no_access' | 'door_closed' | 'other_history' | 'invite_invalid' | 'invite_used'
+ *   | 'invite_ended' | 'undo_too_late' | 'undo_refused' | 'locked_out' | 'busy' | 'cannot_write'
+ * } ErrorCode
+ */
+/** @typedef {{message: string, code?: ErrorCode, eventIds?: string[]}} ErrorReply `eventIds` comes with `other_history`. */
+
+/**
+ * @typedef {object} StaffUser
+ * @property {string} id
+ * @property {string} email
+ * @property {string} displayName
+ * @property {string} orgId
+ * @property {boolean} orgActive
+ * @property {true} [invited] The account came from an invitation, and has no password.
+ */
 /** @typedef {{token: string | null, user: StaffUser}} LoginReply */
+
+/** @typedef {{admitted: number, duplicate: number, rejected: number}} Tally */
+
+/**
+ * @typedef {object} Session
+ * @property {string} id
+ * @property {string} eventId
+ * @property {string} doorLabel
+ * @property {string} opensAt
+ * @property {string} closesAt
+ * @property {import('./sessionStatus.js').SessionStatus} status
+ * @property {string[]} [admits] The ticket types that it lets in. Absent for all.
+ * @property {string} [checkpoint] Where it counts entries. Absent for the event's main one.
+ */
 
 /**
  * @typedef {object} Assignment
  * @property {string} id
  * @property {boolean} isLead
- * @property {{id: string, eventId: string, doorLabel: string, opensAt: string, closesAt: string,
- *   status: import('./sessionStatus.js').SessionStatus}} session
+ * @property {Session} session
  * @property {{id: string, orgId: string, name: string, venueLabel: string | null, startsAt: string,
- *   endsAt: string, timezone: string}} event
- * @property {{admitted: number, duplicate: number, rejected: number, conflict: number}} [counts]
+ *   endsAt: string, timezone: string, barcode?: string}} event
+ * @property {Tally & {conflict: number}} [counts] For leads. A conflict counts only as one.
+ * @property {Tally} [shown] For leads: by the card that the door showed, as History's filters are.
  */
 
+/** @typedef {{checkpoint: string, checkedInAt: string, doorLabel: string | null, scanId?: string}} Entry */
+
 /**
- * @typedef {object} SnapshotTicket
+ * All that is known of a ticket at one version. A higher version replaces it whole.
+ * @typedef {object} ListedTicket
  * @property {string} code
  * @property {string} ticketId
+ * @property {number} version
  * @property {TicketStatus} status
- * @property {string | null} checkedInAt
  * @property {string} holderName Empty when the ticket has no name.
  * @property {string} ticketType
+ * @property {string | null} checkedInAt At the main checkpoint, as are `doorLabel` and `scanId`.
  * @property {string | null} doorLabel Null until a door checks the ticket in.
+ * @property {string} [scanId]
+ * @property {Entry[]} [entries] Its standing admissions at named checkpoints.
+ * @property {string} [note] Lines such as "Table 14", with a line feed between them.
+ * @property {string} [validFrom]
+ * @property {string} [validUntil]
  */
-/** @typedef {{takenAt: string, tickets: SnapshotTicket[]}} Snapshot */
 
-/** @typedef {{scanId: string, sessionId: string, rawCode: string, deviceId: string, scannedAt: string}} ScanRequest */
-/** @typedef {ScanRequest & {outcome?: Outcome}} BatchItem */
-
-/** @typedef {{id: string, holderName: string, ticketType: string, status: TicketStatus, checkedInAt: string | null}} TicketDetails */
+/** @typedef {{takenAt: string, cursor: string, tickets: ListedTicket[]}} Snapshot */
+/** @typedef {Snapshot & {more: boolean, assignment: Assignment}} Changes */
 
 /**
- * The check-in that came first. It has no scan id or door when the ticketing platform made it.
+ * The socket's `changes`: what changed from version `after` up to `cursor`. With `more`, or when
+ * the phone is not yet at `after`, it must ask for the rest.
+ * @typedef {Snapshot & {after: number, more: boolean}} ChangesEvent
+ */
+
+/**
+ * @typedef {object} ScanRequest
+ * @property {string} scanId
+ * @property {string} sessionId
+ * @property {string} rawCode
+ * @property {string} deviceId
+ * @property {string} scannedAt
+ * @property {ScanSource} [source]
+ */
+
+/**
+ * @typedef {object} Upload
+ * @property {Outcome} [outcome] What the door showed.
+ * @property {Reason} [reason]
+ * @property {string} [madeBy] The id of the colleague who made it on this phone.
+ * @property {string} [readmits] The scan that used this ticket up although it showed no green.
+ * @property {boolean} [unconfirmed] Nobody knows whether its green was shown.
+ * @property {{mode: 'online' | 'offline', undoneAt?: string}} [resent] A server that has since been
+ *   restored answered it. Any green checks in again, unless it was undone.
+ */
+/** @typedef {ScanRequest & Upload} BatchItem */
+
+/**
+ * @typedef {{id: string, holderName: string, ticketType: string, status: TicketStatus,
+ *   checkedInAt: string | null, note?: string, validFrom?: string, validUntil?: string}} TicketDetails
+ */
+
+/**
+ * The check-in that won. It has no scan id or door when the ticketing platform made it.
  * @typedef {{scanId: string | null, scannedAt: string, doorLabel: string | null}} FirstScan
  */
 
-/** @typedef {{outcome: Verdict, ticket?: TicketDetails, firstScan?: FirstScan}} ValidateReply */
+/**
+ * @typedef {object} Answer
+ * @property {Reason} [reason]
+ * @property {TicketDetails} [ticket]
+ * @property {FirstScan} [firstScan]
+ * @property {ListedTicket} [listed] The ticket as it is now, for a caller who may fetch the list.
+ * @property {string} [undoneAt]
+ * @property {string} [cursor] A place in the event's history that has this scan.
+ */
+
+/** @typedef {Answer & {outcome: Verdict}} ValidateReply */
 
 /**
- * `ticket` comes only with a scan that the server admitted although its door did not show green.
- * @typedef {{scanId: string, serverOutcome: Verdict, firstScan?: FirstScan, ticket?: TicketDetails}} BatchResult
+ * `serverOutcome` echoes a door's refusal. `verdict` is always the server's own, and `reason` goes
+ * with it. With `refused`, nothing was stored.
+ * @typedef {Answer & {scanId: string, serverOutcome: Verdict, verdict?: Verdict, refused?: true}} BatchResult
  */
 /** @typedef {{results: BatchResult[], closedSessionIds: string[]}} BatchReply */
 
-/** @typedef {{ticketId: string, code: string, checkedInAt: string, sessionId: string, doorLabel: string, scanId: string}} CheckinEvent */
+/** @typedef {Answer & {undoneAt: string}} UndoReply */
+
+/**
+ * @typedef {object} SessionConflict
+ * @property {string} scanId
+ * @property {import('./conflict.js').Conflict} conflict
+ * @property {string} scannedAt
+ * @property {string | null} staff Who scanned.
+ * @property {Outcome} outcome
+ * @property {Verdict} verdict
+ * @property {Reason} [reason]
+ * @property {string} holderName
+ * @property {string} ticketType
+ * @property {FirstScan} [firstScan]
+ */
+/** @typedef {{conflicts: SessionConflict[]}} ConflictsReply */
+
+/** @typedef {{ticketId: string, code: string, checkedInAt: string, sessionId: string, doorLabel: string, scanId: string, checkpoint?: string}} CheckinEvent */

@@ -8,6 +8,7 @@ export const CODE_MIN_LENGTH = 6;
 export const CODE_MAX_LENGTH = 128;
 /** The longest holder name or ticket type. It bounds the size of a stored snapshot page. */
 export const LABEL_MAX_LENGTH = 200;
+export const NOTE_MAX_LENGTH = 300;
 
 export const REQUEST_TIMEOUT = 3 * SECOND;
 export const REPEAT_WINDOW = 3 * SECOND;
@@ -20,6 +21,12 @@ export const BACKOFF_LONGEST = MINUTE;
 export const QUEUE_WARNING = 4500;
 export const QUEUE_LIMIT = 5000;
 
+export const UNDO_WINDOW = 10 * MINUTE;
+
+/** How long before its door opens a phone may fetch the ticket list. */
+export const LIST_LEAD_TIME = DAY;
+/** How long after its last door closes a phone that hears nothing keeps the list. */
+export const LIST_RETENTION = DAY;
 export const SNAPSHOT_STALE_AFTER = 30 * MINUTE;
 export const SCAN_RETENTION = 7 * DAY;
 export const TOKEN_LIFETIME = 14 * DAY;

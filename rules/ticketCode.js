@@ -1,3 +1,4 @@
+import { codeInside } from './barcodeTemplate.js';
 import { CODE_MAX_LENGTH, CODE_MIN_LENGTH } from './limits.js';
 
 export const CODE_RULE = `A ticket code is ${CODE_MIN_LENGTH} to ${CODE_MAX_LENGTH} printable characters.`;
@@ -15,17 +16,30 @@ const PRINTABLE_CODE = new RegExp(
  */
 
 /**
- * Reads scanned or typed text as a ticket code, with or without an `EV:<eventId>|` prefix.
+ * The ticket codes that scanned or typed text may stand for, with or without an `EV:<eventId>|`
+ * prefix: the text itself, then the code that the event's barcode template finds in it. A door
+ * takes the first that the event has a ticket for, else the last.
  * @param {string} text
- * @returns {ParsedCode | null} Null when the text is no ticket code.
+ * @param {string | null} [template]
+ * @returns {ParsedCode[]} Empty when the text is no ticket code.
  */
-export function parseCode(text) {
+export function readCodes(text, template) {
   const trimmed = text.trim();
   const prefix = EVENT_PREFIX.exec(trimmed);
-  const code = prefix ? trimmed.slice(prefix[0].length) : trimmed;
-  if (!PRINTABLE_CODE.test(code)) return null;
-  return { code, eventId: prefix ? prefix[1].toLowerCase() : null };
+  const bare = prefix ? trimmed.slice(prefix[0].length) : trimmed;
+  const eventId = prefix ? prefix[1].toLowerCase() : null;
+  const inside = template ? codeInside(template, bare) : null;
+  return (inside === null ? [bare] : [bare, inside])
+    .filter((code) => PRINTABLE_CODE.test(code))
+    .map((code) => ({ code, eventId }));
 }
+
+/**
+ * Reads text that is a ticket code as it stands.
+ * @param {string} text
+ * @returns {ParsedCode | null}
+ */
+export const parseCode = (text) => readCodes(text)[0] ?? null;
 
 /**
  * @param {ParsedCode} parsed

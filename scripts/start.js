@@ -2,4 +2,4 @@ import { setUp } from './setUp.js';
 
 setUp();
 process.argv.splice(2, 0, 'demo');
-await import('../server/checkin.js');
+await import('../server/cli/main.js');

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
-import { INK } from './component/theme.js';
-import { Themed } from './component/Themed.js';
+import { INK } from './component/theme/theme.js';
+import { Themed } from './component/theme/Themed.js';
 import { RootStack } from './Navigation/RootStack.js';
 
 /** @param {{store: import('./redux/store.js').Store}} props */

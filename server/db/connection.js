@@ -10,8 +10,16 @@ const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
 /** @typedef {import('./queries.js').Queries} Queries */
 
 /**
+ * @typedef {object} CommitScope
+ * @property {<T>(key: string, make: () => Promise<T>) => Promise<T>} once One value for each key,
+ *   shared by all the work of a commit.
+ * @property {(work: () => Promise<unknown>) => void} beforeCommit
+ */
+/** @typedef {Queries & CommitScope} Transaction */
+
+/**
  * @typedef {object} Transactions
- * @property {<T>(work: (tx: Queries) => Promise<T>) => Promise<T>} transaction Holds the write lock
+ * @property {<T>(work: (tx: Transaction) => Promise<T>) => Promise<T>} transaction Holds the write lock
  *   and resolves once the work is on disk. Transactions that arrive together share one commit, and
  *   are run again if one of them fails. So `work` does nothing but query, and only through `tx`.
  * @property {<T>(work: (tx: Queries) => Promise<T>) => Promise<T>} readTransaction One consistent
@@ -21,7 +29,7 @@ const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
  */
 
 /** @typedef {Queries & Transactions} Database */
-/** @typedef {{work: (tx: Queries) => Promise<any>, resolve: (result: any) => void, reject: (error: unknown) => void}} Job */
+/** @typedef {{work: (tx: Transaction) => Promise<any>, resolve: (result: any) => void, reject: (error: unknown) => void}} Job */
 
 export class DatabaseBusyError extends Error {
   message = 'Another program is keeping the database locked. Try again in a moment.';
@@ -100,7 +108,17 @@ export function connect(file) {
       try {
         const results = await transact(takeWriteLock, async () => {
           const done = [];
-          for (const job of group) done.push(await job.work(tx));
+          const values = new Map();
+          /** @type {(() => Promise<unknown>)[]} */
+          const closing = [];
+          /** @type {Transaction} */
+          const scope = {
+            ...tx,
+            once: (key, make) => values.get(key) ?? values.set(key, make()).get(key),
+            beforeCommit: (work) => void closing.push(work),
+          };
+          for (const job of group) done.push(await job.work(scope));
+          for (const work of closing) await work();
           return done;
         });
         return group.forEach((job, index) => job.resolve(results[index]));

@@ -1,7 +1,8 @@
 import { records } from './migrations/001-records.js';
+import { liveRecords } from './migrations/002/index.js';
 
 /** A migration's number is its place here. Released ones never change. */
-export const MIGRATIONS = [records];
+export const MIGRATIONS = [records, liveRecords];
 
 /** @param {import('./connection.js').Database} db */
 export async function migrate(db) {

@@ -2,7 +2,7 @@ import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { FIELDS } from './columns.js';
 import { count, listSome, quote } from './wording.js';
 
-/** @typedef {import('./ticketList.js').TicketList} TicketList */
+/** @typedef {import('./readTicketFile.js').TicketList} TicketList */
 
 const LONGEST_ROW_LIST = 100;
 

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
-import { useColors } from '../component/theme.js';
+import { useColors } from '../component/theme/theme.js';
 import { start } from '../redux/flows/start.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
 import { ScanDetail } from '../Screens/ScanDetail.js';

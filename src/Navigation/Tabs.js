@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TabBar } from '../component/TabBar.js';
-import { useSoftKeyboard } from '../component/useSoftKeyboard.js';
+import { TabBar } from '../component/base/TabBar.js';
+import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useAppSelector } from '../redux/hooks.js';
-import { selectDoor } from '../redux/selectors.js';
+import { selectAssignment } from '../redux/selectors.js';
 import { CurrentResult } from '../Screens/CurrentResult.js';
 import { History } from '../Screens/History.js';
 import { useIsCurrentTab } from '../Screens/routes.js';
@@ -15,7 +15,7 @@ import { TabsFrame } from './TabsFrame.js';
 
 const Tab = createBottomTabNavigator();
 
-/** @type {(import('../component/TabBar.js').Tab & {screen: import('react').ComponentType<any>})[]} */
+/** @type {(import('../component/base/TabBar.js').Tab & {screen: import('react').ComponentType<any>})[]} */
 const TABS = [
   { name: 'Sessions', icon: 'door-open', screen: Sessions },
   { name: 'Scan', icon: 'line-scan', screen: Scan },
@@ -24,7 +24,7 @@ const TABS = [
 ];
 
 export function Tabs() {
-  const atDoor = useAppSelector((state) => selectDoor(state) !== null);
+  const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
   const [firstTab] = useState(atDoor ? 'Scan' : 'Sessions');
   return (
     <Tab.Navigator

@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DoorBar } from '../component/DoorBar.js';
-import { INK, INK_LINE } from '../component/theme.js';
-import { OnInk } from '../component/Themed.js';
-import { useSoftKeyboard } from '../component/useSoftKeyboard.js';
+import { DoorBar } from '../component/scan/DoorBar.js';
+import { INK, INK_LINE } from '../component/theme/theme.js';
+import { OnInk } from '../component/theme/Themed.js';
+import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useAppSelector } from '../redux/hooks.js';
-import { selectDoor, selectOnline, selectQueueSize } from '../redux/selectors.js';
+import { selectQueueSize } from '../redux/scan/selectors.js';
+import { selectAssignment, selectOnline } from '../redux/selectors.js';
 import { Banners } from '../Screens/Banners.js';
 
 /**
@@ -16,7 +17,7 @@ import { Banners } from '../Screens/Banners.js';
 export function TabsFrame({ navigation, children }) {
   const { top, left, right } = useSafeAreaInsets();
   const keyboardUp = useSoftKeyboard();
-  const sessionId = useAppSelector((state) => selectDoor(state)?.session.id);
+  const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
   const followed = useRef(sessionId);
 
   useEffect(() => {
@@ -42,7 +43,7 @@ export function TabsFrame({ navigation, children }) {
 }
 
 function CurrentDoor() {
-  const door = useAppSelector(selectDoor);
+  const door = useAppSelector(selectAssignment);
   const userName = useAppSelector((state) => state.account.user?.displayName ?? '');
   return (
     <DoorBar

@@ -1,18 +1,13 @@
 import { QUEUE_LIMIT } from '../../rules/limits.js';
-import { Announced } from '../component/Announced';
-import { Banner } from '../component/Banner.js';
-import { formatNumber, formatTime } from '../component/format.js';
-import { refreshSnapshot } from '../redux/flows/door.js';
-import { dismissConflicts } from '../redux/flows/history.js';
+import { Announced } from '../component/base/Announced';
+import { Banner } from '../component/base/Banner.js';
+import { formatNumber, formatTime } from '../component/base/format.js';
+import { refreshSnapshot } from '../redux/flows/sessions.js';
+import { dismissConflicts } from '../redux/scan/history.js';
 import { syncNow } from '../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import {
-  selectConflicts,
-  selectList,
-  selectListIsStale,
-  selectNow,
-  selectQueueLevel,
-} from '../redux/selectors.js';
+import { selectConflicts, selectQueueLevel } from '../redux/scan/selectors.js';
+import { selectList, selectListIsStale, selectNow } from '../redux/selectors.js';
 import { explainConflict, nameOf } from './scanWords.js';
 
 const LIMIT = formatNumber(QUEUE_LIMIT);
@@ -85,7 +80,7 @@ function QueueBanner() {
 
 function ListBanner() {
   const dispatch = useAppDispatch();
-  const { active, download, downloadProblem } = useAppSelector((state) => state.door);
+  const { active, download, downloadProblem } = useAppSelector((state) => state.sessions);
   const list = useAppSelector(selectList);
   const stale = useAppSelector(selectListIsStale);
   const now = useAppSelector(selectNow);

@@ -1,6 +1,6 @@
-import { Checking } from '../component/Checking.js';
-import { ResultCard } from '../component/ResultCard.js';
-import { closeCard } from '../redux/flows/scan.js';
+import { Checking } from '../component/scan/Checking.js';
+import { ResultCard } from '../component/scan/ResultCard.js';
+import { closeCard } from '../redux/scan/pacing.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
 import { selectNow } from '../redux/selectors.js';
 

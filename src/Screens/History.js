@@ -1,18 +1,19 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { FilterChips } from '../component/FilterChips.js';
-import { formatTime } from '../component/format.js';
-import { Message } from '../component/Message.js';
-import { lookOf } from '../component/results.js';
-import { ScanRow } from '../component/ScanRow.js';
-import { COLUMN } from '../component/theme.js';
+import { FilterChips } from '../component/base/FilterChips.js';
+import { formatTime } from '../component/base/format.js';
+import { Message } from '../component/base/Message.js';
+import { lookOf } from '../component/scan/results.js';
+import { ScanRow } from '../component/scan/ScanRow.js';
+import { COLUMN } from '../component/theme/theme.js';
 import { useAppSelector } from '../redux/hooks.js';
-import { groupOf, syncStateOf } from '../redux/scanRow.js';
-import { selectHistory, selectNow } from '../redux/selectors.js';
+import { groupOf, syncStateOf } from '../redux/scan/row.js';
+import { selectHistory } from '../redux/scan/selectors.js';
+import { selectNow } from '../redux/selectors.js';
 import { useIsCurrentTab } from './routes.js';
 import { nameOf } from './scanWords.js';
 
-/** @typedef {import('../redux/scanRow.js').Scan} Scan */
+/** @typedef {import('../redux/scan/row.js').Scan} Scan */
 /** @typedef {keyof typeof FILTERS} Filter */
 
 const FILTERS = { all: 'All', admitted: 'Admitted', rejected: 'Rejected', duplicate: 'Duplicate' };

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { Button } from '../component/Button.js';
-import { countOf } from '../component/format.js';
-import { Prompt } from '../component/Prompt.js';
+import { Button } from '../component/base/Button.js';
+import { countOf } from '../component/base/format.js';
+import { Prompt } from '../component/base/Prompt.js';
 import { deleteMyData, endSession, signInAgain, signOut } from '../redux/flows/leave.js';
 import { syncNow } from '../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectIsLead, selectQueueSize } from '../redux/selectors.js';
+import { selectQueueSize } from '../redux/scan/selectors.js';
+import { selectIsLead } from '../redux/selectors.js';
 
 const WAYS = {
   end: { label: 'End session', doing: 'end the session', flow: endSession },

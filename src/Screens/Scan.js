@@ -1,14 +1,14 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../component/Button.js';
+import { Button } from '../component/base/Button.js';
 import { Camera } from '../component/camera/Camera';
-import { ManualEntry } from '../component/ManualEntry.js';
-import { Message } from '../component/Message.js';
-import { OnInk } from '../component/Themed.js';
-import { codesRead, codeTyped } from '../redux/flows/scan.js';
+import { ManualEntry } from '../component/entry/ManualEntry.js';
+import { Message } from '../component/base/Message.js';
+import { OnInk } from '../component/theme/Themed.js';
+import { codesRead, codeTyped } from '../redux/scan/pacing.js';
 import { manualEntrySchema } from '../redux/forms.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectDoor } from '../redux/selectors.js';
+import { selectAssignment } from '../redux/selectors.js';
 import { CurrentResult } from './CurrentResult.js';
 import { useIsCurrentTab } from './routes.js';
 
@@ -19,7 +19,7 @@ const ROOMY = { width: 360, height: 380 };
 export function Scan({ navigation }) {
   const dispatch = useAppDispatch();
   const current = useIsCurrentTab();
-  const atDoor = useAppSelector((state) => selectDoor(state) !== null);
+  const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
   const [compact, setCompact] = useState(false);
   const onCodes = useCallback(
     /** @param {string[]} texts */

@@ -1,13 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../component/Button.js';
-import { Message } from '../component/Message.js';
-import { Notice } from '../component/Notice.js';
-import { SessionRow } from '../component/SessionRow.js';
-import { Text } from '../component/Text.js';
-import { COLUMN, GUTTER } from '../component/theme.js';
-import { chooseSession, refreshSessions } from '../redux/flows/door.js';
+import { Button } from '../component/base/Button.js';
+import { Message } from '../component/base/Message.js';
+import { Notice } from '../component/base/Notice.js';
+import { SessionRow } from '../component/scan/SessionRow.js';
+import { Text } from '../component/base/Text.js';
+import { COLUMN, GUTTER } from '../component/theme/theme.js';
+import { chooseSession, refreshSessions } from '../redux/flows/sessions.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
 import { selectNow, statusOf } from '../redux/selectors.js';
 import { AccountNotice, INACTIVE_ORGANIZER } from './AccountNotice.js';
@@ -34,9 +34,13 @@ const NO_ROWS = {
 /** @param {import('./routes.js').ScreenProps} props */
 export function Sessions({ navigation }) {
   const dispatch = useAppDispatch();
-  const { sessions, sessionsProblem, active, closedDoor, download } = useAppSelector(
-    (state) => state.door,
-  );
+  const {
+    assignments: sessions,
+    sessionsProblem,
+    active,
+    closedDoor,
+    download,
+  } = useAppSelector((state) => state.sessions);
   const expired = useAppSelector((state) => state.account.expired);
   const cardSaysClosed = useAppSelector((state) => state.scans.card?.result === 'session_closed');
   const now = useAppSelector(selectNow);

@@ -1,15 +1,16 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../component/Button.js';
-import { Facts } from '../component/Facts.js';
-import { countOf, formatNumber, formatTime } from '../component/format.js';
-import { Text } from '../component/Text.js';
-import { COLUMN, GUTTER } from '../component/theme.js';
-import { refreshSessions, refreshSnapshot } from '../redux/flows/door.js';
+import { Button } from '../component/base/Button.js';
+import { Facts } from '../component/base/Facts.js';
+import { countOf, formatNumber, formatTime } from '../component/base/format.js';
+import { Text } from '../component/base/Text.js';
+import { COLUMN, GUTTER } from '../component/theme/theme.js';
+import { refreshSessions, refreshSnapshot } from '../redux/flows/sessions.js';
 import { retryNow, syncNow } from '../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectDoor, selectIsLead, selectList, selectQueueSize } from '../redux/selectors.js';
+import { selectQueueSize } from '../redux/scan/selectors.js';
+import { selectAssignment, selectIsLead, selectList } from '../redux/selectors.js';
 import { AccountNotice } from './AccountNotice.js';
 import { LeavePrompt, useLeaving } from './LeavePrompt.js';
 import { useIsCurrentTab } from './routes.js';
@@ -26,12 +27,12 @@ export function Status() {
 
 function StatusPage() {
   const dispatch = useAppDispatch();
-  const door = useAppSelector(selectDoor);
+  const door = useAppSelector(selectAssignment);
   const list = useAppSelector(selectList);
   const queued = useAppSelector(selectQueueSize);
   const isLead = useAppSelector(selectIsLead);
   const user = useAppSelector((state) => state.account.user);
-  const downloading = useAppSelector((state) => state.door.download !== null);
+  const downloading = useAppSelector((state) => state.sessions.download !== null);
   const { online, syncing, lastSyncAt, now } = useAppSelector((state) => state.connection);
   const leaving = useLeaving();
   /** @param {string | number} at */

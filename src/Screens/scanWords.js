@@ -1,9 +1,9 @@
 import { isGreen } from '../../rules/verdict.js';
-import { findAdmission } from '../redux/flows/judge.js';
-import { mayHaveTurnedAway } from '../redux/scanRow.js';
-import { selectScansOfTicket } from '../redux/selectors.js';
+import { findAdmission } from '../redux/scan/judge.js';
+import { mayHaveTurnedAway } from '../redux/scan/row.js';
+import { selectScansOfTicket } from '../redux/scan/selectors.js';
 
-/** @typedef {import('../redux/scanRow.js').Scan} Scan */
+/** @typedef {import('../redux/scan/row.js').Scan} Scan */
 
 /** @type {Record<import('../../rules/verdict.js').Verdict, string>} */
 const REFUSALS = {

@@ -32,7 +32,7 @@ export function createRuntime(subscribe) {
       deciding: false,
       /** @type {Map<string, number>} When each recent code was last in view, oldest first. */
       lastSeen: new Map(),
-      /** @type {import('./flows/decide.js').Presentation[]} */
+      /** @type {import('./scan/decide.js').Presentation[]} */
       typed: [],
       /** @type {(() => void)[]} */
       cardTimers: [],

@@ -2,10 +2,10 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { createRuntime } from './runtime.js';
 import { account } from './slices/account.js';
 import { connection } from './slices/connection.js';
-import { door } from './slices/door.js';
+import { sessions } from './slices/sessions.js';
 import { scans } from './slices/scans.js';
 
-const reducer = combineSlices(account, connection, door, scans);
+const reducer = combineSlices(account, connection, sessions, scans);
 
 /** @typedef {ReturnType<typeof reducer>} State */
 /** @typedef {import('./services/index.js').Services & {runtime: import('./runtime.js').Runtime}} Extra */

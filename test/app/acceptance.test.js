@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { SIGNALS } from '../../src/component/theme.js';
+import { SIGNALS } from '../../src/component/theme/theme.js';
 import { atDoor, switchOn, withServer } from './phone.js';
 
 const addEvent = withServer([

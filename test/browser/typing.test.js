@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { createTypedLine } from '../../src/component/typedLine.js';
+import { createTypedLine } from '../../src/component/entry/typedLine.js';
 import { describeInBrowser } from './venue.js';
 
 describeInBrowser('typing codes in a browser', (venue) => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { conflictOf } from '../../rules/conflict.js';
 import { isLoopback } from '../../rules/loopback.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { parseCode } from '../../rules/ticketCode.js';
@@ -26,23 +27,41 @@ test('the bare and the prefixed form are one code', () => {
   );
 });
 
-test('the verdict checks code, prefix, access, ticket, status and check-in, in that order', () => {
-  const scan = { parsed: null, eventId: 'GALA', hasAccess: false, ticket: null };
-  const checkedInAt = '2027-01-05T18:00:00.000Z';
+test('the verdict checks code, prefix, access, ticket, status, times, type and use, in that order', () => {
+  const scan = { parsed: null, eventId: 'GALA', hasAccess: false, at: 50, admits: ['VIP', 'Crew'] };
+  const ticket = { status: 'refunded', validFrom: 51, validUntil: 49, isUsed: true };
   const steps = [
-    [{}, 'unknown'],
-    [{ parsed: parseCode('EV:fair|abcdef') }, 'wrong_event'],
-    [{ parsed: parseCode('EV:gala|abcdef') }, 'session_closed'],
-    [{ hasAccess: true }, 'unknown'],
-    [{ ticket: { status: 'refunded', checkedInAt } }, 'refunded'],
-    [{ ticket: { status: 'revoked', checkedInAt } }, 'revoked'],
-    [{ ticket: { status: 'void', checkedInAt } }, 'revoked'],
-    [{ ticket: { status: 'valid', checkedInAt } }, 'duplicate'],
-    [{ ticket: { status: 'valid', checkedInAt: null } }, 'admitted'],
+    [scan, {}, 'unknown'],
+    [scan, { parsed: parseCode('EV:fair|abcdef') }, 'wrong_event'],
+    [scan, { parsed: parseCode('EV:gala|abcdef') }, 'session_closed'],
+    [scan, { hasAccess: true }, 'unknown'],
+    [scan, { ticket }, 'refunded'],
+    [ticket, { status: 'revoked' }, 'revoked'],
+    [ticket, { status: 'void' }, 'revoked', 'void'],
+    [ticket, { status: 'valid' }, 'wrong_event', 'not_yet_valid'],
+    [ticket, { validFrom: 50 }, 'wrong_event', 'expired'],
+    [ticket, { validUntil: 50 }, 'wrong_event', 'wrong_door'],
+    [ticket, { ticketType: ' vip' }, 'duplicate'],
+    [ticket, { isUsed: false }, 'admitted'],
   ];
-  for (const [change, expected] of steps) {
-    assert.equal(verdict(Object.assign(scan, change)), expected);
+  for (const [part, change, outcome, reason] of steps) {
+    Object.assign(part, change);
+    assert.deepEqual(verdict(scan), { outcome, ...(reason && { reason }) });
   }
+});
+
+test('a conflict is a disagreement on whether the guest may enter, in either direction', () => {
+  const cases = [
+    [{ outcome: 'provisional' }, null],
+    [{ outcome: 'provisional', verdict: 'admitted' }, null],
+    [{ outcome: 'provisional', verdict: 'duplicate' }, 'let_in'],
+    [{ outcome: 'admitted', verdict: 'refunded' }, 'let_in'],
+    [{ outcome: 'unknown', verdict: 'admitted' }, 'turned_away'],
+    [{ outcome: null, verdict: 'admitted' }, 'turned_away'],
+    [{ outcome: 'admitted', verdict: 'admitted', unconfirmed: true }, 'turned_away'],
+    [{ outcome: 'duplicate', verdict: 'refunded' }, null],
+  ];
+  for (const [scan, conflict] of cases) assert.equal(conflictOf(scan), conflict);
 });
 
 test('a session is open from its opening time until its closing time', () => {

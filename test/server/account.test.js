@@ -3,11 +3,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { issueToken } from '../../server/access.js';
+import { issueToken } from '../../server/domain/access.js';
 import { setOrgActive } from '../../server/db/orgs.js';
 import { findUser, setPassword } from '../../server/db/users.js';
-import { hashPassword, verifyPassword } from '../../server/passwords.js';
-import { GUESS_LIMIT, GUESS_WINDOW } from '../../server/throttle.js';
+import { hashPassword, verifyPassword } from '../../server/domain/passwords.js';
+import { GUESS_LIMIT, GUESS_WINDOW } from '../../server/domain/throttle.js';
 import { PASSWORD } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
-import { buildApp } from '../../server/app.js';
+import { buildApp } from '../../server/http/app.js';
 import { MIGRATIONS } from '../../server/db/migrate.js';
 import { openDatabase } from '../../server/db/open.js';
 import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after } from 'node:test';
 import { io } from 'socket.io-client';
-import { buildApp } from '../../server/app.js';
+import { buildApp } from '../../server/http/app.js';
 import { openDatabase } from '../../server/db/open.js';
 import * as support from '../support/server.js';
 

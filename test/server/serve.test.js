@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
 import selfsigned from 'selfsigned';
-import { requireEncryption } from '../../server/commands/serve.js';
+import { requireEncryption } from '../../server/cli/serve.js';
 import {
   makeTempDir,
   PASSWORD,

@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
 import { setTicketStatus } from '../../server/db/tickets.js';
-import { createSnapshots } from '../../server/snapshots.js';
+import { createSnapshots } from '../../server/http/snapshots.js';
 import { ADA, BOB, HOUR, iso, manyTickets, startApp } from './harness.js';
 
 const { db, url, now, night } = await startApp();

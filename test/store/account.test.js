@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signIn } from '../../src/redux/flows/account.js';
 import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/flows/leave.js';
-import { codeTyped } from '../../src/redux/flows/scan.js';
+import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
 import { serverOrigin } from '../../src/redux/forms.js';
-import { syncStateOf } from '../../src/redux/scanRow.js';
-import { selectConflicts, selectHistory } from '../../src/redux/selectors.js';
+import { syncStateOf } from '../../src/redux/scan/row.js';
+import { selectConflicts, selectHistory } from '../../src/redux/scan/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { SERVER, storeQueue } from '../support/phone.js';
 import { guests, openVenue } from '../support/venue.js';
@@ -57,7 +57,7 @@ test('unsent scans keep a scanner from leaving, even one who confirms', async ()
   }
   await phone.reconnect();
   assert.equal(await phone.do(endSession()), 'done');
-  assert.deepEqual([phone.state.door.active, phone.stored('list:')], [null, []]);
+  assert.deepEqual([phone.state.sessions.active, phone.stored('list:')], [null, []]);
 });
 
 test("a lead may leave after confirming, and the scans upload at that lead's next sign-in", async () => {
@@ -95,7 +95,7 @@ test('an expired token leaves the door and keeps the queue for the next sign-in'
   await phone.reconnect();
   for (const restart of [false, true]) {
     if (restart) await phone.start();
-    const { account, door } = phone.state;
+    const { account, sessions: door } = phone.state;
     assert.deepEqual([account.expired, door.active, phone.queueSize], [true, null, 1]);
   }
   await phone.do(signInAgain());

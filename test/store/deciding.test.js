@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { signOut } from '../../src/redux/flows/leave.js';
-import { refreshSessions } from '../../src/redux/flows/door.js';
-import { groupOf, syncStateOf } from '../../src/redux/scanRow.js';
+import { refreshSessions } from '../../src/redux/flows/sessions.js';
+import { groupOf, syncStateOf } from '../../src/redux/scan/row.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
@@ -132,7 +132,7 @@ test('doors that admit 3 and 2 and see one duplicate have admitted 5', async () 
   await side.reconnect();
   await main.do(refreshSessions());
   assert.deepEqual(
-    main.state.door.sessions.map(({ counts }) => counts),
+    main.state.sessions.assignments.map(({ counts }) => counts),
     [
       { admitted: 3, duplicate: 0, rejected: 0, conflict: 0 },
       { admitted: 2, duplicate: 1, rejected: 0, conflict: 0 },
@@ -148,7 +148,7 @@ test('offline, a door closes on time and leaves the ticket unused', async () => 
   phone.setRadio(false);
   await venue.time.advance(HOUR / 2);
   assert.equal(await phone.result('GUEST-1'), 'session_closed');
-  assert.equal(phone.state.door.active, null);
+  assert.equal(phone.state.sessions.active, null);
   await phone.reconnect();
   assert.equal((await venue.ticket('GUEST-1')).checkedInAt, null);
 });

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { refreshSnapshot } from '../../src/redux/flows/door.js';
+import { refreshSnapshot } from '../../src/redux/flows/sessions.js';
 import { deleteMyData, signOut } from '../../src/redux/flows/leave.js';
-import { codeTyped } from '../../src/redux/flows/scan.js';
-import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scanRow.js';
-import { selectConflicts } from '../../src/redux/selectors.js';
+import { codeTyped } from '../../src/redux/scan/pacing.js';
+import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scan/row.js';
+import { selectConflicts } from '../../src/redux/scan/selectors.js';
 import { explainConflict } from '../../src/Screens/scanWords.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';

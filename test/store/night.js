@@ -1,5 +1,5 @@
-import { chooseSession, refreshSnapshot } from '../../src/redux/flows/door.js';
-import { closeCard, codesRead, codeTyped } from '../../src/redux/flows/scan.js';
+import { chooseSession, refreshSnapshot } from '../../src/redux/flows/sessions.js';
+import { closeCard, codesRead, codeTyped } from '../../src/redux/scan/pacing.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { seedStaff } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';
@@ -106,7 +106,7 @@ export async function simulateNight(seed) {
   const isRunning = (phone) => phone.alive && phone.state.account.storage !== 'unreadable';
   for (let step = 0; step < STEPS; step += 1) {
     const phone = pick(phones);
-    const { active, download, sessions } = phone.state.door;
+    const { active, download, assignments: sessions } = phone.state.sessions;
     if (!isRunning(phone)) phone.launch();
     else if (!active && !download && sessions?.length)
       phone.dispatch(chooseSession(pick(sessions)));

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isGreen } from '../../rules/verdict.js';
-import { mayHaveTurnedAway } from '../../src/redux/scanRow.js';
-import { selectConflicts } from '../../src/redux/selectors.js';
+import { mayHaveTurnedAway } from '../../src/redux/scan/row.js';
+import { selectConflicts } from '../../src/redux/scan/selectors.js';
 import { simulateNight } from './night.js';
 
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */

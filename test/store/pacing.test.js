@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { closeCard, codesRead, codeTyped } from '../../src/redux/flows/scan.js';
+import { closeCard, codesRead, codeTyped } from '../../src/redux/scan/pacing.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { guests, openVenue } from '../support/venue.js';
 

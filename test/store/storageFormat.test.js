@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { start } from '../../src/redux/flows/start.js';
-import { syncStateOf } from '../../src/redux/scanRow.js';
+import { syncStateOf } from '../../src/redux/scan/row.js';
 import { STORAGE_FORMAT } from '../../src/redux/services/storage.js';
 import { createMemoryDisk } from '../support/memoryDisk.js';
 import { createPhone } from '../support/phone.js';
@@ -19,7 +19,7 @@ for (let format = 1; format <= STORAGE_FORMAT; format += 1) {
       radio: false,
     });
     await phone.start();
-    assert.equal(phone.state.door.active.session.doorLabel, 'Main door');
+    assert.equal(phone.state.sessions.active.session.doorLabel, 'Main door');
     assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'synced', 'local', 'pending']);
     assert.equal(await phone.result('GUEST-2'), 'duplicate');
     assert.equal(await phone.result('GUEST-3'), 'duplicate');

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setOrgActive } from '../../server/db/orgs.js';
-import { refreshSessions } from '../../src/redux/flows/door.js';
-import { dismissConflicts } from '../../src/redux/flows/history.js';
+import { refreshSessions } from '../../src/redux/flows/sessions.js';
+import { dismissConflicts } from '../../src/redux/scan/history.js';
 import { retryNow, syncNow } from '../../src/redux/flows/sync.js';
-import { syncStateOf } from '../../src/redux/scanRow.js';
-import { selectConflicts, selectQueueLevel } from '../../src/redux/selectors.js';
+import { syncStateOf } from '../../src/redux/scan/row.js';
+import { selectConflicts, selectQueueLevel } from '../../src/redux/scan/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { storeQueue } from '../support/phone.js';
 import { guests, openVenue } from '../support/venue.js';
@@ -105,7 +105,7 @@ for (const [name, fault] of Object.entries(FAILURES)) {
     phone.setRadio(true);
     await venue.time.advance(30_000);
     assert.deepEqual([phone.queueSize, phone.state.connection.online], [1, false]);
-    assert.ok(phone.state.door.active);
+    assert.ok(phone.state.sessions.active);
     await phone.reconnect();
     assert.deepEqual(phone.rows.map(syncStateOf), ['synced']);
     assert.equal((await venue.scans()).length, 1);
@@ -174,7 +174,7 @@ for (const [name, loseAccess] of Object.entries(LOSSES_OF_ACCESS)) {
     await loseAccess(venue);
     await phone.reconnect();
     assert.deepEqual(await checkedIn(venue), ['GUEST-1']);
-    assert.equal(phone.state.door.active, null);
+    assert.equal(phone.state.sessions.active, null);
     assert.deepEqual(phone.stored('list:'), []);
   });
 }
@@ -184,7 +184,7 @@ test('a start with a closed session stored reaches Sessions, and the queue still
   phone.kill();
   venue.time.skip(13 * 3_600_000);
   await phone.start();
-  assert.deepEqual([phone.state.door.active, phone.stored('list:')], [null, []]);
+  assert.deepEqual([phone.state.sessions.active, phone.stored('list:')], [null, []]);
   phone.radio = true;
   await venue.time.advance(2000);
   assert.deepEqual(await checkedIn(venue), ['GUEST-1']);

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { addSession } from '../../server/db/sessions.js';
 import { addEvent } from '../../server/db/events.js';
 import { endSession } from '../../src/redux/flows/leave.js';
-import { chooseSession, refreshSnapshot } from '../../src/redux/flows/door.js';
+import { chooseSession, refreshSnapshot } from '../../src/redux/flows/sessions.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
 import { selectList, selectListIsStale } from '../../src/redux/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
@@ -114,7 +114,7 @@ test('a list that arrives after the session was ended is not kept', async () => 
   await venue.time.advance(1000);
   phone.dispatch(endSession());
   await venue.time.advance(9000);
-  assert.deepEqual([phone.state.door.active, phone.stored('list:')], [null, []]);
+  assert.deepEqual([phone.state.sessions.active, phone.stored('list:')], [null, []]);
 });
 
 test("a list is stale after 30 minutes by the server's clock, until refreshed", async () => {
@@ -129,14 +129,14 @@ test("a list is stale after 30 minutes by the server's clock, until refreshed", 
 });
 
 const assignmentAt = (phone, sessionId) =>
-  phone.state.door.sessions.find(({ session }) => session.id === sessionId);
+  phone.state.sessions.assignments.find(({ session }) => session.id === sessionId);
 
 test('another door of the event opens at once, however the network hangs', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
   phone.network = () => FAULTS.requestLost;
   phone.dispatch(chooseSession(assignmentAt(phone, venue.sideDoor)));
-  assert.equal(phone.state.door.active.session.doorLabel, 'Side door');
+  assert.equal(phone.state.sessions.active.session.doorLabel, 'Side door');
 });
 
 test("a tap on another event's door can be taken back while its list downloads", async () => {
@@ -163,7 +163,7 @@ test('a list that does not fit on the disk is not downloaded again and again', a
   const phone = await venue.openDoor({ diskFails });
   await venue.time.advance(10 * MINUTE);
   assert.equal(phone.sent('/snapshot').length, 1);
-  assert.equal(phone.state.door.downloadProblem, 'not_saved');
+  assert.equal(phone.state.sessions.downloadProblem, 'not_saved');
 });
 
 test('the list is removed from an idle offline phone once its door has closed', async () => {
@@ -171,5 +171,5 @@ test('the list is removed from an idle offline phone once its door has closed', 
   const phone = await venue.openDoor();
   phone.setRadio(false);
   await venue.time.advance(13 * 60 * MINUTE);
-  assert.deepEqual([phone.state.door.active, phone.stored('list:')], [null, []]);
+  assert.deepEqual([phone.state.sessions.active, phone.stored('list:')], [null, []]);
 });

@@ -1,10 +1,10 @@
 import { signIn } from '../../src/redux/flows/account.js';
-import { chooseSession } from '../../src/redux/flows/door.js';
-import { closeCard, codeTyped } from '../../src/redux/flows/scan.js';
+import { chooseSession } from '../../src/redux/flows/sessions.js';
+import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { start } from '../../src/redux/flows/start.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
-import { oldestFirst } from '../../src/redux/scanRow.js';
-import { selectAllScans, selectQueueSize } from '../../src/redux/selectors.js';
+import { oldestFirst } from '../../src/redux/scan/row.js';
+import { selectAllScans, selectQueueSize } from '../../src/redux/scan/selectors.js';
 import { createServices } from '../../src/redux/services/index.js';
 import { createStore } from '../../src/redux/store.js';
 import { createFakeDevice } from './fakeDevice.js';
@@ -97,7 +97,9 @@ export function createPhone(venue) {
     },
     choose: (sessionId) =>
       phone.do(
-        chooseSession(phone.state.door.sessions.find(({ session }) => session.id === sessionId)),
+        chooseSession(
+          phone.state.sessions.assignments.find(({ session }) => session.id === sessionId),
+        ),
       ),
 
     /** Types a code, waits for its card and taps it away. */

@@ -1,6 +1,6 @@
 /** The real server and database in this process, on virtual time, for phones to work against. */
 import { after } from 'node:test';
-import { buildApp } from '../../server/app.js';
+import { buildApp } from '../../server/http/app.js';
 import { assign, revoke } from '../../server/db/assignments.js';
 import { openDatabase } from '../../server/db/open.js';
 import { setSessionTimes } from '../../server/db/sessions.js';

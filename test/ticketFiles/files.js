@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { readTicketList } from '../../server/ticketFiles/ticketList.js';
+import { readTicketList } from '../../server/ticketFiles/readTicketFile.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
 export const EVENT = { id: '0b9c3f6e-52a1-4d7b-9a40-6c1e8f2d7a35', timezone: 'Europe/Berlin' };

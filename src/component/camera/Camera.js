@@ -7,7 +7,7 @@ import {
   useCameraPermission,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-import { Button } from '../Button.js';
+import { Button } from '../base/Button.js';
 import { CameraHelp } from './CameraHelp.js';
 import { useForeground } from './useForeground.js';
 import { Viewfinder } from './Viewfinder.js';

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Button } from '../Button.js';
+import { Button } from '../base/Button.js';
 import { CameraHelp } from './CameraHelp.js';
 import { readCamera } from './readCamera.web.js';
 import { useForeground } from './useForeground.js';

@@ -1,4 +1,4 @@
-import { Message } from '../Message.js';
+import { Message } from '../base/Message.js';
 
 const TITLES = { denied: 'Allow the camera', failed: 'The camera is not working' };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../Text.js';
-import { BAR_SCALE, RADIUS, SCRIM, WHITE } from '../theme.js';
+import { Text } from '../base/Text.js';
+import { BAR_SCALE, RADIUS, SCRIM, WHITE } from '../theme/theme.js';
 
 const STROKE = 4;
 const CORNERS = [

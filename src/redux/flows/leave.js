@@ -1,7 +1,8 @@
-import { isPending } from '../scanRow.js';
-import { selectAllScans, selectIsLead, selectOwnScans, selectQueueSize } from '../selectors.js';
+import { isPending } from '../scan/row.js';
+import { selectAllScans, selectOwnScans, selectQueueSize } from '../scan/selectors.js';
+import { selectIsLead } from '../selectors.js';
 import { deletionUnanswered, signedOut } from '../slices/account.js';
-import { sessionEnded } from '../slices/door.js';
+import { sessionEnded } from '../slices/sessions.js';
 import { scansChanged, scansRemoved } from '../slices/scans.js';
 import { ask, forgetToken } from './ask.js';
 

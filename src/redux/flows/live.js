@@ -2,14 +2,14 @@
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
-/** @typedef {import('../services/ticketList.js').KnownTicket} KnownTicket */
-/** @typedef {import('../scanRow.js').Scan} Scan */
+/** @typedef {import('../services/tickets/ticketList.js').KnownTicket} KnownTicket */
+/** @typedef {import('../scan/row.js').Scan} Scan */
 
 /**
  * The door whose event the phone keeps up with: the one being opened, else the active one.
  * @param {import('../store.js').State} state
  */
-export const selectFollowedDoor = ({ door }) => door.download?.door ?? door.active;
+export const selectFollowedDoor = ({ sessions }) => sessions.download?.door ?? sessions.active;
 
 /**
  * Listens to the followed door's event. With no door left, the ticket list is removed.
@@ -52,7 +52,7 @@ function ticketAfter({ serverOutcome, firstScan, id, scannedAt, doorLabel }) {
     status: 'valid',
     checkedInAt: first.scannedAt,
     doorLabel: first.doorLabel,
-    scanId: first.scanId,
+    scanId: first.scanId ?? undefined,
   };
 }
 

@@ -1,9 +1,9 @@
 import { accountRestored, storageFailed } from '../slices/account.js';
 import { connectionRestored } from '../slices/connection.js';
-import { doorRestored } from '../slices/door.js';
+import { sessionsRestored } from '../slices/sessions.js';
 import { scansChanged } from '../slices/scans.js';
 import { readClock } from './ask.js';
-import { leaveDoorIfOver } from './door.js';
+import { leaveSessionIfOver } from './sessions.js';
 
 /** @typedef {import('../store.js').State} State */
 
@@ -20,7 +20,7 @@ export const SAVED_STATE = {
     user,
     deletionAsked,
   }),
-  [`${PREFIX}door`]: ({ door: { sessions, active } }) => ({ sessions, active }),
+  [`${PREFIX}door`]: ({ sessions: { assignments, active } }) => ({ sessions: assignments, active }),
   [`${PREFIX}connection`]: ({ connection: { clockOffset, lastSyncAt } }) => ({
     clockOffset,
     lastSyncAt,
@@ -59,8 +59,10 @@ export const restore = () => async (dispatch, _, extra) => {
     dispatch(connectionRestored(connection));
     dispatch(readClock());
     dispatch(scansChanged(scans));
-    dispatch(doorRestored({ ...door, active, list: active && list }));
-    dispatch(leaveDoorIfOver());
+    dispatch(
+      sessionsRestored({ assignments: door.sessions ?? null, active, list: active && list }),
+    );
+    dispatch(leaveSessionIfOver());
     dispatch(accountRestored({ ...account, expired: account.user !== null && !runtime.api }));
     return true;
   } catch {

@@ -2,8 +2,8 @@ import { shallowEqual } from 'react-redux';
 import { selectOnline } from '../selectors.js';
 import { connectionLost } from '../slices/connection.js';
 import { readClock } from './ask.js';
-import { leaveDoorIfOver } from './door.js';
-import { purgeOldScans } from './history.js';
+import { leaveSessionIfOver } from './sessions.js';
+import { purgeOldScans } from '../scan/history.js';
 import { wipeUser } from './leave.js';
 import { followDoor, selectFollowedDoor } from './live.js';
 import { restore, SAVED_STATE } from './restore.js';
@@ -20,7 +20,7 @@ const SAVE_RETRY = 2000;
 
 /** @returns {Thunk} */
 const tidyUp = () => (dispatch) => {
-  dispatch(leaveDoorIfOver());
+  dispatch(leaveSessionIfOver());
   dispatch(purgeOldScans());
 };
 
@@ -57,7 +57,7 @@ const followState =
       });
     }
     watch(
-      (state) => state.door.download !== null,
+      (state) => state.sessions.download !== null,
       (downloading) => downloading || runtime.download?.abort(),
     );
     watch(

@@ -1,8 +1,9 @@
 import { BACKOFF_FIRST, BACKOFF_LONGEST } from '../../../rules/limits.js';
-import { selectList, selectOnline, selectQueueSize } from '../selectors.js';
+import { selectQueueSize } from '../scan/selectors.js';
+import { selectList, selectOnline } from '../selectors.js';
 import { syncEnded, syncStarted } from '../slices/connection.js';
-import { refreshSessions, refreshSnapshot } from './door.js';
-import { uploadQueue } from './upload.js';
+import { refreshSessions, refreshSnapshot } from './sessions.js';
+import { uploadQueue } from '../scan/upload.js';
 
 /**
  * @template [T=void]
@@ -63,7 +64,7 @@ const runSync =
       dispatch(syncAfter(HEARTBEAT));
       // The server drops a socket that loses access, however briefly.
       runtime.room?.join();
-      if (!selectList(getState()) && getState().door.downloadProblem !== 'not_saved') {
+      if (!selectList(getState()) && getState().sessions.downloadProblem !== 'not_saved') {
         dispatch(refreshSnapshot());
       }
     } else {

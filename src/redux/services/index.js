@@ -2,7 +2,7 @@ import { createApi } from './api.js';
 import { createServerClock } from './clock.js';
 import { createScanLog } from './scanLog.js';
 import { createStorage } from './storage.js';
-import { createTicketList } from './ticketList.js';
+import { createTicketList } from './tickets/ticketList.js';
 
 /** @typedef {{server: string, token: string, userId: string}} Credentials */
 

@@ -1,4 +1,4 @@
-/** @typedef {import('../scanRow.js').Scan} Scan */
+/** @typedef {import('../scan/row.js').Scan} Scan */
 
 const PREFIX = 'scan:';
 

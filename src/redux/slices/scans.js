@@ -1,8 +1,8 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from './account.js';
-import { doorEntered, downloadStarted } from './door.js';
+import { sessionEntered, downloadStarted } from './sessions.js';
 
-/** @typedef {import('../scanRow.js').Scan} Scan */
+/** @typedef {import('../scan/row.js').Scan} Scan */
 /**
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
@@ -100,7 +100,7 @@ export const scans = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(downloadStarted, dropClosedCard)
-      .addCase(doorEntered, dropClosedCard)
+      .addCase(sessionEntered, dropClosedCard)
       .addCase(signedIn, dropClosedCard)
       .addCase(signedOut, dropClosedCard),
 });

@@ -1,0 +1,35 @@
+import { isGreen } from './verdict.js';
+
+/** @typedef {import('./verdict.js').Outcome} Outcome */
+
+/**
+ * `turned_away`: the guest could enter, and the door may not have said so.
+ * `let_in`: the door showed green to a guest whom the server refuses.
+ * @typedef {'turned_away' | 'let_in'} Conflict
+ */
+
+/**
+ * Whether a scan's door and the server disagree on whether the guest may enter. The banner,
+ * History, a lead's counts and the export all ask this.
+ * @param {object} scan
+ * @param {Outcome | null} scan.outcome What the door showed. Null when it showed no verdict.
+ * @param {import('./verdict.js').Verdict | null} [scan.verdict] What the server itself made of the
+ *   scan, which is never an echo of the door. Absent until it has said.
+ * @param {boolean} [scan.unconfirmed] The app died between saving a green and showing it.
+ * @returns {Conflict | null}
+ */
+export function conflictOf({ outcome, verdict, unconfirmed = false }) {
+  if (!verdict) return null;
+  if (verdict !== 'admitted') return isGreen(outcome) ? 'let_in' : null;
+  return isGreen(outcome) && !unconfirmed ? null : 'turned_away';
+}
+
+/**
+ * The History filter, and the lead's count, that a scan falls under. One that was undone has none.
+ * @param {{outcome: Outcome | null, undoneAt?: unknown}} scan
+ * @returns {'admitted' | 'duplicate' | 'rejected' | 'undone'}
+ */
+export function groupOf({ outcome, undoneAt }) {
+  if (isGreen(outcome)) return undoneAt ? 'undone' : 'admitted';
+  return outcome === 'duplicate' ? 'duplicate' : 'rejected';
+}

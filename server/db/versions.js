@@ -1,0 +1,36 @@
+import { Refusal } from '../domain/refusal.js';
+
+/** @typedef {import('./queries.js').Queries} Queries */
+/** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number}} Head */
+
+/**
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @returns {Promise<Head>}
+ */
+export async function lockEventRow(tx, eventId) {
+  const head = await tx.get(
+    `UPDATE events SET version = version WHERE id = ?
+     RETURNING id AS event_id, version, stamp, setup_version`,
+    eventId,
+  );
+  if (!head) throw new Refusal('not_found', 'The event no longer exists.');
+  return head;
+}
+
+/**
+ * Moves an event's head, unless the same commit has deleted the event.
+ * @param {Queries} tx
+ * @param {Head} head
+ */
+export async function addCommit(tx, { eventId, version, stamp, setupVersion }) {
+  const moved = await tx.run(
+    'UPDATE events SET version = ?, stamp = ?, setup_version = ? WHERE id = ?',
+    ...[version, stamp, setupVersion, eventId],
+  );
+  if (moved === 0) return;
+  await tx.run(
+    'INSERT INTO commits (event_id, version, stamp) VALUES (?, ?, ?)',
+    ...[eventId, version, stamp],
+  );
+}

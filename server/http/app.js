@@ -1,0 +1,121 @@
+import Fastify from 'fastify';
+import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { errorReplies } from './errorReplies.js';
+import { HttpError } from './httpError.js';
+import { attachLive } from './live.js';
+import { accountRoutes } from './routes/account.js';
+import { scanRoutes } from './routes/scans.js';
+import { FORMATS } from './routes/schemas.js';
+import { sessionRoutes } from './routes/sessions.js';
+import { webRoutes } from './routes/web.js';
+import { isoTime } from './wire.js';
+
+/**
+ * @typedef {object} Context
+ * @property {import('../db/connection.js').Database} db
+ * @property {() => number} now The server's clock, in epoch milliseconds.
+ * @property {(eventId: string, checkin: import('../../rules/api.js').CheckinEvent) => void} announce
+ */
+/** @typedef {(api: import('fastify').FastifyInstance, context: Context) => void} Routes */
+
+/**
+ * @typedef {object} AppOptions
+ * @property {Context['db']} db The caller closes it, after the app.
+ * @property {Context['now']} [now]
+ * @property {{cert: Buffer, key: Buffer}} [tls]
+ * @property {boolean} [behindProxy]
+ * @property {Parameters<typeof webRoutes>[1]} [site]
+ * @property {Context['announce']} [onCheckin] Hears every check-in that the doors' sockets hear.
+ * @property {(error: unknown) => void} [onError]
+ */
+
+const BODY_LIMIT = 64 * 1024;
+const REQUEST_PATIENCE = 30_000;
+
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'x-content-type-options': 'nosniff',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+};
+
+/**
+ * Builds the API, the live check-ins and the browser build into one server, not yet listening.
+ * @param {AppOptions} options
+ */
+export function buildApp(options) {
+  const { db, now = Date.now, tls, behindProxy, site, onCheckin, onError = logError } = options;
+  const replyWithError = errorReplies(now, onError);
+  const app = /** @type {import('fastify').FastifyInstance} */ (
+    Fastify({
+      https: tls ?? null,
+      bodyLimit: BODY_LIMIT,
+      requestTimeout: REQUEST_PATIENCE,
+      return503OnClosing: false,
+      onProtoPoisoning: 'remove',
+      onConstructorPoisoning: 'remove',
+      ajv: { customOptions: { coerceTypes: false, formats: FORMATS } },
+      frameworkErrors: replyWithError.toRequest,
+      clientErrorHandler: replyWithError.toConnection,
+    })
+  );
+  app.setErrorHandler(replyWithError.toRequest);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, 'There is nothing at this address.');
+  });
+
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    reply.header(SERVER_TIME_HEADER, isoTime(now()));
+    if (tls || behindProxy) reply.header('strict-transport-security', 'max-age=31536000');
+    done();
+  });
+
+  /** @param {import('node:http').IncomingMessage} request */
+  const isAllowed = (request) => !behindProxy || !cameAsPlainHttp(request);
+  app.addHook('onRequest', (request, _reply, done) => {
+    done(isAllowed(request.raw) ? undefined : new HttpError(403, 'Use https:// for this server.'));
+  });
+
+  const live = attachLive(app.server, { db, now, isAllowed, onError });
+  app.addHook('preClose', async () => live.close());
+
+  /** @type {Context} */
+  const context = {
+    db,
+    now,
+    announce(eventId, checkin) {
+      live.announce(eventId, checkin);
+      onCheckin?.(eventId, checkin);
+    },
+  };
+
+  app.register(async (api) => {
+    api.decorateRequest('caller', null);
+    api.addHook('onRequest', (_request, reply, done) => {
+      reply.headers(API_HEADERS);
+      done();
+    });
+    api.get('/health', (_request, reply) => reply.code(204).send());
+    for (const routes of [accountRoutes, sessionRoutes, scanRoutes]) routes(api, context);
+  });
+  if (site) app.register(webRoutes, site);
+  return app;
+}
+
+/**
+ * Whether any proxy on the way says so.
+ * @param {import('node:http').IncomingMessage} request
+ */
+function cameAsPlainHttp({ headers }) {
+  return (
+    /\b(http|ws)\b/i.test(String(headers['x-forwarded-proto'] ?? '')) ||
+    /\bproto="?(http|ws)\b/i.test(headers.forwarded ?? '')
+  );
+}
+
+/**
+ * Only the stack: the other fields of an error may hold what a request carried.
+ * @param {unknown} error
+ */
+function logError(error) {
+  console.error(isoTime(Date.now()), error instanceof Error ? error.stack : 'Unknown failure');
+}

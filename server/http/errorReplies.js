@@ -1,0 +1,76 @@
+import { STATUS_CODES } from 'node:http';
+import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { DatabaseBusyError } from '../db/connection.js';
+import { Refusal } from '../domain/refusal.js';
+import { HttpError } from './httpError.js';
+import { isoTime } from './wire.js';
+
+/** @type {Record<string, number>} */
+const STATUS_BY_CLIENT_ERROR = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };
+
+/** @type {Record<import('../domain/refusal.js').RefusalKind, number>} */
+const STATUS_BY_REFUSAL = {
+  invalid: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  gone: 410,
+  throttled: 429,
+  unavailable: 503,
+};
+
+/** @param {Error & {statusCode?: number}} error */
+function statusOf(error) {
+  if (error instanceof Refusal) return STATUS_BY_REFUSAL[error.kind];
+  return error instanceof DatabaseBusyError ? 503 : (error.statusCode ?? 500);
+}
+
+/**
+ * Every failure, at whatever depth, is answered as JSON with a message and the server's time.
+ * @param {() => number} now
+ * @param {(error: unknown) => void} onError Told of the failures that are the server's own.
+ */
+export function errorReplies(now, onError) {
+  return {
+    /**
+     * @param {Error & {statusCode?: number}} error
+     * @param {import('fastify').FastifyRequest} _request
+     * @param {import('fastify').FastifyReply} reply
+     */
+    toRequest(error, _request, reply) {
+      const status = statusOf(error);
+      const isRefusal = error instanceof Refusal;
+      const { retryAfter, ...details } = isRefusal ? error.details : {};
+      if (status >= 500 && !isRefusal) onError(error);
+      if (status === 401) reply.header('www-authenticate', 'Bearer');
+      if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
+      if (error instanceof HttpError) reply.headers(error.headers);
+      reply
+        .code(status)
+        .headers({ [SERVER_TIME_HEADER]: isoTime(now()), 'cache-control': 'no-store' })
+        .send({
+          message: status === 500 ? 'Something went wrong on the server.' : error.message,
+          ...details,
+        });
+    },
+
+    /**
+     * For bytes that never became a request.
+     * @param {Error & {code: string}} error
+     * @param {import('node:net').Socket} socket
+     */
+    toConnection(error, socket) {
+      const status = STATUS_BY_CLIENT_ERROR[error.code] ?? 400;
+      const body = JSON.stringify({ message: STATUS_CODES[status] });
+      const head = [
+        `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+        'content-type: application/json',
+        `content-length: ${body.length}`,
+        `${SERVER_TIME_HEADER}: ${isoTime(now())}`,
+      ];
+      if (socket.writable) socket.write(`${head.join('\r\n')}\r\n\r\n${body}`);
+      socket.destroy();
+    },
+  };
+}

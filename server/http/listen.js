@@ -1,0 +1,51 @@
+import { existsSync } from 'node:fs';
+import { isIPv6 } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { buildApp } from './app.js';
+
+const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const STOP_PATIENCE = 5000;
+
+/** @type {Record<string, string>} */
+const LISTEN_ADVICE = {
+  EADDRINUSE: 'that port is already in use. Stop what is using it, or choose another with --port',
+  EACCES: 'this user may not open that port. Choose one above 1023 with --port',
+  EADDRNOTAVAIL: 'this machine has no such address. Check --host',
+  ENOTFOUND: 'that name is unknown. Check --host',
+};
+
+/**
+ * Serves until the process is told to stop, and then answers the requests that it has begun.
+ * @param {Omit<import('./app.js').AppOptions, 'site'> & {host: string, port: number,
+ *   pages?: Record<string, string>, greeting?: (url: string) => string}} options
+ */
+export async function serveUntilStopped({ host, port, pages, greeting, ...options }) {
+  const isBuilt = existsSync(join(WEB_ROOT, 'index.html'));
+  const app = buildApp({ ...options, site: { root: isBuilt ? WEB_ROOT : undefined, pages } });
+  const stopped = new Promise((stop) => STOP_SIGNALS.forEach((name) => process.on(name, stop)));
+
+  /** @type {Set<import('node:net').Socket>} */
+  const connections = new Set();
+  app.server.on('connection', (socket) => {
+    connections.add(socket.once('close', () => connections.delete(socket)));
+  });
+
+  await app.listen({ host, port }).catch((error) => {
+    const advice = LISTEN_ADVICE[error.code] ?? error.message;
+    throw new Error(`Cannot listen on port ${port} of ${host}: ${advice}.`, { cause: error });
+  });
+  const address = /** @type {import('node:net').AddressInfo} */ (app.server.address());
+  const scheme = options.tls ? 'https' : 'http';
+  const url = `${scheme}://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
+  console.log(`Listening on ${url}${greeting ? `\n\n${greeting(url)}` : ''}`);
+  if (!isBuilt) console.error('The browser app is not built, so only the API is served.');
+
+  await stopped;
+  // A phone that has lost its network never finishes its request or its goodbye.
+  setTimeout(() => connections.forEach((socket) => socket.destroy()), STOP_PATIENCE).unref();
+  // Node closes only the connections that are idle when it stops, not those that become so.
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
+  await app.close().finally(() => clearInterval(sweep));
+}

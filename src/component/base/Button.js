@@ -1,0 +1,67 @@
+import { ActivityIndicator } from 'react-native-paper';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { GUTTER, RADIUS, themedStyles, TOUCH, useColors } from '../theme/theme.js';
+import { Touchable } from './Touchable.js';
+
+/** @typedef {import('./Icon.js').IconName} IconName */
+
+const LABEL_TONES = /** @type {const} */ ({ main: 'ground', plain: 'text', danger: 'danger' });
+
+/**
+ * @typedef {object} ButtonProps
+ * @property {string} label It wraps at large text sizes, where Paper's button would cut it off.
+ * @property {() => void} onPress
+ * @property {keyof typeof LABEL_TONES} [kind]
+ * @property {IconName} [icon]
+ * @property {boolean} [busy]
+ * @property {string} [testID]
+ */
+
+/** @param {ButtonProps} props */
+export function Button({ label, onPress, kind = 'plain', icon, busy = false, testID }) {
+  const styles = useStyles();
+  const color = useColors()[LABEL_TONES[kind]];
+  return (
+    <Touchable
+      testID={testID}
+      aria-busy={busy}
+      onPress={() => onPress()}
+      style={[styles.button, kind === 'main' && styles.main]}
+    >
+      {busy && <ActivityIndicator aria-hidden size={20} color={color} />}
+      {!busy && icon && <Icon name={icon} size={20} color={color} />}
+      <Text variant="strong" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** @param {{icon: IconName, label: string, onPress: () => void, color?: string, testID?: string}} props */
+export function IconButton({ icon, label, onPress, color, testID }) {
+  const styles = useStyles();
+  return (
+    <Touchable testID={testID} aria-label={label} onPress={() => onPress()} style={styles.square}>
+      <Icon name={icon} color={color} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 8,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+  main: { backgroundColor: colors.text, borderColor: colors.text },
+  label: { flexShrink: 1, textAlign: 'center' },
+  square: { width: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
+}));

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Announced } from './Announced';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
+import { RADIUS, themedStyles } from '../theme/theme.js';
+
+/**
+ * Says, within a page, what went wrong and what to do. Children are its buttons.
+ * @param {import('react').PropsWithChildren<{
+ *   title: string, detail: string, tone?: 'danger' | 'warning' | 'conflict'}>} props
+ */
+export function Notice({ title, detail, tone = 'warning', children }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.notice}>
+      <Announced text={`${title}. ${detail}`} style={styles.row}>
+        <Icon name={tone === 'conflict' ? 'flag' : 'alert-circle'} size={22} tone={tone} />
+        <View style={styles.words}>
+          <Text variant="strong" tone={tone}>
+            {title}
+          </Text>
+          <Text>{detail}</Text>
+        </View>
+      </Announced>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: { gap: 12, padding: 12, borderRadius: RADIUS, backgroundColor: colors.wash },
+  row: { flexDirection: 'row', gap: 10 },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,28 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { TYPE, useColors } from '../theme/theme.js';
+
+const fonts = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(TYPE).map(([variant, { maxScale, ...font }]) => [
+      variant,
+      // A browser would push a right-to-left name to the far edge of its row.
+      { ...font, textAlign: /** @type {const} */ ('left') },
+    ]),
+  ),
+);
+
+/**
+ * @param {import('react-native').TextProps & {
+ *   variant?: keyof typeof TYPE, tone?: keyof import('../theme/theme.js').Colors, color?: string}} props
+ *   `color` is for text on a signal's fill.
+ */
+export function Text({ variant = 'body', tone = 'text', color, style, ...props }) {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={TYPE[variant].maxScale}
+      style={[fonts[variant], { color: color ?? colors[tone] }, style]}
+      {...props}
+    />
+  );
+}

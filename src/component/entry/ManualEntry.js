@@ -1,0 +1,83 @@
+import { useFormik } from 'formik';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { IconButton } from '../base/Button.js';
+import { Field } from '../base/Field.js';
+import { BAR_SCALE, COLUMN } from '../theme/theme.js';
+import { createTypedLine } from './typedLine.js';
+import { useReaderFocus } from './useReaderFocus';
+
+const QUOTED_LENGTH = 16;
+
+/** @param {string} text */
+const quoted = (text) =>
+  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
+
+/**
+ * The field for a code that will not read. It holds the focus for a keyboard-type reader, and
+ * raises the soft keyboard only when asked.
+ * @param {object} props
+ * @param {import('yup').AnyObjectSchema} props.schema
+ * @param {(text: string) => void} props.onCode
+ * @param {boolean} props.active
+ */
+export function ManualEntry({ schema, onCode, active }) {
+  const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
+  const [line] = useState(() => createTypedLine({ clearsLate: Platform.OS !== 'web' }));
+  const [softKeyboard, setSoftKeyboard] = useState(false);
+  if (softKeyboard && !active) setSoftKeyboard(false);
+  useReaderFocus(input, active, softKeyboard);
+  const form = useFormik({
+    initialValues: { code: '' },
+    validateOnChange: false,
+    onSubmit: submit,
+  });
+
+  // Formik's own submit is asynchronous, and a reader's next keystrokes would get in before it.
+  function submit() {
+    const text = line.take();
+    if (!text) return;
+    const code = text.trim();
+    // Cleared after an error too, or a reader's next code would be added to the bad one.
+    form.resetForm();
+    try {
+      schema.validateSync({ code });
+    } catch (error) {
+      const { message } = /** @type {import('yup').ValidationError} */ (error);
+      form.setFieldError('code', `${quoted(code)} was not checked. ${message}`);
+      return;
+    }
+    if (code) onCode(code);
+  }
+
+  return (
+    <View style={styles.bar}>
+      <Field
+        ref={input}
+        testID="code-input"
+        label="Ticket code"
+        placeholder="Type if it will not scan"
+        value={form.values.code}
+        error={form.errors.code}
+        autoComplete="off"
+        enterKeyHint="go"
+        inputMode={softKeyboard ? 'text' : 'none'}
+        maxFontSizeMultiplier={BAR_SCALE}
+        onTouchEnd={() => setSoftKeyboard(true)}
+        onChangeText={(text) => form.setFieldValue('code', line.change(text))}
+        onSubmitEditing={submit}
+      >
+        {!!form.values.code && (
+          <IconButton icon="arrow-right" label="Check code" onPress={submit} />
+        )}
+        <IconButton
+          icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
+          label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
+          onPress={() => setSoftKeyboard(!softKeyboard)}
+        />
+      </Field>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { ...COLUMN, padding: 8 } });

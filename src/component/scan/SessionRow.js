@@ -1,0 +1,74 @@
+import { View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { formatSpan } from '../base/format.js';
+import { Icon } from '../base/Icon.js';
+import { Tag } from '../base/Tag.js';
+import { Text } from '../base/Text.js';
+import { GUTTER, RADIUS, themedStyles } from '../theme/theme.js';
+import { Touchable } from '../base/Touchable.js';
+
+/** @typedef {import('../../../rules/sessionStatus.js').SessionStatus} SessionStatus */
+
+/** @type {Record<SessionStatus, import('../base/Tag.js').TagProps>} */
+const STATUS_TAGS = {
+  open: { label: 'Open', icon: 'door-open', tone: 'good' },
+  scheduled: { label: 'Scheduled', icon: 'clock-outline', tone: 'muted' },
+  closed: { label: 'Closed', icon: 'door-closed-lock', tone: 'muted' },
+};
+
+/**
+ * @param {object} props
+ * @param {import('../../../rules/api.js').Assignment} props.door
+ * @param {SessionStatus} props.status
+ * @param {number} props.now
+ * @param {boolean} props.active This phone is scanning at it.
+ * @param {boolean} props.opening Its ticket list is on the way.
+ * @param {() => void} props.onPress
+ */
+export function SessionRow({ door, status, now, active, opening, onPress }) {
+  const styles = useStyles();
+  const { session, event, isLead } = door;
+  const open = status === 'open';
+  const hours = formatSpan(session.opensAt, session.closesAt, event.timezone, now);
+  return (
+    <Touchable
+      testID={`session-${session.id}`}
+      disabled={!open}
+      aria-busy={opening}
+      onPress={onPress}
+      style={[styles.row, open && styles.open, active && styles.active]}
+    >
+      <View style={styles.words}>
+        <Text variant="title" tone={open ? 'text' : 'muted'}>
+          {session.doorLabel}
+        </Text>
+        <Text tone={open ? 'text' : 'muted'}>{event.name}</Text>
+        <Text variant="detail" tone="muted">
+          {event.venueLabel ? `${event.venueLabel} · ${hours}` : hours}
+        </Text>
+        <View style={styles.tags}>
+          <Tag {...STATUS_TAGS[status]} />
+          {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
+          {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
+        </View>
+      </View>
+      {opening ? <ActivityIndicator aria-hidden /> : open && <Icon name="arrow-right" />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: GUTTER - 2,
+    borderRadius: RADIUS,
+    borderWidth: 2,
+    borderColor: colors.wash,
+  },
+  open: { backgroundColor: colors.wash },
+  active: { borderColor: colors.text },
+  words: { flex: 1, gap: 2 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, marginTop: 8 },
+}));
