@@ -34,3 +34,31 @@ export async function addCommit(tx, { eventId, version, stamp, setupVersion }) {
     ...[eventId, version, stamp],
   );
 }
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<Head | null>}
+ */
+export function findHead(db, eventId) {
+  return db.get(
+    'SELECT id AS event_id, version, stamp, setup_version FROM events WHERE id = ?',
+    eventId,
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {number} version
+ * @returns {Promise<{orgId: string, stamp: string | null} | null>} The event's owner, and the stamp
+ *   of the commit that has this version, if one does.
+ */
+export function findStamp(db, eventId, version) {
+  return db.get(
+    `SELECT org_id,
+       (SELECT stamp FROM commits WHERE event_id = e.id AND version >= ? ORDER BY version LIMIT 1) AS stamp
+     FROM events e WHERE id = ?`,
+    ...[version, eventId],
+  );
+}

@@ -3,10 +3,8 @@ import { SERVER_TIME_HEADER } from '../../rules/api.js';
 import { errorReplies } from './errorReplies.js';
 import { HttpError } from './httpError.js';
 import { attachLive } from './live.js';
-import { accountRoutes } from './routes/account.js';
-import { scanRoutes } from './routes/scans.js';
+import { API_ROUTES } from './routes/index.js';
 import { FORMATS } from './routes/schemas.js';
-import { sessionRoutes } from './routes/sessions.js';
 import { webRoutes } from './routes/web.js';
 import { isoTime } from './wire.js';
 
@@ -95,7 +93,7 @@ export function buildApp(options) {
       done();
     });
     api.get('/health', (_request, reply) => reply.code(204).send());
-    for (const routes of [accountRoutes, sessionRoutes, scanRoutes]) routes(api, context);
+    for (const routes of API_ROUTES) routes(api, context);
   });
   if (site) app.register(webRoutes, site);
   return app;

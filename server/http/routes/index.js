@@ -1,0 +1,6 @@
+import { accountRoutes } from './account.js';
+import { scanRoutes } from './scans.js';
+import { sessionRoutes } from './sessions.js';
+
+/** @type {import('../app.js').Routes[]} */
+export const API_ROUTES = [accountRoutes, sessionRoutes, scanRoutes];
