@@ -7,7 +7,7 @@ import { start } from './src/redux/flows/start.js';
 import { createDevice } from './src/redux/services/device.js';
 import { createServices } from './src/redux/services/index.js';
 import { createStore } from './src/redux/store.js';
-import { Starting } from './src/Screens/Starting.js';
+import { Starting } from './src/Screens/Starting/Starting.js';
 
 /** After a reload the old page takes a moment to let go, which is no second tab. */
 const LOCK_PATIENCE = 500;

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { useColors } from '../component/theme/theme.js';
 import { start } from '../redux/flows/start.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { ScanDetail } from '../Screens/ScanDetail.js';
-import { SignIn } from '../Screens/SignIn.js';
-import { Starting } from '../Screens/Starting.js';
+import { ScanDetail } from '../Screens/ScanDetail/ScanDetail.js';
+import { SignIn } from '../Screens/SignIn/SignIn.js';
+import { Starting } from '../Screens/Starting/Starting.js';
 import { Tabs } from './Tabs.js';
 
 const Stack =
-  /** @type {ReturnType<typeof createNativeStackNavigator<import('../Screens/routes.js').StackRoutes>>} */ (
+  /** @type {ReturnType<typeof createNativeStackNavigator<import('../Screens/shared/routes.js').StackRoutes>>} */ (
     createNativeStackNavigator()
   );
 

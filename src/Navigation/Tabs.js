@@ -5,12 +5,12 @@ import { TabBar } from '../component/base/TabBar.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useAppSelector } from '../redux/hooks.js';
 import { selectAssignment } from '../redux/selectors.js';
-import { CurrentResult } from '../Screens/CurrentResult.js';
-import { History } from '../Screens/History.js';
-import { useIsCurrentTab } from '../Screens/routes.js';
-import { Scan } from '../Screens/Scan.js';
-import { Sessions } from '../Screens/Sessions.js';
-import { Status } from '../Screens/Status.js';
+import { CurrentResult } from '../Screens/shared/CurrentResult.js';
+import { History } from '../Screens/History/History.js';
+import { useIsCurrentTab } from '../Screens/shared/routes.js';
+import { Scan } from '../Screens/Scan/Scan.js';
+import { Sessions } from '../Screens/Sessions/Sessions.js';
+import { Status } from '../Screens/Status/Status.js';
 import { TabsFrame } from './TabsFrame.js';
 
 const Tab = createBottomTabNavigator();

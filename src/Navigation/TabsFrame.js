@@ -8,7 +8,7 @@ import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useAppSelector } from '../redux/hooks.js';
 import { selectQueueSize } from '../redux/scan/selectors.js';
 import { selectAssignment, selectOnline } from '../redux/selectors.js';
-import { Banners } from '../Screens/Banners.js';
+import { Banners } from '../Screens/shared/Banners.js';
 
 /**
  * What the four tabs share: the door bar, the banners, and following the door as it comes and goes.

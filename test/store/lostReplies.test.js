@@ -5,7 +5,7 @@ import { deleteMyData, signOut } from '../../src/redux/flows/leave.js';
 import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scan/row.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
-import { explainConflict } from '../../src/Screens/scanWords.js';
+import { explainConflict } from '../../src/Screens/shared/scanWords.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 

@@ -2,20 +2,20 @@ import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from '../component/base/Button.js';
-import { Field } from '../component/base/Field.js';
-import { Logo } from '../component/base/Logo.js';
-import { Notice } from '../component/base/Notice.js';
-import { Text } from '../component/base/Text.js';
-import { COLUMN, GUTTER } from '../component/theme/theme.js';
-import { OnInk } from '../component/theme/Themed.js';
-import { signIn } from '../redux/flows/account.js';
-import { signInSchema } from '../redux/forms.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { INACTIVE_ORGANIZER } from './AccountNotice.js';
+import { Button, IconButton } from '../../component/base/Button.js';
+import { Field } from '../../component/base/Field.js';
+import { Logo } from '../../component/base/Logo.js';
+import { Notice } from '../../component/base/Notice.js';
+import { Text } from '../../component/base/Text.js';
+import { COLUMN, GUTTER } from '../../component/theme/theme.js';
+import { OnInk } from '../../component/theme/Themed.js';
+import { signIn } from '../../redux/flows/account.js';
+import { signInSchema } from '../../redux/forms.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { INACTIVE_ORGANIZER } from '../shared/AccountNotice.js';
 import { OWN_SERVER } from './ownServer';
 
-/** @typedef {import('../redux/flows/account.js').SignInProblem} SignInProblem */
+/** @typedef {import('../../redux/flows/account.js').SignInProblem} SignInProblem */
 /** @typedef {import('react-native').TextInput | null} Input */
 
 /** @type {Record<SignInProblem, {title: string, detail: string}>} */

@@ -1,19 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button } from '../component/base/Button.js';
-import { Facts } from '../component/base/Facts.js';
-import { countOf, formatNumber, formatTime } from '../component/base/format.js';
-import { Text } from '../component/base/Text.js';
-import { COLUMN, GUTTER } from '../component/theme/theme.js';
-import { refreshSessions, refreshSnapshot } from '../redux/flows/sessions.js';
-import { retryNow, syncNow } from '../redux/flows/sync.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectQueueSize } from '../redux/scan/selectors.js';
-import { selectAssignment, selectIsLead, selectList } from '../redux/selectors.js';
-import { AccountNotice } from './AccountNotice.js';
+import { Button } from '../../component/base/Button.js';
+import { Facts } from '../../component/base/Facts.js';
+import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
+import { Text } from '../../component/base/Text.js';
+import { COLUMN, GUTTER } from '../../component/theme/theme.js';
+import { refreshSessions, refreshSnapshot } from '../../redux/flows/sessions.js';
+import { retryNow, syncNow } from '../../redux/flows/sync.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectQueueSize } from '../../redux/scan/selectors.js';
+import { selectAssignment, selectIsLead, selectList } from '../../redux/selectors.js';
+import { AccountNotice } from '../shared/AccountNotice.js';
 import { LeavePrompt, useLeaving } from './LeavePrompt.js';
-import { useIsCurrentTab } from './routes.js';
+import { useIsCurrentTab } from '../shared/routes.js';
 
 export function Status() {
   const dispatch = useAppDispatch();

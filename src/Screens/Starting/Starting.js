@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../component/base/Button.js';
-import { Message } from '../component/base/Message.js';
-import { OnInk } from '../component/theme/Themed.js';
+import { Button } from '../../component/base/Button.js';
+import { Message } from '../../component/base/Message.js';
+import { OnInk } from '../../component/theme/Themed.js';
 
 /** @satisfies {Record<string, Parameters<typeof Message>[0]>} */
 const STAGES = {

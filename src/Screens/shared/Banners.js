@@ -1,13 +1,13 @@
-import { QUEUE_LIMIT } from '../../rules/limits.js';
-import { Announced } from '../component/base/Announced';
-import { Banner } from '../component/base/Banner.js';
-import { formatNumber, formatTime } from '../component/base/format.js';
-import { refreshSnapshot } from '../redux/flows/sessions.js';
-import { dismissConflicts } from '../redux/scan/history.js';
-import { syncNow } from '../redux/flows/sync.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectConflicts, selectQueueLevel } from '../redux/scan/selectors.js';
-import { selectList, selectListIsStale, selectNow } from '../redux/selectors.js';
+import { QUEUE_LIMIT } from '../../../rules/limits.js';
+import { Announced } from '../../component/base/Announced';
+import { Banner } from '../../component/base/Banner.js';
+import { formatNumber, formatTime } from '../../component/base/format.js';
+import { refreshSnapshot } from '../../redux/flows/sessions.js';
+import { dismissConflicts } from '../../redux/scan/history.js';
+import { syncNow } from '../../redux/flows/sync.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js';
+import { selectList, selectListIsStale, selectNow } from '../../redux/selectors.js';
 import { explainConflict, nameOf } from './scanWords.js';
 
 const LIMIT = formatNumber(QUEUE_LIMIT);

@@ -1,11 +1,11 @@
-import { isGreen } from '../../rules/verdict.js';
-import { findAdmission } from '../redux/scan/judge.js';
-import { mayHaveTurnedAway } from '../redux/scan/row.js';
-import { selectScansOfTicket } from '../redux/scan/selectors.js';
+import { isGreen } from '../../../rules/verdict.js';
+import { findAdmission } from '../../redux/scan/judge.js';
+import { mayHaveTurnedAway } from '../../redux/scan/row.js';
+import { selectScansOfTicket } from '../../redux/scan/selectors.js';
 
-/** @typedef {import('../redux/scan/row.js').Scan} Scan */
+/** @typedef {import('../../redux/scan/row.js').Scan} Scan */
 
-/** @type {Record<import('../../rules/verdict.js').Verdict, string>} */
+/** @type {Record<import('../../../rules/verdict.js').Verdict, string>} */
 const REFUSALS = {
   admitted: 'is valid',
   duplicate: 'was already scanned',
@@ -21,7 +21,7 @@ export const nameOf = (scan) => scan.holderName || scan.code || 'Not a ticket co
 
 /**
  * What went wrong with a scan in conflict, and what to do about it.
- * @param {import('../redux/store.js').State} state
+ * @param {import('../../redux/store.js').State} state
  * @param {Scan} scan
  */
 export function explainConflict(state, scan) {

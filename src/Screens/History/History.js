@@ -1,30 +1,30 @@
 import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { FilterChips } from '../component/base/FilterChips.js';
-import { formatTime } from '../component/base/format.js';
-import { Message } from '../component/base/Message.js';
-import { lookOf } from '../component/scan/results.js';
-import { ScanRow } from '../component/scan/ScanRow.js';
-import { COLUMN } from '../component/theme/theme.js';
-import { useAppSelector } from '../redux/hooks.js';
-import { groupOf, syncStateOf } from '../redux/scan/row.js';
-import { selectHistory } from '../redux/scan/selectors.js';
-import { selectNow } from '../redux/selectors.js';
-import { useIsCurrentTab } from './routes.js';
-import { nameOf } from './scanWords.js';
+import { FilterChips } from '../../component/base/FilterChips.js';
+import { formatTime } from '../../component/base/format.js';
+import { Message } from '../../component/base/Message.js';
+import { lookOf } from '../../component/scan/results.js';
+import { ScanRow } from '../../component/scan/ScanRow.js';
+import { COLUMN } from '../../component/theme/theme.js';
+import { useAppSelector } from '../../redux/hooks.js';
+import { groupOf, syncStateOf } from '../../redux/scan/row.js';
+import { selectHistory } from '../../redux/scan/selectors.js';
+import { selectNow } from '../../redux/selectors.js';
+import { useIsCurrentTab } from '../shared/routes.js';
+import { nameOf } from '../shared/scanWords.js';
 
-/** @typedef {import('../redux/scan/row.js').Scan} Scan */
+/** @typedef {import('../../redux/scan/row.js').Scan} Scan */
 /** @typedef {keyof typeof FILTERS} Filter */
 
 const FILTERS = { all: 'All', admitted: 'Admitted', rejected: 'Rejected', duplicate: 'Duplicate' };
 
-/** @param {import('./routes.js').ScreenProps} props */
+/** @param {import('../shared/routes.js').ScreenProps} props */
 export function History({ navigation }) {
   // Out of view it selects nothing, so a scan costs the same however long the history is.
   return useIsCurrentTab() && <ScanList navigation={navigation} />;
 }
 
-/** @param {import('./routes.js').ScreenProps} props */
+/** @param {import('../shared/routes.js').ScreenProps} props */
 function ScanList({ navigation }) {
   const [filter, setFilter] = useState(/** @type {Filter} */ ('all'));
   const history = useAppSelector(selectHistory);
@@ -63,7 +63,7 @@ function ScanList({ navigation }) {
 }
 
 const Row = memo(
-  /** @param {import('./routes.js').ScreenProps & {scan: Scan}} props */
+  /** @param {import('../shared/routes.js').ScreenProps & {scan: Scan}} props */
   function Row({ scan, navigation }) {
     const now = useAppSelector(selectNow);
     return (

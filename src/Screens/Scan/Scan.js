@@ -1,21 +1,21 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../component/base/Button.js';
-import { Camera } from '../component/camera/Camera';
-import { ManualEntry } from '../component/entry/ManualEntry.js';
-import { Message } from '../component/base/Message.js';
-import { OnInk } from '../component/theme/Themed.js';
-import { codesRead, codeTyped } from '../redux/scan/pacing.js';
-import { manualEntrySchema } from '../redux/forms.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectAssignment } from '../redux/selectors.js';
-import { CurrentResult } from './CurrentResult.js';
-import { useIsCurrentTab } from './routes.js';
+import { Button } from '../../component/base/Button.js';
+import { Camera } from '../../component/camera/Camera';
+import { ManualEntry } from '../../component/entry/ManualEntry.js';
+import { Message } from '../../component/base/Message.js';
+import { OnInk } from '../../component/theme/Themed.js';
+import { codesRead, codeTyped } from '../../redux/scan/pacing.js';
+import { manualEntrySchema } from '../../redux/forms.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectAssignment } from '../../redux/selectors.js';
+import { CurrentResult } from '../shared/CurrentResult.js';
+import { useIsCurrentTab } from '../shared/routes.js';
 
 /** The smallest picture that holds a full-size card. */
 const ROOMY = { width: 360, height: 380 };
 
-/** @param {import('./routes.js').ScreenProps} props */
+/** @param {import('../shared/routes.js').ScreenProps} props */
 export function Scan({ navigation }) {
   const dispatch = useAppDispatch();
   const current = useIsCurrentTab();

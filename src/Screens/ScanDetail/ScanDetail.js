@@ -1,18 +1,18 @@
 import { StyleSheet, View } from 'react-native';
-import { Facts } from '../component/base/Facts.js';
-import { formatExactTime } from '../component/base/format.js';
-import { Notice } from '../component/base/Notice.js';
-import { describeFirstScan, lookOf, RESULTS, titleOf } from '../component/scan/results.js';
-import { ResultMark, SYNC_TAGS } from '../component/scan/ScanRow.js';
-import { Sheet } from '../component/base/Sheet.js';
-import { Text } from '../component/base/Text.js';
-import { useAppSelector } from '../redux/hooks.js';
-import { syncStateOf } from '../redux/scan/row.js';
-import { selectScan } from '../redux/scan/selectors.js';
-import { selectNow } from '../redux/selectors.js';
-import { explainConflict, nameOf } from './scanWords.js';
+import { Facts } from '../../component/base/Facts.js';
+import { formatExactTime } from '../../component/base/format.js';
+import { Notice } from '../../component/base/Notice.js';
+import { describeFirstScan, lookOf, RESULTS, titleOf } from '../../component/scan/results.js';
+import { ResultMark, SYNC_TAGS } from '../../component/scan/ScanRow.js';
+import { Sheet } from '../../component/base/Sheet.js';
+import { Text } from '../../component/base/Text.js';
+import { useAppSelector } from '../../redux/hooks.js';
+import { syncStateOf } from '../../redux/scan/row.js';
+import { selectScan } from '../../redux/scan/selectors.js';
+import { selectNow } from '../../redux/selectors.js';
+import { explainConflict, nameOf } from '../shared/scanWords.js';
 
-/** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('./routes.js').StackRoutes, 'ScanDetail'>} props */
+/** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ScanDetail'>} props */
 export function ScanDetail({ navigation, route }) {
   const scan = useAppSelector((state) => selectScan(state, route.params.id));
   return (
@@ -22,14 +22,14 @@ export function ScanDetail({ navigation, route }) {
   );
 }
 
-/** @param {import('../redux/scan/row.js').Scan} scan */
+/** @param {import('../../redux/scan/row.js').Scan} scan */
 function answerTo({ local, outcome, serverOutcome }) {
   if (!serverOutcome) return local ? 'Not sent' : 'None yet';
   // A scan with no verdict is uploaded as unknown, which says nothing about its ticket.
   return !outcome && serverOutcome === 'unknown' ? 'Not checked in' : RESULTS[serverOutcome].word;
 }
 
-/** @param {{scan: import('../redux/scan/row.js').Scan}} props */
+/** @param {{scan: import('../../redux/scan/row.js').Scan}} props */
 function Details({ scan }) {
   const now = useAppSelector(selectNow);
   const staffName = useAppSelector((state) => state.account.user?.displayName);

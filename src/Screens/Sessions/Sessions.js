@@ -1,18 +1,18 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../component/base/Button.js';
-import { Message } from '../component/base/Message.js';
-import { Notice } from '../component/base/Notice.js';
-import { SessionRow } from '../component/scan/SessionRow.js';
-import { Text } from '../component/base/Text.js';
-import { COLUMN, GUTTER } from '../component/theme/theme.js';
-import { chooseSession, refreshSessions } from '../redux/flows/sessions.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectNow, statusOf } from '../redux/selectors.js';
-import { AccountNotice, INACTIVE_ORGANIZER } from './AccountNotice.js';
+import { Button } from '../../component/base/Button.js';
+import { Message } from '../../component/base/Message.js';
+import { Notice } from '../../component/base/Notice.js';
+import { SessionRow } from '../../component/scan/SessionRow.js';
+import { Text } from '../../component/base/Text.js';
+import { COLUMN, GUTTER } from '../../component/theme/theme.js';
+import { chooseSession, refreshSessions } from '../../redux/flows/sessions.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectNow, statusOf } from '../../redux/selectors.js';
+import { AccountNotice, INACTIVE_ORGANIZER } from '../shared/AccountNotice.js';
 
-/** @typedef {import('../../rules/api.js').Assignment} Assignment */
+/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
 
 const STATUS_ORDER = { open: 0, scheduled: 1, closed: 2 };
 
@@ -31,7 +31,7 @@ const NO_ROWS = {
   },
 };
 
-/** @param {import('./routes.js').ScreenProps} props */
+/** @param {import('../shared/routes.js').ScreenProps} props */
 export function Sessions({ navigation }) {
   const dispatch = useAppDispatch();
   const {

@@ -1,9 +1,9 @@
-import { Button } from '../component/base/Button.js';
-import { countOf } from '../component/base/format.js';
-import { Notice } from '../component/base/Notice.js';
-import { signInAgain } from '../redux/flows/leave.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectQueueSize } from '../redux/scan/selectors.js';
+import { Button } from '../../component/base/Button.js';
+import { countOf } from '../../component/base/format.js';
+import { Notice } from '../../component/base/Notice.js';
+import { signInAgain } from '../../redux/flows/leave.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectQueueSize } from '../../redux/scan/selectors.js';
 
 export const INACTIVE_ORGANIZER = {
   title: 'Organizer account inactive',

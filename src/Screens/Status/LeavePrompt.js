@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { Button } from '../component/base/Button.js';
-import { countOf } from '../component/base/format.js';
-import { Prompt } from '../component/base/Prompt.js';
-import { deleteMyData, endSession, signInAgain, signOut } from '../redux/flows/leave.js';
-import { syncNow } from '../redux/flows/sync.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectQueueSize } from '../redux/scan/selectors.js';
-import { selectIsLead } from '../redux/selectors.js';
+import { Button } from '../../component/base/Button.js';
+import { countOf } from '../../component/base/format.js';
+import { Prompt } from '../../component/base/Prompt.js';
+import { deleteMyData, endSession, signInAgain, signOut } from '../../redux/flows/leave.js';
+import { syncNow } from '../../redux/flows/sync.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectQueueSize } from '../../redux/scan/selectors.js';
+import { selectIsLead } from '../../redux/selectors.js';
 
 const WAYS = {
   end: { label: 'End session', doing: 'end the session', flow: endSession },
@@ -39,7 +39,7 @@ export function useLeaving() {
    */
   async function leave(way, options) {
     if (way === 'delete') setAttempt({ way, step: 'working' });
-    /** @type {import('../redux/store.js').Thunk<unknown>} */
+    /** @type {import('../../redux/store.js').Thunk<unknown>} */
     const flow = WAYS[way].flow(options);
     const result = /** @type {'done' | 'blocked' | keyof typeof FAILURES} */ (await dispatch(flow));
     setAttempt(result === 'done' ? null : { way, step: result === 'blocked' ? 'asking' : result });
