@@ -1,8 +1,7 @@
-import { readFileSync } from 'node:fs';
-import { createSecureContext } from 'node:tls';
 import { InvalidArgumentError, Option } from 'commander';
 import { isLoopback } from '../../rules/loopback.js';
-import { withDatabase } from './dataFolder.js';
+import { readCertificate } from '../tls/certificateFiles.js';
+import { dataFolder, withDatabase } from './dataFolder.js';
 
 export const portOption = () =>
   new Option('--port <port>', '0 picks a free one').default(8080).argParser((text) => {
@@ -25,16 +24,36 @@ export function addServeCommand(program) {
         'tlsKey',
       ]),
     )
-    .action(async ({ host, port, tlsCert, tlsKey, behindProxy }, command) => {
-      const tls = tlsCert || tlsKey ? readCertificate(tlsCert, tlsKey) : undefined;
-      requireEncryption({ host, hasTls: Boolean(tls), behindProxy });
+    .addOption(
+      new Option('--local', 'HTTPS on the local network, with a certificate of its own').conflicts([
+        'tlsCert',
+        'tlsKey',
+        'behindProxy',
+      ]),
+    )
+    .action(async (options, command) => {
+      const network = options.local ? await onLocalNetwork(command) : onGivenAddress(options);
       // Loaded here, since the other commands start faster without it.
       const { serveUntilStopped } = await import('../http/listen.js');
-      const address = { host: host.replace(/^\[(.*)\]$/, '$1'), port };
-      await withDatabase((db) => serveUntilStopped({ db, ...address, tls, behindProxy }), {
+      await withDatabase((db) => serveUntilStopped({ db, port: options.port, ...network }), {
         create: true,
       })(command);
     });
+}
+
+/** @param {import('commander').Command} command */
+async function onLocalNetwork(command) {
+  const { localNetwork } = await import('./localNetwork.js');
+  const isHostGiven = command.getOptionValueSource('host') !== 'default';
+  return localNetwork(dataFolder(command), isHostGiven ? command.opts().host : undefined);
+}
+
+/** @param {{host: string, tlsCert?: string, tlsKey?: string, behindProxy?: boolean}} options */
+function onGivenAddress({ host, tlsCert, tlsKey, behindProxy }) {
+  if (!tlsCert !== !tlsKey) throw new Error('Give --tls-cert and --tls-key together.');
+  const certificate = tlsCert && tlsKey ? () => readCertificate(tlsCert, tlsKey) : undefined;
+  requireEncryption({ host, hasTls: Boolean(certificate?.()), behindProxy });
+  return { host: host.replace(/^\[(.*)\]$/, '$1'), certificate, behindProxy };
 }
 
 /**
@@ -45,25 +64,6 @@ export function requireEncryption({ host, hasTls, behindProxy }) {
   if (hasTls || isLoopback(host)) return;
   const remedy = behindProxy
     ? 'Leave --host out and run the proxy on this machine, or use --tls-cert and --tls-key instead.'
-    : 'Add --tls-cert and --tls-key, or leave --host out and use --behind-proxy.';
+    : 'Add --tls-cert and --tls-key, or leave --host out and use --behind-proxy or --local.';
   throw new Error(`Plain HTTP is for loopback only, and "${host}" is not loopback. ${remedy}`);
-}
-
-/**
- * @param {string} [certFile]
- * @param {string} [keyFile]
- */
-function readCertificate(certFile, keyFile) {
-  if (!certFile || !keyFile) throw new Error('Give --tls-cert and --tls-key together.');
-  try {
-    const tls = { cert: readFileSync(certFile), key: readFileSync(keyFile) };
-    if (tls.cert.length === 0 || tls.key.length === 0) throw new Error('a file is empty');
-    createSecureContext(tls);
-    return tls;
-  } catch (error) {
-    throw new Error(
-      `Cannot use ${certFile} and ${keyFile} as a PEM certificate and its key (${/** @type {Error} */ (error).message}).`,
-      { cause: error },
-    );
-  }
 }

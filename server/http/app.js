@@ -20,7 +20,7 @@ import { isoTime } from './wire.js';
  * @typedef {object} AppOptions
  * @property {Context['db']} db The caller closes it, after the app.
  * @property {Context['now']} [now]
- * @property {{cert: Buffer, key: Buffer}} [tls]
+ * @property {import('../tls/authority.js').Pair} [tls]
  * @property {boolean} [behindProxy]
  * @property {Parameters<typeof webRoutes>[1]} [site]
  * @property {Context['announce']} [onCheckin] Hears every check-in that the doors' sockets hear.

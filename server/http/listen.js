@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { keepRenewed } from '../tls/renewal.js';
 import { buildApp } from './app.js';
 
 const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
@@ -16,20 +17,34 @@ const LISTEN_ADVICE = {
   ENOTFOUND: 'that name is unknown. Check --host',
 };
 
+/** @typedef {import('../tls/authority.js').Pair} Pair */
+
+/**
+ * @typedef {object} Listening
+ * @property {string} host
+ * @property {number} port
+ * @property {() => Pair | Promise<Pair>} [certificate] Asked again while the server runs.
+ * @property {(ownAddress: string) => boolean} [accepts] Which of this machine's addresses to serve.
+ * @property {import('./routes/web.js').Pages} [pages]
+ * @property {(url: string) => string} [greeting]
+ */
+
 /**
  * Serves until the process is told to stop, and then answers the requests that it has begun.
- * @param {Omit<import('./app.js').AppOptions, 'site'> & {host: string, port: number,
- *   pages?: Record<string, string>, greeting?: (url: string) => string}} options
+ * @param {Omit<import('./app.js').AppOptions, 'site' | 'tls'> & Listening} settings
  */
-export async function serveUntilStopped({ host, port, pages, greeting, ...options }) {
+export async function serveUntilStopped(settings) {
+  const { host, port, certificate, accepts, pages, greeting, ...options } = settings;
+  const tls = await certificate?.();
   const isBuilt = existsSync(join(WEB_ROOT, 'index.html'));
-  const app = buildApp({ ...options, site: { root: isBuilt ? WEB_ROOT : undefined, pages } });
+  const app = buildApp({ ...options, tls, site: { root: isBuilt ? WEB_ROOT : undefined, pages } });
   const stopped = new Promise((stop) => STOP_SIGNALS.forEach((name) => process.on(name, stop)));
 
   /** @type {Set<import('node:net').Socket>} */
   const connections = new Set();
   app.server.on('connection', (socket) => {
     connections.add(socket.once('close', () => connections.delete(socket)));
+    if (accepts && !accepts(socket.localAddress ?? '')) socket.destroy();
   });
 
   await app.listen({ host, port }).catch((error) => {
@@ -37,10 +52,13 @@ export async function serveUntilStopped({ host, port, pages, greeting, ...option
     throw new Error(`Cannot listen on port ${port} of ${host}: ${advice}.`, { cause: error });
   });
   const address = /** @type {import('node:net').AddressInfo} */ (app.server.address());
-  const scheme = options.tls ? 'https' : 'http';
+  const scheme = tls ? 'https' : 'http';
   const url = `${scheme}://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
   console.log(`Listening on ${url}${greeting ? `\n\n${greeting(url)}` : ''}`);
   if (!isBuilt) console.error('The browser app is not built, so only the API is served.');
+  if (tls && certificate) {
+    keepRenewed(/** @type {import('node:https').Server} */ (app.server), tls, certificate);
+  }
 
   await stopped;
   // A phone that has lost its network never finishes its request or its goodbye.

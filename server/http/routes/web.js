@@ -2,6 +2,8 @@ import { relative, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
+/** @typedef {Record<string, string | {type: string, body: Buffer}>} Pages HTML or a file, by path. */
+
 const SELF = "'self'";
 const HOST = /^[\w.:[\]-]+$/;
 
@@ -32,7 +34,7 @@ const CONTENT_SECURITY_POLICY = {
 /**
  * Serves the browser build, and any further pages.
  * @param {import('fastify').FastifyInstance} web
- * @param {{root?: string, pages?: Record<string, string>}} site `pages` is HTML by its path.
+ * @param {{root?: string, pages?: Pages}} site
  */
 export async function webRoutes(web, { root, pages = {} }) {
   await web.register(helmet, {
@@ -45,9 +47,11 @@ export async function webRoutes(web, { root, pages = {} }) {
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
   });
 
-  for (const [path, html] of Object.entries(pages)) {
+  for (const [path, page] of Object.entries(pages)) {
+    const { type, body } =
+      typeof page === 'string' ? { type: 'text/html; charset=utf-8', body: page } : page;
     web.get(path, (_request, reply) =>
-      reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(html),
+      reply.type(type).header('cache-control', 'no-store').send(body),
     );
   }
   if (!root) return;
