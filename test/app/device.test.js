@@ -24,10 +24,10 @@ test('admit, duplicate and reject each have their tone, haptic and announcement'
   ]);
 });
 
-test('the camera reads three formats and keeps the screen awake, on Scan only', async () => {
+test('the camera reads five formats and keeps the screen awake, on Scan only', async () => {
   const phone = await atDoor(await addEvent());
   const [output] = phone.camera().props.outputs;
-  expect(output.barcodeFormats).toEqual(['qr-code', 'code-128', 'pdf-417']);
+  expect(output.barcodeFormats).toEqual(['qr-code', 'code-128', 'pdf-417', 'aztec', 'data-matrix']);
   expect(hardware.awake).toBe(1);
   await phone.press('tab-history');
   await phone.ui.findByText('No scans yet');

@@ -6,6 +6,12 @@ export const createHardware = () => ({
   connected: true,
   onRadio: () => {},
   cameraAllowed: true,
+  cameras: [
+    { id: 'wide', position: 'back', hasTorch: true, physicalDevices: [] },
+    { id: 'selfie', position: 'front', hasTorch: false, physicalDevices: [] },
+  ],
+  torch: 'off',
+  tooHot: false,
 });
 
 /** The fake native modules act on `hardware.current`, the phone that was switched on last. */

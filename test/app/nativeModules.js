@@ -43,16 +43,25 @@ jest.mock('react-native-sound', () => {
 });
 
 jest.mock('@sayem314/react-native-keep-awake', () => ({
-  useKeepAwake: () =>
-    require('react').useEffect(() => {
-      mockHardware.awake += 1;
-      return () => void (mockHardware.awake -= 1);
-    }, []),
+  activateKeepAwake: () => void (mockHardware.awake += 1),
+  deactivateKeepAwake: () => void (mockHardware.awake -= 1),
 }));
 
 jest.mock('react-native-vision-camera', () => ({
-  Camera: 'NativeCamera',
-  useCameraDevice: () => 'back camera',
+  Camera({ ref, ...props }) {
+    const { createElement, useEffect, useEffectEvent, useImperativeHandle } = require('react');
+    const phone = mockHardware.current;
+    async function setTorchMode(mode) {
+      if (phone.tooHot && mode === 'on') throw new Error('The torch is unavailable.');
+      phone.torch = mode;
+    }
+    useImperativeHandle(ref, () => ({ controller: { setTorchMode } }));
+    const tell = useEffectEvent((running) => props[running ? 'onStarted' : 'onStopped']());
+    useEffect(() => tell(props.isActive), [props.isActive]);
+    return createElement('NativeCamera', props);
+  },
+  useCameraDevices: () => mockHardware.current.cameras,
+  useCameraDevice: (side) => mockHardware.current.cameras.find(({ position }) => position === side),
   useCameraPermission: () => ({
     hasPermission: mockHardware.current.cameraAllowed,
     canRequestPermission: false,

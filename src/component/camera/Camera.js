@@ -1,50 +1,52 @@
-import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import {
-  Camera as VisionCamera,
-  useCameraDevice,
-  useCameraPermission,
-} from 'react-native-vision-camera';
+import { Camera as VisionCamera, useCameraPermission } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { Button } from '../base/Button.js';
+import { createCameraChoice } from './cameraChoice.js';
 import { CameraHelp } from './CameraHelp.js';
 import { useForeground } from './useForeground.js';
+import { useLens } from './useLens.js';
 import { Viewfinder } from './Viewfinder.js';
 
 /**
  * A constant, since a new array would rebuild the output on each render.
  * @type {import('react-native-vision-camera-barcode-scanner').TargetBarcodeFormat[]}
  */
-const FORMATS = ['qr-code', 'code-128', 'pdf-417'];
+const FORMATS = ['qr-code', 'code-128', 'pdf-417', 'aztec', 'data-matrix'];
 
 /** The device is undefined while cameras are being listed, and for good if there is none. */
 const DEVICE_PATIENCE = 5000;
 /** The reader reports errors frame by frame, and only a run of them means that it is broken. */
 const BAD_FRAMES_ALLOWED = 30;
 
-/** @typedef {{onCodes: (texts: string[]) => void}} CameraProps Called for each frame with codes. */
+const useCameraChoice = createCameraChoice(/** @type {'back' | 'front'} */ ('back'));
 
 /**
- * Reads codes and keeps the screen awake. The library reads the permission again on each return.
+ * @typedef {object} CameraProps
+ * @property {(texts: string[]) => void} onCodes Takes all the codes of a frame that has any.
+ * @property {import('./CameraHelp.js').Subject} [subject] What the user should hold up.
+ * @property {boolean} [needsTap] Asks for the tap that a browser wants: see `useAwake`.
+ */
+
+/**
+ * Reads codes. The library reads the permission again on each return.
  * @param {CameraProps} props
  */
-export function Camera({ onCodes }) {
+export function Camera(props) {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const [failed, setFailed] = useState(false);
   const inView = useForeground();
   // A camera that failed gets another try when the user comes back.
   if (failed && !inView) setFailed(false);
-  useKeepAwake();
 
   useEffect(() => {
     if (canRequestPermission) requestPermission().catch(() => setFailed(true));
   }, [canRequestPermission, requestPermission]);
 
-  if (hasPermission && !failed)
-    return <Preview active={inView} onCodes={onCodes} onFailed={setFailed} />;
+  if (hasPermission && !failed) return <Preview {...props} active={inView} onFailed={setFailed} />;
   return (
-    <CameraHelp problem={hasPermission ? 'failed' : 'denied'}>
+    <CameraHelp problem={hasPermission ? 'failed' : 'denied'} subject={props.subject}>
       <Button
         testID="camera-settings"
         kind="main"
@@ -57,13 +59,21 @@ export function Camera({ onCodes }) {
 }
 
 /** @param {CameraProps & {active: boolean, onFailed: (failed: true) => void}} props */
-function Preview({ active, onCodes, onFailed }) {
-  const device = useCameraDevice('back');
+function Preview({ active, onCodes, onFailed, ...words }) {
+  const { camera: side, torch, setCamera, setTorch } = useCameraChoice();
+  const { device, zoom, canSwitch } = useLens(side);
+  const camera = useRef(
+    /** @type {import('react-native-vision-camera').CameraRef | null} */ (null),
+  );
+  const [started, setStarted] = useState(false);
+  const [paused, setPaused] = useState(false);
   const badFrames = useRef(0);
   const output = useBarcodeScannerOutput({
     barcodeFormats: FORMATS,
     onBarcodeScanned(codes) {
       badFrames.current = 0;
+      // Frames prove that it is over, also where leaving the app meant that no end was reported.
+      if (paused) setPaused(false);
       // A code that holds no text is still answered, as an unknown ticket.
       if (codes.length > 0) onCodes(codes.map((code) => code.rawValue ?? ''));
     },
@@ -79,19 +89,44 @@ function Preview({ active, onCodes, onFailed }) {
     return () => clearTimeout(timer);
   }, [device, onFailed]);
 
+  // Not by the `torchMode` prop, which reports a torch that will not light as a failed camera.
+  const canLight = started && !paused && !!device?.hasTorch;
+  useEffect(() => {
+    if (!canLight) return;
+    camera.current?.controller
+      ?.setTorchMode(torch ? 'on' : 'off')
+      .catch(() => torch && setTorch(false));
+  }, [canLight, torch, setTorch]);
+
   return (
     <>
       {device && (
         <VisionCamera
+          ref={camera}
           isActive={active}
           device={device}
+          zoom={zoom}
           outputs={[output]}
           allowHapticsAndSystemSoundsPlayback
+          onStarted={() => setStarted(true)}
+          onStopped={() => setStarted(false)}
+          onInterruptionStarted={() => setPaused(true)}
+          onInterruptionEnded={() => setPaused(false)}
           onError={() => onFailed(true)}
           style={StyleSheet.absoluteFill}
         />
       )}
-      <Viewfinder starting={!device} />
+      {paused ? (
+        <CameraHelp problem="paused" />
+      ) : (
+        <Viewfinder
+          {...words}
+          starting={!started}
+          torch={torch}
+          onTorch={canLight ? setTorch : undefined}
+          onSwitch={canSwitch ? () => setCamera(side === 'back' ? 'front' : 'back') : undefined}
+        />
+      )}
     </>
   );
 }

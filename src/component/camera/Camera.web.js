@@ -1,16 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../base/Button.js';
 import { CameraHelp } from './CameraHelp.js';
-import { readCamera } from './readCamera.web.js';
+import { Preview } from './Preview.web.js';
 import { useForeground } from './useForeground.js';
-import { Viewfinder } from './Viewfinder.js';
 
 /** A page cannot open the browser's settings, so the button says where they are. */
 const SETTINGS_STEPS =
   'Tap the icon beside the address, open the site’s settings and set Camera to Allow. Close any other app that is using the camera.';
-
-/** @type {import('react').CSSProperties} */
-const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
 /** @typedef {import('./Camera.js').CameraProps} CameraProps */
 
@@ -18,23 +14,16 @@ const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: '
  * Starts afresh on each return to the page, so a permission given meanwhile is seen.
  * @param {CameraProps} props
  */
-export function Camera({ onCodes }) {
-  return useForeground() && <CameraInView onCodes={onCodes} />;
+export function Camera(props) {
+  return useForeground() && <CameraInView {...props} />;
 }
 
 /** @param {CameraProps} props */
-function CameraInView({ onCodes }) {
+function CameraInView(props) {
   const [problem, setProblem] = useState(
     /** @type {import('./CameraHelp.js').CameraProblem | null} */ (null),
   );
   const [showSteps, setShowSteps] = useState(false);
-
-  useEffect(() => {
-    const awake = navigator.wakeLock?.request('screen').catch(() => null);
-    return () => {
-      awake?.then((lock) => lock?.release());
-    };
-  }, []);
 
   useEffect(() => {
     const unmounted = new AbortController();
@@ -51,9 +40,13 @@ function CameraInView({ onCodes }) {
     return () => unmounted.abort();
   }, []);
 
-  if (!problem) return <Preview onCodes={onCodes} onProblem={setProblem} />;
+  if (!problem) return <Preview {...props} onProblem={setProblem} />;
   return (
-    <CameraHelp problem={problem} steps={showSteps ? SETTINGS_STEPS : undefined}>
+    <CameraHelp
+      problem={problem}
+      subject={props.subject}
+      steps={showSteps ? SETTINGS_STEPS : undefined}
+    >
       {!showSteps && (
         <Button
           testID="camera-settings"
@@ -68,38 +61,5 @@ function CameraInView({ onCodes }) {
         onPress={() => setProblem(null)}
       />
     </CameraHelp>
-  );
-}
-
-/**
- * @param {CameraProps & {
- *   onProblem: (problem: import('./CameraHelp.js').CameraProblem) => void}} props
- */
-function Preview({ onCodes, onProblem }) {
-  const video = useRef(/** @type {HTMLVideoElement | null} */ (null));
-  const [playing, setPlaying] = useState(false);
-
-  useEffect(() => {
-    if (!video.current) return;
-    const unmounted = new AbortController();
-    const { signal } = unmounted;
-    readCamera(video.current, onCodes, signal).catch((error) => {
-      if (!signal.aborted) onProblem(error?.name === 'NotAllowedError' ? 'denied' : 'failed');
-    });
-    return () => unmounted.abort();
-  }, [onCodes, onProblem]);
-
-  return (
-    <>
-      <video
-        ref={video}
-        aria-hidden
-        muted
-        playsInline
-        style={FILL}
-        onPlaying={() => setPlaying(true)}
-      />
-      <Viewfinder starting={!playing} />
-    </>
   );
 }

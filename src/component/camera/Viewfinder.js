@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../base/Button.js';
 import { Text } from '../base/Text.js';
-import { BAR_SCALE, RADIUS, SCRIM, WHITE } from '../theme/theme.js';
+import { BAR_SCALE, INK, RADIUS, SCRIM, TOUCH, WHITE } from '../theme/theme.js';
 
 const STROKE = 4;
 const CORNERS = [
@@ -10,37 +11,85 @@ const CORNERS = [
   { bottom: 0, right: 0, borderBottomWidth: STROKE, borderRightWidth: STROKE },
 ];
 
+const HINTS = {
+  starting: 'Starting the camera…',
+  needsTap: 'Tap once to keep the screen on',
+  ticket: 'Hold a ticket’s code in view',
+  invitation: 'Hold your invitation in view',
+};
+
 /**
  * An aid to aiming, set high so that a card leaves it free. Codes are read outside it too.
- * @param {{starting: boolean}} props
+ * @param {object} props
+ * @param {boolean} props.starting
+ * @param {import('./CameraHelp.js').Subject} [props.subject]
+ * @param {boolean} [props.needsTap]
+ * @param {boolean} props.torch
+ * @param {(on: boolean) => void} [props.onTorch] Left out for a camera with no torch.
+ * @param {() => void} [props.onSwitch] Left out where there is no other camera.
  */
-export function Viewfinder({ starting }) {
+export function Viewfinder({ starting, subject = 'ticket', needsTap, torch, onTorch, onSwitch }) {
   return (
     <View style={styles.layer}>
-      <Text variant="label" color={WHITE} maxFontSizeMultiplier={BAR_SCALE} style={styles.hint}>
-        {starting ? 'Starting the camera…' : 'Hold a ticket’s code in view'}
-      </Text>
+      <View style={styles.top}>
+        <View style={[styles.slot, onSwitch && styles.control]}>
+          {onSwitch && (
+            <IconButton
+              testID="camera-switch"
+              icon="camera-flip-outline"
+              label="Switch camera"
+              color={WHITE}
+              onPress={onSwitch}
+            />
+          )}
+        </View>
+        <Text variant="label" color={WHITE} maxFontSizeMultiplier={BAR_SCALE} style={styles.hint}>
+          {HINTS[starting ? 'starting' : needsTap ? 'needsTap' : subject]}
+        </Text>
+        <View style={[styles.slot, onTorch && (torch ? styles.lit : styles.control)]}>
+          {onTorch && (
+            <IconButton
+              testID="camera-torch"
+              icon="flashlight"
+              label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+              color={torch ? INK : WHITE}
+              onPress={() => onTorch(!torch)}
+            />
+          )}
+        </View>
+      </View>
       <View style={styles.frame}>
         {CORNERS.map((corner, index) => (
           <View key={index} style={[styles.corner, corner]} />
         ))}
       </View>
-
       <View style={styles.rest} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 12, paddingTop: 12 },
-  frame: { flex: 3, width: '72%', maxWidth: 360, maxHeight: 280 },
-  corner: { position: 'absolute', width: 32, height: 32, borderColor: WHITE },
+  layer: { flex: 1, alignItems: 'center', gap: 8, padding: 8 },
+  top: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  slot: { width: TOUCH, height: TOUCH, borderRadius: RADIUS },
+  control: { backgroundColor: SCRIM },
+  lit: { backgroundColor: WHITE },
   hint: {
+    flexShrink: 1,
     overflow: 'hidden',
-    paddingHorizontal: 12,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: RADIUS,
     backgroundColor: SCRIM,
+    textAlign: 'center',
   },
-  rest: { flex: 2, maxHeight: 220 },
+  frame: { flex: 3, width: '72%', maxWidth: 360, maxHeight: 280, marginTop: 'auto' },
+  corner: { position: 'absolute', width: 32, height: 32, borderColor: WHITE },
+  rest: { flex: 2, maxHeight: 220, marginBottom: 'auto' },
 });

@@ -3,8 +3,8 @@ import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
 
 /** @type {import('zxing-wasm/reader').ReaderOptions} */
 const OPTIONS = {
-  // Model 2 is the ordinary QR code. Its small relatives would be seen in random patterns too.
-  formats: ['QRCodeModel2', 'Code128', 'PDF417'],
+  // The ordinary QR and Aztec codes only. Their small relatives are seen in random patterns too.
+  formats: ['QRCodeModel2', 'Code128', 'PDF417', 'AztecCode', 'DataMatrix'],
   // The default rewrites the text for people to read, and a ticket code must stay exact.
   textMode: 'Plain',
 };

@@ -1,9 +1,10 @@
 import { useFormik } from 'formik';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../base/Button.js';
 import { Field } from '../base/Field.js';
 import { BAR_SCALE, COLUMN } from '../theme/theme.js';
+import { watchForBurst } from './burst.js';
 import { createTypedLine } from './typedLine.js';
 import { useReaderFocus } from './useReaderFocus';
 
@@ -15,13 +16,15 @@ const quoted = (text) =>
 
 /**
  * The field for a code that will not read. It holds the focus for a keyboard-type reader, and
- * raises the soft keyboard only when asked.
+ * raises the soft keyboard only when asked. A code ends with Enter, Tab or a reader's pause.
  * @param {object} props
  * @param {import('yup').AnyObjectSchema} props.schema
  * @param {(text: string) => void} props.onCode
  * @param {boolean} props.active
+ * @param {string} [props.cardId] The card in view. A new one takes the last code's error away.
+ * @param {import('react').ReactNode} [props.children] Buttons beside the field.
  */
-export function ManualEntry({ schema, onCode, active }) {
+export function ManualEntry({ schema, onCode, active, cardId, children }) {
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const [line] = useState(() => createTypedLine({ clearsLate: Platform.OS !== 'web' }));
   const [softKeyboard, setSoftKeyboard] = useState(false);
@@ -32,9 +35,21 @@ export function ManualEntry({ schema, onCode, active }) {
     validateOnChange: false,
     onSubmit: submit,
   });
+  const { setErrors } = form;
+  useEffect(() => {
+    if (cardId) setErrors({});
+  }, [cardId, setErrors]);
+
+  const latestSubmit = useRef(submit);
+  useEffect(() => {
+    latestSubmit.current = submit;
+  });
+  const [burst] = useState(() => watchForBurst(() => latestSubmit.current()));
+  useEffect(() => burst.reset, [burst]);
 
   // Formik's own submit is asynchronous, and a reader's next keystrokes would get in before it.
   function submit() {
+    burst.reset();
     const text = line.take();
     if (!text) return;
     const code = text.trim();
@@ -50,34 +65,67 @@ export function ManualEntry({ schema, onCode, active }) {
     if (code) onCode(code);
   }
 
+  /** @param {string} text */
+  function change(text) {
+    const typed = line.change(text);
+    if (typed.endsWith('\t')) return submit();
+    form.setFieldValue('code', typed);
+    burst.typed(typed);
+  }
+
+  /**
+   * With the field empty, Tab moves on as it does anywhere else.
+   * @param {import('react-native').TextInputKeyPressEvent} event
+   */
+  function submitOnTab(event) {
+    if (event.nativeEvent.key !== 'Tab' || !form.values.code) return;
+    event.preventDefault();
+    submit();
+  }
+
+  /** A phone reports no Tab: it only moves the focus away. */
+  function submitOnFocusLost() {
+    if (!active || !burst.isBurst()) return;
+    submit();
+    input.current?.focus();
+  }
+
   return (
     <View style={styles.bar}>
-      <Field
-        ref={input}
-        testID="code-input"
-        label="Ticket code"
-        placeholder="Type if it will not scan"
-        value={form.values.code}
-        error={form.errors.code}
-        autoComplete="off"
-        enterKeyHint="go"
-        inputMode={softKeyboard ? 'text' : 'none'}
-        maxFontSizeMultiplier={BAR_SCALE}
-        onTouchEnd={() => setSoftKeyboard(true)}
-        onChangeText={(text) => form.setFieldValue('code', line.change(text))}
-        onSubmitEditing={submit}
-      >
-        {!!form.values.code && (
-          <IconButton icon="arrow-right" label="Check code" onPress={submit} />
-        )}
-        <IconButton
-          icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
-          label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
-          onPress={() => setSoftKeyboard(!softKeyboard)}
-        />
-      </Field>
+      <View style={styles.field}>
+        <Field
+          ref={input}
+          testID="code-input"
+          label="Ticket code"
+          placeholder="Type if it will not scan"
+          value={form.values.code}
+          error={form.errors.code}
+          autoComplete="off"
+          enterKeyHint="go"
+          inputMode={softKeyboard ? 'text' : 'none'}
+          maxFontSizeMultiplier={BAR_SCALE}
+          onTouchEnd={() => setSoftKeyboard(true)}
+          onChangeText={change}
+          onKeyPress={submitOnTab}
+          onEndEditing={submitOnFocusLost}
+          onSubmitEditing={submit}
+        >
+          {!!form.values.code && (
+            <IconButton icon="arrow-right" label="Check code" onPress={submit} />
+          )}
+          <IconButton
+            icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
+            label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
+            onPress={() => setSoftKeyboard(!softKeyboard)}
+          />
+        </Field>
+      </View>
+      {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { ...COLUMN, padding: 8 } });
+const styles = StyleSheet.create({
+  bar: { ...COLUMN, flexDirection: 'row', alignItems: 'flex-start', gap: 8, padding: 8 },
+  field: { flex: 1 },
+});

@@ -1,26 +1,15 @@
 import { decode } from './decoder.web.js';
 
-const REAR_CAMERA = { facingMode: 'environment', width: { ideal: 1280 }, height: { ideal: 720 } };
-
 /**
- * Shows the camera in `video` and decodes its frames until `signal` aborts. Frames that arrive
- * during a decode give way to the newest, so a slow phone never falls behind the picture.
+ * Decodes what `video` shows until `signal` aborts. Frames that arrive during a decode give way to
+ * the newest, so a slow phone never falls behind the picture.
  * @param {HTMLVideoElement} video
+ * @param {MediaStreamTrack} track
  * @param {(texts: string[]) => void} onCodes
  * @param {AbortSignal} signal
- * @returns {Promise<void>} Rejects when the camera is refused, fails or is taken away.
+ * @returns {Promise<void>} Rejects when the decoder fails or the camera is taken away.
  */
-export async function readCamera(video, onCodes, signal) {
-  const stream = await navigator.mediaDevices.getUserMedia({ video: REAR_CAMERA });
-  const [track] = stream.getVideoTracks();
-  if (signal.aborted) return track.stop();
-  signal.addEventListener('abort', () => track.stop());
-
-  // A camera that faces the user is easier to aim when it shows a mirror image.
-  if (track.getSettings().facingMode !== 'environment') video.style.transform = 'scaleX(-1)';
-  video.srcObject = stream;
-  await video.play();
-
+export async function readFrames(video, track, onCodes, signal) {
   let wake = () => {};
   track.addEventListener('ended', () => wake());
   signal.addEventListener('abort', () => wake());

@@ -1,0 +1,53 @@
+import { CODE_MIN_LENGTH } from '../../../rules/limits.js';
+
+/** Milliseconds a key. A reader takes up to about 30, and no person keeps under 50 for a code. */
+const SLOWEST_READER = 50;
+/** Longer than a Bluetooth reader's hiccups, and shorter than aiming it at the next ticket. */
+const PAUSE = 160;
+/** When a busy app runs the timer late, keys that waited with it get this long to arrive first. */
+const GRACE = 40;
+
+/**
+ * Tells a barcode reader's keys from a person's by their pace, for readers that send no Enter.
+ * @param {() => void} onEnd Called at the pause after a reader's keys.
+ */
+export function watchForBurst(onEnd) {
+  /** The last character of each change since a pause. A paste is one change, and so no burst. */
+  let keys = '';
+  let length = 0;
+  let firstAt = 0;
+  let lastAt = 0;
+  /** @type {ReturnType<typeof setTimeout> | undefined} */
+  let timer;
+
+  const isBurst = () =>
+    keys.length >= CODE_MIN_LENGTH &&
+    lastAt - firstAt <= (keys.length - 1) * SLOWEST_READER &&
+    // A key that is held down repeats as fast.
+    new Set(keys).size > 1;
+
+  function reset() {
+    clearTimeout(timer);
+    keys = '';
+    length = 0;
+  }
+
+  return {
+    isBurst,
+    reset,
+    /** @param {string} line All that has been typed, after each change. */
+    typed(line) {
+      const now = performance.now();
+      const grew = line.length > length;
+      // A burst that is still open after a gap was held up by the app, not by the reader.
+      if (isBurst()) firstAt += Math.max(0, now - lastAt - SLOWEST_READER);
+      else if (now - lastAt > PAUSE) keys = '';
+      if (!keys) firstAt = now;
+      keys = grew ? keys + line.slice(-1) : '';
+      length = line.length;
+      lastAt = now;
+      clearTimeout(timer);
+      if (isBurst()) timer = setTimeout(() => (timer = setTimeout(onEnd, GRACE)), PAUSE);
+    },
+  };
+}
