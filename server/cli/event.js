@@ -1,31 +1,85 @@
-import { addEvent } from '../db/events.js';
+import { addEvent, copyEvent, setEvent } from '../domain/events.js';
+import { resolveEvent, resolveOrg } from '../domain/lookUp.js';
+import { parseTime, parseTimezone } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
-import { parseLabel } from './label.js';
-import { resolveOrg } from './resolve.js';
-import { parseTime, parseTimezone } from './times.js';
+
+const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
+const STARTS = "such as 2027-06-12T19:30, in the event's time zone, or now";
+const BARCODE = 'where a barcode holds the code: one {code}, and * for any other text';
 
 /** @param {import('commander').Command} program */
 export function addEventCommands(program) {
-  program
-    .command('event')
-    .description('events')
+  const group = program.command('event').description('events');
+
+  group
     .command('add')
     .description('add an event, and print its id')
     .argument('<org>', "the organization's name or id")
-    .argument('<name>', "the event's name", parseLabel)
-    .requiredOption('--starts <time>', "such as 2027-06-12T19:30, in the event's time zone, or now")
+    .argument('<name>', "the event's name")
+    .requiredOption('--starts <time>', STARTS)
     .requiredOption('--ends <time>', 'likewise')
     .requiredOption('--timezone <zone>', 'such as Europe/Berlin')
-    .option('--venue <name>', 'where it takes place', parseLabel)
+    .option('--venue <name>', 'where it takes place')
+    .option('--barcode <template>', BARCODE)
     .action(
-      withDatabase(async (db, org, name, options) => {
-        const timezone = parseTimezone(options.timezone);
-        const startsAt = parseTime(options.starts, timezone);
-        const endsAt = parseTime(options.ends, timezone);
-        if (endsAt <= startsAt) throw new Error('An event must end after it starts.');
+      withDatabase(async (db, org, name, { starts, ends, timezone: zone, venue, barcode }) => {
+        const timezone = parseTimezone(zone);
+        const times = { startsAt: parseTime(starts, timezone), endsAt: parseTime(ends, timezone) };
         const orgId = (await resolveOrg(db, org)).id;
-        const venueLabel = options.venue ?? null;
-        console.log(await addEvent(db, { orgId, name, venueLabel, startsAt, endsAt, timezone }));
+        console.log(
+          await addEvent(db, { orgId, name, venueLabel: venue, timezone, barcode, ...times }),
+        );
       }),
     );
+
+  group
+    .command('set')
+    .description('change an event; doors that have the usual hours follow its times')
+    .argument(...EVENT)
+    .option('--name <name>', 'a new name')
+    .option('--starts <time>', STARTS)
+    .option('--ends <time>', 'likewise')
+    .option('--timezone <zone>', 'the zone that times are shown and read in; it moves none')
+    .option('--venue <name>', 'where it takes place')
+    .option('--no-venue', 'name no venue')
+    .option('--barcode <template>', BARCODE)
+    .option('--no-barcode', 'a barcode is the code alone')
+    .action(withDatabase(changeEvent));
+
+  group
+    .command('copy')
+    .description('copy an event with its doors and staff but no tickets, and print the new id')
+    .argument(...EVENT)
+    .argument('<name>', "the copy's name")
+    .requiredOption('--starts <time>', 'when the copy starts; its end and its doors move along')
+    .action(
+      withDatabase(async (db, eventName, name, { starts }) => {
+        const { id, timezone } = await resolveEvent(db, eventName);
+        const startsAt = parseTime(starts, timezone);
+        console.log((await copyEvent(db, id, { name, startsAt }, Date.now())).id);
+      }),
+    );
+}
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {string} eventName
+ * @param {{name?: string, starts?: string, ends?: string, timezone?: string,
+ *   venue?: string | false, barcode?: string | false}} options
+ */
+async function changeEvent(db, eventName, options) {
+  if (Object.keys(options).length === 0) {
+    throw new Error('Give --name, --starts, --ends, --timezone, --venue or --barcode.');
+  }
+  const event = await resolveEvent(db, eventName);
+  const { name, starts, ends, venue, barcode } = options;
+  const timezone = parseTimezone(options.timezone ?? event.timezone);
+  await setEvent(db, event.id, {
+    name,
+    timezone,
+    startsAt: starts === undefined ? undefined : parseTime(starts, timezone),
+    endsAt: ends === undefined ? undefined : parseTime(ends, timezone),
+    venueLabel: venue === false ? null : venue,
+    barcode: barcode === false ? null : barcode,
+  });
 }

@@ -1,75 +1,76 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { listAssignments } from '../db/assignments.js';
-import { listEvents } from '../db/events.js';
-import { hasDatabase } from '../db/open.js';
-import { listOrgs } from '../db/orgs.js';
-import { listSessions } from '../db/sessions.js';
-import { countTickets } from '../db/tickets.js';
-import { listUsers } from '../db/users.js';
-import { dataFolder, withDatabase } from './dataFolder.js';
-import { formatTime } from './times.js';
+import { readOverview } from '../domain/overview.js';
+import { formatTime } from '../domain/times.js';
+import { withDatabase } from './dataFolder.js';
+import { print } from './terminal.js';
 
-/** @typedef {import('../db/queries.js').Queries} Queries */
+/** @typedef {import('../domain/overview.js').EventOverview} Event */
 
 /** @param {import('commander').Command} program */
 export function addListCommand(program) {
   program
     .command('list')
-    .description('show organizations, events, sessions and staff, with their ids')
-    .action(async (_options, command) => {
-      const dir = dataFolder(command);
-      const nothing = `There is nothing in ${dir} yet. Begin with "checkin org add".`;
-      if (!hasDatabase(dir)) return console.log(nothing);
-      await withDatabase(async (db) => {
-        console.log((await db.readTransaction(describeOrgs)).join('\n') || nothing);
-      })(command);
-    });
+    .description('show organizations, events, sessions, staff and keys, with their ids')
+    .action(
+      withDatabase(async (db) => {
+        print((await readOverview(db)).flatMap(describeOrg).join('\n'));
+      }),
+    );
 }
 
-/** @param {Queries} db */
-async function describeOrgs(db) {
-  const events = await listEvents(db);
-  const users = await listUsers(db);
-  const doors = { sessions: await listSessions(db), assignments: await listAssignments(db) };
-  const lines = [];
-  for (const org of await listOrgs(db)) {
-    lines.push(`Organization  ${org.name} (${org.active ? 'active' : 'inactive'})  ${org.id}`);
-    for (const event of events.filter(({ orgId }) => orgId === org.id)) {
-      const { tickets, checkedIn } = await countTickets(db, event.id);
-      const when = `${span(event.startsAt, event.endsAt, event.timezone)} ${event.timezone}`;
-      lines.push(
-        `  Event  ${event.name}  ${event.id}`,
-        `    ${event.venueLabel ? `${event.venueLabel}, ${when}` : when}`,
-        `    Tickets: ${tickets}, checked in: ${checkedIn}`,
-        ...describeDoors(event, doors),
-      );
-    }
-    for (const user of users.filter(({ orgId }) => orgId === org.id)) {
-      lines.push(`  Staff  ${user.displayName} <${user.email}>  ${user.id}`);
-    }
-  }
-  return lines;
+/** @param {Awaited<ReturnType<typeof readOverview>>[number]} org */
+function describeOrg({ id, name, active, events, staff, keys }) {
+  return section(`Organization  ${name} (${active ? 'active' : 'inactive'})  ${id}`, [
+    ...events.flatMap(describeEvent),
+    ...staff.map(
+      (user) =>
+        `Staff  ${user.displayName} <${user.email}>${user.invited ? ' (invited)' : ''}  ${user.id}`,
+    ),
+    ...keys.map((key) => {
+      const state =
+        key.revokedAt === null ? `made ${formatTime(key.createdAt, 'UTC')} UTC` : 'revoked';
+      return `Key  ${key.label ?? 'Unnamed'} (${state})  ${key.id}`;
+    }),
+  ]);
+}
+
+/** @param {Event} event */
+function describeEvent(event) {
+  const when = `${span(event.startsAt, event.endsAt, event.timezone)} ${event.timezone}`;
+  return section(`Event  ${event.name}  ${event.id}`, [
+    event.venueLabel ? `${event.venueLabel}, ${when}` : when,
+    event.ref && `The platform's id: ${event.ref}`,
+    event.barcode && `Barcode: ${event.barcode}`,
+    `Tickets: ${event.guests.tickets}, checked in: ${event.guests.checkedIn}`,
+    ...event.sessions.flatMap((session) => describeSession(session, event.timezone)),
+  ]);
 }
 
 /**
- * @param {import('../db/events.js').Event} event
- * @param {{sessions: import('../db/sessions.js').Session[],
- *   assignments: Awaited<ReturnType<typeof listAssignments>>}} doors
+ * @param {Event['sessions'][number]} session
+ * @param {string} timezone
  */
-function describeDoors(event, { sessions, assignments }) {
-  return sessions
-    .filter(({ eventId }) => eventId === event.id)
-    .flatMap(({ id, doorLabel, opensAt, closesAt }) => [
-      `    Session  ${doorLabel} (${sessionStatus(opensAt, closesAt, Date.now())})  ${id}`,
-      `      ${span(opensAt, closesAt, event.timezone)}`,
-      ...assignments
-        .filter(({ sessionId }) => sessionId === id)
-        .map(({ email, isLead, revokedAt }) => {
-          const role = isLead ? 'lead' : 'scanner';
-          return `      ${email} (${revokedAt === null ? role : 'revoked'})`;
-        }),
-    ]);
+function describeSession(session, timezone) {
+  const { id, doorLabel, opensAt, closesAt, admits, checkpoint, invitations } = session;
+  const status = sessionStatus(opensAt, closesAt, Date.now());
+  return section(`Session  ${doorLabel} (${status})  ${id}`, [
+    span(opensAt, closesAt, timezone),
+    session.ref && `The platform's id: ${session.ref}`,
+    admits.length > 0 && `Admits: ${admits.join(', ')}`,
+    checkpoint && `Checkpoint: ${checkpoint}`,
+    status !== 'closed' && invitations > 0 && `Unused invitations: ${invitations}`,
+    ...session.assignments.map(({ email, isLead, revokedAt }) => {
+      const role = isLead ? 'lead' : 'scanner';
+      return `${email} (${revokedAt === null ? role : 'revoked'})`;
+    }),
+  ]);
 }
+
+/**
+ * @param {string} heading
+ * @param {(string | false | null)[]} lines Those that are empty are left out.
+ */
+const section = (heading, lines) => [heading, ...lines.filter(Boolean).map((line) => `  ${line}`)];
 
 /**
  * @param {number} from

@@ -12,6 +12,7 @@ import { addOrgCommands } from './org.js';
 import { addServeCommand } from './serve.js';
 import { addSessionCommands } from './session.js';
 import { addStaffCommands } from './staff.js';
+import { plain, warn } from './terminal.js';
 import { addTicketCommands } from './ticket.js';
 
 const { version } = JSON.parse(
@@ -22,7 +23,8 @@ const program = new Command('checkin')
   .description('Sets events up, serves their doors, and hands the scans back.')
   .version(version)
   .addOption(dataOption())
-  .configureHelp({ showGlobalOptions: true });
+  .configureHelp({ showGlobalOptions: true })
+  .configureOutput({ outputError: (text, write) => write(plain(text)) });
 
 addOrgCommands(program);
 addEventCommands(program);
@@ -45,6 +47,6 @@ process.stdout.on('error', (error) => {
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`error: ${error instanceof Error ? error.message : error}`);
+  warn(`error: ${error instanceof Error ? error.message : error}`);
   process.exitCode = 1;
 }

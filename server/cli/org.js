@@ -1,7 +1,6 @@
-import { addOrg, setOrgActive } from '../db/orgs.js';
+import { resolveOrg } from '../domain/lookUp.js';
+import { addOrg, setOrgActive } from '../domain/orgs.js';
 import { withDatabase } from './dataFolder.js';
-import { parseLabel } from './label.js';
-import { resolveOrg } from './resolve.js';
 
 /** @param {import('commander').Command} program */
 export function addOrgCommands(program) {
@@ -10,7 +9,7 @@ export function addOrgCommands(program) {
   org
     .command('add')
     .description('add an active organization, and print its id')
-    .argument('<name>', 'its name', parseLabel)
+    .argument('<name>', 'its name')
     .action(
       withDatabase(async (db, name) => console.log(await addOrg(db, name)), { create: true }),
     );

@@ -1,75 +1,102 @@
-import { addSession, setSessionTimes } from '../db/sessions.js';
+import { Option } from 'commander';
+import { resolveEvent, resolveSession } from '../domain/lookUp.js';
+import { addSession, findUnsoldTypes, setSession } from '../domain/sessions.js';
+import { parseTime } from '../domain/times.js';
+import { listSome, quote } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
-import { parseLabel } from './label.js';
-import { resolveEvent, resolveSession } from './resolve.js';
-import { formatTime, parseTime } from './times.js';
+import { warn } from './terminal.js';
 
-const OPENS_BEFORE_START = 2 * 60 * 60 * 1000;
+/**
+ * @typedef {{name?: string, opens?: string, closes?: string, admits?: string[] | false,
+ *   checkpoint?: string | false}} Options
+ */
+
+export const eventOption = () =>
+  new Option('--event <event>', "the door's event, where several have a door of that name");
+
+const admitsOption = () =>
+  new Option('--admits <type>', 'let in only this ticket type; may be repeated').argParser(
+    (type, /** @type {Options['admits']} */ earlier) => [...(earlier || []), type],
+  );
+
+const CHECKPOINT = 'count entries apart: a ticket gets in once at each checkpoint';
 
 /** @param {import('commander').Command} program */
 export function addSessionCommands(program) {
-  const session = program.command('session').description('the doors of an event');
+  const group = program.command('session').description('the doors of an event');
 
-  session
+  group
     .command('add')
     .description('add a door, and print its id')
     .argument('<event>', "the event's name or id")
-    .argument('<door>', "the door's name", parseLabel)
+    .argument('<door>', "the door's name")
     .option('--opens <time>', 'by default, two hours before the event starts')
     .option('--closes <time>', 'by default, when the event ends')
+    .addOption(admitsOption())
+    .option('--checkpoint <name>', CHECKPOINT)
     .action(
       withDatabase(async (db, eventName, doorLabel, options) => {
-        const { id, startsAt, endsAt, timezone } = await resolveEvent(db, eventName);
-        const defaults = { opensAt: startsAt - OPENS_BEFORE_START, closesAt: endsAt };
-        const times = readTimes(options, defaults, timezone);
-        requireOrder(times, timezone);
-        console.log(await addSession(db, { eventId: id, doorLabel, ...times }));
+        const event = await resolveEvent(db, eventName);
+        const changes = readChanges(options, event.timezone, Date.now());
+        console.log(await addSession(db, { ...changes, eventId: event.id, doorLabel }));
+        await warnOfUnsoldTypes(db, event, changes.admits);
       }),
     );
 
-  session
+  group
     .command('set')
-    .description('change when a door opens or closes')
+    .description("change a door's name, times or rules")
     .argument('<session>', "the door's name or id")
+    .addOption(eventOption())
+    .option('--name <name>', 'a new name')
     .option('--opens <time>', "in the event's time zone, or now")
     .option('--closes <time>', 'likewise; "now" closes the door')
+    .addOption(admitsOption())
+    .option('--no-admits', 'let in every ticket type')
+    .option('--checkpoint <name>', CHECKPOINT)
+    .option('--no-checkpoint', "count entries with the event's other doors")
     .action(
-      withDatabase(async (db, name, options) => {
-        if (options.opens === undefined && options.closes === undefined) {
-          throw new Error('Give --opens, --closes or both.');
+      withDatabase(async (db, name, { event: eventName, ...options }) => {
+        if (Object.keys(options).length === 0) {
+          throw new Error('Give --opens, --closes or both, or --name, --admits or --checkpoint.');
         }
-        const door = await resolveSession(db, name);
-        const times = readTimes(options, door, door.timezone);
-        // A door may be closed before it has opened.
-        const callsOff = options.opens === undefined && options.closes.toLowerCase() === 'now';
-        if (!callsOff) requireOrder(times, door.timezone);
-        await setSessionTimes(db, door.id, times);
+        const { id, event } = await resolveSession(db, name, { event: eventName });
+        const now = Date.now();
+        const changes = readChanges(options, event.timezone, now);
+        await setSession(db, id, changes, now);
+        await warnOfUnsoldTypes(db, event, changes.admits);
       }),
     );
 }
 
-/** @typedef {{opensAt: number, closesAt: number}} Times */
-
 /**
- * @param {{opens?: string, closes?: string}} options
- * @param {Times} otherwise
+ * @param {Options} options
  * @param {string} timezone
+ * @param {number} now
  */
-function readTimes({ opens, closes }, otherwise, timezone) {
+function readChanges({ name, opens, closes, admits, checkpoint }, timezone, now) {
   return {
-    opensAt: opens === undefined ? otherwise.opensAt : parseTime(opens, timezone),
-    closesAt: closes === undefined ? otherwise.closesAt : parseTime(closes, timezone),
+    doorLabel: name,
+    opensAt: opens === undefined ? undefined : parseTime(opens, timezone, now),
+    closesAt: closes === undefined ? undefined : parseTime(closes, timezone, now),
+    admits: admits === false ? [] : admits,
+    checkpoint: checkpoint === false ? '' : checkpoint,
   };
 }
 
 /**
- * @param {Times} times
- * @param {string} timezone
+ * @param {import('../db/queries.js').Queries} db
+ * @param {import('../db/events.js').Event} event
+ * @param {string[]} [admits]
  */
-function requireOrder({ opensAt, closesAt }, timezone) {
-  if (opensAt < closesAt) return;
-  const [opens, closes] = [opensAt, closesAt].map((time) => formatTime(time, timezone));
-  throw new Error(
-    `A door must close after it opens, and this one would open at ${opens} and close at ${closes}.`,
+async function warnOfUnsoldTypes(db, event, admits = []) {
+  const { unsold, sold } = await findUnsoldTypes(db, event.id, admits);
+  if (unsold.length === 0) return;
+  const advice =
+    sold.length > 0
+      ? `Its types are ${listSome(sold, quote)}.`
+      : 'Check the spelling after the import.';
+  warn(
+    `warning: No ticket of ${event.name} has the type ${unsold.map((type) => quote(type)).join(' or ')}. ${advice}`,
   );
 }

@@ -1,13 +1,11 @@
 import { text } from 'node:stream/consumers';
-import { assign, revoke } from '../db/assignments.js';
-import { addUser, findUser, setPassword } from '../db/users.js';
-import { hashPassword, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from '../domain/passwords.js';
+import { assign, revoke } from '../domain/assignments.js';
+import { resolveOrg, resolveSession, resolveUser } from '../domain/lookUp.js';
+import { hashPassword } from '../domain/passwords.js';
+import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/staff.js';
 import { withDatabase } from './dataFolder.js';
-import { parseLabel } from './label.js';
-import { resolveOrg, resolveSession, resolveUser } from './resolve.js';
+import { eventOption } from './session.js';
 
-/** What a browser's e-mail field accepts, so that every account can be typed at sign-in. */
-const EMAIL = /^(?=.{1,254}$)[\w.!#$%&'*+/=?^`{|}~-]+@[a-z\d]([a-z\d.-]*[a-z\d])?$/i;
 const FROM_STDIN = 'read the password from standard input instead of asking';
 
 /** @param {import('commander').Command} program */
@@ -19,15 +17,14 @@ export function addStaffCommands(program) {
     .description('add an account, and print its id')
     .argument('<org>', "the organization's name or id")
     .argument('<email>', 'what they sign in with')
-    .requiredOption('--name <name>', 'their name, as the export of scans shows it', parseLabel)
+    .requiredOption('--name <name>', 'their name, as the export of scans shows it')
     .option('--password-stdin', FROM_STDIN)
     .action(
       withDatabase(async (db, org, email, options) => {
-        const orgId = (await resolveOrg(db, org)).id;
-        if (!EMAIL.test(email.trim())) throw new Error(`"${email}" is not an e-mail address.`);
-        if (await findUser(db, email)) throw new Error(`${email} already has an account.`);
+        const account = { orgId: (await resolveOrg(db, org)).id, email, displayName: options.name };
+        await checkNewStaff(db, account);
         const passwordHash = await hashPassword(await readPassword(options));
-        console.log(await addUser(db, { orgId, email, displayName: options.name, passwordHash }));
+        console.log(await addStaff(db, { ...account, passwordHash }));
       }),
     );
 
@@ -48,21 +45,24 @@ export function addStaffCommands(program) {
     .description('let someone scan at a door, or change their role there')
     .argument('<email>', "the account's e-mail address")
     .argument('<session>', "the door's name or id")
+    .addOption(eventOption())
     .option('--lead', "they also see the door's totals")
     .action(
-      withDatabase(async (db, email, door, { lead }) => {
-        await assign(db, { ...(await resolvePair(db, email, door)), isLead: lead }, Date.now());
+      withDatabase(async (db, email, door, { event, lead }) => {
+        const pair = await resolvePair(db, email, door, event);
+        await assign(db, { ...pair, isLead: lead }, Date.now());
       }),
     );
 
   program
     .command('revoke')
     .description("end someone's access to a door")
-    .argument('<email>', "the account's e-mail address")
+    .argument('<email>', "the account's e-mail address, or an invited volunteer's name")
     .argument('<session>', "the door's name or id")
+    .addOption(eventOption())
     .action(
-      withDatabase(async (db, email, door) => {
-        const revoked = await revoke(db, await resolvePair(db, email, door), Date.now());
+      withDatabase(async (db, email, door, { event }) => {
+        const revoked = await revoke(db, await resolvePair(db, email, door, event), Date.now());
         if (!revoked) throw new Error(`${email} is not assigned to "${door}".`);
       }),
     );
@@ -72,10 +72,12 @@ export function addStaffCommands(program) {
  * @param {import('../db/queries.js').Queries} db
  * @param {string} email
  * @param {string} door
+ * @param {string} [event]
  */
-async function resolvePair(db, email, door) {
+async function resolvePair(db, email, door, event) {
   const user = await resolveUser(db, email);
-  return { userId: user.id, sessionId: (await resolveSession(db, door, user.orgId)).id };
+  const session = await resolveSession(db, door, { orgId: user.orgId, event });
+  return { userId: user.id, sessionId: session.id };
 }
 
 /** @param {{passwordStdin?: boolean}} options */
@@ -83,11 +85,7 @@ async function readPassword({ passwordStdin }) {
   const password = passwordStdin
     ? (await text(process.stdin)).replace(/\r?\n$/, '')
     : await askForPassword();
-  const fits = password.length >= PASSWORD_MIN_LENGTH && password.length <= PASSWORD_MAX_LENGTH;
-  if (fits && !/\p{Cc}/u.test(password)) return password;
-  throw new Error(
-    `A password is ${PASSWORD_MIN_LENGTH} to ${PASSWORD_MAX_LENGTH} characters on one line.`,
-  );
+  return checkPassword(password);
 }
 
 async function askForPassword() {

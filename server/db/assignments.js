@@ -9,43 +9,72 @@ import { randomUUID } from 'node:crypto';
  */
 
 /**
- * Assigns a user to a session, changes their role there, or gives revoked access back.
- * @param {import('./connection.js').Database} db
- * @param {{userId: string, sessionId: string, isLead?: boolean}} assignment
- * @param {number} now
- * @returns {Promise<string>} The assignment's id.
+ * @typedef {{id: string, userId: string, sessionId: string, isLead: number,
+ *   revokedAt: number | null}} Assignment
  */
-export function assign(db, { userId, sessionId, isLead = false }, now) {
-  return db.transaction(async (tx) => {
-    await tx.run(
-      `INSERT INTO past_revocations (assignment_id, revoked_at, restored_at)
-       SELECT id, revoked_at, ? FROM assignments
-       WHERE user_id = ? AND session_id = ? AND revoked_at IS NOT NULL`,
-      ...[now, userId, sessionId],
-    );
-    const { id } = await tx.get(
-      `INSERT INTO assignments (id, user_id, session_id, is_lead) VALUES (?, ?, ?, ?)
-       ON CONFLICT (user_id, session_id) DO UPDATE SET is_lead = excluded.is_lead, revoked_at = NULL
-       RETURNING id`,
-      ...[randomUUID(), userId, sessionId, Number(isLead)],
-    );
-    return id;
-  });
+
+/**
+ * @param {Queries} db
+ * @param {{userId: string, sessionId: string}} pair
+ * @returns {Promise<Assignment | null>}
+ */
+export function findAssignment(db, { userId, sessionId }) {
+  return db.get(
+    'SELECT id, user_id, session_id, is_lead, revoked_at FROM assignments WHERE user_id = ? AND session_id = ?',
+    ...[userId, sessionId],
+  );
 }
 
 /**
- * Revoking twice keeps the first time.
- * @param {Queries} db
- * @param {{userId: string, sessionId: string}} assignment
- * @param {number} now
- * @returns {Promise<boolean>} False when there is no such assignment.
+ * @param {Queries} tx
+ * @param {Assignment} assignment
  */
-export async function revoke(db, { userId, sessionId }, now) {
-  const changed = await db.run(
-    'UPDATE assignments SET revoked_at = COALESCE(revoked_at, ?) WHERE user_id = ? AND session_id = ?',
-    ...[now, userId, sessionId],
+export async function saveAssignment(tx, { id, userId, sessionId, isLead, revokedAt }) {
+  await tx.run(
+    `INSERT INTO assignments (id, user_id, session_id, is_lead, revoked_at) VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET is_lead = excluded.is_lead, revoked_at = excluded.revoked_at`,
+    ...[id, userId, sessionId, isLead, revokedAt],
   );
-  return changed === 1;
+}
+
+/**
+ * @param {Queries} tx
+ * @param {Assignment} assignment One that is revoked.
+ * @param {number} restoredAt
+ */
+export async function insertPastRevocation(tx, { id, revokedAt }, restoredAt) {
+  await tx.run(
+    'INSERT INTO past_revocations (assignment_id, revoked_at, restored_at) VALUES (?, ?, ?)',
+    ...[id, revokedAt, restoredAt],
+  );
+}
+
+/**
+ * Everyone who holds or held an assignment at the event.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<(Assignment & {email: string, invited: number})[]>}
+ */
+export function listAssignmentsAt(db, eventId) {
+  return db.all(
+    `SELECT a.id, a.user_id, a.session_id, a.is_lead, a.revoked_at, u.email, u.invited
+     FROM sessions s JOIN assignments a ON a.session_id = s.id JOIN users u ON u.id = a.user_id
+     WHERE s.event_id = ? ORDER BY u.email`,
+    eventId,
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} userId
+ * @returns {Promise<string[]>} The events where the user holds or held an assignment.
+ */
+export async function listEventIdsOfUser(db, userId) {
+  const rows = await db.all(
+    'SELECT DISTINCT s.event_id FROM assignments a JOIN sessions s ON s.id = a.session_id WHERE a.user_id = ?',
+    userId,
+  );
+  return rows.map(({ eventId }) => eventId);
 }
 
 /**
@@ -104,13 +133,43 @@ export function listAssignmentsOf(db, userId) {
   );
 }
 
+// Superseded by server/domain.
 /**
- * @param {Queries} db
- * @returns {Promise<{sessionId: string, email: string, isLead: number, revokedAt: number | null}[]>}
+ * Assigns a user to a session, changes their role there, or gives revoked access back.
+ * @param {import('./connection.js').Database} db
+ * @param {{userId: string, sessionId: string, isLead?: boolean}} assignment
+ * @param {number} now
+ * @returns {Promise<string>} The assignment's id.
  */
-export function listAssignments(db) {
-  return db.all(
-    `SELECT a.session_id, u.email, a.is_lead, a.revoked_at
-     FROM assignments a JOIN users u ON u.id = a.user_id ORDER BY u.email`,
+export function assign(db, { userId, sessionId, isLead = false }, now) {
+  return db.transaction(async (tx) => {
+    await tx.run(
+      `INSERT INTO past_revocations (assignment_id, revoked_at, restored_at)
+       SELECT id, revoked_at, ? FROM assignments
+       WHERE user_id = ? AND session_id = ? AND revoked_at IS NOT NULL`,
+      ...[now, userId, sessionId],
+    );
+    const { id } = await tx.get(
+      `INSERT INTO assignments (id, user_id, session_id, is_lead) VALUES (?, ?, ?, ?)
+       ON CONFLICT (user_id, session_id) DO UPDATE SET is_lead = excluded.is_lead, revoked_at = NULL
+       RETURNING id`,
+      ...[randomUUID(), userId, sessionId, Number(isLead)],
+    );
+    return id;
+  });
+}
+
+/**
+ * Revoking twice keeps the first time.
+ * @param {Queries} db
+ * @param {{userId: string, sessionId: string}} assignment
+ * @param {number} now
+ * @returns {Promise<boolean>} False when there is no such assignment.
+ */
+export async function revoke(db, { userId, sessionId }, now) {
+  const changed = await db.run(
+    'UPDATE assignments SET revoked_at = COALESCE(revoked_at, ?) WHERE user_id = ? AND session_id = ?',
+    ...[now, userId, sessionId],
   );
+  return changed === 1;
 }

@@ -2,13 +2,81 @@ import { randomUUID } from 'node:crypto';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /**
- * @typedef {{id: string, orgId: string, name: string, venueLabel: string | null, startsAt: number,
- *   endsAt: number, timezone: string}} Event
+ * @typedef {{id: string, orgId: string, ref: string | null, name: string, venueLabel: string | null,
+ *   startsAt: number, endsAt: number, timezone: string, barcode: string | null}} Event
  */
+
+const COLUMNS = 'id, org_id, ref, name, venue_label, starts_at, ends_at, timezone, barcode';
+
+/**
+ * @param {Queries} tx
+ * @param {Event} event
+ */
+export async function saveEvent(tx, event) {
+  const { id, orgId, ref, name, venueLabel, startsAt, endsAt, timezone, barcode } = event;
+  await tx.run(
+    `INSERT INTO events (${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
+     ON CONFLICT (id) DO UPDATE SET name = excluded.name, venue_label = excluded.venue_label,
+       starts_at = excluded.starts_at, ends_at = excluded.ends_at, timezone = excluded.timezone,
+       barcode = excluded.barcode`,
+    ...[id, orgId, ref, name, venueLabel, startsAt, endsAt, timezone, barcode],
+  );
+}
 
 /**
  * @param {Queries} db
- * @param {Omit<Event, 'id'>} event
+ * @param {string} id
+ * @returns {Promise<Event | null>}
+ */
+export function findEvent(db, id) {
+  return db.get(`SELECT ${COLUMNS} FROM events WHERE id = ?`, id);
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} orgId
+ * @param {string} ref
+ * @returns {Promise<Event | null>}
+ */
+export function findEventByRef(db, orgId, ref) {
+  return db.get(`SELECT ${COLUMNS} FROM events WHERE org_id = ? AND ref = ?`, orgId, ref);
+}
+
+/**
+ * @param {Queries} db
+ * @returns {Promise<Event[]>}
+ */
+export function listEvents(db) {
+  return db.all(`SELECT ${COLUMNS} FROM events ORDER BY starts_at, name, id`);
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} orgId
+ * @returns {Promise<string[]>}
+ */
+export async function listEventIdsOfOrg(db, orgId) {
+  return (await db.all('SELECT id FROM events WHERE org_id = ?', orgId)).map(({ id }) => id);
+}
+
+/**
+ * Its tickets and scans must be gone.
+ * @param {Queries} tx
+ * @param {string} id
+ */
+export async function deleteEventRows(tx, id) {
+  await tx.run(
+    'DELETE FROM assignments WHERE session_id IN (SELECT id FROM sessions WHERE event_id = ?)',
+    id,
+  );
+  await tx.run('DELETE FROM sessions WHERE event_id = ?', id);
+  await tx.run('DELETE FROM events WHERE id = ?', id);
+}
+
+// Superseded by server/domain.
+/**
+ * @param {Queries} db
+ * @param {any} event
  */
 export async function addEvent(db, { orgId, name, venueLabel, startsAt, endsAt, timezone }) {
   const id = randomUUID();
@@ -18,12 +86,4 @@ export async function addEvent(db, { orgId, name, venueLabel, startsAt, endsAt, 
     ...[id, orgId, name, venueLabel, startsAt, endsAt, timezone],
   );
   return id;
-}
-
-/**
- * @param {Queries} db
- * @returns {Promise<Event[]>}
- */
-export function listEvents(db) {
-  return db.all('SELECT * FROM events ORDER BY starts_at, name, id');
 }

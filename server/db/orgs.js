@@ -4,6 +4,36 @@ import { randomUUID } from 'node:crypto';
 /** @typedef {{id: string, name: string, active: number}} Org */
 
 /**
+ * @param {Queries} tx
+ * @param {Omit<Org, 'active'>} org
+ */
+export async function insertOrg(tx, { id, name }) {
+  await tx.run('INSERT INTO orgs (id, name, active) VALUES (?, ?, 1)', id, name);
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} id
+ * @param {boolean} active
+ * @returns {Promise<boolean>} Whether that was a change.
+ */
+export async function updateOrgActive(tx, id, active) {
+  const flag = Number(active);
+  return (
+    (await tx.run('UPDATE orgs SET active = ? WHERE id = ? AND active <> ?', flag, id, flag)) > 0
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @returns {Promise<Org[]>}
+ */
+export function listOrgs(db) {
+  return db.all('SELECT id, name, active FROM orgs ORDER BY name, id');
+}
+
+// Superseded by server/domain.
+/**
  * @param {Queries} db
  * @param {string} name
  */
@@ -20,12 +50,4 @@ export async function addOrg(db, name) {
  */
 export async function setOrgActive(db, id, active) {
   await db.run('UPDATE orgs SET active = ? WHERE id = ?', Number(active), id);
-}
-
-/**
- * @param {Queries} db
- * @returns {Promise<Org[]>}
- */
-export function listOrgs(db) {
-  return db.all('SELECT * FROM orgs ORDER BY name, id');
 }

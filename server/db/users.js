@@ -1,18 +1,99 @@
 import { randomUUID } from 'node:crypto';
 
 /** @typedef {import('./queries.js').Queries} Queries */
-/** @typedef {import('./connection.js').Database} Database */
-/**
- * @typedef {{id: string, orgId: string, email: string, displayName: string, passwordHash: string,
- *   orgActive: number}} User
- */
+/** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
+/** @typedef {Staff & {passwordHash?: string, orgActive: number, isPending: number}} User */
+
+const SELECT_USER = `
+  SELECT u.id, u.org_id, u.email, u.display_name, u.password_hash, u.invited, u.is_pending,
+    o.active AS org_active
+  FROM users u JOIN orgs o ON o.id = u.org_id`;
 
 /** @param {string} email */
 export const normalEmail = (email) => email.trim().toLowerCase();
 
 /**
+ * @param {any} row
+ * @returns {User | null}
+ */
+const toUser = (row) => row && { ...row, passwordHash: row.passwordHash || undefined };
+
+/**
+ * @param {Queries} tx
+ * @param {Staff & {passwordHash?: string}} user An invited one starts as pending.
+ * @returns {Promise<boolean>} False when the e-mail address has an account.
+ */
+export async function insertUser(
+  tx,
+  { id, orgId, email, displayName, passwordHash = '', invited },
+) {
+  const added = await tx.run(
+    `INSERT INTO users (id, org_id, email, display_name, password_hash, invited, is_pending)
+     VALUES (?, ?, ?, ?, ?, ?, ?) ON CONFLICT (email) DO NOTHING`,
+    ...[id, orgId, normalEmail(email), displayName, passwordHash, invited, invited],
+  );
+  return added === 1;
+}
+
+/**
  * @param {Queries} db
- * @param {Omit<User, 'id' | 'orgActive'>} user
+ * @param {string} email
+ */
+export async function findUser(db, email) {
+  return toUser(await db.get(`${SELECT_USER} WHERE u.email = ?`, normalEmail(email)));
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} id
+ */
+export async function findUserById(db, id) {
+  return toUser(await db.get(`${SELECT_USER} WHERE u.id = ?`, id));
+}
+
+/**
+ * @param {Queries} db
+ * @returns {Promise<Staff[]>}
+ */
+export function listUsers(db) {
+  return db.all('SELECT id, org_id, email, display_name, invited FROM users ORDER BY email');
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} id
+ * @param {string} displayName
+ */
+export async function updateDisplayName(tx, id, displayName) {
+  await tx.run('UPDATE users SET display_name = ? WHERE id = ?', displayName, id);
+}
+
+/**
+ * With a password, an invited account is an ordinary one.
+ * @param {Queries} tx
+ * @param {string} id
+ * @param {string} passwordHash
+ */
+export async function updatePassword(tx, id, passwordHash) {
+  const sql = 'UPDATE users SET password_hash = ?, invited = 0, is_pending = 0 WHERE id = ?';
+  await tx.run(sql, passwordHash, id);
+  await tx.run('DELETE FROM tokens WHERE user_id = ?', id);
+}
+
+/**
+ * Assignments go with the user.
+ * @param {Queries} tx
+ * @param {string} id
+ */
+export async function deleteUserRow(tx, id) {
+  await tx.run('UPDATE scans SET user_id = NULL, device_id = NULL WHERE user_id = ?', id);
+  await tx.run('DELETE FROM users WHERE id = ?', id);
+}
+
+// Superseded by server/domain.
+/**
+ * @param {Queries} db
+ * @param {any} user
  */
 export async function addUser(db, { orgId, email, displayName, passwordHash }) {
   const id = randomUUID();
@@ -24,28 +105,8 @@ export async function addUser(db, { orgId, email, displayName, passwordHash }) {
 }
 
 /**
- * @param {Queries} db
- * @param {string} email
- * @returns {Promise<User | null>}
- */
-export function findUser(db, email) {
-  return db.get(
-    'SELECT u.*, o.active AS org_active FROM users u JOIN orgs o ON o.id = u.org_id WHERE u.email = ?',
-    normalEmail(email),
-  );
-}
-
-/**
- * @param {Queries} db
- * @returns {Promise<Omit<User, 'passwordHash' | 'orgActive'>[]>}
- */
-export function listUsers(db) {
-  return db.all('SELECT id, org_id, email, display_name FROM users ORDER BY email');
-}
-
-/**
  * Also ends the user's tokens.
- * @param {Database} db
+ * @param {import('./connection.js').Database} db
  * @param {string} id
  * @param {string} passwordHash
  */
@@ -58,7 +119,7 @@ export function setPassword(db, id, passwordHash) {
 
 /**
  * Tokens and assignments go with the user. The scans stay, with nothing of who made them.
- * @param {Database} db
+ * @param {import('./connection.js').Database} db
  * @param {string} id
  */
 export function deleteUser(db, id) {

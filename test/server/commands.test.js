@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
-import { parseTime, parseTimezone } from '../../server/cli/times.js';
+import { parseTime, parseTimezone } from '../../server/domain/times.js';
 import { makeTempDir, removeDir, spawnCheckin, startServer } from '../support/server.js';
 import { ADA, client, iso } from './harness.js';
 

@@ -1,0 +1,63 @@
+import { DateTime, IANAZone } from 'luxon';
+import { Refusal } from './refusal.js';
+
+const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
+
+/** @param {string} name */
+export function parseTimezone(name) {
+  // Phones format times with the name, and cannot do so with a bare offset.
+  if (!/^[a-z]/i.test(name) || !IANAZone.isValidZone(name)) {
+    throw new Refusal('invalid', `"${name}" is not a time zone. Use a name such as Europe/Berlin.`);
+  }
+  const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  return known.toLowerCase() === name.toLowerCase() ? known : name;
+}
+
+/**
+ * @param {string} text ISO 8601, or `now`.
+ * @param {string} timezone For a time with no offset.
+ * @param {number} [now]
+ * @returns {number} Epoch milliseconds.
+ */
+export function parseTime(text, timezone, now = Date.now()) {
+  if (text.toLowerCase() === 'now') return now;
+  const iso = text.trim().replace(' ', 'T');
+  const time = DateTime.fromISO(iso, { zone: timezone, setZone: true });
+  if (!CALENDAR_DATE.test(iso) || !time.isValid) {
+    throw new Refusal(
+      'invalid',
+      `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`,
+    );
+  }
+  const asWritten = DateTime.fromISO(iso, { zone: 'utc', setZone: true });
+  if (iso.length > 10 && asWritten.toFormat('HH:mm') !== time.toFormat('HH:mm')) {
+    throw new Refusal(
+      'invalid',
+      `${text} does not exist in ${timezone}: the clocks go forward then.`,
+    );
+  }
+  return time.toMillis();
+}
+
+/**
+ * @param {number} time Epoch milliseconds.
+ * @param {string} timezone
+ */
+export function formatTime(time, timezone) {
+  return DateTime.fromMillis(time, { zone: timezone }).toFormat('yyyy-MM-dd HH:mm');
+}
+
+/**
+ * Makes the function that moves any time as far, on the wall clock, as `from` is from `to`. So a
+ * door that opened at 18:00 still does after the clocks have changed.
+ * @param {number} from
+ * @param {number} to
+ * @param {string} timezone
+ */
+export function wallClockShift(from, to, timezone) {
+  const onWall = (/** @type {number} */ time) =>
+    DateTime.fromMillis(time, { zone: timezone }).setZone('utc', { keepLocalTime: true });
+  const distance = onWall(to).diff(onWall(from));
+  return (/** @type {number} */ time) =>
+    onWall(time).plus(distance).setZone(timezone, { keepLocalTime: true }).toMillis();
+}
