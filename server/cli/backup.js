@@ -1,37 +1,27 @@
-import { rmSync, writeFileSync } from 'node:fs';
+import { constants } from 'node:os';
 import { resolve } from 'node:path';
 import { DATABASE_FILE } from '../db/open.js';
+import { backUp } from '../domain/backups.js';
 import { withDatabase } from './dataFolder.js';
 
 /** @param {import('commander').Command} program */
 export function addBackupCommand(program) {
   program
     .command('backup')
-    .description('copy all the data into one file, also while the server runs')
+    .description('copy all the data into one checked file, also while the server runs')
     .argument('<file>', 'a file that does not exist yet')
     .addHelpText(
       'after',
-      `\nTo restore, put the file in an empty folder as ${DATABASE_FILE}, and serve that with --data.`,
+      `\nTo restore, put the file in an empty folder as ${DATABASE_FILE}, and serve that with --data.` +
+        '\nFrom there, "checkin move" restores it to PostgreSQL.',
     )
     .action(
       withDatabase(async (db, name) => {
-        const file = resolve(name);
-        createPrivateFile(file);
-        await db.backup(file).catch((error) => {
-          rmSync(file, { force: true });
-          throw error;
-        });
+        // By way of an exit, which removes the unfinished copy.
+        for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
+          process.once(signal, () => process.exit(128 + constants.signals[signal]));
+        }
+        await backUp(db, resolve(name));
       }),
     );
-}
-
-/** @param {string} file */
-function createPrivateFile(file) {
-  try {
-    writeFileSync(file, '', { flag: 'wx', mode: 0o600 });
-  } catch (error) {
-    const exists = /** @type {NodeJS.ErrnoException} */ (error).code === 'EEXIST';
-    const reason = exists ? 'it already exists' : 'its folder is missing or not writable';
-    throw new Error(`Cannot write ${file}: ${reason}.`, { cause: error });
-  }
 }

@@ -1,30 +1,79 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
-import { hasDatabase, openDatabase } from '../db/open.js';
+import { hasDatabase, openDatabase, openExisting, openPostgres } from '../db/open.js';
+
+/** @typedef {import('commander').Command} Command */
+
+const POSTGRES_URL = /^postgres(ql)?:\/\//i;
 
 export const dataOption = () =>
   new Option('--data <dir>', 'the data folder').env('CHECKIN_DATA').default('./data');
 
-/** @param {import('commander').Command} command */
-export const dataFolder = (command) => resolve(command.optsWithGlobals().data || './data');
+export const databaseOption = () =>
+  new Option('--database <url>', 'use this PostgreSQL database, not the data folder').env(
+    'CHECKIN_DATABASE_URL',
+  );
+
+/**
+ * Errors quote what was typed, which may be a database's address in the wrong place.
+ * @param {string} text
+ */
+export const hidePasswords = (text) =>
+  text
+    .replace(/(postgres(?:ql)?:\/+[^:\s]*:).*@/gi, '$1***@')
+    .replace(/([?&]password=)[^&\s]*/gi, '$1***');
+
+/** @param {Command} command */
+export function dataFolder(command) {
+  const { data } = command.optsWithGlobals();
+  if (POSTGRES_URL.test(data))
+    throw new Error('--data is a folder. For PostgreSQL, use --database.');
+  return resolve(data || './data');
+}
+
+/**
+ * @param {string} dir
+ * @param {{create?: boolean}} [options] Without `create`, a mistyped folder is an error.
+ */
+export async function openFolder(dir, { create = false } = {}) {
+  if (!create && !hasDatabase(dir)) {
+    throw new Error(
+      `There is no data in ${dir}. Name the data folder with --data, or begin with "checkin org add".`,
+    );
+  }
+  return (create ? openDatabase(dir) : openExisting(dir)).catch((error) => {
+    throw new Error(`Cannot open the data folder ${dir}. ${error.message}`, { cause: error });
+  });
+}
+
+/** @param {string} url It is never printed, as it may hold a password. */
+export async function openAddress(url) {
+  if (!POSTGRES_URL.test(url)) {
+    throw new Error('A database address has the form postgres://user@host:5432/name.');
+  }
+  return openPostgres(url).catch((error) => {
+    const { message, code } = error.cause ?? error;
+    const reason =
+      code === 'ERR_INVALID_URL'
+        ? 'Its address is not a URL. In a password, write # as %23, / as %2F and ? as %3F.'
+        : message || code;
+    throw new Error(`Cannot open the PostgreSQL database. ${reason}`, { cause: error });
+  });
+}
 
 /**
  * Makes a command's action that has the database open while it runs.
  * @param {(db: import('../db/connection.js').Database, ...args: any[]) => Promise<void>} action
  *   After the database, it gets the command's arguments and then its options.
- * @param {{create?: boolean}} [options] Without `create`, a mistyped folder is an error.
+ * @param {{create?: boolean, otherwise?: (dir: string) => void}} [options] Where the data folder has
+ *   no database, `create` makes one, and `otherwise` runs in place of the action.
  */
-export function withDatabase(action, { create = false } = {}) {
+export function withDatabase(action, { create, otherwise } = {}) {
   return async (/** @type {any[]} */ ...args) => {
+    const { database: url } = args.at(-1).optsWithGlobals();
     const dir = dataFolder(args.at(-1));
-    if (!create && !hasDatabase(dir)) {
-      throw new Error(
-        `There is no data in ${dir}. Name the data folder with --data, or begin with "checkin org add".`,
-      );
-    }
-    const db = await openDatabase(dir).catch((error) => {
-      throw new Error(`Cannot open the data folder ${dir}. ${error.message}`, { cause: error });
-    });
+    if (otherwise && !url && !hasDatabase(dir)) return otherwise(dir);
+    const db = await (url ? openAddress(url) : openFolder(dir, { create }));
     try {
       await action(db, ...args);
     } finally {

@@ -2,12 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { addBackupCommand } from './backup.js';
-import { dataOption } from './dataFolder.js';
+import { databaseOption, dataOption, hidePasswords } from './dataFolder.js';
 import { addDemoCommand } from './demo.js';
 import { addEventCommands } from './event.js';
 import { addExportCommand } from './export.js';
 import { addImportCommand } from './import.js';
 import { addListCommand } from './list.js';
+import { addMoveCommand } from './move.js';
 import { addOrgCommands } from './org.js';
 import { addServeCommand } from './serve.js';
 import { addSessionCommands } from './session.js';
@@ -23,8 +24,9 @@ const program = new Command('checkin')
   .description('Sets events up, serves their doors, and hands the scans back.')
   .version(version)
   .addOption(dataOption())
+  .addOption(databaseOption())
   .configureHelp({ showGlobalOptions: true })
-  .configureOutput({ outputError: (text, write) => write(plain(text)) });
+  .configureOutput({ outputError: (text, write) => write(plain(hidePasswords(text))) });
 
 addOrgCommands(program);
 addEventCommands(program);
@@ -35,6 +37,7 @@ addTicketCommands(program);
 addExportCommand(program);
 addListCommand(program);
 addBackupCommand(program);
+addMoveCommand(program);
 addServeCommand(program);
 addDemoCommand(program);
 
@@ -47,6 +50,6 @@ process.stdout.on('error', (error) => {
 try {
   await program.parseAsync();
 } catch (error) {
-  warn(`error: ${error instanceof Error ? error.message : error}`);
+  warn(hidePasswords(`error: ${error instanceof Error ? error.message : error}`));
   process.exitCode = 1;
 }

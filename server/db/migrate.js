@@ -16,7 +16,7 @@ export async function migrate(db) {
       throw new Error('This database was made by a newer version of checkin. Upgrade to open it.');
     }
     for (let version = current + 1; version <= MIGRATIONS.length; version++) {
-      await tx.exec(MIGRATIONS[version - 1]);
+      await tx.exec(db.engine.schema(MIGRATIONS[version - 1]));
       await tx.run('INSERT INTO migrations (version) VALUES (?)', version);
     }
   });

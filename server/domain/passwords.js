@@ -14,12 +14,6 @@ export const PASSWORD_MAX_LENGTH = 1024;
 const scryptAsync = promisify(scrypt);
 
 /**
- * Three of Node's four worker threads, so that a rush of sign-ins leaves one to compress snapshots.
- * @type {Promise<unknown>[]}
- */
-let lanes = Array(3).fill(Promise.resolve());
-
-/**
  * @param {string} password
  * @param {Cost} [cost] It is kept in the hash, so a later release can raise it.
  */
@@ -34,7 +28,7 @@ export async function hashPassword(password, cost = COST) {
  * @param {string | undefined} hash With none it takes as long, so as not to tell who has an account.
  */
 export async function verifyPassword(password, hash) {
-  if (hash === undefined) return hashPassword(password).then(() => false);
+  if (hash === undefined) return derive(password, 'no account', COST).then(() => false);
   const [, N, r, p, salt, key] = hash.split('$');
   const derived = await derive(password, salt, { N: Number(N), r: Number(r), p: Number(p) });
   return timingSafeEqual(derived, Buffer.from(key, 'base64url'));
@@ -44,12 +38,8 @@ export async function verifyPassword(password, hash) {
  * @param {string} password
  * @param {string} salt
  * @param {Cost} cost
- * @returns {Promise<Buffer>}
  */
 function derive(password, salt, cost) {
   // A terminal and a phone keyboard may encode one accented letter differently.
-  const text = password.normalize('NFKC');
-  const derived = lanes[0].then(() => scryptAsync(text, salt, KEY_LENGTH, cost));
-  lanes = [...lanes.slice(1), derived.catch(() => {})];
-  return derived;
+  return scryptAsync(password.normalize('NFKC'), salt, KEY_LENGTH, cost);
 }

@@ -31,7 +31,10 @@ test('a wrong password, an unknown account and an inactive one are refused alike
   const { scanner, inactive } = await night();
   for (const email of [scanner.email, 'nobody@example.com', inactive.email]) {
     const { status, body } = await stranger.login(email, 'not the password');
-    assert.deepEqual([status, body], [401, { message: 'Wrong e-mail or password' }]);
+    assert.deepEqual(
+      [status, body],
+      [401, { message: 'Wrong e-mail or password', code: 'wrong_password' }],
+    );
   }
 });
 

@@ -77,10 +77,10 @@ test('a transaction that fails is undone, and those that shared its commit are n
 
 test('a reader never sees a transaction half done', async (t) => {
   const db = await open(t);
-  let seen;
+  let begun;
+  const seen = new Promise((resolve) => (begun = resolve)).then(() => orgNames(db));
   await db.transaction(async (tx) => {
-    await addOrg(tx, 'A');
-    seen = orgNames(db);
+    begun(await addOrg(tx, 'A'));
     await setImmediate();
     await addOrg(tx, 'B');
   });

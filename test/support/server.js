@@ -6,15 +6,20 @@ import { spawn } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { openDatabase } from '../../server/db/open.js';
+import { databaseEnv, dropSchemas, openTestDatabase } from './engines.js';
 import { mintToken, readScans, readTicket, readTickets, seedEvent } from './seed.js';
 
+export { breakWrites, openTestDatabase, POSTGRES_ONLY, SQLITE_ONLY } from './engines.js';
 export * from './seed.js';
 
 const BIN = resolve('server/cli/main.js');
 
 export const makeTempDir = () => mkdtempSync(join(tmpdir(), 'checkin-test-'));
-export const removeDir = (dir) => rmSync(dir, { recursive: true, force: true });
+
+export function removeDir(dir) {
+  dropSchemas(dir);
+  rmSync(dir, { recursive: true, force: true });
+}
 
 /**
  * Starts `checkin` as a process of its own.
@@ -23,7 +28,11 @@ export const removeDir = (dir) => rmSync(dir, { recursive: true, force: true });
  * @returns `output` grows as the process writes, and `exited` gives `{status, stdout, stderr}`.
  */
 export function spawnCheckin(args, { input = '', env, cwd, bin = BIN } = {}) {
-  const child = spawn(process.execPath, [bin, ...args], { cwd, env: { ...process.env, ...env } });
+  const dataDir = args.includes('--data') ? args[args.indexOf('--data') + 1] : env?.CHECKIN_DATA;
+  const child = spawn(process.execPath, [bin, ...args], {
+    cwd,
+    env: { ...process.env, ...databaseEnv(dataDir && resolve(cwd ?? '.', dataDir)), ...env },
+  });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr']) {
     child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
@@ -60,7 +69,7 @@ export async function spawnListening(...command) {
  */
 export async function startServer({ args = [] } = {}) {
   const dataDir = makeTempDir();
-  const db = await openDatabase(dataDir);
+  const db = await openTestDatabase(dataDir);
   const server = await spawnListening(['serve', '--port', '0', '--data', dataDir, ...args]);
   return {
     url: server.url,
