@@ -11,12 +11,8 @@
     <title>Check-In Scanner</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <style>
-      @font-face {
-        font-family: MaterialDesignIcons;
-        font-display: block;
-        src: url('./node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-      }
       html,
       body,
       #root {

@@ -11,6 +11,7 @@ import { Starting } from './src/Screens/Starting/Starting.js';
 
 /** After a reload the old page takes a moment to let go, which is no second tab. */
 const LOCK_PATIENCE = 500;
+const INSTALL_AGAIN_AFTER = 30_000;
 
 /**
  * Resolves once no other tab is scanning: two on one storage would each admit the same ticket
@@ -47,5 +48,10 @@ AppRegistry.registerComponent(name, () => Page);
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });
 
 // The app works without either: it then needs the network to open, or may be evicted when idle.
-navigator.serviceWorker?.register('/sw.js').catch(() => {});
+const install = () => navigator.serviceWorker?.register('/sw.js').catch(() => {});
+install();
 navigator.storage?.persist?.().catch(() => {});
+
+// A weak network or a Wi-Fi portal can spoil the first try. Once installed, these do nothing.
+window.addEventListener('online', install);
+setInterval(install, INSTALL_AGAIN_AFTER);

@@ -19,7 +19,7 @@ const HERMESC = {
 const NOT_FOR_PHONES = [
   /^(src\/.*|index)\.web\.js$/,
   /^server\//,
-  /^node_modules\/(react-dom|react-native-web|zxing-wasm|vite-plugin-pwa|workbox-[^/]+)\//,
+  /^node_modules\/(react-dom|react-native-web|zxing-wasm|idb)\//,
   /^node_modules\/(ws|xmlhttprequest-ssl|follow-redirects)\//,
 ];
 

@@ -1,9 +1,9 @@
 import 'react-native-get-random-values';
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { systemClock } from './clock.js';
+import { openDisk } from './disk';
 import { createFeedback } from './feedback';
 import { keychain } from './keychain';
 import { listenToRoom } from './socket.js';
@@ -17,7 +17,7 @@ export function createDevice() {
   NetInfo.configure({ reachabilityShouldRun: () => false, useNativeReachability: false });
   return {
     clock: systemClock,
-    disk: createAsyncStorage('checkin'),
+    disk: openDisk('checkin'),
     feedback: createFeedback(),
     keychain,
     listenToRoom,

@@ -5,18 +5,28 @@ import { VIBRATIONS } from './vibrations.js';
 
 /** @typedef {import('./vibrations.js').FeedbackKind} FeedbackKind */
 
+const FILES = { admit, duplicate, reject };
 const GESTURES = ['click', 'keydown', 'touchend'];
+const LATEST_TONE = 1000;
 
 // The card carries the verdict, so a broken speaker or motor is not worth an error.
 const ignore = () => undefined;
 
+/** @type {(delay: number) => Promise<undefined[]>} */
+const after = (delay) => new Promise((resolve) => setTimeout(resolve, delay, []));
+
 /** Tones and vibration. `play` returns at once and never throws. */
 export function createFeedback() {
-  const tones = {
-    admit: load(admit).catch(ignore),
-    duplicate: load(duplicate).catch(ignore),
-    reject: load(reject).catch(ignore),
-  };
+  /** @type {Partial<Record<FeedbackKind, Promise<AudioBuffer | undefined>>>} */
+  const tones = {};
+  /**
+   * A tone that did not load is fetched again when it is next wanted.
+   * @param {FeedbackKind} kind
+   */
+  const toneFor = (kind) =>
+    (tones[kind] ??= load(FILES[kind]).catch(() => void delete tones[kind]));
+  for (const kind of /** @type {FeedbackKind[]} */ (Object.keys(FILES))) toneFor(kind);
+
   /** @type {AudioContext | undefined} */
   let context;
 
@@ -31,8 +41,10 @@ export function createFeedback() {
 
   /** @param {FeedbackKind} kind */
   async function sound(kind) {
-    const buffer = await tones[kind];
-    // A suspended context would keep the tone and play it later, at some other guest.
+    // With the camera on, a page may sound with no gesture, as after a reload.
+    const ready = Promise.all([toneFor(kind), unlock()]);
+    // A tone that had to wait would be heard at some other guest.
+    const [buffer] = await Promise.race([ready, after(LATEST_TONE)]);
     if (!buffer || context?.state !== 'running') return;
     const source = new AudioBufferSourceNode(context, { buffer });
     source.connect(context.destination);
@@ -44,7 +56,7 @@ export function createFeedback() {
     navigator.vibrate?.(VIBRATIONS[kind]);
   }
 
-  // Browsers allow sound only after a gesture, and suspend it again after a call or a screen lock.
+  // Otherwise browsers allow sound only after a gesture, and suspend it again after a call.
   for (const gesture of GESTURES) {
     window.addEventListener(gesture, () => unlock().catch(ignore), { capture: true });
   }
