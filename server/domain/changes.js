@@ -20,6 +20,15 @@ const otherHistory = (eventIds) =>
 const isOurs = (place, found) => place.version === 0 || place.stamp === found.stamp;
 
 /**
+ * @param {Queries} db
+ * @param {import('../../rules/cursor.js').Place} place
+ */
+export async function isInHistory(db, place) {
+  const found = await findStamp(db, place.eventId, place.version);
+  return found !== null && isOurs(place, found);
+}
+
+/**
  * Read this before the rows that it is to cover.
  * @param {Queries} db
  * @param {string} eventId
@@ -38,8 +47,7 @@ export async function headOf(db, eventId) {
  */
 export async function placeOf(db, eventId, cursor) {
   const place = parseCursor(cursor);
-  const found = place?.eventId === eventId && (await findStamp(db, eventId, place.version));
-  if (!found || !isOurs(place, found)) throw otherHistory([eventId]);
+  if (place?.eventId !== eventId || !(await isInHistory(db, place))) throw otherHistory([eventId]);
   return place.version;
 }
 

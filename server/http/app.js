@@ -1,7 +1,9 @@
 import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { Refusal } from '../domain/refusal.js';
+import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';
-import { HttpError } from './httpError.js';
+import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
 import { API_ROUTES } from './routes/index.js';
 import { FORMATS } from './routes/schemas.js';
@@ -12,7 +14,6 @@ import { isoTime } from './wire.js';
  * @typedef {object} Context
  * @property {import('../db/connection.js').Database} db
  * @property {() => number} now The server's clock, in epoch milliseconds.
- * @property {(eventId: string, checkin: import('../../rules/api.js').CheckinEvent) => void} announce
  */
 /** @typedef {(api: import('fastify').FastifyInstance, context: Context) => void} Routes */
 
@@ -23,12 +24,16 @@ import { isoTime } from './wire.js';
  * @property {import('../tls/authority.js').Pair} [tls]
  * @property {boolean} [behindProxy]
  * @property {Parameters<typeof webRoutes>[1]} [site]
- * @property {Context['announce']} [onCheckin] Hears every check-in that the doors' sockets hear.
+ * @property {number} [stallLimit] How long a connection may move no bytes before it is closed.
  * @property {(error: unknown) => void} [onError]
  */
 
 const BODY_LIMIT = 64 * 1024;
 const REQUEST_PATIENCE = 30_000;
+/** Longer than a request may wait for the database. */
+const STALL_LIMIT = 40_000;
+
+const HEALTH = { summary: 'Whether the server can record a scan' };
 
 const API_HEADERS = {
   'cache-control': 'no-store',
@@ -41,13 +46,14 @@ const API_HEADERS = {
  * @param {AppOptions} options
  */
 export function buildApp(options) {
-  const { db, now = Date.now, tls, behindProxy, site, onCheckin, onError = logError } = options;
+  const { db, now = Date.now, tls, behindProxy, site, onError = createErrorLog() } = options;
   const replyWithError = errorReplies(now, onError);
   const app = /** @type {import('fastify').FastifyInstance} */ (
     Fastify({
       https: tls ?? null,
       bodyLimit: BODY_LIMIT,
       requestTimeout: REQUEST_PATIENCE,
+      connectionTimeout: options.stallLimit ?? STALL_LIMIT,
       return503OnClosing: false,
       onProtoPoisoning: 'remove',
       onConstructorPoisoning: 'remove',
@@ -58,7 +64,7 @@ export function buildApp(options) {
   );
   app.setErrorHandler(replyWithError.toRequest);
   app.setNotFoundHandler(() => {
-    throw new HttpError(404, 'There is nothing at this address.');
+    throw new Refusal('not_found', 'There is nothing at this address.');
   });
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
@@ -70,21 +76,13 @@ export function buildApp(options) {
   /** @param {import('node:http').IncomingMessage} request */
   const isAllowed = (request) => !behindProxy || !cameAsPlainHttp(request);
   app.addHook('onRequest', (request, _reply, done) => {
-    done(isAllowed(request.raw) ? undefined : new HttpError(403, 'Use https:// for this server.'));
+    done(isAllowed(request.raw) ? undefined : new Refusal('forbidden', 'Use https:// for this server.'));
   });
 
-  const live = attachLive(app.server, { db, now, isAllowed, onError });
-  app.addHook('preClose', async () => live.close());
-
-  /** @type {Context} */
-  const context = {
-    db,
-    now,
-    announce(eventId, checkin) {
-      live.announce(eventId, checkin);
-      onCheckin?.(eventId, checkin);
-    },
-  };
+  const context = { db, now };
+  const feed = createFeed(context);
+  const live = attachLive(app.server, context, { feed, isAllowed, onError });
+  app.addHook('preClose', live.close);
 
   app.register(async (api) => {
     api.decorateRequest('caller', null);
@@ -92,11 +90,14 @@ export function buildApp(options) {
       reply.headers(API_HEADERS);
       done();
     });
-    api.get('/health', (_request, reply) => reply.code(204).send());
+    api.get('/health', { schema: HEALTH }, async (_request, reply) => {
+      await db.probeWrite();
+      return reply.code(204).send();
+    });
     for (const routes of API_ROUTES) routes(api, context);
   });
   if (site) app.register(webRoutes, site);
-  return app;
+  return Object.assign(app, { feed });
 }
 
 /**
@@ -108,12 +109,4 @@ function cameAsPlainHttp({ headers }) {
     /\b(http|ws)\b/i.test(String(headers['x-forwarded-proto'] ?? '')) ||
     /\bproto="?(http|ws)\b/i.test(headers.forwarded ?? '')
   );
-}
-
-/**
- * Only the stack: the other fields of an error may hold what a request carried.
- * @param {unknown} error
- */
-function logError(error) {
-  console.error(isoTime(Date.now()), error instanceof Error ? error.stack : 'Unknown failure');
 }

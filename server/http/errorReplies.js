@@ -1,8 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
-import { DatabaseBusyError } from '../db/connection.js';
 import { Refusal } from '../domain/refusal.js';
-import { HttpError } from './httpError.js';
 import { isoTime } from './wire.js';
 
 /** @type {Record<string, number>} */
@@ -21,10 +19,8 @@ const STATUS_BY_REFUSAL = {
 };
 
 /** @param {Error & {statusCode?: number}} error */
-function statusOf(error) {
-  if (error instanceof Refusal) return STATUS_BY_REFUSAL[error.kind];
-  return error instanceof DatabaseBusyError ? 503 : (error.statusCode ?? 500);
-}
+const statusOf = (error) =>
+  error instanceof Refusal ? STATUS_BY_REFUSAL[error.kind] : (error.statusCode ?? 500);
 
 /**
  * Every failure, at whatever depth, is answered as JSON with a message and the server's time.
@@ -40,14 +36,13 @@ export function errorReplies(now, onError) {
      */
     toRequest(error, _request, reply) {
       const status = statusOf(error);
-      const isRefusal = error instanceof Refusal;
-      const { retryAfter, ...details } = isRefusal ? error.details : {};
-      if (status >= 500 && !isRefusal) onError(error);
+      const { retryAfter, ...details } = error instanceof Refusal ? error.details : {};
+      if (status >= 500) onError(error);
       if (status === 401) reply.header('www-authenticate', 'Bearer');
       if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
-      if (error instanceof HttpError) reply.headers(error.headers);
       reply
         .code(status)
+        .removeHeader('content-encoding')
         .headers({ [SERVER_TIME_HEADER]: isoTime(now()), 'cache-control': 'no-store' })
         .send({
           message: status === 500 ? 'Something went wrong on the server.' : error.message,

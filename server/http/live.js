@@ -1,111 +1,104 @@
+import { setTimeout } from 'node:timers/promises';
 import { Server } from 'socket.io';
-import { findOpenDoor, hashToken, SIGN_IN_AGAIN } from '../domain/access.js';
-import { findTokenOwner } from '../db/tokens.js';
+import { eventToHear } from '../domain/listeners.js';
+import { plainText } from '../domain/plainText.js';
+import { Refusal } from '../domain/refusal.js';
+import { hashToken, identify } from '../domain/tokens.js';
+import { createRooms } from './rooms.js';
 
-/** @typedef {import('../../rules/api.js').CheckinEvent} CheckinEvent */
 /** @typedef {import('socket.io').Socket} Socket */
 
+const LOOK_INTERVAL = 50;
+/** Under load looks grow rarer, up to this, so that they take a small share of the time. */
+const LONGEST_INTERVAL = 250;
+const WAIT_PER_WORK = 8;
+/** What may wait for one socket that has stopped reading. It catches up by its cursor instead. */
+const BACKLOG_LIMIT = 8 * 1024 * 1024;
+const JOINS_WAITING = 20;
+
 /**
- * Tells the doors of an event about each other's check-ins, over Socket.IO.
+ * Tells doors what happens in their event, over Socket.IO.
  * @param {import('node:http').Server} httpServer
+ * @param {import('./app.js').Context} context
  * @param {object} options
- * @param {import('../db/connection.js').Database} options.db
- * @param {import('./app.js').Context['now']} options.now
+ * @param {import('./feed.js').Feed} options.feed
  * @param {(request: import('node:http').IncomingMessage) => boolean} options.isAllowed
  * @param {(error: unknown) => void} options.onError
  */
-export function attachLive(httpServer, { db, now, isAllowed, onError }) {
+export function attachLive(httpServer, context, { feed, isAllowed, onError }) {
+  const { db, now } = context;
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: 4096,
     allowRequest: (request, answer) => answer(null, isAllowed(request)),
   });
+  const rooms = createRooms(io, feed, context);
 
   /**
    * @param {Socket} socket
-   * @param {string} sessionId
+   * @param {any} message
    */
-  const openDoorOf = (socket, sessionId) =>
-    findOpenDoor(db, socket.data.tokenHash, sessionId, now());
-
-  /** @param {Socket} socket */
-  function leave(socket) {
-    if (socket.data.joined) socket.leave(socket.data.joined.eventId);
-    socket.data.joined = null;
+  async function join(socket, message) {
+    // What happened before this goes to the room that the socket was in.
+    await feed.look();
+    const seen = typeof message?.seen === 'string' ? message.seen : undefined;
+    /** @type {import('../domain/listeners.js').Listener} */
+    const listener = {
+      tokenHash: socket.data.tokenHash,
+      sessionId: typeof message?.sessionId === 'string' ? plainText(message.sessionId) : '',
+      topic: message?.feed === true ? 'changes' : 'checkin',
+    };
+    const eventId = await eventToHear(db, { ...listener, seen }, now());
+    await (eventId ? rooms.join(socket, eventId, listener) : rooms.leave(socket));
+    return eventId !== null;
   }
 
-  /**
-   * @param {Socket} socket
-   * @param {unknown} sessionId
-   */
-  async function join(socket, sessionId) {
-    const door = typeof sessionId === 'string' ? await openDoorOf(socket, sessionId) : null;
-    leave(socket);
-    if (!door) return false;
-    socket.data.joined = { sessionId, eventId: door.eventId };
-    await socket.join(door.eventId);
-    return true;
-  }
-
-  /** @param {Socket} socket */
-  async function leaveUnlessAllowed(socket) {
-    const { joined } = socket.data;
-    const door = await openDoorOf(socket, joined.sessionId);
-    if (!door && socket.data.joined === joined) leave(socket);
-  }
+  /** @param {unknown} error */
+  const failed = (error) => (onError(error), false);
 
   io.use(async (socket, next) => {
     const { token } = socket.handshake.auth;
     socket.data.tokenHash = hashToken(typeof token === 'string' ? token : '');
-    const owner = await findTokenOwner(db, socket.data.tokenHash, now()).catch(onError);
-    next(owner ? undefined : new Error(SIGN_IN_AGAIN));
+    const caller = await identify(db, socket.data.tokenHash, now(), { evenIfInactive: true }).catch(failed);
+    if (!caller) next(new Error('The server cannot answer now. Try again.'));
+    else next(caller instanceof Refusal ? new Error(caller.message) : undefined);
   });
 
   io.on('connection', (socket) => {
     writeBurstsAtOnce(socket.conn);
+    closeWhenStalled(socket.conn);
+    socket.on('disconnect', () => rooms.leave(socket));
     // Joins take turns, so that the last one sent is the one that holds.
     let joining = Promise.resolve();
+    let waiting = 0;
     socket.on('join', (...args) => {
+      if (++waiting > JOINS_WAITING) return void socket.conn.close(true);
       const acknowledge = typeof args.at(-1) === 'function' ? args.at(-1) : undefined;
-      joining = joining
-        .then(() => join(socket, args[0]?.sessionId))
-        .then((ok) => acknowledge?.({ ok }))
-        .catch(onError);
+      joining = joining.then(async () => {
+        const ok = await join(socket, args[0]).catch(failed);
+        waiting--;
+        acknowledge?.({ ok });
+      });
     });
   });
 
-  /** @type {Map<string, CheckinEvent[]>} */
-  const unsent = new Map();
-
-  /**
-   * Access is read again before each delivery, so it does not matter how or in which process it
-   * ended. Check-ins that were committed together share one such reading.
-   * @param {string} eventId
-   */
-  async function deliver(eventId) {
-    const checkins = unsent.get(eventId) ?? [];
-    unsent.delete(eventId);
-    for (const id of io.sockets.adapter.rooms.get(eventId) ?? []) {
-      const socket = io.sockets.sockets.get(id);
-      if (socket) await leaveUnlessAllowed(socket);
+  let isClosed = false;
+  let watching = Promise.resolve();
+  httpServer.once('listening', async () => {
+    while (!isClosed) {
+      const start = performance.now();
+      await (watching = feed.look().catch(onError));
+      const wait = Math.max(LOOK_INTERVAL, (performance.now() - start) * WAIT_PER_WORK);
+      await setTimeout(Math.min(wait, LONGEST_INTERVAL), null, { ref: false });
     }
-    for (const checkin of checkins) io.to(eventId).emit('checkin', checkin);
-  }
+  });
 
   return {
-    /** @type {import('./app.js').Context['announce']} */
-    announce(eventId, checkin) {
-      if (!io.sockets.adapter.rooms.has(eventId)) return;
-      if (!unsent.has(eventId)) {
-        unsent.set(eventId, []);
-        setImmediate(() => deliver(eventId).catch(onError));
-      }
-      unsent.get(eventId)?.push(checkin);
-    },
-
     /** Closes the transports and not the sockets, so that phones connect again by themselves. */
-    close() {
+    async close() {
+      isClosed = true;
       io.engine.close();
+      await watching;
     },
   };
 }
@@ -120,5 +113,18 @@ function writeBurstsAtOnce(connection) {
   connection.on('flush', () => {
     socket.cork();
     process.nextTick(() => socket.uncork());
+  });
+}
+
+/**
+ * Engine.IO flushes again only when its last write is through, and meanwhile buffers without limit.
+ * @param {Socket['conn']} connection
+ */
+function closeWhenStalled(connection) {
+  let backlog = 0;
+  connection.on('flush', () => (backlog = 0));
+  connection.on('packetCreate', ({ data = '' }) => {
+    backlog += data.length;
+    if (backlog > BACKLOG_LIMIT) process.nextTick(() => connection.close(true));
   });
 }

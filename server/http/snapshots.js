@@ -1,71 +1,81 @@
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
-import { createGzip } from 'node:zlib';
-import { listTickets } from '../db/tickets.js';
-import { isoTime, isoTimeOrNull } from './wire.js';
+import { formatCursor } from '../../rules/cursor.js';
+import { headOf } from '../domain/changes.js';
+import { readTicketPage } from '../domain/ticketList.js';
+import { compressPart, gzipOf } from './gzipParts.js';
+import { isoTime, toListedTicket } from './wire.js';
 
-const PAGE_SIZE = 1000;
-
-/** @typedef {import('./app.js').Context} Context */
-
-/**
- * Makes a function that gives an event's snapshot as gzipped JSON.
- *
- * A request shares only a build that has yet to start: one under way may already have passed a
- * ticket that changed since. So any number of doors cost at most two builds, and none is stale.
- * @param {Context} context
- */
-export function createSnapshots(context) {
-  /** @type {Map<string, {snapshot: Promise<Buffer>, started: boolean}>} */
-  const latestBuild = new Map();
-
-  return (/** @type {string} */ eventId) => {
-    const previous = latestBuild.get(eventId);
-    if (previous && !previous.started) return previous.snapshot;
-
-    const start = async () => {
-      build.started = true;
-      try {
-        return await compress(snapshotJson(context, eventId));
-      } finally {
-        if (latestBuild.get(eventId) === build) latestBuild.delete(eventId);
-      }
-    };
-    /** @type {{snapshot: Promise<Buffer>, started: boolean}} */
-    const build = {
-      snapshot: (previous?.snapshot ?? setImmediate()).then(start, start),
-      started: false,
-    };
-    latestBuild.set(eventId, build);
-    return build.snapshot;
-  };
-}
+/** @typedef {import('../db/versions.js').Head} Head */
+/** @typedef {{version: number, part: import('./gzipParts.js').Part, lastCode: string | undefined}} Page */
+/** @typedef {{downloads: number, pages: Map<string, Promise<Page>>}} Shared Pages by the code before them. */
 
 /**
- * @param {Context} context
- * @param {string} eventId
+ * Makes a function that streams an event's snapshot as gzipped JSON, a page at a time and only as
+ * fast as it is taken. Downloads that overlap share each page that is new enough for them, so no
+ * door waits for another's, none is stale, and ten cost little more than one.
+ * @param {import('./app.js').Context} context
  */
-async function* snapshotJson({ db, now }, eventId) {
-  yield `{"takenAt":"${isoTime(now())}","tickets":[`;
-  let afterCode = '';
-  for (;;) {
-    const page = await listTickets(db, eventId, { afterCode, limit: PAGE_SIZE });
-    if (page.length === 0) break;
-    const tickets = page.map((row) => ({ ...row, checkedInAt: isoTimeOrNull(row.checkedInAt) }));
-    yield (afterCode ? ',' : '') + JSON.stringify(tickets).slice(1, -1);
-    afterCode = page[page.length - 1].code;
+export function createSnapshots({ db, now }) {
+  /** @type {Map<string, Shared>} */
+  const byEvent = new Map();
+
+  /**
+   * @param {string} eventId
+   * @param {string} afterCode
+   * @returns {Promise<Page>}
+   */
+  async function buildPage(eventId, afterCode) {
     // Scans are answered between pages.
     await setImmediate();
+    const { version, tickets } = await readTicketPage(db, eventId, afterCode);
+    const items = JSON.stringify(tickets.map(toListedTicket)).slice(1, -1);
+    const part = await compressPart(items ? (afterCode && ',') + items : ']}');
+    return { version, part, lastCode: tickets.at(-1)?.code };
   }
-  yield ']}';
-}
 
-/** @param {AsyncIterable<string>} text */
-async function compress(text) {
-  /** @type {Buffer[]} */
-  const chunks = [];
-  await pipeline(text, createGzip({ chunkSize: 128 * 1024 }), async (gzipped) => {
-    for await (const chunk of gzipped) chunks.push(chunk);
-  });
-  return Buffer.concat(chunks);
+  /**
+   * @param {Shared['pages']} pages
+   * @param {Head} head
+   * @param {string} afterCode
+   * @returns {Promise<Page>}
+   */
+  async function pageAfter(pages, head, afterCode) {
+    const shared = pages.get(afterCode);
+    const page = await shared?.catch(() => null);
+    if (page && page.version >= head.version) return page;
+    if (pages.get(afterCode) !== shared) return pageAfter(pages, head, afterCode);
+    const built = buildPage(head.eventId, afterCode);
+    pages.set(afterCode, built);
+    return built;
+  }
+
+  /**
+   * @param {Head} head
+   * @param {string} takenAt
+   */
+  async function* partsOf(head, takenAt) {
+    const shared = byEvent.get(head.eventId) ?? { downloads: 0, pages: new Map() };
+    byEvent.set(head.eventId, shared);
+    shared.downloads++;
+    try {
+      yield compressPart(`{"takenAt":"${takenAt}","cursor":"${formatCursor(head)}","tickets":[`);
+      /** @type {string | undefined} */
+      let afterCode = '';
+      while (afterCode !== undefined) {
+        /** @type {Page} */
+        const page = await pageAfter(shared.pages, head, afterCode);
+        yield page.part;
+        afterCode = page.lastCode;
+      }
+    } finally {
+      if (--shared.downloads === 0) byEvent.delete(head.eventId);
+    }
+  }
+
+  return async (/** @type {string} */ eventId) => {
+    const takenAt = isoTime(now());
+    const parts = partsOf(await headOf(db, eventId), takenAt);
+    return Readable.from(gzipOf(parts), { objectMode: false });
+  };
 }

@@ -1,40 +1,84 @@
-import { createGunzip } from 'node:zlib';
-import { findOpenDoor } from '../../domain/access.js';
-import { listAssignmentsOf } from '../../db/assignments.js';
-import { countScans } from '../../db/scans.js';
+import { compose } from 'node:stream';
+import { promisify } from 'node:util';
+import { createGunzip, gzip } from 'node:zlib';
+import { SEEN_HEADER } from '../../../rules/api.js';
+import { assignmentsOf, requireListAccess } from '../../domain/access.js';
+import { checkSeen, headOf, placeOf } from '../../domain/changes.js';
+import { countsOf } from '../../domain/counts.js';
+import { plainText } from '../../domain/plainText.js';
+import { readChanges } from '../../domain/ticketList.js';
 import { createSnapshots } from '../snapshots.js';
-import { toAssignment } from '../wire.js';
-import { callerOf, noAccess, requireSignIn } from './caller.js';
+import { isoTime, toAssignment, toListedTicket } from '../wire.js';
+import { callerOf, requireSignIn } from './caller.js';
 import { SESSION_PARAMS } from './schemas.js';
 
+/** @typedef {import('fastify').FastifyRequest} Request */
+
+const JSON_TYPE = 'application/json; charset=utf-8';
 const ACCEPTS_GZIP = /(^|,)\s*gzip\s*(?!\s*;\s*q=0(\.0*)?\s*(,|$))(;|,|$)/i;
+/** A shorter reply fits a packet or two as it is. */
+const WORTH_COMPRESSING = 4096;
+const compress = promisify(gzip);
+
+const SESSIONS = { summary: "The caller's sessions, with a lead's counts" };
+const SNAPSHOT = { summary: "All of the event's tickets, and a cursor", params: SESSION_PARAMS };
+const CHANGES = {
+  summary: 'The tickets that changed after a cursor, and the session as it is now',
+  params: SESSION_PARAMS,
+  querystring: { type: 'object', required: ['after'], properties: { after: { type: 'string' } } },
+};
+
+/** @param {Request} request */
+const acceptsGzip = ({ headers }) => ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
 
 /** @type {import('../app.js').Routes} */
 export function sessionRoutes(api, context) {
   const { db, now } = context;
-  const onRequest = requireSignIn(context);
   const snapshotOf = createSnapshots(context);
 
-  api.get('/sessions', { onRequest }, async (request) => {
-    const assignments = [];
-    for (const row of await listAssignmentsOf(db, callerOf(request).userId)) {
-      const counts = row.isLead ? await countScans(db, row.sessionId) : undefined;
-      assignments.push({ ...toAssignment(row, now()), counts });
-    }
-    return assignments;
+  /** @param {Request} request */
+  async function requireSameHistory(request) {
+    const refusal = await checkSeen(db, callerOf(request).orgId, request.headers[SEEN_HEADER]);
+    if (refusal) throw refusal;
+  }
+  // Phones poll these, and must not be told Online by a server that cannot record a scan.
+  const onRequest = [requireSignIn(context), requireSameHistory, async () => db.checkWritable()];
+
+  /** @param {Request} request */
+  function accessOf(request) {
+    const { id } = /** @type {{id: string}} */ (request.params);
+    return requireListAccess(db, callerOf(request).userId, plainText(id), now());
+  }
+
+  /** @param {import('../../db/access.js').Access} access */
+  const withCounts = async (access) => ({
+    ...toAssignment(access, now()),
+    ...(access.isLead && (await countsOf(db, access.sessionId))),
   });
 
-  const options = { onRequest, schema: { params: SESSION_PARAMS } };
-  api.get('/sessions/:id/snapshot', options, async (request, reply) => {
-    const { id } = /** @type {{id: string}} */ (request.params);
-    const door = await findOpenDoor(db, callerOf(request).tokenHash, id, now());
-    if (!door) throw noAccess();
+  api.get('/sessions', { onRequest, schema: SESSIONS }, async (request) =>
+    Promise.all((await assignmentsOf(db, callerOf(request).userId)).map(withCounts)),
+  );
 
-    const gzipped = await snapshotOf(door.eventId);
-    reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
-    if (ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')) {
-      return reply.header('content-encoding', 'gzip').send(gzipped);
-    }
-    return reply.send(createGunzip().end(gzipped));
+  api.get('/sessions/:id/snapshot', { onRequest, schema: SNAPSHOT }, async (request, reply) => {
+    const gzipped = await snapshotOf((await accessOf(request)).eventId);
+    reply.type(JSON_TYPE).header('vary', 'accept-encoding');
+    if (!acceptsGzip(request)) return reply.send(compose(gzipped, createGunzip()));
+    return reply.header('content-encoding', 'gzip').send(gzipped);
+  });
+
+  api.get('/sessions/:id/changes', { onRequest, schema: CHANGES }, async (request, reply) => {
+    const takenAt = isoTime(now());
+    const { eventId } = await accessOf(request);
+    const after = await placeOf(db, eventId, /** @type {{after: string}} */ (request.query).after);
+    const { tickets, cursor, more } = await readChanges(db, await headOf(db, eventId), after);
+    // Read again, so that the session is at least as new as the cursor.
+    const assignment = await withCounts(await accessOf(request));
+    /** @type {import('../../../rules/api.js').Changes} */
+    const changes = { cursor, takenAt, tickets: tickets.map(toListedTicket), more, assignment };
+    const json = JSON.stringify(changes);
+    reply.type(JSON_TYPE).header('vary', 'accept-encoding');
+    if (json.length < WORTH_COMPRESSING || !acceptsGzip(request)) return reply.send(json);
+    return reply.header('content-encoding', 'gzip').send(await compress(json));
   });
 }

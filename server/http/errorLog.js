@@ -1,0 +1,29 @@
+import { Refusal } from '../domain/refusal.js';
+import { isoTime } from './wire.js';
+
+const REPEAT_AFTER = 60_000;
+const REMEMBERED = 100;
+
+/**
+ * Only a stack, or why the server is unavailable: an error's other fields may hold what a request
+ * carried.
+ * @param {unknown} error
+ */
+function describe(error) {
+  if (!(error instanceof Error)) return 'Unknown failure';
+  if (!(error instanceof Refusal)) return error.stack ?? error.message;
+  return error.cause instanceof Error ? `${error.message} (${error.cause.message})` : error.message;
+}
+
+/** Logs each failure once a minute, since a full disk fails every request alike. */
+export function createErrorLog() {
+  /** @type {Map<string, number>} */
+  const loggedAt = new Map();
+  return (/** @type {unknown} */ error) => {
+    const text = describe(error);
+    if (performance.now() - (loggedAt.get(text) ?? -Infinity) < REPEAT_AFTER) return;
+    if (loggedAt.size >= REMEMBERED) loggedAt.clear();
+    loggedAt.set(text, performance.now());
+    console.error(isoTime(Date.now()), text);
+  };
+}

@@ -1,0 +1,102 @@
+import { formatCursor } from '../../rules/cursor.js';
+import { headSince, readCheckins } from '../domain/listeners.js';
+import { readChanges } from '../domain/ticketList.js';
+import { isoTime, toCheckinEvent, toListedTicket } from './wire.js';
+
+/** @typedef {import('../db/versions.js').Head} Head */
+/** @typedef {import('../domain/listeners.js').Topic} Topic */
+/** @typedef {import('../../rules/api.js').ChangesEvent} ChangesEvent */
+/** @typedef {{topic: Topic, hear: (messages: any[]) => unknown, onBreak?: () => void}} Follower */
+
+/** Beyond this, as in an import, phones ask for the rest at their own pace. */
+const PAGES_PUSHED = 3;
+
+/**
+ * Watches the versions of the events that anyone follows. No writer has to announce anything, so
+ * the command and other servers are heard just as this one is.
+ * @param {import('./app.js').Context} context
+ */
+export function createFeed({ db, now }) {
+  /** @type {Map<string, {head: Head | null, followers: Set<Follower>}>} */
+  const events = new Map();
+
+  /** @type {Record<Topic, (before: Head, head: Head, takenAt: string) => Promise<object[]>>} */
+  const READ = {
+    async checkin({ version: after }, { eventId, version: upTo }) {
+      return (await readCheckins(db, eventId, { after, upTo })).map(toCheckinEvent);
+    },
+    async changes(before, head, takenAt) {
+      /** @type {ChangesEvent[]} */
+      const pushes = [];
+      for (let after = before.version; ; ) {
+        const { tickets, version, cursor, more } = await readChanges(db, head, after);
+        const push = { after, cursor, takenAt, tickets: tickets.map(toListedTicket), more: false };
+        if (pushes.push(push) === PAGES_PUSHED || !more) {
+          push.more = more || head.setupVersion > before.version;
+          return pushes;
+        }
+        after = version;
+      }
+    },
+  };
+
+  async function lookNow() {
+    for (const [eventId, event] of events) {
+      const before = event.head;
+      const takenAt = isoTime(now());
+      const { head, followsOn } = await headSince(db, eventId, before);
+      if (!followsOn) for (const { onBreak } of event.followers) onBreak?.();
+      else if (before && head && head.version > before.version) {
+        for (const { topic, hear } of event.followers) {
+          await hear(await READ[topic](before, head, takenAt));
+        }
+      }
+      event.head = head;
+    }
+  }
+
+  let running = Promise.resolve();
+  /** @type {Promise<void> | null} */
+  let waiting = null;
+
+  return {
+    /**
+     * Hears what is committed after the next look.
+     * @param {string} eventId
+     * @param {Follower} follower
+     * @returns {() => void} Stops it.
+     */
+    follow(eventId, follower) {
+      const event = events.get(eventId) ?? { head: null, followers: new Set() };
+      events.set(eventId, event);
+      event.followers.add(follower);
+      return () => {
+        if (event.followers.delete(follower) && event.followers.size === 0) events.delete(eventId);
+      };
+    },
+
+    /** Resolves once followers have heard all that was committed before the call. */
+    look() {
+      waiting ??= running.then(() => {
+        waiting = null;
+        const looked = lookNow();
+        running = looked.catch(() => {});
+        return looked;
+      });
+      return waiting;
+    },
+  };
+}
+
+/**
+ * A push with no facts, which sends a phone to ask why it hears no more.
+ * @param {string} eventId
+ * @param {number} now
+ * @returns {ChangesEvent}
+ */
+export function lastPush(eventId, now) {
+  const cursor = formatCursor({ eventId, version: 0, stamp: '0' });
+  return { after: 0, cursor, takenAt: isoTime(now), tickets: [], more: true };
+}
+
+/** @typedef {ReturnType<typeof createFeed>} Feed */
