@@ -1,8 +1,9 @@
 import { pipeline } from 'node:stream/promises';
-import { scanPages, ticketPages } from '../db/exports.js';
+import { resolveEvent } from '../domain/lookUp.js';
+import { scanPages } from '../domain/scanReports.js';
+import { ticketPages } from '../domain/ticketReports.js';
 import { csvChunks, SCAN_COLUMNS, TICKET_COLUMNS } from '../ticketFiles/csvExport.js';
 import { withDatabase } from './dataFolder.js';
-import { resolveEvent } from './resolve.js';
 
 const EXPORTS = [
   {

@@ -1,5 +1,5 @@
 import { InvalidArgumentError, Option } from 'commander';
-import { ticketPages } from '../db/exports.js';
+import { ticketPages } from '../domain/ticketReports.js';
 import { writeImport } from '../db/ticketImport.js';
 import { FIELDS } from '../ticketFiles/columns.js';
 import { planImport } from '../ticketFiles/importPlan.js';

@@ -1,7 +1,7 @@
 import { Option } from 'commander';
 import { CODE_RULE, namesOtherEvent, parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { setTicketStatus } from '../db/tickets.js';
+import { setTicketStatus } from '../domain/tickets.js';
 import { withDatabase } from './dataFolder.js';
 import { resolveEvent } from './resolve.js';
 
@@ -22,9 +22,7 @@ export function addTicketCommands(program) {
         if (!parsed) throw new Error(CODE_RULE);
         if (namesOtherEvent(parsed, event.id)) throw new Error('That code names another event.');
         const ticket = { eventId: event.id, code: parsed.code, status };
-        if (!(await setTicketStatus(db, ticket, Date.now()))) {
-          throw new Error(`${event.name} has no ticket with the code "${parsed.code}".`);
-        }
+        await setTicketStatus(db, ticket, Date.now());
       }),
     );
 }

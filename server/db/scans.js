@@ -1,3 +1,6 @@
+import { inserter, inSlices, marks } from './placeholders.js';
+import { moveTallies } from './tallies.js';
+
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/verdict.js').Outcome} Outcome */
 /** @typedef {import('../../rules/verdict.js').Verdict} Verdict */
@@ -5,70 +8,122 @@
 /**
  * @typedef {object} Scan
  * @property {string} id
+ * @property {string} eventId
+ * @property {number} version
  * @property {string} sessionId
- * @property {string | null} userId
+ * @property {string} checkpoint
+ * @property {string | null} userId Who made it.
  * @property {string | null} deviceId
+ * @property {string | null} deliveredBy The colleague who uploaded it for them.
  * @property {string | null} code
  * @property {string | null} ticketId
  * @property {number} scannedAt
- * @property {Outcome} outcome What the door showed.
- * @property {Verdict} serverOutcome
+ * @property {import('../../rules/api.js').ScanSource | null} source
  * @property {'online' | 'offline'} mode
- * @property {number} checkedIn 1 if this scan used its ticket up.
+ * @property {number} isLive 1 if the server decided it while the guest waited.
+ * @property {Outcome} outcome What the door showed.
+ * @property {Verdict} serverOutcome The verdict, or the echo of a door's refusal.
+ * @property {Verdict | null} verdict The server's own.
+ * @property {import('../../rules/verdict.js').Reason | null} reason It goes with the verdict.
+ * @property {number} unconfirmed 1 if nobody knows whether its green was shown.
+ * @property {string | null} readmits
+ * @property {number | null} undoneAt
+ * @property {string | null} undoneBy Null for the organizer.
  */
 
-/**
- * @param {Queries} db
- * @param {string} id
- * @returns {Promise<Scan | null>}
- */
-export function findScan(db, id) {
-  return db.get('SELECT * FROM scans WHERE id = ?', id);
-}
+/** @type {(tx: Queries, scans: Scan[]) => Promise<number>} */
+const insertScans = inserter('scans', [
+  'id',
+  'eventId',
+  'version',
+  'sessionId',
+  'checkpoint',
+  'userId',
+  'deviceId',
+  'deliveredBy',
+  'code',
+  'ticketId',
+  'scannedAt',
+  'source',
+  'mode',
+  'isLive',
+  'outcome',
+  'serverOutcome',
+  'verdict',
+  'reason',
+  'unconfirmed',
+  'readmits',
+  'undoneAt',
+  'undoneBy',
+]);
 
 /**
- * @param {Queries} db
+ * @param {Queries} tx
  * @param {Scan} scan
  */
-export function addScan(db, scan) {
-  return db.run(
-    `INSERT INTO scans (id, session_id, user_id, device_id, code, ticket_id, scanned_at, outcome,
-       server_outcome, mode, checked_in)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    ...[scan.id, scan.sessionId, scan.userId, scan.deviceId, scan.code, scan.ticketId],
-    ...[scan.scannedAt, scan.outcome, scan.serverOutcome, scan.mode, scan.checkedIn],
+function updateScan(tx, scan) {
+  return tx.run(
+    `UPDATE scans SET version = ?, delivered_by = ?, mode = ?, outcome = ?, server_outcome = ?,
+       verdict = ?, unconfirmed = ?, readmits = ?, undone_at = ?, undone_by = ?
+     WHERE id = ?`,
+    ...[scan.version, scan.deliveredBy, scan.mode, scan.outcome, scan.serverOutcome],
+    ...[scan.verdict, scan.unconfirmed, scan.readmits, scan.undoneAt, scan.undoneBy, scan.id],
   );
 }
 
 /**
- * Records what a door showed when the server's reply did not reach it.
- * @param {Queries} db
- * @param {string} id
- * @param {Outcome} outcome
+ * The one writer of scans, so that the tallies cannot drift from them.
+ * @param {Queries} tx
+ * @param {{scan: Scan, stored?: Scan}[]} changes `stored` is what the database has, if anything.
  */
-export async function markDecidedOffline(db, id, outcome) {
-  await db.run("UPDATE scans SET outcome = ?, mode = 'offline' WHERE id = ?", outcome, id);
+export async function saveScans(tx, changes) {
+  const scans = changes.map(({ scan }) => scan);
+  const added = changes.flatMap(({ scan, stored }) => (stored ? [] : scan));
+  const replaced = changes.flatMap(({ stored }) => stored ?? []);
+  await Promise.all([
+    insertScans(tx, added),
+    ...changes.flatMap(({ scan, stored }) => (stored ? updateScan(tx, scan) : [])),
+    moveTallies(tx, scans, replaced),
+  ]);
 }
 
 /**
- * Each scan of a session, counted once. It reads only the index.
  * @param {Queries} db
- * @param {string} sessionId
+ * @param {string[]} ids
+ * @returns {Promise<Scan[]>}
  */
-export async function countScans(db, sessionId) {
-  const groups = await db.all(
-    `SELECT checked_in, outcome, server_outcome, COUNT(*) AS scans FROM scans
-     WHERE session_id = ? GROUP BY checked_in, outcome, server_outcome`,
-    sessionId,
+export async function findScans(db, ids) {
+  const slices = await inSlices([...new Set(ids)], (slice) =>
+    db.all(`SELECT * FROM scans WHERE id IN (${marks(slice.length)})`, ...slice),
   );
-  const counts = { admitted: 0, duplicate: 0, rejected: 0, conflict: 0 };
-  for (const group of groups) counts[countedAs(group)] += group.scans;
-  return counts;
+  return slices.flat();
 }
 
-/** @param {Pick<Scan, 'checkedIn' | 'outcome' | 'serverOutcome'>} scan */
-function countedAs({ checkedIn, outcome, serverOutcome }) {
-  if (checkedIn) return 'admitted';
-  if (outcome === 'provisional') return 'conflict';
-  return serverOutcome === 'duplicate' ? 'duplicate' : 'rejected';
+/**
+ * The scans of the same ticket at the same checkpoint that were stored after this one.
+ * @param {Queries} db
+ * @param {Scan} scan
+ * @returns {Promise<Scan[]>}
+ */
+export function listLaterScans(db, { eventId, version, ticketId, checkpoint }) {
+  return db.all(
+    `SELECT * FROM scans WHERE event_id = ? AND version > ? AND ticket_id = ? AND checkpoint = ?
+     ORDER BY version`,
+    ...[eventId, version, ticketId, checkpoint],
+  );
+}
+
+/**
+ * Leaves a user's scans, deliveries and undos with nothing of who made them.
+ * @param {Queries} tx
+ * @param {string} userId
+ */
+export async function anonymiseScans(tx, userId) {
+  await tx.run('UPDATE scans SET user_id = NULL, device_id = NULL WHERE user_id = ?', userId);
+  await tx.run("UPDATE scans SET delivered_by = '' WHERE delivered_by = ?", userId);
+  await tx.run("UPDATE scans SET undone_by = '' WHERE undone_by = ?", userId);
+  await tx.run(
+    "UPDATE admissions SET undone_by = '' WHERE undone_at IS NOT NULL AND undone_by = ?",
+    userId,
+  );
 }

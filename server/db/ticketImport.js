@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { addTicket } from './tickets.js';
+import { addTickets } from '../domain/tickets.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 
@@ -33,9 +33,15 @@ export async function writeImport(db, eventId, { changes, additions }, onProgres
     await db.transaction(async (tx) => {
       const now = Date.now();
       for (const item of slice) {
-        await ('stored' in item ? changeTicket(tx, item, now) : addTicket(tx, eventId, item, now));
+        if ('stored' in item) await changeTicket(tx, item, now);
       }
     });
+    await addTickets(
+      db,
+      eventId,
+      slice.filter((item) => 'code' in item),
+      Date.now(),
+    );
     onProgress(start + slice.length, items.length);
   }
 }

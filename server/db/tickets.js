@@ -1,23 +1,27 @@
 import { randomUUID } from 'node:crypto';
+import { inserter, inSlices, marks } from './placeholders.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
 
 /**
- * @typedef {object} Ticket
+ * @typedef {object} TicketFields
  * @property {string} id
+ * @property {string} code
+ * @property {number} version
+ * @property {TicketStatus} status
  * @property {string} holderName
  * @property {string} ticketType
- * @property {TicketStatus} status
- * @property {number | null} checkedInAt
- * @property {string | null} checkedInScanId
- * @property {string | null} doorLabel The door that checked it in.
+ * @property {string} note
+ * @property {number | null} validFrom
+ * @property {number | null} validUntil
  */
 
 /**
- * @typedef {{code: string, holderName?: string, ticketType?: string, status?: TicketStatus,
- *   checkedInAt?: number | null}} NewTicket
+ * @typedef {{checkpoint: string, checkedInAt: number, scanId: string | null, sessionId: string | null,
+ *   doorLabel: string | null, readmittedBy: string | null}} StandingAdmission
  */
+/** @typedef {TicketFields & {admissions: StandingAdmission[]}} Ticket */
 
 const ID_PREFIX = randomUUID().slice(0, -8);
 let idsMade = 0;
@@ -26,81 +30,85 @@ let idsMade = 0;
  * A UUID that is random for this process and ends in a counter. Ticket ids are no secret, and
  * wholly random ones do not compress: they would add 1.7 MB to a snapshot of 100,000 tickets.
  */
-function newTicketId() {
+export function newTicketId() {
   return ID_PREFIX + (idsMade++).toString(16).padStart(8, '0');
 }
 
+/** @type {(tx: Queries, tickets: (TicketFields & {eventId: string, updatedAt: number})[]) => Promise<number>} */
+export const insertTickets = inserter('tickets', [
+  'id',
+  'eventId',
+  'code',
+  'version',
+  'status',
+  'holderName',
+  'ticketType',
+  'note',
+  'validFrom',
+  'validUntil',
+  'updatedAt',
+]);
+
+/**
+ * One statement, so that a ticket's version and its admissions are of the same moment.
+ * @param {string} tickets
+ */
+const withAdmissions = (tickets) => `
+  SELECT t.id, t.code, t.version, t.status, t.holder_name, t.ticket_type, t.note, t.valid_from,
+    t.valid_until, a.checkpoint, a.checked_in_at, a.scan_id, a.session_id, a.readmitted_by, s.door_label
+  FROM ${tickets} t
+  LEFT JOIN admissions a ON a.ticket_id = t.id AND a.undone_at IS NULL
+  LEFT JOIN sessions s ON s.id = a.session_id`;
+
+const WHOLE_TICKETS = withAdmissions('tickets');
+const PAGE_BY_CODE = `${withAdmissions(
+  '(SELECT * FROM tickets WHERE event_id = ? AND code > ? ORDER BY code LIMIT ?)',
+)} ORDER BY t.code`;
+const PAGE_BY_VERSION = `${withAdmissions(
+  '(SELECT * FROM tickets WHERE event_id = ? AND version > ? AND version <= ? ORDER BY version LIMIT ?)',
+)} ORDER BY t.version`;
+
+/** @param {(TicketFields & StandingAdmission)[]} rows One for each admission, or one with none. */
+function toTickets(rows) {
+  /** @type {Map<string, Ticket>} */
+  const tickets = new Map();
+  for (const row of rows) {
+    const { id, code, version, status, holderName, ticketType, note, validFrom, validUntil } = row;
+    const admissions = tickets.get(id)?.admissions ?? [];
+    if (row.checkpoint !== null) {
+      const { checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy } = row;
+      admissions.push({ checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy });
+      admissions.sort((a, b) => a.checkedInAt - b.checkedInAt);
+    }
+    tickets.set(id, {
+      id,
+      code,
+      version,
+      status,
+      holderName,
+      ticketType,
+      note,
+      validFrom,
+      validUntil,
+      admissions,
+    });
+  }
+  return [...tickets.values()];
+}
+
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @param {NewTicket} ticket
- * @param {number} now
+ * @param {string[]} codes
  */
-export async function addTicket(db, eventId, ticket, now) {
-  const { code, holderName = '', ticketType = '', status = 'valid', checkedInAt = null } = ticket;
-  const id = newTicketId();
-  await db.run(
-    `INSERT INTO tickets (id, event_id, code, holder_name, ticket_type, status, checked_in_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
-    ...[id, eventId, code, holderName, ticketType, status, checkedInAt, now],
+export async function findTickets(db, eventId, codes) {
+  const slices = await inSlices([...new Set(codes)], (slice) =>
+    db.all(
+      `${WHOLE_TICKETS} WHERE t.event_id = ? AND t.code IN (${marks(slice.length)})`,
+      ...[eventId, ...slice],
+    ),
   );
-  return id;
-}
-
-const SELECT_TICKET = `
-  SELECT t.id, t.holder_name, t.ticket_type, t.status, t.checked_in_at, t.checked_in_scan_id, s.door_label
-  FROM tickets t LEFT JOIN sessions s ON s.id = t.checked_in_session_id`;
-const TICKET_BY_CODE = `${SELECT_TICKET} WHERE t.event_id = ? AND t.code = ?`;
-const TICKET_BY_ID = `${SELECT_TICKET} WHERE t.id = ?`;
-
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @param {string} code
- * @returns {Promise<Ticket | null>}
- */
-export function findTicket(db, eventId, code) {
-  return db.get(TICKET_BY_CODE, eventId, code);
-}
-
-/**
- * @param {Queries} db
- * @param {string} id
- * @returns {Promise<Ticket | null>}
- */
-export function findTicketById(db, id) {
-  return db.get(TICKET_BY_ID, id);
-}
-
-/**
- * @param {Queries} db
- * @param {string} id
- * @param {{sessionId: string, scanId: string, checkedInAt: number}} checkin
- * @param {number} now
- * @returns {Promise<boolean>} False when the ticket is no longer valid and unused.
- */
-export async function markCheckedIn(db, id, { sessionId, scanId, checkedInAt }, now) {
-  const changed = await db.run(
-    `UPDATE tickets
-     SET checked_in_at = ?, checked_in_session_id = ?, checked_in_scan_id = ?, updated_at = ?
-     WHERE id = ? AND status = 'valid' AND checked_in_at IS NULL`,
-    ...[checkedInAt, sessionId, scanId, now, id],
-  );
-  return changed === 1;
-}
-
-/**
- * @param {Queries} db
- * @param {{eventId: string, code: string, status: TicketStatus}} ticket
- * @param {number} now
- * @returns {Promise<boolean>} False when the event has no such ticket.
- */
-export async function setTicketStatus(db, { eventId, code, status }, now) {
-  const changed = await db.run(
-    'UPDATE tickets SET status = ?, updated_at = ? WHERE event_id = ? AND code = ?',
-    ...[status, now, eventId, code],
-  );
-  return changed === 1;
+  return slices.flatMap(toTickets);
 }
 
 /**
@@ -108,26 +116,77 @@ export async function setTicketStatus(db, { eventId, code, status }, now) {
  * @param {Queries} db
  * @param {string} eventId
  * @param {{afterCode: string, limit: number}} page
- * @returns {Promise<{code: string, ticketId: string, status: TicketStatus, checkedInAt: number | null,
- *   holderName: string, ticketType: string, doorLabel: string | null}[]>}
  */
-export function listTickets(db, eventId, { afterCode, limit }) {
-  return db.all(
-    `SELECT t.code, t.id AS ticket_id, t.status, t.checked_in_at, t.holder_name, t.ticket_type, s.door_label
-     FROM tickets t LEFT JOIN sessions s ON s.id = t.checked_in_session_id
-     WHERE t.event_id = ? AND t.code > ? ORDER BY t.code LIMIT ?`,
-    ...[eventId, afterCode, limit],
+export async function listTickets(db, eventId, { afterCode, limit }) {
+  return toTickets(await db.all(PAGE_BY_CODE, eventId, afterCode, limit));
+}
+
+/**
+ * The tickets whose last change lies between two versions, in the order of those changes.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {{after: number, upTo: number, limit: number}} page
+ */
+export async function listChangedTickets(db, eventId, { after, upTo, limit }) {
+  return toTickets(await db.all(PAGE_BY_VERSION, eventId, after, upTo, limit));
+}
+
+/**
+ * Which of some codes are tickets of an organization's other events.
+ * @param {Queries} db
+ * @param {{orgId: string, eventId: string}} event
+ * @param {string[]} codes
+ * @returns {Promise<string[]>}
+ */
+export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
+  const slices = await inSlices(codes, (slice) =>
+    db.all(
+      `SELECT code FROM tickets WHERE code IN (${marks(slice.length)})
+       AND event_id IN (SELECT id FROM events WHERE org_id = ? AND id <> ?)`,
+      ...[...slice, orgId, eventId],
+    ),
+  );
+  return slices.flat().map(({ code }) => code);
+}
+
+/**
+ * Stores the versions that tickets took when their admissions changed.
+ * @param {Queries} tx
+ * @param {Pick<Ticket, 'id' | 'version'>[]} tickets
+ * @param {number} now
+ */
+export async function setTicketVersions(tx, tickets, now) {
+  await inSlices(tickets, (slice) =>
+    tx.run(
+      `UPDATE tickets SET version = taken.column2, updated_at = ?
+       FROM (VALUES ${slice.map(() => '(?, CAST(? AS BIGINT))').join(', ')}) AS taken
+       WHERE tickets.id = taken.column1`,
+      ...[now, ...slice.flatMap(({ id, version }) => [id, version])],
+    ),
+  );
+}
+
+/**
+ * @param {Queries} tx
+ * @param {Pick<Ticket, 'id' | 'status' | 'version'>} ticket
+ * @param {number} now
+ */
+export async function updateTicketStatus(tx, { id, status, version }, now) {
+  await tx.run(
+    'UPDATE tickets SET status = ?, version = ?, updated_at = ? WHERE id = ?',
+    ...[status, version, now, id],
   );
 }
 
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<{tickets: number, checkedIn: number}>}
+ * @returns {Promise<{tickets: number, valid: number}>}
  */
 export function countTickets(db, eventId) {
   return db.get(
-    'SELECT COUNT(*) AS tickets, COUNT(checked_in_at) AS checked_in FROM tickets WHERE event_id = ?',
+    `SELECT COUNT(*) AS tickets, COUNT(CASE WHEN status = 'valid' THEN 1 END) AS valid
+     FROM tickets WHERE event_id = ?`,
     eventId,
   );
 }

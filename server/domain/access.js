@@ -1,47 +1,59 @@
-import { hash, randomBytes } from 'node:crypto';
-import { TOKEN_LIFETIME } from '../../rules/limits.js';
+import { LIST_LEAD_TIME } from '../../rules/limits.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { findDoor } from '../db/assignments.js';
-import { addToken, findTokenOwner } from '../db/tokens.js';
+import { findAccess, listAccess } from '../db/access.js';
+import { plainText } from './plainText.js';
+import { Refusal } from './refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
-/** @typedef {import('../db/assignments.js').Door} Door */
+/** @typedef {import('../db/access.js').Access} Access */
+/** @typedef {Pick<Access, 'orgActive' | 'revokedAt' | 'opensAt' | 'closesAt'>} Standing */
 
-export const SIGN_IN_AGAIN = 'You are signed out. Sign in again.';
+export const noAccess = () =>
+  new Refusal('forbidden', 'You have no access to this session.', { code: 'no_access' });
 
-/** @param {string} token */
-export const hashToken = (token) => hash('sha256', token, 'base64url');
+/** @param {Pick<Access, 'orgActive' | 'revokedAt'>} access */
+const isAssigned = ({ orgActive, revokedAt }) => orgActive === 1 && revokedAt === null;
 
 /**
- * @param {import('../db/connection.js').Database} db
- * @param {{id: string, passwordHash?: string}} user
+ * @param {Standing} access
  * @param {number} now
- * @returns {Promise<string | null>} Null if the user, or that password, has gone meanwhile.
  */
-export async function issueToken(db, { id, passwordHash }, now) {
-  const token = randomBytes(32).toString('base64url');
-  const expiresAt = now + TOKEN_LIFETIME;
-  const record = { hash: hashToken(token), userId: id, expiresAt, passwordHash };
-  return (await addToken(db, record, now)) ? token : null;
+export function mayScan(access, now) {
+  return isAssigned(access) && sessionStatus(access.opensAt, access.closesAt, now) === 'open';
 }
 
 /**
- * @param {Door} door
+ * A phone may hold the list before its door opens, so that it can start with no network.
+ * @param {Standing} access
  * @param {number} now
  */
-export function canScan({ orgActive, revokedAt, opensAt, closesAt }, now) {
-  return orgActive === 1 && revokedAt === null && sessionStatus(opensAt, closesAt, now) === 'open';
+export function mayFetchList(access, now) {
+  const { opensAt, closesAt } = access;
+  return isAssigned(access) && sessionStatus(opensAt - LIST_LEAD_TIME, closesAt, now) === 'open';
 }
 
 /**
  * @param {Queries} db
- * @param {string} tokenHash
+ * @param {string} userId
+ * @param {string} sessionId
+ * @returns {Promise<Access>} It throws unless the user holds the assignment now.
+ */
+export async function requireAssignment(db, userId, sessionId) {
+  const access = await findAccess(db, userId, plainText(sessionId));
+  if (!access || !isAssigned(access)) throw noAccess();
+  return access;
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} userId
  * @param {string} sessionId
  * @param {number} now
- * @returns {Promise<Door | null>} The door, if the holder of the token may scan there now.
  */
-export async function findOpenDoor(db, tokenHash, sessionId, now) {
-  const owner = await findTokenOwner(db, tokenHash, now);
-  const door = owner && (await findDoor(db, owner.userId, sessionId));
-  return door && canScan(door, now) ? door : null;
+export async function requireListAccess(db, userId, sessionId, now) {
+  const access = await requireAssignment(db, userId, sessionId);
+  if (mayFetchList(access, now)) return access;
+  throw new Refusal('forbidden', 'This session is not open.', { code: 'door_closed' });
 }
+
+export const assignmentsOf = listAccess;

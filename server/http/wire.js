@@ -1,66 +1,97 @@
-/** Turns stored records into the shapes of rules/api.js. */
+/** Turns stored records into the shapes of rules/api.js. A field that is undefined is left out. */
 
 import { sessionStatus } from '../../rules/sessionStatus.js';
+import { admissionAt } from '../domain/tickets.js';
+import { isoTime } from '../domain/instants.js';
 
-/** @typedef {import('../db/tickets.js').Ticket} Ticket */
-
-/** @param {number} time Epoch milliseconds. */
-export const isoTime = (time) => new Date(time).toISOString();
+export { isoTime };
 
 /** @param {number | null} time */
-export const isoTimeOrNull = (time) => (time === null ? null : isoTime(time));
+export const optionalTime = (time) => (time === null ? undefined : isoTime(time));
 
 /**
  * @param {import('../db/users.js').User} user
  * @returns {import('../../rules/api.js').StaffUser}
  */
-export function toStaffUser({ id, email, displayName, orgId, orgActive }) {
-  return { id, email, displayName, orgId, orgActive: orgActive === 1 };
+export function toStaffUser({ id, email, displayName, orgId, orgActive, invited }) {
+  return {
+    id,
+    email,
+    displayName,
+    orgId,
+    orgActive: orgActive === 1,
+    ...(invited && { invited: true }),
+  };
 }
 
 /**
- * @param {Awaited<ReturnType<typeof import('../db/assignments.js').listAssignmentsOf>>[number]} row
+ * @param {import('../db/access.js').Access} access
  * @param {number} now
  * @returns {import('../../rules/api.js').Assignment}
  */
-export function toAssignment(row, now) {
+export function toAssignment(access, now) {
   return {
-    id: row.id,
-    isLead: row.isLead === 1,
+    id: access.id,
+    isLead: access.isLead === 1,
     session: {
-      id: row.sessionId,
-      eventId: row.eventId,
-      doorLabel: row.doorLabel,
-      opensAt: isoTime(row.opensAt),
-      closesAt: isoTime(row.closesAt),
-      status: sessionStatus(row.opensAt, row.closesAt, now),
+      id: access.sessionId,
+      eventId: access.eventId,
+      doorLabel: access.doorLabel,
+      opensAt: isoTime(access.opensAt),
+      closesAt: isoTime(access.closesAt),
+      status: sessionStatus(access.opensAt, access.closesAt, now),
+      admits: access.admits.length > 0 ? access.admits : undefined,
+      checkpoint: access.checkpoint || undefined,
     },
     event: {
-      id: row.eventId,
-      orgId: row.orgId,
-      name: row.name,
-      venueLabel: row.venueLabel,
-      startsAt: isoTime(row.startsAt),
-      endsAt: isoTime(row.endsAt),
-      timezone: row.timezone,
+      id: access.eventId,
+      orgId: access.orgId,
+      name: access.name,
+      venueLabel: access.venueLabel,
+      startsAt: isoTime(access.startsAt),
+      endsAt: isoTime(access.endsAt),
+      timezone: access.timezone,
+      barcode: access.barcode ?? undefined,
     },
   };
 }
 
 /**
- * @param {Ticket} ticket
- * @returns {import('../../rules/api.js').TicketDetails}
+ * @param {import('../db/tickets.js').Ticket} ticket
+ * @returns {import('../../rules/api.js').ListedTicket}
  */
-export function toTicketDetails({ id, holderName, ticketType, status, checkedInAt }) {
-  return { id, holderName, ticketType, status, checkedInAt: isoTimeOrNull(checkedInAt) };
+export function toListedTicket(ticket) {
+  const main = admissionAt(ticket, '');
+  const named = ticket.admissions.filter((admission) => admission !== main);
+  return {
+    code: ticket.code,
+    ticketId: ticket.id,
+    version: ticket.version,
+    status: ticket.status,
+    holderName: ticket.holderName,
+    ticketType: ticket.ticketType,
+    checkedInAt: main ? isoTime(main.checkedInAt) : null,
+    doorLabel: main?.doorLabel ?? null,
+    scanId: main?.scanId ?? undefined,
+    entries: named.length > 0 ? named.map(toEntry) : undefined,
+    note: ticket.note || undefined,
+    validFrom: optionalTime(ticket.validFrom),
+    validUntil: optionalTime(ticket.validUntil),
+  };
 }
 
 /**
- * @param {import('../domain/checkIn.js').Recorded} recorded
- * @returns {import('../../rules/api.js').FirstScan | undefined} Only for a duplicate.
+ * @param {import('../db/tickets.js').StandingAdmission} admission
+ * @returns {import('../../rules/api.js').Entry}
  */
-export function toFirstScan({ scan, ticket }) {
-  if (scan.serverOutcome !== 'duplicate' || !ticket || ticket.checkedInAt === null) return;
-  const { checkedInScanId, checkedInAt, doorLabel } = ticket;
-  return { scanId: checkedInScanId, scannedAt: isoTime(checkedInAt), doorLabel };
+function toEntry({ checkpoint, checkedInAt, doorLabel, scanId }) {
+  return { checkpoint, checkedInAt: isoTime(checkedInAt), doorLabel, scanId: scanId ?? undefined };
+}
+
+/**
+ * @param {import('../db/admissions.js').Checkin} checkin
+ * @returns {import('../../rules/api.js').CheckinEvent}
+ */
+export function toCheckinEvent({ checkpoint, checkedInAt, ...checkin }) {
+  return { ...checkin, checkedInAt: isoTime(checkedInAt), ...(checkpoint && { checkpoint }) };
 }

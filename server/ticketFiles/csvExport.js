@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { plainLines } from '../domain/plainText.js';
 import { looksDestroyed } from './codes.js';
 import { wordKey } from './wording.js';
 
@@ -9,6 +10,10 @@ export const TICKET_COLUMNS = [
   'status',
   'checkedInAt',
   'doorLabel',
+  'note',
+  'validFrom',
+  'validUntil',
+  'checkpoints',
 ];
 export const SCAN_COLUMNS = [
   'scanId',
@@ -20,6 +25,14 @@ export const SCAN_COLUMNS = [
   'outcome',
   'serverOutcome',
   'mode',
+  'verdict',
+  'reason',
+  'conflict',
+  'source',
+  'checkpoint',
+  'deliveredBy',
+  'undoneAt',
+  'undoneBy',
 ];
 
 /** Without it, Excel reads UTF-8 in the local code page. */
@@ -43,7 +56,7 @@ function needsGuard(text) {
 
 /**
  * Only in this command's own export is a leading apostrophe a guard, and not part of the text.
- * No ticketing platform has its last column.
+ * No ticketing platform has a `doorLabel` column.
  * @param {string[]} headers
  */
 export const isTicketExport = (headers) =>
@@ -57,15 +70,16 @@ export function unguard(text) {
   return text.startsWith("'") && needsGuard(text.slice(1)) ? text.slice(1) : undefined;
 }
 
-/** @param {string | number | null} value A number is a time, in epoch milliseconds. */
+/** @param {unknown} value */
 function toCell(value) {
-  if (typeof value === 'number') return new Date(value).toISOString();
-  return value && needsGuard(value) ? `'${value}` : (value ?? '');
+  if (!value) return '';
+  const text = plainLines(String(value));
+  return needsGuard(text) ? `'${text}` : text;
 }
 
 /**
  * @param {string[]} columns
- * @param {AsyncIterable<Record<string, string | number | null>[]>} pages
+ * @param {AsyncIterable<Record<string, unknown>[]>} pages
  */
 export async function* csvChunks(columns, pages) {
   yield BYTE_ORDER_MARK + columns.join(',') + NEWLINE;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { assign, revoke } from '../../server/db/assignments.js';
-import { setOrgActive } from '../../server/db/orgs.js';
+import { assign, revoke } from '../../server/domain/assignments.js';
+import { setOrgActive } from '../../server/domain/orgs.js';
 import { ADA, BOB, CY, HOUR, iso, manyTickets, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();

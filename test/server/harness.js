@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { after } from 'node:test';
 import { io } from 'socket.io-client';
 import { buildApp } from '../../server/http/app.js';
-import { openDatabase } from '../../server/db/open.js';
 import * as support from '../support/server.js';
 
 export const MINUTE = 60_000;
@@ -54,6 +53,8 @@ export function client(url, { token, sessionId, now = Date.now } = {}) {
     /** Takes a scan, or the text to make one of. */
     validate: (item) => call('POST', '/scans/validate', item.scanId ? item : scan(item)),
     batch: (...scans) => call('POST', '/scans/batch', { scans }),
+    undo: ({ scanId }) => call('POST', `/scans/${encodeURIComponent(scanId)}/undo`, {}),
+    conflicts: () => call('GET', `/sessions/${sessionId}/conflicts`),
   };
 }
 
@@ -91,7 +92,7 @@ export async function connectSocket(t, url, token, options) {
 /** The server in this process, on loopback and on a clock that the test moves. */
 export async function startApp(options) {
   const dir = support.makeTempDir();
-  const db = await openDatabase(dir);
+  const db = await support.openTestDatabase(dir);
   const clock = { time: Date.parse('2031-05-17T18:00:00Z') };
   const now = () => clock.time;
   const app = buildApp({ db, now, ...options });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { revoke } from '../../server/db/assignments.js';
-import { setTicketStatus } from '../../server/db/tickets.js';
+import { revoke } from '../../server/domain/assignments.js';
+import { setTicketStatus } from '../../server/domain/tickets.js';
 import { ADA, BOB, HOUR, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();

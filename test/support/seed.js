@@ -1,13 +1,13 @@
 /** Records for tests, and ways to read them back. */
 import { randomUUID } from 'node:crypto';
-import { issueToken } from '../../server/domain/access.js';
-import { assign } from '../../server/db/assignments.js';
-import { addEvent } from '../../server/db/events.js';
-import { addOrg, setOrgActive } from '../../server/db/orgs.js';
-import { addSession } from '../../server/db/sessions.js';
-import { addTicket } from '../../server/db/tickets.js';
-import { addUser } from '../../server/db/users.js';
+import { assign } from '../../server/domain/assignments.js';
+import { addEvent } from '../../server/domain/events.js';
+import { addOrg, setOrgActive } from '../../server/domain/orgs.js';
 import { hashPassword } from '../../server/domain/passwords.js';
+import { addSession } from '../../server/domain/sessions.js';
+import { addStaff } from '../../server/domain/staff.js';
+import { addTickets } from '../../server/domain/tickets.js';
+import { issueToken } from '../../server/domain/tokens.js';
 
 export const PASSWORD = 'open the doors';
 
@@ -15,6 +15,7 @@ const HOUR = 60 * 60 * 1000;
 const CHEAP_SCRYPT = { N: 2, r: 1, p: 1 };
 
 /** @typedef {import('../../server/db/connection.js').Database} Database */
+/** @typedef {{admits?: string[], checkpoint?: string, opensAt?: number, closesAt?: number}} DoorRules */
 
 /**
  * Adds a user whose password is PASSWORD, assigned to the given sessions.
@@ -26,7 +27,7 @@ export async function seedStaff(db, staff) {
   const { orgId, name = 'Sam Scanner', sessionIds = [], isLead, now = Date.now() } = staff;
   const email = `staff-${randomUUID().slice(0, 8)}@example.com`;
   const passwordHash = await hashPassword(PASSWORD, CHEAP_SCRYPT);
-  const id = await addUser(db, { orgId, email, displayName: name, passwordHash });
+  const id = await addStaff(db, { orgId, email, displayName: name, passwordHash });
   await Promise.all(
     sessionIds.map((sessionId) => assign(db, { userId: id, sessionId, isLead }, now)),
   );
@@ -34,50 +35,75 @@ export async function seedStaff(db, staff) {
 }
 
 /**
+ * @param {Database} db
+ * @param {string} eventId
+ * @param {import('../../server/domain/tickets.js').NewTicket[]} tickets Each is `{code, holderName?,
+ *   ticketType?, status?, note?, validFrom?, validUntil?, checkedInAt?}`, with times in epoch
+ *   milliseconds.
+ */
+export const seedTickets = (db, eventId, tickets, now = Date.now()) =>
+  addTickets(db, eventId, tickets, now);
+
+/**
  * Adds an organization and an event with two doors, open from two hours ago until twelve hours on.
  * `scanner` and `lead` are assigned to both; `inactive` belongs to another, inactive, organizer.
  * @param {Database} db
  * @param {object} [options]
- * @param {import('../../server/db/tickets.js').NewTicket[]} [options.tickets] Each is
- *   `{code, holderName?, ticketType?, status?, checkedInAt?}`, with the time in epoch milliseconds.
+ * @param {Parameters<typeof seedTickets>[2]} [options.tickets]
  * @param {string} [options.name]
  * @param {string | null} [options.venueLabel]
  * @param {string} [options.timezone]
+ * @param {string} [options.barcode]
+ * @param {{main?: DoorRules, side?: DoorRules}} [options.doors]
+ * @param {string} [options.orgId] An organization that is already there.
  * @param {number} [options.now]
  * @param {number} [options.opensAt]
  * @param {number} [options.closesAt]
- * @returns `{orgId, eventId, name, mainDoor, sideDoor, scanner, lead, inactive, password}`. A door is
- *   its session id, and each of the staff is `{id, email, displayName}`.
+ * @returns `{orgId, eventId, name, mainDoor, sideDoor, scanner, lead, inactive, password, opensAt,
+ *   closesAt}`. A door is its session id, and each of the staff is `{id, email, displayName}`.
  */
 export async function seedEvent(db, options = {}) {
-  const {
-    tickets = [],
-    name = 'Spring Gala',
-    venueLabel = 'Town Hall',
-    timezone = 'UTC',
-  } = options;
+  const { tickets = [], doors, barcode } = options;
+  const { name = 'Spring Gala', venueLabel = 'Town Hall', timezone = 'UTC' } = options;
   const { now = Date.now(), opensAt = now - 2 * HOUR, closesAt = now + 12 * HOUR } = options;
 
-  const records = await db.transaction(async (tx) => {
-    const orgId = await addOrg(tx, `Organizer ${randomUUID().slice(0, 8)}`);
-    const inactiveOrgId = await addOrg(tx, `Lapsed ${randomUUID().slice(0, 8)}`);
-    await setOrgActive(tx, inactiveOrgId, false);
-    const times = { startsAt: opensAt, endsAt: closesAt };
-    const eventId = await addEvent(tx, { orgId, name, venueLabel, timezone, ...times });
-    const mainDoor = await addSession(tx, { eventId, doorLabel: 'Main door', opensAt, closesAt });
-    const sideDoor = await addSession(tx, { eventId, doorLabel: 'Side door', opensAt, closesAt });
-    for (const ticket of tickets) await addTicket(tx, eventId, ticket, now);
-    return { orgId, inactiveOrgId, eventId, mainDoor, sideDoor };
-  });
+  const [orgId, inactiveOrgId] = await Promise.all([
+    options.orgId ?? addOrg(db, `Organizer ${randomUUID().slice(0, 8)}`),
+    addOrg(db, `Lapsed ${randomUUID().slice(0, 8)}`),
+  ]);
+  const times = { startsAt: opensAt, endsAt: closesAt };
+  const [eventId] = await Promise.all([
+    addEvent(db, { orgId, name, venueLabel, timezone, barcode, ...times }),
+    setOrgActive(db, inactiveOrgId, false),
+  ]);
+  const [mainDoor, sideDoor] = await Promise.all([
+    addSession(db, { eventId, doorLabel: 'Main door', opensAt, closesAt, ...doors?.main }),
+    addSession(db, { eventId, doorLabel: 'Side door', opensAt, closesAt, ...doors?.side }),
+    seedTickets(db, eventId, tickets, now),
+  ]);
 
-  const { inactiveOrgId, ...ids } = records;
-  const atBothDoors = { orgId: ids.orgId, sessionIds: [ids.mainDoor, ids.sideDoor], now };
+  const atBothDoors = { orgId, sessionIds: [mainDoor, sideDoor], now };
   const [scanner, lead, inactive] = await Promise.all([
     seedStaff(db, atBothDoors),
     seedStaff(db, { ...atBothDoors, name: 'Lee Lead', isLead: true }),
     seedStaff(db, { orgId: inactiveOrgId, name: 'Ina Inactive' }),
   ]);
-  return { ...ids, name, scanner, lead, inactive, password: PASSWORD };
+  const staff = { scanner, lead, inactive, password: PASSWORD };
+  return { orgId, eventId, name, mainDoor, sideDoor, opensAt, closesAt, ...staff };
+}
+
+/**
+ * Adds a further door to a seeded event, with the same hours and staff as the others.
+ * @param {Database} db
+ * @param {Awaited<ReturnType<typeof seedEvent>>} event
+ * @param {DoorRules & {doorLabel: string}} rules
+ * @returns {Promise<string>} Its session id.
+ */
+export async function seedDoor(db, { eventId, opensAt, closesAt, scanner, lead }, rules) {
+  const sessionId = await addSession(db, { eventId, opensAt, closesAt, ...rules });
+  await assign(db, { userId: scanner.id, sessionId }, opensAt);
+  await assign(db, { userId: lead.id, sessionId, isLead: true }, opensAt);
+  return sessionId;
 }
 
 /**
@@ -85,27 +111,56 @@ export async function seedEvent(db, options = {}) {
  * @param {Database} db
  * @param {{id: string}} user
  */
-export const mintToken = (db, user, now = Date.now()) => issueToken(db, user, now);
-
-/**
- * A ticket's row, in camelCase with times in epoch milliseconds, or null.
- * @param {Database} db
- */
-export const readTicket = (db, eventId, code) =>
-  db.get('SELECT * FROM tickets WHERE event_id = ? AND code = ?', eventId, code);
+export const mintToken = (db, user, now = Date.now()) =>
+  db.transaction((tx) => issueToken(tx, user.id, now));
 
 /** @param {Database} db */
-export const readTickets = (db, eventId) =>
-  db.all('SELECT * FROM tickets WHERE event_id = ? ORDER BY code', eventId);
+async function selectTickets(db, condition, ...values) {
+  const [tickets, standing] = await Promise.all([
+    db.all(`SELECT * FROM tickets t WHERE ${condition} ORDER BY code`, ...values),
+    db.all(
+      `SELECT a.* FROM tickets t JOIN admissions a ON a.ticket_id = t.id AND a.undone_at IS NULL
+       WHERE ${condition} ORDER BY a.version`,
+      ...values,
+    ),
+  ]);
+  const byTicket = new Map(tickets.map(({ id }) => [id, []]));
+  for (const admission of standing) byTicket.get(admission.ticketId)?.push(admission);
+  return tickets.map((ticket) => {
+    const admissions = byTicket.get(ticket.id);
+    const main = admissions.find(({ checkpoint }) => checkpoint === '');
+    return {
+      ...ticket,
+      admissions,
+      checkedInAt: main?.checkedInAt ?? null,
+      checkedInSessionId: main?.sessionId ?? null,
+      checkedInScanId: main?.scanId ?? null,
+    };
+  });
+}
 
 /**
- * An event's scans, in the order in which they reached the server.
+ * A ticket's row, in camelCase with times in epoch milliseconds, or null. It has its standing
+ * `admissions`, and the one at the main checkpoint as `checkedInAt`, `…SessionId` and `…ScanId`.
  * @param {Database} db
- * @returns {Promise<import('../../server/db/scans.js').Scan[]>}
+ */
+export const readTicket = async (db, eventId, code) =>
+  (await selectTickets(db, 't.event_id = ? AND t.code = ?', eventId, code))[0] ?? null;
+
+/** @param {Database} db */
+export const readTickets = (db, eventId) => selectTickets(db, 't.event_id = ?', eventId);
+
+/**
+ * An event's scans, in the order of their last changes. `checkedIn` is 1 for one whose admission
+ * stands.
+ * @param {Database} db
+ * @returns {Promise<(import('../../server/db/scans.js').Scan & {checkedIn: number})[]>}
  */
 export const readScans = (db, eventId) =>
   db.all(
-    `SELECT scans.* FROM scans JOIN sessions ON sessions.id = scans.session_id
-     WHERE sessions.event_id = ? ORDER BY scans.rowid`,
+    `SELECT s.*, CASE WHEN a.scan_id = s.id THEN 1 ELSE 0 END AS checked_in FROM scans s
+     LEFT JOIN admissions a
+       ON a.ticket_id = s.ticket_id AND a.checkpoint = s.checkpoint AND a.undone_at IS NULL
+     WHERE s.event_id = ? ORDER BY s.version`,
     eventId,
   );

@@ -4,7 +4,7 @@ import { buildApp } from '../../server/http/app.js';
 import { assign, revoke } from '../../server/db/assignments.js';
 import { openDatabase } from '../../server/db/open.js';
 import { setSessionTimes } from '../../server/db/sessions.js';
-import { addTicket, setTicketStatus } from '../../server/db/tickets.js';
+import { addTickets, setTicketStatus } from '../../server/domain/tickets.js';
 import { createPhone } from './phone.js';
 import { makeTempDir, readScans, readTicket, readTickets, removeDir, seedEvent } from './server.js';
 import { createVirtualTime } from './virtualTime.js';
@@ -51,7 +51,7 @@ export async function openVenue({ tickets = guests(10), ...options } = {}) {
     ticket: (code) => readTicket(db, eventId, code),
     tickets: () => readTickets(db, eventId),
     scans: () => readScans(db, eventId),
-    sell: (ticket) => addTicket(db, eventId, ticket, time.now()),
+    sell: (ticket) => addTickets(db, eventId, [ticket], time.now()),
     setStatus: (code, status) => setTicketStatus(db, { eventId, code, status }, time.now()),
     assign: (user, sessionId) => assign(db, { userId: user.id, sessionId }, time.now()),
     revoke: (user, sessionId) => revoke(db, { userId: user.id, sessionId }, time.now()),

@@ -1,28 +1,29 @@
-import { BATCH_SIZE } from '../../../rules/limits.js';
-import { OUTCOMES } from '../../../rules/verdict.js';
+import { TICKET_STATUSES } from '../../../rules/verdict.js';
 import { PASSWORD_MAX_LENGTH } from '../../domain/passwords.js';
 
 /** @param {number} maxLength */
-const text = (maxLength) => ({ type: 'string', minLength: 1, maxLength });
+export const text = (maxLength) => ({ type: 'string', minLength: 1, maxLength });
 
 /**
  * @param {Record<string, object>} required
  * @param {Record<string, object>} [optional]
  */
-const object = (required, optional) => ({
+export const object = (required, optional) => ({
   type: 'object',
   required: Object.keys(required),
   properties: { ...required, ...optional },
 });
 
-const SCAN_FIELDS = {
-  scanId: text(128),
-  sessionId: text(128),
-  // Any text at all: one that is no ticket code gets a verdict, not an error.
-  rawCode: { type: 'string' },
-  deviceId: text(200),
-  scannedAt: { type: 'string', maxLength: 64, format: 'iso-8601' },
-};
+/** @param {object} items */
+export const listOf = (items) => ({ type: 'array', items });
+
+/** @param {readonly string[]} words */
+export const oneOf = (words) => ({ type: 'string', enum: words });
+
+export const STRING = { type: 'string' };
+export const STRING_OR_NULL = { type: 'string', nullable: true };
+export const TIME = { type: 'string', format: 'date-time' };
+export const TIME_OR_NULL = { ...TIME, nullable: true };
 
 export const FORMATS = {
   'iso-8601': (/** @type {string} */ time) =>
@@ -31,8 +32,26 @@ export const FORMATS = {
 
 export const LOGIN = object({ email: text(320), password: text(PASSWORD_MAX_LENGTH) });
 export const SESSION_PARAMS = object({ id: text(128) });
-export const SCAN = object(SCAN_FIELDS);
 
-/** The items are checked one by one, so that a bad one cannot fail the rest. */
-export const BATCH = object({ scans: { type: 'array', maxItems: BATCH_SIZE } });
-export const BATCH_ITEM = object(SCAN_FIELDS, { outcome: { enum: OUTCOMES } });
+export const TICKET_FIELDS = {
+  status: oneOf(TICKET_STATUSES),
+  holderName: STRING,
+  ticketType: STRING,
+  checkedInAt: TIME_OR_NULL,
+};
+export const OPTIONAL_TICKET_FIELDS = { note: STRING, validFrom: TIME, validUntil: TIME };
+
+const ENTRY = object(
+  { checkpoint: STRING, checkedInAt: TIME, doorLabel: STRING_OR_NULL },
+  { scanId: STRING },
+);
+export const LISTED_TICKET = object(
+  {
+    code: STRING,
+    ticketId: STRING,
+    version: { type: 'integer' },
+    ...TICKET_FIELDS,
+    doorLabel: STRING_OR_NULL,
+  },
+  { scanId: STRING, entries: listOf(ENTRY), ...OPTIONAL_TICKET_FIELDS },
+);

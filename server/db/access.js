@@ -1,0 +1,92 @@
+/** @typedef {import('./queries.js').Queries} Queries */
+
+/**
+ * A session with its event: all that a verdict there depends on, apart from the ticket.
+ * @typedef {object} SessionRules
+ * @property {string} sessionId
+ * @property {string} doorLabel
+ * @property {number} opensAt
+ * @property {number} closesAt
+ * @property {string[]} admits
+ * @property {string} checkpoint
+ * @property {string} eventId
+ * @property {string} orgId
+ * @property {number} orgActive
+ * @property {string} name
+ * @property {string | null} venueLabel
+ * @property {number} startsAt
+ * @property {number} endsAt
+ * @property {string} timezone
+ * @property {string | null} barcode
+ */
+
+/**
+ * What decides whether a user may scan at a session. `id` is the assignment's.
+ * @typedef {SessionRules & {id: string, userId: string, isLead: number, revokedAt: number | null}} Access
+ */
+
+const SESSION_COLUMNS = `s.id AS session_id, s.door_label, s.opens_at, s.closes_at, s.admits,
+  s.checkpoint, s.event_id, e.org_id, o.active AS org_active, e.name, e.venue_label, e.starts_at,
+  e.ends_at, e.timezone, e.barcode`;
+const SESSIONS = 'sessions s JOIN events e ON e.id = s.event_id JOIN orgs o ON o.id = e.org_id';
+
+const ACCESS = `
+  SELECT a.id, a.user_id, a.is_lead, a.revoked_at, ${SESSION_COLUMNS}
+  FROM ${SESSIONS}
+  JOIN assignments a ON a.session_id = s.id
+  JOIN users u ON u.id = a.user_id AND u.org_id = e.org_id
+  WHERE a.user_id = ?`;
+const ACCESS_TO_SESSION = `${ACCESS} AND a.session_id = ?`;
+const STANDING_ACCESS = `${ACCESS} AND a.revoked_at IS NULL
+  ORDER BY s.opens_at, e.name, s.door_label, s.id`;
+
+/** @param {any} row */
+const withAdmits = (row) => row && Object.assign(row, { admits: JSON.parse(row.admits) });
+
+/**
+ * @param {Queries} db
+ * @param {string} userId
+ * @param {string} sessionId
+ * @returns {Promise<Access | null>} Null unless the user holds or held this assignment.
+ */
+export async function findAccess(db, userId, sessionId) {
+  return withAdmits(await db.get(ACCESS_TO_SESSION, userId, sessionId));
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} userId
+ * @returns {Promise<Access[]>} Of the assignments that are not revoked.
+ */
+export async function listAccess(db, userId) {
+  return (await db.all(STANDING_ACCESS, userId)).map(withAdmits);
+}
+
+/**
+ * A session as it is for a user whose account is gone.
+ * @param {Queries} db
+ * @param {string} userId
+ * @param {string} sessionId
+ * @returns {Promise<SessionRules | null>} Null if there is such a user, or no such session.
+ */
+export async function findSessionOfDeleted(db, userId, sessionId) {
+  return withAdmits(
+    await db.get(
+      `SELECT ${SESSION_COLUMNS} FROM ${SESSIONS}
+       WHERE s.id = ? AND NOT EXISTS (SELECT 1 FROM users WHERE id = ?)`,
+      ...[sessionId, userId],
+    ),
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} assignmentId
+ * @returns {Promise<{revokedAt: number, restoredAt: number}[]>}
+ */
+export function listPastRevocations(db, assignmentId) {
+  return db.all(
+    'SELECT revoked_at, restored_at FROM past_revocations WHERE assignment_id = ?',
+    assignmentId,
+  );
+}

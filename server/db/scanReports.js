@@ -1,0 +1,77 @@
+/** Scans with the names that people read them by. */
+import { inSlices, marks } from './placeholders.js';
+
+/** @typedef {import('./queries.js').Queries} Queries */
+
+/**
+ * @typedef {import('./scans.js').Scan & {doorLabel: string, staff: string | null,
+ *   staffEmail: string | null, deliveredByName: string | null, undoneByName: string | null,
+ *   holderName: string | null, ticketType: string | null, note: string | null}} NamedScan
+ */
+
+const NAMED_SCANS = `
+  SELECT s.*, d.door_label, u.display_name AS staff, u.email AS staff_email,
+    deliverer.display_name AS delivered_by_name, undoer.display_name AS undone_by_name,
+    t.holder_name, t.ticket_type, t.note
+  FROM scans s
+  JOIN sessions d ON d.id = s.session_id
+  LEFT JOIN users u ON u.id = s.user_id
+  LEFT JOIN users deliverer ON deliverer.id = s.delivered_by
+  LEFT JOIN users undoer ON undoer.id = s.undone_by
+  LEFT JOIN tickets t ON t.id = s.ticket_id`;
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {{after: number, upTo: number, limit: number}} page
+ * @returns {Promise<NamedScan[]>} In the order of their last changes.
+ */
+export function listChangedScans(db, eventId, { after, upTo, limit }) {
+  return db.all(
+    `${NAMED_SCANS} WHERE s.event_id = ? AND s.version > ? AND s.version <= ?
+     ORDER BY s.version LIMIT ?`,
+    ...[eventId, after, upTo, limit],
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<string[]>} Oldest first.
+ */
+export async function listScanIds(db, eventId) {
+  const sql = 'SELECT id FROM scans WHERE event_id = ? ORDER BY scanned_at, version';
+  return (await db.all(sql, eventId)).map(({ id }) => id);
+}
+
+/**
+ * @param {Queries} db
+ * @param {string[]} ids
+ * @returns {Promise<NamedScan[]>} In the order of the ids.
+ */
+export async function findNamedScans(db, ids) {
+  const slices = await inSlices(ids, (slice) =>
+    db.all(`${NAMED_SCANS} WHERE s.id IN (${marks(slice.length)})`, ...slice),
+  );
+  const byId = new Map(slices.flat().map((scan) => [scan.id, scan]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/**
+ * The newest scans of one kind, where the door and the server did not simply agree. The last
+ * condition is that of their index.
+ * @param {Queries} db
+ * @param {import('./tallies.js').Tally} kind
+ * @param {number} limit
+ * @returns {Promise<NamedScan[]>}
+ */
+export function listDisputedScans(db, { sessionId, outcome, verdict, unconfirmed, undone }, limit) {
+  return db.all(
+    `${NAMED_SCANS} WHERE s.id IN (
+       SELECT id FROM scans
+       WHERE session_id = ? AND outcome = ? AND verdict = ? AND unconfirmed = ?
+         AND undone_at IS ${undone ? 'NOT NULL' : 'NULL'} AND (outcome <> verdict OR unconfirmed = 1)
+       ORDER BY scanned_at DESC LIMIT ?)`,
+    ...[sessionId, outcome, verdict, unconfirmed, limit],
+  );
+}

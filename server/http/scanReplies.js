@@ -1,0 +1,109 @@
+/** What a door is told of a scan. */
+
+import { conflictOfStored } from '../domain/counts.js';
+import { admissionAt } from '../domain/tickets.js';
+import { isoTime, isoTimeOrNull } from '../domain/instants.js';
+import { optionalTime, toListedTicket } from './wire.js';
+
+/** @typedef {import('../domain/liveScans.js').Answered} Answered */
+/** @typedef {Pick<Answered, 'scan' | 'ticket'>} ScannedTicket */
+
+/**
+ * Without access to the list, a caller gets only a name that the server has already given them.
+ * Otherwise they could upload codes with earlier times to learn whose they are.
+ * @param {Answered} answered
+ * @returns {import('../../rules/api.js').TicketDetails | undefined}
+ */
+function toTicketDetails({ scan, ticket, mayList }) {
+  if (!ticket || !(mayList || scan.isLive)) return;
+  return {
+    id: ticket.id,
+    holderName: ticket.holderName,
+    ticketType: ticket.ticketType,
+    status: ticket.status,
+    checkedInAt: isoTimeOrNull(admissionAt(ticket, scan.checkpoint)?.checkedInAt ?? null),
+    note: ticket.note || undefined,
+    validFrom: optionalTime(ticket.validFrom),
+    validUntil: optionalTime(ticket.validUntil),
+  };
+}
+
+/**
+ * @param {ScannedTicket} scanned
+ * @returns {import('../../rules/api.js').FirstScan | undefined} Only for a duplicate.
+ */
+function toFirstScan({ scan, ticket }) {
+  const isDuplicate = scan.serverOutcome === 'duplicate' || scan.verdict === 'duplicate';
+  const first = isDuplicate && ticket && admissionAt(ticket, scan.checkpoint);
+  if (!first) return;
+  return {
+    scanId: first.scanId,
+    scannedAt: isoTime(first.checkedInAt),
+    doorLabel: first.doorLabel,
+  };
+}
+
+/**
+ * @param {Answered} answered
+ * @returns {import('../../rules/api.js').Answer}
+ */
+export function toAnswer(answered) {
+  const { scan, ticket, mayList, cursor } = answered;
+  return {
+    reason: scan.reason ?? undefined,
+    ticket: toTicketDetails(answered),
+    firstScan: toFirstScan(answered),
+    listed: ticket && mayList ? toListedTicket(ticket) : undefined,
+    undoneAt: optionalTime(scan.undoneAt),
+    cursor,
+  };
+}
+
+/**
+ * @param {Answered} answered
+ * @returns {import('../../rules/api.js').ValidateReply}
+ */
+export function toValidateReply(answered) {
+  const { serverOutcome: outcome, verdict } = answered.scan;
+  const answer = toAnswer(answered);
+  return { outcome, ...answer, reason: outcome === verdict ? answer.reason : undefined };
+}
+
+/**
+ * @param {any} sentId
+ * @param {Answered | null} answered
+ * @returns {import('../../rules/api.js').BatchResult}
+ */
+export function toBatchResult(sentId, answered) {
+  // An object could be nested too deeply to write back.
+  const scanId = sentId === undefined || typeof sentId === 'object' ? null : sentId;
+  if (!answered) return { scanId, serverOutcome: 'unknown', refused: true };
+  const { scan } = answered;
+  const answer = toAnswer(answered);
+  return {
+    scanId,
+    serverOutcome: scan.serverOutcome,
+    verdict: scan.verdict ?? undefined,
+    ...answer,
+    ticket: conflictOfStored(scan) === 'turned_away' ? answer.ticket : undefined,
+  };
+}
+
+/**
+ * @param {Awaited<ReturnType<typeof import('../domain/conflicts.js').sessionConflicts>>[number]} found
+ * @returns {import('../../rules/api.js').SessionConflict}
+ */
+export function toSessionConflict({ scan, ticket, conflict }) {
+  return {
+    scanId: scan.id,
+    conflict,
+    scannedAt: isoTime(scan.scannedAt),
+    staff: scan.staff,
+    outcome: scan.outcome,
+    verdict: scan.verdict ?? scan.serverOutcome,
+    reason: scan.reason ?? undefined,
+    holderName: scan.holderName ?? '',
+    ticketType: scan.ticketType ?? '',
+    firstScan: toFirstScan({ scan, ticket }),
+  };
+}
