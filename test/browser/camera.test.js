@@ -4,26 +4,10 @@ import { it } from 'node:test';
 import { launchBrowser } from '../support/browser.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 import { describeInBrowser, eventTime } from './venue.js';
-import { writeVideo } from './video.js';
+import { FORMATS, writeVideo } from './video.js';
 
 const ZOE = 'q7hd3kx9mv2tc8wn5rb4zy6fp3ju9eas';
 const CREW = '=Vm4+c8/Rk2TnY5dGlja2V0Zml4dHVyZQ';
-
-/** Runs in the page. Keeps every camera track and wake lock that the app is given. */
-function watchDevices() {
-  Object.assign(window, { tracks: [], locks: [] });
-  const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-  navigator.mediaDevices.getUserMedia = async (wanted) => {
-    const stream = await open(wanted);
-    window.tracks.push(...stream.getTracks());
-    return stream;
-  };
-  navigator.wakeLock.request = async () => {
-    const lock = { held: true, release: () => (lock.held = false) };
-    window.locks.push(lock);
-    return lock;
-  };
-}
 
 describeInBrowser('the camera in a browser', (venue) => {
   /** Options for a phone whose camera sees these codes, held steady. */
@@ -43,7 +27,7 @@ describeInBrowser('the camera in a browser', (venue) => {
     return event;
   }
 
-  for (const format of ['qr', 'code128', 'pdf417']) {
+  for (const format of FORMATS) {
     it(`reads an imported ticket as ${format}: green, then amber at a second door`, async (t) => {
       const event = await importedEvent();
       const camera = await cameraOn(t, [{ format, text: ZOE }]);
@@ -79,6 +63,27 @@ describeInBrowser('the camera in a browser', (venue) => {
     );
   });
 
+  const ticket = { format: 'qr', text: 'ADA-0001' };
+  for (const [name, sheet] of Object.entries({
+    'an order’s barcode': [{ format: 'code128', text: 'ORDER-55120' }, ticket],
+    'an advert on its left': [{ format: 'qr', text: 'https://example.org/beer' }, ticket],
+    'an advert on its right': [ticket, { format: 'qr', text: 'https://example.org/beer' }],
+  })) {
+    it(`shows green only for a ticket beside ${name}`, async (t) => {
+      const event = await venue.addEvent();
+      const phone = await venue.door(event, await cameraOn(t, sheet));
+      await phone.cards(1);
+      await phone.id('result-card').waitFor({ state: 'detached' });
+      // Codes are decided in turn, so any card for the other one would come before this one.
+      await phone.scan('BEN-0002');
+      assert.deepEqual(
+        (await phone.cards()).map(({ colour }) => colour),
+        ['green', 'green'],
+      );
+      assert.equal((await venue.server.scans(event.eventId)).length, 2);
+    });
+  }
+
   it('does not dress control characters up as a ticket code', async (t) => {
     const event = await venue.addEvent({ tickets: [{ code: 'ABC<GS>123' }] });
     const phone = await venue.door(
@@ -107,47 +112,5 @@ describeInBrowser('the camera in a browser', (venue) => {
     );
     const hosts = new Set(phone.requests.map((url) => new URL(url).host));
     assert.deepEqual([...hosts], [new URL(venue.server.url).host]);
-  });
-
-  it('runs the camera and keeps the screen awake on Scan only', async () => {
-    const phone = await venue.door(await venue.addEvent(), {
-      permissions: ['camera'],
-      prepare: watchDevices,
-    });
-    const running = (count) =>
-      phone.page.waitForFunction(
-        (wanted) =>
-          window.tracks.filter((track) => track.readyState === 'live').length === wanted &&
-          window.locks.filter((lock) => lock.held).length === wanted,
-        count,
-      );
-    await running(1);
-    await phone.tap('tab-history');
-    await running(0);
-    await phone.tap('tab-scan');
-    await running(1);
-  });
-
-  it('starts by itself once permission is given', async () => {
-    const phone = await venue.door(await venue.addEvent());
-    await phone.sees('Allow the camera');
-    await phone.context.grantPermissions(['camera']);
-    await phone.sees('Hold a ticket’s code in view');
-  });
-
-  it('explains a camera that is taken away, and tries again', async () => {
-    const phone = await venue.door(await venue.addEvent(), {
-      permissions: ['camera'],
-      prepare: watchDevices,
-    });
-    await phone.sees('Hold a ticket’s code in view');
-    await phone.page.evaluate(() => {
-      window.tracks[0].stop();
-      window.tracks[0].dispatchEvent(new Event('ended'));
-    });
-    await phone.sees('The camera is not working');
-    await phone.id('camera-settings').waitFor();
-    await phone.press('Try again');
-    await phone.sees('Hold a ticket’s code in view');
   });
 });

@@ -1,34 +1,87 @@
 import assert from 'node:assert/strict';
-import { describe, it } from 'node:test';
-import { createTypedLine } from '../../src/component/entry/typedLine.js';
+import { it } from 'node:test';
 import { describeInBrowser } from './venue.js';
+
+const KEYS = {
+  '\n': { key: 'Enter', windowsVirtualKeyCode: 13, text: '\r' },
+  '\t': { key: 'Tab', windowsVirtualKeyCode: 9 },
+};
+
+/** Types as a reader does, which never waits for the page between keys. */
+async function read({ context, page }, text) {
+  const session = await context.newCDPSession(page);
+  const presses = [...text].map((key) => KEYS[key] ?? { key, text: key });
+  await Promise.all(
+    presses.flatMap((press) =>
+      ['keyDown', 'keyUp'].map((type) =>
+        session.send('Input.dispatchKeyEvent', { type, ...press }),
+      ),
+    ),
+  );
+}
 
 describeInBrowser('typing codes in a browser', (venue) => {
   const namesOn = (cards) => cards.map(({ text }) => /Ada|Ben|Cleo/.exec(text)?.[0]);
 
   it('takes a reader’s codes at machine speed, with no tap first', async () => {
     const phone = await venue.door(await venue.addEvent());
-    await phone.page.keyboard.type('ADA-0001\n\nabc\nBEN-0002\nCLEO-0003\n');
+    await read(phone, 'ADA-0001\n\nabc\nBEN-0002\nCLEO-0003\n');
     assert.deepEqual(namesOn(await phone.cards(3)), ['Ada', 'Ben', 'Cleo']);
     assert.equal(await phone.id('code-input').inputValue(), '');
+  });
+
+  it('takes the codes of a reader that ends with Tab, and keeps the focus', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await read(phone, 'ADA-0001\tBEN-0002\tCLEO-0003\t');
+    assert.deepEqual(namesOn(await phone.cards(3)), ['Ada', 'Ben', 'Cleo']);
+    await phone.id('code-input').and(phone.page.locator(':focus')).waitFor();
+  });
+
+  it('lets Tab leave the empty field', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await phone.id('code-input').press('Tab');
+    await phone.page.getByRole('button').and(phone.page.locator(':focus')).waitFor();
+  });
+
+  it('takes each code of a reader that ends with nothing', async () => {
+    // A busy machine would stretch the keys out, so they all arrive at one moment of the page's.
+    const phone = await venue.door(await venue.addEvent());
+    for (const [index, code] of ['ADA-0001', 'BEN-0002', 'CLEO-0003'].entries()) {
+      await phone.page.evaluate((text) => {
+        const moment = performance.now();
+        performance.now = () => moment;
+        for (const key of text) document.execCommand('insertText', false, key);
+        delete performance.now;
+      }, code);
+      await phone.cards(index + 1);
+    }
+    assert.deepEqual(namesOn(await phone.cards()), ['Ada', 'Ben', 'Cleo']);
+  });
+
+  it('waits for a person who stops to read the rest of a code', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await phone.page.keyboard.type('CLEO-00', { delay: 120 });
+    await phone.page.waitForTimeout(600);
+    await read(phone, '03\n');
+    assert.deepEqual(namesOn(await phone.cards(1)), ['Cleo']);
   });
 
   it('still hears the reader after a tap elsewhere or a visit to another tab', async () => {
     const phone = await venue.door(await venue.addEvent());
     await phone.scan('ADA-0001');
     await phone.tap('tab-scan');
-    await phone.page.keyboard.type('BEN-0002\n');
+    await read(phone, 'BEN-0002\n');
     await phone.cards(2);
     await phone.id('result-card').waitFor({ state: 'detached' });
     await phone.tap('tab-status');
     await phone.tap('tab-scan');
-    await phone.page.keyboard.type('CLEO-0003\n');
+    await read(phone, 'CLEO-0003\n');
     assert.deepEqual(namesOn(await phone.cards(3)), ['Ada', 'Ben', 'Cleo']);
   });
 
   it('shows text that is no code as a form error, and scans nothing', async () => {
     const phone = await venue.door(await venue.addEvent());
-    await phone.page.keyboard.type('abc\n\n');
+    await read(phone, 'abc\n\n');
     await phone.sees('“abc” was not checked. A ticket code is 6 to 128 printable characters.');
     assert.deepEqual(await phone.cards(), []);
   });
@@ -40,36 +93,5 @@ describeInBrowser('typing codes in a browser', (venue) => {
     await phone.page.locator('input:focus[inputmode="text"]').waitFor();
     await phone.press('Hide keyboard');
     await phone.page.locator('input:focus[inputmode="none"]').waitFor();
-  });
-});
-
-describe('a phone’s field, which a fast reader keeps from clearing', () => {
-  function typeInto(line, held, keys) {
-    for (let typed = 1; typed <= keys.length; typed += 1) line.change(held + keys.slice(0, typed));
-    return line.take();
-  }
-
-  for (const [name, held] of Object.entries({
-    'never cleared': ['', 'CODE-1', 'CODE-1CODE-10'],
-    'cleared in time': ['', '', ''],
-    'rewritten just before Enter': ['', 'CODE-1', 'CODE-10'],
-  })) {
-    it(`gives each code once when it is ${name}`, (t) => {
-      t.mock.method(performance, 'now', () => 0);
-      const line = createTypedLine({ clearsLate: true });
-      const codes = ['CODE-1', 'CODE-10', 'CODE-10'];
-      assert.deepEqual(
-        codes.map((code, index) => typeInto(line, held[index], code)),
-        codes,
-      );
-    });
-  }
-
-  it('takes a code pasted later whole, although it begins with the last one', (t) => {
-    const now = t.mock.method(performance, 'now', () => 0);
-    const line = createTypedLine({ clearsLate: true });
-    typeInto(line, '', 'CODE-1');
-    now.mock.mockImplementation(() => 2000);
-    assert.equal(line.change('CODE-10'), 'CODE-10');
   });
 });

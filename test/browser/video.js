@@ -7,11 +7,18 @@ const [INK, PAPER, TABLE] = [40, 215, 90];
 const MARGIN = 40;
 
 /** The encoder's name for each format, and the pixels that a module takes. */
-const FORMATS = { qr: ['qrcode', 7], code128: ['code128', 3], pdf417: ['pdf417', 3] };
+const ENCODINGS = {
+  qr: ['qrcode', 7],
+  code128: ['code128', 3],
+  pdf417: ['pdf417', 3],
+  aztec: ['azteccode', 7],
+  dataMatrix: ['datamatrix', 7],
+};
+export const FORMATS = Object.keys(ENCODINGS);
 
 /** A barcode as rows of dark and light modules. */
 function modulesOf({ format, text }) {
-  const [{ sbs, pixs, pixx }] = bwipjs.raw(FORMATS[format][0], text, {});
+  const [{ sbs, pixs, pixx }] = bwipjs.raw(ENCODINGS[format][0], text, {});
   if (sbs) return Array(50).fill(sbs.flatMap((width, bar) => Array(width).fill(1 - (bar % 2))));
   const rows = Array.from({ length: pixs.length / pixx }, (_, y) =>
     pixs.slice(y * pixx, (y + 1) * pixx),
@@ -24,7 +31,7 @@ export function picture(codes) {
   const luma = Buffer.alloc(WIDTH * HEIGHT, TABLE);
   for (const [place, code] of codes.entries()) {
     const modules = modulesOf(code);
-    const scale = FORMATS[code.format][1];
+    const scale = ENCODINGS[code.format][1];
     const [width, height] = [modules[0].length * scale, modules.length * scale];
     const left = Math.round((WIDTH * (place + 0.5)) / codes.length - width / 2);
     const top = Math.round((HEIGHT - height) / 2);
@@ -45,7 +52,7 @@ export function picture(codes) {
 /**
  * Writes a video for the browser's fake camera.
  * @param {string} path
- * @param {{format: keyof FORMATS, text: string}[][]} frames The codes in view in each frame.
+ * @param {{format: keyof ENCODINGS, text: string}[][]} frames The codes in view in each frame.
  * @param {number} [framesPerSecond]
  */
 export function writeVideo(path, frames, framesPerSecond = 10) {
