@@ -12,11 +12,18 @@ export function addListCommand(program) {
     .command('list')
     .description('show organizations, events, sessions, staff and keys, with their ids')
     .action(
-      withDatabase(async (db) => {
-        print((await readOverview(db)).flatMap(describeOrg).join('\n'));
-      }),
+      withDatabase(
+        async (db) => {
+          const lines = (await readOverview(db)).flatMap(describeOrg);
+          print(lines.join('\n') || nothingIn('the database'));
+        },
+        { otherwise: (dir) => print(nothingIn(dir)) },
+      ),
     );
 }
+
+/** @param {string} place */
+const nothingIn = (place) => `There is nothing in ${place} yet. Begin with "checkin org add".`;
 
 /** @param {Awaited<ReturnType<typeof readOverview>>[number]} org */
 function describeOrg({ id, name, active, events, staff, keys }) {
@@ -41,9 +48,21 @@ function describeEvent(event) {
     event.venueLabel ? `${event.venueLabel}, ${when}` : when,
     event.ref && `The platform's id: ${event.ref}`,
     event.barcode && `Barcode: ${event.barcode}`,
-    `Tickets: ${event.guests.tickets}, checked in: ${event.guests.checkedIn}`,
+    ...describeGuests(event),
     ...event.sessions.flatMap((session) => describeSession(session, event.timezone)),
   ]);
+}
+
+/** @param {Event} event */
+function describeGuests({ guests: { tickets, valid, checkpoints }, sessions }) {
+  const entries = new Map(checkpoints.map(({ checkpoint, validIn }) => [checkpoint, validIn]));
+  const named = new Set([...sessions, ...checkpoints].map(({ checkpoint }) => checkpoint));
+  named.delete('');
+  const inAt = (/** @type {string} */ checkpoint) => entries.get(checkpoint) ?? 0;
+  return [
+    `Tickets: ${tickets}, checked in: ${inAt('')} of ${valid} valid`,
+    ...[...named].map((name) => `  At ${name}: ${inAt(name)} of ${valid} valid`),
+  ];
 }
 
 /**

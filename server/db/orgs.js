@@ -26,6 +26,14 @@ export async function updateOrgActive(tx, id, active) {
 
 /**
  * @param {Queries} db
+ * @param {string} id
+ */
+export async function isOrgActive(db, id) {
+  return (await db.get('SELECT active FROM orgs WHERE id = ?', id))?.active === 1;
+}
+
+/**
+ * @param {Queries} db
  * @returns {Promise<Org[]>}
  */
 export function listOrgs(db) {

@@ -77,7 +77,6 @@ export async function updateDisplayName(tx, id, displayName) {
 export async function updatePassword(tx, id, passwordHash) {
   const sql = 'UPDATE users SET password_hash = ?, invited = 0, is_pending = 0 WHERE id = ?';
   await tx.run(sql, passwordHash, id);
-  await tx.run('DELETE FROM tokens WHERE user_id = ?', id);
 }
 
 /**
@@ -86,7 +85,6 @@ export async function updatePassword(tx, id, passwordHash) {
  * @param {string} id
  */
 export async function deleteUserRow(tx, id) {
-  await tx.run('UPDATE scans SET user_id = NULL, device_id = NULL WHERE user_id = ?', id);
   await tx.run('DELETE FROM users WHERE id = ?', id);
 }
 

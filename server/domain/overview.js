@@ -4,8 +4,8 @@ import { countUnspentInvitations } from '../db/invitations.js';
 import { listKeys } from '../db/keys.js';
 import { listOrgs } from '../db/orgs.js';
 import { listSessionsOf } from '../db/sessions.js';
-import { countTickets } from '../db/tickets.js';
 import { listUsers } from '../db/users.js';
+import { countGuests } from './counts.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 /** @typedef {Awaited<ReturnType<typeof readEvent>>} EventOverview */
@@ -43,6 +43,6 @@ async function readEvent(tx, event) {
   return {
     ...event,
     sessions: await Promise.all(sessions),
-    guests: await countTickets(tx, event.id),
+    guests: await countGuests(tx, event.id),
   };
 }

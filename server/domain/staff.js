@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfUser } from '../db/assignments.js';
-import { deleteUserRow, findUser, insertUser, updatePassword } from '../db/users.js';
+import { anonymiseScans } from '../db/scans.js';
+import {
+  deleteUserRow,
+  findUser,
+  insertUser,
+  updateDisplayName,
+  updatePassword,
+} from '../db/users.js';
 import { checkLabel, isPrintable } from './labels.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
 import { Refusal } from './refusal.js';
 import { touchEvents } from './setUpChanges.js';
+import { buryTokens, endTokens } from './tokens.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
 /** @typedef {import('../db/connection.js').Transaction} Transaction */
@@ -50,17 +58,31 @@ export async function checkNewStaff(db, { email, displayName }) {
  * @param {NewStaff} staff With no password, they cannot sign in until they get one.
  * @returns {Promise<string>} The account's id.
  */
-export async function addStaff(db, staff) {
-  const id = randomUUID();
-  const user = {
-    ...staff,
-    id,
-    email: checkEmail(staff.email),
-    displayName: checkDisplayName(staff.displayName),
-    invited: 0,
-  };
-  if (!(await db.transaction((tx) => insertUser(tx, user)))) throw taken(staff.email);
-  return id;
+export const addStaff = (db, staff) => db.transaction((tx) => writeStaff(tx, null, staff));
+
+/**
+ * Adds an account, or changes its name and perhaps its password.
+ * @param {Transaction} tx
+ * @param {import('../db/users.js').User | null} before
+ * @param {NewStaff} staff
+ * @returns {Promise<string>} The account's id.
+ */
+export async function writeStaff(tx, before, staff) {
+  const displayName = checkDisplayName(staff.displayName);
+  if (!before) {
+    const user = {
+      ...staff,
+      id: randomUUID(),
+      email: checkEmail(staff.email),
+      displayName,
+      invited: 0,
+    };
+    if (!(await insertUser(tx, user))) throw taken(staff.email);
+    return user.id;
+  }
+  if (displayName !== before.displayName) await updateDisplayName(tx, before.id, displayName);
+  if (staff.passwordHash) await replacePassword(tx, before.id, staff.passwordHash);
+  return before.id;
 }
 
 /**
@@ -69,11 +91,18 @@ export async function addStaff(db, staff) {
  * @param {string} id
  * @param {string} passwordHash
  */
-export function setPassword(db, id, passwordHash) {
-  return db.transaction(async (tx) => {
-    await touchEvents(tx, await listEventIdsOfUser(tx, id));
-    await updatePassword(tx, id, passwordHash);
-  });
+export const setPassword = (db, id, passwordHash) =>
+  db.transaction((tx) => replacePassword(tx, id, passwordHash));
+
+/**
+ * @param {Transaction} tx
+ * @param {string} id
+ * @param {string} passwordHash
+ */
+async function replacePassword(tx, id, passwordHash) {
+  await touchEvents(tx, await listEventIdsOfUser(tx, id));
+  await updatePassword(tx, id, passwordHash);
+  await endTokens(tx, id);
 }
 
 /**
@@ -81,9 +110,7 @@ export function setPassword(db, id, passwordHash) {
  * @param {Database} db
  * @param {string} id
  */
-export function deleteAccount(db, id) {
-  return db.transaction((tx) => removeAccount(tx, id));
-}
+export const deleteAccount = (db, id) => db.transaction((tx) => removeAccount(tx, id));
 
 /**
  * @param {Transaction} tx
@@ -91,5 +118,7 @@ export function deleteAccount(db, id) {
  */
 export async function removeAccount(tx, id) {
   await touchEvents(tx, await listEventIdsOfUser(tx, id));
+  await buryTokens(tx, id);
+  await anonymiseScans(tx, id);
   await deleteUserRow(tx, id);
 }

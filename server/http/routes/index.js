@@ -1,6 +1,7 @@
 import { accountRoutes } from './account.js';
+import { inviteRoutes } from './invite.js';
 import { scanRoutes } from './scans.js';
 import { sessionRoutes } from './sessions.js';
 
 /** @type {import('../app.js').Routes[]} */
-export const API_ROUTES = [accountRoutes, sessionRoutes, scanRoutes];
+export const API_ROUTES = [accountRoutes, inviteRoutes, sessionRoutes, scanRoutes];

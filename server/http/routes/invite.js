@@ -1,0 +1,23 @@
+import { acceptInvitation } from '../../domain/invitations.js';
+import { toStaffUser } from '../wire.js';
+
+const SCHEMA = {
+  summary: 'Accept an invitation, which signs its new account in',
+  body: {
+    type: 'object',
+    required: ['invite', 'displayName'],
+    properties: {
+      invite: { type: 'string', description: 'What follows #invite= in the link.' },
+      displayName: { type: 'string' },
+    },
+  },
+};
+
+/** @type {import('../app.js').Routes} */
+export function inviteRoutes(api, { db, now }) {
+  api.post('/auth/invite', { schema: SCHEMA }, async (request) => {
+    const body = /** @type {{invite: string, displayName: string}} */ (request.body);
+    const { token, user } = await acceptInvitation(db, body, now());
+    return { token, user: toStaffUser(user) };
+  });
+}
