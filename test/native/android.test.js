@@ -58,6 +58,17 @@ test('a release build allows plain HTTP to loopback only', () => {
   );
 });
 
+test('a release build can reach a laptop whose authority the user has installed', () => {
+  const config = readResource(manifest.application.networkSecurityConfig);
+  const { certificates } = config['network-security-config']['base-config']['trust-anchors'];
+  assert.deepEqual(
+    certificates.map(({ src }) => src),
+    ['system', 'user'],
+  );
+  const target = Number(/targetSdkVersion = (\d+)/.exec(readText('android/build.gradle'))[1]);
+  assert.ok(target < 37, 'From SDK 37 the app must ask for ACCESS_LOCAL_NETWORK.');
+});
+
 test('a debug build can reach Metro at any address', () => {
   const config = readXml('android/app/src/debug/res/xml/network_security_config.xml');
   assert.equal(config['network-security-config']['base-config'].cleartextTrafficPermitted, 'true');

@@ -82,7 +82,34 @@ test('the project and the Podfile target the iOS version that the barcode scanne
     'node_modules/react-native-vision-camera-barcode-scanner/VisionCameraBarcodeScanner.podspec',
   ).match(/:ios => ([\d.]+)/)[1];
   assert.deepEqual(setting('IPHONEOS_DEPLOYMENT_TARGET'), [needed]);
-  assert.ok(readText('ios/Podfile').includes(`platform :ios, '${needed}'`));
+  assert.ok(
+    readText('ios/Podfile').includes(`oldest_ios = '${needed}'\nplatform :ios, oldest_ios`),
+  );
+});
+
+test("every pod target is raised, after React Native's own step that misses resource bundles", () => {
+  assert.match(
+    readText('ios/Podfile'),
+    /react_native_post_install\([^]+generated_projects\.flat_map\(&:targets\)[^]+_TARGET'\] = oldest_ios/,
+  );
+});
+
+test("the privacy manifest discloses ML Kit's metrics, none of them tied to a person", () => {
+  const privacy = plist.parse(readText(`${APP}/PrivacyInfo.xcprivacy`));
+  const kinds = privacy.NSPrivacyCollectedDataTypes.filter(
+    (kind) => !kind.NSPrivacyCollectedDataTypeLinked && !kind.NSPrivacyCollectedDataTypeTracking,
+  ).map((kind) => kind.NSPrivacyCollectedDataType.replace('NSPrivacyCollectedDataType', ''));
+  assert.deepEqual(kinds, [
+    'DeviceID',
+    'PerformanceData',
+    'OtherDiagnosticData',
+    'ProductInteraction',
+  ]);
+});
+
+test("the guide gives React Native's own range of Node versions", () => {
+  const { node } = readJson('node_modules/react-native/package.json').engines;
+  assert.ok(readText('docs/phone-builds.md').includes(node), node);
 });
 
 test('the name and the version are those of app.json and package.json', () => {
