@@ -36,7 +36,7 @@ export default [
   { ignores: ['src/**', 'rules/**', 'index*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.web.js', 'test/browser/**', 'bench/**'],
+    files: ['**/*.web.js', 'test/{browser,engines}/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
   {

@@ -20,6 +20,7 @@ const SUITES = {
   native: nodeTests,
   app: () => ['node_modules/jest/bin/jest.js'],
   browser: nodeTests,
+  engines: nodeTests,
 };
 
 const wanted = process.argv.slice(2);

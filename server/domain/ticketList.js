@@ -35,4 +35,3 @@ export async function readChanges(db, head, after) {
   const cursor = more ? await cursorAt(db, eventId, version) : formatCursor(head);
   return { tickets, version, cursor, more };
 }
-

@@ -54,6 +54,8 @@ export function buildApp(options) {
       bodyLimit: BODY_LIMIT,
       requestTimeout: REQUEST_PATIENCE,
       connectionTimeout: options.stallLimit ?? STALL_LIMIT,
+      // E-mail addresses and a platform's own ids are parts of paths.
+      routerOptions: { maxParamLength: 1024 },
       return503OnClosing: false,
       onProtoPoisoning: 'remove',
       onConstructorPoisoning: 'remove',
@@ -76,7 +78,11 @@ export function buildApp(options) {
   /** @param {import('node:http').IncomingMessage} request */
   const isAllowed = (request) => !behindProxy || !cameAsPlainHttp(request);
   app.addHook('onRequest', (request, _reply, done) => {
-    done(isAllowed(request.raw) ? undefined : new Refusal('forbidden', 'Use https:// for this server.'));
+    done(
+      isAllowed(request.raw)
+        ? undefined
+        : new Refusal('forbidden', 'Use https:// for this server.'),
+    );
   });
 
   const context = { db, now };

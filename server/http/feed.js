@@ -28,7 +28,7 @@ export function createFeed({ db, now }) {
     async changes(before, head, takenAt) {
       /** @type {ChangesEvent[]} */
       const pushes = [];
-      for (let after = before.version; ; ) {
+      for (let after = before.version; ;) {
         const { tickets, version, cursor, more } = await readChanges(db, head, after);
         const push = { after, cursor, takenAt, tickets: tickets.map(toListedTicket), more: false };
         if (pushes.push(push) === PAGES_PUSHED || !more) {

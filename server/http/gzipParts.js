@@ -17,7 +17,10 @@ const deflate = promisify(deflateRaw);
  */
 export async function compressPart(text) {
   const bytes = Buffer.from(text);
-  const blocks = await deflate(bytes, { finishFlush: constants.Z_SYNC_FLUSH, chunkSize: 64 * 1024 });
+  const blocks = await deflate(bytes, {
+    finishFlush: constants.Z_SYNC_FLUSH,
+    chunkSize: 64 * 1024,
+  });
   const { length } = bytes;
   return { blocks, length, crc: crc32(bytes), zerosCrc: crc32(Buffer.alloc(length)) };
 }

@@ -59,7 +59,9 @@ export function attachLive(httpServer, context, { feed, isAllowed, onError }) {
   io.use(async (socket, next) => {
     const { token } = socket.handshake.auth;
     socket.data.tokenHash = hashToken(typeof token === 'string' ? token : '');
-    const caller = await identify(db, socket.data.tokenHash, now(), { evenIfInactive: true }).catch(failed);
+    const caller = await identify(db, socket.data.tokenHash, now(), { evenIfInactive: true }).catch(
+      failed,
+    );
     if (!caller) next(new Error('The server cannot answer now. Try again.'));
     else next(caller instanceof Refusal ? new Error(caller.message) : undefined);
   });

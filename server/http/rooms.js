@@ -52,7 +52,11 @@ export function createRooms(io, feed, { db, now }) {
     }
     const onBreak = () => keepOnly(room, () => false);
     /** @type {Room} */
-    const room = { eventId, listeners: new Map(), stop: feed.follow(eventId, { topic, hear, onBreak }) };
+    const room = {
+      eventId,
+      listeners: new Map(),
+      stop: feed.follow(eventId, { topic, hear, onBreak }),
+    };
     rooms.set(name, room);
     return room;
   }

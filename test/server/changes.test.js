@@ -14,7 +14,17 @@ import {
   SQLITE_ONLY,
   startServer,
 } from '../support/server.js';
-import { ADA, BOB, client, connectSocket, CY, HOUR, iso, manyTickets, startApp } from './harness.js';
+import {
+  ADA,
+  BOB,
+  client,
+  connectSocket,
+  CY,
+  HOUR,
+  iso,
+  manyTickets,
+  startApp,
+} from './harness.js';
 
 const { app, db, url, now, night, stranger } = await startApp({ onError: () => {} });
 
@@ -54,7 +64,7 @@ test('many changes come in pages that miss nothing and repeat nothing', async ()
   const tickets = manyTickets(2500);
   const { main, mainDoor, eventId } = await night(tickets);
   const heard = [];
-  for (let page = { cursor: `${eventId}.0.0`, more: true }; page.more; ) {
+  for (let page = { cursor: `${eventId}.0.0`, more: true }; page.more;) {
     page = (await changes(main, mainDoor, page.cursor)).body;
     assert.ok(page.tickets.length <= 1000);
     heard.push(...codes(page));
@@ -68,7 +78,10 @@ test("changes carry the door's own hours and a lead's counts, and say why access
   await setSession(db, sideDoor, { closesAt: now() + 20 * HOUR }, now());
   await side.validate(ADA.code);
   const { assignment } = (await changes(side, sideDoor, cursor)).body;
-  assert.deepEqual([assignment.session.closesAt, assignment.shown.admitted], [iso(now() + 20 * HOUR), 1]);
+  assert.deepEqual(
+    [assignment.session.closesAt, assignment.shown.admitted],
+    [iso(now() + 20 * HOUR), 1],
+  );
 
   await setSession(db, sideDoor, { closesAt: now() }, now());
   await revoke(db, { userId: scanner.id, sessionId: mainDoor }, now());
@@ -80,7 +93,10 @@ test("changes carry the door's own hours and a lead's counts, and say why access
 });
 
 test('the list can be fetched and followed from a day before the door opens', async (t) => {
-  for (const [hours, status] of [[24, 200], [24.01, 403]]) {
+  for (const [hours, status] of [
+    [24, 200],
+    [24.01, 403],
+  ]) {
     const opensAt = now() + hours * HOUR;
     const { main, mainDoor } = await night([ADA], { opensAt, closesAt: opensAt + HOUR });
     assert.equal((await main.snapshot()).status, status);
@@ -137,30 +153,34 @@ test('doors hear the command, and every check-in of a second server', async (t) 
   await following.until((push) => push.tickets.some(({ status }) => status === 'refunded'));
 });
 
-test('a restored database knows a cursor that it never gave, even once it is further on', SQLITE_ONLY, async (t) => {
-  const server = await startServer();
-  const [saved, restoredDir] = [join(server.dataDir, 'saved.db'), makeTempDir()];
-  const event = await server.addEvent({ tickets: [ADA, BOB, CY] });
-  const phone = { token: await server.token(event.scanner), sessionId: event.mainDoor };
-  const before = await cursorOf(client(server.url, phone));
-  await server.checkin('backup', saved);
-  const { cursor: lost } = (await client(server.url, phone).validate(ADA.code)).body;
-  copyFileSync(saved, join(restoredDir, 'checkin.db'));
-  await server.stop();
+test(
+  'a restored database knows a cursor that it never gave, even once it is further on',
+  SQLITE_ONLY,
+  async (t) => {
+    const server = await startServer();
+    const [saved, restoredDir] = [join(server.dataDir, 'saved.db'), makeTempDir()];
+    const event = await server.addEvent({ tickets: [ADA, BOB, CY] });
+    const phone = { token: await server.token(event.scanner), sessionId: event.mainDoor };
+    const before = await cursorOf(client(server.url, phone));
+    await server.checkin('backup', saved);
+    const { cursor: lost } = (await client(server.url, phone).validate(ADA.code)).body;
+    copyFileSync(saved, join(restoredDir, 'checkin.db'));
+    await server.stop();
 
-  const restored = await spawnListening(['serve', '--port', '0', '--data', restoredDir]);
-  t.after(() => restored.stop().then(() => removeDir(restoredDir)));
-  const main = client(restored.url, phone);
-  for (const { code } of [BOB, CY]) await main.validate(code);
-  assert.equal((await changes(main, event.mainDoor, before)).status, 200);
-  assert.equal((await changes(main, event.mainDoor, lost)).status, 410);
-  const session = `/sessions/${event.mainDoor}`;
-  for (const path of ['/sessions', `${session}/snapshot`, `${session}/changes?after=${before}`]) {
-    const { status, body } = await main.call('GET', path, undefined, { 'x-seen': lost });
-    assert.deepEqual([status, body.eventIds], [410, [event.eventId]], path);
-  }
-  assert.equal((await follow(t, restored.url, phone.token, event.mainDoor, lost)).ok, false);
-});
+    const restored = await spawnListening(['serve', '--port', '0', '--data', restoredDir]);
+    t.after(() => restored.stop().then(() => removeDir(restoredDir)));
+    const main = client(restored.url, phone);
+    for (const { code } of [BOB, CY]) await main.validate(code);
+    assert.equal((await changes(main, event.mainDoor, before)).status, 200);
+    assert.equal((await changes(main, event.mainDoor, lost)).status, 410);
+    const session = `/sessions/${event.mainDoor}`;
+    for (const path of ['/sessions', `${session}/snapshot`, `${session}/changes?after=${before}`]) {
+      const { status, body } = await main.call('GET', path, undefined, { 'x-seen': lost });
+      assert.deepEqual([status, body.eventIds], [410, [event.eventId]], path);
+    }
+    assert.equal((await follow(t, restored.url, phone.token, event.mainDoor, lost)).ok, false);
+  },
+);
 
 test('a database that goes back under a running server drops its followers', async (t) => {
   const { main, side, mainDoor, eventId } = await night();
@@ -188,6 +208,10 @@ test('a server that cannot write fails its health check and its doors, until it 
   const mend = await breakWrites(db);
   const refusals = await ask();
   await mend();
-  for (const { status, body } of refusals) assert.deepEqual([status, body.code], [503, 'cannot_write']);
-  assert.deepEqual((await ask()).map(({ status }) => status), [200, 204, 200, 200]);
+  for (const { status, body } of refusals)
+    assert.deepEqual([status, body.code], [503, 'cannot_write']);
+  assert.deepEqual(
+    (await ask()).map(({ status }) => status),
+    [200, 204, 200, 200],
+  );
 });

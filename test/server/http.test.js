@@ -59,9 +59,10 @@ test("a malformed request gets a 4xx with a message and the server's time", asyn
   ];
   for (const [expected, ...request] of requests) {
     const { status, headers, body } = await main.call(...request);
+    const keys = [401, 403].includes(expected) ? ['message', 'code'] : ['message'];
     assert.deepEqual(
       [status, Object.keys(body), headers.get('x-server-time')],
-      [expected, ['message'], iso(now())],
+      [expected, keys, iso(now())],
       JSON.stringify(request).slice(0, 200),
     );
   }
@@ -124,7 +125,7 @@ test('hashed files are cached for good, and the page and its worker are not', as
   const headersOf = async (path) =>
     (await stranger.call('GET', path, undefined, { 'accept-encoding': 'gzip, br' })).headers;
   for (const path of ['/', '/index.html', '/sw.js']) {
-    assert.equal((await headersOf(path)).get('cache-control'), 'no-cache');
+    assert.equal((await headersOf(path)).get('cache-control'), 'no-cache, no-transform');
   }
   const script = await headersOf('/assets/app-1a2b.js');
   assert.match(script.get('cache-control'), /immutable/);

@@ -41,16 +41,24 @@ test('a scanner sees their sessions with each event, and no counts', async () =>
 
 test("a snapshot has the event's tickets, with their state, holder and door", async () => {
   const { main, side, ticket } = await night([ADA, { ...BOB, status: 'refunded' }]);
-  await side.validate(ADA.code);
+  const scan = side.scan(ADA.code);
+  const { cursor } = (await side.validate(scan)).body;
   const row = async (guest, state) => ({
     ...guest,
     ticketId: (await ticket(guest.code)).id,
+    version: (await ticket(guest.code)).version,
     ...state,
   });
   assert.deepEqual((await main.snapshot()).body, {
     takenAt: iso(now()),
+    cursor,
     tickets: [
-      await row(ADA, { status: 'valid', checkedInAt: iso(now()), doorLabel: 'Side door' }),
+      await row(ADA, {
+        status: 'valid',
+        checkedInAt: iso(now()),
+        doorLabel: 'Side door',
+        scanId: scan.scanId,
+      }),
       await row(BOB, { status: 'refunded', checkedInAt: null, doorLabel: null }),
     ],
   });
@@ -105,6 +113,7 @@ test('downloads that overlap share their pages, and a later one has the latest c
   const before = pagesRead;
   const later = await Promise.all(Array.from({ length: 10 }, () => snapshotOf(eventId).then(read)));
   stalled.destroy();
-  for (const list of later) assert.deepEqual([list.length, list[0].checkedInAt], [20_000, iso(now())]);
+  for (const list of later)
+    assert.deepEqual([list.length, list[0].checkedInAt], [20_000, iso(now())]);
   assert.ok(pagesRead - before <= 2 * 21, `ten downloads read ${pagesRead - before} pages`);
 });

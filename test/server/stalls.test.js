@@ -52,7 +52,10 @@ test('a socket that has stopped reading is closed, and the others go on', async 
     await db.transaction(async (tx) => {
       const { nextVersion } = await lockEvent(tx, eventId);
       await tx.run('UPDATE tickets SET version = version + 900 WHERE event_id = ?', eventId);
-      const { newest } = await tx.get('SELECT MAX(version) AS newest FROM tickets WHERE event_id = ?', eventId);
+      const { newest } = await tx.get(
+        'SELECT MAX(version) AS newest FROM tickets WHERE event_id = ?',
+        eventId,
+      );
       while (nextVersion() < newest);
     });
     await app.feed.look();

@@ -1,4 +1,4 @@
-import { compose } from 'node:stream';
+import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
 import { SEEN_HEADER } from '../../../rules/api.js';
@@ -63,7 +63,7 @@ export function sessionRoutes(api, context) {
   api.get('/sessions/:id/snapshot', { onRequest, schema: SNAPSHOT }, async (request, reply) => {
     const gzipped = await snapshotOf((await accessOf(request)).eventId);
     reply.type(JSON_TYPE).header('vary', 'accept-encoding');
-    if (!acceptsGzip(request)) return reply.send(compose(gzipped, createGunzip()));
+    if (!acceptsGzip(request)) return reply.send(pipeline(gzipped, createGunzip(), () => {}));
     return reply.header('content-encoding', 'gzip').send(gzipped);
   });
 

@@ -64,7 +64,8 @@ export async function webRoutes(web, { root, pages = {} }) {
     setHeaders(response, file) {
       const isHashed = relative(root, file).startsWith(`assets${sep}`);
       const caching = isHashed ? 'public, max-age=31536000, immutable' : 'no-cache';
-      response.setHeader('cache-control', caching);
+      // The service worker checks each file's hash, so no proxy may rewrite one.
+      response.setHeader('cache-control', `${caching}, no-transform`);
       response.setHeader('vary', 'accept-encoding');
     },
   });
