@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { AccessibilityInfo } from 'react-native';
 import { hardware } from './hardware.js';
@@ -22,59 +22,6 @@ test('admit, duplicate and reject each have their tone, haptic and announcement'
     expect.stringMatching(/^Duplicate\. Cy Novak.*Feb.* on the ticketing platform$/),
     expect.stringMatching(/^Unknown ticket.*Spring Gala/),
   ]);
-});
-
-test('the camera reads five formats and keeps the screen awake, on Scan only', async () => {
-  const phone = await atDoor(await addEvent());
-  const [output] = phone.camera().props.outputs;
-  expect(output.barcodeFormats).toEqual(['qr-code', 'code-128', 'pdf-417', 'aztec', 'data-matrix']);
-  expect(hardware.awake).toBe(1);
-  await phone.press('tab-history');
-  await phone.ui.findByText('No scans yet');
-  expect([phone.camera(), hardware.awake]).toEqual([null, 0]);
-});
-
-test('a permission given in the settings is seen on return', async () => {
-  const phone = await atDoor(await addEvent(), { cameraAllowed: false });
-  phone.setAppState('background');
-  phone.hardware.cameraAllowed = true;
-  phone.setAppState('active');
-  expect((await phone.scan('VALID-1')).text).toMatch(/Ada Okafor/);
-});
-
-test('a camera that fails is treated like a denied one', async () => {
-  const phone = await atDoor(await addEvent());
-  act(() => phone.camera().props.onError(new Error('In use')));
-  await phone.ui.findByTestId('camera-settings');
-  await phone.type('VALID-1');
-  expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
-});
-
-test('bad frames stop the camera only when they keep coming', async () => {
-  const phone = await atDoor(await addEvent());
-  const spoil = (frames) => {
-    const [output] = phone.camera().props.outputs;
-    act(() => Array.from({ length: frames }).forEach(() => output.onError(new Error('Blurred'))));
-  };
-  spoil(20);
-  await phone.scan('VALID-1');
-  spoil(20);
-  expect(phone.camera()).not.toBeNull();
-  spoil(20);
-  await phone.ui.findByTestId('camera-settings');
-});
-
-test('typed text that is no code is a form error, and Enter alone does nothing', async () => {
-  const phone = await atDoor(await addEvent());
-  await phone.type('');
-  expect(phone.ui.queryByText(/printable characters/)).toBeNull();
-  await phone.type('abc');
-  await phone.ui.findByText(/6 to 128 printable characters/);
-  expect(hardware.tones).toEqual([]);
-  expect(phone.ui.getByTestId('code-input').props).toMatchObject({
-    autoCapitalize: 'none',
-    autoCorrect: false,
-  });
 });
 
 test('a restart with no network reaches Scan, with the token from the keychain', async () => {

@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { watchConnections } from './watchers.js';
 import { describeInBrowser } from './venue.js';
+
+/** Runs in the page. */
+function watchConnections() {
+  window.connections = [];
+  const open = indexedDB.open.bind(indexedDB);
+  indexedDB.open = (...args) => {
+    const request = open(...args);
+    request.addEventListener('success', () => window.connections.push(request.result));
+    return request;
+  };
+}
 
 describeInBrowser('the page', (venue) => {
   it('keeps offline admissions through a reload with no network', async () => {
