@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { ticketPages } from '../domain/ticketReports.js';
-import { writeImport } from '../db/ticketImport.js';
+import { applyTickets } from '../domain/ticketSource.js';
 import { FIELDS } from '../ticketFiles/columns.js';
 import { planImport } from '../ticketFiles/importPlan.js';
 import { describeImport } from '../ticketFiles/importReport.js';
@@ -79,10 +79,13 @@ async function importTickets(db, eventName, file, { column = {}, missing, sheet,
     );
   }
   const voided =
-    missing === 'void' ? plan.missing.map((stored) => ({ stored, status: missing })) : [];
-  const work = { changes: [...voided, ...plan.changes], additions: plan.additions };
+    missing === 'void' ? plan.missing.map(({ code }) => ({ code, status: 'absent' })) : [];
+  const listed = [...list.tickets.values()].map((ticket) =>
+    Object.fromEntries(Object.entries(ticket).filter(([, value]) => value !== null)),
+  );
+  const options = { source: 'file', now: Date.now, onProgress: progress('Saved') };
 
-  await writeImport(db, event.id, work, progress('Saved')).catch((error) => {
+  await applyTickets(db, event.id, [...voided, ...listed], options).catch((error) => {
     throw new Error(`The import stopped part-way. Run it again to finish. (${error.message})`, {
       cause: error,
     });

@@ -1,4 +1,4 @@
-import { marks, rowMarks } from './placeholders.js';
+import { inserter, inSlices, marks } from './placeholders.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
@@ -14,7 +14,7 @@ import { marks, rowMarks } from './placeholders.js';
  * @property {string | null} fileSaid
  * @property {TicketStatus | null} platformStatus
  */
-/** @typedef {{id: string, code: string, version: number, values: TicketValues}} TicketRow */
+/** @typedef {TicketValues & {id: string, eventId: string, code: string, version: number, updatedAt: number}} TicketRow */
 
 /**
  * `isUsed` and `undoneAt`, its latest undo, are of the main checkpoint.
@@ -22,8 +22,6 @@ import { marks, rowMarks } from './placeholders.js';
  *   undoneAt: number | null}} SourcedTicket
  */
 
-/** Statements come in these sizes only, since each one stays prepared. */
-const BATCH_SIZES = [250, 25, 5, 1];
 const PAGE_SIZE = 2000;
 
 const SELECT_SOURCED = `
@@ -36,29 +34,16 @@ const SELECT_SOURCED = `
   FROM tickets t WHERE t.event_id = ?`;
 
 /**
- * @template T
- * @param {T[]} items
- */
-function batchesOf(items) {
-  const batches = [];
-  let done = 0;
-  for (const size of BATCH_SIZES) {
-    while (items.length - done >= size) batches.push(items.slice(done, (done += size)));
-  }
-  return batches;
-}
-
-/**
  * @param {Queries} tx
  * @param {string} eventId
  * @param {string[]} codes
  * @returns {Promise<SourcedTicket[]>}
  */
 export async function findSourcedTickets(tx, eventId, codes) {
-  const found = batchesOf(codes).map((batch) =>
-    tx.all(`${SELECT_SOURCED} AND t.code IN (${marks(batch.length)})`, eventId, ...batch),
+  const found = await inSlices(codes, (slice) =>
+    tx.all(`${SELECT_SOURCED} AND t.code IN (${marks(slice.length)})`, eventId, ...slice),
   );
-  return (await Promise.all(found)).flat();
+  return found.flat();
 }
 
 /**
@@ -76,34 +61,21 @@ export async function* sourcedTicketPages(db, eventId) {
 
 /**
  * Adds or replaces whole tickets. The event is locked, and was so when they were read.
- * @param {Queries} tx
- * @param {string} eventId
- * @param {TicketRow[]} rows
- * @param {number} now
+ * @type {(tx: Queries, rows: TicketRow[]) => Promise<number>}
  */
-export async function putTickets(tx, eventId, rows, now) {
-  const writes = batchesOf(rows).map((batch) => {
-    const cells = [];
-    for (const { id, code, version, values: v } of batch) {
-      cells.push(id, eventId, code, version, now, v.status, v.holderName, v.ticketType, v.note);
-      cells.push(v.validFrom, v.validUntil, v.fileSaid, v.platformStatus);
-    }
-    return tx.run(
-      `INSERT INTO tickets (id, event_id, code, version, updated_at, status, holder_name,
-         ticket_type, note, valid_from, valid_until, file_said, platform_status)
-       VALUES ${rowMarks(batch.length, cells.length / batch.length)}
-       ON CONFLICT (id) DO UPDATE SET version = excluded.version,
-         updated_at = CASE WHEN tickets.version = excluded.version
-           THEN tickets.updated_at ELSE excluded.updated_at END,
-         status = excluded.status, holder_name = excluded.holder_name,
-         ticket_type = excluded.ticket_type, note = excluded.note,
-         valid_from = excluded.valid_from, valid_until = excluded.valid_until,
-         file_said = excluded.file_said, platform_status = excluded.platform_status`,
-      ...cells,
-    );
-  });
-  await Promise.all(writes);
-}
+export const putTickets = inserter(
+  'tickets',
+  // prettier-ignore
+  ['id', 'eventId', 'code', 'version', 'updatedAt', 'status', 'holderName', 'ticketType', 'note',
+    'validFrom', 'validUntil', 'fileSaid', 'platformStatus'],
+  `ON CONFLICT (id) DO UPDATE SET version = excluded.version,
+     updated_at = CASE WHEN tickets.version = excluded.version
+       THEN tickets.updated_at ELSE excluded.updated_at END,
+     status = excluded.status, holder_name = excluded.holder_name,
+     ticket_type = excluded.ticket_type, note = excluded.note,
+     valid_from = excluded.valid_from, valid_until = excluded.valid_until,
+     file_said = excluded.file_said, platform_status = excluded.platform_status`,
+);
 
 /**
  * @param {Queries} db

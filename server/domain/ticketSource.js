@@ -13,7 +13,7 @@ import { lockEvent } from './versions.js';
 /** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {import('./ticketNews.js').Source} Source */
 
-const TICKETS_PER_TRANSACTION = 1000;
+export const TICKETS_PER_TRANSACTION = 1000;
 /** SQLite keeps no queue for its write lock, so the server gets it only if it is left free. */
 const PAUSE_FOR_DOORS = 3;
 
@@ -124,7 +124,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     const { values, checkedInAt, isStillRefused } = news;
     const id = stored?.id ?? newTicketId();
     const version = stored && !news.isChanged ? stored.version : event.nextVersion();
-    if (news.isWritten) rows.push({ id, code, version, values });
+    if (news.isWritten) rows.push({ id, eventId, code, version, updatedAt: now, ...values });
     if (checkedInAt !== undefined) {
       const place = { checkpoint: '', sessionId: null, scanId: null };
       admissions.push({ eventId, version, ticketId: id, ...place, checkedInAt });
@@ -133,7 +133,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     const effect = !stored ? 'added' : news.isChanged ? 'changed' : 'unchanged';
     return { code, effect, isStillRefused };
   });
-  await putTickets(tx, eventId, rows, now);
+  await putTickets(tx, rows);
   await addAdmissions(tx, admissions);
   return effects;
 }
