@@ -2,8 +2,6 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { groupCommits } from './commits.js';
 import { watchWrites } from './writeHealth.js';
 
-export { DatabaseBusyError } from './engines/engine.js';
-
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('./engines/engine.js').Transact} Transact */
 

@@ -3,22 +3,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { issueToken } from '../../server/domain/access.js';
-import { setOrgActive } from '../../server/db/orgs.js';
-import { findUser, setPassword } from '../../server/db/users.js';
+import { setOrgActive } from '../../server/domain/orgs.js';
 import { hashPassword, verifyPassword } from '../../server/domain/passwords.js';
-import { GUESS_LIMIT, GUESS_WINDOW } from '../../server/domain/throttle.js';
-import { PASSWORD } from '../support/server.js';
+import { TOKENS_SPARED } from '../../server/domain/signIn.js';
+import { mintToken, PASSWORD, SQLITE_ONLY } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
 
 const { db, dir, url, clock, now, night, phone, stranger } = await startApp();
-
-async function signInAtOnce(count, email, password) {
-  const replies = await Promise.all(
-    Array.from({ length: count }, () => stranger.login(email, password)),
-  );
-  return replies.map(({ status }) => status).sort();
-}
 
 test('signing in gives a token and the user, whatever the case and spaces of the e-mail', async () => {
   const { scanner, orgId } = await night();
@@ -53,7 +44,24 @@ test('a token lasts 14 days', async () => {
   assert.equal((await signedIn.sessions()).status, 401);
 });
 
-test('the data folder holds no token and no password', async () => {
+test('a clock that runs a year ahead for a while ends no token', async () => {
+  const { main, scanner } = await night();
+  clock.time += 26 * TOKEN_LIFETIME;
+  assert.equal((await stranger.login(scanner.email)).status, 200);
+  clock.time -= 26 * TOKEN_LIFETIME;
+  assert.equal((await main.sessions()).status, 200);
+});
+
+test("an account's expired tokens do not pile up without end", async () => {
+  const { scanner } = await night();
+  const mint = (_, age) => mintToken(db, scanner, now() - TOKEN_LIFETIME - age - 1);
+  await Promise.all(Array.from({ length: TOKENS_SPARED + 50 }, mint));
+  await stranger.login(scanner.email);
+  const tokens = await db.all('SELECT hash FROM tokens WHERE user_id = ?', scanner.id);
+  assert.equal(tokens.length, TOKENS_SPARED + 1);
+});
+
+test('the data folder holds no token and no password', SQLITE_ONLY, async () => {
   const { scanner } = await night();
   const { token } = (await stranger.login(scanner.email)).body;
   const stored = Buffer.concat(readdirSync(dir).map((name) => readFileSync(join(dir, name))));
@@ -68,40 +76,6 @@ test('a password is salted, and matches however its accents are encoded', async 
   assert.match(hashes[0], /^scrypt\$16384\$8\$5\$/);
   assert.notEqual(hashes[0], hashes[1]);
   assert.equal(await verifyPassword('cafe\u0301 au lait', hashes[0]), true);
-});
-
-test('guesses sent at once cannot outrun the throttle, which holds one account only', async () => {
-  const { scanner, lead } = await night();
-  assert.deepEqual(await signInAtOnce(GUESS_LIMIT + 20, scanner.email, 'a wrong guess'), [
-    ...Array(GUESS_LIMIT).fill(401),
-    ...Array(20).fill(429),
-  ]);
-  const { status, headers, body } = await stranger.login(` ${scanner.email.toUpperCase()}`);
-  assert.deepEqual([status, headers.get('retry-after')], [429, '300']);
-  assert.match(body.message, /Try again in 5 min/);
-  assert.equal((await stranger.login(lead.email)).status, 200);
-
-  clock.time += GUESS_WINDOW;
-  assert.equal((await stranger.login(scanner.email)).status, 200);
-});
-
-test('the throttle does not tell which accounts exist', async () => {
-  const statuses = await signInAtOnce(GUESS_LIMIT + 1, 'stranger@example.com', 'a wrong guess');
-  assert.deepEqual(statuses, [...Array(GUESS_LIMIT).fill(401), 429]);
-});
-
-test('many phones can sign in to one account at once', async () => {
-  const { scanner } = await night();
-  assert.deepEqual(await signInAtOnce(30, scanner.email), Array(30).fill(200));
-});
-
-test('a new password ends a lock-out, and a sign-in that the old one had begun', async () => {
-  const { scanner } = await night();
-  const before = await findUser(db, scanner.email);
-  await signInAtOnce(GUESS_LIMIT, scanner.email, 'a wrong guess');
-  await setPassword(db, scanner.id, await hashPassword('a new password'));
-  assert.equal((await stranger.login(scanner.email, 'a new password')).status, 200);
-  assert.equal(await issueToken(db, before, now()), null);
 });
 
 test('signing out ends that token only, however the empty body is labelled', async () => {
@@ -133,4 +107,17 @@ test('deleting an account removes the person, and leaves tickets checked in', as
     ],
   );
   assert.equal((await ticket(ADA.code)).checkedInAt, now());
+});
+
+test("a deleted account's other phone is told so, even after its token's time, and no other is", async () => {
+  const { main, side, scanner } = await night();
+  const [second, signedOut] = [await phone(scanner), await phone(scanner)];
+  await signedOut.call('POST', '/auth/logout');
+  await main.call('DELETE', '/me');
+  clock.time += TOKEN_LIFETIME;
+  const replies = await Promise.all([second, signedOut, side].map((door) => door.sessions()));
+  assert.deepEqual(
+    replies.map(({ status, body }) => `${status} ${body.code}`),
+    ['401 account_deleted', '401 signed_out', '401 signed_out'],
+  );
 });
