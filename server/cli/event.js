@@ -1,6 +1,9 @@
+import { countGuests } from '../domain/counts.js';
+import { deleteEvent } from '../domain/eventDeletion.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events.js';
 import { resolveEvent, resolveOrg } from '../domain/lookUp.js';
 import { parseTime, parseTimezone } from '../domain/times.js';
+import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 
 const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
@@ -57,6 +60,22 @@ export function addEventCommands(program) {
         const { id, timezone } = await resolveEvent(db, eventName);
         const startsAt = parseTime(starts, timezone);
         console.log((await copyEvent(db, id, { name, startsAt }, Date.now())).id);
+      }),
+    );
+
+  group
+    .command('delete')
+    .description("erase an event with its doors, its scans and its guests' names and codes")
+    .argument(...EVENT)
+    .option('--yes', 'it cannot be undone')
+    .action(
+      withDatabase(async (db, eventName, { yes }) => {
+        const { id, name } = await resolveEvent(db, eventName);
+        if (yes) return deleteEvent(db, id);
+        const tickets = count((await countGuests(db, id)).tickets, 'ticket');
+        throw new Error(
+          `This erases ${name}, its ${tickets} and its scans for good. Export what you need, then add --yes.`,
+        );
       }),
     );
 }

@@ -60,15 +60,23 @@ export async function listEventIdsOfOrg(db, orgId) {
 }
 
 /**
+ * Deletes the assignments and invitations of an event's doors.
+ * @param {Queries} tx
+ * @param {string} id
+ */
+export async function deleteDoorAccess(tx, id) {
+  const ofEvent = 'session_id IN (SELECT id FROM sessions WHERE event_id = ?)';
+  await tx.run(`DELETE FROM assignments WHERE ${ofEvent}`, id);
+  await tx.run(`DELETE FROM invitations WHERE ${ofEvent}`, id);
+}
+
+/**
  * Its tickets and scans must be gone.
  * @param {Queries} tx
  * @param {string} id
  */
 export async function deleteEventRows(tx, id) {
-  await tx.run(
-    'DELETE FROM assignments WHERE session_id IN (SELECT id FROM sessions WHERE event_id = ?)',
-    id,
-  );
+  await deleteDoorAccess(tx, id);
   await tx.run('DELETE FROM sessions WHERE event_id = ?', id);
   await tx.run('DELETE FROM events WHERE id = ?', id);
 }

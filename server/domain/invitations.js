@@ -22,7 +22,7 @@ import { endTokens, hashToken, issueToken } from './tokens.js';
 /** @typedef {import('../db/connection.js').Database} Database */
 /** @typedef {import('../db/connection.js').Transaction} Transaction */
 
-export const INVITATION_LIMIT = 500;
+const INVITATION_LIMIT = 500;
 
 const REFUSALS = /** @type {const} */ ({
   invite_invalid: ['not_found', 'This invitation is not known here. Ask the organizer for one.'],

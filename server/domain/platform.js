@@ -19,7 +19,7 @@ import { checkEmail, checkPassword, writeStaff } from './staff.js';
 /** @typedef {import('../db/queries.js').Queries} Queries */
 /** @typedef {import('../db/connection.js').Database} Database */
 
-export const REF_MAX_LENGTH = 200;
+const REF_MAX_LENGTH = 200;
 export const SCAN_PAGE_LIMIT = 1000;
 
 /**
@@ -93,9 +93,10 @@ export async function putStaff(db, { orgId, email }, { displayName, password }) 
  * The scans that were made or changed after a cursor, in commit order.
  * @param {Queries} db
  * @param {string} eventId
- * @param {{after?: string, limit?: number}} page
+ * @param {string} [after]
  */
-export async function readScansAfter(db, eventId, { after, limit = SCAN_PAGE_LIMIT }) {
+export async function readScansAfter(db, eventId, after) {
+  const limit = SCAN_PAGE_LIMIT;
   const from = after ? await placeOf(db, eventId, after) : 0;
   const upTo = (await headOf(db, eventId)).version;
   const found = await scanChanges(db, eventId, { after: from, upTo, limit: limit + 1 });

@@ -24,7 +24,7 @@ import { formatTime } from './times.js';
 /** @typedef {Partial<Omit<Session, 'id' | 'eventId'>>} SessionChanges */
 
 const OPENS_BEFORE_START = 2 * 60 * 60 * 1000;
-export const ADMITS_LIMIT = 100;
+const ADMITS_LIMIT = 100;
 
 /** @param {Event} event */
 export const usualHours = ({ startsAt, endsAt }) => ({

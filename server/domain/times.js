@@ -2,6 +2,11 @@ import { DateTime, IANAZone } from 'luxon';
 import { Refusal } from './refusal.js';
 
 const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
+const LONGEST_TIME = 64;
+
+/** @param {string} text */
+const notATime = (text) =>
+  new Refusal('invalid', `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`);
 
 /** @param {string} name */
 export function parseTimezone(name) {
@@ -21,14 +26,10 @@ export function parseTimezone(name) {
  */
 export function parseTime(text, timezone, now = Date.now()) {
   if (text.toLowerCase() === 'now') return now;
+  if (text.length > LONGEST_TIME) throw notATime(`${text.slice(0, LONGEST_TIME)}…`);
   const iso = text.trim().replace(' ', 'T');
   const time = DateTime.fromISO(iso, { zone: timezone, setZone: true });
-  if (!CALENDAR_DATE.test(iso) || !time.isValid) {
-    throw new Refusal(
-      'invalid',
-      `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`,
-    );
-  }
+  if (!CALENDAR_DATE.test(iso) || !time.isValid) throw notATime(text);
   const asWritten = DateTime.fromISO(iso, { zone: 'utc', setZone: true });
   if (iso.length > 10 && asWritten.toFormat('HH:mm') !== time.toFormat('HH:mm')) {
     throw new Refusal(
@@ -37,6 +38,16 @@ export function parseTime(text, timezone, now = Date.now()) {
     );
   }
   return time.toMillis();
+}
+
+/**
+ * As `parseTime`, but a date alone means the end of that day.
+ * @type {typeof parseTime}
+ */
+export function parseDeadline(text, timezone, now) {
+  const time = parseTime(text, timezone, now);
+  if (!/^[\d-]+$/.test(text.trim())) return time;
+  return DateTime.fromMillis(time, { zone: timezone }).endOf('day').toMillis();
 }
 
 /**

@@ -5,6 +5,7 @@ import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
+import { describeRoutes } from './openApi/index.js';
 import { API_ROUTES } from './routes/index.js';
 import { FORMATS } from './routes/schemas.js';
 import { webRoutes } from './routes/web.js';
@@ -96,6 +97,7 @@ export function buildApp(options) {
       reply.headers(API_HEADERS);
       done();
     });
+    await describeRoutes(api);
     api.get('/health', { schema: HEALTH }, async (_request, reply) => {
       await db.probeWrite();
       return reply.code(204).send();

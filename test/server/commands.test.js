@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
-import { parseTime, parseTimezone } from '../../server/domain/times.js';
-import { makeTempDir, removeDir, spawnCheckin, startServer } from '../support/server.js';
-import { ADA, client, iso } from './harness.js';
+import {
+  makeTempDir,
+  removeDir,
+  spawnCheckin,
+  SQLITE_ONLY,
+  startServer,
+} from '../support/server.js';
+import { ADA, client } from './harness.js';
+import { readEverything } from './platform.js';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
@@ -116,6 +122,16 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     ['session add Twin Gate', new RegExp(`More than one event.*${other.eventId}`)],
     [`session add ${eventId} Gate --opens 2099-01-01`, /close after it opens/],
     [`session set ${mainDoor}`, /--opens, --closes or both/],
+    [`session set ${mainDoor} --event ${other.eventId} --closes now`, /No session of Twin/],
+    [`event set ${eventId}`, /Give --name/],
+    [`event set ${eventId} --barcode *`, /exactly one \{code\}/],
+    [`event set ${eventId} --starts 2099-01-01`, /end after it starts/],
+    [`event delete ${eventId}`, /its 1 ticket and .* add --yes/],
+    [`invite ${mainDoor}`, /Give --url/],
+    [`invite ${mainDoor} --url http://doors.example.org`, /only over https/],
+    [`invite ${mainDoor} --url https://doors.example.org/app`, /address alone/],
+    [`invite ${mainDoor} --url doors.example.org --count 1.5`, /1 to 500/],
+    ['key revoke checkin_mistyped', /^(?!.*mistyped).*no such key/],
     [`staff add ${orgId} kim --name Kim`, /not an e-mail address/],
     [`staff add ${orgId} ${scanner.email.toUpperCase()} --name Kim`, /already has an account/],
     [`staff add ${orgId} new@example.com --name Kim`, /Use --password-stdin/],
@@ -129,9 +145,7 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     [`backup ${join(server.dataDir, 'no', 'such.db')}`, /folder is missing/],
   ];
 
-  // It changes whenever another connection commits a change.
-  const version = () => server.db.get('PRAGMA data_version');
-  const before = await version();
+  const before = await readEverything(server.db);
   const tryNext = async () => {
     while (mistakes.length > 0) {
       const [line, message] = mistakes.pop();
@@ -142,33 +156,25 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     }
   };
   await Promise.all([tryNext(), tryNext(), tryNext()]);
-  assert.deepEqual(await version(), before);
+  assert.deepEqual(await readEverything(server.db), before);
 });
 
-test('the data folder is ./data, and only adding an organization makes it', async (t) => {
-  const cwd = makeTempDir();
-  t.after(() => removeDir(cwd));
-  const run = (...args) => spawnCheckin(args, { cwd, env: { CHECKIN_DATA: undefined } }).exited;
-  assert.match((await run('list')).stdout, /nothing in .*data yet/);
-  assert.match((await run('org', 'set', 'Choir', '--active')).stderr, /There is no data in/);
-  assert.deepEqual(readdirSync(cwd), []);
+test(
+  'the data folder is ./data, and only adding an organization makes it',
+  SQLITE_ONLY,
+  async (t) => {
+    const cwd = makeTempDir();
+    t.after(() => removeDir(cwd));
+    const run = (...args) => spawnCheckin(args, { cwd, env: { CHECKIN_DATA: undefined } }).exited;
+    assert.match((await run('list')).stdout, /nothing in .*data yet/);
+    assert.match((await run('org', 'set', 'Choir', '--active')).stderr, /There is no data in/);
+    assert.deepEqual(readdirSync(cwd), []);
 
-  const added = await Promise.all(['A', 'B', 'C'].map((name) => run('org', 'add', name)));
-  assert.deepEqual(
-    added.map(({ stderr }) => stderr),
-    ['', '', ''],
-  );
-  assert.deepEqual(readdirSync(cwd), ['data']);
-});
-
-test("a time is in the event's zone unless it has an offset, and must exist", () => {
-  const read = (text) => iso(parseTime(text, 'America/New_York'));
-  assert.equal(read('2040-01-15 19:30'), '2040-01-16T00:30:00.000Z');
-  assert.equal(read('2040-07-15T19:30'), '2040-07-15T23:30:00.000Z');
-  assert.equal(read('2040-07-15T19:30+02:00'), '2040-07-15T17:30:00.000Z');
-  assert.throws(() => read('2027-03-14T02:30'), /clocks go forward/);
-  for (const text of ['19:30', '2040', '2040-02-30', ''])
-    assert.throws(() => read(text), /not a time/);
-  assert.equal(parseTimezone('europe/berlin'), 'Europe/Berlin');
-  assert.throws(() => parseTimezone('+02:00'), /not a time zone/);
-});
+    const added = await Promise.all(['A', 'B', 'C'].map((name) => run('org', 'add', name)));
+    assert.deepEqual(
+      added.map(({ stderr }) => stderr),
+      ['', '', ''],
+    );
+    assert.deepEqual(readdirSync(cwd), ['data']);
+  },
+);

@@ -29,10 +29,27 @@ test('the demo prints sign-ins for a scanner, a lead and an inactive organizer',
     const { body } = await client(demo.url, signIn).sessions();
     assert.deepEqual(
       body.map((assignment) => [assignment.isLead, assignment.session.status]),
-      Array(2).fill([isLead, 'open']),
+      Array(3).fill([isLead, 'open']),
     );
   }
   assert.equal(inactive.user.orgActive, false);
+});
+
+test('the note, the search and the VIP door are as the greeting says', async () => {
+  const { token } = signIns[0];
+  const { session } = (await client(demo.url, { token }).sessions()).body.at(-1);
+  const vipDoor = client(demo.url, { token, sessionId: session.id });
+  const { tickets } = (await vipDoor.snapshot()).body;
+  const [, code, note] = /(\S+) +Admit, with the note "(.+)"/.exec(stdout);
+  assert.equal(tickets.find((ticket) => ticket.code === code).note, note);
+  assert.match(stdout, /type "zoe"/);
+  assert.ok(tickets.some(({ holderName }) => holderName.startsWith('Zoë')));
+
+  const [, vip, other] = /VIP door (\S+) gets in, and (\S+) is/.exec(stdout);
+  assert.equal((await vipDoor.validate(other)).body.reason, 'wrong_door');
+  const scan = vipDoor.scan(vip);
+  assert.equal((await vipDoor.validate(scan)).body.outcome, 'admitted');
+  await vipDoor.call('POST', `/scans/${scan.scanId}/undo`, {});
 });
 
 test('each sample barcode gets the verdict that is printed on it', async () => {

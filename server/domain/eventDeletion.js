@@ -1,0 +1,50 @@
+import { setTimeout } from 'node:timers/promises';
+import { listAssignmentsAt, listEventIdsOfUser } from '../db/assignments.js';
+import { deleteRecords, RECORD_TABLES } from '../db/eventRecords.js';
+import { deleteDoorAccess, deleteEventRows } from '../db/events.js';
+import { touchEvents } from './setUpChanges.js';
+import { removeAccount } from './staff.js';
+
+/** @typedef {import('../db/connection.js').Transaction} Transaction */
+
+const ROWS_PER_TRANSACTION = 2000;
+const PAUSE_FOR_DOORS = 3;
+
+/**
+ * Erases an event with its doors, tickets and scans, and the accounts that were invited only to it.
+ * Its doors are shut first. The rest goes in short transactions, so other events' doors are
+ * answered meanwhile, and if that is interrupted, deleting again finishes it.
+ * @param {import('../db/connection.js').Database} db
+ * @param {string} id
+ */
+export async function deleteEvent(db, id) {
+  await db.transaction((tx) => shutDoors(tx, id));
+  while (await db.transaction((tx) => eraseSome(tx, id))) await setTimeout(PAUSE_FOR_DOORS);
+  await db.scrub();
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} id
+ */
+async function shutDoors(tx, id) {
+  await touchEvents(tx, [id]);
+  for (const { userId, invited } of await listAssignmentsAt(tx, id)) {
+    if (invited && (await listEventIdsOfUser(tx, userId)).length === 1)
+      await removeAccount(tx, userId);
+  }
+  await deleteDoorAccess(tx, id);
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} id
+ * @returns {Promise<boolean>} Whether anything is left.
+ */
+async function eraseSome(tx, id) {
+  for (const table of RECORD_TABLES) {
+    if ((await deleteRecords(tx, table, id, ROWS_PER_TRANSACTION)) > 0) return true;
+  }
+  await deleteEventRows(tx, id);
+  return false;
+}

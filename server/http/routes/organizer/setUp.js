@@ -1,0 +1,87 @@
+import { sessionStatus } from '../../../../rules/sessionStatus.js';
+import { assign, revoke } from '../../../domain/assignments.js';
+import { isoTime } from '../../../domain/instants.js';
+import {
+  eventOf,
+  putEvent,
+  putSession,
+  putStaff,
+  sessionOf,
+  staffOf,
+} from '../../../domain/platform.js';
+import { parseTime, parseTimezone } from '../../../domain/times.js';
+import { addressOf } from './address.js';
+import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
+
+const SESSION = '/events/:eventRef/sessions/:sessionRef';
+const ASSIGNMENT = `${SESSION}/staff/:email`;
+
+/** @type {import('../../app.js').Routes} */
+export function setUpRoutes(api, { db, now }) {
+  api.put('/events/:eventRef', { schema: PUT_EVENT }, async (request) => {
+    const { orgId, eventRef } = addressOf(request);
+    const body = /** @type {any} */ (request.body);
+    const { name, venueLabel, barcode } = body;
+    const timezone = parseTimezone(body.timezone);
+    const [startsAt, endsAt] = [body.startsAt, body.endsAt].map((time) =>
+      parseTime(time, timezone, now()),
+    );
+    const fields = { name, venueLabel, barcode, timezone, startsAt, endsAt };
+    const event = await putEvent(db, { orgId, ref: eventRef }, fields);
+    return { ...event, startsAt: isoTime(event.startsAt), endsAt: isoTime(event.endsAt) };
+  });
+
+  api.put(SESSION, { schema: PUT_SESSION }, async (request) => {
+    const { orgId, eventRef, sessionRef } = addressOf(request);
+    const { doorLabel, opensAt, closesAt, admits, checkpoint } = /** @type {any} */ (request.body);
+    const event = await eventOf(db, orgId, eventRef);
+    const time = now();
+    const changes = {
+      doorLabel,
+      opensAt: opensAt === undefined ? undefined : parseTime(opensAt, event.timezone, time),
+      closesAt: closesAt === undefined ? undefined : parseTime(closesAt, event.timezone, time),
+      admits: admits === null ? [] : admits,
+      checkpoint: checkpoint === null ? '' : checkpoint,
+    };
+    const session = await putSession(db, { eventId: event.id, ref: sessionRef }, changes, time);
+    return {
+      ...session,
+      opensAt: isoTime(session.opensAt),
+      closesAt: isoTime(session.closesAt),
+      status: sessionStatus(session.opensAt, session.closesAt, time),
+      checkpoint: session.checkpoint || null,
+    };
+  });
+
+  api.put('/staff/:email', { schema: PUT_STAFF }, async (request) => {
+    const user = await putStaff(db, addressOf(request), /** @type {any} */ (request.body));
+    return { id: user.id, orgId: user.orgId, email: user.email, displayName: user.displayName };
+  });
+
+  /** @param {import('fastify').FastifyRequest} request */
+  async function pairOf(request) {
+    const { orgId, eventRef, sessionRef, email } = addressOf(request);
+    const event = await eventOf(db, orgId, eventRef);
+    const session = await sessionOf(db, event.id, sessionRef);
+    const user = await staffOf(db, orgId, email);
+    return { sessionId: session.id, userId: user.id, email: user.email };
+  }
+
+  api.put(ASSIGNMENT, { schema: PUT_ASSIGNMENT }, async (request) => {
+    const { isLead } = /** @type {{isLead: boolean}} */ (request.body);
+    const assignment = { ...(await pairOf(request)), isLead };
+    return { id: await assign(db, assignment, now()), ...assignment };
+  });
+
+  api.register(async (bodiless) => {
+    // A script that labels every request as JSON also labels this one, which has no body.
+    bodiless.removeAllContentTypeParsers();
+    bodiless.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) =>
+      done(null),
+    );
+    bodiless.delete(ASSIGNMENT, { schema: DELETE_ASSIGNMENT }, async (request, reply) => {
+      await revoke(db, await pairOf(request), now());
+      return reply.code(204).send();
+    });
+  });
+}
