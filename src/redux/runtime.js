@@ -1,41 +1,36 @@
-/**
- * What one store's flows share that is not state: the token, timers and work in progress.
- * @param {(listener: () => void) => () => void} subscribe The store's.
- */
-export function createRuntime(subscribe) {
+import { createScanner } from './scan/scanner.js';
+
+/** One request or loop at a time, with a note of whether another is wanted after it. */
+const createLoop = () => ({
+  /** @type {Promise<void> | null} */
+  running: null,
+  /** @type {AbortController | null} */
+  attempt: null,
+  runAgain: false,
+  cancelWait: () => {},
+});
+
+const createFeed = () => ({ ...createLoop(), wantsDownload: false, failures: 0 });
+
+/** What one store's flows share that is not state: timers and work in progress. */
+export function createRuntime() {
+  /** @type {Map<string, ReturnType<typeof createFeed>>} */
+  const feeds = new Map();
   return {
-    subscribe,
     started: false,
-    keychainFailed: false,
-    /**
-     * The signed-in user's connection. A flow that outlives it must not use the next user's.
-     * @type {import('./services/api.js').Api | null}
-     */
-    api: null,
+    scanner: createScanner(),
+    sync: { ...createLoop(), patient: false },
     /** @type {ReturnType<import('./services/index.js').Device['listenToRoom']> | null} */
     room: null,
-    /** @type {AbortController | null} */
-    download: null,
-    sync: {
-      failures: 0,
-      patient: false,
-      /** @type {Promise<void> | null} */
-      running: null,
-      /** @type {AbortController | null} */
-      attempt: null,
-      runAgain: false,
-      cancelWait: () => {},
+    /** @param {string} eventId */
+    feedOf(eventId) {
+      const feed = feeds.get(eventId) ?? createFeed();
+      feeds.set(eventId, feed);
+      return feed;
     },
-    scanner: {
-      /** A code is being decided, or its card has not had its time yet. */
-      busy: false,
-      deciding: false,
-      /** @type {Map<string, number>} When each recent code was last in view, oldest first. */
-      lastSeen: new Map(),
-      /** @type {import('./scan/decide.js').Presentation[]} */
-      typed: [],
-      /** @type {(() => void)[]} */
-      cardTimers: [],
+    /** @param {string[]} eventIds Requests for the lists of all others are given up. */
+    keepFeeds(eventIds) {
+      for (const [eventId, feed] of feeds) if (!eventIds.includes(eventId)) feed.attempt?.abort();
     },
   };
 }

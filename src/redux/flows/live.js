@@ -1,74 +1,125 @@
+/** Keeps the ticket lists and the socket in step with the user's sessions. */
+import { addListener, onChange } from '../listeners.js';
+import { noteUndone, resendScans } from '../scan/feed.js';
+import { selectFeeds, selectKeptEventIds, selectOnline } from '../selectors.js';
+import { versionAt } from '../services/tickets/eventList.js';
+import { historyAdopted, otherHistoryMet } from '../slices/connection.js';
+import { listsChanged } from '../slices/lists.js';
+import { catchUp, catchUpAll, pollAfter } from './feed.js';
+import { retryNow, syncNow, syncSoon } from './sync.js';
+
 /**
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
-/** @typedef {import('../services/tickets/ticketList.js').KnownTicket} KnownTicket */
-/** @typedef {import('../scan/row.js').Scan} Scan */
 
 /**
- * The door whose event the phone keeps up with: the one being opened, else the active one.
- * @param {import('../store.js').State} state
- */
-export const selectFollowedDoor = ({ sessions }) => sessions.download?.door ?? sessions.active;
-
-/**
- * Listens to the followed door's event. With no door left, the ticket list is removed.
+ * Takes a push that follows on from the list's cursor, and pulls whatever it leaves out.
+ * @param {string} eventId
+ * @param {import('../../../rules/api.js').ChangesEvent} push
  * @returns {Thunk}
  */
-export const followDoor =
+const hearPush =
+  (eventId, push) =>
+  (dispatch, _, { seen, ticketList }) => {
+    const list = ticketList.of(eventId);
+    if (!list?.contents.cursor) return;
+    const fits = push.after <= versionAt(list.contents.cursor);
+    if (fits) {
+      seen.note(push.cursor);
+      dispatch(noteUndone(eventId, list.advance(push)));
+    }
+
+    if (!fits || push.more) dispatch(catchUp(eventId));
+    else dispatch(pollAfter(eventId));
+  };
+
+/** @returns {Thunk} */
+const openSocket =
   () =>
-  (_, getState, { listenToRoom, runtime, ticketList }) => {
-    const door = selectFollowedDoor(getState());
+  (dispatch, getState, { link, listenToRoom, runtime, seen }) => {
+    const [feed] = selectFeeds(getState());
     runtime.room?.close();
     runtime.room = null;
-    if (!door || !runtime.api) {
-      ticketList.clear();
-      return;
-    }
+    if (!feed || !link.api) return;
     runtime.room = listenToRoom({
-      server: runtime.api.server,
-      token: runtime.api.token,
-      sessionId: door.session.id,
-      onCheckin: ({ code, ticketId, checkedInAt, doorLabel, scanId }) =>
-        ticketList.learn(door.event.id, code, {
-          status: 'valid',
-          ticketId,
-          checkedInAt,
-          doorLabel,
-          scanId,
-        }),
+      server: link.api.server,
+      token: link.api.token,
+      sessionId: feed.sessionId,
+      seenCursors: seen.cursors,
+      onConnect() {
+        if (!selectOnline(getState())) dispatch(syncNow());
+        else if (!getState().lists.downloads[feed.eventId]) dispatch(catchUp(feed.eventId));
+      },
+      onChanges: (push) => dispatch(hearPush(feed.eventId, push)),
     });
   };
 
 /**
- * @param {Scan} scan
- * @returns {KnownTicket | null} What the server's answer says of the ticket.
+ * The server has been restored. The old cursors are forgotten last, so until the phone's scans are
+ * safely queued again, every request is refused and the phone decides from its old list.
+ * @param {string[]} eventIds
+ * @returns {Thunk<Promise<void>>}
  */
-function ticketAfter({ serverOutcome, firstScan, id, scannedAt, doorLabel }) {
-  if (serverOutcome === 'refunded' || serverOutcome === 'revoked') return { status: serverOutcome };
-  const first = serverOutcome === 'admitted' ? { scanId: id, scannedAt, doorLabel } : firstScan;
-  if (!first || (serverOutcome !== 'admitted' && serverOutcome !== 'duplicate')) return null;
-  return {
-    status: 'valid',
-    checkedInAt: first.scannedAt,
-    doorLabel: first.doorLabel,
-    scanId: first.scanId ?? undefined,
+const adoptHistory =
+  (eventIds) =>
+  async (dispatch, _, { runtime, seen, ticketList }) => {
+    for (const eventId of eventIds) runtime.feedOf(eventId).attempt?.abort();
+    const saved = await Promise.all([
+      dispatch(resendScans(eventIds)),
+      ...eventIds.map((eventId) => ticketList.of(eventId)?.outdate() ?? true),
+    ]);
+    if (!saved.every(Boolean)) return dispatch(syncSoon());
+    seen.forget(eventIds);
+    dispatch(historyAdopted());
+    dispatch(retryNow());
   };
-}
 
-/**
- * Writes the server's answer to a scan into the ticket list.
- * @param {Scan} scan
- * @returns {Thunk}
- */
-export const learnFrom =
-  (scan) =>
-  (_, getState, { ticketList }) => {
-    const ticket = ticketAfter(scan);
-    if (!ticket || selectFollowedDoor(getState())?.event.id !== scan.eventId) return;
-    const { ticketId, holderName, ticketType } = scan;
-    ticketList.learn(scan.eventId, scan.code, {
-      ...ticket,
-      ...(ticketId && { ticketId, holderName, ticketType }),
-    });
+/** @returns {Thunk} */
+export const followLists =
+  () =>
+  (dispatch, getState, { runtime, ticketList }) => {
+    const tellStore = () => dispatch(listsChanged(ticketList.summaries()));
+    ticketList.subscribe(tellStore);
+    dispatch(
+      onChange(selectKeptEventIds, (eventIds) => {
+        runtime.keepFeeds(eventIds);
+        ticketList.keepOnly(eventIds);
+        tellStore();
+      }),
+    );
+    dispatch(
+      onChange(
+        (state) => selectFeeds(state)[0]?.sessionId,
+        () => {
+          dispatch(openSocket());
+          if (selectOnline(getState())) dispatch(catchUpAll());
+        },
+      ),
+    );
+    dispatch(onChange(selectOnline, (online) => online && dispatch(catchUpAll({ afresh: true }))));
+    // A socket can outlast an outage unawares. A new one tells when the network is back.
+    dispatch(
+      onChange(
+        ({ connection }) => !connection.online && connection.backoffs > 1,
+        (isCutOff) => isCutOff && dispatch(openSocket()),
+      ),
+    );
+    // Whether the phone is offline is for the sync to find out.
+    dispatch(
+      onChange(
+        (state) => selectFeeds(state).some(({ eventId }) => state.lists.failures[eventId]),
+        (isFailing) => isFailing && dispatch(syncSoon()),
+      ),
+    );
+    dispatch(
+      addListener({
+        actionCreator: otherHistoryMet,
+        async effect({ payload }, listener) {
+          listener.unsubscribe();
+          await dispatch(adoptHistory(payload));
+          listener.subscribe();
+        },
+      }),
+    );
   };

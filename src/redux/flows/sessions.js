@@ -1,17 +1,24 @@
-import { selectAssignment, selectOnline, statusOf } from '../selectors.js';
-import { accountFound } from '../slices/account.js';
+import { onChange, until } from '../listeners.js';
 import {
-  sessionEntered,
-  sessionsClosed,
-  downloadCancelled,
-  downloadEnded,
-  downloadProgressed,
+  selectAssignment,
+  selectCountedAssignment,
+  selectListOf,
+  selectOnline,
+  statusOf,
+} from '../selectors.js';
+import {
+  accessRefused,
+  choiceTakenBack,
+  closingTimePassed,
   downloadStarted,
+  lostSessionLeft,
   organizerWentInactive,
+  sessionEntered,
   sessionsLoaded,
   sessionsUnreachable,
 } from '../slices/sessions.js';
 import { ask, readClock } from './ask.js';
+import { catchUp } from './feed.js';
 
 /**
  * @template [T=void]
@@ -19,94 +26,59 @@ import { ask, readClock } from './ask.js';
  */
 /** @typedef {import('../../../rules/api.js').Assignment} Assignment */
 
-/** How long a download waits for the socket, so that no check-in falls between the two. */
-const JOIN_PATIENCE = 1000;
+/** How long Scan stays up once access has gone, so that a guest who is mid-scan gets a card. */
+const LEAVE_DELAY = 5000;
+const COUNTS_INTERVAL = 3000;
 
 /**
  * Loads the user's sessions, with a lead's counts, and leaves a door that is no longer theirs.
- * @param {AbortSignal} [signal]
- * @returns {Thunk<Promise<void>>}
+ * @param {import('../services/api.js').CallOptions} [options]
+ * @returns {Thunk<Promise<boolean>>} Whether the server answered.
  */
 export const refreshSessions =
-  (signal) =>
-  async (dispatch, getState, { runtime }) => {
-    const { api } = runtime;
-    const patient = !selectAssignment(getState());
+  ({ signal, patient = false } = {}) =>
+  async (dispatch, getState, { clock, link }) => {
+    const { api } = link;
+    const askedAt = clock.monotonic();
+    patient ||= !selectAssignment(getState());
     const reply = await dispatch(ask(({ sessions }) => sessions({ patient, signal })));
-    if (!api || api !== runtime.api) return;
+    if (!api || api !== link.api) return false;
     dispatch(readClock());
-    if (!reply.ok) {
-      dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
-      return;
-    }
-    dispatch(accountFound());
-    dispatch(sessionsLoaded(reply.data));
+    if (reply.ok) dispatch(sessionsLoaded({ assignments: reply.data, askedAt }));
+    else dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
+    return reply.ok || reply.failure === 'forbidden';
   };
 
 /**
- * @param {Assignment} door
- * @returns {Thunk<Promise<void>>}
- */
-const downloadList =
-  (door) =>
-  async (dispatch, _, { clock, newId, runtime, ticketList }) => {
-    runtime.download?.abort();
-    runtime.download = new AbortController();
-    const { signal } = runtime.download;
-    /** @param {Partial<import('../slices/sessions.js').Download>} progress */
-    const report = (progress) => signal.aborted || dispatch(downloadProgressed(progress));
-
-    dispatch(downloadStarted(door));
-    await new Promise((resolve) => {
-      runtime.room?.joined.then(resolve);
-      clock.after(JOIN_PATIENCE, () => resolve(null));
-    });
-    if (signal.aborted) return;
-    const replace = ticketList.beginRefresh(signal);
-    // A door with no list can only scan online, so a failed download must not take it offline.
-    const reply = await dispatch(
-      ask(
-        (api) =>
-          api.snapshot(door.session.id, { signal, onProgress: (bytes) => report({ bytes }) }),
-        { isProbe: false },
-      ),
-    );
-    if (signal.aborted) return;
-    if (!reply.ok) {
-      const refused = reply.failure === 'forbidden';
-      dispatch(
-        refused ? sessionsClosed([door.session.id]) : downloadEnded({ problem: 'unreachable' }),
-      );
-      return;
-    }
-    const { takenAt, tickets } = reply.data;
-    const list = { id: newId(), eventId: door.event.id, takenAt, count: tickets.length };
-    const replaced = await replace(list, tickets, (saved) => report({ saved }));
-    dispatch(readClock());
-    if (!signal.aborted) dispatch(downloadEnded(replaced ? { list } : { problem: 'not_saved' }));
-  };
-
-/**
- * Downloads the ticket list, then opens the door. Offline, or with the event's list in hand, the
- * door opens at once. Choosing the active door takes back a choice that is still downloading.
- * @param {Assignment} door
+ * Opens the door: at once with its event's list in hand or with no network, else when the download
+ * has ended, however it went. Choosing the active door takes back a choice that is still waiting.
+ * @param {Assignment} assignment
  * @returns {Thunk<Promise<void>>}
  */
 export const chooseSession =
-  (door) =>
-  async (dispatch, getState, { runtime }) => {
-    if (!runtime.api) return;
-    const { active, download, list } = getState().sessions;
-    const isDownloading = download?.door.session.id === door.session.id;
-    if (active?.session.id === door.session.id) {
-      if (!isDownloading) dispatch(downloadCancelled());
-      return;
+  (assignment) =>
+  async (dispatch, getState, { link }) => {
+    const eventId = assignment.event.id;
+    if (!link.api) return;
+    if (selectAssignment(getState())?.id === assignment.id) return void dispatch(choiceTakenBack());
+    if (selectListOf(getState(), eventId) || !selectOnline(getState())) {
+      dispatch(sessionEntered(assignment));
+      return dispatch(catchUp(eventId));
     }
-    const downloaded = isDownloading || dispatch(downloadList(door));
-    if (!selectOnline(getState()) || list?.eventId === door.event.id)
-      dispatch(sessionEntered(door));
-    await downloaded;
+    const { downloads } = getState().lists;
+    dispatch(downloadStarted(assignment));
+    const attempted = downloads[eventId] ? null : dispatch(catchUp(eventId));
+    await (attempted ?? dispatch(until(({ lists }) => !lists.downloads[eventId])));
+    const { opening } = getState().sessions;
+    if (opening?.id === assignment.id) dispatch(sessionEntered(opening));
   };
+
+/** @returns {Thunk<Promise<void>>} */
+export const refreshSnapshot = () => async (dispatch, getState) => {
+  const eventId = selectAssignment(getState())?.event.id;
+  if (!eventId || getState().lists.downloads[eventId]) return;
+  await dispatch(catchUp(eventId, { download: true }));
+};
 
 /**
  * Leaves a door whose closing time has passed with no word from the server.
@@ -115,14 +87,80 @@ export const chooseSession =
 export const leaveSessionIfOver =
   () =>
   (dispatch, getState, { serverClock }) => {
-    const door = selectAssignment(getState());
-    if (door && statusOf(door, serverClock.now()) === 'closed') {
-      dispatch(sessionsClosed([door.session.id]));
-    }
+    const assignment = selectAssignment(getState());
+    if (!assignment || statusOf(assignment, serverClock.now()) !== 'closed') return;
+    dispatch(readClock());
+    if (!getState().sessions.lost) dispatch(closingTimePassed(assignment.session.id));
+    dispatch(lostSessionLeft());
   };
 
-/** @returns {Thunk<Promise<void>>} */
-export const refreshSnapshot = () => async (dispatch, getState) => {
-  const door = selectAssignment(getState());
-  if (door && !getState().sessions.download) await dispatch(downloadList(door));
+/**
+ * Leaves a door at which a scan has been refused, and finds out where the user stands.
+ * @param {string[]} sessionIds
+ * @param {import('../slices/sessions.js').WhyLost} [why]
+ * @returns {Thunk}
+ */
+export const loseAccess =
+  (sessionIds, why = null) =>
+  (dispatch, getState, { clock }) => {
+    const { active, opening } = getState().sessions;
+    const chosen = sessionIds.filter((id) =>
+      [active, opening].some((one) => one?.session.id === id),
+    );
+    if (chosen.length === 0) return;
+    // By the phone's clock alone, the list is kept: the door's hours may have been extended.
+    dispatch(leaveSessionIfOver());
+    for (const sessionId of chosen) {
+      if (getState().sessions.lost?.sessionId === sessionId) continue;
+      dispatch(accessRefused({ sessionId, why, askedAt: clock.monotonic() }));
+    }
+    dispatch(lostSessionLeft());
+    dispatch(refreshSessions());
+  };
+
+/**
+ * Leaves a door a moment after the feed has said that it is no longer the user's.
+ * @returns {Thunk}
+ */
+export const followAccess =
+  () =>
+  (dispatch, _, { clock }) => {
+    let cancel = () => {};
+    dispatch(
+      onChange(
+        ({ sessions: { active, lost } }) =>
+          lost && lost.sessionId === active?.session.id && lost.sessionId,
+        (sessionId) => {
+          cancel();
+          if (sessionId) cancel = clock.after(LEAVE_DELAY, () => dispatch(loseAccess([sessionId])));
+        },
+      ),
+    );
+  };
+
+/**
+ * Keeps a lead's counts fresh.
+ * @returns {Thunk<() => void>} Stops it.
+ */
+export const followCounts =
+  () =>
+  (dispatch, getState, { clock }) => {
+    let cancel = () => {};
+    function again() {
+      cancel = clock.after(COUNTS_INTERVAL, again);
+      const state = getState();
+      if (selectOnline(state) && selectCountedAssignment(state)) dispatch(refreshSessions());
+    }
+    again();
+    return () => cancel();
+  };
+
+/**
+ * For a lead: the conflicts of all phones at a session.
+ * @param {string} sessionId
+ * @returns {Thunk<Promise<import('../../../rules/api.js').SessionConflict[] | null>>}
+ */
+export const loadSessionConflicts = (sessionId) => async (dispatch) => {
+  const reply = await dispatch(ask((api) => api.conflicts(sessionId), { isProbe: false }));
+  return reply.ok ? reply.data.conflicts : null;
 };

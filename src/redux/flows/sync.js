@@ -1,18 +1,26 @@
-import { BACKOFF_FIRST, BACKOFF_LONGEST } from '../../../rules/limits.js';
-import { selectQueueSize } from '../scan/selectors.js';
-import { selectList, selectOnline } from '../selectors.js';
-import { syncEnded, syncStarted } from '../slices/connection.js';
-import { refreshSessions, refreshSnapshot } from './sessions.js';
+import { selectHasUnsent, selectQueueSize } from '../scan/selectors.js';
 import { uploadQueue } from '../scan/upload.js';
+import { selectOnline } from '../selectors.js';
+import { backoffDelay } from '../services/backoff.js';
+import {
+  backedOff,
+  backoffReset,
+  serverRecovered,
+  syncEnded,
+  syncStarted,
+} from '../slices/connection.js';
+import { ask } from './ask.js';
+import { catchUpAll } from './feed.js';
+import { refreshSessions } from './sessions.js';
 
 /**
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
 
-/** How often an idle phone checks that the server is there and its door still open. */
+/** How often an idle phone loads its sessions, and brings every list up to date. */
 const HEARTBEAT = 60_000;
-/** After this many failures uploads wait longer, or an always slow network would never drain. */
+/** After this many failures calls wait longer, or an always slow network would never drain. */
 const PATIENT_AFTER = 3;
 
 /**
@@ -29,16 +37,31 @@ const syncAfter =
 /** @returns {Thunk} */
 const backOff =
   () =>
-  (dispatch, _, { runtime: { sync } }) => {
-    dispatch(syncAfter(Math.min(BACKOFF_FIRST * 2 ** sync.failures, BACKOFF_LONGEST)));
-    sync.failures += 1;
-    sync.patient ||= sync.failures >= PATIENT_AFTER;
+  (dispatch, getState, { runtime: { sync } }) => {
+    const { backoffs } = getState().connection;
+    sync.patient ||= backoffs + 1 >= PATIENT_AFTER;
+    dispatch(syncAfter(backoffDelay(backoffs)));
+    dispatch(backedOff());
   };
+
+/**
+ * Finds out whether the server is there, and takes its news if so.
+ * @param {import('../services/api.js').CallOptions} options
+ * @returns {Thunk<Promise<void>>}
+ */
+const probe = (options) => async (dispatch, getState) => {
+  if (getState().connection.serverCannotWrite) {
+    const reply = await dispatch(ask(({ health }) => health(options)));
+    if (!reply.ok) return;
+    dispatch(serverRecovered());
+  }
+  if (await dispatch(refreshSessions(options))) dispatch(catchUpAll());
+};
 
 /** @returns {Thunk<Promise<void>>} */
 const runSync =
   () =>
-  async (dispatch, getState, { runtime, serverClock }) => {
+  async (dispatch, getState, { link, runtime, serverClock }) => {
     const { sync } = runtime;
     dispatch(syncStarted());
     const hadQueue = selectQueueSize(getState()) > 0;
@@ -47,29 +70,23 @@ const runSync =
     do {
       sync.runAgain = false;
       sync.attempt = new AbortController();
-      const { signal } = sync.attempt;
-      uploaded = await dispatch(uploadQueue({ signal, patient: sync.patient }));
+      const options = { signal: sync.attempt.signal, patient: sync.patient };
+      uploaded = await dispatch(uploadQueue(options));
       // The probe runs even after a failed upload, which alone must not keep the door offline.
-      if (!signal.aborted) await dispatch(refreshSessions(signal));
+      if (!options.signal.aborted) await dispatch(probe(options));
       healthy = uploaded && selectOnline(getState());
-    } while (runtime.api && (sync.runAgain || (healthy && selectQueueSize(getState()) > 0)));
-    sync.running = null;
-    const synced = runtime.api && (healthy || (uploaded && hadQueue));
-    dispatch(syncEnded({ syncedAt: synced ? serverClock.now() : null }));
+    } while (link.api && (sync.runAgain || (healthy && selectHasUnsent(getState()))));
 
-    if (!runtime.api) return;
-    if (healthy) {
-      sync.failures = 0;
-      sync.patient = false;
-      dispatch(syncAfter(HEARTBEAT));
-      // The server drops a socket that loses access, however briefly.
-      runtime.room?.join();
-      if (!selectList(getState()) && getState().sessions.downloadProblem !== 'not_saved') {
-        dispatch(refreshSnapshot());
-      }
-    } else {
-      dispatch(backOff());
-    }
+    sync.running = null;
+    const synced = link.api && (healthy || (uploaded && hadQueue));
+    dispatch(syncEnded({ healthy, syncedAt: synced ? serverClock.now() : null }));
+
+    if (!link.api) return;
+    if (!healthy) return dispatch(backOff());
+    sync.patient = false;
+    dispatch(syncAfter(HEARTBEAT));
+    // The server puts out a socket that loses access, however briefly.
+    runtime.room?.join();
   };
 
 /**
@@ -78,9 +95,8 @@ const runSync =
  */
 export const syncNow =
   () =>
-  async (dispatch, getState, { runtime }) => {
-    const { sync } = runtime;
-    if (!runtime.api) return;
+  async (dispatch, getState, { link, runtime: { sync } }) => {
+    if (!link.api) return;
     sync.cancelWait();
     if (sync.running) sync.runAgain = true;
     // Offline, a request under way is most likely hanging on a network that has gone.
@@ -93,12 +109,10 @@ export const syncNow =
  * Like `syncNow`, and the backoff starts again from 2 s.
  * @returns {Thunk<Promise<void>>}
  */
-export const retryNow =
-  () =>
-  (dispatch, _, { runtime }) => {
-    runtime.sync.failures = 0;
-    return dispatch(syncNow());
-  };
+export const retryNow = () => (dispatch) => {
+  dispatch(backoffReset());
+  return dispatch(syncNow());
+};
 
 /**
  * Wakes an idle loop for a new scan or a lost connection. One that is backing off keeps its pace.
@@ -107,16 +121,16 @@ export const retryNow =
 export const syncSoon =
   () =>
   (dispatch, getState, { runtime: { sync } }) => {
-    if (sync.running || sync.failures > 0) return;
+    if (sync.running || getState().connection.backoffs > 0) return;
     dispatch(selectOnline(getState()) ? syncAfter(0) : backOff());
   };
 
 /**
- * Another call has found the server again, so unsent scans need not sit out the backoff.
+ * Another call has found the server again, so the rest need not sit out the backoff.
  * @returns {Thunk}
  */
 export const syncOnReturn =
   () =>
-  (dispatch, getState, { runtime: { sync } }) => {
-    if (!sync.running && selectQueueSize(getState()) > 0) dispatch(syncAfter(0));
+  (dispatch, _, { runtime: { sync } }) => {
+    if (!sync.running) dispatch(syncAfter(0));
   };

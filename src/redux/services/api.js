@@ -1,127 +1,107 @@
-import axios from 'axios';
-import { SERVER_TIME_HEADER } from '../../../rules/api.js';
-import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
+import { SEEN_HEADER } from '../../../rules/api.js';
 import { OUTCOMES } from '../../../rules/verdict.js';
+import { createCaller } from './http.js';
 
-/** A download may take as long as it needs, but not stall for longer than this. */
-const SNAPSHOT_STALL_TIMEOUT = 20_000;
-/** For calls that keep no guest waiting, and that must get through on a slow network too. */
-const LONG_TIMEOUT = 10_000;
-
-/** @typedef {{patient?: boolean, signal?: AbortSignal}} CallOptions */
-/** @typedef {'unreachable' | 'unauthorized' | 'forbidden' | 'throttled'} Failure */
+/** @typedef {import('./http.js').CallOptions} CallOptions */
+/** @typedef {import('./http.js').Failure} Failure */
 /**
  * @template T
- * @typedef {{ok: true, data: T} | {ok: false, failure: Failure}} Reply
+ * @typedef {import('./http.js').Reply<T>} Reply
  */
-
-/** @type {Record<number, Failure | undefined>} */
-const REFUSALS = { 401: 'unauthorized', 403: 'forbidden', 429: 'throttled' };
+/** @typedef {import('axios').AxiosResponse} Response */
 
 /** @param {any} value */
 export const isOutcome = (value) => OUTCOMES.includes(value);
 
+/** @param {any} value */
+const isAssignment = (value) => value?.session?.id && value.event?.id;
+/** @param {Response} response */
+const isEmpty = ({ status }) => status === 204;
+/** @param {Response} response */
+const hasUser = ({ data }) => data?.user?.id;
+/** @param {Response} response */
+const hasTickets = ({ data }) => data?.takenAt && data.cursor && Array.isArray(data.tickets);
+
 /**
- * The calls to one server with one token, which therefore goes nowhere else. No call rejects, and
- * whatever is not a reply of this API, such as a captive portal's page, is `unreachable`.
- * @param {object} options
- * @param {string} options.server
- * @param {string} [options.token]
- * @param {import('./clock.js').Clock} options.clock
- * @param {import('./clock.js').ServerClock} options.serverClock
- * @param {import('axios').AxiosAdapter} [options.adapter]
+ * The calls of docs/api.md.
+ * @param {Parameters<typeof createCaller>[0] & {seenCursors: () => string[]}} options
  */
-export function createApi({ server, token, clock, serverClock, adapter }) {
-  const http = axios.create({ baseURL: server, adapter, maxRedirects: 0, validateStatus: null });
-  http.interceptors.request.use((config) => {
-    if (token) config.headers.Authorization = `Bearer ${token}`;
-    return config;
-  });
+export function createApi({ seenCursors, ...options }) {
+  const call = createCaller(options);
 
   /**
-   * @param {import('axios').AxiosRequestConfig} request
-   * @param {(response: import('axios').AxiosResponse) => unknown} isExpected
-   * @param {CallOptions & {onProgress?: (bytes: number) => void}} [options]
-   * @returns {Promise<Reply<any>>}
+   * A call that reads or writes an event's records, which a restored server may have lost.
+   * @type {typeof call}
    */
-  async function call(request, isExpected, { patient, signal, onProgress } = {}) {
-    const timeout = patient ? LONG_TIMEOUT : REQUEST_TIMEOUT;
-    // On iOS axios's timeout counts idle time only, so an abort backs it.
-    const controller = new AbortController();
-    const abort = () => controller.abort();
-    signal?.addEventListener('abort', abort);
-    const startTimer = () => clock.after(onProgress ? SNAPSHOT_STALL_TIMEOUT : timeout, abort);
-    let stopTimer = startTimer();
-    const sentAt = clock.monotonic();
-    /** @param {import('axios').AxiosProgressEvent} progress */
-    const onDownloadProgress = ({ loaded }) => {
-      stopTimer();
-      stopTimer = startTimer();
-      onProgress?.(loaded);
-    };
-    try {
-      const response = await http.request({
-        ...request,
-        ...(onProgress ? { onDownloadProgress } : { timeout }),
-        signal: controller.signal,
-      });
-      const time = Date.parse(response.headers[SERVER_TIME_HEADER]);
-      if (!Number.isNaN(time)) serverClock.heard(time, clock.monotonic() - sentAt);
-      if (response.status < 300 && isExpected(response)) return { ok: true, data: response.data };
-      const refusal = typeof response.data?.message === 'string' && REFUSALS[response.status];
-      return { ok: false, failure: refusal || 'unreachable' };
-    } catch {
-      return { ok: false, failure: 'unreachable' };
-    } finally {
-      signal?.removeEventListener('abort', abort);
-      stopTimer();
-    }
+  function doorCall(request, ...rest) {
+    const seen = seenCursors().join();
+    return call({ ...request, headers: seen ? { [SEEN_HEADER]: seen } : {} }, ...rest);
   }
 
-  /** @param {import('axios').AxiosResponse} response */
-  const isEmpty = ({ status }) => status === 204;
-
   return {
-    server,
-    token,
+    server: options.server,
+    token: options.token,
     /**
      * @param {{email: string, password: string}} data
      * @returns {Promise<Reply<import('../../../rules/api.js').LoginReply>>}
      */
-    login: (data) =>
-      call({ method: 'post', url: '/auth/login', data }, (reply) => reply.data?.user?.id, {
-        patient: true,
-      }),
+    login: (data) => call({ method: 'post', url: '/auth/login', data }, hasUser, { patient: true }),
+    /**
+     * @param {{invite: string, displayName: string}} data
+     * @returns {Promise<Reply<import('../../../rules/api.js').LoginReply>>}
+     */
+    invite: (data) =>
+      call({ method: 'post', url: '/auth/invite', data }, hasUser, { patient: true }),
     logout: () => call({ method: 'post', url: '/auth/logout', data: {} }, isEmpty),
     deleteAccount: () => call({ method: 'delete', url: '/me' }, isEmpty, { patient: true }),
+    /** @param {CallOptions} options */
+    health: (options) => call({ url: '/health' }, () => true, options),
     /**
      * @param {CallOptions} options
      * @returns {Promise<Reply<import('../../../rules/api.js').Assignment[]>>}
      */
     sessions: (options) =>
-      call(
+      doorCall(
         { url: '/sessions' },
-        ({ data }) => Array.isArray(data) && data.every((item) => item.session.id && item.event.id),
+        ({ data }) => Array.isArray(data) && data.every(isAssignment),
         options,
       ),
     /**
      * @param {string} sessionId
-     * @param {{signal: AbortSignal, onProgress: (bytes: number) => void}} options
+     * @param {CallOptions} options
      * @returns {Promise<Reply<import('../../../rules/api.js').Snapshot>>}
      */
     snapshot: (sessionId, options) =>
-      call(
-        { url: `/sessions/${sessionId}/snapshot` },
-        ({ data }) => data.takenAt && Array.isArray(data.tickets),
+      doorCall({ url: `/sessions/${sessionId}/snapshot` }, hasTickets, options),
+    /**
+     * @param {string} sessionId
+     * @param {string} after A cursor.
+     * @param {CallOptions} options
+     * @returns {Promise<Reply<import('../../../rules/api.js').Changes>>}
+     */
+    changes: (sessionId, after, options) =>
+      doorCall(
+        { url: `/sessions/${sessionId}/changes?after=${after}` },
+        (reply) => hasTickets(reply) && isAssignment(reply.data.assignment),
         options,
+      ),
+    /**
+     * @param {string} sessionId
+     * @returns {Promise<Reply<import('../../../rules/api.js').ConflictsReply>>}
+     */
+    conflicts: (sessionId) =>
+      doorCall(
+        { url: `/sessions/${sessionId}/conflicts` },
+        ({ data }) => Array.isArray(data?.conflicts),
+        { patient: true },
       ),
     /**
      * @param {import('../../../rules/api.js').ScanRequest} data
      * @returns {Promise<Reply<import('../../../rules/api.js').ValidateReply>>}
      */
     validate: (data) =>
-      call({ method: 'post', url: '/scans/validate', data }, (reply) =>
-        isOutcome(reply.data.outcome),
+      doorCall({ method: 'post', url: '/scans/validate', data }, (reply) =>
+        isOutcome(reply.data?.outcome),
       ),
     /**
      * @param {import('../../../rules/api.js').BatchItem[]} scans
@@ -129,10 +109,20 @@ export function createApi({ server, token, clock, serverClock, adapter }) {
      * @returns {Promise<Reply<import('../../../rules/api.js').BatchReply>>}
      */
     batch: (scans, options) =>
-      call(
+      doorCall(
         { method: 'post', url: '/scans/batch', data: { scans } },
-        ({ data }) => Array.isArray(data.results) && Array.isArray(data.closedSessionIds),
+        ({ data }) => Array.isArray(data?.results) && Array.isArray(data.closedSessionIds),
         options,
+      ),
+    /**
+     * @param {string} scanId
+     * @returns {Promise<Reply<import('../../../rules/api.js').UndoReply>>}
+     */
+    undo: (scanId) =>
+      doorCall(
+        { method: 'post', url: `/scans/${encodeURIComponent(scanId)}/undo`, data: {} },
+        ({ data }) => data?.undoneAt,
+        { patient: true },
       ),
   };
 }

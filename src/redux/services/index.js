@@ -1,8 +1,10 @@
-import { createApi } from './api.js';
 import { createServerClock } from './clock.js';
+import { createLink } from './link.js';
 import { createScanLog } from './scanLog.js';
+import { createSeen } from './seen.js';
 import { createStorage } from './storage.js';
 import { createTicketList } from './tickets/ticketList.js';
+import { createTokens } from './tokens.js';
 
 /** @typedef {{server: string, token: string, userId: string}} Credentials */
 
@@ -28,18 +30,20 @@ import { createTicketList } from './tickets/ticketList.js';
  */
 
 /** @param {Device} device */
-export function createServices({ disk, adapter, ...device }) {
+export function createServices({ disk, adapter, keychain, ...device }) {
+  const { clock } = device;
   const storage = createStorage(disk);
-  const serverClock = createServerClock(device.clock);
+  const serverClock = createServerClock(clock);
+  const seen = createSeen(storage);
   return {
     ...device,
     storage,
     serverClock,
+    seen,
+    link: createLink({ clock, serverClock, adapter, seenCursors: seen.cursors }),
+    tokens: createTokens(keychain),
     scanLog: createScanLog(storage),
-    ticketList: createTicketList(storage),
-    /** @param {{server: string, token?: string}} target */
-    connect: ({ server, token }) =>
-      createApi({ server, token, clock: device.clock, serverClock, adapter }),
+    ticketList: createTicketList({ storage, clock }),
   };
 }
 

@@ -5,27 +5,40 @@ import { io } from 'socket.io-client';
  * @property {string} server
  * @property {string | undefined} token
  * @property {string} sessionId
- * @property {(checkin: import('../../../rules/api.js').CheckinEvent) => void} onCheckin
+ * @property {() => string[]} seenCursors A server of another history refuses the join, so no push
+ *   carries the phone over a restore.
+ * @property {() => void} onConnect Changes from before this moment will not be pushed.
+ * @property {(push: import('../../../rules/api.js').ChangesEvent) => void} onChanges
  */
 
+const CONNECT_TIMEOUT = 5000;
+const LONGEST_RECONNECT_DELAY = 3000;
+
 /**
- * Listens to the check-ins of a session's event, joining again after every drop.
+ * Listens to the changes of a session's event, joining again after every drop. It is WebSocket
+ * only, since long polling would need a load balancer with sticky sessions.
  * @param {Room} room
- * @returns {{joined: Promise<void>, join: () => void, close: () => void}} `joined` resolves after
- *   the first attempt.
+ * @returns {{join: () => void, close: () => void}} `join` is for when the server may have put the
+ *   socket out, or refused it.
  */
-export function listenToRoom({ server, token, sessionId, onCheckin }) {
+export function listenToRoom({ server, token, sessionId, seenCursors, onConnect, onChanges }) {
   const socket = io(server, {
     auth: { token },
     forceNew: true,
-    transports: ['websocket', 'polling'],
-    tryAllTransports: true,
+    transports: ['websocket'],
+    timeout: CONNECT_TIMEOUT,
+    reconnectionDelayMax: LONGEST_RECONNECT_DELAY,
   });
-  socket.on('checkin', onCheckin);
-  const joined = new Promise((resolve) => {
-    socket.on('connect', () => socket.emit('join', { sessionId }, resolve));
-    socket.on('connect_error', resolve);
-  });
-  const join = () => socket.connected && socket.emit('join', { sessionId }, () => {});
-  return { joined, join, close: () => socket.close() };
+  /** @param {() => void} then */
+  const join = (then) =>
+    socket.emit('join', { sessionId, feed: true, seen: seenCursors().join() }, then);
+  socket.on('connect', () => join(onConnect));
+  socket.on('changes', onChanges);
+  return {
+    join() {
+      if (socket.connected) join(() => {});
+      else if (!socket.active) socket.connect();
+    },
+    close: () => void socket.close(),
+  };
 }

@@ -5,18 +5,34 @@ import { signedIn } from './account.js';
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
  */
+/** @typedef {import('../services/http.js').Cause} Cause */
 
 /**
  * @typedef {object} ConnectionState
- * @property {boolean} online The last call got a reply of the API, and the radio has stayed up.
+ * @property {boolean} online The last call got this server's reply in time, the radio has stayed
+ *   up, and the server can write.
+ * @property {boolean} serverCannotWrite Its reads still work, so only its health check ends this.
  * @property {boolean} syncing
+ * @property {number} backoffs How many waits there have been since the last good sync.
+ * @property {Cause | 'unanswered' | null} failure What went wrong since the last good sync.
  * @property {number | null} lastSyncAt When the server last had every scan.
+ * @property {number} historyTurns Goes up when a restore is noticed, and again once it is dealt with.
  * @property {number} now The server's time, a few seconds old at most.
  * @property {number} clockOffset How far the server is ahead of the phone's date.
  */
 
 /** @type {ConnectionState} */
-const initialState = { online: false, syncing: false, lastSyncAt: null, now: 0, clockOffset: 0 };
+const initialState = {
+  online: false,
+  serverCannotWrite: false,
+  syncing: false,
+  backoffs: 0,
+  failure: null,
+  lastSyncAt: null,
+  historyTurns: 0,
+  now: 0,
+  clockOffset: 0,
+};
 
 export const connection = createSlice({
   name: 'connection',
@@ -25,18 +41,40 @@ export const connection = createSlice({
     /** @param {Action<Partial<ConnectionState>>} action */
     connectionRestored: (state, action) => ({ ...state, ...action.payload }),
     serverAnswered(state) {
-      state.online = true;
+      state.online = !state.serverCannotWrite;
     },
-    connectionLost(state) {
+    /** @param {Action<Cause>} action */
+    connectionLost(state, action) {
       state.online = false;
+      state.failure = action.payload;
+      state.serverCannotWrite ||= action.payload === 'cannot_write';
+    },
+    serverRecovered(state) {
+      state.serverCannotWrite = false;
+    },
+    /** @param {Action<string[]>} _action The events whose history the server has lost. */
+    otherHistoryMet(state, _action) {
+      state.historyTurns += 1;
+    },
+    historyAdopted(state) {
+      state.historyTurns += 1;
     },
     syncStarted(state) {
       state.syncing = true;
     },
-    /** @param {Action<{syncedAt: number | null}>} action */
+    /** @param {Action<{healthy: boolean, syncedAt: number | null}>} action */
     syncEnded(state, action) {
+      const { healthy, syncedAt } = action.payload;
       state.syncing = false;
-      state.lastSyncAt = action.payload.syncedAt ?? state.lastSyncAt;
+      state.lastSyncAt = syncedAt ?? state.lastSyncAt;
+      if (healthy) state.backoffs = 0;
+      state.failure = healthy ? null : (state.failure ?? 'unanswered');
+    },
+    backedOff(state) {
+      state.backoffs += 1;
+    },
+    backoffReset(state) {
+      state.backoffs = 0;
     },
     /** @param {Action<{now: number, clockOffset: number}>} action */
     clockRead(state, action) {
@@ -49,14 +87,25 @@ export const connection = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(signedIn, (state) => ({ ...state, online: true, lastSyncAt: null })),
+    builder.addCase(signedIn, (state) => ({
+      ...state,
+      online: true,
+      serverCannotWrite: false,
+      failure: null,
+      lastSyncAt: null,
+    })),
 });
 
 export const {
   connectionRestored,
   serverAnswered,
   connectionLost,
+  serverRecovered,
+  otherHistoryMet,
+  historyAdopted,
   syncStarted,
   syncEnded,
+  backedOff,
+  backoffReset,
   clockRead,
 } = connection.actions;

@@ -1,0 +1,32 @@
+import { createApi } from './api.js';
+
+/** @typedef {{server: string, token?: string}} Target */
+
+/**
+ * The one owner of the connection to the server. `api` is a new object for each sign-in, by which
+ * a flow that has outlived its own knows not to use the next user's.
+ * @param {Omit<Parameters<typeof createApi>[0], keyof Target>} services
+ */
+export function createLink(services) {
+  /** @type {import('./api.js').Api | null} */
+  let api = null;
+  /**
+   * For calls outside a sign-in.
+   * @param {Target} target
+   */
+  const to = ({ server, token }) => createApi({ ...services, server, token });
+
+  return {
+    to,
+    get api() {
+      return api;
+    },
+    /** @param {Required<Target>} credentials */
+    open(credentials) {
+      api = to(credentials);
+    },
+    close() {
+      api = null;
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import { SEEN_LIMIT } from '../../../rules/api.js';
+import { parseCursor } from '../../../rules/cursor.js';
+
+const KEY = 'seen';
+
+/**
+ * The newest cursor that this phone has heard of each event. Every request carries them, so that
+ * a server that has been restored to before one of them says so. They outlive lists and sign-ins,
+ * as the scans that they stand for do.
+ * @param {import('./storage.js').Storage} storage
+ */
+export function createSeen(storage) {
+  /** @type {Map<string, {cursor: string, version: number}>} By event, the last heard of last. */
+  const newest = new Map();
+  let unsaved = false;
+
+  const cursors = () => Array.from(newest.values(), ({ cursor }) => cursor);
+
+  /** @param {unknown} cursor */
+  function note(cursor) {
+    const place = typeof cursor === 'string' && parseCursor(cursor);
+    if (!place || place.version <= (newest.get(place.eventId)?.version ?? 0)) return;
+    newest.delete(place.eventId);
+    newest.set(place.eventId, { cursor, version: place.version });
+    if (newest.size > SEEN_LIMIT) newest.delete([...newest.keys()][0]);
+    unsaved = true;
+  }
+
+  /** Writes go to disk in order, so whatever is stored after this call is stored after them. */
+  async function save() {
+    if (!unsaved) return;
+    unsaved = false;
+    if (!(await storage.write([[KEY, cursors()]]))) unsaved = true;
+  }
+
+  return {
+    cursors,
+    note,
+    save,
+    async load() {
+      const stored = (await storage.read([KEY])).get(KEY);
+      if (Array.isArray(stored)) stored.forEach(note);
+    },
+    /** @param {string[]} eventIds */
+    forget(eventIds) {
+      for (const eventId of eventIds) newest.delete(eventId);
+      unsaved = true;
+      return save();
+    },
+  };
+}

@@ -1,0 +1,132 @@
+import { backoffDelay } from '../backoff.js';
+import { appendPages, headKey, inPages, LIST_PREFIX, pageKeys } from './pages.js';
+
+/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
+
+/** The most tickets that the head holds. It is rewritten for every change. */
+const TAIL_SIZE = 32;
+/** How many replaced tickets may stay on disk: this share of the list, and this many more. */
+const WASTE_SHARE = 0.3;
+const WASTE_FLOOR = 250;
+/** How many tickets one round of compaction looks at. */
+const SWEEP_SIZE = 2000;
+/** A list that has only been found to be still current is not saved more often than this. */
+const QUIET_INTERVAL = 30_000;
+
+/**
+ * Keeps one event's pages in step with the list in memory, one save at a time. It compacts as it
+ * goes: the tickets of the oldest pages that are still current are appended again.
+ * @param {{storage: import('../storage.js').Storage, clock: import('../clock.js').Clock}} services
+ * @param {{eventId: string, head: import('./pages.js').Head, pages: ListedTicket[][]}} stored
+ * @param {import('./eventList.js').Contents} list
+ */
+export function createListWriter({ storage, clock }, { eventId, head, pages }, list) {
+  /** @type {Set<string>} */
+  let unsaved = new Set();
+  let storedCount = pages.reduce((count, page) => count + page.length, 0);
+  let storedHistory = list.history;
+  let failures = 0;
+  let erased = false;
+  /** @type {Promise<boolean> | null} */
+  let running = null;
+  /** @type {(() => void) | null} */
+  let cancelRetry = null;
+  /** @type {((share: number) => void) | undefined} */
+  let onProgress;
+
+  const mustSweep = () =>
+    list.cursor !== null &&
+    pages.length > 0 &&
+    (head.from < head.outdatedBefore ||
+      storedCount > list.tickets.size * (1 + WASTE_SHARE) + WASTE_FLOOR);
+
+  const isBehind = () =>
+    unsaved.size > 0 ||
+    storedHistory !== list.history ||
+    head.cursor !== list.cursor ||
+    Date.parse(list.takenAt ?? '') - Date.parse(head.takenAt ?? '') >= QUIET_INTERVAL;
+
+  /** The oldest pages, when they are due to go. */
+  function pagesToSweep() {
+    if (storedHistory !== list.history || !mustSweep()) return [];
+    let count = 0;
+    for (let seen = 0; count < pages.length && seen < SWEEP_SIZE; count += 1) {
+      seen += pages[count].length;
+    }
+    return pages.slice(0, count);
+  }
+
+  async function saveOnce() {
+    const { cursor, takenAt, history } = list;
+    const codes = unsaved;
+    unsaved = new Set();
+    const swept = pagesToSweep();
+    for (const { code } of head.tail) codes.add(code);
+    for (const page of swept) {
+      for (const ticket of page)
+        if (list.tickets.get(ticket.code) === ticket) codes.add(ticket.code);
+    }
+    const tickets = Array.from(codes, list.get).filter((ticket) => ticket !== undefined);
+    const tail = tickets.length > TAIL_SIZE ? [] : tickets;
+    const added = tail === tickets ? [] : inPages(tickets);
+    const outdatedBefore = history === storedHistory ? head.outdatedBefore : head.to;
+    const next = { ...head, from: head.from + swept.length, tail, outdatedBefore, cursor, takenAt };
+    const saved = await appendPages(storage, eventId, { head: next, pages: added }, (share) => {
+      onProgress?.(share);
+      return !erased;
+    });
+    if (!saved) {
+      for (const code of codes) unsaved.add(code);
+      return false;
+    }
+    if (swept.length > 0 && !erased) storage.remove(pageKeys(eventId, head.from, saved.from));
+    for (const page of added) storedCount += page.length;
+    for (const page of swept) storedCount -= page.length;
+    pages = pages.slice(swept.length).concat(added);
+    head = saved;
+    storedHistory = history;
+    return true;
+  }
+
+  async function run() {
+    let saved;
+    do saved = await saveOnce();
+    while (saved && (isBehind() || mustSweep()));
+    running = null;
+    onProgress = undefined;
+    if (!saved && !erased) {
+      cancelRetry = clock.after(backoffDelay(failures), save);
+    }
+    failures = saved ? 0 : failures + 1;
+    return saved;
+  }
+
+  /** Resolves to whether all that is known is on disk. */
+  function save() {
+    cancelRetry?.();
+    cancelRetry = null;
+    if (!running && !isBehind()) return Promise.resolve(true);
+    running ??= run();
+    return running;
+  }
+
+  return {
+    /** @param {string} code */
+    noteChange: (code) => void unsaved.add(code),
+    /** After a failed save this waits for the retry, so that a full disk is left to the scans. */
+    saveSoon: () => void (cancelRetry ?? save()),
+    /** @param {(share: number) => void} [report] */
+    saveNow(report) {
+      onProgress = report;
+      return save();
+    },
+    /** Makes sure that a restart does not find the list as it was before the last failed save. */
+    disown: () => storage.remove([headKey(eventId)]),
+    erase() {
+      erased = true;
+      cancelRetry?.();
+      storage.remove([headKey(eventId)]);
+      storage.removeAll(`${LIST_PREFIX}${eventId}:`);
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedIn, signedOut } from './account.js';
+
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+/** @typedef {import('../services/tickets/ticketList.js').ListSummary} ListSummary */
+/** @typedef {'unreachable' | 'not_saved'} DownloadProblem */
+
+/**
+ * @typedef {object} Progress
+ * @property {number | null} bytes Received so far. The total is unknown: the list is streamed.
+ * @property {number | null} saved The share that is on disk, from 0 to 1, once it has all arrived.
+ */
+
+/**
+ * What the screens say about the ticket lists, each by its event's id. The tickets themselves are
+ * in the `ticketList` service.
+ * @typedef {object} ListsState
+ * @property {Record<string, ListSummary | undefined>} held
+ * @property {Record<string, Progress | undefined>} downloads
+ * @property {Record<string, DownloadProblem | undefined>} problems
+ * @property {Record<string, import('../services/http.js').Cause | undefined>} failures Why a list
+ *   could not be brought up to date.
+ */
+
+/** @type {ListsState} */
+const initialState = { held: {}, downloads: {}, problems: {}, failures: {} };
+
+export const lists = createSlice({
+  name: 'lists',
+  initialState,
+  reducers: {
+    /** @param {Action<ListSummary[]>} action */
+    listsChanged(state, action) {
+      state.held = Object.fromEntries(action.payload.map((list) => [list.eventId, list]));
+    },
+    /** @param {Action<{eventId: string} & Partial<Progress>>} action */
+    downloadProgressed(state, action) {
+      const { eventId, ...progress } = action.payload;
+      state.downloads[eventId] = {
+        bytes: null,
+        saved: null,
+        ...state.downloads[eventId],
+        ...progress,
+      };
+    },
+    /** @param {Action<{eventId: string, problem?: DownloadProblem}>} action */
+    downloadEnded(state, action) {
+      const { eventId, problem } = action.payload;
+      state.downloads[eventId] = undefined;
+      state.problems[eventId] = problem;
+    },
+    /** @param {Action<{eventId: string, cause?: import('../services/http.js').Cause}>} action */
+    catchUpEnded(state, action) {
+      const { eventId, cause } = action.payload;
+      state.failures[eventId] = cause;
+      if (!cause && state.problems[eventId] === 'unreachable') state.problems[eventId] = undefined;
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedIn, (state) => ({ ...initialState, held: state.held }))
+      .addCase(signedOut, () => initialState),
+});
+
+export const { listsChanged, downloadProgressed, downloadEnded, catchUpEnded } = lists.actions;
