@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { openDatabase, openPostgres } from '../../server/db/open.js';
+import { findTickets } from '../../server/db/tickets.js';
 import { addOrg } from '../../server/domain/orgs.js';
 import { postgresUrl } from '../support/engines.js';
 import * as support from '../support/server.js';
@@ -156,4 +157,27 @@ test('a move that fails its check leaves the database empty', POSTGRES_ONLY, asy
     CREATE TRIGGER shout BEFORE INSERT ON tickets FOR EACH ROW EXECUTE FUNCTION shout()`);
   assert.match((await checkin('--data', dir, 'move', postgresUrl(dir))).stderr, /tickets differs/);
   assert.deepEqual(await db.all('SELECT id FROM orgs'), []);
+});
+
+test('just after an import, finding tickets reads only those tickets', POSTGRES_ONLY, async (t) => {
+  const url = postgresUrl(newFolder());
+  const server = await openPostgres(url);
+  t.after(() => server.close());
+  const tickets = manyTickets(5000);
+  const codes = tickets.slice(0, 20).map(({ code }) => code);
+  const fetched = async (tx) =>
+    (await tx.get('SELECT SUM(seq_tup_read + idx_tup_fetch) AS n FROM pg_stat_xact_user_tables')).n;
+
+  // The second event is too small a change for the statistics to hear of it.
+  for (const size of [5000, 1000]) {
+    const command = await openPostgres(url);
+    const { eventId } = await support.seedEvent(command, { tickets: tickets.slice(0, size) });
+    await command.close();
+    const read = await server.transaction(async (tx) => {
+      const before = await fetched(tx);
+      assert.equal((await findTickets(tx, eventId, codes)).length, codes.length);
+      return (await fetched(tx)) - before;
+    });
+    assert.ok(read <= 2 * codes.length, `${read} rows were read`);
+  }
 });
