@@ -25,7 +25,12 @@ const SETTINGS = [
   // Check-ins touch pages all over a big event. Keep those in memory, and copy them back seldom.
   'cache_size = -48000',
   'wal_autocheckpoint = 10000',
+  // Or each write of many rows would spill its statement journal to a file.
+  'temp_store = MEMORY',
 ];
+
+/** @param {string} sql Its working data may be as large as the database. */
+const withScratchOnDisk = (sql) => `PRAGMA temp_store = FILE; ${sql}; PRAGMA temp_store = MEMORY`;
 
 /** @type {Record<string, string>} */
 const CANNOT_WRITE = {
@@ -135,10 +140,10 @@ export function sqliteEngine(file) {
         return result;
       }).finally(() => sqlite.pragma('foreign_keys = ON'));
     },
-    schema: (sql) => sql,
+    schema: withScratchOnDisk,
     async scrub() {
       // Deleting zeroes a row, but not the stale copies that page splits have left elsewhere.
-      await whenUnlocked(() => whenFree(() => alone.exec('VACUUM')));
+      await whenUnlocked(() => whenFree(() => alone.exec(withScratchOnDisk('VACUUM'))));
       await whenUnlocked(async () => {
         const { busy } = await whenFree(() => alone.get('PRAGMA wal_checkpoint(TRUNCATE)'));
         if (busy) throw new DatabaseBusyError();
