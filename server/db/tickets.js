@@ -55,7 +55,8 @@ export const insertTickets = inserter('tickets', [
  */
 const withAdmissions = (tickets) => `
   SELECT t.id, t.code, t.version, t.status, t.holder_name, t.ticket_type, t.note, t.valid_from,
-    t.valid_until, a.checkpoint, a.checked_in_at, a.scan_id, a.session_id, a.readmitted_by, s.door_label
+    t.valid_until, a.version AS admitted_version, a.checkpoint, a.checked_in_at, a.scan_id,
+    a.session_id, a.readmitted_by, s.door_label
   FROM ${tickets} t
   LEFT JOIN admissions a ON a.ticket_id = t.id AND a.undone_at IS NULL
   LEFT JOIN sessions s ON s.id = a.session_id`;
@@ -64,23 +65,23 @@ const WHOLE_TICKETS = withAdmissions('tickets');
 const PAGE_BY_CODE = `${withAdmissions(
   '(SELECT * FROM tickets WHERE event_id = ? AND code > ? ORDER BY code LIMIT ?)',
 )} ORDER BY t.code`;
-const PAGE_BY_VERSION = `${withAdmissions(
-  '(SELECT * FROM tickets WHERE event_id = ? AND version > ? AND version <= ? ORDER BY version LIMIT ?)',
-)} ORDER BY t.version`;
+const IN_SPAN = 'event_id = ? AND version > ? AND version <= ?';
+const TOUCHED_IN_SPAN = `${WHOLE_TICKETS} WHERE t.id IN (
+  SELECT id FROM tickets WHERE ${IN_SPAN} UNION ALL SELECT ticket_id FROM admissions WHERE ${IN_SPAN})`;
+const VERSIONS_A_SPAN = 1000;
 
-/** @param {(TicketFields & StandingAdmission)[]} rows One for each admission, or one with none. */
+/**
+ * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
+ * version is the highest of its row's and its standing admissions'.
+ * @param {(TicketFields & StandingAdmission & {admittedVersion: number})[]} rows One for each
+ *   admission, or one with none.
+ */
 function toTickets(rows) {
   /** @type {Map<string, Ticket>} */
   const tickets = new Map();
   for (const row of rows) {
     const { id, code, version, status, holderName, ticketType, note, validFrom, validUntil } = row;
-    const admissions = tickets.get(id)?.admissions ?? [];
-    if (row.checkpoint !== null) {
-      const { checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy } = row;
-      admissions.push({ checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy });
-      admissions.sort((a, b) => a.checkedInAt - b.checkedInAt);
-    }
-    tickets.set(id, {
+    const ticket = tickets.get(id) ?? {
       id,
       code,
       version,
@@ -90,8 +91,14 @@ function toTickets(rows) {
       note,
       validFrom,
       validUntil,
-      admissions,
-    });
+      admissions: [],
+    };
+    tickets.set(id, ticket);
+    if (row.checkpoint === null) continue;
+    const { checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy } = row;
+    ticket.version = Math.max(ticket.version, row.admittedVersion);
+    ticket.admissions.push({ checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy });
+    ticket.admissions.sort((a, b) => a.checkedInAt - b.checkedInAt);
   }
   return [...tickets.values()];
 }
@@ -128,7 +135,14 @@ export async function listTickets(db, eventId, { afterCode, limit }) {
  * @param {{after: number, upTo: number, limit: number}} page
  */
 export async function listChangedTickets(db, eventId, { after, upTo, limit }) {
-  return toTickets(await db.all(PAGE_BY_VERSION, eventId, after, upTo, limit));
+  /** @type {Ticket[]} */
+  const changed = [];
+  for (let from = after; from < upTo && changed.length < limit; from += VERSIONS_A_SPAN) {
+    const to = Math.min(from + VERSIONS_A_SPAN, upTo);
+    const touched = toTickets(await db.all(TOUCHED_IN_SPAN, eventId, from, to, eventId, from, to));
+    changed.push(...touched.filter(({ version }) => version <= to));
+  }
+  return changed.sort((a, b) => a.version - b.version).slice(0, limit);
 }
 
 /**
@@ -150,28 +164,11 @@ export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
 }
 
 /**
- * Stores the versions that tickets took when their admissions changed.
- * @param {Queries} tx
- * @param {Pick<Ticket, 'id' | 'version'>[]} tickets
- * @param {number} now
- */
-export async function setTicketVersions(tx, tickets, now) {
-  await inSlices(tickets, (slice) =>
-    tx.run(
-      `UPDATE tickets SET version = taken.column2, updated_at = ?
-       FROM (VALUES ${slice.map(() => '(?, CAST(? AS BIGINT))').join(', ')}) AS taken
-       WHERE tickets.id = taken.column1`,
-      ...[now, ...slice.flatMap(({ id, version }) => [id, version])],
-    ),
-  );
-}
-
-/**
  * @param {Queries} tx
  * @param {Pick<Ticket, 'id' | 'status' | 'version'>} ticket
  * @param {number} now
  */
-export async function updateTicketStatus(tx, { id, status, version }, now) {
+export async function updateTicket(tx, { id, status, version }, now) {
   await tx.run(
     'UPDATE tickets SET status = ?, version = ?, updated_at = ? WHERE id = ?',
     ...[status, version, now, id],

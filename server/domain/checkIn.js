@@ -2,7 +2,7 @@
 import { namesOtherEvent, readCodes } from '../../rules/ticketCode.js';
 import { isGreen, refusalFor, verdict } from '../../rules/verdict.js';
 import { openLedger } from './ledger.js';
-import { admissionAt } from './tickets.js';
+import { admissionAt, atCheckpoint } from './tickets.js';
 
 /** @typedef {import('../../rules/verdict.js').Ruling} Ruling */
 /** @typedef {import('../../rules/ticketCode.js').ParsedCode} ParsedCode */
@@ -67,7 +67,7 @@ export async function recordScans(tx, presentations, now) {
       : recordNew(ledger, presentation, readings[index], now);
     return { scan, ticket: ledger.ticketOf(scan), isNew: !known };
   });
-  await ledger.save(now);
+  await ledger.save();
   const cursor = ledger.cursor();
   return results.map((result) => result && Object.assign(result, { cursor }));
 }
@@ -177,7 +177,7 @@ function judge(ledger, { session, access, shown, scannedAt }, reading, now) {
     return { parsed, ruling: refusalFor('other_event') };
   }
 
-  const atDoor = ticket && { ...ticket, isUsed: Boolean(admissionAt(ticket, checkpoint)) };
+  const atDoor = ticket && atCheckpoint(ticket, checkpoint);
   const at = shown ? scannedAt : now;
   const ruling = verdict({ parsed, eventId, hasAccess, at, admits, ticket: atDoor });
   const wasRevoked = access === 'revoked' && ruling.outcome === 'session_closed';

@@ -4,7 +4,7 @@
  */
 import { addAdmissions, markReadmitted } from '../db/admissions.js';
 import { findScans, saveScans } from '../db/scans.js';
-import { findCodesElsewhere, findTickets, setTicketVersions } from '../db/tickets.js';
+import { findCodesElsewhere, findTickets } from '../db/tickets.js';
 import { lockEvent } from './versions.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
@@ -50,8 +50,6 @@ export async function openLedger(tx, event, { scanIds, codes }) {
   const written = new Map();
   /** @type {import('../db/admissions.js').NewAdmission[]} */
   const admissions = [];
-  /** @type {Set<Ticket>} */
-  const admitted = new Set();
   /** @type {{ticketId: string, checkpoint: string, scanId: string}[]} */
   const readmissions = [];
 
@@ -92,7 +90,6 @@ export async function openLedger(tx, event, { scanIds, codes }) {
         readmittedBy,
       });
       admissions.push({ eventId, version, ticketId, checkpoint, sessionId, scanId, checkedInAt });
-      admitted.add(ticket);
     },
 
     /**
@@ -105,12 +102,10 @@ export async function openLedger(tx, event, { scanIds, codes }) {
       readmissions.push({ ticketId: ticket.id, checkpoint: admission.checkpoint, scanId });
     },
 
-    /** @param {number} now */
-    async save(now) {
+    async save() {
       const scans = [...written.values()].map((scan) => ({ scan, stored: stored.get(scan.id) }));
       const [added] = await Promise.all([
         addAdmissions(tx, admissions),
-        setTicketVersions(tx, [...admitted], now),
         saveScans(tx, scans),
         ...readmissions.map((place) => markReadmitted(tx, place, place.scanId)),
       ]);

@@ -1,5 +1,8 @@
+import { CODE_RULE, namesOtherEvent, readCodes } from '../../rules/ticketCode.js';
+import { verdict } from '../../rules/verdict.js';
 import { addAdmissions, listUndone } from '../db/admissions.js';
-import { findTickets, insertTickets, newTicketId, updateTicketStatus } from '../db/tickets.js';
+import { listSessionsOf } from '../db/sessions.js';
+import { findTickets, insertTickets, newTicketId, updateTicket } from '../db/tickets.js';
 import { Refusal } from './refusal.js';
 import { lockEvent } from './versions.js';
 
@@ -31,18 +34,58 @@ export async function requireTicket(db, eventId, code) {
 }
 
 /**
- * A ticket with the check-ins of it that were undone.
+ * The ticket that a door would find for a code or for the whole text of a barcode.
  * @param {Queries} db
- * @param {string} eventId
- * @param {string} code
+ * @param {{id: string, name: string, barcode: string | null}} event
+ * @param {string} text
  */
-export async function ticketHistory(db, eventId, code) {
-  const ticket = await requireTicket(db, eventId, code);
-  return { ...ticket, undone: await listUndone(db, ticket.id) };
+export async function resolveTicket(db, event, text) {
+  const reading = readCodes(text, event.barcode);
+  if (reading.length === 0) throw new Refusal('invalid', CODE_RULE);
+  if (namesOtherEvent(reading[0], event.id)) {
+    throw new Refusal('invalid', 'That code names another event.');
+  }
+  const codes = reading.map(({ code }) => code);
+  const found = await findTickets(db, event.id, codes);
+  const ticket = found.find(({ code }) => code === codes[0]) ?? found[0];
+  if (ticket) return ticket;
+  throw new Refusal('not_found', `${event.name} has no ticket with the code "${codes.at(-1)}".`);
 }
 
 /**
- * Adds tickets whose codes are new to the event and known to be well formed.
+ * A ticket as the verdict reads it.
+ * @param {Ticket} ticket
+ * @param {string} checkpoint
+ * @returns {import('../../rules/verdict.js').TicketAtDoor}
+ */
+export function atCheckpoint(ticket, checkpoint) {
+  const { status, ticketType, validFrom, validUntil } = ticket;
+  const isUsed = admissionAt(ticket, checkpoint) !== undefined;
+  return { status, ticketType, validFrom, validUntil, isUsed };
+}
+
+/**
+ * A ticket's undone check-ins, and what each door would say to it if it were open. Nothing is spent.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {Ticket} ticket
+ * @param {number} at
+ */
+export async function inspectTicket(db, eventId, ticket, at) {
+  const scan = { parsed: { code: ticket.code, eventId: null }, eventId, hasAccess: true, at };
+  const sessions = (await listSessionsOf(db, eventId)).map((session) => ({
+    ...session,
+    ruling: verdict({
+      ...scan,
+      admits: session.admits,
+      ticket: atCheckpoint(ticket, session.checkpoint),
+    }),
+  }));
+  return { sessions, undone: await listUndone(db, ticket.id) };
+}
+
+/**
+ * Adds tickets that are known to be well formed, and gives their ids.
  * @param {Database} db
  * @param {string} eventId
  * @param {NewTicket[]} tickets
@@ -51,6 +94,17 @@ export async function ticketHistory(db, eventId, code) {
 export function addTickets(db, eventId, tickets, now) {
   return db.transaction(async (tx) => {
     const { nextVersion } = await lockEvent(tx, eventId);
+    const [taken] = await findTickets(
+      tx,
+      eventId,
+      tickets.map(({ code }) => code),
+    );
+    if (taken) {
+      throw new Refusal(
+        'conflict',
+        `The event already has a ticket with the code "${taken.code}".`,
+      );
+    }
     const rows = tickets.map((ticket) => ({
       id: newTicketId(),
       eventId,
@@ -71,6 +125,7 @@ export function addTickets(db, eventId, tickets, now) {
     );
     await insertTickets(tx, rows);
     await addAdmissions(tx, admissions);
+    return rows.map(({ id }) => id);
   });
 }
 
@@ -85,6 +140,6 @@ export function setTicketStatus(db, { eventId, code, status }, now) {
     const { nextVersion } = await lockEvent(tx, eventId);
     const ticket = await requireTicket(tx, eventId, code);
     if (ticket.status === status) return;
-    await updateTicketStatus(tx, { id: ticket.id, status, version: nextVersion() }, now);
+    await updateTicket(tx, { id: ticket.id, status, version: nextVersion() }, now);
   });
 }

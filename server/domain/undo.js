@@ -1,9 +1,9 @@
 /** Taking a check-in back. The admission and its scans stay, marked with who undid them and when. */
 import { UNDO_WINDOW } from '../../rules/limits.js';
-import { isGreen } from '../../rules/verdict.js';
+import { isGreen, isSameLabel } from '../../rules/verdict.js';
 import { addAdmissions, markUndone } from '../db/admissions.js';
 import { findScans, listLaterScans, saveScans } from '../db/scans.js';
-import { findTickets, setTicketVersions } from '../db/tickets.js';
+import { findTickets, updateTicket } from '../db/tickets.js';
 import { mayFetchList, requireAssignment } from './access.js';
 import { checkSeen } from './changes.js';
 import { plainText } from './plainText.js';
@@ -57,19 +57,27 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
 /**
  * The organizer takes a check-in back, whoever made it and whenever.
  * @param {Database} db
- * @param {{eventId: string, code: string}} ticket
- * @param {(ticket: Ticket) => StandingAdmission[]} choose The admissions to undo.
+ * @param {{eventId: string, code: string, checkpoint?: string}} checkIn The checkpoint is needed
+ *   only when the ticket is in at several. The main one's name is empty.
  * @param {number} now
+ * @returns {Promise<StandingAdmission | undefined>} What was undone, if anything stood.
  */
-export function undoCheckIns(db, { eventId, code }, choose, now) {
+export function undoCheckIn(db, { eventId, code, checkpoint }, now) {
   return db.transaction(async (tx) => {
     await lockEvent(tx, eventId);
     const ticket = await requireTicket(tx, eventId, code);
-    const admissions = choose(ticket);
-    for (const admission of admissions) {
-      await takeBack(tx, { eventId, ticket, admission }, { undoneAt: now, undoneBy: null }, now);
+    const standing = ticket.admissions.filter(
+      (admission) => checkpoint === undefined || isSameLabel(admission.checkpoint, checkpoint),
+    );
+    if (standing.length > 1) {
+      const names = standing.map((admission) => `"${admission.checkpoint}"`).join(', ');
+      const message = `The ticket is in at several checkpoints. Name one with --checkpoint: ${names}.`;
+      throw new Refusal('invalid', message);
     }
-    return admissions;
+    const [admission] = standing;
+    const undo = { undoneAt: now, undoneBy: null };
+    if (admission) await takeBack(tx, { eventId, ticket, admission }, undo, now);
+    return admission;
   });
 }
 
@@ -93,7 +101,7 @@ export async function repeatUndo(tx, recorded, presentation, now) {
 
   const undoneBy = presentation.deliveredBy ?? presentation.userId;
   await takeBack(tx, { ...scan, ticket, admission }, { undoneAt, undoneBy }, now);
-  await admitSuccessor(tx, scan, ticket, undoneAt, now);
+  await admitSuccessor(tx, scan, ticket, undoneAt);
   return readAgain(tx, scan);
 }
 
@@ -103,9 +111,8 @@ export async function repeatUndo(tx, recorded, presentation, now) {
  * @param {Scan} undone
  * @param {Ticket} ticket
  * @param {number} undoneAt
- * @param {number} now
  */
-async function admitSuccessor(tx, undone, { id: ticketId }, undoneAt, now) {
+async function admitSuccessor(tx, undone, { id: ticketId }, undoneAt) {
   const stored = (await listLaterScans(tx, undone)).find(
     (scan) => isGreen(scan.outcome) && scan.verdict === 'duplicate' && scan.scannedAt >= undoneAt,
   );
@@ -114,7 +121,6 @@ async function admitSuccessor(tx, undone, { id: ticketId }, undoneAt, now) {
   const version = nextVersion();
   const checkedIn = { version, ticketId, scanId: stored.id, checkedInAt: stored.scannedAt };
   await addAdmissions(tx, [{ ...stored, ...checkedIn }]);
-  await setTicketVersions(tx, [{ id: ticketId, version }], now);
   const admitted = /** @type {const} */ ({ serverOutcome: 'admitted', verdict: 'admitted' });
   await saveScans(tx, [{ stored, scan: { ...stored, ...admitted, version: nextVersion() } }]);
 }
@@ -138,7 +144,7 @@ async function takeBack(tx, { eventId, ticket, admission }, undo, now) {
   const { nextVersion } = await lockEvent(tx, eventId);
   const { checkpoint, scanId, readmittedBy } = admission;
   await markUndone(tx, { ticketId: ticket.id, checkpoint }, undo);
-  await setTicketVersions(tx, [{ id: ticket.id, version: nextVersion() }], now);
+  await updateTicket(tx, { ...ticket, version: nextVersion() }, now);
   const scans = await findScans(tx, [scanId ?? [], readmittedBy ?? []].flat());
   await saveScans(
     tx,

@@ -135,6 +135,7 @@ async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
 function present(item, origin, now) {
   const { outcome = 'provisional', reason, readmits, resent } = item;
   const { session, userId, deliveredBy } = origin;
+  const undoneAt = resent?.undoneAt ? believableTime(resent.undoneAt, now) : null;
   return {
     scanId: plainText(item.scanId),
     rawCode: item.rawCode,
@@ -151,7 +152,7 @@ function present(item, origin, now) {
       mode: resent?.mode ?? 'offline',
       unconfirmed: item.unconfirmed ?? false,
       isResent: resent !== undefined,
-      undoneAt: resent?.undoneAt ? believableTime(resent.undoneAt, now) : null,
+      undoneAt: undoneAt !== null && wasRevoked(origin, undoneAt) ? null : undoneAt,
       readmits: readmits ? plainText(readmits) : null,
     },
   };
@@ -165,11 +166,16 @@ function present(item, origin, now) {
  * @param {number} now
  * @returns {Presentation['access']}
  */
-function accessWhenScanned({ scannedAt, outcome }, { session, revocations }, now) {
+function accessWhenScanned({ scannedAt, outcome }, origin, now) {
   const at = Math.min(Date.parse(scannedAt), now);
-  if (revocations.some(({ revokedAt, restoredAt }) => revokedAt <= at && at < restoredAt)) {
-    return 'revoked';
-  }
-  const wasClosed = outcome === 'session_closed' && !mayScan({ ...session, revokedAt: null }, at);
-  return wasClosed ? 'closed' : 'granted';
+  if (wasRevoked(origin, at)) return 'revoked';
+  const wasOpen = mayScan({ ...origin.session, revokedAt: null }, at);
+  return outcome === 'session_closed' && !wasOpen ? 'closed' : 'granted';
 }
+
+/**
+ * @param {Origin} origin
+ * @param {number} at
+ */
+const wasRevoked = ({ revocations }, at) =>
+  revocations.some(({ revokedAt, restoredAt }) => revokedAt <= at && at < restoredAt);

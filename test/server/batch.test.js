@@ -3,10 +3,19 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { assign, revoke } from '../../server/domain/assignments.js';
 import { setOrgActive } from '../../server/domain/orgs.js';
-import { ADA, BOB, CY, HOUR, iso, manyTickets, MINUTE, startApp } from './harness.js';
+import { ADA, BOB, CY, decision, HOUR, iso, manyTickets, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();
-const upload = async (door, ...scans) => (await door.batch(...scans)).body;
+async function upload(door, ...scans) {
+  const { body } = await door.batch(...scans);
+  return { ...body, results: body.results.map(decision) };
+}
+const agreed = ({ scanId }, verdict, more) => ({
+  scanId,
+  serverOutcome: verdict,
+  verdict,
+  ...more,
+});
 const outcomes = ({ results }) => results.map(({ serverOutcome }) => serverOutcome);
 const shownAndDecided = (scans) =>
   scans.map((scan) => [scan.outcome, scan.serverOutcome, scan.mode]);
@@ -16,7 +25,7 @@ test('a provisional scan checks its ticket in at the time of the scan, once', as
   const scan = main.scan(ADA.code);
   clock.time += 10 * MINUTE;
   const expected = {
-    results: [{ scanId: scan.scanId, serverOutcome: 'admitted' }],
+    results: [agreed(scan, 'admitted')],
     closedSessionIds: [],
   };
   assert.deepEqual(await upload(main, scan), expected);
@@ -33,7 +42,7 @@ test('the first commit wins, even over a scan that was made earlier', async () =
   await side.validate(online);
 
   const firstScan = { scanId: online.scanId, scannedAt: online.scannedAt, doorLabel: 'Side door' };
-  const expected = [{ scanId: offline.scanId, serverOutcome: 'duplicate', firstScan }];
+  const expected = [agreed(offline, 'duplicate', { firstScan })];
   assert.deepEqual((await upload(main, offline)).results, expected);
   assert.deepEqual((await upload(main, offline)).results, expected);
   assert.equal((await ticket(ADA.code)).checkedInSessionId, sideDoor);
@@ -53,7 +62,7 @@ test('a scan whose reply was lost is admitted on upload, with what the door show
   const scan = main.scan(ADA.code);
   await main.validate(scan);
   const { results } = await upload(main, { ...scan, outcome: 'provisional' });
-  assert.deepEqual(results, [{ scanId: scan.scanId, serverOutcome: 'admitted' }]);
+  assert.deepEqual(results, [agreed(scan, 'admitted')]);
   assert.deepEqual(shownAndDecided(await scans()), [['provisional', 'admitted', 'offline']]);
 });
 
@@ -61,7 +70,7 @@ test('a door that turned away a guest whom the server admitted learns who it was
   const { main, scans } = await night();
   const scan = main.scan(ADA.code);
   const { ticket } = (await main.validate(scan)).body;
-  const expected = [{ scanId: scan.scanId, serverOutcome: 'admitted', ticket }];
+  const expected = [agreed(scan, 'admitted', { ticket })];
   assert.deepEqual((await upload(main, { ...scan, outcome: 'unknown' })).results, expected);
 
   assert.deepEqual((await upload(main, { ...scan, outcome: 'provisional' })).results, expected);
@@ -109,6 +118,7 @@ test('a bad item of any shape is unknown, and does not fail the rest', async () 
     reply.results.slice(1, -1).map(({ scanId }) => scanId),
     bad.map((item) => item?.scanId ?? null),
   );
+  assert.ok(reply.results.slice(1, -1).every(({ refused }) => refused));
   assert.deepEqual([(await scans()).length, (await foreign.scans()).length], [2, 0]);
 });
 
@@ -158,8 +168,8 @@ test('scans from before a revocation count, and later ones are not even looked u
   const reply = await upload(main, before, ...after);
   assert.deepEqual(reply, {
     results: [
-      { scanId: before.scanId, serverOutcome: 'admitted' },
-      ...after.map(({ scanId }) => ({ scanId, serverOutcome: 'session_closed' })),
+      agreed(before, 'admitted'),
+      ...after.map((scan) => agreed(scan, 'session_closed', { reason: 'access_revoked' })),
     ],
     closedSessionIds: [mainDoor],
   });
@@ -168,7 +178,8 @@ test('scans from before a revocation count, and later ones are not even looked u
     [null, null],
   );
   assert.equal((await ticket(BOB.code)).checkedInAt, null);
-  assert.deepEqual((await main.validate(before)).body, { outcome: 'admitted' });
+  const { cursor, ...replayed } = (await main.validate(before)).body;
+  assert.deepEqual(replayed, { outcome: 'admitted' });
 });
 
 test('assigning someone again does not make good the scans from while they were revoked', async () => {
@@ -211,7 +222,7 @@ test("a lead's counts cover every phone of the session, each scan once", async (
     (await side.sessions()).body.map(({ session, counts }) => [session.id, counts]),
   );
   assert.deepEqual(counts, {
-    [mainDoor]: { admitted: 5, duplicate: 2, rejected: 2, conflict: 1 },
+    [mainDoor]: { admitted: 5, duplicate: 2, rejected: 1, conflict: 2 },
     [sideDoor]: { admitted: 1, duplicate: 0, rejected: 0, conflict: 0 },
   });
 });

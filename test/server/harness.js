@@ -13,6 +13,9 @@ export const ADA = { code: 'TICKET-ADA', holderName: 'Ada Lovelace', ticketType:
 export const BOB = { code: 'TICKET-BOB', holderName: 'Bob Marley', ticketType: 'Guest' };
 export const CY = { code: 'TICKET-CY', holderName: 'Cy Young', ticketType: 'Guest' };
 
+/** A reply without its cursor and its listed ticket, which have tests of their own. */
+export const decision = ({ cursor, listed, ...rest }) => rest;
+
 export const manyTickets = (count) =>
   Array.from({ length: count }, (_, index) => ({ code: `MANY-${1_000_000 + index}` }));
 
@@ -53,6 +56,8 @@ export function client(url, { token, sessionId, now = Date.now } = {}) {
     /** Takes a scan, or the text to make one of. */
     validate: (item) => call('POST', '/scans/validate', item.scanId ? item : scan(item)),
     batch: (...scans) => call('POST', '/scans/batch', { scans }),
+    /** The results of a batch. */
+    upload: async (...scans) => (await call('POST', '/scans/batch', { scans })).body.results,
     undo: ({ scanId }) => call('POST', `/scans/${encodeURIComponent(scanId)}/undo`, {}),
     conflicts: () => call('GET', `/sessions/${sessionId}/conflicts`),
   };
@@ -117,6 +122,12 @@ export async function startApp(options) {
       ticket: (code) => support.readTicket(db, event.eventId, code),
       tickets: () => support.readTickets(db, event.eventId),
       scans: () => support.readScans(db, event.eventId),
+      /** What a lead is told of one session. */
+      async counts(sessionId = event.mainDoor) {
+        const { body } = await (await phone(event.lead)).sessions();
+        const { counts, shown } = body.find(({ session }) => session.id === sessionId);
+        return { counts, shown };
+      },
     };
   }
 

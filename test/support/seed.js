@@ -8,6 +8,7 @@ import { addSession } from '../../server/domain/sessions.js';
 import { addStaff } from '../../server/domain/staff.js';
 import { addTickets } from '../../server/domain/tickets.js';
 import { issueToken } from '../../server/domain/tokens.js';
+import { uploadScans } from '../../server/domain/uploads.js';
 
 export const PASSWORD = 'open the doors';
 
@@ -107,6 +108,19 @@ export async function seedDoor(db, { eventId, opensAt, closesAt, scanner, lead }
 }
 
 /**
+ * Uploads any number of scans as a seeded event's scanner, by default provisional, at the main door
+ * and made now.
+ * @param {Database} db
+ * @param {Awaited<ReturnType<typeof seedEvent>>} event
+ * @param {({rawCode: string} & Partial<import('../../rules/api.js').BatchItem>)[]} items
+ */
+export function seedScans(db, { orgId, mainDoor, scanner }, items, now = Date.now()) {
+  const usual = { sessionId: mainDoor, deviceId: 'phone', scannedAt: new Date(now).toISOString() };
+  const scans = items.map((item) => ({ scanId: randomUUID(), ...usual, ...item }));
+  return uploadScans(db, { userId: scanner.id, orgId }, scans, { now: () => now });
+}
+
+/**
  * A bearer token, without signing in.
  * @param {Database} db
  * @param {{id: string}} user
@@ -131,6 +145,7 @@ async function selectTickets(db, condition, ...values) {
     const main = admissions.find(({ checkpoint }) => checkpoint === '');
     return {
       ...ticket,
+      version: Math.max(ticket.version, ...admissions.map(({ version }) => version)),
       admissions,
       checkedInAt: main?.checkedInAt ?? null,
       checkedInSessionId: main?.sessionId ?? null,

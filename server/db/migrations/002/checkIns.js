@@ -19,9 +19,10 @@ const TABLES = `
     updated_at BIGINT NOT NULL
   );
 
-  -- version is the one that the ticket took with it. The main checkpoint's name is empty. One that
-  -- the ticketing platform made has no session or scan. readmitted_by is the scan that let the guest
-  -- in, when scan_id showed no green. undone_by is as in scans.
+  -- version is the one that the ticket took with it, and is not copied to the ticket's row. The main
+  -- checkpoint's name is empty. One that the ticketing platform made has no session or scan.
+  -- readmitted_by is the scan that let the guest in, when scan_id showed no green. undone_by is as
+  -- in scans.
   CREATE TABLE admissions (
     event_id TEXT NOT NULL,
     version BIGINT NOT NULL,

@@ -1,0 +1,183 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { conflictOf } from '../../rules/conflict.js';
+import { revoke } from '../../server/domain/assignments.js';
+import { scanChanges } from '../../server/domain/scanReports.js';
+import { ADA, BOB, CY, HOUR, MINUTE, startApp } from './harness.js';
+
+const { db, clock, now, night, phone } = await startApp();
+const EVERYTHING = { after: 0, upTo: Number.MAX_SAFE_INTEGER, limit: 100 };
+
+/** The main door's conflicts by the count, the lead's list and the export, which must agree. */
+async function conflictsAt({ lead, mainDoor, eventId, counts }) {
+  const listed = (await (await phone(lead, mainDoor)).conflicts()).body.conflicts;
+  const reported = (await scanChanges(db, eventId, EVERYTHING)).filter(
+    ({ conflict, sessionId }) => conflict && sessionId === mainDoor,
+  );
+  const named = (scans) => scans.map(({ scanId, conflict }) => `${scanId} ${conflict}`).sort();
+  assert.deepEqual(named(reported), named(listed));
+  assert.equal((await counts()).counts.conflict, listed.length);
+  return listed.map(({ conflict, holderName }) => `${holderName}: ${conflict}`);
+}
+
+/** The server admits, the reply is lost, and the door shows Unknown. */
+async function turnAway(door, code) {
+  const scan = door.scan(code);
+  await door.validate(scan);
+  const [result] = await door.upload({ ...scan, outcome: 'unknown' });
+  return { scan, result };
+}
+
+test('a guest turned away by a lost reply is one conflict everywhere', async () => {
+  const event = await night();
+  const { result } = await turnAway(event.main, ADA.code);
+  assert.equal(conflictOf({ outcome: 'unknown', verdict: result.verdict }), 'turned_away');
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: turned_away']);
+  assert.deepEqual(await event.counts(), {
+    counts: { admitted: 0, duplicate: 0, rejected: 0, conflict: 1 },
+    shown: { admitted: 0, duplicate: 0, rejected: 1 },
+  });
+});
+
+test('an offline Unknown whose ticket is valid is a conflict with a name, and stays unused', async () => {
+  const event = await night();
+  const { main, side } = event;
+  await side.validate(BOB.code);
+  const [valid, used, none] = await main.upload(
+    ...[ADA.code, BOB.code, ''].map((code) => main.scan(code, { outcome: 'unknown' })),
+  );
+  assert.deepEqual(
+    [valid.serverOutcome, valid.verdict, valid.ticket.holderName, used.verdict, none.verdict],
+    ['unknown', 'admitted', ADA.holderName, 'duplicate', 'unknown'],
+  );
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: turned_away']);
+  assert.equal((await event.ticket(ADA.code)).checkedInAt, null);
+});
+
+test('nobody learns a name by uploading a code after their access has ended', async () => {
+  const event = await night([ADA, BOB], { closesAt: now() + HOUR });
+  const { main, side, scanner, mainDoor, sideDoor } = event;
+  const guesses = (door) =>
+    [{ outcome: 'unknown' }, { outcome: 'admitted', resent: { mode: 'online' } }].map((fields) =>
+      door.scan(ADA.code, fields),
+    );
+  const made = [guesses(main), guesses(side)];
+  clock.time += MINUTE;
+  for (const sessionId of [mainDoor, sideDoor]) {
+    await revoke(db, { userId: scanner.id, sessionId }, now());
+  }
+  const heard = async (door, scans) =>
+    JSON.stringify([await door.upload(...scans), (await door.validate(scans[1])).body]);
+
+  assert.doesNotMatch(await heard(main, made[0]), /Ada|listed/);
+  clock.time += HOUR;
+  assert.doesNotMatch(await heard(side, made[1]), /Ada|listed/);
+});
+
+test('"Session closed" is a conflict only if the door was in fact open', async () => {
+  const event = await night([ADA, BOB], { closesAt: now() + HOUR });
+  const early = event.main.scan(ADA.code, { outcome: 'session_closed' });
+  clock.time += HOUR;
+  await event.main.upload(early, event.main.scan(BOB.code, { outcome: 'session_closed' }));
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: turned_away']);
+});
+
+test('a green that may never have been shown is a conflict, online or offline', async () => {
+  const event = await night();
+  const { main } = event;
+  const online = main.scan(ADA.code);
+  await main.validate(online);
+  clock.time += MINUTE;
+  await main.upload(
+    { ...online, outcome: 'admitted', unconfirmed: true, resent: { mode: 'online' } },
+    main.scan(BOB.code, { unconfirmed: true }),
+  );
+  assert.deepEqual(await conflictsAt(event), [
+    'Bob Marley: turned_away',
+    'Ada Lovelace: turned_away',
+  ]);
+});
+
+test('letting a turned-away guest in is no further conflict, once', async () => {
+  const event = await night();
+  const { main } = event;
+  const { scan } = await turnAway(main, ADA.code);
+  const again = [1, 2].map(() => main.scan(ADA.code, { readmits: scan.scanId }));
+  const verdicts = async () =>
+    (await main.upload(...again)).map(({ serverOutcome, verdict }) => [serverOutcome, verdict]);
+  const expected = [
+    ['duplicate', 'admitted'],
+    ['duplicate', 'duplicate'],
+  ];
+  assert.deepEqual([await verdicts(), await verdicts()], [expected, expected]);
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: turned_away', 'Ada Lovelace: let_in']);
+});
+
+test('a readmission counts when the server had already called it a duplicate', async () => {
+  const event = await night();
+  const { main } = event;
+  const { scan } = await turnAway(main, ADA.code);
+  const second = main.scan(ADA.code);
+  await main.validate(second);
+  const [{ verdict }] = await main.upload({ ...second, readmits: scan.scanId });
+  assert.equal(verdict, 'admitted');
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: turned_away']);
+});
+
+test("a readmission needs this phone's own scan that showed no green", async () => {
+  const { main, side } = await night();
+  const green = main.scan(ADA.code);
+  await main.validate(green);
+  const { scan } = await turnAway(main, BOB.code);
+  const results = await side.upload(
+    side.scan(ADA.code, { readmits: green.scanId }),
+    side.scan(ADA.code, { readmits: scan.scanId }),
+    side.scan(BOB.code, { readmits: scan.scanId, deviceId: 'phone-2' }),
+  );
+  assert.deepEqual(
+    results.map(({ verdict }) => verdict),
+    ['duplicate', 'duplicate', 'duplicate'],
+  );
+});
+
+test('a lead sees who, why and both times, turned-away guests first, also after closing', async () => {
+  const event = await night([ADA, BOB, { ...CY, status: 'void' }]);
+  const { main, side, lead, mainDoor } = event;
+  await turnAway(main, BOB.code);
+  const earlier = main.scan(ADA.code);
+  clock.time += MINUTE;
+  const later = side.scan(ADA.code);
+  await side.validate(later);
+  await main.upload(earlier, main.scan(CY.code));
+  clock.time = event.closesAt;
+
+  const { conflicts } = (await (await phone(lead, mainDoor)).conflicts()).body;
+  assert.deepEqual(
+    conflicts.map(({ holderName, reason }) => [holderName, reason]),
+    [
+      [BOB.holderName, undefined],
+      [CY.holderName, 'void'],
+      [ADA.holderName, undefined],
+    ],
+  );
+  assert.deepEqual(conflicts[2], {
+    scanId: earlier.scanId,
+    conflict: 'let_in',
+    scannedAt: earlier.scannedAt,
+    staff: 'Sam Scanner',
+    outcome: 'provisional',
+    verdict: 'duplicate',
+    holderName: ADA.holderName,
+    ticketType: 'VIP',
+    firstScan: { scanId: later.scanId, scannedAt: later.scannedAt, doorLabel: 'Side door' },
+  });
+  assert.deepEqual((await side.conflicts()).body, { conflicts: [] });
+});
+
+test("only a door's present lead sees its conflicts", async () => {
+  const [{ main, side, lead, sideDoor }, other] = [await night(), await night()];
+  assert.equal((await main.conflicts()).status, 403);
+  assert.equal((await (await phone(other.lead, sideDoor)).conflicts()).status, 403);
+  await revoke(db, { userId: lead.id, sessionId: sideDoor }, now());
+  assert.equal((await side.conflicts()).body.code, 'no_access');
+});
