@@ -1,6 +1,7 @@
 import { object, string } from 'yup';
+import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
 import { isLoopback } from '../../rules/loopback.js';
-import { CODE_RULE, parseCode } from '../../rules/ticketCode.js';
+import { CODE_RULE, readCodes } from '../../rules/ticketCode.js';
 
 // React Native's URL class is partial, so the few parts that matter are matched here.
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d.-]+|\[[a-f\d:]+\])(:\d{1,5})?\/*$/;
@@ -30,7 +31,36 @@ export const signInSchema = object({
   password: string().required('Enter your password.'),
 });
 
-/** An empty field is no error: Enter alone does nothing. */
-export const manualEntrySchema = object({
-  code: string().test('code', CODE_RULE, (text) => !text?.trim() || parseCode(text) !== null),
+// Messengers and mail programs add a query to the links that they pass on.
+const INVITATION = /^([^?#\s]+)(?:\?[^#\s]*)?#invite=([\w-]+)$/;
+
+/**
+ * Reads an invitation link, `<address>/#invite=<secret>`.
+ * @param {string} text
+ * @returns {{server: string, invite: string} | null}
+ */
+export function parseInvitation(text) {
+  const [, address = '', invite] = INVITATION.exec(text.trim()) ?? [];
+  const server = serverOrigin(address);
+  return server ? { server, invite } : null;
+}
+
+export const invitationSchema = object({
+  displayName: string()
+    .trim()
+    .required('Enter your name.')
+    .max(LABEL_MAX_LENGTH, 'That name is too long.'),
 });
+
+/**
+ * An empty field is no error: Enter alone does nothing.
+ * @param {string} [template] The event's barcode template.
+ */
+export const codeSchema = (template) =>
+  object({
+    code: string().test(
+      'code',
+      CODE_RULE,
+      (text) => !text?.trim() || readCodes(text, template).length > 0,
+    ),
+  });

@@ -1,72 +1,105 @@
-import { accountRestored, storageFailed } from '../slices/account.js';
-import { connectionRestored } from '../slices/connection.js';
-import { sessionsRestored } from '../slices/sessions.js';
-import { scansChanged } from '../slices/scans.js';
-import { readClock } from './ask.js';
-import { leaveSessionIfOver } from './sessions.js';
-
-/** @typedef {import('../store.js').State} State */
-
-const PREFIX = 'state:';
+import { addListener } from '@reduxjs/toolkit';
+import { onChange } from '../listeners.js';
+import { purgeOldScans } from '../scan/history.js';
+import { selectHasUnsent } from '../scan/selectors.js';
+import { loadScans } from '../scan/writer.js';
+import { selectAssignments } from '../selectors.js';
+import { migrate } from '../services/migrations.js';
+import { accountRestored, storageFailed, tokenExpired } from '../slices/account.js';
+import { accessChanged } from '../slices/scans.js';
+import { endRetiredTokens, tokenRefused } from './leave.js';
+import { keepSaved, loadSaved } from './saved.js';
+import { syncSoon } from './sync.js';
 
 /**
- * The parts of the state that outlive the app, by storage key.
- * @type {Record<string, (state: State) => object>}
+ * @template [T=void]
+ * @typedef {import('../store.js').Thunk<T>} Thunk
  */
-export const SAVED_STATE = {
-  [`${PREFIX}account`]: ({ account: { deviceId, server, user, deletionAsked } }) => ({
-    deviceId,
-    server,
-    user,
-    deletionAsked,
-  }),
-  [`${PREFIX}door`]: ({ sessions: { assignments, active } }) => ({ sessions: assignments, active }),
-  [`${PREFIX}connection`]: ({ connection: { clockOffset, lastSyncAt } }) => ({
-    clockOffset,
-    lastSyncAt,
-  }),
-};
+
+const ACCOUNT_KEY = 'state:account';
+const PURGE_INTERVAL = 60 * 60_000;
+const LOGOUT_RETRY = 60_000;
+
+/**
+ * One failure must not cost the door its sign-in. A second means that the token is gone.
+ * @returns {Thunk<Promise<import('../services/tokens.js').Credentials | null>>}
+ */
+const loadCredentials =
+  () =>
+  (_, getState, { tokens }) =>
+    tokens.load().catch((error) => {
+      if (getState().account.storage === 'unreadable') return null;
+      throw error;
+    });
 
 /**
  * Loads everything that is stored, with no network.
- * @returns {import('../store.js').Thunk<Promise<boolean>>} Whether it could.
+ * @returns {Thunk<Promise<boolean>>} Whether it could.
  */
-export const restore = () => async (dispatch, _, extra) => {
-  const { connect, keychain, newId, runtime, scanLog, serverClock, storage, ticketList } = extra;
-  try {
-    if (!(await storage.open())) {
-      dispatch(storageFailed('too_new'));
+export const restore =
+  () =>
+  async (dispatch, _, { link, newId, storage }) => {
+    try {
+      if (!(await migrate(storage))) {
+        dispatch(storageFailed('too_new'));
+        return false;
+      }
+      const [saved, credentials] = await Promise.all([
+        storage.read([ACCOUNT_KEY]),
+        dispatch(loadCredentials()),
+      ]);
+      const stored = saved.get(ACCOUNT_KEY) ?? {};
+      const { deviceId = newId(), server = '', user = null, farewell = null } = stored;
+      await dispatch(loadScans());
+      // A token that was left behind is only ever used for the user who is stored.
+      if (credentials && credentials.userId === user?.id) link.open(credentials);
+      await dispatch(loadSaved());
+      const expired = user !== null && !link.api;
+      dispatch(accountRestored({ deviceId, server, user, farewell, expired }));
+      return true;
+    } catch {
+      dispatch(storageFailed('unreadable'));
       return false;
     }
-    const [saved, scans, list, credentials] = await Promise.all([
-      storage.readAll(PREFIX),
-      scanLog.load(),
-      ticketList.load(),
-      keychain.load().catch((error) => {
-        // One failure must not cost the door its list. A second means that the token is gone.
-        if (runtime.keychainFailed) return null;
-        runtime.keychainFailed = true;
-        throw error;
-      }),
-    ]);
-    const account = { deviceId: newId(), server: '', user: null, ...saved.get(`${PREFIX}account`) };
-    const connection = saved.get(`${PREFIX}connection`) ?? {};
-    const door = (account.user && saved.get(`${PREFIX}door`)) ?? {};
-    if (credentials && credentials.userId === account.user?.id) runtime.api = connect(credentials);
-    const active = (runtime.api && door.active) ?? null;
+  };
 
-    serverClock.restore(connection.clockOffset ?? 0);
-    dispatch(connectionRestored(connection));
-    dispatch(readClock());
-    dispatch(scansChanged(scans));
+/**
+ * Starts the background work for the account and the rows.
+ * @returns {Thunk}
+ */
+export const startScans =
+  () =>
+  (dispatch, _, { clock }) => {
+    /**
+     * @param {number} interval
+     * @param {() => Thunk<unknown>} flow
+     */
+    function every(interval, flow) {
+      dispatch(flow());
+      clock.after(interval, () => every(interval, flow));
+    }
+
     dispatch(
-      sessionsRestored({ assignments: door.sessions ?? null, active, list: active && list }),
+      keepSaved(ACCOUNT_KEY, ({ account: { deviceId, server, user, farewell } }) => ({
+        deviceId,
+        server,
+        user,
+        farewell,
+      })),
     );
-    dispatch(leaveSessionIfOver());
-    dispatch(accountRestored({ ...account, expired: account.user !== null && !runtime.api }));
-    return true;
-  } catch {
-    dispatch(storageFailed('unreadable'));
-    return false;
-  }
-};
+    dispatch(
+      addListener({
+        actionCreator: tokenExpired,
+        effect: ({ payload }) => dispatch(tokenRefused(payload)),
+      }),
+    );
+    dispatch(
+      onChange(
+        (state) => selectAssignments(state)?.map(({ id }) => id),
+        () => dispatch(accessChanged()),
+      ),
+    );
+    dispatch(onChange(selectHasUnsent, (hasUnsent) => hasUnsent && dispatch(syncSoon())));
+    every(PURGE_INTERVAL, purgeOldScans);
+    every(LOGOUT_RETRY, endRetiredTokens);
+  };

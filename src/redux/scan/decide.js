@@ -1,134 +1,196 @@
-import { namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
-import { isGreen, verdict } from '../../../rules/verdict.js';
-import { isPending, toRequest, withAnswer } from './row.js';
-import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
-import { selectAssignment, selectList, selectOnline, statusOf } from '../selectors.js';
-import { checkStarted } from '../slices/scans.js';
+import { namesOtherEvent } from '../../../rules/ticketCode.js';
+import { isGreen } from '../../../rules/verdict.js';
 import { ask } from '../flows/ask.js';
+import { selectAssignment, selectListOf, selectMayScan, selectOnline } from '../selectors.js';
+import { checkStarted } from '../slices/scanner.js';
+import { learnFrom } from './feed.js';
 import { findMissedAdmission, judge } from './judge.js';
-import { learnFrom } from '../flows/live.js';
+import { factsOf, isUnsentAdmission } from './row.js';
+import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
+import { whyNotChecked, whyRefused } from './unchecked.js';
+import { fromAnswer, toRequest } from './wire.js';
+import { writeScans } from './writer.js';
 
 /**
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
 /** @typedef {import('./row.js').Scan} Scan */
-/** @typedef {{text: string, door: import('../../../rules/api.js').Assignment, userId: string}} Presentation */
+/** @typedef {import('./presentation.js').Presentation} Presentation */
 /**
- * With a problem the door gets no verdict, and there is a row only if the server may have one.
- * @typedef {{scan: Scan, problem?: undefined} | {scan: Scan | null, problem: import('../slices/scans.js').Problem}} Decision
+ * What the card will say. With a problem there is a row only if the server may have one.
+ * @typedef {{result: import('./card.js').Card['result'], reason?: Scan['reason'], scan?: Scan}} Decision
  */
+
+/** @type {Partial<Scan>} */
+const NO_VERDICT = {
+  outcome: null,
+  mode: 'offline',
+  readmits: undefined,
+  serverOutcome: undefined,
+  verdict: undefined,
+};
 
 /**
  * @param {Presentation} presentation
- * @param {string} code
  * @returns {Thunk<Scan>}
  */
 const newScan =
-  ({ text, door: { session, event }, userId }, code) =>
+  ({ text, parsed, source, assignment: { session, event }, userId }) =>
   (_, getState, { newId, serverClock }) => ({
+    state: 'new',
     id: newId(),
     userId,
     deviceId: getState().account.deviceId,
     sessionId: session.id,
     eventId: event.id,
     doorLabel: session.doorLabel,
+    checkpoint: session.checkpoint,
     timezone: event.timezone,
     closesAt: session.closesAt,
-    rawCode: code && text.trim(),
-    code,
+    rawCode: parsed ? text : '',
+    code: parsed?.code ?? '',
     scannedAt: new Date(serverClock.now()).toISOString(),
+    source,
     mode: selectOnline(getState()) ? 'online' : 'offline',
     outcome: null,
-    serverOutcome: null,
   });
 
 /**
+ * Ends with no verdict. A scan that the server was asked about is queued, to learn what it did.
  * @param {Scan} scan
- * @param {{asked?: boolean, wasUnused?: boolean}} [request] The validate call that went unanswered.
+ * @param {import('./card.js').Problem} problem
  * @returns {Thunk<Decision>}
  */
-const decideOnPhone =
-  (scan, { asked = false, wasUnused = false } = {}) =>
-  (_, getState, { serverClock, ticketList }) => {
-    const state = getState();
-    const door = selectAssignment(state);
-    let listed = ticketList.get(scan.eventId, scan.code);
-    // A list that arrived during the request may show this very scan's check-in.
-    if (wasUnused && listed && !listed.scanId) listed = { ...listed, checkedInAt: null };
-    const judged = judge(scan, {
-      hasAccess:
-        door?.session.id === scan.sessionId && statusOf(door, serverClock.now()) !== 'closed',
-      listed,
-      earlier: selectScansOfTicket(state, scan),
+const giveUp = (scan, problem) => (dispatch) => {
+  if (scan.state === 'new') return { result: problem };
+  dispatch(writeScans([{ scan, move: 'decided', facts: NO_VERDICT }]));
+  return { result: problem, scan };
+};
+
+/**
+ * Writes the verdict down. A green that cannot be saved is not given.
+ * @param {Scan} scan
+ * @param {import('./life.js').Move} move
+ * @param {Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}} facts
+ * @returns {Thunk<Promise<Decision>>}
+ */
+const conclude = (scan, move, facts) => async (dispatch) => {
+  const saved = await dispatch(writeScans([{ scan, move, facts }]));
+  const written = { ...scan, ...facts, state: /** @type {const} */ ('showing') };
+  if (saved || !isGreen(facts.outcome)) {
+    return { result: facts.outcome, reason: facts.reason, scan: written };
+  }
+  const asked = scan.state !== 'new';
+  dispatch(
+    writeScans([{ scan: written, move: asked ? 'notSaved' : 'withdrawn', facts: NO_VERDICT }]),
+  );
+  return { result: 'not_saved', scan: asked ? scan : undefined };
+};
+
+/**
+ * @param {Scan} scan
+ * @returns {Thunk<ReturnType<typeof judge>>}
+ */
+const judgeOnPhone =
+  (scan) =>
+  (_, getState, { ticketList }) =>
+    judge(scan, {
+      listed: ticketList.get(scan.eventId, scan.code),
+      earlier: selectScansOfTicket(getState(), scan),
+      admits: selectAssignment(getState())?.session.admits,
     });
-    if (judged.outcome === 'unknown' && !selectList(state)) {
-      return { scan: asked ? scan : null, problem: 'no_list' };
+
+/**
+ * @param {Scan} scan New, or `asking` when the server has not answered.
+ * @returns {Thunk<Promise<Decision> | Decision>}
+ */
+const decideOnPhone =
+  (scan) =>
+  (dispatch, getState, { serverClock }) => {
+    const state = getState();
+    const asked = scan.state !== 'new';
+    if (!selectMayScan(state, scan.sessionId, serverClock.now())) {
+      const reason = whyNotChecked(state, scan, serverClock.now());
+      if (!asked && reason === 'door_changed') return { result: 'session_closed', reason };
+      const move = asked ? 'decided' : 'turnedDown';
+      return dispatch(conclude(scan, move, { mode: 'offline', outcome: 'session_closed', reason }));
+    }
+    const judged = dispatch(judgeOnPhone(scan));
+    if (judged.outcome === 'unknown') {
+      judged.listTakenAt = selectListOf(state, scan.eventId)?.takenAt;
+      if (!judged.listTakenAt) return dispatch(giveUp(scan, 'no_list'));
     }
     if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
-      return { scan: asked ? scan : null, problem: 'queue_full' };
+      return dispatch(giveUp(scan, 'queue_full'));
     }
-    return { scan: judged };
+    const move = isGreen(judged.outcome) ? 'greenSaved' : 'decided';
+    return dispatch(conclude(scan, move, { ...judged, mode: 'offline' }));
   };
 
 /**
- * @param {Scan} scan Already on disk.
- * @param {boolean} wasUnused
+ * @param {Scan} scan
  * @returns {Thunk<Promise<Decision>>}
  */
-const decideOnServer = (scan, wasUnused) => async (dispatch, getState) => {
+const decideOnServer = (scan) => async (dispatch, getState) => {
   const reply = await dispatch(ask((api) => api.validate(toRequest(scan))));
   if (!reply.ok) {
-    return reply.failure === 'unauthorized' || reply.failure === 'forbidden'
-      ? { scan: { ...scan, outcome: 'session_closed', local: true } }
-      : dispatch(decideOnPhone(scan, { asked: true, wasUnused }));
+    const reason = whyRefused(reply);
+    if (!reason) return dispatch(decideOnPhone(scan));
+    return dispatch(conclude(scan, 'turnedDown', { outcome: 'session_closed', reason }));
   }
-  const { outcome, ticket, firstScan } = reply.data;
-  const answered = withAnswer({ ...scan, outcome }, { serverOutcome: outcome, ticket, firstScan });
-  dispatch(learnFrom(answered));
+  const { outcome, reason, firstScan } = reply.data;
+  dispatch(learnFrom(scan, reply.data));
+  const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
   const missed =
     outcome === 'duplicate' &&
-    findMissedAdmission(selectScansOfTicket(getState(), scan), firstScan?.scanId);
-  if (!missed) return { scan: answered };
-  // Queued like any provisional green, so that the server learns what the door showed.
-  return { scan: { ...answered, outcome: 'provisional', serverOutcome: null } };
+    findMissedAdmission(selectScansOfTicket(getState(), scan), firstScan);
+  if (missed) {
+    // Queued like any provisional green, so that the server learns what the door showed.
+    const facts = { ...factsOf(answer), readmits: missed.id };
+    return dispatch(
+      conclude(scan, 'greenSaved', { ...facts, mode: 'offline', outcome: 'provisional' }),
+    );
+  }
+  const shown = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
+  const move = isGreen(outcome) ? 'admitted' : 'answered';
+  return dispatch(conclude(scan, move, { ...answer, outcome, reason: shown }));
 };
+
+/**
+ * The server would admit a ticket whose admission it has not heard of: this phone's unsent one
+ * or, just after a restore, one that only the old list has.
+ * @param {Scan} scan
+ * @returns {Thunk<boolean>}
+ */
+const phoneKnowsBetter =
+  (scan) =>
+  (dispatch, getState, { ticketList }) => {
+    if (selectScansOfTicket(getState(), scan).some(isUnsentAdmission)) return true;
+    if (!ticketList.isOutdated(scan.eventId)) return false;
+    return !['provisional', 'unknown'].includes(dispatch(judgeOnPhone(scan)).outcome);
+  };
 
 /**
  * Decides one presented code. The scan is on disk before its request, and again before any green.
  * @param {Presentation} presentation
  * @returns {Thunk<Promise<Decision>>}
  */
-export const decide =
-  (presentation) =>
-  async (dispatch, getState, { scanLog, ticketList }) => {
-    const parsed = parseCode(presentation.text);
-    const scan = dispatch(newScan(presentation, parsed?.code ?? ''));
-    const { eventId } = scan;
-    const atDoor = selectAssignment(getState())?.session.id === scan.sessionId;
-
-    if (!parsed || namesOtherEvent(parsed, eventId) || !atDoor) {
-      const { outcome } = verdict({ parsed, eventId, hasAccess: atDoor, at: 0 });
-      const refused = { ...scan, outcome, local: true };
-      scanLog.save([refused]);
-      return { scan: refused };
-    }
-
-    const listed = ticketList.get(eventId, scan.code);
-    // The server has not heard of an unsent admission, and would admit the ticket again.
-    const asking =
-      scan.mode === 'online' &&
-      !selectScansOfTicket(getState(), scan).some((row) => isGreen(row.outcome) && isPending(row));
-    if (asking) {
-      dispatch(checkStarted());
-      if (!(await scanLog.save([scan]))) return { scan: null, problem: 'not_saved' };
-    }
-    const decision = asking
-      ? await dispatch(decideOnServer(scan, listed !== undefined && !listed.checkedInAt))
-      : dispatch(decideOnPhone(scan));
-    if (decision.problem) return decision;
-
-    const green = isGreen(decision.scan.outcome);
-    const saved = await scanLog.save([{ ...decision.scan, unconfirmed: green }]);
-    return saved || !green ? decision : { scan: asking ? scan : null, problem: 'not_saved' };
-  };
+export const decide = (presentation) => async (dispatch, getState) => {
+  const { parsed } = presentation;
+  const scan = dispatch(newScan(presentation));
+  if (!parsed || namesOtherEvent(parsed, scan.eventId)) {
+    return dispatch(conclude(scan, 'turnedDown', { outcome: parsed ? 'wrong_event' : 'unknown' }));
+  }
+  const atDoor = selectAssignment(getState())?.session.id === scan.sessionId;
+  if (!atDoor || scan.mode === 'offline' || dispatch(phoneKnowsBetter(scan))) {
+    return dispatch(decideOnPhone(scan));
+  }
+  dispatch(checkStarted());
+  const saved = await dispatch(writeScans([{ scan, move: 'asked' }]));
+  /** @type {Scan} */
+  const asking = { ...scan, state: 'asking' };
+  if (saved) return dispatch(decideOnServer(asking));
+  dispatch(writeScans([{ scan: asking, move: 'withdrawn' }]));
+  return { result: 'not_saved' };
+};

@@ -1,42 +1,119 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { conflictOf, groupOf } from '../../../rules/conflict.js';
 import { SCAN_RETENTION } from '../../../rules/limits.js';
-import { isPending } from './row.js';
-import { selectAllScans, selectConflicts } from './selectors.js';
-import { scansChanged, scansRemoved } from '../slices/scans.js';
+import { selectAssignment, selectAssignments } from '../selectors.js';
+import { isPending } from './life.js';
+import { oldestFirst } from './row.js';
+import {
+  isOpenConflict,
+  selectAllScans,
+  selectConflicts,
+  selectOwnScans,
+  urgentFirst,
+} from './selectors.js';
+import { writeScans } from './writer.js';
+
+export { conflictsOpened, historyFiltered, historySearched } from '../slices/history.js';
 
 /**
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
+/** @typedef {import('../store.js').State} State */
+
+/** @param {State} state */
+export const selectHistoryView = (state) => state.history;
+/** @param {State} state */
+const selectSessionId = (state) => selectAssignment(state)?.session.id;
 
 /**
- * Takes the banner down. The rows stay conflicts in History.
- * @returns {Thunk<Promise<void>>}
+ * Newest first: the active session's scans, and those of other doors that the queue's count or
+ * the conflict banner points to. With no active session, all of the user's.
  */
-export const dismissConflicts =
-  () =>
-  async (dispatch, getState, { scanLog }) => {
-    const dismissed = selectConflicts(getState()).map((scan) => ({ ...scan, dismissed: true }));
-    dispatch(scansChanged(dismissed));
-    await scanLog.save(dismissed);
-  };
+export const selectHistory = createSelector([selectOwnScans, selectSessionId], (scans, sessionId) =>
+  scans
+    .filter(
+      (scan) =>
+        !sessionId || scan.sessionId === sessionId || isPending(scan) || isOpenConflict(scan),
+    )
+    .sort(oldestFirst)
+    .reverse(),
+);
+
+/** @param {string} text */
+const fold = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** @typedef {{holderName?: string, ticketType?: string, note?: string, code?: string}} Searchable */
+
+/** @type {WeakMap<Searchable, string>} */
+const searchTexts = new WeakMap();
 
 /**
- * Deletes every user's scans 7 days after their session closed, except those still to upload
- * and those that the conflict banner is showing.
- * @returns {Thunk<Promise<void>>}
+ * Whether a row has every word of a query, in any order, case or accents.
+ * @param {string} query
+ * @returns {(row: Searchable) => boolean}
+ */
+export function matcherOf(query) {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return (row) =>
+    words.every((word) => {
+      const { holderName, ticketType, note, code } = row;
+      const text = searchTexts.get(row) ?? fold([holderName, ticketType, note, code].join('\n'));
+      searchTexts.set(row, text);
+      return text.includes(word);
+    });
+}
+
+const selectFiltered = createSelector(
+  [selectHistory, selectOwnScans, (/** @type {State} */ state) => state.history.filter],
+  (history, scans, filter) => {
+    if (filter === 'conflicts') return scans.filter((scan) => conflictOf(scan)).sort(urgentFirst);
+    return filter === 'all' ? history : history.filter((scan) => groupOf(scan) === filter);
+  },
+);
+
+/** History under its filter and search. Conflicts are those of all the user's doors. */
+export const selectShownHistory = createSelector(
+  [selectFiltered, (/** @type {State} */ state) => state.history.query],
+  (scans, query) => scans.filter(matcherOf(query)),
+);
+
+/** Whether rows need their door's label. */
+export const selectHistoryMixesDoors = createSelector(
+  [selectFiltered, selectSessionId],
+  (scans, sessionId) => scans.some((scan) => scan.sessionId !== (sessionId ?? scans[0].sessionId)),
+);
+
+/**
+ * Takes conflicts off the banner. They stay conflicts in History.
+ * @param {string[]} ids
+ * @returns {Thunk<Promise<boolean>>}
+ */
+export const dismissConflicts = (ids) => (dispatch, getState) =>
+  dispatch(
+    writeScans(
+      selectConflicts(getState())
+        .filter(({ id }) => ids.includes(id))
+        .map((scan) => ({ scan, facts: { dismissed: true } })),
+    ),
+  );
+
+/**
+ * Deletes every user's scans 7 days after their session closed, except those that the conflict
+ * banner is showing. A pending scan has no move that removes it.
+ * @returns {Thunk<Promise<boolean>>}
  */
 export const purgeOldScans =
   () =>
-  async (dispatch, getState, { scanLog, serverClock }) => {
-    const sessions = getState().sessions.assignments ?? [];
-    const closings = new Map(sessions.map(({ session }) => [session.id, session.closesAt]));
+  (dispatch, getState, { serverClock }) => {
+    const assignments = selectAssignments(getState()) ?? [];
+    const closings = new Map(assignments.map(({ session }) => [session.id, session.closesAt]));
     const cutoff = new Date(serverClock.now() - SCAN_RETENTION).toISOString();
     const onBanner = new Set(selectConflicts(getState()));
     const old = selectAllScans(getState()).filter(
       (scan) =>
-        !isPending(scan) &&
-        !onBanner.has(scan) &&
-        (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff,
+        scan.disowned ||
+        (!onBanner.has(scan) && (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff),
     );
-    if (old.length > 0 && (await scanLog.remove(old))) dispatch(scansRemoved(old));
+    return dispatch(writeScans(old.map((scan) => ({ scan, move: 'removed' }))));
   };

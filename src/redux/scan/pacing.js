@@ -1,61 +1,42 @@
-import { CARD_DURATION, GREEN_CARD_HOLD, REPEAT_WINDOW } from '../../../rules/limits.js';
-import { namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
-import { isGreen } from '../../../rules/verdict.js';
-import { isPending } from './row.js';
-import { sessionsClosed } from '../slices/sessions.js';
-import { cardClosed, scanDecided } from '../slices/scans.js';
+/** One card at a time: which code gets the next one, and how long each stays. */
+import { CARD_DURATION, GREEN_CARD_HOLD } from '../../../rules/limits.js';
+import { loseAccess } from '../flows/sessions.js';
+import {
+  cardClosed,
+  cardShown,
+  codeLinedUp,
+  decisionStarted,
+  holdEnded,
+} from '../slices/scanner.js';
+import { cardFor, isGreenCard } from './card.js';
 import { decide } from './decide.js';
-import { refreshSessions } from '../flows/sessions.js';
-import { syncSoon } from '../flows/sync.js';
+import { markSeen, presentationOf } from './presentation.js';
+import { selectDeciding } from './selectors.js';
+import { causeOf } from './unchecked.js';
+import { noteShown } from './writer.js';
 
 /**
  * @template [T=void]
  * @typedef {import('../store.js').Thunk<T>} Thunk
  */
-/** @typedef {import('./decide.js').Presentation} Presentation */
+/** @typedef {import('./presentation.js').Presentation} Presentation */
 
 /**
- * @param {import('../store.js').State} state
- * @param {string} text
- * @returns {Presentation | null}
- */
-const presentationOf = ({ account, sessions }, text) =>
-  sessions.active && account.user && { text, door: sessions.active, userId: account.user.id };
-
-/**
- * The bare and the prefixed form of a code share one repeat window.
- * @param {Presentation} presentation
- */
-function windowKey({ text, door }) {
-  const parsed = parseCode(text);
-  const code = parsed && !namesOtherEvent(parsed, door.event.id) ? parsed.code : text;
-  return `${door.session.id}|${code}`;
-}
-
-/**
- * Starts or slides a code's repeat window.
- * @param {Presentation} presentation
+ * Lets the next waiting code through. A green card never gives way to a duplicate of its own.
  * @returns {Thunk}
  */
-const markSeen =
-  (presentation) =>
-  (_dispatch, _getState, { clock, runtime: { scanner } }) => {
-    const key = windowKey(presentation);
-    scanner.lastSeen.delete(key);
-    scanner.lastSeen.set(key, clock.monotonic());
-  };
+const takeNext = () => (dispatch, getState) => {
+  const { phase, waiting, current, card } = getState().scanner;
+  const [next] = waiting;
+  if (phase !== 'ready' || !next || (next.key === current?.key && isGreenCard(card))) return;
+  dispatch(present(next));
+};
 
-/**
- * Lets the next code through, typed ones first.
- * @returns {Thunk}
- */
-const release =
-  () =>
-  (dispatch, _, { runtime: { scanner } }) => {
-    scanner.busy = false;
-    const next = scanner.typed.shift();
-    if (next) dispatch(present(next));
-  };
+/** @returns {Thunk} */
+const endHold = () => (dispatch) => {
+  dispatch(holdEnded());
+  dispatch(takeNext());
+};
 
 /** @returns {Thunk} */
 const stopCardTimers =
@@ -65,41 +46,34 @@ const stopCardTimers =
   };
 
 /**
+ * Decides a code and shows its card.
  * @param {Presentation} presentation
  * @returns {Thunk<Promise<void>>}
  */
-const present = (presentation) => async (dispatch, _, extra) => {
-  const { clock, feedback, newId, runtime, scanLog } = extra;
-  const { scanner } = runtime;
-  const { event, session } = presentation.door;
-  scanner.busy = true;
-  scanner.deciding = true;
+export const present = (presentation) => async (dispatch, _, extra) => {
+  const { clock, feedback, newId, runtime } = extra;
+  const { cardTimers } = runtime.scanner;
   dispatch(stopCardTimers());
+  dispatch(decisionStarted(presentation));
   dispatch(markSeen(presentation));
 
-  const { scan, problem } = await dispatch(decide(presentation)).catch(
-    () => /** @type {const} */ ({ scan: null, problem: 'not_saved' }),
-  );
-  const result = problem ?? scan.outcome ?? 'unknown';
-  const green = !problem && isGreen(scan.outcome);
-  scanner.deciding = false;
+  /** @type {import('./decide.js').Decision} */
+  const decision = await dispatch(decide(presentation)).catch(() => ({ result: 'not_saved' }));
+  const { scan, result, reason } = decision;
+  const card = cardFor(newId(), presentation, decision);
+  const green = isGreenCard(card);
+  const shutOut = result === 'session_closed' && reason !== 'door_changed';
+  // The repeat window runs from the card, however long the answer took.
+  dispatch(markSeen(presentation));
   // A closed door's card has no timer, so that it can be read on Sessions.
-  if (result !== 'session_closed') {
-    scanner.cardTimers.push(clock.after(CARD_DURATION, () => dispatch(closeCard())));
-  }
-  if (green) scanner.cardTimers.push(clock.after(GREEN_CARD_HOLD, () => dispatch(release())));
+  if (!shutOut) cardTimers.push(clock.after(CARD_DURATION, () => dispatch(closeCard())));
+  if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => dispatch(endHold())));
 
-  const { holderName, ticketType, firstScan } = scan ?? {};
-  const { name: eventName, timezone } = event;
-  const card = { id: newId(), result, eventName, timezone, holderName, ticketType, firstScan };
-  dispatch(scanDecided({ scan, card }));
-  // Saved again without `unconfirmed`, now that the card is up.
-  if (green) scanLog.save([scan]);
-  if (scan && isPending(scan)) dispatch(syncSoon());
-  if (result === 'session_closed') {
-    dispatch(sessionsClosed([session.id]));
-    dispatch(refreshSessions());
-    dispatch(release());
+  if (green && scan) dispatch(noteShown(scan));
+  dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
+  if (shutOut) {
+    dispatch(loseAccess([presentation.assignment.session.id], causeOf(reason)));
+    dispatch(endHold());
   }
   try {
     feedback.play(green ? 'admit' : result === 'duplicate' ? 'duplicate' : 'reject');
@@ -112,45 +86,33 @@ const present = (presentation) => async (dispatch, _, extra) => {
  * Closes the card, on a tap or when its time is up.
  * @returns {Thunk}
  */
-export const closeCard =
-  () =>
-  (dispatch, _, { runtime: { scanner } }) => {
-    dispatch(stopCardTimers());
-    dispatch(cardClosed());
-    if (!scanner.deciding) dispatch(release());
-  };
+export const closeCard = () => (dispatch) => {
+  dispatch(stopCardTimers());
+  dispatch(cardClosed());
+  dispatch(takeNext());
+};
 
 /**
- * Takes every code that the camera sees in one frame. A code that comes while the scanner is busy
- * has not started its repeat window, so it is decided from a later frame.
- * @param {string[]} texts
- * @returns {Thunk}
- */
-export const codesRead =
-  (texts) =>
-  (dispatch, getState, { clock, runtime: { scanner } }) => {
-    for (const [key, seenAt] of scanner.lastSeen) {
-      if (clock.monotonic() - seenAt < REPEAT_WINDOW) break;
-      scanner.lastSeen.delete(key);
-    }
-    for (const text of texts) {
-      const presentation = presentationOf(getState(), text);
-      if (!presentation) return;
-      if (scanner.lastSeen.has(windowKey(presentation))) dispatch(markSeen(presentation));
-      else if (!scanner.busy) dispatch(present(presentation));
-    }
-  };
-
-/**
- * Takes a typed code, which skips the repeat window and waits its turn.
+ * Takes a code that someone gave on purpose. It skips the repeat window and waits its turn. While
+ * its own answer is awaited, the same code again is that one scan.
  * @param {string} text
+ * @param {Presentation['source']} source
  * @returns {Thunk}
  */
-export const codeTyped =
-  (text) =>
-  (dispatch, getState, { runtime: { scanner } }) => {
-    const presentation = presentationOf(getState(), text);
-    if (!presentation) return;
-    if (scanner.busy) scanner.typed.push(presentation);
-    else dispatch(present(presentation));
-  };
+const lineUp = (text, source) => (dispatch, getState) => {
+  const presentation = dispatch(presentationOf(text, source));
+  const { current, waiting } = getState().scanner;
+  const awaited = selectDeciding(getState()) ? [current, ...waiting] : waiting;
+  if (!presentation || awaited.some((other) => other?.key === presentation.key)) return;
+  dispatch(codeLinedUp(presentation));
+  dispatch(takeNext());
+};
+
+/** @param {string} text */
+export const codeTyped = (text) => lineUp(text, 'typed');
+
+/**
+ * Scans a guest who was found in the list.
+ * @param {string} code
+ */
+export const admitGuest = (code) => lineUp(code, 'search');

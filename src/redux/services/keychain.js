@@ -7,14 +7,14 @@ import {
 
 const service = 'checkin.token';
 
-/** @type {import('./index.js').Keychain} */
+/** @type {import('./tokens.js').Keychain} */
 export const keychain = {
   async load() {
     const entry = await getGenericPassword({ service });
     return entry ? JSON.parse(entry.password) : null;
   },
-  async save(credentials) {
-    await setGenericPassword(credentials.userId, JSON.stringify(credentials), {
+  async save(entry) {
+    await setGenericPassword('checkin', JSON.stringify(entry), {
       service,
       accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });

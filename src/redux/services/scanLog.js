@@ -1,6 +1,6 @@
 /** @typedef {import('../scan/row.js').Scan} Scan */
 
-const PREFIX = 'scan:';
+export const SCAN_PREFIX = 'scan:';
 
 /**
  * The scans on disk, one key each, so that saving one costs the same however many there are.
@@ -10,15 +10,21 @@ export function createScanLog(storage) {
   return {
     /** @returns {Promise<Scan[]>} */
     async load() {
-      const values = [...(await storage.readAll(PREFIX)).values()];
+      const values = [...(await storage.readAll(SCAN_PREFIX)).values()];
       return values.filter((scan) => typeof scan?.id === 'string');
     },
     /**
-     * Resolves to whether the scans are on disk.
+     * Saves rows, and deletes those that are `gone`. Resolves to whether the disk took it all.
      * @param {Scan[]} scans
      */
-    save: (scans) => storage.write(scans.map((scan) => [PREFIX + scan.id, scan])),
-    /** @param {Scan[]} scans */
-    remove: (scans) => storage.remove(scans.map((scan) => PREFIX + scan.id)),
+    async write(scans) {
+      const kept = scans.filter(({ state }) => state !== 'gone');
+      const gone = scans.filter(({ state }) => state === 'gone');
+      const done = await Promise.all([
+        storage.write(kept.map((scan) => [SCAN_PREFIX + scan.id, scan])),
+        gone.length === 0 || storage.remove(gone.map((scan) => SCAN_PREFIX + scan.id)),
+      ]);
+      return done.every(Boolean);
+    },
   };
 }

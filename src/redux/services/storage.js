@@ -1,6 +1,3 @@
-/** Raise this with any change to what is stored, and migrate the older formats in `open`. */
-export const STORAGE_FORMAT = 1;
-
 const KEYS_PER_CALL = 500;
 
 /**
@@ -75,13 +72,11 @@ export function createStorage(disk) {
     }).catch(() => false);
 
   return {
-    /** Resolves to false when a newer version of the app wrote the data, which stays untouched. */
-    async open() {
-      const format = (await readKeys(['format'])).get('format');
-      if (format === undefined) await write([['format', STORAGE_FORMAT]]);
-      return !(format > STORAGE_FORMAT);
-    },
     write,
+    /** @param {string[]} keys */
+    read: (keys) => inTurn(() => readKeys(keys)),
+    /** @param {string} prefix */
+    keys: (prefix) => inTurn(() => keysWith(prefix)),
     /** @param {string} prefix */
     readAll: (prefix) => inTurn(async () => readKeys(await keysWith(prefix))),
     /**

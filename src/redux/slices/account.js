@@ -5,6 +5,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
  */
+/** @typedef {'account_deleted' | 'data_removed'} Farewell */
 
 /**
  * @typedef {object} AccountState
@@ -13,19 +14,30 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {string} server The last address that was signed in to.
  * @property {StaffUser | null} user
  * @property {boolean} expired The token is gone, but the user and their queue are kept.
- * @property {boolean} [deletionAsked] A request to delete the account went unanswered. If the token
- *   is now refused, it was carried out.
+ * @property {boolean} deleting A deletion is under way, and can no longer be called off.
+ * @property {boolean} deleted The server has said that the account is gone, and the phone is wiping.
+ * @property {Farewell | null} farewell What became of the last user's data.
  */
 
 /** @type {AccountState} */
-const initialState = { storage: 'loading', deviceId: '', server: '', user: null, expired: false };
+const initialState = {
+  storage: 'loading',
+  deviceId: '',
+  server: '',
+  user: null,
+  expired: false,
+  deleting: false,
+  deleted: false,
+  farewell: null,
+};
 
 export const account = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    /** @param {Action<Omit<AccountState, 'storage'>>} action */
-    accountRestored: (_, action) => ({
+    /** @param {Action<Partial<AccountState>>} action */
+    accountRestored: (state, action) => ({
+      ...state,
       ...action.payload,
       storage: /** @type {const} */ ('ready'),
     }),
@@ -34,17 +46,25 @@ export const account = createSlice({
       state.storage = action.payload;
     },
     /** @param {Action<{server: string, user: StaffUser}>} action */
-    signedIn: (state, action) => ({
+    signedIn: (state, action) => ({ ...state, ...action.payload, expired: false, farewell: null }),
+    /** @param {Action<import('../../../rules/api.js').ErrorCode | undefined>} action */
+    tokenExpired(state, action) {
+      state.expired = true;
+      state.deleted ||= action.payload === 'account_deleted';
+    },
+    /** @param {Action<Farewell | null>} action */
+    signedOut: (state, action) => ({
       ...state,
-      ...action.payload,
+      user: null,
       expired: false,
-      deletionAsked: false,
+      deleted: false,
+      farewell: action.payload,
     }),
-    tokenExpired: (state) => ({ ...state, expired: true }),
-    signedOut: (state) => ({ ...state, user: null, expired: false, deletionAsked: false }),
-    deletionUnanswered: (state) => ({ ...state, deletionAsked: true }),
-    accountFound(state) {
-      state.deletionAsked &&= false;
+    deletionStarted(state) {
+      state.deleting = true;
+    },
+    deletionEnded(state) {
+      state.deleting = false;
     },
   },
 });
@@ -55,6 +75,9 @@ export const {
   signedIn,
   tokenExpired,
   signedOut,
-  deletionUnanswered,
-  accountFound,
+  deletionStarted,
+  deletionEnded,
 } = account.actions;
+
+/** @param {{account: AccountState}} state */
+export const selectAccount = (state) => state.account;

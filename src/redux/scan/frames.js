@@ -1,0 +1,97 @@
+/** What the camera sees, frame by frame, and which of it is a scan. */
+import { REPEAT_WINDOW } from '../../../rules/limits.js';
+import { selectListOf } from '../selectors.js';
+import { lastCodeSeen } from '../slices/scanner.js';
+import { present } from './pacing.js';
+import { markSeen, presentationOf } from './presentation.js';
+import { selectDeciding } from './selectors.js';
+
+/**
+ * @template [T=void]
+ * @typedef {import('../store.js').Thunk<T>} Thunk
+ */
+/** @typedef {import('./presentation.js').Presentation} Presentation */
+
+/** How long an unlisted code waits for a ticket beside it. Decoders miss one of two codes at times. */
+const UNLISTED_GRACE = 500;
+/** A code that no frame has shown for this long has left the camera's view. */
+const OUT_OF_VIEW = 1000;
+
+/** @param {import('../store.js').State} state */
+const selectIsReady = ({ scanner }) => scanner.phase === 'ready' && scanner.waiting.length === 0;
+
+/**
+ * An Unknown card may be for the order barcode beside a ticket, so the ticket need not wait.
+ * @param {import('../store.js').State} state
+ */
+const selectShowsUnknown = ({ scanner: { phase, waiting, card } }) =>
+  phase === 'holding' && waiting.length === 0 && card?.result === 'unknown';
+
+/**
+ * Slides a code's repeat window. If it is the last scan's, the screen is told that it is in view.
+ * @param {Presentation} presentation
+ * @returns {Thunk}
+ */
+const seeAgain =
+  (presentation) =>
+  (dispatch, getState, { clock, runtime: { scanner } }) => {
+    const away = clock.monotonic() - (scanner.lastSeen.get(presentation.key) ?? 0);
+    dispatch(markSeen(presentation));
+    const { current, seenAgain } = getState().scanner;
+    if (presentation.key !== current?.key || selectDeciding(getState())) return;
+    if (!seenAgain) dispatch(lastCodeSeen(away < OUT_OF_VIEW ? 'still' : 'again'));
+    scanner.cancelOutOfView();
+    scanner.cancelOutOfView = clock.after(OUT_OF_VIEW, () => dispatch(lastCodeSeen(null)));
+  };
+
+/**
+ * Gives an unlisted code its card, unless a listed one shows up first.
+ * @param {Presentation} presentation
+ * @returns {Thunk}
+ */
+const presentUnlisted =
+  (presentation) =>
+  (dispatch, getState, { clock, runtime: { scanner } }) => {
+    // With no list, any code may be a ticket.
+    if (!selectListOf(getState(), presentation.assignment.event.id)) {
+      dispatch(present(presentation));
+    } else if (!scanner.dropUnlisted) {
+      const cancel = clock.after(UNLISTED_GRACE, () => {
+        scanner.dropUnlisted = null;
+        if (selectIsReady(getState())) dispatch(present(presentation));
+      });
+      scanner.dropUnlisted = () => {
+        scanner.dropUnlisted = null;
+        cancel();
+        dispatch(markSeen(presentation));
+      };
+    }
+  };
+
+/**
+ * Takes every code that the camera sees in one frame. A code that comes while the scanner is busy
+ * has not started its repeat window, so it is decided from a later frame. An unlisted code beside
+ * a listed one starts its window with no card, and so is ignored while it stays in view.
+ * @param {string[]} texts
+ * @returns {Thunk}
+ */
+export const codesRead =
+  (texts) =>
+  (dispatch, getState, { clock, runtime: { scanner } }) => {
+    for (const [key, seenAt] of scanner.lastSeen) {
+      if (clock.monotonic() - seenAt < REPEAT_WINDOW) break;
+      scanner.lastSeen.delete(key);
+    }
+    const inView = texts.flatMap((text) => dispatch(presentationOf(text, 'camera')) ?? []);
+    const hasTicket = inView.some(({ isListed }) => isListed);
+    if (hasTicket) scanner.dropUnlisted?.();
+
+    for (const presentation of inView) {
+      const state = getState();
+      if (scanner.lastSeen.has(presentation.key)) dispatch(seeAgain(presentation));
+      else if (presentation.isListed) {
+        if (selectIsReady(state) || selectShowsUnknown(state)) dispatch(present(presentation));
+      } else if (hasTicket) dispatch(markSeen(presentation));
+      else if (selectIsReady(state)) dispatch(presentUnlisted(presentation));
+    }
+  };

@@ -1,0 +1,66 @@
+/**
+ * A scan's life: for each state, the moves that it allows and the state that each leads to.
+ * No move leads from a pending state to `gone`, so a scan that the server needs is never deleted.
+ */
+export const LIFE = /** @type {const} */ ({
+  // A code has just been read.
+  new: { asked: 'asking', greenSaved: 'showing', decided: 'queued', turnedDown: 'noted' },
+  // It is going to disk, and then to the server, while the guest waits.
+  asking: {
+    answered: 'answered',
+    admitted: 'showingAnswered',
+    greenSaved: 'showing',
+    decided: 'queued',
+    turnedDown: 'noted',
+    interrupted: 'queued',
+    withdrawn: 'gone',
+  },
+  // The phone's own green is going to disk, and then to the screen.
+  showing: { shown: 'queued', interrupted: 'queued', notSaved: 'queued', withdrawn: 'gone' },
+  // The same for the server's green.
+  showingAnswered: {
+    shown: 'answered',
+    interrupted: 'queued',
+    notSaved: 'queued',
+    serverRestored: 'showing',
+  },
+  // Pending: the server does not know what the door showed.
+  queued: { answered: 'answered' },
+  // Pending again: the server that answered it has been restored from a backup.
+  resending: { answered: 'answered', serverRestored: 'resending' },
+  // It goes up with a later sync. No ticket depends on it, so it holds nobody back.
+  noted: { answered: 'answered', removed: 'gone' },
+  // The server has it.
+  answered: { serverRestored: 'resending', removed: 'gone' },
+  gone: {},
+});
+
+/** @typedef {keyof typeof LIFE} ScanState */
+/** @typedef {{[S in ScanState]: keyof (typeof LIFE)[S]}[ScanState]} Move */
+/** @typedef {{state: ScanState}} Living */
+
+/**
+ * @param {ScanState} state
+ * @param {Move} move
+ * @returns {ScanState | undefined} Nothing when the state does not allow the move.
+ */
+export const stateAfter = (state, move) =>
+  /** @type {Partial<Record<Move, ScanState>>} */ (LIFE[state])[move];
+
+/**
+ * Its card is not up yet, so it is in no list or count.
+ * @param {Living} scan
+ */
+export const isUnderWay = ({ state }) => 'interrupted' in LIFE[state];
+
+/**
+ * It counts as queued, and blocks leaving.
+ * @param {Living} scan
+ */
+export const isPending = ({ state }) => state === 'queued' || state === 'resending';
+
+/**
+ * The next upload takes it.
+ * @param {Living} scan
+ */
+export const isUnsent = (scan) => isPending(scan) || scan.state === 'noted';

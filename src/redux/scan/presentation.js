@@ -1,0 +1,47 @@
+import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
+import { selectAssignment, selectUser } from '../selectors.js';
+
+/**
+ * A code as it was shown to one user at one door.
+ * @typedef {object} Presentation
+ * @property {string} text
+ * @property {import('../../../rules/api.js').ScanSource} source
+ * @property {import('../../../rules/api.js').Assignment} assignment
+ * @property {string} userId
+ * @property {import('../../../rules/ticketCode.js').ParsedCode | null} parsed
+ * @property {boolean} isListed
+ * @property {string} key The same for every form of one ticket's code at one door.
+ */
+
+/**
+ * @param {string} read
+ * @param {Presentation['source']} source
+ * @returns {import('../store.js').Thunk<Presentation | null>} Null with no door to scan at.
+ */
+export const presentationOf =
+  (read, source) =>
+  (_, getState, { ticketList }) => {
+    const assignment = selectAssignment(getState());
+    const user = selectUser(getState());
+    if (!assignment || !user) return null;
+    const { event, session } = assignment;
+    const text = read.trim();
+    const codes = readCodes(text, event.barcode);
+    const ours = codes.filter((parsed) => !namesOtherEvent(parsed, event.id));
+    const listed = ours.find(({ code }) => ticketList.get(event.id, code));
+    const parsed = listed ?? codes[codes.length - 1] ?? null;
+    const key = `${session.id}|${ours.length > 0 ? parsed.code : text}`;
+    return { text, source, assignment, userId: user.id, parsed, isListed: !!listed, key };
+  };
+
+/**
+ * Starts or slides a code's repeat window.
+ * @param {Presentation} presentation
+ * @returns {import('../store.js').Thunk}
+ */
+export const markSeen =
+  ({ key }) =>
+  (_dispatch, _getState, { clock, runtime: { scanner } }) => {
+    scanner.lastSeen.delete(key);
+    scanner.lastSeen.set(key, clock.monotonic());
+  };

@@ -1,0 +1,71 @@
+/** A scan row as the server is told of it, and the server's answer as the row keeps it. */
+import { parseCursor } from '../../../rules/cursor.js';
+import { REASONS } from '../../../rules/verdict.js';
+import { factsOf } from './row.js';
+
+/** @typedef {import('./row.js').Scan} Scan */
+
+/**
+ * A code that the phone has found a ticket for goes bare, so a change of the event's barcode
+ * template cannot lose its check-in.
+ * @param {Scan} scan
+ * @returns {import('../../../rules/api.js').ScanRequest}
+ */
+export const toRequest = (scan) => ({
+  scanId: scan.id,
+  sessionId: scan.sessionId,
+  rawCode: scan.ticketId ? scan.code : scan.rawCode,
+  deviceId: scan.deviceId,
+  scannedAt: scan.scannedAt,
+  source: scan.source,
+});
+
+/**
+ * @param {Scan['reason']} reason
+ * @returns {reason is import('../../../rules/verdict.js').Reason}
+ */
+const isSharedReason = (reason) => reason !== undefined && reason in REASONS;
+
+/**
+ * @param {Scan} scan
+ * @param {string | undefined} senderId
+ * @returns {import('../../../rules/api.js').BatchItem}
+ */
+export const toUpload = (scan, senderId) => ({
+  ...toRequest(scan),
+  // A scan that was shown no verdict must not check its ticket in.
+  outcome: scan.outcome ?? 'unknown',
+  reason: isSharedReason(scan.reason) ? scan.reason : undefined,
+  madeBy: scan.userId === senderId ? undefined : scan.userId,
+  readmits: scan.readmits,
+  unconfirmed: scan.unconfirmed,
+  resent: scan.serverOutcome && { mode: scan.mode, undoneAt: scan.undoneAt },
+});
+
+/**
+ * Where an answer stands in the event's history.
+ * @param {import('../../../rules/api.js').Answer} answer
+ */
+export const placeOf = ({ listed, cursor }) => ({
+  cursor,
+  version: listed?.version ?? parseCursor(cursor ?? '')?.version,
+});
+
+/**
+ * What a row keeps of an answer. What the door was shown is left alone.
+ * @param {Omit<import('../../../rules/api.js').BatchResult, 'scanId'>} answer
+ * @returns {Partial<Scan>}
+ */
+export function fromAnswer(answer) {
+  const { serverOutcome, verdict, reason, ticket, listed, firstScan, undoneAt } = answer;
+  const facts = ticket ? { ...ticket, ticketId: ticket.id } : listed;
+  return {
+    serverOutcome,
+    verdict,
+    verdictReason: reason,
+    ...placeOf(answer),
+    ...(facts && factsOf(facts)),
+    ...(firstScan && { firstScan }),
+    ...(undoneAt && { undoneAt }),
+  };
+}

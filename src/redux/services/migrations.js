@@ -1,0 +1,69 @@
+import { isGreen } from '../../../rules/verdict.js';
+import { SCAN_PREFIX } from './scanLog.js';
+import { migrateLists } from './tickets/migrate.js';
+
+/** @typedef {import('./storage.js').Storage} Storage */
+
+/**
+ * A row of format 1, whose state lay in its flags.
+ * @param {any} old
+ * @param {boolean} letInSince
+ * @returns {import('../scan/row.js').Scan}
+ */
+function rowFrom1({ local, readmitted, serverOutcome, unconfirmed, ...scan }, letInSince) {
+  const row = {
+    ...scan,
+    unconfirmed: unconfirmed || undefined,
+    letInSince: readmitted || letInSince || undefined,
+  };
+  if (local) return { ...row, state: 'noted' };
+  if (!serverOutcome) return { ...row, state: 'queued' };
+  const uploadedRefusal = !isGreen(scan.outcome) && (scan.mode === 'offline' || !scan.outcome);
+  const isEcho = uploadedRefusal && serverOutcome === (scan.outcome ?? 'unknown');
+  const verdict = scan.readmits ? 'admitted' : isEcho ? undefined : serverOutcome;
+  // The server was never told of these two, and needs them to count conflicts as the phone does.
+  const state = scan.readmits || unconfirmed ? 'noted' : 'answered';
+  return { ...row, state, serverOutcome, verdict };
+}
+
+/** @param {Storage} storage */
+async function migrateScans(storage) {
+  const rows = [...(await storage.readAll(SCAN_PREFIX))].filter(([, row]) => row?.id);
+  /** @param {any} row */
+  const ticketOf = ({ eventId, code }) => `${eventId}|${code}`;
+  const letIn = new Set(rows.flatMap(([, row]) => (isGreen(row.outcome) ? ticketOf(row) : [])));
+  const written = await storage.write(
+    rows
+      .filter(([, row]) => !row.state)
+      .map(([key, row]) => [key, rowFrom1(row, !isGreen(row.outcome) && letIn.has(ticketOf(row)))]),
+  );
+  if (!written) throw new Error('The scans could not be migrated.');
+}
+
+/**
+ * The step from each format to the next. Add one with any change to what is stored. The app can be
+ * killed in the middle of a step, so each must be safe to run again over its own work.
+ * @type {((storage: Storage) => Promise<void>)[]}
+ */
+const STEPS = [
+  async (storage) => {
+    await migrateScans(storage);
+    await migrateLists(storage);
+  },
+];
+
+export const STORAGE_FORMAT = STEPS.length + 1;
+
+/**
+ * Brings what is stored up to the present format.
+ * @param {Storage} storage
+ * @returns {Promise<boolean>} False when a newer version of the app wrote it. It stays untouched.
+ */
+export async function migrate(storage) {
+  const stored = (await storage.read(['format'])).get('format') ?? 1;
+  for (let format = stored; format < STORAGE_FORMAT; format += 1) {
+    await STEPS[format - 1](storage);
+    await storage.write([['format', format + 1]]);
+  }
+  return stored <= STORAGE_FORMAT;
+}

@@ -1,0 +1,82 @@
+/** @typedef {{server: string, token: string, userId: string}} Credentials */
+/**
+ * The token of a user who has signed out, kept only to end it at its server.
+ * @typedef {{server: string, token: string, at: number}} Retired
+ */
+/** @typedef {Partial<Credentials> & {retired?: Retired[]}} KeychainEntry */
+
+/**
+ * @typedef {object} Keychain
+ * @property {() => Promise<KeychainEntry | null>} load
+ * @property {(entry: KeychainEntry) => Promise<void>} save
+ * @property {() => Promise<void>} clear
+ */
+
+/**
+ * What the keychain holds. Changes reach it one at a time, and each resolves to whether it did.
+ * @param {Keychain} keychain
+ */
+export function createTokens(keychain) {
+  /** @type {Credentials | null} */
+  let current = null;
+  /** @type {Retired[]} */
+  let retired = [];
+  /** @type {Promise<unknown>} */
+  let last = Promise.resolve();
+
+  function save() {
+    const entry = retired.length > 0 ? { ...current, retired } : current;
+    const saved = last
+      .then(() => (entry ? keychain.save(entry) : keychain.clear()))
+      .then(
+        () => true,
+        () => false,
+      );
+    last = saved;
+    return saved;
+  }
+
+  /** @param {number} at */
+  function retireCurrent(at) {
+    if (current) retired = [...retired, { server: current.server, token: current.token, at }];
+    current = null;
+  }
+
+  return {
+    async load() {
+      const { server, token, userId, ...entry } = (await keychain.load()) ?? {};
+      current = server && token && userId ? { server, token, userId } : null;
+      retired = entry.retired ?? [];
+      return current;
+    },
+    /**
+     * Keeps a new sign-in's token, and retires the one before it. If it fails, nothing has changed.
+     * @param {Credentials} credentials
+     * @param {number} now
+     */
+    async keep(credentials, now) {
+      const before = { current, retired };
+      retireCurrent(now);
+      current = credentials;
+      if (await save()) return true;
+      ({ current, retired } = before);
+      return false;
+    },
+    /** @param {number} now */
+    retire(now) {
+      retireCurrent(now);
+      return save();
+    },
+    /** For a token that the server has already ended. */
+    drop() {
+      current = null;
+      return save();
+    },
+    retired: () => retired,
+    /** @param {Retired} ended */
+    forget(ended) {
+      retired = retired.filter(({ token }) => token !== ended.token);
+      return save();
+    },
+  };
+}
