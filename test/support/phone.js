@@ -4,8 +4,9 @@ import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { start } from '../../src/redux/flows/start.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
 import { oldestFirst } from '../../src/redux/scan/row.js';
-import { selectAllScans, selectQueueSize } from '../../src/redux/scan/selectors.js';
+import { selectAllScans, selectCard, selectQueueSize } from '../../src/redux/scan/selectors.js';
 import { createServices } from '../../src/redux/services/index.js';
+import { findRow } from '../../src/redux/slices/scans.js';
 import { createStore } from '../../src/redux/store.js';
 import { createFakeDevice } from './fakeDevice.js';
 import { createMemoryDisk } from './memoryDisk.js';
@@ -29,6 +30,7 @@ export function createPhone(venue) {
     keychainFails: false,
     latency: () => 0,
     onStep: () => {},
+    onCard: () => {},
     play: (kind) => phone.tones.push(kind),
 
     requests: [],
@@ -64,16 +66,15 @@ export function createPhone(venue) {
         getState: store.getState,
         dispatch: (action) => thisRun.alive && store.dispatch(action),
       };
-      let before = store.getState();
+      let shown = null;
       store.subscribe(() => {
         const state = store.getState();
-        const { card } = state.scans;
-        if (thisRun.alive && card && card !== before.scans.card) {
-          const known = new Set(selectAllScans(before));
-          const scan = selectAllScans(state).find((row) => !known.has(row));
-          phone.cards.push({ ...card, scan, at: time.now() });
-        }
-        before = state;
+        const card = selectCard(state);
+        if (!thisRun.alive || !card || card === shown) return;
+        shown = card;
+        const scan = state.scanner.last && findRow(state.scans, state.scanner.last);
+        phone.cards.push({ ...card, scan, at: time.now() });
+        phone.onCard(phone.cards.at(-1));
       });
       return store.dispatch(start());
     },

@@ -1,13 +1,11 @@
-import { addListener } from '@reduxjs/toolkit';
-import { onChange } from '../listeners.js';
-import { purgeOldScans } from '../scan/history.js';
+import { addListener, onChange } from '../listeners.js';
 import { selectHasUnsent } from '../scan/selectors.js';
 import { loadScans } from '../scan/writer.js';
 import { selectAssignments } from '../selectors.js';
 import { migrate } from '../services/migrations.js';
 import { accountRestored, storageFailed, tokenExpired } from '../slices/account.js';
 import { accessChanged } from '../slices/scans.js';
-import { endRetiredTokens, tokenRefused } from './leave.js';
+import { tokenRefused } from './leave.js';
 import { keepSaved, loadSaved } from './saved.js';
 import { syncSoon } from './sync.js';
 
@@ -17,8 +15,6 @@ import { syncSoon } from './sync.js';
  */
 
 const ACCOUNT_KEY = 'state:account';
-const PURGE_INTERVAL = 60 * 60_000;
-const LOGOUT_RETRY = 60_000;
 
 /**
  * One failure must not cost the door its sign-in. A second means that the token is gone.
@@ -67,39 +63,26 @@ export const restore =
  * Starts the background work for the account and the rows.
  * @returns {Thunk}
  */
-export const startScans =
-  () =>
-  (dispatch, _, { clock }) => {
-    /**
-     * @param {number} interval
-     * @param {() => Thunk<unknown>} flow
-     */
-    function every(interval, flow) {
-      dispatch(flow());
-      clock.after(interval, () => every(interval, flow));
-    }
-
-    dispatch(
-      keepSaved(ACCOUNT_KEY, ({ account: { deviceId, server, user, farewell } }) => ({
-        deviceId,
-        server,
-        user,
-        farewell,
-      })),
-    );
-    dispatch(
-      addListener({
-        actionCreator: tokenExpired,
-        effect: ({ payload }) => dispatch(tokenRefused(payload)),
-      }),
-    );
-    dispatch(
-      onChange(
-        (state) => selectAssignments(state)?.map(({ id }) => id),
-        () => dispatch(accessChanged()),
-      ),
-    );
-    dispatch(onChange(selectHasUnsent, (hasUnsent) => hasUnsent && dispatch(syncSoon())));
-    every(PURGE_INTERVAL, purgeOldScans);
-    every(LOGOUT_RETRY, endRetiredTokens);
-  };
+export const startScans = () => (dispatch) => {
+  dispatch(
+    keepSaved(ACCOUNT_KEY, ({ account: { deviceId, server, user, farewell } }) => ({
+      deviceId,
+      server,
+      user,
+      farewell,
+    })),
+  );
+  dispatch(
+    addListener({
+      actionCreator: tokenExpired,
+      effect: ({ payload }) => dispatch(tokenRefused(payload)),
+    }),
+  );
+  dispatch(
+    onChange(
+      (state) => selectAssignments(state)?.map(({ id }) => id),
+      () => dispatch(accessChanged()),
+    ),
+  );
+  dispatch(onChange(selectHasUnsent, (hasUnsent) => hasUnsent && dispatch(syncSoon())));
+};

@@ -16,6 +16,7 @@ import { retryNow, syncNow, syncOnReturn, syncSoon } from './sync.js';
  */
 
 const CLOCK_TICK = 10_000;
+const LOGOUT_RETRY = 60_000;
 const TIDY_INTERVAL = 60 * 60_000;
 
 /**
@@ -36,6 +37,8 @@ const followDevice =
 
     every(CLOCK_TICK, readClock);
     every(TIDY_INTERVAL, leaveSessionIfOver);
+    every(TIDY_INTERVAL, purgeOldScans);
+    every(LOGOUT_RETRY, endRetiredTokens);
     watchRadio((connected) => {
       if (!connected) return void dispatch(connectionLost('no_network'));
       dispatch(retryNow());

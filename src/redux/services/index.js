@@ -6,22 +6,13 @@ import { createStorage } from './storage.js';
 import { createTicketList } from './tickets/ticketList.js';
 import { createTokens } from './tokens.js';
 
-/** @typedef {{server: string, token: string, userId: string}} Credentials */
-
-/**
- * @typedef {object} Keychain
- * @property {() => Promise<Credentials | null>} load
- * @property {(credentials: Credentials) => Promise<void>} save
- * @property {() => Promise<void>} clear
- */
-
 /**
  * Everything outside the JavaScript engine.
  * @typedef {object} Device
  * @property {import('./clock.js').Clock} clock
  * @property {import('./storage.js').Disk} disk
  * @property {{play: (kind: 'admit' | 'reject' | 'duplicate') => void}} feedback
- * @property {Keychain} keychain
+ * @property {import('./tokens.js').Keychain} keychain
  * @property {typeof import('./socket.js').listenToRoom} listenToRoom
  * @property {() => string} newId
  * @property {(onChange: (connected: boolean) => void) => void} watchRadio
