@@ -10,11 +10,13 @@ const addEvent = withServer([
 
 /** Types with no time between the keys, however busy the machine is. */
 function burst(phone, code) {
-  const now = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  const { now } = performance;
+  const moment = performance.now();
+  performance.now = () => moment;
   for (let typed = 1; typed <= code.length; typed += 1) {
     fireEvent.changeText(phone.ui.getByTestId('code-input'), code.slice(0, typed));
   }
-  now.mockRestore();
+  performance.now = now;
 }
 
 test('typed text that is no code is a form error, and Enter alone does nothing', async () => {

@@ -43,6 +43,7 @@ function draw(base64, width, height) {
 /** Runs in the page. */
 function middleOf(testId) {
   const element = document.querySelector(`[data-testid="${testId}"]`);
+  if (!element) return null;
   const { x, y, width, height } = element.getBoundingClientRect();
   const middle = { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
   return element.contains(document.elementFromPoint(middle.x, middle.y)) && middle;
@@ -58,8 +59,10 @@ export function pageOf({ navigate, execute, perform }) {
       await navigate(url);
       await run(watch);
     },
+    /** Does nothing while the part is absent or covered. */
     async tap(testId) {
-      const place = await page.waitFor(middleOf, testId);
+      const place = await run(middleOf, testId);
+      if (!place) return;
       const presses = ['pointerDown', 'pointerUp'].map((type) => ({ type, button: 0 }));
       const actions = [{ type: 'pointerMove', ...place }, ...presses];
       await perform([{ type: 'pointer', id: 'finger', actions }]);
@@ -67,8 +70,8 @@ export function pageOf({ navigate, execute, perform }) {
     /** Taps until that brings up another part, since the app ignores a tap just after a change. */
     reach: (target, testId) =>
       until(`${target} after a tap on ${testId}`, async () => {
-        if (await run(middleOf, target).catch(() => false)) return true;
-        if (await run(middleOf, testId)) await page.tap(testId);
+        if (await run(middleOf, target)) return true;
+        await page.tap(testId);
       }),
     /** Puts text in a field at once, as a paste does. */
     fill: (testId, text) =>
