@@ -3,9 +3,9 @@ import { until } from './programs.js';
 
 const KEYS = { '\n': '\uE007', '\t': '\uE004' };
 
-/** Runs in the page. Notes the cards and tones from now on. */
+/** Runs in the page. Notes the cards, tones and wake locks from now on. */
 function watch() {
-  Object.assign(window, { cards: [], tones: 0 });
+  Object.assign(window, { cards: [], tones: 0, locks: [] });
   const seen = new WeakSet();
   new MutationObserver(() => {
     const card = document.querySelector('[data-testid="result-card"]');
@@ -17,6 +17,12 @@ function watch() {
   AudioBufferSourceNode.prototype.start = function (...args) {
     window.tones += 1;
     return start.apply(this, args);
+  };
+  const { request } = WakeLock.prototype;
+  WakeLock.prototype.request = async function (type) {
+    const lock = await request.call(this, type);
+    window.locks.push(lock);
+    return lock;
   };
 }
 
@@ -96,6 +102,7 @@ export function pageOf({ navigate, execute, perform }) {
       const actions = ['keyDown', 'keyUp'].map((type) => ({ type, value: KEYS[key] }));
       return perform([{ type: 'key', id: 'keys', actions }]);
     },
+    sees: (text) => page.waitFor((wanted) => document.body.innerText.includes(wanted), text),
     fitCamera: () => run(fitCamera, WIDTH, HEIGHT),
     show: (codes) => run(draw, picture(codes).toString('base64'), WIDTH, HEIGHT),
     /** The text of the first card that names a guest. */
