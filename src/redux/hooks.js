@@ -1,7 +1,34 @@
+import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import {
+  findGuests,
+  prepareSearch,
+  selectOwnEntries,
+  selectSearchRevision,
+  selectSearchScope,
+} from './flows/guests.js';
+import { selectNow } from './selectors.js';
 
 /** @type {() => import('./store.js').Dispatch} */
 export const useAppDispatch = useDispatch;
 
 /** @type {import('react-redux').TypedUseSelectorHook<import('./store.js').State>} */
 export const useAppSelector = useSelector;
+
+/**
+ * The guests who match, kept up to date as the list and this phone's scans change.
+ * @param {import('./flows/guests.js').GuestQuery} request
+ */
+export function useGuests({ query, notArrivedOnly, limit }) {
+  const dispatch = useAppDispatch();
+  const scope = useAppSelector(selectSearchScope);
+  const revision = useAppSelector(selectSearchRevision);
+  const ownEntries = useAppSelector(selectOwnEntries);
+  const now = useAppSelector(selectNow);
+  useEffect(() => dispatch(prepareSearch()), [dispatch, scope]);
+  return useMemo(
+    () => dispatch(findGuests({ query, notArrivedOnly, limit })),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.
+    [dispatch, query, notArrivedOnly, limit, revision, ownEntries, now],
+  );
+}

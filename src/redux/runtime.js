@@ -22,6 +22,8 @@ export function createRuntime() {
     sync: { ...createLoop(), patient: false },
     /** @type {ReturnType<import('./services/index.js').Device['listenToRoom']> | null} */
     room: null,
+    /** @type {import('./services/tickets/guestSearch.js').GuestSearch | null} */
+    search: null,
     /** @param {string} eventId */
     feedOf(eventId) {
       const feed = feeds.get(eventId) ?? createFeed();

@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { createFakeSocket } from './fakeSocket.js';
 
 const never = new Promise(() => {});
 
@@ -9,12 +11,14 @@ export const FAULTS = {
   replyLost: { lose: 'reply' },
   replyLate: { replyDelay: 3100 },
   requestLate: { requestDelay: 5000 },
-  serverError: { reply: { status: 500, data: '{"message":"Something broke."}' } },
+  serverError: { reply: { status: 500, data: '{"message":"Something broke."}' }, isOurs: true },
   gatewayError: { replaceReply: { status: 502, data: 'Bad Gateway' } },
   portal: { reply: { status: 200, data: '<html>Accept the terms</html>' } },
   portalRefusal: { reply: { status: 403, data: '<html>Log in to the Wi-Fi</html>' } },
+  gatewaySignIn: { reply: { status: 401, data: '{"message":"Unauthorized"}' } },
+  gatewayRefusal: { reply: { status: 403, data: '{"message":"Forbidden"}' } },
   timedOut: { reply: { status: 408, data: '{"message":"Too slow."}' } },
-  tooMany: { reply: { status: 429, data: '{"message":"Slow down."}' } },
+  tooMany: { reply: { status: 429, data: '{"message":"Slow down."}' }, isOurs: true },
 };
 
 /**
@@ -45,12 +49,15 @@ export function createFakeDevice(phone, venue, run) {
 
   async function send({ method, url, baseURL, data, headers }) {
     const request = { url, server: baseURL, body: data && JSON.parse(data), at: time.now() };
-    phone.requests.push({ ...request, authorization: headers.Authorization });
+    phone.requests.push({ ...request, authorization: headers.Authorization, headers });
     const fault = (phone.radio ? phone.network(request) : FAULTS.noRoute) ?? {};
     if (fault.lose === 'at once') throw new Error('Network Error');
     if (fault.lose === 'request') return never;
     await time.sleep(fault.requestDelay);
-    if (fault.reply) return { headers: {}, ...fault.reply };
+    if (fault.reply) {
+      const stamp = fault.isOurs && { [SERVER_TIME_HEADER]: new Date(time.now()).toISOString() };
+      return { headers: { ...stamp }, ...fault.reply };
+    }
     const reply = await venue.inject({ method, url, headers: headers.toJSON(), payload: data });
     if (fault.lose === 'reply') return never;
     await time.sleep(fault.replyDelay);
@@ -80,16 +87,12 @@ export function createFakeDevice(phone, venue, run) {
     },
     feedback: { play: (kind) => phone.play(kind) },
     adapter: (config) =>
-      deviceCall(config.url, () => {
+      deviceCall(config.url, async () => {
+        config.signal.throwIfAborted();
         const aborted = new Promise((_, reject) => config.signal.addEventListener('abort', reject));
         return Promise.race([send(config), aborted]);
       }),
-    listenToRoom({ onCheckin }) {
-      const hear = (eventId, checkin) =>
-        run.alive && eventId === venue.eventId && phone.hears() && onCheckin(checkin);
-      venue.rooms.add(hear);
-      return { joined: Promise.resolve(), join() {}, close: () => venue.rooms.delete(hear) };
-    },
+    listenToRoom: (room) => createFakeSocket(phone, venue, run, room),
     watchRadio: (onChange) => void (run.onRadio = onChange),
     watchForeground: (onChange) => void (run.onForeground = onChange),
   };

@@ -1,32 +1,81 @@
 /** The real server and database in this process, on virtual time, for phones to work against. */
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { after } from 'node:test';
+import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
+import { assign, revoke } from '../../server/domain/assignments.js';
+import { backUp } from '../../server/domain/backups.js';
+import { eventToHear } from '../../server/domain/listeners.js';
+import { setSession } from '../../server/domain/sessions.js';
+import { setTicketStatus } from '../../server/domain/tickets.js';
+import { hashToken } from '../../server/domain/tokens.js';
 import { buildApp } from '../../server/http/app.js';
-import { assign, revoke } from '../../server/db/assignments.js';
-import { openDatabase } from '../../server/db/open.js';
-import { setSessionTimes } from '../../server/db/sessions.js';
-import { addTickets, setTicketStatus } from '../../server/domain/tickets.js';
+import { lastPush } from '../../server/http/feed.js';
 import { createPhone } from './phone.js';
-import { makeTempDir, readScans, readTicket, readTickets, removeDir, seedEvent } from './server.js';
+import * as support from './server.js';
 import { createVirtualTime } from './virtualTime.js';
 
-const time = createVirtualTime(Date.parse('2027-03-06T18:00:00Z'));
-const rooms = new Set();
-const dataDir = makeTempDir();
-const db = await openDatabase(dataDir);
+const time = createVirtualTime(Date.parse('2027-03-06T18:00:00Z'), () => look());
+const sockets = new Set();
 const serverErrors = [];
-const app = buildApp({
-  db,
-  now: time.now,
-  onError: (error) => serverErrors.push(error),
-  onCheckin: (eventId, checkin) => rooms.forEach((hear) => hear(eventId, checkin)),
-});
+const folders = [];
+const newFolder = () => folders[folders.push(support.makeTempDir()) - 1];
+const serve = () => buildApp({ db, now: time.now, onError: (error) => serverErrors.push(error) });
+
+let db = await support.openTestDatabase(newFolder());
+let app = serve();
+
+const look = () => time.hold(app.feed.look());
 
 after(async () => {
   await app.close();
   await db.close();
-  removeDir(dataDir);
+  folders.forEach(support.removeDir);
   if (serverErrors.length > 0) throw serverErrors[0];
 });
+
+async function inject(request) {
+  const reply = await app.inject(request);
+  if (request.method !== 'get') await look();
+  return reply;
+}
+
+/** The server's end of a socket. */
+function connect({ onPush, onDrop }) {
+  let leave = () => {};
+  const socket = {
+    onDrop,
+    close: () => (leave(), sockets.delete(socket)),
+    join: (request) => time.hold(enter(request)),
+  };
+  async function enter({ token, sessionId, seen }) {
+    const listener = { tokenHash: hashToken(token), sessionId, topic: 'changes' };
+    await look();
+    const eventId = await eventToHear(db, { ...listener, seen }, time.now());
+    leave();
+    if (!eventId || !sockets.has(socket)) return;
+    leave = app.feed.follow(eventId, {
+      topic: 'changes',
+      async hear(pushes) {
+        if (await eventToHear(db, listener, time.now())) return pushes.forEach(onPush);
+        leave();
+        onPush(lastPush(eventId, time.now()));
+      },
+    });
+    await look();
+  }
+  sockets.add(socket);
+  return socket;
+}
+
+/** Stops the server, which drops every socket, and starts it on the database that `open` gives. */
+async function restartServer(open = () => db) {
+  await time.advance(0);
+  for (const socket of [...sockets]) socket.close() && socket.onDrop();
+  await app.close();
+  db = await open();
+  app = serve();
+}
 
 /** Valid tickets with the codes GUEST-0, GUEST-1 and so on. */
 export const guests = (count) =>
@@ -39,23 +88,40 @@ export const guests = (count) =>
 /** A new event, which also switches off every phone of the one before. */
 export async function openVenue({ tickets = guests(10), ...options } = {}) {
   time.dropTimers();
-  rooms.clear();
-  const event = await seedEvent(db, { tickets, now: time.now(), ...options });
+  for (const socket of sockets) socket.close();
+  const event = await support.seedEvent(db, { tickets, now: time.now(), ...options });
   const { eventId } = event;
   const venue = {
     ...event,
-    db,
+    get db() {
+      return db;
+    },
     time,
-    rooms,
-    inject: (request) => time.hold(app.inject(request)),
-    ticket: (code) => readTicket(db, eventId, code),
-    tickets: () => readTickets(db, eventId),
-    scans: () => readScans(db, eventId),
-    sell: (ticket) => addTickets(db, eventId, [ticket], time.now()),
+    serverErrors,
+    connect,
+    inject: (request) => time.hold(inject(request)),
+    ticket: (code) => support.readTicket(db, eventId, code),
+    tickets: () => support.readTickets(db, eventId),
+    scans: () => support.readScans(db, eventId),
+    sell: (...sold) => support.seedTickets(db, eventId, sold, time.now()),
     setStatus: (code, status) => setTicketStatus(db, { eventId, code, status }, time.now()),
     assign: (user, sessionId) => assign(db, { userId: user.id, sessionId }, time.now()),
     revoke: (user, sessionId) => revoke(db, { userId: user.id, sessionId }, time.now()),
-    closeAt: (sessionId, closesAt = time.now()) => setSessionTimes(db, sessionId, { closesAt }),
+    setDoor: (sessionId, changes) => setSession(db, sessionId, changes, time.now()),
+    closeAt: (sessionId, closesAt = time.now()) => venue.setDoor(sessionId, { closesAt }),
+    restartServer: () => restartServer(),
+    async backUp() {
+      const file = join(newFolder(), 'backup.db');
+      await backUp(db, file);
+      return file;
+    },
+    restore: (backup) =>
+      restartServer(async () => {
+        const folder = newFolder();
+        await db.close();
+        copyFileSync(backup, join(folder, DATABASE_FILE));
+        return openDatabase(folder);
+      }),
     /** A phone that is signed in and at a door. */
     async openDoor({ user = event.scanner, door = event.mainDoor, ...settings } = {}) {
       const phone = Object.assign(createPhone(venue), settings);

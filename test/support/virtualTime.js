@@ -1,7 +1,10 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 
-/** Time that moves only when told to, and only once all real work has come to rest. */
-export function createVirtualTime(start) {
+/**
+ * Time that moves only when told to, and only once all real work has come to rest. `beforeMoving`
+ * runs whenever it is told to.
+ */
+export function createVirtualTime(start, beforeMoving = () => {}) {
   let now = start;
   let busy = 0;
   /** Sorted by when they are due. */
@@ -42,6 +45,7 @@ export function createVirtualTime(start) {
     },
     async advance(duration) {
       const end = now + duration;
+      await beforeMoving();
       await settle();
       while (timers[0]?.due <= end) await fireNext();
       now = end;
@@ -49,6 +53,7 @@ export function createVirtualTime(start) {
     /** Lets time pass until `isDone`, and fails if that takes more than five minutes. */
     async until(isDone) {
       const limit = now + 5 * 60_000;
+      await beforeMoving();
       await settle();
       while (!isDone()) {
         if (!(timers[0]?.due <= limit)) throw new Error(`Never came true: ${isDone}`);

@@ -17,11 +17,11 @@ import { retryNow, syncNow, syncSoon } from './sync.js';
  * Takes a push that follows on from the list's cursor, and pulls whatever it leaves out.
  * @param {string} eventId
  * @param {import('../../../rules/api.js').ChangesEvent} push
- * @returns {Thunk}
+ * @returns {Thunk<Promise<void>>}
  */
 const hearPush =
   (eventId, push) =>
-  (dispatch, _, { seen, ticketList }) => {
+  async (dispatch, _, { runtime, seen, ticketList }) => {
     const list = ticketList.of(eventId);
     if (!list?.contents.cursor) return;
     const fits = push.after <= versionAt(list.contents.cursor);
@@ -30,8 +30,10 @@ const hearPush =
       dispatch(noteUndone(eventId, list.advance(push)));
     }
 
-    if (!fits || push.more) dispatch(catchUp(eventId));
-    else dispatch(pollAfter(eventId));
+    if (fits && !push.more) return dispatch(pollAfter(eventId));
+    await dispatch(catchUp(eventId));
+    // The server's last word to a socket that it puts out of the room.
+    if (versionAt(push.cursor) === 0) runtime.room?.join();
   };
 
 /** @returns {Thunk} */

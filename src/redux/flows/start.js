@@ -3,6 +3,7 @@ import { purgeOldScans } from '../scan/history.js';
 import { selectOnline } from '../selectors.js';
 import { connectionLost } from '../slices/connection.js';
 import { readClock } from './ask.js';
+import { followGuests } from './guests.js';
 import { endRetiredTokens } from './leave.js';
 import { followLists } from './live.js';
 import { restore, startScans } from './restore.js';
@@ -69,6 +70,7 @@ export const start =
     dispatch(keepSessionsSaved());
     dispatch(followLists());
     dispatch(followAccess());
+    dispatch(followGuests());
     dispatch(startScans());
     dispatch(onChange(selectOnline, (online) => dispatch(online ? syncOnReturn() : syncSoon())));
     dispatch(retryNow());

@@ -23,10 +23,11 @@ import { signedIn, signedOut } from './account.js';
  * @property {Record<string, DownloadProblem | undefined>} problems
  * @property {Record<string, import('../services/http.js').Cause | undefined>} failures Why a list
  *   could not be brought up to date.
+ * @property {number} searchRevision Changes with the guest search's index. 0 while there is none.
  */
 
 /** @type {ListsState} */
-const initialState = { held: {}, downloads: {}, problems: {}, failures: {} };
+const initialState = { held: {}, downloads: {}, problems: {}, failures: {}, searchRevision: 0 };
 
 export const lists = createSlice({
   name: 'lists',
@@ -35,6 +36,12 @@ export const lists = createSlice({
     /** @param {Action<ListSummary[]>} action */
     listsChanged(state, action) {
       state.held = Object.fromEntries(action.payload.map((list) => [list.eventId, list]));
+    },
+    searchUpdated(state) {
+      state.searchRevision += 1;
+    },
+    searchDropped(state) {
+      state.searchRevision = 0;
     },
     /** @param {Action<{eventId: string} & Partial<Progress>>} action */
     downloadProgressed(state, action) {
@@ -65,4 +72,11 @@ export const lists = createSlice({
       .addCase(signedOut, () => initialState),
 });
 
-export const { listsChanged, downloadProgressed, downloadEnded, catchUpEnded } = lists.actions;
+export const {
+  listsChanged,
+  searchUpdated,
+  searchDropped,
+  downloadProgressed,
+  downloadEnded,
+  catchUpEnded,
+} = lists.actions;
