@@ -91,6 +91,10 @@ export function createFakeDevice(phone, venue, run) {
         config.signal.throwIfAborted();
         const aborted = new Promise((_, reject) => config.signal.addEventListener('abort', reject));
         return Promise.race([send(config), aborted]);
+      }).then((reply) => {
+        const { url, data: request } = config;
+        phone.onHeard?.({ url, request, status: reply.status, data: reply.data });
+        return reply;
       }),
     listenToRoom: (room) => createFakeSocket(phone, venue, run, room),
     watchRadio: (onChange) => void (run.onRadio = onChange),

@@ -14,6 +14,12 @@ export function createFakeSocket(phone, venue, run, room) {
   const isUp = () => run.alive && !closed && phone.radio && phone.hears();
   const join = () => connection.join({ ...room, seen: room.seenCursors().join() });
 
+  function onPush(push) {
+    if (!isUp()) return;
+    phone.onHeard?.({ url: '/socket.io', status: 200, data: JSON.stringify(push) });
+    room.onChanges(push);
+  }
+
   function retry() {
     connection = null;
     if (run.alive && !closed) cancelRetry = time.after(RECONNECT_DELAY, connect);
@@ -23,7 +29,7 @@ export function createFakeSocket(phone, venue, run, room) {
     if (!isUp() || phone.network({ url: '/socket.io', server: room.server, at: time.now() })) {
       return retry();
     }
-    connection = venue.connect({ onPush: (push) => isUp() && room.onChanges(push), onDrop: retry });
+    connection = venue.connect({ onPush, onDrop: retry });
     await join();
     if (isUp()) room.onConnect();
   }
