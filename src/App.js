@@ -1,5 +1,6 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
+import { TapShield } from './component/base/TapShield.js';
 import { INK } from './component/theme/theme.js';
 import { Themed } from './component/theme/Themed.js';
 import { RootStack } from './Navigation/RootStack.js';
@@ -13,6 +14,7 @@ export function App({ store }) {
         <KeyboardAvoidingView behavior="padding" style={styles.app}>
           <RootStack />
         </KeyboardAvoidingView>
+        <TapShield />
       </Themed>
     </Provider>
   );

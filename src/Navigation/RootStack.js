@@ -4,6 +4,11 @@ import { useState } from 'react';
 import { useColors } from '../component/theme/theme.js';
 import { start } from '../redux/flows/start.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { selectAccount } from '../redux/slices/account.js';
+import { Invitation } from '../Screens/Invitation/Invitation.js';
+import { InvitationCamera } from '../Screens/Invitation/InvitationCamera.js';
+import { useInvitation } from '../Screens/Invitation/useInvitation';
+import { ConflictDetail } from '../Screens/ScanDetail/ConflictDetail.js';
 import { ScanDetail } from '../Screens/ScanDetail/ScanDetail.js';
 import { SignIn } from '../Screens/SignIn/SignIn.js';
 import { Starting } from '../Screens/Starting/Starting.js';
@@ -14,15 +19,16 @@ const Stack =
     createNativeStackNavigator()
   );
 
-/** Which screens exist follows from who is signed in. */
+/** Which screens exist follows from who is signed in, and from an invitation in hand. */
 export function RootStack() {
   const dispatch = useAppDispatch();
   const { ground } = useColors();
-  const { storage, user, expired } = useAppSelector((state) => state.account);
+  const { storage, user, expired } = useAppSelector(selectAccount);
+  const [invitation, setInvitation] = useInvitation();
 
   // Offered again after a sign-in has run out, but not to whoever follows a sign-out.
   const [lastEmail, setLastEmail] = useState('');
-  const email = user && expired ? user.email : '';
+  const email = user && expired && !user.invited ? user.email : '';
   if (user && email !== lastEmail) setLastEmail(email);
 
   if (storage !== 'ready') return <Starting stage={storage} onRetry={() => dispatch(start())} />;
@@ -32,17 +38,31 @@ export function RootStack() {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
-        {user ? (
+        {invitation && (
+          <Stack.Screen name="Invitation" navigationKey={invitation.invite}>
+            {() => <Invitation invitation={invitation} onDone={() => setInvitation(null)} />}
+          </Stack.Screen>
+        )}
+        {!invitation && !user && (
+          <>
+            <Stack.Screen name="SignIn">
+              {({ navigation }) => <SignIn navigation={navigation} lastEmail={lastEmail} />}
+            </Stack.Screen>
+            <Stack.Screen name="InvitationCamera">
+              {({ navigation }) => (
+                <InvitationCamera onFound={setInvitation} onBack={navigation.goBack} />
+              )}
+            </Stack.Screen>
+          </>
+        )}
+        {!invitation && user && (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen
-              name="ScanDetail"
-              component={ScanDetail}
-              options={{ presentation: 'transparentModal' }}
-            />
+            <Stack.Group screenOptions={{ presentation: 'transparentModal' }}>
+              <Stack.Screen name="ScanDetail" component={ScanDetail} />
+              <Stack.Screen name="ConflictDetail" component={ConflictDetail} />
+            </Stack.Group>
           </>
-        ) : (
-          <Stack.Screen name="SignIn">{() => <SignIn lastEmail={lastEmail} />}</Stack.Screen>
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoorBar } from '../component/scan/DoorBar.js';
 import { INK, INK_LINE } from '../component/theme/theme.js';
@@ -8,6 +8,7 @@ import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useAppSelector } from '../redux/hooks.js';
 import { selectQueueSize } from '../redux/scan/selectors.js';
 import { selectAssignment, selectOnline } from '../redux/selectors.js';
+import { selectAccount } from '../redux/slices/account.js';
 import { Banners } from '../Screens/shared/Banners.js';
 
 /**
@@ -31,11 +32,8 @@ export function TabsFrame({ navigation, children }) {
       <OnInk style={styles.bar}>
         <CurrentDoor />
       </OnInk>
-      {/* However many banners are up, the camera and the card keep most of the screen. */}
-      <View style={[styles.banners, keyboardUp && styles.hidden]}>
-        <ScrollView style={styles.scroll} keyboardShouldPersistTaps="handled">
-          <Banners onOpenHistory={() => navigation.navigate('History')} />
-        </ScrollView>
+      <View style={keyboardUp && styles.hidden}>
+        <Banners open={(tab) => navigation.navigate(tab)} />
       </View>
       {children}
     </View>
@@ -43,12 +41,12 @@ export function TabsFrame({ navigation, children }) {
 }
 
 function CurrentDoor() {
-  const door = useAppSelector(selectAssignment);
-  const userName = useAppSelector((state) => state.account.user?.displayName ?? '');
+  const assignment = useAppSelector(selectAssignment);
+  const userName = useAppSelector((state) => selectAccount(state).user?.displayName ?? '');
   return (
     <DoorBar
-      title={door?.session.doorLabel ?? 'No door chosen'}
-      subtitle={door?.event.name ?? userName}
+      title={assignment?.session.doorLabel ?? 'No door chosen'}
+      subtitle={assignment?.event.name ?? userName}
       online={useAppSelector(selectOnline)}
       queued={useAppSelector(selectQueueSize)}
     />
@@ -58,7 +56,5 @@ function CurrentDoor() {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: INK },
   bar: { borderBottomWidth: 1, borderColor: INK_LINE },
-  banners: { maxHeight: '30%' },
-  scroll: { flexGrow: 0 },
   hidden: { display: 'none' },
 });

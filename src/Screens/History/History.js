@@ -1,81 +1,82 @@
-import { memo, useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useCallback, useMemo } from 'react';
 import { FilterChips } from '../../component/base/FilterChips.js';
-import { formatTime } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
-import { lookOf } from '../../component/scan/results.js';
-import { ScanRow } from '../../component/scan/ScanRow.js';
-import { COLUMN } from '../../component/theme/theme.js';
-import { useAppSelector } from '../../redux/hooks.js';
-import { groupOf, syncStateOf } from '../../redux/scan/row.js';
-import { selectHistory } from '../../redux/scan/selectors.js';
-import { selectNow } from '../../redux/selectors.js';
+import { SearchField } from '../../component/base/SearchField.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import {
+  historyFiltered,
+  historySearched,
+  selectHistoryMixesDoors,
+  selectHistoryView,
+  selectShownHistory,
+} from '../../redux/scan/history.js';
 import { useIsCurrentTab } from '../shared/routes.js';
-import { nameOf } from '../shared/scanWords.js';
+import { Conflicts } from './Conflicts.js';
+import { ownEntry } from './entries.js';
+import { EntryList } from './EntryList.js';
 
-/** @typedef {import('../../redux/scan/row.js').Scan} Scan */
-/** @typedef {keyof typeof FILTERS} Filter */
-
-const FILTERS = { all: 'All', admitted: 'Admitted', rejected: 'Rejected', duplicate: 'Duplicate' };
+const FILTERS = {
+  all: 'All',
+  admitted: 'Admitted',
+  rejected: 'Rejected',
+  duplicate: 'Duplicate',
+  conflicts: 'Conflicts',
+};
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function History({ navigation }) {
   // Out of view it selects nothing, so a scan costs the same however long the history is.
-  return useIsCurrentTab() && <ScanList navigation={navigation} />;
+  return useIsCurrentTab() && <HistoryPage navigation={navigation} />;
 }
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
-function ScanList({ navigation }) {
-  const [filter, setFilter] = useState(/** @type {Filter} */ ('all'));
-  const history = useAppSelector(selectHistory);
-  const scans = useMemo(
-    () => (filter === 'all' ? history : history.filter((scan) => groupOf(scan) === filter)),
-    [history, filter],
-  );
-  const renderItem = useCallback(
-    /** @param {{item: Scan}} row */
-    ({ item }) => <Row scan={item} navigation={navigation} />,
-    [navigation],
-  );
-
+function HistoryPage({ navigation }) {
+  const dispatch = useAppDispatch();
+  const { filter, query } = useAppSelector(selectHistoryView);
+  const List = filter === 'conflicts' ? Conflicts : Scans;
   return (
     <>
-      <FilterChips labels={FILTERS} selected={filter} onSelect={setFilter} />
-      {scans.length > 0 ? (
-        <FlatList
-          key={filter}
-          testID="scan-list"
-          data={scans}
-          renderItem={renderItem}
-          initialNumToRender={12}
-          windowSize={3}
-          contentContainerStyle={styles.list}
-        />
-      ) : (
-        <Message
-          icon="history"
-          title={filter === 'all' ? 'No scans yet' : `No ${filter} scans`}
-          detail="Tickets that you scan on this phone are listed here, newest first."
-        />
-      )}
+      <SearchField
+        testID="history-search"
+        label="Search these scans"
+        value={query}
+        onChange={(text) => dispatch(historySearched(text))}
+      />
+      <FilterChips
+        labels={FILTERS}
+        selected={filter}
+        onSelect={(chosen) => dispatch(historyFiltered(chosen))}
+      />
+      <List key={filter} navigation={navigation} />
     </>
   );
 }
 
-const Row = memo(
-  /** @param {import('../shared/routes.js').ScreenProps & {scan: Scan}} props */
-  function Row({ scan, navigation }) {
-    const now = useAppSelector(selectNow);
-    return (
-      <ScanRow
-        name={nameOf(scan)}
-        look={lookOf(scan.outcome)}
-        time={formatTime(scan.scannedAt, scan.timezone, now)}
-        syncState={syncStateOf(scan)}
-        onPress={() => navigation.navigate('ScanDetail', { id: scan.id })}
-      />
-    );
-  },
-);
+/** @param {import('../shared/routes.js').ScreenProps} props */
+function Scans({ navigation }) {
+  const { filter, query } = useAppSelector(selectHistoryView);
+  const scans = useAppSelector(selectShownHistory);
+  const withDoors = useAppSelector(selectHistoryMixesDoors);
+  const entries = useMemo(() => scans.map((scan) => ownEntry(scan, withDoors)), [scans, withDoors]);
+  const open = useCallback(
+    /** @param {string} id */
+    (id) => navigation.navigate('ScanDetail', { id }),
+    [navigation],
+  );
+  if (entries.length > 0) return <EntryList key={query} entries={entries} onOpen={open} />;
 
-const styles = StyleSheet.create({ list: COLUMN });
+  const kind = filter === 'all' ? 'scans' : `${filter} scans`;
+  return query.trim() ? (
+    <Message
+      icon="magnify"
+      title={`No ${kind} match`}
+      detail="History has only this phone’s scans. To look up any guest, use Find on Scan."
+    />
+  ) : (
+    <Message
+      icon="history"
+      title={filter === 'all' ? 'No scans yet' : `No ${kind}`}
+      detail="Tickets that you scan at this door are listed here, newest first."
+    />
+  );
+}

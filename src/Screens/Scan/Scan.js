@@ -1,16 +1,20 @@
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
-import { Camera } from '../../component/camera/Camera';
-import { ManualEntry } from '../../component/entry/ManualEntry.js';
 import { Message } from '../../component/base/Message.js';
+import { Camera } from '../../component/camera/Camera';
+import { useAwake } from '../../component/camera/useAwake';
+import { ManualEntry } from '../../component/entry/ManualEntry.js';
 import { OnInk } from '../../component/theme/Themed.js';
-import { codesRead, codeTyped } from '../../redux/scan/pacing.js';
-import { manualEntrySchema } from '../../redux/forms.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { codesRead, codeTyped } from '../../redux/scan/pacing.js';
+import { selectCard, selectCodeSchema } from '../../redux/scan/selectors.js';
 import { selectAssignment } from '../../redux/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
 import { useIsCurrentTab } from '../shared/routes.js';
+import { FindGuest } from './FindGuest.js';
+import { ScanTools } from './ScanTools.js';
 
 /** The smallest picture that holds a full-size card. */
 const ROOMY = { width: 360, height: 380 };
@@ -19,23 +23,26 @@ const ROOMY = { width: 360, height: 380 };
 export function Scan({ navigation }) {
   const dispatch = useAppDispatch();
   const current = useIsCurrentTab();
+  // Under a sheet nothing is scanned, since its card could not be read.
+  const uncovered = useIsFocused();
   const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
+  const needsTap = useAwake(current && atDoor);
   const [compact, setCompact] = useState(false);
-  const onCodes = useCallback(
-    /** @param {string[]} texts */
-    (texts) => dispatch(codesRead(texts)),
-    [dispatch],
-  );
+  const [finding, setFinding] = useState(false);
+  if (finding && !(current && atDoor)) setFinding(false);
 
   /** @param {import('react-native').LayoutChangeEvent} event */
   const fitCard = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setCompact(layout.width < ROOMY.width || layout.height < ROOMY.height);
 
+  if (finding) return <FindGuest onClose={() => setFinding(false)} />;
   return (
     <OnInk style={styles.fill}>
       <View style={styles.fill} onLayout={fitCard}>
         {atDoor ? (
-          current && <Camera onCodes={onCodes} />
+          uncovered && (
+            <Camera needsTap={needsTap} onCodes={(texts) => dispatch(codesRead(texts))} />
+          )
         ) : (
           <Message
             icon="line-scan"
@@ -51,14 +58,27 @@ export function Scan({ navigation }) {
         )}
         <View style={styles.overlay}>{current && <CurrentResult compact={compact} />}</View>
       </View>
-      {atDoor && (
-        <ManualEntry
-          schema={manualEntrySchema}
-          active={current}
-          onCode={(text) => dispatch(codeTyped(text))}
+      {atDoor && current && (
+        <ScanTools
+          onOpen={(id) => navigation.navigate('ScanDetail', { id })}
+          onFind={() => setFinding(true)}
         />
       )}
+      {atDoor && <CodeField active={uncovered} />}
     </OnInk>
+  );
+}
+
+/** @param {{active: boolean}} props */
+function CodeField({ active }) {
+  const dispatch = useAppDispatch();
+  return (
+    <ManualEntry
+      schema={useAppSelector(selectCodeSchema)}
+      cardId={useAppSelector((state) => selectCard(state)?.id)}
+      active={active}
+      onCode={(text) => dispatch(codeTyped(text))}
+    />
   );
 }
 

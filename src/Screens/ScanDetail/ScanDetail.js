@@ -1,64 +1,82 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
-import { formatExactTime } from '../../component/base/format.js';
+import { formatExactTime, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
-import { describeFirstScan, lookOf, RESULTS, titleOf } from '../../component/scan/results.js';
-import { ResultMark, SYNC_TAGS } from '../../component/scan/ScanRow.js';
 import { Sheet } from '../../component/base/Sheet.js';
 import { Text } from '../../component/base/Text.js';
+import { describeFirstScan, lookOf, titleOf } from '../../component/scan/results.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { syncStateOf } from '../../redux/scan/row.js';
-import { selectScan } from '../../redux/scan/selectors.js';
+import { selectCanUndo, selectScan } from '../../redux/scan/selectors.js';
 import { selectNow } from '../../redux/selectors.js';
-import { explainConflict, nameOf } from '../shared/scanWords.js';
+import { selectAccount } from '../../redux/slices/account.js';
+import { disagreementOf } from '../shared/conflictWords.js';
+import { describeVerdict, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
+import { DetailHead } from './DetailHead.js';
+import { UndoPrompt } from './UndoPrompt.js';
+
+const SOURCES = { camera: 'Camera', typed: 'Typed', search: 'Search' };
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ScanDetail'>} props */
 export function ScanDetail({ navigation, route }) {
-  const scan = useAppSelector((state) => selectScan(state, route.params.id));
+  const { id } = route.params;
+  const scan = useAppSelector((state) => selectScan(state, id));
+  const canUndo = useAppSelector((state) => selectCanUndo(state, id));
+  const [undoing, setUndoing] = useState(false);
   return (
-    <Sheet label="Scan details" onClose={() => navigation.goBack()}>
+    <Sheet
+      label="Scan details"
+      onClose={() => navigation.goBack()}
+      action={
+        canUndo && (
+          <Button testID="undo" icon="undo" label="Undo" onPress={() => setUndoing(true)} />
+        )
+      }
+      prompt={undoing && <UndoPrompt scanId={id} onDone={() => setUndoing(false)} />}
+    >
       {scan ? <Details scan={scan} /> : <Text>This scan is no longer on this phone.</Text>}
     </Sheet>
   );
 }
 
-/** @param {import('../../redux/scan/row.js').Scan} scan */
-function answerTo({ local, outcome, serverOutcome }) {
-  if (!serverOutcome) return local ? 'Not sent' : 'None yet';
-  // A scan with no verdict is uploaded as unknown, which says nothing about its ticket.
-  return !outcome && serverOutcome === 'unknown' ? 'Not checked in' : RESULTS[serverOutcome].word;
-}
-
 /** @param {{scan: import('../../redux/scan/row.js').Scan}} props */
 function Details({ scan }) {
   const now = useAppSelector(selectNow);
-  const staffName = useAppSelector((state) => state.account.user?.displayName);
-  const look = lookOf(scan.outcome);
+  const { user } = useAppSelector(selectAccount);
+  const { outcome, verdict, firstScan, timezone } = scan;
   const syncState = syncStateOf(scan);
-  const conflict = useAppSelector(
-    (state) => syncState === 'conflict' && explainConflict(state, scan),
-  );
+  const noVerdict = syncState === 'synced' ? 'Recorded, not checked' : 'None yet';
+  /** @param {string} [at] */
+  const time = (at) => at && formatTime(at, timezone, now);
   return (
     <>
-      <View style={styles.head}>
-        <ResultMark look={look} />
-        <Text role="heading" variant="heading" style={styles.name}>
-          {nameOf(scan)}
-        </Text>
-      </View>
-      {conflict && <Notice tone="conflict" title="For a lead to follow up" detail={conflict} />}
+      <DetailHead
+        name={nameOf(scan)}
+        look={lookOfScan(scan)}
+        disagreement={disagreementOf(scan)}
+        timezone={timezone}
+      />
+      {!!scan.undoneAt && (
+        <Notice tone="good" title="Undone" detail="This scan no longer counts as a check-in." />
+      )}
       <Facts
         facts={[
-          ['Shown at the door', scan.outcome ? titleOf(look) : 'No verdict'],
-          ['Server’s answer', answerTo(scan)],
+          ['Shown at the door', outcome ? titleOf(lookOf(outcome, scan.reason)) : 'No verdict'],
+          ['Server’s answer', verdict ? describeVerdict(verdict, scan.verdictReason) : noVerdict],
           ['Sync state', SYNC_TAGS[syncState].label],
           ['Ticket type', scan.ticketType],
-          ['First scan', scan.firstScan && describeFirstScan(scan.firstScan, scan.timezone, now)],
-          ['Time', formatExactTime(scan.scannedAt, scan.timezone)],
+          ['Notes', scan.note],
+          ['Valid from', time(scan.validFrom)],
+          ['Valid until', time(scan.validUntil)],
+          ['Checked in', firstScan && describeFirstScan(firstScan, timezone, now)],
+          ['Time', formatExactTime(scan.scannedAt, timezone)],
           ['Door', scan.doorLabel],
-          ['Scanned by', staffName],
+          ['Scanned by', user?.displayName],
           ['Mode', scan.mode === 'online' ? 'Online' : 'Offline'],
-          ['Code', scan.rawCode || 'Not kept'],
+          ['Ticket list from', time(scan.listTakenAt)],
+          ['Read by', scan.source && SOURCES[scan.source]],
+          ['Code', scan.source !== 'search' && (scan.rawCode || 'Not kept')],
           ['Ticket ID', scan.ticketId],
           ['Scan ID', scan.id],
           ['Session ID', scan.sessionId],
@@ -69,8 +87,3 @@ function Details({ scan }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  head: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  name: { flex: 1 },
-});

@@ -4,13 +4,25 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
 import { Notice } from '../../component/base/Notice.js';
-import { SessionRow } from '../../component/scan/SessionRow.js';
 import { Text } from '../../component/base/Text.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { chooseSession, refreshSessions } from '../../redux/flows/sessions.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { selectNow, statusOf } from '../../redux/selectors.js';
-import { AccountNotice, INACTIVE_ORGANIZER } from '../shared/AccountNotice.js';
+import { selectCard } from '../../redux/scan/selectors.js';
+import {
+  selectAssignment,
+  selectAssignments,
+  selectDownload,
+  selectListOf,
+  selectLostSession,
+  selectNow,
+  selectSessionsProblem,
+  statusOf,
+} from '../../redux/selectors.js';
+import { selectAccount } from '../../redux/slices/account.js';
+import { AccountNotice } from '../shared/AccountNotice.js';
+import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
+import { SessionRow } from './SessionRow.js';
 
 /** @typedef {import('../../../rules/api.js').Assignment} Assignment */
 
@@ -34,15 +46,9 @@ const NO_ROWS = {
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Sessions({ navigation }) {
   const dispatch = useAppDispatch();
-  const {
-    assignments: sessions,
-    sessionsProblem,
-    active,
-    closedDoor,
-    download,
-  } = useAppSelector((state) => state.sessions);
-  const expired = useAppSelector((state) => state.account.expired);
-  const cardSaysClosed = useAppSelector((state) => state.scans.card?.result === 'session_closed');
+  const assignments = useAppSelector(selectAssignments);
+  const problem = useAppSelector(selectSessionsProblem);
+  const { expired } = useAppSelector(selectAccount);
   const now = useAppSelector(selectNow);
   const [refreshing, setRefreshing] = useState(false);
 
@@ -58,12 +64,6 @@ export function Sessions({ navigation }) {
     setRefreshing(false);
   }
 
-  /** @param {Assignment} door */
-  function choose(door) {
-    dispatch(chooseSession(door));
-    if (door.session.id === active?.session.id) navigation.navigate('Scan');
-  }
-
   if (expired) {
     return (
       <ScrollView contentContainerStyle={styles.page}>
@@ -71,52 +71,79 @@ export function Sessions({ navigation }) {
       </ScrollView>
     );
   }
-  if (!sessions && !sessionsProblem) return <Message title="Loading your sessions…" />;
+  if (!assignments && !problem) return <Message title="Loading your sessions…" />;
 
-  const doors = (sessions ?? [])
-    .map((door) => ({ door, status: statusOf(door, now) }))
-    .sort((a, b) => STATUS_ORDER[a.status] - STATUS_ORDER[b.status]);
+  const sorted = [...(assignments ?? [])].sort(
+    (a, b) => STATUS_ORDER[statusOf(a, now)] - STATUS_ORDER[statusOf(b, now)],
+  );
   const refreshButton = (
     <Button icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
   );
 
   return (
-    <ScrollView
-      contentContainerStyle={styles.page}
-      refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
-    >
-      {closedDoor !== null && !cardSaysClosed && (
-        <Notice
-          title={`You can no longer scan at ${closedDoor}`}
-          detail="The door has closed, or the organizer took you off it. Your scans are kept."
-        />
-      )}
-      {doors.length === 0 ? (
-        <Message {...NO_ROWS[sessionsProblem ?? 'none']}>{refreshButton}</Message>
-      ) : (
-        <>
-          <Text role="heading" variant="heading">
-            Choose your door
-          </Text>
-          {sessionsProblem === 'unreachable' && (
-            <Text tone="muted">With no connection, this list may be out of date.</Text>
-          )}
-          {doors.map(({ door, status }) => (
-            <SessionRow
-              key={door.id}
-              door={door}
-              status={status}
-              now={now}
-              active={door.session.id === active?.session.id}
-              opening={door.session.id === download?.door.session.id}
-              onPress={() => choose(door)}
-            />
-          ))}
-          {refreshButton}
-        </>
-      )}
+    <>
+      {problem !== 'inactive' && <LostSession />}
+      <ScrollView
+        contentContainerStyle={styles.page}
+        refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+      >
+        {sorted.length === 0 ? (
+          <Message {...NO_ROWS[problem ?? 'none']}>{refreshButton}</Message>
+        ) : (
+          <>
+            <Text role="heading" variant="heading">
+              Choose your door
+            </Text>
+            {problem === 'unreachable' && (
+              <Text tone="muted">With no connection, this list may be out of date.</Text>
+            )}
+            {sorted.map((assignment) => (
+              <Choice key={assignment.id} assignment={assignment} navigation={navigation} />
+            ))}
+            {refreshButton}
+          </>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+/** Stands above the list and not in it, where it could be scrolled out of view. */
+function LostSession() {
+  const lost = useAppSelector(selectLostSession);
+  const cardSaysSo = useAppSelector((state) => selectCard(state)?.result === 'session_closed');
+  if (!lost || cardSaysSo) return null;
+  return (
+    <ScrollView testID="lost-session" style={styles.pinned} contentContainerStyle={styles.notice}>
+      <Notice {...explainLostSession(lost)} />
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ page: { ...COLUMN, flexGrow: 1, gap: 12, padding: GUTTER } });
+/** @param {import('../shared/routes.js').ScreenProps & {assignment: Assignment}} props */
+function Choice({ assignment, navigation }) {
+  const dispatch = useAppDispatch();
+  const { session, event } = assignment;
+  const now = useAppSelector(selectNow);
+  const active = useAppSelector((state) => selectAssignment(state)?.session.id === session.id);
+  return (
+    <SessionRow
+      assignment={assignment}
+      status={statusOf(assignment, now)}
+      now={now}
+      active={active}
+      opening={useAppSelector((state) => selectDownload(state)?.sessionId === session.id)}
+      listReady={useAppSelector((state) => selectListOf(state, event.id) !== null)}
+      onPress={() => {
+        dispatch(chooseSession(assignment));
+        if (active) navigation.navigate('Scan');
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { ...COLUMN, flexGrow: 1, gap: 12, padding: GUTTER },
+  pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
+  notice: { ...COLUMN, padding: GUTTER, paddingBottom: 4 },
+});

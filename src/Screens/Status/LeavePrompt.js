@@ -1,17 +1,17 @@
-import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { countOf } from '../../component/base/format.js';
 import { Prompt } from '../../component/base/Prompt.js';
-import { deleteMyData, endSession, signInAgain, signOut } from '../../redux/flows/leave.js';
+import { signInAgain } from '../../redux/flows/leave.js';
 import { syncNow } from '../../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
-import { selectIsLead } from '../../redux/selectors.js';
+import { selectConnection, selectIsLead } from '../../redux/selectors.js';
+import { selectAccount } from '../../redux/slices/account.js';
 
 const WAYS = {
-  end: { label: 'End session', doing: 'end the session', flow: endSession },
-  signOut: { label: 'Sign out', doing: 'sign out', flow: signOut },
-  delete: { label: 'Delete my data', doing: 'delete your data', flow: deleteMyData },
+  end: { label: 'End session', doing: 'end the session' },
+  signOut: { label: 'Sign out', doing: 'sign out' },
+  delete: { label: 'Delete my data', doing: 'delete your data' },
 };
 
 const FAILURES = {
@@ -25,51 +25,30 @@ const FAILURES = {
   },
 };
 
-/** @typedef {keyof typeof WAYS} Way */
-/** @typedef {{way: Way, step: 'asking' | 'warned' | 'working' | keyof typeof FAILURES}} Attempt */
-
-/** An attempt to end the session, sign out or delete, as far as it has come. */
-export function useLeaving() {
-  const dispatch = useAppDispatch();
-  const [attempt, setAttempt] = useState(/** @type {Attempt | null} */ (null));
-
-  /**
-   * @param {Way} way
-   * @param {{confirmed?: boolean}} [options]
-   */
-  async function leave(way, options) {
-    if (way === 'delete') setAttempt({ way, step: 'working' });
-    /** @type {import('../../redux/store.js').Thunk<unknown>} */
-    const flow = WAYS[way].flow(options);
-    const result = /** @type {'done' | 'blocked' | keyof typeof FAILURES} */ (await dispatch(flow));
-    setAttempt(result === 'done' ? null : { way, step: result === 'blocked' ? 'asking' : result });
-  }
-
-  return {
-    attempt,
-    setAttempt,
-    leave,
-    /** @param {Way} way */
-    begin: (way) => (way === 'delete' ? setAttempt({ way, step: 'asking' }) : leave(way)),
-  };
-}
-
 /**
  * The question that an attempt has run into. It follows the queue, so a block lifts as it drains.
- * @param {{leaving: ReturnType<typeof useLeaving>}} props
+ * @param {{leaving: ReturnType<typeof import('./useLeaving.js').useLeaving>}} props
  */
-export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
+export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost } }) {
   const dispatch = useAppDispatch();
   const queued = useAppSelector(selectQueueSize);
   const isLead = useAppSelector(selectIsLead);
-  const { online, syncing } = useAppSelector((state) => state.connection);
-  const expired = useAppSelector((state) => state.account.expired);
+  const { online, syncing } = useAppSelector(selectConnection);
+  const { expired, deleting } = useAppSelector(selectAccount);
+  if (deleting) return <Prompt title="Deleting your data…" detail="Waiting for the server." />;
   if (!attempt) return null;
 
   const { way, step } = attempt;
   const { label, doing } = WAYS[way];
   const scans = countOf(queued, 'scan');
+  const cost = way === 'signOut' ? signOutCost : null;
   const cancel = <Button label="Cancel" onPress={() => setAttempt(null)} />;
+  /** @param {{confirmed: boolean}} options */
+  const yes = (options) => ({
+    testID: 'confirm-leave',
+    label: `Yes, ${doing}`,
+    onPress: () => leave(way, options),
+  });
 
   if (step === 'unreachable' || step === 'expired') {
     return (
@@ -79,17 +58,14 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
     );
   }
   if (queued > 0 && step === 'warned') {
+    const risk =
+      'They are lost unless this phone gets online with someone of this event signed in. Until then, other doors can let the same tickets in.';
     return (
       <Prompt
         title={`${label} with ${scans} unsent?`}
-        detail="They stay on this phone, and are lost unless it gets online with you signed in. Until then, other doors can let the same tickets in."
+        detail={cost ? `${risk} ${cost}` : risk}
+        final={yes({ confirmed: true })}
       >
-        <Button
-          testID="confirm-leave"
-          kind="danger"
-          label={`Yes, ${doing}`}
-          onPress={() => leave(way, { confirmed: true })}
-        />
         {cancel}
       </Prompt>
     );
@@ -100,6 +76,7 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
         title="Sync first"
         detail={`You cannot ${doing} with ${scans} still queued.${online ? '' : ' This phone is offline: find a connection.'}`}
       >
+        {cancel}
         <Button
           testID="sync-first"
           kind="main"
@@ -107,8 +84,6 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
           busy={syncing}
           onPress={() => dispatch(expired ? signInAgain() : syncNow())}
         />
-        {cancel}
-        {/* Last, so that a double tap lands on the warning's Cancel. */}
         {isLead && way !== 'delete' && (
           <Button
             testID="leave-anyway"
@@ -124,22 +99,23 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave } }) {
     return (
       <Prompt
         title="Delete your data?"
-        detail="This deletes your account and removes your scans from this phone. Guests stay checked in. It cannot be undone, so first sync any other phone that you have scanned with."
+        detail="This deletes your account and removes your scans from this phone. Guests stay checked in. It cannot be undone."
+        final={{
+          testID: 'confirm-delete',
+          label: 'Yes, delete my data',
+          onPress: () => leave(way),
+        }}
       >
-        <Button
-          testID="confirm-delete"
-          kind="danger"
-          label="Yes, delete my data"
-          busy={step === 'working'}
-          onPress={() => step === 'working' || leave(way)}
-        />
         {cancel}
       </Prompt>
     );
   }
   return (
-    <Prompt title="Every scan has been sent" detail={`You can ${doing} now.`}>
-      <Button testID="confirm-leave" kind="main" label={label} onPress={() => leave(way)} />
+    <Prompt
+      title={cost ? 'Sign out?' : 'Every scan has been sent'}
+      detail={cost ?? `You can ${doing} now.`}
+      final={yes({ confirmed: false })}
+    >
       {cancel}
     </Prompt>
   );

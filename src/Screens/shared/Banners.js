@@ -1,137 +1,159 @@
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
-import { Announced } from '../../component/base/Announced';
-import { Banner } from '../../component/base/Banner.js';
-import { formatNumber, formatTime } from '../../component/base/format.js';
+import { BannerStrip } from '../../component/base/BannerStrip.js';
+import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
 import { refreshSnapshot } from '../../redux/flows/sessions.js';
-import { dismissConflicts } from '../../redux/scan/history.js';
 import { syncNow } from '../../redux/flows/sync.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { conflictsOpened } from '../../redux/scan/history.js';
 import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js';
-import { selectList, selectListIsStale, selectNow } from '../../redux/selectors.js';
-import { explainConflict, nameOf } from './scanWords.js';
+import {
+  selectAssignment,
+  selectDownload,
+  selectDownloadProblem,
+  selectList,
+  selectListIsStale,
+  selectLostSession,
+  selectNow,
+} from '../../redux/selectors.js';
+import { explainLostSession } from './accountWords.js';
+import { disagreementOf, explainConflict } from './conflictWords.js';
+import { nameOf } from './scanWords.js';
 
-const LIMIT = formatNumber(QUEUE_LIMIT);
-const QUEUE_BANNERS = {
+/** @typedef {import('../../component/base/BannerStrip.js').Banner} Banner */
+/** @typedef {(tab: 'Sessions' | 'History') => void} Open */
+
+const QUEUE_WORDS = {
   nearly_full: {
     title: 'The queue is nearly full',
-    detail: `Get online soon: it stops at ${LIMIT}.`,
+    detail: `Get online soon: it stops at ${formatNumber(QUEUE_LIMIT)}.`,
   },
   full: { title: 'The queue is full', detail: 'Get online to go on scanning.' },
 };
 
 /**
- * At most three: conflicts, the queue and the ticket list.
- * @param {{onOpenHistory: () => void}} props
+ * What needs attention, the most pressing first.
+ * @param {{open: Open}} props
  */
-export function Banners({ onOpenHistory }) {
-  return (
-    <>
-      <ConflictBanner onPress={onOpenHistory} />
-      <QueueBanner />
-      <ListBanner />
-    </>
-  );
+export function Banners({ open }) {
+  const banners = [
+    useLostSessionBanner(open),
+    useDownloadBanner(),
+    useConflictBanner(open),
+    useQueueBanner(),
+    useListBanner(),
+  ];
+  return <BannerStrip banners={banners.filter((banner) => banner !== null)} />;
 }
 
-/** @param {{onPress: () => void}} props */
-function ConflictBanner({ onPress }) {
+/**
+ * For the moment between losing a door and leaving it.
+ * @param {Open} open
+ * @returns {Banner | null}
+ */
+function useLostSessionBanner(open) {
+  const lost = useAppSelector(selectLostSession);
+  const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
+  if (!lost || lost.sessionId !== sessionId) return null;
+  return {
+    testID: 'lost-session-banner',
+    signal: 'warning',
+    icon: 'door-closed-lock',
+    ...explainLostSession(lost),
+    onPress: () => open('Sessions'),
+  };
+}
+
+/**
+ * @param {Open} open
+ * @returns {Banner | null}
+ */
+function useConflictBanner(open) {
   const dispatch = useAppDispatch();
-  const latest = useAppSelector((state) => selectConflicts(state).at(-1));
+  const first = useAppSelector((state) => selectConflicts(state).at(0));
   const count = useAppSelector((state) => selectConflicts(state).length);
-  const detail = useAppSelector((state) => latest && explainConflict(state, latest));
-  if (!latest || !detail) return null;
-  const title =
-    count === 1
-      ? `1 conflict: ${nameOf(latest)}`
-      : `${formatNumber(count)} conflicts. Latest: ${nameOf(latest)}`;
-  return (
-    <Announced text={`${title}. ${detail}`}>
-      <Banner
-        testID="conflict-banner"
-        signal="conflict"
-        icon="flag"
-        title={title}
-        detail={detail}
-        onPress={onPress}
-        onDismiss={() => dispatch(dismissConflicts())}
-      />
-    </Announced>
-  );
+  const now = useAppSelector(selectNow);
+  const disagreement = first && disagreementOf(first);
+  if (!first || !disagreement) return null;
+  return {
+    testID: 'conflict-banner',
+    signal: 'conflict',
+    icon: 'flag',
+    title: `${countOf(count, 'conflict')}: ${nameOf(first)}${count > 1 ? ', …' : ''}`,
+    detail: explainConflict(disagreement, first.timezone, now),
+    onPress() {
+      dispatch(conflictsOpened());
+      open('History');
+    },
+  };
 }
 
-function QueueBanner() {
+/** @returns {Banner | null} */
+function useQueueBanner() {
   const dispatch = useAppDispatch();
   const level = useAppSelector(selectQueueLevel);
   if (level === 'ok') return null;
-  const { title, detail } = QUEUE_BANNERS[level];
-  return (
-    <Announced text={`${title}. ${detail}`}>
-      <Banner
-        testID="queue-banner"
-        signal="warning"
-        icon="tray-full"
-        title={title}
-        detail={detail}
-        onPress={() => dispatch(syncNow())}
-      />
-    </Announced>
-  );
+  return {
+    testID: 'queue-banner',
+    signal: 'warning',
+    icon: 'tray-full',
+    ...QUEUE_WORDS[level],
+    onPress: () => dispatch(syncNow()),
+  };
 }
 
-function ListBanner() {
+/** @returns {Banner | null} */
+function useDownloadBanner() {
+  const download = useAppSelector(selectDownload);
+  if (!download) return null;
+  const { bytes, saved } = download;
+  const banner = /** @type {const} */ ({
+    testID: 'download-banner',
+    signal: 'progress',
+    icon: 'download',
+  });
+  if (saved !== null) {
+    const detail = `${Math.round(saved * 100)}%`;
+    return { ...banner, title: 'Saving the ticket list…', detail, progress: saved };
+  }
+  // Android counts no bytes of a compressed reply.
+  const detail = bytes
+    ? `${formatNumber(Math.ceil(bytes / 1000))} kB so far`
+    : 'Keep the app open.';
+  return { ...banner, title: 'Downloading the ticket list…', detail };
+}
+
+/** @returns {Banner | null} */
+function useListBanner() {
   const dispatch = useAppDispatch();
-  const { active, download, downloadProblem } = useAppSelector((state) => state.sessions);
-  const list = useAppSelector(selectList);
+  const timezone = useAppSelector((state) => selectAssignment(state)?.event.timezone);
+  const downloading = useAppSelector((state) => selectDownload(state) !== null);
+  const problem = useAppSelector(selectDownloadProblem);
+  const takenAt = useAppSelector((state) => selectList(state)?.takenAt);
   const stale = useAppSelector(selectListIsStale);
   const now = useAppSelector(selectNow);
+  if (!timezone || downloading || (takenAt && !stale && !problem)) return null;
 
-  if (download) {
-    const { bytes, saved } = download;
-    return (
-      <Banner
-        testID="download-banner"
-        signal="progress"
-        icon="download"
-        title={saved === null ? 'Downloading the ticket list…' : 'Saving the ticket list…'}
-        detail={
-          saved === null
-            ? `${formatNumber(Math.round(bytes / 1000))} kB so far`
-            : `${Math.round(saved * 100)}%`
-        }
-        progress={saved ?? undefined}
-      />
-    );
-  }
-  if (!active || (list && !stale && !downloadProblem)) return null;
-
-  const common = /** @type {const} */ ({
+  const banner = /** @type {const} */ ({
     signal: 'warning',
     icon: 'refresh',
     onPress: () => dispatch(refreshSnapshot()),
   });
-  const retry =
-    downloadProblem === 'not_saved' ? 'Free some storage, then tap here.' : 'Tap to retry.';
-  if (!list) {
-    return (
-      <Banner
-        {...common}
-        testID="no-list-banner"
-        title="No ticket list on this phone"
-        detail={`Scanning works only online. ${retry}`}
-      />
-    );
+  const retry = problem === 'not_saved' ? 'Free some storage, then tap.' : 'Tap to retry.';
+  if (!takenAt) {
+    return {
+      ...banner,
+      testID: 'no-list-banner',
+      title: 'No ticket list on this phone',
+      detail: `Scanning works only online. ${retry}`,
+    };
   }
-  const takenAt = formatTime(list.takenAt, active.event.timezone, now);
-  return (
-    <Banner
-      {...common}
-      testID={stale ? 'stale-banner' : 'download-failed-banner'}
-      title={stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download'}
-      detail={
-        downloadProblem
-          ? `Still using the one from ${takenAt}. ${retry}`
-          : `Ticket list from ${takenAt}. Tap to refresh.`
-      }
-    />
-  );
+  const from = formatTime(takenAt, timezone, now);
+  return {
+    ...banner,
+    testID: stale ? 'stale-banner' : 'download-failed-banner',
+    title: stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download',
+    detail: stale
+      ? `The ticket list is from ${from}. Get online to update it.`
+      : `Still using the one from ${from}. ${retry}`,
+  };
 }

@@ -2,6 +2,7 @@ import { Checking } from '../../component/scan/Checking.js';
 import { ResultCard } from '../../component/scan/ResultCard.js';
 import { closeCard } from '../../redux/scan/pacing.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectCard, selectChecking } from '../../redux/scan/selectors.js';
 import { selectNow } from '../../redux/selectors.js';
 
 /**
@@ -10,8 +11,8 @@ import { selectNow } from '../../redux/selectors.js';
  */
 export function CurrentResult({ compact }) {
   const dispatch = useAppDispatch();
-  const card = useAppSelector((state) => state.scans.card);
-  const checking = useAppSelector((state) => state.scans.checking);
+  const card = useAppSelector(selectCard);
+  const checking = useAppSelector(selectChecking);
   const now = useAppSelector(selectNow);
   if (!card) return checking && <Checking />;
   return (

@@ -1,39 +1,36 @@
-import { isGreen } from '../../../rules/verdict.js';
-import { findAdmission } from '../../redux/scan/judge.js';
-import { mayHaveTurnedAway } from '../../redux/scan/row.js';
-import { selectScansOfTicket } from '../../redux/scan/selectors.js';
+import { lookOf, UNDONE } from '../../component/scan/results.js';
 
 /** @typedef {import('../../redux/scan/row.js').Scan} Scan */
 
-/** @type {Record<import('../../../rules/verdict.js').Verdict, string>} */
-const REFUSALS = {
-  admitted: 'is valid',
-  duplicate: 'was already scanned',
-  refunded: 'was refunded',
-  revoked: 'was revoked',
-  unknown: 'is not on the list',
-  wrong_event: 'is for another event',
-  session_closed: 'came after this door closed',
+/** @satisfies {Record<string, import('../../component/base/Tag.js').TagProps>} */
+export const SYNC_TAGS = {
+  pending: { label: 'Pending', icon: 'cloud-upload-outline', tone: 'warning' },
+  synced: { label: 'Synced', icon: 'cloud-check-outline', tone: 'muted' },
+  conflict: { label: 'Conflict', icon: 'flag', tone: 'conflict' },
+  local: { label: 'On this phone', icon: 'cellphone', tone: 'muted' },
 };
 
-/** @param {Scan} scan */
-export const nameOf = (scan) => scan.holderName || scan.code || 'Not a ticket code';
+export const NO_NAME = 'Guest with no name';
 
 /**
- * What went wrong with a scan in conflict, and what to do about it.
- * @param {import('../../redux/store.js').State} state
+ * A code that came from the search is never shown, since it is a working ticket that the guest did
+ * not present.
  * @param {Scan} scan
  */
-export function explainConflict(state, scan) {
-  if (mayHaveTurnedAway(scan)) {
-    if (isGreen(scan.outcome)) {
-      return 'The app closed during this scan, so a valid guest may have been turned away. If still outside, let them in.';
-    }
-    return scan.readmitted || findAdmission(selectScansOfTicket(state, scan))
-      ? 'A valid guest may have been turned away at first. They have been let in since.'
-      : 'A valid guest may have been turned away. Scan the ticket again to admit them.';
-  }
-  const refusal = REFUSALS[scan.serverOutcome ?? 'unknown'];
-  const door = scan.serverOutcome === 'duplicate' && scan.firstScan?.doorLabel;
-  return `Let in offline, but the ticket ${refusal}${door ? ` at ${door}` : ''}.`;
-}
+export const nameOf = ({ holderName, code, source }) =>
+  holderName || (source === 'search' ? NO_NAME : code) || 'Not a ticket code';
+
+/**
+ * How a scan stands in a list.
+ * @param {Scan} scan
+ */
+export const lookOfScan = ({ outcome, reason, undoneAt }) =>
+  undoneAt ? UNDONE : lookOf(outcome, reason);
+
+/**
+ * The server's own view of a ticket, which says nothing of what the door did.
+ * @param {import('../../../rules/verdict.js').Verdict} verdict
+ * @param {import('../../../rules/verdict.js').Reason} [reason]
+ */
+export const describeVerdict = (verdict, reason) =>
+  verdict === 'admitted' ? 'Valid ticket' : lookOf(verdict, reason).word;

@@ -11,23 +11,36 @@ const LABEL_TONES = /** @type {const} */ ({ main: 'ground', plain: 'text', dange
 /**
  * @typedef {object} ButtonProps
  * @property {string} label It wraps at large text sizes, where Paper's button would cut it off.
+ * @property {string} [spoken] For screen readers, where the label leans on what is beside it.
  * @property {() => void} onPress
  * @property {keyof typeof LABEL_TONES} [kind]
  * @property {IconName} [icon]
  * @property {boolean} [busy]
+ * @property {boolean} [disabled]
  * @property {string} [testID]
  */
 
 /** @param {ButtonProps} props */
-export function Button({ label, onPress, kind = 'plain', icon, busy = false, testID }) {
+export function Button({
+  label,
+  spoken,
+  onPress,
+  kind = 'plain',
+  icon,
+  busy = false,
+  disabled,
+  testID,
+}) {
   const styles = useStyles();
   const color = useColors()[LABEL_TONES[kind]];
   return (
     <Touchable
       testID={testID}
+      aria-label={spoken}
       aria-busy={busy}
-      onPress={() => onPress()}
-      style={[styles.button, kind === 'main' && styles.main]}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, kind === 'main' && styles.main, disabled && styles.disabled]}
     >
       {busy && <ActivityIndicator aria-hidden size={20} color={color} />}
       {!busy && icon && <Icon name={icon} size={20} color={color} />}
@@ -42,7 +55,7 @@ export function Button({ label, onPress, kind = 'plain', icon, busy = false, tes
 export function IconButton({ icon, label, onPress, color, testID }) {
   const styles = useStyles();
   return (
-    <Touchable testID={testID} aria-label={label} onPress={() => onPress()} style={styles.square}>
+    <Touchable testID={testID} aria-label={label} onPress={onPress} style={styles.square}>
       <Icon name={icon} color={color} />
     </Touchable>
   );
@@ -62,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.edge,
   },
   main: { backgroundColor: colors.text, borderColor: colors.text },
+  disabled: { opacity: 0.5 },
   label: { flexShrink: 1, textAlign: 'center' },
   square: { width: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
 }));

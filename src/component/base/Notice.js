@@ -4,17 +4,24 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { RADIUS, themedStyles } from '../theme/theme.js';
 
+const ICONS = /** @type {const} */ ({
+  good: 'check-circle',
+  warning: 'alert-circle',
+  danger: 'alert-circle',
+  conflict: 'flag',
+});
+
 /**
- * Says, within a page, what went wrong and what to do. Children are its buttons.
+ * Says, within a page, what happened and what to do. Children are its buttons.
  * @param {import('react').PropsWithChildren<{
- *   title: string, detail: string, tone?: 'danger' | 'warning' | 'conflict'}>} props
+ *   title: string, detail: string, tone?: keyof typeof ICONS}>} props
  */
 export function Notice({ title, detail, tone = 'warning', children }) {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
       <Announced text={`${title}. ${detail}`} style={styles.row}>
-        <Icon name={tone === 'conflict' ? 'flag' : 'alert-circle'} size={22} tone={tone} />
+        <Icon name={ICONS[tone]} size={22} tone={tone} />
         <View style={styles.words}>
           <Text variant="strong" tone={tone}>
             {title}

@@ -1,14 +1,23 @@
+import { Children, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Announced } from './Announced';
-import { Text } from './Text.js';
 import { COLUMN, GUTTER, themedStyles } from '../theme/theme.js';
+import { Announced } from './Announced';
+import { Button } from './Button.js';
+import { Text } from './Text.js';
+import { useSettled } from './useSettled.js';
+
+/** @typedef {{label: string, onPress: () => void, testID: string}} Final */
 
 /**
- * A question docked at the foot of a screen, in thumb reach. Children are its answers.
- * @param {import('react').PropsWithChildren<{title: string, detail: string}>} props
+ * A question docked at the foot of a screen, in thumb reach. Children are its ordinary answers.
+ *
+ * `final` is the answer that cannot be taken back. It never appears under a finger: it stands above
+ * every place where an answer has been since the prompt opened, and wakes a moment after it appears.
+ * @param {import('react').PropsWithChildren<{title: string, detail: string, final?: Final}>} props
  */
-export function Prompt({ title, detail, children }) {
+export function Prompt({ title, detail, final, children }) {
   const styles = useStyles();
+  const [tallest, setTallest] = useState(0);
   return (
     <View testID="prompt" style={styles.dock}>
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
@@ -18,14 +27,27 @@ export function Prompt({ title, detail, children }) {
           </Text>
           <Text>{detail}</Text>
         </Announced>
-        {children}
+        {final && <FinalAnswer key={title} {...final} />}
+        <View
+          style={[styles.answers, { minHeight: tallest }]}
+          onLayout={({ nativeEvent }) => setTallest(Math.max(tallest, nativeEvent.layout.height))}
+        >
+          {Children.map(children, (child) => child && <View style={styles.answer}>{child}</View>)}
+        </View>
       </ScrollView>
     </View>
   );
 }
 
+/** @param {Final} props */
+function FinalAnswer(props) {
+  const settled = useSettled(props.label, { atFirst: false });
+  return <Button kind="danger" disabled={!settled} {...props} />;
+}
+
 const useStyles = themedStyles((colors) => ({
   dock: {
+    flexShrink: 1,
     maxHeight: '100%',
     borderTopWidth: 2,
     borderColor: colors.text,
@@ -34,4 +56,6 @@ const useStyles = themedStyles((colors) => ({
   scroll: { flexGrow: 0 },
   content: { ...COLUMN, gap: 8, padding: GUTTER },
   words: { gap: 4, marginBottom: 4 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-end', gap: 8 },
+  answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -1,14 +1,21 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { shield } from './TapShield.js';
 
 /**
- * The base of every control. It dims while pressed, which shows on any fill.
- * @param {Omit<import('react-native').PressableProps, 'style'> & Pick<import('react-native').ViewProps, 'style'>} props
+ * The base of every control. It dims while pressed, which shows on any fill, and a double tap on it
+ * is one tap.
+ * @param {Omit<import('react-native').PressableProps, 'style' | 'onPress'> &
+ *   Pick<import('react-native').ViewProps, 'style'> & {onPress?: () => void}} props
  */
-export function Touchable({ style, ...props }) {
+export function Touchable({ style, onPress, ...props }) {
   return (
     <Pressable
       role="button"
       style={({ pressed }) => [style, pressed && styles.pressed]}
+      onPress={(tap) => {
+        shield(tap);
+        onPress?.();
+      }}
       {...props}
     />
   );

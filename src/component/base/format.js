@@ -1,6 +1,7 @@
-/** @type {Record<'clock' | 'day' | 'exact', Intl.DateTimeFormatOptions>} */
+/** @type {Record<'clock' | 'seconds' | 'day' | 'exact', Intl.DateTimeFormatOptions>} */
 const STYLES = {
   clock: { hour: 'numeric', minute: '2-digit' },
+  seconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   day: { year: 'numeric', month: 'short', day: 'numeric' },
   exact: { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' },
 };
@@ -37,10 +38,11 @@ function format(style, time, timeZone) {
  * @param {string | number} time
  * @param {string | undefined} timeZone
  * @param {string | number} now
+ * @param {'clock' | 'seconds'} [precision]
  */
-export function formatTime(time, timeZone, now) {
+export function formatTime(time, timeZone, now, precision = 'clock') {
   const day = format('day', time, timeZone);
-  const clock = format('clock', time, timeZone);
+  const clock = format(precision, time, timeZone);
   return day === format('day', now, timeZone) ? clock : `${day}, ${clock}`;
 }
 

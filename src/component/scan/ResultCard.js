@@ -3,20 +3,10 @@ import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { Announced } from '../base/Announced';
 import { Icon } from '../base/Icon.js';
-import { describeFirstScan, RESULTS, titleOf } from './results.js';
+import { lookOf, noteLine, titleOf } from './results.js';
 import { Text } from '../base/Text.js';
-import { BAR_SCALE, COLUMN, GUTTER, SIGNALS } from '../theme/theme.js';
+import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
 import { Touchable } from '../base/Touchable.js';
-
-/**
- * @typedef {object} Card
- * @property {import('./results.js').Result} result
- * @property {string} eventName
- * @property {string} timezone
- * @property {string} [holderName]
- * @property {string} [ticketType]
- * @property {import('../../../rules/api.js').FirstScan} [firstScan]
- */
 
 const COMPACT_SCALE = 1.15;
 
@@ -34,17 +24,16 @@ function useArrival() {
 
 /**
  * The answer to one scan. Give each its own `key`.
- * @param {{card: Card, now: number, compact: boolean, onClose: () => void}} props
+ * @param {{card: import('./results.js').Shown, now: number, compact: boolean, onClose: () => void}} props
  */
 export function ResultCard({ card, now, compact, onClose }) {
-  const { result, eventName, timezone, holderName, ticketType, firstScan } = card;
-  const look = RESULTS[result];
+  const look = lookOf(card.result, card.reason);
   const { fill, on } = SIGNALS[look.signal];
-  const advice =
-    result === 'duplicate'
-      ? `Already scanned ${firstScan ? describeFirstScan(firstScan, timezone, now) : 'earlier'}`
-      : look.advice?.(eventName);
-  const spoken = [titleOf(look), holderName, ticketType, advice].filter(Boolean).join('. ');
+  const name = card.holderName || (card.typedText && `“${card.typedText}”`);
+  const { ticketType } = card;
+  const note = noteLine(card.note);
+  const advice = look.advice?.(card, now);
+  const spoken = [titleOf(look), name, ticketType, note, advice].filter(Boolean).join('. ');
   const arrival = useArrival();
   const scale = compact ? COMPACT_SCALE : BAR_SCALE;
 
@@ -68,16 +57,16 @@ export function ResultCard({ card, now, compact, onClose }) {
               )}
             </Text>
           </View>
-          {!!(holderName || ticketType) && (
+          {!!(name || ticketType) && (
             <View>
-              {!!holderName && (
+              {!!name && (
                 <Text
                   variant={compact ? 'heading' : 'title'}
                   color={on}
                   maxFontSizeMultiplier={scale}
-                  numberOfLines={compact && advice ? 1 : 2}
+                  numberOfLines={compact && (advice || note) ? 1 : 2}
                 >
-                  {holderName}
+                  {name}
                 </Text>
               )}
               {!!ticketType && (
@@ -90,6 +79,18 @@ export function ResultCard({ card, now, compact, onClose }) {
                   {ticketType}
                 </Text>
               )}
+            </View>
+          )}
+          {!!note && (
+            <View style={styles.note}>
+              <Text
+                variant={compact ? 'strong' : 'heading'}
+                color={INK}
+                maxFontSizeMultiplier={scale}
+                numberOfLines={compact && advice ? 1 : 3}
+              >
+                {note}
+              </Text>
             </View>
           )}
           {!!advice && (
@@ -123,5 +124,13 @@ const styles = StyleSheet.create({
   },
   verdict: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   word: { flex: 1 },
+  note: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADIUS,
+    backgroundColor: WHITE,
+  },
   stub: { borderTopWidth: 1, paddingTop: 12 },
 });

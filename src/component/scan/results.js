@@ -2,6 +2,24 @@ import { formatTime } from '../base/format.js';
 
 /** @typedef {import('../../../rules/verdict.js').Outcome} Outcome */
 /** @typedef {Outcome | 'not_saved' | 'no_list' | 'queue_full'} Result */
+/** @typedef {import('../../../rules/verdict.js').Reason | 'door_closed' | 'signed_out' | 'organizer_inactive' | 'door_changed'} Reason */
+
+/**
+ * All that a card can say.
+ * @typedef {object} Shown
+ * @property {Result} result
+ * @property {Reason} [reason]
+ * @property {string} eventName
+ * @property {string} timezone
+ * @property {string} [holderName]
+ * @property {string} [ticketType]
+ * @property {string} [note]
+ * @property {string} [validFrom]
+ * @property {string} [validUntil]
+ * @property {import('../../../rules/api.js').FirstScan} [firstScan]
+ * @property {string} [typedText] What was typed, when no ticket has that code.
+ * @property {string} [listTakenAt] When this phone's list was current, if the list decided.
+ */
 
 /**
  * @typedef {object} Look
@@ -9,7 +27,7 @@ import { formatTime } from '../base/format.js';
  * @property {import('../base/Icon.js').IconName} icon
  * @property {string} word
  * @property {string} [aside] Follows the word, smaller.
- * @property {(eventName: string) => string} [advice]
+ * @property {(card: Shown, now: number) => string} [advice]
  */
 
 const ADMIT = /** @type {const} */ ({ signal: 'admit', icon: 'check-bold', word: 'Admit' });
@@ -18,29 +36,51 @@ const REJECT = /** @type {const} */ ({ signal: 'reject', icon: 'close-octagon' }
 /** @type {Look} */
 const NO_VERDICT = { signal: 'neutral', icon: 'help-circle-outline', word: 'Not checked' };
 
+/** @type {Look} */
+export const UNDONE = { signal: 'neutral', icon: 'undo', word: 'Undone' };
+
+/** @type {Look} */
+const WRONG_EVENT = {
+  ...REJECT,
+  word: 'Wrong event',
+  advice: ({ eventName }) => `No entry. This door checks ${eventName}.`,
+};
+
+/**
+ * @param {string} word
+ * @param {string} advice
+ * @returns {Look}
+ */
+const closed = (word, advice) => ({
+  signal: 'reject',
+  icon: 'door-closed-lock',
+  word,
+  advice: () => `This ticket was not checked. ${advice}`,
+});
+
 /** @type {Record<Result, Look>} */
-export const RESULTS = {
+const RESULTS = {
   admitted: ADMIT,
   provisional: { ...ADMIT, aside: '(provisional)' },
-  duplicate: { signal: 'duplicate', icon: 'alert', word: 'Duplicate' },
-  refunded: { ...REJECT, word: 'Refunded', advice: () => 'No entry. The ticket was paid back.' },
-  revoked: { ...REJECT, word: 'Revoked', advice: () => 'No entry. The organizer cancelled it.' },
-  wrong_event: {
-    ...REJECT,
-    word: 'Wrong event',
-    advice: (eventName) => `No entry. This door checks ${eventName}.`,
+  duplicate: {
+    signal: 'duplicate',
+    icon: 'alert',
+    word: 'Duplicate',
+    advice: ({ firstScan, timezone }, now) =>
+      `Already scanned ${firstScan ? describeFirstScan(firstScan, timezone, now) : 'earlier'}`,
   },
+  refunded: { ...REJECT, word: 'Refunded', advice: () => 'No entry. The ticket was paid back.' },
+  revoked: { ...REJECT, word: 'Revoked', advice: () => 'No entry. It was cancelled or blocked.' },
+  wrong_event: WRONG_EVENT,
   unknown: {
     ...REJECT,
     word: 'Unknown ticket',
-    advice: (eventName) => `No entry. It is not on the list for ${eventName}.`,
+    advice: ({ eventName, listTakenAt, timezone }, now) =>
+      listTakenAt
+        ? `It is not on this phone’s list from ${formatTime(listTakenAt, timezone, now)} for ${eventName}.`
+        : `No entry. It is not on the list for ${eventName}.`,
   },
-  session_closed: {
-    ...REJECT,
-    icon: 'door-closed-lock',
-    word: 'Session closed',
-    advice: () => 'This ticket was not checked. Send the guest to an open door.',
-  },
+  session_closed: closed('Session closed', 'You can no longer scan at this door.'),
   not_saved: {
     ...NO_VERDICT,
     advice: () => 'This phone could not save the scan. Free some storage, then scan again.',
@@ -55,11 +95,60 @@ export const RESULTS = {
   },
 };
 
+/** @type {Record<Reason, Look>} */
+const REASONS = {
+  other_event: WRONG_EVENT,
+  void: {
+    ...REJECT,
+    word: 'Not valid',
+    advice: () => 'No entry. It is unpaid, or was taken off the list.',
+  },
+  wrong_door: {
+    signal: 'reject',
+    icon: 'sign-direction',
+    word: 'Wrong door',
+    advice: () => 'Send the guest to a door for this ticket type.',
+  },
+  not_yet_valid: {
+    signal: 'reject',
+    icon: 'clock-alert-outline',
+    word: 'Not valid yet',
+    advice: ({ validFrom, timezone }, now) =>
+      validFrom ? `It is valid from ${formatTime(validFrom, timezone, now)}.` : 'No entry yet.',
+  },
+  expired: {
+    signal: 'reject',
+    icon: 'clock-alert-outline',
+    word: 'Expired',
+    advice: ({ validUntil, timezone }, now) =>
+      validUntil ? `It was valid until ${formatTime(validUntil, timezone, now)}.` : 'No entry.',
+  },
+  door_closed: closed('Session closed', 'Send the guest to an open door.'),
+  access_revoked: closed('Session closed', 'The organizer took you off this door.'),
+  signed_out: closed('Sign-in ended', 'Sign in again, then scan it.'),
+  organizer_inactive: closed('Organizer inactive', 'Nobody can scan. Tell your organizer.'),
+  door_changed: {
+    ...NO_VERDICT,
+    advice: () => 'You left the door before this code’s turn. Scan it again.',
+  },
+};
+
+/**
+ * @param {Result | null} result Null when the door was shown no verdict.
+ * @param {Reason} [reason] One that this version does not know leaves the result to speak.
+ */
+export const lookOf = (result, reason) =>
+  result ? (reason && REASONS[reason]) || RESULTS[result] : NO_VERDICT;
+
 /** @param {Look} look */
 export const titleOf = ({ word, aside }) => (aside ? `${word} ${aside}` : word);
 
-/** @param {Outcome | null} outcome What the door was shown, if anything. */
-export const lookOf = (outcome) => (outcome ? RESULTS[outcome] : NO_VERDICT);
+/** @param {string} [note] */
+export const noteLine = (note) => note?.replaceAll('\n', ' · ');
+
+/** @param {Pick<import('../../../rules/api.js').FirstScan, 'doorLabel'>} firstScan */
+export const placeOf = ({ doorLabel }) =>
+  doorLabel === null ? 'on the ticketing platform' : `at ${doorLabel}`;
 
 /**
  * When and where a ticket was first let in.
@@ -67,5 +156,5 @@ export const lookOf = (outcome) => (outcome ? RESULTS[outcome] : NO_VERDICT);
  * @param {string} timezone
  * @param {number} now
  */
-export const describeFirstScan = ({ scannedAt, doorLabel }, timezone, now) =>
-  `${formatTime(scannedAt, timezone, now)} ${doorLabel === null ? 'on the ticketing platform' : `at ${doorLabel}`}`;
+export const describeFirstScan = (firstScan, timezone, now) =>
+  `${formatTime(firstScan.scannedAt, timezone, now)} ${placeOf(firstScan)}`;

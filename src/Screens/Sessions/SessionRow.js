@@ -1,15 +1,15 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { formatSpan } from '../base/format.js';
-import { Icon } from '../base/Icon.js';
-import { Tag } from '../base/Tag.js';
-import { Text } from '../base/Text.js';
-import { GUTTER, RADIUS, themedStyles } from '../theme/theme.js';
-import { Touchable } from '../base/Touchable.js';
+import { formatSpan } from '../../component/base/format.js';
+import { Icon } from '../../component/base/Icon.js';
+import { Tag } from '../../component/base/Tag.js';
+import { Text } from '../../component/base/Text.js';
+import { GUTTER, RADIUS, themedStyles } from '../../component/theme/theme.js';
+import { Touchable } from '../../component/base/Touchable.js';
 
 /** @typedef {import('../../../rules/sessionStatus.js').SessionStatus} SessionStatus */
 
-/** @type {Record<SessionStatus, import('../base/Tag.js').TagProps>} */
+/** @type {Record<SessionStatus, import('../../component/base/Tag.js').TagProps>} */
 const STATUS_TAGS = {
   open: { label: 'Open', icon: 'door-open', tone: 'good' },
   scheduled: { label: 'Scheduled', icon: 'clock-outline', tone: 'muted' },
@@ -18,16 +18,17 @@ const STATUS_TAGS = {
 
 /**
  * @param {object} props
- * @param {import('../../../rules/api.js').Assignment} props.door
+ * @param {import('../../../rules/api.js').Assignment} props.assignment
  * @param {SessionStatus} props.status
  * @param {number} props.now
  * @param {boolean} props.active This phone is scanning at it.
  * @param {boolean} props.opening Its ticket list is on the way.
+ * @param {boolean} props.listReady Its ticket list is on this phone.
  * @param {() => void} props.onPress
  */
-export function SessionRow({ door, status, now, active, opening, onPress }) {
+export function SessionRow({ assignment, status, now, active, opening, listReady, onPress }) {
   const styles = useStyles();
-  const { session, event, isLead } = door;
+  const { session, event, isLead } = assignment;
   const open = status === 'open';
   const hours = formatSpan(session.opensAt, session.closesAt, event.timezone, now);
   return (
@@ -46,10 +47,16 @@ export function SessionRow({ door, status, now, active, opening, onPress }) {
         <Text variant="detail" tone="muted">
           {event.venueLabel ? `${event.venueLabel} · ${hours}` : hours}
         </Text>
+        {!!session.admits?.length && (
+          <Text variant="detail" tone="muted">{`Only for: ${session.admits.join(', ')}`}</Text>
+        )}
         <View style={styles.tags}>
           <Tag {...STATUS_TAGS[status]} />
           {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
           {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
+          {listReady && status === 'scheduled' && (
+            <Tag label="Ticket list ready" icon="check-bold" tone="good" />
+          )}
         </View>
       </View>
       {opening ? <ActivityIndicator aria-hidden /> : open && <Icon name="arrow-right" />}

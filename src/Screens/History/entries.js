@@ -1,0 +1,60 @@
+import { conflictOf } from '../../../rules/conflict.js';
+import { formatTime } from '../../component/base/format.js';
+import { lookOf, noteLine } from '../../component/scan/results.js';
+import { syncStateOf } from '../../redux/scan/row.js';
+import { disagreementOf, summarizeConflict } from '../shared/conflictWords.js';
+import { lookOfScan, nameOf, NO_NAME } from '../shared/scanWords.js';
+
+/**
+ * A row of History. Its words are made only when it is drawn.
+ * @typedef {object} Entry
+ * @property {string} id
+ * @property {import('../../../rules/conflict.js').Conflict | null} conflict
+ * @property {number} extraLines
+ * @property {(now: number) => import('./ScanRow.js').RowWords} words
+ */
+
+/**
+ * @param {import('../../redux/scan/row.js').Scan} scan
+ * @param {boolean} withDoor
+ * @returns {Entry}
+ */
+export function ownEntry(scan, withDoor) {
+  const conflict = conflictOf(scan);
+  return {
+    id: scan.id,
+    conflict,
+    extraLines: (conflict ? 1 : 0) + (withDoor || scan.note ? 1 : 0),
+    words(now) {
+      const disagreement = disagreementOf(scan);
+      return {
+        name: nameOf(scan),
+        look: lookOfScan(scan),
+        time: formatTime(scan.scannedAt, scan.timezone, now),
+        syncState: syncStateOf(scan),
+        conflict: disagreement ? summarizeConflict(disagreement) : undefined,
+        aside: [withDoor && scan.doorLabel, noteLine(scan.note)].filter(Boolean).join(' · '),
+      };
+    },
+  };
+}
+
+/**
+ * A conflict that a lead has from another phone.
+ * @param {import('../../../rules/api.js').SessionConflict} conflict
+ * @param {string} timezone
+ * @returns {Entry}
+ */
+export const othersEntry = (conflict, timezone) => ({
+  id: conflict.scanId,
+  conflict: conflict.conflict,
+  extraLines: 2,
+  words: (now) => ({
+    name: conflict.holderName || NO_NAME,
+    look: lookOf(conflict.outcome),
+    time: formatTime(conflict.scannedAt, timezone, now),
+    syncState: 'conflict',
+    conflict: summarizeConflict(conflict),
+    aside: conflict.staff ? `Scanned by ${conflict.staff}` : 'On another phone',
+  }),
+});

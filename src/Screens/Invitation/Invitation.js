@@ -1,0 +1,99 @@
+import { useFormik } from 'formik';
+import { useState } from 'react';
+import { Button } from '../../component/base/Button.js';
+import { Field } from '../../component/base/Field.js';
+import { countOf } from '../../component/base/format.js';
+import { Notice } from '../../component/base/Notice.js';
+import { acceptInvitation } from '../../redux/flows/account.js';
+import { invitationSchema } from '../../redux/forms.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectQueueSize } from '../../redux/scan/selectors.js';
+import { selectAccount } from '../../redux/slices/account.js';
+import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
+import { OWN_SERVER } from '../shared/ownServer';
+import { WelcomePage } from '../shared/WelcomePage.js';
+
+/** @type {typeof SIGN_IN_PROBLEMS} */
+const PROBLEMS = {
+  ...SIGN_IN_PROBLEMS,
+  unreachable: {
+    title: 'The server did not answer',
+    detail: 'Joining needs the network. Your invitation still works: try again.',
+  },
+};
+
+/** @param {{invitation: import('./useInvitation.js').Invitation, onDone: () => void}} props */
+export function Invitation({ invitation, onDone }) {
+  const dispatch = useAppDispatch();
+  const { user } = useAppSelector(selectAccount);
+  const [problem, setProblem] = useState(/** @type {keyof typeof PROBLEMS | null} */ (null));
+  const form = useFormik({
+    initialValues: { displayName: '' },
+    validationSchema: invitationSchema,
+    async onSubmit({ displayName }) {
+      setProblem(null);
+      const failed = await dispatch(acceptInvitation({ ...invitation, displayName }));
+      if (failed) setProblem(failed);
+      else onDone();
+    },
+  });
+  const submit = () => form.isSubmitting || form.submitForm();
+  const usable = !problem?.startsWith('invite_');
+  const from = OWN_SERVER ? '' : ` at ${invitation.server.replace(/^\w+:\/\//, '')}`;
+
+  return (
+    <WelcomePage
+      title="You are invited"
+      detail={`Give your name to scan tickets${from}. You need no password.`}
+      showEnd={problem !== null}
+    >
+      {usable && !form.isSubmitting && user && <SignedInNotice user={user} />}
+      {usable && (
+        <Field
+          testID="display-name"
+          label="Your name"
+          value={form.values.displayName}
+          error={form.touched.displayName ? form.errors.displayName : undefined}
+          autoComplete="name"
+          autoCapitalize="words"
+          enterKeyHint="go"
+          onChangeText={form.handleChange('displayName')}
+          onSubmitEditing={submit}
+        />
+      )}
+      {problem && <Notice tone="danger" {...PROBLEMS[problem]} />}
+      {usable && (
+        <Button
+          testID="accept-invitation"
+          kind="main"
+          label="Start scanning"
+          busy={form.isSubmitting}
+          onPress={submit}
+        />
+      )}
+      <Button
+        testID="leave-invitation"
+        label={user ? `Go on as ${user.displayName}` : 'Sign in with a password'}
+        disabled={form.isSubmitting}
+        onPress={onDone}
+      />
+    </WelcomePage>
+  );
+}
+
+/** @param {{user: import('../../../rules/api.js').StaffUser}} props */
+function SignedInNotice({ user }) {
+  const queued = useAppSelector(selectQueueSize);
+  const effects = [
+    'Taking this invitation signs them out.',
+    user.invited && 'They would need a new one to come back.',
+    queued > 0 &&
+      `This phone keeps their ${countOf(queued, 'unsent scan')} for anyone of that event to sync.`,
+  ];
+  return (
+    <Notice
+      title={`${user.displayName} is signed in here`}
+      detail={effects.filter(Boolean).join(' ')}
+    />
+  );
+}

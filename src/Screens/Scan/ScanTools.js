@@ -1,0 +1,107 @@
+import { View } from 'react-native';
+import { formatTime } from '../../component/base/format.js';
+import { Icon } from '../../component/base/Icon.js';
+import { Text } from '../../component/base/Text.js';
+import { Touchable } from '../../component/base/Touchable.js';
+import { useSoftKeyboard } from '../../component/entry/useSoftKeyboard.js';
+import { ResultMark } from '../../component/scan/ResultMark.js';
+import { titleOf } from '../../component/scan/results.js';
+import { COLUMN, RADIUS, SIGNALS, themedStyles, TOUCH } from '../../component/theme/theme.js';
+import { useAppSelector } from '../../redux/hooks.js';
+import { selectCard, selectLastScan } from '../../redux/scan/selectors.js';
+import { selectNow } from '../../redux/selectors.js';
+import { lookOfScan, nameOf } from '../shared/scanWords.js';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const SEEN = { still: 'Same code still in view', again: 'Same code in view again' };
+
+/**
+ * The strip under the camera: the last scan, and the way to the search.
+ * @param {{onOpen: (scanId: string) => void, onFind: () => void}} props
+ */
+export function ScanTools({ onOpen, onFind }) {
+  const styles = useStyles();
+  const last = useAppSelector(selectLastScan);
+  const cardIsUp = useAppSelector((state) => selectCard(state) !== null);
+  if (useSoftKeyboard()) return null;
+  return (
+    <View style={styles.strip}>
+      {last && (
+        <View style={styles.wide}>
+          {/* A second guest with the same code must not pass on the green that is still up. */}
+          {(!cardIsUp || last.seenAgain === 'again') && (
+            <LastScan {...last} onPress={() => onOpen(last.scan.id)} />
+          )}
+        </View>
+      )}
+      <Touchable
+        testID="find-guest"
+        aria-label="Find a guest"
+        onPress={onFind}
+        style={[styles.find, !last && styles.wide]}
+      >
+        <Icon name="account-search" size={22} />
+        <Text variant="strong" {...ONE_LINE}>
+          {last ? 'Find' : 'Find a guest'}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
+
+/** @param {NonNullable<ReturnType<typeof selectLastScan>> & {onPress: () => void}} props */
+function LastScan({ scan, seenAgain, onPress }) {
+  const styles = useStyles();
+  const now = useAppSelector(selectNow);
+  const look = lookOfScan(scan);
+  const alarm = seenAgain === 'again' ? SIGNALS.duplicate : undefined;
+  const time = formatTime(scan.scannedAt, scan.timezone, now);
+  return (
+    <Touchable
+      testID="last-scan"
+      accessibilityHint="Opens the last scan"
+      onPress={onPress}
+      style={[styles.last, alarm && { backgroundColor: alarm.fill }]}
+    >
+      {alarm ? <Icon name="alert" color={alarm.on} /> : <ResultMark look={look} size={28} />}
+      <View style={styles.wide}>
+        <Text variant="label" color={alarm?.on} {...ONE_LINE}>
+          {nameOf(scan)}
+        </Text>
+        <Text
+          variant="detail"
+          tone={seenAgain ? 'warning' : 'muted'}
+          color={alarm?.on}
+          {...ONE_LINE}
+        >
+          {seenAgain ? SEEN[seenAgain] : `${titleOf(look)} · ${time}`}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { ...COLUMN, flexDirection: 'row', gap: 6, paddingHorizontal: 8, paddingTop: 8 },
+  wide: { flex: 1 },
+  last: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS,
+    backgroundColor: colors.wash,
+  },
+  find: {
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.edge,
+  },
+}));

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { Notice } from '../../component/base/Notice.js';
+import { Text } from '../../component/base/Text.js';
+import { ResultMark } from '../../component/scan/ResultMark.js';
+import { useAppSelector } from '../../redux/hooks.js';
+import { selectNow } from '../../redux/selectors.js';
+import { explainConflict } from '../shared/conflictWords.js';
+
+/**
+ * @param {{name: string, look: import('../../component/scan/results.js').Look, timezone: string,
+ *   disagreement: import('../shared/conflictWords.js').Disagreement | null}} props
+ */
+export function DetailHead({ name, look, disagreement, timezone }) {
+  const now = useAppSelector(selectNow);
+  return (
+    <>
+      <View style={styles.head}>
+        <ResultMark look={look} />
+        <Text role="heading" variant="heading" style={styles.name}>
+          {name}
+        </Text>
+      </View>
+      {disagreement && (
+        <Notice
+          tone="conflict"
+          title="For a lead to follow up"
+          detail={explainConflict(disagreement, timezone, now)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  name: { flex: 1 },
+});

@@ -1,0 +1,55 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { deleteMyData, endSession, signOut } from '../../redux/flows/leave.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectOnline } from '../../redux/selectors.js';
+import { selectAccount } from '../../redux/slices/account.js';
+
+const FLOWS = { end: endSession, signOut, delete: deleteMyData };
+
+const SIGN_OUT_COSTS = {
+  invited: 'You have no password, so you will need a new invitation to scan again.',
+  offline: 'This phone is offline, and signing in again needs the network.',
+};
+
+/** @typedef {keyof typeof FLOWS} Way */
+/** @typedef {'unreachable' | 'expired'} Failure */
+/** @typedef {{way: Way, step: 'asking' | 'warned' | Failure}} Attempt */
+
+/** An attempt to end the session, sign out or delete, as far as it has come. */
+export function useLeaving() {
+  const dispatch = useAppDispatch();
+  const { user, expired } = useAppSelector(selectAccount);
+  const online = useAppSelector(selectOnline);
+  const [attempt, setAttempt] = useState(/** @type {Attempt | null} */ (null));
+  const cost = user?.invited ? SIGN_OUT_COSTS.invited : !online && SIGN_OUT_COSTS.offline;
+  const signOutCost = (!expired && cost) || null;
+
+  // A question lapses when its tab is left. How a deletion ended waits to be read.
+  useFocusEffect(
+    useCallback(
+      () => () =>
+        setAttempt((left) => (left?.step === 'asking' || left?.step === 'warned' ? null : left)),
+      [],
+    ),
+  );
+
+  /**
+   * @param {Way} way
+   * @param {{confirmed?: boolean}} [options]
+   */
+  async function leave(way, options) {
+    /** @type {import('../../redux/store.js').Thunk<unknown>} */
+    const flow = FLOWS[way](options);
+    const result = /** @type {'done' | 'blocked' | Failure} */ (await dispatch(flow));
+    setAttempt(result === 'done' ? null : { way, step: result === 'blocked' ? 'asking' : result });
+  }
+
+  /** @param {Way} way */
+  function begin(way) {
+    if (way === 'delete' || (way === 'signOut' && signOutCost)) setAttempt({ way, step: 'asking' });
+    else leave(way);
+  }
+
+  return { attempt, setAttempt, begin, leave, signOutCost };
+}

@@ -1,0 +1,60 @@
+import { useSyncExternalStore } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+/** The longest gap of a double tap, and how far its second half may land from its first. */
+const GAP = 450;
+const REACH = 40;
+
+/** @type {{left: number, top: number} | null} */
+let spot = null;
+/** @type {ReturnType<typeof setTimeout> | undefined} */
+let lifting;
+/** @type {Set<() => void>} */
+const shields = new Set();
+
+/** @param {typeof spot} next */
+function moveTo(next) {
+  spot = next;
+  for (const redraw of shields) redraw();
+}
+
+/** @param {() => void} redraw */
+function subscribe(redraw) {
+  shields.add(redraw);
+  return () => shields.delete(redraw);
+}
+
+/**
+ * Covers the place of a tap for a moment. A press by key or screen reader has no place.
+ * @param {import('react-native').GestureResponderEvent} [tap]
+ */
+export function shield(tap) {
+  const { pageX, pageY } = tap?.nativeEvent ?? {};
+  if (!pageX || !pageY) return;
+  clearTimeout(lifting);
+  lifting = setTimeout(() => moveTo(null), GAP);
+  moveTo({ left: pageX - REACH, top: pageY - REACH });
+}
+
+/**
+ * Takes the second half of a double tap, so that it cannot land on whatever the first one brought
+ * up. It stays for as long as the tapping goes on. Draw it last in each full-screen layer.
+ */
+export function TapShield() {
+  const at = useSyncExternalStore(subscribe, () => spot);
+  return (
+    at && (
+      <Pressable
+        testID="tap-shield"
+        aria-hidden
+        tabIndex={-1}
+        onPressIn={shield}
+        style={[styles.shield, at]}
+      />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', width: 2 * REACH, height: 2 * REACH, outlineWidth: 0 },
+});
