@@ -102,7 +102,10 @@ test('acceptance 8: offline conflict', async () => {
   await offlineAdmit(a);
   expect(await b.scan('VALID-1')).toEqual(card('admit', /Ada Okafor/));
   a.setAirplaneMode(false);
-  await a.shows('conflict-banner', /Ada Okafor.*already scanned at Side door/);
+  await a.shows(
+    'conflict-banner',
+    /Ada Okafor.*Let in here \d.*, then scanned again \d.* at Side door/,
+  );
   await a.press('conflict-banner');
   await a.shows('scan-row', /Ada Okafor.*Conflict/);
 });

@@ -100,10 +100,13 @@ describeInBrowser('acceptance checks in a browser', (venue) => {
     assert.equal((await side.scan('ADA-0001')).colour, 'green');
 
     await phone.setOnline(true);
-    await phone.sees(/Ada Okafor.*already scanned at Side door/, 'conflict-banner');
+    await phone.sees(
+      /Ada Okafor.*Let in here \d.*, then scanned again \d.* at Side door/,
+      'conflict-banner',
+    );
     await phone.tap('conflict-banner');
     await phone.sees(/Ada Okafor.*Conflict/, 'scan-row');
-    await phone.press('Dismiss');
+    await phone.tap('dismiss-conflicts');
     await phone.id('conflict-banner').waitFor({ state: 'detached' });
   });
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import axe from 'axe-core';
-import { tour } from './tour.js';
+import { tour } from './tour/index.js';
 import { describeInBrowser } from './venue.js';
 
 /** Runs in the page. */
@@ -25,18 +25,21 @@ function layoutFindings() {
   const ids = all('[data-testid]')
     .map(nameOf)
     .filter((id) =>
-      /^(result-card|code-input|queue-count|connection-badge|conflict-banner|sync-now|sign-out|tab-.*)$/.test(
+      /^(result-card|code-input|queue-count|connection-badge|conflict-banner|sync-now|sign-out|find-guest|last-scan|tab-.*)$/.test(
         id,
       ),
     );
   const mustStayFree = all('[role="dialog"]').length
     ? []
-    : shown('[data-testid="code-input"], [data-testid="result-card"], [role="tab"]');
+    : shown(
+        '[data-testid="code-input"], [data-testid="result-card"], [data-testid="find-guest"], [data-testid^="tab-"]',
+      );
   return [
     ...controls
       .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 48)
       .map((node) => `under 48 dp: ${nameOf(node)}`),
     ...shown('[dir="auto"]')
+      .filter((node) => !node.closest('[aria-label="Filter"]'))
       .filter((node) => node.getBoundingClientRect().right > innerWidth)
       .map((node) => `off the screen: ${nameOf(node)}`),
     ...mustStayFree.filter(isCovered).map((node) => `covered: ${nameOf(node)}`),

@@ -66,6 +66,14 @@ export async function openPhone(browser, url, { prepare, ...options } = {}) {
     errors,
     id,
     tap: (testId) => id(testId).click(),
+    /** Resolves once a further tap would no longer be the second half of a double tap. */
+    rests: () => id('tap-shield').first().waitFor({ state: 'detached' }),
+    /** Where a finger would go for a control, once it could. */
+    async spotOf(control) {
+      await control.click({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      return [x + width / 2, y + height / 2];
+    },
     press: (name) => page.getByRole('button', { name, exact: true }).click(),
     /** Waits for text to be on screen, anywhere or within a test id. */
     sees: (text, testId) =>

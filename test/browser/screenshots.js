@@ -1,10 +1,10 @@
 /**
- * Photographs every screen and state into screenshots/, one sheet each, and redraws docs/cards.png.
+ * Photographs every screen and state into screenshots/, one sheet each, and redraws docs/scan.png.
  * Run it with `npm run screenshots`.
  */
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { tour } from './tour.js';
+import { tour } from './tour/index.js';
 import { createVenue } from './venue.js';
 import { writeVideo } from './video.js';
 
@@ -18,7 +18,7 @@ const VARIANTS = [
   { viewport: USUAL, colorScheme: 'dark', textScale: 1 },
   { viewport: USUAL, colorScheme: 'light', textScale: 1 },
 ];
-const README_CARDS = ['card-admit', 'card-duplicate', 'card-refunded'];
+const README_STOPS = ['card-admit', 'card-duplicate', 'find-guest'];
 
 /** Runs in the page. Grows text as a phone's setting would, up to each text's own limit. */
 function scaleText(scale) {
@@ -57,7 +57,7 @@ const venue = createVenue();
 await venue.open({ video: writeVideo(join(FOLDER, 'camera.y4m'), [[]]) });
 try {
   const sheet = await venue.browser.newPage({ viewport: { width: 1900, height: 800 } });
-  const cards = [];
+  const forReadme = [];
   await tour(venue, async (name, { page }) => {
     const pictures = [];
     for (const { viewport, colorScheme, textScale } of VARIANTS) {
@@ -70,9 +70,9 @@ try {
       await page.evaluate(scaleText, 1);
     }
     await saveSideBySide(sheet, pictures, join(FOLDER, `${name}.png`), '#888');
-    if (README_CARDS.includes(name)) cards.push(await page.getByTestId('result-card').screenshot());
+    if (README_STOPS.includes(name)) forReadme.push(pictures.at(-1));
   });
-  await saveSideBySide(sheet, cards, 'docs/cards.png', 'none');
+  await saveSideBySide(sheet, forReadme, 'docs/scan.png', 'none');
 } finally {
   await venue.close();
 }

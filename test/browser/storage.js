@@ -24,12 +24,22 @@ const readStorage = async ({ page }) => new Map(await page.evaluate(exchange, []
 
 export const writeStorage = ({ page }, entries) => page.evaluate(exchange, entries);
 
-/** Makes the stored ticket list this many minutes old. */
-export async function ageList(phone, minutes) {
-  const head = (await readStorage(phone)).get('list:head');
-  const takenAt = new Date(Date.now() - minutes * 60_000).toISOString();
-  await writeStorage(phone, [['list:head', { ...head, takenAt }]]);
-}
+/** Moves the phone's clock on, from its next reload. */
+export const passTime = ({ context }, minutes) =>
+  context.addInitScript((later) => {
+    const { now } = Date;
+    Date.now = () => now() + later;
+  }, minutes * 60_000);
+
+/** For `addScans`: an offline admission that has yet to be sent. */
+export const QUEUED = {
+  state: 'queued',
+  mode: 'offline',
+  outcome: 'provisional',
+  serverOutcome: undefined,
+  verdict: undefined,
+  cursor: undefined,
+};
 
 /** Adds earlier scans, each like one that the phone has made but with a guest of its own. */
 export async function addScans(phone, count, fields) {
@@ -41,7 +51,9 @@ export async function addScans(phone, count, fields) {
     rawCode: `EARLIER-${index}`,
     holderName: `Earlier guest ${index + 1}`,
     scannedAt: new Date(Date.parse(model.scannedAt) - (index + 1) * 1000).toISOString(),
-    unconfirmed: false,
+    state: 'answered',
+    reason: undefined,
+    note: undefined,
     ...fields,
   }));
   await writeStorage(

@@ -1,4 +1,5 @@
 import { after, afterEach, before, describe } from 'node:test';
+import { endTokens } from '../../server/domain/tokens.js';
 import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 import { openPhone } from './phone.js';
@@ -10,6 +11,9 @@ export const TICKETS = [
   { code: 'REFUNDED-4', holderName: 'Dev Rao', ticketType: 'Standard', status: 'refunded' },
   { code: 'REVOKED-5', holderName: 'Eli Brandt', ticketType: 'Standard', status: 'revoked' },
 ];
+
+/** The smallest phone that the app is made for. */
+export const SMALL = { viewport: { width: 320, height: 568 } };
 
 /** Not the phones' zone, so that a time shown in the wrong one is noticed. */
 const TIMEZONE = 'Asia/Kolkata';
@@ -35,8 +39,8 @@ export function createVenue() {
     closePhones: () => Promise.all(phones.splice(0).map(({ context }) => context.close())),
     addEvent: (options) =>
       venue.server.addEvent({ tickets: TICKETS, timezone: TIMEZONE, ...options }),
-    async phone({ browser = venue.browser, ...options } = {}) {
-      const phone = await openPhone(browser, venue.server.url, options);
+    async phone({ browser = venue.browser, url = venue.server.url, ...options } = {}) {
+      const phone = await openPhone(browser, url, options);
       phones.push(phone);
       return phone;
     },
@@ -46,6 +50,10 @@ export function createVenue() {
       await phone.enter(staff, sessionId);
       return phone;
     },
+    /** The link of a new invitation. */
+    invite: (sessionId) => venue.server.checkin('invite', sessionId, '--url', venue.server.url),
+    /** Ends every sign-in of a user, as a new password does. */
+    endSignIns: ({ id }) => venue.server.db.transaction((tx) => endTokens(tx, id)),
     /** The codes that the server has checked in. */
     checkedIn: async ({ eventId }) =>
       (await venue.server.tickets(eventId))

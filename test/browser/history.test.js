@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { it } from 'node:test';
+import { seedTickets } from '../support/server.js';
+import { addScans } from './storage.js';
+import { describeInBrowser, SMALL } from './venue.js';
+
+const rowsOf = (phone) => phone.id('scan-row').allTextContents();
+
+describeInBrowser('History and conflicts', (venue) => {
+  it('draws only the rows in view, yet one fling reaches the real end', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await phone.scan('ADA-0001');
+    await addScans(phone, 2000, { outcome: 'refunded', verdict: 'refunded' });
+    await phone.page.reload();
+    await phone.tap('tab-history');
+    await phone.sees('Earlier guest 5', 'scan-row');
+    await phone.id('scan-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await phone.sees('Earlier guest 2000', 'scan-row');
+    assert.ok((await phone.id('scan-row').count()) < 60);
+
+    await phone.tap('filter-duplicate');
+    await phone.sees('No duplicate scans');
+    await phone.tap('filter-admitted');
+    await phone.tap('scan-row');
+    await phone.sees(/Ada Okafor.*Patron.*Main door.*ADA-0001.*Device ID/, 'sheet');
+    await phone.page.keyboard.press('Escape');
+    await phone.id('sheet').waitFor({ state: 'detached' });
+    assert.equal(await phone.id('scan-row').count(), 1);
+  });
+
+  it('searches, keeps its filter over a change of tab, and has one row of them', async () => {
+    const phone = await venue.door(await venue.addEvent(), SMALL);
+    for (const code of ['ADA-0001', 'BEN-0002', 'REFUNDED-4']) await phone.scan(code);
+    await phone.tap('tab-history');
+    await phone.id('result-card').waitFor({ state: 'detached' });
+    const tops = await phone
+      .id(/^filter-[a-z]+$/)
+      .evaluateAll((chips) => chips.map((chip) => chip.getBoundingClientRect().top));
+    assert.deepEqual([tops.length, new Set(tops).size], [5, 1]);
+
+    await phone.tap('filter-admitted');
+    await phone.tap('tab-scan');
+    await phone.tap('tab-history');
+    await phone.sees('Ada Okafor', 'scan-row');
+    assert.equal((await rowsOf(phone)).length, 2);
+    await phone.id('history-search').fill('sato');
+    assert.match((await rowsOf(phone)).join('\n'), /^.*Ben Sato.*$/);
+  });
+
+  it('lists what is queued from another door, with its label', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await phone.scan('ADA-0001');
+    await phone.tap('tab-sessions');
+    await phone.tap(`session-${event.sideDoor}`);
+    await phone.isOn('scan');
+    await phone.tap('tab-history');
+    await phone.sees(/Ada Okafor.*Pending.*Main door/, 'scan-row');
+  });
+
+  /** Offline, turns a late sale away, and then lets a refunded ticket in. */
+  async function withTwoConflicts(event) {
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await seedTickets(venue.server.db, event.eventId, [
+      { code: 'LATE-1', holderName: 'Lata Sale' },
+    ]);
+    await venue.server.checkin('ticket', 'set', event.eventId, 'ADA-0001', '--status', 'refunded');
+    for (const code of ['LATE-1', 'ADA-0001', 'BEN-0002']) await phone.scan(code);
+    await phone.setOnline(true);
+    await phone.sees(/2 conflicts: Lata Sale.*may have been turned away/, 'conflict-banner');
+    return phone;
+  }
+
+  it('opens the conflicts from the banner, with the turned-away guest first', async () => {
+    const phone = await withTwoConflicts(await venue.addEvent());
+    await phone.tap('tab-history');
+    await phone.tap('filter-duplicate');
+    await phone.id('history-search').fill('nobody');
+    await phone.tap('conflict-banner');
+    await phone.sees('Lata Sale', 'scan-row');
+    assert.match(
+      (await rowsOf(phone)).join('\n'),
+      /^.*Lata Sale.*May have been turned away\n.*Ada Okafor.*Let in, but refunded$/,
+    );
+
+    await phone.id('scan-row').first().click();
+    await phone.sees(/Shown at the doorUnknown ticketServer’s answerValid ticket/, 'sheet');
+    await phone.press('Close');
+    await phone.tap('dismiss-conflicts');
+    await phone.id('conflict-banner').waitFor({ state: 'detached' });
+    assert.equal((await rowsOf(phone)).length, 2);
+  });
+
+  it('shows a lead every phone’s counts and conflicts, also after the door closes', async () => {
+    const event = await venue.addEvent();
+    const lead = await venue.door(event, { staff: event.lead });
+    await lead.tap('tab-status');
+    const phone = await withTwoConflicts(event);
+    for (const code of ['abcdef', 'EV:another-event|ADA-0001']) await phone.scan(code);
+    const counts = /Admitted2Duplicates0Rejected3Conflicts2/;
+    await lead.sees(counts, 'session-counts');
+
+    await venue.server.checkin('session', 'set', event.mainDoor, '--closes', 'now');
+    await lead.isOn('sessions');
+    await lead.tap('tab-status');
+    await lead.sees(counts, 'session-counts');
+    await lead.tap('see-conflicts');
+    await lead.sees(/Ada Okafor.*Scanned by Sam Scanner/, 'scan-row');
+    await lead.id('scan-row').first().click();
+    await lead.sees(/Lata Sale.*may have been turned away.*Sam Scanner/, 'sheet');
+  });
+
+  it('tells two admissions in the order in which they happened', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    const side = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
+    await phone.setOnline(false);
+    await side.scan('ADA-0001');
+    await phone.page.waitForTimeout(1000);
+    await phone.scan('ADA-0001');
+    await phone.setOnline(true);
+    await phone.sees(/Already scanned \d.* at Side door, then let in here \d/, 'conflict-banner');
+  });
+
+  it('does not say that the door had closed when the scanner was taken off it', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await venue.server.checkin('revoke', event.scanner.email, event.mainDoor);
+    await phone.page.waitForTimeout(1000);
+    await phone.scan('ADA-0001');
+    await phone.setOnline(true);
+    await phone.sees('had been taken off the door', 'conflict-banner');
+  });
+});
