@@ -38,6 +38,14 @@ test('the last scan stays as a line, which says when its code is in view', async
   await phone.shows('last-scan', /Ada Okafor(Admit|Duplicate) · /);
 });
 
+test('a form error does not stay beside the next guest’s card', async () => {
+  const phone = await atDoor(await addEvent());
+  await phone.type('abc');
+  await phone.ui.findByText(/was not checked/);
+  await phone.scan('VALID-1');
+  await waitFor(() => expect(phone.ui.queryByText(/was not checked/)).toBeNull());
+});
+
 test('a guest found by name is admitted, and that can be undone', async () => {
   const event = await addEvent();
   const phone = await atDoor(event);
