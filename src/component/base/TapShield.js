@@ -5,14 +5,16 @@ import { Pressable, StyleSheet } from 'react-native';
 const GAP = 450;
 const REACH = 40;
 
-/** @type {{left: number, top: number} | null} */
+/** @typedef {{left: number, top: number} | null} Spot */
+
+/** @type {Spot} */
 let spot = null;
 /** @type {ReturnType<typeof setTimeout> | undefined} */
 let lifting;
 /** @type {Set<() => void>} */
 const shields = new Set();
 
-/** @param {typeof spot} next */
+/** @param {Spot} next */
 function moveTo(next) {
   spot = next;
   for (const redraw of shields) redraw();
