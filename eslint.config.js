@@ -21,7 +21,9 @@ const NO_SCREENS = ['/Screens/', 'Imports run Navigation, Screens, then componen
 const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
 const NO_STORE = ['(^|/)(react-)?redux(/|$)|^@reduxjs/', 'Components know no store.'];
 const NO_REDUX = ['^react-redux|^@reduxjs/|/(slices|flows)/|/store', 'Services know no Redux.'];
-const NO_SQL = ['^better-sqlite3', 'All SQL lives in server/db/.'];
+const NO_SQL = ['^(better-sqlite3|pg)$', 'All SQL lives in server/db/.'];
+const NO_QUERIES = ['/db/(?!open\\.js)', 'HTTP and the command reach the data through the domain.'];
+const NO_WAYS_IN = ['/(http|cli)/', 'The domain knows neither way in.'];
 
 export default [
   { ignores: ['android/', 'ios/', 'dist/'] },
@@ -70,7 +72,9 @@ export default [
 
   forbidImports(['rules/**'], ['^(?!\\./)', 'rules/ imports nothing from outside itself.']),
   forbidImports(['server/**'], NO_APP, NO_SQL),
-  forbidImports(['server/db/**'], NO_APP),
+  forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
+  forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN),
+  forbidImports(['server/db/**'], NO_APP, NO_WAYS_IN),
   forbidImports(['src/**', 'index*.js'], NO_SERVER),
   forbidImports(['src/Screens/**'], NO_SERVER, NO_NAVIGATION),
   forbidImports(['src/component/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_STORE),
