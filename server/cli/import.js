@@ -1,36 +1,43 @@
 import { InvalidArgumentError, Option } from 'commander';
-import { ticketPages } from '../domain/ticketReports.js';
-import { applyTickets } from '../domain/ticketSource.js';
-import { FIELDS } from '../ticketFiles/columns.js';
-import { planImport } from '../ticketFiles/importPlan.js';
-import { describeImport } from '../ticketFiles/importReport.js';
+import { planImport, rememberedAnswers, runImport } from '../domain/importPlan.js';
+import { resolveEvent } from '../domain/lookUp.js';
+import { FIELDS } from '../ticketFiles/answers.js';
+import { MEANINGS } from '../ticketFiles/cellWords.js';
+import { describeImport, describeMapping } from '../ticketFiles/importReport.js';
 import { readTicketList } from '../ticketFiles/readTicketFile.js';
-import { count, listSome, quote } from '../ticketFiles/wording.js';
+import { count, listSome, quote, wordKey } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
-import { resolveEvent } from './resolve.js';
+import { print, warn } from './terminal.js';
 
-/** @typedef {import('../ticketFiles/columns.js').NamedColumns} NamedColumns */
+/** @typedef {import('../ticketFiles/answers.js').NamedColumns} NamedColumns */
+/** @typedef {import('../ticketFiles/answers.js').Value} Value */
+
+/**
+ * @typedef {{column?: NamedColumns, ignore?: string[], value?: Value[], makeCodes?: boolean,
+ *   dateOrder?: 'dmy' | 'mdy', missing?: 'keep' | 'void', yes?: boolean, dryRun?: boolean,
+ *   sheet?: string, encoding?: string}} ImportOptions
+ */
 
 const PROGRESS_STEP = 50_000;
 
 /** @param {import('commander').Command} program */
 export function addImportCommand(program) {
+  const missing = new Option('--missing <action>', 'for valid tickets that the file no longer has');
+  const dateOrder = new Option('--date-order <order>', 'for dates such as 03/04/2027');
   program
     .command('import <event> <file>')
     .description("add and update an event's tickets from a CSV, TSV or .xlsx file")
-    .option(
-      '--column <field=Header>',
-      `the column to read a field from; may be repeated (fields: ${FIELDS.join(', ')})`,
-      addNamedColumn,
-    )
-    .addOption(
-      new Option('--missing <action>', 'for valid tickets that the file lacks').choices([
-        'keep',
-        'void',
-      ]),
-    )
+    .option('--dry-run', 'show what would be read and changed, and change nothing')
+    .option('--column <field=Header>', `a field's column: ${FIELDS.join(', ')}`, addNamedColumn)
+    .option('--ignore <Header>', 'leave a column unread', addIgnored)
+    .option('--value <[Header:]word=meaning>', `a word's meaning: ${MEANINGS.join(', ')}`, addValue)
+    .option('--make-codes', 'give a code to each guest who has none')
+    .addOption(missing.choices(['keep', 'void']))
+    .option('--yes', 'allow voiding more than a tenth of the tickets')
+    .addOption(dateOrder.choices(['dmy', 'mdy']))
     .option('--sheet <name>', 'the sheet of a workbook that has several lists')
     .option('--encoding <name>', 'the encoding of a text file whose names come out garbled')
+    .addHelpText('after', '\n--column, --ignore and --value may be repeated, and are remembered.')
     .action(withDatabase(importTickets));
 }
 
@@ -48,54 +55,91 @@ function addNamedColumn(value, named = {}) {
   if (field === 'code' && (named.code || !header.trim())) {
     throw new InvalidArgumentError('Name exactly one column for the code.');
   }
-  return { ...named, [field]: [...(named[field] ?? []), header.trim()] };
+  return { ...named, [field]: [...new Set([...(named[field] ?? []), header.trim()])] };
+}
+
+/**
+ * @param {string} header
+ * @param {string[]} [ignored]
+ */
+const addIgnored = (header, ignored = []) => [...ignored, header.trim()];
+
+/**
+ * @param {string} text
+ * @param {Value[]} [values]
+ * @returns {Value[]}
+ */
+function addValue(text, values = []) {
+  const [, word = '', name = ''] = /^(.*)=(.*)$/s.exec(text) ?? [];
+  const meaning = MEANINGS.find((known) => wordKey(known) === wordKey(name));
+  if (meaning) return [...values, { word, meaning }];
+  throw new InvalidArgumentError(`Write it as word=meaning. The meanings: ${MEANINGS.join(', ')}.`);
 }
 
 /**
  * @param {import('../db/connection.js').Database} db
  * @param {string} eventName
  * @param {string} file
- * @param {{column?: NamedColumns, missing?: 'keep' | 'void', sheet?: string, encoding?: string}} options
+ * @param {ImportOptions} options
  */
-async function importTickets(db, eventName, file, { column = {}, missing, sheet, encoding }) {
+async function importTickets(db, eventName, file, options) {
+  const { column = {}, ignore = [], value = [], makeCodes, dateOrder, sheet, encoding } = options;
+  const { missing, dryRun } = options;
   const event = await resolveEvent(db, eventName);
   const now = Date.now();
-  if (process.stderr.isTTY) console.error(`Reading ${file}`);
+  if (process.stderr.isTTY) warn(`Reading ${file}`);
   const list = await readTicketList(file, {
-    event,
-    now,
-    named: column,
-    sheet,
-    encoding,
-    onProgress: progress('Checked'),
+    ...{ event, now, sheet, encoding, onProgress: progress('Checked') },
+    given: { named: column, ignored: ignore, values: value, makeCodes, dateOrder },
+    remembered: await rememberedAnswers(db, event.id),
   });
-  const plan = await planImport(list.tickets, ticketPages(db, event.id), now);
+  const { problems } = list;
+  const plan = await planImport(db, event, list.tickets, { now, voidsMissing: missing === 'void' });
 
+  const questions = list.hasAllCodes ? questionsOf(plan, options) : [];
+  if (!dryRun || !problems.isEmpty) for (const question of questions) problems.ask(question);
+  problems.throwIfAny(dryRun || list.earlier ? [describeMapping(list).join('\n')] : []);
+
+  if (!dryRun) {
+    const pace = { now: Date.now, onProgress: progress('Saved') };
+    await runImport(db, event.id, plan, list, pace).catch((error) => {
+      throw new Error(`The import stopped part-way. Run it again to finish. (${error.message})`, {
+        cause: error,
+      });
+    });
+  }
+  print(describeImport(list, plan, { event, missing, dryRun }));
+  if (dryRun) for (const question of questions) print(`The import itself would ask: ${question}`);
+}
+
+/**
+ * @param {import('../domain/importPlan.js').ImportPlan} plan
+ * @param {ImportOptions} options
+ */
+function questionsOf(plan, { missing, yes }) {
+  const questions = [];
   if (plan.missing.length > 0 && !missing) {
-    throw new Error(
-      `Nothing was imported. The event has ${count(plan.missing.length, 'valid ticket')} that ` +
-        `the file lacks: ${listSome(plan.missing, ({ code }) => quote(code))}.\n` +
-        'Add --missing keep if they are still good, or --missing void if they were cancelled.',
+    questions.push(
+      `The event has ${count(plan.missing.length, 'valid ticket')} that the file lacks: ` +
+        `${listSome(plan.missing, quote)}.\n` +
+        '  If the file is the whole list, they were cancelled or reissued: add --missing void' +
+ `${plan.isManyMissing && !yes ? ' --yes' : ''}\n` +
+        '  If it is only a part, such as late sales, add --missing keep',
     );
   }
-  const voided =
-    missing === 'void' ? plan.missing.map(({ code }) => ({ code, status: 'absent' })) : [];
-  const listed = [...list.tickets.values()].map((ticket) =>
-    Object.fromEntries(Object.entries(ticket).filter(([, value]) => value !== null)),
-  );
-  const options = { source: 'file', now: Date.now, onProgress: progress('Saved') };
-
-  await applyTickets(db, event.id, [...voided, ...listed], options).catch((error) => {
-    throw new Error(`The import stopped part-way. Run it again to finish. (${error.message})`, {
-      cause: error,
-    });
-  });
-  console.log(describeImport(list, plan, missing));
+  if (plan.isMassVoid && !yes) {
+    questions.push(
+      `This would void ${count(plan.voided)} of the event's ${count(plan.total, 'ticket')}. ` +
+        'Check that the download is whole, and is for this event.\n' +
+        '  If they really were cancelled, add --yes',
+    );
+  }
+  return questions;
 }
 
 /** @param {string} verb */
 function progress(verb) {
   return (/** @type {number} */ done, /** @type {number} */ total) => {
-    if (done % PROGRESS_STEP === 0) console.error(`${verb} ${count(done)} of ${count(total)}`);
+    if (done % PROGRESS_STEP === 0) warn(`${verb} ${count(done)} of ${count(total)}`);
   };
 }

@@ -1,77 +1,56 @@
-import { DateTime, FixedOffsetZone, Info } from 'luxon';
+import { dateReader, ZONE_SPREAD } from './dates.js';
+import { textAt } from './headers.js';
 import { Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
-import { quote } from './wording.js';
-
-/** @typedef {'undated'} Undated Checked in, at a time that the file does not settle. */
+import { option, quote } from './wording.js';
 
 /** Such as "0 of 2", "No show" or "Not checked in (day 1)". */
 const DENIAL = /^(0\s*(\/|of)\s*\d+$|not?\s)/i;
-const MONTHS = Info.months('short', { locale: 'en' }).map((name) => name.toLowerCase());
-const MONTH = `(?<name>${MONTHS.join('|')})[a-z]*\\.?`;
-const CLOCK =
-  String.raw`(?:(?:T|,? (?:at )?)(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))?` +
-  String.raw` ?(?:(?<half>[ap])\.?m\.?)? ?(?<offset>Z|(?:UTC|GMT)? ?[+-]\d\d?(?::?\d\d)?|UTC|GMT)?)?`;
-
-/** A date may stand in brackets after a check-in list's name, as Hi.Events writes it. */
-const DATE_FORMS = [
-  String.raw`(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)`,
-  String.raw`(?<day>\d\d?)\.(?<month>\d\d?)\.(?<year>\d{4})`,
-  String.raw`(?<dayOrMonth>\d\d?)[-/](?<monthOrDay>\d\d?)[-/](?<year>\d{4})`,
-  String.raw`(?<day>\d\d?)[- ]${MONTH}[- ](?<year>\d{4})`,
-  String.raw`${MONTH} (?<day>\d\d?),? (?<year>\d{4})`,
-].map((date) => new RegExp(String.raw`(?:^|\()${date}${CLOCK}(?:$|\))`, 'i'));
+const COUNT = /^\d\d?(\s*(\/|of)\s*\d+)?$/;
+const TIME_OF_DAY = /^\d\d?([:.h]\d\d|\s?[ap]\.?m)/i;
+/** Hi.Events writes each check-in as "List (time)", in UTC. */
+const LIST_AND_TIME = /\(\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\)/;
+const FIVE_MINUTES = 5 * 60 * 1000;
 
 /**
- * @param {import('./columns.js').Column} column
- * @param {{timezone: string, now: number}} clock
- * @returns {(text: string) => number | Undated | null | Problem} Null for no check-in.
+ * @param {import('./headers.js').Column} column
+ * @param {import('./ticketRow.js').Sheet} sheet
+ * @returns {import('./cellWords.js').WordReader}
  */
-export function checkInReader({ header }, { timezone, now }) {
-  const unknown = new Problem(
-    `Column ${quote(header)} does not say whether the ticket is checked in. Change it to yes, ` +
-      'no or a time. If the column is not about check-ins, add --column checkedInAt=',
+export function checkInReader(column, { rows, event, now }) {
+  const { header, role, named } = column;
+  const inUtc = dateReader('utc');
+  const inZone = /\bUTC\b/i.test(header) ? inUtc : dateReader(event.timezone);
+  const maybeSlot = role === 'checkInOrSlot';
+  const ignore = option('--ignore', header);
+  const future = new Problem(
+    `Column ${quote(header)} has times that are still to come, so they are no check-ins.\n` +
+      `  If they are entry slots, add ${ignore}`,
   );
+  const slot = new Problem(
+    `Column ${quote(header)} may give entry slots rather than check-ins.\n` +
+      `  If it gives slots, add ${ignore}\n` +
+      `  Only if these guests are already inside, add ${option('--column', `checkedInAt=${header}`)}`,
+  );
+  const isRound = (/** @type {import('./headers.js').Row} */ row) =>
+    inZone(textAt(row, column))[0]?.at % FIVE_MINUTES === 0;
+  const isTimetable = maybeSlot && !named && rows.length > 1 && rows.every(isRound);
 
   return (text) => {
-    if (answerOf(text) === false || DENIAL.test(text)) return null;
-    if (/\d/.test(text)) {
-      const time = parseDate(text.replace(/\s+/g, ' '), timezone);
-      return time > 0 && time <= now ? time : 'undated';
+    if (answerOf(text) === false || DENIAL.test(text)) return 'unstated';
+    if (answerOf(text) || COUNT.test(text)) return 'checkedIn';
+    if (!/\d/.test(text)) {
+      const standing = standingOf(text);
+      return standing === 'valid' ? undefined : standing;
     }
-    const standing = standingOf(text);
-    if (answerOf(text) || standing === 'checkedIn') return 'undated';
-    return standing === 'unstated' ? null : unknown;
+    const moments = (LIST_AND_TIME.test(text) ? inUtc : inZone)(text);
+    if (moments.length === 0) {
+      return !named && (maybeSlot || TIME_OF_DAY.test(text)) ? slot : 'checkedIn';
+    }
+    // Under a header that says "checked in", a time a little ahead is one from another zone.
+    if (moments.every(({ at }) => at > now + (maybeSlot ? 0 : ZONE_SPREAD))) return future;
+    if (isTimetable) return slot;
+    const [{ at, isVague }] = moments;
+    return moments.length > 1 || isVague || at <= 0 ? 'checkedIn' : at;
   };
-}
-
-/**
- * @param {string} text
- * @param {string} timezone For a time with no offset.
- * @returns {number} NaN when the text is no date, or could be either of two.
- */
-function parseDate(text, timezone) {
-  const parts = DATE_FORMS.find((form) => form.test(text))?.exec(text)?.groups;
-  if (!parts) return NaN;
-
-  let day = Number(parts.day);
-  let month = parts.name ? MONTHS.indexOf(parts.name.toLowerCase()) + 1 : Number(parts.month);
-  if (parts.dayOrMonth) {
-    [month, day] = [Number(parts.dayOrMonth), Number(parts.monthOrDay)].sort((a, b) => a - b);
-    if (day <= 12 && day !== month) return NaN;
-  }
-  let hour = Number(parts.hour ?? 0);
-  if (parts.half) hour = (hour % 12) + (parts.half.toLowerCase() === 'p' ? 12 : 0);
-
-  const time = DateTime.fromObject(
-    { year: Number(parts.year), month, day, hour, minute: Number(parts.minute ?? 0) },
-    { zone: parts.offset ? offsetZone(parts.offset) : timezone },
-  );
-  return time.toMillis() + Math.round(Number(parts.second ?? 0) * 1000);
-}
-
-/** @param {string} offset */
-function offsetZone(offset) {
-  const [, hours = '+0', minutes = '00'] = /([+-]\d\d??):?(\d\d)?$/.exec(offset) ?? [];
-  return FixedOffsetZone.parseSpecifier(`UTC${hours}:${minutes}`);
 }

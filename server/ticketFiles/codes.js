@@ -1,4 +1,3 @@
-import { CODE_RULE, namesOtherEvent, parseCode } from '../../rules/ticketCode.js';
 import { Problem } from './problems.js';
 
 const SPREADSHEET_DIGITS = 15;
@@ -9,7 +8,7 @@ const DESTROYED_FORMS = [
   /^\d+[.,]00?$/,
   /^\d{1,3}(,\d{3})+(\.00)?$/,
   /^\d\d?\/\d\d?\/\d\d(\d\d)?( \d\d?:.*)?$/,
-  /^\d{4}-\d\d-\d\d[ T]\d\d:\d\d:\d\d$/,
+  /^(\d{4}-\d\d-\d\d[ T])?\d\d:\d\d:\d\d$/,
   /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d(\d\d)?)?$/,
   /^(#[A-Z/0]+[?!]|#N\/A|#+|Err:\d{3})$/,
 ];
@@ -19,11 +18,6 @@ export const DESTROYED = new Problem(
   'A spreadsheet has turned these codes into numbers, dates or errors, and they cannot be ' +
     'recovered. Download the list again and import it without saving it from a spreadsheet, ' +
     'or open it with the code column as Text. If a code really reads so, write it as ="code".',
-);
-const NO_CODE = new Problem(`${CODE_RULE} Correct these, or name another column with --column.`);
-const OTHER_EVENT = new Problem(
-  'The prefix of these codes names another event, so every door would refuse them. Import ' +
-    'them into that event.',
 );
 
 /** @param {string} text */
@@ -35,17 +29,6 @@ export const looksDestroyed = (text) => DESTROYED_FORMS.some((form) => form.test
  * @returns {string | undefined} The text inside.
  */
 export const unwrapFormula = (text) => TEXT_FORMULA.exec(text)?.[1];
-
-/**
- * @param {string} text
- * @param {string} eventId
- * @returns {string | Problem} The code as a door looks it up.
- */
-export function readCode(text, eventId) {
-  const parsed = parseCode(text);
-  if (!parsed || parseCode(parsed.code)?.code !== parsed.code) return NO_CODE;
-  return namesOtherEvent(parsed, eventId) ? OTHER_EVENT : parsed.code;
-}
 
 /**
  * Spreadsheets turn every digit past the fifteenth into 0. One such code may be chance, but not

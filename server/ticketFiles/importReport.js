@@ -1,44 +1,95 @@
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { FIELDS } from './columns.js';
-import { count, listSome, quote } from './wording.js';
+import { formatTime } from '../domain/times.js';
+import { FIELDS } from './answers.js';
+import { count, listSome, option, quote } from './wording.js';
 
 /** @typedef {import('./readTicketFile.js').TicketList} TicketList */
+/** @typedef {import('../domain/importPlan.js').ImportPlan} ImportPlan */
+/** @typedef {import('../domain/ticketNews.js').SourceTicket} SourceTicket */
+/** @typedef {import('./headers.js').Column} Column */
+/** @typedef {{startsAt: number, endsAt: number, timezone: string}} Event */
 
 const LONGEST_ROW_LIST = 100;
+const PREVIEW_ROWS = 5;
+const ALWAYS_SHOWN = ['code', 'holderName', 'ticketType', 'status', 'checkedInAt'];
+
+/** @param {Column} column */
+const headerOf = ({ header }) => quote(header);
+
+/**
+ * Which column each field is read from.
+ * @param {TicketList} list
+ */
+export function describeMapping({ mapping, earlier }) {
+  const fields = FIELDS.flatMap((field) => {
+    const choices = /** @type {Column[][]} */ (
+      field === 'holderName' || field === 'ticketType' ? mapping[field] : [mapping[field]]
+    );
+    const headers = choices.map((parts) => parts.map(headerOf).join(' + '));
+    const text = headers.join(', else ');
+    return text || ALWAYS_SHOWN.includes(field) ? [[field, text || '(no column)']] : [];
+  });
+  const rest = [
+    ['ignored', listSome(mapping.ignored, headerOf, 60)],
+    ['not read', listSome(mapping.unread, headerOf, 60)],
+    ['remembered', earlier ? optionsOf(earlier) : ''],
+  ].filter(([, text]) => text);
+  return [...fields, ...rest].map(([label, text]) => `  ${label.padEnd(12)} ${text}`);
+}
+
+/** @param {import('./answers.js').Answers} answers */
+function optionsOf({ named, ignored, values, makeCodes, dateOrder }) {
+  return [
+    ...Object.entries(named).flatMap(([field, headers]) =>
+      headers.map((header) => option('--column', `${field}=${header}`)),
+    ),
+    ...ignored.map((header) => option('--ignore', header)),
+    ...values.map(({ header, word, meaning }) => option('--value', `${header}:${word}=${meaning}`)),
+    ...(makeCodes ? ['--make-codes'] : []),
+    ...(dateOrder ? [`--date-order ${dateOrder}`] : []),
+  ].join(' ');
+}
 
 /**
  * @param {TicketList} list
- * @param {import('./importPlan.js').ImportPlan} plan
- * @param {'keep' | 'void' | undefined} missingRule
+ * @param {ImportPlan} plan
+ * @param {{event: Event, missing?: 'keep' | 'void', dryRun?: boolean}} run
  */
-export function describeImport(list, plan, missingRule) {
+export function describeImport(list, plan, { event, missing, dryRun }) {
   const { tickets, skippedRows, narrowRows } = list;
-  const { additions, changes, missing, stillRefused, undated } = plan;
-  const validAgain = changes
-    .filter(({ status }) => status === 'valid')
-    .map(({ stored }) => stored.code);
-  const missingCodes = missing.map(({ code }) => code);
-  const withApostrophe = additions.map(({ code }) => code).filter((code) => code[0] === "'");
-  const unchanged = tickets.size - additions.length - changes.length;
+  const [added, changed] = [count(plan.added), count(plan.changed)];
+  const unchanged = count(tickets.length - plan.added - plan.changed);
+  const skipped = count(skippedRows.length);
+  const absent = missing === 'void' ? 'now void' : 'kept valid';
 
   /** @type {[title: string, rows: number[]][]} */
   const rowNotes = [
-    ['Skipped for having no code', skippedRows],
+    ['Skipped for having no code, which --make-codes gives to a guest with a name', skippedRows],
     ['Shorter than the header, and read with empty last cells', narrowRows],
   ];
   /** @type {[title: string, codes: string[]][]} */
   const codeNotes = [
-    [`Not in the file, and ${missingRule === 'void' ? 'now void' : 'kept valid'}`, missingCodes],
-    ['Added with the apostrophe that begins their code', withApostrophe],
-    ['Valid again, as the file says', validAgain],
-    ['Still not valid, as the file gives no status', stillRefused],
+    [`Not in the file, and ${absent}`, plan.missing],
+    ['No longer valid, as the file says', plan.refused],
+    ['Valid again, as the file says', plan.validAgain],
+    ['Still not valid, as the file has not taken that back; "ticket set" can', plan.stillRefused],
+  ];
+  /** @type {[title: string, amount: number][]} */
+  const amounts = [
+    ['Codes made, which "export tickets" lists', plan.made.size],
+    ['Check-ins given the time of import, for want of a clear one', plan.undated],
   ];
 
   return [
-    `Read ${count(tickets.size, 'ticket')} from ${list.source}: ${tally(list)}.`,
-    ...FIELDS.map((field) => `  ${field.padEnd(12)} ${headersOf(list.mapping, field)}`),
-    `Added ${count(additions.length)}, changed ${count(changes.length)}, ` +
-      `unchanged ${count(unchanged)}, skipped ${count(skippedRows.length)}.`,
+    `Read ${count(tickets.length, 'ticket')} from ${list.source}: ${tally(tickets, event)}.`,
+    ...describeMapping(list),
+    ...(dryRun
+      ? [
+          'At the door:',
+          ...plan.examples.slice(0, PREVIEW_ROWS).map((ticket) => preview(ticket, plan, event)),
+          `Would add ${added}, change ${changed}, leave ${unchanged}, skip ${skipped}.`,
+        ]
+      : [`Added ${added}, changed ${changed}, unchanged ${unchanged}, skipped ${skipped}.`]),
     ...rowNotes
       .filter(([, rows]) => rows.length > 0)
       .map(
@@ -47,32 +98,42 @@ export function describeImport(list, plan, missingRule) {
     ...codeNotes
       .filter(([, codes]) => codes.length > 0)
       .map(([title, codes]) => `${title} (${count(codes.length)}): ${listSome(codes, quote)}.`),
-    ...(undated
-      ? [`Check-ins given the time of import, for want of a clear one: ${count(undated)}.`]
-      : []),
+    ...amounts
+      .filter(([, amount]) => amount)
+      .map(([title, amount]) => `${title}: ${count(amount)}.`),
+    ...(dryRun ? ['This was a dry run: nothing was changed.'] : []),
   ].join('\n');
 }
 
 /**
- * @param {import('./columns.js').Mapping} mapping
- * @param {import('./columns.js').Field} field
+ * @param {import('../domain/importPlan.js').Example} ticket
+ * @param {ImportPlan} plan
+ * @param {Event} event
  */
-function headersOf(mapping, field) {
-  const headers = [mapping[field]].flat().map(({ header }) => quote(header));
-  return headers.join(' + ') || '(no column)';
+function preview({ code, card, values }, { made }, { timezone }) {
+  const { holderName, ticketType, note, validFrom, validUntil } = values;
+  const parts = [
+    ...[holderName, ticketType, ...note.split('\n')].filter(Boolean).map(quote),
+    ...(validFrom === null ? [] : [`from ${formatTime(validFrom, timezone)}`]),
+    ...(validUntil === null ? [] : [`until ${formatTime(validUntil, timezone)}`]),
+  ];
+  return `  ${card.padEnd(14)} ${[made.has(code) ? '(new code)' : quote(code), ...parts].join(', ')}`;
 }
 
-/** @param {TicketList} list */
-function tally({ tickets }) {
-  const all = [...tickets.values()];
-  /** @type {[label: string, members: unknown[]][]} */
-  const groups = TICKET_STATUSES.map((name) => [
-    name,
-    all.filter(({ status }) => (status ?? 'valid') === name),
-  ]);
-  groups.push(['already checked in', all.filter(({ checkedInAt }) => checkedInAt !== null)]);
+/**
+ * @param {SourceTicket[]} tickets
+ * @param {Event} event
+ */
+function tally(tickets, { startsAt, endsAt }) {
+  /** @type {[label: string, isMember: (ticket: SourceTicket) => boolean][]} */
+  const groups = TICKET_STATUSES.map((name) => [name, ({ status = 'valid' }) => status === name]);
+  groups.push(
+    ['already checked in', ({ checkedInAt }) => checkedInAt !== undefined],
+    ['for another date', (t) => (t.validFrom ?? 0) > endsAt || (t.validUntil ?? endsAt) < startsAt],
+  );
   return groups
-    .filter(([, members]) => members.length > 0)
-    .map(([label, members]) => `${count(members.length)} ${label}`)
+    .map(([label, isMember]) => ({ label, members: tickets.filter(isMember).length }))
+    .filter(({ members }) => members > 0)
+    .map(({ label, members }) => `${count(members)} ${label}`)
     .join(', ');
 }

@@ -1,3 +1,4 @@
+import { Refusal } from '../domain/refusal.js';
 import { count, LONGEST_LIST, quote } from './wording.js';
 
 /** What is wrong with a cell or a row. Rows with the same problem are listed together. */
@@ -8,7 +9,7 @@ export class Problem {
   }
 }
 
-/** Gathers every problem of a file, so that one round of mending is enough. */
+/** Gathers every problem of a file and every question about it, so that one round of mending is enough. */
 export class Problems {
   /** @type {Map<string, {total: number, examples: string[]}>} */
   #byAdvice = new Map();
@@ -26,12 +27,22 @@ export class Problems {
     found.examples.push(`  row ${rowNumber}: ${quote(text)}${remark ? `, ${remark}` : ''}`);
   }
 
-  throwIfAny() {
-    if (this.#byAdvice.size === 0) return;
+  /** @param {string} question With the options that settle it. */
+  ask(question) {
+    this.#byAdvice.set(question, { total: 0, examples: [] });
+  }
+
+  get isEmpty() {
+    return this.#byAdvice.size === 0;
+  }
+
+  /** @param {string[]} [preface] */
+  throwIfAny(preface = []) {
+    if (this.isEmpty) return;
     const sections = [...this.#byAdvice].map(([advice, { total, examples }]) => {
       const more = total - examples.length;
       return [advice, ...examples, ...(more ? [`  and ${count(more)} more`] : [])].join('\n');
     });
-    throw new Error(['Nothing was imported.', ...sections].join('\n\n'));
+    throw new Refusal('invalid', ['Nothing was imported.', ...preface, ...sections].join('\n\n'));
   }
 }

@@ -5,11 +5,11 @@ import { MAX_BYTES, tooLarge } from './limits.js';
 
 /**
  * @typedef {object} Table
- * @property {import('./columns.js').Row[]} rows Those that are not empty.
+ * @property {import('./headers.js').Row[]} rows Those that are not empty.
  * @property {string} source What was read, in words.
  * @property {string} [delimiter] For text, where cells can slip out of their columns.
  */
-/** @typedef {{named: import('./columns.js').NamedColumns, sheet?: string, encoding?: string}} ReadOptions */
+/** @typedef {import('./headers.js').Clues & {sheet?: string, encoding?: string}} ReadOptions */
 
 /** @type {Record<string, string>} */
 const REASON_BY_ERROR = {

@@ -2,7 +2,7 @@ import { parseCode } from '../../rules/ticketCode.js';
 import { Problem } from './problems.js';
 import { standingOf } from './statuses.js';
 
-/** @typedef {import('./columns.js').Row} Row */
+/** @typedef {import('./headers.js').Row} Row */
 
 const TOO_WIDE = new Problem(
   'These rows have more cells than the header, so their columns may have shifted. Put ' +
@@ -27,12 +27,12 @@ const isStatus = (text = '') => (standingOf(text) ?? 'unstated') !== 'unstated';
  * @returns {(row: Row) => Problem | undefined}
  */
 export function shapeChecker(rows, { width, delimiter, mapping }) {
-  const codeIndex = mapping.code.index;
-  const narrowRows = rows.filter(({ cells }) => cells.length < width).length;
+  const codeIndex = mapping.code[0]?.index ?? 0;
+  const narrowRows = rows.filter((row) => row.width < width).length;
   // Some programs end each row with a separator, and some leave empty last cells out.
-  const allEndInSeparator = rows.every(({ cells }) => cells.length === width + 1);
+  const allEndInSeparator = rows.every((row) => row.width === width + 1);
   const blocksWithEmptyEnds = new Set(
-    rows.filter(({ cells }) => cells.length === width && !cells[width - 1]).map(blockOf),
+    rows.filter((row) => row.width === width && row.cells.length < width).map(blockOf),
   );
 
   /**
@@ -42,7 +42,7 @@ export function shapeChecker(rows, { width, delimiter, mapping }) {
   function lacksCell(row) {
     const { cells } = row;
     const aloneAtEnd = rows.length > 1 && narrowRows === 1 && row === rows.at(-1);
-    const cutInCode = aloneAtEnd && cells.length === codeIndex + 1;
+    const cutInCode = aloneAtEnd && mapping.code.length > 0 && row.width === codeIndex + 1;
     const [status] = mapping.status;
     const statusSlipped =
       status && isStatus(cells[status.index - 1]) && !isStatus(cells[status.index]);
@@ -51,11 +51,13 @@ export function shapeChecker(rows, { width, delimiter, mapping }) {
 
   /**
    * Whether a cell of several lines reads as the end of its own row and the start of others.
-   * @param {string[]} cells
+   * @param {Row} row
    */
-  function swallowsRows(cells) {
+  function swallowsRows({ cells, width: ownWidth }) {
     if (!cells.some((cell) => cell.includes('\n'))) return false;
-    const unquoted = cells.map((cell) => (cell.includes('\n') ? cell : '')).join(delimiter);
+    const unquoted =
+      cells.map((cell) => (cell.includes('\n') ? cell : '')).join(delimiter) +
+      delimiter.repeat(ownWidth - cells.length);
     const [first, ...others] = unquoted.split('\n').map((line) => line.split(delimiter));
     const fits = (/** @type {string[]} */ line) =>
       line.length === width && (!line[codeIndex] || isOneWordCode(line[codeIndex]));
@@ -64,9 +66,9 @@ export function shapeChecker(rows, { width, delimiter, mapping }) {
 
   return (row) => {
     const { cells } = row;
-    if (cells.length > width && (!allEndInSeparator || cells[width].trim())) return TOO_WIDE;
-    if (cells.length < width && lacksCell(row)) return TOO_NARROW;
-    return swallowsRows(cells) ? SWALLOWED : undefined;
+    if (cells.length > width || (row.width > width && !allEndInSeparator)) return TOO_WIDE;
+    if (row.width < width && lacksCell(row)) return TOO_NARROW;
+    return swallowsRows(row) ? SWALLOWED : undefined;
   };
 }
 

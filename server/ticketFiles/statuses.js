@@ -1,6 +1,4 @@
-import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { Problem } from './problems.js';
-import { quote, vocabulary, wordKey } from './wording.js';
+import { vocabulary, wordKey } from './wording.js';
 
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
 /** @typedef {TicketStatus | 'checkedIn' | 'unstated'} Standing What one cell says of a ticket. */
@@ -25,14 +23,13 @@ const ANSWER_BY_WORD = vocabulary([
   [false, 'no, n, false, f, 0, ✗, ✘, ❌, ×, ☐, never, nein, non, nee, não, falsch, faux'],
 ]);
 
-/** @type {Record<string, {yes: Standing, no: Standing}>} By the column's role. */
+/** @type {Record<string, {yes: Standing, no?: Standing}>} Only a header gives a yes its meaning. */
 const ANSWERS = {
-  status: { yes: 'valid', no: 'void' },
   validIf: { yes: 'valid', no: 'void' },
   paidIf: { yes: 'valid', no: 'void' },
-  voidIf: { yes: 'void', no: 'unstated' },
-  refundedIf: { yes: 'refunded', no: 'unstated' },
-  revokedIf: { yes: 'revoked', no: 'unstated' },
+  voidIf: { yes: 'void' },
+  refundedIf: { yes: 'refunded' },
+  revokedIf: { yes: 'revoked' },
 };
 
 /** @type {TicketStatus[]} */
@@ -51,31 +48,30 @@ export const answerOf = (text) =>
   ONLY_ZEROS.test(text) ? false : ANSWER_BY_WORD.get(wordKey(text));
 
 /**
- * @param {import('./columns.js').Column} column
- * @param {import('./columns.js').Row[]} rows
- * @returns {(text: string) => Standing | Problem}
+ * @param {import('./headers.js').Column} column
+ * @param {import('./ticketRow.js').Sheet} sheet
+ * @returns {import('./cellWords.js').WordReader}
  */
-export function statusReader({ index, header, role = 'status' }, rows) {
-  const { yes, no } = ANSWERS[role];
+export function statusReader({ index, role = '' }, { rows, isRepeat }) {
+  const answers = ANSWERS[role];
   const holdsAmounts = role === 'paidIf' && !holdsOnesAndZeros(rows, index);
-  const unknown = new Problem(
-    `Column ${quote(header)} has a word that is no known status. Change it to one of ` +
-      `${TICKET_STATUSES.join(', ')}. If the column is not about tickets, add --column status=`,
-  );
+  // "Refunded: no" takes back what such a file said before, but not another file's "unpaid".
+  const no = answers?.no ?? (isRepeat ? 'valid' : 'unstated');
 
   return (text) => {
+    if (!answers) return standingOf(text);
     // A free ticket has paid 0.
     if (holdsAmounts && /\d/.test(text)) return 'unstated';
     const answer = answerOf(text);
-    if (answer !== undefined) return answer ? yes : no;
+    if (answer !== undefined) return answer ? answers.yes : no;
     // The date of a refund or a cancellation.
-    if (no === 'unstated' && DATE.test(text)) return yes;
-    return standingOf(text) ?? unknown;
+    if (!answers.no && DATE.test(text)) return answers.yes;
+    return standingOf(text);
   };
 }
 
 /**
- * @param {import('./columns.js').Row[]} rows
+ * @param {import('./headers.js').Row[]} rows
  * @param {number} index
  */
 function holdsOnesAndZeros(rows, index) {
@@ -83,28 +79,15 @@ function holdsOnesAndZeros(rows, index) {
   return numbers.includes('1') && numbers.every((text) => text === '0' || text === '1');
 }
 
-/** @param {Standing | Problem} standing */
+/** @param {unknown} standing */
 export const isRefusal = (standing) => REFUSALS.some((refusal) => refusal === standing);
 
 /**
- * "Failed" voids a ticket if it is about the payment, but not if it is about an e-mail.
- * @param {import('./columns.js').Column} column
- * @returns {(text: string) => Standing | Problem}
- */
-export function maybeStatusReader({ header }) {
-  const doubt = new Problem(
-    `Column ${quote(header)} may mean that these tickets are not valid. If so, add ` +
-      `--column ${quote(`status=${header}`)}. If not, add --column status=`,
-  );
-  return (text) => (isRefusal(standingOf(text) ?? 'unstated') ? doubt : 'unstated');
-}
-
-/**
  * A refusal in any column outweighs the others.
- * @param {Standing[]} standings
- * @returns {TicketStatus | null} Null when no column says anything.
+ * @param {unknown[]} standings
+ * @returns {TicketStatus | undefined} Undefined when no column says anything.
  */
 export function statusFrom(standings) {
   const refusal = REFUSALS.find((status) => standings.includes(status));
-  return refusal ?? (standings.some((standing) => standing !== 'unstated') ? 'valid' : null);
+  return refusal ?? (standings.some((standing) => standing !== 'unstated') ? 'valid' : undefined);
 }

@@ -1,130 +1,122 @@
-import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
-import { checkInReader } from './checkIns.js';
-import { DESTROYED, findRounded, looksDestroyed, readCode, unwrapFormula } from './codes.js';
+import { createHash } from 'node:crypto';
+import { checkTicket, withoutInvisible } from '../domain/ticketSource.js';
+import { readWords } from './cellWords.js';
+import { DESTROYED, findRounded, looksDestroyed, unwrapFormula } from './codes.js';
 import { unguard } from './csvExport.js';
+import { textAt } from './headers.js';
+import { noteReader } from './notes.js';
 import { Problem } from './problems.js';
-import { isRefusal, maybeStatusReader, statusFrom, statusReader } from './statuses.js';
+import { statusFrom } from './statuses.js';
+import { validityReader } from './validity.js';
 
-/** @typedef {import('./columns.js').Row} Row */
-/** @typedef {import('./columns.js').Column} Column */
-
-/**
- * Null stands for what the file does not say.
- * @typedef {object} ListedTicket
- * @property {number} rowNumber
- * @property {string} code
- * @property {string | null} holderName
- * @property {string | null} ticketType
- * @property {import('../../rules/verdict.js').TicketStatus | null} status
- * @property {number | import('./checkIns.js').Undated | null} checkedInAt
- */
+/** @typedef {import('./headers.js').Row} Row */
+/** @typedef {import('./headers.js').Column} Column */
+/** @typedef {import('../domain/ticketNews.js').SourceTicket} SourceTicket */
 
 /**
- * @typedef {object} RowContext
+ * @typedef {object} Sheet
+ * @property {Row[]} rows All that may be tickets: some cells are judged by their column.
+ * @property {Column[]} columns
  * @property {import('./columns.js').Mapping} mapping
- * @property {{id: string, timezone: string}} event
+ * @property {import('./answers.js').Answers} answers
+ * @property {{id: string, timezone: string, startsAt: number, endsAt: number}} event
  * @property {number} now
- * @property {boolean} ownExport
- * @property {boolean} statusIsNamed Other status columns then count only when they refuse.
+ * @property {boolean} isOwnExport
+ * @property {boolean} isRepeat The event has imported a file with these headers before.
  * @property {import('./problems.js').Problems} problems
  */
 
-const CONTROL_CHARACTERS = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
-const TOO_LONG = new Problem(
-  `A name or ticket type has at most ${LABEL_MAX_LENGTH} characters. Shorten these.`,
-);
+/** Lets the rest of a row be checked before its code is made. */
+const CODE_TO_COME = 'to-come';
+const ADDRESS = /^[^\s@]+@[^\s@]+$/;
 
 /**
- * @param {Row} row
- * @param {Column} column
+ * The text that an exporter has kept a spreadsheet from running or changing. pretix also guards a
+ * leading | or %, and in any cell that it guards, writes | as \|.
+ * @param {string} text
  */
-export const textAt = ({ cells }, { index }) => cells[index]?.trim() ?? '';
-
-/**
- * Makes the function that reads one row. It adds what is wrong to `problems`.
- * @param {Row[]} rows All that it will be given: some cells are judged by their column.
- * @param {RowContext} context
- * @returns {(row: Row) => ListedTicket | null}
- */
-export function ticketReader(rows, { mapping, event, now, ownExport, statusIsNamed, problems }) {
-  const rounded = findRounded(rows.map((row) => textAt(row, mapping.code)));
-  const protectedText = (/** @type {string} */ text) => (ownExport ? unguard : unwrapFormula)(text);
-
-  /**
-   * @template T
-   * @param {Column} column
-   * @param {(text: string) => T | Problem} read
-   * @returns {(row: Row) => T | null}
-   */
-  const cellReader = (column, read) => (row) => {
-    const text = textAt(row, column);
-    const value = read(text);
-    if (!(value instanceof Problem)) return value;
-    problems.add(value, row.number, text);
-    return null;
-  };
-
-  const codeOf = cellReader(mapping.code, (text) => {
-    const exact = protectedText(text);
-    if (exact === undefined && (looksDestroyed(text) || rounded.has(text))) return DESTROYED;
-    return readCode(exact ?? text, event.id);
-  });
-
-  const standingReaders = mapping.status.map((column) => {
-    const read = remembered(statusReader(column, rows));
-    if (!statusIsNamed || column.named) return cellReader(column, read);
-    return cellReader(column, (text) => (isRefusal(read(text)) ? read(text) : 'unstated'));
-  });
-
-  for (const column of mapping.maybeStatus) {
-    standingReaders.push(cellReader(column, remembered(maybeStatusReader(column))));
-  }
-
-  const checkInReaders = mapping.checkedInAt.map((column) =>
-    cellReader(column, remembered(checkInReader(column, { timezone: event.timezone, now }))),
-  );
-
-  /**
-   * @param {Row} row
-   * @param {Column[]} columns
-   */
-  function labelOf(row, columns) {
-    const label = columns
-      .map((column) => textAt(row, column))
-      .map((text) => protectedText(text) ?? text)
-      .join(' ')
-      .replace(CONTROL_CHARACTERS, ' ')
-      .trim();
-    if (label.length > LABEL_MAX_LENGTH) problems.add(TOO_LONG, row.number, label);
-    return label || null;
-  }
-
-  return (row) => {
-    const code = codeOf(row);
-    const standings = standingReaders.map((read) => read(row) ?? 'unstated');
-    const checkIns = checkInReaders.map((read) => read(row));
-    const undated = checkIns.includes('undated') || standings.includes('checkedIn');
-    const holderName = labelOf(row, mapping.holderName);
-    const ticketType = labelOf(row, mapping.ticketType);
-    if (code === null) return null;
-    return {
-      rowNumber: row.number,
-      code,
-      holderName,
-      ticketType,
-      status: statusFrom(standings),
-      checkedInAt: checkIns.find((at) => typeof at === 'number') ?? (undated ? 'undated' : null),
-    };
-  };
+function unescaped(text) {
+  if (text[0] === '=') return unwrapFormula(text);
+  const guarded = /^'(\\\||[|%])/.test(text) ? text.slice(1) : unguard(text);
+  return guarded?.replaceAll('\\|', '|');
 }
 
 /**
- * A column of a million statuses or times has few different ones.
- * @template T
- * @param {(text: string) => T} read
- * @returns {(text: string) => T}
+ * Makes the function that reads one row. It adds what is wrong to the sheet's problems.
+ * @param {Sheet} sheet
  */
-function remembered(read) {
-  const known = new Map();
-  return (text) => (known.has(text) ? known : known.set(text, read(text))).get(text);
+export function ticketReader(sheet) {
+  const { rows, mapping, event, isOwnExport, problems } = sheet;
+  const [codeColumn] = mapping.code;
+  const rounded = findRounded(codeColumn ? rows.map((row) => textAt(row, codeColumn)) : []);
+  const exactText = isOwnExport ? unguard : unescaped;
+
+  /** @type {(row: Row, column: Column) => string} */
+  const cellOf = (row, column) => {
+    const text = textAt(row, column);
+    return exactText(text) ?? text;
+  };
+  /** @type {(row: Row, choices: Column[][]) => string | undefined} */
+  const labelOf = (row, choices) => {
+    for (const parts of choices) {
+      const label = parts.map((column) => cellOf(row, column)).join(' ');
+      if (label.trim()) return label;
+    }
+  };
+  const { readingsOf, values } = readWords(sheet);
+  const validityOf = validityReader(sheet);
+  const noteOf =
+    isOwnExport && mapping.note.length === 1
+      ? (/** @type {Row} */ row) => cellOf(row, mapping.note[0])
+      : noteReader(mapping.note, cellOf);
+
+  /**
+   * @param {Row} row
+   * @returns {string | null} Empty when the row has none, and null when it is destroyed.
+   */
+  function codeOf(row) {
+    const cell = codeColumn ? textAt(row, codeColumn) : '';
+    const text = isOwnExport ? cell : withoutInvisible(cell).trim();
+    const exact = exactText(text);
+    if (exact !== undefined || !(looksDestroyed(text) || rounded.has(text))) return exact ?? text;
+    problems.add(DESTROYED, row.number, text);
+    return null;
+  }
+
+  /**
+   * @param {Row} row
+   * @returns {SourceTicket | null} With an empty code when the row has none.
+   */
+  function ticketOf(row) {
+    const code = codeOf(row);
+    const readings = readingsOf(row);
+    const time = readings.find((reading) => typeof reading === 'number');
+    const { validFrom, validUntil } = validityOf(row);
+    /** @type {SourceTicket} */
+    const said = {
+      code: code || CODE_TO_COME,
+      holderName: labelOf(row, mapping.holderName),
+      ticketType: labelOf(row, mapping.ticketType),
+      status: statusFrom(readings),
+      checkedInAt: time ?? (readings.includes('checkedIn') ? 'undated' : undefined),
+      note: noteOf(row),
+      validFrom,
+      validUntil,
+    };
+    const ticket = checkTicket(said, event.id);
+    if (typeof ticket === 'string') {
+      problems.add(new Problem(ticket), row.number, code || (said.holderName ?? ''));
+      return null;
+    }
+    if (code === '') return { ...ticket, code, guest: addressHash(row) };
+    return code === null ? null : ticket;
+  }
+  return { ticketOf, values };
+}
+
+/** @param {Row} row */
+function addressHash({ cells }) {
+  const address = cells.find((cell) => ADDRESS.test(cell.trim()));
+  if (!address) return '';
+  return createHash('sha256').update(address.trim().toLowerCase()).digest('base64url').slice(0, 12);
 }

@@ -12,6 +12,17 @@ export function quote(text) {
 }
 
 /**
+ * An option as it can be pasted into a shell.
+ * @param {string} name
+ * @param {string} value Headers and words match without the characters that this drops.
+ */
+export function option(name, value) {
+  const text = value.replace(/[\p{C}\p{Zl}\p{Zp}]/gu, ' ');
+  const quoted = /["$`\\!]/.test(text) ? `'${text.replaceAll("'", `'\\''`)}'` : `"${text}"`;
+  return `${name} ${quoted}`;
+}
+
+/**
  * @param {number} amount
  * @param {string} [noun] One whose plural ends in s.
  */

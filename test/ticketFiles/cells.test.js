@@ -6,7 +6,7 @@ const codeList = (codes) => ['Name,Code', ...codes.map((code) => `Ann,${code}`)]
 
 describe('codes', () => {
   test('stay exact text', async () => {
-    const codes = ['000123', '12345678901234567890', '=1+1+1', "'=ABC123", '1234E567', 'abc def'];
+    const codes = ['000123', '12345678901234567890', '=1+1+1', "'ABC123", '1234E567', 'abc def'];
     assert.deepEqual(await readField('code', codeList([...codes, 'ABC DEF'])), [
       ...codes,
       'ABC DEF',
@@ -16,6 +16,12 @@ describe('codes', () => {
   test('lose only their padding, a text formula and this event’s prefix', async () => {
     const list = codeList([' ABC123 ', '="000123"', `EV:${EVENT.id.toUpperCase()}|ABC124`]);
     assert.deepEqual(await readField('code', list), ['ABC123', '000123', 'ABC124']);
+  });
+
+  test("lose an exporter's escaping, and invisible characters", async () => {
+    const cells = ["'=ABC123", "'+ABC123", "'-AB\\|C123", "'%ABC123", "'000123", '\u200bAB\u00adC123\u202c'];
+    const codes = ['=ABC123', '+ABC123', '-AB|C123', '%ABC123', '000123', 'ABC123'];
+    assert.deepEqual(await readField('code', codeList(cells)), codes);
   });
 
   const destroyed = ['1.23E+17', '"1,23E+17"', '1.2345e17', '1E+21', '#NAME?', '#N/A', 'Err:509'];
@@ -86,24 +92,43 @@ describe('statuses', () => {
 
   for (const word of ['Partially refunded', 'Transferred', '?']) {
     test(`"${word}" stops the import`, () =>
-      assertRefused(listWith('Status', ['valid', word]), /"Status" .* no known status.*\n.*row 3/));
+      assertRefused(listWith('Status', ['valid', word]), /"Status" .* no known status.*row 3/s));
   }
 
-  test('an unfamiliar status column is asked about only when it could refuse a ticket', async () => {
-    assert.deepEqual(await readField('status', listWith('State', ['OK', 'NY'])), [null, null]);
-
-    const list = listWith('approval_status', ['approved', 'declined']);
-    const statusesWith = (status) => readField('status', list, { named: { status } });
-    await assertRefused(list, /--column "status=approval_status".*\n {2}row 3: "declined"/);
-    assert.deepEqual(await statusesWith(['approval_status']), ['valid', 'void']);
-    assert.deepEqual(await statusesWith(['']), [null, null]);
+  test('naming one column silences no other', async () => {
+    const named = { status: ['State'] };
+    const list = 'Code,State,Status\nABC121,valid,Gold\nABC122,valid,Cancelled';
+    await assertRefused(list, /--value "Status:Gold=/, { named });
+    await assertRefused(list, /"Status" holds "Cancelled"/, { named: { status: [''] } });
+    const options = { named, values: { gold: 'valid' } };
+    assert.deepEqual(await readField('status', list, options), ['valid', 'void']);
   });
 
-  test('a column that was not named still refuses, but its other words are passed over', async () => {
-    const list = 'Code,State,Status\nABC121,valid,Gold\nABC122,valid,Cancelled';
-    const statusesWith = (status) => readField('status', list, { named: { status } });
-    assert.deepEqual(await statusesWith(['State']), ['valid', 'void']);
-    assert.deepEqual(await statusesWith(['']), [null, 'void']);
+  test('a yes has no meaning until its header or a value gives it one', async () => {
+    const list = listWith('Gesperrt', ['Ja', '']);
+    const named = { status: ['Gesperrt'] };
+    await assertRefused(listWith('Status', ['Yes', 'No']), /"Status:Yes=MEANING"/);
+    await assertRefused(list, /"Gesperrt:Ja=MEANING"/, { named });
+    assert.deepEqual(await readField('status', list, { named, values: { Ja: 'void' } }), ['void', null]);
+  });
+
+  test('a word in two columns needs a value for each', async () => {
+    const list = 'Code,Opłacone,Blokada\nABC121,Tak,Nie\nABC122,Tak,Tak';
+    const options = { named: { status: ['Opłacone', 'Blokada'] }, values: { Tak: 'valid', Nie: 'valid' } };
+    await assertRefused(list, /several columns.*"Opłacone:Tak=MEANING" --value "Blokada:Tak=/s, options);
+    const values = { 'Opłacone:Tak': 'valid', 'Blokada:Tak': 'revoked', Nie: 'valid' };
+    assert.deepEqual(await readField('status', list, { values }), ['valid', 'revoked']);
+  });
+
+  test('an empty cell among ticks is asked about', async () => {
+    const list = listWith('Paid', ['x', '']);
+    await assertRefused(list, /--value "Paid:=MEANING"/);
+    assert.deepEqual(await readField('status', list, { values: { 'Paid:': 'void' } }), ['valid', 'void']);
+  });
+
+  test('a value overrules a known word', async () => {
+    const list = listWith('Status', ['Pending', 'Cancelled']);
+    assert.deepEqual(await readField('status', list, { values: { pending: 'valid' } }), ['valid', 'void']);
   });
 });
 
@@ -116,9 +141,8 @@ describe('check-ins', () => {
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill(null));
   });
 
-  test('a yes, or a date that is ambiguous, impossible or to come, has no time of its own', async () => {
-    const cells = ['Yes', 'x', '2', '18:42', '03/04/2025 7:15 p.m.', '2025-02-30 10:00'];
-    cells.push('2025-03-04 19:15 CST', '2026-01-01 01:01');
+  test('a yes, or a date that is ambiguous or impossible, has no time of its own', async () => {
+    const cells = ['Yes', 'x', '2', '03/04/2025 7:15 p.m.', '2025-02-30 10:00', '2025-03-04 19:15 CST'];
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill('undated'));
   });
 
@@ -134,7 +158,9 @@ describe('check-ins', () => {
       '24.07.2025, 19:15',
       '24 Jul 2025 19:15',
       'July 24, 2025 at 7:15\u202fPM',
-      'Day 1 (2025-07-24 19:15:00), Day 2 (2025-07-25 09:00:00)',
+      'Thu 24 Jul 2025, 7:15pm',
+'2025年7月24日 19:15',
+'Day 1 (2025-07-24 17:15:00), Day 2 (2025-07-25 09:00:00)',
     ];
     const expected = Date.parse('2025-07-24T17:15Z');
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill(expected));
@@ -146,5 +172,21 @@ describe('check-ins', () => {
   });
 
   test('a word that is neither yes nor no stops the import', () =>
-    assertRefused(listWith('Checked in', ['maybe']), /--column checkedInAt=\n.*row 2: "maybe"/));
+    assertRefused(listWith('Checked in', ['maybe']), /--value "Checked in:maybe=.*row 2: "maybe"/s));
+
+  test('an entry slot checks nobody in', async () => {
+    const slots = [['19:00', '7:30 pm'], ['2026-01-01 19:00', ''], ['2025-12-31 19:00', '2025-12-31 19:30']];
+    for (const cells of slots) {
+      const list = listWith('Check-in time', cells);
+      await assertRefused(list, /slots.*--ignore "Check-in time"/s);
+      assert.deepEqual(await readField('checkedInAt', list, { ignored: ['Check-in time'] }), [null, null]);
+    }
+  });
+
+  test('a bare time is a check-in once its column is named, but a later day never is', async () => {
+    const named = { checkedInAt: ['Checked in'] };
+    await assertRefused(listWith('Checked in', ['18:42']), /already inside/);
+    assert.deepEqual(await readField('checkedInAt', listWith('Checked in', ['18:42']), { named }), ['undated']);
+    await assertRefused(listWith('Checked in', ['2026-01-03 19:00']), /still to come/, { named });
+  });
 });

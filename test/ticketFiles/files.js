@@ -5,7 +5,12 @@ import { after } from 'node:test';
 import { readTicketList } from '../../server/ticketFiles/readTicketFile.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
-export const EVENT = { id: '0b9c3f6e-52a1-4d7b-9a40-6c1e8f2d7a35', timezone: 'Europe/Berlin' };
+export const EVENT = {
+  id: '0b9c3f6e-52a1-4d7b-9a40-6c1e8f2d7a35',
+  timezone: 'Europe/Berlin',
+  startsAt: Date.parse('2026-06-12T19:30+02:00'),
+  endsAt: Date.parse('2026-06-12T23:30+02:00'),
+};
 const NOW = Date.parse('2026-01-01T00:00:00Z');
 
 const dir = makeTempDir();
@@ -21,17 +26,25 @@ export function save(content) {
   return path;
 }
 
-export const readList = (content, options) =>
-  readTicketList(save(content), { event: EVENT, now: NOW, named: {}, ...options });
+/** `values` is an object such as `{'Paid:No': 'valid'}`. */
+export async function readList(content, options = {}) {
+  const { named = {}, ignored = [], values = {}, makeCodes, dateOrder, ...rest } = options;
+  const meanings = Object.entries(values).map(([word, meaning]) => ({ word, meaning }));
+  const given = { named, ignored, values: meanings, makeCodes, dateOrder };
+  const list = await readTicketList(save(content), { event: EVENT, now: NOW, remembered: new Map(), given, ...rest });
+  list.problems.throwIfAny();
+  return list;
+}
 
-/** The tickets of a file, in its order. */
+/** The tickets of a file, in its order, with null for what it does not say. */
 export async function read(content, options) {
   const { tickets } = await readList(content, options);
-  return [...tickets.values()].map(({ rowNumber, ...ticket }) => ticket);
+  const fields = ['code', 'holderName', 'ticketType', 'status', 'checkedInAt'];
+  return tickets.map((ticket) => Object.fromEntries(fields.map((field) => [field, ticket[field] ?? null])));
 }
 
 export const readField = async (field, content, options) =>
-  (await read(content, options)).map((ticket) => ticket[field]);
+  (await readList(content, options)).tickets.map((ticket) => ticket[field] ?? null);
 
 export const assertRefused = (content, message, options) =>
   assert.rejects(readList(content, options), { message });

@@ -71,7 +71,7 @@ test('rows with no code are skipped, and rows are numbered as a spreadsheet show
   const list = await readList(
     'Gala\n\nCode,Name\nABC123,"Ann\nLee"\n,Bo\nABC124\nABC125,Cy\nAll done',
   );
-  assert.deepEqual([...list.tickets.keys()], ['ABC123', 'ABC124', 'ABC125']);
+  assert.deepEqual(list.tickets.map(({ code }) => code), ['ABC123', 'ABC124', 'ABC125']);
   assert.deepEqual([list.skippedRows, list.narrowRows], [[5, 8], [6]]);
 });
 

@@ -1,0 +1,115 @@
+import { createHash } from 'node:crypto';
+import { HEADER_SEARCH_ROWS } from './limits.js';
+import { vocabulary, wordKey } from './wording.js';
+
+/**
+ * Numbered as a spreadsheet shows it. `cells` ends with the last filled one, and in a text file
+ * `width` counts the empty ones after it too.
+ * @typedef {{number: number, cells: string[], width: number}} Row
+ */
+/** @typedef {{index: number, header: string, role?: string, named?: boolean}} Column */
+/** @typedef {{named: import('./answers.js').NamedColumns, knownHashes: Set<string>}} Clues */
+
+/**
+ * English only: under other headers the import asks. Order numbers, row ids and the like are left
+ * out on purpose, since a ticket does not show them.
+ */
+const ROLE_BY_HEADER = vocabulary([
+  ['code', 'Code, Ticket code, Secret, Ticket secret, Public ID, QR, QR code, Check-in code'],
+  ['code', 'Barcode, Barcode #, Barcode no., Barcode value, Ticket barcode, Attendee barcode'],
+  ['otherCode', 'QR code URL, Security code'],
+  ['holder', 'Holder, Holder name, Ticket holder, Ticket holder name, Attendee name, Guest name'],
+  ['holderFirst', 'Attendee first name, Attendee name: Given name, Guest first name'],
+  ['holderLast', 'Attendee last name, Attendee name: Family name, Guest last name'],
+  ['first', 'First name, Given name, Forename, First'],
+  ['last', 'Last name, Family name, Surname, Last'],
+  ['name', 'Name, Full name'],
+  ['person', 'Attendee, Guest, Participant'],
+  ['buyer', 'Buyer, Buyer name, Customer name, Purchaser name, Invoice address name'],
+  ['buyerFirst', 'Buyer first name, Customer first name, Purchaser first name'],
+  ['buyerLast', 'Buyer last name, Customer last name, Purchaser last name'],
+  ['ticketType', 'Ticket type'],
+  ['tier', 'Ticket class, Ticket tier, Ticket category'],
+  ['product', 'Product, Product name, Ticket name, Item'],
+  ['type', 'Type, Category, Tier'],
+  ['ticket', 'Ticket'],
+  ['status', 'Status, Ticket status, Attendee status, Order status, Payment status'],
+  ['status', 'Registration status, Booking status, Guest status, Approval status'],
+  ['validIf', 'Valid, Active, Attending, RSVP, RSVP status'],
+  ['paidIf', 'Paid'],
+  ['voidIf', 'Cancelled, Canceled, Cancelled at, Canceled at, Cancellation date, Void, Voided'],
+  ['refundedIf', 'Refunded, Refunded at, Refund date'],
+  ['revokedIf', 'Revoked, Blocked'],
+  ['checkedIn', 'Checked in, Checked in at, Checked in on, Check ins, Check-in status'],
+  ['checkedIn', 'Scanned, Scanned at, Attended'],
+  ['checkInOrSlot', 'Check in, Check-in time, Check-in date'],
+  ['validFrom', 'Valid from'],
+  ['validUntil', 'Valid until, Valid to, Valid through'],
+  ['startDate', 'Start date, Event start date, Event start, Event date, Performance date'],
+  ['endDate', 'End date, Event end date, Event end'],
+  ['table', 'Table, Table #, Table no., Table name'],
+  ['seatName', 'Seat name'],
+  ['seat', 'Seat, Seat #, Seat no., Seat row, Seat zone'],
+  ['seatPart', 'Section, Row'],
+  ['seating', 'Seating location 1, Seating location 2, Seating location 3'],
+  ['party', 'Party size, Group size, Number of guests'],
+  ['attention', 'Requires special attention'],
+  ['other', 'Checked out, Automatically checked in, Check-in text, Email, Notes'],
+]);
+
+/**
+ * @param {Row} row
+ * @param {Column} column
+ */
+export const textAt = ({ cells }, { index }) => cells[index]?.trim() ?? '';
+
+/**
+ * @param {Row} row
+ * @returns {Column[]}
+ */
+export const columnsOf = ({ cells }) =>
+  cells
+    .map((cell, index) => ({ index, header: cell.trim(), role: ROLE_BY_HEADER.get(wordKey(cell)) }))
+    .filter(({ header }) => header);
+
+/**
+ * The same for the same headers, in any order or spelling.
+ * @param {Column[]} columns
+ */
+export function hashOf(columns) {
+  const keys = columns.map(({ header }) => wordKey(header)).sort();
+  return createHash('sha256').update(keys.join('\n')).digest('base64url');
+}
+
+/**
+ * @param {Column[]} columns
+ * @param {string} name
+ */
+export function headedBy(columns, name) {
+  const exact = columns.filter(({ header }) => header === name);
+  const key = wordKey(name);
+  return exact.length > 0 || !key ? exact : columns.filter(({ header }) => wordKey(header) === key);
+}
+
+/**
+ * The row that is most like a header. Titles and notes may come before it.
+ * @param {Row[]} rows
+ * @param {Clues} clues
+ * @returns {{row: Row, hasCode: boolean, score: number} | undefined}
+ */
+export function findHeader(rows, { named, knownHashes }) {
+  const wanted = named.code ?? named.holderName ?? [];
+  const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => {
+    const columns = columnsOf(row);
+    const isSettled =
+      knownHashes.has(hashOf(columns)) || wanted.some((name) => headedBy(columns, name).length > 0);
+    const hasCode = isSettled || (!named.code && columns.some(({ role }) => role === 'code'));
+    const known = new Set(columns.filter(({ role }) => role).map(({ header }) => header)).size;
+    // Headers in an unread language have only this to show: many cells, and none with a digit.
+    const wordy = columns.some(({ header }) => /[\d@]/.test(header)) ? 0 : columns.length;
+    const forCode = isSettled ? ROLE_BY_HEADER.size : Number(hasCode);
+    const tie = columns.length / (columns.length + 1);
+    return { row, hasCode, score: known + forCode + Math.min(wordy, 3) / 2 + tie };
+  });
+  return candidates.sort((a, b) => b.score - a.score)[0];
+}

@@ -1,0 +1,47 @@
+import { answerOf, standingOf } from './statuses.js';
+
+/** @typedef {import('./headers.js').Column} Column */
+/** @typedef {import('./headers.js').Row} Row */
+
+/** Under these, the text speaks for itself. */
+const BARE_HEADER = /^(notes?|comments?|remarks?)$/i;
+/** "Table number" and "Seat name" are worded as "Table" and "Seat". */
+const HEADER_TAIL = /(?<=^(table|seat))[ _]?(name|number|no\.?|#)$|(?<=^seating) location \d$|:$/i;
+/** Such as 14, B or 12a, which follow their label with no colon. */
+const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
+
+/**
+ * Makes the function that gives a row's notes, such as "Table 14", one a line.
+ * @param {Column[]} columns
+ * @param {(row: Row, column: Column) => string} cellOf
+ * @returns {(row: Row) => string | undefined} Undefined when the file has no column of notes.
+ */
+export function noteReader(columns, cellOf) {
+  if (columns.length === 0) return () => undefined;
+  const inOrder = [...columns].sort((a, b) => a.index - b.index);
+  const wholeSeat = columns.find(({ role }) => role === 'seatName');
+
+  return (row) => {
+    const hasWholeSeat = wholeSeat && cellOf(row, wholeSeat);
+    return inOrder
+      .filter(({ role, named }) => named || role !== 'seat' || !hasWholeSeat)
+      .map((column) => lineOf(column, cellOf(row, column).replace(/\s+/g, ' ')))
+      .filter(Boolean)
+      .join('\n');
+  };
+}
+
+/**
+ * @param {Column} column
+ * @param {string} text
+ */
+function lineOf({ header, role, named }, text) {
+  if (!text || (!named && standingOf(text) === 'unstated')) return '';
+  if (role === 'attention') return answerOf(text) === false ? '' : header;
+  if (role === 'party' && !named && Number(text) <= 1) return '';
+  const label = header.replace(/\s+/g, ' ').replace(HEADER_TAIL, '');
+  if (BARE_HEADER.test(label) || ` ${text} `.toLowerCase().includes(` ${label.toLowerCase()} `)) {
+    return text;
+  }
+  return `${label}${PLACE.test(text) || label.endsWith('?') ? '' : ':'} ${text}`;
+}

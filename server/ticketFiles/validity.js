@@ -1,0 +1,129 @@
+import { dateReader, HOUR, isDuring } from './dates.js';
+import { textAt } from './headers.js';
+import { Problem } from './problems.js';
+import { standingOf } from './statuses.js';
+import { listSome, option, quote } from './wording.js';
+
+/** @typedef {import('./headers.js').Column} Column */
+/** @typedef {import('./headers.js').Row} Row */
+/** @typedef {import('./dates.js').Moment} Moment */
+/** @typedef {import('./ticketRow.js').Sheet} Sheet */
+/** @typedef {{from?: number, until?: number}} Span */
+
+/** A day's ticket lasts until six the next morning. */
+const NIGHT = 6 * HOUR;
+
+/**
+ * Makes the function that gives a row's validity times: undefined where the file has no column for
+ * one, and null where it has and sets no limit.
+ * @param {Sheet} sheet
+ * @returns {(row: Row) => {validFrom?: number | null, validUntil?: number | null}}
+ */
+export function validityReader(sheet) {
+  const { validFrom, validUntil, date } = sheet.mapping;
+  const starts = validFrom.map((column) => momentReader(column, sheet).momentOf);
+  const ends = validUntil.map((column) => momentReader(column, sheet).momentOf);
+  const spanOf = date.length > 0 ? seriesReader(date, sheet) : undefined;
+
+  return (row) => {
+    const span = spanOf?.(row);
+    const froms = [span?.from, ...starts.map((read) => read(row)?.at)];
+    const untils = [span?.until, ...ends.map((read) => lastInstant(read(row)))];
+    return {
+      validFrom: span || starts.length > 0 ? narrowest(Math.max, froms) : undefined,
+      validUntil: span || ends.length > 0 ? narrowest(Math.min, untils) : undefined,
+    };
+  };
+}
+
+/** @param {Moment | undefined} moment */
+const lastInstant = (moment) => moment && (moment.hasTime ? moment.at : moment.nextDayStart - 1);
+
+/**
+ * @param {(...times: number[]) => number} pick
+ * @param {(number | undefined)[]} times
+ */
+function narrowest(pick, times) {
+  const stated = times.filter((time) => time !== undefined);
+  return stated.length > 0 ? pick(...stated) : null;
+}
+
+/**
+ * @param {Column} column
+ * @param {Sheet} sheet
+ */
+function momentReader(column, { rows, event, answers, mapping, problems }) {
+  const { header } = column;
+  const readDate = dateReader(/\bUTC\b/i.test(header) ? 'utc' : event.timezone);
+  const texts = [...new Set(rows.map((row) => textAt(row, column)))];
+  const found = new Map(
+    texts.filter((text) => standingOf(text) !== 'unstated').map((text) => [text, readDate(text)]),
+  );
+  const all = [...found.values()];
+  const isThisEvent = (/** @type {Moment} */ moment) =>
+    mapping.date.includes(column) && all.length === 1 && isDuring(moment, event);
+  const order =
+    all.find((moments) => moments.length === 1 && moments[0].order)?.[0].order ??
+    answers.dateOrder ??
+    all[0]?.find(isThisEvent)?.order;
+
+  const noDate = new Problem(
+    `Column ${quote(header)} has cells that are no date. Write them as 2027-06-12 19:30.\n` +
+      `  Only if it does not limit when a ticket is valid, add ${option('--ignore', header)}`,
+  );
+  const twoDates = new Problem(
+    'Day and month could be either way round in these dates.\n' +
+      '  If the day comes first, add --date-order dmy\n' +
+      '  If the month comes first, add --date-order mdy',
+  );
+  const pick = (/** @type {Moment[]} */ moments) =>
+    moments.length === 1 ? moments[0] : moments.find((moment) => moment.order === order);
+
+  return {
+    moments: all.flatMap((moments) => pick(moments) ?? []),
+    texts: [...found.keys()],
+    momentOf(/** @type {Row} */ row) {
+      const text = textAt(row, column);
+      const moments = found.get(text);
+      const moment = moments && pick(moments);
+      if (moments && !moment) problems.add(moments.length ? twoDates : noDate, row.number, text);
+      return moment;
+    },
+  };
+}
+
+/**
+ * In a series, a ticket for a date outside this event is refused. Where the event itself has
+ * several of the dates, each ticket is for its day.
+ * @param {Column[]} columns The start, and perhaps the end.
+ * @param {Sheet} sheet
+ * @returns {(row: Row) => Span}
+ */
+function seriesReader([startColumn, endColumn], sheet) {
+  const { event, problems } = sheet;
+  const starts = momentReader(startColumn, sheet);
+  const ends = endColumn && momentReader(endColumn, sheet);
+  const during = starts.moments.filter((moment) => isDuring(moment, event));
+  const days = new Set(during.map(({ dayStart }) => dayStart)).size;
+
+  if (!startColumn.named && starts.moments.length > 0 && days !== 1) {
+    const { header } = startColumn;
+    problems.ask(
+      `Column ${quote(header)} has ${days ? 'several days' : 'no date'} of this event: ` +
+        `${listSome(starts.texts, quote, 4)}.\n` +
+        `  If a ticket is valid only on its date, add ${option('--column', `date=${header}`)}\n` +
+        `  If it is valid throughout this event, add ${option('--ignore', header)}`,
+    );
+  }
+
+  return (row) => {
+    const start = starts.momentOf(row);
+    if (!start || (days === 1 && isDuring(start, event))) return {};
+    const end = ends?.momentOf(row);
+    if (isDuring(start, event)) {
+      const until = Math.max(start.nextDayStart + NIGHT, lastInstant(end) ?? 0);
+      return { from: start.dayStart, until };
+    }
+    return start.at > event.startsAt ? { from: start.at } : { until: lastInstant(end ?? start) };
+  };
+}
