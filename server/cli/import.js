@@ -123,7 +123,7 @@ function questionsOf(plan, { missing, yes }) {
       `The event has ${count(plan.missing.length, 'valid ticket')} that the file lacks: ` +
         `${listSome(plan.missing, quote)}.\n` +
         '  If the file is the whole list, they were cancelled or reissued: add --missing void' +
- `${plan.isManyMissing && !yes ? ' --yes' : ''}\n` +
+        `${plan.isManyMissing && !yes ? ' --yes' : ''}\n` +
         '  If it is only a part, such as late sales, add --missing keep',
     );
   }

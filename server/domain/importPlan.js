@@ -93,7 +93,8 @@ export async function planImport(db, event, tickets, { now, voidsMissing }) {
   /** @type {SourceTicket[]} */
   const absent = voidsMissing ? missing.map((code) => ({ code, status: 'absent' })) : [];
   voided += absent.length;
-  const isMany = (/** @type {number} */ tickets) => tickets > MASS_VOID_TICKETS && tickets > total * MASS_VOID_SHARE;
+  const isMany = (/** @type {number} */ tickets) =>
+    tickets > MASS_VOID_TICKETS && tickets > total * MASS_VOID_SHARE;
   // In the order of the index, each transaction touches few pages of it. Made codes keep theirs.
   if (made.size === 0) writes.others.sort((a, b) => (a.code < b.code ? -1 : 1));
 
@@ -101,7 +102,7 @@ export async function planImport(db, event, tickets, { now, voidsMissing }) {
     ...counts,
     ...{ total, made, missing, refused, validAgain, stillRefused, examples, voided },
     isMassVoid: isMany(voided),
- isManyMissing: isMany(voided + missing.length),
+    isManyMissing: isMany(voided + missing.length),
     writes: [...absent, ...writes.refusals, ...writes.others],
   };
 }

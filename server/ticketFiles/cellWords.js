@@ -46,7 +46,9 @@ export function readWords(sheet) {
     return { column, isCheckIn, readings: new Map([...texts].map((text) => [text, read(text)])) };
   });
 
-  const placed = answers.values.flatMap((value) => (value.header ? value : place(value, all, problems)));
+  const placed = answers.values.flatMap((value) =>
+    value.header ? value : place(value, all, problems),
+  );
   const values = [
     ...new Map(placed.map((value) => [`${value.header}\n${wordKey(value.word)}`, value])).values(),
   ];
@@ -88,7 +90,9 @@ function place(value, all, problems) {
   if (headers.size <= 1 || (key !== '' && standingOf(value.word))) {
     return [...headers].map((header) => ({ ...value, header }));
   }
-  const options = [...headers].map((header) => option('--value', `${header}:${value.word}=MEANING`));
+  const options = [...headers].map((header) =>
+    option('--value', `${header}:${value.word}=MEANING`),
+  );
   problems.ask(
     `${quote(value.word)} stands in several columns. In place of ` +
       `${option('--value', `${value.word}=${value.meaning}`)}, say what it means in each:\n` +

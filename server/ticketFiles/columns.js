@@ -71,7 +71,8 @@ export function mapColumns(all, { named, ignored: ignoredNames, values, makeCode
       .map((roles) => roles.split(' ').map((role) => withRole(role)[0]))
       .filter((parts) => parts.every(Boolean))
       .reduce(
-        (kept, parts) => (kept.flat().some((used) => parts.includes(used)) ? kept : [...kept, parts]),
+        (kept, parts) =>
+          kept.flat().some((used) => parts.includes(used)) ? kept : [...kept, parts],
         /** @type {Column[][]} */ ([]),
       );
   /** @type {(field: import('./answers.js').Field, roles: string[]) => Column[]} */

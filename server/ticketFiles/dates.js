@@ -27,7 +27,7 @@ const FORMS = [
   String.raw`(?<first>\d\d?)[-/](?<other>\d\d?)[-/]${YEAR}`,
   String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?[- ]${MONTH},?[- ]${YEAR}`,
   String.raw`${MONTH} (?<day>\d\d?)(?:st|nd|rd|th)?,? (?<year>\d{4})`,
-].map((date) => new RegExp(String.raw`(?:^|[ (])${date}(?!\d)${CLOCK}(?<end>$|\))?`, 'i'));
+].map((date) => new RegExp(String.raw`(?:^|[ (])${date}(?!\d)${CLOCK}(?<next>[^)]?)`, 'i'));
 const LONGEST_DATE_TEXT = 200;
 
 /**
@@ -67,7 +67,7 @@ export function dateReader(timezone) {
         nextDayStart: fromWall(midnight + DAY),
         hasTime: parts.hour !== undefined,
         order,
-        isVague: parts.end === undefined,
+        isVague: parts.next !== '',
       };
     });
   };

@@ -84,10 +84,11 @@ export const isRefusal = (standing) => REFUSALS.some((refusal) => refusal === st
 
 /**
  * A refusal in any column outweighs the others.
- * @param {unknown[]} standings
+ * @param {unknown[]} standings Those of the status columns, and then of the check-in columns.
+ * @param {number} statusColumns
  * @returns {TicketStatus | undefined} Undefined when no column says anything.
  */
-export function statusFrom(standings) {
+export function statusFrom(standings, statusColumns) {
   const refusal = REFUSALS.find((status) => standings.includes(status));
-  return refusal ?? (standings.some((standing) => standing !== 'unstated') ? 'valid' : undefined);
+  return refusal ?? (standings.slice(0, statusColumns).some((standing) => standing !== 'unstated') ? 'valid' : undefined);
 }

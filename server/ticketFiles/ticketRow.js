@@ -97,7 +97,7 @@ export function ticketReader(sheet) {
       code: code || CODE_TO_COME,
       holderName: labelOf(row, mapping.holderName),
       ticketType: labelOf(row, mapping.ticketType),
-      status: statusFrom(readings),
+      status: statusFrom(readings, mapping.status.length),
       checkedInAt: time ?? (readings.includes('checkedIn') ? 'undated' : undefined),
       note: noteOf(row),
       validFrom,

@@ -171,7 +171,8 @@ function question(column, { texts, refusing, hasBlanks, isFew }, hasDates, mappi
   const words =
     isFew || hasDates ? unknown : [...refusing.filter((text) => !standingOf(text)), '*'];
   if (hasBlanks && unknown.length > 0 && (hasDates || texts.length === 1)) words.push('');
-  const mayBeLabel = !refusing.length && texts.every((text) => /^\p{L}/u.test(text) && answerOf(text) === undefined);
+  const mayBeLabel =
+    !refusing.length && texts.every((text) => /^\p{L}/u.test(text) && answerOf(text) === undefined);
   const choices = [
     ['a status', `${named('status')} ${valueOptions(column, words)}`.trim()],
     ...(hasDates || texts.some((text) => answerOf(text) || /\d:\d\d/.test(text))
@@ -184,7 +185,9 @@ function question(column, { texts, refusing, hasBlanks, isFew }, hasDates, mappi
           ['when it expires', named('validUntil')],
         ]
       : []),
-    ...(mayBeLabel && !mapping.holderName.length ? [['the name, or a part', named('holderName')]] : []),
+    ...(mayBeLabel && !mapping.holderName.length
+      ? [['the name, or a part', named('holderName')]]
+      : []),
     ...(mayBeLabel && !mapping.ticketType.length ? [['the ticket type', named('ticketType')]] : []),
     ['nothing that bears on entry', option('--ignore', header)],
   ];

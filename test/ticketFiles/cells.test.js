@@ -19,7 +19,14 @@ describe('codes', () => {
   });
 
   test("lose an exporter's escaping, and invisible characters", async () => {
-    const cells = ["'=ABC123", "'+ABC123", "'-AB\\|C123", "'%ABC123", "'000123", '\u200bAB\u00adC123\u202c'];
+    const cells = [
+      "'=ABC123",
+      "'+ABC123",
+      "'-AB\\|C123",
+      "'%ABC123",
+      "'000123",
+      '\u200bAB\u00adC123\u202c',
+    ];
     const codes = ['=ABC123', '+ABC123', '-AB|C123', '%ABC123', '000123', 'ABC123'];
     assert.deepEqual(await readField('code', codeList(cells)), codes);
   });
@@ -109,13 +116,23 @@ describe('statuses', () => {
     const named = { status: ['Gesperrt'] };
     await assertRefused(listWith('Status', ['Yes', 'No']), /"Status:Yes=MEANING"/);
     await assertRefused(list, /"Gesperrt:Ja=MEANING"/, { named });
-    assert.deepEqual(await readField('status', list, { named, values: { Ja: 'void' } }), ['void', null]);
+    assert.deepEqual(await readField('status', list, { named, values: { Ja: 'void' } }), [
+      'void',
+      null,
+    ]);
   });
 
   test('a word in two columns needs a value for each', async () => {
     const list = 'Code,Opłacone,Blokada\nABC121,Tak,Nie\nABC122,Tak,Tak';
-    const options = { named: { status: ['Opłacone', 'Blokada'] }, values: { Tak: 'valid', Nie: 'valid' } };
-    await assertRefused(list, /several columns.*"Opłacone:Tak=MEANING" --value "Blokada:Tak=/s, options);
+    const options = {
+      named: { status: ['Opłacone', 'Blokada'] },
+      values: { Tak: 'valid', Nie: 'valid' },
+    };
+    await assertRefused(
+      list,
+      /several columns.*"Opłacone:Tak=MEANING" --value "Blokada:Tak=/s,
+      options,
+    );
     const values = { 'Opłacone:Tak': 'valid', 'Blokada:Tak': 'revoked', Nie: 'valid' };
     assert.deepEqual(await readField('status', list, { values }), ['valid', 'revoked']);
   });
@@ -123,12 +140,18 @@ describe('statuses', () => {
   test('an empty cell among ticks is asked about', async () => {
     const list = listWith('Paid', ['x', '']);
     await assertRefused(list, /--value "Paid:=MEANING"/);
-    assert.deepEqual(await readField('status', list, { values: { 'Paid:': 'void' } }), ['valid', 'void']);
+    assert.deepEqual(await readField('status', list, { values: { 'Paid:': 'void' } }), [
+      'valid',
+      'void',
+    ]);
   });
 
   test('a value overrules a known word', async () => {
     const list = listWith('Status', ['Pending', 'Cancelled']);
-    assert.deepEqual(await readField('status', list, { values: { pending: 'valid' } }), ['valid', 'void']);
+    assert.deepEqual(await readField('status', list, { values: { pending: 'valid' } }), [
+      'valid',
+      'void',
+    ]);
   });
 });
 
@@ -142,7 +165,14 @@ describe('check-ins', () => {
   });
 
   test('a yes, or a date that is ambiguous or impossible, has no time of its own', async () => {
-    const cells = ['Yes', 'x', '2', '03/04/2025 7:15 p.m.', '2025-02-30 10:00', '2025-03-04 19:15 CST'];
+    const cells = [
+      'Yes',
+      'x',
+      '2',
+      '03/04/2025 7:15 p.m.',
+      '2025-02-30 10:00',
+      '2025-03-04 19:15 CST',
+    ];
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill('undated'));
   });
 
@@ -159,8 +189,8 @@ describe('check-ins', () => {
       '24 Jul 2025 19:15',
       'July 24, 2025 at 7:15\u202fPM',
       'Thu 24 Jul 2025, 7:15pm',
-'2025年7月24日 19:15',
-'Day 1 (2025-07-24 17:15:00), Day 2 (2025-07-25 09:00:00)',
+      '2025年7月24日 19:15',
+      'Day 1 (2025-07-24 17:15:00), Day 2 (2025-07-25 09:00:00)',
     ];
     const expected = Date.parse('2025-07-24T17:15Z');
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill(expected));
@@ -172,21 +202,33 @@ describe('check-ins', () => {
   });
 
   test('a word that is neither yes nor no stops the import', () =>
-    assertRefused(listWith('Checked in', ['maybe']), /--value "Checked in:maybe=.*row 2: "maybe"/s));
+    assertRefused(
+      listWith('Checked in', ['maybe']),
+      /--value "Checked in:maybe=.*row 2: "maybe"/s,
+    ));
 
   test('an entry slot checks nobody in', async () => {
-    const slots = [['19:00', '7:30 pm'], ['2026-01-01 19:00', ''], ['2025-12-31 19:00', '2025-12-31 19:30']];
+    const slots = [
+      ['19:00', '7:30 pm'],
+      ['2026-01-01 19:00', ''],
+      ['2025-12-31 19:00', '2025-12-31 19:30'],
+    ];
     for (const cells of slots) {
       const list = listWith('Check-in time', cells);
       await assertRefused(list, /slots.*--ignore "Check-in time"/s);
-      assert.deepEqual(await readField('checkedInAt', list, { ignored: ['Check-in time'] }), [null, null]);
+      assert.deepEqual(await readField('checkedInAt', list, { ignored: ['Check-in time'] }), [
+        null,
+        null,
+      ]);
     }
   });
 
   test('a bare time is a check-in once its column is named, but a later day never is', async () => {
     const named = { checkedInAt: ['Checked in'] };
     await assertRefused(listWith('Checked in', ['18:42']), /already inside/);
-    assert.deepEqual(await readField('checkedInAt', listWith('Checked in', ['18:42']), { named }), ['undated']);
+    assert.deepEqual(await readField('checkedInAt', listWith('Checked in', ['18:42']), { named }), [
+      'undated',
+    ]);
     await assertRefused(listWith('Checked in', ['2026-01-03 19:00']), /still to come/, { named });
   });
 });

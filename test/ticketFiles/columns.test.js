@@ -44,8 +44,11 @@ test("the holder's name comes before the buyer's", async () => {
 });
 
 test("an empty cell gives way to the buyer's name, or to another column of types", async () => {
-  const list = ['Code,Attendee name,Buyer first name,Buyer last name,Ticket tier,Ticket type',
-    'ABC121,,Bo,Ek,,VIP', 'ABC122,Ann Lee,Bo,Ek,Gold,'].join('\n');
+  const list = [
+    'Code,Attendee name,Buyer first name,Buyer last name,Ticket tier,Ticket type',
+    'ABC121,,Bo,Ek,,VIP',
+    'ABC122,Ann Lee,Bo,Ek,Gold,',
+  ].join('\n');
   assert.deepEqual(await readField('holderName', list), ['Bo Ek', 'Ann Lee']);
   assert.deepEqual(await readField('ticketType', list), ['VIP', 'Gold']);
 });
@@ -71,8 +74,8 @@ test('named columns may be in any language, and several make one name', async ()
 
 test('a row of words such as Guest and Paid is not taken for the named header', async () => {
   const list = 'Ref,Rolle,Zahlung\nABC123,Guest,Paid';
- const options = { named: { code: ['Ref'] }, ignored: ['Rolle'] };
- assert.deepEqual(await readField('code', list, options), ['ABC123']);
+  const options = { named: { code: ['Ref'] }, ignored: ['Rolle'] };
+  assert.deepEqual(await readField('code', list, options), ['ABC123']);
 });
 
 test('a named column that is absent, or there twice, is refused with the headers', async () => {

@@ -31,7 +31,13 @@ export async function readList(content, options = {}) {
   const { named = {}, ignored = [], values = {}, makeCodes, dateOrder, ...rest } = options;
   const meanings = Object.entries(values).map(([word, meaning]) => ({ word, meaning }));
   const given = { named, ignored, values: meanings, makeCodes, dateOrder };
-  const list = await readTicketList(save(content), { event: EVENT, now: NOW, remembered: new Map(), given, ...rest });
+  const list = await readTicketList(save(content), {
+    event: EVENT,
+    now: NOW,
+    remembered: new Map(),
+    given,
+    ...rest,
+  });
   list.problems.throwIfAny();
   return list;
 }
@@ -40,7 +46,9 @@ export async function readList(content, options = {}) {
 export async function read(content, options) {
   const { tickets } = await readList(content, options);
   const fields = ['code', 'holderName', 'ticketType', 'status', 'checkedInAt'];
-  return tickets.map((ticket) => Object.fromEntries(fields.map((field) => [field, ticket[field] ?? null])));
+  return tickets.map((ticket) =>
+    Object.fromEntries(fields.map((field) => [field, ticket[field] ?? null])),
+  );
 }
 
 export const readField = async (field, content, options) =>

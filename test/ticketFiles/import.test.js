@@ -47,7 +47,7 @@ test("a platform's export reaches the door, and the import says what it did", as
       '  ticketType   "Ticket Type"',
       '  status       "Attendee Status"',
       '  checkedInAt  (no column)',
- '  not read     "Order #", "Order Date", "Email", "Quantity", "Attendee #", "Order Type"',
+      '  not read     "Order #", "Order Date", "Email", "Quantity", "Attendee #", "Order Type"',
       'Added 3, changed 0, unchanged 0, skipped 0.',
       'Check-ins given the time of import, for want of a clear one: 1.',
     ].join('\n'),
@@ -87,12 +87,22 @@ test('a dry run shows the columns, the cards and the changes, and changes nothin
 
 test("a series' other date and an expired pass are refused at the door, and notes reach it", async () => {
   const event = await server.addEvent();
-  const [tonight, nextMonth, lastMonth] = [0, 30, -30].map((days) => new Date(Date.now() + days * 86_400_000).toISOString());
-  const list = ['Code,Start date,Valid until,Table', `ABC121,${tonight},,14`, `ABC122,${nextMonth},,`,
-    `ABC123,${lastMonth},,`, `ABC124,${tonight},${lastMonth},`];
+  const [tonight, nextMonth, lastMonth] = [0, 30, -30].map((days) =>
+    new Date(Date.now() + days * 86_400_000).toISOString(),
+  );
+  const list = [
+    'Code,Start date,Valid until,Table',
+    `ABC121,${tonight},,14`,
+    `ABC122,${nextMonth},,`,
+    `ABC123,${lastMonth},,`,
+    `ABC124,${tonight},${lastMonth},`,
+  ];
   await importInto(event, list.join('\n'));
   const replies = await Promise.all([1, 2, 3, 4].map((n) => scan(event, `ABC12${n}`)));
-  assert.deepEqual(replies.map(({ outcome, reason }) => reason ?? outcome), ['admitted', 'not_yet_valid', 'expired', 'expired']);
+  assert.deepEqual(
+    replies.map(({ outcome, reason }) => reason ?? outcome),
+    ['admitted', 'not_yet_valid', 'expired', 'expired'],
+  );
   assert.equal(replies[0].ticket.note, 'Table 14');
 });
 
@@ -100,11 +110,24 @@ test('one refusal has every question, and the event remembers the answers', asyn
   const [event, other] = [await server.addEvent(), await server.addEvent()];
   await importInto(event, 'Code\nABC120');
   const list = 'Code,Status,Gesperrt,Farbe\nABC121,bezahlt,Ja,rot\nABC122,bezahlt,,rot';
-  await assert.rejects(importInto(event, list), /"Status:bezahlt=.*"Gesperrt:Ja=.*--ignore "Farbe".*--missing void/s);
-  const answers = ['--value', 'bezahlt=valid', '--value', 'Gesperrt:Ja=revoked', '--ignore', 'Farbe'];
+  await assert.rejects(
+    importInto(event, list),
+    /"Status:bezahlt=.*"Gesperrt:Ja=.*--ignore "Farbe".*--missing void/s,
+  );
+  const answers = [
+    '--value',
+    'bezahlt=valid',
+    '--value',
+    'Gesperrt:Ja=revoked',
+    '--ignore',
+    'Farbe',
+  ];
   await importInto(event, list, ...answers, '--missing', 'void');
 
-  assert.match(await importInto(event, `${list}\nABC123,bezahlt,Ja,blau`), /remembered +--ignore "Farbe"/);
+  assert.match(
+    await importInto(event, `${list}\nABC123,bezahlt,Ja,blau`),
+    /remembered +--ignore "Farbe"/,
+  );
   assert.deepEqual(await statusesOf(event), ['void', 'revoked', 'valid', 'revoked']);
   await assert.rejects(importInto(event, `${list}\nABC124,storniert,,rot`), /"Status:storniert=/);
   await assert.rejects(importInto(other, list), /"Status:bezahlt=/);
@@ -127,10 +150,12 @@ test('a malformed --column is refused with the fields', async () => {
 
 test('a check-in or a revocation made while an import runs outlasts it', async () => {
   const event = await server.addEvent();
- await importInto(event, 'Code,Status\nABC121,paid\nABC122,unpaid');
+  await importInto(event, 'Code,Status\nABC121,paid\nABC122,unpaid');
   const list = await readList('Code,Name,Status\nABC121,Ann,checked in\nABC122,Bo,valid');
   const now = Date.now();
- const plan = await planImport(server.db, { id: event.eventId, startsAt: now }, list.tickets, { now });
+  const plan = await planImport(server.db, { id: event.eventId, startsAt: now }, list.tickets, {
+    now,
+  });
 
   const { ticket } = await scan(event, 'ABC121');
   await server.checkin('ticket', 'set', event.eventId, 'ABC122', '--status', 'revoked');
@@ -163,5 +188,5 @@ test('a long import shows progress, lets doors scan, and after a kill is finishe
 
   await server.checkin('import', event.eventId, file);
   assert.equal(await stored(), total);
- assert.equal((await scan(event, `T${total}`)).outcome, 'duplicate');
+  assert.equal((await scan(event, `T${total}`)).outcome, 'duplicate');
 });

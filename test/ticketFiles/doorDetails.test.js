@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { assertRefused, EVENT, listWith, readField, readList } from './files.js';
+
+const berlin = (time) => Date.parse(`${time}+02:00`);
+const spansOf = async (list, options) =>
+  (await readList(list, options)).tickets.map(({ validFrom, validUntil }) => [validFrom, validUntil]);
+
+describe('notes', () => {
+  const guests = [
+    'Code,Table number,Seat,Party size,Diet,Requires special attention',
+    'ABC121,14,B12,3,Nut allergy,Yes',
+    'ABC122,Top table,,1,,No',
+    'ABC123,-,,,Vegan,',
+  ].join('\n');
+
+  test('seat, table, a party and special attention are read unasked, and nothing else', async () => {
+    assert.deepEqual(await readField('note', guests), [
+      'Table 14\nSeat B12\nParty size 3\nRequires special attention', 'Top table', '',
+    ]);
+  });
+
+  test('a named column joins them, and an empty name leaves only the named', async () => {
+    const notesWith = async (note) => (await readField('note', guests, { named: { note } }))[1];
+    assert.equal(await notesWith(['Party size']), 'Top table\nParty size 1');
+    const [first] = await readField('note', guests, { named: { note: ['', 'Diet'] } });
+    assert.equal(first, 'Diet: Nut allergy');
+  });
+
+  test("a seat's whole name stands for its parts", async () => {
+    const list = 'Code,Seat name,Seat row,Seat number\nABC121,"Row 3, Seat 12",3,12\nABC122,,3,13';
+    assert.deepEqual(await readField('note', list), ['Row 3, Seat 12', 'Seat row 3\nSeat 13']);
+  });
+
+  test('that do not fit are refused rather than cut', () =>
+    assertRefused(listWith('Diet', ['n'.repeat(300)]), /at most 300/, { named: { note: ['Diet'] } }));
+});
+
+describe('validity', () => {
+  test('a date with no time lasts its whole day, and an empty cell is no limit', async () => {
+    const list = 'Code,Valid from,Valid until\nABC121,2026-06-12,2026-06-13\nABC122,,2026-06-12 21:00';
+    assert.deepEqual(await spansOf(list), [
+      [berlin('2026-06-12T00:00'), berlin('2026-06-13T23:59:59.999')],
+      [null, berlin('2026-06-12T21:00')],
+    ]);
+  });
+
+  test('day and month are told apart by the rest of the column, or by the organizer', async () => {
+    const firstOf = async (cells, options) => (await readField('validFrom', listWith('Valid from', cells), options))[0];
+    assert.equal(await firstOf(['06/07/2026', '06/13/2026']), berlin('2026-06-07T00:00'));
+    await assertRefused(listWith('Valid from', ['06/07/2026']), /--date-order dmy/);
+    assert.equal(await firstOf(['06/07/2026'], { dateOrder: 'dmy' }), berlin('2026-07-06T00:00'));
+  });
+
+  test('a cell that is no date stops the import', () =>
+    assertRefused(listWith('Valid until', ['end of May']), /no date.*row 2/s));
+
+  test("in a series, only this event's tickets are left with no limit", async () => {
+    const starts = ['2026-06-12 19:30', '2026-06-12 14:00', '2026-07-10 19:30'];
+    assert.deepEqual(await spansOf(listWith('Start date', starts)), [
+      [null, null], [null, berlin('2026-06-12T14:00')], [berlin('2026-07-10T19:30'), null],
+    ]);
+    assert.deepEqual(await spansOf(listWith('Event date', ['06/12/2026'])), [[null, null]]);
+  });
+
+  test("a file with none of this event's dates is asked about", () =>
+    assertRefused(listWith('Start date', ['2026-07-10']), /no date of this event.*"date=Start date"/s));
+
+  test('several days of one event are asked about, and each then lasts into its night', async () => {
+    const event = { ...EVENT, endsAt: berlin('2026-06-13T23:30') };
+    const list = listWith('Start date', ['2026-06-12 19:30', '2026-06-13 19:30']);
+    await assertRefused(list, /several days/, { event });
+    assert.deepEqual(await spansOf(list, { event, named: { date: ['Start date'] } }), [
+      [berlin('2026-06-12T00:00'), berlin('2026-06-13T06:00')],
+      [berlin('2026-06-13T00:00'), berlin('2026-06-14T06:00')],
+    ]);
+  });
+});
