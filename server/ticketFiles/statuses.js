@@ -90,5 +90,10 @@ export const isRefusal = (standing) => REFUSALS.some((refusal) => refusal === st
  */
 export function statusFrom(standings, statusColumns) {
   const refusal = REFUSALS.find((status) => standings.includes(status));
-  return refusal ?? (standings.slice(0, statusColumns).some((standing) => standing !== 'unstated') ? 'valid' : undefined);
+  return (
+    refusal ??
+    (standings.slice(0, statusColumns).some((standing) => standing !== 'unstated')
+      ? 'valid'
+      : undefined)
+  );
 }

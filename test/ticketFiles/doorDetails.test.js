@@ -4,7 +4,10 @@ import { assertRefused, EVENT, listWith, readField, readList } from './files.js'
 
 const berlin = (time) => Date.parse(`${time}+02:00`);
 const spansOf = async (list, options) =>
-  (await readList(list, options)).tickets.map(({ validFrom, validUntil }) => [validFrom, validUntil]);
+  (await readList(list, options)).tickets.map(({ validFrom, validUntil }) => [
+    validFrom,
+    validUntil,
+  ]);
 
 describe('notes', () => {
   const guests = [
@@ -16,7 +19,9 @@ describe('notes', () => {
 
   test('seat, table, a party and special attention are read unasked, and nothing else', async () => {
     assert.deepEqual(await readField('note', guests), [
-      'Table 14\nSeat B12\nParty size 3\nRequires special attention', 'Top table', '',
+      'Table 14\nSeat B12\nParty size 3\nRequires special attention',
+      'Top table',
+      '',
     ]);
   });
 
@@ -33,12 +38,15 @@ describe('notes', () => {
   });
 
   test('that do not fit are refused rather than cut', () =>
-    assertRefused(listWith('Diet', ['n'.repeat(300)]), /at most 300/, { named: { note: ['Diet'] } }));
+    assertRefused(listWith('Diet', ['n'.repeat(300)]), /at most 300/, {
+      named: { note: ['Diet'] },
+    }));
 });
 
 describe('validity', () => {
   test('a date with no time lasts its whole day, and an empty cell is no limit', async () => {
-    const list = 'Code,Valid from,Valid until\nABC121,2026-06-12,2026-06-13\nABC122,,2026-06-12 21:00';
+    const list =
+      'Code,Valid from,Valid until\nABC121,2026-06-12,2026-06-13\nABC122,,2026-06-12 21:00';
     assert.deepEqual(await spansOf(list), [
       [berlin('2026-06-12T00:00'), berlin('2026-06-13T23:59:59.999')],
       [null, berlin('2026-06-12T21:00')],
@@ -46,7 +54,8 @@ describe('validity', () => {
   });
 
   test('day and month are told apart by the rest of the column, or by the organizer', async () => {
-    const firstOf = async (cells, options) => (await readField('validFrom', listWith('Valid from', cells), options))[0];
+    const firstOf = async (cells, options) =>
+      (await readField('validFrom', listWith('Valid from', cells), options))[0];
     assert.equal(await firstOf(['06/07/2026', '06/13/2026']), berlin('2026-06-07T00:00'));
     await assertRefused(listWith('Valid from', ['06/07/2026']), /--date-order dmy/);
     assert.equal(await firstOf(['06/07/2026'], { dateOrder: 'dmy' }), berlin('2026-07-06T00:00'));
@@ -58,13 +67,18 @@ describe('validity', () => {
   test("in a series, only this event's tickets are left with no limit", async () => {
     const starts = ['2026-06-12 19:30', '2026-06-12 14:00', '2026-07-10 19:30'];
     assert.deepEqual(await spansOf(listWith('Start date', starts)), [
-      [null, null], [null, berlin('2026-06-12T14:00')], [berlin('2026-07-10T19:30'), null],
+      [null, null],
+      [null, berlin('2026-06-12T14:00')],
+      [berlin('2026-07-10T19:30'), null],
     ]);
     assert.deepEqual(await spansOf(listWith('Event date', ['06/12/2026'])), [[null, null]]);
   });
 
   test("a file with none of this event's dates is asked about", () =>
-    assertRefused(listWith('Start date', ['2026-07-10']), /no date of this event.*"date=Start date"/s));
+    assertRefused(
+      listWith('Start date', ['2026-07-10']),
+      /no date of this event.*"date=Start date"/s,
+    ));
 
   test('several days of one event are asked about, and each then lasts into its night', async () => {
     const event = { ...EVENT, endsAt: berlin('2026-06-13T23:30') };

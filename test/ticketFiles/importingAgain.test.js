@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { applyTickets, checkTickets } from '../../server/domain/ticketSource.js';
-import { makeTempDir, openTestDatabase, readTickets, removeDir, seedEvent, spawnCheckin } from '../support/server.js';
+import {
+  makeTempDir,
+  openTestDatabase,
+  readTickets,
+  removeDir,
+  seedEvent,
+  spawnCheckin,
+} from '../support/server.js';
 import { save } from './files.js';
 
 const dataDir = makeTempDir();
@@ -22,12 +29,14 @@ async function newEvent(options) {
     tickets,
     import: (text, ...args) => checkin('import', eventId, save(text), ...args),
     ticket: (verb, ...args) => checkin('ticket', verb, eventId, ...args),
-    apply: (source, ...inputs) => applyTickets(db, eventId, checkTickets(inputs, { eventId }), { source, now: Date.now }),
+    apply: (source, ...inputs) =>
+      applyTickets(db, eventId, checkTickets(inputs, { eventId }), { source, now: Date.now }),
     all: async (field) => (await tickets()).map((ticket) => ticket[field]),
   };
 }
 
-const codes = (amount) => ['Code', ...Array.from({ length: amount }, (_, n) => `ABC${100 + n}`)].join('\n');
+const codes = (amount) =>
+  ['Code', ...Array.from({ length: amount }, (_, n) => `ABC${100 + n}`)].join('\n');
 
 test('the same file, or one with blanks, writes nothing', async () => {
   const event = await newEvent();
@@ -45,11 +54,16 @@ test('what the file has changed is applied, with a new version', async () => {
   const event = await newEvent();
   await event.import('Code,Status,Table\nABC121,paid,1\nABC122,unpaid,2\nABC123,paid,3');
   const versions = await event.all('version');
-  const report = await event.import('Code,Status,Table\nABC121,refunded,1\nABC122,paid,\nABC123,paid,3');
+  const report = await event.import(
+    'Code,Status,Table\nABC121,refunded,1\nABC122,paid,\nABC123,paid,3',
+  );
   assert.match(report, /changed 2.*No longer valid.*"ABC121".*Valid again.*"ABC122"/s);
   assert.deepEqual(await event.all('status'), ['refunded', 'valid', 'valid']);
   assert.deepEqual(await event.all('note'), ['Table 1', '', 'Table 3']);
-  assert.deepEqual((await event.all('version')).map((version, n) => version > versions[n]), [true, true, false]);
+  assert.deepEqual(
+    (await event.all('version')).map((version, n) => version > versions[n]),
+    [true, true, false],
+  );
 });
 
 test('a "Cancelled" that turns to no makes the ticket valid again', async () => {
@@ -97,7 +111,8 @@ test("a file's missing tickets need --missing, and others' are left alone", asyn
 
 test('a cut-short file needs --yes, and the whole one repairs it', async () => {
   const event = await newEvent();
-  const valid = async () => (await event.all('status')).filter((status) => status === 'valid').length;
+  const valid = async () =>
+    (await event.all('status')).filter((status) => status === 'valid').length;
   await event.import(codes(100));
   await assert.rejects(event.import(codes(79), '--missing', 'void'), /void 21 of .*100.*--yes/s);
   await event.import(codes(80), '--missing', 'void');
@@ -110,10 +125,15 @@ test('a cut-short file needs --yes, and the whole one repairs it', async () => {
 
 test('over tickets from before files were remembered, a file refuses but does not restore', async () => {
   const statuses = ['revoked', 'void', 'valid', 'valid'];
-  const event = await newEvent({ tickets: statuses.map((status, n) => ({ code: `ABC12${n}`, status })) });
+  const event = await newEvent({
+    tickets: statuses.map((status, n) => ({ code: `ABC12${n}`, status })),
+  });
   await db.run("UPDATE tickets SET file_said = '[]' WHERE event_id = ?", event.eventId);
   const list = 'Code,Status\nABC120,Paid\nABC121,Paid\nABC122,Refunded';
-  assert.match(await event.import(list, '--missing', 'void'), /Still not valid.*"ABC120", "ABC121"/);
+  assert.match(
+    await event.import(list, '--missing', 'void'),
+    /Still not valid.*"ABC120", "ABC121"/,
+  );
   await event.import(list);
   assert.deepEqual(await event.all('status'), ['revoked', 'void', 'refunded', 'void']);
 });
@@ -123,17 +143,36 @@ test("an old file does not undo the platform's news, nor a repeated push the org
   const list = 'Code,Name,Status,Table\nABC121,Ann,Paid,\nABC122,Bo,Unpaid,';
   await event.import(list);
   const paid = { code: 'ABC122', status: 'valid' };
-  await event.apply('platform', { code: 'ABC121', holderName: 'Cy', status: 'refunded', note: 'VIP' }, paid);
+  await event.apply(
+    'platform',
+    { code: 'ABC121', holderName: 'Cy', status: 'refunded', note: 'VIP' },
+    paid,
+  );
   await event.import(list);
-  assert.deepEqual((await event.tickets()).map(({ holderName, status, note }) => [holderName, status, note]), [['Cy', 'refunded', 'VIP'], ['Bo', 'valid', '']]);
+  assert.deepEqual(
+    (await event.tickets()).map(({ holderName, status, note }) => [holderName, status, note]),
+    [
+      ['Cy', 'refunded', 'VIP'],
+      ['Bo', 'valid', ''],
+    ],
+  );
   await event.ticket('set', 'ABC122', '--status', 'revoked');
-  assert.deepEqual(await event.apply('platform', paid), { added: 0, changed: 0, unchanged: 1, stillRefused: ['ABC122'] });
+  assert.deepEqual(await event.apply('platform', paid), {
+    added: 0,
+    changed: 0,
+    unchanged: 1,
+    stillRefused: ['ABC122'],
+  });
 });
 
 test('two writers of the same tickets add each once', async () => {
   const event = await newEvent();
   const list = codes(3000);
-  await Promise.all([event.import(list), event.import(list), event.apply('platform', { code: 'ABC100', note: 'VIP' })]);
+  await Promise.all([
+    event.import(list),
+    event.import(list),
+    event.apply('platform', { code: 'ABC100', note: 'VIP' }),
+  ]);
   assert.equal(new Set(await event.all('version')).size, 3000);
   assert.equal((await event.all('note'))[0], 'VIP');
 });
@@ -141,14 +180,33 @@ test('two writers of the same tickets add each once', async () => {
 test('a made code stays with its guest through edits, sorting and namesakes', async () => {
   const event = await newEvent();
   const header = 'Name,E-mail,Table,Status';
-  const codeByNote = async () => Object.fromEntries((await event.tickets()).map(({ note, code }) => [note.slice(6), code]));
-  const guests = ['Ann Lee,a@example.org,1,', 'Ann Lee,b@example.org,2,', 'Bo Ek,,3,', 'Bo Ek,,4,', 'Cy Oh,,5,'];
+  const codeByNote = async () =>
+    Object.fromEntries((await event.tickets()).map(({ note, code }) => [note.slice(6), code]));
+  const guests = [
+    'Ann Lee,a@example.org,1,',
+    'Ann Lee,b@example.org,2,',
+    'Bo Ek,,3,',
+    'Bo Ek,,4,',
+    'Cy Oh,,5,',
+  ];
   await assert.rejects(event.import([header, ...guests].join('\n')), /--make-codes/);
   await event.import([header, ...guests].join('\n'), '--make-codes');
   const made = await codeByNote();
   assert.equal(new Set(Object.values(made)).size, 5);
 
-  const edited = ['cy oh,c@example.org,15,', 'Bo Ek,,4,cancelled', 'Bo Ek,,13,', 'Ann Lee,b@example.org,12,', 'Ann Lee,a@example.org,11,'];
+  const edited = [
+    'cy oh,c@example.org,15,',
+    'Bo Ek,,4,cancelled',
+    'Bo Ek,,13,',
+    'Ann Lee,b@example.org,12,',
+    'Ann Lee,a@example.org,11,',
+  ];
   assert.match(await event.import([header, ...edited].join('\n')), /Added 0, changed 5/);
-  assert.deepEqual(await codeByNote(), { 11: made[1], 12: made[2], 13: made[3], 4: made[4], 15: made[5] });
+  assert.deepEqual(await codeByNote(), {
+    11: made[1],
+    12: made[2],
+    13: made[3],
+    4: made[4],
+    15: made[5],
+  });
 });

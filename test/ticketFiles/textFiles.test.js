@@ -26,8 +26,9 @@ const FORMS = {
   'a title and notes above': (text) => `Spring Gala; guests; final\nCode,GALA-2025\n\n${text}`,
   'a total and a note below': (text) => `${text}Total,3\nPrinted on 4 March\n`,
   'empty rows': (text) => eachLine(text, (line) => `${line}\n\n,,,`),
-  'empty cells out to the last column': (text) => eachLine(text, (line, cells) => line + ','.repeat(16_384 - cells.length)),
-'the header again': (text) => text + text.split('\n')[0],
+  'empty cells out to the last column': (text) =>
+    eachLine(text, (line, cells) => line + ','.repeat(16_384 - cells.length)),
+  'the header again': (text) => text + text.split('\n')[0],
   'a separator ending each ticket': (text) =>
     eachLine(text, (line) => `${line},`).replace(',\n', '\n'),
   'empty last cells left out': (text) => eachLine(text, (line) => line.replace(/,+$/, '')),
@@ -105,8 +106,11 @@ test('a file that holds no ticket list is refused, with the cause', async () => 
 
 test('a file past the limits is refused', async () => {
   await assertRefused(`Code\n${'ABC123\n'.repeat(1_000_001)}`, /more than 1,000,000 rows/);
-  await assertRefused(`Code\nABC123${',x'.repeat(500)}`, /more than 500 columns: row 2/);
-  await assertRefused(`Code,Name\n${`ABC123${','.repeat(399)}x\n`.repeat(50_001)}`, /20,000,000 cells/);
+  await assertRefused(`Code,Name\nABC123${',x'.repeat(500)}`, /more than 500 columns: row 2/);
+  await assertRefused(
+    `Code,Name\n${`ABC123${','.repeat(399)}x\n`.repeat(50_001)}`,
+    /20,000,000 cells/,
+  );
   const large = save('Code\n');
   truncateSync(large, 200 * 1024 * 1024 + 1);
   await assert.rejects(readTable(large, { named: {} }), /more than 200 MB/);

@@ -61,10 +61,16 @@ test('a word beside the list, under no header, is asked about', () =>
 
 test('with no known header at all, the one refusal still has every question', async () => {
   const list = [
-    'Lista de asistentes', 'Nombre;Código;Estado;Acceso', 'Ana Gil;ES-10001;Pagada;',
-    'Luis Paz;ES-10002;Anulada;', 'Eva Sol;ES-10003;Pagada;30/12/2025 19:02',
+    'Lista de asistentes',
+    'Nombre;Código;Estado;Acceso',
+    'Ana Gil;ES-10001;Pagada;',
+    'Luis Paz;ES-10002;Anulada;',
+    'Eva Sol;ES-10003;Pagada;30/12/2025 19:02',
   ].join('\n');
-  await assertRefused(list, /"code=Header".*"holderName=Nombre".*"Estado:Anulada=.*"checkedInAt=Acceso"/s);
+  await assertRefused(
+    list,
+    /"code=Header".*"holderName=Nombre".*"Estado:Anulada=.*"checkedInAt=Acceso"/s,
+  );
   const named = { code: ['Código'], holderName: ['Nombre'], checkedInAt: ['Acceso'] };
   const values = { 'Estado:Pagada': 'valid', 'Estado:Anulada': 'void' };
   assert.deepEqual((await read(list, { named, values })).map(Object.values), [
@@ -78,12 +84,19 @@ test('a star gives a meaning to every date of a column', async () => {
   const list = listWith('Storniert am', ['', '03.12.2025']);
   await assertRefused(list, /--value "Storniert am:\*=MEANING"/);
   const tickets = await read(list, { values: { 'Storniert am:*': 'void' } });
-  assert.deepEqual(tickets.map(({ status }) => status), [null, 'void']);
+  assert.deepEqual(
+    tickets.map(({ status }) => status),
+    [null, 'void'],
+  );
 });
 
-test('an offered option reaches the command as it is written', { skip: process.platform === 'win32' }, () => {
-  for (const header of ['Paid $5?', 'Guest\'s "state"', 'a`b` \\ !']) {
-    const script = `printf '%s|' ${option('--ignore', header)}`;
-    assert.equal(execFileSync('sh', ['-c', script], { encoding: 'utf8' }), `--ignore|${header}|`);
-  }
-});
+test(
+  'an offered option reaches the command as it is written',
+  { skip: process.platform === 'win32' },
+  () => {
+    for (const header of ['Paid $5?', 'Guest\'s "state"', 'a`b` \\ !']) {
+      const script = `printf '%s|' ${option('--ignore', header)}`;
+      assert.equal(execFileSync('sh', ['-c', script], { encoding: 'utf8' }), `--ignore|${header}|`);
+    }
+  },
+);

@@ -105,21 +105,36 @@ test('other archives, and a workbook cut short, are refused', async () => {
 
 test('empty cells far to the right, and a link over the whole sheet, cost nothing', async () => {
   const codes = Array.from({ length: 5000 }, (_, n) => `ABC${1000 + n}`);
-  const stray = (xml) => xml
-    .replace(/<row r="(\d+)".*?(?=<\/row>)/g, '$&<c r="XFD$1" s="0"/>')
-    .replace('</sheetData>', '$&<hyperlinks><hyperlink ref="C1:Z1048576" location="A1"/></hyperlinks>');
+  const stray = (xml) =>
+    xml
+      .replace(/<row r="(\d+)".*?(?=<\/row>)/g, '$&<c r="XFD$1" s="0"/>')
+      .replace(
+        '</sheetData>',
+        '$&<hyperlinks><hyperlink ref="C1:Z1048576" location="A1"/></hyperlinks>',
+      );
   assert.deepEqual(await readField('code', edit(await withCodes(...codes), SHEET, stray)), codes);
 });
 
 test('a workbook with too many columns or cells is refused', async () => {
   const withRows = (rows) => zipSync({ [SHEET]: strToU8(rows) }, { level: 0 });
-  await assertRefused(withRows('<row r="2"><c r="XFD2"><v>1</v></c></row>'), /500 columns: cell XFD2/);
-  await assertRefused(withRows('<row><c r="SF1"><v>1</v></c></row>'.repeat(40_001)), /20,000,000 cells/);
+  await assertRefused(
+    withRows('<row r="2"><c r="XFD2"><v>1</v></c></row>'),
+    /500 columns: cell XFD2/,
+  );
+  await assertRefused(
+    withRows('<row><c r="SF1"><v>1</v></c></row>'.repeat(40_001)),
+    /20,000,000 cells/,
+  );
 });
 
 test('a date cell with no time is valid through its day', async () => {
-  const rows = [['Code', 'Valid until'], ['ABC121', { value: new Date('2026-06-12'), format: 'dd/mm/yyyy' }]];
-  assert.deepEqual(await readField('validUntil', await workbook({ List: rows })), [Date.parse('2026-06-12T23:59:59.999+02:00')]);
+  const rows = [
+    ['Code', 'Valid until'],
+    ['ABC121', { value: new Date('2026-06-12'), format: 'dd/mm/yyyy' }],
+  ];
+  assert.deepEqual(await readField('validUntil', await workbook({ List: rows })), [
+    Date.parse('2026-06-12T23:59:59.999+02:00'),
+  ]);
 });
 
 test('a workbook past the limits is refused before it is parsed', async () => {
