@@ -5,21 +5,23 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { openDatabase } from '../../server/db/open.js';
-import { addScan } from '../../server/db/scans.js';
-import { markCheckedIn } from '../../server/db/tickets.js';
+import { deleteAccount } from '../../server/domain/staff.js';
+import { undoCheckIn, undoScan } from '../../server/domain/undo.js';
+import { TICKET_COLUMNS } from '../../server/ticketFiles/csvExport.js';
 import {
   makeTempDir,
+  openTestDatabase,
   readTicket,
   readTickets,
   removeDir,
   seedEvent,
+  seedScans,
   spawnCheckin,
 } from '../support/server.js';
 import { save } from './files.js';
 
 const dataDir = makeTempDir();
-const db = await openDatabase(dataDir);
+const db = await openTestDatabase(dataDir);
 after(() => db.close().then(() => removeDir(dataDir)));
 
 const start = (...args) => spawnCheckin([...args, '--data', dataDir]);
@@ -32,26 +34,25 @@ const csv = (...lines) => `\ufeff${lines.join('\r\n')}\r\n`;
 const recordsOf = (text) => Papa.parse(text.trim(), { header: true, delimiter: ',' }).data;
 
 const SEVEN_PM = Date.parse('2025-03-04T19:00Z');
-const scanAt = (sessionId, id, scannedAt, more) => ({
-  ...{ id, sessionId, scannedAt, userId: null, deviceId: null, code: null, ticketId: null },
-  ...{ outcome: 'unknown', serverOutcome: 'unknown', mode: 'online', checkedIn: 0, ...more },
-});
+const after7 = (seconds) => new Date(SEVEN_PM + seconds * 1000).toISOString();
+const LATER = SEVEN_PM + 60_000;
 
 test('tickets come out as CSV that Excel reads as UTF-8', async () => {
-  const { eventId, sideDoor } = await seedEvent(db, {
+  const event = await seedEvent(db, {
     tickets: [
-      { code: 'ABC122', holderName: 'Lee, "Ann"', status: 'refunded' },
-      { code: 'ABC121', holderName: '李明', ticketType: 'VIP' },
+      { code: 'ABC122', holderName: 'Lee, "Ann"', status: 'refunded', validFrom: SEVEN_PM },
+      { code: 'ABC121', holderName: '李明', ticketType: 'VIP', note: 'Table 1\nVegan' },
     ],
+    doors: { main: { checkpoint: 'Sunday' } },
   });
-  const { id } = await readTicket(db, eventId, 'ABC121');
-  await markCheckedIn(db, id, { sessionId: sideDoor, scanId: 's', checkedInAt: SEVEN_PM }, 0);
+  const atSide = { rawCode: 'ABC121', sessionId: event.sideDoor, scannedAt: after7(0) };
+  await seedScans(db, event, [atSide, { rawCode: 'ABC121' }], LATER);
   assert.equal(
-    await checkin('export', 'tickets', eventId),
+    await checkin('export', 'tickets', event.eventId),
     csv(
-      'code,holderName,ticketType,status,checkedInAt,doorLabel',
-      'ABC121,李明,VIP,valid,2025-03-04T19:00:00.000Z,Side door',
-      'ABC122,"Lee, ""Ann""",,refunded,,',
+      'code,holderName,ticketType,status,checkedInAt,doorLabel,note,validFrom,validUntil,checkpoints',
+      `ABC121,李明,VIP,valid,${after7(0)},Side door,"Table 1\nVegan",,,Sunday ${after7(60)}`,
+      `ABC122,"Lee, ""Ann""",,refunded,,,,${after7(0)},,`,
     ),
   );
 });
@@ -73,31 +74,73 @@ test('what a spreadsheet would run or change is guarded, and nothing else', asyn
 });
 
 test("scans come out oldest first, with conflicts and deleted staff, and no other event's", async () => {
-  const event = await seedEvent(db, { tickets: [{ code: '=ABC121', holderName: 'Ann' }] });
-  const other = await seedEvent(db);
-  const ticketId = (await readTicket(db, event.eventId, '=ABC121')).id;
-  const ann = { code: '=ABC121', ticketId, userId: event.scanner.id };
-  const conflict = { outcome: 'provisional', serverOutcome: 'duplicate', mode: 'offline' };
-  const admitted = { outcome: 'admitted', serverOutcome: 'admitted', checkedIn: 1 };
-  await addScan(db, scanAt(event.mainDoor, 'scan-a', SEVEN_PM + 2000, { ...ann, ...admitted }));
-  await addScan(db, scanAt(event.sideDoor, 'scan-b', SEVEN_PM, { ...ann, ...conflict }));
-  await addScan(db, scanAt(event.mainDoor, 'scan-c', SEVEN_PM + 1000));
-  await addScan(db, scanAt(other.mainDoor, 'scan-d', SEVEN_PM));
+  const event = await seedEvent(db, {
+    tickets: [
+      { code: '=ABC121', holderName: 'Ann' },
+      { code: 'ABC122', status: 'void' },
+    ],
+  });
+  const scan = (scanId, seconds, rawCode) => ({ scanId, scannedAt: after7(seconds), rawCode });
+  const scans = [
+    { ...scan('scan-a', 2, '=ABC121'), source: 'search' },
+    { ...scan('scan-b', 0, '=ABC121'), sessionId: event.sideDoor },
+    { ...scan('scan-c', 1, 'ABC122'), outcome: 'unknown', madeBy: event.lead.id },
+  ];
+  await seedScans(db, event, scans, LATER);
+  await seedScans(db, await seedEvent(db), [scan('scan-d', 0, '')], LATER);
+  await deleteAccount(db, event.lead.id);
   assert.equal(
     await checkin('export', 'scans', event.eventId),
     csv(
-      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode',
-      "scan-b,2025-03-04T19:00:00.000Z,Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline",
-      'scan-c,2025-03-04T19:00:01.000Z,Main door,,,,unknown,unknown,online',
-      "scan-a,2025-03-04T19:00:02.000Z,Main door,Sam Scanner,'=ABC121,Ann,admitted,admitted,online",
+      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode,verdict,reason,conflict,source,checkpoint,deliveredBy,undoneAt,undoneBy',
+      `scan-b,${after7(0)},Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline,duplicate,,let_in,,,,,`,
+      `scan-c,${after7(1)},Main door,,ABC122,,unknown,unknown,offline,revoked,void,,,,Sam Scanner,,`,
+      `scan-a,${after7(2)},Main door,Sam Scanner,'=ABC121,Ann,provisional,admitted,offline,admitted,,,search,,,,`,
     ),
   );
 });
 
+test('an undone scan says when and by whom, and at which checkpoint', async () => {
+  const tickets = [{ code: 'ABC121' }, { code: 'ABC122' }];
+  const event = await seedEvent(db, { tickets, doors: { main: { checkpoint: 'Sunday' } } });
+  const { eventId, orgId, scanner } = event;
+  const scans = [{ rawCode: 'ABC121', scanId: 'own' }, { rawCode: 'ABC122' }];
+  await seedScans(db, event, scans, SEVEN_PM);
+  await undoScan(db, { userId: scanner.id, orgId }, 'own', { now: () => LATER });
+  await undoCheckIn(db, { eventId, code: 'ABC122' }, LATER);
+  const records = recordsOf(await checkin('export', 'scans', eventId));
+  assert.deepEqual(
+    records.map(({ checkpoint, undoneAt, undoneBy }) => [checkpoint, undoneAt, undoneBy]),
+    [
+      ['Sunday', after7(60), 'Sam Scanner'],
+      ['Sunday', after7(60), '(organizer)'],
+    ],
+  );
+});
+
+test('control characters come out as text, also those that an older version stored', async () => {
+  const event = await seedEvent(db);
+  await seedScans(
+    db,
+    event,
+    ['a\0\u001b[2J', 'old'].map((scanId) => ({ scanId, rawCode: '' })),
+  );
+  await db.run("UPDATE scans SET id = ? WHERE id = 'old'", 'b\u001b]0;\u0007');
+  assert.deepEqual(
+    recordsOf(await checkin('export', 'scans', event.eventId)).map(({ scanId }) => scanId),
+    ['a\\u0000\\u001b[2J', 'b\\u001b]0;\\u0007'],
+  );
+});
+
 test('a long export has every scan once, and ends quietly when its reader leaves', async () => {
-  const { eventId, mainDoor } = await seedEvent(db);
+  const event = await seedEvent(db);
+  const { eventId } = event;
   const ids = Array.from({ length: 10_001 }, (_, n) => `long-${100_000 + n}`);
-  await Promise.all(ids.map((id) => addScan(db, scanAt(mainDoor, id, SEVEN_PM))));
+  await seedScans(
+    db,
+    event,
+    ids.map((scanId) => ({ scanId, rawCode: '' })),
+  );
   const records = recordsOf(await checkin('export', 'scans', eventId));
   assert.deepEqual(
     records.map(({ scanId }) => scanId),
@@ -141,6 +184,9 @@ test('any exported ticket list imports back to the same tickets', async () => {
     code: text.filter((code) => parseCode(code)?.code === code),
     holderName: text,
     ticketType: text,
+    note: fc.array(text, { maxLength: 3 }).map((lines) => lines.filter(Boolean).join('\n')),
+    validFrom: fc.option(fc.integer({ min: 1, max: SEVEN_PM })),
+    validUntil: fc.option(fc.integer({ min: SEVEN_PM, max: 2 * SEVEN_PM })),
     status: fc.constantFrom(...TICKET_STATUSES),
     checkedInAt: fc.option(fc.integer({ min: 1, max: SEVEN_PM })),
   });
@@ -150,7 +196,7 @@ test('any exported ticket list imports back to the same tickets', async () => {
     maxLength: 2500,
   });
   const contents = async ({ eventId }) =>
-    (await readTickets(db, eventId)).map(({ id, eventId: _, updatedAt, ...rest }) => rest);
+    (await readTickets(db, eventId)).map((stored) => TICKET_COLUMNS.map((field) => stored[field]));
 
   const roundTrip = fc.asyncProperty(lists, async (tickets) => {
     const [source, copy] = [await seedEvent(db, { tickets }), await seedEvent(db)];
