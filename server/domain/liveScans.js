@@ -56,7 +56,7 @@ export function createValidator({ db, now }) {
  * @returns {Promise<(Answered | Refusal)[]>}
  */
 async function decide(tx, scans, now) {
-  const accesses = await Promise.all(scans.map((scan) => accessOf(tx, scan, now)));
+  const accesses = await accessesOf(tx, scans, now);
   /** @type {(Answered | Refusal)[]} */
   const answers = [];
   /** @type {Map<string, {place: number, access: Access}[]>} */
@@ -78,6 +78,24 @@ async function decide(tx, scans, now) {
     });
   }
   return answers;
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {LiveScan[]} scans Those that ask alike share one reading.
+ * @param {number} now
+ */
+function accessesOf(tx, scans, now) {
+  /** @type {Map<string, Promise<Access | Refusal>>} */
+  const read = new Map();
+  return Promise.all(
+    scans.map((scan) => {
+      const key = `${scan.tokenHash}\n${scan.seen ?? ''}\n${scan.request.sessionId}`;
+      const access = read.get(key) ?? accessOf(tx, scan, now);
+      read.set(key, access);
+      return access;
+    }),
+  );
 }
 
 /**
