@@ -140,7 +140,7 @@ export function sqliteEngine(file) {
         return result;
       }).finally(() => sqlite.pragma('foreign_keys = ON'));
     },
-    schema: withScratchOnDisk,
+    schema: (sql) => sql,
     async scrub() {
       // Deleting zeroes a row, but not the stale copies that page splits have left elsewhere.
       await whenUnlocked(() => whenFree(() => alone.exec(withScratchOnDisk('VACUUM'))));
