@@ -21,7 +21,7 @@ const HAS_CONTENT = /[^\s,;|]/;
 const MAX_ROWS_WITH_EMPTY = 3 * MAX_ROWS;
 /** A spreadsheet pads each row out to its last formatted column, which may be the 16,384th. */
 const PADDING = new RegExp(
-  [...',;\t'].map((mark) => `${mark}{${MAX_COLUMNS}}${mark}*`).join('|'),
+  [...',;\t'].map((mark) => `${mark}(?<!${mark}{2})${mark}{${MAX_COLUMNS},}`).join('|'),
   'g',
 );
 const SAMPLE_LENGTH = 100_000;
