@@ -80,11 +80,11 @@ export const selectKeptEventIds = createSelector([selectAssignments, selectNow],
 ]);
 
 /**
- * For each event whose tickets can be fetched now, the assignment to ask through. The chosen one
+ * For each event whose tickets can be fetched now, the assignment to ask through. The active one
  * comes first, then the others by opening time.
  */
 export const selectFeeds = createSelector(
-  [selectAssignments, selectChosen, selectNow],
+  [selectAssignments, ({ sessions }) => sessions.active ?? sessions.opening, selectNow],
   (held, chosen, now) =>
     (held ?? [])
       .filter(
@@ -127,8 +127,11 @@ export const selectDownload = createSelector(
 );
 
 /** @param {State} state */
-export const selectDownloadProblem = (state) =>
-  state.lists.problems[selectAssignment(state)?.event.id ?? ''] ?? null;
+export function selectDownloadProblem(state) {
+  const hasFailed = state.lists.failedDownloads[selectAssignment(state)?.event.id ?? ''];
+  if (selectList(state)?.isSaved === false) return 'not_saved';
+  return hasFailed ? 'unreachable' : null;
+}
 
 export const selectConnection = createSelector(
   [

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setOrgActive } from '../../server/db/orgs.js';
+import { setOrgActive } from '../../server/domain/orgs.js';
 import { refreshSessions } from '../../src/redux/flows/sessions.js';
 import { dismissConflicts } from '../../src/redux/scan/history.js';
 import { retryNow, syncNow } from '../../src/redux/flows/sync.js';
@@ -157,21 +157,21 @@ test('the first commit wins, and the conflict stays up until dismissed, across r
     ],
   );
   assert.equal(phone.queueSize, 0);
-  await phone.do(dismissConflicts());
+  await phone.do(dismissConflicts(phone.rows.map(({ id }) => id)));
   await phone.start();
   assert.deepEqual(selectConflicts(phone.state), []);
   assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'conflict']);
 });
 
 const LOSSES_OF_ACCESS = {
-  'the door has closed': (venue) => venue.closeAt(venue.mainDoor),
-  'the assignment is revoked': (venue) => venue.revoke(venue.scanner, venue.mainDoor),
+  'the door has closed': (venue, door) => venue.closeAt(door),
+  'the assignment is revoked': (venue, door) => venue.revoke(venue.scanner, door),
   'the organizer is inactive': (venue) => setOrgActive(venue.db, venue.orgId, false),
 };
 for (const [name, loseAccess] of Object.entries(LOSSES_OF_ACCESS)) {
   test(`guests already inside are checked in after ${name}, and the list is removed`, async () => {
     const { venue, phone } = await offlineWith(['GUEST-1']);
-    await loseAccess(venue);
+    for (const door of [venue.mainDoor, venue.sideDoor]) await loseAccess(venue, door);
     await phone.reconnect();
     assert.deepEqual(await checkedIn(venue), ['GUEST-1']);
     assert.equal(phone.state.sessions.active, null);
@@ -182,7 +182,7 @@ for (const [name, loseAccess] of Object.entries(LOSSES_OF_ACCESS)) {
 test('a start with a closed session stored reaches Sessions, and the queue still syncs', async () => {
   const { venue, phone } = await offlineWith(['GUEST-1']);
   phone.kill();
-  venue.time.skip(13 * 3_600_000);
+  venue.time.skip(37 * 3_600_000);
   await phone.start();
   assert.deepEqual([phone.state.sessions.active, phone.stored('list:')], [null, []]);
   phone.radio = true;

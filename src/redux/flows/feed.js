@@ -34,12 +34,12 @@ const download =
       ask((api) => api.snapshot(sessionId, { signal, onProgress }), { isProbe: false }),
     );
     if (!reply.ok) {
-      dispatch(downloadEnded({ eventId, problem: reply.cause && 'unreachable' }));
+      dispatch(downloadEnded({ eventId, failed: reply.cause !== undefined }));
       return reply;
     }
     await list.takeSnapshot(reply.data, signal);
-    const isSaved = signal.aborted || (await list.saveNow((saved) => report({ saved })));
-    dispatch(downloadEnded({ eventId, problem: isSaved ? undefined : 'not_saved' }));
+    if (!signal.aborted) await list.saveNow((saved) => report({ saved }));
+    dispatch(downloadEnded({ eventId, failed: false }));
     dispatch(noteUndone(eventId));
     return null;
   };

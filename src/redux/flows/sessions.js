@@ -65,10 +65,11 @@ export const chooseSession =
       dispatch(sessionEntered(assignment));
       return dispatch(catchUp(eventId));
     }
-    const { downloads } = getState().lists;
+    const isDownloading = () => getState().lists.downloads[eventId] !== undefined;
     dispatch(downloadStarted(assignment));
-    const attempted = downloads[eventId] ? null : dispatch(catchUp(eventId));
-    await (attempted ?? dispatch(until(({ lists }) => !lists.downloads[eventId])));
+    if (!isDownloading())
+      await Promise.race([dispatch(catchUp(eventId)), dispatch(until(isDownloading))]);
+    await dispatch(until(() => !isDownloading()));
     const { opening } = getState().sessions;
     if (opening?.id === assignment.id) dispatch(sessionEntered(opening));
   };

@@ -6,7 +6,6 @@ import { signedIn, signedOut } from './account.js';
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
  */
 /** @typedef {import('../services/tickets/ticketList.js').ListSummary} ListSummary */
-/** @typedef {'unreachable' | 'not_saved'} DownloadProblem */
 
 /**
  * @typedef {object} Progress
@@ -20,14 +19,20 @@ import { signedIn, signedOut } from './account.js';
  * @typedef {object} ListsState
  * @property {Record<string, ListSummary | undefined>} held
  * @property {Record<string, Progress | undefined>} downloads
- * @property {Record<string, DownloadProblem | undefined>} problems
+ * @property {Record<string, boolean | undefined>} failedDownloads
  * @property {Record<string, import('../services/http.js').Cause | undefined>} failures Why a list
  *   could not be brought up to date.
  * @property {number} searchRevision Changes with the guest search's index. 0 while there is none.
  */
 
 /** @type {ListsState} */
-const initialState = { held: {}, downloads: {}, problems: {}, failures: {}, searchRevision: 0 };
+const initialState = {
+  held: {},
+  downloads: {},
+  failedDownloads: {},
+  failures: {},
+  searchRevision: 0,
+};
 
 export const lists = createSlice({
   name: 'lists',
@@ -53,17 +58,17 @@ export const lists = createSlice({
         ...progress,
       };
     },
-    /** @param {Action<{eventId: string, problem?: DownloadProblem}>} action */
+    /** @param {Action<{eventId: string, failed: boolean}>} action */
     downloadEnded(state, action) {
-      const { eventId, problem } = action.payload;
+      const { eventId, failed } = action.payload;
       state.downloads[eventId] = undefined;
-      state.problems[eventId] = problem;
+      state.failedDownloads[eventId] = failed;
     },
     /** @param {Action<{eventId: string, cause?: import('../services/http.js').Cause}>} action */
     catchUpEnded(state, action) {
       const { eventId, cause } = action.payload;
       state.failures[eventId] = cause;
-      if (!cause && state.problems[eventId] === 'unreachable') state.problems[eventId] = undefined;
+      state.failedDownloads[eventId] &&= cause !== undefined;
     },
   },
   extraReducers: (builder) =>

@@ -50,7 +50,7 @@ export function createEventList(services, stored, onChange) {
 
   /** @type {Contents} */
   const contents = { tickets, get, cursor, takenAt, history: 0 };
-  const writer = createListWriter(services, stored, contents);
+  const writer = createListWriter(services, stored, contents, () => onChange([]));
 
   /**
    * @param {ListedTicket[]} facts
@@ -87,6 +87,7 @@ export function createEventList(services, stored, onChange) {
     /** @type {Readonly<Contents>} */
     contents,
     saveNow: writer.saveNow,
+    isFailing: writer.isFailing,
 
     /** @param {ListedTicket} fact */
     learn(fact) {

@@ -19,8 +19,14 @@ const QUIET_INTERVAL = 30_000;
  * @param {{storage: import('../storage.js').Storage, clock: import('../clock.js').Clock}} services
  * @param {{eventId: string, head: import('./pages.js').Head, pages: ListedTicket[][]}} stored
  * @param {import('./eventList.js').Contents} list
+ * @param {() => void} onHealthChange Saves have begun to fail, or work again.
  */
-export function createListWriter({ storage, clock }, { eventId, head, pages }, list) {
+export function createListWriter(
+  { storage, clock },
+  { eventId, head, pages },
+  list,
+  onHealthChange,
+) {
   /** @type {Set<string>} */
   let unsaved = new Set();
   let storedCount = pages.reduce((count, page) => count + page.length, 0);
@@ -97,7 +103,9 @@ export function createListWriter({ storage, clock }, { eventId, head, pages }, l
     if (!saved && !erased) {
       cancelRetry = clock.after(backoffDelay(failures), save);
     }
+    const hadFailed = failures > 0;
     failures = saved ? 0 : failures + 1;
+    if (hadFailed === saved) onHealthChange();
     return saved;
   }
 
@@ -111,6 +119,7 @@ export function createListWriter({ storage, clock }, { eventId, head, pages }, l
   }
 
   return {
+    isFailing: () => failures > 0,
     /** @param {string} code */
     noteChange: (code) => void unsaved.add(code),
     /** After a failed save this waits for the retry, so that a full disk is left to the scans. */

@@ -88,8 +88,8 @@ export async function appendPages(storage, eventId, { head, pages }, mayGoOn = (
  * @param {Storage} storage
  */
 export async function readLists(storage) {
-  const stored = await storage.readAll(LIST_PREFIX);
-  const strays = new Set(stored.keys());
+  const strays = new Set(await storage.keys(LIST_PREFIX));
+  const stored = await storage.read([...strays]);
   /** @type {{eventId: string, head: Head, pages: ListedTicket[][]}[]} */
   const lists = [];
   for (const [key, head] of stored) {

@@ -2,7 +2,7 @@ import { createEventList } from './eventList.js';
 import { EMPTY_HEAD, readLists } from './pages.js';
 
 /** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
-/** @typedef {{eventId: string, takenAt: string, count: number}} ListSummary */
+/** @typedef {{eventId: string, takenAt: string, count: number, isSaved: boolean}} ListSummary */
 
 /**
  * The tickets of each event at which the user has an open or coming door. They stay out of Redux,
@@ -71,10 +71,14 @@ export function createTicketList(services) {
 
     /** @returns {ListSummary[]} Of the lists that are whole. */
     summaries: () =>
-      [...lists].flatMap(([eventId, { contents }]) =>
-        contents.takenAt
-          ? { eventId, takenAt: contents.takenAt, count: contents.tickets.size }
-          : [],
+      [...lists].flatMap(
+        ([
+          eventId,
+          {
+            contents: { takenAt, tickets },
+            isFailing,
+          },
+        ]) => (takenAt ? { eventId, takenAt, count: tickets.size, isSaved: !isFailing() } : []),
       ),
 
     /** @param {(eventId: string, codes: string[]) => void} listener Hears which tickets changed. */

@@ -1,0 +1,199 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setOrgActive } from '../../server/domain/orgs.js';
+import { setPassword } from '../../server/domain/staff.js';
+import { endSession, signOut } from '../../src/redux/flows/leave.js';
+import {
+  followCounts,
+  loadSessionConflicts,
+  refreshSessions,
+} from '../../src/redux/flows/sessions.js';
+import { syncNow } from '../../src/redux/flows/sync.js';
+import {
+  selectAssignment,
+  selectCountedAssignment,
+  selectListOf,
+  selectLostSession,
+} from '../../src/redux/selectors.js';
+import { createPhone } from '../support/phone.js';
+import { openVenue } from '../support/venue.js';
+
+const HOUR = 3_600_000;
+const hasList = (phone) => phone.stored('list:').length > 0;
+
+/** Lets hours pass with the app closed. */
+async function restartAfter(venue, phone, duration) {
+  phone.kill();
+  venue.time.skip(duration);
+  await phone.start();
+}
+
+test('a phone fetches the list by itself a day before opening, and starts with no network', async () => {
+  const venue = await openVenue();
+  const [opensAt, closesAt] = [25, 30].map((hours) => venue.time.now() + hours * HOUR);
+  for (const door of [venue.mainDoor, venue.sideDoor]) {
+    await venue.setDoor(door, { opensAt, closesAt });
+  }
+  const phone = createPhone(venue);
+  await phone.start();
+  await phone.signIn(venue.scanner);
+  assert.deepEqual(phone.sent('/snapshot'), []);
+  await restartAfter(venue, phone, HOUR - 60_000);
+  await venue.time.advance(75_000);
+  assert.equal(selectListOf(phone.state, venue.eventId).count, 10);
+  phone.setRadio(false);
+  await restartAfter(venue, phone, 24 * HOUR);
+  await phone.choose(venue.mainDoor);
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+test('after End session the list is still followed, and serves another door offline', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await phone.do(endSession());
+  await venue.setStatus('GUEST-2', 'refunded');
+  await venue.time.advance(0);
+  phone.setRadio(false);
+  await phone.start();
+  await phone.choose(venue.sideDoor);
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+  assert.equal(await phone.result('GUEST-2'), 'refunded');
+});
+
+test('a closing time passed offline leaves the list for the next door', async () => {
+  const venue = await openVenue();
+  await venue.closeAt(venue.mainDoor, venue.time.now() + 60_000);
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await venue.time.advance(60_000);
+  assert.equal(await phone.result('GUEST-1'), 'session_closed');
+  assert.equal(selectLostSession(phone.state).why, 'door_closed');
+  await phone.choose(venue.sideDoor);
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+test('with no word from the server, the list goes a day after the last door closes', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await restartAfter(venue, phone, 36 * HOUR - 60_000);
+  assert.deepEqual([selectAssignment(phone.state), hasList(phone)], [null, true]);
+  await venue.time.advance(70_000);
+  assert.equal(hasList(phone), false);
+});
+
+test('signing out removes the list', async () => {
+  const phone = await (await openVenue()).openDoor();
+  assert.equal(hasList(phone), true);
+  await phone.do(signOut());
+  assert.equal(hasList(phone), false);
+});
+
+const LOSSES = {
+  door_closed: (venue, door) => venue.closeAt(door),
+  no_access: (venue, door) => venue.revoke(venue.scanner, door),
+  organizer_inactive: (venue) => setOrgActive(venue.db, venue.orgId, false),
+  signed_out: (venue) => setPassword(venue.db, venue.scanner.id, 'another hash'),
+};
+for (const [why, lose] of Object.entries(LOSSES)) {
+  test(`an idle phone leaves its door for ${why}, and the list goes with the last door`, async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor();
+    await lose(venue, venue.mainDoor);
+    await venue.time.advance(8000);
+    assert.equal(selectAssignment(phone.state), null);
+    const lost = { sessionId: venue.mainDoor, doorLabel: 'Main door', why };
+    assert.deepEqual(selectLostSession(phone.state), lost);
+    assert.equal(hasList(phone), why === 'door_closed' || why === 'no_access');
+    await lose(venue, venue.sideDoor);
+    await venue.time.advance(3000);
+    assert.equal(hasList(phone), false);
+  });
+}
+
+test('a guest who is scanned just after a revocation gets a card', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await venue.revoke(venue.scanner, venue.mainDoor);
+  await venue.time.advance(4000);
+  assert.equal(await phone.result('GUEST-1'), 'session_closed');
+  assert.equal(selectAssignment(phone.state), null);
+});
+
+test('the notice goes once the door is open to the user again, and pushes resume', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await venue.revoke(venue.scanner, venue.mainDoor);
+  await venue.time.advance(8000);
+  await venue.assign(venue.scanner, venue.mainDoor);
+  await phone.do(refreshSessions());
+  assert.equal(selectLostSession(phone.state), null);
+  await phone.choose(venue.mainDoor);
+  await venue.setStatus('GUEST-1', 'refunded');
+  await venue.time.advance(0);
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-1'), 'refunded');
+});
+
+test('a revocation that is taken back within moments leaves the phone at its door', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await venue.revoke(venue.scanner, venue.mainDoor);
+  await venue.time.advance(1000);
+  await venue.assign(venue.scanner, venue.mainDoor);
+  await venue.time.advance(10_000);
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
+});
+
+test("a slow reply does not bring back a door's old hours", async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.fail('/sessions', { replyDelay: 2000 });
+  const slow = phone.dispatch(refreshSessions());
+  await venue.time.advance(500);
+  const closesAt = venue.closesAt + HOUR;
+  await venue.closeAt(venue.mainDoor, closesAt);
+  await venue.time.finish(slow);
+  assert.equal(Date.parse(selectAssignment(phone.state).session.closesAt), closesAt);
+});
+
+test("a lead's counts are seconds old while followed, also after the door has closed", async () => {
+  const venue = await openVenue();
+  const lead = await venue.openDoor({ user: venue.lead });
+  const phone = await venue.openDoor();
+  const stop = lead.dispatch(followCounts());
+  const shown = () => selectCountedAssignment(lead.state).shown;
+  for (const code of ['GUEST-1', 'GUEST-1', 'NO-SUCH-CODE']) await phone.scan(code);
+  await venue.time.advance(3000);
+  assert.deepEqual(shown(), { admitted: 1, duplicate: 1, rejected: 1 });
+
+  phone.setRadio(false);
+  await phone.scan('GUEST-2');
+  await venue.time.advance(1000);
+  await venue.closeAt(venue.mainDoor);
+  await venue.time.advance(10_000);
+  await phone.reconnect();
+  await venue.time.advance(3000);
+  assert.deepEqual([selectAssignment(lead.state), shown().admitted], [null, 2]);
+  assert.equal(selectCountedAssignment(phone.state), null);
+
+  stop();
+  await lead.do(syncNow());
+  lead.requests.length = 0;
+  await venue.time.advance(30_000);
+  assert.deepEqual(lead.sent('/sessions'), []);
+});
+
+test("a lead loads other phones' conflicts, and a scanner cannot", async () => {
+  const venue = await openVenue();
+  const lead = await venue.openDoor({ user: venue.lead });
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await phone.scan('GUEST-1');
+  await lead.scan('GUEST-1');
+  await phone.reconnect();
+  const [conflict, ...others] = await lead.do(loadSessionConflicts(venue.mainDoor));
+  assert.deepEqual([conflict.holderName, conflict.conflict, others], ['Guest 1', 'let_in', []]);
+  assert.equal(await phone.do(loadSessionConflicts(venue.mainDoor)), null);
+  assert.ok(selectAssignment(phone.state));
+});
