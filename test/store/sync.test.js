@@ -152,8 +152,8 @@ test('the first commit wins, and the conflict stays up until dismissed, across r
   assert.deepEqual(
     selectConflicts(phone.state).map((scan) => [scan.holderName, scan.outcome, scan.serverOutcome]),
     [
-      ['Guest 1', 'provisional', 'duplicate'],
       ['Guest 2', 'provisional', 'refunded'],
+      ['Guest 1', 'provisional', 'duplicate'],
     ],
   );
   assert.equal(phone.queueSize, 0);

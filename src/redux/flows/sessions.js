@@ -127,13 +127,17 @@ export const followAccess =
   () =>
   (dispatch, _, { clock }) => {
     let cancel = () => {};
+    async function leave() {
+      await dispatch(refreshSessions());
+      dispatch(lostSessionLeft());
+    }
     dispatch(
       onChange(
         ({ sessions: { active, lost } }) =>
           lost && lost.sessionId === active?.session.id && lost.sessionId,
         (sessionId) => {
           cancel();
-          if (sessionId) cancel = clock.after(LEAVE_DELAY, () => dispatch(loseAccess([sessionId])));
+          if (sessionId) cancel = clock.after(LEAVE_DELAY, leave);
         },
       ),
     );
