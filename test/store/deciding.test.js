@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut } from '../../src/redux/flows/leave.js';
+import { groupOf } from '../../rules/conflict.js';
+import { endSession, signOut } from '../../src/redux/flows/leave.js';
 import { refreshSessions } from '../../src/redux/flows/sessions.js';
-import { groupOf, syncStateOf } from '../../src/redux/scan/row.js';
+import { syncStateOf } from '../../src/redux/scan/row.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
@@ -33,15 +34,20 @@ test('verdicts agree online and offline for every ticket state, on a second try 
   assert.equal(results.false.join(' '), expected('provisional'));
 });
 
-test("a read that is no ticket, or another event's, stays on the phone", async () => {
+test("a read that is no ticket, or another event's, makes no call and goes up later, unqueued", async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
+  phone.fail('/batch', FAULTS.noRoute);
   const card = await phone.scan('@\n\x1e\rANSI 636000 DCSLICENCEHOLDER');
   assert.deepEqual([card.result, card.eventName], ['unknown', 'Spring Gala']);
   assert.equal(await phone.result('EV:another|GUEST-1'), 'wrong_event');
-  await phone.reconnect();
   assert.deepEqual(phone.rows.map(syncStateOf), ['local', 'local']);
-  assert.deepEqual(await venue.scans(), []);
+  assert.deepEqual([phone.sent('/validate'), phone.queueSize], [[], 0]);
+  assert.equal(await phone.do(endSession()), 'done');
+  await phone.reconnect();
+  assert.deepEqual(phone.rows.map(syncStateOf), ['synced', 'synced']);
+  const recorded = (await venue.scans()).map(({ outcome }) => outcome);
+  assert.deepEqual(recorded.sort(), ['unknown', 'wrong_event']);
   assert.doesNotMatch([...phone.disk.values.values()].join(), /LICENCEHOLDER/);
 });
 
@@ -49,7 +55,7 @@ test('a scan is on disk before its request and before its green card', async () 
   const phone = await (await openVenue()).openDoor();
   const seen = [];
   phone.network = ({ body }) => {
-    seen.push(phone.disk.values.has(`scan:${body.scanId}`));
+    if (body?.scanId) seen.push(phone.disk.values.has(`scan:${body.scanId}`));
     return FAULTS.noRoute;
   };
   phone.play = () => seen.push(JSON.parse(phone.disk.values.get(phone.stored('scan:')[0])).outcome);
@@ -77,6 +83,7 @@ test("this phone's unsent admission is a duplicate, whoever made it", async () =
   await phone.scan('GUEST-1');
   await phone.do(signOut({ confirmed: true }));
   phone.setRadio(true);
+  phone.fail('/batch', FAULTS.serverError);
   await phone.signIn(venue.scanner);
   await phone.choose(venue.sideDoor);
   const card = await phone.scan('GUEST-1');

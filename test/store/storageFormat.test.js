@@ -3,29 +3,91 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { start } from '../../src/redux/flows/start.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
-import { STORAGE_FORMAT } from '../../src/redux/services/storage.js';
+import { STORAGE_FORMAT } from '../../src/redux/services/migrations.js';
 import { createMemoryDisk } from '../support/memoryDisk.js';
 import { createPhone } from '../support/phone.js';
 import { openVenue } from '../support/venue.js';
 
-// Each released format has a fixture, which is never edited.
+/** Each released format has a fixture, which is never edited. */
+async function phoneWithFixture(format) {
+  const stored = JSON.parse(readFileSync(`test/fixtures/phone-format-${format}.json`, 'utf8'));
+  const entries = Object.entries(stored.disk).map(([key, value]) => [key, JSON.stringify(value)]);
+  const venue = await openVenue();
+  const phone = Object.assign(createPhone(venue), {
+    disk: createMemoryDisk(new Map(entries)),
+    credentials: stored.credentials,
+    radio: false,
+  });
+  return { venue, phone };
+}
+
+async function assertOpensWhole(phone) {
+  await phone.start();
+  assert.equal(phone.disk.values.get('format'), String(STORAGE_FORMAT));
+  assert.equal(phone.state.sessions.active.session.doorLabel, 'Main door');
+  assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'synced', 'local', 'pending']);
+  for (const code of ['GUEST-0', 'GUEST-1', 'GUEST-2', 'GUEST-3']) {
+    assert.equal(await phone.result(code), 'duplicate');
+  }
+  assert.equal(await phone.result('GUEST-4'), 'provisional');
+}
+
 for (let format = 1; format <= STORAGE_FORMAT; format += 1) {
   test(`what a phone stored in format ${format} opens whole`, async () => {
-    const stored = JSON.parse(readFileSync(`test/fixtures/phone-format-${format}.json`, 'utf8'));
-    const entries = Object.entries(stored.disk).map(([key, value]) => [key, JSON.stringify(value)]);
-    const phone = Object.assign(createPhone(await openVenue()), {
-      disk: createMemoryDisk(new Map(entries)),
-      credentials: stored.credentials,
-      radio: false,
-    });
-    await phone.start();
-    assert.equal(phone.state.sessions.active.session.doorLabel, 'Main door');
-    assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'synced', 'local', 'pending']);
-    assert.equal(await phone.result('GUEST-2'), 'duplicate');
-    assert.equal(await phone.result('GUEST-3'), 'duplicate');
-    assert.equal(await phone.result('GUEST-4'), 'provisional');
+    await assertOpensWhole((await phoneWithFixture(format)).phone);
   });
 }
+
+const MISHAPS = {
+  'the app is killed': (phone, isNow) => (phone.onStep = () => isNow() && phone.kill()),
+  'the disk fails': (phone, isNow) => (phone.diskFails = isNow),
+};
+for (const [name, arrange] of Object.entries(MISHAPS)) {
+  test(`a migration loses nothing, at whichever step ${name}`, async () => {
+    for (let step = 1, happened = true; happened; step += 1) {
+      const { venue, phone } = await phoneWithFixture(1);
+      let left = step;
+      arrange(phone, () => (left -= 1) === 0);
+      phone.launch();
+      await venue.time.advance(100);
+      happened = left <= 0;
+      left = -1;
+      await assertOpensWhole(phone);
+    }
+  });
+}
+
+test("format 1's flags become states, and the server's echo is not taken for its verdict", async () => {
+  const { phone } = await phoneWithFixture(1);
+  const template = JSON.parse(phone.disk.values.get(phone.stored('scan:').at(-1)));
+  const rows = {
+    echo: { outcome: 'unknown', serverOutcome: 'unknown' },
+    died: { outcome: null, mode: 'online' },
+    missed: { outcome: 'unknown', serverOutcome: 'admitted', code: 'GUEST-4' },
+    second: { serverOutcome: 'duplicate', readmits: 'missed', code: 'GUEST-4' },
+    owed: { outcome: 'unknown', serverOutcome: 'admitted', code: 'GUEST-5' },
+    unshown: { serverOutcome: 'admitted', unconfirmed: true, dismissed: true },
+  };
+  for (const [id, row] of Object.entries(rows)) {
+    phone.disk.values.set(`scan:${id}`, JSON.stringify({ ...template, id, ...row }));
+  }
+  await phone.start();
+  const migrated = phone.rows.filter(({ id }) => id in rows);
+  assert.deepEqual(
+    Object.fromEntries(migrated.map((row) => [row.id, `${syncStateOf(row)} ${row.verdict}`])),
+    {
+      echo: 'synced undefined',
+      died: 'pending undefined',
+      missed: 'conflict admitted',
+      second: 'synced admitted',
+      owed: 'conflict admitted',
+      unshown: 'conflict admitted',
+    },
+  );
+  assert.equal(await phone.result('GUEST-4'), 'duplicate');
+  assert.equal(await phone.result('GUEST-5'), 'provisional');
+  assert.equal(await phone.result('GUEST-5'), 'duplicate');
+});
 
 test('data from a newer version is left untouched', async () => {
   const phone = await (await openVenue()).openDoor();
