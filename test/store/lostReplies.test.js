@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { conflictOf } from '../../rules/conflict.js';
 import { refreshSnapshot } from '../../src/redux/flows/sessions.js';
 import { deleteMyData, signOut } from '../../src/redux/flows/leave.js';
 import { codeTyped } from '../../src/redux/scan/pacing.js';
-import { mayHaveTurnedAway, syncStateOf } from '../../src/redux/scan/row.js';
+import { followUpOf, syncStateOf } from '../../src/redux/scan/row.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
-import { explainConflict } from '../../src/Screens/shared/scanWords.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
+const DAY = 24 * 3_600_000;
 const LATE = { code: 'SOLD-LATE', holderName: 'Late Buyer' };
 
 for (const hears of [false, true]) {
@@ -46,13 +47,13 @@ for (const radio of [true, false]) {
     assert.equal(await phone.result(LATE.code), 'unknown');
     await phone.reconnect();
     const [conflict] = selectConflicts(phone.state);
-    assert.match(explainConflict(phone.state, conflict), /turned away. Scan the ticket again/);
+    assert.equal(followUpOf(conflict), 'scan_again');
     assert.deepEqual([conflict.outcome, conflict.holderName], ['unknown', 'Late Buyer']);
 
     phone.setRadio(radio);
     const card = await phone.scan(LATE.code);
     assert.deepEqual([card.result, card.holderName], ['provisional', 'Late Buyer']);
-    assert.match(explainConflict(phone.state, conflict), /have been let in since/);
+    assert.deepEqual(selectConflicts(phone.state).map(followUpOf), ['let_in_since']);
     await phone.start();
     assert.equal(await phone.result(LATE.code), 'duplicate');
     await phone.reconnect();
@@ -131,7 +132,7 @@ test('an app that dies after the server admitted flags the guest and admits them
   const venue = await openVenue();
   const phone = await venue.openDoor();
   await dieAt('/scans/validate done', phone, venue);
-  assert.deepEqual(selectConflicts(phone.state).map(mayHaveTurnedAway), [true]);
+  assert.deepEqual(selectConflicts(phone.state).map(conflictOf), ['turned_away']);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
   assert.equal(await phone.result('GUEST-1'), 'duplicate');
 });
@@ -161,7 +162,7 @@ test('an app that dies between saving a green and showing it flags the guest', a
   const phone = await venue.openDoor();
   phone.setRadio(false);
   await dieAt('setMany done', phone, venue);
-  assert.deepEqual(selectConflicts(phone.state).map(mayHaveTurnedAway), [true]);
+  assert.deepEqual(selectConflicts(phone.state).map(conflictOf), ['turned_away']);
 });
 
 test('an upload checks nothing in that the door refused', async () => {
@@ -175,3 +176,73 @@ test('an upload checks nothing in that the door refused', async () => {
   assert.equal((await venue.ticket(LATE.code)).checkedInAt, null);
   assert.equal(await phone.result(LATE.code), 'admitted');
 });
+
+test('a readmitted guest is a duplicate at a later session, after the purge', async () => {
+  const { venue, phone } = await afterTurningAway();
+  assert.equal(await phone.result(LATE.code), 'provisional');
+  await venue.closeAt(venue.sideDoor, venue.time.now() + 10 * DAY);
+  await venue.closeAt(venue.mainDoor, venue.time.now() + 1000);
+  await phone.reconnect();
+  phone.kill();
+  venue.time.skip(8 * DAY);
+  await phone.start();
+  await phone.reconnect();
+  assert.deepEqual(phone.rows.map(syncStateOf), ['conflict']);
+  await phone.choose(venue.sideDoor);
+  assert.equal(await phone.result(LATE.code), 'duplicate');
+  phone.setRadio(false);
+  assert.equal(await phone.result(LATE.code), 'duplicate');
+});
+
+test('a replayed answer does not hide a refund that the list has heard of', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.network = ({ url }) => (url.startsWith('/scans') ? FAULTS.replyLost : undefined);
+  await phone.scan('GUEST-1');
+  await venue.setStatus('GUEST-1', 'refunded');
+  await phone.do(refreshSnapshot());
+  await phone.reconnect();
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-1'), 'refunded');
+});
+
+const MISHAPS = {
+  'a lost reply': () => afterTurningAway(),
+  'a lost reply and a second try': async () => {
+    const { venue, phone } = await afterTurningAway();
+    await phone.scan(LATE.code);
+    return { venue, phone };
+  },
+  'a second try before either has uploaded': async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor({ hears: () => false });
+    phone.onStep = (name) => name === '/scans/validate done' && phone.kill();
+    phone.dispatch(codeTyped('GUEST-1'));
+    await venue.time.advance(100);
+    phone.radio = false;
+    await phone.start();
+    await phone.scan('GUEST-1');
+    return { venue, phone };
+  },
+  'a death between saving an online green and showing it': async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor();
+    const isGreenSaved = () => [...phone.disk.values.values()].join().includes('showingAnswered');
+    phone.onStep = () => isGreenSaved() && phone.kill();
+    phone.dispatch(codeTyped('GUEST-1'));
+    await venue.time.until(() => !phone.alive);
+    phone.onStep = () => {};
+    await phone.start();
+    assert.equal(await phone.result('GUEST-1'), 'duplicate');
+    return { venue, phone };
+  },
+};
+for (const [name, arrange] of Object.entries(MISHAPS)) {
+  test(`${name} is one conflict on the phone and in the lead's count`, async () => {
+    const { venue, phone } = await arrange();
+    await phone.reconnect();
+    const lead = await venue.openDoor({ user: venue.lead });
+    assert.deepEqual(selectConflicts(phone.state).map(conflictOf), ['turned_away']);
+    assert.equal(lead.state.sessions.active.counts.conflict, 1);
+  });
+}

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { groupOf } from '../../rules/conflict.js';
+import { undoCheckIn } from '../../server/domain/undo.js';
+import { signOut } from '../../src/redux/flows/leave.js';
+import { selectCanUndo } from '../../src/redux/scan/selectors.js';
+import { undoScan } from '../../src/redux/scan/undo.js';
+import { FAULTS } from '../support/fakeDevice.js';
+import { openVenue } from '../support/venue.js';
+
+async function afterAdmitting({ radio = true } = {}) {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.setRadio(radio);
+  const { scanId } = await phone.scan('GUEST-1');
+  return { venue, phone, scanId };
+}
+
+const isIn = async (venue) => (await venue.ticket('GUEST-1')).checkedInAt !== null;
+
+test('an undone admission leaves the ticket unused at every door, offline too', async () => {
+  const { venue, phone, scanId } = await afterAdmitting();
+  const other = await venue.openDoor({ door: venue.sideDoor });
+  assert.equal(selectCanUndo(phone.state, scanId), true);
+  assert.equal(await phone.do(undoScan(scanId)), 'done');
+  assert.deepEqual([phone.rows.map(groupOf), selectCanUndo(phone.state, scanId)], [['undone'], false]);
+  for (const door of [phone, other]) {
+    door.setRadio(false);
+    await door.start();
+    assert.equal(await door.result('GUEST-1'), 'provisional');
+    assert.equal(await door.result('GUEST-1'), 'duplicate');
+  }
+});
+
+test('a provisional green needs the network to be undone, and uploads first', async () => {
+  const { venue, phone, scanId } = await afterAdmitting({ radio: false });
+  assert.equal(await phone.do(undoScan(scanId)), 'unreachable');
+  assert.equal(await phone.result('GUEST-1'), 'duplicate');
+  phone.radio = true;
+  assert.equal(await phone.do(undoScan(scanId)), 'done');
+  assert.deepEqual([await isIn(venue), (await venue.scans()).length], [false, 2]);
+});
+
+test('an undo whose reply is lost can be asked for again', async () => {
+  const { venue, phone, scanId } = await afterAdmitting();
+  phone.hears = () => false;
+  phone.network = ({ url }) => (url.endsWith('/undo') ? FAULTS.replyLost : FAULTS.noRoute);
+  assert.equal(await phone.do(undoScan(scanId)), 'unreachable');
+  phone.network = () => undefined;
+  assert.equal(await phone.do(undoScan(scanId)), 'done');
+  assert.equal(await isIn(venue), false);
+});
+
+test("undo is refused after ten minutes, for a refusal, and for a colleague's scan", async () => {
+  const { venue, phone, scanId } = await afterAdmitting();
+  assert.equal(await phone.do(undoScan((await phone.scan('GUEST-1')).scanId)), 'refused');
+  await phone.do(signOut());
+  await phone.signIn(venue.lead);
+  assert.equal(await phone.do(undoScan(scanId)), 'refused');
+  await phone.do(signOut());
+  venue.time.skip(10 * 60_000 + 1);
+  await phone.signIn(venue.scanner);
+  assert.equal(selectCanUndo(phone.state, scanId), false);
+  assert.equal(await phone.do(undoScan(scanId)), 'too_late');
+  assert.equal(await isIn(venue), true);
+});
+
+test("the organizer's undo reaches the phone's row and its offline verdict", async () => {
+  const { venue, phone } = await afterAdmitting();
+  await undoCheckIn(venue.db, { eventId: venue.eventId, code: 'GUEST-1' }, venue.time.now());
+  await venue.time.advance(100);
+  phone.setRadio(false);
+  assert.deepEqual(phone.rows.map(groupOf), ['undone']);
+  assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+for (const backedUp of ['before', 'after']) {
+  test(`a restore from ${backedUp} the scan does not bring an undone check-in back`, async () => {
+    const venue = await openVenue();
+    const phone = await venue.openDoor();
+    const before = await venue.backUp();
+    const { scanId } = await phone.scan('GUEST-1');
+    const after = await venue.backUp();
+    await phone.do(undoScan(scanId));
+    await venue.restore({ before, after }[backedUp]);
+    await venue.time.advance(10_000);
+    assert.deepEqual([await isIn(venue), (await venue.scans()).length], [false, 1]);
+    assert.equal(await phone.result('GUEST-1'), 'admitted');
+  });
+}
