@@ -1,125 +1,112 @@
-import { chooseSession, refreshSnapshot } from '../../src/redux/flows/sessions.js';
-import { closeCard, codesRead, codeTyped } from '../../src/redux/scan/pacing.js';
-import { FAULTS } from '../support/fakeDevice.js';
-import { seedStaff } from '../support/server.js';
+import { signIn } from '../../src/redux/flows/account.js';
+import { signInAgain } from '../../src/redux/flows/leave.js';
+import { chooseSession } from '../../src/redux/flows/sessions.js';
+import { SERVER } from '../support/phone.js';
+import { seedDoor, seedStaff } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';
+import { heal, nightEvents } from './nightEvents.js';
+import { createOracle } from './nightOracle.js';
 
 const STEPS = 160;
 const HOUR = 3_600_000;
+/** A backup copies every earlier night too, so the database is emptied now and then. */
+const NIGHTS_TO_A_DATABASE = 25;
 
-function seededRandom(seed) {
+function createDice(seed) {
   let state = Math.imul(seed, 0x9e3779b9) >>> 0;
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+  const random = () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
+  return {
+    random,
+    chance: (share) => random() < share,
+    pick: (items) => items[Math.floor(random() * items.length)],
+  };
+}
+
+const first = await openVenue({ tickets: [] });
+const emptyDatabase = await first.backUp();
+
+async function setUp(seed) {
+  if (seed % NIGHTS_TO_A_DATABASE === 0) await first.restore(emptyDatabase);
+  const dice = createDice(seed);
+  const { chance, pick, random } = dice;
+  const soon = () => first.time.now() + Math.floor(random() * 120_000);
+  const outside = guests(60).map((guest) => ({
+    ...guest,
+    ticketType: chance(0.5) ? 'VIP' : 'General',
+    ...(chance(0.15) && { [pick(['validFrom', 'validUntil'])]: soon() }),
+  }));
+  const venue = await openVenue({ tickets: outside, barcode: '*?code={code}&*' });
+  const rules = pick([{ admits: ['VIP'] }, { checkpoint: 'Lounge' }]);
+  const third = await seedDoor(venue.db, venue, { doorLabel: 'Third door', ...rules });
+  const doors = [venue.mainDoor, venue.sideDoor, third];
+  const { orgId, db, time } = venue;
+  const secondLead = await seedStaff(db, { orgId, sessionIds: doors, isLead: true, now: time.now() });
+  const staff = [venue.scanner, venue.lead, secondLead];
+
+  const oracle = await createOracle(venue);
+  const night = { ...dice, venue, oracle, doors, staff, outside, phones: [] };
+  for (const user of staff) {
+    const clockError = pick([0, 0, -30 * HOUR, 7 * HOUR]);
+    const phone = await venue.openDoor({ user, door: pick(doors), clockError });
+    phone.latency = () => Math.floor(random() * 8);
+    phone.onCard = (card) => oracle.checkCard(phone, card);
+    night.phones.push(phone);
+  }
+  return night;
+}
+
+/** The step that brings a phone nearer to scanning, if it needs one. */
+function nextStepOf(phone, { pick, staff, venue }) {
+  const { account, sessions } = phone.state;
+  if (!phone.alive || account.storage === 'unreadable') return () => phone.launch();
+  if (account.storage !== 'ready') return null;
+  if (account.expired) return () => phone.dispatch(signInAgain());
+  if (!account.user) {
+    if (phone.signingIn === phone.run) return null;
+    return async () => {
+      phone.signingIn = phone.run;
+      const form = { server: SERVER, email: pick(staff).email, password: venue.password };
+      await phone.dispatch(signIn(form));
+      phone.signingIn = null;
+    };
+  }
+  const open = sessions.assignments?.filter(({ session }) => session.status === 'open') ?? [];
+  if (sessions.active || sessions.opening || open.length === 0) return null;
+  return () => phone.dispatch(chooseSession(pick(open)));
 }
 
 /**
- * Runs three doors through a night of everything going wrong, then lets it all heal.
- * Each seed gives one night.
+ * Runs three phones through a night of everything going wrong, then lets it all heal. Each seed
+ * gives one night.
  */
 export async function simulateNight(seed) {
-  const random = seededRandom(seed);
-  const chance = (share) => random() < share;
-  const pick = (items) => items[Math.floor(random() * items.length)];
+  const night = await setUp(seed);
+  const { venue, oracle, phones, doors, staff, chance, pick } = night;
+  const { time } = venue;
+  const events = nightEvents(night);
 
-  const outside = guests(60);
-  const venue = await openVenue({ tickets: outside });
-  const { time, mainDoor, sideDoor, orgId } = venue;
-  const third = await seedStaff(venue.db, { orgId, sessionIds: [mainDoor, sideDoor] });
-  const phones = [];
-  for (const user of [venue.scanner, venue.lead, third]) {
-    const door = pick([mainDoor, sideDoor]);
-    const clockError = pick([0, 0, -30 * HOUR, 7 * HOUR]);
-    phones.push(await venue.openDoor({ user, door, clockError, staff: user }));
-  }
-  for (const phone of phones) {
-    phone.latency = () => Math.floor(random() * 8);
-    phone.hears = () => phone.radio && chance(0.6);
-  }
-
-  const presented = ['NO-SUCH-TICKET'];
-  function present(phone, code) {
-    presented.push(code);
-    const text = chance(0.2) ? `EV:${venue.eventId}|${code}` : code;
-    phone.dispatch(chance(0.5) ? codeTyped(text) : codesRead([text]));
-  }
-  const laterOn = (undo) => time.after(20_000 * random(), () => time.hold(undo()));
-
-  /** What can happen next, each with its weight. */
-  const EVENTS = [
-    [26, (phone) => present(phone, outside.pop()?.code ?? pick(presented))],
-    [10, (phone) => present(phone, pick(presented))],
-    [12, (phone) => present(phone, pick(presented.slice(-3)))],
-    [4, (phone) => phone.dispatch(closeCard())],
-    [2, (phone) => void phone.dispatch(refreshSnapshot())],
-    [5, (phone) => phone.setRadio(chance(0.6))],
-    [1, (phone) => (phone.clockError += pick([-20, 3]) * HOUR)],
-    [
-      2,
-      () => outside.length > 0 && venue.setStatus(pick(outside).code, pick(['refunded', 'void'])),
-    ],
-    [
-      5,
-      async () => {
-        outside.push({ code: `LATE-${presented.length}-${time.now()}`, holderName: 'Late Buyer' });
-        await venue.sell(outside.at(-1));
-      },
-    ],
-    [
-      8,
-      (phone) => {
-        const share = pick([0, 0, 0.3, 0.8]);
-        phone.network = () => (chance(share) ? pick(Object.values(FAULTS)) : undefined);
-      },
-    ],
-    [
-      3,
-      (phone) => {
-        const share = pick([0, 0, 0.3]);
-        phone.diskFails = (method) => method !== 'getAllKeys' && chance(share);
-      },
-    ],
-    [
-      8,
-      (phone) => {
-        let steps = Math.ceil(random() * 12);
-        phone.onStep = () => --steps === 0 && phone.kill();
-      },
-    ],
-    [
-      1,
-      async ({ staff }) => {
-        const door = pick([mainDoor, sideDoor]);
-        await venue.revoke(staff, door);
-        laterOn(() => venue.assign(staff, door));
-      },
-    ],
-    [
-      1,
-      async () => {
-        const door = pick([mainDoor, sideDoor]);
-        await venue.closeAt(door);
-        laterOn(() => venue.closeAt(door, time.now() + 12 * HOUR));
-      },
-    ],
-  ].flatMap(([weight, event]) => Array(weight).fill(event));
-
-  const isRunning = (phone) => phone.alive && phone.state.account.storage !== 'unreadable';
   for (let step = 0; step < STEPS; step += 1) {
     const phone = pick(phones);
-    const { active, download, assignments: sessions } = phone.state.sessions;
-    if (!isRunning(phone)) phone.launch();
-    else if (!active && !download && sessions?.length)
-      phone.dispatch(chooseSession(pick(sessions)));
-    else await pick(EVENTS)(phone);
+    const needed = nextStepOf(phone, night);
+    if (needed && chance(0.7)) needed();
+    else await pick(events)(phone);
+    await oracle.readServer();
     await time.advance(pick([1, 10, 200, 600, 2500]));
   }
 
-  for (const phone of phones) {
-    Object.assign(phone, { network: () => undefined, diskFails: () => false, onStep: () => {} });
-    phone.radio = true;
+  phones.forEach(heal);
+  await time.advance(20_000);
+  for (const door of doors) {
+    await venue.closeAt(door, time.now() + 12 * HOUR);
+    for (const user of staff) await venue.assign(user, door);
   }
-  await time.advance(1000);
-  for (const phone of phones) if (!isRunning(phone) || chance(0.5)) phone.launch();
-  await time.advance(90_000);
-  return { phones, scans: await venue.scans(), tickets: await venue.tickets() };
+  await oracle.readServer();
+  for (const phone of phones) if (chance(0.5)) phone.launch();
+  for (let round = 0; round < 5; round += 1) {
+    for (const phone of phones) nextStepOf(phone, night)?.();
+    await time.advance(1000);
+  }
+  phones.forEach(heal);
+  await time.advance(10_000);
+  return night;
 }

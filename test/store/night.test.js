@@ -1,80 +1,101 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { conflictOf, groupOf } from '../../rules/conflict.js';
 import { isGreen } from '../../rules/verdict.js';
-import { mayHaveTurnedAway } from '../../src/redux/scan/row.js';
-import { selectConflicts } from '../../src/redux/scan/selectors.js';
+import { conflictOfStored, countsOf } from '../../server/domain/counts.js';
 import { simulateNight } from './night.js';
 
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */
 const [first, last = first] = (process.env.NIGHTS ?? '1-40').split('-').map(Number);
 
-/** The row behind each green card, as it stands at the end of the night if the phone still has it. */
-const greensOf = ({ cards, rows }) =>
-  cards
-    .filter(({ result }) => isGreen(result))
-    .map(({ scan }) => rows.find(({ id }) => id === scan.id) ?? scan);
-
-function check({ phones, scans, tickets }, seen) {
-  const onServer = new Map(scans.map((scan) => [scan.id, scan]));
-  // A turned-away guest's second try stands for the scan that used their ticket up.
-  const recordOf = (green) => onServer.get(green.readmits ?? green.id);
-  const accountedFor = new Set();
-
-  for (const phone of phones) {
-    assert.equal(phone.queueSize, 0, 'a queue is not empty');
-    const conflicts = selectConflicts(phone.state);
-    const letIn = new Set();
-    for (const green of greensOf(phone)) {
-      const record = recordOf(green);
-      assert.ok(
-        record && onServer.has(green.id),
-        `a green card for ${green.code} never reached the server`,
-      );
-      assert.ok(!letIn.has(green.code), `one phone showed green twice for ${green.code}`);
-      if (record.serverOutcome === 'admitted') {
-        assert.ok(record.checkedIn, `${green.code} was admitted but not checked in`);
-        letIn.add(green.code);
-        accountedFor.add(record.id);
-      } else {
-        const shown = conflicts.some(({ id }) => id === green.id);
-        assert.ok(shown, `the server refused ${green.code}, and the phone shows no conflict`);
-        seen.add(`conflict: ${record.serverOutcome}`);
-      }
-      seen.add(green.readmits ? 'readmitted' : green.outcome);
+/** Every green is on the server, as an admission or as a conflict that its phone shows. */
+function checkGreens({ cards, rows }, onServer, seen) {
+  const letIn = new Set();
+  for (const card of cards.filter(({ result }) => isGreen(result))) {
+    const green = rows.find(({ id }) => id === card.scanId);
+    const record = onServer.get(card.scanId);
+    assert.ok(green && isGreen(record?.outcome), `a green for ${card.scan.code} was lost`);
+    // A turned-away guest's second try stands for the scan that used their ticket up.
+    const { checkedIn } = onServer.get(record.readmits ?? record.id);
+    const entry = `${green.code} at ${record.checkpoint}`;
+    if (record.verdict !== 'admitted') {
+      assert.equal(conflictOf(green), 'let_in', `the phone shows no conflict for ${green.code}`);
+      seen.add(`conflict: ${record.verdict}`);
+    } else if (record.undoneAt === null) {
+      assert.ok(checkedIn, `${green.code} was admitted but not checked in`);
+      assert.ok(!letIn.has(entry), `one phone showed green twice for ${entry}`);
+      letIn.add(entry);
     }
-    for (const flagged of conflicts.filter(mayHaveTurnedAway)) {
-      accountedFor.add(flagged.id);
-      seen.add(`flagged: ${flagged.unconfirmed ? 'unconfirmed' : flagged.outcome}`);
+    seen.add(record.readmits ? 'readmitted' : green.outcome);
+    if (record.undoneAt !== null) seen.add('undone');
+    if (record.deliveredBy) seen.add('delivered');
+    if (record.checkpoint) seen.add('checkpoint');
+    if (green.outcome === 'admitted' && !record.isLive) seen.add('resent');
+  }
+}
+
+/** Phone and server tell the same story of every scan. */
+function checkRows({ rows }, onServer, seen) {
+  for (const row of rows) {
+    const record = onServer.get(row.id);
+    assert.ok(row.state === 'answered' && record, `a scan of ${row.code} is still ${row.state}`);
+    assert.equal(conflictOf(row), conflictOfStored(record), `the conflict of ${row.code}`);
+    // A phone that dies with a failing disk can forget which refusal it showed.
+    if (row.outcome) assert.equal(groupOf(row), groupOf(record), `the group of ${row.code}`);
+    if (conflictOf(row) === 'turned_away') {
+      seen.add(`flagged: ${row.unconfirmed ? 'unconfirmed' : row.outcome}`);
     }
   }
+}
 
-  const admitted = scans.filter(({ serverOutcome }) => serverOutcome === 'admitted');
-  for (const ticket of tickets) {
-    const admissions = admitted.filter(({ code }) => code === ticket.code);
-    assert.equal(admissions.length, ticket.checkedInAt ? 1 : 0, `admissions of ${ticket.code}`);
+async function check({ venue, oracle, phones, doors }, seen) {
+  assert.deepEqual([...oracle.faults, ...venue.serverErrors.splice(0)], []);
+  for (const kind of oracle.kinds) seen.add(kind);
+  const scans = await venue.scans();
+  const onServer = new Map(scans.map((scan) => [scan.id, scan]));
+  for (const phone of phones) {
+    checkRows(phone, onServer, seen);
+    checkGreens(phone, onServer, seen);
+  }
+
+  const rows = new Map(phones.flatMap((phone) => phone.rows.map((row) => [row.id, row])));
+  const shown = phones.flatMap(({ cards }) => cards.filter(({ result }) => isGreen(result)));
+  for (const { id, code } of scans.filter(({ checkedIn }) => checkedIn)) {
     assert.ok(
-      admissions.every(({ id }) => accountedFor.has(id)),
-      `${ticket.code} is used up, but no door showed green and no phone flags it`,
+      shown.some(({ scanId }) => scanId === id) || (rows.has(id) && conflictOf(rows.get(id))),
+      `${code} is used up, but no door showed green and no phone flags it`,
     );
+  }
+
+  // A refusal can upload without ever having been saved, and is then on the server alone.
+  const unsaved = scans.filter(({ id }) => !rows.has(id));
+  assert.ok(unsaved.every((scan) => !isGreen(scan.outcome) && !scan.isLive));
+  const conflicts = [...[...rows.values()].filter(conflictOf), ...unsaved.filter(conflictOfStored)];
+  for (const door of doors) {
+    const { counts } = await countsOf(venue.db, door);
+    const onPhones = conflicts.filter(({ sessionId }) => sessionId === door);
+    assert.equal(counts.conflict, onPhones.length, "a lead's count of conflicts");
   }
 }
 
 test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`, async () => {
   const seen = new Set();
+  const failures = [];
   for (let seed = first; seed <= last; seed += 1) {
-    const night = await simulateNight(seed);
-    try {
-      check(night, seen);
-    } catch (error) {
-      throw new Error(`Night ${seed}: ${error.message}`, { cause: error });
-    }
+    await simulateNight(seed)
+      .then((night) => check(night, seen))
+      .catch((error) => failures.push(`Night ${seed}: ${error.message}`));
   }
+  assert.ok(failures.length === 0, failures.join('\n'));
   if (last - first < 39) return;
   // The nights prove something only if they reach the hard cases.
   const missing = [
-    ...['admitted', 'provisional', 'readmitted'],
+    ...['admitted', 'provisional', 'readmitted', 'undone', 'delivered', 'checkpoint', 'resent'],
     ...['conflict: duplicate', 'conflict: refunded', 'conflict: session_closed'],
     ...['flagged: null', 'flagged: unknown', 'flagged: unconfirmed'],
+    ...['duplicate', 'refunded', 'wrong_door', 'not_yet_valid', 'expired', 'session_closed'].map(
+      (card) => `offline ${card}`,
+    ),
   ].filter((kind) => !seen.has(kind));
   assert.deepEqual(missing, []);
 });

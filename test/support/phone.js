@@ -38,6 +38,10 @@ export function createPhone(venue) {
     /** Every card that was shown, over all runs of the app, each with its `scan`. */
     cards: [],
 
+    /** Stands for the present run of the app. */
+    get run() {
+      return run;
+    },
     get alive() {
       return run.alive;
     },

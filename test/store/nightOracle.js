@@ -1,0 +1,112 @@
+/**
+ * Judges every offline card against the server's database, as it stood at some moment since the
+ * phone last reached it. It shares no code with the app's verdict.
+ */
+import { selectListOf } from '../../src/redux/selectors.js';
+
+const GREENS = ['admitted', 'provisional'];
+
+/** The card that a ticket deserves at a door, as its reason or else its result. */
+function deserved(ticket, { admits, at, isUsed }) {
+  if (!ticket) return 'unknown';
+  if (ticket.status !== 'valid') return ticket.status;
+  if (ticket.validFrom !== null && at < ticket.validFrom) return 'not_yet_valid';
+  if (ticket.validUntil !== null && at > ticket.validUntil) return 'expired';
+  if (admits.length > 0 && !admits.includes(ticket.ticketType)) return 'wrong_door';
+  return isUsed ? 'duplicate' : 'provisional';
+}
+
+export async function createOracle(venue) {
+  /** Every state that the database has been in, restored ones too, oldest first. */
+  const moments = [];
+  const faults = [];
+  const kinds = new Set();
+  /** For each run of the app, the moment that it must know of, whatever it claims. */
+  const floors = new WeakMap();
+
+  async function readServer() {
+    const { db, eventId } = venue;
+    const { stamp } = await db.get('SELECT stamp FROM events WHERE id = ?', eventId);
+    if (stamp !== moments.at(-1)?.stamp) {
+      const [tickets, access] = await Promise.all([
+        venue.tickets(),
+        db.all(
+          `SELECT a.user_id, a.session_id, a.revoked_at, s.closes_at, s.admits FROM sessions s
+           JOIN assignments a ON a.session_id = s.id WHERE s.event_id = ?`,
+          eventId,
+        ),
+      ]);
+      moments.push({ stamp, at: venue.time.now(), tickets, access });
+    }
+    return moments.length - 1;
+  }
+
+  const { inject } = venue;
+  venue.inject = async (request) => {
+    const reply = await inject(request);
+    if (request.url.startsWith('/scans')) await venue.time.hold(readServer());
+    return reply;
+  };
+  await readServer();
+
+  const ticketAt = ({ tickets }, code) => tickets.find((ticket) => ticket.code === code);
+  const admissionAt = (moment, { code, checkpoint = '' }) =>
+    ticketAt(moment, code)?.admissions.find((admission) => admission.checkpoint === checkpoint);
+
+  /** The cards that would be right for a scan. */
+  function rightCards(phone, scan) {
+    const earlier = phone.rows.filter(
+      (row) => row.id !== scan.id && row.code === scan.code && row.checkpoint === scan.checkpoint,
+    );
+    const greens = earlier.filter(({ outcome }) => GREENS.includes(outcome));
+    const unsent = greens.some((row) => /queued|resending/.test(row.state) && !row.undoneAt);
+    const isOwedGreen = (scanId) =>
+      earlier.some((row) => row.id === scanId && !greens.includes(row)) &&
+      !greens.some(({ readmits }) => readmits === scanId);
+
+    const claimed = Date.parse(selectListOf(phone.state, venue.eventId)?.takenAt);
+    const reached = floors.get(phone.run) ?? 0;
+    const since = Math.max(
+      reached,
+      moments.findLastIndex(({ at }) => at < claimed),
+      ...greens.map(({ id }) => moments.findIndex((one) => admissionAt(one, scan)?.scanId === id)),
+    );
+    const at = Date.parse(scan.scannedAt);
+    const right = new Set();
+    const doors = moments
+      .slice(reached)
+      .map(({ access }) =>
+        access.find((row) => row.userId === scan.userId && row.sessionId === scan.sessionId),
+      );
+    const open = doors.filter(({ revokedAt, closesAt }) => revokedAt === null && at < closesAt);
+    if (open.length < doors.length) right.add('session_closed');
+    for (const admits of new Set(open.map((door) => door.admits))) {
+      for (const moment of moments.slice(since)) {
+        const standing = admissionAt(moment, scan);
+        const isUsed =
+          unsent || (standing && standing.scanId !== scan.id && !isOwedGreen(standing.scanId));
+        right.add(deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }));
+      }
+    }
+    return right;
+  }
+
+  function checkCard(phone, { scan, result, reason }) {
+    const isVerdict = scan?.outcome === result && scan.code && !scan.rawCode.includes('another');
+    if (!isVerdict || scan.mode !== 'offline' || reason === 'signed_out') return;
+    const shown = result === 'session_closed' ? result : (reason ?? result);
+    if (reason === 'door_changed') return;
+    const right = rightCards(phone, scan);
+    kinds.add(`offline ${shown}`);
+    if (!right.has(shown)) faults.push(`${scan.code} was ${shown} offline, not ${[...right]}`);
+  }
+
+  return {
+    faults,
+    kinds,
+    readServer,
+    checkCard,
+    tickets: () => moments.at(-1).tickets,
+    mustKnow: (phone, moment) => floors.set(phone.run, moment),
+  };
+}
