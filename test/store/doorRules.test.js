@@ -21,7 +21,10 @@ function bothWays(name, options, check) {
       await phone.reconnect();
       assert.deepEqual(new Set(phone.rows.map(syncStateOf)), new Set(['synced']));
       for (const { outcome, verdict, reason, verdictReason } of phone.rows) {
-        assert.deepEqual([verdict, verdictReason], [outcome.replace('provisional', 'admitted'), reason]);
+        assert.deepEqual(
+          [verdict, verdictReason],
+          [outcome.replace('provisional', 'admitted'), reason],
+        );
       }
     });
   }
@@ -83,7 +86,10 @@ bothWays(
     begin();
     const wrapped = (code) => `https://example.com/?security_code=${code}&p=${'x'.repeat(200)}`;
     const results = [await say(wrapped('GUEST-1')), await say('GUEST-1')];
-    assert.deepEqual([...results, await say(wrapped('NO-SUCH'))], ['green', 'duplicate', 'unknown']);
+    assert.deepEqual(
+      [...results, await say(wrapped('NO-SUCH'))],
+      ['green', 'duplicate', 'unknown'],
+    );
     const isValid = (code) => selectCodeSchema(phone.state).isValidSync({ code });
     assert.deepEqual([wrapped('GUEST-2'), 'x'.repeat(200)].map(isValid), [true, false]);
   },
@@ -99,6 +105,9 @@ bothWays(
     assert.deepEqual([phone.cards[0].note, phone.rows[0].note], ['Table 14', 'Table 14']);
     assert.equal(await say('GUEST-1'), 'duplicate');
     await phone.reconnect();
-    assert.deepEqual((await venue.scans()).map(({ source }) => source), ['search', 'typed']);
+    assert.deepEqual(
+      (await venue.scans()).map(({ source }) => source),
+      ['search', 'typed'],
+    );
   },
 );

@@ -65,7 +65,10 @@ test('the banner opens the conflicts, turned-away guests first, to be dismissed 
   await phone.do(dismissConflicts([selectConflicts(phone.state)[0].id]));
   assert.deepEqual(shown(phone), ['SOLD-LATE', 'GUEST-1']);
   await phone.start();
-  assert.deepEqual(selectConflicts(phone.state).map(({ code }) => code), ['GUEST-1']);
+  assert.deepEqual(
+    selectConflicts(phone.state).map(({ code }) => code),
+    ['GUEST-1'],
+  );
 });
 
 test("a lead's counts equal the phones' History, reads that needed no call included", async () => {
@@ -78,5 +81,9 @@ test("a lead's counts equal the phones' History, reads that needed no call inclu
   const groups = phones.flatMap(({ rows }) => rows.map(groupOf));
   const count = (name) => groups.filter((group) => group === name).length;
   assert.deepEqual(['admitted', 'duplicate', 'rejected'].map(count), [1, 1, 6]);
-  assert.deepEqual(phones[0].state.sessions.active.shown, { admitted: 1, duplicate: 1, rejected: 6 });
+  assert.deepEqual(phones[0].state.sessions.active.shown, {
+    admitted: 1,
+    duplicate: 1,
+    rejected: 6,
+  });
 });

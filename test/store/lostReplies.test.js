@@ -12,6 +12,13 @@ import { openVenue } from '../support/venue.js';
 const DAY = 24 * 3_600_000;
 const LATE = { code: 'SOLD-LATE', holderName: 'Late Buyer' };
 
+/** Sells a ticket that the phone's list does not hear of, and whose validate call meets a fault. */
+async function sellUnheard(venue, phone, fault) {
+  phone.hears = () => false;
+  phone.network = ({ url }) => (url.endsWith('/validate') ? fault : FAULTS.requestLost);
+  await venue.sell(LATE);
+}
+
 for (const hears of [false, true]) {
   test(`a timeout after the commit is green with no conflict, own check-in heard: ${hears}`, async () => {
     const venue = await openVenue();
@@ -41,9 +48,8 @@ test('a list that arrives during a slow request does not turn its guest away', a
 for (const radio of [true, false]) {
   test(`a new ticket answered at 3.1 s is flagged, then green once, radio on: ${radio}`, async () => {
     const venue = await openVenue();
-    const phone = await venue.openDoor({ hears: () => false });
-    await venue.sell(LATE);
-    phone.fail('/validate', FAULTS.replyLate);
+    const phone = await venue.openDoor();
+    await sellUnheard(venue, phone, FAULTS.replyLate);
     assert.equal(await phone.result(LATE.code), 'unknown');
     await phone.reconnect();
     const [conflict] = selectConflicts(phone.state);
@@ -70,9 +76,8 @@ for (const radio of [true, false]) {
 
 test('a turned-away guest is green once even before the first scan has uploaded', async () => {
   const venue = await openVenue();
-  const phone = await venue.openDoor({ hears: () => false });
-  await venue.sell(LATE);
-  phone.fail('/validate', FAULTS.replyLate);
+  const phone = await venue.openDoor();
+  await sellUnheard(venue, phone, FAULTS.replyLate);
   await phone.scan(LATE.code);
   phone.fail('/batch', FAULTS.serverError);
   await venue.time.advance(2000);
@@ -83,9 +88,8 @@ test('a turned-away guest is green once even before the first scan has uploaded'
 /** A phone whose door refused the late buyer, although the server admitted them. */
 async function afterTurningAway() {
   const venue = await openVenue();
-  const phone = await venue.openDoor({ hears: () => false });
-  await venue.sell(LATE);
-  phone.fail('/validate', FAULTS.replyLate);
+  const phone = await venue.openDoor();
+  await sellUnheard(venue, phone, FAULTS.replyLate);
   await phone.scan(LATE.code);
   await phone.reconnect();
   return { venue, phone };
@@ -168,8 +172,7 @@ test('an app that dies between saving a green and showing it flags the guest', a
 test('an upload checks nothing in that the door refused', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
-  await venue.sell(LATE);
-  phone.fail('/validate', FAULTS.requestLate);
+  await sellUnheard(venue, phone, FAULTS.requestLate);
   assert.equal(await phone.result(LATE.code), 'unknown');
   await phone.reconnect();
   await venue.time.advance(5000);

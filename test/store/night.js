@@ -40,7 +40,12 @@ async function setUp(seed) {
   const third = await seedDoor(venue.db, venue, { doorLabel: 'Third door', ...rules });
   const doors = [venue.mainDoor, venue.sideDoor, third];
   const { orgId, db, time } = venue;
-  const secondLead = await seedStaff(db, { orgId, sessionIds: doors, isLead: true, now: time.now() });
+  const secondLead = await seedStaff(db, {
+    orgId,
+    sessionIds: doors,
+    isLead: true,
+    now: time.now(),
+  });
   const staff = [venue.scanner, venue.lead, secondLead];
 
   const oracle = await createOracle(venue);

@@ -85,7 +85,9 @@ export async function createOracle(venue) {
         const standing = admissionAt(moment, scan);
         const isUsed =
           unsent || (standing && standing.scanId !== scan.id && !isOwedGreen(standing.scanId));
-        right.add(deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }));
+        right.add(
+          deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }),
+        );
       }
     }
     return right;

@@ -7,7 +7,9 @@ import { FAULTS } from '../support/fakeDevice.js';
 import { guests, openVenue } from '../support/venue.js';
 
 async function atDoor() {
-  const venue = await openVenue({ tickets: [...guests(20), { code: 'REFUNDED', status: 'refunded' }] });
+  const venue = await openVenue({
+    tickets: [...guests(20), { code: 'REFUNDED', status: 'refunded' }],
+  });
   const phone = await venue.openDoor();
   return {
     venue,

@@ -65,7 +65,11 @@ test('a delivery that the server refuses stays pending, and is tried again with 
 
 test("an upload under way never passes its scans off as the next user's", async () => {
   const { venue, phone } = await withQueuedScan();
-  storeQueue(phone.disk, phone.rows.find(({ state }) => state === 'queued'), 60);
+  storeQueue(
+    phone.disk,
+    phone.rows.find(({ state }) => state === 'queued'),
+    60,
+  );
   await phone.start();
   phone.fail('/batch', { replyDelay: 2000 });
   phone.setRadio(true);
@@ -121,8 +125,9 @@ test('a deletion whose reply is lost wipes the phone once the token is refused',
   const venue = await openVenue();
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
-  phone.fail('/me', FAULTS.replyLost);
+  phone.network = ({ url }) => (url === '/me' ? FAULTS.replyLost : FAULTS.requestLost);
   assert.equal(await phone.do(deleteMyData()), 'unreachable');
+  phone.network = () => undefined;
   await phone.start();
   await venue.time.advance(1000);
   assert.deepEqual([phone.state.account.user, phone.stored('scan:')], [null, []]);

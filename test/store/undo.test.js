@@ -23,7 +23,10 @@ test('an undone admission leaves the ticket unused at every door, offline too', 
   const other = await venue.openDoor({ door: venue.sideDoor });
   assert.equal(selectCanUndo(phone.state, scanId), true);
   assert.equal(await phone.do(undoScan(scanId)), 'done');
-  assert.deepEqual([phone.rows.map(groupOf), selectCanUndo(phone.state, scanId)], [['undone'], false]);
+  assert.deepEqual(
+    [phone.rows.map(groupOf), selectCanUndo(phone.state, scanId)],
+    [['undone'], false],
+  );
   for (const door of [phone, other]) {
     door.setRadio(false);
     await door.start();
