@@ -9,14 +9,14 @@ export async function migrate(db) {
   // The usual case takes no write lock. A new database has no table to ask.
   if ((await schemaVersion(db).catch(() => 0)) === MIGRATIONS.length) return;
 
-  await db.transaction(async (tx) => {
+  await db.engine.alter(async (tx) => {
     await tx.exec('CREATE TABLE IF NOT EXISTS migrations (version INTEGER PRIMARY KEY)');
     const current = await schemaVersion(tx);
     if (current > MIGRATIONS.length) {
       throw new Error('This database was made by a newer version of checkin. Upgrade to open it.');
     }
     for (let version = current + 1; version <= MIGRATIONS.length; version++) {
-      await tx.exec(db.engine.schema(MIGRATIONS[version - 1]));
+      await tx.exec(MIGRATIONS[version - 1]);
       await tx.run('INSERT INTO migrations (version) VALUES (?)', version);
     }
   });

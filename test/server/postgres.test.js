@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { openDatabase, openPostgres } from '../../server/db/open.js';
 import { findTickets } from '../../server/db/tickets.js';
@@ -181,3 +183,17 @@ test('just after an import, finding tickets reads only those tickets', POSTGRES_
     assert.ok(read <= 2 * codes.length, `${read} rows were read`);
   }
 });
+
+test(
+  'a process that stalls just before each commit still makes it, once',
+  POSTGRES_ONLY,
+  async (t) => {
+    const db = await openPostgres(postgresUrl(newFolder()));
+    t.after(() => db.close());
+    await db.transaction(async (tx) => {
+      await tx.run("INSERT INTO orgs (id, name, active) VALUES (?, 'Slow', 1)", randomUUID());
+      await setTimeout(2500);
+    });
+    assert.deepEqual(await db.all('SELECT name FROM orgs'), [{ name: 'Slow' }]);
+  },
+);

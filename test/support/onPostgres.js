@@ -2,8 +2,8 @@
 import { spawnSync } from 'node:child_process';
 import { startCluster } from './cluster.js';
 
-// Ctrl+C ends the command, and this process lives on to remove the cluster.
-process.on('SIGINT', () => {});
+// These end the command, and this process lives on to remove the cluster.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => {});
 
 const [command, ...args] = process.argv.slice(2);
 const { url } = await startCluster();

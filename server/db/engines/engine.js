@@ -18,7 +18,7 @@ import { Refusal } from '../../domain/refusal.js';
  * @property {Transact} read One consistent view.
  * @property {Transact} write One writer at a time, among all processes. It resolves once on disk.
  * @property {Transact} load A write that fills tables in any order: references are checked last.
- * @property {(sql: string) => string} schema A migration in this engine's words.
+ * @property {Transact} alter A write whose `exec` takes migrations.
  * @property {() => Promise<void>} scrub
  * @property {(file: string) => Promise<unknown>} [copyToFile] Faster than copying row by row.
  * @property {() => Promise<void>} close

@@ -29,9 +29,6 @@ const SETTINGS = [
   'temp_store = MEMORY',
 ];
 
-/** @param {string} sql Its working data may be as large as the database. */
-const withScratchOnDisk = (sql) => `PRAGMA temp_store = FILE; ${sql}; PRAGMA temp_store = MEMORY`;
-
 /** @type {Record<string, string>} */
 const CANNOT_WRITE = {
   FULL: DISK_FULL,
@@ -125,6 +122,16 @@ export function sqliteEngine(file) {
   /** @type {import('./engine.js').Transact} */
   const write = (work) => whenUnlocked(() => transact(takeWriteLock, work));
 
+  /**
+   * For work whose scratch data may be as large as the database. It is set between transactions.
+   * @template T
+   * @param {() => Promise<T>} work
+   */
+  async function withScratchOnDisk(work) {
+    await whenFree(() => alone.exec('PRAGMA temp_store = FILE'));
+    return work().finally(() => whenFree(() => alone.exec('PRAGMA temp_store = MEMORY')));
+  }
+
   return {
     name: 'sqlite',
     get: (sql, ...values) => whenFree(() => alone.get(sql, ...values)),
@@ -140,10 +147,10 @@ export function sqliteEngine(file) {
         return result;
       }).finally(() => sqlite.pragma('foreign_keys = ON'));
     },
-    schema: (sql) => sql,
+    alter: (work) => withScratchOnDisk(() => write(work)),
     async scrub() {
       // Deleting zeroes a row, but not the stale copies that page splits have left elsewhere.
-      await whenUnlocked(() => whenFree(() => alone.exec(withScratchOnDisk('VACUUM'))));
+      await withScratchOnDisk(() => whenUnlocked(() => whenFree(() => alone.exec('VACUUM'))));
       await whenUnlocked(async () => {
         const { busy } = await whenFree(() => alone.get('PRAGMA wal_checkpoint(TRUNCATE)'));
         if (busy) throw new DatabaseBusyError();

@@ -1,0 +1,129 @@
+import pg from 'pg';
+import { CannotWriteError, LOCK_PATIENCE, transactionOver } from './engine.js';
+import { PLAN_BY_INDEX } from './postgresPlans.js';
+import { postgresQueries, REPLY_PATIENCE, send, unreachable } from './postgresQueries.js';
+
+/** @typedef {import('./engine.js').EngineQueries} EngineQueries */
+
+const CONNECT_PATIENCE = 10_000;
+/** A server that freezes or vanishes in mid-commit keeps the others waiting only this long. */
+const SILENT_WRITER = 2000;
+/** One that comes back to try again is only slow. */
+const SLOW_WRITER = 20_000;
+const CUT_FOR_SILENCE = '25P03';
+
+export const BEGIN_READ = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
+
+/**
+ * One lock for all writes gives the rules what SQLite gives them, and leaves nothing to deadlock.
+ * A lock for each event would gain little: a shared commit holds every event that is busy.
+ * At this isolation level, what is read after the lock includes the previous holder's commit.
+ * @param {number} silence How long the writer may say nothing. 0 is for ever.
+ */
+export const beginWrite = (silence) => `
+  BEGIN ISOLATION LEVEL READ COMMITTED;
+  SET LOCAL lock_timeout = ${LOCK_PATIENCE};
+  SET LOCAL idle_in_transaction_session_timeout = ${silence};
+  SELECT set_config('synchronous_commit', 'on', true)
+    WHERE current_setting('synchronous_commit') = 'off';
+  SELECT pg_advisory_xact_lock(hashtext('checkin'), hashtext(current_schema()))`;
+
+/** @type {WeakSet<pg.ClientBase>} Connections that are known to have ended. */
+const lost = new WeakSet();
+
+/**
+ * @param {string} url
+ * @param {number} max
+ */
+export function createPool(url, max) {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({
+    connectionString: url,
+    max,
+    types,
+    pipeline: true,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECT_PATIENCE,
+    connectionTimeoutMillis: CONNECT_PATIENCE,
+    idleTimeoutMillis: 60_000,
+    fallback_application_name: 'checkin',
+    async onConnect(client) {
+      // A lost connection fails its queries and leaves the pool. Unheard, it would end the process.
+      client.on('error', () => lost.add(client));
+      await client.query(PLAN_BY_INDEX);
+    },
+  });
+  return pool.on('error', () => {});
+}
+
+/**
+ * @template T
+ * @param {pg.Pool} pool
+ * @param {(tx: EngineQueries, client: pg.PoolClient) => Promise<T>} use
+ */
+export async function borrow(pool, use) {
+  const client = await pool.connect().catch((error) => Promise.reject(unreachable(error)));
+  let isBorrowed = true;
+  let isSound = true;
+  const tx = postgresQueries(client, () => {
+    if (!isBorrowed) throw transactionOver();
+  });
+  try {
+    return await use(tx, client);
+  } catch (error) {
+    isBorrowed = false;
+    // After a failover, a new connection may find a database that this one never will.
+    isSound = !(error instanceof CannotWriteError) && (await rollBack(client));
+    throw error;
+  } finally {
+    isBorrowed = false;
+    client.release(!isSound);
+  }
+}
+
+/** @param {pg.PoolClient} client */
+const rollBack = (client) =>
+  send(client, { text: 'ROLLBACK', query_timeout: REPLY_PATIENCE }).then(
+    () => true,
+    () => false,
+  );
+
+/**
+ * @template T
+ * @param {pg.Pool} pool
+ * @param {string} begin
+ * @param {(tx: EngineQueries) => Promise<T>} work
+ * @param {() => void} [onDoubt] Told of a failure after which the work may have been committed.
+ */
+export const transact = (pool, begin, work, onDoubt) =>
+  borrow(pool, async (tx, client) => {
+    await send(client, { text: begin, query_timeout: REPLY_PATIENCE });
+    const result = await work(tx);
+    const wasConnected = !lost.has(client);
+    const commit = send(client, { text: 'COMMIT', query_timeout: REPLY_PATIENCE });
+    const { command } = await commit.catch((error) => {
+      if (wasConnected && error.cause?.code !== CUT_FOR_SILENCE) onDoubt?.();
+      throw error;
+    });
+    if (command !== 'COMMIT') throw new Error('A transaction went on after a statement failed.');
+    return result;
+  });
+
+/**
+ * A connection may have died unnoticed, or been cut because this process stalled. A transaction
+ * that is certainly not committed starts again on a new one.
+ * @template T
+ * @param {pg.Pool} pool
+ * @param {(tx: EngineQueries) => Promise<T>} work
+ */
+export async function write(pool, work) {
+  let isInDoubt = false;
+  try {
+    return await transact(pool, beginWrite(SILENT_WRITER), work, () => (isInDoubt = true));
+  } catch (error) {
+    if (isInDoubt || !(error instanceof CannotWriteError)) throw error;
+    return transact(pool, beginWrite(SLOW_WRITER), work);
+  }
+}
