@@ -104,6 +104,7 @@ export async function createOracle(venue) {
   }
 
   return {
+    moments,
     faults,
     kinds,
     readServer,

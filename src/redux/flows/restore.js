@@ -1,4 +1,5 @@
 import { addListener, onChange } from '../listeners.js';
+import { noteUndone } from '../scan/feed.js';
 import { selectHasUnsent } from '../scan/selectors.js';
 import { loadScans } from '../scan/writer.js';
 import { selectAssignments } from '../selectors.js';
@@ -34,7 +35,7 @@ const loadCredentials =
  */
 export const restore =
   () =>
-  async (dispatch, _, { link, newId, storage }) => {
+  async (dispatch, getState, { link, newId, storage }) => {
     try {
       if (!(await migrate(storage))) {
         dispatch(storageFailed('too_new'));
@@ -50,6 +51,8 @@ export const restore =
       // A token that was left behind is only ever used for the user who is stored.
       if (credentials && credentials.userId === user?.id) link.open(credentials);
       await dispatch(loadSaved());
+      // The app can die with an undo saved in the list, but not yet in its row.
+      for (const eventId of Object.keys(getState().lists.held)) dispatch(noteUndone(eventId));
       const expired = user !== null && !link.api;
       dispatch(accountRestored({ deviceId, server, user, farewell, expired }));
       return true;

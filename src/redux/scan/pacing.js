@@ -10,6 +10,7 @@ import {
 } from '../slices/scanner.js';
 import { cardFor, isGreenCard } from './card.js';
 import { decide } from './decide.js';
+import { noteUndone } from './feed.js';
 import { markSeen, presentationOf } from './presentation.js';
 import { selectDeciding } from './selectors.js';
 import { causeOf } from './unchecked.js';
@@ -69,7 +70,10 @@ export const present = (presentation) => async (dispatch, _, extra) => {
   if (!shutOut) cardTimers.push(clock.after(CARD_DURATION, () => dispatch(closeCard())));
   if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => dispatch(endHold())));
 
-  if (green && scan) dispatch(noteShown(scan));
+  if (green && scan) {
+    dispatch(noteShown(scan));
+    dispatch(noteUndone(scan.eventId, [scan.code]));
+  }
   dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
   if (shutOut) {
     dispatch(loseAccess([presentation.assignment.session.id], causeOf(reason)));

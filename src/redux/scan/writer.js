@@ -1,7 +1,7 @@
 /** The only code that changes scan rows. Redux takes each change at once, and the disk follows. */
 import { isGreen } from '../../../rules/verdict.js';
 import { findRow, scansWritten } from '../slices/scans.js';
-import { isUnderWay, stateAfter } from './life.js';
+import { isUnderWay, LIFE, stateAfter } from './life.js';
 import { selectAllScans, selectScansOfTicket } from './selectors.js';
 
 /**
@@ -75,13 +75,20 @@ export const noteShown = (scan) => (dispatch, getState) =>
   dispatch(writeScans([{ scan, move: 'shown' }, ...refusalsBefore(getState(), scan)]));
 
 /**
+ * A damaged row must not keep the others from loading.
+ * @param {Scan} scan
+ */
+const isWhole = (scan) =>
+  scan?.state in LIFE && [scan.id, scan.code, scan.scannedAt].every((x) => typeof x === 'string');
+
+/**
  * Loads the stored rows, and queues those that the app was deciding when it died.
  * @returns {Thunk<Promise<void>>}
  */
 export const loadScans =
   () =>
   async (dispatch, getState, { scanLog }) => {
-    dispatch(scansWritten(await scanLog.load()));
+    dispatch(scansWritten((await scanLog.load()).filter(isWhole)));
     for (const scan of selectAllScans(getState()).filter(isUnderWay)) {
       const green = isGreen(scan.outcome);
       const facts = green ? { unconfirmed: true } : { mode: /** @type {const} */ ('offline') };

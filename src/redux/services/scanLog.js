@@ -9,10 +9,7 @@ export const SCAN_PREFIX = 'scan:';
 export function createScanLog(storage) {
   return {
     /** @returns {Promise<Scan[]>} */
-    async load() {
-      const values = [...(await storage.readAll(SCAN_PREFIX)).values()];
-      return values.filter((scan) => typeof scan?.id === 'string');
-    },
+    load: async () => [...(await storage.readAll(SCAN_PREFIX)).values()],
     /**
      * Saves rows, and deletes those that are `gone`. Resolves to whether the disk took it all.
      * @param {Scan[]} scans
