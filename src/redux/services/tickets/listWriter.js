@@ -99,7 +99,6 @@ export function createListWriter(
     do saved = await saveOnce();
     while (saved && (isBehind() || mustSweep()));
     running = null;
-    onProgress = undefined;
     if (!saved && !erased) {
       cancelRetry = clock.after(backoffDelay(failures), save);
     }
@@ -127,7 +126,7 @@ export function createListWriter(
     /** @param {(share: number) => void} [report] */
     saveNow(report) {
       onProgress = report;
-      return save();
+      return save().finally(() => (onProgress = undefined));
     },
     /** Makes sure that a restart does not find the list as it was before the last failed save. */
     disown: () => storage.remove([headKey(eventId)]),
