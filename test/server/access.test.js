@@ -97,8 +97,10 @@ const CALLERS = {
     asScanner(({ orgId }) => setOrgActive(db, orgId, false)),
     { ...TOO_LATE, sessions: 403, undo: 403 },
   ],
-  'a closed session': [
-    asScanner(({ mainDoor }) => setSession(db, mainDoor, { closesAt: now() })),
+  'someone whose doors have closed': [
+    asScanner(({ mainDoor, sideDoor }) =>
+      Promise.all([mainDoor, sideDoor].map((id) => setSession(db, id, { closesAt: now() }))),
+    ),
     { ...TOO_LATE, sessions: 'closed', validate: 'session_closed' },
   ],
 };
