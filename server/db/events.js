@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 /** @typedef {import('./queries.js').Queries} Queries */
 /**
  * @typedef {{id: string, orgId: string, ref: string | null, name: string, venueLabel: string | null,
@@ -79,19 +77,4 @@ export async function deleteEventRows(tx, id) {
   await deleteDoorAccess(tx, id);
   await tx.run('DELETE FROM sessions WHERE event_id = ?', id);
   await tx.run('DELETE FROM events WHERE id = ?', id);
-}
-
-// Superseded by server/domain.
-/**
- * @param {Queries} db
- * @param {any} event
- */
-export async function addEvent(db, { orgId, name, venueLabel, startsAt, endsAt, timezone }) {
-  const id = randomUUID();
-  await db.run(
-    `INSERT INTO events (id, org_id, name, venue_label, starts_at, ends_at, timezone)
-     VALUES (?, ?, ?, ?, ?, ?, ?)`,
-    ...[id, orgId, name, venueLabel, startsAt, endsAt, timezone],
-  );
-  return id;
 }

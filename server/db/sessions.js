@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 /** @typedef {import('./queries.js').Queries} Queries */
 /**
  * @typedef {{id: string, eventId: string, ref: string | null, doorLabel: string, opensAt: number,
@@ -91,31 +89,4 @@ export async function insertCheckpoint(tx, eventId, name) {
 export async function listTicketTypes(db, eventId) {
   const rows = await db.all('SELECT DISTINCT ticket_type FROM tickets WHERE event_id = ?', eventId);
   return rows.map(({ ticketType }) => ticketType);
-}
-
-// Superseded by server/domain.
-/**
- * @param {Queries} db
- * @param {any} session
- */
-export async function addSession(db, { eventId, doorLabel, opensAt, closesAt }) {
-  const id = randomUUID();
-  await db.run(
-    'INSERT INTO sessions (id, event_id, door_label, opens_at, closes_at) VALUES (?, ?, ?, ?, ?)',
-    ...[id, eventId, doorLabel, opensAt, closesAt],
-  );
-  return id;
-}
-
-/**
- * @param {Queries} db
- * @param {string} id
- * @param {{opensAt?: number, closesAt?: number}} times One that is left out stays as it is.
- */
-export async function setSessionTimes(db, id, { opensAt, closesAt }) {
-  await db.run(
-    `UPDATE sessions SET opens_at = COALESCE(?, opens_at), closes_at = COALESCE(?, closes_at)
-     WHERE id = ?`,
-    ...[opensAt ?? null, closesAt ?? null, id],
-  );
 }

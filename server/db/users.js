@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
 /** @typedef {Staff & {passwordHash?: string, orgActive: number, isPending: number}} User */
@@ -86,43 +84,4 @@ export async function updatePassword(tx, id, passwordHash) {
  */
 export async function deleteUserRow(tx, id) {
   await tx.run('DELETE FROM users WHERE id = ?', id);
-}
-
-// Superseded by server/domain.
-/**
- * @param {Queries} db
- * @param {any} user
- */
-export async function addUser(db, { orgId, email, displayName, passwordHash }) {
-  const id = randomUUID();
-  await db.run(
-    'INSERT INTO users (id, org_id, email, display_name, password_hash) VALUES (?, ?, ?, ?, ?)',
-    ...[id, orgId, normalEmail(email), displayName, passwordHash],
-  );
-  return id;
-}
-
-/**
- * Also ends the user's tokens.
- * @param {import('./connection.js').Database} db
- * @param {string} id
- * @param {string} passwordHash
- */
-export function setPassword(db, id, passwordHash) {
-  return db.transaction(async (tx) => {
-    await tx.run('UPDATE users SET password_hash = ? WHERE id = ?', passwordHash, id);
-    await tx.run('DELETE FROM tokens WHERE user_id = ?', id);
-  });
-}
-
-/**
- * Tokens and assignments go with the user. The scans stay, with nothing of who made them.
- * @param {import('./connection.js').Database} db
- * @param {string} id
- */
-export function deleteUser(db, id) {
-  return db.transaction(async (tx) => {
-    await tx.run('UPDATE scans SET user_id = NULL, device_id = NULL WHERE user_id = ?', id);
-    await tx.run('DELETE FROM users WHERE id = ?', id);
-  });
 }

@@ -1,1 +1,0 @@
-export { formatTime, parseTime } from '../domain/times.js';
