@@ -3,7 +3,7 @@ import { listAssignmentsAt, listEventIdsOfUser } from '../db/assignments.js';
 import { deleteRecords, RECORD_TABLES } from '../db/eventRecords.js';
 import { deleteDoorAccess, deleteEventRows } from '../db/events.js';
 import { touchEvents } from './setUpChanges.js';
-import { removeAccount } from './staff.js';
+import { deleteAccount } from './staff.js';
 
 /** @typedef {import('../db/connection.js').Transaction} Transaction */
 
@@ -18,22 +18,17 @@ const PAUSE_FOR_DOORS = 3;
  * @param {string} id
  */
 export async function deleteEvent(db, id) {
-  await db.transaction((tx) => shutDoors(tx, id));
+  for (const { userId, invited } of await listAssignmentsAt(db, id)) {
+    if (!invited || (await listEventIdsOfUser(db, userId)).length !== 1) continue;
+    await deleteAccount(db, userId);
+    await setTimeout(PAUSE_FOR_DOORS);
+  }
+  await db.transaction(async (tx) => {
+    await touchEvents(tx, [id]);
+    await deleteDoorAccess(tx, id);
+  });
   while (await db.transaction((tx) => eraseSome(tx, id))) await setTimeout(PAUSE_FOR_DOORS);
   await db.scrub();
-}
-
-/**
- * @param {Transaction} tx
- * @param {string} id
- */
-async function shutDoors(tx, id) {
-  await touchEvents(tx, [id]);
-  for (const { userId, invited } of await listAssignmentsAt(tx, id)) {
-    if (invited && (await listEventIdsOfUser(tx, userId)).length === 1)
-      await removeAccount(tx, userId);
-  }
-  await deleteDoorAccess(tx, id);
 }
 
 /**

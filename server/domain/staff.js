@@ -110,15 +110,11 @@ async function replacePassword(tx, id, passwordHash) {
  * @param {Database} db
  * @param {string} id
  */
-export const deleteAccount = (db, id) => db.transaction((tx) => removeAccount(tx, id));
-
-/**
- * @param {Transaction} tx
- * @param {string} id
- */
-export async function removeAccount(tx, id) {
-  await touchEvents(tx, await listEventIdsOfUser(tx, id));
-  await buryTokens(tx, id);
-  await anonymiseScans(tx, id);
-  await deleteUserRow(tx, id);
+export function deleteAccount(db, id) {
+  return db.transaction(async (tx) => {
+    await touchEvents(tx, await listEventIdsOfUser(tx, id));
+    await buryTokens(tx, id);
+    await anonymiseScans(tx, id);
+    await deleteUserRow(tx, id);
+  });
 }

@@ -10,14 +10,14 @@ const STYLE = `
     background: #fff; }
   header { padding: 8mm 0; }
   main { display: grid; grid-template-columns: repeat(auto-fill, minmax(80mm, 1fr)); }
-  section { min-height: 82mm; padding: 6mm; border: 1px dashed #888; break-inside: avoid;
+  section { min-height: 82mm; padding: 4mm 5mm; border: 1px dashed #888; break-inside: avoid;
     overflow-wrap: anywhere; }
   h2 { font-size: 16pt; line-height: 1.15; }
-  div { display: grid; grid-template-columns: 42mm 1fr; gap: 3mm; align-items: center; margin: 2mm 0; }
+  div { display: grid; grid-template-columns: 38mm 1fr; gap: 2mm; align-items: center; margin: 1mm 0; }
   svg { display: block; shape-rendering: crispEdges; }
   ol { padding-left: 1.2em; }
   li + li { margin-top: .4em; }
-  code { font: 7.5pt ui-monospace, monospace; }
+  code { display: block; word-break: break-all; font: 7.5pt ui-monospace, monospace; }
   @media print { header { display: none; } }
 `;
 
@@ -42,7 +42,7 @@ export function invitationSheet({ doorLabel, opensAt, closesAt, event }, links, 
       <li>Type your name.</li>
     </ol>
   </div>
-  <p>Invitation ${index + 1} of ${links.length}. It works once, for one phone.</p>
+  <p>No. ${index + 1} of ${links.length}. It works for one phone.</p>
   <code>${escapeHtml(link)}</code>
 </section>`,
   );
