@@ -10,7 +10,7 @@ import {
   SQLITE_ONLY,
   startServer,
 } from '../support/server.js';
-import { ADA, BOB, client, CY, manyTickets } from './harness.js';
+import { ADA, BOB, client, connectSocket, CY, manyTickets } from './harness.js';
 
 const server = await startServer();
 const { checkin, url, dataDir } = server;
@@ -173,7 +173,7 @@ describe('deleting an event', () => {
     note: 'Erased note',
   }));
 
-  test('takes its doors and invited accounts, and leaves all else', async () => {
+  test('takes its doors and invited accounts, and leaves all else', async (t) => {
     const { main, eventId, mainDoor, orgId } = await openDoor({ tickets, name: 'Doomed' });
     const other = await openDoor({ orgId });
     const volunteer = await accept(
@@ -184,8 +184,13 @@ describe('deleting an event', () => {
     await volunteer.validate(tickets[0].code);
     await main.validate('GONE-NEVER-SOLD');
     await other.main.validate(ADA.code);
+    const { socket } = await connectSocket(t, url, main.token);
+    await socket.emitWithAck('join', { sessionId: mainDoor, feed: true });
+    const told = new Promise((heard) => socket.on('changes', ({ more }) => more && heard()));
 
     await checkin('event', 'delete', eventId, '--yes');
+    await told;
+    assert.equal(server.process.output.stderr, '');
     assert.doesNotMatch(await checkin('list'), /Doomed|Erased/);
     assert.deepEqual((await main.sessions()).body, []);
     assert.equal((await volunteer.sessions()).body.code, 'account_deleted');
