@@ -1,1 +1,0 @@
-export { resolveEvent } from '../domain/lookUp.js';
