@@ -6,6 +6,7 @@ function lockAsSafari() {
   let touched = false;
   addEventListener('pointerdown', () => (touched = true), true);
   window.locks = [];
+  navigator.permissions.query = async () => Object.assign(new EventTarget(), { state: 'prompt' });
   navigator.wakeLock.request = async () => {
     if (!touched || window.savingPower) throw new DOMException('Denied', 'NotAllowedError');
     const lock = Object.assign(new EventTarget(), {
@@ -56,6 +57,12 @@ describeInBrowser('keeping the screen on in a browser', (venue) => {
     await phone.page.reload();
     await phone.page.getByText(ASKS).click();
     await phone.holds(1);
+    await phone.sees(HINT);
+  });
+
+  it('asks for no tap where the lock is forbidden', async () => {
+    // Permitting the camera alone forbids everything else.
+    const phone = await venue.door(await venue.addEvent(), { permissions: ['camera'] });
     await phone.sees(HINT);
   });
 

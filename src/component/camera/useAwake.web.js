@@ -5,6 +5,12 @@ const GESTURES = ['click', 'keydown', 'touchend'];
 /** So that a system which takes the lock straight back is not asked in a loop. */
 const ASK_AGAIN_AFTER = 1000;
 
+const isForbidden = () =>
+  navigator.permissions.query({ name: 'screen-wake-lock' }).then(
+    ({ state }) => state === 'denied',
+    () => false,
+  );
+
 /**
  * Keeps the screen on while `active`. Safari grants a page its first lock only during a gesture, and
  * any browser takes the lock away when the page is hidden or the battery runs low.
@@ -26,9 +32,10 @@ export function useAwake(active) {
       if (asked || signal.aborted) return;
       asked = true;
       const lock = await navigator.wakeLock.request('screen').catch(() => null);
-      if (signal.aborted) return lock?.release();
       // A refusal during a gesture has some other cause, which more taps would not mend.
-      setNeedsTap(!lock && !gesture);
+      const tapWouldHelp = !lock && !gesture && !(await isForbidden());
+      if (signal.aborted) return lock?.release();
+      setNeedsTap(tapWouldHelp);
       asked = lock !== null;
       if (!lock) return;
       signal.addEventListener('abort', () => lock.release());

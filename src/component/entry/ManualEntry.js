@@ -22,9 +22,8 @@ const quoted = (text) =>
  * @param {(text: string) => void} props.onCode
  * @param {boolean} props.active
  * @param {string} [props.cardId] The card in view. A new one takes the last code's error away.
- * @param {import('react').ReactNode} [props.children] Buttons beside the field.
  */
-export function ManualEntry({ schema, onCode, active, cardId, children }) {
+export function ManualEntry({ schema, onCode, active, cardId }) {
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const [line] = useState(() => createTypedLine({ clearsLate: Platform.OS !== 'web' }));
   const [softKeyboard, setSoftKeyboard] = useState(false);
@@ -92,40 +91,34 @@ export function ManualEntry({ schema, onCode, active, cardId, children }) {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.field}>
-        <Field
-          ref={input}
-          testID="code-input"
-          label="Ticket code"
-          placeholder="Type if it will not scan"
-          value={form.values.code}
-          error={form.errors.code}
-          autoComplete="off"
-          enterKeyHint="go"
-          inputMode={softKeyboard ? 'text' : 'none'}
-          maxFontSizeMultiplier={BAR_SCALE}
-          onTouchEnd={() => setSoftKeyboard(true)}
-          onChangeText={change}
-          onKeyPress={submitOnTab}
-          onEndEditing={submitOnFocusLost}
-          onSubmitEditing={submit}
-        >
-          {!!form.values.code && (
-            <IconButton icon="arrow-right" label="Check code" onPress={submit} />
-          )}
-          <IconButton
-            icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
-            label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
-            onPress={() => setSoftKeyboard(!softKeyboard)}
-          />
-        </Field>
-      </View>
-      {children}
+      <Field
+        ref={input}
+        testID="code-input"
+        label="Ticket code"
+        placeholder="Type if it will not scan"
+        value={form.values.code}
+        error={form.errors.code}
+        autoComplete="off"
+        enterKeyHint="go"
+        inputMode={softKeyboard ? 'text' : 'none'}
+        maxFontSizeMultiplier={BAR_SCALE}
+        onTouchEnd={() => setSoftKeyboard(true)}
+        onChangeText={change}
+        onKeyPress={submitOnTab}
+        onEndEditing={submitOnFocusLost}
+        onSubmitEditing={submit}
+      >
+        {!!form.values.code && (
+          <IconButton icon="arrow-right" label="Check code" onPress={submit} />
+        )}
+        <IconButton
+          icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
+          label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
+          onPress={() => setSoftKeyboard(!softKeyboard)}
+        />
+      </Field>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { ...COLUMN, flexDirection: 'row', alignItems: 'flex-start', gap: 8, padding: 8 },
-  field: { flex: 1 },
-});
+const styles = StyleSheet.create({ bar: { ...COLUMN, padding: 8 } });
