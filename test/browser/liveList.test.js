@@ -61,7 +61,7 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
       socket.on('framereceived', ({ payload }) => (frames += payload)),
     );
     await phone.enter(event.scanner, event.mainDoor);
-    await venue.server.checkin('ticket', 'set', event.eventId, 'ADA-0001', 'refunded');
+    await venue.server.checkin('ticket', 'set', event.eventId, 'ADA-0001', '--status', 'refunded');
     await venue.server.checkin('ticket', 'add', event.eventId, 'SOLD-LATE', '--name', 'Lea Late');
     await hears(phone, ['Lea Late']);
     assert.match(frames, /Lea Late|refunded/);

@@ -51,7 +51,7 @@ test('a restore is noticed though the feed had not caught up, and the server has
 test('the first scan after a restore gives no second green, also while the new list fails', async () => {
   const { venue, phone, backup } = await afterBackup();
   const side = await venue.openDoor({ door: venue.sideDoor });
-  await side.scan('GUEST-4');
+  for (const code of ['GUEST-4', 'GUEST-6']) await side.scan(code);
   side.kill();
   await venue.restore(backup);
   phone.fail('/snapshot', FAULTS.serverError);
@@ -59,7 +59,7 @@ test('the first scan after a restore gives no second green, also while the new l
     assert.equal(await phone.result(code), 'duplicate');
   }
   await phone.start();
-  assert.equal(await phone.result('GUEST-4'), 'duplicate');
+  assert.equal(await phone.result('GUEST-6'), 'duplicate');
   assert.equal(await phone.result('GUEST-5'), 'admitted');
 });
 

@@ -18,11 +18,12 @@ import { createVirtualTime } from './virtualTime.js';
 const time = createVirtualTime(Date.parse('2027-03-06T18:00:00Z'), () => look());
 const sockets = new Set();
 const serverErrors = [];
-const folders = [];
-const newFolder = () => folders[folders.push(support.makeTempDir()) - 1];
+/** The folders of the present event's backups. */
+const backups = [];
 const serve = () => buildApp({ db, now: time.now, onError: (error) => serverErrors.push(error) });
 
-let db = await support.openTestDatabase(newFolder());
+let dataDir = support.makeTempDir();
+let db = await support.openTestDatabase(dataDir);
 let app = serve();
 
 const look = () => time.hold(app.feed.look());
@@ -30,7 +31,7 @@ const look = () => time.hold(app.feed.look());
 after(async () => {
   await app.close();
   await db.close();
-  folders.forEach(support.removeDir);
+  [dataDir, ...backups].forEach(support.removeDir);
   if (serverErrors.length > 0) throw serverErrors[0];
 });
 
@@ -88,6 +89,7 @@ export const guests = (count) =>
 /** A new event, which also switches off every phone of the one before. */
 export async function openVenue({ tickets = guests(10), ...options } = {}) {
   time.dropTimers();
+  backups.splice(0).forEach(support.removeDir);
   for (const socket of sockets) socket.close();
   const event = await support.seedEvent(db, { tickets, now: time.now(), ...options });
   const { eventId } = event;
@@ -111,16 +113,18 @@ export async function openVenue({ tickets = guests(10), ...options } = {}) {
     closeAt: (sessionId, closesAt = time.now()) => venue.setDoor(sessionId, { closesAt }),
     restartServer: () => restartServer(),
     async backUp() {
-      const file = join(newFolder(), 'backup.db');
+      backups.push(support.makeTempDir());
+      const file = join(backups.at(-1), 'backup.db');
       await backUp(db, file);
       return file;
     },
     restore: (backup) =>
       restartServer(async () => {
-        const folder = newFolder();
         await db.close();
-        copyFileSync(backup, join(folder, DATABASE_FILE));
-        return openDatabase(folder);
+        support.removeDir(dataDir);
+        dataDir = support.makeTempDir();
+        copyFileSync(backup, join(dataDir, DATABASE_FILE));
+        return openDatabase(dataDir);
       }),
     /** A phone that is signed in and at a door. */
     async openDoor({ user = event.scanner, door = event.mainDoor, ...settings } = {}) {

@@ -1,5 +1,7 @@
 /** Brings ticket lists up to date: a download the first time, and from then on the changes. */
+import { until } from '../listeners.js';
 import { noteUndone } from '../scan/feed.js';
+import { selectDeciding } from '../scan/selectors.js';
 import { selectFeeds, selectOnline } from '../selectors.js';
 import { backoffDelay } from '../services/backoff.js';
 import { catchUpEnded, downloadEnded, downloadProgressed } from '../slices/lists.js';
@@ -64,6 +66,8 @@ const pull =
       dispatch(assignmentHeard({ assignment: reply.data.assignment, askedAt }));
       if (!reply.data.more) break;
       patient = true;
+      // A guest who is waiting for a card goes before the next page of an import.
+      await dispatch(until((state) => !selectDeciding(state)));
     }
     return null;
   };

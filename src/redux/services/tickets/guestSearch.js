@@ -80,11 +80,12 @@ export function createGuestSearch(
 
   function work() {
     const end = clock.monotonic() + SLICE;
+    const wasBehind = waiting.length > 0;
     let isBusy;
     do isBusy = step();
     while (isBusy && clock.monotonic() < end);
     cancelWork = isBusy ? clock.after(0, work) : null;
-    if (!isBusy) onCaughtUp();
+    if (wasBehind && waiting.length === 0) onCaughtUp();
   }
 
   /** @param {Iterator<string>} codes */

@@ -20,21 +20,34 @@
 /** @typedef {{filter: Uint8Array, names: string, nameEnds: number[], texts: string, textEnds: number[]}} Seal */
 
 const BLOCK_LIMIT = 96;
-const FILTER_BITS = 16_384;
+const FILTER_BYTES = 2048;
 /** A shorter word would be found in too many codes by chance. */
 const RUN = 3;
 
 /**
- * @param {string} text
- * @param {(bit: number) => void} visit
+ * Three shifts take a letter out of the hash, so it stands for the last run.
+ * @param {number} hash
+ * @param {number} letter
  */
-function eachRun(text, visit) {
-  let hash = 0;
-  for (let at = 0; at < text.length; at += 1) {
-    // Each letter has left the low 15 bits after three shifts.
-    hash = ((hash << 5) ^ (text.charCodeAt(at) * 157)) & 0x7fff;
-    if (at >= RUN - 1) visit(hash % FILTER_BITS);
+const roll = (hash, letter) => ((hash << 5) ^ (letter * 157)) & 0x7fff;
+
+/** @param {string} text */
+function filterOf(text) {
+  const filter = new Uint8Array(FILTER_BYTES);
+  for (let at = 0, hash = 0, { length } = text; at < length; at += 1) {
+    hash = roll(hash, text.charCodeAt(at));
+    filter[(hash >> 3) % FILTER_BYTES] |= 1 << (hash & 7);
   }
+  return filter;
+}
+
+/** @param {string} word */
+function hashesOf(word) {
+  let hash = 0;
+  return word
+    .split('')
+    .map((letter) => (hash = roll(hash, letter.charCodeAt(0))))
+    .slice(RUN - 1);
 }
 
 /**
@@ -71,11 +84,9 @@ function endsOf(texts) {
 function sealOf(lines) {
   const names = lines.map(({ name }) => name);
   const texts = lines.map(({ text }) => text);
-  const filter = new Uint8Array(FILTER_BITS / 8);
   const joined = texts.join('\n');
-  eachRun(joined, (bit) => void (filter[bit >> 3] |= 1 << (bit & 7)));
   return {
-    filter,
+    filter: filterOf(joined),
     names: names.join('\n'),
     nameEnds: endsOf(names),
     texts: joined,
@@ -96,21 +107,24 @@ function hasAll(line, words) {
 }
 
 /**
- * The lines of a block that hold the first word, if the block holds them all.
+ * If a block holds every word: its lines with the one that comes last, which is likely the rarest.
  * @param {Line[]} lines
  * @param {Seal} seal
  * @param {string[]} words
  */
 function candidates(lines, seal, words) {
-  for (let index = words.length - 1; index > 0; index -= 1) {
-    const word = words[index];
-    if (!(word.length < RUN ? seal.names : seal.texts).includes(word)) return null;
+  let word = '';
+  let at = -1;
+  for (let index = 0; index < words.length; index += 1) {
+    const next = words[index];
+    const first = (next.length < RUN ? seal.names : seal.texts).indexOf(next);
+    if (first < 0) return null;
+    if (first <= at) continue;
+    word = next;
+    at = first;
   }
-  const [word] = words;
   const text = word.length < RUN ? seal.names : seal.texts;
   const ends = word.length < RUN ? seal.nameEnds : seal.textEnds;
-  let at = text.indexOf(word);
-  if (at < 0) return null;
   const found = [];
   for (let line = 0; at >= 0; at = text.indexOf(word, ends[line])) {
     while (ends[line] <= at) line += 1;
@@ -191,10 +205,8 @@ export function createNameIndex() {
      * @param {(line: Line) => boolean} take
      */
     find({ words, awaitedOnly }, take) {
-      /** @type {number[]} */
-      const bits = [];
-      for (const word of words) eachRun(word, (bit) => void bits.push(bit));
-      const bytes = bits.map((bit) => bit >> 3);
+      const bits = words.flatMap(hashesOf);
+      const bytes = bits.map((bit) => (bit >> 3) % FILTER_BYTES);
       const masks = bits.map((bit) => 1 << (bit & 7));
       for (let place = 0; place < blocks.length; place += 1) {
         const { lines, seal, awaited } = blocks[place];

@@ -50,7 +50,5 @@ export const foldName = (name) => fold(name).replace(SPACE_IN_UNSPACED, '$1');
 
 /**
  * @param {string} query
- * @returns {string[]} The longest first.
  */
-export const wordsOf = (query) =>
-  [...new Set(fold(query).split(' '))].filter(Boolean).sort((a, b) => b.length - a.length);
+export const wordsOf = (query) => [...new Set(fold(query).split(' '))].filter(Boolean);
