@@ -119,9 +119,13 @@ export function listLaterScans(db, { eventId, version, ticketId, checkpoint }) {
  * @param {string} userId
  */
 export async function anonymiseScans(tx, userId) {
-  await tx.run('UPDATE scans SET user_id = NULL, device_id = NULL WHERE user_id = ?', userId);
-  await tx.run("UPDATE scans SET delivered_by = '' WHERE delivered_by = ?", userId);
-  await tx.run("UPDATE scans SET undone_by = '' WHERE undone_by = ?", userId);
+  await tx.run(
+    `UPDATE scans SET user_id = NULLIF(user_id, ?),
+       device_id = CASE WHEN user_id = ? THEN NULL ELSE device_id END,
+       delivered_by = REPLACE(delivered_by, ?, ''), undone_by = REPLACE(undone_by, ?, '')
+     WHERE ? IN (user_id, delivered_by, undone_by)`,
+    ...Array(5).fill(userId),
+  );
   await tx.run(
     "UPDATE admissions SET undone_by = '' WHERE undone_at IS NOT NULL AND undone_by = ?",
     userId,

@@ -9,7 +9,7 @@ const spelledOut = (character) => `\\u${character.charCodeAt(0).toString(16).pad
 export const plainText = (text) => text.replace(/[\p{Cc}\p{Cs}]/gu, spelledOut);
 
 /**
- * The same, for text that may have lines and tabs.
+ * The same, for stored text that may have lines and tabs.
  * @param {string} text
  */
-export const plainLines = (text) => text.replace(/(?![\t\n\r])[\p{Cc}\p{Cs}]/gu, spelledOut);
+export const plainLines = (text) => text.replace(/[^\P{Cc}\t\n\r]/gu, spelledOut);

@@ -120,7 +120,7 @@ const INDEXES = `
 
   CREATE UNIQUE INDEX scans_by_id ON scans (id);
   CREATE INDEX scans_by_version ON scans (event_id, version);
-  CREATE INDEX disputed_scans ON scans (session_id, outcome, verdict, unconfirmed)
+  CREATE INDEX disputed_scans ON scans (session_id, outcome, verdict, unconfirmed, scanned_at)
     WHERE outcome <> verdict OR unconfirmed = 1;
 `;
 
