@@ -1,4 +1,4 @@
-import { inserter, inSlices, marks } from './placeholders.js';
+import { inserter } from './placeholders.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /**
@@ -41,24 +41,6 @@ export async function markUndone(tx, { ticketId, checkpoint }, { undoneAt, undon
     `UPDATE admissions SET undone_at = ?, undone_by = ? WHERE ${STANDING}`,
     ...[undoneAt, undoneBy, ticketId, checkpoint],
   );
-}
-
-/**
- * When each ticket's check-in at the main checkpoint was last undone, for those where one was.
- * @param {Queries} db
- * @param {string[]} ticketIds
- * @returns {Promise<Map<string, number>>}
- */
-export async function lastUndoTimes(db, ticketIds) {
-  const slices = await inSlices(ticketIds, (slice) =>
-    db.all(
-      `SELECT ticket_id, MAX(undone_at) AS undone_at FROM admissions
-       WHERE ticket_id IN (${marks(slice.length)}) AND checkpoint = '' AND undone_at IS NOT NULL
-       GROUP BY ticket_id`,
-      ...slice,
-    ),
-  );
-  return new Map(slices.flat().map(({ ticketId, undoneAt }) => [ticketId, undoneAt]));
 }
 
 /**

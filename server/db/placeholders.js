@@ -10,7 +10,7 @@ export const marks = (count) => '?' + ', ?'.repeat(count - 1);
  * @param {number} rows
  * @param {number} width
  */
-export const rowMarks = (rows, width) =>
+const rowMarks = (rows, width) =>
   Array(rows)
     .fill(`(${marks(width)})`)
     .join(', ');

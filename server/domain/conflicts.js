@@ -6,7 +6,7 @@ import { conflictOfStored } from './counts.js';
 import { Refusal } from './refusal.js';
 
 /** More than a lead can follow up, and few enough that no door waits while they are read. */
-export const CONFLICT_LIMIT = 1000;
+const CONFLICT_LIMIT = 1000;
 
 /**
  * A session's conflicts from all phones, for a lead, also once the door has closed. Guests who may
