@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { assign, revoke } from '../../server/db/assignments.js';
-import { setOrgActive } from '../../server/db/orgs.js';
-import { addSession, setSessionTimes } from '../../server/db/sessions.js';
-import { setPassword } from '../../server/db/users.js';
+import { assign, revoke } from '../../server/domain/assignments.js';
+import { setOrgActive } from '../../server/domain/orgs.js';
+import { addSession, setSession } from '../../server/domain/sessions.js';
+import { setPassword } from '../../server/domain/staff.js';
 import { mintToken } from '../support/server.js';
 import { ADA, BOB, connectSocket, CY, HOUR, manyTickets, startApp } from './harness.js';
 
@@ -78,7 +78,7 @@ test('a malformed join is refused, and does the server no harm', async (t) => {
 const ENDINGS = {
   'is revoked': ({ scanner, mainDoor }) =>
     revoke(db, { userId: scanner.id, sessionId: mainDoor }, now()),
-  'is closed': ({ mainDoor }) => setSessionTimes(db, mainDoor, { closesAt: now() }),
+  'is closed': ({ mainDoor }) => setSession(db, mainDoor, { closesAt: now() }, now()),
   'signs out': ({ main }) => main.call('POST', '/auth/logout'),
   'gets a new password': ({ scanner }) => setPassword(db, scanner.id, 'another hash'),
   'deletes its account': ({ main }) => main.call('DELETE', '/me'),

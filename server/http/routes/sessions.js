@@ -5,7 +5,6 @@ import { SEEN_HEADER } from '../../../rules/api.js';
 import { assignmentsOf, requireListAccess } from '../../domain/access.js';
 import { checkSeen, headOf, placeOf } from '../../domain/changes.js';
 import { countsOf } from '../../domain/counts.js';
-import { plainText } from '../../domain/plainText.js';
 import { readChanges } from '../../domain/ticketList.js';
 import { createSnapshots } from '../snapshots.js';
 import { isoTime, toAssignment, toListedTicket } from '../wire.js';
@@ -47,7 +46,7 @@ export function sessionRoutes(api, context) {
   /** @param {Request} request */
   function accessOf(request) {
     const { id } = /** @type {{id: string}} */ (request.params);
-    return requireListAccess(db, callerOf(request).userId, plainText(id), now());
+    return requireListAccess(db, callerOf(request).userId, id, now());
   }
 
   /** @param {import('../../db/access.js').Access} access */
