@@ -8,7 +8,8 @@ const GREENS = ['admitted', 'provisional'];
 
 /** The card that a ticket deserves at a door, as its reason or else its result. */
 function deserved(ticket, { admits, at, isUsed }) {
-  if (!ticket) return 'unknown';
+  // A restore can lose the sale of a ticket that this phone has let in.
+  if (!ticket) return isUsed ? 'duplicate' : 'unknown';
   if (ticket.status !== 'valid') return ticket.status;
   if (ticket.validFrom !== null && at < ticket.validFrom) return 'not_yet_valid';
   if (ticket.validUntil !== null && at > ticket.validUntil) return 'expired';

@@ -6,11 +6,11 @@ import { selectCard, selectChecking, selectLastScan } from '../../src/redux/scan
 import { FAULTS } from '../support/fakeDevice.js';
 import { guests, openVenue } from '../support/venue.js';
 
-async function atDoor() {
+async function atDoor(settings) {
   const venue = await openVenue({
     tickets: [...guests(20), { code: 'REFUNDED', status: 'refunded' }],
   });
-  const phone = await venue.openDoor();
+  const phone = await venue.openDoor(settings);
   return {
     venue,
     phone,
@@ -126,6 +126,21 @@ test('a code that was beside a ticket gets its own card once it has been away', 
   await show([], 3000);
   await show(['ORDER-1234567'], 600);
   assert.deepEqual(results(), ['admitted', 'unknown']);
+});
+
+test('a ticket whose sale is heard while it is in view is green', async () => {
+  const { show, results, venue } = await atDoor();
+  await show(['SOLD-LATE'], 200);
+  await venue.sell({ code: 'SOLD-LATE' });
+  await show(['SOLD-LATE'], 1000);
+  assert.deepEqual(results(), ['admitted']);
+});
+
+test('with no list, both tickets on a sheet are decided', async () => {
+  const network = ({ url }) => (url.endsWith('/snapshot') ? FAULTS.serverError : undefined);
+  const { show, results } = await atDoor({ network });
+  await show(['GUEST-1', 'GUEST-2'], 1000);
+  assert.deepEqual(results(), ['admitted', 'admitted']);
 });
 
 test('a listed ticket replaces an Unknown card at once', async () => {

@@ -44,7 +44,7 @@ const LONGEST_BUSY_WAIT = 10;
  */
 const enter =
   (address, call) =>
-  async (dispatch, _, { clock, link, serverClock, storage, tokens }) => {
+  async (dispatch, _, { clock, link, serverClock, tokens }) => {
     const server = serverOrigin(address);
     if (!server) return 'insecure';
     let reply = await call(link.to({ server }));
@@ -63,8 +63,6 @@ const enter =
     link.open({ server, token });
     dispatch(readClock());
     dispatch(signedIn({ server, user }));
-    // The token's first use spends an invitation, so the sign-in is on disk before it.
-    await storage.settled();
     dispatch(retryNow());
     dispatch(endRetiredTokens());
     return null;

@@ -1,6 +1,5 @@
 /** What the camera sees, frame by frame, and which of it is a scan. */
 import { REPEAT_WINDOW } from '../../../rules/limits.js';
-import { selectListOf } from '../selectors.js';
 import { lastCodeSeen } from '../slices/scanner.js';
 import { present } from './pacing.js';
 import { markSeen, presentationOf } from './presentation.js';
@@ -52,20 +51,28 @@ const seeAgain =
 const presentUnlisted =
   (presentation) =>
   (dispatch, getState, { clock, runtime: { scanner } }) => {
-    // With no list, any code may be a ticket.
-    if (!selectListOf(getState(), presentation.assignment.event.id)) {
-      dispatch(present(presentation));
-    } else if (!scanner.dropUnlisted) {
-      const cancel = clock.after(UNLISTED_GRACE, () => {
-        scanner.dropUnlisted = null;
-        if (selectIsReady(getState())) dispatch(present(presentation));
-      });
-      scanner.dropUnlisted = () => {
-        scanner.dropUnlisted = null;
-        cancel();
-        dispatch(markSeen(presentation));
-      };
-    }
+    if (scanner.unlisted) return;
+    const cancel = clock.after(UNLISTED_GRACE, () => {
+      scanner.unlisted = null;
+      if (selectIsReady(getState())) dispatch(present(presentation));
+    });
+    scanner.unlisted = { presentation, cancel };
+  };
+
+/**
+ * Calls off the card of an unlisted code, since a ticket has shown up. That may be the very same
+ * code, if the list has just heard of its sale.
+ * @param {Presentation[]} tickets
+ * @returns {Thunk}
+ */
+const dropUnlisted =
+  (tickets) =>
+  (dispatch, _, { runtime: { scanner } }) => {
+    if (!scanner.unlisted) return;
+    const { presentation, cancel } = scanner.unlisted;
+    scanner.unlisted = null;
+    cancel();
+    if (!tickets.some(({ key }) => key === presentation.key)) dispatch(markSeen(presentation));
   };
 
 /**
@@ -83,15 +90,15 @@ export const codesRead =
       scanner.lastSeen.delete(key);
     }
     const inView = texts.flatMap((text) => dispatch(presentationOf(text, 'camera')) ?? []);
-    const hasTicket = inView.some(({ isListed }) => isListed);
-    if (hasTicket) scanner.dropUnlisted?.();
+    const tickets = inView.filter(({ isListed }) => isListed);
+    if (tickets.length > 0) dispatch(dropUnlisted(tickets));
 
     for (const presentation of inView) {
       const state = getState();
       if (scanner.lastSeen.has(presentation.key)) dispatch(seeAgain(presentation));
       else if (presentation.isListed) {
         if (selectIsReady(state) || selectShowsUnknown(state)) dispatch(present(presentation));
-      } else if (hasTicket) dispatch(markSeen(presentation));
+      } else if (tickets.length > 0) dispatch(markSeen(presentation));
       else if (selectIsReady(state)) dispatch(presentUnlisted(presentation));
     }
   };

@@ -1,5 +1,5 @@
 import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
-import { selectAssignment, selectUser } from '../selectors.js';
+import { selectAssignment, selectListOf, selectUser } from '../selectors.js';
 
 /**
  * A code as it was shown to one user at one door.
@@ -9,7 +9,7 @@ import { selectAssignment, selectUser } from '../selectors.js';
  * @property {import('../../../rules/api.js').Assignment} assignment
  * @property {string} userId
  * @property {import('../../../rules/ticketCode.js').ParsedCode | null} parsed
- * @property {boolean} isListed
+ * @property {boolean} isListed With no list to tell, any ticket code of this event counts.
  * @property {string} key The same for every form of one ticket's code at one door.
  */
 
@@ -31,7 +31,8 @@ export const presentationOf =
     const listed = ours.find(({ code }) => ticketList.get(event.id, code));
     const parsed = listed ?? codes[codes.length - 1] ?? null;
     const key = `${session.id}|${ours.length > 0 ? parsed.code : text}`;
-    return { text, source, assignment, userId: user.id, parsed, isListed: !!listed, key };
+    const isListed = selectListOf(getState(), event.id) ? !!listed : ours.length > 0;
+    return { text, source, assignment, userId: user.id, parsed, isListed, key };
   };
 
 /**

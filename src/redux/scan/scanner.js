@@ -5,8 +5,11 @@ export function createScanner() {
     lastSeen: new Map(),
     /** @type {(() => void)[]} */
     cardTimers: [],
-    /** @type {(() => void) | null} Calls off the card for an unlisted code that is being held back. */
-    dropUnlisted: null,
+    /**
+     * An unlisted code whose card is being held back.
+     * @type {{presentation: import('./presentation.js').Presentation, cancel: () => void} | null}
+     */
+    unlisted: null,
     cancelOutOfView: () => {},
   };
 }
