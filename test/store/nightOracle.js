@@ -2,6 +2,7 @@
  * Judges every offline card against the server's database, as it stood at some moment since the
  * phone last reached it. It shares no code with the app's verdict.
  */
+import { REQUEST_TIMEOUT } from '../../rules/limits.js';
 import { selectListOf } from '../../src/redux/selectors.js';
 
 const GREENS = ['admitted', 'provisional'];
@@ -80,7 +81,9 @@ export async function createOracle(venue) {
         access.find((row) => row.userId === scan.userId && row.sessionId === scan.sessionId),
       );
     const open = doors.filter(({ revokedAt, closesAt }) => revokedAt === null && at < closesAt);
-    if (open.length < doors.length) right.add('session_closed');
+    // The door can close while the guest waits for the server.
+    const closes = doors.some(({ closesAt }) => closesAt <= at + REQUEST_TIMEOUT + 100);
+    if (open.length < doors.length || closes) right.add('session_closed');
     for (const admits of new Set(open.map((door) => door.admits))) {
       for (const moment of moments.slice(since)) {
         const standing = admissionAt(moment, scan);
@@ -101,7 +104,8 @@ export async function createOracle(venue) {
     if (reason === 'door_changed') return;
     const right = rightCards(phone, scan);
     kinds.add(`offline ${shown}`);
-    if (!right.has(shown)) faults.push(`${scan.code} was ${shown} offline, not ${[...right]}`);
+    if (!right.has(shown))
+      faults.push(`${scan.code} was ${reason ?? result} offline, not ${[...right]}`);
   }
 
   return {

@@ -110,7 +110,7 @@ const decideOnPhone =
   (dispatch, getState, { serverClock }) => {
     const state = getState();
     const asked = scan.state !== 'new';
-    if (!selectMayScan(state, scan.sessionId, serverClock.now())) {
+    if (!selectMayScan(state, scan.sessionId, Date.parse(scan.scannedAt))) {
       const reason = whyNotChecked(state, scan, serverClock.now());
       if (!asked && reason === 'door_changed') return { result: 'session_closed', reason };
       const move = asked ? 'decided' : 'turnedDown';

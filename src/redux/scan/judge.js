@@ -21,7 +21,8 @@ const asFirstScan = ({ id, scannedAt, doorLabel }) => ({ scanId: id, scannedAt, 
 function admissionAnswered(scan) {
   if (scan.undoneAt) return undefined;
   if (scan.serverOutcome === 'admitted') return asFirstScan(scan);
-  return scan.verdict === 'duplicate' || scan.readmits ? scan.firstScan : undefined;
+  // A refusal's `firstScan` may be the phone's own, and out of date.
+  return isGreen(scan.outcome) ? scan.firstScan : undefined;
 }
 
 /**

@@ -56,9 +56,10 @@ function takeBatch(state, queue) {
 function factsFrom(scan, answer) {
   // Nothing was stored, so a guest who was let in has no ticket that the server knows of.
   if (answer.refused) return scan.verdict ? {} : { serverOutcome: 'unknown', verdict: 'unknown' };
+  if (!isGreen(scan.outcome)) return fromAnswer(answer);
   const readmitted = answer.serverOutcome === 'duplicate' && answer.verdict === 'admitted';
-  const readmits = readmitted && isGreen(scan.outcome) ? scan.readmits : undefined;
-  return { ...fromAnswer(answer), readmits };
+  const readmits = readmitted ? scan.readmits : undefined;
+  return { ...fromAnswer(answer), firstScan: answer.firstScan, readmits };
 }
 
 /**
