@@ -76,6 +76,25 @@ describeInBrowser('a tap does only what was meant', (venue) => {
     assert.ok(!earlier.some((box) => overlap(box, last)));
   });
 
+  it('keeps the last answer clear of the button that asked, wherever that was', async () => {
+    const phone = await venue.door(await venue.addEvent(), SMALL);
+    await phone.tap('tab-status');
+    await phone.setOnline(false);
+    for (const control of ['sign-out', 'delete-data']) {
+      const button = phone.id(control);
+      await button.evaluate((node) => node.scrollIntoView());
+      for (const y of [4, 26, 48]) {
+        await button.click({ trial: true });
+        const finger = { y: (await button.boundingBox()).y + y, height: 1 };
+        await button.click({ position: { x: 40, y } });
+        const last = phone.id(/^confirm-/);
+        await last.click({ trial: true });
+        assert.ok(!overlap(finger, await last.boundingBox()), `${control} at ${y}`);
+        await phone.press('Cancel');
+      }
+    }
+  });
+
   it('offers no Cancel once a deletion is on its way, and confirms it', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event, { serviceWorkers: 'block' });

@@ -20,9 +20,9 @@ import {
   statusOf,
 } from '../../redux/selectors.js';
 import { selectAccount } from '../../redux/slices/account.js';
-import { AccountNotice } from '../shared/AccountNotice.js';
 import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
 import { SessionRow } from './SessionRow.js';
+import { SignInEnded } from './SignInEnded.js';
 
 /** @typedef {import('../../../rules/api.js').Assignment} Assignment */
 
@@ -64,13 +64,7 @@ export function Sessions({ navigation }) {
     setRefreshing(false);
   }
 
-  if (expired) {
-    return (
-      <ScrollView contentContainerStyle={styles.page}>
-        <AccountNotice />
-      </ScrollView>
-    );
-  }
+  if (expired) return <SignInEnded />;
   if (!assignments && !problem) return <Message title="Loading your sessions…" />;
 
   const sorted = [...(assignments ?? [])].sort(

@@ -1,8 +1,9 @@
-import { Children, useState } from 'react';
+import { Children, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { COLUMN, GUTTER, themedStyles } from '../theme/theme.js';
 import { Announced } from './Announced';
 import { Button } from './Button.js';
+import { liftNeeded } from './TapShield.js';
 import { Text } from './Text.js';
 import { useSettled } from './useSettled.js';
 
@@ -11,13 +12,23 @@ import { useSettled } from './useSettled.js';
 /**
  * A question docked at the foot of a screen, in thumb reach. Children are its ordinary answers.
  *
- * `final` is the answer that cannot be taken back. It never appears under a finger: it stands above
- * every place where an answer has been since the prompt opened, and wakes a moment after it appears.
+ * `final` is the answer that cannot be taken back. It never appears under a finger: it stands clear
+ * of the last tap and above every place where an answer has been, and is disabled at first.
  * @param {import('react').PropsWithChildren<{title: string, detail: string, final?: Final}>} props
  */
 export function Prompt({ title, detail, final, children }) {
   const styles = useStyles();
   const [tallest, setTallest] = useState(0);
+  const place = useRef(/** @type {View | null} */ (null));
+  const laidOut = tallest > 0;
+  useEffect(() => {
+    if (!laidOut) return;
+    place.current?.measure((_x, _y, _width, height, _left, top) => {
+      const lift = liftNeeded(top, height);
+      setTallest((now) => now + lift);
+    });
+  }, [laidOut, title]);
+
   return (
     <View testID="prompt" style={styles.dock}>
       <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
@@ -27,10 +38,16 @@ export function Prompt({ title, detail, final, children }) {
           </Text>
           <Text>{detail}</Text>
         </Announced>
-        {final && <FinalAnswer key={title} {...final} />}
+        {final && (
+          <View ref={place} collapsable={false}>
+            <FinalAnswer key={title} {...final} />
+          </View>
+        )}
         <View
           style={[styles.answers, { minHeight: tallest }]}
-          onLayout={({ nativeEvent }) => setTallest(Math.max(tallest, nativeEvent.layout.height))}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setTallest((now) => Math.max(now, layout.height))
+          }
         >
           {Children.map(children, (child) => child && <View style={styles.answer}>{child}</View>)}
         </View>

@@ -11,6 +11,7 @@ const REACH = 40;
 let spot = null;
 /** @type {ReturnType<typeof setTimeout> | undefined} */
 let lifting;
+let lastTapY = -Infinity;
 /** @type {Set<() => void>} */
 const shields = new Set();
 
@@ -33,9 +34,20 @@ function subscribe(redraw) {
 export function shield(tap) {
   const { pageX, pageY } = tap?.nativeEvent ?? {};
   if (!pageX || !pageY) return;
+  lastTapY = pageY;
   clearTimeout(lifting);
   lifting = setTimeout(() => moveTo(null), GAP);
   moveTo({ left: pageX - REACH, top: pageY - REACH });
+}
+
+/**
+ * How far a control must move up to be clear of where the finger last was.
+ * @param {number} top On the page.
+ * @param {number} height
+ */
+export function liftNeeded(top, height) {
+  const lift = top + height + REACH / 2 - lastTapY;
+  return lift > 0 && lift < height + REACH ? lift : 0;
 }
 
 /**

@@ -29,7 +29,9 @@ function useArrival() {
 export function ResultCard({ card, now, compact, onClose }) {
   const look = lookOf(card.result, card.reason);
   const { fill, on } = SIGNALS[look.signal];
-  const name = card.holderName || (card.typedText && `“${card.typedText}”`);
+  // With a reason, the code was read rightly and belongs elsewhere.
+  const typed = card.typedText && !card.reason ? `“${card.typedText}”` : '';
+  const name = card.holderName || typed;
   const { ticketType } = card;
   const note = noteLine(card.note);
   const advice = look.advice?.(card, now);

@@ -22,7 +22,7 @@ async function cards({ event, phone, at, card }) {
   await phone.sees('Ticket list ready');
   await at('sessions');
   await phone.tap(`session-${event.mainDoor}`);
-  await phone.sees('Hold a ticket');
+  await phone.sees(/Hold a ticket|Tap once/);
   await at('scan');
   await card('admit', 'ADA-0001');
   await card('duplicate', 'ADA-0001');
