@@ -11,9 +11,11 @@ import {
 import { syncNow } from '../../src/redux/flows/sync.js';
 import {
   selectAssignment,
+  selectAssignments,
   selectCountedAssignment,
   selectListOf,
   selectLostSession,
+  statusOf,
 } from '../../src/redux/selectors.js';
 import { createPhone } from '../support/phone.js';
 import { openVenue } from '../support/venue.js';
@@ -45,6 +47,21 @@ test('a phone fetches the list by itself a day before opening, and starts with n
   await restartAfter(venue, phone, 24 * HOUR);
   await phone.choose(venue.mainDoor);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+test('a door that is put off for days reads as scheduled, not as closed', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await phone.do(endSession());
+  const [opensAt, closesAt] = [48, 50].map((hours) => venue.time.now() + hours * HOUR);
+  for (const door of [venue.mainDoor, venue.sideDoor]) {
+    await venue.setDoor(door, { opensAt, closesAt });
+  }
+  await venue.time.advance(3000);
+  assert.deepEqual(
+    selectAssignments(phone.state).map((assignment) => statusOf(assignment, venue.time.now())),
+    ['scheduled', 'scheduled'],
+  );
 });
 
 test('after End session the list is still followed, and serves another door offline', async () => {

@@ -224,3 +224,16 @@ test('a list that does not fit on the disk serves from memory, and is saved when
   await phone.start();
   assert.equal(await phone.result('GUEST-599'), 'provisional');
 });
+
+test('a refresh that brings nothing new ends, and the list is still followed after it', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await phone.do(refreshSnapshot());
+  await phone.scan('GUEST-1');
+  assert.equal(selectDownload(phone.state), null);
+  phone.setRadio(false);
+  await venue.setStatus('GUEST-2', 'refunded');
+  await phone.reconnect();
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-2'), 'refunded');
+});

@@ -1,5 +1,5 @@
 /** Finding a guest in the active door's ticket list. */
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { verdict } from '../../../rules/verdict.js';
 import { onChange } from '../listeners.js';
 import { selectUnsentAdmissions } from '../scan/selectors.js';
@@ -86,15 +86,6 @@ export const prepareSearch = () => (dispatch, getState, extra) => {
   );
 };
 
-const countGuests = weakMapMemoize(
-  /**
-   * @param {import('../services/tickets/guestSearch.js').GuestSearch} search
-   * @param {ReturnType<typeof selectOwnEntries>} own
-   * @param {object} _lists Changes with the index.
-   */
-  (search, own, _lists) => search.count(own.keys()),
-);
-
 /** @param {string} [time] */
 const parseTime = (time) => (time ? Date.parse(time) : null);
 
@@ -131,5 +122,5 @@ export const findGuests =
       return { code, codeEnd, holderName, ticketType, note, status, entry, ruling };
     });
     const more = codes.length > limit;
-    return { ready: true, guests, more, ...countGuests(search, own, state.lists) };
+    return { ready: true, guests, more, ...search.count(own.keys()) };
   };

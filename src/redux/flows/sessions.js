@@ -1,4 +1,4 @@
-import { onChange, until } from '../listeners.js';
+import { addListener, onChange, until } from '../listeners.js';
 import {
   selectAssignment,
   selectCountedAssignment,
@@ -120,12 +120,21 @@ export const loseAccess =
   };
 
 /**
- * Leaves a door a moment after the feed has said that it is no longer the user's.
+ * When the feed says that a door is no longer the user's, asks where they stand: at once, or a
+ * moment later if it is the active one, which is then left.
  * @returns {Thunk}
  */
 export const followAccess =
   () =>
-  (dispatch, _, { clock }) => {
+  (dispatch, getState, { clock }) => {
+    dispatch(
+      addListener({
+        actionCreator: accessRefused,
+        effect({ payload: { sessionId } }) {
+          if (sessionId !== selectAssignment(getState())?.session.id) dispatch(refreshSessions());
+        },
+      }),
+    );
     let cancel = () => {};
     async function leave() {
       await dispatch(refreshSessions());

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
 import { signedIn } from './account.js';
 
 /**
@@ -34,6 +34,9 @@ const initialState = {
   clockOffset: 0,
 };
 
+/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<string[]>} With the ids of the events. */
+export const otherHistoryMet = createAction('connection/otherHistoryMet');
+
 export const connection = createSlice({
   name: 'connection',
   initialState,
@@ -51,10 +54,6 @@ export const connection = createSlice({
     },
     serverRecovered(state) {
       state.serverCannotWrite = false;
-    },
-    /** @param {Action<string[]>} _action The events whose history the server has lost. */
-    otherHistoryMet(state, _action) {
-      state.historyTurns += 1;
     },
     historyAdopted(state) {
       state.historyTurns += 1;
@@ -87,13 +86,15 @@ export const connection = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(signedIn, (state) => ({
-      ...state,
-      online: true,
-      serverCannotWrite: false,
-      failure: null,
-      lastSyncAt: null,
-    })),
+    builder
+      .addCase(otherHistoryMet, (state) => void (state.historyTurns += 1))
+      .addCase(signedIn, (state) => ({
+        ...state,
+        online: true,
+        serverCannotWrite: false,
+        failure: null,
+        lastSyncAt: null,
+      })),
 });
 
 export const {
@@ -101,7 +102,6 @@ export const {
   serverAnswered,
   connectionLost,
   serverRecovered,
-  otherHistoryMet,
   historyAdopted,
   syncStarted,
   syncEnded,
