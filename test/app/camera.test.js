@@ -1,4 +1,4 @@
-import { act, fireEvent, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { hardware } from './hardware.js';
 import { atDoor, withServer } from './phone.js';
 
