@@ -11,7 +11,7 @@ import { createCaller } from './http.js';
 /** @typedef {import('axios').AxiosResponse} Response */
 
 /** @param {any} value */
-export const isOutcome = (value) => OUTCOMES.includes(value);
+const isOutcome = (value) => OUTCOMES.includes(value);
 
 /** @param {any} value */
 const isAssignment = (value) => value?.session?.id && value.event?.id;
