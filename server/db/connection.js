@@ -84,6 +84,8 @@ export function connect(engine) {
   );
   const transaction = outside(commits.add);
   const health = watchWrites(engine, transaction);
+  /** @type {Promise<void> | undefined} */
+  let closed;
 
   return {
     engine,
@@ -96,9 +98,6 @@ export function connect(engine) {
     checkWritable: health.checkWritable,
     probeWrite: health.probeWrite,
     scrub: outside(engine.scrub),
-    close: outside(async () => {
-      await commits.finished();
-      await engine.close();
-    }),
+    close: outside(() => (closed ??= Promise.resolve(commits.finished()).then(engine.close))),
   };
 }

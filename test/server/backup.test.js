@@ -79,7 +79,7 @@ test('damaged data gives an error, and no backup', async () => {
   bytes.write('NAMY', bytes.indexOf('MANY-1010000'));
   writeFileSync(file, bytes);
 
-  const args = ['--data', damaged, '--database', '', 'backup', join(dir, 'copy.db')];
+  const args = ['--data', damaged, 'backup', join(dir, 'copy.db')];
   assert.match((await spawnCheckin(args).exited).stderr, /The data is damaged/);
   assert.deepEqual(readdirSync(dir), []);
 });

@@ -5,7 +5,7 @@
 import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { resolve } from 'node:path';
-import { openDatabase, openPostgres } from '../../server/db/open.js';
+import { hasDatabase, openDatabase, openPostgres } from '../../server/db/open.js';
 
 const POSTGRES = process.env.CHECKIN_TEST_POSTGRES;
 
@@ -40,10 +40,9 @@ export function dropSchemas(parent) {
   }
 }
 
-/** A test must never reach the database that the developer's own shell names. */
-export const databaseEnv = (dir) => ({
-  CHECKIN_DATABASE_URL: POSTGRES && dir ? postgresUrl(dir) : undefined,
-});
+/** For a command on that folder. One that has a SQLite file, such as a backup, stays on SQLite. */
+export const databaseUrl = (dir) =>
+  POSTGRES && dir && !hasDatabase(dir) ? postgresUrl(dir) : undefined;
 
 export const openTestDatabase = (dir) =>
   POSTGRES ? openPostgres(postgresUrl(resolve(dir))) : openDatabase(dir);

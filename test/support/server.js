@@ -6,7 +6,7 @@ import { spawn } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
-import { databaseEnv, dropSchemas, openTestDatabase } from './engines.js';
+import { databaseUrl, dropSchemas, openTestDatabase } from './engines.js';
 import { mintToken, readScans, readTicket, readTickets, seedEvent } from './seed.js';
 
 export { breakWrites, openTestDatabase, POSTGRES_ONLY, SQLITE_ONLY } from './engines.js';
@@ -29,9 +29,11 @@ export function removeDir(dir) {
  */
 export function spawnCheckin(args, { input = '', env, cwd, bin = BIN } = {}) {
   const dataDir = args.includes('--data') ? args[args.indexOf('--data') + 1] : env?.CHECKIN_DATA;
+  const CHECKIN_DATABASE_URL =
+    env?.CHECKIN_DATABASE_URL ?? databaseUrl(dataDir && resolve(cwd ?? '.', dataDir));
   const child = spawn(process.execPath, [bin, ...args], {
     cwd,
-    env: { ...process.env, ...databaseEnv(dataDir && resolve(cwd ?? '.', dataDir)), ...env },
+    env: { ...process.env, ...env, CHECKIN_DATABASE_URL },
   });
   const output = { stdout: '', stderr: '' };
   for (const name of ['stdout', 'stderr']) {
