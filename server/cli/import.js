@@ -94,7 +94,11 @@ async function importTickets(db, eventName, file, options) {
     remembered: await rememberedAnswers(db, event.id),
   });
   const { problems } = list;
-  const plan = await planImport(db, event, list.tickets, { now, voidsMissing: missing === 'void' });
+  const plan = await planImport(db, event, list.tickets, {
+    now,
+    voidsMissing: missing === 'void',
+    showsExamples: dryRun,
+  });
 
   const questions = list.hasAllCodes ? questionsOf(plan, options) : [];
   if (!dryRun || !problems.isEmpty) for (const question of questions) problems.ask(question);

@@ -22,6 +22,8 @@ import { inserter, inSlices, marks } from './placeholders.js';
  *   undoneAt: number | null}} SourcedTicket
  */
 
+/** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status' | 'fileSaid'>} FileWord */
+
 const PAGE_SIZE = 2000;
 
 const SELECT_SOURCED = `
@@ -49,10 +51,11 @@ export async function findSourcedTickets(tx, eventId, codes) {
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {AsyncGenerator<SourcedTicket[]>}
+ * @returns {AsyncGenerator<FileWord[]>}
  */
-export async function* sourcedTicketPages(db, eventId) {
-  const sql = `${SELECT_SOURCED} AND t.code > ? ORDER BY t.code LIMIT ${PAGE_SIZE}`;
+export async function* fileWordPages(db, eventId) {
+  const sql = `SELECT id, code, status, file_said FROM tickets
+    WHERE event_id = ? AND code > ? ORDER BY code LIMIT ${PAGE_SIZE}`;
   for (let page = await db.all(sql, eventId, ''); page.length > 0;) {
     yield page;
     page = await db.all(sql, eventId, page[page.length - 1].code);

@@ -1,11 +1,16 @@
 import { verdict } from '../../rules/verdict.js';
-import { listImportAnswers, putImportAnswers, sourcedTicketPages } from '../db/ticketImport.js';
+import {
+  listImportAnswers,
+  putImportAnswers,
+  findSourcedTickets,
+  fileWordPages,
+} from '../db/ticketImport.js';
 import { giveCodes } from './madeCodes.js';
-import { lastFileWord, newsOf } from './ticketNews.js';
+import { isRepeated, lastFileWord, newsOf, staysRefused } from './ticketNews.js';
 import { applyTickets } from './ticketSource.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
-/** @typedef {import('../db/ticketImport.js').SourcedTicket} SourcedTicket */
+
 /** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {{code: string, card: string, values: import('./ticketNews.js').News['values']}} Example */
 /** @typedef {Awaited<ReturnType<typeof planImport>>} ImportPlan */
@@ -40,20 +45,16 @@ export async function rememberedAnswers(db, eventId) {
  * @param {Database} db
  * @param {{id: string, startsAt: number}} event
  * @param {SourceTicket[]} tickets
- * @param {{now: number, voidsMissing: boolean}} options
+ * @param {{now: number, voidsMissing: boolean, showsExamples?: boolean}} options
  */
-export async function planImport(db, event, tickets, { now, voidsMissing }) {
-  /** @type {Map<string, SourcedTicket>} */
+export async function planImport(db, event, tickets, { now, voidsMissing, showsExamples }) {
+  /** @type {Map<string, import('../db/ticketImport.js').FileWord>} */
   const unlisted = new Map();
-  for await (const page of sourcedTicketPages(db, event.id)) {
+  for await (const page of fileWordPages(db, event.id)) {
     for (const ticket of page) unlisted.set(ticket.code, ticket);
   }
   const total = unlisted.size;
-  const codes = new Set(total > 0 ? tickets.map(({ code }) => code) : []);
-  const made = giveCodes(
-    tickets,
-    [...unlisted.values()].filter(({ code }) => !codes.has(code)),
-  );
+  const made = giveCodes(tickets, unlisted);
 
   const codeList = () => /** @type {string[]} */ ([]);
   const [refused, validAgain, stillRefused] = [codeList(), codeList(), codeList()];
@@ -64,10 +65,28 @@ export async function planImport(db, event, tickets, { now, voidsMissing }) {
   const examples = [];
   let voided = 0;
 
-  for (const said of tickets) {
+  // Most of a file that is imported again says what it said before, and needs no closer look.
+  /** @type {string[]} */
+  const toFetch = [];
+  const unsettled = tickets.filter((said) => {
+    const word = unlisted.get(said.code);
+    if (!word) return true;
+    unlisted.delete(said.code);
+    if (showsExamples || !isRepeated(word, said)) return toFetch.push(said.code) > 0;
+    if (staysRefused(word.status, said)) stillRefused.push(said.code);
+    return false;
+  });
+  const fetched = await findSourcedTickets(db, event.id, toFetch);
+  const storedByCode = new Map(fetched.map((ticket) => [ticket.code, ticket]));
+
+  for (const said of unsettled) {
     const { code } = said;
-    const stored = unlisted.get(code);
-    unlisted.delete(code);
+    const stored = storedByCode.get(code);
+    if (!stored && said.checkedInAt === undefined && !showsExamples) {
+      counts.added++;
+      writes.others.push(said);
+      continue;
+    }
     const news = newsOf(stored, said, 'file', now);
     const { values } = news;
     const isRefused = stored?.status === 'valid' && values.status !== 'valid';
@@ -79,6 +98,7 @@ export async function planImport(db, event, tickets, { now, voidsMissing }) {
     if (stored && stored.status !== 'valid' && values.status === 'valid') validAgain.push(code);
     if (news.isStillRefused) stillRefused.push(code);
 
+    if (!showsExamples) continue;
     const isUsed = Boolean(stored?.isUsed) || news.checkedInAt !== undefined;
     const card = cardOf(code, values, isUsed, event, now);
     if (examples.length < FIRST_EXAMPLES || !examples.some((example) => example.card === card)) {
@@ -96,15 +116,33 @@ export async function planImport(db, event, tickets, { now, voidsMissing }) {
   const isMany = (/** @type {number} */ tickets) =>
     tickets > MASS_VOID_TICKETS && tickets > total * MASS_VOID_SHARE;
   // In the order of the index, each transaction touches few pages of it. Made codes keep theirs.
-  if (made.size === 0) writes.others.sort((a, b) => (a.code < b.code ? -1 : 1));
+  const others = made.size === 0 ? nearCodeOrder(writes.others) : writes.others;
 
   return {
     ...counts,
     ...{ total, made, missing, refused, validAgain, stillRefused, examples, voided },
     isMassVoid: isMany(voided),
     isManyMissing: isMany(voided + missing.length),
-    writes: [...absent, ...writes.refusals, ...writes.others],
+    writes: [...absent, ...writes.refusals, ...others],
   };
+}
+
+/**
+ * Sorts by the first four characters in which codes differ. As numbers, with each ticket's place
+ * in their low digits, they sort ten times as fast as text does.
+ * @param {SourceTicket[]} tickets
+ */
+function nearCodeOrder(tickets) {
+  let shared = tickets[0]?.code ?? '';
+  for (const { code } of tickets) while (!code.startsWith(shared)) shared = shared.slice(0, -1);
+  const keys = new Float64Array(tickets.length).map((_, place) => {
+    let key = 0;
+    for (let at = shared.length; at < shared.length + 4; at++) {
+      key = key * 128 + (tickets[place].code.charCodeAt(at) & 127);
+    }
+    return key * tickets.length + place;
+  });
+  return Array.from(keys.sort(), (key) => tickets[key % tickets.length]);
 }
 
 /**

@@ -35,13 +35,15 @@ const MATCHES = [
 /**
  * Fills in each empty code: with the one that was made for that guest before, else a new one.
  * @param {SourceTicket[]} tickets
- * @param {import('../db/ticketImport.js').SourcedTicket[]} unlisted Stored, and not among `tickets`.
+ * @param {Map<string, import('../db/ticketImport.js').FileWord>} stored By code.
  * @returns {Set<string>} The new codes.
  */
-export function giveCodes(tickets, unlisted) {
+export function giveCodes(tickets, stored) {
   let waiting = tickets.filter(({ code }) => !code);
   if (waiting.length === 0) return new Set();
-  let free = unlisted
+  const listed = new Set(tickets.map(({ code }) => code));
+  let free = [...stored.values()]
+    .filter(({ code }) => !listed.has(code))
     .map((ticket) => ({ ...lastFileWord(ticket), code: ticket.code, id: ticket.id }))
     .filter(({ guest }) => guest !== null)
     // Ids count up, so namesakes who are otherwise alike keep their order.

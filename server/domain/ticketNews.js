@@ -34,8 +34,6 @@ const DETAILS = /** @type {const} */ ([
   'validFrom',
   'validUntil',
 ]);
-/** The stored order of what a file said. It may only grow. */
-const SAID = /** @type {const} */ (['status', ...DETAILS, 'checkedInAt', 'guest']);
 
 /** @type {Omit<SourcedTicket, 'id' | 'code'>} */
 const BLANK = {
@@ -54,14 +52,65 @@ const BLANK = {
 
 /**
  * @param {Pick<SourcedTicket, 'fileSaid'>} ticket
- * @returns {Record<(typeof SAID)[number], any>} Null for what no file has said.
+ * @returns {Record<Exclude<keyof SourceTicket, 'code'>, any>} Null for what no file has said.
  */
 export function lastFileWord({ fileSaid }) {
   const said = fileSaid ? JSON.parse(fileSaid) : [];
-  const [status = null, holderName = null, ticketType = null, note = null] = said;
-  const [, , , , validFrom = null, validUntil = null, checkedInAt = null, guest = null] = said;
-  return { status, holderName, ticketType, note, validFrom, validUntil, checkedInAt, guest };
+  return {
+    status: said[0] ?? null,
+    holderName: said[1] ?? null,
+    ticketType: said[2] ?? null,
+    note: said[3] ?? null,
+    validFrom: said[4] ?? null,
+    validUntil: said[5] ?? null,
+    checkedInAt: said[6] ?? null,
+    guest: said[7] ?? null,
+  };
 }
+
+/**
+ * The reverse of `lastFileWord`. The order is stored, so it may only grow.
+ * @param {SourceTicket} said
+ * @param {string | null} status
+ * @param {ReturnType<typeof lastFileWord>} last
+ */
+function fileWord(said, status, last) {
+  const words = [
+    status,
+    said.holderName ?? last.holderName,
+    said.ticketType ?? last.ticketType,
+    said.note ?? last.note,
+    said.validFrom === undefined ? last.validFrom : said.validFrom,
+    said.validUntil === undefined ? last.validUntil : said.validUntil,
+    said.checkedInAt ?? last.checkedInAt,
+    said.guest ?? last.guest,
+  ];
+  while (words.at(-1) === null) words.pop();
+  return JSON.stringify(words);
+}
+
+/**
+ * @param {SourceTicket} said
+ * @param {TicketStatus | 'absent' | null} last
+ */
+const statusSaid = (said, last) => said.status ?? (last === 'absent' ? 'valid' : last);
+
+/**
+ * Whether a file says of a ticket only what a file last did, so that it has no news.
+ * @param {Pick<SourcedTicket, 'fileSaid'>} stored
+ * @param {SourceTicket} said
+ */
+export function isRepeated(stored, said) {
+  const last = lastFileWord(stored);
+  return fileWord(said, statusSaid(said, last.status), last) === stored.fileSaid;
+}
+
+/**
+ * @param {TicketStatus} status
+ * @param {SourceTicket} said
+ */
+export const staysRefused = (status, said) =>
+  status !== 'valid' && (said.status ?? 'valid') === 'valid';
 
 /**
  * @param {SourcedTicket | undefined} stored
@@ -75,20 +124,23 @@ export function newsOf(stored, said, source, now) {
   const file = lastFileWord(before);
   const isFile = source === 'file';
   const lastStatus = isFile ? file.status : before.platformStatus;
-  const status = said.status ?? (!stored || lastStatus === 'absent' ? 'valid' : lastStatus);
+  const status = stored ? statusSaid(said, lastStatus) : (said.status ?? 'valid');
 
   // A platform's word is newer than any file, but a file may be older than the platform's word.
   const liftable = isFile ? [lastStatus] : [lastStatus, file.status];
   /** @type {News['values']} */
   const values = {
-    status: status === lastStatus ? before.status : statusAfter(before.status, status, liftable),
+    status:
+      !status || status === lastStatus
+        ? before.status
+        : statusAfter(before.status, status, liftable),
     holderName: before.holderName,
     ticketType: before.ticketType,
     note: before.note,
     validFrom: before.validFrom,
     validUntil: before.validUntil,
-    fileSaid: isFile ? JSON.stringify(wordsOf(said, status, file)) : before.fileSaid,
-    platformStatus: source === 'platform' ? status : before.platformStatus,
+    fileSaid: isFile ? fileWord(said, status, file) : before.fileSaid,
+    platformStatus: source === 'platform' && status !== 'absent' ? status : before.platformStatus,
   };
   let isChanged = !stored || values.status !== before.status;
   for (const field of DETAILS) {
@@ -108,7 +160,7 @@ export function newsOf(stored, said, source, now) {
     values,
     isChanged,
     isWritten: isChanged || !isRemembered,
-    isStillRefused: values.status !== 'valid' && (said.status ?? 'valid') === 'valid',
+    isStillRefused: staysRefused(values.status, said),
     checkedInAt,
   };
 }
@@ -125,18 +177,6 @@ function statusAfter(current, said, liftable) {
   if (said !== 'valid') return said;
   const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
   return isOwn ? 'valid' : current;
-}
-
-/**
- * @param {SourceTicket} said
- * @param {string | null} status
- * @param {ReturnType<typeof lastFileWord>} last
- */
-function wordsOf(said, status, last) {
-  const words = SAID.map((field) => (said[field] === undefined ? last[field] : said[field]));
-  words[0] = status;
-  while (words.at(-1) === null) words.pop();
-  return words;
 }
 
 /**

@@ -36,7 +36,8 @@ const oneLine = (text) => text.replace(CONTROL_CHARACTERS, ' ').trim();
  */
 export function checkTicket(input, eventId) {
   const parsed = parseCode(input.code);
-  if (!parsed || parseCode(parsed.code)?.code !== parsed.code) return CODE_RULE;
+  if (!parsed) return CODE_RULE;
+  if (parsed.eventId !== null && parseCode(parsed.code)?.code !== parsed.code) return CODE_RULE;
   if (namesOtherEvent(parsed, eventId)) {
     return "The code's prefix names another event, so every door would refuse it.";
   }

@@ -7,6 +7,7 @@ import { option, quote } from './wording.js';
 /** Such as "0 of 2", "No show" or "Not checked in (day 1)". */
 const DENIAL = /^(0\s*(\/|of)\s*\d+$|not?\s)/i;
 const COUNT = /^\d\d?(\s*(\/|of)\s*\d+)?$/;
+const YEAR = /[12]\d{3}/;
 const TIME_OF_DAY = /^\d\d?([:.h]\d\d|\s?[ap]\.?m)/i;
 /** Hi.Events writes each check-in as "List (time)", in UTC. */
 const LIST_AND_TIME = /\(\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\)/;
@@ -37,8 +38,9 @@ export function checkInReader(column, { rows, event, now }) {
   const isTimetable = maybeSlot && !named && rows.length > 1 && rows.every(isRound);
 
   return (text) => {
-    if (answerOf(text) === false || DENIAL.test(text)) return 'unstated';
-    if (answerOf(text) || COUNT.test(text)) return 'checkedIn';
+    const answer = YEAR.test(text) ? undefined : answerOf(text);
+    if (answer === false || DENIAL.test(text)) return 'unstated';
+    if (answer || COUNT.test(text)) return 'checkedIn';
     if (!/\d/.test(text)) {
       const standing = standingOf(text);
       return standing === 'valid' ? undefined : standing;

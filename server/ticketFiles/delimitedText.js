@@ -1,3 +1,4 @@
+import { isAscii } from 'node:buffer';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
@@ -39,15 +40,14 @@ const ENCODINGS = [
  */
 export function readDelimitedText(bytes, { encoding: namedEncoding, ...clues }) {
   const encoding =
-    namedEncoding ??
-    chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length }).encoding;
+    namedEncoding ?? chardet.detect(tellingPart(bytes), { includeEncodings: ENCODINGS }).encoding;
   if (!encoding) return null;
   if (!iconv.encodingExists(encoding)) {
     throw new Error(`${quote(encoding)} is no known encoding. Try one such as windows-1250.`);
   }
   const text = iconv
     .decode(bytes, encoding)
-    .replace(/\r{0,2}\n|\r/g, '\n')
+    .replace(/\r\r?\n|\r/g, '\n')
     .replace(PADDING, (run) => run[0].repeat(MAX_COLUMNS));
   const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH), clues);
   if (text.length > MAX_CELLS && countCells(text, delimiter) > MAX_CELLS) throw tooManyCells();
@@ -61,6 +61,18 @@ export function readDelimitedText(bytes, { encoding: namedEncoding, ...clues }) 
     );
   }
   return { rows, delimiter, source: `${encoding} text` };
+}
+
+/**
+ * A long list may have its first accent near its end.
+ * @param {Buffer} bytes
+ */
+function tellingPart(bytes) {
+  let start = 0;
+  while (start < bytes.length && isAscii(bytes.subarray(start, start + SAMPLE_LENGTH))) {
+    start += SAMPLE_LENGTH;
+  }
+  return start < bytes.length ? bytes.subarray(start) : bytes;
 }
 
 /**

@@ -18,14 +18,20 @@ const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
  */
 export function noteReader(columns, cellOf) {
   if (columns.length === 0) return () => undefined;
-  const inOrder = [...columns].sort((a, b) => a.index - b.index);
+  const inOrder = [...columns]
+    .sort((a, b) => a.index - b.index)
+    .map((column) => ({ column, lines: new Map([['', '']]) }));
   const wholeSeat = columns.find(({ role }) => role === 'seatName');
 
   return (row) => {
     const hasWholeSeat = wholeSeat && cellOf(row, wholeSeat);
     return inOrder
-      .filter(({ role, named }) => named || role !== 'seat' || !hasWholeSeat)
-      .map((column) => lineOf(column, cellOf(row, column).replace(/\s+/g, ' ')))
+      .filter(({ column }) => column.named || column.role !== 'seat' || !hasWholeSeat)
+      .map(({ column, lines }) => {
+        const text = cellOf(row, column);
+        if (!lines.has(text)) lines.set(text, lineOf(column, text.replace(/\s+/g, ' ')));
+        return lines.get(text);
+      })
       .filter(Boolean)
       .join('\n');
   };
@@ -36,7 +42,7 @@ export function noteReader(columns, cellOf) {
  * @param {string} text
  */
 function lineOf({ header, role, named }, text) {
-  if (!text || (!named && standingOf(text) === 'unstated')) return '';
+  if (!named && standingOf(text) === 'unstated') return '';
   if (role === 'attention') return answerOf(text) === false ? '' : header;
   if (role === 'party' && !named && Number(text) <= 1) return '';
   const label = header.replace(/\s+/g, ' ').replace(HEADER_TAIL, '');

@@ -82,7 +82,7 @@ export async function readTicketList(path, options) {
   const tickets = [];
   /** @type {Map<string, number>} */
   const rowByCode = new Map();
-  const readRows = new Set();
+  const isRead = new Uint8Array((body.at(-1)?.number ?? 0) + 1);
   const narrowRows = [];
   let hasAllCodes = Boolean(codeColumn || answers.makeCodes);
   for (const [index, row] of entries.entries()) {
@@ -98,7 +98,7 @@ export async function readTicketList(path, options) {
     if (first) problems.add(REPEATED, row.number, ticket.code, `as in row ${first}`);
     else tickets.push(ticket);
     if (ticket.code && !first) rowByCode.set(ticket.code, row.number);
-    readRows.add(row);
+    isRead[row.number] = 1;
     if (delimiter && row.width < width) narrowRows.push(row.number);
   }
   askAboutUnread(sheet);
@@ -113,7 +113,7 @@ export async function readTicketList(path, options) {
     problems,
     tickets,
     hasAllCodes: hasAllCodes && tickets.length > 0,
-    skippedRows: body.filter((row) => !readRows.has(row)).map((row) => row.number),
+    skippedRows: body.filter((row) => !isRead[row.number]).map((row) => row.number),
     narrowRows,
   };
 }

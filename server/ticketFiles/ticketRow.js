@@ -59,7 +59,10 @@ export function ticketReader(sheet) {
   /** @type {(row: Row, choices: Column[][]) => string | undefined} */
   const labelOf = (row, choices) => {
     for (const parts of choices) {
-      const label = parts.map((column) => cellOf(row, column)).join(' ');
+      const label =
+        parts.length === 1
+          ? cellOf(row, parts[0])
+          : parts.map((column) => cellOf(row, column)).join(' ');
       if (label.trim()) return label;
     }
   };

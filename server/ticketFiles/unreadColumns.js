@@ -97,7 +97,7 @@ function survey(rows, column) {
   for (const row of rows) {
     const text = textAt(row, column);
     if (!text) hasBlanks = true;
-    else if (!texts.has(text)) {
+    else if (texts.size === SAMPLE_SIZE || !texts.has(text)) {
       if (texts.size < SAMPLE_SIZE) texts.add(text);
       if (refusing.size < FEW && REFUSING_TEXT.test(text) && !text.includes('@'))
         refusing.add(text);

@@ -13,7 +13,10 @@ const tags = (pattern) => new RegExp(pattern.replace(/<\/?(?=[a-z])/g, '$&(?:\\w
 
 const LINK = tags(String.raw`<hyperlink\s[^<>]*>`);
 /** A cell that does not name its place is needed to give the next one its own. */
-const EMPTY_CELL = tags(String.raw`<c (?=[^<>]*\br=)[^<>]*(?:/>|>(?:<v/>|<v></v>)?</c>)`);
+const EMPTY_CELL = tags(
+  String.raw`<c (?=[^<>]*\br=)[^<>]*(?:/>|>(?:<v/>|<v></v>|<is>(?:<t/>|<t></t>)</is>)?</c>)`,
+);
+const HAS_FORMULA = /[<:]f[ >]/;
 const UNCALCULATED = tags(
   String.raw`<c\b( r="\w+")?[^<>]*><f\b[^<>]*(?:/>|>[^<]*</f>)(?:<v/>|<v></v>)?</c>`,
 );
@@ -42,7 +45,7 @@ export function unlessDamaged(read) {
  * The parser makes an object for each formatted empty cell and each cell under a link, which a
  * tiny file can have billions of. So it gets a copy without them, once that is within the limits.
  * @param {Buffer} bytes A zip archive.
- * @returns {Uint8Array | null} Null when it is no .xlsx workbook.
+ * @returns {Buffer | null} Null when it is no .xlsx workbook.
  */
 export function onlyValues(bytes) {
   let size = 0;
@@ -57,18 +60,21 @@ export function onlyValues(bytes) {
   let cells = 0;
   for (const name of worksheets) {
     const { buffer, byteOffset, length } = parts[name];
-    const xml = Buffer.from(buffer, byteOffset, length)
+    let xml = Buffer.from(buffer, byteOffset, length)
       .toString('latin1')
       .replace(LINK, '')
-      .replace(EMPTY_CELL, '')
-      // Left as it is, such a formula would read as an empty cell. Its result may be empty text.
-      .replace(UNCALCULATED, (cell, place = '') =>
+      .replace(EMPTY_CELL, '');
+    // Left as it is, such a formula would read as an empty cell. Its result may be empty text.
+    if (HAS_FORMULA.test(xml))
+      xml = xml.replace(UNCALCULATED, (cell, place = '') =>
         /t="str".*<v/s.test(cell) ? cell : `<c${place} t="e"><v>#VALUE!</v></c>`,
       );
     if ((cells += measure(xml)) > MAX_CELLS) throw tooManyCells();
     parts[name] = Buffer.from(xml, 'latin1');
   }
-  return worksheets.length > 0 ? zipSync(parts, { level: 0 }) : null;
+  if (worksheets.length === 0) return null;
+  const { buffer, byteOffset, length } = zipSync(parts, { level: 0 });
+  return Buffer.from(buffer, byteOffset, length);
 }
 
 /**
