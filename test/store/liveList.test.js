@@ -136,7 +136,7 @@ test('a large import arrives by pages, with no new download', async () => {
   const venue = await openVenue({ tickets: [] });
   const phone = await venue.openDoor();
   await venue.sell(...guests(6000));
-  await venue.time.advance(0);
+  await venue.time.advance(200);
   assert.deepEqual([selectList(phone.state).count, phone.sent('/snapshot').length], [6000, 1]);
   phone.setRadio(false);
   await phone.start();

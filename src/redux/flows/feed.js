@@ -18,6 +18,8 @@ import { ask } from './ask.js';
 
 /** With a dead socket, this is how long a change can go unheard. */
 const POLL_INTERVAL = 3000;
+/** Pages back to back would keep the phone too busy to scan at its usual speed. */
+const PAGE_GAP = 30;
 const REFUSALS = /** @type {const} */ (['door_closed', 'no_access', 'organizer_inactive']);
 
 /**
@@ -66,6 +68,7 @@ const pull =
       dispatch(assignmentHeard({ assignment: reply.data.assignment, askedAt }));
       if (!reply.data.more) break;
       patient = true;
+      await new Promise((resolve) => clock.after(PAGE_GAP, () => resolve(null)));
       // A guest who is waiting for a card goes before the next page of an import.
       await dispatch(until((state) => !selectDeciding(state)));
     }
