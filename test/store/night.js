@@ -1,8 +1,11 @@
+import { copyFileSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import { after } from 'node:test';
 import { signIn } from '../../src/redux/flows/account.js';
 import { signInAgain } from '../../src/redux/flows/leave.js';
 import { chooseSession } from '../../src/redux/flows/sessions.js';
 import { SERVER } from '../support/phone.js';
-import { seedDoor, seedStaff } from '../support/server.js';
+import { makeTempDir, removeDir, seedDoor, seedStaff } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';
 import { heal, nightEvents } from './nightEvents.js';
 import { createOracle } from './nightOracle.js';
@@ -23,7 +26,9 @@ function createDice(seed) {
 }
 
 const first = await openVenue({ tickets: [] });
-const emptyDatabase = await first.backUp();
+const emptyDatabase = join(makeTempDir(), 'empty.db');
+copyFileSync(await first.backUp(), emptyDatabase);
+after(() => removeDir(dirname(emptyDatabase)));
 
 async function setUp(seed) {
   if (seed % NIGHTS_TO_A_DATABASE === 0) await first.restore(emptyDatabase);
@@ -54,7 +59,7 @@ async function setUp(seed) {
     const clockError = pick([0, 0, -30 * HOUR, 7 * HOUR]);
     const phone = await venue.openDoor({ user, door: pick(doors), clockError });
     phone.latency = () => Math.floor(random() * 8);
-    phone.onCard = (card) => oracle.checkCard(phone, card);
+    phone.onCard = (...shown) => oracle.checkCard(phone, ...shown);
     night.phones.push(phone);
   }
   return night;

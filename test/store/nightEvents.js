@@ -1,5 +1,4 @@
 /** What can happen in a simulated night. */
-import { rmSync } from 'node:fs';
 import { applyTickets } from '../../server/domain/ticketSource.js';
 import { undoCheckIn } from '../../server/domain/undo.js';
 import { endSession, signOut } from '../../src/redux/flows/leave.js';
@@ -100,7 +99,6 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     for (const phone of phones) phone.network = () => FAULTS.noRoute;
     await time.advance(6000);
     await venue.restore(backup);
-    rmSync(backup);
     backup = null;
     phones.forEach((phone, index) => (phone.network = networks[index]));
   }

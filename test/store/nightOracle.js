@@ -3,6 +3,7 @@
  * phone last reached it. It shares no code with the app's verdict.
  */
 import { REQUEST_TIMEOUT } from '../../rules/limits.js';
+import { selectAllScans } from '../../src/redux/scan/selectors.js';
 import { selectListOf } from '../../src/redux/selectors.js';
 
 const GREENS = ['admitted', 'provisional'];
@@ -55,9 +56,9 @@ export async function createOracle(venue) {
   const admissionAt = (moment, { code, checkpoint = '' }) =>
     ticketAt(moment, code)?.admissions.find((admission) => admission.checkpoint === checkpoint);
 
-  /** The cards that would be right for a scan. */
-  function rightCards(phone, scan) {
-    const earlier = phone.rows.filter(
+  /** The cards that would be right for a scan, given the phone's own rows and its list's time. */
+  function rightCards(phone, state, scan) {
+    const earlier = selectAllScans(state).filter(
       (row) => row.id !== scan.id && row.code === scan.code && row.checkpoint === scan.checkpoint,
     );
     const greens = earlier.filter(({ outcome }) => GREENS.includes(outcome));
@@ -66,7 +67,7 @@ export async function createOracle(venue) {
       earlier.some((row) => row.id === scanId && !greens.includes(row)) &&
       !greens.some(({ readmits }) => readmits === scanId);
 
-    const claimed = Date.parse(selectListOf(phone.state, venue.eventId)?.takenAt);
+    const claimed = Date.parse(selectListOf(state, venue.eventId)?.takenAt);
     const reached = floors.get(phone.run) ?? 0;
     const since = Math.max(
       reached,
@@ -97,12 +98,13 @@ export async function createOracle(venue) {
     return right;
   }
 
-  function checkCard(phone, { scan, result, reason }) {
+  function checkCard(phone, { scan, result, reason }, stateAtRead) {
     const isVerdict = scan?.outcome === result && scan.code && !scan.rawCode.includes('another');
     if (!isVerdict || scan.mode !== 'offline' || reason === 'signed_out') return;
     const shown = result === 'session_closed' ? result : (reason ?? result);
     if (reason === 'door_changed') return;
-    const right = rightCards(phone, scan);
+    const states = [stateAtRead, phone.state];
+    const right = new Set(states.flatMap((state) => [...rightCards(phone, state, scan)]));
     kinds.add(`offline ${shown}`);
     if (!right.has(shown))
       faults.push(`${scan.code} was ${reason ?? result} offline, not ${[...right]}`);

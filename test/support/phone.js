@@ -4,7 +4,12 @@ import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { start } from '../../src/redux/flows/start.js';
 import { syncNow } from '../../src/redux/flows/sync.js';
 import { oldestFirst } from '../../src/redux/scan/row.js';
-import { selectAllScans, selectCard, selectQueueSize } from '../../src/redux/scan/selectors.js';
+import {
+  selectAllScans,
+  selectCard,
+  selectDeciding,
+  selectQueueSize,
+} from '../../src/redux/scan/selectors.js';
 import { createServices } from '../../src/redux/services/index.js';
 import { findRow } from '../../src/redux/slices/scans.js';
 import { createStore } from '../../src/redux/store.js';
@@ -30,6 +35,7 @@ export function createPhone(venue) {
     keychainFails: false,
     latency: () => 0,
     onStep: () => {},
+    /** Takes each card, and the state as it was when its code was read. */
     onCard: () => {},
     play: (kind) => phone.tones.push(kind),
 
@@ -71,14 +77,17 @@ export function createPhone(venue) {
         dispatch: (action) => thisRun.alive && store.dispatch(action),
       };
       let shown = null;
+      let undecided;
       store.subscribe(() => {
         const state = store.getState();
         const card = selectCard(state);
+        if (selectDeciding(state) && state.scanner.current !== undecided?.scanner.current)
+          undecided = state;
         if (!thisRun.alive || !card || card === shown) return;
         shown = card;
         const scan = state.scanner.last && findRow(state.scans, state.scanner.last);
         phone.cards.push({ ...card, scan, at: time.now() });
-        phone.onCard(phone.cards.at(-1));
+        phone.onCard(phone.cards.at(-1), undecided);
       });
       return store.dispatch(start());
     },
