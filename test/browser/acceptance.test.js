@@ -101,7 +101,7 @@ describeInBrowser('acceptance checks in a browser', (venue) => {
 
     await phone.setOnline(true);
     await phone.sees(
-      /Ada Okafor.*Let in here \d.*, then scanned again \d.* at Side door/,
+      /Ada Okafor.*Let in here at \d.*, then scanned again at \d.* at Side door/,
       'conflict-banner',
     );
     await phone.tap('conflict-banner');

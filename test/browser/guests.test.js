@@ -33,7 +33,7 @@ describeInBrowser('finding a guest, and taking a scan back', (venue) => {
     await phone.press('Close');
 
     await find(phone, 'zoe');
-    await phone.sees(/Zoë Müller.*In \d.* at Main door/, 'guest-row');
+    await phone.sees(/Zoë Müller.*In since \d.* at Main door/, 'guest-row');
     await phone.sees('1 of 4 in', 'guest-count');
     await phone.setOnline(true);
     await phone.hasQueued(0);

@@ -121,7 +121,10 @@ describeInBrowser('History and conflicts', (venue) => {
     await phone.page.waitForTimeout(1000);
     await phone.scan('ADA-0001');
     await phone.setOnline(true);
-    await phone.sees(/Already scanned \d.* at Side door, then let in here \d/, 'conflict-banner');
+    await phone.sees(
+      /Already scanned at \d.* at Side door, then let in here at \d/,
+      'conflict-banner',
+    );
   });
 
   it('does not say that the door had closed when the scanner was taken off it', async () => {

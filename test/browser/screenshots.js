@@ -4,21 +4,21 @@
  */
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { holdStill } from './tour/holdStill.js';
 import { tour } from './tour/index.js';
-import { createVenue } from './venue.js';
+import { createVenue, TICKETS } from './venue.js';
 import { writeVideo } from './video.js';
 
 const FOLDER = 'screenshots';
 const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 760 };
 const VARIANTS = [
-  { viewport: SMALL, colorScheme: 'light', textScale: 2 },
+  { viewport: USUAL, colorScheme: 'light', textScale: 1 },
+  { viewport: USUAL, colorScheme: 'dark', textScale: 1 },
   { viewport: SMALL, colorScheme: 'light', textScale: 1 },
   { viewport: SMALL, colorScheme: 'dark', textScale: 1 },
-  { viewport: USUAL, colorScheme: 'dark', textScale: 1 },
-  { viewport: USUAL, colorScheme: 'light', textScale: 1 },
+  { viewport: SMALL, colorScheme: 'light', textScale: 2 },
 ];
-const README_STOPS = ['card-admit', 'card-duplicate', 'find-guest'];
 
 /** Runs in the page. Grows text as a phone's setting would, up to each text's own limit. */
 function scaleText(scale) {
@@ -51,14 +51,19 @@ async function saveSideBySide(sheet, pictures, path, background) {
   await sheet.locator('div').screenshot({ path, omitBackground: true });
 }
 
-rmSync(FOLDER, { recursive: true, force: true });
-mkdirSync(FOLDER);
-const venue = createVenue();
-await venue.open({ video: writeVideo(join(FOLDER, 'camera.y4m'), [[]]) });
-try {
-  const sheet = await venue.browser.newPage({ viewport: { width: 1900, height: 800 } });
-  const forReadme = [];
-  await tour(venue, async (name, { page }) => {
+/** Runs `work` with a camera that sees `codes`. */
+async function withCamera(codes, work) {
+  const venue = createVenue();
+  await venue.open({ video: writeVideo(join(FOLDER, 'camera.y4m'), [codes]) });
+  try {
+    await work(venue, await venue.browser.newPage({ viewport: { width: 1900, height: 800 } }));
+  } finally {
+    await venue.close();
+  }
+}
+
+const photographTour = (venue, sheet) =>
+  tour(venue, async (name, { page }) => {
     const pictures = [];
     for (const { viewport, colorScheme, textScale } of VARIANTS) {
       await page.setViewportSize(viewport);
@@ -69,10 +74,32 @@ try {
       pictures.push(await page.screenshot());
       await page.evaluate(scaleText, 1);
     }
+    await page.setViewportSize(USUAL);
     await saveSideBySide(sheet, pictures, join(FOLDER, `${name}.png`), '#888');
-    if (README_STOPS.includes(name)) forReadme.push(pictures.at(-1));
   });
-  await saveSideBySide(sheet, forReadme, 'docs/scan.png', 'none');
-} finally {
-  await venue.close();
+
+async function photographScan(venue, sheet) {
+  const [ada, ben, ...others] = TICKETS;
+  const event = await venue.addEvent({ tickets: [{ ...ada, note: 'Table 14' }, ben, ...others] });
+  await (await venue.door(event, { staff: event.lead, sessionId: event.sideDoor })).scan(ben.code);
+  const phone = await venue.door(event, { prepare: holdStill, permissions: ['camera'] });
+  const pictures = [];
+  async function take(text, testId) {
+    await phone.sees(text, testId);
+    await phone.page.waitForTimeout(600);
+    pictures.push(await phone.page.screenshot());
+  }
+  await phone.page.keyboard.press('Shift');
+  await take('Admit', 'result-card');
+  await phone.scan(ben.code);
+  await take('Duplicate', 'result-card');
+  await phone.tap('result-card');
+  await phone.tap('find-guest');
+  await take('Cleo', 'guest-row');
+  await saveSideBySide(sheet, pictures, 'docs/scan.png', 'none');
 }
+
+rmSync(FOLDER, { recursive: true, force: true });
+mkdirSync(FOLDER);
+await withCamera([{ format: 'qr', text: TICKETS[0].code }], photographScan);
+await withCamera([], photographTour);

@@ -37,7 +37,7 @@ export function GuestRow({ guest, onAdmit }) {
         {refusal && <Tag label={refusal.word} icon={refusal.icon} tone="danger" />}
         {entry && (
           <Tag
-            label={`In ${formatTime(entry.checkedInAt, timezone, now)} ${placeOf(entry)}`}
+            label={`In since ${formatTime(entry.checkedInAt, timezone, now)} ${placeOf(entry)}`}
             icon="check-bold"
             tone="good"
           />
@@ -60,11 +60,12 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    gap: 8,
     paddingHorizontal: GUTTER,
     paddingVertical: 10,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  words: { flex: 1, gap: 2 },
+  words: { flexGrow: 1, flexBasis: 180, gap: 2 },
 }));

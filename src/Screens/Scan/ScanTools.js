@@ -13,7 +13,7 @@ import { selectNow } from '../../redux/selectors.js';
 import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
-const SEEN = { still: 'Same code still in view', again: 'Same code in view again' };
+const SEEN = { still: 'Code still in view', again: 'Same code again' };
 
 /**
  * The strip under the camera: the last scan, and the way to the search.
@@ -29,7 +29,13 @@ export function ScanTools({ onOpen, onFind }) {
       {last && (
         <View style={styles.wide}>
           {/* A second guest with the same code must not pass on the green that is still up. */}
-          {(!cardIsUp || last.seenAgain === 'again') && (
+          {cardIsUp && last.seenAgain !== 'again' ? (
+            <View style={styles.last}>
+              <Text variant="detail" tone="muted" {...ONE_LINE}>
+                Tap the card to close it
+              </Text>
+            </View>
+          ) : (
             <LastScan {...last} onPress={() => onOpen(last.scan.id)} />
           )}
         </View>

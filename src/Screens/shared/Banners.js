@@ -78,7 +78,7 @@ function useConflictBanner(open) {
     testID: 'conflict-banner',
     signal: 'conflict',
     icon: 'flag',
-    title: `${countOf(count, 'conflict')}: ${nameOf(first)}${count > 1 ? ', …' : ''}`,
+    title: `${countOf(count, 'conflict')}: ${nameOf(first)}${count > 1 ? ` +${formatNumber(count - 1)}` : ''}`,
     detail: explainConflict(disagreement, first.timezone, now),
     onPress() {
       dispatch(conflictsOpened());
@@ -153,7 +153,7 @@ function useListBanner() {
     testID: stale ? 'stale-banner' : 'download-failed-banner',
     title: stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download',
     detail: stale
-      ? `The ticket list is from ${from}. Get online to update it.`
+      ? `It is from ${from}. Get online to update it.`
       : `Still using the one from ${from}. ${retry}`,
   };
 }

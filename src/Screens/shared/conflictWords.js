@@ -82,6 +82,6 @@ export function explainConflict(disagreement, timezone, now) {
     formatTime(at, timezone, now, oneMinute ? 'seconds' : 'clock'),
   );
   return Date.parse(scannedAt) < Date.parse(firstScan.scannedAt)
-    ? `Let in here ${here}, then scanned again ${there} ${placeOf(firstScan)}.`
-    : `Already scanned ${there} ${placeOf(firstScan)}, then let in here ${here}.`;
+    ? `Let in here at ${here}, then scanned again at ${there} ${placeOf(firstScan)}.`
+    : `Already scanned at ${there} ${placeOf(firstScan)}, then let in here at ${here}.`;
 }

@@ -37,7 +37,7 @@ export function BannerStrip({ banners }) {
       <View style={styles.strip}>
         {banners.map((banner) =>
           banner === open ? (
-            <OpenBanner key={banner.testID} {...banner} />
+            <OpenBanner key={banner.testID} {...banner} alone={banners.length === 1} />
           ) : (
             <Tile
               key={banner.testID}
@@ -51,15 +51,15 @@ export function BannerStrip({ banners }) {
   );
 }
 
-/** @param {Banner} props */
-function OpenBanner({ signal, icon, title, detail, testID, progress, onPress }) {
+/** @param {Banner & {alone: boolean}} props */
+function OpenBanner({ signal, icon, title, detail, testID, progress, onPress, alone }) {
   const { fill, on } = SIGNALS[signal];
   // A banner with nothing to do is progress, which would be read out at every step.
   const [Frame, Body] = onPress ? [Announced, Touchable] : [View, View];
   return (
     <Frame text={`${title}. ${detail}`} style={styles.open}>
       <Body testID={testID} onPress={onPress} style={[styles.body, { backgroundColor: fill }]}>
-        <Icon name={icon} size={22} color={on} />
+        {alone && <Icon name={icon} size={22} color={on} />}
         <View style={styles.words}>
           <Text variant="label" color={on} maxFontSizeMultiplier={SCALE} numberOfLines={1}>
             {title}

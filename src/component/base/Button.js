@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { GUTTER, RADIUS, themedStyles, TOUCH, useColors } from '../theme/theme.js';
+import { GUTTER, RADIUS, themedStyles, TOUCH, TYPE, useColors } from '../theme/theme.js';
 import { Touchable } from './Touchable.js';
 
 /** @typedef {import('./Icon.js').IconName} IconName */
@@ -44,7 +44,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden size={20} color={color} />}
       {!busy && icon && <Icon name={icon} size={20} color={color} />}
-      <Text variant="strong" color={color} style={styles.label}>
+      <Text
+        variant="strong"
+        color={color}
+        maxFontSizeMultiplier={TYPE.heading.maxScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -14,8 +14,10 @@ export function Facts({ facts }) {
         ([label, value]) =>
           !!value && (
             <View key={label} accessible style={styles.fact}>
-              <Text tone="muted">{label}</Text>
-              <Text variant="strong" selectable style={styles.value}>
+              <Text tone="muted" style={styles.words}>
+                {label}
+              </Text>
+              <Text variant="strong" selectable style={styles.words}>
                 {value}
               </Text>
             </View>
@@ -35,5 +37,5 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
-  value: { maxWidth: '100%' },
+  words: { maxWidth: '100%' },
 }));

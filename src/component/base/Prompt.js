@@ -1,6 +1,6 @@
 import { Children, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { COLUMN, GUTTER, themedStyles } from '../theme/theme.js';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { COLUMN, GUTTER, themedStyles, TYPE } from '../theme/theme.js';
 import { Announced } from './Announced';
 import { Button } from './Button.js';
 import { liftNeeded } from './TapShield.js';
@@ -8,15 +8,22 @@ import { Text } from './Text.js';
 import { useSettled } from './useSettled.js';
 
 /** @typedef {{label: string, onPress: () => void, testID: string}} Final */
+/** @typedef {import('react').PropsWithChildren<{title: string, detail: string, final?: Final}>} PromptProps */
 
 /**
  * A question docked at the foot of a screen, in thumb reach. Children are its ordinary answers.
  *
  * `final` is the answer that cannot be taken back. It never appears under a finger: it stands clear
  * of the last tap and above every place where an answer has been, and is disabled at first.
- * @param {import('react').PropsWithChildren<{title: string, detail: string, final?: Final}>} props
+ * @param {PromptProps} props
  */
-export function Prompt({ title, detail, final, children }) {
+export function Prompt(props) {
+  // Places that were measured at one width mean nothing at another.
+  return <Dock key={useWindowDimensions().width} {...props} />;
+}
+
+/** @param {PromptProps} props */
+function Dock({ title, detail, final, children }) {
   const styles = useStyles();
   const [tallest, setTallest] = useState(0);
   const place = useRef(/** @type {View | null} */ (null));
@@ -31,13 +38,15 @@ export function Prompt({ title, detail, final, children }) {
 
   return (
     <View testID="prompt" style={styles.dock}>
-      <ScrollView style={styles.scroll} contentContainerStyle={styles.content}>
-        <Announced text={`${title}. ${detail}`} style={styles.words}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text>{detail}</Text>
-        </Announced>
+      <View style={styles.content}>
+        <ScrollView tabIndex={0} style={styles.scroll}>
+          <Announced text={`${title}. ${detail}`} style={styles.words}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text maxFontSizeMultiplier={TYPE.heading.maxScale}>{detail}</Text>
+          </Announced>
+        </ScrollView>
         {final && (
           <View ref={place} collapsable={false}>
             <FinalAnswer key={title} {...final} />
@@ -51,7 +60,7 @@ export function Prompt({ title, detail, final, children }) {
         >
           {Children.map(children, (child) => child && <View style={styles.answer}>{child}</View>)}
         </View>
-      </ScrollView>
+      </View>
     </View>
   );
 }
@@ -70,8 +79,9 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.text,
     backgroundColor: colors.wash,
   },
+  // Short of room the words scroll, so the answers keep their places.
   scroll: { flexGrow: 0 },
-  content: { ...COLUMN, gap: 8, padding: GUTTER },
+  content: { ...COLUMN, flexShrink: 1, gap: 8, padding: GUTTER },
   words: { gap: 4, marginBottom: 4 },
   answers: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-end', gap: 8 },
   answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
