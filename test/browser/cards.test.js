@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { setOrgActive } from '../../server/domain/orgs.js';
+import { holdStill } from './tour/holdStill.js';
 import { describeInBrowser, eventTime } from './venue.js';
 
 const HOUR = 36e5;
@@ -81,4 +82,17 @@ describeInBrowser('what a card says', (venue) => {
       assert.doesNotMatch(card, /open door/);
     });
   }
+
+  it('does not call a door closed for a typed code that waited over a change of door', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event, { prepare: holdStill });
+    await phone.scan('REFUNDED-4');
+    await phone.page.keyboard.type('ADA-0001\n');
+    await phone.tap('tab-sessions');
+    await phone.tap(`session-${event.sideDoor}`);
+    await phone.isOn('scan');
+    await phone.tap('result-card');
+    await phone.sees(/Not checked.*You left the door/, 'result-card');
+    assert.deepEqual(await venue.checkedIn(event), []);
+  });
 });

@@ -30,7 +30,7 @@ export function ScanTools({ onOpen, onFind }) {
         <View style={styles.wide}>
           {/* A second guest with the same code must not pass on the green that is still up. */}
           {cardIsUp && last.seenAgain !== 'again' ? (
-            <View style={styles.last}>
+            <View style={styles.hint}>
               <Text variant="detail" tone="muted" {...ONE_LINE}>
                 Tap the card to close it
               </Text>
@@ -90,6 +90,7 @@ function LastScan({ scan, seenAgain, onPress }) {
 const useStyles = themedStyles((colors) => ({
   strip: { ...COLUMN, flexDirection: 'row', gap: 6, paddingHorizontal: 8, paddingTop: 8 },
   wide: { flex: 1 },
+  hint: { minHeight: TOUCH, justifyContent: 'center', paddingHorizontal: 12 },
   last: {
     minHeight: TOUCH,
     flexDirection: 'row',
