@@ -10,23 +10,28 @@ import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
 
 const STORED_AT = Date.parse('2027-01-02T18:00:00Z');
 
-// Each released format has a fixture, which is never edited.
+/** Each released format has a fixture, which is never edited. */
+async function serveFixture(t, format) {
+  const dir = makeTempDir();
+  const dump = readFileSync(`test/fixtures/server-format-${format}.sql`, 'utf8');
+  new Sqlite(join(dir, 'checkin.db')).exec(`PRAGMA foreign_keys = OFF; ${dump}`).close();
+  const db = await openDatabase(dir);
+  const app = buildApp({ db, now: () => STORED_AT });
+  t.after(async () => {
+    await app.close();
+    await db.close();
+    removeDir(dir);
+  });
+
+  const headers = {};
+  const call = async (url, payload) =>
+    (await app.inject({ method: payload ? 'POST' : 'GET', url, headers, payload })).json();
+  return { headers, call };
+}
+
 for (let format = 1; format <= MIGRATIONS.length; format += 1) {
   test(`a database in format ${format} opens whole`, async (t) => {
-    const dir = makeTempDir();
-    const dump = readFileSync(`test/fixtures/server-format-${format}.sql`, 'utf8');
-    new Sqlite(join(dir, 'checkin.db')).exec(`PRAGMA foreign_keys = OFF; ${dump}`).close();
-    const db = await openDatabase(dir);
-    const app = buildApp({ db, now: () => STORED_AT });
-    t.after(async () => {
-      await app.close();
-      await db.close();
-      removeDir(dir);
-    });
-
-    const headers = {};
-    const call = async (url, payload) =>
-      (await app.inject({ method: payload ? 'POST' : 'GET', url, headers, payload })).json();
+    const { headers, call } = await serveFixture(t, format);
     const signIn = { email: 'scanner@example.com', password: PASSWORD };
     headers.authorization = `Bearer ${(await call('/auth/login', signIn)).token}`;
     const [{ session }] = await call('/sessions');
@@ -50,3 +55,40 @@ for (let format = 1; format <= MIGRATIONS.length; format += 1) {
     );
   });
 }
+
+test('format 2 keeps its keys, invitations, door rules, undos and cursors', async (t) => {
+  const festival = '017e78de-1c6a-4457-8158-d49bfef2f115';
+  const { headers, call } = await serveFixture(t, 2);
+  headers.authorization = 'Bearer checkin_VYotfgb19cOyvo8fkxFwy7Liv4a-a7SOb-0pH4-4kSs';
+  const { scans } = await call(`/organizer/events/${festival}/scans`);
+  assert.deepEqual(
+    scans.map(({ scanId, staff, undoneAt }) => [scanId, staff, undoneAt]),
+    [
+      ['fest-1', 'Val Volunteer', null],
+      ['fest-2', 'Val Volunteer', '2027-01-02T17:59:00.000Z'],
+    ],
+  );
+
+  const invitation = { invite: 'Z5Qtf6ApQJn7Q7sCrcX6U3-N-IVzHgFp', displayName: 'Kim' };
+  headers.authorization = `Bearer ${(await call('/auth/invite', invitation)).token}`;
+  headers['x-seen'] = `${festival}.13.c9GXiW91Rnc`;
+  const [{ session, event }] = await call('/sessions');
+  assert.deepEqual(
+    [session.admits, session.checkpoint, event.barcode],
+    [['VIP'], 'Sunday', '*code={code}'],
+  );
+  const { tickets } = await call(`/sessions/${session.id}/snapshot`);
+  assert.deepEqual(
+    tickets.map(({ status, note, validUntil, entries }) => [
+      status,
+      note,
+      validUntil,
+      entries?.[0].scanId,
+    ]),
+    [
+      ['valid', 'Table 14', '2027-01-09T22:00:00.000Z', 'fest-1'],
+      ['valid', undefined, undefined, undefined],
+      ['revoked', undefined, undefined, undefined],
+    ],
+  );
+});
