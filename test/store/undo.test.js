@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { groupOf } from '../../rules/conflict.js';
+import { conflictOf, groupOf } from '../../rules/conflict.js';
 import { undoCheckIn } from '../../server/domain/undo.js';
 import { signOut } from '../../src/redux/flows/leave.js';
 import { selectCanUndo } from '../../src/redux/scan/selectors.js';
@@ -91,3 +91,18 @@ for (const backedUp of ['before', 'after']) {
     assert.equal(await phone.result('GUEST-1'), 'admitted');
   });
 }
+
+test('after a restore, a green that followed an undo is no conflict, whoever resends first', async () => {
+  const { venue, phone, scanId } = await afterAdmitting();
+  const other = await venue.openDoor({ door: venue.sideDoor });
+  const backup = await venue.backUp();
+  await phone.do(undoScan(scanId));
+  await other.scan('GUEST-1');
+  phone.setRadio(false);
+  await venue.restore(backup);
+  await venue.time.advance(10_000);
+  assert.deepEqual(other.rows.map(conflictOf), ['let_in']);
+  await phone.reconnect();
+  await venue.time.advance(10_000);
+  assert.deepEqual(other.rows.map(conflictOf), [null]);
+});

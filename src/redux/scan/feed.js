@@ -28,18 +28,25 @@ export const resendScans = (eventIds) => (dispatch, getState) =>
   );
 
 /**
+ * What a ticket that is newer than a green's answer says of that green.
  * @param {Scan} scan
  * @param {import('../../../rules/api.js').ListedTicket | undefined} listed
+ * @param {number} now
+ * @returns {Partial<Scan> | false}
  */
-function wasUndone(scan, listed) {
-  if (!listed || scan.state !== 'answered' || !holdsAdmission(scan)) return false;
-  const standing = [listed, ...(listed.entries ?? [])].map(({ scanId }) => scanId);
-  return listed.version > (scan.version ?? 0) && !standing.includes(scan.readmits ?? scan.id);
+function correctionOf(scan, listed, now) {
+  if (!listed || scan.state !== 'answered' || listed.version <= (scan.version ?? 0)) return false;
+  const entries = [listed, ...(listed.entries ?? [])];
+  const stands = entries.some(({ scanId }) => scanId === (scan.readmits ?? scan.id));
+  if (holdsAdmission(scan)) return !stands && { undoneAt: new Date(now).toISOString() };
+  // After a restore, a green can lose to a check-in whose undo another phone has yet to send again.
+  const hasWon = stands && scan.verdict === 'duplicate';
+  return hasWon && { serverOutcome: 'admitted', verdict: 'admitted', firstScan: undefined };
 }
 
 /**
- * Marks this phone's admissions that the list no longer has, so that History agrees with the
- * server's counts and a restore does not bring them back.
+ * Brings this phone's greens into line with the list, so that History agrees with the server's
+ * counts and a restore does not bring an undone admission back.
  * @param {string} eventId
  * @param {string[]} [codes] The tickets that changed. Without it, any may have.
  * @returns {Thunk}
@@ -51,10 +58,11 @@ export const noteUndone =
     const scans = codes
       ? codes.flatMap((code) => selectScansOfCode(state, eventId, code))
       : selectAllScans(state).filter((scan) => scan.eventId === eventId);
-    const undone = scans.filter((scan) => wasUndone(scan, ticketList.get(eventId, scan.code)));
-    if (undone.length === 0) return;
-    const facts = { undoneAt: new Date(serverClock.now()).toISOString() };
-    dispatch(writeScans(undone.map((scan) => ({ scan, facts }))));
+    const changes = scans.flatMap((scan) => {
+      const facts = correctionOf(scan, ticketList.get(eventId, scan.code), serverClock.now());
+      return facts ? [{ scan, facts }] : [];
+    });
+    dispatch(writeScans(changes));
   };
 
 /**

@@ -10,7 +10,7 @@ const KEYS_PER_CALL = 500;
  * @param {T[]} items
  * @param {number} size
  */
-export function inChunks(items, size) {
+function inChunks(items, size) {
   return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
