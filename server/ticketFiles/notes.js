@@ -7,6 +7,8 @@ import { answerOf, standingOf } from './statuses.js';
 const BARE_HEADER = /^(notes?|comments?|remarks?)$/i;
 /** "Table number" and "Seat name" are worded as "Table" and "Seat". */
 const HEADER_TAIL = /(?<=^(table|seat))[ _]?(name|number|no\.?|#)$|(?<=^seating) location \d$|:$/i;
+/** Data tools write 14 as 14.0. */
+const WHOLE_NUMBER_TAIL = /(?<=^\d+)\.0$/;
 /** Such as 14, B or 12a, which follow their label with no colon. */
 const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
 
@@ -29,7 +31,8 @@ export function noteReader(columns, cellOf) {
       .filter(({ column }) => column.named || column.role !== 'seat' || !hasWholeSeat)
       .map(({ column, lines }) => {
         const text = cellOf(row, column);
-        if (!lines.has(text)) lines.set(text, lineOf(column, text.replace(/\s+/g, ' ')));
+        if (!lines.has(text))
+          lines.set(text, lineOf(column, text.replace(/\s+/g, ' ').replace(WHOLE_NUMBER_TAIL, '')));
         return lines.get(text);
       })
       .filter(Boolean)

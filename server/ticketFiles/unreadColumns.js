@@ -15,7 +15,8 @@ const LONGEST_WORD = 60;
 
 const STATUS_HEADER =
   /status|(ticket|order|payment|booking) state|rsvp|attend(ed|ing|ance)|paid|payment|\b(due|owing|owed|outstanding)\b|cancel|refund|charge ?back|disput|void|valid|revok|block(ed|list)|\bban(ned)?\b|denied|declin|reject|expir|delet|remov|transferred|resold|wait ?(ing )?list|approv|confirmed|\b(in)?active|check(ed)? ?in|scan|redeem|\bused|arrived|admitted|entered|present\b|no show/;
-const NOT_ABOUT_STATUS = /\b(method|type|gateway|provider|id|reference|policy|fees?|tax|marital)\b/;
+const NOT_ABOUT_STATUS =
+  /\b(method|type|gateway|provider|id|reference|code|policy|protection|fees?|tax|marital)\b/;
 /** Said of a payment or a ticket, these numbers and times are no refusal. */
 const AMOUNT_HEADER = /paid|payment/;
 const DATE_HEADER = /date|day|start|when|time|session|performance/;

@@ -12,7 +12,7 @@ const spansOf = async (list, options) =>
 describe('notes', () => {
   const guests = [
     'Code,Table number,Seat,Party size,Diet,Requires special attention',
-    'ABC121,14,B12,3,Nut allergy,Yes',
+    'ABC121,14.0,B12,3,Nut allergy,Yes',
     'ABC122,Top table,,1,,No',
     'ABC123,-,,,Vegan,',
   ].join('\n');

@@ -1,5 +1,8 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { after, test } from 'node:test';
+import Sqlite from 'better-sqlite3';
 import { applyTickets, checkTickets } from '../../server/domain/ticketSource.js';
 import {
   makeTempDir,
@@ -8,6 +11,7 @@ import {
   removeDir,
   seedEvent,
   spawnCheckin,
+  SQLITE_ONLY,
 } from '../support/server.js';
 import { save } from './files.js';
 
@@ -209,4 +213,15 @@ test('a made code stays with its guest through edits, sorting and namesakes', as
     4: made[4],
     15: made[5],
   });
+});
+
+test('tickets stored in format 1 count as listed by a file', SQLITE_ONLY, async (t) => {
+  const dir = makeTempDir();
+  t.after(() => removeDir(dir));
+  const old = new Sqlite(join(dir, 'checkin.db'));
+  old.exec(readFileSync('test/fixtures/server-format-1.sql', 'utf8'));
+  const eventId = old.prepare("SELECT event_id FROM tickets WHERE status = 'valid'").pluck().get();
+  old.close();
+  const { stderr } = await spawnCheckin(['import', eventId, save(codes(1)), '--data', dir]).exited;
+  assert.match(stderr, /valid tickets? that the file lacks/);
 });

@@ -40,6 +40,7 @@ const ORDINARY = {
   Qty: ['1', '2'],
   State: ['OK', 'NY'],
   'Total paid': ['0.00', '25.00'],
+  'Discount code used': ['EARLY', ''],
   'Payment method': ['Card', 'Cash'],
   'Refund amount': ['0.00', ''],
   'Order date': ['2025-11-03', '2025-12-24'],
