@@ -219,7 +219,9 @@ test('tickets stored in format 1 count as listed by a file', SQLITE_ONLY, async 
   const dir = makeTempDir();
   t.after(() => removeDir(dir));
   const old = new Sqlite(join(dir, 'checkin.db'));
-  old.exec(readFileSync('test/fixtures/server-format-1.sql', 'utf8'));
+  old.exec(
+    `PRAGMA foreign_keys = OFF; ${readFileSync('test/fixtures/server-format-1.sql', 'utf8')}`,
+  );
   const eventId = old.prepare("SELECT event_id FROM tickets WHERE status = 'valid'").pluck().get();
   old.close();
   const { stderr } = await spawnCheckin(['import', eventId, save(codes(1)), '--data', dir]).exited;
