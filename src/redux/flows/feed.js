@@ -1,6 +1,6 @@
 /** Brings ticket lists up to date: a download the first time, and from then on the changes. */
 import { until } from '../listeners.js';
-import { noteUndone } from '../scan/feed.js';
+import { reconcileScans } from '../scan/feed.js';
 import { selectDeciding } from '../scan/selectors.js';
 import { selectFeeds, selectOnline } from '../selectors.js';
 import { backoffDelay } from '../services/backoff.js';
@@ -44,7 +44,7 @@ const download =
     await list.takeSnapshot(reply.data, signal);
     if (!signal.aborted) await list.saveNow((saved) => report({ saved }));
     dispatch(downloadEnded({ eventId, failed: false }));
-    dispatch(noteUndone(eventId));
+    dispatch(reconcileScans(eventId));
     return null;
   };
 
@@ -64,7 +64,7 @@ const pull =
       );
       if (!reply.ok) return reply;
       if (signal.aborted) break;
-      dispatch(noteUndone(eventId, list.advance(reply.data)));
+      dispatch(reconcileScans(eventId, list.advance(reply.data)));
       dispatch(assignmentHeard({ assignment: reply.data.assignment, askedAt }));
       if (!reply.data.more) break;
       patient = true;

@@ -1,6 +1,6 @@
 /** Keeps the ticket lists and the socket in step with the user's sessions. */
 import { addListener, onChange } from '../listeners.js';
-import { noteUndone, resendScans } from '../scan/feed.js';
+import { reconcileScans, resendScans } from '../scan/feed.js';
 import { selectFeeds, selectKeptEventIds, selectOnline } from '../selectors.js';
 import { versionAt } from '../services/tickets/eventList.js';
 import { historyAdopted, otherHistoryMet } from '../slices/connection.js';
@@ -27,7 +27,7 @@ const hearPush =
     const fits = push.after <= versionAt(list.contents.cursor);
     if (fits) {
       seen.note(push.cursor);
-      dispatch(noteUndone(eventId, list.advance(push)));
+      dispatch(reconcileScans(eventId, list.advance(push)));
     }
 
     if (fits && !push.more) return dispatch(pollAfter(eventId));

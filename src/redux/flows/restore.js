@@ -1,5 +1,5 @@
 import { addListener, onChange } from '../listeners.js';
-import { noteUndone } from '../scan/feed.js';
+import { reconcileScans } from '../scan/feed.js';
 import { selectHasUnsent } from '../scan/selectors.js';
 import { loadScans } from '../scan/writer.js';
 import { selectAssignments } from '../selectors.js';
@@ -52,7 +52,7 @@ export const restore =
       if (credentials && credentials.userId === user?.id) link.open(credentials);
       await dispatch(loadSaved());
       // The app can die with an undo saved in the list, but not yet in its row.
-      for (const eventId of Object.keys(getState().lists.held)) dispatch(noteUndone(eventId));
+      for (const eventId of Object.keys(getState().lists.held)) dispatch(reconcileScans(eventId));
       const expired = user !== null && !link.api;
       dispatch(accountRestored({ deviceId, server, user, farewell, expired }));
       return true;

@@ -51,7 +51,7 @@ function correctionOf(scan, listed, now) {
  * @param {string[]} [codes] The tickets that changed. Without it, any may have.
  * @returns {Thunk}
  */
-export const noteUndone =
+export const reconcileScans =
   (eventId, codes) =>
   (dispatch, getState, { serverClock, ticketList }) => {
     const state = getState();
@@ -76,5 +76,5 @@ export const learnFrom =
   (dispatch, _, { ticketList }) => {
     if (!listed) return;
     ticketList.learn(eventId, listed);
-    dispatch(noteUndone(eventId, [listed.code]));
+    dispatch(reconcileScans(eventId, [listed.code]));
   };

@@ -10,7 +10,7 @@ import {
 } from '../slices/scanner.js';
 import { cardFor, isGreenCard } from './card.js';
 import { decide } from './decide.js';
-import { noteUndone } from './feed.js';
+import { reconcileScans } from './feed.js';
 import { markSeen, presentationOf } from './presentation.js';
 import { selectDeciding } from './selectors.js';
 import { causeOf } from './unchecked.js';
@@ -72,7 +72,7 @@ export const present = (presentation) => async (dispatch, _, extra) => {
 
   if (green && scan) {
     dispatch(noteShown(scan));
-    dispatch(noteUndone(scan.eventId, [scan.code]));
+    dispatch(reconcileScans(scan.eventId, [scan.code]));
   }
   dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
   if (shutOut) {

@@ -3,7 +3,7 @@ import { isGreen, OUTCOMES } from '../../../rules/verdict.js';
 import { ask } from '../flows/ask.js';
 import { loseAccess } from '../flows/sessions.js';
 import { deliveryDeclined, findRow } from '../slices/scans.js';
-import { learnFrom, noteUndone } from './feed.js';
+import { learnFrom, reconcileScans } from './feed.js';
 import { isUnsent } from './life.js';
 import { selectScansOfTicket, selectUploads } from './selectors.js';
 import { fromAnswer, toUpload } from './wire.js';
@@ -82,7 +82,7 @@ const takeAnswers = (batch, results) => async (dispatch, getState) => {
   if (declined.length > 0) dispatch(deliveryDeclined(declined));
   const saved = dispatch(writeScans(changes));
   // The list may have heard of an undo while this answer was on its way.
-  for (const { scan } of changes) dispatch(noteUndone(scan.eventId, [scan.code]));
+  for (const { scan } of changes) dispatch(reconcileScans(scan.eventId, [scan.code]));
   const disowned = changes.filter(({ scan }) => findRow(getState().scans, scan)?.disowned);
   dispatch(writeScans(disowned.map(({ scan }) => ({ scan, move: 'removed' }))));
   await saved;
