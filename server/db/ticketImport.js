@@ -1,4 +1,4 @@
-import { inserter, inSlices, marks } from './placeholders.js';
+import { inSlices, marks } from './placeholders.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
@@ -14,7 +14,7 @@ import { inserter, inSlices, marks } from './placeholders.js';
  * @property {string | null} fileSaid
  * @property {TicketStatus | null} platformStatus
  */
-/** @typedef {TicketValues & {id: string, eventId: string, code: string, version: number, updatedAt: number}} TicketRow */
+/** @typedef {{id: string, code: string, version: number, values: TicketValues}} TicketRow */
 
 /**
  * `isUsed` and `undoneAt`, its latest undo, are of the main checkpoint.
@@ -64,21 +64,37 @@ export async function* fileWordPages(db, eventId) {
 
 /**
  * Adds or replaces whole tickets. The event is locked, and was so when they were read.
- * @type {(tx: Queries, rows: TicketRow[]) => Promise<number>}
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {TicketRow[]} rows
+ * @param {number} now
  */
-export const putTickets = inserter(
-  'tickets',
-  // prettier-ignore
-  ['id', 'eventId', 'code', 'version', 'updatedAt', 'status', 'holderName', 'ticketType', 'note',
-    'validFrom', 'validUntil', 'fileSaid', 'platformStatus'],
-  `ON CONFLICT (id) DO UPDATE SET version = excluded.version,
-     updated_at = CASE WHEN tickets.version = excluded.version
-       THEN tickets.updated_at ELSE excluded.updated_at END,
-     status = excluded.status, holder_name = excluded.holder_name,
-     ticket_type = excluded.ticket_type, note = excluded.note,
-     valid_from = excluded.valid_from, valid_until = excluded.valid_until,
-     file_said = excluded.file_said, platform_status = excluded.platform_status`,
-);
+export const putTickets = (tx, eventId, rows, now) =>
+  inSlices(rows, (slice) => {
+    const cells = [];
+    for (const { id, code, version, values: v } of slice) {
+      cells.push(id, eventId, code, version, now, v.status, v.holderName, v.ticketType, v.note);
+      cells.push(v.validFrom, v.validUntil, v.fileSaid, v.platformStatus);
+    }
+    return tx.run((putStatements[slice.length] ??= putStatement(slice.length)), ...cells);
+  });
+
+/** @type {string[]} */
+const putStatements = [];
+/** @param {number} rows */
+const putStatement = (rows) => `
+  INSERT INTO tickets (id, event_id, code, version, updated_at, status, holder_name, ticket_type,
+    note, valid_from, valid_until, file_said, platform_status)
+  VALUES ${Array(rows)
+    .fill(`(${marks(13)})`)
+    .join(', ')}
+  ON CONFLICT (id) DO UPDATE SET version = excluded.version,
+    updated_at = CASE WHEN tickets.version = excluded.version
+      THEN tickets.updated_at ELSE excluded.updated_at END,
+    status = excluded.status, holder_name = excluded.holder_name,
+    ticket_type = excluded.ticket_type, note = excluded.note,
+    valid_from = excluded.valid_from, valid_until = excluded.valid_until,
+    file_said = excluded.file_said, platform_status = excluded.platform_status`;
 
 /**
  * @param {Queries} db

@@ -14,6 +14,7 @@ import { lockEvent } from './versions.js';
 /** @typedef {import('./ticketNews.js').Source} Source */
 
 export const TICKETS_PER_TRANSACTION = 1000;
+
 /** SQLite keeps no queue for its write lock, so the server gets it only if it is left free. */
 const PAUSE_FOR_DOORS = 3;
 
@@ -87,6 +88,7 @@ export function checkTickets(inputs, { eventId }) {
  */
 export async function applyTickets(db, eventId, tickets, { source, now, onProgress }) {
   const result = { added: 0, changed: 0, unchanged: 0, stillRefused: /** @type {string[]} */ ([]) };
+
   for (let start = 0; start < tickets.length; start += TICKETS_PER_TRANSACTION) {
     if (start > 0) await setTimeout(PAUSE_FOR_DOORS);
     const slice = tickets.slice(start, start + TICKETS_PER_TRANSACTION);
@@ -125,7 +127,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     const { values, checkedInAt, isStillRefused } = news;
     const id = stored?.id ?? newTicketId();
     const version = stored && !news.isChanged ? stored.version : event.nextVersion();
-    if (news.isWritten) rows.push({ id, eventId, code, version, updatedAt: now, ...values });
+    if (news.isWritten) rows.push({ id, code, version, values });
     if (checkedInAt !== undefined) {
       const place = { checkpoint: '', sessionId: null, scanId: null };
       admissions.push({ eventId, version, ticketId: id, ...place, checkedInAt });
@@ -134,7 +136,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     const effect = !stored ? 'added' : news.isChanged ? 'changed' : 'unchanged';
     return { code, effect, isStillRefused };
   });
-  await putTickets(tx, rows);
+  await putTickets(tx, eventId, rows, now);
   await addAdmissions(tx, admissions);
   return effects;
 }
