@@ -55,16 +55,16 @@ describeInBrowser('finding a guest, and taking a scan back', (venue) => {
     await find(phone, '');
     await phone.tap('filter-not-arrived');
     await phone.sees('Ada Okafor', 'guest-row');
-    const changed = phone.id('guest-admit').first();
-    const disabledAtOnce = changed.evaluate(
-      (button) =>
-        new Promise((report) => {
-          const watch = new MutationObserver(() => report(button.disabled));
-          watch.observe(button, { attributeFilter: ['aria-label'] });
-        }),
-    );
+    await phone
+      .id('guest-admit')
+      .first()
+      .evaluate((button) => {
+        const watch = new MutationObserver(() => (window.disabledAtOnce ??= button.disabled));
+        watch.observe(button, { attributeFilter: ['aria-label'] });
+      });
     await side.scan('ADA-0001');
-    assert.equal(await disabledAtOnce, true);
+    await phone.sees('1 of 3 in', 'guest-count');
+    assert.equal(await phone.page.evaluate(() => window.disabledAtOnce), true);
     assert.match((await phone.id('guest-row').allTextContents()).join('\n'), /^Ben.*\nCleo.*$/);
   });
 

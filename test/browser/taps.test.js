@@ -45,13 +45,16 @@ describeInBrowser('a tap does only what was meant', (venue) => {
   it('never puts "Yes, delete" where Sync now was, however late the second tap', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event, { serviceWorkers: 'block' });
-    await phone.page.route('**/scans/*', (route) => route.abort());
+    let letThrough;
+    const tapped = new Promise((resolve) => (letThrough = resolve));
+    await phone.page.route('**/validate', (route) => route.abort());
+    await phone.page.route('**/batch', (route) => tapped.then(() => route.continue()));
     await phone.scan('ADA-0001');
     await phone.tap('tab-status');
     await phone.tap('delete-data');
     const spot = await phone.spotOf(phone.id('sync-first'));
-    await phone.page.unroute('**/scans/*');
     await phone.page.mouse.click(...spot);
+    letThrough();
     await phone.spotOf(phone.id('confirm-delete'));
     await phone.rests();
     await phone.page.mouse.click(...spot);
@@ -64,7 +67,7 @@ describeInBrowser('a tap does only what was meant', (venue) => {
     const phone = await venue.door(event, { staff: event.lead, ...SMALL });
     await phone.setOnline(false);
     await phone.scan('ADA-0001');
-    await phone.tap('result-card');
+    await phone.id('result-card').waitFor({ state: 'detached' });
     await phone.tap('tab-status');
     await phone.tap('sign-out');
     await phone.spotOf(phone.id('leave-anyway'));
