@@ -65,6 +65,7 @@ describeInBrowser('leaving a door or an account', (venue) => {
     await phone.tap('remove-data');
     await phone.tap('confirm-remove');
     await phone.sees('Your data has been removed from this phone');
+    assert.equal(await phone.id('email').inputValue(), '');
   });
 
   it('tells a second phone that its account was deleted on the first', async () => {

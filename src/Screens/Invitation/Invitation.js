@@ -43,8 +43,12 @@ export function Invitation({ invitation, onDone }) {
 
   return (
     <WelcomePage
-      title="You are invited"
-      detail={`Give your name to scan tickets${from}. You need no password.`}
+      title={usable ? 'You are invited' : 'Check-In Scanner'}
+      detail={
+        usable
+          ? `Give your name to scan tickets${from}. You need no password.`
+          : 'This invitation cannot sign you in.'
+      }
       showEnd={problem !== null}
     >
       {usable && !form.isSubmitting && user && <SignedInNotice user={user} />}

@@ -39,7 +39,11 @@ export function SignIn({ navigation, lastEmail }) {
   const password = useRef(/** @type {Input} */ (null));
 
   const form = useFormik({
-    initialValues: { server: OWN_SERVER ?? lastServer, email: lastEmail, password: '' },
+    initialValues: {
+      server: OWN_SERVER ?? lastServer,
+      email: farewell ? '' : lastEmail,
+      password: '',
+    },
     validationSchema: SCHEMA,
     async onSubmit(values) {
       setProblem(null);
