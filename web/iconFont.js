@@ -29,10 +29,11 @@ export function iconsNamedIn(source, names) {
 /**
  * A Vite plugin that cuts the icon font, and its table of 7,000 names, down to the app's icons.
  * @param {string} folder The app's source.
+ * @returns {import('vite').Plugin}
  */
 export function iconFont(folder) {
   const all = JSON.parse(readFileSync(join(PACKAGE, GLYPH_MAP), 'utf8'));
-  const source = readdirSync(folder, { recursive: true })
+  const source = readdirSync(folder, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.js'))
     .map((file) => readFileSync(join(folder, file), 'utf8'))
     .join('\n');
@@ -52,7 +53,7 @@ export function iconFont(folder) {
       filter: { id: new RegExp(`${GLYPH_MAP}$`) },
       handler: () => JSON.stringify(glyphs),
     },
-    transformIndexHtml(_html, { bundle }) {
+    transformIndexHtml(_html, { bundle = {} }) {
       const file = Object.keys(bundle).find((name) => name.endsWith('.woff2'));
       const face = `font-family: MaterialDesignIcons; font-display: block; src: url(/${file});`;
       return [{ tag: 'style', children: `@font-face { ${face} }`, injectTo: 'head' }];

@@ -17,13 +17,16 @@ export async function writeServiceWorker(dir, names) {
     files.push({ path: `/${name}`, integrity: `sha256-${hash.digest('base64')}` });
   }
   const source = await readFile(SOURCE, 'utf8');
-  await writeFile(join(dir, 'sw.js'), `const FILES = ${JSON.stringify(files)};\n\n${source}`);
+  await writeFile(join(dir, 'sw.js'), `self.FILES = ${JSON.stringify(files)};\n\n${source}`);
 }
 
-/** A Vite plugin. The pictures that libraries bring are never shown, so they are not kept. */
+/**
+ * The pictures that libraries bring are never shown, so they are not kept.
+ * @type {import('vite').Plugin}
+ */
 export const offline = {
   name: 'offline',
-  writeBundle: ({ dir }, bundle) =>
+  writeBundle: ({ dir = 'dist' }, bundle) =>
     writeServiceWorker(dir, [
       ...Object.keys(bundle).filter((name) => !name.endsWith('.png')),
       'icon.svg',
