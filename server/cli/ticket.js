@@ -5,7 +5,7 @@ import { resolveEvent } from '../domain/lookUp.js';
 import { undoerOf } from '../domain/scanReports.js';
 import { addTickets, inspectTicket, resolveTicket, setTicketStatus } from '../domain/tickets.js';
 import { checkTickets } from '../domain/ticketSource.js';
-import { formatTime, parseTime } from '../domain/times.js';
+import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
 import { undoCheckIn } from '../domain/undo.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
@@ -29,7 +29,7 @@ export function addTicketCommands(program) {
     .option('--type <type>', 'the ticket type')
     .option('--note <text>', 'shown on the card, such as "Table 14"')
     .option('--valid-from <time>', 'refuse it before this time')
-    .option('--valid-until <time>', 'refuse it after this time')
+    .option('--valid-until <time>', 'refuse it after this time, or after this day')
     .action(withDatabase(add));
 
   command('set', "change a ticket's status; a check-in that it has stays")
@@ -64,9 +64,10 @@ const withTicket = (action) =>
  */
 async function add(db, eventName, code, { name, type, note, validFrom, validUntil }) {
   const { id: eventId, timezone } = await resolveEvent(db, eventName);
-  const timeOf = (/** @type {string | undefined} */ text) =>
-    text === undefined ? null : parseTime(text, timezone);
-  const times = { validFrom: timeOf(validFrom), validUntil: timeOf(validUntil) };
+  const times = {
+    validFrom: validFrom === undefined ? null : parseTime(validFrom, timezone),
+    validUntil: validUntil === undefined ? null : parseDeadline(validUntil, timezone),
+  };
   const input = { code, holderName: name, ticketType: type, note, ...times };
   const [ticket] = checkTickets([input], { eventId });
   const added = { ...ticket, status: /** @type {const} */ ('valid'), checkedInAt: null };

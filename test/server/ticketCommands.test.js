@@ -39,6 +39,14 @@ test('a late sale prints its id and is admitted at once, and its code cannot be 
   );
 });
 
+test('a late sale for one day is valid for all of that day', async () => {
+  const { main, eventId } = await night([], { timezone: 'Europe/Berlin' });
+  const day = ['--valid-from', '2031-05-17', '--valid-until', '2031-05-17'];
+  await ticketCommand('add', eventId, 'LATE-002', ...day);
+  const { outcome, ticket } = (await main.validate('LATE-002')).body;
+  assert.deepEqual([outcome, ticket.validUntil], ['admitted', '2031-05-17T21:59:59.999Z']);
+});
+
 test("show takes a whole barcode, gives each door's verdict, and spends nothing", async () => {
   const options = { now: Date.now(), barcode: '*?t={code}', doors: { side: { admits: ['VIP'] } } };
   const { eventId, ticket } = await night([{ ...BOB, note: 'Table 14' }], options);
