@@ -62,11 +62,13 @@ export async function spendInvitation(db, tokenHash) {
 /**
  * @param {Queries} tx
  * @param {string} sessionId
- * @returns {Promise<number>} How many there were.
+ * @returns {Promise<{userId: string | null}[]>} Each, with its account if it has been accepted.
  */
 export function cancelUnspentInvitations(tx, sessionId) {
-  const sql = `UPDATE invitations SET is_cancelled = 1 WHERE session_id = ? AND ${UNSPENT}`;
-  return tx.run(sql, sessionId);
+  return tx.all(
+    `UPDATE invitations SET is_cancelled = 1 WHERE session_id = ? AND ${UNSPENT} RETURNING user_id`,
+    sessionId,
+  );
 }
 
 /**

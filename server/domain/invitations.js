@@ -16,7 +16,7 @@ import { findUserById, insertUser } from '../db/users.js';
 import { grant } from './assignments.js';
 import { Refusal } from './refusal.js';
 import { existing, lockAndReadSession } from './setUpChanges.js';
-import { checkDisplayName } from './staff.js';
+import { checkDisplayName, eraseAccount } from './staff.js';
 import { endTokens, hashToken, issueToken } from './tokens.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
@@ -62,13 +62,18 @@ export async function invite(db, { sessionId, count = 1, isLead = false }, now) 
 }
 
 /**
- * Ends a door's invitations that have not been used. Accounts in use stay.
+ * Ends a door's invitations that have not been used, and any token that one has given and that
+ * nobody has used yet. Accounts in use stay.
  * @param {Database} db
  * @param {string} sessionId
  * @returns {Promise<number>} How many it ended.
  */
 export const cancelInvitations = (db, sessionId) =>
-  db.transaction((tx) => cancelUnspentInvitations(tx, sessionId));
+  db.transaction(async (tx) => {
+    const ended = await cancelUnspentInvitations(tx, sessionId);
+    for (const { userId } of ended) if (userId) await eraseAccount(tx, userId);
+    return ended.length;
+  });
 
 /**
  * @param {Database} db

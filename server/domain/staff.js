@@ -106,15 +106,19 @@ async function replacePassword(tx, id, passwordHash) {
 }
 
 /**
- * Tokens and assignments go with the account. Its scans stay, with nothing of who made them.
  * @param {Database} db
  * @param {string} id
  */
-export function deleteAccount(db, id) {
-  return db.transaction(async (tx) => {
-    await touchEvents(tx, await listEventIdsOfUser(tx, id));
-    await buryTokens(tx, id);
-    await anonymiseScans(tx, id);
-    await deleteUserRow(tx, id);
-  });
+export const deleteAccount = (db, id) => db.transaction((tx) => eraseAccount(tx, id));
+
+/**
+ * Tokens and assignments go with the account. Its scans stay, with nothing of who made them.
+ * @param {Transaction} tx
+ * @param {string} id
+ */
+export async function eraseAccount(tx, id) {
+  await touchEvents(tx, await listEventIdsOfUser(tx, id));
+  await buryTokens(tx, id);
+  await anonymiseScans(tx, id);
+  await deleteUserRow(tx, id);
 }

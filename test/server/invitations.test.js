@@ -97,6 +97,13 @@ test('cancelling leaves the volunteers who are already scanning', async () => {
   assert.equal((await phone.validate(ADA.code)).body.outcome, 'admitted');
 });
 
+test('cancelling also ends a token that was taken and not yet used', async () => {
+  const { accept, sessionId } = await invited();
+  const { phone } = await accept();
+  assert.equal(await cancelInvitations(db, sessionId), 1);
+  assert.equal((await phone.snapshot()).status, 401);
+});
+
 test('a wrong secret or a bad name is refused, and spends nothing', async () => {
   const { accept, secrets } = await invited();
   assert.equal((await accept('Maria', `${secrets[0]}\0`)).code, 'invite_invalid');
