@@ -105,6 +105,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @typedef {object} Upload
  * @property {Outcome} [outcome] What the door showed.
  * @property {Reason} [reason]
+ * @property {string} [checkpoint] Where the door counted entries when it scanned. Empty for the main one.
  * @property {string} [madeBy] The id of the colleague who made it on this phone.
  * @property {string} [readmits] The scan that used this ticket up although it showed no green.
  * @property {boolean} [unconfirmed] Nobody knows whether its green was shown.

@@ -1,6 +1,7 @@
 /** Scans that a door decided alone. Their guests are inside, so the door need not be open now. */
-import { REASONS } from '../../rules/verdict.js';
+import { isSameLabel, REASONS } from '../../rules/verdict.js';
 import { findAccess, findSessionOfDeleted, listAccess, listPastRevocations } from '../db/access.js';
+import { listCheckpoints } from '../db/sessions.js';
 import { mayFetchList, mayScan } from './access.js';
 import { checkSeen } from './changes.js';
 import { recordScans } from './checkIn.js';
@@ -96,8 +97,14 @@ function originsOf(tx, items, uploader) {
       if (!item) return null;
       const makerId = plainText(item.madeBy ?? uploader.userId);
       const sessionId = plainText(item.sessionId);
-      const key = `${makerId}\n${sessionId}`;
-      if (!found.has(key)) found.set(key, findOrigin(tx, makerId, sessionId, uploader));
+      const key = JSON.stringify([makerId, sessionId, item.checkpoint]);
+      if (!found.has(key)) {
+        const origin = findOrigin(tx, makerId, sessionId, uploader);
+        found.set(
+          key,
+          origin.then((known) => known && asItCounted(tx, known, item.checkpoint)),
+        );
+      }
       return found.get(key) ?? null;
     }),
   );
@@ -124,6 +131,21 @@ async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
   if (revokedAt !== null) revocations.push({ revokedAt, restoredAt: Infinity });
   const isClosed = !deliveredBy && !mayScan(access, now);
   return { session, userId: makerId, deliveredBy, revocations, isClosed };
+}
+
+/**
+ * A door may have moved on to the next day's checkpoint before yesterday's scans arrive.
+ * @param {Transaction} tx
+ * @param {Origin} origin
+ * @param {string} [claimed] It counts only if a door of the event has had it.
+ * @returns {Promise<Origin>}
+ */
+async function asItCounted(tx, origin, claimed = origin.session.checkpoint) {
+  const { session } = origin;
+  if (claimed === session.checkpoint) return origin;
+  const known = ['', ...(await listCheckpoints(tx, session.eventId))];
+  const checkpoint = known.find((name) => isSameLabel(name, claimed)) ?? session.checkpoint;
+  return { ...origin, session: { ...session, checkpoint } };
 }
 
 /**

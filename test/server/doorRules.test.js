@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setSession } from '../../server/domain/sessions.js';
 import { seedDoor } from '../support/server.js';
-import { ADA, BOB, decision, HOUR, iso, MINUTE, startApp } from './harness.js';
+import { ADA, BOB, CY, decision, HOUR, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();
 
@@ -54,6 +55,23 @@ test('an offline green is no conflict with an entry at another checkpoint', asyn
   await event.side.upload(event.side.scan(ADA.code));
   const { counts } = await event.counts(event.sideDoor);
   assert.deepEqual(counts, { admitted: 1, duplicate: 0, rejected: 0, conflict: 0 });
+});
+
+test('a late upload counts at the checkpoint where it was scanned, though its door has moved on', async () => {
+  const { main, mainDoor, ticket } = await night();
+  await setSession(db, mainDoor, { checkpoint: 'Saturday' });
+  await setSession(db, mainDoor, { checkpoint: 'Sunday' });
+  const checkpoints = { [ADA.code]: 'Saturday', [BOB.code]: '', [CY.code]: 'Never set' };
+  await main.upload(
+    ...Object.entries(checkpoints).map(([code, checkpoint]) => main.scan(code, { checkpoint })),
+  );
+  const entered = async ({ code }) => (await ticket(code)).admissions.map((at) => at.checkpoint);
+  assert.deepEqual(await Promise.all([ADA, BOB, CY].map(entered)), [
+    ['Saturday'],
+    [''],
+    ['Sunday'],
+  ]);
+  assert.equal(await ruling(main, ADA.code), 'admitted');
 });
 
 test('a ticket is refused with its times outside them, and stays unspent', async () => {

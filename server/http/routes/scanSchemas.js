@@ -51,6 +51,7 @@ export const BATCH_ITEM = object(SCAN_FIELDS, {
   ...SOURCE,
   outcome: OUTCOME,
   reason: REASON,
+  checkpoint: STRING,
   madeBy: ID,
   readmits: ID,
   unconfirmed: { type: 'boolean' },
