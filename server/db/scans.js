@@ -64,10 +64,12 @@ const insertScans = inserter('scans', [
 function updateScan(tx, scan) {
   return tx.run(
     `UPDATE scans SET version = ?, delivered_by = ?, mode = ?, outcome = ?, server_outcome = ?,
-       verdict = ?, unconfirmed = ?, readmits = ?, undone_at = ?, undone_by = ?
+       ticket_id = ?, verdict = ?, reason = ?, unconfirmed = ?, readmits = ?, undone_at = ?,
+       undone_by = ?
      WHERE id = ?`,
     ...[scan.version, scan.deliveredBy, scan.mode, scan.outcome, scan.serverOutcome],
-    ...[scan.verdict, scan.unconfirmed, scan.readmits, scan.undoneAt, scan.undoneBy, scan.id],
+    ...[scan.ticketId, scan.verdict, scan.reason, scan.unconfirmed, scan.readmits],
+    ...[scan.undoneAt, scan.undoneBy, scan.id],
   );
 }
 
@@ -110,6 +112,23 @@ export function listLaterScans(db, { eventId, version, ticketId, checkpoint }) {
     `SELECT * FROM scans WHERE event_id = ? AND version > ? AND ticket_id = ? AND checkpoint = ?
      ORDER BY version`,
     ...[eventId, version, ticketId, checkpoint],
+  );
+}
+
+/**
+ * The greens that would have checked a ticket in, had the event had it. The last condition is that
+ * of their index.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<Scan[]>} In the order in which they were stored.
+ */
+export function listUnknownGreens(db, eventId) {
+  return db.all(
+    `SELECT * FROM scans WHERE session_id IN (SELECT id FROM sessions WHERE event_id = ?)
+       AND outcome IN ('admitted', 'provisional') AND verdict = 'unknown'
+       AND server_outcome = 'unknown' AND (outcome <> verdict OR unconfirmed = 1)
+     ORDER BY version`,
+    eventId,
   );
 }
 

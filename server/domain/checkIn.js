@@ -178,6 +178,10 @@ function judge(ledger, { session, access, shown, scannedAt }, reading, now) {
   }
 
   const atDoor = ticket && atCheckpoint(ticket, checkpoint);
+  // What let this guest in, such as a late payment, may be among what a restore has lost.
+  if (atDoor && shown?.isResent && shown.outcome === 'admitted') {
+    return { parsed, ticket, ruling: { outcome: atDoor.isUsed ? 'duplicate' : 'admitted' } };
+  }
   const at = shown ? scannedAt : now;
   const ruling = verdict({ parsed, eventId, hasAccess, at, admits, ticket: atDoor });
   const wasRevoked = access === 'revoked' && ruling.outcome === 'session_closed';

@@ -6,6 +6,7 @@ import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { addAdmissions } from '../db/admissions.js';
 import { findSourcedTickets, putTickets } from '../db/ticketImport.js';
 import { newTicketId } from '../db/tickets.js';
+import { admitEarlierGreens } from './lateAdmissions.js';
 import { Refusal } from './refusal.js';
 import { newsOf } from './ticketNews.js';
 import { lockEvent } from './versions.js';
@@ -138,5 +139,6 @@ async function applySlice(tx, eventId, tickets, source, now) {
   });
   await putTickets(tx, eventId, rows, now);
   await addAdmissions(tx, admissions);
+  await admitEarlierGreens(tx, eventId, rows);
   return effects;
 }

@@ -3,6 +3,7 @@ import { verdict } from '../../rules/verdict.js';
 import { addAdmissions, listUndone } from '../db/admissions.js';
 import { listSessionsOf } from '../db/sessions.js';
 import { findTickets, insertTickets, newTicketId, updateTicket } from '../db/tickets.js';
+import { admitEarlierGreens } from './lateAdmissions.js';
 import { Refusal } from './refusal.js';
 import { lockEvent } from './versions.js';
 
@@ -125,6 +126,7 @@ export function addTickets(db, eventId, tickets, now) {
     );
     await insertTickets(tx, rows);
     await addAdmissions(tx, admissions);
+    await admitEarlierGreens(tx, eventId, rows);
     return rows.map(({ id }) => id);
   });
 }

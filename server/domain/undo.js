@@ -1,11 +1,12 @@
 /** Taking a check-in back. The admission and its scans stay, marked with who undid them and when. */
 import { UNDO_WINDOW } from '../../rules/limits.js';
-import { isGreen, isSameLabel } from '../../rules/verdict.js';
-import { addAdmissions, markUndone } from '../db/admissions.js';
-import { findScans, listLaterScans, saveScans } from '../db/scans.js';
+import { isSameLabel } from '../../rules/verdict.js';
+import { markUndone } from '../db/admissions.js';
+import { findScans, saveScans } from '../db/scans.js';
 import { findTickets, updateTicket } from '../db/tickets.js';
 import { mayFetchList, requireAssignment } from './access.js';
 import { checkSeen } from './changes.js';
+import { admitSuccessor } from './lateAdmissions.js';
 import { plainText } from './plainText.js';
 import { Refusal } from './refusal.js';
 import { admissionAt, requireTicket } from './tickets.js';
@@ -101,28 +102,8 @@ export async function repeatUndo(tx, recorded, presentation, now) {
 
   const undoneBy = presentation.deliveredBy ?? presentation.userId;
   await takeBack(tx, { ...scan, ticket, admission }, { undoneAt, undoneBy }, now);
-  await admitSuccessor(tx, scan, ticket, undoneAt);
+  await admitSuccessor(tx, scan, ticket.id, undoneAt);
   return readAgain(tx, scan);
-}
-
-/**
- * Another phone may already have resent the green that followed the undo, and found the ticket used.
- * @param {Transaction} tx
- * @param {Scan} undone
- * @param {Ticket} ticket
- * @param {number} undoneAt
- */
-async function admitSuccessor(tx, undone, { id: ticketId }, undoneAt) {
-  const stored = (await listLaterScans(tx, undone)).find(
-    (scan) => isGreen(scan.outcome) && scan.verdict === 'duplicate' && scan.scannedAt >= undoneAt,
-  );
-  if (!stored) return;
-  const { nextVersion } = await lockEvent(tx, stored.eventId);
-  const version = nextVersion();
-  const checkedIn = { version, ticketId, scanId: stored.id, checkedInAt: stored.scannedAt };
-  await addAdmissions(tx, [{ ...stored, ...checkedIn }]);
-  const admitted = /** @type {const} */ ({ serverOutcome: 'admitted', verdict: 'admitted' });
-  await saveScans(tx, [{ stored, scan: { ...stored, ...admitted, version: nextVersion() } }]);
 }
 
 /**

@@ -2,9 +2,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatCursor, parseCursor } from '../../rules/cursor.js';
+import { addTickets, setTicketStatus } from '../../server/domain/tickets.js';
+import { applyTickets } from '../../server/domain/ticketSource.js';
 import { ADA, BOB, CY, iso, MINUTE, startApp } from './harness.js';
 
-const { clock, now, night } = await startApp();
+const { db, clock, now, night } = await startApp();
 const online = (scan, outcome, undoneAt) => ({
   ...scan,
   outcome,
@@ -110,4 +112,36 @@ test('an undo and the scan after it, resent in one batch, are both answered as b
     ],
   );
   assert.equal((await ticket(ADA.code)).checkedInScanId, next.scanId);
+});
+
+for (const [way, sell] of Object.entries({
+  platform: (eventId) => applyTickets(db, eventId, [ADA, BOB], { source: 'platform', now }),
+  command: (eventId) => addTickets(db, eventId, [ADA, BOB], now()),
+})) {
+  test(`a lost sale that the ${way} repeats is used if its guest was let in`, async () => {
+    const { main, eventId, counts } = await night([]);
+    const green = online(main.scan(ADA.code), 'admitted');
+    await main.upload(green, main.scan(ADA.code), main.scan(BOB.code, { outcome: 'unknown' }));
+    await sell(eventId);
+
+    assert.deepEqual((await counts()).counts, {
+      admitted: 1,
+      duplicate: 0,
+      rejected: 1,
+      conflict: 1,
+    });
+    const { outcome, firstScan } = (await main.validate(ADA.code)).body;
+    assert.deepEqual([outcome, firstScan.scanId], ['duplicate', green.scanId]);
+    assert.equal((await main.validate(BOB.code)).body.outcome, 'admitted');
+  });
+}
+
+test('a guest whom a server admitted stays in, though the backup has their ticket as unpaid', async () => {
+  const { main, eventId } = await night([{ ...ADA, status: 'void' }]);
+  const [{ verdict }] = await main.upload(online(main.scan(ADA.code), 'admitted'));
+  await setTicketStatus(db, { eventId, code: ADA.code, status: 'valid' }, now());
+  assert.deepEqual(
+    [verdict, (await main.validate(ADA.code)).body.outcome],
+    ['admitted', 'duplicate'],
+  );
 });
