@@ -106,3 +106,16 @@ test('after a restore, a green that followed an undo is no conflict, whoever res
   await venue.time.advance(10_000);
   assert.deepEqual(other.rows.map(conflictOf), [null]);
 });
+
+test('an undo that a restored server does not take back leaves the ticket used here too', async () => {
+  const { venue, phone } = await afterAdmitting();
+  const backup = await venue.backUp();
+  venue.time.skip(20 * 60_000);
+  await undoCheckIn(venue.db, { eventId: venue.eventId, code: 'GUEST-1' }, venue.time.now());
+  await venue.time.advance(100);
+  await venue.restore(backup);
+  await venue.time.advance(10_000);
+  assert.deepEqual([await isIn(venue), phone.rows.map(groupOf)], [true, ['admitted']]);
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-1'), 'duplicate');
+});

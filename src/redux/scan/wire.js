@@ -63,9 +63,9 @@ export function fromAnswer(answer) {
     serverOutcome,
     verdict,
     verdictReason: reason,
+    undoneAt,
     ...placeOf(answer),
     ...(facts && factsOf(facts)),
     ...(firstScan && { firstScan }),
-    ...(undoneAt && { undoneAt }),
   };
 }
