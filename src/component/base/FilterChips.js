@@ -15,6 +15,8 @@ export function FilterChips({ labels, selected, onSelect }) {
   const row = useRef(/** @type {ScrollView | null} */ (null));
   const [rowWidth, setRowWidth] = useState(0);
   const values = /** @type {T[]} */ (Object.keys(labels));
+  // Five must share the width of a usual phone.
+  const side = values.length < 5 ? 14 : 8;
   const share = values.indexOf(selected) / (values.length - 1);
   useEffect(() => {
     row.current?.scrollTo({ x: Math.max(0, rowWidth - width) * share, animated: false });
@@ -45,7 +47,10 @@ export function FilterChips({ labels, selected, onSelect }) {
             maxFontSizeMultiplier={TYPE.heading.maxScale}
             onPress={() => onSelect(value)}
             style={[styles.chip, { backgroundColor: on ? colors.text : colors.wash }]}
-            textStyle={[styles.label, { color: on ? colors.ground : colors.text }]}
+            textStyle={[
+              styles.label,
+              { color: on ? colors.ground : colors.text, marginLeft: side, marginRight: side },
+            ]}
           >
             {labels[value]}
           </Chip>
@@ -62,8 +67,6 @@ const styles = StyleSheet.create({
   label: {
     minWidth: 34,
     marginVertical: 14,
-    marginLeft: 7,
-    marginRight: 7,
     fontFamily: 'System',
     fontWeight: '600',
     letterSpacing: 0,
