@@ -35,7 +35,7 @@ export function addStaffCommands(program) {
     .option('--password-stdin', FROM_STDIN)
     .action(
       withDatabase(async (db, email, options) => {
-        const user = await resolveUser(db, email);
+        const user = await resolveUser(db, email, Date.now());
         await setPassword(db, user.id, await hashPassword(await readPassword(options)));
       }),
     );
@@ -75,7 +75,7 @@ export function addStaffCommands(program) {
  * @param {string} [event]
  */
 async function resolvePair(db, email, door, event) {
-  const user = await resolveUser(db, email);
+  const user = await resolveUser(db, email, Date.now());
   const session = await resolveSession(db, door, { orgId: user.orgId, event });
   return { userId: user.id, sessionId: session.id };
 }

@@ -58,6 +58,20 @@ export function listAssignmentsAt(db, eventId) {
 
 /**
  * @param {Queries} db
+ * @param {number} now
+ * @returns {Promise<string[]>} The users who hold an assignment at a door that has not closed.
+ */
+export async function listUserIdsOnDuty(db, now) {
+  const rows = await db.all(
+    `SELECT DISTINCT a.user_id FROM assignments a JOIN sessions s ON s.id = a.session_id
+     WHERE a.revoked_at IS NULL AND s.closes_at > ?`,
+    now,
+  );
+  return rows.map(({ userId }) => userId);
+}
+
+/**
+ * @param {Queries} db
  * @param {string} userId
  * @returns {Promise<string[]>} The events where the user holds or held an assignment.
  */

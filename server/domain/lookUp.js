@@ -1,4 +1,5 @@
 /** Finds records by what an organizer types: a name or an id. */
+import { listUserIdsOnDuty } from '../db/assignments.js';
 import { listEvents } from '../db/events.js';
 import { listOrgs } from '../db/orgs.js';
 import { listSessions } from '../db/sessions.js';
@@ -51,14 +52,18 @@ export async function resolveSession(db, nameOrId, { orgId, event: eventName } =
 /**
  * @param {Queries} db
  * @param {string} emailOrId An invited account, whose address is made up, also goes by its name.
+ * @param {number} now
  */
-export async function resolveUser(db, emailOrId) {
+export async function resolveUser(db, emailOrId, now) {
   const users = await listUsers(db);
+  const onDuty = new Set(await listUserIdsOnDuty(db, now));
   const isAddress = emailOrId.includes('@');
   return pickOne(emailOrId, users, {
     kind: 'staff account',
     nameOf: (user) => (user.invited && !isAddress ? user.displayName : user.email),
     hint: (user) => user.email,
+    // Each invitation makes an account, so a regular volunteer's name is on many.
+    prefer: (user) => onDuty.has(user.id),
   });
 }
 
@@ -78,9 +83,10 @@ function pickEvent(nameOrId, events) {
  * @template {{id: string}} T
  * @param {string} nameOrId
  * @param {T[]} records
- * @param {{kind: string, nameOf: (record: T) => string, hint?: (record: T) => string, remedy?: string}} words
+ * @param {{kind: string, nameOf: (record: T) => string, hint?: (record: T) => string,
+ *   prefer?: (record: T) => boolean, remedy?: string}} words
  */
-function pickOne(nameOrId, records, { kind, nameOf, hint, remedy = 'Use its id' }) {
+function pickOne(nameOrId, records, { kind, nameOf, hint, prefer, remedy = 'Use its id' }) {
   const wanted = nameOrId.trim();
   const matches = [
     records.filter((record) => record.id === wanted.toLowerCase()),
@@ -91,6 +97,8 @@ function pickOne(nameOrId, records, { kind, nameOf, hint, remedy = 'Use its id' 
   if (!matches) {
     throw new Refusal('not_found', `No ${kind} matches "${wanted}". See "checkin list".`);
   }
+  const preferred = prefer ? matches.filter(prefer) : [];
+  if (preferred.length === 1) return preferred[0];
   if (matches.length > 1) {
     const ids = matches.map((record) => (hint ? `${record.id} (${hint(record)})` : record.id));
     const message = `More than one ${kind} is named "${wanted}". ${remedy}: ${ids.join(', ')}.`;

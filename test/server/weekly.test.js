@@ -128,6 +128,18 @@ describe('from week to week', { concurrency: 3 }, () => {
     assert.ok(!JSON.stringify(server.process.output).includes(links[0].slice(-32)));
   });
 
+  test("a volunteer's name means the account that can still scan, unless two can", async () => {
+    const { mainDoor } = await openDoor();
+    const links = (await checkin('invite', mainDoor, '--url', url, '--count', '4')).split('\n');
+    for (const link of links.splice(0, 2)) {
+      const volunteer = await accept(link, 'Sam Okafor', mainDoor);
+      await checkin('revoke', 'Sam Okafor', mainDoor);
+      assert.equal((await volunteer.validate(ADA.code)).body.reason, 'access_revoked');
+    }
+    for (const link of links) await accept(link, 'Sam Okafor', mainDoor);
+    await assert.rejects(checkin('revoke', 'Sam Okafor', mainDoor), /More than one staff account/);
+  });
+
   test('the sheet is private, keeps names as text, and overwrites nothing', async () => {
     const { eventId } = await openDoor({ name: '<script>alert(1)</script>' });
     const door = await checkin('session', 'add', eventId, '</title><img src=x>');
