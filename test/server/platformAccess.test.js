@@ -99,12 +99,12 @@ test("a key cannot mix its own records with another organization's", async () =>
   const platform = await connectPlatform(server, own.orgId);
   const before = await readEverything(db);
   const door = (sessionId) => `/events/${own.eventId}/sessions/${sessionId}`;
-  for (const path of [
-    door(other.mainDoor),
-    `${door(other.mainDoor)}/staff/${own.scanner.email}`,
-    `${door(own.mainDoor)}/staff/${other.scanner.email}`,
+  for (const [path, body] of [
+    [door(other.mainDoor), { doorLabel: 'Taken' }],
+    [`${door(other.mainDoor)}/staff/${own.scanner.email}`, { isLead: true }],
+    [`${door(own.mainDoor)}/staff/${other.scanner.email}`, { isLead: true }],
   ]) {
-    assert.equal((await platform.put(path, { doorLabel: 'Taken' })).status, 404, path);
+    assert.equal((await platform.put(path, body)).status, 404, path);
   }
   assert.deepEqual(await readEverything(db), before);
 });

@@ -82,6 +82,13 @@ test('our id names a record too; an absent field stays, and null clears', async 
   assert.deepEqual(bare.body, { ...event, barcode: null });
 });
 
+test('a reply can be sent back as it is', async () => {
+  const { platform, records } = await setUp('seven@example.com');
+  for (const [index, [path]] of setUpCalls(platform, 'seven@example.com').entries()) {
+    assert.deepEqual((await platform.put(path, records[index])).body, records[index]);
+  }
+});
+
 test('an assignment can be ended twice, and given back', async () => {
   const { platform, phone } = await setUp('five@example.com');
   const path = '/events/gala/sessions/vip/staff/five@example.com';
@@ -121,6 +128,10 @@ test('a bad write says why, and changes nothing', async () => {
     ['/events/gala/sessions/new', { doorLabel: 'Gate', opensAt: '2099-01-01' }, 400, /close after/],
     ['/events/gala/sessions/new', { doorLabel: 'Gate', admits: ['V\0IP'] }, 400, /ticket type/],
     ['/events/gala/sessions/new', { doorLabel: 'Gate', checkpoint: '\ud800' }, 400, /checkpoint/],
+    ['/events/gala', { ...gala, barCode: '*={code}' }, 400, /"barCode" is not one of .*barcode/],
+    ['/events/gala/sessions/new', { doorLabel: 'Gate', admit: ['VIP'] }, 400, /"admit" is not/],
+    ['/staff/six@example.com', { displayName: 'Kim', pasword: PASSWORD }, 400, /"pasword" is not/],
+    ['/events/gala/sessions/vip/staff/six@example.com', { lead: true }, 400, /"lead" is not/],
     ['/staff/kim', { displayName: 'Kim' }, 400, /not an e-mail/],
     ['/staff/k%00@example.com', { displayName: 'Kim' }, 400, /not an e-mail/],
     ['/staff/six@example.com', { displayName: 'Kay', password: 'short' }, 400, /8 to 1024/],

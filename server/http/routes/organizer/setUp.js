@@ -12,13 +12,26 @@ import {
 import { parseTime, parseTimezone } from '../../../domain/times.js';
 import { addressOf } from './address.js';
 import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
+import { unknownField } from './unknownFields.js';
 
 const SESSION = '/events/:eventRef/sessions/:sessionRef';
 const ASSIGNMENT = `${SESSION}/staff/:email`;
 
+/**
+ * @param {{body: {properties: object}, response: {200: {properties: object}}}} schema
+ * @returns {import('fastify').RouteShorthandOptions}
+ */
+const strictly = (schema) => ({
+  schema,
+  async preHandler({ body }) {
+    const refusal = unknownField(/** @type {object} */ (body), schema.body, schema.response[200]);
+    if (refusal) throw refusal;
+  },
+});
+
 /** @type {import('../../app.js').Routes} */
 export function setUpRoutes(api, { db, now }) {
-  api.put('/events/:eventRef', { schema: PUT_EVENT }, async (request) => {
+  api.put('/events/:eventRef', strictly(PUT_EVENT), async (request) => {
     const { orgId, eventRef } = addressOf(request);
     const body = /** @type {any} */ (request.body);
     const { name, venueLabel, barcode } = body;
@@ -31,7 +44,7 @@ export function setUpRoutes(api, { db, now }) {
     return { ...event, startsAt: isoTime(event.startsAt), endsAt: isoTime(event.endsAt) };
   });
 
-  api.put(SESSION, { schema: PUT_SESSION }, async (request) => {
+  api.put(SESSION, strictly(PUT_SESSION), async (request) => {
     const { orgId, eventRef, sessionRef } = addressOf(request);
     const { doorLabel, opensAt, closesAt, admits, checkpoint } = /** @type {any} */ (request.body);
     const event = await eventOf(db, orgId, eventRef);
@@ -53,7 +66,7 @@ export function setUpRoutes(api, { db, now }) {
     };
   });
 
-  api.put('/staff/:email', { schema: PUT_STAFF }, async (request) => {
+  api.put('/staff/:email', strictly(PUT_STAFF), async (request) => {
     const user = await putStaff(db, addressOf(request), /** @type {any} */ (request.body));
     return { id: user.id, orgId: user.orgId, email: user.email, displayName: user.displayName };
   });
@@ -67,7 +80,7 @@ export function setUpRoutes(api, { db, now }) {
     return { sessionId: session.id, userId: user.id, email: user.email };
   }
 
-  api.put(ASSIGNMENT, { schema: PUT_ASSIGNMENT }, async (request) => {
+  api.put(ASSIGNMENT, strictly(PUT_ASSIGNMENT), async (request) => {
     const { isLead } = /** @type {{isLead: boolean}} */ (request.body);
     const assignment = { ...(await pairOf(request)), isLead };
     return { id: await assign(db, assignment, now()), ...assignment };

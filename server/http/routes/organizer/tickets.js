@@ -1,13 +1,12 @@
 import { eventOf, readScansAfter } from '../../../domain/platform.js';
 import { PUSH_LIMIT, pushTickets } from '../../../domain/platformTickets.js';
 import { Refusal } from '../../../domain/refusal.js';
-import { quote } from '../../../ticketFiles/wording.js';
 import { addressOf } from './address.js';
 import { GET_SCANS, PUSH_TICKETS, PUSHED_TICKET } from './schemas.js';
+import { unknownField } from './unknownFields.js';
 
 /** Room for a full batch whose every character is written as an escape. */
 const PUSH_BODY_LIMIT = 6 * 1024 * 1024;
-const FIELDS = Object.keys(PUSHED_TICKET.properties);
 
 /** @type {import('../../app.js').Routes} */
 export function ticketRoutes(api, { db, now }) {
@@ -31,7 +30,6 @@ export function ticketRoutes(api, { db, now }) {
 }
 
 /**
- * An unknown field is refused, since a misspelt `status` would leave a refunded ticket valid.
  * @param {any} item
  * @param {ReturnType<import('fastify').FastifyRequest['compileValidationSchema']>} isTicket
  */
@@ -41,7 +39,5 @@ function shapeRefusal(item, isTicket) {
     const choices = params.allowedValues ? `: ${params.allowedValues.join(', ')}` : '';
     return new Refusal('invalid', `${instancePath.slice(1) || 'A ticket'} ${message}${choices}.`);
   }
-  const unknown = Object.keys(item).find((field) => !FIELDS.includes(field));
-  if (unknown === undefined) return null;
-  return new Refusal('invalid', `${quote(unknown)} is not one of ${FIELDS.join(', ')}.`);
+  return unknownField(item, PUSHED_TICKET);
 }
