@@ -1,10 +1,10 @@
-import { plainText } from '../domain/plainText.js';
+import { plainExcept } from '../domain/plainText.js';
 
 /**
  * Spells out each control character but the line feed, so that no text can command a terminal.
  * @param {string} text
  */
-export const plain = (text) => text.split('\n').map(plainText).join('\n');
+export const plain = (text) => plainExcept(text, '\n');
 
 /** @param {string} text */
 export const print = (text) => console.log(plain(text));

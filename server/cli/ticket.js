@@ -4,7 +4,7 @@ import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { resolveEvent } from '../domain/lookUp.js';
 import { undoerOf } from '../domain/scanReports.js';
 import { addTickets, inspectTicket, resolveTicket, setTicketStatus } from '../domain/tickets.js';
-import { checkTickets } from '../domain/ticketSource.js';
+import { requireWellFormed } from '../domain/ticketSource.js';
 import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
 import { undoCheckIn } from '../domain/undo.js';
 import { withDatabase } from './dataFolder.js';
@@ -69,7 +69,7 @@ async function add(db, eventName, code, { name, type, note, validFrom, validUnti
     validUntil: validUntil === undefined ? null : parseDeadline(validUntil, timezone),
   };
   const input = { code, holderName: name, ticketType: type, note, ...times };
-  const [ticket] = checkTickets([input], { eventId });
+  const ticket = requireWellFormed(input, eventId);
   const added = { ...ticket, status: /** @type {const} */ ('valid'), checkedInAt: null };
   print((await addTickets(db, eventId, [added], Date.now()))[0]);
 }

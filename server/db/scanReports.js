@@ -6,13 +6,13 @@ import { inSlices, marks } from './placeholders.js';
 /**
  * @typedef {import('./scans.js').Scan & {doorLabel: string, staff: string | null,
  *   staffEmail: string | null, deliveredByName: string | null, undoneByName: string | null,
- *   holderName: string | null, ticketType: string | null, note: string | null}} NamedScan
+ *   holderName: string | null, ticketType: string | null}} NamedScan
  */
 
 const NAMED_SCANS = `
   SELECT s.*, d.door_label, u.display_name AS staff, u.email AS staff_email,
     deliverer.display_name AS delivered_by_name, undoer.display_name AS undone_by_name,
-    t.holder_name, t.ticket_type, t.note
+    t.holder_name, t.ticket_type
   FROM scans s
   JOIN sessions d ON d.id = s.session_id
   LEFT JOIN users u ON u.id = s.user_id

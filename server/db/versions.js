@@ -1,4 +1,4 @@
-import { Refusal } from '../domain/refusal.js';
+import { eventGone } from '../domain/refusal.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number}} Head */
@@ -14,7 +14,7 @@ export async function lockEventRow(tx, eventId) {
      RETURNING id AS event_id, version, stamp, setup_version`,
     eventId,
   );
-  if (!head) throw new Refusal('not_found', 'The event no longer exists.');
+  if (!head) throw eventGone();
   return head;
 }
 

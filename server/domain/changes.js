@@ -2,7 +2,7 @@
 import { SEEN_LIMIT } from '../../rules/api.js';
 import { formatCursor, parseCursor } from '../../rules/cursor.js';
 import { findHead, findStamp } from '../db/versions.js';
-import { Refusal } from './refusal.js';
+import { eventGone, Refusal } from './refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 
@@ -35,7 +35,7 @@ export async function isInHistory(db, place) {
  */
 export async function headOf(db, eventId) {
   const head = await findHead(db, eventId);
-  if (!head) throw new Refusal('not_found', 'The event no longer exists.');
+  if (!head) throw eventGone();
   return head;
 }
 
@@ -78,4 +78,10 @@ export async function checkSeen(db, orgId, seen) {
     if (place && found?.orgId === orgId && !isOurs(place, found)) lost.push(place.eventId);
   }
   return lost.length > 0 ? otherHistory(lost) : null;
+}
+
+/** @type {(...args: Parameters<typeof checkSeen>) => Promise<void>} */
+export async function requireSameHistory(db, orgId, seen) {
+  const refusal = await checkSeen(db, orgId, seen);
+  if (refusal) throw refusal;
 }

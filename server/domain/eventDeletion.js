@@ -1,14 +1,13 @@
-import { setTimeout } from 'node:timers/promises';
 import { listAssignmentsAt, listEventIdsOfUser } from '../db/assignments.js';
 import { deleteRecords, RECORD_TABLES } from '../db/eventRecords.js';
 import { deleteDoorAccess, deleteEventRows } from '../db/events.js';
+import { pauseForDoors } from './pause.js';
 import { touchEvents } from './setUpChanges.js';
 import { deleteAccount } from './staff.js';
 
 /** @typedef {import('../db/connection.js').Transaction} Transaction */
 
 const ROWS_PER_TRANSACTION = 2000;
-const PAUSE_FOR_DOORS = 3;
 
 /**
  * Erases an event with its doors, tickets and scans, and the accounts that were invited only to it.
@@ -21,13 +20,13 @@ export async function deleteEvent(db, id) {
   for (const { userId, invited } of await listAssignmentsAt(db, id)) {
     if (!invited || (await listEventIdsOfUser(db, userId)).length !== 1) continue;
     await deleteAccount(db, userId);
-    await setTimeout(PAUSE_FOR_DOORS);
+    await pauseForDoors();
   }
   await db.transaction(async (tx) => {
     await touchEvents(tx, [id]);
     await deleteDoorAccess(tx, id);
   });
-  while (await db.transaction((tx) => eraseSome(tx, id))) await setTimeout(PAUSE_FOR_DOORS);
+  while (await db.transaction((tx) => eraseSome(tx, id))) await pauseForDoors();
   await db.scrub();
 }
 

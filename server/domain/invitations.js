@@ -14,7 +14,7 @@ import {
 import { isOrgActive } from '../db/orgs.js';
 import { findUserById, insertUser } from '../db/users.js';
 import { grant } from './assignments.js';
-import { Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from './refusal.js';
 import { existing, lockAndReadSession } from './setUpChanges.js';
 import { checkDisplayName, eraseAccount } from './staff.js';
 import { endTokens, hashToken, issueToken } from './tokens.js';
@@ -28,7 +28,6 @@ const REFUSALS = /** @type {const} */ ({
   invite_invalid: ['not_found', 'This invitation is not known here. Ask the organizer for one.'],
   invite_used: ['conflict', 'This invitation has been used. Ask the organizer for a new one.'],
   invite_ended: ['forbidden', 'This invitation has ended. Ask the organizer for a new one.'],
-  organizer_inactive: ['forbidden', 'Organizer account inactive'],
 });
 
 /** @param {keyof typeof REFUSALS} code */
@@ -101,7 +100,7 @@ async function accept(tx, hash, displayName, now) {
   if (!invitation) return refusal('invite_invalid');
   const { session, event } = await lockAndReadSession(tx, invitation.sessionId);
   if (invitation.isCancelled || now >= session.closesAt) return refusal('invite_ended');
-  if (!(await isOrgActive(tx, event.orgId))) return refusal('organizer_inactive');
+  if (!(await isOrgActive(tx, event.orgId))) return organizerInactive();
 
   const id = invitation.userId ?? randomUUID();
   const account = { id, email: madeUpAddress(id, displayName), displayName };

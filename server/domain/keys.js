@@ -2,7 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { findKeyOwner, insertKey, markKeyRevoked } from '../db/keys.js';
 import { checkLabel } from './labels.js';
-import { Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from './refusal.js';
 import { hashToken } from './tokens.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
@@ -51,8 +51,6 @@ export async function identifyKey(db, keyHash) {
       'Send "Authorization: Bearer <key>" with a key that is not revoked.',
     );
   }
-  if (!owner.orgActive) {
-    throw new Refusal('forbidden', 'Organizer account inactive', { code: 'organizer_inactive' });
-  }
+  if (!owner.orgActive) throw organizerInactive();
   return owner.orgId;
 }

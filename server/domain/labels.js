@@ -1,11 +1,6 @@
 import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
+import { isPrintable } from './plainText.js';
 import { Refusal } from './refusal.js';
-
-/**
- * Whether text is one line that any database can store and any terminal can show.
- * @param {string} text
- */
-export const isPrintable = (text) => !/[\p{Cc}\p{Cs}]/u.test(text);
 
 /**
  * Reads a name that people will see on a screen.

@@ -1,15 +1,28 @@
+/**
+ * Control characters and lone surrogates. PostgreSQL refuses NUL and a terminal obeys ESC, so text
+ * that has any is refused, has them spelled out, or loses them.
+ */
+const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
+const UNPRINTABLE_OR_BREAKS = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]+/gu;
+
 /** @param {string} character */
 const spelledOut = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
-/**
- * Spells control characters and lone surrogates out, as in `\u001b`. PostgreSQL refuses NUL, and a
- * terminal obeys ESC.
- * @param {string} text
- */
-export const plainText = (text) => text.replace(/[\p{Cc}\p{Cs}]/gu, spelledOut);
+/** @param {string} text */
+export const isPrintable = (text) => text.search(UNPRINTABLE) === -1;
 
 /**
- * The same, for stored text that may have lines and tabs.
+ * Spells them out, as in `\u001b`.
  * @param {string} text
  */
-export const plainLines = (text) => text.replace(/[^\P{Cc}\t\n\r]/gu, spelledOut);
+export const plainText = (text) => text.replace(UNPRINTABLE, spelledOut);
+
+/**
+ * @param {string} text
+ * @param {string} kept Those that stay as they are, such as the line feed.
+ */
+export const plainExcept = (text, kept) =>
+  text.replace(UNPRINTABLE, (found) => (kept.includes(found) ? found : spelledOut(found)));
+
+/** @param {string} text */
+export const oneLine = (text) => text.replace(UNPRINTABLE_OR_BREAKS, ' ').trim();

@@ -1,5 +1,5 @@
 import { Refusal } from './refusal.js';
-import { applyTickets, checkTickets, TICKETS_PER_TRANSACTION } from './ticketSource.js';
+import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 import { parseDeadline, parseTime } from './times.js';
 
 /** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
@@ -60,7 +60,7 @@ function ticketReader({ id: eventId, timezone }, now) {
       validFrom: readFrom(validFrom),
       validUntil: readUntil(validUntil),
     };
-    const [ticket] = checkTickets([said], { eventId });
+    const ticket = requireWellFormed(said, eventId);
     const earlier = places.get(ticket.code);
     if (earlier !== undefined)
       throw new Refusal('invalid', `Its code is also that of tickets[${earlier}].`);

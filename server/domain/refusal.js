@@ -20,3 +20,8 @@ export class Refusal extends Error {
     this.details = details;
   }
 }
+
+export const organizerInactive = () =>
+  new Refusal('forbidden', 'Organizer account inactive', { code: 'organizer_inactive' });
+
+export const eventGone = () => new Refusal('not_found', 'The event no longer exists.');

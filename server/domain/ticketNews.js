@@ -2,7 +2,7 @@
 
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
 /** @typedef {import('../db/ticketImport.js').SourcedTicket} SourcedTicket */
-/** @typedef {'file' | 'platform' | 'hand'} Source */
+/** @typedef {'file' | 'platform'} Source */
 
 /**
  * A ticket as a source gives it. An undefined field stays as it is. Times are epoch milliseconds.

@@ -1,5 +1,4 @@
-/** The one way in for tickets from a file, from a ticketing platform or from the organizer's hand. */
-import { setTimeout } from 'node:timers/promises';
+/** The one way in for tickets from a file or from a ticketing platform. */
 import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
 import { CODE_RULE, namesOtherEvent, parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
@@ -7,6 +6,8 @@ import { addAdmissions } from '../db/admissions.js';
 import { findSourcedTickets, putTickets } from '../db/ticketImport.js';
 import { newTicketId } from '../db/tickets.js';
 import { admitEarlierGreens } from './lateAdmissions.js';
+import { pauseForDoors } from './pause.js';
+import { oneLine } from './plainText.js';
 import { Refusal } from './refusal.js';
 import { newsOf } from './ticketNews.js';
 import { lockEvent } from './versions.js';
@@ -16,20 +17,13 @@ import { lockEvent } from './versions.js';
 
 export const TICKETS_PER_TRANSACTION = 1000;
 
-/** SQLite keeps no queue for its write lock, so the server gets it only if it is left free. */
-const PAUSE_FOR_DOORS = 3;
-
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
-const CONTROL_CHARACTERS = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]+/gu;
 
 /**
  * Text copied from an e-mail or a web page brings characters that no barcode has.
  * @param {string} text
  */
 export const withoutInvisible = (text) => text.replace(INVISIBLE, '');
-
-/** @param {string} text */
-const oneLine = (text) => text.replace(CONTROL_CHARACTERS, ' ').trim();
 
 /**
  * @param {SourceTicket} input
@@ -59,24 +53,16 @@ export function checkTicket(input, eventId) {
 }
 
 /**
- * @param {SourceTicket[]} inputs
- * @param {{eventId: string}} context
- * @returns {SourceTicket[]}
+ * As `checkTicket`, for a ticket that does not come from a file.
+ * @param {SourceTicket} input
+ * @param {string} eventId
+ * @returns {SourceTicket}
  */
-export function checkTickets(inputs, { eventId }) {
-  const codes = new Set();
-  return inputs.map((input, index) => {
-    const refusal = (/** @type {string} */ fault) =>
-      new Refusal('invalid', inputs.length > 1 ? `tickets[${index}]: ${fault}` : fault);
-    const ticket = checkTicket({ ...input, code: withoutInvisible(input.code) }, eventId);
-    if (typeof ticket === 'string') throw refusal(ticket);
-    if ((ticket.validFrom ?? -Infinity) > (ticket.validUntil ?? Infinity)) {
-      throw refusal('A ticket cannot expire before it becomes valid.');
-    }
-    if (codes.has(ticket.code)) throw refusal('The code is given more than once.');
-    codes.add(ticket.code);
-    return ticket;
-  });
+export function requireWellFormed(input, eventId) {
+  const ticket = checkTicket({ ...input, code: withoutInvisible(input.code) }, eventId);
+  if (typeof ticket === 'string') throw new Refusal('invalid', ticket);
+  if ((ticket.validFrom ?? -Infinity) <= (ticket.validUntil ?? Infinity)) return ticket;
+  throw new Refusal('invalid', 'A ticket cannot expire before it becomes valid.');
 }
 
 /**
@@ -91,7 +77,7 @@ export async function applyTickets(db, eventId, tickets, { source, now, onProgre
   const result = { added: 0, changed: 0, unchanged: 0, stillRefused: /** @type {string[]} */ ([]) };
 
   for (let start = 0; start < tickets.length; start += TICKETS_PER_TRANSACTION) {
-    if (start > 0) await setTimeout(PAUSE_FOR_DOORS);
+    if (start > 0) await pauseForDoors();
     const slice = tickets.slice(start, start + TICKETS_PER_TRANSACTION);
     const effects = await db.transaction((tx) => applySlice(tx, eventId, slice, source, now()));
     for (const { code, effect, isStillRefused } of effects) {

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
 import { spendInvitation } from '../db/invitations.js';
 import { addBuriedTokens, deleteTokensOf, findToken, insertToken, isBuried } from '../db/tokens.js';
-import { Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from './refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 /** @typedef {{userId: string, orgId: string, tokenHash: string}} Caller */
@@ -58,8 +58,6 @@ export async function identify(db, tokenHash, now, leniency) {
     // Someone else may have accepted the invitation meanwhile, which ends this token.
     return identify(db, tokenHash, now, leniency);
   }
-  if (!token.orgActive && !leniency?.evenIfInactive) {
-    return new Refusal('forbidden', 'Organizer account inactive', { code: 'organizer_inactive' });
-  }
+  if (!token.orgActive && !leniency?.evenIfInactive) return organizerInactive();
   return { userId: token.userId, orgId: token.orgId, tokenHash };
 }

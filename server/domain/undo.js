@@ -5,7 +5,7 @@ import { markUndone } from '../db/admissions.js';
 import { findScans, saveScans } from '../db/scans.js';
 import { findTickets, updateTicket } from '../db/tickets.js';
 import { mayFetchList, requireAssignment } from './access.js';
-import { checkSeen } from './changes.js';
+import { requireSameHistory } from './changes.js';
 import { admitSuccessor } from './lateAdmissions.js';
 import { plainText } from './plainText.js';
 import { Refusal } from './refusal.js';
@@ -30,8 +30,7 @@ import { lockEvent } from './versions.js';
 export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
   return db.transaction(async (tx) => {
     const now = clock();
-    const otherHistory = await checkSeen(tx, orgId, seen);
-    if (otherHistory) throw otherHistory;
+    await requireSameHistory(tx, orgId, seen);
     const [own] = await findScans(tx, [plainText(scanId)]);
     if (own?.userId !== userId) {
       throw new Refusal('not_found', 'You have made no such scan.', { code: 'undo_refused' });

@@ -3,7 +3,7 @@ import { isSameLabel, REASONS } from '../../rules/verdict.js';
 import { findAccess, findSessionOfDeleted, listAccess, listPastRevocations } from '../db/access.js';
 import { listCheckpoints } from '../db/sessions.js';
 import { mayFetchList, mayScan } from './access.js';
-import { checkSeen } from './changes.js';
+import { requireSameHistory } from './changes.js';
 import { recordScans } from './checkIn.js';
 import { ledgerTransaction } from './ledger.js';
 import { plainText } from './plainText.js';
@@ -37,8 +37,7 @@ import { repeatUndo } from './undo.js';
 export function uploadScans(db, caller, items, { now: clock, seen }) {
   return ledgerTransaction(db, async (tx) => {
     const now = clock();
-    const otherHistory = await checkSeen(tx, caller.orgId, seen);
-    if (otherHistory) throw otherHistory;
+    await requireSameHistory(tx, caller.orgId, seen);
 
     const held = await listAccess(tx, caller.userId);
     const origins = await originsOf(tx, items, { userId: caller.userId, held, now });

@@ -1,5 +1,6 @@
 import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { isoTime } from '../domain/instants.js';
 import { Refusal } from '../domain/refusal.js';
 import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';
@@ -9,7 +10,6 @@ import { describeRoutes } from './openApi/index.js';
 import { API_ROUTES } from './routes/index.js';
 import { FORMATS } from './routes/schemas.js';
 import { webRoutes } from './routes/web.js';
-import { isoTime } from './wire.js';
 
 /**
  * @typedef {object} Context

@@ -1,7 +1,7 @@
 import { STATUS_CODES } from 'node:http';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { isoTime } from '../domain/instants.js';
 import { Refusal } from '../domain/refusal.js';
-import { isoTime } from './wire.js';
 
 /** @type {Record<string, number>} */
 const STATUS_BY_CLIENT_ERROR = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };

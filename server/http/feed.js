@@ -1,7 +1,8 @@
 import { formatCursor } from '../../rules/cursor.js';
+import { isoTime } from '../domain/instants.js';
 import { headSince, readCheckins } from '../domain/listeners.js';
 import { readChanges } from '../domain/ticketList.js';
-import { isoTime, toCheckinEvent, toListedTicket } from './wire.js';
+import { toCheckinEvent, toListedTicket } from './wire.js';
 
 /** @typedef {import('../db/versions.js').Head} Head */
 /** @typedef {import('../domain/listeners.js').Topic} Topic */

@@ -2,9 +2,10 @@ import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { formatCursor } from '../../rules/cursor.js';
 import { headOf } from '../domain/changes.js';
+import { isoTime } from '../domain/instants.js';
 import { readTicketPage } from '../domain/ticketList.js';
 import { compressPart, gzipOf } from './gzipParts.js';
-import { isoTime, toListedTicket } from './wire.js';
+import { toListedTicket } from './wire.js';
 
 /** @typedef {import('../db/versions.js').Head} Head */
 /** @typedef {{version: number, part: import('./gzipParts.js').Part, lastCode: string | undefined}} Page */

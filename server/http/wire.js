@@ -1,10 +1,8 @@
 /** Turns stored records into the shapes of rules/api.js. A field that is undefined is left out. */
 
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { admissionAt } from '../domain/tickets.js';
 import { isoTime } from '../domain/instants.js';
-
-export { isoTime };
+import { admissionAt } from '../domain/tickets.js';
 
 /** @param {number | null} time */
 export const optionalTime = (time) => (time === null ? undefined : isoTime(time));

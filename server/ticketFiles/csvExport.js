@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { plainLines } from '../domain/plainText.js';
+import { plainExcept } from '../domain/plainText.js';
 import { looksDestroyed } from './codes.js';
 import { wordKey } from './wording.js';
 
@@ -73,7 +73,7 @@ export function unguard(text) {
 /** @param {unknown} value */
 function toCell(value) {
   if (!value) return '';
-  const text = plainLines(String(value));
+  const text = plainExcept(String(value), '\t\n\r');
   return needsGuard(text) ? `'${text}` : text;
 }
 

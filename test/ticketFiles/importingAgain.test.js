@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import Sqlite from 'better-sqlite3';
-import { applyTickets, checkTickets } from '../../server/domain/ticketSource.js';
+import { applyTickets } from '../../server/domain/ticketSource.js';
 import {
   makeTempDir,
   openTestDatabase,
@@ -33,8 +33,7 @@ async function newEvent(options) {
     tickets,
     import: (text, ...args) => checkin('import', eventId, save(text), ...args),
     ticket: (verb, ...args) => checkin('ticket', verb, eventId, ...args),
-    apply: (source, ...inputs) =>
-      applyTickets(db, eventId, checkTickets(inputs, { eventId }), { source, now: Date.now }),
+    apply: (source, ...inputs) => applyTickets(db, eventId, inputs, { source, now: Date.now }),
     all: async (field) => (await tickets()).map((ticket) => ticket[field]),
   };
 }
@@ -105,7 +104,7 @@ test('an undone check-in stays undone, but a later one counts', async () => {
 test("a file's missing tickets need --missing, and others' are left alone", async () => {
   const event = await newEvent();
   await event.import('Code\nABC121');
-  await event.apply('hand', { code: 'ABC122' });
+  await event.ticket('add', 'ABC122');
   await assert.rejects(event.import('Code\nABC123'), /1 valid ticket .*"ABC121"\./);
   await event.import('Code\nABC123', '--missing', 'keep');
   assert.deepEqual(await event.all('status'), ['valid', 'valid', 'valid']);

@@ -1,16 +1,16 @@
 /** The replies that no route serializes by a schema, some because they are streamed or compressed. */
 import {
+  BOOLEAN,
+  INTEGER,
   LISTED_TICKET,
   listOf,
   object,
-  oneOf,
+  SESSION_STATUS,
   STRING,
   STRING_OR_NULL,
   TIME,
 } from '../routes/schemas.js';
 
-const BOOLEAN = { type: 'boolean' };
-const INTEGER = { type: 'integer' };
 const TALLY = { admitted: INTEGER, duplicate: INTEGER, rejected: INTEGER };
 
 const SIGNED_IN = object({
@@ -32,7 +32,7 @@ const ASSIGNMENT = object(
         doorLabel: STRING,
         opensAt: TIME,
         closesAt: TIME,
-        status: oneOf(['scheduled', 'open', 'closed']),
+        status: SESSION_STATUS,
       },
       { admits: listOf(STRING), checkpoint: STRING },
     ),

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { ORGANIZER_PREFIX } from '../routes/organizer/index.js';
-import { listOf, object, STRING } from '../routes/schemas.js';
+import { INTEGER, listOf, object, STRING } from '../routes/schemas.js';
 import { DOOR_REPLIES } from './doorReplies.js';
 
 const OPEN_TO_ALL = ['/health', '/auth/login', '/auth/invite'];
@@ -13,7 +13,7 @@ const REFUSAL = {
     {
       code: STRING,
       eventIds: listOf(STRING),
-      problems: listOf(object({ index: { type: 'integer' }, message: STRING })),
+      problems: listOf(object({ index: INTEGER, message: STRING })),
     },
   ),
 };

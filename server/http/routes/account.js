@@ -2,6 +2,7 @@ import { signIn, signOut } from '../../domain/signIn.js';
 import { deleteAccount } from '../../domain/staff.js';
 import { toStaffUser } from '../wire.js';
 import { callerOf, requireSignIn } from './caller.js';
+import { ignoreBodies } from './noBody.js';
 import { LOGIN } from './schemas.js';
 
 /** @type {import('../app.js').Routes} */
@@ -18,9 +19,7 @@ export function accountRoutes(api, context) {
   });
 
   api.register(async (leaving) => {
-    // HTTP clients label an empty body in many ways, and these two calls have no use for one.
-    leaving.removeAllContentTypeParsers();
-    leaving.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
+    ignoreBodies(leaving);
     leaving.addHook('onRequest', requireSignIn(context, { evenIfInactive: true }));
 
     const logout = { schema: { summary: 'End this token' } };

@@ -3,7 +3,7 @@ import { Refusal } from '../../domain/refusal.js';
 import { hashToken, identify } from '../../domain/tokens.js';
 
 /** @typedef {import('fastify').FastifyRequest} Request */
-/** @typedef {{userId: string, orgId: string, tokenHash: string}} Caller */
+/** @typedef {import('../../domain/tokens.js').Caller} Caller */
 
 const BEARER = /^Bearer +(\S+)$/i;
 

@@ -1,16 +1,13 @@
 import { acceptInvitation } from '../../domain/invitations.js';
 import { toStaffUser } from '../wire.js';
+import { object, STRING } from './schemas.js';
 
 const SCHEMA = {
   summary: 'Accept an invitation, which signs its new account in',
-  body: {
-    type: 'object',
-    required: ['invite', 'displayName'],
-    properties: {
-      invite: { type: 'string', description: 'What follows #invite= in the link.' },
-      displayName: { type: 'string' },
-    },
-  },
+  body: object({
+    invite: { ...STRING, description: 'What follows #invite= in the link.' },
+    displayName: STRING,
+  }),
 };
 
 /** @type {import('../app.js').Routes} */

@@ -2,6 +2,7 @@ import { SCAN_SOURCES } from '../../../rules/api.js';
 import { BATCH_SIZE } from '../../../rules/limits.js';
 import { OUTCOMES, REASONS } from '../../../rules/verdict.js';
 import {
+  BOOLEAN,
   LISTED_TICKET,
   listOf,
   object,
@@ -54,13 +55,13 @@ export const BATCH_ITEM = object(SCAN_FIELDS, {
   checkpoint: STRING,
   madeBy: ID,
   readmits: ID,
-  unconfirmed: { type: 'boolean' },
+  unconfirmed: BOOLEAN,
   resent: object({ mode: oneOf(['online', 'offline']) }, { undoneAt: PHONE_TIME }),
 });
 
 const BATCH_RESULT = object(
   { scanId: { description: 'As it was sent.' }, serverOutcome: VERDICT },
-  { verdict: VERDICT, refused: { type: 'boolean' }, ...ANSWER },
+  { verdict: VERDICT, refused: BOOLEAN, ...ANSWER },
 );
 const ANY_ITEM = { description: 'Anything else is refused alone, and the other items go on.' };
 

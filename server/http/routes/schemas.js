@@ -20,10 +20,14 @@ export const listOf = (items) => ({ type: 'array', items });
 /** @param {readonly string[]} words */
 export const oneOf = (words) => ({ type: 'string', enum: words });
 
+export const BOOLEAN = { type: 'boolean' };
+export const INTEGER = { type: 'integer' };
 export const STRING = { type: 'string' };
 export const STRING_OR_NULL = { type: 'string', nullable: true };
 export const TIME = { type: 'string', format: 'date-time' };
 export const TIME_OR_NULL = { ...TIME, nullable: true };
+
+export const SESSION_STATUS = oneOf(['scheduled', 'open', 'closed']);
 
 export const FORMATS = {
   'iso-8601': (/** @type {string} */ time) =>
@@ -49,7 +53,7 @@ export const LISTED_TICKET = object(
   {
     code: STRING,
     ticketId: STRING,
-    version: { type: 'integer' },
+    version: INTEGER,
     ...TICKET_FIELDS,
     doorLabel: STRING_OR_NULL,
   },

@@ -1,15 +1,15 @@
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
-import { SEEN_HEADER } from '../../../rules/api.js';
 import { assignmentsOf, requireListAccess } from '../../domain/access.js';
-import { checkSeen, headOf, placeOf } from '../../domain/changes.js';
+import { headOf, placeOf, requireSameHistory } from '../../domain/changes.js';
 import { countsOf } from '../../domain/counts.js';
+import { isoTime } from '../../domain/instants.js';
 import { readChanges } from '../../domain/ticketList.js';
 import { createSnapshots } from '../snapshots.js';
-import { isoTime, toAssignment, toListedTicket } from '../wire.js';
-import { callerOf, requireSignIn } from './caller.js';
-import { SESSION_PARAMS } from './schemas.js';
+import { toAssignment, toListedTicket } from '../wire.js';
+import { callerOf, requireSignIn, seenBy } from './caller.js';
+import { object, SESSION_PARAMS, STRING } from './schemas.js';
 
 /** @typedef {import('fastify').FastifyRequest} Request */
 
@@ -24,7 +24,7 @@ const SNAPSHOT = { summary: "All of the event's tickets, and a cursor", params: 
 const CHANGES = {
   summary: 'The tickets that changed after a cursor, and the session as it is now',
   params: SESSION_PARAMS,
-  querystring: { type: 'object', required: ['after'], properties: { after: { type: 'string' } } },
+  querystring: object({ after: STRING }),
 };
 
 /** @param {Request} request */
@@ -36,12 +36,9 @@ export function sessionRoutes(api, context) {
   const snapshotOf = createSnapshots(context);
 
   /** @param {Request} request */
-  async function requireSameHistory(request) {
-    const refusal = await checkSeen(db, callerOf(request).orgId, request.headers[SEEN_HEADER]);
-    if (refusal) throw refusal;
-  }
+  const sameHistory = (request) => requireSameHistory(db, callerOf(request).orgId, seenBy(request));
   // Phones poll these, and must not be told Online by a server that cannot record a scan.
-  const onRequest = [requireSignIn(context), requireSameHistory, async () => db.checkWritable()];
+  const onRequest = [requireSignIn(context), sameHistory, async () => db.checkWritable()];
 
   /** @param {Request} request */
   function accessOf(request) {

@@ -3,9 +3,12 @@ import { SCAN_SOURCES } from '../../../../rules/api.js';
 import { SCAN_PAGE_LIMIT } from '../../../domain/platform.js';
 import { PUSH_LIMIT } from '../../../domain/platformTickets.js';
 import {
+  BOOLEAN,
+  INTEGER,
   listOf,
   object,
   oneOf,
+  SESSION_STATUS,
   STRING,
   STRING_OR_NULL,
   text,
@@ -13,8 +16,6 @@ import {
   TIME_OR_NULL,
 } from '../schemas.js';
 
-const INTEGER = { type: 'integer' };
-const BOOLEAN = { type: 'boolean' };
 const REF = { ...STRING, description: "The platform's own id, or ours." };
 const GIVEN_TIME = {
   ...STRING,
@@ -70,7 +71,7 @@ export const PUT_SESSION = {
       doorLabel: STRING,
       opensAt: TIME,
       closesAt: TIME,
-      status: oneOf(['scheduled', 'open', 'closed']),
+      status: SESSION_STATUS,
       admits: listOf(STRING),
       checkpoint: STRING_OR_NULL,
     }),

@@ -10,6 +10,7 @@ import {
   staffOf,
 } from '../../../domain/platform.js';
 import { parseTime, parseTimezone } from '../../../domain/times.js';
+import { ignoreBodies } from '../noBody.js';
 import { addressOf } from './address.js';
 import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
 import { unknownField } from './unknownFields.js';
@@ -87,11 +88,7 @@ export function setUpRoutes(api, { db, now }) {
   });
 
   api.register(async (bodiless) => {
-    // A script that labels every request as JSON also labels this one, which has no body.
-    bodiless.removeAllContentTypeParsers();
-    bodiless.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) =>
-      done(null),
-    );
+    ignoreBodies(bodiless);
     bodiless.delete(ASSIGNMENT, { schema: DELETE_ASSIGNMENT }, async (request, reply) => {
       await revoke(db, await pairOf(request), now());
       return reply.code(204).send();
