@@ -16,3 +16,18 @@ export function deleteRecords(tx, table, eventId, limit) {
     ...[eventId, eventId, limit],
   );
 }
+
+/**
+ * Erases an event's codes from the scans that refused them at the organization's other events.
+ * @param {import('./queries.js').Queries} tx
+ * @param {string} eventId
+ */
+export async function eraseCodesElsewhere(tx, eventId) {
+  await tx.run(
+    `UPDATE scans SET code = NULL WHERE ticket_id IS NULL
+       AND event_id IN (SELECT id FROM events WHERE org_id = (SELECT org_id FROM events WHERE id = ?))
+       AND EXISTS (SELECT 1 FROM tickets t WHERE t.event_id = ? AND t.code = scans.code)
+       AND NOT EXISTS (SELECT 1 FROM tickets t WHERE t.event_id = scans.event_id AND t.code = scans.code)`,
+    ...[eventId, eventId],
+  );
+}

@@ -1,5 +1,5 @@
 import { listAssignmentsAt, listEventIdsOfUser } from '../db/assignments.js';
-import { deleteRecords, RECORD_TABLES } from '../db/eventRecords.js';
+import { deleteRecords, eraseCodesElsewhere, RECORD_TABLES } from '../db/eventRecords.js';
 import { deleteDoorAccess, deleteEventRows } from '../db/events.js';
 import { pauseForDoors } from './pause.js';
 import { touchEvents } from './setUpChanges.js';
@@ -25,6 +25,7 @@ export async function deleteEvent(db, id) {
   await db.transaction(async (tx) => {
     await touchEvents(tx, [id]);
     await deleteDoorAccess(tx, id);
+    await eraseCodesElsewhere(tx, id);
   });
   while (await db.transaction((tx) => eraseSome(tx, id))) await pauseForDoors();
   await db.scrub();
