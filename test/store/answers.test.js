@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
 import { setOrgActive } from '../../server/domain/orgs.js';
 import { setPassword } from '../../server/domain/staff.js';
+import { applyTickets } from '../../server/domain/ticketSource.js';
 import { isPending, LIFE } from '../../src/redux/scan/life.js';
 import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
@@ -128,4 +129,24 @@ test('a typed code left waiting over a change of door says so, and the new door 
   assert.deepEqual([phone.cards[1].reason, phone.rows.length], ['door_changed', 1]);
   phone.dispatch(closeCard());
   assert.equal(await phone.result('GUEST-1'), 'admitted');
+});
+
+test('a green for a sale that a restore lost is no conflict once the sale is back', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  const backup = await venue.backUp();
+  const push = () =>
+    applyTickets(venue.db, venue.eventId, [{ code: 'SOLD-LATE' }], {
+      source: 'platform',
+      now: venue.time.now,
+    });
+  await push();
+  await phone.scan('SOLD-LATE');
+  await venue.restore(backup);
+  await venue.time.advance(10_000);
+  assert.deepEqual(phone.rows.map(conflictOf), ['let_in']);
+  await push();
+  await venue.time.advance(5000);
+  assert.deepEqual(phone.rows.map(conflictOf), [null]);
+  assert.equal(await phone.result('SOLD-LATE'), 'duplicate');
 });

@@ -111,3 +111,14 @@ bothWays(
     );
   },
 );
+
+test('an offline green counts at the checkpoint that its door had then', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await phone.scan('GUEST-1');
+  await venue.setDoor(venue.mainDoor, { checkpoint: 'Sunday' });
+  await phone.reconnect();
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
+  assert.equal((await venue.ticket('GUEST-1')).admissions.length, 2);
+});

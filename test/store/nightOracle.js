@@ -67,6 +67,11 @@ export async function createOracle(venue) {
       earlier.some((row) => row.id === scanId && !greens.includes(row)) &&
       !greens.some(({ readmits }) => readmits === scanId);
 
+    // A restored server has yet to hear again of an undo that the phone knows of.
+    const isUndone = (scanId) =>
+      greens.some(({ id, readmits, undoneAt }) => undoneAt && (readmits ?? id) === scanId);
+    const isVoid = (scanId) => scanId === scan.id || isOwedGreen(scanId) || isUndone(scanId);
+
     const claimed = Date.parse(selectListOf(state, venue.eventId)?.takenAt);
     const reached = floors.get(phone.run) ?? 0;
     const since = Math.max(
@@ -88,8 +93,7 @@ export async function createOracle(venue) {
     for (const admits of new Set(open.map((door) => door.admits))) {
       for (const moment of moments.slice(since)) {
         const standing = admissionAt(moment, scan);
-        const isUsed =
-          unsent || (standing && standing.scanId !== scan.id && !isOwedGreen(standing.scanId));
+        const isUsed = unsent || (standing && !isVoid(standing.scanId));
         right.add(
           deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }),
         );

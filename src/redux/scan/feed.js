@@ -9,6 +9,14 @@ import { writeScans } from './writer.js';
  */
 /** @typedef {import('./row.js').Scan} Scan */
 
+/** @type {Partial<Scan>} */
+const ADMITTED_AFTER_ALL = {
+  serverOutcome: 'admitted',
+  verdict: 'admitted',
+  verdictReason: undefined,
+  firstScan: undefined,
+};
+
 /**
  * Puts back in the queue every scan of these events that the server had before it was restored.
  * @param {string[]} eventIds
@@ -39,9 +47,8 @@ function correctionOf(scan, listed, now) {
   const entries = [listed, ...(listed.entries ?? [])];
   const stands = entries.some(({ scanId }) => scanId === (scan.readmits ?? scan.id));
   if (holdsAdmission(scan)) return !stands && { undoneAt: new Date(now).toISOString() };
-  // After a restore, a green can lose to a check-in whose undo another phone has yet to send again.
-  const hasWon = stands && scan.verdict === 'duplicate';
-  return hasWon && { serverOutcome: 'admitted', verdict: 'admitted', firstScan: undefined };
+  // After a restore, a green can be refused until the undo or the sale before it has come back.
+  return stands && scan.verdict !== 'admitted' && ADMITTED_AFTER_ALL;
 }
 
 /**

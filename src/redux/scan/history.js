@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { conflictOf, groupOf } from '../../../rules/conflict.js';
 import { SCAN_RETENTION } from '../../../rules/limits.js';
 import { selectAssignment, selectAssignments } from '../selectors.js';
+import { foldName, wordsOf } from '../services/tickets/searchText.js';
 import { isPending } from './life.js';
 import { oldestFirst } from './row.js';
 import {
@@ -40,9 +41,6 @@ export const selectHistory = createSelector([selectOwnScans, selectSessionId], (
     .reverse(),
 );
 
-/** @param {string} text */
-const fold = (text) => text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
-
 /** @typedef {{holderName?: string, ticketType?: string, note?: string, code?: string}} Searchable */
 
 /** @type {WeakMap<Searchable, string>} */
@@ -54,11 +52,11 @@ const searchTexts = new WeakMap();
  * @returns {(row: Searchable) => boolean}
  */
 export function matcherOf(query) {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = wordsOf(query);
   return (row) =>
     words.every((word) => {
       const { holderName, ticketType, note, code } = row;
-      const text = searchTexts.get(row) ?? fold([holderName, ticketType, note, code].join('\n'));
+      const text = searchTexts.get(row) ?? foldName([holderName, ticketType, note, code].join(' '));
       searchTexts.set(row, text);
       return text.includes(word);
     });

@@ -37,6 +37,7 @@ export const toUpload = (scan, senderId) => ({
   outcome: scan.outcome ?? 'unknown',
   reason: isSharedReason(scan.reason) ? scan.reason : undefined,
   madeBy: scan.userId === senderId ? undefined : scan.userId,
+  checkpoint: scan.checkpoint ?? '',
   readmits: scan.readmits,
   unconfirmed: scan.unconfirmed,
   resent: scan.serverOutcome && { mode: scan.mode, undoneAt: scan.undoneAt },
