@@ -60,8 +60,8 @@ describeInBrowser('History and conflicts', (venue) => {
   });
 
   /** Offline, turns a late sale away, and then lets a refunded ticket in. */
-  async function withTwoConflicts(event) {
-    const phone = await venue.door(event);
+  async function withTwoConflicts(event, options) {
+    const phone = await venue.door(event, options);
     await phone.setOnline(false);
     await seedTickets(venue.server.db, event.eventId, [
       { code: 'LATE-1', holderName: 'Lata Sale' },
@@ -74,12 +74,16 @@ describeInBrowser('History and conflicts', (venue) => {
   }
 
   it('opens the conflicts from the banner, with the turned-away guest first', async () => {
-    const phone = await withTwoConflicts(await venue.addEvent());
+    const phone = await withTwoConflicts(await venue.addEvent(), SMALL);
     await phone.tap('tab-history');
     await phone.tap('filter-duplicate');
     await phone.id('history-search').fill('nobody');
     await phone.tap('conflict-banner');
     await phone.sees('Lata Sale', 'scan-row');
+    await phone.page.waitForFunction(
+      (chip) => chip.getBoundingClientRect().right <= innerWidth,
+      await phone.id('filter-conflicts').elementHandle(),
+    );
     assert.match(
       (await rowsOf(phone)).join('\n'),
       /^.*Lata Sale.*May have been turned away\n.*Ada Okafor.*Let in, but refunded$/,
@@ -136,5 +140,28 @@ describeInBrowser('History and conflicts', (venue) => {
     await phone.scan('ADA-0001');
     await phone.setOnline(true);
     await phone.sees('had been taken off the door', 'conflict-banner');
+  });
+
+  it('names no card to a lead that another phone did not show', async () => {
+    const event = await venue.addEvent({ doors: { main: { admits: ['Patron'] } } });
+    const lead = await venue.door(event, { staff: event.lead });
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await venue.server.checkin('session', 'set', event.mainDoor, '--admits', 'Standard');
+    assert.match((await phone.scan('BEN-0002')).text, /Wrong door/);
+    await phone.setOnline(true);
+    await lead.tap('tab-status');
+    await lead.tap('see-conflicts');
+    await lead.sees(/Ben Sato.*Not admitted/, 'scan-row');
+    await lead.tap('scan-row');
+    await lead.sees(/Shown at the doorNot admitted/, 'sheet');
+  });
+
+  it('does not call an online admission offline when a restored server refuses it', async () => {
+    const phone = await venue.door(await venue.addEvent());
+    await phone.scan('ADA-0001');
+    await addScans(phone, 1, { outcome: 'admitted', mode: 'online', verdict: 'unknown' });
+    await phone.page.reload();
+    await phone.sees('Let in, but the ticket is not on the list.', 'conflict-banner');
   });
 });

@@ -1,9 +1,9 @@
 import { conflictOf } from '../../../rules/conflict.js';
 import { formatTime } from '../../component/base/format.js';
-import { lookOf, noteLine } from '../../component/scan/results.js';
+import { noteLine } from '../../component/scan/results.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { disagreementOf, summarizeConflict } from '../shared/conflictWords.js';
-import { lookOfScan, nameOf, NO_NAME } from '../shared/scanWords.js';
+import { lookOfOthers, lookOfScan, nameOf, NO_NAME } from '../shared/scanWords.js';
 
 /**
  * A row of History. Its words are made only when it is drawn.
@@ -51,7 +51,7 @@ export const othersEntry = (conflict, timezone) => ({
   extraLines: 2,
   words: (now) => ({
     name: conflict.holderName || NO_NAME,
-    look: lookOf(conflict.outcome),
+    look: lookOfOthers(conflict),
     time: formatTime(conflict.scannedAt, timezone, now),
     syncState: 'conflict',
     conflict: summarizeConflict(conflict),

@@ -1,8 +1,8 @@
 import { Facts } from '../../component/base/Facts.js';
 import { formatExactTime } from '../../component/base/format.js';
 import { Sheet } from '../../component/base/Sheet.js';
-import { lookOf, titleOf } from '../../component/scan/results.js';
-import { describeVerdict, NO_NAME } from '../shared/scanWords.js';
+import { titleOf } from '../../component/scan/results.js';
+import { describeVerdict, lookOfOthers, NO_NAME } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 
 /**
@@ -11,7 +11,7 @@ import { DetailHead } from './DetailHead.js';
  */
 export function ConflictDetail({ navigation, route }) {
   const { conflict, timezone } = route.params;
-  const look = lookOf(conflict.outcome);
+  const look = lookOfOthers(conflict);
   return (
     <Sheet label="Conflict details" onClose={() => navigation.goBack()}>
       <DetailHead

@@ -73,7 +73,7 @@ export function explainConflict(disagreement, timezone, now) {
   const { conflict, followUp = 'elsewhere', verdict, scannedAt, firstScan } = disagreement;
   if (conflict === 'turned_away') return FOLLOW_UPS[followUp];
   if (verdict !== 'duplicate' || !firstScan) {
-    return `Let in offline, but ${refusalOf(disagreement)[1]}.`;
+    return `Let in, but ${refusalOf(disagreement)[1]}.`;
   }
   // The scan that reached the server first need not be the one that was made first.
   const times = [scannedAt, firstScan.scannedAt];

@@ -1,4 +1,5 @@
-import { lookOf, UNDONE } from '../../component/scan/results.js';
+import { groupOf } from '../../../rules/conflict.js';
+import { lookOf, NOT_ADMITTED, UNDONE } from '../../component/scan/results.js';
 
 /** @typedef {import('../../redux/scan/row.js').Scan} Scan */
 
@@ -26,6 +27,14 @@ export const nameOf = ({ holderName, code, source }) =>
  */
 export const lookOfScan = ({ outcome, reason, undoneAt }) =>
   undoneAt ? UNDONE : lookOf(outcome, reason);
+
+/**
+ * What another phone showed. The server keeps a refusal's outcome and not its card, which may have
+ * read Wrong door, Expired or Not checked, so no cause is named.
+ * @param {import('../../../rules/api.js').SessionConflict} conflict
+ */
+export const lookOfOthers = ({ outcome }) =>
+  groupOf({ outcome }) === 'rejected' ? NOT_ADMITTED : lookOf(outcome);
 
 /**
  * The server's own view of a ticket, which says nothing of what the door did.

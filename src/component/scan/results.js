@@ -40,6 +40,9 @@ const NO_VERDICT = { signal: 'neutral', icon: 'help-circle-outline', word: 'Not 
 export const UNDONE = { signal: 'neutral', icon: 'undo', word: 'Undone' };
 
 /** @type {Look} */
+export const NOT_ADMITTED = { ...REJECT, word: 'Not admitted' };
+
+/** @type {Look} */
 const WRONG_EVENT = {
   ...REJECT,
   word: 'Wrong event',
