@@ -72,4 +72,27 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await accept(phone);
     await phone.sees('This invitation has ended');
   });
+
+  it('outlasts a reload until it is taken, and no longer', async () => {
+    const phone = await venue.phone({ url: await venue.invite((await venue.addEvent()).mainDoor) });
+    await phone.id('display-name').waitFor();
+    await phone.page.reload();
+    await accept(phone);
+    await phone.isOn('scan');
+    await phone.page.reload();
+    await phone.isOn('scan');
+    assert.doesNotMatch(await phone.page.evaluate(() => JSON.stringify(history.state)), /invite"/);
+  });
+
+  it('tells a volunteer who opens their own link again that they are still signed in', async () => {
+    const url = await venue.invite((await venue.addEvent()).mainDoor);
+    const phone = await venue.phone({ url });
+    await accept(phone);
+    await phone.isOn('scan');
+    await phone.page.goto(url);
+    await accept(phone);
+    await phone.sees('you are still signed in');
+    await phone.press('Go on as Vera Volunteer');
+    assert.equal((await phone.scan('ADA-0001')).colour, 'green');
+  });
 });

@@ -22,10 +22,12 @@ const PROBLEMS = {
   },
 };
 
+const STILL_SIGNED_IN = { detail: 'If it was yours, you need no other: you are still signed in.' };
+
 /** @param {{invitation: import('./useInvitation.js').Invitation, onDone: () => void}} props */
 export function Invitation({ invitation, onDone }) {
   const dispatch = useAppDispatch();
-  const { user } = useAppSelector(selectAccount);
+  const { user, expired } = useAppSelector(selectAccount);
   const [problem, setProblem] = useState(/** @type {keyof typeof PROBLEMS | null} */ (null));
   const form = useFormik({
     initialValues: { displayName: '' },
@@ -39,6 +41,8 @@ export function Invitation({ invitation, onDone }) {
   });
   const submit = () => form.isSubmitting || form.submitForm();
   const usable = !problem?.startsWith('invite_');
+  // Volunteers open their own link again to get back to the app.
+  const mayBeOwn = problem === 'invite_used' && user?.invited && !expired;
   const from = OWN_SERVER ? '' : ` at ${invitation.server.replace(/^\w+:\/\//, '')}`;
 
   return (
@@ -65,7 +69,9 @@ export function Invitation({ invitation, onDone }) {
           onSubmitEditing={submit}
         />
       )}
-      {problem && <Notice tone="danger" {...PROBLEMS[problem]} />}
+      {problem && (
+        <Notice tone="danger" {...PROBLEMS[problem]} {...(mayBeOwn && STILL_SIGNED_IN)} />
+      )}
       {usable && (
         <Button
           testID="accept-invitation"
@@ -77,6 +83,7 @@ export function Invitation({ invitation, onDone }) {
       )}
       <Button
         testID="leave-invitation"
+        kind={usable ? 'plain' : 'main'}
         label={user ? `Go on as ${user.displayName}` : 'Sign in with a password'}
         disabled={form.isSubmitting}
         onPress={onDone}

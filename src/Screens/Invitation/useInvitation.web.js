@@ -1,33 +1,39 @@
 import { useEffect, useState } from 'react';
 
+/** @typedef {import('./useInvitation.js').Invitation} Invitation */
+
 const MARK = '#invite=';
 
 /**
- * Takes the secret out of the address bar, and so out of bookmarks and shared links.
- * @returns {import('./useInvitation.js').Invitation | null}
+ * Keeps an invitation with this tab's history entry, where it outlasts a reload.
+ * @param {Invitation | null} invitation
  */
-function takeFromAddress() {
-  const { origin, pathname, search, hash } = location;
-  if (!hash.startsWith(MARK)) return null;
-  history.replaceState(null, '', pathname + search);
-  return { server: origin, invite: hash.slice(MARK.length) };
+const keep = (invitation) =>
+  history.replaceState({ invitation }, '', location.pathname + location.search);
+
+/**
+ * Takes the secret out of the address bar, and so out of bookmarks and shared links.
+ * @returns {Invitation | null}
+ */
+function invitationInHand() {
+  const { origin, hash } = location;
+  if (hash.startsWith(MARK)) keep({ server: origin, invite: hash.slice(MARK.length) });
+  return history.state?.invitation ?? null;
 }
 
 // At once, since the app itself may have to wait for another tab to close.
-const openedWith = takeFromAddress();
+invitationInHand();
 
 /** The invitation in hand: the link that opened this page, or one opened in it since. */
 export function useInvitation() {
-  const held = useState(openedWith);
-  const [, hold] = held;
+  const [invitation, show] = useState(invitationInHand);
   useEffect(() => {
-    const take = () => {
-      const invitation = takeFromAddress();
-      if (invitation) hold(invitation);
-    };
+    const take = () => show(invitationInHand());
     take();
     addEventListener('hashchange', take);
     return () => removeEventListener('hashchange', take);
-  }, [hold]);
-  return held;
+  }, []);
+  /** @param {Invitation | null} next */
+  const hold = (next) => (keep(next), show(next));
+  return /** @type {const} */ ([invitation, hold]);
 }
