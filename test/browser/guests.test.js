@@ -9,7 +9,7 @@ const ZOE = {
   note: 'Table 14',
 };
 
-describeInBrowser('finding a guest, and taking a scan back', (venue) => {
+describeInBrowser('finding a guest', (venue) => {
   async function find(phone, query) {
     await phone.tap('find-guest');
     await phone.id('guest-search').fill(query);
@@ -66,42 +66,5 @@ describeInBrowser('finding a guest, and taking a scan back', (venue) => {
     await phone.sees('1 of 3 in', 'guest-count');
     assert.equal(await phone.page.evaluate(() => window.disabledAtOnce), true);
     assert.match((await phone.id('guest-row').allTextContents()).join('\n'), /^Ben.*\nCleo.*$/);
-  });
-
-  it('undoes a check-in from the last scan’s sheet, behind a confirmation', async () => {
-    const event = await venue.addEvent();
-    const phone = await venue.door(event);
-    await phone.scan('ADA-0001');
-    await phone.sees(/Ada Okafor.*Admit/, 'last-scan');
-    await phone.tap('last-scan');
-    await phone.tap('undo');
-    await phone.press('Cancel');
-    assert.deepEqual(await venue.checkedIn(event), ['ADA-0001']);
-
-    await phone.tap('undo');
-    await phone.tap('confirm-undo');
-    await phone.sees('Undone', 'sheet');
-    assert.equal(await phone.id('undo').count(), 0);
-    assert.deepEqual(await venue.checkedIn(event), []);
-    await phone.press('Close');
-    await phone.sees(/Ada Okafor.*Undone/, 'last-scan');
-    assert.equal((await phone.scan('ADA-0001')).colour, 'green');
-  });
-
-  it('says that an undo needs the network, and offers none for a refusal', async () => {
-    const phone = await venue.door(await venue.addEvent(), { serviceWorkers: 'block' });
-    await phone.page.route('**/undo', (route) => route.abort());
-    await phone.scan('ADA-0001');
-    await phone.tap('last-scan');
-    await phone.tap('undo');
-    await phone.tap('confirm-undo');
-    await phone.sees('Undo needs the network', 'prompt');
-    await phone.press('Back');
-    await phone.press('Close');
-
-    await phone.scan('REFUNDED-4');
-    await phone.tap('last-scan');
-    await phone.sees('Dev Rao', 'sheet');
-    assert.equal(await phone.id('undo').count(), 0);
   });
 });

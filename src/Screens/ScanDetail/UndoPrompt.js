@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
-import { useAppDispatch } from '../../redux/hooks.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { undoScan } from '../../redux/scan/undo.js';
+import { selectAccount } from '../../redux/slices/account.js';
 
 const FAILURES = {
   unreachable: {
@@ -13,6 +14,10 @@ const FAILURES = {
     title: 'It is too late to undo',
     detail: 'Ten minutes have passed. Your organizer can still undo it.',
   },
+  expired: {
+    title: 'Your sign-in has ended',
+    detail: 'The guest is still checked in. Sign in again to undo it, or ask your organizer.',
+  },
   refused: {
     title: 'This check-in cannot be undone here',
     detail: 'The server did not allow it. Ask your organizer.',
@@ -22,6 +27,7 @@ const FAILURES = {
 /** @param {{scanId: string, onDone: () => void}} props */
 export function UndoPrompt({ scanId, onDone }) {
   const dispatch = useAppDispatch();
+  const { expired } = useAppSelector(selectAccount);
   const [step, setStep] = useState(
     /** @type {'asking' | 'working' | keyof typeof FAILURES} */ ('asking'),
   );
@@ -34,9 +40,10 @@ export function UndoPrompt({ scanId, onDone }) {
   }
 
   if (step === 'working') return <Prompt title="Undoing…" detail="Waiting for the server." />;
-  if (step !== 'asking') {
+  const failure = expired ? 'expired' : step;
+  if (failure !== 'asking') {
     return (
-      <Prompt {...FAILURES[step]}>
+      <Prompt {...FAILURES[failure]}>
         <Button label="Back" onPress={onDone} />
       </Prompt>
     );
@@ -44,7 +51,7 @@ export function UndoPrompt({ scanId, onDone }) {
   return (
     <Prompt
       title="Undo this check-in?"
-      detail="The ticket can then be used again, at any door. The undo is recorded with your name."
+      detail="The ticket can then be used again. The undo is recorded with your name."
       final={{ testID: 'confirm-undo', label: 'Yes, undo', onPress: undo }}
     >
       <Button label="Cancel" onPress={onDone} />

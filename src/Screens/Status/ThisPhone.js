@@ -14,6 +14,7 @@ import {
   selectList,
   selectNow,
 } from '../../redux/selectors.js';
+import { selectAccount } from '../../redux/slices/account.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { Section } from './Section.js';
 
@@ -40,8 +41,10 @@ export function ThisPhone() {
   const isLead = useAppSelector(selectIsLead);
   const downloading = useAppSelector((state) => selectDownload(state) !== null);
   const { online, syncing, lastSyncAt, failure } = useAppSelector(selectConnection);
+  const { expired } = useAppSelector(selectAccount);
   const now = useAppSelector(selectNow);
   const trouble = failure ? FAILURES[failure] : !online && FAILURES.no_network;
+  const outlook = expired ? 'until you sign in again' : 'and sync by themselves';
   const noQueue = stranded ? 'None of yours' : 'Empty';
   /** @param {string | number} at */
   const time = (at) => formatTime(at, assignment?.event.timezone, now);
@@ -65,10 +68,7 @@ export function ThisPhone() {
         onPress={() => dispatch(syncNow())}
       />
       {trouble && (
-        <Notice
-          title={trouble[0]}
-          detail={`${trouble[1]} Scans stay on this phone and sync by themselves.`}
-        />
+        <Notice title={trouble[0]} detail={`${trouble[1]} Scans stay on this phone ${outlook}.`} />
       )}
       <StrandedNotice />
       {isLead && queued > 0 && (

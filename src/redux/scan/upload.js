@@ -2,6 +2,7 @@ import { BATCH_SIZE } from '../../../rules/limits.js';
 import { isGreen, OUTCOMES } from '../../../rules/verdict.js';
 import { ask } from '../flows/ask.js';
 import { loseAccess } from '../flows/sessions.js';
+import { scansUnanswered } from '../slices/connection.js';
 import { deliveryDeclined, findRow } from '../slices/scans.js';
 import { learnFrom, reconcileScans } from './feed.js';
 import { isUnsent } from './life.js';
@@ -107,10 +108,12 @@ export const uploadQueue =
       if (batch.length === 0) break;
       const items = batch.map((scan) => toUpload(scan, senderId));
       const reply = await dispatch(ask(({ batch: send }) => send(items, options)));
+      if (!reply.ok && reply.failure === 'refused') dispatch(scansUnanswered());
       if (!reply.ok) return false;
       const answered = dispatch(takeAnswers(batch, reply.data.results));
       if (reply.data.closedSessionIds.length > 0) dispatch(loseAccess(reply.data.closedSessionIds));
       complete = (await answered) && complete;
     }
+    if (!complete) dispatch(scansUnanswered());
     return complete;
   };

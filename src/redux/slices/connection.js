@@ -52,6 +52,10 @@ export const connection = createSlice({
       state.failure = action.payload;
       state.serverCannotWrite ||= action.payload === 'cannot_write';
     },
+    /** The server is there, so an earlier failure is no longer why scans wait. */
+    scansUnanswered(state) {
+      state.failure = 'unanswered';
+    },
     serverRecovered(state) {
       state.serverCannotWrite = false;
     },
@@ -99,6 +103,7 @@ export const connection = createSlice({
 
 export const {
   connectionRestored,
+  scansUnanswered,
   serverAnswered,
   connectionLost,
   serverRecovered,
