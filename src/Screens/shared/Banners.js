@@ -35,12 +35,15 @@ const QUEUE_WORDS = {
  * @param {{open: Open}} props
  */
 export function Banners({ open }) {
+  const lost = useLostSessionBanner(open);
+  const list = useListBanner();
   const banners = [
-    useLostSessionBanner(open),
+    lost,
     useDownloadBanner(),
     useConflictBanner(open),
     useQueueBanner(),
-    useListBanner(),
+    // A lost door takes its list with it, and no retry brings that back.
+    lost ? null : list,
   ];
   return <BannerStrip banners={banners.filter((banner) => banner !== null)} />;
 }
