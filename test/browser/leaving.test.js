@@ -76,4 +76,25 @@ describeInBrowser('leaving a door or an account', (venue) => {
     await first.tap('confirm-delete');
     await second.sees('Your account has been deleted');
   });
+
+  it('delivers a deleted account’s queue with the next volunteer of its event', async () => {
+    const event = await venue.addEvent();
+    const [first, second] = [await venue.door(event), await venue.door(event)];
+    await second.setOnline(false);
+    await second.scan('ADA-0001');
+    await first.tap('tab-status');
+    await first.tap('delete-data');
+    await first.tap('confirm-delete');
+    await first.id('sign-in').waitFor();
+    await second.context.setOffline(false);
+    await second.sees('1 scan from an earlier sign-in is waiting');
+
+    await second.page.goto(await venue.invite(event.sideDoor));
+    await second.id('display-name').fill('Vera Volunteer');
+    await second.tap('accept-invitation');
+    assert.equal((await second.scan('ADA-0001')).colour, 'amber');
+    await second.tap('tab-status');
+    await second.sees('Empty');
+    assert.deepEqual(await venue.checkedIn(event), ['ADA-0001']);
+  });
 });
