@@ -3,7 +3,7 @@ import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { setSession } from '../../server/domain/sessions.js';
 import { spawnListening } from '../support/server.js';
-import { openRelay } from './relay.js';
+import { openNetwork } from './network.js';
 import { passTime } from './storage.js';
 import { describeInBrowser } from './venue.js';
 
@@ -38,13 +38,13 @@ async function assertCard(phone, code, colour, text) {
 }
 
 describeInBrowser('an offline door knows what happened while it was online', (venue) => {
-  /** A phone behind a relay, and another at the side door. */
+  /** A phone on a network of its own, and another at the side door. */
   async function twoDoors(t, settings, url = venue.server.url) {
     const event = await venue.addEvent();
-    const relay = Object.assign(await openRelay(url), settings);
-    t.after(relay.close);
+    const network = Object.assign(await openNetwork(url), settings);
+    t.after(network.close);
     const side = await venue.door(event, { sessionId: event.sideDoor });
-    return { event, relay, side, phone: await venue.door(event, { url: relay.url }) };
+    return { event, network, side, phone: await venue.door(event, { url: network.url }) };
   }
 
   async function assertDuplicateOffline(phone) {
@@ -84,8 +84,8 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
   });
 
   it('an admission just after a dropout', async (t) => {
-    const { relay, phone, side } = await twoDoors(t);
-    relay.cut();
+    const { network, phone, side } = await twoDoors(t);
+    network.cut();
     await side.scan('ADA-0001');
     await assertDuplicateOffline(phone);
   });
@@ -94,40 +94,40 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
     const serve = () => spawnListening(['serve', '--port', '0', '--data', venue.server.dataDir]);
     let server = await serve();
     t.after(() => server.stop());
-    const { relay, phone, side } = await twoDoors(t, {}, server.url);
+    const { network, phone, side } = await twoDoors(t, {}, server.url);
     await server.stop();
     await side.scan('ADA-0001');
     server = await serve();
-    relay.target = server.url;
+    network.target = server.url;
     await assertDuplicateOffline(phone);
   });
 
   it('an admission while the app restarts', async (t) => {
-    const { relay, phone, side } = await twoDoors(t);
+    const { network, phone, side } = await twoDoors(t);
     await phone.page.goto('about:blank');
     await side.scan('ADA-0001');
-    await phone.page.goto(relay.url);
+    await phone.page.goto(network.url);
     await assertDuplicateOffline(phone);
   });
 
   it("another door's queue, uploaded first when the Wi-Fi came back", async (t) => {
-    const { relay, phone, side } = await twoDoors(t);
-    relay.down = true;
-    relay.cut();
+    const { network, phone, side } = await twoDoors(t);
+    network.down = true;
+    network.cut();
     await side.setOnline(false);
     await phone.sees('Offline', 'connection-badge');
     await side.scan('ADA-0001');
     await side.scan('BEN-0002');
     await side.setOnline(true);
     await side.hasQueued(0);
-    relay.down = false;
+    network.down = false;
     await assertDuplicateOffline(phone);
     await assertCard(phone, 'BEN-0002', 'amber', /Side door/);
   });
 
   it('an admission while the socket is silently dead', async (t) => {
-    const { relay, phone, side } = await twoDoors(t);
-    relay.swallowsSockets = true;
+    const { network, phone, side } = await twoDoors(t);
+    network.swallowsSockets = true;
     await side.scan('ADA-0001');
     await assertDuplicateOffline(phone);
   });
