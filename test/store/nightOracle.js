@@ -73,7 +73,7 @@ export async function createOracle(venue) {
     const isVoid = (scanId) => scanId === scan.id || isOwedGreen(scanId) || isUndone(scanId);
 
     const claimed = Date.parse(selectListOf(state, venue.eventId)?.takenAt);
-    const reached = floors.get(phone.run) ?? 0;
+    const { reached = 0, sessionId } = floors.get(phone.run) ?? {};
     const since = Math.max(
       reached,
       moments.findLastIndex(({ at }) => at < claimed),
@@ -81,8 +81,9 @@ export async function createOracle(venue) {
     );
     const at = Date.parse(scan.scannedAt);
     const right = new Set();
+    // The feed follows the hours of the phone's own door. Others' come with the next sync.
     const doors = moments
-      .slice(reached)
+      .slice(sessionId === scan.sessionId ? reached : 0)
       .map(({ access }) =>
         access.find((row) => row.userId === scan.userId && row.sessionId === scan.sessionId),
       );
@@ -121,6 +122,7 @@ export async function createOracle(venue) {
     readServer,
     checkCard,
     tickets: () => moments.at(-1).tickets,
-    mustKnow: (phone, moment) => floors.set(phone.run, moment),
+    mustKnow: (phone, reached) =>
+      floors.set(phone.run, { reached, sessionId: phone.state.sessions.active.session.id }),
   };
 }
