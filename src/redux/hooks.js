@@ -15,17 +15,23 @@ export const useAppDispatch = useDispatch;
 /** @type {import('react-redux').TypedUseSelectorHook<import('./store.js').State>} */
 export const useAppSelector = useSelector;
 
+/** Builds the door's guest index in the background, so that the first search need not wait. */
+export function useGuestIndex() {
+  const dispatch = useAppDispatch();
+  const scope = useAppSelector(selectSearchScope);
+  useEffect(() => dispatch(prepareSearch()), [dispatch, scope]);
+}
+
 /**
- * The guests who match, kept up to date as the list and this phone's scans change.
+ * The guests who match, kept up to date as the list and this phone's scans change. It needs
+ * `useGuestIndex` above it.
  * @param {import('./flows/guests.js').GuestQuery} request
  */
 export function useGuests({ query, notArrivedOnly, limit }) {
   const dispatch = useAppDispatch();
-  const scope = useAppSelector(selectSearchScope);
   const revision = useAppSelector(selectSearchRevision);
   const ownEntries = useAppSelector(selectOwnEntries);
   const now = useAppSelector(selectNow);
-  useEffect(() => dispatch(prepareSearch()), [dispatch, scope]);
   return useMemo(
     () => dispatch(findGuests({ query, notArrivedOnly, limit })),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.

@@ -75,7 +75,7 @@ export const followGuests = () =>
   });
 
 /**
- * Starts on the index. A door that never searches never pays for one.
+ * Starts on the index, unless the door has one.
  * @returns {Thunk}
  */
 export const prepareSearch = () => (dispatch, getState, extra) => {
