@@ -1,12 +1,6 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  findGuests,
-  prepareSearch,
-  selectOwnEntries,
-  selectSearchRevision,
-  selectSearchScope,
-} from './flows/guests.js';
+import { findGuests, selectOwnEntries, selectSearchRevision } from './flows/guests.js';
 import { selectNow } from './selectors.js';
 
 /** @type {() => import('./store.js').Dispatch} */
@@ -15,16 +9,8 @@ export const useAppDispatch = useDispatch;
 /** @type {import('react-redux').TypedUseSelectorHook<import('./store.js').State>} */
 export const useAppSelector = useSelector;
 
-/** Builds the door's guest index in the background, so that the first search need not wait. */
-export function useGuestIndex() {
-  const dispatch = useAppDispatch();
-  const scope = useAppSelector(selectSearchScope);
-  useEffect(() => dispatch(prepareSearch()), [dispatch, scope]);
-}
-
 /**
- * The guests who match, kept up to date as the list and this phone's scans change. It needs
- * `useGuestIndex` above it.
+ * The guests who match, kept up to date as the list and this phone's scans change.
  * @param {import('./flows/guests.js').GuestQuery} request
  */
 export function useGuests({ query, notArrivedOnly, limit }) {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { findGuests, prepareSearch } from '../../src/redux/flows/guests.js';
+import { findGuests } from '../../src/redux/flows/guests.js';
 import { createGuestSearch } from '../../src/redux/services/tickets/guestSearch.js';
 import { createNameIndex } from '../../src/redux/services/tickets/nameIndex.js';
 import { guests, openVenue } from '../support/venue.js';
 
 async function search(venue, phone, query, options) {
-  phone.dispatch(prepareSearch());
   await venue.time.advance(0);
   return phone.dispatch(findGuests({ query, limit: 50, ...options }));
 }

@@ -7,7 +7,7 @@ import { Camera } from '../../component/camera/Camera';
 import { useAwake } from '../../component/camera/useAwake';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
 import { OnInk } from '../../component/theme/Themed.js';
-import { useAppDispatch, useAppSelector, useGuestIndex } from '../../redux/hooks.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { codesRead } from '../../redux/scan/frames.js';
 import { codeTyped } from '../../redux/scan/pacing.js';
 import { selectCard, selectCodeSchema } from '../../redux/scan/selectors.js';
@@ -28,7 +28,6 @@ export function Scan({ navigation }) {
   const uncovered = useIsFocused();
   const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
   const needsTap = useAwake(current && atDoor);
-  useGuestIndex();
   const [compact, setCompact] = useState(false);
   const [finding, setFinding] = useState(false);
   if (finding && !(current && atDoor)) setFinding(false);

@@ -51,7 +51,7 @@ export const selectOwnEntries = createSelector(
 export const selectSearchRevision = (state) => state.lists.searchRevision;
 
 /** All that an index is made for. Empty while there is no list to search. */
-export const selectSearchScope = createSelector(
+const selectSearchScope = createSelector(
   [selectAssignment, (/** @type {State} */ state) => selectList(state) !== null],
   (assignment, hasList) =>
     assignment && hasList
@@ -64,27 +64,19 @@ export const selectSearchScope = createSelector(
 );
 
 /**
- * Drops the index when the door no longer fits it.
+ * Gives the active door its search, and a new one whenever the door or its rules change.
  * @returns {Thunk}
  */
 export const followGuests = () =>
-  onChange(selectSearchScope, (_, { dispatch, extra: { runtime } }) => {
-    runtime.search?.close();
-    runtime.search = null;
+  onChange(selectSearchScope, (scope, { dispatch, getState, extra }) => {
+    const assignment = scope && selectAssignment(getState());
+    const onCaughtUp = () => dispatch(searchUpdated());
+    extra.runtime.search?.close();
+    extra.runtime.search = assignment
+      ? createGuestSearch(extra, assignment.event.id, assignment.session, onCaughtUp)
+      : null;
     dispatch(searchDropped());
   });
-
-/**
- * Starts on the index, unless the door has one.
- * @returns {Thunk}
- */
-export const prepareSearch = () => (dispatch, getState, extra) => {
-  const assignment = selectAssignment(getState());
-  if (!assignment || !selectSearchScope(getState())) return;
-  extra.runtime.search ??= createGuestSearch(extra, assignment.event.id, assignment.session, () =>
-    dispatch(searchUpdated()),
-  );
-};
 
 /** @param {string} [time] */
 const parseTime = (time) => (time ? Date.parse(time) : null);
