@@ -47,6 +47,20 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
     return { event, network, side, phone: await venue.door(event, { url: network.url }) };
   }
 
+  it('is online again after a portal has answered the API with pages that may be cached', async (t) => {
+    const { event, network, side, phone } = await twoDoors(t);
+    network.portal = /^\/(sessions|health)/;
+    await phone.sees('Offline', 'connection-badge');
+    network.portal = null;
+    await side.scan('ADA-0001');
+    await venue.server.checkin('ticket', 'set', event.eventId, 'BEN-0002', '--status', 'refunded');
+    await phone.page.reload();
+    await hears(phone, ['Side door', '"status":"refunded","holderName":"Ben']);
+    await phone.setOnline(false);
+    await assertCard(phone, 'ADA-0001', 'amber', /Side door/);
+    await assertCard(phone, 'BEN-0002', 'red', /Refunded/);
+  });
+
   async function assertDuplicateOffline(phone) {
     await hears(phone, ['Side door']);
     await phone.setOnline(false);

@@ -68,12 +68,17 @@ const bytesOf = ({ loaded, event }) => Math.max(loaded, event?.target?.responseT
  * @param {string} [options.token]
  * @param {import('./clock.js').Clock} options.clock
  * @param {import('./clock.js').ServerClock} options.serverClock
+ * @param {() => string} options.newId
  * @param {import('axios').AxiosAdapter} [options.adapter]
  */
-export function createCaller({ server, token, clock, serverClock, adapter }) {
+export function createCaller({ server, token, clock, serverClock, newId, adapter }) {
   const http = axios.create({ baseURL: server, adapter, maxRedirects: 0, validateStatus: null });
   http.interceptors.request.use((config) => {
     if (token) config.headers.Authorization = `Bearer ${token}`;
+    // A Wi-Fi portal can answer any address with a page that may be cached for a year. No cache,
+    // in a phone, a browser or a proxy, has a page for an address that is used only once.
+    if (config.method === 'get') config.params = { once: newId() };
+    config.headers['Cache-Control'] = 'no-store';
     return config;
   });
 

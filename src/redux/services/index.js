@@ -22,7 +22,7 @@ import { createTokens } from './tokens.js';
 
 /** @param {Device} device */
 export function createServices({ disk, adapter, keychain, ...device }) {
-  const { clock } = device;
+  const { clock, newId } = device;
   const storage = createStorage(disk);
   const serverClock = createServerClock(clock);
   const seen = createSeen(storage);
@@ -31,7 +31,7 @@ export function createServices({ disk, adapter, keychain, ...device }) {
     storage,
     serverClock,
     seen,
-    link: createLink({ clock, serverClock, adapter, seenCursors: seen.cursors }),
+    link: createLink({ clock, serverClock, newId, adapter, seenCursors: seen.cursors }),
     tokens: createTokens(keychain),
     scanLog: createScanLog(storage),
     ticketList: createTicketList({ storage, clock }),
