@@ -22,13 +22,13 @@ export async function localNetwork(dir, host) {
   const addressesNow = () => (host ? [host] : privateAddresses());
   let addresses = addressesNow();
   let port = '';
-  const { authority } = await localCertificate(dir, addresses, Date.now());
-  const directions = () => directionsTo(addresses, port, authority.cert);
+  const certificates = await localCertificate(dir, addresses, Date.now());
+  const directions = () => directionsTo(addresses, port, certificates);
 
   return {
     host: host ?? '0.0.0.0',
     accepts: isPrivate,
-    pages: trustPages(authority.cert),
+    pages: trustPages(certificates),
     /** @param {string} url */
     greeting(url) {
       port = new URL(url).port;
@@ -50,9 +50,9 @@ export async function localNetwork(dir, host) {
 /**
  * @param {string[]} addresses
  * @param {string} port
- * @param {string} authorityCert
+ * @param {import('../tls/localCertificate.js').Kept} certificates
  */
-function directionsTo([first = '127.0.0.1', ...rest], port, authorityCert) {
+function directionsTo([first = '127.0.0.1', ...rest], port, { root, unsafeRoot }) {
   /** @param {string} address */
   const urlOf = (address) => `https://${address}${port && `:${port}`}`;
   const url = urlOf(first);
@@ -65,7 +65,8 @@ function directionsTo([first = '127.0.0.1', ...rest], port, authorityCert) {
     `The scanner:       ${url}`,
     ...others.map((other) => `  or               ${other}`),
     `Each phone, once:  ${url}${TRUST_PATH}`,
-    `Fingerprint:       ${new X509Certificate(authorityCert).fingerprint256}`,
+    `Fingerprint:       ${new X509Certificate(root).fingerprint256}`,
+    ...(unsafeRoot ? [`Remove from phones: the older "${unsafeRoot}", as that page explains`] : []),
     ...(isLoopback(first) ? ['', "No phone can reach this address. Join the hall's network."] : []),
   ].join('\n');
 }

@@ -1,4 +1,7 @@
-/** A certificate authority that can vouch for private addresses and nothing else. */
+/**
+ * A certificate authority that can vouch for private addresses and nothing else. Android ignores
+ * the constraints of a root, so the root signs one constrained intermediate and its key is dropped.
+ */
 import 'reflect-metadata';
 import { createPrivateKey, KeyObject, randomBytes } from 'node:crypto';
 import { AsnConvert } from '@peculiar/asn1-schema';
@@ -59,29 +62,43 @@ function signingKeyOf({ key }) {
   return crypto.subtle.importKey('pkcs8', bytes, ALGORITHM, false, ['sign']);
 }
 
-/** @param {number} now */
-export const makeAuthority = (now) =>
-  issue({
-    subject: `CN=Check-in scanner ${randomBytes(3).toString('hex')}`,
+/**
+ * @param {number} now
+ * @returns {Promise<{root: string, authority: Pair}>} `root` is the certificate that phones trust.
+ */
+export async function makeAuthority(now) {
+  const name = `CN=Check-in scanner ${randomBytes(3).toString('hex')}`;
+  /** @type {(subject: string, depth: number) => Parameters<typeof issue>[0]} */
+  const fields = (subject, depth) => ({
+    subject,
     days: AUTHORITY_DAYS,
     now,
     extensions: [
-      new x509.BasicConstraintsExtension(true, 0, true),
+      new x509.BasicConstraintsExtension(true, depth, true),
       new x509.KeyUsagesExtension(x509.KeyUsageFlags.keyCertSign, true),
       nameConstraints(),
     ],
   });
+  const root = await issue(fields(name, 1));
+  return { root: root.cert, authority: await issue(fields(`${name} private addresses`, 0), root) };
+}
+
+/** @param {string} cert */
+export const nameOf = (cert) => new x509.X509Certificate(cert).subjectName.getField('CN')[0];
 
 /**
  * @param {Pair} authority
  * @param {x509.JsonGeneralName[]} names
  * @param {number} now
+ * @returns {Promise<Pair>} Its `cert` is the chain that a server sends.
  */
-export function makeServerCertificate(authority, names, now) {
+export async function makeServerCertificate(authority, names, now) {
   const extensions = [
     new x509.BasicConstraintsExtension(false, undefined, true),
     new x509.KeyUsagesExtension(x509.KeyUsageFlags.digitalSignature, true),
     new x509.SubjectAlternativeNameExtension(names),
   ];
-  return issue({ subject: 'CN=Check-in server', days: SERVER_DAYS, now, extensions }, authority);
+  const fields = { subject: 'CN=Check-in server', days: SERVER_DAYS, now, extensions };
+  const { cert, key } = await issue(fields, authority);
+  return { cert: `${cert}\n${authority.cert}`, key };
 }

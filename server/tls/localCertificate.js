@@ -1,10 +1,17 @@
 import { X509Certificate } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { makeAuthority, makeServerCertificate } from './authority.js';
+import { makeAuthority, makeServerCertificate, nameOf } from './authority.js';
 
 /** @typedef {import('./authority.js').Pair} Pair */
-/** @typedef {{authority: Pair, server: Pair, addresses: string[]}} Kept */
+/**
+ * @typedef {object} Kept
+ * @property {string} root Absent from the file of version 0.2.0, whose `authority` was the root.
+ * @property {Pair} authority
+ * @property {Pair} server
+ * @property {string[]} addresses
+ * @property {string} [unsafeRoot] The name of such an old root, which phones should remove.
+ */
 
 const FILE = 'local-certificates.json';
 const RENEW_BEFORE = 14 * 24 * 60 * 60 * 1000;
@@ -22,15 +29,16 @@ export async function localCertificate(dir, addresses, now) {
   const file = join(dir, FILE);
   const kept = existsSync(file) ? read(file) : null;
   // A laptop's clock that has fallen back is no reason to make every phone trust a new authority.
-  const authority =
-    kept && !endsSoon(kept.authority, now) ? kept.authority : await makeAuthority(now);
+  const { root, authority } =
+    kept?.root && !endsSoon(kept.authority, now) ? kept : await makeAuthority(now);
   const isCovered = addresses.every((address) => kept?.addresses.includes(address));
   if (authority === kept?.authority && isCovered && isCurrent(kept.server, now)) return kept;
 
   const all = [...new Set([...addresses, ...(kept?.addresses.slice(0, ADDRESSES_KEPT) ?? [])])];
   const names = all.map((value) => /** @type {const} */ ({ type: 'ip', value }));
   const server = await makeServerCertificate(authority, names, now);
-  const next = { authority, server, addresses: all };
+  const unsafeRoot = kept && !kept.root ? nameOf(kept.authority.cert) : kept?.unsafeRoot;
+  const next = { root, authority, server, addresses: all, ...(unsafeRoot && { unsafeRoot }) };
   mkdirSync(dir, { recursive: true, mode: 0o700 });
   writeFileSync(`${file}.new`, JSON.stringify(next), { mode: 0o600, flush: true });
   renameSync(`${file}.new`, file);

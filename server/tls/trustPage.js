@@ -1,4 +1,5 @@
 import { X509Certificate } from 'node:crypto';
+import { nameOf } from './authority.js';
 
 export const TRUST_PATH = '/trust';
 const DOWNLOAD_PATH = `${TRUST_PATH}/checkin.crt`;
@@ -19,12 +20,14 @@ const STYLE = `
 
 /**
  * The steps by which a phone comes to trust this server, and the file that they install.
- * @param {string} authorityCert
+ * @param {import('./localCertificate.js').Kept} certificates
  * @returns {import('../http/routes/web.js').Pages}
  */
-export function trustPages(authorityCert) {
-  const { raw, subject, fingerprint256 } = new X509Certificate(authorityCert);
-  const name = subject.replace('CN=', '');
+export function trustPages({ root, unsafeRoot }) {
+  const { raw, fingerprint256 } = new X509Certificate(root);
+  const name = nameOf(root);
+  const removal = `<p>If this phone has trusted the laptop before, also remove the older
+    <b>${unsafeRoot}</b> in the same way. On Android it could vouch for any website.</p>`;
   const page = `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
@@ -64,6 +67,7 @@ export function trustPages(authorityCert) {
   <p>Its SHA-256 fingerprint should be the one on the laptop's screen:<br><code>${fingerprint256}</code></p>
   <p>After the event, remove <b>${name}</b>: on an iPhone in <b>General › VPN &amp; Device
     Management</b>, and on Android under <b>User credentials</b>.</p>
+  ${unsafeRoot ? removal : ''}
 </main>
 </html>`;
   return { [TRUST_PATH]: page, [DOWNLOAD_PATH]: { type: 'application/x-x509-ca-cert', body: raw } };

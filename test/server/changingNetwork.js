@@ -17,7 +17,7 @@ ip('address add 203.0.113.9/32 dev lo');
 
 const env = { CHECKIN_DATABASE_URL: '' };
 const server = await spawnListening(['serve', '--local', '--data', dir], { env });
-const ca = JSON.parse(readFileSync(join(dir, 'local-certificates.json'))).authority.cert;
+const ca = JSON.parse(readFileSync(join(dir, 'local-certificates.json'))).root;
 const health = (address) =>
   once(get(`https://${address}:8080/health`, { ca, agent: false }), 'response').then(
     ([response]) => response.resume().statusCode,

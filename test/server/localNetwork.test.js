@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile, spawnSync } from 'node:child_process';
-import { X509Certificate } from 'node:crypto';
+import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { createServer, get } from 'node:https';
@@ -8,9 +8,13 @@ import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
 import { promisify } from 'node:util';
+import 'reflect-metadata';
+import { id_ce_nameConstraints as NAME_CONSTRAINTS } from '@peculiar/asn1-x509';
+import * as x509 from '@peculiar/x509';
 import { renderUnicodeCompact } from 'uqr';
-import { makeAuthority, makeServerCertificate } from '../../server/tls/authority.js';
+import { makeAuthority, makeServerCertificate, nameOf } from '../../server/tls/authority.js';
 import { localCertificate } from '../../server/tls/localCertificate.js';
+import { trustPages } from '../../server/tls/trustPage.js';
 import { makeTempDir, removeDir, spawnCheckin, spawnListening } from '../support/server.js';
 
 const DAY = 24 * 60 * 60 * 1000;
@@ -57,12 +61,12 @@ describe('certificates', { concurrency: 3 }, () => {
   });
 
   test('the authority can vouch for no host name and no public address', async () => {
-    const authority = await makeAuthority(Date.now());
+    const { root, authority } = await makeAuthority(Date.now());
     async function problemWith(names) {
       const pair = await makeServerCertificate(authority, names, Date.now());
       const server = createServer(pair, (_, response) => response.end()).listen(0, '127.0.0.1');
       await once(server, 'listening');
-      const options = { ca: authority.cert, checkServerIdentity: () => undefined };
+      const options = { ca: root, checkServerIdentity: () => undefined };
       return fetchWith(`https://127.0.0.1:${server.address().port}`, options)
         .then(() => null)
         .catch((error) => error.message)
@@ -77,6 +81,38 @@ describe('certificates', { concurrency: 3 }, () => {
       [{ type: 'dns', value: 'bank.example' }],
     ];
     for (const names of outside) assert.match(await problemWith(names), /subtree violation/);
+  });
+
+  test("the only stored keys are under a constrained intermediate, since Android ignores a root's constraints", async () => {
+    const dir = tempDir();
+    const { root, authority } = await localCertificate(dir, ['10.0.0.7'], Date.now());
+    const stored = readFileSync(join(dir, 'local-certificates.json'), 'utf8').replaceAll(
+      '\\n',
+      '\n',
+    );
+    const keys = stored.match(/-----BEGIN PRIVATE KEY[^]*?END PRIVATE KEY-----/g);
+    const [trusted, signer] = [root, authority.cert].map((pem) => new X509Certificate(pem));
+    assert.deepEqual(
+      keys.map((key) => trusted.checkPrivateKey(createPrivateKey(key))),
+      [false, false],
+    );
+    assert.ok(signer.verify(trusted.publicKey));
+    assert.ok(new x509.X509Certificate(authority.cert).getExtension(NAME_CONSTRAINTS).critical);
+  });
+
+  test('a root whose key was stored is replaced, and phones are told to remove it', async () => {
+    const dir = tempDir();
+    const file = join(dir, 'local-certificates.json');
+    const { authority: pair } = await makeAuthority(Date.now());
+    writeFileSync(file, JSON.stringify({ authority: pair, server: pair, addresses: ['10.0.0.7'] }));
+    const { root } = await localCertificate(dir, ['10.0.0.7'], Date.now());
+    const later = await localCertificate(dir, ['10.0.0.8'], Date.now());
+    assert.equal(later.root, root);
+    assert.ok(!readFileSync(file, 'utf8').includes(pair.key.split('\n')[2]));
+    assert.match(
+      trustPages(later)['/trust'],
+      RegExp(`remove the older\\s+<b>${nameOf(pair.cert)}`),
+    );
   });
 
   test('a new address or an ending certificate needs no new trust, and an old address no new certificate', async () => {
@@ -114,7 +150,7 @@ describe('certificates', { concurrency: 3 }, () => {
 
   test('a renewed certificate is picked up with no restart, and half of one is not', async (t) => {
     const dir = tempDir();
-    const authority = await makeAuthority(Date.now());
+    const { root, authority } = await makeAuthority(Date.now());
     const issue = () => makeServerCertificate(authority, ip('127.0.0.1'), Date.now());
     const [old, renewed] = [await issue(), await issue()];
     const [cert, key] = [join(dir, 'cert.pem'), join(dir, 'key.pem')];
@@ -124,7 +160,7 @@ describe('certificates', { concurrency: 3 }, () => {
     const server = await spawnListening(['serve', '--port', '0', '--data', dir, ...tls]);
     t.after(() => server.stop());
     const served = async () =>
-      (await fetchWith(`${server.url}/health`, { ca: authority.cert })).fingerprint256;
+      (await fetchWith(`${server.url}/health`, { ca: root })).fingerprint256;
 
     writeFileSync(cert, renewed.cert);
     await printed(server, 'stderr', /old certificate stays/);
