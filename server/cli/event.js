@@ -2,7 +2,8 @@ import { countGuests } from '../domain/counts.js';
 import { deleteEvent } from '../domain/eventDeletion.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events.js';
 import { resolveEvent, resolveOrg } from '../domain/lookUp.js';
-import { parseTime, parseTimezone } from '../domain/times.js';
+import { parseTime } from '../domain/times.js';
+import { parseTimezone } from '../domain/timezones.js';
 import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 
@@ -92,7 +93,8 @@ async function changeEvent(db, eventName, options) {
   }
   const event = await resolveEvent(db, eventName);
   const { name, starts, ends, venue, barcode } = options;
-  const timezone = parseTimezone(options.timezone ?? event.timezone);
+  const timezone =
+    options.timezone === undefined ? event.timezone : parseTimezone(options.timezone);
   await setEvent(db, event.id, {
     name,
     timezone,

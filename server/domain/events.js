@@ -9,7 +9,7 @@ import { isPrintable } from './plainText.js';
 import { Refusal } from './refusal.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
 import { lockAndReadEvent, saveIfChanged, withChanges } from './setUpChanges.js';
-import { parseTimezone, wallClockShift } from './times.js';
+import { wallClockShift } from './times.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */
 /** @typedef {import('../db/connection.js').Transaction} Transaction */
@@ -104,7 +104,6 @@ function checkEvent(event) {
     ...event,
     name: checkLabel(event.name, "An event's name"),
     venueLabel: event.venueLabel ? checkLabel(event.venueLabel, "A venue's name") : null,
-    timezone: parseTimezone(event.timezone),
     barcode: event.barcode ? checkTemplate(event.barcode) : null,
   };
 }

@@ -1,4 +1,4 @@
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime } from 'luxon';
 import { Refusal } from './refusal.js';
 
 const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
@@ -7,16 +7,6 @@ const LONGEST_TIME = 64;
 /** @param {string} text */
 const notATime = (text) =>
   new Refusal('invalid', `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`);
-
-/** @param {string} name */
-export function parseTimezone(name) {
-  // Phones format times with the name, and cannot do so with a bare offset.
-  if (!/^[a-z]/i.test(name) || !IANAZone.isValidZone(name)) {
-    throw new Refusal('invalid', `"${name}" is not a time zone. Use a name such as Europe/Berlin.`);
-  }
-  const known = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
-  return known.toLowerCase() === name.toLowerCase() ? known : name;
-}
 
 /**
  * @param {string} text ISO 8601, or `now`.

@@ -116,6 +116,7 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     ['org set Nobody --active', /No organization matches "Nobody"/],
     [`org set ${orgId}`, /either --active or --inactive/],
     [event('now', '2099-01-01', 'Mars/Olympus'), /not a time zone/],
+    [event('now', '2099-01-01', 'BST'), /Did you mean Europe\/London/],
     [event('12/06/2040', '2099-01-01', 'UTC'), /not a time\./],
     [event('2099-01-01', 'now', 'UTC'), /end after it starts/],
     [`event add ${orgId} Fete`, /required option '--starts/],

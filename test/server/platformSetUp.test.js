@@ -118,6 +118,7 @@ test('a bad write says why, and changes nothing', async () => {
     ['/events/gala', { ...gala, endsAt: gala.startsAt }, 400, /end after it starts/],
     ['/events/gala', { ...gala, startsAt: '12/06/2040' }, 400, /not a time/],
     ['/events/gala', { ...gala, timezone: 'Mars/Olympus' }, 400, /not a time zone/],
+    ['/events/gala', { ...gala, timezone: 'BST' }, 400, /Did you mean Europe\/London/],
     ['/events/gala', { ...gala, barcode: '(.*)' }, 400, /exactly one/],
     ['/events/gala', { ...gala, barcode: '\0{code}' }, 400, /one line/],
     ['/events/gala', { ...gala, name: 'Gala\u001b[2J' }, 400, /one line/],

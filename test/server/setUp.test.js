@@ -10,7 +10,8 @@ import { addOrg, setOrgActive } from '../../server/domain/orgs.js';
 import { readOverview } from '../../server/domain/overview.js';
 import { addSession, setSession } from '../../server/domain/sessions.js';
 import { deleteAccount, setPassword } from '../../server/domain/staff.js';
-import { formatTime, parseTime, parseTimezone } from '../../server/domain/times.js';
+import { formatTime, parseTime } from '../../server/domain/times.js';
+import { parseTimezone } from '../../server/domain/timezones.js';
 import { ADA, iso, startApp } from './harness.js';
 
 const { db, now, night } = await startApp();
@@ -136,4 +137,27 @@ test("a time is in the event's zone unless it has an offset, and must exist", ()
     assert.throws(() => read(text), /not a time/);
   assert.equal(parseTimezone('europe/berlin'), 'Europe/Berlin');
   assert.throws(() => parseTimezone('+02:00'), /not a time zone/);
+});
+
+test('a time zone is Area/City or UTC, and any other name gets a suggestion', () => {
+  for (const zone of ['UTC', 'Asia/Kolkata', 'America/Argentina/Buenos_Aires']) {
+    assert.equal(parseTimezone(zone), zone);
+  }
+  const suggestions = {
+    BST: 'Europe/London?',
+    EST: 'America/New_York?',
+    IST: 'Asia/Kolkata or Europe/Dublin?',
+    'US/Pacific': 'America/Los_Angeles?',
+    'new york': 'America/New_York?',
+    'Europa/Madrid': 'Europe/Madrid?',
+    'Etc/GMT+1': 'An example is Europe/Berlin.',
+    AST: 'An example is Europe/Berlin.',
+  };
+  for (const [name, ending] of Object.entries(suggestions)) {
+    assert.throws(
+      () => parseTimezone(name),
+      ({ message }) => message.endsWith(ending),
+      name,
+    );
+  }
 });

@@ -9,7 +9,8 @@ import {
   sessionOf,
   staffOf,
 } from '../../../domain/platform.js';
-import { parseTime, parseTimezone } from '../../../domain/times.js';
+import { parseTime } from '../../../domain/times.js';
+import { parseTimezone } from '../../../domain/timezones.js';
 import { ignoreBodies } from '../noBody.js';
 import { addressOf } from './address.js';
 import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
