@@ -22,7 +22,11 @@ const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
 const NO_STORE = ['(^|/)(react-)?redux(/|$)|^@reduxjs/', 'Components know no store.'];
 const NO_REDUX = ['^react-redux|^@reduxjs/|/(slices|flows)/|/store', 'Services know no Redux.'];
 const NO_SQL = ['^(better-sqlite3|pg)$', 'All SQL lives in server/db/.'];
-const NO_QUERIES = ['/db/(?!open\\.js)', 'HTTP and the command reach the data through the domain.'];
+const NO_QUERIES = [
+  '/db/(?!(open|backup|copy)\\.js)',
+  'HTTP and the command reach the data through the domain.',
+];
+const NO_DOMAIN = ['/domain/', 'The domain uses the queries, and never the reverse.'];
 const NO_WAYS_IN = ['/(http|cli)/', 'The domain knows neither way in.'];
 
 export default [
@@ -74,7 +78,7 @@ export default [
   forbidImports(['server/**'], NO_APP, NO_SQL),
   forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
   forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN),
-  forbidImports(['server/db/**'], NO_APP, NO_WAYS_IN),
+  forbidImports(['server/db/**'], NO_APP, NO_WAYS_IN, NO_DOMAIN),
   forbidImports(['src/**', 'index*.js'], NO_SERVER),
   forbidImports(['src/Screens/**'], NO_SERVER, NO_NAVIGATION),
   forbidImports(['src/component/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_STORE),

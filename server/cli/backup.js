@@ -1,7 +1,7 @@
 import { constants } from 'node:os';
 import { resolve } from 'node:path';
+import { backUp } from '../db/backup.js';
 import { DATABASE_FILE } from '../db/open.js';
-import { backUp } from '../domain/backups.js';
 import { withDatabase } from './dataFolder.js';
 
 /** @param {import('commander').Command} program */
@@ -16,12 +16,15 @@ export function addBackupCommand(program) {
         '\nFrom there, "checkin move" restores it to PostgreSQL.',
     )
     .action(
-      withDatabase(async (db, name) => {
-        // By way of an exit, which removes the unfinished copy.
-        for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
-          process.once(signal, () => process.exit(128 + constants.signals[signal]));
-        }
-        await backUp(db, resolve(name));
-      }),
+      withDatabase(
+        async (db, name) => {
+          // By way of an exit, which removes the unfinished copy.
+          for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
+            process.once(signal, () => process.exit(128 + constants.signals[signal]));
+          }
+          await backUp(db, resolve(name));
+        },
+        { asItIs: true },
+      ),
     );
 }

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
 import { hasDatabase, openDatabase, openExisting, openPostgres } from '../db/open.js';
+import { warn } from './terminal.js';
 
 /** @typedef {import('commander').Command} Command */
 
@@ -23,6 +24,12 @@ export const hidePasswords = (text) =>
     .replace(/(postgres(?:ql)?:\/+[^:\s]*:).*@/gi, '$1***@')
     .replace(/([?&]password=)[^&\s]*/gi, '$1***');
 
+/** @param {string} copy */
+const onMigrated = (copy) =>
+  warn(
+    `The database has been upgraded. It is kept as it was in ${copy}: delete that once all is well.`,
+  );
+
 /** @param {Command} command */
 export function dataFolder(command) {
   const { data } = command.optsWithGlobals();
@@ -33,25 +40,28 @@ export function dataFolder(command) {
 
 /**
  * @param {string} dir
- * @param {{create?: boolean}} [options] Without `create`, a mistyped folder is an error.
+ * @param {{create?: boolean, asItIs?: boolean}} [options] Without `create`, a mistyped folder is an error.
  */
-export async function openFolder(dir, { create = false } = {}) {
+export async function openFolder(dir, { create = false, asItIs } = {}) {
   if (!create && !hasDatabase(dir)) {
     throw new Error(
       `There is no data in ${dir}. Name the data folder with --data, or begin with "checkin org add".`,
     );
   }
-  return (create ? openDatabase(dir) : openExisting(dir)).catch((error) => {
+  return (create ? openDatabase : openExisting)(dir, { asItIs, onMigrated }).catch((error) => {
     throw new Error(`Cannot open the data folder ${dir}. ${error.message}`, { cause: error });
   });
 }
 
-/** @param {string} url It is never printed, as it may hold a password. */
-export async function openAddress(url) {
+/**
+ * @param {string} url It is never printed, as it may hold a password.
+ * @param {{dir: string, asItIs?: boolean}} options
+ */
+export async function openAddress(url, options) {
   if (!POSTGRES_URL.test(url)) {
     throw new Error('A database address has the form postgres://user@host:5432/name.');
   }
-  return openPostgres(url).catch((error) => {
+  return openPostgres(url, { ...options, onMigrated }).catch((error) => {
     const { message, code } = error.cause ?? error;
     const reason =
       code === 'ERR_INVALID_URL'
@@ -65,15 +75,18 @@ export async function openAddress(url) {
  * Makes a command's action that has the database open while it runs.
  * @param {(db: import('../db/connection.js').Database, ...args: any[]) => Promise<void>} action
  *   After the database, it gets the command's arguments and then its options.
- * @param {{create?: boolean, otherwise?: (dir: string) => void}} [options] Where the data folder has
- *   no database, `create` makes one, and `otherwise` runs in place of the action.
+ * @param {{create?: boolean, otherwise?: (dir: string) => void, asItIs?: boolean}} [options] Where
+ *   the data folder has no database, `create` makes one, and `otherwise` runs in place of the action.
+ *   With `asItIs`, an older database is not migrated.
  */
-export function withDatabase(action, { create, otherwise } = {}) {
+export function withDatabase(action, { create, otherwise, asItIs } = {}) {
   return async (/** @type {any[]} */ ...args) => {
     const { database: url } = args.at(-1).optsWithGlobals();
     const dir = dataFolder(args.at(-1));
     if (otherwise && !url && !hasDatabase(dir)) return otherwise(dir);
-    const db = await (url ? openAddress(url) : openFolder(dir, { create }));
+    const db = await (url
+      ? openAddress(url, { dir, asItIs })
+      : openFolder(dir, { create, asItIs }));
     try {
       await action(db, ...args);
     } finally {

@@ -1,4 +1,4 @@
-import { copyRecords } from '../domain/backups.js';
+import { copyRecords } from '../db/copy.js';
 import { dataFolder, openAddress, openFolder } from './dataFolder.js';
 import { print } from './terminal.js';
 
@@ -12,7 +12,7 @@ export function addMoveCommand(program) {
     .action(async (url, _options, command) => {
       const source = await openFolder(dataFolder(command));
       try {
-        const target = await openAddress(url);
+        const target = await openAddress(url, { dir: dataFolder(command) });
         const rows = await copyRecords(source, target).finally(target.close);
         print(
           `Copied and checked. Events: ${rows.events}, tickets: ${rows.tickets}, scans: ${rows.scans}.`,

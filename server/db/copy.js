@@ -1,8 +1,8 @@
 /** Copies every record between the engines. It learns the tables from the migrations themselves. */
 import { hash } from 'node:crypto';
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 import { sqliteEngine } from './engines/sqlite.js';
-import { MIGRATIONS } from './migrate.js';
+import { formatOf, MIGRATIONS } from './migrate.js';
 import { storable } from './queries.js';
 
 /** @typedef {import('./connection.js').Database} Database */
@@ -12,10 +12,13 @@ import { storable } from './queries.js';
 
 const VALUES_PER_STATEMENT = 10_000;
 
-/** @returns {Promise<Table[]>} */
-async function listTables() {
+/**
+ * @param {number} format
+ * @returns {Promise<Table[]>}
+ */
+async function listTables(format) {
   const blank = sqliteEngine(':memory:');
-  await blank.write((tx) => tx.exec(MIGRATIONS.join('\n')));
+  await blank.write((tx) => tx.exec(MIGRATIONS.slice(0, format).join('\n')));
   const tables = await blank.all(
     `SELECT t.name, group_concat('"' || c.name || '"') AS columns
      FROM sqlite_schema t JOIN pragma_table_info(t.name) c
@@ -68,7 +71,7 @@ async function copyTable(from, to, table) {
  * @returns {Promise<Record<string, number>>} The rows of each table.
  */
 export async function copyRecords(source, target) {
-  const tables = await listTables();
+  const tables = await listTables(await formatOf(target));
   /** @param {Pick<EngineQueries, 'get'>} db */
   async function requireEmpty(db) {
     if (!(await db.get('SELECT id FROM orgs LIMIT 1'))) return;

@@ -4,18 +4,18 @@ import { liveRecords } from './migrations/002/index.js';
 /** A migration's number is its place here. Released ones never change. */
 export const MIGRATIONS = [records, liveRecords];
 
-/** @param {import('./connection.js').Database} db */
-export async function migrate(db) {
-  // The usual case takes no write lock. A new database has no table to ask.
-  if ((await schemaVersion(db).catch(() => 0)) === MIGRATIONS.length) return;
-
+/**
+ * @param {import('./connection.js').Database} db
+ * @param {number} [format] The one to stop at.
+ */
+export async function migrate(db, format = MIGRATIONS.length) {
   await db.engine.alter(async (tx) => {
     await tx.exec('CREATE TABLE IF NOT EXISTS migrations (version INTEGER PRIMARY KEY)');
-    const current = await schemaVersion(tx);
-    if (current > MIGRATIONS.length) {
+    const current = await formatOf(tx);
+    if (Math.max(current, format) > MIGRATIONS.length) {
       throw new Error('This database was made by a newer version of checkin. Upgrade to open it.');
     }
-    for (let version = current + 1; version <= MIGRATIONS.length; version++) {
+    for (let version = current + 1; version <= format; version++) {
       await tx.exec(MIGRATIONS[version - 1]);
       await tx.run('INSERT INTO migrations (version) VALUES (?)', version);
     }
@@ -24,8 +24,8 @@ export async function migrate(db) {
 
 /**
  * @param {import('./queries.js').Queries} db
- * @returns {Promise<number>}
+ * @returns {Promise<number>} It throws for a new database, which has no table to ask.
  */
-async function schemaVersion(db) {
+export async function formatOf(db) {
   return (await db.get('SELECT MAX(version) AS version FROM migrations')).version ?? 0;
 }

@@ -1,4 +1,4 @@
-import { eventGone } from '../domain/refusal.js';
+import { eventGone } from '../refusal.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number}} Head */

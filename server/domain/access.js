@@ -2,7 +2,7 @@ import { LIST_LEAD_TIME } from '../../rules/limits.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { findAccess, listAccess } from '../db/access.js';
 import { plainText } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 /** @typedef {import('../db/access.js').Access} Access */

@@ -2,7 +2,7 @@
 import { SEEN_LIMIT } from '../../rules/api.js';
 import { formatCursor, parseCursor } from '../../rules/cursor.js';
 import { findHead, findStamp } from '../db/versions.js';
-import { eventGone, Refusal } from './refusal.js';
+import { eventGone, Refusal } from '../refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 

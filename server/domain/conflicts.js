@@ -3,7 +3,7 @@ import { listTallies } from '../db/tallies.js';
 import { findTickets } from '../db/tickets.js';
 import { requireAssignment } from './access.js';
 import { conflictOfStored } from './counts.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 /** More than a lead can follow up, and few enough that no door waits while they are read. */
 const CONFLICT_LIMIT = 1000;

@@ -6,7 +6,7 @@ import { listSessionsOf } from '../db/sessions.js';
 import { grant } from './assignments.js';
 import { checkLabel } from './labels.js';
 import { isPrintable } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
 import { lockAndReadEvent, saveIfChanged, withChanges } from './setUpChanges.js';
 import { wallClockShift } from './times.js';

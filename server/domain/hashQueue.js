@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import PQueue from 'p-queue';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 export const QUEUE_LIMIT = 256;
 /** A phone gives up on a sign-in after 10 s, and must hear before then when to come back. */

@@ -14,7 +14,7 @@ import {
 import { isOrgActive } from '../db/orgs.js';
 import { findUserById, insertUser } from '../db/users.js';
 import { grant } from './assignments.js';
-import { organizerInactive, Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from '../refusal.js';
 import { existing, lockAndReadSession } from './setUpChanges.js';
 import { checkDisplayName, eraseAccount } from './staff.js';
 import { endTokens, hashToken, issueToken } from './tokens.js';

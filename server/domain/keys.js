@@ -2,7 +2,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { findKeyOwner, insertKey, markKeyRevoked } from '../db/keys.js';
 import { checkLabel } from './labels.js';
-import { organizerInactive, Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from '../refusal.js';
 import { hashToken } from './tokens.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */

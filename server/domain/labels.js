@@ -1,6 +1,6 @@
 import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
 import { isPrintable } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 /**
  * Reads a name that people will see on a screen.

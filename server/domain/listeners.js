@@ -5,7 +5,7 @@ import { listAccessByToken } from '../db/listeners.js';
 import { findHead } from '../db/versions.js';
 import { mayFetchList, mayScan } from './access.js';
 import { checkSeen, isInHistory } from './changes.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { identify } from './tokens.js';
 
 export { listCheckins as readCheckins } from '../db/admissions.js';

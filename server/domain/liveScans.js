@@ -6,7 +6,7 @@ import { checkSeen } from './changes.js';
 import { recordScans } from './checkIn.js';
 import { ledgerTransaction } from './ledger.js';
 import { plainText } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { believableTime } from './instants.js';
 import { identify } from './tokens.js';
 

@@ -4,7 +4,7 @@ import { listEvents } from '../db/events.js';
 import { listOrgs } from '../db/orgs.js';
 import { listSessions } from '../db/sessions.js';
 import { listUsers } from '../db/users.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { formatTime } from './times.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */

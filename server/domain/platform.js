@@ -10,7 +10,7 @@ import { changeEvent, createEvent } from './events.js';
 import { inTurn } from './hashQueue.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { isPrintable } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { scanChanges } from './scanReports.js';
 import { writeSession } from './sessions.js';
 import { existing, lockAndReadEvent } from './setUpChanges.js';

@@ -1,4 +1,4 @@
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 import { parseDeadline, parseTime } from './times.js';
 

@@ -8,7 +8,7 @@ import {
   saveSession,
 } from '../db/sessions.js';
 import { checkLabel } from './labels.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import {
   lockAndReadEvent,
   lockAndReadSession,

@@ -2,7 +2,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { findEvent } from '../db/events.js';
 import { findSession } from '../db/sessions.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { lockEvent } from './versions.js';
 
 /** @typedef {import('../db/connection.js').Transaction} Transaction */

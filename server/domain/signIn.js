@@ -3,7 +3,7 @@ import { deleteExpiredTokens, deleteToken } from '../db/tokens.js';
 import { findUser, normalEmail } from '../db/users.js';
 import { inTurn } from './hashQueue.js';
 import { verifyPassword } from './passwords.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { countGuess, findLockOut } from './throttle.js';
 import { issueToken } from './tokens.js';
 

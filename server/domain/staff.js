@@ -11,7 +11,7 @@ import {
 import { checkLabel } from './labels.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
 import { isPrintable } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { touchEvents } from './setUpChanges.js';
 import { buryTokens, endTokens } from './tokens.js';
 

@@ -4,7 +4,7 @@ import {
   findWrongPasswords,
   forgetWrongPasswords,
 } from '../db/wrongPasswords.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 

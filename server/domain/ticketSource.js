@@ -8,7 +8,7 @@ import { newTicketId } from '../db/tickets.js';
 import { admitEarlierGreens } from './lateAdmissions.js';
 import { pauseForDoors } from './pause.js';
 import { oneLine } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { newsOf } from './ticketNews.js';
 import { lockEvent } from './versions.js';
 

@@ -4,7 +4,7 @@ import { addAdmissions, listUndone } from '../db/admissions.js';
 import { listSessionsOf } from '../db/sessions.js';
 import { findTickets, insertTickets, newTicketId, updateTicket } from '../db/tickets.js';
 import { admitEarlierGreens } from './lateAdmissions.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { lockEvent } from './versions.js';
 
 /** @typedef {import('../db/connection.js').Database} Database */

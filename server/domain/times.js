@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
 const LONGEST_TIME = 64;

@@ -1,5 +1,5 @@
 import { IANAZone } from 'luxon';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 
 const AREA_AND_CITY =
   /^(Africa|America|Antarctica|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//i;

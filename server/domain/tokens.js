@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
 import { spendInvitation } from '../db/invitations.js';
 import { addBuriedTokens, deleteTokensOf, findToken, insertToken, isBuried } from '../db/tokens.js';
-import { organizerInactive, Refusal } from './refusal.js';
+import { organizerInactive, Refusal } from '../refusal.js';
 
 /** @typedef {import('../db/queries.js').Queries} Queries */
 /** @typedef {{userId: string, orgId: string, tokenHash: string}} Caller */

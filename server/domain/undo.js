@@ -8,7 +8,7 @@ import { mayFetchList, requireAssignment } from './access.js';
 import { requireSameHistory } from './changes.js';
 import { admitSuccessor } from './lateAdmissions.js';
 import { plainText } from './plainText.js';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { admissionAt, requireTicket } from './tickets.js';
 import { lockEvent } from './versions.js';
 

@@ -1,7 +1,7 @@
 import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
 import { isoTime } from '../domain/instants.js';
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';

@@ -1,5 +1,5 @@
 import { isoTime } from '../domain/instants.js';
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 
 const REPEAT_AFTER = 60_000;
 const REMEMBERED = 100;

@@ -1,12 +1,12 @@
 import { STATUS_CODES } from 'node:http';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
 import { isoTime } from '../domain/instants.js';
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 
 /** @type {Record<string, number>} */
 const STATUS_BY_CLIENT_ERROR = { ERR_HTTP_REQUEST_TIMEOUT: 408, HPE_HEADER_OVERFLOW: 431 };
 
-/** @type {Record<import('../domain/refusal.js').RefusalKind, number>} */
+/** @type {Record<import('../refusal.js').RefusalKind, number>} */
 const STATUS_BY_REFUSAL = {
   invalid: 400,
   unauthorized: 401,

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { Server } from 'socket.io';
 import { eventToHear } from '../domain/listeners.js';
 import { plainText } from '../domain/plainText.js';
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 import { hashToken, identify } from '../domain/tokens.js';
 import { createRooms } from './rooms.js';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../domain/refusal.js';
+import { Refusal } from '../refusal.js';
 import { count, LONGEST_LIST, quote } from './wording.js';
 
 /** What is wrong with a cell or a row. Rows with the same problem are listed together. */

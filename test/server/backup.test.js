@@ -3,7 +3,13 @@ import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, statSync, watch, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import Sqlite from 'better-sqlite3';
+import { connect } from '../../server/db/connection.js';
+import { postgresEngine } from '../../server/db/engines/postgres.js';
+import { sqliteEngine } from '../../server/db/engines/sqlite.js';
+import { formatOf, migrate, MIGRATIONS } from '../../server/db/migrate.js';
 import { openDatabase } from '../../server/db/open.js';
+import { databaseUrl } from '../support/engines.js';
 import { makeTempDir, removeDir, spawnCheckin } from '../support/server.js';
 import { ADA, BOB, manyTickets, startApp } from './harness.js';
 
@@ -82,4 +88,28 @@ test('damaged data gives an error, and no backup', async () => {
   const args = ['--data', damaged, 'backup', join(dir, 'copy.db')];
   assert.match((await spawnCheckin(args).exited).stderr, /The data is damaged/);
   assert.deepEqual(readdirSync(dir), []);
+});
+
+test('an older database is backed up as it is, and is kept as it was when it is migrated', async () => {
+  const dir = newFolder('older');
+  const url = databaseUrl(dir);
+  const db = connect(url ? await postgresEngine(url) : sqliteEngine(join(dir, 'checkin.db')));
+  await migrate(db, 1);
+  await db.run("INSERT INTO orgs VALUES ('choir', 'Choir', 1)");
+  function contentsOf(file) {
+    const copy = new Sqlite(file);
+    const read = (sql) => copy.prepare(sql).pluck().get();
+    const contents = [read('SELECT MAX(version) FROM migrations'), read('SELECT name FROM orgs')];
+    copy.close();
+    return contents;
+  }
+
+  const backup = join(root, 'older.db');
+  assert.equal((await backUp(backup, dir).exited).stderr, '');
+  assert.deepEqual([await formatOf(db), contentsOf(backup)], [1, [1, 'Choir']]);
+
+  const { stderr } = await spawnCheckin(['--data', dir, 'list']).exited;
+  const [, kept] = /kept as it was in (.*): delete/.exec(stderr);
+  assert.deepEqual([await formatOf(db), contentsOf(kept)], [MIGRATIONS.length, [1, 'Choir']]);
+  await db.close();
 });

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after } from 'node:test';
 import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
 import { assign, revoke } from '../../server/domain/assignments.js';
-import { backUp } from '../../server/domain/backups.js';
+import { backUp } from '../../server/db/backup.js';
 import { eventToHear } from '../../server/domain/listeners.js';
 import { setSession } from '../../server/domain/sessions.js';
 import { setTicketStatus } from '../../server/domain/tickets.js';

@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/refusal.js';
+import { Refusal } from '../../refusal.js';
 
 /** @typedef {import('../queries.js').Queries} Queries */
 /** @typedef {import('../queries.js').Value} Value */

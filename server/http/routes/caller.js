@@ -1,5 +1,5 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
-import { Refusal } from '../../domain/refusal.js';
+import { Refusal } from '../../refusal.js';
 import { hashToken, identify } from '../../domain/tokens.js';
 
 /** @typedef {import('fastify').FastifyRequest} Request */

@@ -1,6 +1,6 @@
 import { eventOf, readScansAfter } from '../../../domain/platform.js';
 import { PUSH_LIMIT, pushTickets } from '../../../domain/platformTickets.js';
-import { Refusal } from '../../../domain/refusal.js';
+import { Refusal } from '../../../refusal.js';
 import { addressOf } from './address.js';
 import { GET_SCANS, PUSH_TICKETS, PUSHED_TICKET } from './schemas.js';
 import { unknownField } from './unknownFields.js';

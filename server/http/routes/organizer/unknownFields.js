@@ -1,4 +1,4 @@
-import { Refusal } from '../../../domain/refusal.js';
+import { Refusal } from '../../../refusal.js';
 import { quote } from '../../../ticketFiles/wording.js';
 
 /**

@@ -11,7 +11,7 @@ export class Refusal extends Error {
   /**
    * @param {RefusalKind} kind
    * @param {string} message
-   * @param {{code?: import('../../rules/api.js').ErrorCode, retryAfter?: number} & Record<string, unknown>} [details]
+   * @param {{code?: import('../rules/api.js').ErrorCode, retryAfter?: number} & Record<string, unknown>} [details]
    *   They go into the error reply. `retryAfter` is in seconds.
    */
   constructor(kind, message, details = {}) {
