@@ -3,9 +3,9 @@ import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App.js';
 import { Themed } from './src/component/theme/Themed.js';
-import { start } from './src/redux/flows/start.js';
 import { createDevice } from './src/redux/services/device.js';
 import { createServices } from './src/redux/services/index.js';
+import { start } from './src/redux/start.js';
 import { createStore } from './src/redux/store.js';
 import { Starting } from './src/Screens/Starting/Starting.js';
 

@@ -1,9 +1,9 @@
-import { countGuests } from '../domain/counts.js';
-import { deleteEvent } from '../domain/eventDeletion.js';
-import { addEvent, copyEvent, setEvent } from '../domain/events.js';
-import { resolveEvent, resolveOrg } from '../domain/lookUp.js';
+import { countGuests } from '../domain/checkIn/counts.js';
+import { deleteEvent } from '../domain/events/eventDeletion.js';
+import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
+import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
+import { parseTimezone } from '../domain/events/timezones.js';
 import { parseTime } from '../domain/times.js';
-import { parseTimezone } from '../domain/timezones.js';
 import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
-import { resolveEvent } from '../domain/lookUp.js';
-import { scanPages } from '../domain/scanReports.js';
-import { ticketPages } from '../domain/ticketReports.js';
+import { scanPages } from '../domain/checkIn/scanReports.js';
+import { resolveEvent } from '../domain/events/lookUp.js';
+import { ticketPages } from '../domain/tickets/ticketReports.js';
 import { csvChunks, SCAN_COLUMNS, TICKET_COLUMNS } from '../ticketFiles/csvExport.js';
 import { withDatabase } from './dataFolder.js';
 

@@ -1,6 +1,6 @@
 import { InvalidArgumentError, Option } from 'commander';
-import { planImport, rememberedAnswers, runImport } from '../domain/importPlan.js';
-import { resolveEvent } from '../domain/lookUp.js';
+import { resolveEvent } from '../domain/events/lookUp.js';
+import { planImport, rememberedAnswers, runImport } from '../domain/tickets/importPlan.js';
 import { FIELDS } from '../ticketFiles/answers.js';
 import { MEANINGS } from '../ticketFiles/cellWords.js';
 import { describeImport, describeMapping } from '../ticketFiles/importReport.js';
@@ -117,7 +117,7 @@ async function importTickets(db, eventName, file, options) {
 }
 
 /**
- * @param {import('../domain/importPlan.js').ImportPlan} plan
+ * @param {import('../domain/tickets/importPlan.js').ImportPlan} plan
  * @param {ImportOptions} options
  */
 function questionsOf(plan, { missing, yes }) {

@@ -1,8 +1,8 @@
 import { open, rm } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
 import { isLoopback } from '../../rules/loopback.js';
-import { cancelInvitations, invite } from '../domain/invitations.js';
-import { resolveSession } from '../domain/lookUp.js';
+import { resolveSession } from '../domain/events/lookUp.js';
+import { cancelInvitations, invite } from '../domain/people/invitations.js';
 import { count as countOf } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';

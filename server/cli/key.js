@@ -1,5 +1,5 @@
-import { addKey, revokeKey } from '../domain/keys.js';
-import { resolveOrg } from '../domain/lookUp.js';
+import { resolveOrg } from '../domain/events/lookUp.js';
+import { addKey, revokeKey } from '../domain/people/keys.js';
 import { withDatabase } from './dataFolder.js';
 
 /** @param {import('commander').Command} program */

@@ -1,10 +1,10 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { readOverview } from '../domain/overview.js';
+import { readOverview } from '../domain/events/overview.js';
 import { formatTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 
-/** @typedef {import('../domain/overview.js').EventOverview} Event */
+/** @typedef {import('../domain/events/overview.js').EventOverview} Event */
 
 /** @param {import('commander').Command} program */
 export function addListCommand(program) {

@@ -1,5 +1,5 @@
-import { resolveOrg } from '../domain/lookUp.js';
-import { addOrg, setOrgActive } from '../domain/orgs.js';
+import { resolveOrg } from '../domain/events/lookUp.js';
+import { addOrg, setOrgActive } from '../domain/events/orgs.js';
 import { withDatabase } from './dataFolder.js';
 
 /** @param {import('commander').Command} program */

@@ -1,6 +1,6 @@
 import { Option } from 'commander';
-import { resolveEvent, resolveSession } from '../domain/lookUp.js';
-import { addSession, findUnsoldTypes, setSession } from '../domain/sessions.js';
+import { resolveEvent, resolveSession } from '../domain/events/lookUp.js';
+import { addSession, findUnsoldTypes, setSession } from '../domain/events/sessions.js';
 import { parseTime } from '../domain/times.js';
 import { listSome, quote } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';

@@ -1,8 +1,8 @@
 import { text } from 'node:stream/consumers';
-import { assign, revoke } from '../domain/assignments.js';
-import { resolveOrg, resolveSession, resolveUser } from '../domain/lookUp.js';
-import { hashPassword } from '../domain/passwords.js';
-import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/staff.js';
+import { resolveOrg, resolveSession, resolveUser } from '../domain/events/lookUp.js';
+import { assign, revoke } from '../domain/people/assignments.js';
+import { hashPassword } from '../domain/people/passwords.js';
+import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/people/staff.js';
 import { withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
 

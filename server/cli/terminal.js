@@ -1,4 +1,4 @@
-import { plainExcept } from '../domain/plainText.js';
+import { plainExcept } from '../domain/text.js';
 
 /**
  * Spells out each control character but the line feed, so that no text can command a terminal.

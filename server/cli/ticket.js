@@ -1,12 +1,17 @@
 import { Option } from 'commander';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { resolveEvent } from '../domain/lookUp.js';
-import { undoerOf } from '../domain/scanReports.js';
-import { addTickets, inspectTicket, resolveTicket, setTicketStatus } from '../domain/tickets.js';
-import { requireWellFormed } from '../domain/ticketSource.js';
+import { undoerOf } from '../domain/checkIn/scanReports.js';
+import { undoCheckIn } from '../domain/checkIn/undo.js';
+import { resolveEvent } from '../domain/events/lookUp.js';
+import {
+  addTickets,
+  inspectTicket,
+  resolveTicket,
+  setTicketStatus,
+} from '../domain/tickets/tickets.js';
+import { requireWellFormed } from '../domain/tickets/ticketSource.js';
 import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
-import { undoCheckIn } from '../domain/undo.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
-import { isoTime } from '../domain/instants.js';
+import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';

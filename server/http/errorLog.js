@@ -1,4 +1,4 @@
-import { isoTime } from '../domain/instants.js';
+import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 
 const REPEAT_AFTER = 60_000;

@@ -1,6 +1,6 @@
 import { STATUS_CODES } from 'node:http';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
-import { isoTime } from '../domain/instants.js';
+import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 
 /** @type {Record<string, number>} */

@@ -1,11 +1,11 @@
 import { formatCursor } from '../../rules/cursor.js';
-import { isoTime } from '../domain/instants.js';
-import { headSince, readCheckins } from '../domain/listeners.js';
-import { readChanges } from '../domain/ticketList.js';
+import { headSince, readCheckins } from '../domain/changes/listeners.js';
+import { readChanges } from '../domain/changes/ticketList.js';
+import { isoTime } from '../domain/times.js';
 import { toCheckinEvent, toListedTicket } from './wire.js';
 
 /** @typedef {import('../db/versions.js').Head} Head */
-/** @typedef {import('../domain/listeners.js').Topic} Topic */
+/** @typedef {import('../domain/changes/listeners.js').Topic} Topic */
 /** @typedef {import('../../rules/api.js').ChangesEvent} ChangesEvent */
 /** @typedef {{topic: Topic, hear: (messages: any[]) => unknown, onBreak?: () => void}} Follower */
 

@@ -1,9 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import { Server } from 'socket.io';
-import { eventToHear } from '../domain/listeners.js';
-import { plainText } from '../domain/plainText.js';
+import { eventToHear } from '../domain/changes/listeners.js';
+import { hashToken, identify } from '../domain/people/tokens.js';
+import { plainText } from '../domain/text.js';
 import { Refusal } from '../refusal.js';
-import { hashToken, identify } from '../domain/tokens.js';
 import { createRooms } from './rooms.js';
 
 /** @typedef {import('socket.io').Socket} Socket */
@@ -42,7 +42,7 @@ export function attachLive(httpServer, context, { feed, isAllowed, onError }) {
     // What happened before this goes to the room that the socket was in.
     await feed.look();
     const seen = typeof message?.seen === 'string' ? message.seen : undefined;
-    /** @type {import('../domain/listeners.js').Listener} */
+    /** @type {import('../domain/changes/listeners.js').Listener} */
     const listener = {
       tokenHash: socket.data.tokenHash,
       sessionId: typeof message?.sessionId === 'string' ? plainText(message.sessionId) : '',

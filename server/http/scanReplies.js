@@ -1,11 +1,11 @@
 /** What a door is told of a scan. */
 
-import { conflictOfStored } from '../domain/counts.js';
-import { admissionAt } from '../domain/tickets.js';
-import { isoTime, isoTimeOrNull } from '../domain/instants.js';
+import { conflictOfStored } from '../domain/checkIn/counts.js';
+import { admissionAt } from '../domain/tickets/tickets.js';
+import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
-/** @typedef {import('../domain/liveScans.js').Answered} Answered */
+/** @typedef {import('../domain/checkIn/liveScans.js').Answered} Answered */
 /** @typedef {Pick<Answered, 'scan' | 'ticket'>} ScannedTicket */
 
 /**
@@ -90,7 +90,7 @@ export function toBatchResult(sentId, answered) {
 }
 
 /**
- * @param {Awaited<ReturnType<typeof import('../domain/conflicts.js').sessionConflicts>>[number]} found
+ * @param {Awaited<ReturnType<typeof import('../domain/checkIn/conflicts.js').sessionConflicts>>[number]} found
  * @returns {import('../../rules/api.js').SessionConflict}
  */
 export function toSessionConflict({ scan, ticket, conflict }) {

@@ -1,8 +1,8 @@
 /** Turns stored records into the shapes of rules/api.js. A field that is undefined is left out. */
 
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { isoTime } from '../domain/instants.js';
-import { admissionAt } from '../domain/tickets.js';
+import { admissionAt } from '../domain/tickets/tickets.js';
+import { isoTime } from '../domain/times.js';
 
 /** @param {number | null} time */
 export const optionalTime = (time) => (time === null ? undefined : isoTime(time));
@@ -87,7 +87,7 @@ function toEntry({ checkpoint, checkedInAt, doorLabel, scanId }) {
 }
 
 /**
- * @param {import('../db/admissions.js').Checkin} checkin
+ * @param {import('../db/entries.js').Checkin} checkin
  * @returns {import('../../rules/api.js').CheckinEvent}
  */
 export function toCheckinEvent({ checkpoint, checkedInAt, ...checkin }) {

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { plainExcept } from '../domain/plainText.js';
+import { plainExcept } from '../domain/text.js';
 import { looksDestroyed } from './codes.js';
 import { wordKey } from './wording.js';
 

@@ -4,8 +4,8 @@ import { FIELDS } from './answers.js';
 import { count, listSome, option, quote } from './wording.js';
 
 /** @typedef {import('./readTicketFile.js').TicketList} TicketList */
-/** @typedef {import('../domain/importPlan.js').ImportPlan} ImportPlan */
-/** @typedef {import('../domain/ticketNews.js').SourceTicket} SourceTicket */
+/** @typedef {import('../domain/tickets/importPlan.js').ImportPlan} ImportPlan */
+/** @typedef {import('../domain/tickets/ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {import('./headers.js').Column} Column */
 /** @typedef {{startsAt: number, endsAt: number, timezone: string}} Event */
 
@@ -106,7 +106,7 @@ export function describeImport(list, plan, { event, missing, dryRun }) {
 }
 
 /**
- * @param {import('../domain/importPlan.js').Example} ticket
+ * @param {import('../domain/tickets/importPlan.js').Example} ticket
  * @param {ImportPlan} plan
  * @param {Event} event
  */

@@ -78,7 +78,7 @@ export async function readTicketList(path, options) {
   const checkShape = delimiter ? shapeChecker(entries, { width, delimiter, mapping }) : undefined;
   const { ticketOf, values } = ticketReader(sheet);
 
-  /** @type {import('../domain/ticketNews.js').SourceTicket[]} */
+  /** @type {import('../domain/tickets/ticketNews.js').SourceTicket[]} */
   const tickets = [];
   /** @type {Map<string, number>} */
   const rowByCode = new Map();

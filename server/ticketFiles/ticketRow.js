@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { checkTicket, withoutInvisible } from '../domain/ticketSource.js';
+import { checkTicket, withoutInvisible } from '../domain/tickets/ticketSource.js';
 import { readWords } from './cellWords.js';
 import { DESTROYED, findRounded, looksDestroyed, unwrapFormula } from './codes.js';
 import { unguard } from './csvExport.js';
@@ -11,7 +11,7 @@ import { validityReader } from './validity.js';
 
 /** @typedef {import('./headers.js').Row} Row */
 /** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('../domain/ticketNews.js').SourceTicket} SourceTicket */
+/** @typedef {import('../domain/tickets/ticketNews.js').SourceTicket} SourceTicket */
 
 /**
  * @typedef {object} Sheet

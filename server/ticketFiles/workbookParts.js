@@ -1,6 +1,15 @@
 import { unzipSync, zipSync } from 'fflate';
-import { HEADER_SEARCH_ROWS, MAX_BYTES, MAX_CELLS, MAX_COLUMNS, MAX_ROWS } from './limits.js';
-import { tooLarge, tooManyCells, tooManyRows, tooWide } from './limits.js';
+import {
+  HEADER_SEARCH_ROWS,
+  MAX_BYTES,
+  MAX_CELLS,
+  MAX_COLUMNS,
+  MAX_ROWS,
+  tooLarge,
+  tooManyCells,
+  tooManyRows,
+  tooWide,
+} from './limits.js';
 
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 /** Pictures, comments and the like are neither read nor counted. */

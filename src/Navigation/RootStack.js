@@ -2,17 +2,17 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useColors } from '../component/theme/theme.js';
-import { start } from '../redux/flows/start.js';
+import { selectAccount } from '../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
-import { selectAccount } from '../redux/slices/account.js';
+import { start } from '../redux/start.js';
 import { Invitation } from '../Screens/Invitation/Invitation.js';
 import { InvitationCamera } from '../Screens/Invitation/InvitationCamera.js';
-import { useInvitation } from '../Screens/Invitation/useInvitation';
 import { ConflictDetail } from '../Screens/ScanDetail/ConflictDetail.js';
 import { ScanDetail } from '../Screens/ScanDetail/ScanDetail.js';
 import { SignIn } from '../Screens/SignIn/SignIn.js';
 import { Starting } from '../Screens/Starting/Starting.js';
 import { Tabs } from './Tabs.js';
+import { useInvitation } from '../Screens/Invitation/useInvitation';
 
 const Stack =
   /** @type {ReturnType<typeof createNativeStackNavigator<import('../Screens/shared/routes.js').StackRoutes>>} */ (

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '../component/base/TabBar.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
+import { selectAssignment } from '../redux/door/selectors.js';
 import { useAppSelector } from '../redux/hooks.js';
-import { selectAssignment } from '../redux/selectors.js';
-import { CurrentResult } from '../Screens/shared/CurrentResult.js';
 import { History } from '../Screens/History/History.js';
-import { useIsCurrentTab } from '../Screens/shared/routes.js';
 import { Scan } from '../Screens/Scan/Scan.js';
 import { Sessions } from '../Screens/Sessions/Sessions.js';
+import { CurrentResult } from '../Screens/shared/CurrentResult.js';
+import { useIsCurrentTab } from '../Screens/shared/routes.js';
 import { Status } from '../Screens/Status/Status.js';
 import { TabsFrame } from './TabsFrame.js';
 

@@ -1,14 +1,15 @@
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
 import { INK, INK_LINE } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
-import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
+import { selectOnline } from '../redux/connection/state.js';
+import { selectAccount } from '../redux/connection/user.js';
+import { selectAssignment } from '../redux/door/selectors.js';
 import { useAppSelector } from '../redux/hooks.js';
 import { selectQueueSize } from '../redux/scan/selectors.js';
-import { selectAssignment, selectOnline } from '../redux/selectors.js';
-import { selectAccount } from '../redux/slices/account.js';
 import { Banners } from '../Screens/shared/Banners.js';
 
 /**

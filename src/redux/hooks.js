@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { findGuests, selectOwnEntries, selectSearchRevision } from './flows/guests.js';
-import { selectNow } from './selectors.js';
+import { selectNow } from './connection/state.js';
+import { findGuests, selectOwnEntries, selectSearchRevision } from './list/guests.js';
 
 /** @type {() => import('./store.js').Dispatch} */
 export const useAppDispatch = useDispatch;
@@ -11,7 +11,7 @@ export const useAppSelector = useSelector;
 
 /**
  * The guests who match, kept up to date as the list and this phone's scans change.
- * @param {import('./flows/guests.js').GuestQuery} request
+ * @param {import('./list/guests.js').GuestQuery} request
  */
 export function useGuests({ query, notArrivedOnly, limit }) {
   const dispatch = useAppDispatch();

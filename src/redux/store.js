@@ -1,12 +1,12 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { connection } from './connection/state.js';
+import { account } from './connection/user.js';
+import { sessions } from './door/state.js';
+import { lists } from './list/state.js';
 import { createRuntime } from './runtime.js';
-import { account } from './slices/account.js';
-import { connection } from './slices/connection.js';
-import { history } from './slices/history.js';
-import { lists } from './slices/lists.js';
-import { scanner } from './slices/scanner.js';
-import { scans } from './slices/scans.js';
-import { sessions } from './slices/sessions.js';
+import { history } from './scan/historyState.js';
+import { scans } from './scan/rowsState.js';
+import { scanner } from './scan/scannerState.js';
 
 const reducer = combineSlices(account, connection, history, lists, scanner, scans, sessions);
 
@@ -19,7 +19,7 @@ const reducer = combineSlices(account, connection, history, lists, scanner, scan
  */
 
 /**
- * One phone. Dispatch `start` from flows/start.js to load what is stored and begin syncing.
+ * One phone. Dispatch `start` from start.js to load what is stored and begin syncing.
  * @param {import('./services/index.js').Services} services
  */
 export function createStore(services) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { setOrgActive } from '../../server/domain/orgs.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
 import { holdStill } from './tour/holdStill.js';
 import { describeInBrowser, eventTime } from './venue.js';
 

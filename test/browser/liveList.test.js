@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { setSession } from '../../server/domain/sessions.js';
+import { setSession } from '../../server/domain/events/sessions.js';
 import { spawnListening } from '../support/server.js';
 import { openNetwork } from './network.js';
 import { passTime } from './storage.js';

@@ -1,5 +1,5 @@
 import { after, afterEach, before, describe } from 'node:test';
-import { endTokens } from '../../server/domain/tokens.js';
+import { endTokens } from '../../server/domain/people/tokens.js';
 import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
 import { startServer } from '../support/server.js';
 import { openPhone } from './phone.js';

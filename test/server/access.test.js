@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
 import { saveAssignment } from '../../server/db/assignments.js';
-import { revoke } from '../../server/domain/assignments.js';
-import { acceptInvitation, invite } from '../../server/domain/invitations.js';
-import { addKey } from '../../server/domain/keys.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { setSession } from '../../server/domain/sessions.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { setSession } from '../../server/domain/events/sessions.js';
+import { revoke } from '../../server/domain/people/assignments.js';
+import { acceptInvitation, invite } from '../../server/domain/people/invitations.js';
+import { addKey } from '../../server/domain/people/keys.js';
 import { mintToken, seedStaff } from '../support/server.js';
 import { ADA, BOB, client, connectSocket, CY, startApp } from './harness.js';
 

@@ -3,9 +3,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { hashPassword, verifyPassword } from '../../server/domain/passwords.js';
-import { TOKENS_SPARED } from '../../server/domain/signIn.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { hashPassword, verifyPassword } from '../../server/domain/people/passwords.js';
+import { TOKENS_SPARED } from '../../server/domain/people/signIn.js';
 import { mintToken, PASSWORD, SQLITE_ONLY } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { assign, revoke } from '../../server/domain/assignments.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { assign, revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, CY, decision, HOUR, iso, manyTickets, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();

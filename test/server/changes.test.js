@@ -4,8 +4,8 @@ import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
-import { revoke } from '../../server/domain/assignments.js';
-import { setSession } from '../../server/domain/sessions.js';
+import { setSession } from '../../server/domain/events/sessions.js';
+import { revoke } from '../../server/domain/people/assignments.js';
 import {
   breakWrites,
   makeTempDir,

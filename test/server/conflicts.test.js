@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
-import { revoke } from '../../server/domain/assignments.js';
-import { scanChanges } from '../../server/domain/scanReports.js';
+import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, CY, HOUR, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();

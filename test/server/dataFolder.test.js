@@ -3,7 +3,7 @@ import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'n
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { openDatabase } from '../../server/db/open.js';
-import { addOrg } from '../../server/domain/orgs.js';
+import { addOrg } from '../../server/domain/events/orgs.js';
 import { makeTempDir, removeDir, seedEvent, spawnCheckin, SQLITE_ONLY } from '../support/server.js';
 
 const modeOf = (...path) => statSync(join(...path)).mode & 0o777;

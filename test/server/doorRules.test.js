@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setSession } from '../../server/domain/sessions.js';
+import { setSession } from '../../server/domain/events/sessions.js';
 import { seedDoor } from '../support/server.js';
 import { ADA, BOB, CY, decision, HOUR, iso, MINUTE, startApp } from './harness.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { deleteEvent } from '../../server/domain/eventDeletion.js';
+import { deleteEvent } from '../../server/domain/events/eventDeletion.js';
 import { ADA, BOB, connectSocket, CY, startApp } from './harness.js';
 
 const { db, url, night } = await startApp();

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { revoke } from '../../server/domain/assignments.js';
-import { cancelInvitations, invite } from '../../server/domain/invitations.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { setSession } from '../../server/domain/sessions.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { setSession } from '../../server/domain/events/sessions.js';
+import { revoke } from '../../server/domain/people/assignments.js';
+import { cancelInvitations, invite } from '../../server/domain/people/invitations.js';
 import { ADA, client, connectSocket, HOUR, startApp } from './harness.js';
 
 const { db, url, now, clock, night, stranger } = await startApp();

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
-import { assign, revoke } from '../../server/domain/assignments.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { addSession, setSession } from '../../server/domain/sessions.js';
-import { setPassword } from '../../server/domain/staff.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { addSession, setSession } from '../../server/domain/events/sessions.js';
+import { assign, revoke } from '../../server/domain/people/assignments.js';
+import { setPassword } from '../../server/domain/people/staff.js';
 import { mintToken } from '../support/server.js';
 import { ADA, BOB, connectSocket, CY, HOUR, manyTickets, startApp } from './harness.js';
 

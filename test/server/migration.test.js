@@ -6,10 +6,10 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { formatCursor } from '../../rules/cursor.js';
 import { openDatabase } from '../../server/db/open.js';
-import { headOf, placeOf } from '../../server/domain/changes.js';
-import { countsOf } from '../../server/domain/counts.js';
-import { scanChanges } from '../../server/domain/scanReports.js';
-import { undoCheckIn } from '../../server/domain/undo.js';
+import { headOf, placeOf } from '../../server/domain/changes/cursors.js';
+import { countsOf } from '../../server/domain/checkIn/counts.js';
+import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { undoCheckIn } from '../../server/domain/checkIn/undo.js';
 import { makeTempDir, readScans, readTickets, removeDir } from '../support/server.js';
 
 const EVENT = '3cc586b2-ab98-417f-8668-d6c84df06466';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Fastify from 'fastify';
-import { invite } from '../../server/domain/invitations.js';
+import { invite } from '../../server/domain/people/invitations.js';
 import { ADA, BOB, iso, startApp } from './harness.js';
 import { connectPlatform } from './platform.js';
 

@@ -1,5 +1,5 @@
-import { addKey } from '../../server/domain/keys.js';
-import { addOrg } from '../../server/domain/orgs.js';
+import { addOrg } from '../../server/domain/events/orgs.js';
+import { addKey } from '../../server/domain/people/keys.js';
 import { client, HOUR, iso } from './harness.js';
 
 /** An organization's platform, which has only a key. Each call gives `{status, headers, body}`. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { revokeKey } from '../../server/domain/keys.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { revokeKey } from '../../server/domain/people/keys.js';
 import { ADA, client, startApp } from './harness.js';
 import { connectPlatform, readEverything } from './platform.js';
 

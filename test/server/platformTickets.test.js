@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCAN_PAGE_LIMIT } from '../../server/domain/platform.js';
-import { PUSH_LIMIT } from '../../server/domain/platformTickets.js';
-import { setTicketStatus } from '../../server/domain/tickets.js';
+import { SCAN_PAGE_LIMIT } from '../../server/domain/events/platform.js';
+import { PUSH_LIMIT } from '../../server/domain/tickets/platformTickets.js';
+import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, CY, HOUR, iso, manyTickets, startApp } from './harness.js';
 import { connectPlatform, readEverything } from './platform.js';
 

@@ -9,7 +9,7 @@ import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import { openDatabase, openPostgres } from '../../server/db/open.js';
 import { findTickets } from '../../server/db/tickets.js';
-import { addOrg } from '../../server/domain/orgs.js';
+import { addOrg } from '../../server/domain/events/orgs.js';
 import { postgresUrl } from '../support/engines.js';
 import * as support from '../support/server.js';
 import { ADA, BOB, client, CY, manyTickets } from './harness.js';

@@ -2,8 +2,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatCursor, parseCursor } from '../../rules/cursor.js';
-import { addTickets, setTicketStatus } from '../../server/domain/tickets.js';
-import { applyTickets } from '../../server/domain/ticketSource.js';
+import { addTickets, setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { ADA, BOB, CY, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night } = await startApp();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
 import { UNDO_WINDOW } from '../../rules/limits.js';
-import { revoke } from '../../server/domain/assignments.js';
+import { revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night } = await startApp();

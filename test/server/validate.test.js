@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
-import { revoke } from '../../server/domain/assignments.js';
-import { setTicketStatus } from '../../server/domain/tickets.js';
+import { revoke } from '../../server/domain/people/assignments.js';
+import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, decision, HOUR, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { invite } from '../../server/domain/invitations.js';
-import { acceptInvitation, signIn } from '../../src/redux/flows/account.js';
-import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/flows/leave.js';
-import { codeTyped } from '../../src/redux/scan/pacing.js';
-import { syncNow } from '../../src/redux/flows/sync.js';
+import { invite } from '../../server/domain/people/invitations.js';
+import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/account/leave.js';
+import { acceptInvitation, signIn } from '../../src/redux/account/signIn.js';
 import { parseInvitation, serverOrigin } from '../../src/redux/forms.js';
+import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
+import { syncNow } from '../../src/redux/sync/loop.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { createPhone, SERVER } from '../support/phone.js';
 import { guests, openVenue } from '../support/venue.js';

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { setPassword } from '../../server/domain/staff.js';
-import { applyTickets } from '../../server/domain/ticketSource.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { setPassword } from '../../server/domain/people/staff.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { isPending, LIFE } from '../../src/redux/scan/life.js';
 import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';

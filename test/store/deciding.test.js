@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupOf } from '../../rules/conflict.js';
-import { endSession, signOut } from '../../src/redux/flows/leave.js';
-import { refreshSessions } from '../../src/redux/flows/sessions.js';
+import { endSession, signOut } from '../../src/redux/account/leave.js';
+import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';

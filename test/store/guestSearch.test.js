@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { findGuests } from '../../src/redux/flows/guests.js';
+import { findGuests } from '../../src/redux/list/guests.js';
 import { createGuestSearch } from '../../src/redux/services/tickets/guestSearch.js';
 import { createNameIndex } from '../../src/redux/services/tickets/nameIndex.js';
 import { guests, openVenue } from '../support/venue.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupOf } from '../../rules/conflict.js';
-import { refreshSessions } from '../../src/redux/flows/sessions.js';
+import { refreshSessions } from '../../src/redux/door/sessions.js';
 import {
   conflictsOpened,
   dismissConflicts,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { retryNow, syncNow } from '../../src/redux/flows/sync.js';
-import { selectConnection, selectList, selectListIsStale } from '../../src/redux/selectors.js';
+import { selectConnection, selectList, selectListIsStale } from '../../src/redux/list/selectors.js';
+import { retryNow, syncNow } from '../../src/redux/sync/loop.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { breakWrites } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
-import { refreshSnapshot } from '../../src/redux/flows/sessions.js';
-import { deleteMyData, signOut } from '../../src/redux/flows/leave.js';
+import { deleteMyData, signOut } from '../../src/redux/account/leave.js';
+import { refreshSnapshot } from '../../src/redux/list/opening.js';
 import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { followUpOf, syncStateOf } from '../../src/redux/scan/row.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';

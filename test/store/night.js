@@ -1,9 +1,9 @@
 import { copyFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { after } from 'node:test';
-import { signIn } from '../../src/redux/flows/account.js';
-import { signInAgain } from '../../src/redux/flows/leave.js';
-import { chooseSession } from '../../src/redux/flows/sessions.js';
+import { signInAgain } from '../../src/redux/account/leave.js';
+import { signIn } from '../../src/redux/account/signIn.js';
+import { chooseSession } from '../../src/redux/list/opening.js';
 import { SERVER } from '../support/phone.js';
 import { makeTempDir, removeDir, seedDoor, seedStaff } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf, groupOf } from '../../rules/conflict.js';
 import { isGreen } from '../../rules/verdict.js';
-import { conflictOfStored, countsOf } from '../../server/domain/counts.js';
+import { conflictOfStored, countsOf } from '../../server/domain/checkIn/counts.js';
 import { simulateNight } from './night.js';
 
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */

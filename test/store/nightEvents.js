@@ -1,8 +1,8 @@
 /** What can happen in a simulated night. */
-import { applyTickets } from '../../server/domain/ticketSource.js';
-import { undoCheckIn } from '../../server/domain/undo.js';
-import { endSession, signOut } from '../../src/redux/flows/leave.js';
-import { refreshSnapshot } from '../../src/redux/flows/sessions.js';
+import { undoCheckIn } from '../../server/domain/checkIn/undo.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
+import { endSession, signOut } from '../../src/redux/account/leave.js';
+import { refreshSnapshot } from '../../src/redux/list/opening.js';
 import { codesRead } from '../../src/redux/scan/frames.js';
 import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { undoScan } from '../../src/redux/scan/undo.js';

@@ -3,8 +3,8 @@
  * phone last reached it. It shares no code with the app's verdict.
  */
 import { REQUEST_TIMEOUT } from '../../rules/limits.js';
+import { selectListOf } from '../../src/redux/list/selectors.js';
 import { selectAllScans } from '../../src/redux/scan/selectors.js';
-import { selectListOf } from '../../src/redux/selectors.js';
 
 const GREENS = ['admitted', 'provisional'];
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut } from '../../src/redux/flows/leave.js';
-import { refreshSnapshot } from '../../src/redux/flows/sessions.js';
+import { signOut } from '../../src/redux/account/leave.js';
+import { refreshSnapshot } from '../../src/redux/list/opening.js';
+import { selectList } from '../../src/redux/list/selectors.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
-import { selectList } from '../../src/redux/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 

@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { setPassword } from '../../server/domain/staff.js';
-import { endSession, signOut } from '../../src/redux/flows/leave.js';
-import {
-  followCounts,
-  loadSessionConflicts,
-  refreshSessions,
-} from '../../src/redux/flows/sessions.js';
-import { syncNow } from '../../src/redux/flows/sync.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { setPassword } from '../../server/domain/people/staff.js';
+import { endSession, signOut } from '../../src/redux/account/leave.js';
 import {
   selectAssignment,
   selectAssignments,
   selectCountedAssignment,
-  selectListOf,
   selectLostSession,
   statusOf,
-} from '../../src/redux/selectors.js';
+} from '../../src/redux/door/selectors.js';
+import {
+  followCounts,
+  loadSessionConflicts,
+  refreshSessions,
+} from '../../src/redux/door/sessions.js';
+import { selectListOf } from '../../src/redux/list/selectors.js';
+import { syncNow } from '../../src/redux/sync/loop.js';
 import { createPhone } from '../support/phone.js';
 import { openVenue } from '../support/venue.js';
 

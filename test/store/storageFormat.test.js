@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { start } from '../../src/redux/flows/start.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { STORAGE_FORMAT } from '../../src/redux/services/migrations.js';
+import { start } from '../../src/redux/start.js';
 import { createMemoryDisk } from '../support/memoryDisk.js';
 import { createPhone } from '../support/phone.js';
 import { openVenue } from '../support/venue.js';

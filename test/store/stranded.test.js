@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deleteAccount, setPassword } from '../../server/domain/staff.js';
-import { deleteMyData, removeMyData, signOut } from '../../src/redux/flows/leave.js';
+import { deleteAccount, setPassword } from '../../server/domain/people/staff.js';
+import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
+import { selectAccount } from '../../src/redux/connection/user.js';
 import { selectHistory } from '../../src/redux/scan/history.js';
 import { selectStrandedCount } from '../../src/redux/scan/selectors.js';
-import { selectAccount } from '../../src/redux/slices/account.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { storeQueue } from '../support/phone.js';
 import { seedEvent } from '../support/server.js';

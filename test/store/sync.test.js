@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setOrgActive } from '../../server/domain/orgs.js';
-import { refreshSessions } from '../../src/redux/flows/sessions.js';
+import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { dismissConflicts } from '../../src/redux/scan/history.js';
-import { retryNow, syncNow } from '../../src/redux/flows/sync.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { selectConflicts, selectQueueLevel } from '../../src/redux/scan/selectors.js';
+import { retryNow, syncNow } from '../../src/redux/sync/loop.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { storeQueue } from '../support/phone.js';
 import { guests, openVenue } from '../support/venue.js';

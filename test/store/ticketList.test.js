@@ -1,9 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut } from '../../src/redux/flows/leave.js';
-import { chooseSession, refreshSnapshot } from '../../src/redux/flows/sessions.js';
-import { syncNow } from '../../src/redux/flows/sync.js';
-import { selectDownload, selectDownloadProblem, selectList } from '../../src/redux/selectors.js';
+import { signOut } from '../../src/redux/account/leave.js';
+import { chooseSession, refreshSnapshot } from '../../src/redux/list/opening.js';
+import {
+  selectDownload,
+  selectDownloadProblem,
+  selectList,
+} from '../../src/redux/list/selectors.js';
+import { syncNow } from '../../src/redux/sync/loop.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { createPhone } from '../support/phone.js';
 import { seedEvent } from '../support/server.js';

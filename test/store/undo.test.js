@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf, groupOf } from '../../rules/conflict.js';
-import { undoCheckIn } from '../../server/domain/undo.js';
-import { signOut } from '../../src/redux/flows/leave.js';
+import { undoCheckIn } from '../../server/domain/checkIn/undo.js';
+import { signOut } from '../../src/redux/account/leave.js';
 import { selectCanUndo } from '../../src/redux/scan/selectors.js';
 import { undoScan } from '../../src/redux/scan/undo.js';
 import { FAULTS } from '../support/fakeDevice.js';

@@ -1,9 +1,8 @@
-import { signIn } from '../../src/redux/flows/account.js';
-import { chooseSession } from '../../src/redux/flows/sessions.js';
+import { signIn } from '../../src/redux/account/signIn.js';
+import { chooseSession } from '../../src/redux/list/opening.js';
 import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
-import { start } from '../../src/redux/flows/start.js';
-import { syncNow } from '../../src/redux/flows/sync.js';
 import { oldestFirst } from '../../src/redux/scan/row.js';
+import { findRow } from '../../src/redux/scan/rowsState.js';
 import {
   selectAllScans,
   selectCard,
@@ -11,8 +10,9 @@ import {
   selectQueueSize,
 } from '../../src/redux/scan/selectors.js';
 import { createServices } from '../../src/redux/services/index.js';
-import { findRow } from '../../src/redux/slices/scans.js';
+import { start } from '../../src/redux/start.js';
 import { createStore } from '../../src/redux/store.js';
+import { syncNow } from '../../src/redux/sync/loop.js';
 import { createFakeDevice } from './fakeDevice.js';
 import { createMemoryDisk } from './memoryDisk.js';
 

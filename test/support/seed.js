@@ -1,14 +1,14 @@
 /** Records for tests, and ways to read them back. */
 import { randomUUID } from 'node:crypto';
-import { assign } from '../../server/domain/assignments.js';
-import { addEvent } from '../../server/domain/events.js';
-import { addOrg, setOrgActive } from '../../server/domain/orgs.js';
-import { hashPassword } from '../../server/domain/passwords.js';
-import { addSession } from '../../server/domain/sessions.js';
-import { addStaff } from '../../server/domain/staff.js';
-import { addTickets } from '../../server/domain/tickets.js';
-import { issueToken } from '../../server/domain/tokens.js';
-import { uploadScans } from '../../server/domain/uploads.js';
+import { uploadScans } from '../../server/domain/checkIn/uploads.js';
+import { addEvent } from '../../server/domain/events/events.js';
+import { addOrg, setOrgActive } from '../../server/domain/events/orgs.js';
+import { addSession } from '../../server/domain/events/sessions.js';
+import { assign } from '../../server/domain/people/assignments.js';
+import { hashPassword } from '../../server/domain/people/passwords.js';
+import { addStaff } from '../../server/domain/people/staff.js';
+import { issueToken } from '../../server/domain/people/tokens.js';
+import { addTickets } from '../../server/domain/tickets/tickets.js';
 
 export const PASSWORD = 'open the doors';
 
@@ -38,7 +38,7 @@ export async function seedStaff(db, staff) {
 /**
  * @param {Database} db
  * @param {string} eventId
- * @param {import('../../server/domain/tickets.js').NewTicket[]} tickets Each is `{code, holderName?,
+ * @param {import('../../server/domain/tickets/tickets.js').NewTicket[]} tickets Each is `{code, holderName?,
  *   ticketType?, status?, note?, validFrom?, validUntil?, checkedInAt?}`, with times in epoch
  *   milliseconds.
  */

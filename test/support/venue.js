@@ -2,18 +2,18 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
-import { assign, revoke } from '../../server/domain/assignments.js';
 import { backUp } from '../../server/db/backup.js';
-import { eventToHear } from '../../server/domain/listeners.js';
-import { setSession } from '../../server/domain/sessions.js';
-import { setTicketStatus } from '../../server/domain/tickets.js';
-import { hashToken } from '../../server/domain/tokens.js';
+import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
+import { eventToHear } from '../../server/domain/changes/listeners.js';
+import { setSession } from '../../server/domain/events/sessions.js';
+import { assign, revoke } from '../../server/domain/people/assignments.js';
+import { hashToken } from '../../server/domain/people/tokens.js';
+import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
 import { buildApp } from '../../server/http/app.js';
 import { lastPush } from '../../server/http/feed.js';
 import { createPhone } from './phone.js';
-import * as support from './server.js';
 import { createVirtualTime } from './virtualTime.js';
+import * as support from './server.js';
 
 const time = createVirtualTime(Date.parse('2027-03-06T18:00:00Z'), () => look());
 const sockets = new Set();

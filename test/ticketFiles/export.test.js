@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { deleteAccount } from '../../server/domain/staff.js';
-import { undoCheckIn, undoScan } from '../../server/domain/undo.js';
+import { undoCheckIn, undoScan } from '../../server/domain/checkIn/undo.js';
+import { deleteAccount } from '../../server/domain/people/staff.js';
 import { TICKET_COLUMNS } from '../../server/ticketFiles/csvExport.js';
 import {
   makeTempDir,

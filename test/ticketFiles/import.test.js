@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { countTickets } from '../../server/db/tickets.js';
-import { planImport, runImport } from '../../server/domain/importPlan.js';
+import { planImport, runImport } from '../../server/domain/tickets/importPlan.js';
 import { spawnCheckin, startServer } from '../support/server.js';
 import { readList, save } from './files.js';
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import Sqlite from 'better-sqlite3';
-import { applyTickets } from '../../server/domain/ticketSource.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import {
   makeTempDir,
   openTestDatabase,

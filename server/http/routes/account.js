@@ -1,5 +1,5 @@
-import { signIn, signOut } from '../../domain/signIn.js';
-import { deleteAccount } from '../../domain/staff.js';
+import { signIn, signOut } from '../../domain/people/signIn.js';
+import { deleteAccount } from '../../domain/people/staff.js';
 import { toStaffUser } from '../wire.js';
 import { callerOf, requireSignIn } from './caller.js';
 import { ignoreBodies } from './noBody.js';

@@ -1,9 +1,9 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
+import { hashToken, identify } from '../../domain/people/tokens.js';
 import { Refusal } from '../../refusal.js';
-import { hashToken, identify } from '../../domain/tokens.js';
 
 /** @typedef {import('fastify').FastifyRequest} Request */
-/** @typedef {import('../../domain/tokens.js').Caller} Caller */
+/** @typedef {import('../../domain/people/tokens.js').Caller} Caller */
 
 const BEARER = /^Bearer +(\S+)$/i;
 

@@ -1,4 +1,4 @@
-import { acceptInvitation } from '../../domain/invitations.js';
+import { acceptInvitation } from '../../domain/people/invitations.js';
 import { toStaffUser } from '../wire.js';
 import { object, STRING } from './schemas.js';
 

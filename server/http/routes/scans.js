@@ -1,7 +1,7 @@
-import { sessionConflicts } from '../../domain/conflicts.js';
-import { createValidator } from '../../domain/liveScans.js';
-import { undoScan } from '../../domain/undo.js';
-import { uploadScans } from '../../domain/uploads.js';
+import { sessionConflicts } from '../../domain/checkIn/conflicts.js';
+import { createValidator } from '../../domain/checkIn/liveScans.js';
+import { undoScan } from '../../domain/checkIn/undo.js';
+import { uploadScans } from '../../domain/checkIn/uploads.js';
 import { toAnswer, toBatchResult, toSessionConflict, toValidateReply } from '../scanReplies.js';
 import { callerOf, requireSignIn, seenBy, tokenHashOf } from './caller.js';
 import { BATCH, BATCH_ITEM, CONFLICTS, UNDO, VALIDATE } from './scanSchemas.js';

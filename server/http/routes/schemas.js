@@ -1,5 +1,5 @@
 import { TICKET_STATUSES } from '../../../rules/verdict.js';
-import { PASSWORD_MAX_LENGTH } from '../../domain/passwords.js';
+import { PASSWORD_MAX_LENGTH } from '../../domain/people/passwords.js';
 
 /** @param {number} maxLength */
 export const text = (maxLength) => ({ type: 'string', minLength: 1, maxLength });

@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
-import { assignmentsOf, requireListAccess } from '../../domain/access.js';
-import { headOf, placeOf, requireSameHistory } from '../../domain/changes.js';
-import { countsOf } from '../../domain/counts.js';
-import { isoTime } from '../../domain/instants.js';
-import { readChanges } from '../../domain/ticketList.js';
+import { headOf, placeOf, requireSameHistory } from '../../domain/changes/cursors.js';
+import { readChanges } from '../../domain/changes/ticketList.js';
+import { countsOf } from '../../domain/checkIn/counts.js';
+import { assignmentsOf, requireListAccess } from '../../domain/people/access.js';
+import { isoTime } from '../../domain/times.js';
 import { createSnapshots } from '../snapshots.js';
 import { toAssignment, toListedTicket } from '../wire.js';
 import { callerOf, requireSignIn, seenBy } from './caller.js';

@@ -3,7 +3,9 @@ import { Button } from '../../component/base/Button.js';
 import { countOf } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
 import { Text } from '../../component/base/Text.js';
-import { followCounts, loadSessionConflicts } from '../../redux/flows/sessions.js';
+import { selectOnline } from '../../redux/connection/state.js';
+import { selectCountedAssignment } from '../../redux/door/selectors.js';
+import { followCounts, loadSessionConflicts } from '../../redux/door/sessions.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import {
   dismissConflicts,
@@ -12,7 +14,6 @@ import {
   selectHistoryView,
   selectShownHistory,
 } from '../../redux/scan/history.js';
-import { selectCountedAssignment, selectOnline } from '../../redux/selectors.js';
 import { othersEntry, ownEntry } from './entries.js';
 import { EntryList } from './EntryList.js';
 

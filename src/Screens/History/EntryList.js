@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
+import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { selectNow } from '../../redux/selectors.js';
 import { heightOfRow, ScanRow } from './ScanRow.js';
 
 /**

@@ -4,14 +4,14 @@ import { Button } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
 import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
-import { acceptInvitation } from '../../redux/flows/account.js';
+import { acceptInvitation } from '../../redux/account/signIn.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import { invitationSchema } from '../../redux/forms.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
 import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
-import { OWN_SERVER } from '../shared/ownServer';
 import { WelcomePage } from '../shared/WelcomePage.js';
+import { OWN_SERVER } from '../shared/ownServer';
 
 /** @type {typeof SIGN_IN_PROBLEMS} */
 const PROBLEMS = {

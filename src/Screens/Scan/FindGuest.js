@@ -8,8 +8,8 @@ import { SearchField } from '../../component/base/SearchField.js';
 import { Text } from '../../component/base/Text.js';
 import { BAR_SCALE, COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { useAppDispatch, useAppSelector, useGuests } from '../../redux/hooks.js';
+import { selectList } from '../../redux/list/selectors.js';
 import { admitGuest } from '../../redux/scan/pacing.js';
-import { selectList } from '../../redux/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
 import { GuestRow } from './GuestRow.js';
 

@@ -6,8 +6,9 @@ import { Text } from '../../component/base/Text.js';
 import { useSettled } from '../../component/base/useSettled.js';
 import { lookOf, noteLine, placeOf } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
+import { selectNow } from '../../redux/connection/state.js';
+import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { selectAssignment, selectNow } from '../../redux/selectors.js';
 import { NO_NAME } from '../shared/scanWords.js';
 
 /** @typedef {ReturnType<typeof import('../../redux/hooks.js').useGuests>['guests'][number]} Guest */

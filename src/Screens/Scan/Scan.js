@@ -3,19 +3,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
-import { Camera } from '../../component/camera/Camera';
-import { useAwake } from '../../component/camera/useAwake';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
 import { OnInk } from '../../component/theme/Themed.js';
+import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { codesRead } from '../../redux/scan/frames.js';
 import { codeTyped } from '../../redux/scan/pacing.js';
 import { selectCard, selectCodeSchema } from '../../redux/scan/selectors.js';
-import { selectAssignment } from '../../redux/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { FindGuest } from './FindGuest.js';
 import { ScanTools } from './ScanTools.js';
+import { Camera } from '../../component/camera/Camera';
+import { useAwake } from '../../component/camera/useAwake';
 
 /** The smallest picture that holds a full-size card. */
 const ROOMY = { width: 360, height: 380 };

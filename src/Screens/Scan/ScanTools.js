@@ -7,9 +7,9 @@ import { useSoftKeyboard } from '../../component/entry/useSoftKeyboard.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
 import { titleOf } from '../../component/scan/results.js';
 import { COLUMN, RADIUS, SIGNALS, themedStyles, TOUCH } from '../../component/theme/theme.js';
+import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { selectCard, selectLastScan } from '../../redux/scan/selectors.js';
-import { selectNow } from '../../redux/selectors.js';
 import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };

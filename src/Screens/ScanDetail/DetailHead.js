@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
+import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { selectNow } from '../../redux/selectors.js';
 import { explainConflict } from '../shared/conflictWords.js';
 
 /**

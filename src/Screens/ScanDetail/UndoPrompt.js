@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { undoScan } from '../../redux/scan/undo.js';
-import { selectAccount } from '../../redux/slices/account.js';
 
 const FAILURES = {
   unreachable: {

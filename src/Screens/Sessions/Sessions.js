@@ -6,20 +6,20 @@ import { Message } from '../../component/base/Message.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
-import { chooseSession, refreshSessions } from '../../redux/flows/sessions.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { selectCard } from '../../redux/scan/selectors.js';
+import { selectNow } from '../../redux/connection/state.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import {
   selectAssignment,
   selectAssignments,
-  selectDownload,
-  selectListOf,
   selectLostSession,
-  selectNow,
   selectSessionsProblem,
   statusOf,
-} from '../../redux/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
+} from '../../redux/door/selectors.js';
+import { refreshSessions } from '../../redux/door/sessions.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { chooseSession } from '../../redux/list/opening.js';
+import { selectDownload, selectListOf } from '../../redux/list/selectors.js';
+import { selectCard } from '../../redux/scan/selectors.js';
 import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
 import { SessionRow } from './SessionRow.js';
 import { SignInEnded } from './SignInEnded.js';

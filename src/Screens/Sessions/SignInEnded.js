@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
-import { removeMyData } from '../../redux/flows/leave.js';
+import { removeMyData } from '../../redux/account/leave.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
 import { AccountNotice } from '../shared/AccountNotice.js';

@@ -3,14 +3,14 @@ import { useRef, useState } from 'react';
 import { Button, IconButton } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
-import { signIn } from '../../redux/flows/account.js';
+import { signIn } from '../../redux/account/signIn.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import { signInSchema } from '../../redux/forms.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { selectAccount } from '../../redux/slices/account.js';
 import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
-import { OWN_SERVER } from '../shared/ownServer';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
+import { OWN_SERVER } from '../shared/ownServer';
 
 /** @typedef {import('react-native').TextInput | null} Input */
 

@@ -1,12 +1,13 @@
 import { Button } from '../../component/base/Button.js';
 import { countOf } from '../../component/base/format.js';
 import { Prompt } from '../../component/base/Prompt.js';
-import { signInAgain } from '../../redux/flows/leave.js';
-import { syncNow } from '../../redux/flows/sync.js';
+import { signInAgain } from '../../redux/account/leave.js';
+import { selectAccount } from '../../redux/connection/user.js';
+import { selectIsLead } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { selectConnection } from '../../redux/list/selectors.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
-import { selectConnection, selectIsLead } from '../../redux/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
+import { syncNow } from '../../redux/sync/loop.js';
 
 const WAYS = {
   end: { label: 'End session', doing: 'end the session' },

@@ -1,9 +1,10 @@
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { formatNumber } from '../../component/base/format.js';
+import { selectOnline } from '../../redux/connection/state.js';
+import { selectCountedAssignment } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { conflictsOpened } from '../../redux/scan/history.js';
-import { selectCountedAssignment, selectOnline } from '../../redux/selectors.js';
 import { Section } from './Section.js';
 
 /**

@@ -2,19 +2,14 @@ import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
-import { refreshSnapshot } from '../../redux/flows/sessions.js';
-import { retryNow, syncNow } from '../../redux/flows/sync.js';
+import { selectNow } from '../../redux/connection/state.js';
+import { selectAccount } from '../../redux/connection/user.js';
+import { selectAssignment, selectIsLead } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { refreshSnapshot } from '../../redux/list/opening.js';
+import { selectConnection, selectDownload, selectList } from '../../redux/list/selectors.js';
 import { selectQueueSize, selectStrandedCount } from '../../redux/scan/selectors.js';
-import {
-  selectAssignment,
-  selectConnection,
-  selectDownload,
-  selectIsLead,
-  selectList,
-  selectNow,
-} from '../../redux/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
+import { retryNow, syncNow } from '../../redux/sync/loop.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { Section } from './Section.js';
 

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { deleteMyData, endSession, signOut } from '../../redux/flows/leave.js';
+import { deleteMyData, endSession, signOut } from '../../redux/account/leave.js';
+import { selectOnline } from '../../redux/connection/state.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { selectOnline } from '../../redux/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
 
 const FLOWS = { end: endSession, signOut, delete: deleteMyData };
 

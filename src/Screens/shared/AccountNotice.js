@@ -1,10 +1,10 @@
 import { Button } from '../../component/base/Button.js';
 import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
-import { signInAgain } from '../../redux/flows/leave.js';
+import { signInAgain } from '../../redux/account/leave.js';
+import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
-import { selectAccount } from '../../redux/slices/account.js';
 
 /**
  * Offers the way back in once the server no longer accepts this sign-in. Children are further buttons.

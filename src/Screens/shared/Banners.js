@@ -1,20 +1,19 @@
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
 import { BannerStrip } from '../../component/base/BannerStrip.js';
 import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
-import { refreshSnapshot } from '../../redux/flows/sessions.js';
-import { syncNow } from '../../redux/flows/sync.js';
+import { selectNow } from '../../redux/connection/state.js';
+import { selectAssignment, selectLostSession } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { conflictsOpened } from '../../redux/scan/history.js';
-import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js';
+import { refreshSnapshot } from '../../redux/list/opening.js';
 import {
-  selectAssignment,
   selectDownload,
   selectDownloadProblem,
   selectList,
   selectListIsStale,
-  selectLostSession,
-  selectNow,
-} from '../../redux/selectors.js';
+} from '../../redux/list/selectors.js';
+import { conflictsOpened } from '../../redux/scan/history.js';
+import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js';
+import { syncNow } from '../../redux/sync/loop.js';
 import { explainLostSession } from './accountWords.js';
 import { disagreementOf, explainConflict } from './conflictWords.js';
 import { nameOf } from './scanWords.js';

@@ -1,9 +1,9 @@
 import { Checking } from '../../component/scan/Checking.js';
 import { ResultCard } from '../../component/scan/ResultCard.js';
-import { closeCard } from '../../redux/scan/pacing.js';
+import { selectNow } from '../../redux/connection/state.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { closeCard } from '../../redux/scan/pacing.js';
 import { selectCard, selectChecking } from '../../redux/scan/selectors.js';
-import { selectNow } from '../../redux/selectors.js';
 
 /**
  * The latest scan's card, or the wait for it. Only the tab that is showing draws this.

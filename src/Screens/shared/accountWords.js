@@ -3,7 +3,7 @@ export const INACTIVE_ORGANIZER = {
   detail: 'Nobody can scan until it is active again. Tell your organizer.',
 };
 
-/** @type {Record<NonNullable<Awaited<ReturnType<ReturnType<typeof import('../../redux/flows/account.js').acceptInvitation>>>>, {title: string, detail: string}>} */
+/** @type {Record<NonNullable<Awaited<ReturnType<ReturnType<typeof import('../../redux/account/signIn.js').acceptInvitation>>>>, {title: string, detail: string}>} */
 export const SIGN_IN_PROBLEMS = {
   wrong_password: {
     title: 'Wrong e-mail or password',
@@ -40,7 +40,7 @@ export const SIGN_IN_PROBLEMS = {
 
 /**
  * What the user is told on losing a door, by its cause.
- * @param {NonNullable<ReturnType<typeof import('../../redux/selectors.js').selectLostSession>>} lost
+ * @param {NonNullable<ReturnType<typeof import('../../redux/door/selectors.js').selectLostSession>>} lost
  */
 export function explainLostSession({ doorLabel, why }) {
   if (why === 'organizer_inactive') return INACTIVE_ORGANIZER;

@@ -1,13 +1,15 @@
 import { namesOtherEvent } from '../../../rules/ticketCode.js';
 import { isGreen } from '../../../rules/verdict.js';
-import { ask } from '../flows/ask.js';
-import { selectAssignment, selectListOf, selectMayScan, selectOnline } from '../selectors.js';
-import { checkStarted } from '../slices/scanner.js';
-import { learnFrom } from './feed.js';
+import { ask } from '../connection/ask.js';
+import { selectOnline } from '../connection/state.js';
+import { whyNotChecked, whyRefused } from '../door/lostAccess.js';
+import { selectAssignment, selectMayScan } from '../door/selectors.js';
+import { selectListOf } from '../list/selectors.js';
 import { findMissedAdmission, judge } from './judge.js';
+import { learnFrom } from './reconcile.js';
 import { factsOf, isUnsentAdmission } from './row.js';
+import { checkStarted } from './scannerState.js';
 import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
-import { whyNotChecked, whyRefused } from './unchecked.js';
 import { fromAnswer, toRequest } from './wire.js';
 import { writeScans } from './writer.js';
 

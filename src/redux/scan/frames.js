@@ -1,8 +1,8 @@
 /** What the camera sees, frame by frame, and which of it is a scan. */
 import { REPEAT_WINDOW } from '../../../rules/limits.js';
-import { lastCodeSeen } from '../slices/scanner.js';
 import { present } from './pacing.js';
 import { markSeen, presentationOf } from './presentation.js';
+import { lastCodeSeen } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
 
 /**

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { conflictOf, groupOf } from '../../../rules/conflict.js';
 import { SCAN_RETENTION } from '../../../rules/limits.js';
-import { selectAssignment, selectAssignments } from '../selectors.js';
+import { selectAssignment, selectAssignments } from '../door/selectors.js';
 import { foldName, wordsOf } from '../services/tickets/searchText.js';
 import { isPending } from './life.js';
 import { oldestFirst } from './row.js';
@@ -14,7 +14,7 @@ import {
 } from './selectors.js';
 import { writeScans } from './writer.js';
 
-export { conflictsOpened, historyFiltered, historySearched } from '../slices/history.js';
+export { conflictsOpened, historyFiltered, historySearched } from './historyState.js';
 
 /**
  * @template [T=void]

@@ -1,19 +1,13 @@
 /** One card at a time: which code gets the next one, and how long each stays. */
 import { CARD_DURATION, GREEN_CARD_HOLD } from '../../../rules/limits.js';
-import { loseAccess } from '../flows/sessions.js';
-import {
-  cardClosed,
-  cardShown,
-  codeLinedUp,
-  decisionStarted,
-  holdEnded,
-} from '../slices/scanner.js';
+import { causeOf } from '../door/lostAccess.js';
+import { loseAccess } from '../door/sessions.js';
 import { cardFor, isGreenCard } from './card.js';
 import { decide } from './decide.js';
-import { reconcileScans } from './feed.js';
 import { markSeen, presentationOf } from './presentation.js';
+import { reconcileScans } from './reconcile.js';
+import { cardClosed, cardShown, codeLinedUp, decisionStarted, holdEnded } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
-import { causeOf } from './unchecked.js';
 import { noteShown } from './writer.js';
 
 /**

@@ -1,5 +1,7 @@
 import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
-import { selectAssignment, selectListOf, selectUser } from '../selectors.js';
+import { selectUser } from '../connection/user.js';
+import { selectAssignment } from '../door/selectors.js';
+import { selectListOf } from '../list/selectors.js';
 
 /**
  * A code as it was shown to one user at one door.

@@ -2,11 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { conflictOf } from '../../../rules/conflict.js';
 import { parseCursor } from '../../../rules/cursor.js';
 import { QUEUE_LIMIT, QUEUE_WARNING, UNDO_WINDOW } from '../../../rules/limits.js';
+import { selectNow } from '../connection/state.js';
+import { selectAssignment, selectAssignments } from '../door/selectors.js';
 import { codeSchema } from '../forms.js';
-import { selectAssignment, selectAssignments, selectNow } from '../selectors.js';
-import { bucketOf, findRow } from '../slices/scans.js';
 import { isPending, isUnderWay, isUnsent } from './life.js';
 import { holdsAdmission, isUnsentAdmission, oldestFirst } from './row.js';
+import { bucketOf, findRow } from './rowsState.js';
 
 /** @typedef {import('../store.js').State} State */
 /** @typedef {import('./row.js').Scan} Scan */

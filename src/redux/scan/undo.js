@@ -1,7 +1,7 @@
-import { ask } from '../flows/ask.js';
-import { syncNow } from '../flows/sync.js';
-import { learnFrom } from './feed.js';
+import { ask } from '../connection/ask.js';
+import { syncNow } from '../sync/loop.js';
 import { isUnsent } from './life.js';
+import { learnFrom } from './reconcile.js';
 import { holdsAdmission } from './row.js';
 import { selectScan } from './selectors.js';
 import { placeOf } from './wire.js';

@@ -1,7 +1,7 @@
 /** The only code that changes scan rows. Redux takes each change at once, and the disk follows. */
 import { isGreen } from '../../../rules/verdict.js';
-import { findRow, scansWritten } from '../slices/scans.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
+import { findRow, scansWritten } from './rowsState.js';
 import { selectAllScans, selectScansOfTicket } from './selectors.js';
 
 /**

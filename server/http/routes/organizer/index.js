@@ -1,4 +1,4 @@
-import { identifyKey } from '../../../domain/keys.js';
+import { identifyKey } from '../../../domain/people/keys.js';
 import { tokenHashOf } from '../caller.js';
 import { setUpRoutes } from './setUp.js';
 import { ticketRoutes } from './tickets.js';

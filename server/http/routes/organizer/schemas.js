@@ -1,7 +1,7 @@
-import { OUTCOMES, REASONS, TICKET_STATUSES } from '../../../../rules/verdict.js';
 import { SCAN_SOURCES } from '../../../../rules/api.js';
-import { SCAN_PAGE_LIMIT } from '../../../domain/platform.js';
-import { PUSH_LIMIT } from '../../../domain/platformTickets.js';
+import { OUTCOMES, REASONS, TICKET_STATUSES } from '../../../../rules/verdict.js';
+import { SCAN_PAGE_LIMIT } from '../../../domain/events/platform.js';
+import { PUSH_LIMIT } from '../../../domain/tickets/platformTickets.js';
 import {
   BOOLEAN,
   INTEGER,

@@ -1,6 +1,4 @@
 import { sessionStatus } from '../../../../rules/sessionStatus.js';
-import { assign, revoke } from '../../../domain/assignments.js';
-import { isoTime } from '../../../domain/instants.js';
 import {
   eventOf,
   putEvent,
@@ -8,9 +6,10 @@ import {
   putStaff,
   sessionOf,
   staffOf,
-} from '../../../domain/platform.js';
-import { parseTime } from '../../../domain/times.js';
-import { parseTimezone } from '../../../domain/timezones.js';
+} from '../../../domain/events/platform.js';
+import { parseTimezone } from '../../../domain/events/timezones.js';
+import { assign, revoke } from '../../../domain/people/assignments.js';
+import { isoTime, parseTime } from '../../../domain/times.js';
 import { ignoreBodies } from '../noBody.js';
 import { addressOf } from './address.js';
 import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';

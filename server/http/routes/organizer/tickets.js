@@ -1,5 +1,5 @@
-import { eventOf, readScansAfter } from '../../../domain/platform.js';
-import { PUSH_LIMIT, pushTickets } from '../../../domain/platformTickets.js';
+import { eventOf, readScansAfter } from '../../../domain/events/platform.js';
+import { PUSH_LIMIT, pushTickets } from '../../../domain/tickets/platformTickets.js';
 import { Refusal } from '../../../refusal.js';
 import { addressOf } from './address.js';
 import { GET_SCANS, PUSH_TICKETS, PUSHED_TICKET } from './schemas.js';

@@ -1,0 +1,137 @@
+/** Scans whose guests are waiting at the door. Those that arrive together are decided together. */
+import { setImmediate } from 'node:timers/promises';
+import { findAccess } from '../../db/access.js';
+import { Refusal } from '../../refusal.js';
+import { checkSeen } from '../changes/cursors.js';
+import { mayFetchList, mayScan, noAccess } from '../people/access.js';
+import { identify } from '../people/tokens.js';
+import { plainText } from '../text.js';
+import { believableTime } from '../times.js';
+import { recordScans } from './checkIn.js';
+import { ledgerTransaction } from './ledger.js';
+
+/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @typedef {import('../../db/access.js').Access} Access */
+/** @typedef {import('../../../rules/api.js').ScanRequest} ScanRequest */
+/** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest}} LiveScan */
+/** @typedef {import('./checkIn.js').Recorded & {mayList: boolean}} Answered */
+
+const LARGE_GROUP = 100;
+
+/**
+ * @param {{db: import('../../db/connection.js').Database, now: () => number}} context
+ * @returns {(scan: LiveScan) => Promise<Answered>} It resolves once the scan is on disk.
+ */
+export function createValidator({ db, now }) {
+  /** @type {{scans: LiveScan[], answers: Promise<(Answered | Refusal)[]>} | null} */
+  let gathering = null;
+
+  /** @param {LiveScan[]} scans It grows until the write lock is held. A lone one waits for no timer. */
+  async function answer(scans) {
+    const close = () => void (gathering?.scans === scans && (gathering = null));
+    for (let size = -1; size < scans.length && scans.length < LARGE_GROUP; await setImmediate()) {
+      size = scans.length;
+    }
+    return ledgerTransaction(db, (tx) => (close(), decide(tx, scans, now()))).finally(close);
+  }
+
+  return async (scan) => {
+    if (!gathering) {
+      /** @type {LiveScan[]} */
+      const scans = [];
+      gathering = { scans, answers: answer(scans) };
+    }
+    const place = gathering.scans.push(scan) - 1;
+    const result = (await gathering.answers)[place];
+    if (result instanceof Refusal) throw result;
+    return result;
+  };
+}
+
+/**
+ * A refusal is a value here, since throwing it would undo the whole group.
+ * @param {Transaction} tx
+ * @param {LiveScan[]} scans
+ * @param {number} now
+ * @returns {Promise<(Answered | Refusal)[]>}
+ */
+async function decide(tx, scans, now) {
+  const accesses = await accessesOf(tx, scans, now);
+  /** @type {(Answered | Refusal)[]} */
+  const answers = [];
+  /** @type {Map<string, {place: number, access: Access}[]>} */
+  const byEvent = new Map();
+  accesses.forEach((access, place) => {
+    if (access instanceof Refusal) return void (answers[place] = access);
+    if (!byEvent.has(access.eventId)) byEvent.set(access.eventId, []);
+    byEvent.get(access.eventId)?.push({ place, access });
+  });
+
+  for (const [, group] of [...byEvent].sort(([a], [b]) => (a < b ? -1 : 1))) {
+    const presented = group.map(({ place, access }) => present(scans[place].request, access, now));
+    const records = await recordScans(tx, presented, now);
+    group.forEach(({ place, access }, index) => {
+      const recorded = records[index];
+      answers[place] = recorded
+        ? Object.assign(recorded, { mayList: mayFetchList(access, now) })
+        : new Refusal('conflict', 'This scan id is already in use.');
+    });
+  }
+  return answers;
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {LiveScan[]} scans Those that ask alike share one reading.
+ * @param {number} now
+ */
+function accessesOf(tx, scans, now) {
+  /** @type {Map<string, Promise<Access | Refusal>>} */
+  const read = new Map();
+  return Promise.all(
+    scans.map((scan) => {
+      const key = `${scan.tokenHash}\n${scan.seen ?? ''}\n${scan.request.sessionId}`;
+      const access = read.get(key) ?? accessOf(tx, scan, now);
+      read.set(key, access);
+      return access;
+    }),
+  );
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {LiveScan} scan
+ * @param {number} now
+ * @returns {Promise<Access | Refusal>}
+ */
+async function accessOf(tx, { tokenHash, seen, request }, now) {
+  const caller = await identify(tx, tokenHash, now);
+  if (caller instanceof Refusal) return caller;
+  const [otherHistory, access] = await Promise.all([
+    checkSeen(tx, caller.orgId, seen),
+    findAccess(tx, caller.userId, plainText(request.sessionId)),
+  ]);
+  return otherHistory ?? access ?? noAccess();
+}
+
+/**
+ * @param {ScanRequest} request
+ * @param {Access} access
+ * @param {number} now
+ * @returns {import('./checkIn.js').Presentation}
+ */
+function present({ scanId, rawCode, deviceId, scannedAt, source }, access, now) {
+  const refused = access.revokedAt === null ? 'closed' : 'revoked';
+  return {
+    scanId: plainText(scanId),
+    rawCode,
+    deviceId: plainText(deviceId),
+    scannedAt: believableTime(scannedAt, now),
+    source: source ?? null,
+    session: access,
+    userId: access.userId,
+    deliveredBy: null,
+    access: mayScan(access, now) ? 'granted' : refused,
+    shown: null,
+  };
+}

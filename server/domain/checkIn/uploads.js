@@ -1,0 +1,207 @@
+/** Scans that a door decided alone. Their guests are inside, so the door need not be open now. */
+import { isSameLabel, REASONS } from '../../../rules/verdict.js';
+import {
+  findAccess,
+  findSessionOfDeleted,
+  listAccess,
+  listPastRevocations,
+} from '../../db/access.js';
+import { listCheckpoints } from '../../db/sessions.js';
+import { requireSameHistory } from '../changes/cursors.js';
+import { mayFetchList, mayScan } from '../people/access.js';
+import { plainText } from '../text.js';
+import { believableTime } from '../times.js';
+import { recordScans } from './checkIn.js';
+import { ledgerTransaction } from './ledger.js';
+import { repeatUndo } from './undo.js';
+
+/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @typedef {import('../../db/access.js').Access} Access */
+/** @typedef {import('../../../rules/api.js').BatchItem} BatchItem */
+/** @typedef {import('./checkIn.js').Presentation} Presentation */
+/** @typedef {import('./liveScans.js').Answered} Answered */
+
+/**
+ * Who made some scans at a session, and the spells in which their access was revoked.
+ * @typedef {object} Origin
+ * @property {Presentation['session']} session
+ * @property {string | null} userId
+ * @property {string | null} deliveredBy
+ * @property {{revokedAt: number, restoredAt: number}[]} revocations
+ * @property {boolean} isClosed The session is the caller's own, and they can no longer scan there.
+ */
+
+/**
+ * @param {import('../../db/connection.js').Database} db
+ * @param {{userId: string, orgId: string}} caller
+ * @param {(BatchItem | null)[]} items Null for one that is malformed.
+ * @param {{now: () => number, seen?: string | string[]}} context
+ * @returns {Promise<{answers: (Answered | null)[], closedSessionIds: string[]}>} An answer is null
+ *   where nothing was stored.
+ */
+export function uploadScans(db, caller, items, { now: clock, seen }) {
+  return ledgerTransaction(db, async (tx) => {
+    const now = clock();
+    await requireSameHistory(tx, caller.orgId, seen);
+
+    const held = await listAccess(tx, caller.userId);
+    const origins = await originsOf(tx, items, { userId: caller.userId, held, now });
+    const presentations = items.map((item, place) => {
+      const origin = origins[place];
+      return item && origin && present(item, origin, now);
+    });
+
+    /** @type {(Answered | null)[]} */
+    const answers = items.map(() => null);
+    for (const run of runsOf(presentations)) {
+      const presented = run.map(({ presentation }) => presentation);
+      const records = await recordScans(tx, presented, now);
+      const { eventId } = presented[0].session;
+      const mayList = held.some((own) => own.eventId === eventId && mayFetchList(own, now));
+      for (const [index, { place, presentation }] of run.entries()) {
+        const recorded = records[index];
+        if (!recorded) continue;
+        answers[place] = { ...(await repeatUndo(tx, recorded, presentation, now)), mayList };
+      }
+    }
+    const closed = origins.flatMap((origin) => (origin?.isClosed ? origin.session.sessionId : []));
+    return { answers, closedSessionIds: [...new Set(closed)] };
+  });
+}
+
+/**
+ * Splits uploads into runs that can be recorded at once: those of one event, up to an undo.
+ * @param {(Presentation | null)[]} presentations
+ */
+function runsOf(presentations) {
+  /** @type {{place: number, presentation: Presentation}[][]} */
+  const runs = [];
+  presentations.forEach((presentation, place) => {
+    if (!presentation) return;
+    const previous = runs.at(-1)?.at(-1)?.presentation;
+    const isSameEvent = previous?.session.eventId === presentation.session.eventId;
+    if (!isSameEvent || previous.shown?.undoneAt !== null) runs.push([]);
+    runs.at(-1)?.push({ place, presentation });
+  });
+  return runs;
+}
+
+/** @typedef {{userId: string, held: Access[], now: number}} Uploader */
+
+/**
+ * @param {Transaction} tx
+ * @param {(BatchItem | null)[]} items
+ * @param {Uploader} uploader
+ */
+function originsOf(tx, items, uploader) {
+  /** @type {Map<string, Promise<Origin | null>>} */
+  const found = new Map();
+  return Promise.all(
+    items.map((item) => {
+      if (!item) return null;
+      const makerId = plainText(item.madeBy ?? uploader.userId);
+      const sessionId = plainText(item.sessionId);
+      const key = JSON.stringify([makerId, sessionId, item.checkpoint]);
+      if (!found.has(key)) {
+        const origin = findOrigin(tx, makerId, sessionId, uploader);
+        found.set(
+          key,
+          origin.then((known) => known && asItCounted(tx, known, item.checkpoint)),
+        );
+      }
+      return found.get(key) ?? null;
+    }),
+  );
+}
+
+/**
+ * Anyone may deliver their own scans, and whoever now works at an event those of a colleague.
+ * @param {Transaction} tx
+ * @param {string} makerId
+ * @param {string} sessionId
+ * @param {Uploader} uploader
+ * @returns {Promise<Origin | null>}
+ */
+async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
+  const deliveredBy = makerId === userId ? null : userId;
+  const access = await findAccess(tx, makerId, sessionId);
+  const session = access ?? (deliveredBy && (await findSessionOfDeleted(tx, makerId, sessionId)));
+  if (!session) return null;
+  if (deliveredBy && !held.some(({ eventId }) => eventId === session.eventId)) return null;
+  if (!access) return { session, userId: null, deliveredBy, revocations: [], isClosed: false };
+
+  const revocations = await listPastRevocations(tx, access.id);
+  const { revokedAt } = access;
+  if (revokedAt !== null) revocations.push({ revokedAt, restoredAt: Infinity });
+  const isClosed = !deliveredBy && !mayScan(access, now);
+  return { session, userId: makerId, deliveredBy, revocations, isClosed };
+}
+
+/**
+ * A door may have moved on to the next day's checkpoint before yesterday's scans arrive.
+ * @param {Transaction} tx
+ * @param {Origin} origin
+ * @param {string} [claimed] It counts only if a door of the event has had it.
+ * @returns {Promise<Origin>}
+ */
+async function asItCounted(tx, origin, claimed = origin.session.checkpoint) {
+  const { session } = origin;
+  if (claimed === session.checkpoint) return origin;
+  const known = ['', ...(await listCheckpoints(tx, session.eventId))];
+  const checkpoint = known.find((name) => isSameLabel(name, claimed)) ?? session.checkpoint;
+  return { ...origin, session: { ...session, checkpoint } };
+}
+
+/**
+ * @param {BatchItem} item
+ * @param {Origin} origin
+ * @param {number} now
+ * @returns {Presentation}
+ */
+function present(item, origin, now) {
+  const { outcome = 'provisional', reason, readmits, resent } = item;
+  const { session, userId, deliveredBy } = origin;
+  const undoneAt = resent?.undoneAt ? believableTime(resent.undoneAt, now) : null;
+  return {
+    scanId: plainText(item.scanId),
+    rawCode: item.rawCode,
+    deviceId: plainText(item.deviceId),
+    scannedAt: believableTime(item.scannedAt, now),
+    source: item.source ?? null,
+    session,
+    userId,
+    deliveredBy,
+    access: accessWhenScanned(item, origin, now),
+    shown: {
+      outcome,
+      reason: reason && REASONS[reason] === outcome ? reason : undefined,
+      mode: resent?.mode ?? 'offline',
+      unconfirmed: item.unconfirmed ?? false,
+      isResent: resent !== undefined,
+      undoneAt: undoneAt !== null && wasRevoked(origin, undoneAt) ? null : undoneAt,
+      readmits: readmits ? plainText(readmits) : null,
+    },
+  };
+}
+
+/**
+ * A phone's clock alone never refuses a scan, so the door's hours count only to bear out a phone
+ * that itself said that the door was closed.
+ * @param {BatchItem} item
+ * @param {Origin} origin
+ * @param {number} now
+ * @returns {Presentation['access']}
+ */
+function accessWhenScanned({ scannedAt, outcome }, origin, now) {
+  const at = Math.min(Date.parse(scannedAt), now);
+  if (wasRevoked(origin, at)) return 'revoked';
+  const wasOpen = mayScan({ ...origin.session, revokedAt: null }, at);
+  return outcome === 'session_closed' && !wasOpen ? 'closed' : 'granted';
+}
+
+/**
+ * @param {Origin} origin
+ * @param {number} at
+ */
+const wasRevoked = ({ revocations }, at) =>
+  revocations.some(({ revokedAt, restoredAt }) => revokedAt <= at && at < restoredAt);

@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { templateProblem } from '../../../rules/barcodeTemplate.js';
+import { listAssignmentsAt } from '../../db/assignments.js';
+import { saveEvent } from '../../db/events.js';
+import { listSessionsOf } from '../../db/sessions.js';
+import { Refusal } from '../../refusal.js';
+import { grant } from '../people/assignments.js';
+import { checkLabel, isPrintable } from '../text.js';
+import { wallClockShift } from '../times.js';
+import { followEventTimes, usualHours, writeSession } from './sessions.js';
+import { lockAndReadEvent, saveIfChanged, withChanges } from './setUpChanges.js';
+
+/** @typedef {import('../../db/connection.js').Database} Database */
+/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @typedef {import('../../db/events.js').Event} Event */
+/** @typedef {Partial<Omit<Event, 'id' | 'orgId' | 'ref'>>} EventChanges */
+/** @typedef {Partial<Event> & Pick<Event, 'orgId' | 'name' | 'startsAt' | 'endsAt' | 'timezone'>} NewEvent */
+
+/**
+ * @param {Database} db
+ * @param {NewEvent} fields
+ * @returns {Promise<string>} Its id.
+ */
+export async function addEvent(db, fields) {
+  return (await db.transaction((tx) => createEvent(tx, fields))).id;
+}
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ * @param {EventChanges} changes An empty `venueLabel` or `barcode` clears it.
+ */
+export function setEvent(db, id, changes) {
+  return db.transaction((tx) => changeEvent(tx, id, changes));
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {NewEvent} fields
+ */
+export async function createEvent(
+  tx,
+  { ref = null, venueLabel = null, barcode = null, ...fields },
+) {
+  const after = checkEvent({ ...fields, id: randomUUID(), ref, venueLabel, barcode });
+  return saveIfChanged(tx, after.id, { before: null, after, save: saveEvent });
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} id
+ * @param {EventChanges} changes
+ */
+export async function changeEvent(tx, id, changes) {
+  const before = await lockAndReadEvent(tx, id);
+  const after = checkEvent(withChanges(before, changes));
+  await followEventTimes(tx, before, after);
+  return saveIfChanged(tx, id, { before, after, save: saveEvent });
+}
+
+/**
+ * Copies an event with its doors and their staff. Tickets stay behind, as do accounts that were
+ * invited for that night.
+ * @param {Database} db
+ * @param {string} id
+ * @param {{name: string, startsAt: number}} copy
+ * @param {number} now
+ */
+export function copyEvent(db, id, { name, startsAt }, now) {
+  return db.transaction(async (tx) => {
+    const original = await lockAndReadEvent(tx, id);
+    const shift = wallClockShift(original.startsAt, startsAt, original.timezone);
+    const times = { startsAt, endsAt: shift(original.endsAt) };
+    const event = await createEvent(tx, { ...original, ref: null, name, ...times });
+
+    const staff = (await listAssignmentsAt(tx, id)).filter(
+      ({ revokedAt, invited }) => revokedAt === null && !invited,
+    );
+    for (const old of await listSessionsOf(tx, id)) {
+      const { doorLabel, admits, checkpoint } = old;
+      const [opensAt, closesAt] = [shift(old.opensAt), shift(old.closesAt)];
+      // A door that was called off has no hours to copy.
+      const hours = opensAt < closesAt ? { opensAt, closesAt } : usualHours(event);
+      const fields = { doorLabel, admits, checkpoint, ...hours };
+      const session = await writeSession(tx, { event, session: null }, fields);
+      for (const { userId, isLead } of staff.filter(({ sessionId }) => sessionId === old.id)) {
+        await grant(tx, session, { userId, isLead: isLead === 1 }, now);
+      }
+    }
+    return event;
+  });
+}
+
+/**
+ * @param {Event} event
+ * @returns {Event}
+ */
+function checkEvent(event) {
+  if (event.endsAt <= event.startsAt) {
+    throw new Refusal('invalid', 'An event must end after it starts.');
+  }
+  return {
+    ...event,
+    name: checkLabel(event.name, "An event's name"),
+    venueLabel: event.venueLabel ? checkLabel(event.venueLabel, "A venue's name") : null,
+    barcode: event.barcode ? checkTemplate(event.barcode) : null,
+  };
+}
+
+/** @param {string} text */
+function checkTemplate(text) {
+  // Barcodes are trimmed before they meet it.
+  const template = text.trim();
+  const problem = isPrintable(template)
+    ? templateProblem(template)
+    : 'A barcode template is one line of text.';
+  if (problem) throw new Refusal('invalid', problem);
+  return template;
+}

@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+import { listEventIdsOfOrg } from '../../db/events.js';
+import { insertOrg, updateOrgActive } from '../../db/orgs.js';
+import { checkLabel } from '../text.js';
+import { touchEvents } from './setUpChanges.js';
+
+/** @typedef {import('../../db/connection.js').Database} Database */
+
+/**
+ * @param {Database} db
+ * @param {string} name
+ * @returns {Promise<string>} Its id.
+ */
+export async function addOrg(db, name) {
+  const org = { id: randomUUID(), name: checkLabel(name, "An organization's name") };
+  await db.transaction((tx) => insertOrg(tx, org));
+  return org.id;
+}
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ * @param {boolean} active
+ */
+export function setOrgActive(db, id, active) {
+  return db.transaction(async (tx) => {
+    if (await updateOrgActive(tx, id, active))
+      await touchEvents(tx, await listEventIdsOfOrg(tx, id));
+  });
+}

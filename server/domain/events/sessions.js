@@ -1,0 +1,160 @@
+import { randomUUID } from 'node:crypto';
+import { isSameLabel } from '../../../rules/verdict.js';
+import {
+  insertCheckpoint,
+  listCheckpoints,
+  listSessionsOf,
+  listTicketTypes,
+  saveSession,
+} from '../../db/sessions.js';
+import { Refusal } from '../../refusal.js';
+import { checkLabel } from '../text.js';
+import { formatTime } from '../times.js';
+import {
+  lockAndReadEvent,
+  lockAndReadSession,
+  saveIfChanged,
+  withChanges,
+} from './setUpChanges.js';
+
+/** @typedef {import('../../db/connection.js').Database} Database */
+/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @typedef {import('../../db/events.js').Event} Event */
+/** @typedef {import('../../db/sessions.js').Session} Session */
+/** @typedef {Partial<Omit<Session, 'id' | 'eventId'>>} SessionChanges */
+
+const OPENS_BEFORE_START = 2 * 60 * 60 * 1000;
+const ADMITS_LIMIT = 100;
+
+/** @param {Event} event */
+export const usualHours = ({ startsAt, endsAt }) => ({
+  opensAt: startsAt - OPENS_BEFORE_START,
+  closesAt: endsAt,
+});
+
+/**
+ * @param {Database} db
+ * @param {SessionChanges & {eventId: string, doorLabel: string}} fields
+ * @returns {Promise<string>} Its id.
+ */
+export function addSession(db, { eventId, ...changes }) {
+  return db.transaction(async (tx) => {
+    const event = await lockAndReadEvent(tx, eventId);
+    return (await writeSession(tx, { event, session: null }, changes)).id;
+  });
+}
+
+/**
+ * @param {Database} db
+ * @param {string} id
+ * @param {SessionChanges} changes An empty `admits` or `checkpoint` clears it.
+ * @param {number} [now]
+ */
+export function setSession(db, id, changes, now) {
+  return db.transaction(async (tx) =>
+    writeSession(tx, await lockAndReadSession(tx, id), changes, now),
+  );
+}
+
+/**
+ * Adds or changes a door of an event that is locked.
+ * @param {Transaction} tx
+ * @param {{event: Event, session: Session | null}} stored
+ * @param {SessionChanges} changes
+ * @param {number} [now] A door may be closed at this very time although it has not opened.
+ * @returns {Promise<Session>}
+ */
+export async function writeSession(tx, { event, session: before }, changes, now) {
+  const session = withChanges(before ?? newSession(event), changes);
+  const keepsOpening = session.opensAt === before?.opensAt;
+  const isCalledOff = keepsOpening && [now, before.closesAt].includes(session.closesAt);
+  if (!isCalledOff) requireOrder(session, event.timezone);
+
+  const after = {
+    ...session,
+    doorLabel: checkLabel(session.doorLabel, "A door's name"),
+    admits: checkTypes(session.admits),
+    checkpoint: await spellCheckpoint(tx, event.id, session.checkpoint),
+  };
+  return saveIfChanged(tx, event.id, { before, after, save: saveSession });
+}
+
+/**
+ * When an event's times change, each opening and closing that was the usual one stays so.
+ * @param {Transaction} tx
+ * @param {Event} before
+ * @param {Event} event
+ */
+export async function followEventTimes(tx, before, event) {
+  const [old, usual] = [usualHours(before), usualHours(event)];
+  for (const session of await listSessionsOf(tx, event.id)) {
+    const opensAt = session.opensAt === old.opensAt ? usual.opensAt : session.opensAt;
+    const closesAt = session.closesAt === old.closesAt ? usual.closesAt : session.closesAt;
+    if (opensAt < closesAt) await writeSession(tx, { event, session }, { opensAt, closesAt });
+  }
+}
+
+/**
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {string} eventId
+ * @param {string[]} admits
+ * @returns The types in `admits` that no ticket of the event has, and those that tickets do have.
+ */
+export async function findUnsoldTypes(db, eventId, admits) {
+  const sold = admits.length > 0 ? await listTicketTypes(db, eventId) : [];
+  const unsold = admits.filter((type) => !sold.some((other) => isSameLabel(type, other)));
+  return { unsold, sold: sold.filter(Boolean).sort() };
+}
+
+/**
+ * @param {Event} event
+ * @returns {Session}
+ */
+function newSession(event) {
+  const rules = { admits: [], checkpoint: '' };
+  return {
+    id: randomUUID(),
+    eventId: event.id,
+    ref: null,
+    doorLabel: '',
+    ...usualHours(event),
+    ...rules,
+  };
+}
+
+/**
+ * @param {Session} session
+ * @param {string} timezone
+ */
+function requireOrder({ opensAt, closesAt }, timezone) {
+  if (opensAt < closesAt) return;
+  const [opens, closes] = [opensAt, closesAt].map((time) => formatTime(time, timezone));
+  throw new Refusal(
+    'invalid',
+    `A door must close after it opens, and this one would open at ${opens} and close at ${closes}.`,
+  );
+}
+
+/** @param {string[]} admits */
+function checkTypes(admits) {
+  if (admits.length > ADMITS_LIMIT) {
+    throw new Refusal('invalid', `A door admits at most ${ADMITS_LIMIT} ticket types, or all.`);
+  }
+  return admits
+    .map((type) => checkLabel(type, 'A ticket type'))
+    .filter((type, index, all) => all.findIndex((other) => isSameLabel(type, other)) === index);
+}
+
+/**
+ * Entries are counted by a checkpoint's exact name, so each keeps the spelling that it first had.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {string} text
+ */
+async function spellCheckpoint(tx, eventId, text) {
+  if (text === '') return text;
+  const name = checkLabel(text, "A checkpoint's name");
+  const known = (await listCheckpoints(tx, eventId)).find((other) => isSameLabel(name, other));
+  if (!known) await insertCheckpoint(tx, eventId, name);
+  return known ?? name;
+}

@@ -1,0 +1,71 @@
+/** What the changes to organizations, events, doors and staff have in common. */
+import { isDeepStrictEqual } from 'node:util';
+import { findEvent } from '../../db/events.js';
+import { findSession } from '../../db/sessions.js';
+import { Refusal } from '../../refusal.js';
+import { lockEvent } from '../changes/versions.js';
+
+/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+
+/**
+ * @template T
+ * @param {T | null} record
+ * @param {string} kind
+ */
+export function existing(record, kind) {
+  if (!record) throw new Refusal('not_found', `There is no such ${kind}.`);
+  return record;
+}
+
+/**
+ * A field that is absent from `changes` stays as it is.
+ * @template {object} T
+ * @param {T} record
+ * @param {NoInfer<Partial<T>>} changes
+ * @returns {T}
+ */
+export const withChanges = (record, changes) => ({
+  ...record,
+  ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+});
+
+/**
+ * Saves a record of an event's set-up and tells its doors, unless it is stored so already.
+ * @template T
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {{before: T | null, after: T, save: (tx: Transaction, record: T) => Promise<void>}} change
+ */
+export async function saveIfChanged(tx, eventId, { before, after, save }) {
+  if (isDeepStrictEqual(before, after)) return after;
+  await save(tx, after);
+  (await lockEvent(tx, eventId)).setupChanged();
+  return after;
+}
+
+/**
+ * Tells the doors of several events that access has changed.
+ * @param {Transaction} tx
+ * @param {string[]} eventIds
+ */
+export async function touchEvents(tx, eventIds) {
+  for (const eventId of eventIds.toSorted()) (await lockEvent(tx, eventId)).setupChanged();
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} eventId
+ */
+export async function lockAndReadEvent(tx, eventId) {
+  await lockEvent(tx, eventId);
+  return existing(await findEvent(tx, eventId), 'event');
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} sessionId
+ */
+export async function lockAndReadSession(tx, sessionId) {
+  const session = existing(await findSession(tx, sessionId), 'session');
+  return { session, event: await lockAndReadEvent(tx, session.eventId) };
+}

@@ -1,0 +1,69 @@
+import { hash, randomBytes } from 'node:crypto';
+import { TOKEN_LIFETIME } from '../../../rules/limits.js';
+import { spendInvitation } from '../../db/invitations.js';
+import {
+  addBuriedTokens,
+  deleteTokensOf,
+  findToken,
+  insertToken,
+  isBuried,
+} from '../../db/tokens.js';
+import { organizerInactive, Refusal } from '../../refusal.js';
+
+/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @typedef {{userId: string, orgId: string, tokenHash: string}} Caller */
+
+export { deleteTokensOf as endTokens };
+
+/** @param {string} token */
+export const hashToken = (token) => hash('sha256', token, 'base64url');
+
+/**
+ * @param {Queries} tx
+ * @param {string} userId
+ * @param {number} from When its lifetime starts.
+ */
+export async function issueToken(tx, userId, from) {
+  const token = randomBytes(32).toString('base64url');
+  await insertToken(tx, { hash: hashToken(token), userId, expiresAt: from + TOKEN_LIFETIME });
+  return token;
+}
+
+/**
+ * Ends the tokens of an account that is being deleted, so that their holders are told why.
+ * @param {Queries} tx
+ * @param {string} userId
+ */
+export async function buryTokens(tx, userId) {
+  await addBuriedTokens(tx, userId);
+  await deleteTokensOf(tx, userId);
+}
+
+/**
+ * Who holds a token. The first use of an invitation's token spends the invitation.
+ * @param {Queries} db
+ * @param {string} tokenHash
+ * @param {number} now
+ * @param {{evenIfInactive?: boolean}} [leniency]
+ * @returns {Promise<Caller | Refusal>} A refusal is not thrown, which would undo a shared commit.
+ */
+export async function identify(db, tokenHash, now, leniency) {
+  const token = await findToken(db, tokenHash);
+  if (!token && (await isBuried(db, tokenHash))) {
+    return new Refusal('unauthorized', 'This account has been deleted.', {
+      code: 'account_deleted',
+    });
+  }
+  if (!token || token.expiresAt <= now) {
+    return new Refusal('unauthorized', 'You are signed out. Sign in again.', {
+      code: 'signed_out',
+    });
+  }
+  if (token.isPending) {
+    await spendInvitation(db, tokenHash);
+    // Someone else may have accepted the invitation meanwhile, which ends this token.
+    return identify(db, tokenHash, now, leniency);
+  }
+  if (!token.orgActive && !leniency?.evenIfInactive) return organizerInactive();
+  return { userId: token.userId, orgId: token.orgId, tokenHash };
+}

@@ -1,0 +1,42 @@
+import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
+import { Refusal } from '../refusal.js';
+
+/**
+ * Control characters and lone surrogates. PostgreSQL refuses NUL and a terminal obeys ESC, so text
+ * that has any is refused, has them spelled out, or loses them.
+ */
+const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
+const UNPRINTABLE_OR_BREAKS = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]+/gu;
+
+/** @param {string} character */
+const spelledOut = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** @param {string} text */
+export const isPrintable = (text) => text.search(UNPRINTABLE) === -1;
+
+/**
+ * Spells them out, as in `\u001b`.
+ * @param {string} text
+ */
+export const plainText = (text) => text.replace(UNPRINTABLE, spelledOut);
+
+/**
+ * @param {string} text
+ * @param {string} kept Those that stay as they are, such as the line feed.
+ */
+export const plainExcept = (text, kept) =>
+  text.replace(UNPRINTABLE, (found) => (kept.includes(found) ? found : spelledOut(found)));
+
+/** @param {string} text */
+export const oneLine = (text) => text.replace(UNPRINTABLE_OR_BREAKS, ' ').trim();
+
+/**
+ * Reads a name that people will see on a screen.
+ * @param {string} text
+ * @param {string} what Begins the refusal, as in "A door's name".
+ */
+export function checkLabel(text, what) {
+  const label = text.trim();
+  if (label && label.length <= LABEL_MAX_LENGTH && isPrintable(label)) return label;
+  throw new Refusal('invalid', `${what} is 1 to ${LABEL_MAX_LENGTH} characters on one line.`);
+}

@@ -1,0 +1,93 @@
+import { readClock } from '../connection/ask.js';
+import { signedIn } from '../connection/user.js';
+import { selectAssignments } from '../door/selectors.js';
+import { refreshSessions } from '../door/sessions.js';
+import { serverOrigin } from '../forms.js';
+import { chooseSession } from '../list/opening.js';
+import { until } from '../listeners.js';
+import { selectScannerBusy } from '../scan/selectors.js';
+import { retryNow } from '../sync/loop.js';
+import { endRetiredTokens } from './leave.js';
+
+/**
+ * @template [T=void]
+ * @typedef {import('../store.js').Thunk<T>} Thunk
+ */
+/** @typedef {import('../services/api.js').Api} Api */
+
+/**
+ * @typedef {'wrong_password' | 'inactive' | 'locked_out' | 'busy' | 'unreachable' | 'insecure'
+ *   | 'not_saved' | 'invite_invalid' | 'invite_used' | 'invite_ended'} SignInProblem
+ */
+
+/**
+ * By the reply's code or, with none, by its kind of failure.
+ * @type {Record<string, SignInProblem | undefined>}
+ */
+const PROBLEMS = {
+  unauthorized: 'wrong_password',
+  throttled: 'locked_out',
+  busy: 'busy',
+  organizer_inactive: 'inactive',
+  invite_invalid: 'invite_invalid',
+  invite_used: 'invite_used',
+  invite_ended: 'invite_ended',
+};
+
+/** A whole team signs in at once, so a busy server is asked again before the user is told. */
+const BUSY_RETRIES = 3;
+const LONGEST_BUSY_WAIT = 10;
+
+/**
+ * @param {string} address
+ * @param {(api: Api) => ReturnType<Api['login']>} call
+ * @returns {Thunk<Promise<SignInProblem | null>>}
+ */
+const enter =
+  (address, call) =>
+  async (dispatch, _, { clock, link, serverClock, tokens }) => {
+    const server = serverOrigin(address);
+    if (!server) return 'insecure';
+    let reply = await call(link.to({ server }));
+    for (let tries = 0; tries < BUSY_RETRIES && !reply.ok && reply.code === 'busy'; tries += 1) {
+      const seconds = Math.min(reply.retryAfter ?? 1, LONGEST_BUSY_WAIT);
+      await new Promise((resolve) => clock.after(seconds * 1000, () => resolve(null)));
+      reply = await call(link.to({ server }));
+    }
+    if (!reply.ok) return PROBLEMS[reply.code ?? ''] ?? PROBLEMS[reply.failure] ?? 'unreachable';
+    const { token, user } = reply.data;
+    if (!token) return 'inactive';
+
+    await dispatch(until((state) => !selectScannerBusy(state) && !state.account.deleted));
+    const kept = await tokens.keep({ server, token, userId: user.id }, serverClock.now());
+    if (!kept) return 'not_saved';
+    link.open({ server, token });
+    dispatch(readClock());
+    dispatch(signedIn({ server, user }));
+    dispatch(retryNow());
+    dispatch(endRetiredTokens());
+    return null;
+  };
+
+/** @param {{server: string, email: string, password: string}} form */
+export const signIn = ({ server, email, password }) =>
+  enter(server, (api) => api.login({ email: email.trim(), password }));
+
+/**
+ * Signs in as the account that an invitation makes, in place of anyone who is signed in, and goes
+ * to its door if that is open. After `unreachable` the same invitation still works.
+ * @param {{server: string, invite: string, displayName: string}} form
+ * @returns {Thunk<Promise<SignInProblem | null>>}
+ */
+export const acceptInvitation =
+  ({ server, invite, displayName }) =>
+  async (dispatch, getState) => {
+    const problem = await dispatch(
+      enter(server, (api) => api.invite({ invite, displayName: displayName.trim() })),
+    );
+    if (problem) return problem;
+    await dispatch(refreshSessions());
+    const open = selectAssignments(getState())?.find(({ session }) => session.status === 'open');
+    if (open) dispatch(chooseSession(open));
+    return null;
+  };

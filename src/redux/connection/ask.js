@@ -1,0 +1,65 @@
+import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
+import { clockRead, connectionLost, otherHistoryMet, serverAnswered } from './state.js';
+import { tokenExpired } from './user.js';
+
+/**
+ * @template [T=void]
+ * @typedef {import('../store.js').Thunk<T>} Thunk
+ */
+/**
+ * @template T
+ * @typedef {import('../services/api.js').Reply<T>} Reply
+ */
+
+/** @returns {Thunk} */
+export const readClock =
+  () =>
+  (dispatch, _, { serverClock }) => {
+    dispatch(clockRead({ now: serverClock.now(), clockOffset: serverClock.offset() }));
+  };
+
+/**
+ * @param {any} data Any good reply's.
+ * @returns {unknown[]}
+ */
+const cursorsIn = (data) => [data, ...(data?.results ?? [])].map((answer) => answer?.cursor);
+
+/**
+ * Makes one call as the signed-in user, and notes what it shows about the connection, the token
+ * and the server's history.
+ * @template T
+ * @param {(api: import('../services/api.js').Api) => Promise<Reply<T>>} call
+ * @param {{isProbe?: boolean}} [options] Whether the call settles if the phone is online.
+ * @returns {Thunk<Promise<Reply<T>>>}
+ */
+export const ask =
+  (call, { isProbe = true } = {}) =>
+  async (dispatch, getState, { clock, link, seen }) => {
+    const { api } = link;
+    const { historyTurns } = getState().connection;
+    const sentAt = clock.monotonic();
+    const reply = api && (await call(api));
+    // A reply that outlives its sign-in, or the history that it is of, says nothing of the present.
+    if (!reply || api !== link.api || historyTurns !== getState().connection.historyTurns) {
+      return { ok: false, failure: 'unreachable' };
+    }
+    const failed = reply.ok ? null : reply;
+    if (reply.ok) {
+      cursorsIn(reply.data).forEach(seen.note);
+      seen.save();
+    }
+    if (failed?.cause && (isProbe || failed.cause === 'cannot_write')) {
+      dispatch(connectionLost(failed.cause));
+    } else if (failed?.code === 'other_history') {
+      dispatch(otherHistoryMet(failed.eventIds ?? []));
+    } else if (isProbe && failed?.failure !== 'unreachable') {
+      // A network too slow for a guest's answer is no reason to go online.
+      const inTime = clock.monotonic() - sentAt <= REQUEST_TIMEOUT;
+      dispatch(inTime ? serverAnswered() : connectionLost('timeout'));
+    }
+    if (failed?.failure === 'unauthorized') {
+      link.close();
+      dispatch(tokenExpired(failed.code === 'account_deleted' ? failed.code : 'signed_out'));
+    }
+    return reply;
+  };

@@ -1,0 +1,121 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { signedIn } from './user.js';
+
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+/** @typedef {import('../services/http.js').Cause} Cause */
+
+/**
+ * @typedef {object} ConnectionState
+ * @property {boolean} online The last call got this server's reply in time, the radio has stayed
+ *   up, and the server can write.
+ * @property {boolean} serverCannotWrite Its reads still work, so only its health check ends this.
+ * @property {boolean} syncing
+ * @property {number} backoffs How many waits there have been since the last good sync.
+ * @property {Cause | 'unanswered' | null} failure What went wrong since the last good sync.
+ * @property {number | null} lastSyncAt When the server last had every scan.
+ * @property {number} historyTurns Goes up when a restore is noticed, and again once it is dealt with.
+ * @property {number} now The server's time, a few seconds old at most.
+ * @property {number} clockOffset How far the server is ahead of the phone's date.
+ */
+
+/** @type {ConnectionState} */
+const initialState = {
+  online: false,
+  serverCannotWrite: false,
+  syncing: false,
+  backoffs: 0,
+  failure: null,
+  lastSyncAt: null,
+  historyTurns: 0,
+  now: 0,
+  clockOffset: 0,
+};
+
+/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<string[]>} With the ids of the events. */
+export const otherHistoryMet = createAction('connection/otherHistoryMet');
+
+export const connection = createSlice({
+  name: 'connection',
+  initialState,
+  reducers: {
+    /** @param {Action<Partial<ConnectionState>>} action */
+    connectionRestored: (state, action) => ({ ...state, ...action.payload }),
+    serverAnswered(state) {
+      state.online = !state.serverCannotWrite;
+    },
+    /** @param {Action<Cause>} action */
+    connectionLost(state, action) {
+      state.online = false;
+      state.failure = action.payload;
+      state.serverCannotWrite ||= action.payload === 'cannot_write';
+    },
+    /** The server is there, so an earlier failure is no longer why scans wait. */
+    scansUnanswered(state) {
+      state.failure = 'unanswered';
+    },
+    serverRecovered(state) {
+      state.serverCannotWrite = false;
+    },
+    historyAdopted(state) {
+      state.historyTurns += 1;
+    },
+    syncStarted(state) {
+      state.syncing = true;
+    },
+    /** @param {Action<{healthy: boolean, syncedAt: number | null}>} action */
+    syncEnded(state, action) {
+      const { healthy, syncedAt } = action.payload;
+      state.syncing = false;
+      state.lastSyncAt = syncedAt ?? state.lastSyncAt;
+      if (healthy) state.backoffs = 0;
+      state.failure = healthy ? null : (state.failure ?? 'unanswered');
+    },
+    backedOff(state) {
+      state.backoffs += 1;
+    },
+    backoffReset(state) {
+      state.backoffs = 0;
+    },
+    /** @param {Action<{now: number, clockOffset: number}>} action */
+    clockRead(state, action) {
+      const { now, clockOffset } = action.payload;
+      state.now = now;
+      // The offset is stored whenever it changes, and jitter is not worth a write.
+      if (Math.abs(clockOffset - state.clockOffset) > 250) {
+        state.clockOffset = clockOffset;
+      }
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(otherHistoryMet, (state) => void (state.historyTurns += 1))
+      .addCase(signedIn, (state) => ({
+        ...state,
+        online: true,
+        serverCannotWrite: false,
+        failure: null,
+        lastSyncAt: null,
+      })),
+});
+
+export const {
+  connectionRestored,
+  scansUnanswered,
+  serverAnswered,
+  connectionLost,
+  serverRecovered,
+  historyAdopted,
+  syncStarted,
+  syncEnded,
+  backedOff,
+  backoffReset,
+  clockRead,
+} = connection.actions;
+
+/** @param {{connection: ConnectionState}} state */
+export const selectOnline = (state) => state.connection.online;
+/** @param {{connection: ConnectionState}} state */
+export const selectNow = (state) => state.connection.now;

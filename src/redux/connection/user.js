@@ -1,0 +1,85 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+/** @typedef {import('../../../rules/api.js').StaffUser} StaffUser */
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+/** @typedef {'account_deleted' | 'data_removed'} Farewell */
+
+/**
+ * @typedef {object} AccountState
+ * @property {'loading' | 'ready' | 'unreadable' | 'too_new'} storage
+ * @property {string} deviceId
+ * @property {string} server The last address that was signed in to.
+ * @property {StaffUser | null} user
+ * @property {boolean} expired The token is gone, but the user and their queue are kept.
+ * @property {boolean} deleting A deletion is under way, and can no longer be called off.
+ * @property {boolean} deleted The server has said that the account is gone, and the phone is wiping.
+ * @property {Farewell | null} farewell What became of the last user's data.
+ */
+
+/** @type {AccountState} */
+const initialState = {
+  storage: 'loading',
+  deviceId: '',
+  server: '',
+  user: null,
+  expired: false,
+  deleting: false,
+  deleted: false,
+  farewell: null,
+};
+
+export const account = createSlice({
+  name: 'account',
+  initialState,
+  reducers: {
+    /** @param {Action<Partial<AccountState>>} action */
+    accountRestored: (state, action) => ({
+      ...state,
+      ...action.payload,
+      storage: /** @type {const} */ ('ready'),
+    }),
+    /** @param {Action<'unreadable' | 'too_new'>} action */
+    storageFailed(state, action) {
+      state.storage = action.payload;
+    },
+    /** @param {Action<{server: string, user: StaffUser}>} action */
+    signedIn: (state, action) => ({ ...state, ...action.payload, expired: false, farewell: null }),
+    /** @param {Action<import('../../../rules/api.js').ErrorCode | undefined>} action */
+    tokenExpired(state, action) {
+      state.expired = true;
+      state.deleted ||= action.payload === 'account_deleted';
+    },
+    /** @param {Action<Farewell | null>} action */
+    signedOut: (state, action) => ({
+      ...state,
+      user: null,
+      expired: false,
+      deleted: false,
+      farewell: action.payload,
+    }),
+    deletionStarted(state) {
+      state.deleting = true;
+    },
+    deletionEnded(state) {
+      state.deleting = false;
+    },
+  },
+});
+
+export const {
+  accountRestored,
+  storageFailed,
+  signedIn,
+  tokenExpired,
+  signedOut,
+  deletionStarted,
+  deletionEnded,
+} = account.actions;
+
+/** @param {{account: AccountState}} state */
+export const selectAccount = (state) => state.account;
+/** @param {{account: AccountState}} state */
+export const selectUser = (state) => state.account.user;

@@ -1,0 +1,188 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
+
+/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+
+/** @typedef {'door_closed' | 'no_access' | 'signed_out' | 'organizer_inactive' | null} WhyLost */
+/** @typedef {{sessionId: string, doorLabel: string, why: WhyLost}} LostSession */
+
+/**
+ * @typedef {object} SessionsState
+ * @property {Assignment[] | null} assignments Null until the server has been asked.
+ * @property {'unreachable' | 'inactive' | null} sessionsProblem
+ * @property {Assignment | null} active
+ * @property {Assignment | null} opening Chosen, and waiting for its event's ticket list.
+ * @property {LostSession | null} lost The session at which the user can no longer scan. It may
+ *   still be the active one, which then gives no green. `why` is null until the server has said.
+ * @property {string | null} lastSessionId The one that is or was last active.
+ * @property {Record<string, number>} askedAt When each assignment in hand was asked for, so that a
+ *   slow reply does not overwrite a later one.
+ */
+
+/** @type {SessionsState} */
+const initialState = {
+  assignments: null,
+  sessionsProblem: null,
+  active: null,
+  opening: null,
+  lost: null,
+  lastSessionId: null,
+  askedAt: {},
+};
+
+/**
+ * @param {SessionsState} state
+ * @param {string | undefined} sessionId
+ */
+const find = (state, sessionId) =>
+  state.assignments?.find(({ session }) => session.id === sessionId);
+
+/**
+ * @param {SessionsState} state
+ * @param {string} sessionId
+ * @param {WhyLost} why
+ */
+function noteLoss(state, sessionId, why) {
+  const chosen = [state.active, state.opening].find((held) => held?.session.id === sessionId);
+  const known = state.lost?.sessionId === sessionId ? state.lost : null;
+  const doorLabel = chosen?.session.doorLabel ?? known?.doorLabel;
+  if (doorLabel !== undefined)
+    state.lost = { sessionId, doorLabel, why: why ?? known?.why ?? null };
+  if (state.opening?.session.id === sessionId) state.opening = null;
+}
+
+/**
+ * Brings the chosen sessions into line with the assignments.
+ * @param {SessionsState} state
+ */
+function reconcile(state) {
+  for (const id of [state.lost?.sessionId, state.opening?.session.id, state.active?.session.id]) {
+    const held = find(state, id);
+    if (!id) continue;
+    if (held?.session.status !== 'open') noteLoss(state, id, held ? 'door_closed' : 'no_access');
+    else if (state.lost?.sessionId === id) state.lost = null;
+  }
+  state.active &&= find(state, state.active.session.id) ?? state.active;
+  state.opening &&= find(state, state.opening.session.id) ?? null;
+}
+
+/** @param {SessionsState} state */
+function leaveIfLost(state) {
+  if (state.lost?.sessionId === state.active?.session.id) state.active = null;
+}
+
+/**
+ * The later of an assignment just heard and the one in hand, which also stands if nothing changed.
+ * @param {SessionsState} state
+ * @param {Assignment} heard
+ * @param {number} askedAt
+ */
+function newer(state, heard, askedAt) {
+  const { id } = heard.session;
+  const held = find(state, id);
+  if (askedAt < state.askedAt[id]) return held;
+  state.askedAt[id] = askedAt;
+  return held && JSON.stringify(held) === JSON.stringify(heard) ? held : heard;
+}
+
+/**
+ * @param {SessionsState} state
+ * @param {WhyLost} why
+ */
+function loseAll(state, why) {
+  const chosen = state.active ?? state.opening;
+  if (chosen) noteLoss(state, chosen.session.id, why);
+  else if (state.lost) state.lost.why = why;
+  Object.assign(state, { assignments: [], active: null, opening: null });
+}
+
+export const sessions = createSlice({
+  name: 'sessions',
+  initialState,
+  reducers: {
+    /** @param {Action<Partial<SessionsState>>} action */
+    sessionsRestored: (state, action) => ({ ...state, ...action.payload }),
+    /** @param {Action<{assignments: Assignment[], askedAt: number}>} action */
+    sessionsLoaded(state, action) {
+      const { assignments, askedAt } = action.payload;
+      const next = assignments.flatMap((heard) => newer(state, heard, askedAt) ?? []);
+      const held = state.assignments;
+      if (held?.length !== next.length || next.some((one, index) => one !== held[index])) {
+        state.assignments = next;
+      }
+      state.sessionsProblem = null;
+      reconcile(state);
+      leaveIfLost(state);
+    },
+    /** @param {Action<{assignment: Assignment, askedAt: number}>} action */
+    assignmentHeard(state, action) {
+      const { assignment, askedAt } = action.payload;
+      const assignments = state.assignments ?? [];
+      const index = assignments.findIndex(({ session }) => session.id === assignment.session.id);
+      if (index < 0) return;
+      assignments[index] = newer(state, assignment, askedAt) ?? assignment;
+      reconcile(state);
+    },
+    sessionsUnreachable(state) {
+      state.sessionsProblem = 'unreachable';
+    },
+    organizerWentInactive(state) {
+      loseAll(state, 'organizer_inactive');
+      state.sessionsProblem = 'inactive';
+    },
+    /** @param {Action<Assignment>} action */
+    downloadStarted(state, action) {
+      state.opening = action.payload;
+    },
+    choiceTakenBack(state) {
+      state.opening = null;
+    },
+    /** @param {Action<Assignment>} action */
+    sessionEntered(state, action) {
+      const lastSessionId = action.payload.session.id;
+      Object.assign(state, { active: action.payload, opening: null, lost: null, lastSessionId });
+    },
+    /** @param {Action<{sessionId: string, why: WhyLost, askedAt: number}>} action The server's word. */
+    accessRefused(state, action) {
+      const { sessionId, why, askedAt } = action.payload;
+      const held = find(state, sessionId);
+      if (askedAt < state.askedAt[sessionId]) return;
+      state.askedAt[sessionId] = askedAt;
+      noteLoss(state, sessionId, why);
+      // Until the sessions are loaded again, this keeps it from being chosen with no network.
+      if (why === 'no_access')
+        state.assignments &&= state.assignments.filter((one) => one !== held);
+      else if (held) held.session.status = 'closed';
+    },
+    /** @param {Action<string>} action The session's id. By the clock alone. */
+    closingTimePassed(state, action) {
+      noteLoss(state, action.payload, 'door_closed');
+    },
+    lostSessionLeft: leaveIfLost,
+    sessionEnded: (state) => ({ ...state, active: null, opening: null }),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(tokenExpired, (state) => loseAll(state, 'signed_out'))
+      .addCase(signedIn, () => initialState)
+      .addCase(signedOut, () => initialState),
+});
+
+export const {
+  sessionsRestored,
+  sessionsLoaded,
+  assignmentHeard,
+  sessionsUnreachable,
+  organizerWentInactive,
+  downloadStarted,
+  choiceTakenBack,
+  sessionEntered,
+  accessRefused,
+  closingTimePassed,
+  lostSessionLeft,
+  sessionEnded,
+} = sessions.actions;

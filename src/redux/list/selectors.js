@@ -1,0 +1,84 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { LIST_LEAD_TIME, LIST_RETENTION, SNAPSHOT_STALE_AFTER } from '../../../rules/limits.js';
+import { selectNow, selectOnline } from '../connection/state.js';
+import { selectAssignment, selectAssignments, statusOf } from '../door/selectors.js';
+
+/** @typedef {import('../store.js').State} State */
+
+/** @param {State} state */
+const selectChosen = ({ sessions }) => sessions.opening ?? sessions.active;
+
+/** The events whose tickets the phone may hold. With no word from the server, closing is by the clock. */
+export const selectKeptEventIds = createSelector([selectAssignments, selectNow], (held, now) => [
+  ...new Set(
+    (held ?? [])
+      .filter(({ session }) => session.status !== 'closed')
+      .filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION)
+      .map(({ event }) => event.id),
+  ),
+]);
+
+/**
+ * For each event whose tickets can be fetched now, the assignment to ask through. The active one
+ * comes first, then the others by opening time.
+ */
+export const selectFeeds = createSelector(
+  [selectAssignments, ({ sessions }) => sessions.active ?? sessions.opening, selectNow],
+  (held, chosen, now) =>
+    (held ?? [])
+      .filter(
+        (assignment) => statusOf(assignment, now) !== 'closed' || assignment.id === chosen?.id,
+      )
+      .filter(({ session }) => session.status !== 'closed')
+      .filter(({ session }) => now >= Date.parse(session.opensAt) - LIST_LEAD_TIME)
+      .map((assignment) => ({
+        eventId: assignment.event.id,
+        sessionId: assignment.session.id,
+        rank: assignment.id === chosen?.id ? 0 : Date.parse(assignment.session.opensAt),
+      }))
+      .sort((a, b) => a.rank - b.rank)
+      .filter((feed, index, all) => all.findIndex((one) => one.eventId === feed.eventId) === index),
+);
+
+/**
+ * @param {State} state
+ * @param {string | undefined} eventId
+ */
+export const selectListOf = (state, eventId = '') => state.lists.held[eventId] ?? null;
+
+/** @param {State} state */
+export const selectList = (state) => selectListOf(state, selectAssignment(state)?.event.id);
+
+/** @param {State} state */
+export function selectListIsStale(state) {
+  const list = selectList(state);
+  if (!list || selectOnline(state)) return false;
+  return selectNow(state) - Date.parse(list.takenAt) > SNAPSHOT_STALE_AFTER;
+}
+
+/** The download for the chosen session. Those for other events go unmentioned. */
+export const selectDownload = createSelector(
+  [
+    (/** @type {State} */ state) => selectChosen(state)?.session.id,
+    (/** @type {State} */ state) => state.lists.downloads[selectChosen(state)?.event.id ?? ''],
+  ],
+  (sessionId, progress) => (sessionId && progress ? { sessionId, ...progress } : null),
+);
+
+/** @param {State} state */
+export function selectDownloadProblem(state) {
+  const hasFailed = state.lists.failedDownloads[selectAssignment(state)?.event.id ?? ''];
+  if (selectList(state)?.isSaved === false) return 'not_saved';
+  return hasFailed ? 'unreachable' : null;
+}
+
+export const selectConnection = createSelector(
+  [
+    selectOnline,
+    (/** @type {State} */ state) => state.connection.syncing,
+    (/** @type {State} */ state) => state.connection.lastSyncAt,
+    (/** @type {State} */ state) =>
+      state.connection.failure ?? state.lists.failures[selectChosen(state)?.event.id ?? ''] ?? null,
+  ],
+  (online, syncing, lastSyncAt, failure) => ({ online, syncing, lastSyncAt, failure }),
+);

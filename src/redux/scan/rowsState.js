@@ -1,0 +1,67 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+
+/** @typedef {import('./row.js').Scan} Scan */
+/**
+ * @template T
+ * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
+ */
+
+/**
+ * Rows are spread over buckets by their code. A scan then copies and searches one short bucket,
+ * so it costs the same with a full queue as with none.
+ * @typedef {object} ScansState
+ * @property {Scan[][]} buckets
+ * @property {string[]} declined Colleagues' scans that the server would not take from this user.
+ */
+
+const BUCKETS = 128;
+
+/** @param {string} text */
+export function bucketOf(text) {
+  let hash = 0;
+  for (let i = 0; i < text.length; i += 1) hash = (hash * 31 + text.charCodeAt(i)) % 1_000_003;
+  return hash % BUCKETS;
+}
+
+/**
+ * @param {ScansState} state
+ * @param {{id: string, code: string}} scan
+ */
+export const findRow = ({ buckets }, { id, code }) =>
+  buckets[bucketOf(code || id)].find((row) => row.id === id);
+
+/** @type {ScansState} */
+const initialState = { buckets: Array.from({ length: BUCKETS }, () => []), declined: [] };
+
+export const scans = createSlice({
+  name: 'scans',
+  initialState,
+  reducers: {
+    /**
+     * For scan/writer.js alone. It works on the plain state, since a draft would wrap every row.
+     * @param {Action<Scan[]>} action
+     */
+    scansWritten(draft, action) {
+      const state = original(draft) ?? draft;
+      const buckets = state.buckets.slice();
+      for (const scan of action.payload) {
+        const index = bucketOf(scan.code || scan.id);
+        if (buckets[index] === state.buckets[index]) buckets[index] = buckets[index].slice();
+        const rows = buckets[index];
+        const found = rows.findIndex((row) => row.id === scan.id);
+        if (scan.state !== 'gone') rows[found < 0 ? rows.length : found] = scan;
+        else if (found >= 0) rows.splice(found, 1);
+      }
+      return { ...state, buckets };
+    },
+    /** @param {Action<string[]>} action */
+    deliveryDeclined(state, action) {
+      state.declined.push(...action.payload);
+    },
+    accessChanged(state) {
+      state.declined.length = 0;
+    },
+  },
+});
+
+export const { scansWritten, deliveryDeclined, accessChanged } = scans.actions;

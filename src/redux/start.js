@@ -1,0 +1,76 @@
+import { endRetiredTokens } from './account/leave.js';
+import { readClock } from './connection/ask.js';
+import { connectionLost, selectOnline } from './connection/state.js';
+import { followAccess, leaveSessionIfOver } from './door/sessions.js';
+import { followGuests } from './list/guests.js';
+import { onChange } from './listeners.js';
+import { purgeOldScans } from './scan/history.js';
+import { keepSessionsSaved, restore, startScans } from './stored.js';
+import { followLists } from './sync/live.js';
+import { retryNow, syncNow, syncOnReturn, syncSoon } from './sync/loop.js';
+
+/**
+ * @template [T=void]
+ * @typedef {import('./store.js').Thunk<T>} Thunk
+ */
+
+const CLOCK_TICK = 10_000;
+const LOGOUT_RETRY = 60_000;
+const TIDY_INTERVAL = 60 * 60_000;
+
+/**
+ * Reacts to the radio, the foreground and the passing of time.
+ * @returns {Thunk}
+ */
+const followDevice =
+  () =>
+  (dispatch, _, { clock, serverClock, watchForeground, watchRadio }) => {
+    /**
+     * @param {number} interval
+     * @param {() => Thunk<unknown>} flow
+     */
+    function every(interval, flow) {
+      dispatch(flow());
+      clock.after(interval, () => every(interval, flow));
+    }
+
+    every(CLOCK_TICK, readClock);
+    every(TIDY_INTERVAL, leaveSessionIfOver);
+    every(TIDY_INTERVAL, purgeOldScans);
+    every(LOGOUT_RETRY, endRetiredTokens);
+    watchRadio((connected) => {
+      if (!connected) return void dispatch(connectionLost('no_network'));
+      dispatch(retryNow());
+      dispatch(endRetiredTokens());
+    });
+    watchForeground((active) => {
+      if (!active) return serverClock.pause();
+      serverClock.resume();
+      dispatch(readClock());
+      dispatch(leaveSessionIfOver());
+      dispatch(purgeOldScans());
+      dispatch(syncNow());
+      dispatch(endRetiredTokens());
+    });
+  };
+
+/**
+ * Loads what is stored and starts the background work. If loading fails, it can be tried again.
+ * @returns {Thunk<Promise<void>>}
+ */
+export const start =
+  () =>
+  async (dispatch, _, { runtime }) => {
+    if (runtime.started) return;
+    runtime.started = true;
+    runtime.started = await dispatch(restore());
+    if (!runtime.started) return;
+    dispatch(keepSessionsSaved());
+    dispatch(followLists());
+    dispatch(followAccess());
+    dispatch(followGuests());
+    dispatch(startScans());
+    dispatch(onChange(selectOnline, (online) => dispatch(online ? syncOnReturn() : syncSoon())));
+    dispatch(retryNow());
+    dispatch(followDevice());
+  };
