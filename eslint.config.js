@@ -14,13 +14,19 @@ const forbidImports = (files, ...bans) => ({
   },
 });
 
+/** The store's subjects. Each may import only those before it. */
+const STORE_LAYERS = ['connection', 'door', 'scan', 'list', 'sync', 'account'];
+
 const NO_SERVER = ['(^|/)server/', 'The app and the server share only rules/.'];
 const NO_APP = ['(^|/)src/', 'The app and the server share only rules/.'];
 const NO_NAVIGATION = ['/Navigation/', 'Imports run Navigation, Screens, then component or redux.'];
 const NO_SCREENS = ['/Screens/', 'Imports run Navigation, Screens, then component or redux.'];
 const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
 const NO_STORE = ['(^|/)(react-)?redux(/|$)|^@reduxjs/', 'Components know no store.'];
-const NO_REDUX = ['^react-redux|^@reduxjs/|/(slices|flows)/|/store', 'Services know no Redux.'];
+const NO_REDUX = [
+  `^react-redux|^@reduxjs/|/store|/(${STORE_LAYERS.join('|')})/`,
+  'Services know no Redux.',
+];
 const NO_SQL = ['^(better-sqlite3|pg)$', 'All SQL lives in server/db/.'];
 const NO_QUERIES = [
   '/db/(?!(open|backup|copy)\\.js)',
@@ -83,6 +89,12 @@ export default [
   forbidImports(['src/Screens/**'], NO_SERVER, NO_NAVIGATION),
   forbidImports(['src/component/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_STORE),
   forbidImports(['src/redux/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_COMPONENTS),
+  ...STORE_LAYERS.slice(0, -1).map((layer, index) =>
+    forbidImports([`src/redux/${layer}/**`], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_COMPONENTS, [
+      `^\\.\\./(${STORE_LAYERS.slice(index + 1).join('|')})/`,
+      `The store's folders import in this order: ${STORE_LAYERS.join(', ')}.`,
+    ]),
+  ),
   forbidImports(
     ['src/redux/services/**'],
     NO_SERVER,

@@ -5,7 +5,7 @@ export const SERVER_TIME_HEADER = 'x-server-time';
 
 /**
  * On a door's request: the newest cursor that the phone has heard of each event, with commas
- * between. If one is not of this database's history, the reply is 410 and nothing is changed.
+ * between. If one is not of this database's timeline, the reply is 410 and nothing is changed.
  */
 export const SEEN_HEADER = 'x-seen';
 export const SEEN_LIMIT = 20;
@@ -24,7 +24,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  *   | 'invite_ended' | 'undo_too_late' | 'undo_refused' | 'locked_out' | 'busy' | 'cannot_write'
  * } ErrorCode
  */
-/** @typedef {{message: string, code?: ErrorCode, eventIds?: string[]}} ErrorReply `eventIds` comes with `other_history`. */
+/** @typedef {{message: string, code?: ErrorCode, eventIds?: string[]}} ErrorReply `eventIds` names the events that a restore has set back. */
 
 /**
  * @typedef {object} StaffUser
@@ -62,7 +62,10 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {Tally} [shown] For leads: by the card that the door showed, as History's filters are.
  */
 
-/** @typedef {{checkpoint: string, checkedInAt: string, doorLabel: string | null, scanId?: string}} Entry */
+/**
+ * @typedef {Omit<import('./entries.js').Entry, 'at' | 'undoneAt'> & {at: string, undoneAt?: string}} ListedEntry
+ */
+/** @typedef {{checkpoint: string, checkedInAt: string, doorLabel: string | null, scanId?: string}} WayIn */
 
 /**
  * All that is known of a ticket at one version. A higher version replaces it whole.
@@ -73,10 +76,11 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {TicketStatus} status
  * @property {string} holderName Empty when the ticket has no name.
  * @property {string} ticketType
- * @property {string | null} checkedInAt At the main checkpoint, as are `doorLabel` and `scanId`.
+ * @property {ListedEntry[]} [log] Its entries, undone ones too. The next four fields follow from it.
+ * @property {string | null} checkedInAt The first way in at the main checkpoint, as are the next two.
  * @property {string | null} doorLabel Null until a door checks the ticket in.
  * @property {string} [scanId]
- * @property {Entry[]} [entries] Its standing admissions at named checkpoints.
+ * @property {WayIn[]} [entries] The first way in at each named checkpoint.
  * @property {string} [note] Lines such as "Table 14", with a line feed between them.
  * @property {string} [validFrom]
  * @property {string} [validUntil]
@@ -107,10 +111,12 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {Reason} [reason]
  * @property {string} [checkpoint] Where the door counted entries when it scanned. Empty for the main one.
  * @property {string} [madeBy] The id of the colleague who made it on this phone.
- * @property {string} [readmits] The scan that used this ticket up although it showed no green.
+ * @property {string} [eventId] With `doorLabel`, it finds a door that was added again after a restore.
+ * @property {string} [doorLabel]
+ * @property {string} [undoneAt] When the door took its green back.
  * @property {boolean} [unconfirmed] Nobody knows whether its green was shown.
- * @property {{mode: 'online' | 'offline', undoneAt?: string}} [resent] A server that has since been
- *   restored answered it. Any green checks in again, unless it was undone.
+ * @property {{mode: 'online' | 'offline', undoneAt?: string}} [resent] A server has answered it
+ *   before, though perhaps one that has since been restored.
  */
 /** @typedef {ScanRequest & Upload} BatchItem */
 
@@ -120,7 +126,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  */
 
 /**
- * The check-in that won. It has no scan id or door when the ticketing platform made it.
+ * The ticket's first other way in. It has no scan id or door when the ticketing platform made it.
  * @typedef {{scanId: string | null, scannedAt: string, doorLabel: string | null}} FirstScan
  */
 
@@ -131,13 +137,14 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {FirstScan} [firstScan]
  * @property {ListedTicket} [listed] The ticket as it is now, for a caller who may fetch the list.
  * @property {string} [undoneAt]
- * @property {string} [cursor] A place in the event's history that has this scan.
+ * @property {string} [settledAt] When its conflict was settled.
+ * @property {string} [cursor] A place in the event's timeline that has this scan.
  */
 
 /** @typedef {Answer & {outcome: Verdict}} ValidateReply */
 
 /**
- * `serverOutcome` echoes a door's refusal. `verdict` is always the server's own, and `reason` goes
+ * `serverOutcome` echoes a door's rejection. `verdict` is always the server's own, and `reason` goes
  * with it. With `refused`, nothing was stored.
  * @typedef {Answer & {scanId: string, serverOutcome: Verdict, verdict?: Verdict, refused?: true}} BatchResult
  */

@@ -9,17 +9,19 @@ import { isGreen } from './verdict.js';
  */
 
 /**
- * Whether a scan's door and the server disagree on whether the guest may enter. The banner,
- * History, a lead's counts and the export all ask this.
+ * Whether a scan's door and the server disagree on whether the guest may enter, and that is still
+ * to be followed up. The banner, History, a lead's counts and the export all ask this.
  * @param {object} scan
  * @param {Outcome | null} scan.outcome What the door showed. Null when it showed no verdict.
  * @param {import('./verdict.js').Verdict | null} [scan.verdict] What the server itself made of the
  *   scan, which is never an echo of the door. Absent until it has said.
- * @param {boolean} [scan.unconfirmed] The app died between saving a green and showing it.
+ * @param {boolean | number} [scan.unconfirmed] The app died between saving a green and showing it.
+ * @param {unknown} [scan.undoneAt]
+ * @param {unknown} [scan.settledAt] When the guest got in after all, or the conflict's cause went.
  * @returns {Conflict | null}
  */
-export function conflictOf({ outcome, verdict, unconfirmed = false }) {
-  if (!verdict) return null;
+export function conflictOf({ outcome, verdict, unconfirmed, undoneAt, settledAt }) {
+  if (!verdict || undoneAt || settledAt) return null;
   if (verdict !== 'admitted') return isGreen(outcome) ? 'let_in' : null;
   return isGreen(outcome) && !unconfirmed ? null : 'turned_away';
 }

@@ -1,5 +1,5 @@
 /**
- * A cursor is a place in one event's history. Every change takes the event's next version, and
+ * A cursor is a place in one event's timeline. Every change takes the event's next version, and
  * every commit a random stamp, by which a restored database knows a place that it never reached.
  * @typedef {{eventId: string, version: number, stamp: string}} Place
  */

@@ -22,6 +22,8 @@ export const QUEUE_WARNING = 4500;
 export const QUEUE_LIMIT = 5000;
 
 export const UNDO_WINDOW = 10 * MINUTE;
+/** @type {(scannedAt: number, at: number) => boolean} */
+export const isInUndoWindow = (scannedAt, at) => at <= scannedAt + UNDO_WINDOW;
 
 /** How long before its door opens a phone may fetch the ticket list. */
 export const LIST_LEAD_TIME = DAY;

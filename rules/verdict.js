@@ -1,4 +1,4 @@
-import { namesOtherEvent } from './ticketCode.js';
+import { hasRoom } from './entries.js';
 
 export const TICKET_STATUSES = /** @type {const} */ (['valid', 'refunded', 'revoked', 'void']);
 
@@ -30,20 +30,26 @@ export const REASONS = /** @type {const} */ ({
 /** @typedef {{outcome: Verdict, reason?: Reason}} Ruling */
 
 /**
- * A ticket as one door sees it. Times are epoch milliseconds.
- * @typedef {object} TicketAtDoor
+ * All that a verdict reads of a ticket. Times are epoch milliseconds.
+ * @typedef {object} JudgedTicket
  * @property {TicketStatus} status
- * @property {boolean} isUsed It has a standing admission at this door's checkpoint.
+ * @property {readonly import('./entries.js').Entry[]} entries
  * @property {string} [ticketType]
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil] It is valid up to, and at, this time.
  */
 
 /**
+ * @typedef {object} DoorRules
+ * @property {readonly string[]} [admits] The ticket types that the door lets in. None means all.
+ * @property {string} [checkpoint] Where it counts entries. Empty for the event's main one.
+ */
+
+/**
  * @param {Reason} reason
  * @returns {Ruling}
  */
-export const refusalFor = (reason) => ({ outcome: REASONS[reason], reason });
+export const rulingFor = (reason) => ({ outcome: REASONS[reason], reason });
 
 /**
  * Ticket types, like checkpoint names, compare without case or outer spaces.
@@ -56,31 +62,29 @@ export const isSameLabel = (a, b) => labelKey(a) === labelKey(b);
 const labelKey = (label) => label.trim().normalize().toLowerCase();
 
 /**
- * The one decision that the phone and the server both make.
- * @param {object} scan
- * @param {import('./ticketCode.js').ParsedCode | null} scan.parsed
- * @param {string} scan.eventId The event that this door checks.
- * @param {boolean} scan.hasAccess The door is open and the user may scan at it.
- * @param {number} scan.at When the ticket was shown.
- * @param {readonly string[]} [scan.admits] The door's ticket types. None means all.
- * @param {TicketAtDoor | null} [scan.ticket] The ticket with that code.
+ * What a door makes of a ticket. The server, an offline phone, Find, `ticket show` and an import's
+ * dry run all ask this.
+ * @param {JudgedTicket} ticket
+ * @param {DoorRules} door
+ * @param {number} at When the ticket was shown.
  * @returns {Ruling}
  */
-export function verdict({ parsed, eventId, hasAccess, at, admits = [], ticket }) {
-  if (!parsed) return { outcome: 'unknown' };
-  if (namesOtherEvent(parsed, eventId)) return { outcome: 'wrong_event' };
-  if (!hasAccess) return { outcome: 'session_closed' };
-  if (!ticket) return { outcome: 'unknown' };
-  const { status, validFrom, validUntil, ticketType = '' } = ticket;
-  if (status === 'void') return refusalFor('void');
+export function judgeTicket(ticket, { admits = [], checkpoint = '' }, at) {
+  const { status, validFrom, validUntil, ticketType = '', entries } = ticket;
+  if (status === 'void') return rulingFor('void');
   if (status !== 'valid') return { outcome: status };
-  if (at < (validFrom ?? -Infinity)) return refusalFor('not_yet_valid');
-  if (at > (validUntil ?? Infinity)) return refusalFor('expired');
-  if (admits.length > 0 && !admits.some((type) => isSameLabel(type, ticketType))) {
-    return refusalFor('wrong_door');
-  }
-  return { outcome: ticket.isUsed ? 'duplicate' : 'admitted' };
+  if (at < (validFrom ?? -Infinity)) return rulingFor('not_yet_valid');
+  if (at > (validUntil ?? Infinity)) return rulingFor('expired');
+  if (!admitsType(admits, ticketType)) return rulingFor('wrong_door');
+  return { outcome: hasRoom(entries, 1, { checkpoint, people: 1, at }) ? 'admitted' : 'duplicate' };
 }
+
+/**
+ * @param {readonly string[]} admits
+ * @param {string} ticketType
+ */
+export const admitsType = (admits, ticketType) =>
+  admits.length === 0 || admits.some((type) => isSameLabel(type, ticketType));
 
 /**
  * Whether an outcome lets the guest in.
@@ -89,3 +93,11 @@ export function verdict({ parsed, eventId, hasAccess, at, admits = [], ticket })
 export function isGreen(outcome) {
   return outcome === 'admitted' || outcome === 'provisional';
 }
+
+/**
+ * Whoever was shown green went through the door, whatever the server's verdict. Only a scanner
+ * whose access had been revoked cannot add to the record.
+ * @param {Outcome | null} outcome What the door showed.
+ * @param {Reason | null} [reason] Of the server's verdict.
+ */
+export const makesEntry = (outcome, reason) => isGreen(outcome) && reason !== 'access_revoked';

@@ -1,8 +1,9 @@
 import { Option } from 'commander';
+import { standingAt } from '../../rules/entries.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { undoerOf } from '../domain/checkIn/scanReports.js';
-import { undoCheckIn } from '../domain/checkIn/undo.js';
+import { undoEntries } from '../domain/checkIn/undo.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
 import {
   addTickets,
@@ -37,7 +38,7 @@ export function addTicketCommands(program) {
     .option('--valid-until <time>', 'refuse it after this time, or after this day')
     .action(withDatabase(add));
 
-  command('set', "change a ticket's status; a check-in that it has stays")
+  command('set', "change a ticket's status; its entries stay")
     .addOption(new Option('--status <status>').choices(TICKET_STATUSES).makeOptionMandatory())
     .action(
       withTicket((db, event, { code }, { status }) =>
@@ -51,6 +52,7 @@ export function addTicketCommands(program) {
 
   command('undo', "take a ticket's check-in back, so that it is unused again")
     .option('--checkpoint <name>', 'where it is in at several; "" is the main one')
+    .option('--entry <id>', 'only this one of its entries, as "ticket show" lists them')
     .action(withTicket(undo));
 }
 
@@ -80,12 +82,12 @@ async function add(db, eventName, code, { name, type, note, validFrom, validUnti
 }
 
 /**
- * @param {{checkpoint: string, checkedInAt: number, doorLabel: string | null}} admission
+ * @param {Ticket['entries'][number]} entry
  * @param {string} timezone
  */
-function describeAdmission({ checkpoint, checkedInAt, doorLabel }, timezone) {
+function describeEntry({ checkpoint, at, doorLabel }, timezone) {
   const where = doorLabel ? `at ${doorLabel}` : 'on the ticketing platform';
-  return `${formatTime(checkedInAt, timezone)} ${where}${checkpoint && ` (${checkpoint})`}`;
+  return `${formatTime(at, timezone)} ${where}${checkpoint && ` (${checkpoint})`}`;
 }
 
 /**
@@ -95,11 +97,20 @@ function describeAdmission({ checkpoint, checkedInAt, doorLabel }, timezone) {
  */
 async function show(db, { id, timezone }, ticket) {
   const now = Date.now();
-  const { sessions, undone } = await inspectTicket(db, id, ticket, now);
+  const { sessions, undoers } = await inspectTicket(db, id, ticket, now);
   const at = (/** @type {number | null} */ time) => time !== null && formatTime(time, timezone);
-  const entries = ticket.admissions.map((admission) => describeAdmission(admission, timezone));
+  const byTime = ticket.entries.toSorted((a, b) => a.at - b.at);
+  const standing = byTime.filter(({ undoneAt }) => undoneAt === null);
+  const entries = standing.map((entry) => {
+    const isOneOfSeveral = standingAt(standing, entry.checkpoint).length > 1;
+    return describeEntry(entry, timezone) + (isOneOfSeveral ? `, entry ${entry.id}` : '');
+  });
+  const undone = byTime.flatMap((entry) =>
+    undoers.filter((undoer) => undoer.id === entry.id).map((undoer) => ({ ...entry, ...undoer })),
+  );
   const facts = [
     ['Code', ticket.code],
+    ["The platform's id", ticket.ref],
     ['Name', ticket.holderName],
     ['Type', ticket.ticketType],
     ['Status', ticket.status],
@@ -109,7 +120,7 @@ async function show(db, { id, timezone }, ticket) {
     ...(entries.length > 0 ? entries : ['no']).map((entry) => ['Checked in', entry]),
     ...undone.map((entry) => [
       'Undone',
-      `${describeAdmission(entry, timezone)}, by ${undoerOf(entry)} at ${at(entry.undoneAt)}`,
+      `${describeEntry(entry, timezone)}, by ${undoerOf(entry)} at ${at(entry.undoneAt)}`,
     ]),
     ...sessions.map(({ doorLabel, opensAt, closesAt, ruling: { outcome, reason } }) => [
       `${doorLabel} (${sessionStatus(opensAt, closesAt, now)})`,
@@ -123,14 +134,13 @@ async function show(db, { id, timezone }, ticket) {
  * @param {Database} db
  * @param {Event} event
  * @param {Ticket} ticket
- * @param {{checkpoint?: string}} options
+ * @param {{checkpoint?: string, entry?: string}} options
  */
-async function undo(db, { id: eventId, timezone }, { code }, { checkpoint }) {
-  const undone = await undoCheckIn(db, { eventId, code, checkpoint }, Date.now());
+async function undo(db, { id: eventId, timezone }, { code }, { checkpoint, entry: entryId }) {
+  const undone = await undoEntries(db, { eventId, code, checkpoint, entryId }, Date.now());
+  for (const entry of undone) print(`Undid the check-in of ${describeEntry(entry, timezone)}.`);
+  if (undone.length > 0) return;
+  if (entryId !== undefined) throw new Error('The ticket has no such entry that stands.');
   const there = checkpoint === undefined ? '' : ' at that checkpoint';
-  print(
-    undone
-      ? `Undid the check-in of ${describeAdmission(undone, timezone)}.`
-      : `Nothing to undo: the ticket is not checked in${there}.`,
-  );
+  print(`Nothing to undo: the ticket is not checked in${there}.`);
 }

@@ -1,8 +1,10 @@
 import { setImmediate } from 'node:timers/promises';
+import { oneAtATime } from '../../rules/oneAtATime.js';
 import { CannotWriteError, DatabaseBusyError } from './engines/engine.js';
 
 /** @typedef {import('./connection.js').Transaction} Transaction */
-/** @typedef {{work: (tx: Transaction) => Promise<any>, resolve: (result: any) => void, reject: (error: unknown) => void}} Job */
+/** @typedef {(tx: Transaction, items: any[]) => Promise<any[]>} Work */
+/** @typedef {{work: Work, item: unknown, resolve: (result: any) => void, reject: (error: unknown) => void}} Job */
 
 const LARGE_GROUP = 100;
 
@@ -20,8 +22,17 @@ async function runGroup(queries, group) {
     once: (key, make) => values.get(key) ?? values.set(key, make()).get(key),
     beforeCommit: (work) => void closing.push(work),
   };
-  const results = [];
-  for (const job of group) results.push(await job.work(tx));
+  /** @type {Map<Job, unknown>} */
+  const results = new Map();
+  for (const job of group) {
+    if (results.has(job)) continue;
+    const alike = group.filter(({ work }) => work === job.work);
+    const done = await job.work(
+      tx,
+      alike.map(({ item }) => item),
+    );
+    alike.forEach((one, index) => results.set(one, done[index]));
+  }
   for (const work of closing) await work();
   return results;
 }
@@ -31,8 +42,6 @@ async function runGroup(queries, group) {
  * @param {import('./engines/engine.js').Transact} write
  */
 export function groupCommits(write) {
-  /** @type {Promise<void> | null} */
-  let writing = null;
   /** @type {Job[]} */
   let waiting = [];
 
@@ -40,7 +49,7 @@ export function groupCommits(write) {
   async function commit(group) {
     try {
       const results = await write((tx) => runGroup(tx, group));
-      group.forEach((job, index) => job.resolve(results[index]));
+      for (const job of group) job.resolve(results.get(job));
     } catch (error) {
       // A commit whose connection was lost may have gone through, so it is not run again.
       const isEngines = error instanceof CannotWriteError || error instanceof DatabaseBusyError;
@@ -56,23 +65,21 @@ export function groupCommits(write) {
     }
   }
 
-  async function commitWaiting() {
-    while (waiting.length > 0) {
-      await gather();
-      const group = waiting;
-      waiting = [];
-      await commit(group);
-    }
-    writing = null;
-  }
+  const writer = oneAtATime(async () => {
+    await gather();
+    const group = waiting;
+    waiting = [];
+    if (group.length > 0) await commit(group);
+  });
 
   return {
-    /** @type {import('./connection.js').Transactions['transaction']} */
-    add: (work) =>
+    /** @type {import('./connection.js').Transactions['together']} */
+    add: (work, item) =>
       new Promise((resolve, reject) => {
-        waiting.push({ work, resolve, reject });
-        writing ??= commitWaiting();
+        waiting.push({ work, item, resolve, reject });
+        writer.run();
       }),
-    finished: () => writing,
+    /** Resolves once all that has been added is committed or has failed. */
+    finished: writer.run,
   };
 }

@@ -18,6 +18,9 @@ import { watchWrites } from './writeHealth.js';
  * @property {<T>(work: (tx: Transaction) => Promise<T>) => Promise<T>} transaction Holds the write lock
  *   and resolves once the work is on disk. Transactions that arrive together share one commit, and
  *   are run again if one of them fails. So `work` does nothing but query, and only through `tx`.
+ * @property {<Item, T>(work: (tx: Transaction, items: Item[]) => Promise<T[]>, item: Item) => Promise<T>} together
+ *   As `transaction`, but the items that share a commit and a `work` go to one call of it, which
+ *   gives a result for each.
  * @property {Transact} readTransaction One consistent view, with no write lock.
  */
 
@@ -82,7 +85,9 @@ export function connect(engine) {
       throw error;
     }),
   );
-  const transaction = outside(commits.add);
+  const together = outside(commits.add);
+  /** @type {Transactions['transaction']} */
+  const transaction = (work) => together(async (tx) => [await work(tx)], null);
   const health = watchWrites(engine, transaction);
   /** @type {Promise<void> | undefined} */
   let closed;
@@ -94,10 +99,11 @@ export function connect(engine) {
     run: (sql, ...values) => transaction((tx) => tx.run(sql, ...values)),
     exec: (sql) => transaction((tx) => tx.exec(sql)),
     transaction,
+    together,
     readTransaction: outside(around(engine.read)),
     checkWritable: health.checkWritable,
     probeWrite: health.probeWrite,
     scrub: outside(engine.scrub),
-    close: outside(() => (closed ??= Promise.resolve(commits.finished()).then(engine.close))),
+    close: outside(() => (closed ??= commits.finished().then(engine.close))),
   };
 }

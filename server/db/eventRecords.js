@@ -1,5 +1,5 @@
 /** Each has an index by event and version. Scans come first, as they name the others. */
-export const RECORD_TABLES = /** @type {const} */ (['scans', 'admissions', 'tickets']);
+export const RECORD_TABLES = /** @type {const} */ (['scans', 'entries', 'tickets']);
 
 /**
  * Deletes an event's oldest rows of one table.

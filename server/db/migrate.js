@@ -1,8 +1,9 @@
 import { records } from './migrations/001-records.js';
 import { liveRecords } from './migrations/002/index.js';
+import { recordOfEntries } from './migrations/003/index.js';
 
 /** A migration's number is its place here. Released ones never change. */
-export const MIGRATIONS = [records, liveRecords];
+export const MIGRATIONS = [records, liveRecords, recordOfEntries];
 
 /**
  * @param {import('./connection.js').Database} db

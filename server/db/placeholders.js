@@ -1,3 +1,5 @@
+import { snakeCase } from './queries.js';
+
 /** @typedef {import('./queries.js').Value} Value */
 
 /** Each length is a statement of its own to prepare and keep, so long lists go in slices. */
@@ -38,7 +40,7 @@ export function inSlices(items, query) {
  * @returns {(tx: import('./queries.js').Queries, rows: Row[]) => Promise<number>} How many went in.
  */
 export function inserter(table, fields, onConflict = '') {
-  const columns = fields.map((field) => field.replace(/[A-Z]/g, '_$&').toLowerCase()).join(', ');
+  const columns = fields.map(snakeCase).join(', ');
   /** @type {string[]} */
   const statements = [];
   return async (tx, rows) => {
@@ -53,3 +55,11 @@ export function inserter(table, fields, onConflict = '') {
     return counts.reduce((sum, count) => sum + count, 0);
   };
 }
+
+/**
+ * For `inserter`: a record whose key is stored already gets these fields replaced.
+ * @param {string} key
+ * @param {readonly string[]} fields
+ */
+export const replacing = (key, fields) =>
+  `ON CONFLICT (${key}) DO UPDATE SET ${fields.map(snakeCase).map((name) => `${name} = excluded.${name}`)}`;

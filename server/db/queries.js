@@ -13,6 +13,9 @@
 /** @param {string} name */
 export const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
 
+/** @param {string} name */
+export const snakeCase = (name) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+
 /**
  * @param {string[]} keys
  * @param {Value[]} cells

@@ -58,20 +58,16 @@ export async function findNamedScans(db, ids) {
 }
 
 /**
- * The newest scans of one kind, where the door and the server did not simply agree. The last
- * condition is that of their index.
+ * Guests who may have been turned away come first, and then the newest.
  * @param {Queries} db
- * @param {import('./tallies.js').Tally} kind
+ * @param {string} sessionId
  * @param {number} limit
  * @returns {Promise<NamedScan[]>}
  */
-export function listDisputedScans(db, { sessionId, outcome, verdict, unconfirmed, undone }, limit) {
+export function listConflicts(db, sessionId, limit) {
   return db.all(
-    `${NAMED_SCANS} WHERE s.id IN (
-       SELECT id FROM scans
-       WHERE session_id = ? AND outcome = ? AND verdict = ? AND unconfirmed = ?
-         AND undone_at IS ${undone ? 'NOT NULL' : 'NULL'} AND (outcome <> verdict OR unconfirmed = 1)
-       ORDER BY scanned_at DESC LIMIT ?)`,
-    ...[sessionId, outcome, verdict, unconfirmed, limit],
+    `${NAMED_SCANS} WHERE s.session_id = ? AND s.conflict IS NOT NULL
+     ORDER BY s.conflict DESC, s.scanned_at DESC LIMIT ?`,
+    ...[sessionId, limit],
   );
 }

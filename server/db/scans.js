@@ -1,4 +1,4 @@
-import { inserter, inSlices, marks } from './placeholders.js';
+import { inserter, inSlices, marks, replacing } from './placeholders.js';
 import { moveTallies } from './tallies.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
@@ -22,71 +22,55 @@ import { moveTallies } from './tallies.js';
  * @property {'online' | 'offline'} mode
  * @property {number} isLive 1 if the server decided it while the guest waited.
  * @property {Outcome} outcome What the door showed.
- * @property {Verdict} serverOutcome The verdict, or the echo of a door's refusal.
+ * @property {Verdict} serverOutcome The first verdict, or the echo of a door's rejection.
  * @property {Verdict | null} verdict The server's own.
  * @property {import('../../rules/verdict.js').Reason | null} reason It goes with the verdict.
  * @property {number} unconfirmed 1 if nobody knows whether its green was shown.
- * @property {string | null} readmits
+ * @property {import('../../rules/conflict.js').Conflict | null} conflict Null once it is settled.
+ * @property {number | null} settledAt
  * @property {number | null} undoneAt
  * @property {string | null} undoneBy Null for the organizer.
  */
 
-/** @type {(tx: Queries, scans: Scan[]) => Promise<number>} */
-const insertScans = inserter('scans', [
+const FIXED = /** @type {const} */ ([
   'id',
   'eventId',
-  'version',
   'sessionId',
   'checkpoint',
   'userId',
   'deviceId',
+  'scannedAt',
+  'source',
+  'isLive',
+]);
+const CHANGING = /** @type {const} */ ([
+  'version',
   'deliveredBy',
   'code',
   'ticketId',
-  'scannedAt',
-  'source',
   'mode',
-  'isLive',
   'outcome',
   'serverOutcome',
   'verdict',
   'reason',
   'unconfirmed',
-  'readmits',
+  'conflict',
+  'settledAt',
   'undoneAt',
   'undoneBy',
 ]);
 
-/**
- * @param {Queries} tx
- * @param {Scan} scan
- */
-function updateScan(tx, scan) {
-  return tx.run(
-    `UPDATE scans SET version = ?, delivered_by = ?, mode = ?, outcome = ?, server_outcome = ?,
-       ticket_id = ?, verdict = ?, reason = ?, unconfirmed = ?, readmits = ?, undone_at = ?,
-       undone_by = ?
-     WHERE id = ?`,
-    ...[scan.version, scan.deliveredBy, scan.mode, scan.outcome, scan.serverOutcome],
-    ...[scan.ticketId, scan.verdict, scan.reason, scan.unconfirmed, scan.readmits],
-    ...[scan.undoneAt, scan.undoneBy, scan.id],
-  );
-}
+/** @type {(tx: Queries, scans: Scan[]) => Promise<number>} */
+const putScans = inserter('scans', [...FIXED, ...CHANGING], replacing('id', CHANGING));
 
 /**
  * The one writer of scans, so that the tallies cannot drift from them.
  * @param {Queries} tx
- * @param {{scan: Scan, stored?: Scan}[]} changes `stored` is what the database has, if anything.
+ * @param {Scan[]} scans
+ * @param {Scan[]} replaced Those of them that the database has, as it has them.
  */
-export async function saveScans(tx, changes) {
-  const scans = changes.map(({ scan }) => scan);
-  const added = changes.flatMap(({ scan, stored }) => (stored ? [] : scan));
-  const replaced = changes.flatMap(({ stored }) => stored ?? []);
-  await Promise.all([
-    insertScans(tx, added),
-    ...changes.flatMap(({ scan, stored }) => (stored ? updateScan(tx, scan) : [])),
-    moveTallies(tx, scans, replaced),
-  ]);
+export async function saveScans(tx, scans, replaced) {
+  await Promise.all([putScans(tx, scans), moveTallies(tx, scans, replaced)]);
 }
 
 /**
@@ -101,35 +85,26 @@ export async function findScans(db, ids) {
   return slices.flat();
 }
 
-/**
- * The scans of the same ticket at the same checkpoint that were stored after this one.
- * @param {Queries} db
- * @param {Scan} scan
- * @returns {Promise<Scan[]>}
- */
-export function listLaterScans(db, { eventId, version, ticketId, checkpoint }) {
-  return db.all(
-    `SELECT * FROM scans WHERE event_id = ? AND version > ? AND ticket_id = ? AND checkpoint = ?
-     ORDER BY version`,
-    ...[eventId, version, ticketId, checkpoint],
-  );
-}
+/** The condition of their index. */
+const UNSETTLED =
+  "(conflict IS NOT NULL OR (ticket_id IS NULL AND outcome IN ('admitted', 'provisional')))";
 
 /**
- * The greens that would have checked a ticket in, had the event had it. The last condition is that
- * of their index.
+ * The scans of some codes that a change to their tickets may bear on: conflicts, and greens whose
+ * ticket the event lacked.
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<Scan[]>} In the order in which they were stored.
+ * @param {string[]} codes
+ * @returns {Promise<Scan[]>}
  */
-export function listUnknownGreens(db, eventId) {
-  return db.all(
-    `SELECT * FROM scans WHERE session_id IN (SELECT id FROM sessions WHERE event_id = ?)
-       AND outcome IN ('admitted', 'provisional') AND verdict = 'unknown'
-       AND server_outcome = 'unknown' AND (outcome <> verdict OR unconfirmed = 1)
-     ORDER BY version`,
-    eventId,
+export async function findUnsettledScans(db, eventId, codes) {
+  const slices = await inSlices([...new Set(codes)], (slice) =>
+    db.all(
+      `SELECT * FROM scans WHERE event_id = ? AND code IN (${marks(slice.length)}) AND ${UNSETTLED}`,
+      ...[eventId, ...slice],
+    ),
   );
+  return slices.flat().sort((a, b) => a.version - b.version);
 }
 
 /**
@@ -145,8 +120,5 @@ export async function anonymiseScans(tx, userId) {
      WHERE ? IN (user_id, delivered_by, undone_by)`,
     ...Array(5).fill(userId),
   );
-  await tx.run(
-    "UPDATE admissions SET undone_by = '' WHERE undone_at IS NOT NULL AND undone_by = ?",
-    userId,
-  );
+  await tx.run("UPDATE entries SET undone_by = '' WHERE undone_by = ?", userId);
 }

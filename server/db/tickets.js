@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { inserter, inSlices, marks } from './placeholders.js';
+import { inserter, inSlices, marks, replacing } from './placeholders.js';
+import { snakeCase } from './queries.js';
 
 /** @typedef {import('./queries.js').Queries} Queries */
 /** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
@@ -8,6 +9,7 @@ import { inserter, inSlices, marks } from './placeholders.js';
  * @typedef {object} TicketFields
  * @property {string} id
  * @property {string} code
+ * @property {string | null} ref The ticketing platform's own id for it.
  * @property {number} version
  * @property {TicketStatus} status
  * @property {string} holderName
@@ -17,11 +19,7 @@ import { inserter, inSlices, marks } from './placeholders.js';
  * @property {number | null} validUntil
  */
 
-/**
- * @typedef {{checkpoint: string, checkedInAt: number, scanId: string | null, sessionId: string | null,
- *   doorLabel: string | null, readmittedBy: string | null}} StandingAdmission
- */
-/** @typedef {TicketFields & {admissions: StandingAdmission[]}} Ticket */
+/** @typedef {TicketFields & {entries: import('./entries.js').Entry[]}} Ticket Its standing entries are in commit order. */
 
 const ID_PREFIX = randomUUID().slice(0, -8);
 let idsMade = 0;
@@ -34,11 +32,10 @@ export function newTicketId() {
   return ID_PREFIX + (idsMade++).toString(16).padStart(8, '0');
 }
 
-/** @type {(tx: Queries, tickets: (TicketFields & {eventId: string, updatedAt: number})[]) => Promise<number>} */
-export const insertTickets = inserter('tickets', [
-  'id',
-  'eventId',
+/** What can change about a ticket. */
+const FIELDS = /** @type {const} */ ([
   'code',
+  'ref',
   'version',
   'status',
   'holderName',
@@ -46,59 +43,59 @@ export const insertTickets = inserter('tickets', [
   'note',
   'validFrom',
   'validUntil',
-  'updatedAt',
 ]);
 
 /**
- * One statement, so that a ticket's version and its admissions are of the same moment.
+ * Adds or replaces whole tickets.
+ * @type {(tx: Queries, tickets: (TicketFields & {eventId: string, updatedAt: number})[]) => Promise<number>}
+ */
+export const saveTickets = inserter(
+  'tickets',
+  ['id', 'eventId', 'updatedAt', ...FIELDS],
+  replacing('id', ['updatedAt', ...FIELDS]),
+);
+
+/**
+ * One statement, so that a ticket's version and its entries are of the same moment.
  * @param {string} tickets
  */
-const withAdmissions = (tickets) => `
-  SELECT t.id, t.code, t.version, t.status, t.holder_name, t.ticket_type, t.note, t.valid_from,
-    t.valid_until, a.version AS admitted_version, a.checkpoint, a.checked_in_at, a.scan_id,
-    a.session_id, a.readmitted_by, s.door_label
+const withEntries = (tickets) => `
+  SELECT t.id, ${FIELDS.map((field) => `t.${snakeCase(field)}`)}, e.id AS entry_id,
+    e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at, e.session_id, e.undone_at,
+    s.door_label
   FROM ${tickets} t
-  LEFT JOIN admissions a ON a.ticket_id = t.id AND a.undone_at IS NULL
-  LEFT JOIN sessions s ON s.id = a.session_id`;
+  LEFT JOIN entries e ON e.ticket_id = t.id
+  LEFT JOIN sessions s ON s.id = e.session_id`;
 
-const WHOLE_TICKETS = withAdmissions('tickets');
-const PAGE_BY_CODE = `${withAdmissions(
+const WHOLE_TICKETS = withEntries('tickets');
+const PAGE_BY_CODE = `${withEntries(
   '(SELECT * FROM tickets WHERE event_id = ? AND code > ? ORDER BY code LIMIT ?)',
 )} ORDER BY t.code`;
 const IN_SPAN = 'event_id = ? AND version > ? AND version <= ?';
 const TOUCHED_IN_SPAN = `${WHOLE_TICKETS} WHERE t.id IN (
-  SELECT id FROM tickets WHERE ${IN_SPAN} UNION ALL SELECT ticket_id FROM admissions WHERE ${IN_SPAN})`;
+  SELECT id FROM tickets WHERE ${IN_SPAN} UNION ALL SELECT ticket_id FROM entries WHERE ${IN_SPAN})`;
 const VERSIONS_A_SPAN = 1000;
 
 /**
  * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
- * version is the highest of its row's and its standing admissions'.
- * @param {(TicketFields & StandingAdmission & {admittedVersion: number})[]} rows One for each
- *   admission, or one with none.
+ * version is the highest of its row's and its entries'.
+ * @param {any[]} rows One for each entry, or one for a ticket with none.
  */
 function toTickets(rows) {
   /** @type {Map<string, Ticket>} */
   const tickets = new Map();
   for (const row of rows) {
-    const { id, code, version, status, holderName, ticketType, note, validFrom, validUntil } = row;
-    const ticket = tickets.get(id) ?? {
-      id,
-      code,
-      version,
-      status,
-      holderName,
-      ticketType,
-      note,
-      validFrom,
-      validUntil,
-      admissions: [],
-    };
-    tickets.set(id, ticket);
-    if (row.checkpoint === null) continue;
-    const { checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy } = row;
-    ticket.version = Math.max(ticket.version, row.admittedVersion);
-    ticket.admissions.push({ checkpoint, checkedInAt, scanId, sessionId, doorLabel, readmittedBy });
-    ticket.admissions.sort((a, b) => a.checkedInAt - b.checkedInAt);
+    if (tickets.has(row.id)) continue;
+    const ticket = /** @type {any} */ ({ id: row.id, entries: [] });
+    for (const field of FIELDS) ticket[field] = row[field];
+    tickets.set(row.id, ticket);
+  }
+  const entered = rows.filter(({ entryId }) => entryId !== null);
+  for (const row of entered.sort((a, b) => a.entryVersion - b.entryVersion)) {
+    const ticket = /** @type {Ticket} */ (tickets.get(row.id));
+    const { entryId: id, checkpoint, direction, people, at, sessionId, doorLabel, undoneAt } = row;
+    ticket.version = Math.max(ticket.version, row.entryVersion);
+    ticket.entries.push({ id, checkpoint, direction, people, at, sessionId, doorLabel, undoneAt });
   }
   return [...tickets.values()];
 }
@@ -164,15 +161,13 @@ export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
 }
 
 /**
- * @param {Queries} tx
- * @param {Pick<Ticket, 'id' | 'status' | 'version'>} ticket
- * @param {number} now
+ * The valid tickets that have any entry.
+ * @param {Queries} db
+ * @param {string} eventId
  */
-export async function updateTicket(tx, { id, status, version }, now) {
-  await tx.run(
-    'UPDATE tickets SET status = ?, version = ?, updated_at = ? WHERE id = ?',
-    ...[status, version, now, id],
-  );
+export async function listEnteredTickets(db, eventId) {
+  const sql = `${WHOLE_TICKETS} WHERE e.event_id = ? AND t.status = 'valid'`;
+  return toTickets(await db.all(sql, eventId));
 }
 
 /**

@@ -1,4 +1,5 @@
 import { formatCursor } from '../../rules/cursor.js';
+import { oneAtATime } from '../../rules/oneAtATime.js';
 import { headSince, readCheckins } from '../domain/changes/listeners.js';
 import { readChanges } from '../domain/changes/ticketList.js';
 import { isoTime } from '../domain/times.js';
@@ -56,10 +57,6 @@ export function createFeed({ db, now }) {
     }
   }
 
-  let running = Promise.resolve();
-  /** @type {Promise<void> | null} */
-  let waiting = null;
-
   return {
     /**
      * Hears what is committed after the next look.
@@ -77,15 +74,7 @@ export function createFeed({ db, now }) {
     },
 
     /** Resolves once followers have heard all that was committed before the call. */
-    look() {
-      waiting ??= running.then(() => {
-        waiting = null;
-        const looked = lookNow();
-        running = looked.catch(() => {});
-        return looked;
-      });
-      return waiting;
-    },
+    look: oneAtATime(lookNow).run,
   };
 }
 

@@ -1,7 +1,6 @@
 /** What a door is told of a scan. */
 
-import { conflictOfStored } from '../domain/checkIn/counts.js';
-import { admissionAt } from '../domain/tickets/tickets.js';
+import { asFirstScan, firstWayIn } from '../../rules/entries.js';
 import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
@@ -21,7 +20,7 @@ function toTicketDetails({ scan, ticket, mayList }) {
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
     status: ticket.status,
-    checkedInAt: isoTimeOrNull(admissionAt(ticket, scan.checkpoint)?.checkedInAt ?? null),
+    checkedInAt: isoTimeOrNull(firstWayIn(ticket.entries, scan.checkpoint)?.at ?? null),
     note: ticket.note || undefined,
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
@@ -34,13 +33,12 @@ function toTicketDetails({ scan, ticket, mayList }) {
  */
 function toFirstScan({ scan, ticket }) {
   const isDuplicate = scan.serverOutcome === 'duplicate' || scan.verdict === 'duplicate';
-  const first = isDuplicate && ticket && admissionAt(ticket, scan.checkpoint);
-  if (!first) return;
-  return {
-    scanId: first.scanId,
-    scannedAt: isoTime(first.checkedInAt),
-    doorLabel: first.doorLabel,
-  };
+  if (!isDuplicate || !ticket) return;
+  const first = firstWayIn(
+    ticket.entries.filter(({ id }) => id !== scan.id),
+    scan.checkpoint,
+  );
+  return first && asFirstScan(first);
 }
 
 /**
@@ -55,6 +53,7 @@ export function toAnswer(answered) {
     firstScan: toFirstScan(answered),
     listed: ticket && mayList ? toListedTicket(ticket) : undefined,
     undoneAt: optionalTime(scan.undoneAt),
+    settledAt: optionalTime(scan.settledAt),
     cursor,
   };
 }
@@ -85,7 +84,7 @@ export function toBatchResult(sentId, answered) {
     serverOutcome: scan.serverOutcome,
     verdict: scan.verdict ?? undefined,
     ...answer,
-    ticket: conflictOfStored(scan) === 'turned_away' ? answer.ticket : undefined,
+    ticket: scan.conflict === 'turned_away' ? answer.ticket : undefined,
   };
 }
 
@@ -93,10 +92,10 @@ export function toBatchResult(sentId, answered) {
  * @param {Awaited<ReturnType<typeof import('../domain/checkIn/conflicts.js').sessionConflicts>>[number]} found
  * @returns {import('../../rules/api.js').SessionConflict}
  */
-export function toSessionConflict({ scan, ticket, conflict }) {
+export function toSessionConflict({ scan, ticket }) {
   return {
     scanId: scan.id,
-    conflict,
+    conflict: /** @type {NonNullable<typeof scan.conflict>} */ (scan.conflict),
     scannedAt: isoTime(scan.scannedAt),
     staff: scan.staff,
     outcome: scan.outcome,

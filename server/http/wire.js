@@ -1,7 +1,7 @@
 /** Turns stored records into the shapes of rules/api.js. A field that is undefined is left out. */
 
+import { firstWayIn, namedWaysIn } from '../../rules/entries.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { admissionAt } from '../domain/tickets/tickets.js';
 import { isoTime } from '../domain/times.js';
 
 /** @param {number | null} time */
@@ -59,8 +59,8 @@ export function toAssignment(access, now) {
  * @returns {import('../../rules/api.js').ListedTicket}
  */
 export function toListedTicket(ticket) {
-  const main = admissionAt(ticket, '');
-  const named = ticket.admissions.filter((admission) => admission !== main);
+  const main = firstWayIn(ticket.entries, '');
+  const named = namedWaysIn(ticket.entries);
   return {
     code: ticket.code,
     ticketId: ticket.id,
@@ -68,10 +68,11 @@ export function toListedTicket(ticket) {
     status: ticket.status,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
-    checkedInAt: main ? isoTime(main.checkedInAt) : null,
+    checkedInAt: main ? isoTime(main.at) : null,
     doorLabel: main?.doorLabel ?? null,
-    scanId: main?.scanId ?? undefined,
-    entries: named.length > 0 ? named.map(toEntry) : undefined,
+    scanId: main?.sessionId ? main.id : undefined,
+    entries: named.length > 0 ? named.map(toWayIn) : undefined,
+    log: ticket.entries.length > 0 ? ticket.entries.map(toListedEntry) : undefined,
     note: ticket.note || undefined,
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
@@ -79,11 +80,27 @@ export function toListedTicket(ticket) {
 }
 
 /**
- * @param {import('../db/tickets.js').StandingAdmission} admission
- * @returns {import('../../rules/api.js').Entry}
+ * @param {import('../db/entries.js').Entry} entry
+ * @returns {import('../../rules/api.js').WayIn}
  */
-function toEntry({ checkpoint, checkedInAt, doorLabel, scanId }) {
-  return { checkpoint, checkedInAt: isoTime(checkedInAt), doorLabel, scanId: scanId ?? undefined };
+function toWayIn({ id, checkpoint, at, doorLabel, sessionId }) {
+  return { checkpoint, checkedInAt: isoTime(at), doorLabel, scanId: sessionId ? id : undefined };
+}
+
+/**
+ * @param {import('../db/entries.js').Entry} entry
+ * @returns {import('../../rules/api.js').ListedEntry}
+ */
+function toListedEntry({ id, checkpoint, direction, people, at, doorLabel, undoneAt }) {
+  return {
+    id,
+    checkpoint,
+    direction,
+    people,
+    at: isoTime(at),
+    doorLabel,
+    undoneAt: optionalTime(undoneAt),
+  };
 }
 
 /**

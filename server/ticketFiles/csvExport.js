@@ -33,6 +33,7 @@ export const SCAN_COLUMNS = [
   'deliveredBy',
   'undoneAt',
   'undoneBy',
+  'settledAt',
 ];
 
 /** Without it, Excel reads UTF-8 in the local code page. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectNow } from './connection/state.js';
-import { findGuests, selectOwnEntries, selectSearchRevision } from './list/guests.js';
+import { findGuests, selectSearchRevision } from './list/guests.js';
 
 /** @type {() => import('./store.js').Dispatch} */
 export const useAppDispatch = useDispatch;
@@ -16,11 +16,10 @@ export const useAppSelector = useSelector;
 export function useGuests({ query, notArrivedOnly, limit }) {
   const dispatch = useAppDispatch();
   const revision = useAppSelector(selectSearchRevision);
-  const ownEntries = useAppSelector(selectOwnEntries);
   const now = useAppSelector(selectNow);
   return useMemo(
     () => dispatch(findGuests({ query, notArrivedOnly, limit })),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.
-    [dispatch, query, notArrivedOnly, limit, revision, ownEntries, now],
+    [dispatch, query, notArrivedOnly, limit, revision, now],
   );
 }

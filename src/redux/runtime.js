@@ -1,39 +1,46 @@
-import { createScanner } from './scan/scanner.js';
+import { createLoop } from './services/loop.js';
 
-/** One request or loop at a time, with a note of whether another is wanted after it. */
-const createLoop = () => ({
-  /** @type {Promise<void> | null} */
-  running: null,
-  /** @type {AbortController | null} */
-  attempt: null,
-  runAgain: false,
-  cancelWait: () => {},
-});
+/** @typedef {import('./services/loop.js').Loop} Loop */
 
-const createFeed = () => ({ ...createLoop(), wantsDownload: false, failures: 0 });
-
-/** What one store's flows share that is not state: timers and work in progress. */
-export function createRuntime() {
-  /** @type {Map<string, ReturnType<typeof createFeed>>} */
-  const feeds = new Map();
+/**
+ * What one store's flows share that is not state: timers and work in progress.
+ * @param {import('./services/clock.js').Clock} clock
+ */
+export function createRuntime(clock) {
+  /** @type {Map<string, Loop>} The sync's, and each ticket list's under its event's id. */
+  const loops = new Map();
   return {
     started: false,
-    scanner: createScanner(),
-    sync: { ...createLoop(), patient: false },
+    loops,
+    /**
+     * @param {string} name
+     * @param {Parameters<typeof createLoop>[1]} job
+     */
+    loopOf(name, job) {
+      const loop = loops.get(name) ?? createLoop(clock, job);
+      loops.set(name, loop);
+      return loop;
+    },
+    /** Any sign of the server ends every backoff. */
+    serverHeard: () => loops.forEach((loop) => loop.endBackoff()),
+    /** @type {Set<string>} The events whose whole list is to be fetched again. */
+    downloadsWanted: new Set(),
+    scanner: {
+      /** @type {Map<string, number>} When each recent code was last in view, oldest first. */
+      lastInView: new Map(),
+      /** @type {(() => void)[]} */
+      cardTimers: [],
+      /**
+       * An unlisted code whose card is being held back.
+       * @type {{presentation: import('./scan/presentation.js').Presentation, cancel: () => void} | null}
+       */
+      unlisted: null,
+      cancelOutOfView: () => {},
+    },
     /** @type {ReturnType<import('./services/index.js').Device['listenToRoom']> | null} */
     room: null,
     /** @type {import('./services/tickets/guestSearch.js').GuestSearch | null} */
     search: null,
-    /** @param {string} eventId */
-    feedOf(eventId) {
-      const feed = feeds.get(eventId) ?? createFeed();
-      feeds.set(eventId, feed);
-      return feed;
-    },
-    /** @param {string[]} eventIds Requests for the lists of all others are given up. */
-    keepFeeds(eventIds) {
-      for (const [eventId, feed] of feeds) if (!eventIds.includes(eventId)) feed.attempt?.abort();
-    },
   };
 }
 

@@ -1,13 +1,14 @@
-import { endRetiredTokens } from './account/leave.js';
+import { endRetiredTokens, followToken } from './account/leave.js';
 import { readClock } from './connection/ask.js';
-import { connectionLost, selectOnline } from './connection/state.js';
-import { followAccess, leaveSessionIfOver } from './door/sessions.js';
+import { connectionLost } from './connection/state.js';
+import { followAccess, followClosedDoors, leaveSessionIfOver } from './door/sessions.js';
+import { followLists } from './list/follow.js';
 import { followGuests } from './list/guests.js';
-import { onChange } from './listeners.js';
 import { purgeOldScans } from './scan/history.js';
-import { keepSessionsSaved, restore, startScans } from './stored.js';
-import { followLists } from './sync/live.js';
-import { retryNow, syncNow, syncOnReturn, syncSoon } from './sync/loop.js';
+import { keepSaved, loadStored } from './stored.js';
+import { followSync, retryNow, syncNow } from './sync/loop.js';
+import { followRestores } from './sync/restore.js';
+import { followSocket } from './sync/socket.js';
 
 /**
  * @template [T=void]
@@ -63,14 +64,17 @@ export const start =
   async (dispatch, _, { runtime }) => {
     if (runtime.started) return;
     runtime.started = true;
-    runtime.started = await dispatch(restore());
+    runtime.started = await dispatch(loadStored());
     if (!runtime.started) return;
-    dispatch(keepSessionsSaved());
-    dispatch(followLists());
+    dispatch(keepSaved());
+    dispatch(followToken());
     dispatch(followAccess());
+    dispatch(followClosedDoors());
+    dispatch(followLists());
     dispatch(followGuests());
-    dispatch(startScans());
-    dispatch(onChange(selectOnline, (online) => dispatch(online ? syncOnReturn() : syncSoon())));
+    dispatch(followSocket());
+    dispatch(followRestores());
+    dispatch(followSync());
     dispatch(retryNow());
     dispatch(followDevice());
   };

@@ -24,7 +24,7 @@ const reducer = combineSlices(account, connection, history, lists, scanner, scan
  */
 export function createStore(services) {
   /** @type {Extra} */
-  const extra = { ...services, runtime: createRuntime() };
+  const extra = { ...services, runtime: createRuntime(services.clock) };
   return configureStore({
     reducer,
     devTools: false,

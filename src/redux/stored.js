@@ -1,99 +1,63 @@
-/** The parts of the state that outlive the app. */
-import { tokenRefused } from './account/leave.js';
+/** The parts of the state that outlive the app: loading them, and keeping them saved. */
 import { readClock } from './connection/ask.js';
-import { connectionRestored } from './connection/state.js';
-import { accountRestored, storageFailed, tokenExpired } from './connection/user.js';
-import { selectAssignments } from './door/selectors.js';
+import { connectionLoaded } from './connection/state.js';
+import { accountLoaded, storageFailed } from './connection/user.js';
 import { leaveSessionIfOver } from './door/sessions.js';
-import { sessionsRestored } from './door/state.js';
+import { doorLoaded } from './door/state.js';
 import { listsChanged } from './list/state.js';
-import { addListener, onChange } from './listeners.js';
-import { reconcileScans } from './scan/reconcile.js';
-import { accessChanged } from './scan/rowsState.js';
-import { selectHasUnsent, selectScanCursors } from './scan/selectors.js';
-import { loadScans } from './scan/writer.js';
+import { onChange } from './listeners.js';
+import { selectAllScans, selectScanCursors } from './scan/selectors.js';
+import { loadScans, noteListedUndos } from './scan/writer.js';
 import { migrate } from './services/migrations.js';
-import { syncSoon } from './sync/loop.js';
 
 /**
  * @template [T=void]
  * @typedef {import('./store.js').Thunk<T>} Thunk
  */
 
-const PREFIX = 'state:';
-const SESSIONS = `${PREFIX}door`;
-const CONNECTION = `${PREFIX}connection`;
+const ACCOUNT = 'state:account';
+const DOOR = 'state:door';
+const CONNECTION = 'state:connection';
 const SAVE_RETRY = 2000;
 
-/**
- * Writes the selected value whenever it changes, and again until the disk has taken it.
- * @param {string} key
- * @param {(state: import('./store.js').State) => object} select
- * @returns {Thunk}
- */
-export const keepSaved =
-  (key, select) =>
-  (dispatch, getState, { clock, storage }) => {
-    let cancelRetry = () => {};
-    async function save() {
-      const saved = await storage.write([[key, select(getState())]]);
-      cancelRetry();
-      if (!saved) cancelRetry = clock.after(SAVE_RETRY, save);
-    }
-    dispatch(onChange(select, save));
-  };
-
-/** @returns {Thunk} */
-export const keepSessionsSaved = () => (dispatch) => {
-  dispatch(
-    keepSaved(SESSIONS, ({ sessions: { assignments, active, lost, lastSessionId } }) => ({
-      sessions: assignments,
-      active: active?.session.id === lost?.sessionId ? null : active,
-      lost,
-      lastSessionId,
-    })),
-  );
-  dispatch(
-    keepSaved(CONNECTION, ({ connection: { clockOffset, lastSyncAt } }) => ({
-      clockOffset,
-      lastSyncAt,
-    })),
-  );
+/** @type {Record<string, (state: import('./store.js').State) => object>} */
+const SAVED = {
+  [DOOR]: ({ sessions: { assignments, active, lost, lastSessionId } }) => ({
+    sessions: assignments,
+    active: active?.session.id === lost?.sessionId ? null : active,
+    lost,
+    lastSessionId,
+  }),
+  [CONNECTION]: ({ connection: { clockOffset, lastSyncAt } }) => ({ clockOffset, lastSyncAt }),
+  [ACCOUNT]: ({ account: { deviceId, server, user, farewell } }) => ({
+    deviceId,
+    server,
+    user,
+    farewell,
+  }),
 };
 
 /**
- * Loads the clock, the sessions and the ticket lists. Call it once the scans are loaded and the
- * link is open, if it is to be. It throws if the disk cannot be read.
- * @returns {Thunk<Promise<void>>}
+ * Writes each part whenever it changes, and again until the disk has taken it.
+ * @returns {Thunk}
  */
-export const loadSaved =
+export const keepSaved =
   () =>
-  async (dispatch, getState, { link, seen, serverClock, storage, ticketList }) => {
-    const [saved] = await Promise.all([
-      storage.read([SESSIONS, CONNECTION]),
-      seen.load(),
-      ticketList.load(),
-    ]);
-    [...ticketList.cursors(), ...selectScanCursors(getState())].forEach(seen.note);
-
-    const connection = saved.get(CONNECTION) ?? {};
-    serverClock.restore(connection.clockOffset ?? 0);
-    dispatch(connectionRestored(connection));
-    dispatch(readClock());
-
-    if (!link.api) return;
-    const { sessions: assignments = null, ...chosen } = saved.get(SESSIONS) ?? {};
-    dispatch(
-      sessionsRestored({ assignments, lastSessionId: chosen.active?.session.id, ...chosen }),
-    );
-    dispatch(listsChanged(ticketList.summaries()));
-    dispatch(leaveSessionIfOver());
+  (dispatch, getState, { clock, storage }) => {
+    for (const [key, select] of Object.entries(SAVED)) {
+      let cancelRetry = () => {};
+      async function save() {
+        const saved = await storage.write([[key, select(getState())]]);
+        cancelRetry();
+        if (!saved) cancelRetry = clock.after(SAVE_RETRY, save);
+      }
+      dispatch(onChange(select, save));
+    }
   };
 
-const ACCOUNT_KEY = 'state:account';
-
 /**
- * One failure must not cost the door its sign-in. A second means that the token is gone.
+ * A keychain that fails once must not cost the door its sign-in. If it fails on the next try too,
+ * the token is taken to be gone.
  * @returns {Thunk<Promise<import('./services/tokens.js').Credentials | null>>}
  */
 const loadCredentials =
@@ -104,63 +68,59 @@ const loadCredentials =
       throw error;
     });
 
+/** @returns {Thunk<Promise<void>>} It throws if the disk cannot be read. */
+const loadAll =
+  () =>
+  async (dispatch, getState, { link, newId, seenCursors, serverClock, storage, ticketList }) => {
+    const [saved, credentials] = await Promise.all([
+      storage.read(Object.keys(SAVED)),
+      dispatch(loadCredentials()),
+      seenCursors.load(),
+      ticketList.load(),
+    ]);
+    await dispatch(loadScans());
+    // The app can die with an undo saved in the list, but not yet in its row.
+    dispatch(noteListedUndos(selectAllScans(getState())));
+    [...ticketList.cursors(), ...selectScanCursors(getState())].forEach(seenCursors.note);
+
+    const connection = saved.get(CONNECTION) ?? {};
+    serverClock.load(connection.clockOffset ?? 0);
+    dispatch(connectionLoaded(connection));
+    dispatch(readClock());
+
+    const {
+      deviceId = newId(),
+      server = '',
+      user = null,
+      farewell = null,
+    } = saved.get(ACCOUNT) ?? {};
+    // A token that was left behind is only ever used for the user who is stored.
+    if (credentials && credentials.userId === user?.id) {
+      link.open(credentials);
+      const { sessions: assignments = null, ...chosen } = saved.get(DOOR) ?? {};
+      dispatch(doorLoaded({ assignments, lastSessionId: chosen.active?.session.id, ...chosen }));
+      dispatch(listsChanged(ticketList.summaries()));
+      dispatch(leaveSessionIfOver());
+    }
+    dispatch(
+      accountLoaded({ deviceId, server, user, farewell, expired: user !== null && !link.api }),
+    );
+  };
+
 /**
  * Loads everything that is stored, with no network.
  * @returns {Thunk<Promise<boolean>>} Whether it could.
  */
-export const restore =
+export const loadStored =
   () =>
-  async (dispatch, getState, { link, newId, storage }) => {
+  async (dispatch, _, { storage }) => {
     try {
-      if (!(await migrate(storage))) {
-        dispatch(storageFailed('too_new'));
-        return false;
-      }
-      const [saved, credentials] = await Promise.all([
-        storage.read([ACCOUNT_KEY]),
-        dispatch(loadCredentials()),
-      ]);
-      const stored = saved.get(ACCOUNT_KEY) ?? {};
-      const { deviceId = newId(), server = '', user = null, farewell = null } = stored;
-      await dispatch(loadScans());
-      // A token that was left behind is only ever used for the user who is stored.
-      if (credentials && credentials.userId === user?.id) link.open(credentials);
-      await dispatch(loadSaved());
-      // The app can die with an undo saved in the list, but not yet in its row.
-      for (const eventId of Object.keys(getState().lists.held)) dispatch(reconcileScans(eventId));
-      const expired = user !== null && !link.api;
-      dispatch(accountRestored({ deviceId, server, user, farewell, expired }));
-      return true;
+      const isKnownFormat = await migrate(storage);
+      if (isKnownFormat) await dispatch(loadAll());
+      else dispatch(storageFailed('too_new'));
+      return isKnownFormat;
     } catch {
       dispatch(storageFailed('unreadable'));
       return false;
     }
   };
-
-/**
- * Starts the background work for the account and the rows.
- * @returns {Thunk}
- */
-export const startScans = () => (dispatch) => {
-  dispatch(
-    keepSaved(ACCOUNT_KEY, ({ account: { deviceId, server, user, farewell } }) => ({
-      deviceId,
-      server,
-      user,
-      farewell,
-    })),
-  );
-  dispatch(
-    addListener({
-      actionCreator: tokenExpired,
-      effect: ({ payload }) => dispatch(tokenRefused(payload)),
-    }),
-  );
-  dispatch(
-    onChange(
-      (state) => selectAssignments(state)?.map(({ id }) => id),
-      () => dispatch(accessChanged()),
-    ),
-  );
-  dispatch(onChange(selectHasUnsent, (hasUnsent) => hasUnsent && dispatch(syncSoon())));
-};

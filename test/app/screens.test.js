@@ -64,6 +64,6 @@ test('a guest found by name is admitted, and that can be undone', async () => {
   expect(phone.ui.getByTestId('confirm-undo')).toBeDisabled();
   await waitFor(() => expect(phone.ui.getByTestId('confirm-undo')).toBeEnabled());
   await phone.press('confirm-undo');
-  await phone.shows('sheet', /Undone/);
+  await phone.shows('sheet', /Undone.*Synced/);
   expect((await event.server.ticket(event.eventId, 'VALID-1')).checkedInAt).toBeNull();
 });

@@ -62,7 +62,7 @@ describeInBrowser('the screens in a browser', (venue) => {
   it('gives no size for a download until some of it has been counted', async () => {
     const event = await venue.addEvent();
     const phone = await venue.phone({ serviceWorkers: 'block' });
-    await phone.page.route('**/snapshot', () => {});
+    await phone.page.route('**/snapshot?*', () => {});
     await phone.signIn(event.scanner);
     await phone.tap(`session-${event.mainDoor}`);
     await phone.sees('Downloading the ticket list', 'download-banner');

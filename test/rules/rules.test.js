@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { conflictOf } from '../../rules/conflict.js';
+import { occupancy } from '../../rules/entries.js';
 import { isLoopback } from '../../rules/loopback.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { parseCode } from '../../rules/ticketCode.js';
-import { verdict } from '../../rules/verdict.js';
+import { judgeTicket } from '../../rules/verdict.js';
 
 test('a code is trimmed and loses its prefix before its length is checked', () => {
   assert.deepEqual(parseCode(' abcDEF\r\n'), { code: 'abcDEF', eventId: null });
@@ -27,27 +28,46 @@ test('the bare and the prefixed form are one code', () => {
   );
 });
 
-test('the verdict checks code, prefix, access, ticket, status, times, type and use, in that order', () => {
-  const scan = { parsed: null, eventId: 'GALA', hasAccess: false, at: 50, admits: ['VIP', 'Crew'] };
-  const ticket = { status: 'refunded', validFrom: 51, validUntil: 49, isUsed: true };
+const entry = (direction, at, more) => ({
+  checkpoint: '',
+  direction,
+  people: 1,
+  at,
+  undoneAt: null,
+  ...more,
+});
+
+test('a ticket is judged by its status, times, type and entries, in that order', () => {
+  const ticket = { status: 'refunded', validFrom: 51, validUntil: 49, entries: [entry('in', 1)] };
   const steps = [
-    [scan, {}, 'unknown'],
-    [scan, { parsed: parseCode('EV:fair|abcdef') }, 'wrong_event'],
-    [scan, { parsed: parseCode('EV:gala|abcdef') }, 'session_closed'],
-    [scan, { hasAccess: true }, 'unknown'],
-    [scan, { ticket }, 'refunded'],
-    [ticket, { status: 'revoked' }, 'revoked'],
-    [ticket, { status: 'void' }, 'revoked', 'void'],
-    [ticket, { status: 'valid' }, 'wrong_event', 'not_yet_valid'],
-    [ticket, { validFrom: 50 }, 'wrong_event', 'expired'],
-    [ticket, { validUntil: 50 }, 'wrong_event', 'wrong_door'],
-    [ticket, { ticketType: ' vip' }, 'duplicate'],
-    [ticket, { isUsed: false }, 'admitted'],
+    [{}, 'refunded'],
+    [{ status: 'revoked' }, 'revoked'],
+    [{ status: 'void' }, 'revoked', 'void'],
+    [{ status: 'valid' }, 'wrong_event', 'not_yet_valid'],
+    [{ validFrom: 50 }, 'wrong_event', 'expired'],
+    [{ validUntil: 50 }, 'wrong_event', 'wrong_door'],
+    [{ ticketType: ' vip' }, 'duplicate'],
+    [
+      { entries: [entry('in', 1, { undoneAt: 2 }), entry('in', 1, { checkpoint: 'Tent' })] },
+      'admitted',
+    ],
   ];
-  for (const [part, change, outcome, reason] of steps) {
-    Object.assign(part, change);
-    assert.deepEqual(verdict(scan), { outcome, ...(reason && { reason }) });
+  for (const [change, outcome, reason] of steps) {
+    const ruling = judgeTicket(Object.assign(ticket, change), { admits: ['VIP', 'Crew'] }, 50);
+    assert.deepEqual(ruling, { outcome, ...(reason && { reason }) });
   }
+});
+
+test('how many are inside stays between none and the party, so two exits buy one return', () => {
+  const entries = [
+    entry('in', 5),
+    entry('out', 3),
+    entry('in', 1),
+    entry('out', 2),
+    entry('in', 4),
+  ];
+  assert.deepEqual(occupancy(entries, '', 1), { inside: 1, excess: 1 });
+  assert.deepEqual(occupancy(entries, '', 4), { inside: 2, excess: 0 });
 });
 
 test('a conflict is a disagreement on whether the guest may enter, in either direction', () => {
@@ -60,6 +80,8 @@ test('a conflict is a disagreement on whether the guest may enter, in either dir
     [{ outcome: null, verdict: 'admitted' }, 'turned_away'],
     [{ outcome: 'admitted', verdict: 'admitted', unconfirmed: true }, 'turned_away'],
     [{ outcome: 'duplicate', verdict: 'refunded' }, null],
+    [{ outcome: 'unknown', verdict: 'admitted', settledAt: 1 }, null],
+    [{ outcome: 'provisional', verdict: 'duplicate', undoneAt: 1 }, null],
   ];
   for (const [scan, conflict] of cases) assert.equal(conflictOf(scan), conflict);
 });

@@ -28,7 +28,7 @@ const backUp = (file, dir = server.dir) => spawnCheckin(['--data', dir, 'backup'
 
 async function assertWhole(dir) {
   const copy = await openDatabase(dir);
-  for (const table of ['tickets', 'admissions', 'scans', 'commits']) {
+  for (const table of ['tickets', 'entries', 'scans', 'commits']) {
     const sql = `SELECT * FROM ${table} ORDER BY version`;
     assert.deepEqual(await copy.all(sql), await server.db.all(sql));
   }

@@ -34,8 +34,8 @@ test('a provisional scan checks its ticket in at the time of the scan, once', as
   assert.deepEqual(shownAndDecided(await scans()), [['provisional', 'admitted', 'offline']]);
 });
 
-test('the first commit wins, even over a scan that was made earlier', async () => {
-  const { main, side, sideDoor, ticket } = await night();
+test('the later commit is the conflict, even if its scan was the first way in', async () => {
+  const { main, side, mainDoor, ticket } = await night();
   const offline = main.scan(ADA.code);
   clock.time += MINUTE;
   const online = side.scan(ADA.code);
@@ -45,12 +45,12 @@ test('the first commit wins, even over a scan that was made earlier', async () =
   const expected = [agreed(offline, 'duplicate', { firstScan })];
   assert.deepEqual((await upload(main, offline)).results, expected);
   assert.deepEqual((await upload(main, offline)).results, expected);
-  assert.equal((await ticket(ADA.code)).checkedInSessionId, sideDoor);
+  assert.equal((await ticket(ADA.code)).checkedInSessionId, mainDoor);
 });
 
 test('a scan that was not green is recorded and echoed, and checks nothing in', async () => {
   const { main, ticket, scans } = await night();
-  const shown = ['unknown', 'refunded', 'duplicate', 'admitted'];
+  const shown = ['unknown', 'refunded', 'duplicate', 'wrong_event'];
   const reply = await upload(main, ...shown.map((outcome) => main.scan(ADA.code, { outcome })));
   assert.deepEqual(outcomes(reply), shown);
   assert.equal((await scans()).length, 4);
@@ -70,7 +70,7 @@ test('a door that turned away a guest whom the server admitted learns who it was
   const { main, scans } = await night();
   const scan = main.scan(ADA.code);
   const { ticket } = (await main.validate(scan)).body;
-  const expected = [agreed(scan, 'admitted', { ticket })];
+  const expected = [agreed(scan, 'admitted', { ticket: { ...ticket, checkedInAt: null } })];
   assert.deepEqual((await upload(main, { ...scan, outcome: 'unknown' })).results, expected);
 
   assert.deepEqual((await upload(main, { ...scan, outcome: 'provisional' })).results, expected);

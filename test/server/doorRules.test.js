@@ -18,9 +18,9 @@ test('a door for some types refuses the others with their type, and leaves them 
     [body.outcome, body.reason, body.ticket.ticketType],
     ['wrong_event', 'wrong_door', 'Guest'],
   );
+  assert.equal(await ruling(main, BOB.code), 'admitted');
   const [uploaded] = await side.upload(side.scan(BOB.code));
   assert.deepEqual([uploaded.serverOutcome, uploaded.reason], ['wrong_event', 'wrong_door']);
-  assert.equal(await ruling(main, BOB.code), 'admitted');
   assert.equal(await ruling(side, ADA.code), 'admitted');
 });
 
@@ -65,7 +65,7 @@ test('a late upload counts at the checkpoint where it was scanned, though its do
   await main.upload(
     ...Object.entries(checkpoints).map(([code, checkpoint]) => main.scan(code, { checkpoint })),
   );
-  const entered = async ({ code }) => (await ticket(code)).admissions.map((at) => at.checkpoint);
+  const entered = async ({ code }) => (await ticket(code)).entries.map((at) => at.checkpoint);
   assert.deepEqual(await Promise.all([ADA, BOB, CY].map(entered)), [
     ['Saturday'],
     [''],

@@ -1,60 +1,99 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
-import { addAdmissions } from '../../server/db/entries.js';
 import { listChangedTickets } from '../../server/db/tickets.js';
 import { headOf } from '../../server/domain/changes/cursors.js';
-import { countsOf } from '../../server/domain/checkIn/counts.js';
-import { createValidator } from '../../server/domain/checkIn/liveScans.js';
-import { hashToken } from '../../server/domain/people/tokens.js';
+import { setSession } from '../../server/domain/events/sessions.js';
 import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
 import { seedScans } from '../support/server.js';
-import { ADA, BOB, CY, manyTickets, startApp } from './harness.js';
+import { ADA, BOB, CY, iso, manyTickets, MINUTE, startApp } from './harness.js';
 
-const { db, now, night, stranger } = await startApp();
+const { db, clock, now, night, stranger } = await startApp();
 
-/** The database as a writer sees it whose first read of tickets came just before a rival's commit. */
-function withStaleRead() {
-  let isStale = true;
-  const reading =
-    (tx) =>
-    async (sql, ...values) => {
-      const rows = await tx.all(sql, ...values);
-      if (!isStale || !sql.includes('JOIN admissions')) return rows;
-      isStale = false;
-      return rows.map((row) => ({ ...row, checkpoint: null }));
-    };
-  return { transaction: (work) => db.transaction((tx) => work({ ...tx, all: reading(tx) })) };
+const conflictsAt = async (door) =>
+  (await door.conflicts()).body.conflicts.map(({ holderName }) => holderName);
+
+const CHANGES = {
+  'its door becomes VIP-only': ({ sideDoor }) =>
+    setSession(db, sideDoor, { admits: ['VIP'] }, now()),
+  'its ticket is made void': ({ eventId }) =>
+    setTicketStatus(db, { eventId, code: BOB.code, status: 'void' }, now()),
+};
+const MENDS = {
+  'its door becomes VIP-only': ({ sideDoor }) => setSession(db, sideDoor, { admits: [] }, now()),
+  'its ticket is made void': ({ eventId }) =>
+    setTicketStatus(db, { eventId, code: BOB.code, status: 'valid' }, now()),
+};
+for (const [name, change] of Object.entries(CHANGES)) {
+  test(`a green is an entry and no conflict if, before it syncs, ${name}`, async () => {
+    const event = await night();
+    const green = event.side.scan(BOB.code);
+    clock.time += MINUTE;
+    await change(event);
+    assert.equal((await event.side.upload(green))[0].verdict, 'admitted');
+    await MENDS[name](event);
+    assert.equal((await event.main.validate(BOB.code)).body.outcome, 'duplicate');
+  });
+
+  test(`a green after ${name} is an entry too, and a conflict until that is taken back`, async () => {
+    const event = await night();
+    await change(event);
+    clock.time += MINUTE;
+    await event.side.upload(event.side.scan(BOB.code));
+    assert.deepEqual(await conflictsAt(event.side), [BOB.holderName]);
+    clock.time += MINUTE;
+    await MENDS[name](event);
+    assert.deepEqual(await conflictsAt(event.side), []);
+    assert.equal((await event.main.validate(BOB.code)).body.outcome, 'duplicate');
+  });
 }
 
-test('the database keeps a second standing admission out, at that checkpoint only', async () => {
-  const { main, eventId, ticket } = await night();
-  await main.validate(ADA.code);
-  const { id: ticketId } = await ticket(ADA.code);
-  const rival = { eventId, version: 0, ticketId, sessionId: null, scanId: null, checkedInAt: 0 };
-  const add = (checkpoint) => db.transaction((tx) => addAdmissions(tx, [{ ...rival, checkpoint }]));
-  assert.deepEqual([await add(''), await add('Sunday'), await add('Sunday')], [0, 1, 0]);
+test('a rejection that was right when it was made is no conflict', async () => {
+  const { main, side, eventId } = await night([ADA, { ...BOB, status: 'void' }]);
+  const mistake = main.scan(ADA.code);
+  await main.validate(mistake);
+  const rejections = [
+    side.scan(ADA.code, { outcome: 'duplicate' }),
+    side.scan(BOB.code, { outcome: 'revoked', reason: 'void' }),
+  ];
+  clock.time += MINUTE;
+  await main.undo(mistake);
+  await setTicketStatus(db, { eventId, code: BOB.code, status: 'valid' }, now());
+  await side.upload(...rejections);
+  assert.deepEqual(await conflictsAt(side), []);
 });
 
-test('a writer that loses a race answers Duplicate, live and on upload', async () => {
-  const event = await night();
-  const { main, side, mainDoor, scans } = event;
-  const winner = side.scan(ADA.code);
-  await side.validate(winner);
-
-  const validate = createValidator({ db: withStaleRead(), now });
-  const live = await validate({ tokenHash: hashToken(main.token), request: main.scan(ADA.code) });
-  const queue = [{ rawCode: BOB.code }, { rawCode: ADA.code }];
-  const { answers } = await seedScans(withStaleRead(), event, queue, now());
-
+test('undoing the first of three greens leaves the others standing, and settles only the second', async () => {
+  const { main, side, ticket, scans } = await night();
+  const [mistake, holder, copy] = [main.scan(ADA.code), side.scan(ADA.code), side.scan(ADA.code)];
+  await main.validate(mistake);
+  await side.upload(holder, copy);
+  await main.undo(mistake);
   assert.deepEqual(
-    [live, ...answers].map(({ scan }) => scan.verdict),
-    ['duplicate', 'admitted', 'duplicate'],
+    (await ticket(ADA.code)).entries.map(({ id }) => id),
+    [holder.scanId, copy.scanId],
   );
-  assert.equal(live.ticket.admissions[0].scanId, winner.scanId);
-  assert.equal((await scans()).length, 4);
-  const { counts } = await countsOf(db, mainDoor);
-  assert.deepEqual(counts, { admitted: 1, duplicate: 1, rejected: 0, conflict: 1 });
+  assert.deepEqual(
+    (await scans()).filter(({ conflict }) => conflict).map(({ id }) => id),
+    [copy.scanId],
+  );
+  assert.equal((await side.upload(holder))[0].settledAt, iso(now()));
+  assert.equal((await main.validate(ADA.code)).body.outcome, 'duplicate');
+});
+
+test('a green whose live answer was a lost rejection is an entry', async () => {
+  const { main, ticket } = await night([{ ...ADA, status: 'refunded' }, BOB], {
+    closesAt: now() + MINUTE,
+  });
+  const [refunded, closed] = [main.scan(ADA.code), main.scan(BOB.code)];
+  await main.validate(refunded);
+  clock.time += MINUTE;
+  await main.validate(closed);
+  await main.upload(refunded, closed);
+  assert.deepEqual(
+    [(await ticket(ADA.code)).checkedInScanId, (await ticket(BOB.code)).checkedInScanId],
+    [refunded.scanId, closed.scanId],
+  );
 });
 
 test('scans that arrive together each get their own answer, whoever else is refused', async () => {

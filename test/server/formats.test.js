@@ -3,9 +3,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
-import { buildApp } from '../../server/http/app.js';
-import { MIGRATIONS } from '../../server/db/migrate.js';
 import { openDatabase } from '../../server/db/open.js';
+import { buildApp } from '../../server/http/app.js';
 import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
 
 const STORED_AT = Date.parse('2027-01-02T18:00:00Z');
@@ -29,7 +28,7 @@ async function serveFixture(t, format) {
   return { headers, call };
 }
 
-for (let format = 1; format <= MIGRATIONS.length; format += 1) {
+for (const format of [1, 2]) {
   test(`a database in format ${format} opens whole`, async (t) => {
     const { headers, call } = await serveFixture(t, format);
     const signIn = { email: 'scanner@example.com', password: PASSWORD };

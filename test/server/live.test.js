@@ -45,7 +45,7 @@ for (const transport of ['websocket', 'polling']) {
     const queue = tickets.map(({ code }) => main.scan(code));
     await main.batch(...queue);
     await main.batch(...queue);
-    await main.batch(main.scan(tickets[0].code), main.scan(BOB.code, { outcome: 'admitted' }));
+    await main.batch(main.scan(tickets[0].code), main.scan(BOB.code, { outcome: 'unknown' }));
     await main.validate(ADA.code);
     assert.deepEqual(codes(await door.hear(51)), codes([...tickets, ADA]));
   });

@@ -1,4 +1,4 @@
-/** What format 1 kept of check-ins and scans, in the model that replaced it. */
+/** What older formats kept of check-ins and scans, in the record of entries. */
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
@@ -6,10 +6,11 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { formatCursor } from '../../rules/cursor.js';
 import { openDatabase } from '../../server/db/open.js';
-import { headOf, placeOf } from '../../server/domain/changes/cursors.js';
+import { headOf, versionOf } from '../../server/domain/changes/cursors.js';
+import { readChanges } from '../../server/domain/changes/ticketList.js';
 import { countsOf } from '../../server/domain/checkIn/counts.js';
 import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
-import { undoCheckIn } from '../../server/domain/checkIn/undo.js';
+import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { makeTempDir, readScans, readTickets, removeDir } from '../support/server.js';
 
 const EVENT = '3cc586b2-ab98-417f-8668-d6c84df06466';
@@ -26,16 +27,16 @@ const MORE = `
     'unknown', 'offline', 0);
   INSERT INTO events SELECT 'empty', org_id, 'Empty', NULL, 0, 1, 'UTC' FROM events;`;
 
-async function openMigrated(t) {
+async function openMigrated(t, format = 1, more = MORE) {
   const dir = makeTempDir();
-  const dump = readFileSync('test/fixtures/server-format-1.sql', 'utf8');
-  new Sqlite(join(dir, 'checkin.db')).exec(`PRAGMA foreign_keys = OFF; ${dump} ${MORE}`).close();
+  const dump = readFileSync(`test/fixtures/server-format-${format}.sql`, 'utf8');
+  new Sqlite(join(dir, 'checkin.db')).exec(`PRAGMA foreign_keys = OFF; ${dump} ${more}`).close();
   const db = await openDatabase(dir);
   t.after(() => db.close().then(() => removeDir(dir)));
   return db;
 }
 
-test('check-ins become admissions, with their times, doors and scans', async (t) => {
+test('check-ins become entries, but not one whose door turned the guest away', async (t) => {
   const db = await openMigrated(t);
   assert.deepEqual(
     (await readTickets(db, EVENT)).map((ticket) => [
@@ -46,10 +47,10 @@ test('check-ins become admissions, with their times, doors and scans', async (t)
     [
       [1798912796000, MAIN_DOOR, 'scan-1'],
       [1000, null, null],
-      [2000, MAIN_DOOR, 'lost'],
+      [null, null, null],
     ],
   );
-  await undoCheckIn(db, { eventId: EVENT, code: 'GUEST-1' }, 1798912800000);
+  await undoEntries(db, { eventId: EVENT, code: 'GUEST-1' }, 1798912800000);
   assert.equal((await countsOf(db, MAIN_DOOR)).counts.admitted, 0);
 });
 
@@ -69,14 +70,34 @@ test('old scans count, and are conflicts, as new ones are', async (t) => {
   assert.deepEqual(counts, { admitted: 1, duplicate: 0, rejected: 1, conflict: 1 });
 });
 
-test("old tickets and scans each have a version of their own, within the event's history", async (t) => {
+test("old tickets and scans each have a version of their own, within the event's timeline", async (t) => {
   const db = await openMigrated(t);
   const records = [...(await readTickets(db, EVENT)), ...(await readScans(db, EVENT))];
   assert.deepEqual(
     records.map(({ version }) => version),
-    [1, 2, 3, 4, 5, 6, 7],
+    [9, 2, 8, 4, 5, 6, 7],
   );
-  for (const [eventId, version] of Object.entries({ [EVENT]: 7, empty: 0 })) {
-    assert.equal(await placeOf(db, eventId, formatCursor(await headOf(db, eventId))), version);
+  for (const [eventId, version] of Object.entries({ [EVENT]: 9, empty: 0 })) {
+    assert.equal(await versionOf(db, eventId, formatCursor(await headOf(db, eventId))), version);
   }
+});
+
+test('a green that left its ticket unspent becomes an entry, which a phone hears of', async (t) => {
+  const green = (id, code, verdict, reason) => `
+    INSERT INTO scans (id, event_id, version, session_id, checkpoint, code, ticket_id, scanned_at,
+      mode, is_live, outcome, server_outcome, verdict, reason)
+    SELECT '${id}', event_id, 5, '${MAIN_DOOR}', '', code, iif('${verdict}' = 'session_closed', NULL, id),
+      1000, 'offline', 0, 'provisional', '${verdict}', '${verdict}', '${reason}'
+    FROM tickets WHERE code = '${code}';`;
+  const more =
+    green('wrong-door', 'GUEST-3', 'wrong_event', 'wrong_door') +
+    green('revoked', 'GUEST-2', 'session_closed', 'access_revoked');
+  const db = await openMigrated(t, 2, more);
+  const before = await versionOf(db, EVENT, `${EVENT}.5.b20c4891904e23cb`);
+  const { tickets } = await readChanges(db, await headOf(db, EVENT), before);
+  assert.deepEqual(
+    Object.fromEntries(tickets.map(({ code, entries }) => [code, entries.map(({ id }) => id)])),
+    { 'GUEST-1': ['scan-1', 'scan-2'], 'GUEST-3': ['wrong-door'] },
+  );
+  assert.equal((await countsOf(db, MAIN_DOOR)).counts.conflict, 2);
 });

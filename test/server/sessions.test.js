@@ -58,6 +58,16 @@ test("a snapshot has the event's tickets, with their state, holder and door", as
         checkedInAt: iso(now()),
         doorLabel: 'Side door',
         scanId: scan.scanId,
+        log: [
+          {
+            id: scan.scanId,
+            checkpoint: '',
+            direction: 'in',
+            people: 1,
+            at: iso(now()),
+            doorLabel: 'Side door',
+          },
+        ],
       }),
       await row(BOB, { status: 'refunded', checkedInAt: null, doorLabel: null }),
     ],

@@ -88,7 +88,7 @@ test('a ticket that is in at several checkpoints is undone only at the one named
   const { main, side, eventId, ticket } = await night([ADA], {
     doors: { side: { checkpoint: 'Sunday' } },
   });
-  const checkpoints = async () => (await ticket(ADA.code)).admissions.map((at) => at.checkpoint);
+  const checkpoints = async () => (await ticket(ADA.code)).entries.map((at) => at.checkpoint);
   await main.validate(ADA.code);
   await side.validate(ADA.code);
   await assertRefused(['undo', eventId, ADA.code], /--checkpoint: .*"Sunday"/);

@@ -62,7 +62,7 @@ async function assertNothingLost(db, { eventId, doors, answered }) {
 
   const stored = await support.readTickets(db, eventId);
   assert.deepEqual(
-    stored.flatMap(({ admissions }) => admissions.map(({ scanId }) => scanId)).sort(),
+    stored.flatMap(({ entries }) => entries.map(({ id }) => id)).sort(),
     admitted.map(({ scanId }) => scanId).sort(),
   );
   for (const door of doors) {

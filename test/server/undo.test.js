@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
 import { UNDO_WINDOW } from '../../rules/limits.js';
+import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, iso, MINUTE, startApp } from './harness.js';
 
@@ -103,17 +104,30 @@ test('a revoked scanner cannot undo, and an upload does not stretch the ten minu
   );
 });
 
-test('undoing a readmission frees the ticket', async () => {
-  const { main, scans, ticket } = await night();
-  const first = await admit(main, ADA.code);
-  const second = main.scan(ADA.code, { readmits: first.scanId });
-  await main.upload({ ...first, outcome: 'unknown' }, second);
-  assert.equal((await main.undo(second)).status, 200);
-  assert.equal((await ticket(ADA.code)).checkedInAt, null);
+test('an undo is uploaded like a scan, however late it arrives, and only by its maker', async () => {
+  const { main, side, scanner, tickets } = await night([ADA, BOB]);
+  const [own, delivered] = [await admit(main, ADA.code), await admit(main, BOB.code)];
+  const undo = { outcome: 'admitted', resent: { mode: 'online' }, undoneAt: iso(now()) };
+  clock.time += 2 * UNDO_WINDOW;
+  await main.upload({ ...own, ...undo });
+  await side.upload({ ...delivered, ...undo, madeBy: scanner.id });
   assert.deepEqual(
-    (await scans()).map(({ undoneAt }) => undoneAt),
-    [now(), now()],
+    (await tickets()).map(({ checkedInScanId }) => checkedInScanId),
+    [null, delivered.scanId],
   );
+});
+
+test('the organizer undoes one entry by its id, or all at a checkpoint', async () => {
+  const { main, eventId, ticket } = await night();
+  const scans = [1, 2, 3].map(() => main.scan(ADA.code));
+  await main.upload(...scans);
+  await undoEntries(db, { eventId, code: ADA.code, entryId: scans[1].scanId }, now());
+  assert.deepEqual(
+    (await ticket(ADA.code)).entries.map(({ id }) => id),
+    [scans[0].scanId, scans[2].scanId],
+  );
+  await undoEntries(db, { eventId, code: ADA.code }, now());
+  await admit(main, ADA.code);
 });
 
 test('an undo leaves the entries at other checkpoints', async () => {

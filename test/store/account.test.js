@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { invite } from '../../server/domain/people/invitations.js';
+import { parseInvitation, serverOrigin } from '../../src/redux/account/forms.js';
 import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/account/leave.js';
 import { acceptInvitation, signIn } from '../../src/redux/account/signIn.js';
-import { parseInvitation, serverOrigin } from '../../src/redux/forms.js';
+import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
 import { syncNow } from '../../src/redux/sync/loop.js';
@@ -203,4 +204,19 @@ test('an invitation replaces whoever is signed in, ends their token and delivers
   await venue.time.advance(100);
   assert.equal(await statusFor(venue, token), 401);
   assert.equal((await venue.scans())[0].userId, venue.scanner.id);
+});
+
+test("the last user's late 401 does not sign the next one out", async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  phone.fail('/sessions', { requestDelay: 2000 });
+  phone.dispatch(refreshSessions());
+  await venue.time.advance(0);
+  phone.network = () => undefined;
+  await phone.do(signOut());
+  await phone.signIn(venue.lead);
+  const statuses = [];
+  phone.onHeard = ({ status }) => statuses.push(status);
+  await venue.time.advance(2500);
+  assert.deepEqual([statuses.includes(401), phone.state.account.expired], [true, false]);
 });

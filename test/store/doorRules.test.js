@@ -120,5 +120,5 @@ test('an offline green counts at the checkpoint that its door had then', async (
   await venue.setDoor(venue.mainDoor, { checkpoint: 'Sunday' });
   await phone.reconnect();
   assert.equal(await phone.result('GUEST-1'), 'admitted');
-  assert.equal((await venue.ticket('GUEST-1')).admissions.length, 2);
+  assert.equal((await venue.ticket('GUEST-1')).entries.length, 2);
 });

@@ -8,12 +8,12 @@ import {
   historyFiltered,
   historySearched,
   selectHistoryMixesDoors,
-  selectShownHistory,
+  selectListedHistory,
 } from '../../src/redux/scan/history.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
 import { guests, openVenue } from '../support/venue.js';
 
-const shown = (phone) => selectShownHistory(phone.state).map(({ code }) => code);
+const shown = (phone) => selectListedHistory(phone.state).map(({ code }) => code);
 
 async function scanAll(venue, phone, codes) {
   for (const code of codes) {

@@ -233,3 +233,11 @@ test('a server that cannot write means Offline, steadily, until it can', async (
   await phone.do(syncNow());
   assert.deepEqual([phone.state.connection.online, phone.queueSize], [true, 0]);
 });
+
+test('a list whose changes fail for 30 minutes is stale, though the phone is online', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor({ hears: () => false });
+  phone.network = ({ url }) => (url.includes('/changes') ? FAULTS.serverError : undefined);
+  await venue.time.advance(31 * 60_000);
+  assert.deepEqual([phone.state.connection.online, selectListIsStale(phone.state)], [true, true]);
+});

@@ -1,6 +1,7 @@
 import { copyFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { after } from 'node:test';
+import { addSession } from '../../server/domain/events/sessions.js';
 import { signInAgain } from '../../src/redux/account/leave.js';
 import { signIn } from '../../src/redux/account/signIn.js';
 import { chooseSession } from '../../src/redux/list/opening.js';
@@ -53,8 +54,19 @@ async function setUp(seed) {
   });
   const staff = [venue.scanner, venue.lead, secondLead];
 
+  const { eventId, opensAt, closesAt } = venue;
+  const unstaffed = await addSession(db, { eventId, doorLabel: 'Fourth door', opensAt, closesAt });
+
   const oracle = await createOracle(venue);
-  const night = { ...dice, venue, oracle, doors, staff, outside, phones: [] };
+  const night = {
+    ...dice,
+    venue,
+    oracle,
+    doors: [...doors, unstaffed],
+    staff,
+    outside,
+    phones: [],
+  };
   for (const user of staff) {
     const clockError = pick([0, 0, -30 * HOUR, 7 * HOUR]);
     const phone = await venue.openDoor({ user, door: pick(doors), clockError });
@@ -116,7 +128,10 @@ export async function simulateNight(seed) {
     for (const phone of phones) nextStepOf(phone, night)?.();
     await time.advance(1000);
   }
-  phones.forEach(heal);
-  await time.advance(10_000);
+  // The second round is for a conflict that the first one's uploads have settled.
+  for (let round = 0; round < 2; round += 1) {
+    phones.forEach(heal);
+    await time.advance(5000);
+  }
   return night;
 }

@@ -1,8 +1,9 @@
 /** What can happen in a simulated night. */
-import { undoCheckIn } from '../../server/domain/checkIn/undo.js';
+import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { endSession, signOut } from '../../src/redux/account/leave.js';
-import { refreshSnapshot } from '../../src/redux/list/opening.js';
+import { refreshSessions } from '../../src/redux/door/sessions.js';
+import { chooseSession, refreshSnapshot } from '../../src/redux/list/opening.js';
 import { codesRead } from '../../src/redux/scan/frames.js';
 import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { undoScan } from '../../src/redux/scan/undo.js';
@@ -57,10 +58,10 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     return code;
   }
   async function undo() {
-    const ticket = anyTicket(({ admissions }) => admissions.length > 0);
+    const ticket = anyTicket(({ entries }) => entries.length > 0);
     if (!ticket) return sell();
-    const { checkpoint } = pick(ticket.admissions);
-    await undoCheckIn(venue.db, { eventId, code: ticket.code, checkpoint }, time.now());
+    const { checkpoint } = pick(ticket.entries);
+    await undoEntries(venue.db, { eventId, code: ticket.code, checkpoint }, time.now());
     return ticket.code;
   }
   async function importFile() {
@@ -92,8 +93,33 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     phone.dispatch(codeTyped(code));
   }
 
+  /** A phone with no network is shown a ticket that has just been refunded. */
+  async function refundUnheard(phone) {
+    const { code } = anyTicket();
+    phone.setRadio(false);
+    await venue.setStatus(code, 'refunded');
+    await oracle.readServer();
+    await time.advance(200);
+    present(phone, code);
+  }
+
+  async function moveToLastDoor(phone) {
+    await phone.dispatch(refreshSessions());
+    const held = phone.state.sessions.assignments?.find(
+      ({ session }) => session.id === doors.at(-1),
+    );
+    if (held?.session.status === 'open') phone.dispatch(chooseSession(held));
+  }
+
   async function backUpOrRestore() {
-    if (!backup) return void (backup = await venue.backUp());
+    if (!backup) {
+      backup = await venue.backUp();
+      // The restore will lose these, and with them the server's leave to take the scans made there.
+      for (const user of staff) if (chance(0.7)) await venue.assign(user, doors.at(-1));
+      await oracle.readServer();
+      for (const phone of phones) if (chance(0.7)) moveToLastDoor(phone);
+      return;
+    }
     // The server is down for longer than a reply can take.
     const networks = phones.map(({ network }) => network);
     for (const phone of phones) phone.network = () => FAULTS.noRoute;
@@ -117,6 +143,7 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     [2, (phone) => (phone.clockError += pick([-20, 3]) * HOUR)],
     [16, () => pick(TICKET_CHANGES)()],
     [2, dropOut],
+    [2, refundUnheard],
     [hasRestore ? 4 : 0, backUpOrRestore],
     [chance(0.3) ? 1 : 0, () => venue.restartServer()],
     [

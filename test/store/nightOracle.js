@@ -47,37 +47,41 @@ export async function createOracle(venue) {
   const { inject } = venue;
   venue.inject = async (request) => {
     const reply = await inject(request);
+    if (reply.body.includes('"refused":true')) kinds.add('waited for an assignment');
     if (request.url.startsWith('/scans')) await venue.time.hold(readServer());
     return reply;
   };
   await readServer();
 
   const ticketAt = ({ tickets }, code) => tickets.find((ticket) => ticket.code === code);
-  const admissionAt = (moment, { code, checkpoint = '' }) =>
-    ticketAt(moment, code)?.admissions.find((admission) => admission.checkpoint === checkpoint);
+  const logAt = (moment, { code, checkpoint = '' }) =>
+    ticketAt(moment, code)?.log.filter((entry) => entry.checkpoint === checkpoint) ?? [];
 
   /** The cards that would be right for a scan, given the phone's own rows and its list's time. */
   function rightCards(phone, state, scan) {
     const earlier = selectAllScans(state).filter(
       (row) => row.id !== scan.id && row.code === scan.code && row.checkpoint === scan.checkpoint,
     );
-    const greens = earlier.filter(({ outcome }) => GREENS.includes(outcome));
-    const unsent = greens.some((row) => /queued|resending/.test(row.state) && !row.undoneAt);
-    const isOwedGreen = (scanId) =>
-      earlier.some((row) => row.id === scanId && !greens.includes(row)) &&
-      !greens.some(({ readmits }) => readmits === scanId);
-
-    // A restored server has yet to hear again of an undo that the phone knows of.
-    const isUndone = (scanId) =>
-      greens.some(({ id, readmits, undoneAt }) => undoneAt && (readmits ?? id) === scanId);
-    const isVoid = (scanId) => scanId === scan.id || isOwedGreen(scanId) || isUndone(scanId);
+    const greens = earlier.filter(
+      (row) => GREENS.includes(row.outcome) && row.verdictReason !== 'access_revoked',
+    );
+    const ownIds = [scan, ...earlier].map(({ id }) => id);
+    /** Whether anyone is in on this ticket. The phone knows best what its own door showed. */
+    function isUsedAt(moment) {
+      const log = logAt(moment, scan);
+      const isUndone = (row) =>
+        row.undoneAt || log.some((one) => one.id === row.id && one.undoneAt);
+      return (
+        greens.some((row) => !isUndone(row)) ||
+        log.some(({ id, undoneAt }) => undoneAt === null && !ownIds.includes(id))
+      );
+    }
 
     const claimed = Date.parse(selectListOf(state, venue.eventId)?.takenAt);
     const { reached = 0, sessionId } = floors.get(phone.run) ?? {};
     const since = Math.max(
       reached,
       moments.findLastIndex(({ at }) => at < claimed),
-      ...greens.map(({ id }) => moments.findIndex((one) => admissionAt(one, scan)?.scanId === id)),
     );
     const at = Date.parse(scan.scannedAt);
     const right = new Set();
@@ -87,14 +91,13 @@ export async function createOracle(venue) {
       .map(({ access }) =>
         access.find((row) => row.userId === scan.userId && row.sessionId === scan.sessionId),
       );
-    const open = doors.filter(({ revokedAt, closesAt }) => revokedAt === null && at < closesAt);
+    const open = doors.filter((door) => door?.revokedAt === null && at < door.closesAt);
     // The door can close while the guest waits for the server.
-    const closes = doors.some(({ closesAt }) => closesAt <= at + REQUEST_TIMEOUT + 100);
+    const closes = doors.some((door) => door?.closesAt <= at + REQUEST_TIMEOUT + 100);
     if (open.length < doors.length || closes) right.add('session_closed');
     for (const admits of new Set(open.map((door) => door.admits))) {
       for (const moment of moments.slice(since)) {
-        const standing = admissionAt(moment, scan);
-        const isUsed = unsent || (standing && !isVoid(standing.scanId));
+        const isUsed = isUsedAt(moment);
         right.add(
           deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }),
         );

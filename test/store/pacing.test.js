@@ -183,8 +183,8 @@ test('an Unknown card shows the text that was typed, but not what the camera rea
 test('the last scan outlives its card, and says when its code is still or again in view', async () => {
   const { show, phone } = await atDoor();
   const line = () => {
-    const { scan, seenAgain } = selectLastScan(phone.state);
-    return [scan.holderName, seenAgain];
+    const { scan, inView } = selectLastScan(phone.state);
+    return [scan.holderName, inView];
   };
   await show(['GUEST-1'], 2500);
   assert.deepEqual([selectCard(phone.state), line()], [null, ['Guest 1', 'still']]);

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { signOut } from '../../src/redux/account/leave.js';
+import { addSession } from '../../server/domain/events/sessions.js';
+import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
 import { refreshSnapshot } from '../../src/redux/list/opening.js';
 import { selectList } from '../../src/redux/list/selectors.js';
-import { selectConflicts } from '../../src/redux/scan/selectors.js';
+import { syncStateOf } from '../../src/redux/scan/row.js';
+import { selectConflicts, selectOwnRefused } from '../../src/redux/scan/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
@@ -117,4 +119,89 @@ test('a slow list from before the restore is not taken for one of the new histor
   await venue.time.advance(20_000);
   phone.setRadio(false);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
+});
+
+for (const lost of ['assignment', 'door']) {
+  test(`scans whose ${lost} a restore has lost wait, and arrive when the set-up is repeated`, async () => {
+    const venue = await openVenue();
+    const { eventId, opensAt, closesAt, scanner } = venue;
+    const addDoor = () => addSession(venue.db, { eventId, doorLabel: 'Garden', opensAt, closesAt });
+    let door = lost === 'assignment' && (await addDoor());
+    const phone = await venue.openDoor();
+    const backup = await venue.backUp();
+    door ||= await addDoor();
+    await venue.assign(scanner, door);
+    await phone.reconnect();
+    await phone.choose(door);
+    for (const code of THREE) await phone.scan(code);
+
+    await venue.restore(backup);
+    await venue.time.advance(120_000);
+    await phone.start();
+    await venue.time.advance(0);
+    assert.deepEqual(phone.rows.map(syncStateOf), ['pending', 'pending', 'pending']);
+    assert.deepEqual(
+      [selectOwnRefused(phone.state).length, phone.state.connection.online],
+      [3, true],
+    );
+    await phone.choose(venue.mainDoor);
+    assert.equal(await phone.result('GUEST-1'), 'duplicate');
+
+    await venue.assign(scanner, lost === 'door' ? await addDoor() : door);
+    await venue.time.advance(60_000);
+    assert.deepEqual([await checkedIn(venue), phone.queueSize], [THREE, 0]);
+    assert.deepEqual(selectConflicts(phone.state), []);
+  });
+}
+
+test('a phone whose sign-in is newer than the backup keeps the only copy of its scans', async () => {
+  const venue = await openVenue();
+  const backup = await venue.backUp();
+  const phone = await venue.openDoor();
+  for (const code of THREE) await phone.scan(code);
+  await venue.restore(backup);
+  await venue.time.advance(5000);
+  assert.deepEqual([phone.state.account.expired, phone.queueSize], [true, 3]);
+  await phone.do(removeMyData());
+  await phone.start();
+  await phone.signIn(venue.lead);
+  await venue.time.advance(3000);
+  assert.deepEqual(await checkedIn(venue), THREE);
+});
+
+test('Delete my data wipes no scan that a restored server has yet to ask for', async () => {
+  const { venue, phone, backup } = await afterBackup();
+  await venue.restore(backup);
+  await phone.do(deleteMyData());
+  await venue.time.advance(3000);
+  assert.deepEqual(await checkedIn(venue), THREE);
+});
+
+test("a right Duplicate during a restore is settled when the first door's scans arrive", async () => {
+  const venue = await openVenue();
+  const [phone, side] = [await venue.openDoor(), await venue.openDoor({ door: venue.sideDoor })];
+  const backup = await venue.backUp();
+  await phone.scan('GUEST-1');
+  await venue.time.advance(0);
+  for (const door of [phone, side]) door.setRadio(false);
+  await venue.restore(backup);
+  assert.equal(await side.result('GUEST-1'), 'duplicate');
+  await side.reconnect();
+  await venue.time.advance(3000);
+  assert.equal(selectConflicts(side.state).length, 1);
+  await phone.reconnect();
+  await venue.time.advance(3000);
+  assert.deepEqual(selectConflicts(side.state), []);
+});
+
+test('a push ends the backoff of a list that has no cursor', async () => {
+  const { venue, phone, backup } = await afterBackup();
+  phone.fail('/snapshot', FAULTS.noRoute);
+  await venue.restore(backup);
+  await venue.time.advance(100_000);
+  phone.network = () => undefined;
+  await venue.sell({ code: 'SOLD-SINCE' });
+  await venue.time.advance(2000);
+  phone.setRadio(false);
+  assert.equal(await phone.result('SOLD-SINCE'), 'provisional');
 });

@@ -15,8 +15,10 @@ import {
   loadSessionConflicts,
   refreshSessions,
 } from '../../src/redux/door/sessions.js';
+import { chooseSession } from '../../src/redux/list/opening.js';
 import { selectListOf } from '../../src/redux/list/selectors.js';
 import { syncNow } from '../../src/redux/sync/loop.js';
+import { FAULTS } from '../support/fakeDevice.js';
 import { createPhone } from '../support/phone.js';
 import { openVenue } from '../support/venue.js';
 
@@ -108,7 +110,7 @@ test('signing out removes the list', async () => {
 
 const LOSSES = {
   door_closed: (venue, door) => venue.closeAt(door),
-  no_access: (venue, door) => venue.revoke(venue.scanner, door),
+  access_revoked: (venue, door) => venue.revoke(venue.scanner, door),
   organizer_inactive: (venue) => setOrgActive(venue.db, venue.orgId, false),
   signed_out: (venue) => setPassword(venue.db, venue.scanner.id, 'another hash'),
 };
@@ -121,7 +123,7 @@ for (const [why, lose] of Object.entries(LOSSES)) {
     assert.equal(selectAssignment(phone.state), null);
     const lost = { sessionId: venue.mainDoor, doorLabel: 'Main door', why };
     assert.deepEqual(selectLostSession(phone.state), lost);
-    assert.equal(hasList(phone), why === 'door_closed' || why === 'no_access');
+    assert.equal(hasList(phone), why === 'door_closed' || why === 'access_revoked');
     await lose(venue, venue.sideDoor);
     await venue.time.advance(3000);
     assert.equal(hasList(phone), false);
@@ -195,6 +197,7 @@ test("a lead's counts are seconds old while followed, also after the door has cl
   assert.equal(selectCountedAssignment(phone.state), null);
 
   stop();
+  await venue.time.advance(3_600_000);
   await lead.do(syncNow());
   lead.requests.length = 0;
   await venue.time.advance(30_000);
@@ -213,4 +216,41 @@ test("a lead loads other phones' conflicts, and a scanner cannot", async () => {
   assert.deepEqual([conflict.holderName, conflict.conflict, others], ['Guest 1', 'let_in', []]);
   assert.equal(await phone.do(loadSessionConflicts(venue.mainDoor)), null);
   assert.ok(selectAssignment(phone.state));
+});
+
+test('a reply that still says "scheduled" does not close a door that has just opened', async () => {
+  const { time } = await openVenue();
+  const venue = await openVenue({ opensAt: time.now() + 20_000 });
+  const phone = createPhone(venue);
+  await phone.start();
+  await phone.signIn(venue.scanner);
+  await time.advance(19_000);
+  phone.fail('/sessions', { replyDelay: 2000 });
+  phone.dispatch(refreshSessions());
+  await time.advance(1500);
+  await phone.choose(venue.mainDoor);
+  // The slow reply is the newest that the phone has of the side door.
+  phone.network = () => FAULTS.requestLost;
+  phone.dispatch(
+    chooseSession(
+      phone.state.sessions.assignments.find(({ session }) => session.id === venue.sideDoor),
+    ),
+  );
+  await time.advance(1000);
+  assert.deepEqual(
+    [selectAssignment(phone.state)?.session.id, selectLostSession(phone.state)],
+    [venue.sideDoor, null],
+  );
+});
+
+test('hours that are extended after closing time arrive within seconds', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  for (const door of [venue.mainDoor, venue.sideDoor]) await venue.closeAt(door);
+  await venue.time.advance(20_000);
+  await venue.closeAt(venue.mainDoor, venue.time.now() + 60_000);
+  await venue.time.advance(3000);
+  assert.equal(selectLostSession(phone.state), null);
+  await phone.choose(venue.mainDoor);
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
 });

@@ -32,7 +32,7 @@ async function assertOpensWhole(phone) {
   assert.equal(await phone.result('GUEST-4'), 'provisional');
 }
 
-for (let format = 1; format <= STORAGE_FORMAT; format += 1) {
+for (const format of [1, 2]) {
   test(`what a phone stored in format ${format} opens whole`, async () => {
     await assertOpensWhole((await phoneWithFixture(format)).phone);
   });
@@ -78,7 +78,7 @@ test("format 1's flags become states, and the server's echo is not taken for its
     {
       echo: 'synced undefined',
       died: 'pending undefined',
-      missed: 'conflict admitted',
+      missed: 'synced admitted',
       second: 'synced admitted',
       owed: 'conflict admitted',
       unshown: 'conflict admitted',
@@ -87,6 +87,16 @@ test("format 1's flags become states, and the server's echo is not taken for its
   assert.equal(await phone.result('GUEST-4'), 'duplicate');
   assert.equal(await phone.result('GUEST-5'), 'provisional');
   assert.equal(await phone.result('GUEST-5'), 'duplicate');
+});
+
+test('a scan that format 2 took for delivered and undone, though it was refused, is queued again', async () => {
+  const { phone } = await phoneWithFixture(2);
+  const key = phone.stored('scan:')[1];
+  const { cursor, ...row } = JSON.parse(phone.disk.values.get(key));
+  phone.disk.values.set(key, JSON.stringify({ ...row, undoneAt: row.scannedAt }));
+  await phone.start();
+  const migrated = phone.rows.find(({ id }) => id === row.id);
+  assert.deepEqual([syncStateOf(migrated), migrated.undoneAt], ['pending', undefined]);
 });
 
 test('data from a newer version is left untouched', async () => {

@@ -4,7 +4,11 @@ import { setOrgActive } from '../../server/domain/events/orgs.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { dismissConflicts } from '../../src/redux/scan/history.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
-import { selectConflicts, selectQueueLevel } from '../../src/redux/scan/selectors.js';
+import {
+  selectConflicts,
+  selectQueueLevel,
+  selectSyncableCount,
+} from '../../src/redux/scan/selectors.js';
 import { retryNow, syncNow } from '../../src/redux/sync/loop.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { storeQueue } from '../support/phone.js';
@@ -114,7 +118,7 @@ for (const [name, fault] of Object.entries(FAILURES)) {
 
 test('answers are matched by scan id, and a scan with none is sent again', async () => {
   const { venue, phone } = await offlineWith(['GUEST-1', 'GUEST-2', 'GUEST-3']);
-  await venue.setStatus('GUEST-1', 'refunded');
+  await (await venue.openDoor({ door: venue.sideDoor })).scan('GUEST-1');
   const edit = ({ results: [one, , three], ...rest }) => ({ ...rest, results: [three, null, one] });
   phone.fail('/batch', { edit });
   phone.radio = true;
@@ -138,15 +142,17 @@ for (const [name, damage] of Object.entries(DAMAGE)) {
     phone.disk.values.set(key, damage(phone.disk.values.get(key)));
     await phone.start();
     await phone.reconnect();
-    assert.equal(phone.queueSize, 0);
+    assert.equal(selectSyncableCount(phone.state), 0);
     assert.deepEqual(await checkedIn(venue), ['GUEST-1', 'GUEST-3']);
   });
 }
 
 test('the first commit wins, and the conflict stays up until dismissed, across restarts', async () => {
-  const { venue, phone } = await offlineWith(['GUEST-1', 'GUEST-2']);
+  const { venue, phone } = await offlineWith(['GUEST-1']);
   await (await venue.openDoor({ door: venue.sideDoor })).scan('GUEST-1');
   await venue.setStatus('GUEST-2', 'refunded');
+  await venue.time.advance(1000);
+  await phone.scan('GUEST-2');
   await phone.reconnect();
   await phone.start();
   assert.deepEqual(

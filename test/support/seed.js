@@ -130,33 +130,36 @@ export const mintToken = (db, user, now = Date.now()) =>
 
 /** @param {Database} db */
 async function selectTickets(db, condition, ...values) {
-  const [tickets, standing] = await Promise.all([
+  const [tickets, all] = await Promise.all([
     db.all(`SELECT * FROM tickets t WHERE ${condition} ORDER BY code`, ...values),
     db.all(
-      `SELECT a.* FROM tickets t JOIN admissions a ON a.ticket_id = t.id AND a.undone_at IS NULL
-       WHERE ${condition} ORDER BY a.version`,
+      `SELECT e.* FROM tickets t JOIN entries e ON e.ticket_id = t.id WHERE ${condition}
+       ORDER BY e.at, e.version`,
       ...values,
     ),
   ]);
   const byTicket = new Map(tickets.map(({ id }) => [id, []]));
-  for (const admission of standing) byTicket.get(admission.ticketId)?.push(admission);
+  for (const entry of all) byTicket.get(entry.ticketId)?.push(entry);
   return tickets.map((ticket) => {
-    const admissions = byTicket.get(ticket.id);
-    const main = admissions.find(({ checkpoint }) => checkpoint === '');
+    const log = byTicket.get(ticket.id);
+    const entries = log.filter(({ undoneAt }) => undoneAt === null);
+    const main = entries.find(({ checkpoint, direction }) => !checkpoint && direction === 'in');
     return {
       ...ticket,
-      version: Math.max(ticket.version, ...admissions.map(({ version }) => version)),
-      admissions,
-      checkedInAt: main?.checkedInAt ?? null,
+      version: Math.max(ticket.version, ...log.map(({ version }) => version)),
+      log,
+      entries,
+      checkedInAt: main?.at ?? null,
       checkedInSessionId: main?.sessionId ?? null,
-      checkedInScanId: main?.scanId ?? null,
+      checkedInScanId: main?.sessionId ? main.id : null,
     };
   });
 }
 
 /**
- * A ticket's row, in camelCase with times in epoch milliseconds, or null. It has its standing
- * `admissions`, and the one at the main checkpoint as `checkedInAt`, `…SessionId` and `…ScanId`.
+ * A ticket's row, in camelCase with times in epoch milliseconds, or null. It has all its entries
+ * as `log`, the standing ones as `entries`, and the first way in at the main checkpoint as
+ * `checkedInAt`, `…SessionId` and `…ScanId`.
  * @param {Database} db
  */
 export const readTicket = async (db, eventId, code) =>
@@ -166,16 +169,15 @@ export const readTicket = async (db, eventId, code) =>
 export const readTickets = (db, eventId) => selectTickets(db, 't.event_id = ?', eventId);
 
 /**
- * An event's scans, in the order of their last changes. `checkedIn` is 1 for one whose admission
+ * An event's scans, in the order of their last changes. `checkedIn` is 1 for one whose entry
  * stands.
  * @param {Database} db
  * @returns {Promise<(import('../../server/db/scans.js').Scan & {checkedIn: number})[]>}
  */
 export const readScans = (db, eventId) =>
   db.all(
-    `SELECT s.*, CASE WHEN a.scan_id = s.id THEN 1 ELSE 0 END AS checked_in FROM scans s
-     LEFT JOIN admissions a
-       ON a.ticket_id = s.ticket_id AND a.checkpoint = s.checkpoint AND a.undone_at IS NULL
+    `SELECT s.*, CASE WHEN e.id = s.id THEN 1 ELSE 0 END AS checked_in FROM scans s
+     LEFT JOIN entries e ON e.ticket_id = s.ticket_id AND e.id = s.id AND e.undone_at IS NULL
      WHERE s.event_id = ? ORDER BY s.version`,
     eventId,
   );

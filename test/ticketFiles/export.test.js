@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
-import { undoCheckIn, undoScan } from '../../server/domain/checkIn/undo.js';
+import { undoEntries, undoScan } from '../../server/domain/checkIn/undo.js';
 import { deleteAccount } from '../../server/domain/people/staff.js';
 import { TICKET_COLUMNS } from '../../server/ticketFiles/csvExport.js';
 import {
@@ -91,10 +91,10 @@ test("scans come out oldest first, with conflicts and deleted staff, and no othe
   assert.equal(
     await checkin('export', 'scans', event.eventId),
     csv(
-      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode,verdict,reason,conflict,source,checkpoint,deliveredBy,undoneAt,undoneBy',
-      `scan-b,${after7(0)},Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline,duplicate,,let_in,,,,,`,
-      `scan-c,${after7(1)},Main door,,ABC122,,unknown,unknown,offline,revoked,void,,,,Sam Scanner,,`,
-      `scan-a,${after7(2)},Main door,Sam Scanner,'=ABC121,Ann,provisional,admitted,offline,admitted,,,search,,,,`,
+      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode,verdict,reason,conflict,source,checkpoint,deliveredBy,undoneAt,undoneBy,settledAt',
+      `scan-b,${after7(0)},Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline,duplicate,,let_in,,,,,,`,
+      `scan-c,${after7(1)},Main door,,ABC122,,unknown,unknown,offline,revoked,void,,,,Sam Scanner,,,`,
+      `scan-a,${after7(2)},Main door,Sam Scanner,'=ABC121,Ann,provisional,admitted,offline,admitted,,,search,,,,,`,
     ),
   );
 });
@@ -106,7 +106,7 @@ test('an undone scan says when and by whom, and at which checkpoint', async () =
   const scans = [{ rawCode: 'ABC121', scanId: 'own' }, { rawCode: 'ABC122' }];
   await seedScans(db, event, scans, SEVEN_PM);
   await undoScan(db, { userId: scanner.id, orgId }, 'own', { now: () => LATER });
-  await undoCheckIn(db, { eventId, code: 'ABC122' }, LATER);
+  await undoEntries(db, { eventId, code: 'ABC122' }, LATER);
   const records = recordsOf(await checkin('export', 'scans', eventId));
   assert.deepEqual(
     records.map(({ checkpoint, undoneAt, undoneBy }) => [checkpoint, undoneAt, undoneBy]),

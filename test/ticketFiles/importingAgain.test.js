@@ -131,7 +131,10 @@ test('over tickets from before files were remembered, a file refuses but does no
   const event = await newEvent({
     tickets: statuses.map((status, n) => ({ code: `ABC12${n}`, status })),
   });
-  await db.run("UPDATE tickets SET file_said = '[]' WHERE event_id = ?", event.eventId);
+  await db.run(
+    "INSERT INTO ticket_sources SELECT id, 'file', '[]' FROM tickets WHERE event_id = ?",
+    event.eventId,
+  );
   const list = 'Code,Status\nABC120,Paid\nABC121,Paid\nABC122,Refunded';
   assert.match(
     await event.import(list, '--missing', 'void'),

@@ -1,4 +1,4 @@
-/** Cursors: places in an event's history, and whether they are of this database's. */
+/** Cursors: places in an event's timeline, and whether they are of this database's. */
 import { SEEN_LIMIT } from '../../../rules/api.js';
 import { formatCursor, parseCursor } from '../../../rules/cursor.js';
 import { findHead, findStamp } from '../../db/versions.js';
@@ -7,8 +7,8 @@ import { eventGone, Refusal } from '../../refusal.js';
 /** @typedef {import('../../db/queries.js').Queries} Queries */
 
 /** @param {string[]} eventIds */
-const otherHistory = (eventIds) =>
-  new Refusal('gone', "That cursor is not of this database's history. Start again without it.", {
+const otherTimeline = (eventIds) =>
+  new Refusal('gone', "That cursor is not of this database's timeline. Start again without it.", {
     code: 'other_history',
     eventIds,
   });
@@ -23,7 +23,7 @@ const isOurs = (place, found) => place.version === 0 || place.stamp === found.st
  * @param {Queries} db
  * @param {import('../../../rules/cursor.js').Place} place
  */
-export async function isInHistory(db, place) {
+export async function isInTimeline(db, place) {
   const found = await findStamp(db, place.eventId, place.version);
   return found !== null && isOurs(place, found);
 }
@@ -45,9 +45,10 @@ export async function headOf(db, eventId) {
  * @param {string} cursor
  * @returns {Promise<number>} Its version. It throws unless this event has been there.
  */
-export async function placeOf(db, eventId, cursor) {
+export async function versionOf(db, eventId, cursor) {
   const place = parseCursor(cursor);
-  if (place?.eventId !== eventId || !(await isInHistory(db, place))) throw otherHistory([eventId]);
+  if (place?.eventId !== eventId || !(await isInTimeline(db, place)))
+    throw otherTimeline([eventId]);
   return place.version;
 }
 
@@ -62,26 +63,49 @@ export async function cursorAt(db, eventId, version) {
 }
 
 /**
- * A phone that has heard of commits that this database lacks, as after a restore, holds scans that
- * must come back before it may rely on the server again.
+ * The events of which a phone has heard commits that this database lacks, as after a restore.
  * @param {Queries} db
- * @param {string} orgId The caller's. Cursors of other organizations' events are passed over.
- * @param {string | string[]} [seen] Cursors, with commas between.
+ * @param {string | string[] | undefined} seen Cursors, with commas between.
+ * @param {string} [orgId] With it, cursors of other organizations' events are passed over.
+ */
+async function findLostEvents(db, seen, orgId) {
+  const lost = [];
+  for (const cursor of seen ? String(seen).split(',', SEEN_LIMIT) : []) {
+    const place = parseCursor(cursor.trim());
+    const found = place && (await findStamp(db, place.eventId, place.version));
+    if (found && found.orgId === (orgId ?? found.orgId) && !isOurs(place, found))
+      lost.push(place.eventId);
+  }
+  return lost;
+}
+
+/**
+ * Such a phone holds scans that must come back before it may rely on the server again.
+ * @param {Queries} db
+ * @param {string} orgId The caller's.
+ * @param {string | string[]} [seen]
  * @returns {Promise<Refusal | null>}
  */
 export async function checkSeen(db, orgId, seen) {
-  if (!seen) return null;
-  const lost = [];
-  for (const cursor of String(seen).split(',', SEEN_LIMIT)) {
-    const place = parseCursor(cursor.trim());
-    const found = place && (await findStamp(db, place.eventId, place.version));
-    if (place && found?.orgId === orgId && !isOurs(place, found)) lost.push(place.eventId);
-  }
-  return lost.length > 0 ? otherHistory(lost) : null;
+  const lost = await findLostEvents(db, seen, orgId);
+  return lost.length > 0 ? otherTimeline(lost) : null;
+}
+
+/**
+ * A restore also loses sign-ins. Their phones must still learn that they hold the only copy of
+ * their scans, and are told no more than that a cursor of their own is unknown here.
+ * @param {Queries} db
+ * @param {Refusal} refusal Of a token.
+ * @param {string | string[]} [seen]
+ */
+export async function withLostEvents(db, refusal, seen) {
+  const eventIds = refusal.kind === 'unauthorized' ? await findLostEvents(db, seen) : [];
+  if (eventIds.length > 0) refusal.details.eventIds = eventIds;
+  return refusal;
 }
 
 /** @type {(...args: Parameters<typeof checkSeen>) => Promise<void>} */
-export async function requireSameHistory(db, orgId, seen) {
+export async function requireSameTimeline(db, orgId, seen) {
   const refusal = await checkSeen(db, orgId, seen);
   if (refusal) throw refusal;
 }

@@ -6,7 +6,7 @@ import { findHead } from '../../db/versions.js';
 import { Refusal } from '../../refusal.js';
 import { mayFetchList, mayScan } from '../people/access.js';
 import { identify } from '../people/tokens.js';
-import { checkSeen, isInHistory } from './cursors.js';
+import { checkSeen, isInTimeline } from './cursors.js';
 
 export { listCheckins as readCheckins } from '../../db/entries.js';
 
@@ -56,6 +56,6 @@ export async function whoMayHear(db, eventId, now) {
 export async function headSince(db, eventId, before) {
   const head = await findHead(db, eventId);
   if (!head || !before) return { head, followsOn: head !== null };
-  const followsOn = formatCursor(head) === formatCursor(before) || (await isInHistory(db, before));
+  const followsOn = formatCursor(head) === formatCursor(before) || (await isInTimeline(db, before));
   return { head, followsOn };
 }

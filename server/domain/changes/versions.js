@@ -1,5 +1,5 @@
 /**
- * An event's history. Whatever changes its tickets, scans or doors first locks the event, and then
+ * An event's timeline. Whatever changes its tickets, scans or doors first locks the event, and then
  * takes the next version, so versions are in commit order in every process.
  */
 import { randomBytes } from 'node:crypto';
@@ -12,7 +12,7 @@ import { addCommit, lockEventRow } from '../../db/versions.js';
  * @typedef {object} LockedEvent
  * @property {() => number} nextVersion For one change to a ticket or a scan.
  * @property {() => void} setupChanged For a change to the event, its sessions or their staff.
- * @property {() => string} cursor A place in the history that has all that was written so far.
+ * @property {() => string} cursor A place in the timeline that has all that was written so far.
  */
 
 /**

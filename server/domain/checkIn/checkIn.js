@@ -1,7 +1,8 @@
 /** The one check-in, for a guest who is waiting and for an upload alike. */
+import { isInUndoWindow } from '../../../rules/limits.js';
 import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
-import { isGreen, refusalFor, verdict } from '../../../rules/verdict.js';
-import { admissionAt, atCheckpoint } from '../tickets/tickets.js';
+import { isGreen, judgeTicket, makesEntry, rulingFor } from '../../../rules/verdict.js';
+import { findCodesElsewhere } from '../../db/tickets.js';
 import { openLedger } from './ledger.js';
 
 /** @typedef {import('../../../rules/verdict.js').Ruling} Ruling */
@@ -11,15 +12,14 @@ import { openLedger } from './ledger.js';
 /** @typedef {import('./ledger.js').Ledger} Ledger */
 
 /**
- * What the door made of a scan that it uploads.
+ * What the door showed for a scan that it uploads.
  * @typedef {object} Shown
  * @property {import('../../../rules/verdict.js').Outcome} outcome
  * @property {import('../../../rules/verdict.js').Reason} [reason]
  * @property {'online' | 'offline'} mode
  * @property {boolean} unconfirmed
- * @property {boolean} isResent A server that has since been restored answered it.
- * @property {number | null} undoneAt When that server undid it.
- * @property {string | null} readmits
+ * @property {boolean} isResent A server has answered it before.
+ * @property {number | null} undoneAt
  */
 
 /**
@@ -33,7 +33,7 @@ import { openLedger } from './ledger.js';
  * @property {import('../../db/access.js').SessionRules} session
  * @property {string | null} userId Who scanned. Null when their account is gone.
  * @property {string | null} deliveredBy
- * @property {'granted' | 'closed' | 'revoked'} access As it was for this scan.
+ * @property {'granted' | 'door_closed' | 'access_revoked'} access As it was for this scan.
  * @property {Shown | null} shown Null while the guest waits for the server.
  */
 
@@ -42,7 +42,6 @@ import { openLedger } from './ledger.js';
  * @property {Scan} scan
  * @property {Ticket} [ticket] As it is now.
  * @property {string} cursor
- * @property {boolean} isNew
  */
 
 /**
@@ -52,74 +51,86 @@ import { openLedger } from './ledger.js';
  * @returns {Promise<(Recorded | null)[]>} Null where the scan id is another user's.
  */
 export async function recordScans(tx, presentations, now) {
-  const { barcode } = presentations[0].session;
-  const readings = presentations.map(({ rawCode }) => readCodes(rawCode, barcode));
-  const ledger = await openLedger(tx, presentations[0].session, {
-    scanIds: presentations.flatMap(({ scanId, shown }) => [scanId, shown?.readmits ?? scanId]),
-    codes: readings.flat().map(({ code }) => code),
+  const { session } = presentations[0];
+  const readings = presentations.map(({ rawCode }) => readCodes(rawCode, session.barcode));
+  const codes = readings.flat().map(({ code }) => code);
+  const ledger = await openLedger(tx, session.eventId, {
+    scanIds: presentations.map(({ scanId }) => scanId),
+    codes,
+    isLive: presentations.every(({ shown }) => !shown),
+    now,
   });
+  const missing = codes.filter((code) => !ledger.ticket(code));
+  const elsewhere = new Set(await findCodesElsewhere(tx, session, missing));
 
-  const results = presentations.map((presentation, index) => {
+  const ids = presentations.map((presentation, index) => {
     const known = ledger.scan(presentation.scanId);
     if (known && !isMakerOf(known, presentation)) return null;
-    const scan = known
-      ? recordAgain(ledger, known, presentation)
-      : recordNew(ledger, presentation, readings[index], now);
-    return { scan, ticket: ledger.ticketOf(scan), isNew: !known };
+    const found = lookUp(ledger, presentation, readings[index], elsewhere);
+    if (known) recordAgain(ledger, known, presentation, found);
+    else recordNew(ledger, presentation, found, now);
+    recordUndo(ledger, presentation, known);
+    return presentation.scanId;
   });
   await ledger.save();
-  const cursor = ledger.cursor();
-  return results.map((result) => result && Object.assign(result, { cursor }));
+  return ids.map((id) => (id === null ? null : recordedIn(ledger, id)));
 }
 
 /**
- * @param {Scan} scan
- * @param {Presentation} presentation
+ * @param {Ledger} ledger
+ * @param {string} scanId One that it has.
+ * @returns {Recorded}
  */
-const isFromPhone = (scan, { deviceId }) => scan.userId === null || scan.deviceId === deviceId;
+export function recordedIn(ledger, scanId) {
+  const scan = /** @type {Scan} */ (ledger.scan(scanId));
+  return { scan, ticket: ledger.ticketOf(scan), cursor: ledger.cursor() };
+}
 
 /**
  * A colleague speaks for a stored scan only from the phone that made it.
  * @param {Scan} scan
  * @param {Presentation} presentation
  */
-function isMakerOf(scan, presentation) {
-  const { userId, deliveredBy, session } = presentation;
+function isMakerOf(scan, { userId, deliveredBy, deviceId, session }) {
   if (scan.userId !== userId) return false;
-  return !deliveredBy || (scan.sessionId === session.sessionId && isFromPhone(scan, presentation));
+  const isFromPhone = scan.userId === null || scan.deviceId === deviceId;
+  return !deliveredBy || (scan.sessionId === session.sessionId && isFromPhone);
 }
 
-/**
- * A known scan checks nothing in. Until its door says otherwise, it is taken to have shown the
- * server's answer.
- * @param {Ledger} ledger
- * @param {Scan} scan
- * @param {Presentation} presentation
- */
-function recordAgain(ledger, scan, presentation) {
-  const { session, shown, deliveredBy } = presentation;
-  if (!shown || scan.sessionId !== session.sessionId) return scan;
-  const { outcome, mode } = scan.mode === 'online' ? shown : scan;
-  const unconfirmed = scan.unconfirmed || Number(shown.unconfirmed);
-  const mayReadmit = isGreen(outcome) && scan.verdict === 'duplicate';
-  const readmitted = mayReadmit && readmit(ledger, presentation, ledger.ticketOf(scan));
-  const isSame = outcome === scan.outcome && mode === scan.mode && unconfirmed === scan.unconfirmed;
-  if (isSame && !readmitted) return scan;
-  return ledger.write({ ...scan, outcome, mode, unconfirmed, deliveredBy, ...readmitted });
-}
+/** @typedef {{code: string | null} & ({ticket: Ticket, ruling?: undefined} | {ticket?: undefined, ruling: Ruling})} Found */
 
 /**
+ * The steps of a decision that come before the ticket is judged: parse, prefix, access, look-up.
  * @param {Ledger} ledger
  * @param {Presentation} presentation
  * @param {ParsedCode[]} reading
+ * @param {Set<string>} elsewhere Codes of the organizer's other events.
+ * @returns {Found} The ticket, or the ruling that there is none to judge.
+ */
+function lookUp(ledger, { session, access }, reading, elsewhere) {
+  const parsed = reading.at(-1);
+  if (!parsed) return { code: null, ruling: { outcome: 'unknown' } };
+  const { code } = parsed;
+  if (namesOtherEvent(parsed, session.eventId)) return { code, ruling: { outcome: 'wrong_event' } };
+  if (access === 'access_revoked') return { code, ruling: rulingFor(access) };
+  if (access === 'door_closed') return { code, ruling: { outcome: 'session_closed' } };
+  const [ticket] = reading.flatMap((read) => ledger.ticket(read.code) ?? []);
+  if (ticket) return { code: ticket.code, ticket };
+  const isElsewhere = reading.some((read) => elsewhere.has(read.code));
+  return { code, ruling: isElsewhere ? rulingFor('other_event') : { outcome: 'unknown' } };
+}
+
+/** @param {Ruling} ruling */
+const asVerdict = ({ outcome, reason }) => ({ verdict: outcome, reason: reason ?? null });
+
+/**
+ * @param {Ledger} ledger
+ * @param {Presentation} presentation
+ * @param {Found} found
  * @param {number} now
  */
-function recordNew(ledger, presentation, reading, now) {
+function recordNew(ledger, presentation, found, now) {
   const { scanId, session, userId, shown, access } = presentation;
-  const { parsed, ticket, ruling } = judge(ledger, presentation, reading, now);
-  // A guest who was not shown green is still outside, so their ticket must stay unused.
-  const letsIn = !shown || shown.outcome === 'provisional' || isResentGreen(shown);
-
   /** @type {Scan} */
   const scan = {
     id: scanId,
@@ -130,95 +141,93 @@ function recordNew(ledger, presentation, reading, now) {
     userId,
     deviceId: userId === null ? null : presentation.deviceId,
     deliveredBy: presentation.deliveredBy,
-    code: parsed?.code ?? null,
-    ticketId: ticket?.id ?? null,
+    code: found.code,
+    ticketId: found.ticket?.id ?? null,
     scannedAt: presentation.scannedAt,
     source: presentation.source,
     mode: shown?.mode ?? 'online',
     isLive: Number(!shown),
-    outcome: shown?.outcome ?? ruling.outcome,
-    serverOutcome: ruling.outcome,
-    verdict: ruling.outcome,
-    reason: ruling.reason ?? null,
+    outcome: shown?.outcome ?? 'unknown',
+    serverOutcome: 'unknown',
+    verdict: null,
+    reason: null,
     unconfirmed: Number(shown?.unconfirmed ?? false),
-    readmits: null,
+    conflict: null,
+    settledAt: null,
     undoneAt: null,
     undoneBy: null,
   };
+  let ruling;
+  if (!shown) ruling = found.ruling ?? judgeTicket(found.ticket, session, now);
+  else if (access === 'granted') ruling = reviewUpload(ledger, scan, shown, found);
+  else ruling = /** @type {Ruling} */ (found.ruling);
 
-  if (letsIn && ticket && ruling.outcome === 'admitted') {
-    ledger.admit(ticket, scan, session.doorLabel);
-  } else if (shown && access === 'granted') {
-    const readmitted =
-      letsIn && ruling.outcome === 'duplicate' && readmit(ledger, presentation, ticket);
-    Object.assign(scan, readmitted || asUploaded(shown, userId));
-  }
-  return ledger.write(scan);
+  const isEcho = shown && access === 'granted' && !isGreen(shown.outcome);
+  const serverOutcome = isEcho ? shown.outcome : ruling.outcome;
+  Object.assign(scan, asVerdict(ruling), {
+    outcome: shown?.outcome ?? ruling.outcome,
+    serverOutcome,
+  });
+  ledger.write(scan, session.doorLabel);
 }
 
-/** @param {Shown} shown */
-const isResentGreen = (shown) => shown.isResent && isGreen(shown.outcome);
-
 /**
+ * A restore may have lost what an earlier answer rested on, such as a late payment, a refund or
+ * another phone's scan. So that answer is believed, except that a green still needs room.
  * @param {Ledger} ledger
- * @param {Presentation} presentation
- * @param {ParsedCode[]} reading
- * @param {number} now
- * @returns {{parsed: ParsedCode | null, ticket?: Ticket, ruling: Ruling}}
- */
-function judge(ledger, { session, access, shown, scannedAt }, reading, now) {
-  const { eventId, admits, checkpoint } = session;
-  const hasAccess = access === 'granted';
-  const candidates = hasAccess ? reading.filter((read) => !namesOtherEvent(read, eventId)) : [];
-  const listed = candidates.find(({ code }) => ledger.ticket(code));
-  const parsed = listed ?? reading.at(-1) ?? null;
-  const ticket = listed && ledger.ticket(listed.code);
-  if (!ticket && candidates.some(({ code }) => ledger.isElsewhere(code))) {
-    return { parsed, ruling: refusalFor('other_event') };
-  }
-
-  const atDoor = ticket && atCheckpoint(ticket, checkpoint);
-  // What let this guest in, such as a late payment, may be among what a restore has lost.
-  if (atDoor && shown?.isResent && shown.outcome === 'admitted') {
-    return { parsed, ticket, ruling: { outcome: atDoor.isUsed ? 'duplicate' : 'admitted' } };
-  }
-  const at = shown ? scannedAt : now;
-  const ruling = verdict({ parsed, eventId, hasAccess, at, admits, ticket: atDoor });
-  const wasRevoked = access === 'revoked' && ruling.outcome === 'session_closed';
-  return { parsed, ticket, ruling: wasRevoked ? refusalFor('access_revoked') : ruling };
-}
-
-/**
- * A phone whose scan used a ticket up, but showed no green, lets that guest in once.
- * @param {Ledger} ledger
- * @param {Presentation} presentation
- * @param {Ticket} [ticket]
- * @returns {Partial<Scan> | null} Null unless this scan is that once.
- */
-function readmit(ledger, presentation, ticket) {
-  const { scanId, session, shown } = presentation;
-  const first = shown?.readmits && ledger.scan(shown.readmits);
-  const admission = ticket && admissionAt(ticket, session.checkpoint);
-  if (!first || admission?.scanId !== first.id || admission.readmittedBy !== null) return null;
-  if (!ticket || isGreen(first.outcome) || !isFromPhone(first, presentation)) return null;
-  ledger.readmit(ticket, admission, scanId);
-  return { verdict: 'admitted', readmits: first.id };
-}
-
-/**
- * How an upload that checks nothing in differs from the server's ruling. After a restore, other
- * phones may be yet to send what an old verdict rested on, so that verdict is believed.
+ * @param {Scan} scan
  * @param {Shown} shown
- * @param {string | null} userId
- * @returns {Partial<Scan>}
+ * @param {Found} found
+ * @returns {Ruling}
  */
-function asUploaded(shown, userId) {
-  const { outcome, reason = null, mode, isResent, undoneAt } = shown;
-  if (isResentGreen(shown) && undoneAt !== null) {
-    const undoneBy = userId ?? '';
-    return { serverOutcome: 'admitted', verdict: 'admitted', reason: null, undoneAt, undoneBy };
+function reviewUpload(ledger, scan, { outcome, reason, mode, isResent }, { ticket, ruling }) {
+  const isBelieved = isResent && (mode === 'online' || outcome === 'duplicate');
+  if (isBelieved && outcome !== 'admitted' && outcome !== 'provisional') return { outcome, reason };
+  if (!ticket) return ruling;
+  if (!isBelieved) return ledger.review(scan, ticket);
+  return judgeTicket({ status: 'valid', entries: ticket.entries }, scan, scan.scannedAt);
+}
+
+/**
+ * A scan that the server decided is taken to have shown that answer, until its door reports that
+ * it decided alone because the answer was lost. Its entry then follows what the door showed.
+ * @param {Ledger} ledger
+ * @param {Scan} known
+ * @param {Presentation} presentation
+ * @param {Found} found
+ */
+function recordAgain(ledger, known, { session, shown, deliveredBy }, found) {
+  if (!shown || known.sessionId !== session.sessionId) return;
+  const isReport = known.mode === 'online' && shown.mode === 'offline';
+  const unconfirmed = known.unconfirmed || Number(shown.unconfirmed);
+  if (!isReport && unconfirmed === known.unconfirmed) return;
+
+  const { outcome, mode } = isReport ? shown : known;
+  const scan = { ...known, outcome, mode, unconfirmed, deliveredBy };
+  const isNewGreen = makesEntry(outcome, known.reason) && !isGreen(known.outcome);
+  const ticket = ledger.ticketOf(known) ?? found.ticket;
+  if (isNewGreen && ticket) {
+    Object.assign(
+      scan,
+      { code: ticket.code, ticketId: ticket.id },
+      asVerdict(ledger.review(scan, ticket)),
+    );
   }
-  if (outcome === 'provisional' || isResentGreen(shown)) return {};
-  const isOldVerdict = isResent && (mode === 'online' || outcome === 'duplicate');
-  return { serverOutcome: outcome, ...(isOldVerdict && { verdict: outcome, reason }) };
+  ledger.write(scan);
+}
+
+/**
+ * Only its maker undoes a scan that the server has, and only in time. With a scan that is new, any
+ * undo is taken: its sender could as well have left the scan out.
+ * @param {Ledger} ledger
+ * @param {Presentation} presentation
+ * @param {Scan} [known]
+ */
+function recordUndo(ledger, { scanId, session, shown, userId, deliveredBy }, known) {
+  const undoneAt = shown?.undoneAt;
+  const scan = /** @type {Scan} */ (ledger.scan(scanId));
+  if (!undoneAt || scan.undoneAt !== null || !isGreen(scan.outcome)) return;
+  const mayUndo = !deliveredBy && scan.sessionId === session.sessionId;
+  if (known && !(mayUndo && isInUndoWindow(scan.scannedAt, undoneAt))) return;
+  ledger.write({ ...scan, undoneAt, undoneBy: userId ?? '' });
 }

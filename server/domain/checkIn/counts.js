@@ -1,13 +1,8 @@
-import { conflictOf, groupOf } from '../../../rules/conflict.js';
-import { countAdmitted } from '../../db/entries.js';
+import { occupancy } from '../../../rules/entries.js';
 import { listTallies } from '../../db/tallies.js';
-import { countTickets } from '../../db/tickets.js';
+import { countTickets, listEnteredTickets } from '../../db/tickets.js';
 
 /** @typedef {import('../../db/queries.js').Queries} Queries */
-
-/** @param {Pick<import('../../db/scans.js').Scan, 'outcome' | 'verdict' | 'unconfirmed'> | import('../../db/tallies.js').Tally} scan */
-export const conflictOfStored = ({ outcome, verdict, unconfirmed }) =>
-  conflictOf({ outcome, verdict: verdict || null, unconfirmed: unconfirmed === 1 });
 
 /**
  * A session's scans from all phones, at a cost that does not grow with their number. In `counts`
@@ -18,19 +13,28 @@ export const conflictOfStored = ({ outcome, verdict, unconfirmed }) =>
 export async function countsOf(db, sessionId) {
   const counts = { admitted: 0, duplicate: 0, rejected: 0, conflict: 0 };
   const shown = { admitted: 0, duplicate: 0, rejected: 0 };
-  for (const tally of await listTallies(db, sessionId)) {
-    const group = groupOf({ outcome: tally.outcome, undoneAt: tally.undone });
-    const counted = conflictOfStored(tally) ? 'conflict' : group;
-    if (counted !== 'undone') counts[counted] += tally.scans;
-    if (group !== 'undone') shown[group] += tally.scans;
+  for (const { kind, isConflict, scans } of await listTallies(db, sessionId)) {
+    if (kind === 'undone') continue;
+    counts[isConflict ? 'conflict' : kind] += scans;
+    shown[kind] += scans;
   }
   return { counts, shown };
 }
 
 /**
+ * An event's tickets, and how many valid ones are in at each checkpoint that has let any in.
  * @param {Queries} db
  * @param {string} eventId
  */
 export async function countGuests(db, eventId) {
-  return { ...(await countTickets(db, eventId)), checkpoints: await countAdmitted(db, eventId) };
+  /** @type {Map<string, number>} */
+  const counts = new Map();
+  for (const { entries } of await listEnteredTickets(db, eventId)) {
+    for (const checkpoint of new Set(entries.map((entry) => entry.checkpoint))) {
+      const { inside } = occupancy(entries, checkpoint, 1);
+      if (inside > 0) counts.set(checkpoint, (counts.get(checkpoint) ?? 0) + inside);
+    }
+  }
+  const checkpoints = [...counts].sort().map(([checkpoint, validIn]) => ({ checkpoint, validIn }));
+  return { ...(await countTickets(db, eventId)), checkpoints };
 }

@@ -1,115 +1,216 @@
 /**
- * What a group of scans reads and writes in one event. It is read at once and written at once, so
- * fifty scans cost as few statements as one.
+ * The one writer of scans and of the entries that they make. What a group of scans needs is read at
+ * once and written at once, so fifty scans cost as few statements as one.
  */
-import { addAdmissions, markReadmitted } from '../../db/entries.js';
-import { findScans, saveScans } from '../../db/scans.js';
-import { findCodesElsewhere, findTickets } from '../../db/tickets.js';
+import { conflictOf } from '../../../rules/conflict.js';
+import { entryOfScan } from '../../../rules/entries.js';
+import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
+import { saveEntries } from '../../db/entries.js';
+import { findScans, findUnsettledScans, saveScans } from '../../db/scans.js';
+import { listSessionsOf } from '../../db/sessions.js';
+import { findTickets } from '../../db/tickets.js';
 import { lockEvent } from '../changes/versions.js';
+import { readPastRules } from './pastRules.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
 /** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @typedef {import('../../db/entries.js').Entry} Entry */
 /** @typedef {import('../../db/scans.js').Scan} Scan */
 /** @typedef {import('../../db/tickets.js').Ticket} Ticket */
+/** @typedef {import('../../../rules/verdict.js').DoorRules & {doorLabel: string}} Door */
 /** @typedef {Awaited<ReturnType<typeof openLedger>>} Ledger */
 
-/** Another writer admitted a ticket after it was read here. */
-class LostRace extends Error {}
-
 /**
- * A transaction that uses ledgers. One that loses a race is undone and run again, and then finds
- * the ticket used.
- * @template T
- * @param {Database} db
- * @param {(tx: Transaction) => Promise<T>} work
- * @returns {Promise<T>}
+ * The entries that can leave a scan with no room. Of two greens for one place the later commit is
+ * the conflict, so ways in that were committed after the scan's own are left out.
+ * @param {Ticket} ticket
+ * @param {Scan} scan
  */
-export function ledgerTransaction(db, work) {
-  return db.transaction(work).catch((error) => {
-    if (error instanceof LostRace) return ledgerTransaction(db, work);
-    throw error;
-  });
+function rivalsOf({ entries }, scan) {
+  const own = entries.findIndex(({ id, undoneAt }) => id === scan.id && undoneAt === null);
+  return entries.filter(
+    ({ id, direction }, place) => id !== scan.id && (own < 0 || place < own || direction === 'out'),
+  );
 }
 
 /**
  * @param {Transaction} tx
- * @param {{orgId: string, eventId: string}} event
- * @param {{scanIds: string[], codes: string[]}} wanted The tickets of those scans are read too.
+ * @param {string} eventId
+ * @param {{scanIds?: string[], codes?: string[], isLive?: boolean, now: number}} wanted The tickets
+ *   of those scans are read too. With `isLive`, all the new scans have their guests waiting.
  */
-export async function openLedger(tx, event, { scanIds, codes }) {
-  const { eventId } = event;
-  const history = await lockEvent(tx, eventId);
+export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive = false, now }) {
+  const timeline = await lockEvent(tx, eventId);
   const known = await findScans(tx, scanIds);
-  const found = await findTickets(tx, eventId, [...codes, ...known.flatMap((s) => s.code ?? [])]);
-  const tickets = new Map(found.map((ticket) => [ticket.code, ticket]));
-  const missing = codes.filter((code) => !tickets.has(code));
-  const codesElsewhere = new Set(await findCodesElsewhere(tx, event, missing));
+  const allCodes = [...codes, ...known.flatMap(({ code }) => code ?? [])];
+  const [found, unsettled] = await Promise.all([
+    findTickets(tx, eventId, allCodes),
+    findUnsettledScans(tx, eventId, allCodes),
+  ]);
+  // Live scans are judged by the present alone, unless they bear on an earlier conflict.
+  const looksBack = !isLive || unsettled.length > 0;
+  const sessions = looksBack ? await listSessionsOf(tx, eventId) : [];
+  const records = looksBack ? [...sessions, ...found] : [];
+  const rulesAt = await readPastRules(
+    tx,
+    eventId,
+    records.map(({ id }) => id),
+  );
 
-  const stored = new Map(known.map((scan) => [scan.id, scan]));
+  const tickets = new Map(found.map((ticket) => [ticket.code, ticket]));
+  const stored = new Map([...known, ...unsettled].map((scan) => [scan.id, scan]));
   /** @type {Map<string, Scan>} */
   const written = new Map();
-  /** @type {import('../../db/entries.js').NewAdmission[]} */
-  const admissions = [];
-  /** @type {{ticketId: string, checkpoint: string, scanId: string}[]} */
-  const readmissions = [];
+  /** @type {Map<Entry, import('../../db/entries.js').EntryRow>} */
+  const entryRows = new Map();
+  /** Those that a later change of this ledger may settle. */
+  const watched = [...unsettled];
+
+  /** @param {string} id */
+  const scanOf = (id) => written.get(id) ?? stored.get(id);
+
+  /** @param {Scan} scan */
+  const ticketOf = (scan) =>
+    scan.ticketId && scan.eventId === eventId ? tickets.get(scan.code ?? '') : undefined;
+
+  /**
+   * @param {Ticket} ticket
+   * @param {Entry} entry One of its entries, new or just undone.
+   * @param {string | null} undoneBy
+   */
+  function noteEntry(ticket, entry, undoneBy) {
+    const version = (ticket.version = timeline.nextVersion());
+    entryRows.set(entry, { ...entry, eventId, version, ticketId: ticket.id, undoneBy });
+  }
+
+  /**
+   * Stores a scan, and brings its entry into line with it.
+   * @param {Scan} scan A new object, which is given its version here.
+   * @param {string} [doorLabel]
+   */
+  function put(scan, doorLabel = doorOf(scan).doorLabel) {
+    const ticket = ticketOf(scan);
+    const wentIn = makesEntry(scan.outcome, scan.reason);
+    let entry = ticket?.entries.find(({ id }) => id === scan.id);
+    if (ticket && !entry && wentIn) {
+      const { id, checkpoint, scannedAt: at, sessionId } = scan;
+      entry = { ...entryOfScan({ id, checkpoint, at, doorLabel }), sessionId };
+      ticket.entries.push(entry);
+      noteEntry(ticket, entry, null);
+    }
+    if (ticket && entry?.undoneAt === null && (!wentIn || scan.undoneAt !== null)) {
+      // With no green, the server had admitted a guest whom the door then turned away.
+      entry.undoneAt = scan.undoneAt ?? now;
+      noteEntry(ticket, entry, wentIn ? scan.undoneBy : (scan.deliveredBy ?? scan.userId ?? ''));
+    }
+    scan.conflict = conflictOf(scan);
+    scan.version = timeline.nextVersion();
+    written.set(scan.id, scan);
+  }
+
+  /**
+   * @param {Scan} scan
+   * @returns {Door} Its door as it is now, but for the checkpoint at which the scan counted.
+   */
+  function doorOf({ sessionId, checkpoint }) {
+    return { doorLabel: '', ...sessions.find(({ id }) => id === sessionId), checkpoint };
+  }
+
+  /**
+   * The server's verdict on what a door decided alone. The door is right if the ticket bears it out
+   * either as it is now or as it was at the scan.
+   * @param {Scan} scan
+   * @param {Ticket} ticket
+   */
+  function review(scan, ticket) {
+    const { scannedAt: at, outcome } = scan;
+    const [door, entries] = [doorOf(scan), rivalsOf(ticket, scan)];
+    const present = judgeTicket({ ...ticket, entries }, door, at);
+    if (isGreen(present.outcome) === isGreen(outcome)) return present;
+    const stoodThen = (/** @type {Entry} */ entry) =>
+      (entry.undoneAt ?? 0) > at ? { ...entry, undoneAt: null } : entry;
+    return judgeTicket(
+      {
+        ...ticket,
+        ...rulesAt(ticket.id, at),
+        entries: isGreen(outcome) ? entries : entries.map(stoodThen),
+      },
+      { ...door, ...rulesAt(scan.sessionId, at) },
+      at,
+    );
+  }
+
+  /**
+   * Looks again at a ticket's conflicts. One is settled once its guest is in or its cause has gone.
+   * A green that came before its ticket, as after a restore has lost the sale, gets its entry now.
+   * @param {Ticket} ticket
+   */
+  function settle(ticket) {
+    const current = () =>
+      watched
+        .filter(({ code }) => code === ticket.code)
+        .map(({ id }) => /** @type {Scan} */ (scanOf(id)));
+    for (const scan of current()) {
+      if (!scan.ticketId && makesEntry(scan.outcome, scan.reason))
+        put({ ...scan, ticketId: ticket.id });
+    }
+    for (const scan of current().filter(({ conflict, ticketId }) => conflict && ticketId)) {
+      const { outcome: verdict, reason = null } = review(scan, ticket);
+      if (conflictOf({ ...scan, verdict }) !== scan.conflict) put({ ...scan, settledAt: now });
+      else if (verdict !== scan.verdict || reason !== scan.reason)
+        put({ ...scan, verdict, reason });
+    }
+  }
 
   return {
-    cursor: history.cursor,
-    /** @param {string} id */
-    scan: (id) => written.get(id) ?? stored.get(id),
+    cursor: timeline.cursor,
+    scan: scanOf,
     /** @param {string} code */
     ticket: (code) => tickets.get(code),
-    /** @param {Scan} scan */
-    ticketOf: (scan) =>
-      scan.ticketId && scan.eventId === eventId ? tickets.get(scan.code ?? '') : undefined,
-    /** @param {string} code */
-    isElsewhere: (code) => codesElsewhere.has(code),
+    ticketOf,
+    review,
+    settle,
 
-    /** @param {Scan} scan A new object, which is given its version here. */
-    write(scan) {
-      scan.version = history.nextVersion();
-      written.set(scan.id, scan);
-      return scan;
+    /** @type {typeof put} */
+    write(scan, doorLabel) {
+      put(scan, doorLabel);
+      if (scan.conflict && !watched.some(({ id }) => id === scan.id)) watched.push(scan);
+      const ticket = ticketOf(scan);
+      if (ticket && watched.length > 0) settle(ticket);
     },
 
     /**
+     * The organizer's undo. The entry's scan, if it has one, must have been read.
      * @param {Ticket} ticket
-     * @param {Scan} scan
-     * @param {string} doorLabel
+     * @param {Entry} entry
      */
-    admit(ticket, { id: scanId, sessionId, checkpoint, scannedAt: checkedInAt }, doorLabel) {
-      const { id: ticketId } = ticket;
-      const version = (ticket.version = history.nextVersion());
-      const readmittedBy = null;
-      ticket.admissions.push({
-        checkpoint,
-        checkedInAt,
-        scanId,
-        sessionId,
-        doorLabel,
-        readmittedBy,
-      });
-      admissions.push({ eventId, version, ticketId, checkpoint, sessionId, scanId, checkedInAt });
-    },
-
-    /**
-     * @param {Ticket} ticket
-     * @param {import('../../db/tickets.js').StandingAdmission} admission
-     * @param {string} scanId
-     */
-    readmit(ticket, admission, scanId) {
-      admission.readmittedBy = scanId;
-      readmissions.push({ ticketId: ticket.id, checkpoint: admission.checkpoint, scanId });
+    undo(ticket, entry) {
+      const scan = scanOf(entry.id);
+      if (scan) put({ ...scan, undoneAt: now, undoneBy: null });
+      else noteEntry(ticket, Object.assign(entry, { undoneAt: now }), null);
     },
 
     async save() {
-      const scans = [...written.values()].map((scan) => ({ scan, stored: stored.get(scan.id) }));
-      const [added] = await Promise.all([
-        addAdmissions(tx, admissions),
-        saveScans(tx, scans),
-        ...readmissions.map((place) => markReadmitted(tx, place, place.scanId)),
+      const replaced = [...written.keys()].flatMap((id) => stored.get(id) ?? []);
+      await Promise.all([
+        saveEntries(tx, [...entryRows.values()]),
+        saveScans(tx, [...written.values()], replaced),
       ]);
-      if (added < admissions.length) throw new LostRace();
     },
   };
+}
+
+/**
+ * Settles what a change to some tickets, or to their door, has put right.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {string[]} changedCodes
+ * @param {number} now
+ */
+export async function settleConflicts(tx, eventId, changedCodes, now) {
+  const unsettled = await findUnsettledScans(tx, eventId, changedCodes);
+  const codes = [...new Set(unsettled.flatMap(({ code }) => code ?? []))];
+  if (codes.length === 0) return;
+  const ledger = await openLedger(tx, eventId, { codes, now });
+  codes.flatMap((code) => ledger.ticket(code) ?? []).forEach(ledger.settle);
+  await ledger.save();
 }

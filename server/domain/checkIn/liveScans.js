@@ -1,14 +1,12 @@
 /** Scans whose guests are waiting at the door. Those that arrive together are decided together. */
-import { setImmediate } from 'node:timers/promises';
 import { findAccess } from '../../db/access.js';
 import { Refusal } from '../../refusal.js';
-import { checkSeen } from '../changes/cursors.js';
+import { checkSeen, withLostEvents } from '../changes/cursors.js';
 import { mayFetchList, mayScan, noAccess } from '../people/access.js';
 import { identify } from '../people/tokens.js';
 import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
-import { ledgerTransaction } from './ledger.js';
 
 /** @typedef {import('../../db/connection.js').Transaction} Transaction */
 /** @typedef {import('../../db/access.js').Access} Access */
@@ -16,33 +14,15 @@ import { ledgerTransaction } from './ledger.js';
 /** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest}} LiveScan */
 /** @typedef {import('./checkIn.js').Recorded & {mayList: boolean}} Answered */
 
-const LARGE_GROUP = 100;
-
 /**
  * @param {{db: import('../../db/connection.js').Database, now: () => number}} context
  * @returns {(scan: LiveScan) => Promise<Answered>} It resolves once the scan is on disk.
  */
 export function createValidator({ db, now }) {
-  /** @type {{scans: LiveScan[], answers: Promise<(Answered | Refusal)[]>} | null} */
-  let gathering = null;
-
-  /** @param {LiveScan[]} scans It grows until the write lock is held. A lone one waits for no timer. */
-  async function answer(scans) {
-    const close = () => void (gathering?.scans === scans && (gathering = null));
-    for (let size = -1; size < scans.length && scans.length < LARGE_GROUP; await setImmediate()) {
-      size = scans.length;
-    }
-    return ledgerTransaction(db, (tx) => (close(), decide(tx, scans, now()))).finally(close);
-  }
-
+  /** @type {(tx: Transaction, scans: LiveScan[]) => ReturnType<typeof decide>} */
+  const decideNow = (tx, scans) => decide(tx, scans, now());
   return async (scan) => {
-    if (!gathering) {
-      /** @type {LiveScan[]} */
-      const scans = [];
-      gathering = { scans, answers: answer(scans) };
-    }
-    const place = gathering.scans.push(scan) - 1;
-    const result = (await gathering.answers)[place];
+    const result = await db.together(decideNow, scan);
     if (result instanceof Refusal) throw result;
     return result;
   };
@@ -67,7 +47,7 @@ async function decide(tx, scans, now) {
     byEvent.get(access.eventId)?.push({ place, access });
   });
 
-  for (const [, group] of [...byEvent].sort(([a], [b]) => (a < b ? -1 : 1))) {
+  for (const group of byEvent.values()) {
     const presented = group.map(({ place, access }) => present(scans[place].request, access, now));
     const records = await recordScans(tx, presented, now);
     group.forEach(({ place, access }, index) => {
@@ -106,12 +86,12 @@ function accessesOf(tx, scans, now) {
  */
 async function accessOf(tx, { tokenHash, seen, request }, now) {
   const caller = await identify(tx, tokenHash, now);
-  if (caller instanceof Refusal) return caller;
-  const [otherHistory, access] = await Promise.all([
+  if (caller instanceof Refusal) return withLostEvents(tx, caller, seen);
+  const [otherTimeline, access] = await Promise.all([
     checkSeen(tx, caller.orgId, seen),
     findAccess(tx, caller.userId, plainText(request.sessionId)),
   ]);
-  return otherHistory ?? access ?? noAccess();
+  return otherTimeline ?? access ?? noAccess();
 }
 
 /**
@@ -121,7 +101,7 @@ async function accessOf(tx, { tokenHash, seen, request }, now) {
  * @returns {import('./checkIn.js').Presentation}
  */
 function present({ scanId, rawCode, deviceId, scannedAt, source }, access, now) {
-  const refused = access.revokedAt === null ? 'closed' : 'revoked';
+  const whyNot = access.revokedAt === null ? 'door_closed' : 'access_revoked';
   return {
     scanId: plainText(scanId),
     rawCode,
@@ -131,7 +111,7 @@ function present({ scanId, rawCode, deviceId, scannedAt, source }, access, now) 
     session: access,
     userId: access.userId,
     deliveredBy: null,
-    access: mayScan(access, now) ? 'granted' : refused,
+    access: mayScan(access, now) ? 'granted' : whyNot,
     shown: null,
   };
 }

@@ -1,7 +1,6 @@
 /** An event's scans as the organizer reads them, in exports and through the API. */
 import { findNamedScans, listChangedScans, listScanIds } from '../../db/scanReports.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
-import { conflictOfStored } from './counts.js';
 
 /** @typedef {import('../../db/queries.js').Queries} Queries */
 
@@ -30,17 +29,18 @@ function reportScan(scan) {
     serverOutcome: scan.serverOutcome,
     verdict: scan.verdict,
     reason: scan.reason,
-    conflict: conflictOfStored(scan),
+    conflict: scan.conflict,
     mode: scan.mode,
     source: scan.source,
     undoneAt: isoTimeOrNull(scan.undoneAt),
     undoneBy: scan.undoneAt === null ? null : undoerOf(scan),
+    settledAt: isoTimeOrNull(scan.settledAt),
   };
 }
 
 /**
- * Scans in the order of their last changes. One that is undone, or whose door reports what it
- * showed, comes again.
+ * Scans in the order of their last changes. One that is undone or settled, or whose door reports
+ * what it showed, comes again.
  * @param {Queries} db
  * @param {string} eventId
  * @param {{after: number, upTo: number, limit: number}} page

@@ -6,14 +6,12 @@ import {
   listAccess,
   listPastRevocations,
 } from '../../db/access.js';
-import { listCheckpoints } from '../../db/sessions.js';
-import { requireSameHistory } from '../changes/cursors.js';
+import { findSession, listCheckpoints } from '../../db/sessions.js';
+import { requireSameTimeline } from '../changes/cursors.js';
 import { mayFetchList, mayScan } from '../people/access.js';
 import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
-import { ledgerTransaction } from './ledger.js';
-import { repeatUndo } from './undo.js';
 
 /** @typedef {import('../../db/connection.js').Transaction} Transaction */
 /** @typedef {import('../../db/access.js').Access} Access */
@@ -40,9 +38,9 @@ import { repeatUndo } from './undo.js';
  *   where nothing was stored.
  */
 export function uploadScans(db, caller, items, { now: clock, seen }) {
-  return ledgerTransaction(db, async (tx) => {
+  return db.transaction(async (tx) => {
     const now = clock();
-    await requireSameHistory(tx, caller.orgId, seen);
+    await requireSameTimeline(tx, caller.orgId, seen);
 
     const held = await listAccess(tx, caller.userId);
     const origins = await originsOf(tx, items, { userId: caller.userId, held, now });
@@ -58,11 +56,10 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
       const records = await recordScans(tx, presented, now);
       const { eventId } = presented[0].session;
       const mayList = held.some((own) => own.eventId === eventId && mayFetchList(own, now));
-      for (const [index, { place, presentation }] of run.entries()) {
+      run.forEach(({ place }, index) => {
         const recorded = records[index];
-        if (!recorded) continue;
-        answers[place] = { ...(await repeatUndo(tx, recorded, presentation, now)), mayList };
-      }
+        answers[place] = recorded && { ...recorded, mayList };
+      });
     }
     const closed = origins.flatMap((origin) => (origin?.isClosed ? origin.session.sessionId : []));
     return { answers, closedSessionIds: [...new Set(closed)] };
@@ -70,7 +67,7 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
 }
 
 /**
- * Splits uploads into runs that can be recorded at once: those of one event, up to an undo.
+ * Splits uploads into runs that can be recorded at once: those of one event.
  * @param {(Presentation | null)[]} presentations
  */
 function runsOf(presentations) {
@@ -79,8 +76,7 @@ function runsOf(presentations) {
   presentations.forEach((presentation, place) => {
     if (!presentation) return;
     const previous = runs.at(-1)?.at(-1)?.presentation;
-    const isSameEvent = previous?.session.eventId === presentation.session.eventId;
-    if (!isSameEvent || previous.shown?.undoneAt !== null) runs.push([]);
+    if (previous?.session.eventId !== presentation.session.eventId) runs.push([]);
     runs.at(-1)?.push({ place, presentation });
   });
   return runs;
@@ -100,18 +96,31 @@ function originsOf(tx, items, uploader) {
     items.map((item) => {
       if (!item) return null;
       const makerId = plainText(item.madeBy ?? uploader.userId);
-      const sessionId = plainText(item.sessionId);
-      const key = JSON.stringify([makerId, sessionId, item.checkpoint]);
+      const key = JSON.stringify([makerId, item.sessionId, item.checkpoint]);
       if (!found.has(key)) {
-        const origin = findOrigin(tx, makerId, sessionId, uploader);
-        found.set(
-          key,
-          origin.then((known) => known && asItCounted(tx, known, item.checkpoint)),
-        );
+        const origin = sessionIdOf(tx, item, uploader)
+          .then((sessionId) => findOrigin(tx, makerId, sessionId, uploader))
+          .then((known) => known && asItCounted(tx, known, item.checkpoint));
+        found.set(key, origin);
       }
       return found.get(key) ?? null;
     }),
   );
+}
+
+/**
+ * A door that a restore has lost comes back under another id when the organizer adds it again.
+ * @param {Transaction} tx
+ * @param {BatchItem} item
+ * @param {Uploader} uploader
+ */
+async function sessionIdOf(tx, { sessionId, eventId, doorLabel = '' }, { held }) {
+  const id = plainText(sessionId);
+  if (held.some((door) => door.sessionId === id) || (await findSession(tx, id))) return id;
+  const again = held.find(
+    (door) => door.eventId === eventId && isSameLabel(door.doorLabel, doorLabel),
+  );
+  return again?.sessionId ?? id;
 }
 
 /**
@@ -159,9 +168,10 @@ async function asItCounted(tx, origin, claimed = origin.session.checkpoint) {
  * @returns {Presentation}
  */
 function present(item, origin, now) {
-  const { outcome = 'provisional', reason, readmits, resent } = item;
+  const { outcome = 'provisional', reason, resent } = item;
   const { session, userId, deliveredBy } = origin;
-  const undoneAt = resent?.undoneAt ? believableTime(resent.undoneAt, now) : null;
+  const claimedUndo = item.undoneAt ?? resent?.undoneAt;
+  const undoneAt = claimedUndo ? believableTime(claimedUndo, now) : null;
   return {
     scanId: plainText(item.scanId),
     rawCode: item.rawCode,
@@ -179,7 +189,6 @@ function present(item, origin, now) {
       unconfirmed: item.unconfirmed ?? false,
       isResent: resent !== undefined,
       undoneAt: undoneAt !== null && wasRevoked(origin, undoneAt) ? null : undoneAt,
-      readmits: readmits ? plainText(readmits) : null,
     },
   };
 }
@@ -194,9 +203,9 @@ function present(item, origin, now) {
  */
 function accessWhenScanned({ scannedAt, outcome }, origin, now) {
   const at = Math.min(Date.parse(scannedAt), now);
-  if (wasRevoked(origin, at)) return 'revoked';
+  if (wasRevoked(origin, at)) return 'access_revoked';
   const wasOpen = mayScan({ ...origin.session, revokedAt: null }, at);
-  return outcome === 'session_closed' && !wasOpen ? 'closed' : 'granted';
+  return outcome === 'session_closed' && !wasOpen ? 'door_closed' : 'granted';
 }
 
 /**

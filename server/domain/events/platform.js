@@ -6,7 +6,7 @@ import { findEvent, findEventByRef } from '../../db/events.js';
 import { findSession, findSessionByRef } from '../../db/sessions.js';
 import { findUser } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
-import { cursorAt, headOf, placeOf } from '../changes/cursors.js';
+import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
 import { scanChanges } from '../checkIn/scanReports.js';
 import { inTurn } from '../people/hashQueue.js';
 import { hashPassword, verifyPassword } from '../people/passwords.js';
@@ -97,7 +97,7 @@ export async function putStaff(db, { orgId, email }, { displayName, password }) 
  */
 export async function readScansAfter(db, eventId, after) {
   const limit = SCAN_PAGE_LIMIT;
-  const from = after ? await placeOf(db, eventId, after) : 0;
+  const from = after ? await versionOf(db, eventId, after) : 0;
   const upTo = (await headOf(db, eventId)).version;
   const found = await scanChanges(db, eventId, { after: from, upTo, limit: limit + 1 });
   const more = found.length > limit;

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isSameLabel } from '../../../rules/verdict.js';
+import { listConflicts } from '../../db/scanReports.js';
 import {
   insertCheckpoint,
   listCheckpoints,
@@ -8,6 +9,9 @@ import {
   saveSession,
 } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
+import { CONFLICT_LIMIT } from '../checkIn/conflicts.js';
+import { settleConflicts } from '../checkIn/ledger.js';
+import { keepPastRules } from '../checkIn/pastRules.js';
 import { checkLabel } from '../text.js';
 import { formatTime } from '../times.js';
 import {
@@ -64,7 +68,7 @@ export function setSession(db, id, changes, now) {
  * @param {number} [now] A door may be closed at this very time although it has not opened.
  * @returns {Promise<Session>}
  */
-export async function writeSession(tx, { event, session: before }, changes, now) {
+export async function writeSession(tx, { event, session: before }, changes, now = Date.now()) {
   const session = withChanges(before ?? newSession(event), changes);
   const keepsOpening = session.opensAt === before?.opensAt;
   const isCalledOff = keepsOpening && [now, before.closesAt].includes(session.closesAt);
@@ -76,7 +80,17 @@ export async function writeSession(tx, { event, session: before }, changes, now)
     admits: checkTypes(session.admits),
     checkpoint: await spellCheckpoint(tx, event.id, session.checkpoint),
   };
-  return saveIfChanged(tx, event.id, { before, after, save: saveSession });
+  await saveIfChanged(tx, event.id, { before, after, save: saveSession });
+  if (await keepPastRules(tx, event.id, [{ before, after }], now)) {
+    const conflicts = await listConflicts(tx, after.id, CONFLICT_LIMIT);
+    await settleConflicts(
+      tx,
+      event.id,
+      conflicts.flatMap(({ code }) => code ?? []),
+      now,
+    );
+  }
+  return after;
 }
 
 /**

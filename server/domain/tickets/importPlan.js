@@ -1,12 +1,13 @@
-import { verdict } from '../../../rules/verdict.js';
+import { judgeTicket } from '../../../rules/verdict.js';
 import {
+  fileWordPages,
+  findSourcedTickets,
   listImportAnswers,
   putImportAnswers,
-  findSourcedTickets,
-  fileWordPages,
 } from '../../db/ticketImport.js';
 import { giveCodes } from './madeCodes.js';
-import { isRepeated, lastFileWord, newsOf, staysRefused } from './ticketNews.js';
+import { isRepeated, newsOf, readWord, staysRefused } from './ticketNews.js';
+import { platformEntry } from './tickets.js';
 import { applyTickets } from './ticketSource.js';
 
 /** @typedef {import('../../db/connection.js').Database} Database */
@@ -72,7 +73,7 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
     const word = unlisted.get(said.code);
     if (!word) return true;
     unlisted.delete(said.code);
-    if (showsExamples || !isRepeated(word, said)) return toFetch.push(said.code) > 0;
+    if (showsExamples || !isRepeated(word.said, said)) return toFetch.push(said.code) > 0;
     if (staysRefused(word.status, said)) stillRefused.push(said.code);
     return false;
   });
@@ -99,8 +100,11 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
     if (news.isStillRefused) stillRefused.push(code);
 
     if (!showsExamples) continue;
-    const isUsed = Boolean(stored?.isUsed) || news.checkedInAt !== undefined;
-    const card = cardOf(code, values, isUsed, event, now);
+    const added = news.checkedInAt === undefined ? [] : [platformEntry(news.checkedInAt)];
+    const ticket = { ...values, entries: [...(stored?.entries ?? []), ...added] };
+    // What the main door would show once the event has begun.
+    const { outcome, reason } = judgeTicket(ticket, {}, Math.max(now, event.startsAt));
+    const card = CARDS[reason ?? outcome];
     if (examples.length < FIRST_EXAMPLES || !examples.some((example) => example.card === card)) {
       examples.push({ code, card, values });
     }
@@ -108,7 +112,7 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
 
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
-    .filter((t) => t.status === 'valid' && t.fileSaid && lastFileWord(t).status !== 'absent')
+    .filter((t) => t.status === 'valid' && t.said && readWord(t.said).status !== 'absent')
     .map(({ code }) => code);
   /** @type {SourceTicket[]} */
   const absent = voidsMissing ? missing.map((code) => ({ code, status: 'absent' })) : [];
@@ -116,7 +120,8 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
   const isMany = (/** @type {number} */ tickets) =>
     tickets > MASS_VOID_TICKETS && tickets > total * MASS_VOID_SHARE;
   // In the order of the index, each transaction touches few pages of it. Made codes keep theirs.
-  const others = made.size === 0 ? nearCodeOrder(writes.others) : writes.others;
+  const others =
+    made.size === 0 ? writes.others.sort((a, b) => (a.code < b.code ? -1 : 1)) : writes.others;
 
   return {
     ...counts,
@@ -125,43 +130,6 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
     isManyMissing: isMany(voided + missing.length),
     writes: [...absent, ...writes.refusals, ...others],
   };
-}
-
-/**
- * Sorts by the first four characters in which codes differ. As numbers, with each ticket's place
- * in their low digits, they sort ten times as fast as text does.
- * @param {SourceTicket[]} tickets
- */
-function nearCodeOrder(tickets) {
-  let shared = tickets[0]?.code ?? '';
-  for (const { code } of tickets) while (!code.startsWith(shared)) shared = shared.slice(0, -1);
-  const keys = new Float64Array(tickets.length).map((_, place) => {
-    let key = 0;
-    for (let at = shared.length; at < shared.length + 4; at++) {
-      key = key * 128 + (tickets[place].code.charCodeAt(at) & 127);
-    }
-    return key * tickets.length + place;
-  });
-  return Array.from(keys.sort(), (key) => tickets[key % tickets.length]);
-}
-
-/**
- * What a door would show once the event has begun.
- * @param {string} code
- * @param {Example['values']} values
- * @param {boolean} isUsed
- * @param {{id: string, startsAt: number}} event
- * @param {number} now
- */
-function cardOf(code, { status, validFrom, validUntil }, isUsed, event, now) {
-  const { outcome, reason } = verdict({
-    parsed: { code, eventId: null },
-    eventId: event.id,
-    hasAccess: true,
-    at: Math.max(now, event.startsAt),
-    ticket: { status, validFrom, validUntil, isUsed },
-  });
-  return CARDS[reason ?? outcome];
 }
 
 /**

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { lastFileWord } from './ticketNews.js';
+import { readWord } from './ticketNews.js';
 
 /** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'note' | 'status' | 'guest'>} Guest */
@@ -44,7 +44,7 @@ export function giveCodes(tickets, stored) {
   const listed = new Set(tickets.map(({ code }) => code));
   let free = [...stored.values()]
     .filter(({ code }) => !listed.has(code))
-    .map((ticket) => ({ ...lastFileWord(ticket), code: ticket.code, id: ticket.id }))
+    .map((ticket) => ({ ...readWord(ticket.said), code: ticket.code, id: ticket.id }))
     .filter(({ guest }) => guest !== null)
     // Ids count up, so namesakes who are otherwise alike keep their order.
     .sort((a, b) => (a.id < b.id ? 1 : -1));

@@ -1,13 +1,16 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
+import { firstWayIn } from '../../../rules/entries.js';
+import { BLANK_TICKET } from './tickets.js';
 
 /** @typedef {import('../../../rules/verdict.js').TicketStatus} TicketStatus */
 /** @typedef {import('../../db/ticketImport.js').SourcedTicket} SourcedTicket */
-/** @typedef {'file' | 'platform'} Source */
+/** @typedef {import('../../db/ticketImport.js').Source} Source */
 
 /**
  * A ticket as a source gives it. An undefined field stays as it is. Times are epoch milliseconds.
  * @typedef {object} SourceTicket
  * @property {string} code
+ * @property {string} [ref] The platform's own id for it.
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
@@ -20,7 +23,8 @@
 
 /**
  * @typedef {object} News
- * @property {import('../../db/ticketImport.js').TicketValues} values The ticket from now on.
+ * @property {typeof BLANK_TICKET} values The ticket from now on.
+ * @property {string} word What its source has now said of it, to be stored.
  * @property {boolean} isChanged Doors must hear of it.
  * @property {boolean} isWritten It is changed, or the memory of its source is.
  * @property {boolean} isStillRefused The source does not refuse it, yet it is not valid.
@@ -35,27 +39,12 @@ const DETAILS = /** @type {const} */ ([
   'validUntil',
 ]);
 
-/** @type {Omit<SourcedTicket, 'id' | 'code'>} */
-const BLANK = {
-  version: 0,
-  status: 'valid',
-  holderName: '',
-  ticketType: '',
-  note: '',
-  validFrom: null,
-  validUntil: null,
-  fileSaid: null,
-  platformStatus: null,
-  isUsed: 0,
-  undoneAt: null,
-};
-
 /**
- * @param {Pick<SourcedTicket, 'fileSaid'>} ticket
- * @returns {Record<Exclude<keyof SourceTicket, 'code'>, any>} Null for what no file has said.
+ * @param {string | null} [stored] A source's last word on a ticket.
+ * @returns {Record<Exclude<keyof SourceTicket, 'code' | 'ref'>, any>} Null for what it has not said.
  */
-export function lastFileWord({ fileSaid }) {
-  const said = fileSaid ? JSON.parse(fileSaid) : [];
+export function readWord(stored) {
+  const said = stored ? JSON.parse(stored) : [];
   return {
     status: said[0] ?? null,
     holderName: said[1] ?? null,
@@ -69,12 +58,12 @@ export function lastFileWord({ fileSaid }) {
 }
 
 /**
- * The reverse of `lastFileWord`. The order is stored, so it may only grow.
+ * The reverse of `readWord`. The order is stored, so it may only grow.
  * @param {SourceTicket} said
  * @param {string | null} status
- * @param {ReturnType<typeof lastFileWord>} last
+ * @param {ReturnType<typeof readWord>} last
  */
-function fileWord(said, status, last) {
+function writeWord(said, status, last) {
   const words = [
     status,
     said.holderName ?? last.holderName,
@@ -96,13 +85,13 @@ function fileWord(said, status, last) {
 const statusSaid = (said, last) => said.status ?? (last === 'absent' ? 'valid' : last);
 
 /**
- * Whether a file says of a ticket only what a file last did, so that it has no news.
- * @param {Pick<SourcedTicket, 'fileSaid'>} stored
+ * Whether a source says of a ticket only what it last did, so that it has no news.
+ * @param {string | null} stored
  * @param {SourceTicket} said
  */
 export function isRepeated(stored, said) {
-  const last = lastFileWord(stored);
-  return fileWord(said, statusSaid(said, last.status), last) === stored.fileSaid;
+  const last = readWord(stored);
+  return writeWord(said, statusSaid(said, last.status), last) === stored;
 }
 
 /**
@@ -120,53 +109,43 @@ export const staysRefused = (status, said) =>
  * @returns {News}
  */
 export function newsOf(stored, said, source, now) {
-  const before = stored ?? BLANK;
-  const file = lastFileWord(before);
+  const before = stored ?? BLANK_TICKET;
+  const last = readWord(stored?.said[source]);
   const isFile = source === 'file';
-  const lastStatus = isFile ? file.status : before.platformStatus;
-  const status = stored ? statusSaid(said, lastStatus) : (said.status ?? 'valid');
+  const status = stored ? statusSaid(said, last.status) : (said.status ?? 'valid');
 
   // A platform's word is newer than any file, but a file may be older than the platform's word.
-  const liftable = isFile ? [lastStatus] : [lastStatus, file.status];
-  /** @type {News['values']} */
-  const values = {
-    status:
-      !status || status === lastStatus
-        ? before.status
-        : statusAfter(before.status, status, liftable),
-    holderName: before.holderName,
-    ticketType: before.ticketType,
-    note: before.note,
-    validFrom: before.validFrom,
-    validUntil: before.validUntil,
-    fileSaid: isFile ? fileWord(said, status, file) : before.fileSaid,
-    platformStatus: source === 'platform' && status !== 'absent' ? status : before.platformStatus,
-  };
-  let isChanged = !stored || values.status !== before.status;
+  const liftable = isFile ? [last.status] : [last.status, readWord(stored?.said.file).status];
+  const values = { ...before, ref: said.ref ?? before.ref };
+  if (status && status !== last.status)
+    values.status = statusAfter(before.status, status, liftable);
+  let isChanged = !stored || values.status !== before.status || values.ref !== before.ref;
   for (const field of DETAILS) {
     const value = said[field];
     if (value === undefined || value === before[field]) continue;
-    if (isFile && value === (file[field] ?? BLANK[field])) continue;
+    if (isFile && value === (last[field] ?? BLANK_TICKET[field])) continue;
     /** @type {Record<string, unknown>} */ (values)[field] = value;
     isChanged = true;
   }
 
-  const checkedInAt =
-    said.checkedInAt === file.checkedInAt ? undefined : checkInTime(before, said.checkedInAt, now);
+  const isOldCheckIn = said.checkedInAt === last.checkedInAt;
+  const checkedInAt = isOldCheckIn
+    ? undefined
+    : checkInTime(stored?.entries ?? [], said.checkedInAt, now);
   isChanged ||= checkedInAt !== undefined;
-  const isRemembered =
-    values.fileSaid === before.fileSaid && values.platformStatus === before.platformStatus;
+  const word = writeWord(said, status, last);
   return {
     values,
+    word,
     isChanged,
-    isWritten: isChanged || !isRemembered,
+    isWritten: isChanged || word !== stored?.said[source],
     isStillRefused: staysRefused(values.status, said),
     checkedInAt,
   };
 }
 
 /**
- * A refusal always applies. "Valid" lifts only the source's own refusal, never the organizer's.
+ * A refund, block or void always applies. "Valid" lifts only the source's own, never the organizer's.
  * @param {TicketStatus} current
  * @param {TicketStatus | 'absent'} said
  * @param {(string | null)[]} liftable
@@ -181,12 +160,13 @@ function statusAfter(current, said, liftable) {
 
 /**
  * After an undo, only a check-in that is known to be later counts.
- * @param {Pick<SourcedTicket, 'isUsed' | 'undoneAt'>} ticket
+ * @param {SourcedTicket['entries']} entries
  * @param {SourceTicket['checkedInAt']} said
  * @param {number} now
  */
-function checkInTime({ isUsed, undoneAt }, said, now) {
-  if (said === undefined || isUsed) return undefined;
-  if (said === 'undated' || said > now) return undoneAt === null ? now : undefined;
-  return undoneAt === null || said > undoneAt ? said : undefined;
+function checkInTime(entries, said, now) {
+  if (said === undefined || firstWayIn(entries, '')) return undefined;
+  const undos = entries.flatMap(({ checkpoint, undoneAt }) => (checkpoint ? [] : (undoneAt ?? [])));
+  if (said === 'undated' || said > now) return undos.length === 0 ? now : undefined;
+  return undos.every((undoneAt) => said > undoneAt) ? said : undefined;
 }

@@ -1,26 +1,25 @@
 /** An event's tickets as the organizer reads them in an export. */
+import { firstWayIn, namedWaysIn } from '../../../rules/entries.js';
 import { listTickets } from '../../db/tickets.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
-import { admissionAt } from './tickets.js';
 
 const PAGE_SIZE = 2000;
 
 /** @param {import('../../db/tickets.js').Ticket} ticket */
 function reportTicket(ticket) {
-  const main = admissionAt(ticket, '');
+  const main = firstWayIn(ticket.entries, '');
   return {
     code: ticket.code,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
     status: ticket.status,
-    checkedInAt: isoTimeOrNull(main?.checkedInAt ?? null),
+    checkedInAt: isoTimeOrNull(main?.at ?? null),
     doorLabel: main?.doorLabel ?? null,
     note: ticket.note,
     validFrom: isoTimeOrNull(ticket.validFrom),
     validUntil: isoTimeOrNull(ticket.validUntil),
-    checkpoints: ticket.admissions
-      .filter((admission) => admission !== main)
-      .map(({ checkpoint, checkedInAt }) => `${checkpoint} ${isoTime(checkedInAt)}`)
+    checkpoints: namedWaysIn(ticket.entries)
+      .map(({ checkpoint, at }) => `${checkpoint} ${isoTime(at)}`)
       .join('\n'),
   };
 }

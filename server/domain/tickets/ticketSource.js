@@ -2,15 +2,13 @@
 import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../../rules/limits.js';
 import { CODE_RULE, namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../../rules/verdict.js';
-import { addAdmissions } from '../../db/entries.js';
-import { findSourcedTickets, putTickets } from '../../db/ticketImport.js';
+import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
 import { newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { pauseForDoors } from '../changes/pause.js';
-import { lockEvent } from '../changes/versions.js';
-import { admitEarlierGreens } from '../checkIn/lateAdmissions.js';
 import { oneLine } from '../text.js';
 import { newsOf } from './ticketNews.js';
+import { platformEntry, writeTickets } from './tickets.js';
 
 /** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {import('./ticketNews.js').Source} Source */
@@ -98,33 +96,35 @@ export async function applyTickets(db, eventId, tickets, { source, now, onProgre
  * @returns {Promise<{code: string, effect: 'added' | 'changed' | 'unchanged', isStillRefused: boolean}[]>}
  */
 async function applySlice(tx, eventId, tickets, source, now) {
-  const event = await lockEvent(tx, eventId);
-  const codes = tickets.map(({ code }) => code);
-  const found = await findSourcedTickets(tx, eventId, codes);
+  const found = await findSourcedTickets(
+    tx,
+    eventId,
+    tickets.map(({ code }) => code),
+  );
   const storedByCode = new Map(found.map((ticket) => [ticket.code, ticket]));
 
-  /** @type {import('../../db/ticketImport.js').TicketRow[]} */
-  const rows = [];
-  /** @type {Parameters<typeof addAdmissions>[1]} */
-  const admissions = [];
+  /** @type {Parameters<typeof writeTickets>[2]} */
+  const changes = [];
+  /** @type {Parameters<typeof saveSourceWords>[1]} */
+  const words = [];
   const effects = tickets.map((said) => {
     const { code } = said;
-    const stored = storedByCode.get(code);
-    const news = newsOf(stored, said, source, now);
-    const { values, checkedInAt, isStillRefused } = news;
-    const id = stored?.id ?? newTicketId();
-    const version = stored && !news.isChanged ? stored.version : event.nextVersion();
-    if (news.isWritten) rows.push({ id, code, version, values });
-    if (checkedInAt !== undefined) {
-      const place = { checkpoint: '', sessionId: null, scanId: null };
-      admissions.push({ eventId, version, ticketId: id, ...place, checkedInAt });
-    }
+    const before = storedByCode.get(code);
+    const { values, word, checkedInAt, isChanged, isStillRefused } = newsOf(
+      before,
+      said,
+      source,
+      now,
+    );
+    const id = before?.id ?? newTicketId();
+    const entries = checkedInAt === undefined ? [] : [platformEntry(checkedInAt)];
+    if (isChanged) changes.push({ before, after: { ...values, id, code }, entries });
+    if (word !== before?.said[source]) words.push({ ticketId: id, source, said: word });
     /** @type {'added' | 'changed' | 'unchanged'} */
-    const effect = !stored ? 'added' : news.isChanged ? 'changed' : 'unchanged';
+    const effect = !before ? 'added' : isChanged ? 'changed' : 'unchanged';
     return { code, effect, isStillRefused };
   });
-  await putTickets(tx, eventId, rows, now);
-  await addAdmissions(tx, admissions);
-  await admitEarlierGreens(tx, eventId, rows);
+  await writeTickets(tx, eventId, changes, now);
+  await saveSourceWords(tx, words);
   return effects;
 }

@@ -1,27 +1,32 @@
+import { randomUUID } from 'node:crypto';
 import { CODE_RULE, namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
-import { verdict } from '../../../rules/verdict.js';
-import { addAdmissions, listUndone } from '../../db/entries.js';
+import { judgeTicket } from '../../../rules/verdict.js';
+import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findTickets, insertTickets, newTicketId, updateTicket } from '../../db/tickets.js';
+import { findTickets, newTicketId, saveTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { lockEvent } from '../changes/versions.js';
-import { admitEarlierGreens } from '../checkIn/lateAdmissions.js';
+import { settleConflicts } from '../checkIn/ledger.js';
+import { keepPastRules } from '../checkIn/pastRules.js';
+import { withChanges } from '../events/setUpChanges.js';
 
 /** @typedef {import('../../db/connection.js').Database} Database */
 /** @typedef {import('../../db/queries.js').Queries} Queries */
 /** @typedef {import('../../db/tickets.js').Ticket} Ticket */
 
-/**
- * @typedef {{code: string, checkedInAt?: number | null} &
- *   Partial<Omit<Ticket, 'id' | 'version' | 'admissions'>>} NewTicket
- */
+/** @typedef {Omit<Ticket, 'version' | 'entries'>} TicketValues */
+/** @typedef {{code: string, checkedInAt?: number | null} & Partial<Omit<TicketValues, 'id'>>} NewTicket */
 
-/**
- * @param {Ticket} ticket
- * @param {string} checkpoint Empty for the event's main one.
- */
-export const admissionAt = (ticket, checkpoint) =>
-  ticket.admissions.find((admission) => admission.checkpoint === checkpoint);
+/** @type {Omit<TicketValues, 'id' | 'code'>} */
+export const BLANK_TICKET = {
+  ref: null,
+  status: 'valid',
+  holderName: '',
+  ticketType: '',
+  note: '',
+  validFrom: null,
+  validUntil: null,
+};
 
 /**
  * @param {Queries} db
@@ -54,35 +59,66 @@ export async function resolveTicket(db, event, text) {
 }
 
 /**
- * A ticket as the verdict reads it.
- * @param {Ticket} ticket
- * @param {string} checkpoint
- * @returns {import('../../../rules/verdict.js').TicketAtDoor}
- */
-export function atCheckpoint(ticket, checkpoint) {
-  const { status, ticketType, validFrom, validUntil } = ticket;
-  const isUsed = admissionAt(ticket, checkpoint) !== undefined;
-  return { status, ticketType, validFrom, validUntil, isUsed };
-}
-
-/**
- * A ticket's undone check-ins, and what each door would say to it if it were open. Nothing is spent.
+ * Who undid a ticket's entries, and what each door would say to it if it were open. Nothing is spent.
  * @param {Queries} db
  * @param {string} eventId
  * @param {Ticket} ticket
  * @param {number} at
  */
 export async function inspectTicket(db, eventId, ticket, at) {
-  const scan = { parsed: { code: ticket.code, eventId: null }, eventId, hasAccess: true, at };
   const sessions = (await listSessionsOf(db, eventId)).map((session) => ({
     ...session,
-    ruling: verdict({
-      ...scan,
-      admits: session.admits,
-      ticket: atCheckpoint(ticket, session.checkpoint),
-    }),
+    ruling: judgeTicket(ticket, session, at),
   }));
-  return { sessions, undone: await listUndone(db, ticket.id) };
+  return { sessions, undoers: await listUndoers(db, ticket.id) };
+}
+
+/**
+ * A check-in that the ticketing platform made.
+ * @param {number} at
+ * @returns {import('../../db/entries.js').Entry}
+ */
+export const platformEntry = (at) => ({
+  ...{ id: randomUUID(), checkpoint: '', direction: 'in', people: 1, at },
+  ...{ sessionId: null, doorLabel: null, undoneAt: null },
+});
+
+/**
+ * The one writer of tickets, which tells the doors and settles what each change puts right.
+ * @param {import('../../db/connection.js').Transaction} tx The one in which `before` was read.
+ * @param {string} eventId
+ * @param {{before?: Ticket, after: TicketValues, entries?: Ticket['entries']}[]} changes `entries`
+ *   are those that a platform adds.
+ * @param {number} now
+ */
+export async function writeTickets(tx, eventId, changes, now) {
+  const { nextVersion } = await lockEvent(tx, eventId);
+  const rows = changes.map(({ after }) => ({
+    ...after,
+    eventId,
+    version: nextVersion(),
+    updatedAt: now,
+  }));
+  const entries = rows.flatMap(({ id: ticketId, version }, index) =>
+    (changes[index].entries ?? []).map((entry) => ({
+      ...entry,
+      eventId,
+      version,
+      ticketId,
+      undoneBy: null,
+    })),
+  );
+  await Promise.all([
+    saveTickets(tx, rows),
+    saveEntries(tx, entries),
+    keepPastRules(tx, eventId, changes, now),
+  ]);
+  await settleConflicts(
+    tx,
+    eventId,
+    rows.map(({ code }) => code),
+    now,
+  );
 }
 
 /**
@@ -94,7 +130,6 @@ export async function inspectTicket(db, eventId, ticket, at) {
  */
 export function addTickets(db, eventId, tickets, now) {
   return db.transaction(async (tx) => {
-    const { nextVersion } = await lockEvent(tx, eventId);
     const [taken] = await findTickets(
       tx,
       eventId,
@@ -106,42 +141,25 @@ export function addTickets(db, eventId, tickets, now) {
         `The event already has a ticket with the code "${taken.code}".`,
       );
     }
-    const rows = tickets.map((ticket) => ({
-      id: newTicketId(),
-      eventId,
-      code: ticket.code,
-      version: nextVersion(),
-      status: ticket.status ?? 'valid',
-      holderName: ticket.holderName ?? '',
-      ticketType: ticket.ticketType ?? '',
-      note: ticket.note ?? '',
-      validFrom: ticket.validFrom ?? null,
-      validUntil: ticket.validUntil ?? null,
-      updatedAt: now,
-      checkedInAt: ticket.checkedInAt ?? null,
+    const changes = tickets.map(({ checkedInAt = null, ...fields }) => ({
+      after: withChanges({ ...BLANK_TICKET, id: newTicketId(), code: fields.code }, fields),
+      entries: checkedInAt === null ? [] : [platformEntry(checkedInAt)],
     }));
-    const noDoor = { eventId, checkpoint: '', sessionId: null, scanId: null };
-    const admissions = rows.flatMap(({ id, version, checkedInAt }) =>
-      checkedInAt === null ? [] : { ...noDoor, ticketId: id, version, checkedInAt },
-    );
-    await insertTickets(tx, rows);
-    await addAdmissions(tx, admissions);
-    await admitEarlierGreens(tx, eventId, rows);
-    return rows.map(({ id }) => id);
+    await writeTickets(tx, eventId, changes, now);
+    return changes.map(({ after }) => after.id);
   });
 }
 
 /**
- * A check-in that the ticket has stays.
+ * The ticket's entries stay.
  * @param {Database} db
  * @param {{eventId: string, code: string, status: Ticket['status']}} change
  * @param {number} now
  */
 export function setTicketStatus(db, { eventId, code, status }, now) {
   return db.transaction(async (tx) => {
-    const { nextVersion } = await lockEvent(tx, eventId);
-    const ticket = await requireTicket(tx, eventId, code);
-    if (ticket.status === status) return;
-    await updateTicket(tx, { id: ticket.id, status, version: nextVersion() }, now);
+    const before = await requireTicket(tx, eventId, code);
+    if (before.status === status) return;
+    await writeTickets(tx, eventId, [{ before, after: { ...before, status } }], now);
   });
 }

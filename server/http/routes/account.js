@@ -1,7 +1,8 @@
+import { requireSameTimeline } from '../../domain/changes/cursors.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
 import { deleteAccount } from '../../domain/people/staff.js';
 import { toStaffUser } from '../wire.js';
-import { callerOf, requireSignIn } from './caller.js';
+import { callerOf, requireSignIn, seenBy } from './caller.js';
 import { ignoreBodies } from './noBody.js';
 import { LOGIN } from './schemas.js';
 
@@ -30,7 +31,10 @@ export function accountRoutes(api, context) {
 
     const deletion = { schema: { summary: "Delete the caller's account" } };
     leaving.delete('/me', deletion, async (request, reply) => {
-      await deleteAccount(db, callerOf(request).userId);
+      const { userId, orgId } = callerOf(request);
+      // The phone is about to wipe its scans, which a restored server may lack.
+      await requireSameTimeline(db, orgId, seenBy(request));
+      await deleteAccount(db, userId);
       return reply.code(204).send();
     });
   });

@@ -1,4 +1,5 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
+import { withLostEvents } from '../../domain/changes/cursors.js';
 import { hashToken, identify } from '../../domain/people/tokens.js';
 import { Refusal } from '../../refusal.js';
 
@@ -22,7 +23,7 @@ export const seenBy = (request) => request.headers[SEEN_HEADER];
 export function requireSignIn({ db, now }, leniency) {
   return async (/** @type {Request} */ request) => {
     const caller = await identify(db, tokenHashOf(request), now(), leniency);
-    if (caller instanceof Refusal) throw caller;
+    if (caller instanceof Refusal) throw await withLostEvents(db, caller, seenBy(request));
     request.setDecorator('caller', caller);
   };
 }

@@ -39,6 +39,7 @@ const ANSWER = {
   firstScan: FIRST_SCAN,
   listed: LISTED_TICKET,
   undoneAt: TIME,
+  settledAt: TIME,
   cursor: STRING,
 };
 
@@ -54,7 +55,9 @@ export const BATCH_ITEM = object(SCAN_FIELDS, {
   reason: REASON,
   checkpoint: STRING,
   madeBy: ID,
-  readmits: ID,
+  eventId: ID,
+  doorLabel: STRING,
+  undoneAt: PHONE_TIME,
   unconfirmed: BOOLEAN,
   resent: object({ mode: oneOf(['online', 'offline']) }, { undoneAt: PHONE_TIME }),
 });

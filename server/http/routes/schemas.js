@@ -46,6 +46,17 @@ export const TICKET_FIELDS = {
 export const OPTIONAL_TICKET_FIELDS = { note: STRING, validFrom: TIME, validUntil: TIME };
 
 const ENTRY = object(
+  {
+    id: STRING,
+    checkpoint: STRING,
+    direction: oneOf(['in', 'out']),
+    people: INTEGER,
+    at: TIME,
+    doorLabel: STRING_OR_NULL,
+  },
+  { undoneAt: TIME },
+);
+const WAY_IN = object(
   { checkpoint: STRING, checkedInAt: TIME, doorLabel: STRING_OR_NULL },
   { scanId: STRING },
 );
@@ -57,5 +68,5 @@ export const LISTED_TICKET = object(
     ...TICKET_FIELDS,
     doorLabel: STRING_OR_NULL,
   },
-  { scanId: STRING, entries: listOf(ENTRY), ...OPTIONAL_TICKET_FIELDS },
+  { scanId: STRING, entries: listOf(WAY_IN), log: listOf(ENTRY), ...OPTIONAL_TICKET_FIELDS },
 );

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
-import { headOf, placeOf, requireSameHistory } from '../../domain/changes/cursors.js';
+import { headOf, versionOf, requireSameTimeline } from '../../domain/changes/cursors.js';
 import { readChanges } from '../../domain/changes/ticketList.js';
 import { countsOf } from '../../domain/checkIn/counts.js';
 import { assignmentsOf, requireListAccess } from '../../domain/people/access.js';
@@ -36,9 +36,10 @@ export function sessionRoutes(api, context) {
   const snapshotOf = createSnapshots(context);
 
   /** @param {Request} request */
-  const sameHistory = (request) => requireSameHistory(db, callerOf(request).orgId, seenBy(request));
+  const sameTimeline = (request) =>
+    requireSameTimeline(db, callerOf(request).orgId, seenBy(request));
   // Phones poll these, and must not be told Online by a server that cannot record a scan.
-  const onRequest = [requireSignIn(context), sameHistory, async () => db.checkWritable()];
+  const onRequest = [requireSignIn(context), sameTimeline, async () => db.checkWritable()];
 
   /** @param {Request} request */
   function accessOf(request) {
@@ -66,7 +67,11 @@ export function sessionRoutes(api, context) {
   api.get('/sessions/:id/changes', { onRequest, schema: CHANGES }, async (request, reply) => {
     const takenAt = isoTime(now());
     const { eventId } = await accessOf(request);
-    const after = await placeOf(db, eventId, /** @type {{after: string}} */ (request.query).after);
+    const after = await versionOf(
+      db,
+      eventId,
+      /** @type {{after: string}} */ (request.query).after,
+    );
     const { tickets, cursor, more } = await readChanges(db, await headOf(db, eventId), after);
     // Read again, so that the session is at least as new as the cursor.
     const assignment = await withCounts(await accessOf(request));

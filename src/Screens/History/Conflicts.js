@@ -12,7 +12,7 @@ import {
   matcherOf,
   selectHistoryMixesDoors,
   selectHistoryView,
-  selectShownHistory,
+  selectListedHistory,
 } from '../../redux/scan/history.js';
 import { othersEntry, ownEntry } from './entries.js';
 import { EntryList } from './EntryList.js';
@@ -58,7 +58,7 @@ const OTHERS_MISSING = 'Other phones’ conflicts could not be fetched. They nee
 export function Conflicts({ navigation }) {
   const dispatch = useAppDispatch();
   const { query } = useAppSelector(selectHistoryView);
-  const own = useAppSelector(selectShownHistory);
+  const own = useAppSelector(selectListedHistory);
   const withDoors = useAppSelector(selectHistoryMixesDoors);
   const { loaded, failed, loading, timezone } = useSessionConflicts();
 
@@ -98,17 +98,17 @@ export function Conflicts({ navigation }) {
       />
     );
   }
-  const unseen = own.filter(({ dismissed }) => !dismissed).map(({ id }) => id);
+  const onBanner = own.filter(({ dismissed }) => !dismissed).map(({ id }) => id);
   // At the foot, so that the banner is not cleared before its conflicts have been in view.
   const footer = (
     <>
       {failed && <Text tone="muted">{OTHERS_MISSING}</Text>}
-      {unseen.length > 0 && (
+      {onBanner.length > 0 && (
         <Button
           testID="dismiss-conflicts"
           icon="check-bold"
-          label={`Mark ${countOf(unseen.length, 'conflict')} as seen`}
-          onPress={() => dispatch(dismissConflicts(unseen))}
+          label={`Mark ${countOf(onBanner.length, 'conflict')} as seen`}
+          onPress={() => dispatch(dismissConflicts(onBanner))}
         />
       )}
     </>

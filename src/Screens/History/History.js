@@ -8,7 +8,7 @@ import {
   historySearched,
   selectHistoryMixesDoors,
   selectHistoryView,
-  selectShownHistory,
+  selectListedHistory,
 } from '../../redux/scan/history.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { Conflicts } from './Conflicts.js';
@@ -55,7 +55,7 @@ function HistoryPage({ navigation }) {
 /** @param {import('../shared/routes.js').ScreenProps} props */
 function Scans({ navigation }) {
   const { filter, query } = useAppSelector(selectHistoryView);
-  const scans = useAppSelector(selectShownHistory);
+  const scans = useAppSelector(selectListedHistory);
   const withDoors = useAppSelector(selectHistoryMixesDoors);
   const entries = useMemo(() => scans.map((scan) => ownEntry(scan, withDoors)), [scans, withDoors]);
   const open = useCallback(

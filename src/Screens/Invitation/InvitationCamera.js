@@ -6,7 +6,7 @@ import { Notice } from '../../component/base/Notice.js';
 import { Camera } from '../../component/camera/Camera';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
-import { parseInvitation } from '../../redux/forms.js';
+import { parseInvitation } from '../../redux/account/forms.js';
 import { OWN_SERVER } from '../shared/ownServer';
 
 const PROBLEMS = {

@@ -4,7 +4,7 @@ import { formatTime } from '../../component/base/format.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { useSettled } from '../../component/base/useSettled.js';
-import { lookOf, noteLine, placeOf } from '../../component/scan/results.js';
+import { lookOf, noteLine, whereOf } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
@@ -23,7 +23,7 @@ export function GuestRow({ guest, onAdmit }) {
   const settled = useSettled(code, { atFirst: true });
   const name = holderName || NO_NAME;
   const admissible = ruling.outcome === 'admitted';
-  const refusal =
+  const rejection =
     !admissible && ruling.outcome !== 'duplicate' && lookOf(ruling.outcome, ruling.reason);
   const label = admissible ? 'Admit' : 'Check';
 
@@ -35,10 +35,10 @@ export function GuestRow({ guest, onAdmit }) {
           {[ticketType, `…${codeEnd}`].filter(Boolean).join(' · ')}
         </Text>
         {!!note && <Text variant="label">{noteLine(note)}</Text>}
-        {refusal && <Tag label={refusal.word} icon={refusal.icon} tone="danger" />}
+        {rejection && <Tag label={rejection.word} icon={rejection.icon} tone="danger" />}
         {entry && (
           <Tag
-            label={`In since ${formatTime(entry.checkedInAt, timezone, now)} ${placeOf(entry)}`}
+            label={`In since ${formatTime(entry.at, timezone, now)} ${whereOf(entry)}`}
             icon="check-bold"
             tone="good"
           />

@@ -13,7 +13,7 @@ import { selectCard, selectLastScan } from '../../redux/scan/selectors.js';
 import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
-const SEEN = { still: 'Code still in view', again: 'Same code again' };
+const IN_VIEW = { still: 'Code still in view', again: 'Same code again' };
 
 /**
  * The strip under the camera: the last scan, and the way to the search.
@@ -29,7 +29,7 @@ export function ScanTools({ onOpen, onFind }) {
       {last && (
         <View style={styles.wide}>
           {/* A second guest with the same code must not pass on the green that is still up. */}
-          {cardIsUp && last.seenAgain !== 'again' ? (
+          {cardIsUp && last.inView !== 'again' ? (
             <View style={styles.hint}>
               <Text variant="detail" tone="muted" {...ONE_LINE}>
                 Tap the card to close it
@@ -56,11 +56,11 @@ export function ScanTools({ onOpen, onFind }) {
 }
 
 /** @param {NonNullable<ReturnType<typeof selectLastScan>> & {onPress: () => void}} props */
-function LastScan({ scan, seenAgain, onPress }) {
+function LastScan({ scan, inView, onPress }) {
   const styles = useStyles();
   const now = useAppSelector(selectNow);
   const look = lookOfScan(scan);
-  const alarm = seenAgain === 'again' ? SIGNALS.duplicate : undefined;
+  const alarm = inView === 'again' ? SIGNALS.duplicate : undefined;
   const time = formatTime(scan.scannedAt, scan.timezone, now);
   return (
     <Touchable
@@ -74,13 +74,8 @@ function LastScan({ scan, seenAgain, onPress }) {
         <Text variant="label" color={alarm?.on} {...ONE_LINE}>
           {nameOf(scan)}
         </Text>
-        <Text
-          variant="detail"
-          tone={seenAgain ? 'warning' : 'muted'}
-          color={alarm?.on}
-          {...ONE_LINE}
-        >
-          {seenAgain ? SEEN[seenAgain] : `${titleOf(look)} · ${time}`}
+        <Text variant="detail" tone={inView ? 'warning' : 'muted'} color={alarm?.on} {...ONE_LINE}>
+          {inView ? IN_VIEW[inView] : `${titleOf(look)} · ${time}`}
         </Text>
       </View>
     </Touchable>

@@ -60,6 +60,13 @@ function Details({ scan }) {
       {!!scan.undoneAt && (
         <Notice tone="good" title="Undone" detail="This scan no longer counts as a check-in." />
       )}
+      {!!scan.settledAt && !scan.undoneAt && (
+        <Notice
+          tone="good"
+          title="Settled"
+          detail="This scan was a conflict. Nothing is left to follow up."
+        />
+      )}
       <Facts
         facts={[
           ['Shown at the door', outcome ? titleOf(lookOf(outcome, scan.reason)) : 'No verdict'],

@@ -21,6 +21,7 @@ import { chooseSession } from '../../redux/list/opening.js';
 import { selectDownload, selectListOf } from '../../redux/list/selectors.js';
 import { selectCard } from '../../redux/scan/selectors.js';
 import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
+import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { SessionRow } from './SessionRow.js';
 import { SignInEnded } from './SignInEnded.js';
 
@@ -81,6 +82,7 @@ export function Sessions({ navigation }) {
         contentContainerStyle={styles.page}
         refreshControl={<RefreshControl refreshing={refreshing} onRefresh={refresh} />}
       >
+        <RefusedNotice />
         {sorted.length === 0 ? (
           <Message {...NO_ROWS[problem ?? 'none']}>{refreshButton}</Message>
         ) : (

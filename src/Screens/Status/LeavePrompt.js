@@ -6,7 +6,7 @@ import { selectAccount } from '../../redux/connection/user.js';
 import { selectIsLead } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectConnection } from '../../redux/list/selectors.js';
-import { selectQueueSize } from '../../redux/scan/selectors.js';
+import { selectSyncableCount } from '../../redux/scan/selectors.js';
 import { syncNow } from '../../redux/sync/loop.js';
 
 const WAYS = {
@@ -32,7 +32,7 @@ const FAILURES = {
  */
 export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost } }) {
   const dispatch = useAppDispatch();
-  const queued = useAppSelector(selectQueueSize);
+  const queued = useAppSelector(selectSyncableCount);
   const isLead = useAppSelector(selectIsLead);
   const { online, syncing } = useAppSelector(selectConnection);
   const { expired, deleting } = useAppSelector(selectAccount);

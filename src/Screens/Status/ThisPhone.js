@@ -10,6 +10,7 @@ import { refreshSnapshot } from '../../redux/list/opening.js';
 import { selectConnection, selectDownload, selectList } from '../../redux/list/selectors.js';
 import { selectQueueSize, selectStrandedCount } from '../../redux/scan/selectors.js';
 import { retryNow, syncNow } from '../../redux/sync/loop.js';
+import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { Section } from './Section.js';
 
@@ -65,6 +66,7 @@ export function ThisPhone() {
       {trouble && (
         <Notice title={trouble[0]} detail={`${trouble[1]} Scans stay on this phone ${outlook}.`} />
       )}
+      <RefusedNotice />
       <StrandedNotice />
       {isLead && queued > 0 && (
         <Button

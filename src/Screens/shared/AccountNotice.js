@@ -17,7 +17,9 @@ export function AccountNotice({ children }) {
   if (!expired) return null;
 
   const wayBack = user?.invited ? 'Ask for a new invitation' : 'Enter your password';
-  const kept = queued ? ` This phone is keeping ${countOf(queued, 'scan')} to sync.` : '';
+  const kept = queued
+    ? ` The server lacks ${countOf(queued, 'scan')} that only this phone has. They are delivered when you, or anyone of this event, signs in here.`
+    : '';
   return (
     <Notice title="Your sign-in has ended" detail={`${wayBack} to go on scanning.${kept}`}>
       <Button

@@ -1,7 +1,7 @@
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
 import { BannerStrip } from '../../component/base/BannerStrip.js';
 import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
-import { selectNow } from '../../redux/connection/state.js';
+import { selectNow, selectOnline } from '../../redux/connection/state.js';
 import { selectAssignment, selectLostSession } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { refreshSnapshot } from '../../redux/list/opening.js';
@@ -132,6 +132,7 @@ function useListBanner() {
   const problem = useAppSelector(selectDownloadProblem);
   const takenAt = useAppSelector((state) => selectList(state)?.takenAt);
   const stale = useAppSelector(selectListIsStale);
+  const online = useAppSelector(selectOnline);
   const now = useAppSelector(selectNow);
   if (!timezone || downloading || (takenAt && !stale && !problem)) return null;
 
@@ -155,7 +156,7 @@ function useListBanner() {
     testID: stale ? 'stale-banner' : 'download-failed-banner',
     title: stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download',
     detail: stale
-      ? `It is from ${from}. Get online to update it.`
+      ? `It is from ${from}. ${online ? retry : 'Get online to update it.'}`
       : `Still using the one from ${from}. ${retry}`,
   };
 }

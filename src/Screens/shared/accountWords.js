@@ -46,7 +46,7 @@ export function explainLostSession({ doorLabel, why }) {
   if (why === 'organizer_inactive') return INACTIVE_ORGANIZER;
   const cause = {
     door_closed: 'The door has closed.',
-    no_access: 'The organizer took you off it.',
+    access_revoked: 'The organizer took you off it.',
     signed_out: 'Your sign-in had ended.',
     unknown: 'It has closed, or you were taken off it.',
   }[why ?? 'unknown'];

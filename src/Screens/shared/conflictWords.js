@@ -1,7 +1,6 @@
 import { conflictOf } from '../../../rules/conflict.js';
 import { formatTime } from '../../component/base/format.js';
-import { placeOf } from '../../component/scan/results.js';
-import { followUpOf } from '../../redux/scan/row.js';
+import { whereOf } from '../../component/scan/results.js';
 
 /**
  * A conflict of this phone or of another, as far as words need it.
@@ -12,17 +11,16 @@ import { followUpOf } from '../../redux/scan/row.js';
 
 const FOLLOW_UPS = {
   scan_again: 'A valid guest may have been turned away. Scan the ticket again to admit them.',
-  let_in_since: 'A valid guest may have been turned away at first. They have been let in since.',
   unconfirmed:
     'A valid guest may have been turned away: the app closed mid-scan. If still outside, let them in.',
   elsewhere: 'A valid guest may have been turned away. Ask whoever scanned the ticket.',
 };
 
 /**
- * Why the server refuses: in a word or two, and to follow "but".
+ * Why the server rejects the ticket: in a word or two, and to follow "but".
  * @type {Record<Exclude<Disagreement['verdict'], 'admitted'> | NonNullable<Disagreement['reason']>, [string, string]>}
  */
-const REFUSALS = {
+const REJECTIONS = {
   duplicate: ['scanned twice', 'the ticket was also scanned elsewhere'],
   refunded: ['refunded', 'the ticket was refunded'],
   revoked: ['revoked', 'the ticket was revoked'],
@@ -38,8 +36,8 @@ const REFUSALS = {
 };
 
 /** @param {Disagreement} disagreement */
-const refusalOf = ({ verdict, reason }) =>
-  (reason && REFUSALS[reason]) || REFUSALS[verdict === 'admitted' ? 'unknown' : verdict];
+const rejectionOf = ({ verdict, reason }) =>
+  (reason && REJECTIONS[reason]) || REJECTIONS[verdict === 'admitted' ? 'unknown' : verdict];
 
 /**
  * @param {import('../../redux/scan/row.js').Scan} scan
@@ -49,7 +47,8 @@ export function disagreementOf(scan) {
   const conflict = conflictOf(scan);
   const { scannedAt, verdict, verdictReason: reason, firstScan } = scan;
   if (!conflict || !verdict) return null;
-  return { conflict, scannedAt, verdict, reason, firstScan, followUp: followUpOf(scan) };
+  const followUp = scan.unconfirmed ? 'unconfirmed' : 'scan_again';
+  return { conflict, scannedAt, verdict, reason, firstScan, followUp };
 }
 
 /**
@@ -57,10 +56,8 @@ export function disagreementOf(scan) {
  * @param {Disagreement} disagreement
  */
 export function summarizeConflict(disagreement) {
-  if (disagreement.conflict === 'let_in') return `Let in, but ${refusalOf(disagreement)[0]}`;
-  return disagreement.followUp === 'let_in_since'
-    ? 'Let in on a later scan'
-    : 'May have been turned away';
+  if (disagreement.conflict === 'let_in') return `Let in, but ${rejectionOf(disagreement)[0]}`;
+  return 'May have been turned away';
 }
 
 /**
@@ -73,7 +70,7 @@ export function explainConflict(disagreement, timezone, now) {
   const { conflict, followUp = 'elsewhere', verdict, scannedAt, firstScan } = disagreement;
   if (conflict === 'turned_away') return FOLLOW_UPS[followUp];
   if (verdict !== 'duplicate' || !firstScan) {
-    return `Let in, but ${refusalOf(disagreement)[1]}.`;
+    return `Let in, but ${rejectionOf(disagreement)[1]}.`;
   }
   // The scan that reached the server first need not be the one that was made first.
   const times = [scannedAt, firstScan.scannedAt];
@@ -82,6 +79,6 @@ export function explainConflict(disagreement, timezone, now) {
     formatTime(at, timezone, now, oneMinute ? 'seconds' : 'clock'),
   );
   return Date.parse(scannedAt) < Date.parse(firstScan.scannedAt)
-    ? `Let in here at ${here}, then scanned again at ${there} ${placeOf(firstScan)}.`
-    : `Already scanned at ${there} ${placeOf(firstScan)}, then let in here at ${here}.`;
+    ? `Let in here at ${here}, then scanned again at ${there} ${whereOf(firstScan)}.`
+    : `Already scanned at ${there} ${whereOf(firstScan)}, then let in here at ${here}.`;
 }

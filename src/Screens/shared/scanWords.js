@@ -29,7 +29,7 @@ export const lookOfScan = ({ outcome, reason, undoneAt }) =>
   undoneAt ? UNDONE : lookOf(outcome, reason);
 
 /**
- * What another phone showed. The server keeps a refusal's outcome and not its card, which may have
+ * What another phone showed. The server keeps a rejection's outcome and not its card, which may have
  * read Wrong door, Expired or Not checked, so no cause is named.
  * @param {import('../../../rules/api.js').SessionConflict} conflict
  */

@@ -3,10 +3,10 @@ import { Animated, Platform, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { Announced } from '../base/Announced';
 import { Icon } from '../base/Icon.js';
-import { lookOf, noteLine, titleOf } from './results.js';
 import { Text } from '../base/Text.js';
-import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
 import { Touchable } from '../base/Touchable.js';
+import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
+import { lookOf, noteLine, titleOf } from './results.js';
 
 const COMPACT_SCALE = 1.15;
 
@@ -24,7 +24,7 @@ function useArrival() {
 
 /**
  * The answer to one scan. Give each its own `key`.
- * @param {{card: import('./results.js').Shown, now: number, compact: boolean, onClose: () => void}} props
+ * @param {{card: import('./results.js').CardFacts, now: number, compact: boolean, onClose: () => void}} props
  */
 export function ResultCard({ card, now, compact, onClose }) {
   const look = lookOf(card.result, card.reason);

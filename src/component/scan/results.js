@@ -6,7 +6,7 @@ import { formatTime } from '../base/format.js';
 
 /**
  * All that a card can say.
- * @typedef {object} Shown
+ * @typedef {object} CardFacts
  * @property {Result} result
  * @property {Reason} [reason]
  * @property {string} eventName
@@ -27,7 +27,7 @@ import { formatTime } from '../base/format.js';
  * @property {import('../base/Icon.js').IconName} icon
  * @property {string} word
  * @property {string} [aside] Follows the word, smaller.
- * @property {(card: Shown, now: number) => string} [advice]
+ * @property {(card: CardFacts, now: number) => string} [advice]
  */
 
 const ADMIT = /** @type {const} */ ({ signal: 'admit', icon: 'check-bold', word: 'Admit' });
@@ -150,7 +150,7 @@ export const titleOf = ({ word, aside }) => (aside ? `${word} ${aside}` : word);
 export const noteLine = (note) => note?.replaceAll('\n', ' · ');
 
 /** @param {Pick<import('../../../rules/api.js').FirstScan, 'doorLabel'>} firstScan */
-export const placeOf = ({ doorLabel }) =>
+export const whereOf = ({ doorLabel }) =>
   doorLabel === null ? 'on the ticketing platform' : `at ${doorLabel}`;
 
 /**
@@ -160,4 +160,4 @@ export const placeOf = ({ doorLabel }) =>
  * @param {number} now
  */
 export const describeFirstScan = (firstScan, timezone, now) =>
-  `${formatTime(firstScan.scannedAt, timezone, now)} ${placeOf(firstScan)}`;
+  `${formatTime(firstScan.scannedAt, timezone, now)} ${whereOf(firstScan)}`;

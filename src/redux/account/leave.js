@@ -3,9 +3,9 @@ import { ask } from '../connection/ask.js';
 import { deletionEnded, deletionStarted, signedOut, tokenExpired } from '../connection/user.js';
 import { selectIsLead } from '../door/selectors.js';
 import { sessionEnded } from '../door/state.js';
-import { until } from '../listeners.js';
+import { addListener, until } from '../listeners.js';
 import { isPending } from '../scan/life.js';
-import { selectOwnScans, selectQueueSize, selectScannerBusy } from '../scan/selectors.js';
+import { selectOwnScans, selectScannerBusy, selectSyncableCount } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
 
 /**
@@ -17,13 +17,14 @@ import { writeScans } from '../scan/writer.js';
 const scannerIdle = () => until((state) => !selectScannerBusy(state));
 
 /**
- * Whether the user may leave. Unsent scans hold everyone back but a lead who has confirmed.
+ * Whether the user may leave. Scans that a sync can deliver hold everyone back but a lead who has
+ * confirmed.
  * @param {boolean} confirmed
  * @returns {Thunk<Promise<boolean>>}
  */
 const mayLeave = (confirmed) => async (dispatch, getState) => {
   await dispatch(scannerIdle());
-  return selectQueueSize(getState()) === 0 || (confirmed && selectIsLead(getState()));
+  return selectSyncableCount(getState()) === 0 || (confirmed && selectIsLead(getState()));
 };
 
 /**
@@ -108,13 +109,19 @@ const wipeUser =
 
 /**
  * Only the server's own word that the account is deleted wipes the phone, never a plain 401.
- * @param {import('../../../rules/api.js').ErrorCode | undefined} code
- * @returns {Thunk<Promise<void>>}
+ * @returns {Thunk}
  */
-export const tokenRefused =
-  (code) =>
-  async (dispatch, _, { tokens }) => {
-    await (code === 'account_deleted' ? dispatch(wipeUser(code)) : tokens.drop());
+export const followToken =
+  () =>
+  (dispatch, _, { tokens }) => {
+    dispatch(
+      addListener({
+        actionCreator: tokenExpired,
+        async effect({ payload }) {
+          await (payload === 'account_deleted' ? dispatch(wipeUser(payload)) : tokens.drop());
+        },
+      }),
+    );
   };
 
 /**

@@ -2,11 +2,11 @@ import { readClock } from '../connection/ask.js';
 import { signedIn } from '../connection/user.js';
 import { selectAssignments } from '../door/selectors.js';
 import { refreshSessions } from '../door/sessions.js';
-import { serverOrigin } from '../forms.js';
 import { chooseSession } from '../list/opening.js';
 import { until } from '../listeners.js';
 import { selectScannerBusy } from '../scan/selectors.js';
 import { retryNow } from '../sync/loop.js';
+import { serverOrigin } from './forms.js';
 import { endRetiredTokens } from './leave.js';
 
 /**

@@ -1,5 +1,5 @@
 import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
-import { clockRead, connectionLost, otherHistoryMet, serverAnswered } from './state.js';
+import { clockRead, connectionLost, restoreNoticed, serverAnswered } from './state.js';
 import { tokenExpired } from './user.js';
 
 /**
@@ -26,7 +26,7 @@ const cursorsIn = (data) => [data, ...(data?.results ?? [])].map((answer) => ans
 
 /**
  * Makes one call as the signed-in user, and notes what it shows about the connection, the token
- * and the server's history.
+ * and the server's timeline.
  * @template T
  * @param {(api: import('../services/api.js').Api) => Promise<Reply<T>>} call
  * @param {{isProbe?: boolean}} [options] Whether the call settles if the phone is online.
@@ -34,24 +34,24 @@ const cursorsIn = (data) => [data, ...(data?.results ?? [])].map((answer) => ans
  */
 export const ask =
   (call, { isProbe = true } = {}) =>
-  async (dispatch, getState, { clock, link, seen }) => {
+  async (dispatch, getState, { clock, link, runtime, seenCursors }) => {
     const { api } = link;
-    const { historyTurns } = getState().connection;
+    const { restoreSteps } = getState().connection;
     const sentAt = clock.monotonic();
     const reply = api && (await call(api));
-    // A reply that outlives its sign-in, or the history that it is of, says nothing of the present.
-    if (!reply || api !== link.api || historyTurns !== getState().connection.historyTurns) {
+    // A reply that outlives its sign-in, or the timeline that it is of, says nothing of the present.
+    if (!reply || api !== link.api || restoreSteps !== getState().connection.restoreSteps) {
       return { ok: false, failure: 'unreachable' };
     }
     const failed = reply.ok ? null : reply;
     if (reply.ok) {
-      cursorsIn(reply.data).forEach(seen.note);
-      seen.save();
+      cursorsIn(reply.data).forEach(seenCursors.note);
+      seenCursors.save();
+      runtime.serverHeard();
     }
+    if (failed?.eventIds) dispatch(restoreNoticed(failed.eventIds));
     if (failed?.cause && (isProbe || failed.cause === 'cannot_write')) {
       dispatch(connectionLost(failed.cause));
-    } else if (failed?.code === 'other_history') {
-      dispatch(otherHistoryMet(failed.eventIds ?? []));
     } else if (isProbe && failed?.failure !== 'unreachable') {
       // A network too slow for a guest's answer is no reason to go online.
       const inTime = clock.monotonic() - sentAt <= REQUEST_TIMEOUT;

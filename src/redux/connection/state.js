@@ -14,12 +14,15 @@ import { signedIn } from './user.js';
  * @property {boolean} serverCannotWrite Its reads still work, so only its health check ends this.
  * @property {boolean} syncing
  * @property {number} backoffs How many waits there have been since the last good sync.
+ * @property {boolean} patient Calls wait longer, or a network that is always slow would never drain.
  * @property {Cause | 'unanswered' | null} failure What went wrong since the last good sync.
  * @property {number | null} lastSyncAt When the server last had every scan.
- * @property {number} historyTurns Goes up when a restore is noticed, and again once it is dealt with.
+ * @property {number} restoreSteps Goes up when a restore is noticed, and again once it is dealt with.
  * @property {number} now The server's time, a few seconds old at most.
  * @property {number} clockOffset How far the server is ahead of the phone's date.
  */
+
+const PATIENT_AFTER = 3;
 
 /** @type {ConnectionState} */
 const initialState = {
@@ -27,22 +30,23 @@ const initialState = {
   serverCannotWrite: false,
   syncing: false,
   backoffs: 0,
+  patient: false,
   failure: null,
   lastSyncAt: null,
-  historyTurns: 0,
+  restoreSteps: 0,
   now: 0,
   clockOffset: 0,
 };
 
 /** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<string[]>} With the ids of the events. */
-export const otherHistoryMet = createAction('connection/otherHistoryMet');
+export const restoreNoticed = createAction('connection/restoreNoticed');
 
 export const connection = createSlice({
   name: 'connection',
   initialState,
   reducers: {
     /** @param {Action<Partial<ConnectionState>>} action */
-    connectionRestored: (state, action) => ({ ...state, ...action.payload }),
+    connectionLoaded: (state, action) => ({ ...state, ...action.payload }),
     serverAnswered(state) {
       state.online = !state.serverCannotWrite;
     },
@@ -59,8 +63,8 @@ export const connection = createSlice({
     serverRecovered(state) {
       state.serverCannotWrite = false;
     },
-    historyAdopted(state) {
-      state.historyTurns += 1;
+    restoreHandled(state) {
+      state.restoreSteps += 1;
     },
     syncStarted(state) {
       state.syncing = true;
@@ -70,11 +74,12 @@ export const connection = createSlice({
       const { healthy, syncedAt } = action.payload;
       state.syncing = false;
       state.lastSyncAt = syncedAt ?? state.lastSyncAt;
-      if (healthy) state.backoffs = 0;
+      if (healthy) Object.assign(state, { backoffs: 0, patient: false });
       state.failure = healthy ? null : (state.failure ?? 'unanswered');
     },
     backedOff(state) {
       state.backoffs += 1;
+      state.patient ||= state.backoffs >= PATIENT_AFTER;
     },
     backoffReset(state) {
       state.backoffs = 0;
@@ -91,7 +96,7 @@ export const connection = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(otherHistoryMet, (state) => void (state.historyTurns += 1))
+      .addCase(restoreNoticed, (state) => void (state.restoreSteps += 1))
       .addCase(signedIn, (state) => ({
         ...state,
         online: true,
@@ -102,12 +107,12 @@ export const connection = createSlice({
 });
 
 export const {
-  connectionRestored,
+  connectionLoaded,
   scansUnanswered,
   serverAnswered,
   connectionLost,
   serverRecovered,
-  historyAdopted,
+  restoreHandled,
   syncStarted,
   syncEnded,
   backedOff,

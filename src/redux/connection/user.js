@@ -36,7 +36,7 @@ export const account = createSlice({
   initialState,
   reducers: {
     /** @param {Action<Partial<AccountState>>} action */
-    accountRestored: (state, action) => ({
+    accountLoaded: (state, action) => ({
       ...state,
       ...action.payload,
       storage: /** @type {const} */ ('ready'),
@@ -70,7 +70,7 @@ export const account = createSlice({
 });
 
 export const {
-  accountRestored,
+  accountLoaded,
   storageFailed,
   signedIn,
   tokenExpired,

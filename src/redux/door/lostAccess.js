@@ -1,46 +1,31 @@
-/** The true reason for a "not checked" card. The spec gives them all one outcome, `session_closed`. */
+/** Why a user can no longer scan at a door. The spec gives every cause one outcome, `session_closed`. */
 import { selectAssignments, selectLostSession, statusOf } from './selectors.js';
 
-/** @typedef {import('../scan/row.js').Unchecked} Unchecked */
-
-/** @type {Record<string, Unchecked | undefined>} */
-const BY_CAUSE = {
-  signed_out: 'signed_out',
-  organizer_inactive: 'organizer_inactive',
-  no_access: 'access_revoked',
-  door_closed: 'door_closed',
-};
+/** @typedef {'door_closed' | 'access_revoked' | 'signed_out' | 'organizer_inactive'} WhyLost */
 
 /**
  * @param {{failure: string, code?: string}} reply
- * @returns {Unchecked | undefined} Nothing when the failure says nothing about access.
+ * @returns {WhyLost | undefined} Nothing when the failure says nothing about access.
  */
-export function whyRefused({ failure, code = '' }) {
+export function whyLostBy({ failure, code }) {
   if (failure === 'unauthorized') return 'signed_out';
-  return failure === 'forbidden' ? (BY_CAUSE[code] ?? 'access_revoked') : undefined;
+  if (failure !== 'forbidden') return undefined;
+  return code === 'door_closed' || code === 'organizer_inactive' ? code : 'access_revoked';
 }
 
 /**
+ * The reason for a "not checked" card.
  * @param {import('../store.js').State} state
  * @param {{sessionId: string, userId: string}} scan At a door where the phone may not decide.
  * @param {number} now
- * @returns {Unchecked | undefined} Nothing when the server has shut the door without saying why.
+ * @returns {WhyLost | 'door_changed' | undefined} Nothing when the server has not said why.
  */
 export function whyNotChecked(state, { sessionId, userId }, now) {
   if (state.account.expired || state.account.user?.id !== userId) return 'signed_out';
   const lost = selectLostSession(state);
-  if (lost?.sessionId === sessionId && lost.why) return BY_CAUSE[lost.why];
+  if (lost?.sessionId === sessionId && lost.why) return lost.why;
   const assignment = selectAssignments(state)?.find(({ session }) => session.id === sessionId);
   if (!assignment) return 'access_revoked';
   if (statusOf(assignment, now) !== 'open') return 'door_closed';
   return lost?.sessionId === sessionId ? undefined : 'door_changed';
 }
-
-/**
- * What a card's reason says of the door, in the words of `loseAccess`.
- * @param {import('../scan/row.js').Scan['reason']} reason
- */
-export const causeOf = (reason) =>
-  /** @type {const} */ (['organizer_inactive', 'no_access', 'door_closed', 'signed_out']).find(
-    (cause) => BY_CAUSE[cause] === reason,
-  );

@@ -1,7 +1,12 @@
 import { ask, readClock } from '../connection/ask.js';
-import { selectOnline } from '../connection/state.js';
+import { selectNow, selectOnline } from '../connection/state.js';
 import { addListener, onChange } from '../listeners.js';
-import { selectAssignment, selectCountedAssignment, statusOf } from './selectors.js';
+import {
+  selectAssignment,
+  selectAssignments,
+  selectCountedAssignment,
+  statusOf,
+} from './selectors.js';
 import {
   accessRefused,
   closingTimePassed,
@@ -18,7 +23,9 @@ import {
 
 /** How long Scan stays up once access has gone, so that a guest who is mid-scan gets a card. */
 const LEAVE_DELAY = 5000;
-const COUNTS_INTERVAL = 3000;
+const REFRESH_INTERVAL = 3000;
+/** For this long after closing time, the organizer may well extend a door's hours. */
+const JUST_CLOSED = 60 * 60_000;
 
 /**
  * Loads the user's sessions, with a lead's counts, and leaves a door that is no longer theirs.
@@ -27,14 +34,15 @@ const COUNTS_INTERVAL = 3000;
  */
 export const refreshSessions =
   ({ signal, patient = false } = {}) =>
-  async (dispatch, getState, { clock, link }) => {
+  async (dispatch, getState, { clock, link, serverClock }) => {
     const { api } = link;
     const askedAt = clock.monotonic();
     patient ||= !selectAssignment(getState());
     const reply = await dispatch(ask(({ sessions }) => sessions({ patient, signal })));
     if (!api || api !== link.api) return false;
     dispatch(readClock());
-    if (reply.ok) dispatch(sessionsLoaded({ assignments: reply.data, askedAt }));
+    const now = serverClock.now();
+    if (reply.ok) dispatch(sessionsLoaded({ assignments: reply.data, askedAt, now }));
     else dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
     return reply.ok || reply.failure === 'forbidden';
   };
@@ -78,7 +86,7 @@ export const loseAccess =
   };
 
 /**
- * When the feed says that a door is no longer the user's, asks where they stand: at once, or a
+ * When a list's download says that a door is no longer the user's, asks where they stand: at once, or a
  * moment later if it is the active one, which is then left.
  * @returns {Thunk}
  */
@@ -111,21 +119,36 @@ export const followAccess =
   };
 
 /**
- * Keeps a lead's counts fresh.
+ * Loads the sessions every few seconds, whenever the phone is online and the state wants it.
+ * @param {(state: import('../store.js').State) => unknown} isWanted
  * @returns {Thunk<() => void>} Stops it.
  */
-export const followCounts =
-  () =>
+const keepRefreshing =
+  (isWanted) =>
   (dispatch, getState, { clock }) => {
     let cancel = () => {};
     function again() {
-      cancel = clock.after(COUNTS_INTERVAL, again);
-      const state = getState();
-      if (selectOnline(state) && selectCountedAssignment(state)) dispatch(refreshSessions());
+      cancel = clock.after(REFRESH_INTERVAL, again);
+      if (selectOnline(getState()) && isWanted(getState())) dispatch(refreshSessions());
     }
     again();
     return () => cancel();
   };
+
+/** Keeps a lead's counts fresh. */
+export const followCounts = () => keepRefreshing(selectCountedAssignment);
+
+/** A closed door is told nothing by its socket or its list, so a phone that has no other asks. */
+export const followClosedDoors = () =>
+  keepRefreshing(
+    (state) =>
+      !selectAssignment(state) &&
+      selectAssignments(state)?.some(
+        ({ session }) =>
+          session.status === 'closed' &&
+          selectNow(state) < Date.parse(session.closesAt) + JUST_CLOSED,
+      ),
+  );
 
 /**
  * For a lead: the conflicts of all phones at a session.

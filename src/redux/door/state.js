@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
+import { statusOf } from './selectors.js';
 
 /** @typedef {import('../../../rules/api.js').Assignment} Assignment */
 /**
@@ -7,7 +8,7 @@ import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
  */
 
-/** @typedef {'door_closed' | 'no_access' | 'signed_out' | 'organizer_inactive' | null} WhyLost */
+/** @typedef {import('./lostAccess.js').WhyLost | null} WhyLost */
 /** @typedef {{sessionId: string, doorLabel: string, why: WhyLost}} LostSession */
 
 /**
@@ -58,12 +59,14 @@ function noteLoss(state, sessionId, why) {
 /**
  * Brings the chosen sessions into line with the assignments.
  * @param {SessionsState} state
+ * @param {number} now A door has opened by this clock, whatever a slow reply says.
  */
-function reconcile(state) {
+function reconcile(state, now) {
   for (const id of [state.lost?.sessionId, state.opening?.session.id, state.active?.session.id]) {
     const held = find(state, id);
     if (!id) continue;
-    if (held?.session.status !== 'open') noteLoss(state, id, held ? 'door_closed' : 'no_access');
+    const isOpen = held?.session.status === 'open' || (held && statusOf(held, now) === 'open');
+    if (!isOpen) noteLoss(state, id, held ? 'door_closed' : 'access_revoked');
     else if (state.lost?.sessionId === id) state.lost = null;
   }
   state.active &&= find(state, state.active.session.id) ?? state.active;
@@ -105,27 +108,27 @@ export const sessions = createSlice({
   initialState,
   reducers: {
     /** @param {Action<Partial<SessionsState>>} action */
-    sessionsRestored: (state, action) => ({ ...state, ...action.payload }),
-    /** @param {Action<{assignments: Assignment[], askedAt: number}>} action */
+    doorLoaded: (state, action) => ({ ...state, ...action.payload }),
+    /** @param {Action<{assignments: Assignment[], askedAt: number, now: number}>} action */
     sessionsLoaded(state, action) {
-      const { assignments, askedAt } = action.payload;
+      const { assignments, askedAt, now } = action.payload;
       const next = assignments.flatMap((heard) => newer(state, heard, askedAt) ?? []);
       const held = state.assignments;
       if (held?.length !== next.length || next.some((one, index) => one !== held[index])) {
         state.assignments = next;
       }
       state.sessionsProblem = null;
-      reconcile(state);
+      reconcile(state, now);
       leaveIfLost(state);
     },
-    /** @param {Action<{assignment: Assignment, askedAt: number}>} action */
+    /** @param {Action<{assignment: Assignment, askedAt: number, now: number}>} action */
     assignmentHeard(state, action) {
-      const { assignment, askedAt } = action.payload;
+      const { assignment, askedAt, now } = action.payload;
       const assignments = state.assignments ?? [];
       const index = assignments.findIndex(({ session }) => session.id === assignment.session.id);
       if (index < 0) return;
       assignments[index] = newer(state, assignment, askedAt) ?? assignment;
-      reconcile(state);
+      reconcile(state, now);
     },
     sessionsUnreachable(state) {
       state.sessionsProblem = 'unreachable';
@@ -154,7 +157,7 @@ export const sessions = createSlice({
       state.askedAt[sessionId] = askedAt;
       noteLoss(state, sessionId, why);
       // Until the sessions are loaded again, this keeps it from being chosen with no network.
-      if (why === 'no_access')
+      if (why === 'access_revoked')
         state.assignments &&= state.assignments.filter((one) => one !== held);
       else if (held) held.session.status = 'closed';
     },
@@ -173,7 +176,7 @@ export const sessions = createSlice({
 });
 
 export const {
-  sessionsRestored,
+  doorLoaded,
   sessionsLoaded,
   assignmentHeard,
   sessionsUnreachable,

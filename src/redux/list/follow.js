@@ -1,13 +1,14 @@
 /** Brings ticket lists up to date: a download the first time, and from then on the changes. */
 import { ask } from '../connection/ask.js';
 import { selectOnline } from '../connection/state.js';
+import { whyLostBy } from '../door/lostAccess.js';
 import { accessRefused, assignmentHeard } from '../door/state.js';
-import { until } from '../listeners.js';
-import { reconcileScans } from '../scan/reconcile.js';
-import { selectDeciding } from '../scan/selectors.js';
-import { backoffDelay } from '../services/backoff.js';
-import { selectFeeds } from './selectors.js';
-import { catchUpEnded, downloadEnded, downloadProgressed } from './state.js';
+import { onChange, until } from '../listeners.js';
+import { selectDeciding, selectScansOfCode } from '../scan/selectors.js';
+import { noteListedUndos } from '../scan/writer.js';
+import { versionAt } from '../services/tickets/eventList.js';
+import { selectFollowed, selectKeptEventIds } from './selectors.js';
+import { catchUpEnded, downloadEnded, downloadProgressed, listsChanged } from './state.js';
 
 /**
  * @template [T=void]
@@ -21,7 +22,6 @@ import { catchUpEnded, downloadEnded, downloadProgressed } from './state.js';
 const POLL_INTERVAL = 3000;
 /** Pages back to back would keep the phone too busy to scan at its usual speed. */
 const PAGE_GAP = 30;
-const REFUSALS = /** @type {const} */ (['door_closed', 'no_access', 'organizer_inactive']);
 
 /**
  * @param {Job} job
@@ -45,7 +45,6 @@ const download =
     await list.takeSnapshot(reply.data, signal);
     if (!signal.aborted) await list.saveNow((saved) => report({ saved }));
     dispatch(downloadEnded({ eventId, failed: false }));
-    dispatch(reconcileScans(eventId));
     return null;
   };
 
@@ -55,8 +54,8 @@ const download =
  * @returns {Thunk<Promise<Failed | null>>}
  */
 const pull =
-  ({ eventId, sessionId, list, signal }, patient) =>
-  async (dispatch, _, { clock }) => {
+  ({ sessionId, list, signal }, patient) =>
+  async (dispatch, _, { clock, serverClock }) => {
     while (list.contents.cursor && !signal.aborted) {
       const { cursor } = list.contents;
       const askedAt = clock.monotonic();
@@ -65,8 +64,10 @@ const pull =
       );
       if (!reply.ok) return reply;
       if (signal.aborted) break;
-      dispatch(reconcileScans(eventId, list.advance(reply.data)));
-      dispatch(assignmentHeard({ assignment: reply.data.assignment, askedAt }));
+      list.advance(reply.data);
+      dispatch(
+        assignmentHeard({ assignment: reply.data.assignment, askedAt, now: serverClock.now() }),
+      );
       if (!reply.data.more) break;
       patient = true;
       await new Promise((resolve) => clock.after(PAGE_GAP, () => resolve(null)));
@@ -77,76 +78,63 @@ const pull =
   };
 
 /**
- * Asks again after a while. Only the first feed is polled; the others catch up with each sync.
  * @param {string} eventId
- * @param {number} [delay]
+ * @returns {Thunk<import('../services/loop.js').Loop>}
+ */
+const loopOf =
+  (eventId) =>
+  (dispatch, _, { runtime }) =>
+    runtime.loopOf(eventId, (signal) => dispatch(attempt(eventId, signal)));
+
+/**
+ * Only the first list is polled, and only online. The others catch up with each sync.
+ * @param {string} eventId
  * @returns {Thunk}
  */
-export const pollAfter =
-  (eventId, delay = POLL_INTERVAL) =>
-  (dispatch, getState, { clock, runtime }) => {
-    const feed = runtime.feedOf(eventId);
-    feed.cancelWait();
-    feed.cancelWait = clock.after(delay, () => {
-      const isFollowed = selectFeeds(getState())[0]?.eventId === eventId;
-      if (isFollowed && selectOnline(getState())) dispatch(catchUp(eventId));
-    });
-  };
+const poll = (eventId) => (dispatch, getState) => {
+  const isFirst = selectFollowed(getState())[0]?.eventId === eventId;
+  if (isFirst && selectOnline(getState())) dispatch(catchUp(eventId));
+};
 
 /**
  * One attempt. Neither call takes the phone offline: a door whose list lags still scans online.
  * @param {string} eventId
+ * @param {AbortSignal} signal
  * @returns {Thunk<Promise<void>>}
  */
 const attempt =
-  (eventId) =>
+  (eventId, signal) =>
   async (dispatch, getState, { clock, runtime, ticketList }) => {
-    const feed = runtime.feedOf(eventId);
     const list = ticketList.of(eventId);
-    const sessionId = selectFeeds(getState()).find((one) => one.eventId === eventId)?.sessionId;
-    const wantsDownload = feed.wantsDownload || !list?.contents.cursor;
-    Object.assign(feed, { runAgain: false, wantsDownload: false });
+    const sessionId = selectFollowed(getState()).find((one) => one.eventId === eventId)?.sessionId;
+    const wantsDownload = runtime.downloadsWanted.delete(eventId) || !list?.contents.cursor;
     if (!list || !sessionId) return;
-    feed.attempt = new AbortController();
-    const job = { eventId, sessionId, list, signal: feed.attempt.signal };
+    const job = { eventId, sessionId, list, signal };
     const askedAt = clock.monotonic();
-    const patient = wantsDownload || feed.failures > 0 || !selectOnline(getState());
+    const failures = getState().lists.failures[eventId]?.count ?? 0;
+    const patient = wantsDownload || failures > 0 || !selectOnline(getState());
     const failed =
       (wantsDownload && (await dispatch(download(job)))) || (await dispatch(pull(job, patient)));
-    if (job.signal.aborted) return;
+    if (signal.aborted) return;
 
     if (failed?.failure === 'forbidden') {
-      const why = REFUSALS.find((code) => code === failed.code) ?? null;
-      dispatch(accessRefused({ sessionId, why, askedAt }));
+      dispatch(
+        accessRefused({ sessionId, why: (failed.code && whyLostBy(failed)) ?? null, askedAt }),
+      );
     }
-    const cause = failed?.failure === 'refused' ? 'server_error' : failed?.cause;
-    const backoff = backoffDelay(feed.failures);
-    feed.failures = failed ? feed.failures + 1 : 0;
-    const untilPoll = Math.max(0, askedAt + POLL_INTERVAL - clock.monotonic());
-    dispatch(pollAfter(eventId, failed ? backoff : untilPoll));
-    dispatch(catchUpEnded({ eventId, cause }));
+    const loop = dispatch(loopOf(eventId));
+    const again = () => dispatch(poll(eventId));
+    if (failed) loop.backOff(failures, again);
+    else loop.after(Math.max(0, askedAt + POLL_INTERVAL - clock.monotonic()), again);
+    dispatch(catchUpEnded({ eventId, failed }));
   };
 
 /**
  * Resolves once an attempt that began after this call has ended, however it went.
  * @param {string} eventId
- * @param {{download?: boolean}} [options] Whether to fetch the whole list even with one in hand.
  * @returns {Thunk<Promise<void>>}
  */
-export const catchUp =
-  (eventId, { download = false } = {}) =>
-  (dispatch, _, { runtime }) => {
-    const feed = runtime.feedOf(eventId);
-    feed.runAgain = true;
-    feed.wantsDownload ||= download;
-    feed.running ??= (async () => {
-      // Begun a moment later, so that what an attempt dispatches finds it running.
-      await null;
-      while (feed.runAgain) await dispatch(attempt(eventId));
-      feed.running = null;
-    })();
-    return feed.running;
-  };
+export const catchUp = (eventId) => (dispatch) => dispatch(loopOf(eventId)).run();
 
 /**
  * @param {{afresh?: boolean}} [options] Whether a request under way may be hanging on a network
@@ -155,10 +143,59 @@ export const catchUp =
  */
 export const catchUpAll =
   ({ afresh = false } = {}) =>
-  (dispatch, getState, { runtime }) => {
-    for (const { eventId } of selectFeeds(getState())) {
+  (dispatch, getState) => {
+    for (const { eventId } of selectFollowed(getState())) {
       if (getState().lists.downloads[eventId]) continue;
-      if (afresh) runtime.feedOf(eventId).attempt?.abort();
+      if (afresh) dispatch(loopOf(eventId)).abort();
       dispatch(catchUp(eventId));
     }
+  };
+
+/**
+ * Takes a push that follows on from the list's cursor, and pulls whatever it leaves out. A list
+ * with no cursor is waiting for its download.
+ * @param {string} eventId
+ * @param {import('../../../rules/api.js').ChangesEvent} push
+ * @returns {Thunk<Promise<void>>}
+ */
+export const hearPush =
+  (eventId, push) =>
+  async (dispatch, _, { runtime, seenCursors, ticketList }) => {
+    runtime.serverHeard();
+    const list = ticketList.of(eventId);
+    if (!list?.contents.cursor) return;
+    const fits = push.after <= versionAt(list.contents.cursor);
+    if (fits) {
+      seenCursors.note(push.cursor);
+      list.advance(push);
+    }
+    if (fits && !push.more) {
+      return dispatch(loopOf(eventId)).after(POLL_INTERVAL, () => dispatch(poll(eventId)));
+    }
+    await dispatch(catchUp(eventId));
+    // The server's last word to a socket that it puts out of the room has this cursor.
+    if (versionAt(push.cursor) === 0) runtime.room?.join();
+  };
+
+/**
+ * Keeps a list for each event at which the user has a door, and tells the store and the rows of it.
+ * @returns {Thunk}
+ */
+export const followLists =
+  () =>
+  (dispatch, getState, { runtime, ticketList }) => {
+    const tellStore = () => dispatch(listsChanged(ticketList.summaries()));
+    ticketList.subscribe((eventId, codes) => {
+      tellStore();
+      dispatch(
+        noteListedUndos(codes.flatMap((code) => selectScansOfCode(getState(), eventId, code))),
+      );
+    });
+    dispatch(
+      onChange(selectKeptEventIds, (eventIds) => {
+        for (const erased of ticketList.keepOnly(eventIds)) runtime.loops.get(erased)?.abort();
+        tellStore();
+      }),
+    );
+    dispatch(onChange(selectOnline, (online) => online && dispatch(catchUpAll({ afresh: true }))));
   };

@@ -1,11 +1,14 @@
 /** Finding a guest in the active door's ticket list. */
 import { createSelector } from '@reduxjs/toolkit';
-import { verdict } from '../../../rules/verdict.js';
+import { firstWayIn, occupancy } from '../../../rules/entries.js';
+import { admitsType, judgeTicket } from '../../../rules/verdict.js';
 import { selectAssignment } from '../door/selectors.js';
-import { onChange } from '../listeners.js';
-import { selectUnsentAdmissions } from '../scan/selectors.js';
-import { entryAt } from '../services/tickets/entries.js';
+import { addListener, onChange } from '../listeners.js';
+import { withOwnScans } from '../scan/judge.js';
+import { scansWritten } from '../scan/rowsState.js';
+import { selectScansOfCode } from '../scan/selectors.js';
 import { createGuestSearch } from '../services/tickets/guestSearch.js';
+import { asJudged } from '../services/tickets/listedTicket.js';
 import { selectList } from './selectors.js';
 import { searchDropped, searchUpdated } from './state.js';
 
@@ -24,7 +27,7 @@ import { searchDropped, searchUpdated } from './state.js';
  * @property {string} ticketType
  * @property {string} [note]
  * @property {import('../../../rules/verdict.js').TicketStatus} status
- * @property {{checkedInAt: string, doorLabel: string | null} | null} entry At this door's checkpoint.
+ * @property {import('../../../rules/entries.js').Entry | null} entry The first way in at this door's checkpoint.
  * @property {import('../../../rules/verdict.js').Ruling} ruling What a scan would give.
  */
 /** @typedef {{ready: boolean, guests: Guest[], more: boolean, inside: number, expected: number}} Found */
@@ -33,25 +36,10 @@ const CODE_END_LENGTH = 4;
 /** @type {Found} */
 const NOT_READY = { ready: false, guests: [], more: false, inside: 0, expected: 0 };
 
-/** This phone's greens at the active door's checkpoint that the list cannot show yet, by code. */
-export const selectOwnEntries = createSelector(
-  [
-    selectUnsentAdmissions,
-    (/** @type {State} */ state) => selectAssignment(state)?.event.id,
-    (/** @type {State} */ state) => selectAssignment(state)?.session.checkpoint ?? '',
-  ],
-  (scans, eventId, checkpoint) =>
-    new Map(
-      scans
-        .filter((scan) => scan.eventId === eventId && (scan.checkpoint ?? '') === checkpoint)
-        .map(({ code, scannedAt, doorLabel }) => [code, { checkedInAt: scannedAt, doorLabel }]),
-    ),
-);
-
 /** @param {State} state */
 export const selectSearchRevision = (state) => state.lists.searchRevision;
 
-/** All that an index is made for. Empty while there is no list to search. */
+/** All that a search is prepared for. Empty while there is no list to search. */
 const selectSearchScope = createSelector(
   [selectAssignment, (/** @type {State} */ state) => selectList(state) !== null],
   (assignment, hasList) =>
@@ -65,22 +53,53 @@ const selectSearchScope = createSelector(
 );
 
 /**
+ * A listed ticket with this phone's scans laid over it, just as a scan would find it.
+ * @param {string} eventId
+ * @param {import('../../../rules/api.js').ListedTicket} listed
+ * @returns {Thunk<import('../../../rules/verdict.js').JudgedTicket>}
+ */
+const ticketAsKnown = (eventId, listed) => (_, getState) =>
+  withOwnScans(asJudged(listed), selectScansOfCode(getState(), eventId, listed.code));
+
+/**
+ * @param {import('../../../rules/api.js').Session} session
+ * @returns {Thunk<import('../services/tickets/guestSearch.js').GuestSearch>}
+ */
+const openSearch =
+  ({ eventId, admits = [], checkpoint = '' }) =>
+  (dispatch, getState, extra) => {
+    /** @param {string} code */
+    function standingOf(code) {
+      const listed = extra.ticketList.get(eventId, code);
+      if (listed?.status !== 'valid' || !admitsType(admits, listed.ticketType)) return null;
+      const { entries } = ticketAsKnown(eventId, listed)(dispatch, getState, extra);
+      return occupancy(entries, checkpoint, 1).inside > 0 ? 'in' : 'awaited';
+    }
+    return createGuestSearch(extra, eventId, standingOf, () => dispatch(searchUpdated()));
+  };
+
+/**
  * Gives the active door its search, and a new one whenever the door or its rules change.
  * @returns {Thunk}
  */
-export const followGuests = () =>
-  onChange(selectSearchScope, (scope, { dispatch, getState, extra }) => {
-    const assignment = scope && selectAssignment(getState());
-    const onCaughtUp = () => dispatch(searchUpdated());
-    extra.runtime.search?.close();
-    extra.runtime.search = assignment
-      ? createGuestSearch(extra, assignment.event.id, assignment.session, onCaughtUp)
-      : null;
-    dispatch(searchDropped());
-  });
-
-/** @param {string} [time] */
-const parseTime = (time) => (time ? Date.parse(time) : null);
+export const followGuests =
+  () =>
+  (dispatch, getState, { runtime }) => {
+    dispatch(
+      onChange(selectSearchScope, (scope) => {
+        const assignment = scope && selectAssignment(getState());
+        runtime.search?.close();
+        runtime.search = assignment ? dispatch(openSearch(assignment.session)) : null;
+        dispatch(searchDropped());
+      }),
+    );
+    dispatch(
+      addListener({
+        actionCreator: scansWritten,
+        effect: ({ payload }) => runtime.search?.review(payload.map(({ code }) => code)),
+      }),
+    );
+  };
 
 /**
  * Reads only, so it may be dispatched while a screen is drawn.
@@ -89,31 +108,19 @@ const parseTime = (time) => (time ? Date.parse(time) : null);
  */
 export const findGuests =
   ({ query, notArrivedOnly = false, limit }) =>
-  (_, getState, { runtime: { search }, serverClock, ticketList }) => {
-    const state = getState();
-    const assignment = selectAssignment(state);
-    if (!search || !assignment || selectSearchRevision(state) === 0) return NOT_READY;
-    const { admits, checkpoint, eventId } = assignment.session;
-    const at = serverClock.now();
-    const own = selectOwnEntries(state);
-    const codes = search.find({ query, notArrivedOnly, limit: limit + 1 }, own);
+  (dispatch, getState, { runtime: { search }, serverClock, ticketList }) => {
+    const session = selectAssignment(getState())?.session;
+    if (!search || !session || selectSearchRevision(getState()) === 0) return NOT_READY;
+    const codes = search.find({ query, notArrivedOnly, limit: limit + 1 });
     const guests = codes.slice(0, limit).flatMap((code) => {
-      const listed = ticketList.get(eventId, code);
+      const listed = ticketList.get(session.eventId, code);
       if (!listed) return [];
       const { holderName, ticketType, note, status } = listed;
-      const entry = entryAt(listed, checkpoint) ?? own.get(code) ?? null;
-      const ticket = {
-        status,
-        ticketType,
-        isUsed: entry !== null,
-        validFrom: parseTime(listed.validFrom),
-        validUntil: parseTime(listed.validUntil),
-      };
-      const parsed = { code, eventId: null };
-      const ruling = verdict({ parsed, eventId, hasAccess: true, at, admits, ticket });
+      const ticket = dispatch(ticketAsKnown(session.eventId, listed));
+      const entry = firstWayIn(ticket.entries, session.checkpoint ?? '') ?? null;
+      const ruling = judgeTicket(ticket, session, serverClock.now());
       const codeEnd = code.slice(-Math.min(CODE_END_LENGTH, code.length >> 1));
       return { code, codeEnd, holderName, ticketType, note, status, entry, ruling };
     });
-    const more = codes.length > limit;
-    return { ready: true, guests, more, ...search.count(own.keys()) };
+    return { ready: true, guests, more: codes.length > limit, ...search.count() };
   };

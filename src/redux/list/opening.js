@@ -37,8 +37,11 @@ export const chooseSession =
   };
 
 /** @returns {Thunk<Promise<void>>} */
-export const refreshSnapshot = () => async (dispatch, getState) => {
-  const eventId = selectAssignment(getState())?.event.id;
-  if (!eventId || getState().lists.downloads[eventId]) return;
-  await dispatch(catchUp(eventId, { download: true }));
-};
+export const refreshSnapshot =
+  () =>
+  async (dispatch, getState, { runtime }) => {
+    const eventId = selectAssignment(getState())?.event.id;
+    if (!eventId || getState().lists.downloads[eventId]) return;
+    runtime.downloadsWanted.add(eventId);
+    await dispatch(catchUp(eventId));
+  };

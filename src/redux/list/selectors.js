@@ -22,7 +22,7 @@ export const selectKeptEventIds = createSelector([selectAssignments, selectNow],
  * For each event whose tickets can be fetched now, the assignment to ask through. The active one
  * comes first, then the others by opening time.
  */
-export const selectFeeds = createSelector(
+export const selectFollowed = createSelector(
   [selectAssignments, ({ sessions }) => sessions.active ?? sessions.opening, selectNow],
   (held, chosen, now) =>
     (held ?? [])
@@ -37,7 +37,9 @@ export const selectFeeds = createSelector(
         rank: assignment.id === chosen?.id ? 0 : Date.parse(assignment.session.opensAt),
       }))
       .sort((a, b) => a.rank - b.rank)
-      .filter((feed, index, all) => all.findIndex((one) => one.eventId === feed.eventId) === index),
+      .filter(
+        ({ eventId }, index, all) => all.findIndex((one) => one.eventId === eventId) === index,
+      ),
 );
 
 /**
@@ -52,8 +54,7 @@ export const selectList = (state) => selectListOf(state, selectAssignment(state)
 /** @param {State} state */
 export function selectListIsStale(state) {
   const list = selectList(state);
-  if (!list || selectOnline(state)) return false;
-  return selectNow(state) - Date.parse(list.takenAt) > SNAPSHOT_STALE_AFTER;
+  return list !== null && selectNow(state) - Date.parse(list.takenAt) > SNAPSHOT_STALE_AFTER;
 }
 
 /** The download for the chosen session. Those for other events go unmentioned. */
@@ -78,7 +79,9 @@ export const selectConnection = createSelector(
     (/** @type {State} */ state) => state.connection.syncing,
     (/** @type {State} */ state) => state.connection.lastSyncAt,
     (/** @type {State} */ state) =>
-      state.connection.failure ?? state.lists.failures[selectChosen(state)?.event.id ?? ''] ?? null,
+      state.connection.failure ??
+      state.lists.failures[selectChosen(state)?.event.id ?? '']?.cause ??
+      null,
   ],
   (online, syncing, lastSyncAt, failure) => ({ online, syncing, lastSyncAt, failure }),
 );

@@ -20,9 +20,9 @@ import { signedIn, signedOut } from '../connection/user.js';
  * @property {Record<string, ListSummary | undefined>} held
  * @property {Record<string, Progress | undefined>} downloads
  * @property {Record<string, boolean | undefined>} failedDownloads
- * @property {Record<string, import('../services/http.js').Cause | undefined>} failures Why a list
- *   could not be brought up to date.
- * @property {number} searchRevision Changes with the guest search's index. 0 while there is none.
+ * @property {Record<string, {cause?: import('../services/http.js').Cause, count: number} | undefined>} failures
+ *   Why a list could not be brought up to date, and how many times in a row.
+ * @property {number} searchRevision Changes with the guest search's tickets. 0 while there is none.
  */
 
 /** @type {ListsState} */
@@ -64,10 +64,12 @@ export const lists = createSlice({
       state.downloads[eventId] = undefined;
       state.failedDownloads[eventId] = failed;
     },
-    /** @param {Action<{eventId: string, cause?: import('../services/http.js').Cause}>} action */
+    /** @param {Action<{eventId: string, failed: import('../services/http.js').Failed | null}>} action */
     catchUpEnded(state, action) {
-      const { eventId, cause } = action.payload;
-      state.failures[eventId] = cause;
+      const { eventId, failed } = action.payload;
+      const cause = failed?.failure === 'refused' ? 'server_error' : failed?.cause;
+      const count = (state.failures[eventId]?.count ?? 0) + 1;
+      state.failures[eventId] = failed ? { cause, count } : undefined;
       state.failedDownloads[eventId] &&= cause !== undefined;
     },
   },

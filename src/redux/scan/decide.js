@@ -2,14 +2,12 @@ import { namesOtherEvent } from '../../../rules/ticketCode.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { ask } from '../connection/ask.js';
 import { selectOnline } from '../connection/state.js';
-import { whyNotChecked, whyRefused } from '../door/lostAccess.js';
+import { whyLostBy, whyNotChecked } from '../door/lostAccess.js';
 import { selectAssignment, selectMayScan } from '../door/selectors.js';
-import { selectListOf } from '../list/selectors.js';
-import { findMissedAdmission, judge } from './judge.js';
-import { learnFrom } from './reconcile.js';
-import { factsOf, isUnsentAdmission } from './row.js';
+import { judge } from './judge.js';
+import { isUnsentEntry } from './row.js';
 import { checkStarted } from './scannerState.js';
-import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
+import { selectQueueLevel, selectScansOfCode, selectScansOfTicket } from './selectors.js';
 import { fromAnswer, toRequest } from './wire.js';
 import { writeScans } from './writer.js';
 
@@ -28,7 +26,6 @@ import { writeScans } from './writer.js';
 const NO_VERDICT = {
   outcome: null,
   mode: 'offline',
-  readmits: undefined,
   serverOutcome: undefined,
   verdict: undefined,
 };
@@ -92,14 +89,15 @@ const conclude = (scan, move, facts) => async (dispatch) => {
 
 /**
  * @param {Scan} scan
+ * @param {import('../../../rules/api.js').ListedTicket} [listed] In place of the list's.
  * @returns {Thunk<ReturnType<typeof judge>>}
  */
 const judgeOnPhone =
-  (scan) =>
+  (scan, listed) =>
   (_, getState, { ticketList }) =>
     judge(scan, {
-      listed: ticketList.get(scan.eventId, scan.code),
-      earlier: selectScansOfTicket(getState(), scan),
+      listed: listed ?? ticketList.get(scan.eventId, scan.code),
+      scans: selectScansOfCode(getState(), scan.eventId, scan.code),
       admits: selectAssignment(getState())?.session.admits,
     });
 
@@ -109,7 +107,7 @@ const judgeOnPhone =
  */
 const decideOnPhone =
   (scan) =>
-  (dispatch, getState, { serverClock }) => {
+  (dispatch, getState, { serverClock, ticketList }) => {
     const state = getState();
     const asked = scan.state !== 'new';
     if (!selectMayScan(state, scan.sessionId, Date.parse(scan.scannedAt))) {
@@ -120,7 +118,7 @@ const decideOnPhone =
     }
     const judged = dispatch(judgeOnPhone(scan));
     if (judged.outcome === 'unknown') {
-      judged.listTakenAt = selectListOf(state, scan.eventId)?.takenAt;
+      judged.listTakenAt = ticketList.takenAt(scan.eventId);
       if (!judged.listTakenAt) return dispatch(giveUp(scan, 'no_list'));
     }
     if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
@@ -134,43 +132,41 @@ const decideOnPhone =
  * @param {Scan} scan
  * @returns {Thunk<Promise<Decision>>}
  */
-const decideOnServer = (scan) => async (dispatch, getState) => {
-  const reply = await dispatch(ask((api) => api.validate(toRequest(scan))));
-  if (!reply.ok) {
-    const reason = whyRefused(reply);
-    if (!reason) return dispatch(decideOnPhone(scan));
-    return dispatch(conclude(scan, 'turnedDown', { outcome: 'session_closed', reason }));
-  }
-  const { outcome, reason, firstScan } = reply.data;
-  dispatch(learnFrom(scan, reply.data));
-  const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
-  const missed =
-    outcome === 'duplicate' &&
-    findMissedAdmission(selectScansOfTicket(getState(), scan), firstScan);
-  if (missed) {
-    // Queued like any provisional green, so that the server learns what the door showed.
-    const facts = { ...factsOf(answer), readmits: missed.id };
-    return dispatch(
-      conclude(scan, 'greenSaved', { ...facts, mode: 'offline', outcome: 'provisional' }),
-    );
-  }
-  const shown = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
-  const move = isGreen(outcome) ? 'admitted' : 'answered';
-  return dispatch(conclude(scan, move, { ...answer, outcome, reason: shown }));
-};
+const decideOnServer =
+  (scan) =>
+  async (dispatch, _, { ticketList }) => {
+    const reply = await dispatch(ask((api) => api.validate(toRequest(scan))));
+    if (!reply.ok) {
+      const reason = whyLostBy(reply);
+      if (!reason) return dispatch(decideOnPhone(scan));
+      return dispatch(conclude(scan, 'turnedDown', { outcome: 'session_closed', reason }));
+    }
+    const { outcome, reason, listed } = reply.data;
+    ticketList.learn(scan.eventId, listed);
+    // The entry in the way may be this phone's own, for a guest whom a lost reply turned away.
+    const own = outcome === 'duplicate' && listed && dispatch(judgeOnPhone(scan, listed));
+    if (own && isGreen(own.outcome)) {
+      return dispatch(conclude(scan, 'greenSaved', { ...own, mode: 'offline' }));
+    }
+    const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
+    const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
+    const move = isGreen(outcome) ? 'admitted' : 'answered';
+    return dispatch(conclude(scan, move, { ...answer, outcome, reason: why }));
+  };
 
 /**
- * The server would admit a ticket whose admission it has not heard of: this phone's unsent one
- * or, just after a restore, one that only the old list has.
+ * The server would misjudge a ticket whose entries it has not all heard of: this phone's unsent
+ * greens and undos or, just after a restore, entries that only the old list has.
  * @param {Scan} scan
  * @returns {Thunk<boolean>}
  */
 const phoneKnowsBetter =
   (scan) =>
   (dispatch, getState, { ticketList }) => {
-    if (selectScansOfTicket(getState(), scan).some(isUnsentAdmission)) return true;
-    if (!ticketList.isOutdated(scan.eventId)) return false;
-    return !['provisional', 'unknown'].includes(dispatch(judgeOnPhone(scan)).outcome);
+    const isAhead = selectScansOfTicket(getState(), scan).some(isUnsentEntry);
+    if (!isAhead && !ticketList.isOutdated(scan.eventId)) return false;
+    const { outcome } = dispatch(judgeOnPhone(scan));
+    return outcome !== 'unknown' && (isAhead || outcome !== 'provisional');
   };
 
 /**

@@ -1,8 +1,8 @@
 /** What the camera sees, frame by frame, and which of it is a scan. */
 import { REPEAT_WINDOW } from '../../../rules/limits.js';
 import { present } from './pacing.js';
-import { markSeen, presentationOf } from './presentation.js';
-import { lastCodeSeen } from './scannerState.js';
+import { markInView, presentationOf } from './presentation.js';
+import { lastCodeInView } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
 
 /**
@@ -31,16 +31,16 @@ const selectShowsUnknown = ({ scanner: { phase, waiting, card } }) =>
  * @param {Presentation} presentation
  * @returns {Thunk}
  */
-const seeAgain =
+const keepInView =
   (presentation) =>
   (dispatch, getState, { clock, runtime: { scanner } }) => {
-    const away = clock.monotonic() - (scanner.lastSeen.get(presentation.key) ?? 0);
-    dispatch(markSeen(presentation));
-    const { current, seenAgain } = getState().scanner;
+    const away = clock.monotonic() - (scanner.lastInView.get(presentation.key) ?? 0);
+    dispatch(markInView(presentation));
+    const { current, inView } = getState().scanner;
     if (presentation.key !== current?.key || selectDeciding(getState())) return;
-    if (!seenAgain) dispatch(lastCodeSeen(away < OUT_OF_VIEW ? 'still' : 'again'));
+    if (!inView) dispatch(lastCodeInView(away < OUT_OF_VIEW ? 'still' : 'again'));
     scanner.cancelOutOfView();
-    scanner.cancelOutOfView = clock.after(OUT_OF_VIEW, () => dispatch(lastCodeSeen(null)));
+    scanner.cancelOutOfView = clock.after(OUT_OF_VIEW, () => dispatch(lastCodeInView(null)));
   };
 
 /**
@@ -72,7 +72,7 @@ const dropUnlisted =
     const { presentation, cancel } = scanner.unlisted;
     scanner.unlisted = null;
     cancel();
-    if (!tickets.some(({ key }) => key === presentation.key)) dispatch(markSeen(presentation));
+    if (!tickets.some(({ key }) => key === presentation.key)) dispatch(markInView(presentation));
   };
 
 /**
@@ -85,9 +85,9 @@ const dropUnlisted =
 export const codesRead =
   (texts) =>
   (dispatch, getState, { clock, runtime: { scanner } }) => {
-    for (const [key, seenAt] of scanner.lastSeen) {
+    for (const [key, seenAt] of scanner.lastInView) {
       if (clock.monotonic() - seenAt < REPEAT_WINDOW) break;
-      scanner.lastSeen.delete(key);
+      scanner.lastInView.delete(key);
     }
     const inView = texts.flatMap((text) => dispatch(presentationOf(text, 'camera')) ?? []);
     const tickets = inView.filter(({ isListed }) => isListed);
@@ -95,10 +95,10 @@ export const codesRead =
 
     for (const presentation of inView) {
       const state = getState();
-      if (scanner.lastSeen.has(presentation.key)) dispatch(seeAgain(presentation));
+      if (scanner.lastInView.has(presentation.key)) dispatch(keepInView(presentation));
       else if (presentation.isListed) {
         if (selectIsReady(state) || selectShowsUnknown(state)) dispatch(present(presentation));
-      } else if (tickets.length > 0) dispatch(markSeen(presentation));
+      } else if (tickets.length > 0) dispatch(markInView(presentation));
       else if (selectIsReady(state)) dispatch(presentUnlisted(presentation));
     }
   };

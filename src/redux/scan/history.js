@@ -6,7 +6,7 @@ import { foldName, wordsOf } from '../services/tickets/searchText.js';
 import { isPending } from './life.js';
 import { oldestFirst } from './row.js';
 import {
-  isOpenConflict,
+  isOnBanner,
   selectAllScans,
   selectConflicts,
   selectOwnScans,
@@ -34,8 +34,7 @@ const selectSessionId = (state) => selectAssignment(state)?.session.id;
 export const selectHistory = createSelector([selectOwnScans, selectSessionId], (scans, sessionId) =>
   scans
     .filter(
-      (scan) =>
-        !sessionId || scan.sessionId === sessionId || isPending(scan) || isOpenConflict(scan),
+      (scan) => !sessionId || scan.sessionId === sessionId || isPending(scan) || isOnBanner(scan),
     )
     .sort(oldestFirst)
     .reverse(),
@@ -71,7 +70,7 @@ const selectFiltered = createSelector(
 );
 
 /** History under its filter and search. Conflicts are those of all the user's doors. */
-export const selectShownHistory = createSelector(
+export const selectListedHistory = createSelector(
   [selectFiltered, (/** @type {State} */ state) => state.history.query],
   (scans, query) => scans.filter(matcherOf(query)),
 );

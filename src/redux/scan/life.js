@@ -25,13 +25,18 @@ export const LIFE = /** @type {const} */ ({
     serverRestored: 'showing',
   },
   // Pending: the server does not know what the door showed.
-  queued: { answered: 'answered' },
-  // Pending again: the server that answered it has been restored from a backup.
-  resending: { answered: 'answered', serverRestored: 'resending' },
+  queued: { answered: 'answered', undone: 'queued' },
+  // Pending again: it has been undone, or the server that answered it has been restored.
+  resending: { answered: 'answered', undone: 'resending', serverRestored: 'resending' },
   // It goes up with a later sync. No ticket depends on it, so it holds nobody back.
   noted: { answered: 'answered', removed: 'gone' },
-  // The server has it.
-  answered: { serverRestored: 'resending', removed: 'gone' },
+  // The server has it. While it is a conflict, each sync asks whether that has been settled.
+  answered: {
+    answered: 'answered',
+    undone: 'resending',
+    serverRestored: 'resending',
+    removed: 'gone',
+  },
   gone: {},
 });
 

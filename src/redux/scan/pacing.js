@@ -1,11 +1,9 @@
 /** One card at a time: which code gets the next one, and how long each stays. */
 import { CARD_DURATION, GREEN_CARD_HOLD } from '../../../rules/limits.js';
-import { causeOf } from '../door/lostAccess.js';
 import { loseAccess } from '../door/sessions.js';
 import { cardFor, isGreenCard } from './card.js';
 import { decide } from './decide.js';
-import { markSeen, presentationOf } from './presentation.js';
-import { reconcileScans } from './reconcile.js';
+import { markInView, presentationOf } from './presentation.js';
 import { cardClosed, cardShown, codeLinedUp, decisionStarted, holdEnded } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
 import { noteShown } from './writer.js';
@@ -50,7 +48,7 @@ export const present = (presentation) => async (dispatch, _, extra) => {
   const { cardTimers } = runtime.scanner;
   dispatch(stopCardTimers());
   dispatch(decisionStarted(presentation));
-  dispatch(markSeen(presentation));
+  dispatch(markInView(presentation));
 
   /** @type {import('./decide.js').Decision} */
   const decision = await dispatch(decide(presentation)).catch(() => ({ result: 'not_saved' }));
@@ -59,18 +57,16 @@ export const present = (presentation) => async (dispatch, _, extra) => {
   const green = isGreenCard(card);
   const shutOut = result === 'session_closed' && reason !== 'door_changed';
   // The repeat window runs from the card, however long the answer took.
-  dispatch(markSeen(presentation));
+  dispatch(markInView(presentation));
   // A closed door's card has no timer, so that it can be read on Sessions.
   if (!shutOut) cardTimers.push(clock.after(CARD_DURATION, () => dispatch(closeCard())));
   if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => dispatch(endHold())));
 
-  if (green && scan) {
-    dispatch(noteShown(scan));
-    dispatch(reconcileScans(scan.eventId, [scan.code]));
-  }
+  if (green && scan) dispatch(noteShown(scan));
   dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
   if (shutOut) {
-    dispatch(loseAccess([presentation.assignment.session.id], causeOf(reason)));
+    const why = /** @type {import('../door/lostAccess.js').WhyLost | undefined} */ (reason);
+    dispatch(loseAccess([presentation.assignment.session.id], why));
     dispatch(endHold());
   }
   try {

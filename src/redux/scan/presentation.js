@@ -1,7 +1,6 @@
 import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
 import { selectUser } from '../connection/user.js';
 import { selectAssignment } from '../door/selectors.js';
-import { selectListOf } from '../list/selectors.js';
 
 /**
  * A code as it was shown to one user at one door.
@@ -33,7 +32,7 @@ export const presentationOf =
     const listed = ours.find(({ code }) => ticketList.get(event.id, code));
     const parsed = listed ?? codes[codes.length - 1] ?? null;
     const key = `${session.id}|${ours.length > 0 ? parsed.code : text}`;
-    const isListed = selectListOf(getState(), event.id) ? !!listed : ours.length > 0;
+    const isListed = ticketList.takenAt(event.id) ? !!listed : ours.length > 0;
     return { text, source, assignment, userId: user.id, parsed, isListed, key };
   };
 
@@ -42,9 +41,9 @@ export const presentationOf =
  * @param {Presentation} presentation
  * @returns {import('../store.js').Thunk}
  */
-export const markSeen =
+export const markInView =
   ({ key }) =>
   (_dispatch, _getState, { clock, runtime: { scanner } }) => {
-    scanner.lastSeen.delete(key);
-    scanner.lastSeen.set(key, clock.monotonic());
+    scanner.lastInView.delete(key);
+    scanner.lastInView.set(key, clock.monotonic());
   };

@@ -1,14 +1,11 @@
 import { conflictOf } from '../../../rules/conflict.js';
-import { isGreen } from '../../../rules/verdict.js';
+import { isGreen, makesEntry } from '../../../rules/verdict.js';
 import { isPending } from './life.js';
 
 /** @typedef {import('../../../rules/verdict.js').Reason} Reason */
 /** @typedef {import('../../../rules/verdict.js').Verdict} Verdict */
 
-/**
- * Why a ticket was not checked. It goes with `session_closed`.
- * @typedef {'door_closed' | 'access_revoked' | 'signed_out' | 'organizer_inactive' | 'door_changed'} Unchecked
- */
+/** @typedef {import('../door/lostAccess.js').WhyLost | 'door_changed'} Unchecked Why a ticket was not checked. */
 
 /**
  * What a card and a row say of the ticket.
@@ -48,26 +45,23 @@ import { isPending } from './life.js';
  * @property {'online' | 'offline'} mode
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
  * @property {string} [listTakenAt] The time of the list that lacked the code.
- * @property {string} [readmits] This phone's scan that had used the ticket up with no green.
  * @property {boolean} [unconfirmed] The app died between saving this green and showing it.
  */
 
 /**
  * What the server said.
  * @typedef {object} Answered
- * @property {Verdict} [serverOutcome] It echoes a door's refusal, so it is not for showing. It is
- *   `admitted` only if this scan checked the ticket in.
+ * @property {Verdict} [serverOutcome] It echoes a door's rejection, so it is not for showing.
  * @property {Verdict} [verdict] The server's own decision.
  * @property {Reason} [verdictReason]
- * @property {number} [version] From this version on, the listed ticket reflects the scan.
- * @property {string} [cursor] A place in the event's history that has the scan.
+ * @property {string} [cursor] A place in the event's timeline that has the scan.
  */
 
 /**
- * What has happened since. None of it changes the row's state.
+ * What has happened since.
  * @typedef {object} Sequel
  * @property {string} [undoneAt]
- * @property {boolean} [letInSince] This phone has shown green for the ticket after this refusal.
+ * @property {string} [settledAt] When its conflict was settled.
  * @property {boolean} [dismissed] Its conflict has left the banner.
  * @property {boolean} [disowned] Its maker's data was removed. It stays only until it is delivered.
  */
@@ -90,30 +84,17 @@ export function syncStateOf(scan) {
 }
 
 /**
- * What to do about a guest who may have been turned away.
+ * The door showed green, and that is in the record or on its way there.
  * @param {Scan} scan
- * @returns {'scan_again' | 'let_in_since' | 'unconfirmed'}
  */
-export function followUpOf({ outcome, letInSince }) {
-  if (isGreen(outcome)) return 'unconfirmed';
-  return letInSince ? 'let_in_since' : 'scan_again';
-}
+export const holdsEntry = ({ outcome, verdictReason, undoneAt }) =>
+  makesEntry(outcome, verdictReason) && !undoneAt;
 
 /**
- * The door showed green, and that has not been taken back.
+ * The server has yet to hear of this scan's entry, or of its undo.
  * @param {Scan} scan
  */
-const letGuestIn = ({ outcome, undoneAt }) => isGreen(outcome) && !undoneAt;
-
-/** @param {Scan} scan */
-export const isUnsentAdmission = (scan) => isPending(scan) && letGuestIn(scan);
-
-/**
- * As far as the phone knows, the ticket is checked in for the guest whom this scan let in.
- * @param {Scan} scan
- */
-export const holdsAdmission = (scan) =>
-  letGuestIn(scan) && (scan.verdict ?? 'admitted') === 'admitted';
+export const isUnsentEntry = (scan) => isPending(scan) && isGreen(scan.outcome);
 
 /**
  * @param {TicketFacts} ticket

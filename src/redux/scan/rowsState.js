@@ -11,7 +11,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
  * so it costs the same with a full queue as with none.
  * @typedef {object} ScansState
  * @property {Scan[][]} buckets
- * @property {string[]} declined Colleagues' scans that the server would not take from this user.
+ * @property {{id: string, code: string}[]} refused The scans that the server would not take from this user.
  */
 
 const BUCKETS = 128;
@@ -31,7 +31,7 @@ export const findRow = ({ buckets }, { id, code }) =>
   buckets[bucketOf(code || id)].find((row) => row.id === id);
 
 /** @type {ScansState} */
-const initialState = { buckets: Array.from({ length: BUCKETS }, () => []), declined: [] };
+const initialState = { buckets: Array.from({ length: BUCKETS }, () => []), refused: [] };
 
 export const scans = createSlice({
   name: 'scans',
@@ -54,14 +54,12 @@ export const scans = createSlice({
       }
       return { ...state, buckets };
     },
-    /** @param {Action<string[]>} action */
-    deliveryDeclined(state, action) {
-      state.declined.push(...action.payload);
-    },
+    /** @param {Action<ScansState['refused']>} action */
+    uploadEnded: (draft, action) => ({ ...(original(draft) ?? draft), refused: action.payload }),
     accessChanged(state) {
-      state.declined.length = 0;
+      state.refused.length = 0;
     },
   },
 });
 
-export const { scansWritten, deliveryDeclined, accessChanged } = scans.actions;
+export const { scansWritten, uploadEnded, accessChanged } = scans.actions;

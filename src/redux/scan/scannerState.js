@@ -17,7 +17,7 @@ import { downloadStarted, sessionEntered } from '../door/state.js';
  * @property {Presentation[]} waiting Typed and chosen codes, which are never dropped.
  * @property {Card | null} card
  * @property {{id: string, code: string} | null} last Names the row behind the last card.
- * @property {'still' | 'again' | null} seenAgain The last card's code is in front of the camera.
+ * @property {'still' | 'again' | null} inView The last card's code is in front of the camera.
  */
 
 /** @type {ScannerState} */
@@ -27,7 +27,7 @@ const initialState = {
   waiting: [],
   card: null,
   last: null,
-  seenAgain: null,
+  inView: null,
 };
 
 /** @param {ScannerState} state */
@@ -48,7 +48,7 @@ export const scanner = createSlice({
       if (state.waiting[0]?.key === action.payload.key) state.waiting.shift();
       state.phase = 'deciding';
       state.current = action.payload;
-      state.seenAgain = null;
+      state.inView = null;
     },
     checkStarted(state) {
       // The last guest's green must not stand in for the next one's answer.
@@ -64,9 +64,9 @@ export const scanner = createSlice({
       state.card = null;
       if (state.phase === 'holding') state.phase = 'ready';
     },
-    /** @param {Action<ScannerState['seenAgain']>} action */
-    lastCodeSeen(state, action) {
-      state.seenAgain = action.payload;
+    /** @param {Action<ScannerState['inView']>} action */
+    lastCodeInView(state, action) {
+      state.inView = action.payload;
     },
   },
   extraReducers: (builder) =>
@@ -84,5 +84,5 @@ export const {
   cardShown,
   holdEnded,
   cardClosed,
-  lastCodeSeen,
+  lastCodeInView,
 } = scanner.actions;

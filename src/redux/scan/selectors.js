@@ -1,12 +1,13 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { object, string } from 'yup';
 import { conflictOf } from '../../../rules/conflict.js';
 import { parseCursor } from '../../../rules/cursor.js';
-import { QUEUE_LIMIT, QUEUE_WARNING, UNDO_WINDOW } from '../../../rules/limits.js';
+import { isInUndoWindow, QUEUE_LIMIT, QUEUE_WARNING } from '../../../rules/limits.js';
+import { CODE_RULE, readCodes } from '../../../rules/ticketCode.js';
 import { selectNow } from '../connection/state.js';
 import { selectAssignment, selectAssignments } from '../door/selectors.js';
-import { codeSchema } from '../forms.js';
 import { isPending, isUnderWay, isUnsent } from './life.js';
-import { holdsAdmission, isUnsentAdmission, oldestFirst } from './row.js';
+import { holdsEntry, oldestFirst } from './row.js';
 import { bucketOf, findRow } from './rowsState.js';
 
 /** @typedef {import('../store.js').State} State */
@@ -18,7 +19,7 @@ const selectBuckets = (state) => state.scans.buckets;
 const selectUserId = (state) => state.account.user?.id;
 
 /** @param {Scan} scan */
-export const isOpenConflict = (scan) => !scan.dismissed && conflictOf(scan) !== null;
+export const isOnBanner = (scan) => !scan.dismissed && conflictOf(scan) !== null;
 
 /**
  * Guests who may still be outside come first, then the newest.
@@ -28,7 +29,7 @@ export const isOpenConflict = (scan) => !scan.dismissed && conflictOf(scan) !== 
 export const urgentFirst = (a, b) => urgency(b) - urgency(a) || oldestFirst(b, a);
 
 /** @param {Scan} scan */
-const urgency = (scan) => (conflictOf(scan) !== 'turned_away' ? 0 : scan.letInSince ? 1 : 2);
+const urgency = (scan) => Number(conflictOf(scan) === 'turned_away');
 
 const summarise = weakMapMemoize(
   /**
@@ -46,7 +47,7 @@ const summarise = weakMapMemoize(
       } else if (!isUnderWay(scan)) {
         rows.own.push(scan);
         if (isUnsent(scan)) rows.unsent.push(scan);
-        if (scan.verdict && isOpenConflict(scan)) rows.conflicts.push(scan);
+        if (conflictOf(scan)) rows.conflicts.push(scan);
         if (scan.state === 'queued') queued += 1;
         else if (scan.state === 'resending') resending += 1;
       }
@@ -139,42 +140,54 @@ export const selectStrandedCount = createSelector([selectTotals], ({ colleagues 
 
 /** Colleagues' unsent scans of the user's events. */
 const selectDeliverable = createSelector(
-  [selectTotals, selectAssignments, (/** @type {State} */ state) => state.scans.declined],
-  ({ colleagues }, assignments, declined) => {
-    if (colleagues.length === 0) return [];
-    const events = new Set(assignments?.map(({ event }) => event.id));
-    const skipped = new Set(declined);
-    return colleagues.flat().filter(({ id, eventId }) => events.has(eventId) && !skipped.has(id));
+  [selectTotals, selectAssignments],
+  ({ colleagues }, held) => {
+    const events = new Set(held?.map(({ event }) => event.id));
+    return colleagues.flat().filter(({ eventId }) => events.has(eventId));
   },
 );
 
 /**
- * All that an upload would send now, oldest first.
+ * All that an upload would send now, oldest first, and then the conflicts to ask about again.
  * @param {State} state
  */
-export const selectUploads = (state) =>
-  [...selectDeliverable(state), ...selectSummaries(state).flatMap(({ unsent }) => unsent)].sort(
-    oldestFirst,
-  );
+export function selectUploads(state) {
+  const own = selectSummaries(state).flatMap(({ unsent }) => unsent);
+  const conflicts = selectTotals(state).conflicts.filter((scan) => !isUnsent(scan));
+  return [...[...selectDeliverable(state), ...own].sort(oldestFirst), ...conflicts];
+}
 
-/** @param {State} state */
-export const selectHasUnsent = (state) =>
-  selectTotals(state).unsent > 0 || selectDeliverable(state).length > 0;
-
-/** The greens that the server has yet to hear of, whoever gave them. */
-export const selectUnsentAdmissions = createSelector([selectSummaries], (summaries) =>
-  summaries
-    .flatMap(({ unsent, colleagues }) => [...unsent, ...colleagues])
-    .filter(isUnsentAdmission),
+/** The unsent scans that the server would not take from this user, when it was last asked. */
+const selectRefused = createSelector([(/** @type {State} */ state) => state.scans], (scans) =>
+  scans.refused.flatMap((key) => findRow(scans, key) ?? []).filter(isUnsent),
 );
 
-/** The conflicts that the banner counts. */
-export const selectConflicts = createSelector([selectTotals], ({ conflicts }) =>
-  conflicts.slice().sort(urgentFirst),
+/** The user's own pending scans among them. No sync will empty the queue of these. */
+export const selectOwnRefused = createSelector([selectRefused, selectUserId], (scans, userId) =>
+  scans.filter((scan) => scan.userId === userId && isPending(scan)),
 );
 
 /**
- * For each event, the newest place in its history that holds a scan of this phone.
+ * How many scans hold the user back from leaving.
+ * @param {State} state
+ */
+export const selectSyncableCount = (state) =>
+  selectQueueSize(state) - selectOwnRefused(state).length;
+
+/**
+ * Whether a sync has anything new to send.
+ * @param {State} state
+ */
+export const selectHasUnsent = (state) =>
+  selectTotals(state).unsent + selectDeliverable(state).length > selectRefused(state).length;
+
+/** The conflicts that the banner counts. */
+export const selectConflicts = createSelector([selectTotals], ({ conflicts }) =>
+  conflicts.filter(isOnBanner).sort(urgentFirst),
+);
+
+/**
+ * For each event, the newest place in its timeline that holds a scan of this phone.
  * @param {State} state
  */
 export function selectScanCursors(state) {
@@ -193,9 +206,7 @@ export function selectScanCursors(state) {
  */
 export function selectCanUndo(state, id) {
   const scan = selectScan(state, id);
-  return (
-    !!scan && holdsAdmission(scan) && selectNow(state) - Date.parse(scan.scannedAt) < UNDO_WINDOW
-  );
+  return !!scan && holdsEntry(scan) && isInUndoWindow(Date.parse(scan.scannedAt), selectNow(state));
 }
 
 /** @param {State} state */
@@ -216,16 +227,23 @@ export const selectScannerBusy = (state) =>
 export const selectLastScan = createSelector(
   [
     (/** @type {State} */ { scans, scanner }) => scanner.last && findRow(scans, scanner.last),
-    (/** @type {State} */ state) => state.scanner.seenAgain,
+    (/** @type {State} */ state) => state.scanner.inView,
     (/** @type {State} */ state) => selectAssignment(state)?.session.id,
     selectUserId,
   ],
-  (scan, seenAgain, sessionId, userId) =>
-    scan && scan.sessionId === sessionId && scan.userId === userId ? { scan, seenAgain } : null,
+  (scan, inView, sessionId, userId) =>
+    scan && scan.sessionId === sessionId && scan.userId === userId ? { scan, inView } : null,
 );
 
-/** The rule for a typed code, which knows the event's barcode template. */
+/** The rule for a typed code, which knows the event's barcode template. An empty field is no error. */
 export const selectCodeSchema = createSelector(
   [(/** @type {State} */ state) => selectAssignment(state)?.event.barcode],
-  (template) => codeSchema(template),
+  (template) =>
+    object({
+      code: string().test(
+        'code',
+        CODE_RULE,
+        (text) => !text?.trim() || readCodes(text, template).length > 0,
+      ),
+    }),
 );

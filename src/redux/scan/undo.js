@@ -1,34 +1,22 @@
-import { ask } from '../connection/ask.js';
-import { syncNow } from '../sync/loop.js';
-import { isUnsent } from './life.js';
-import { learnFrom } from './reconcile.js';
-import { holdsAdmission } from './row.js';
+import { isInUndoWindow } from '../../../rules/limits.js';
+import { holdsEntry } from './row.js';
 import { selectScan } from './selectors.js';
-import { placeOf } from './wire.js';
 import { writeScans } from './writer.js';
 
 /**
- * Takes back an admission that the user gave. Only the server can, so an unsent one goes up first.
- * After `unreachable` it is safe to try again.
+ * Takes back a green that the user gave. The undo is queued like a scan, so it needs no network.
  * @param {string} id
- * @returns {import('../store.js').Thunk<Promise<'done' | 'unreachable' | 'too_late' | 'refused'>>}
+ * @returns {import('../store.js').Thunk<Promise<'done' | 'too_late' | 'refused'>>}
  */
-export const undoScan = (id) => async (dispatch, getState) => {
-  const before = selectScan(getState(), id);
-  if (before && isUnsent(before)) await dispatch(syncNow());
-  const scan = selectScan(getState(), id);
-  if (scan?.undoneAt) return 'done';
-  if (!scan || !holdsAdmission(scan)) return 'refused';
-  if (isUnsent(scan)) return 'unreachable';
-
-  const reply = await dispatch(ask((api) => api.undo(id)));
-  if (!reply.ok) {
-    if (reply.code === 'undo_too_late') return 'too_late';
-    return ['unreachable', 'throttled'].includes(reply.failure) ? 'unreachable' : 'refused';
-  }
-  const facts = { undoneAt: reply.data.undoneAt, ...placeOf(reply.data) };
-  const saved = dispatch(writeScans([{ scan, facts }]));
-  dispatch(learnFrom(scan, reply.data));
-  await saved;
-  return 'done';
-};
+export const undoScan =
+  (id) =>
+  async (dispatch, getState, { serverClock }) => {
+    const scan = selectScan(getState(), id);
+    if (scan?.undoneAt) return 'done';
+    if (!scan || !holdsEntry(scan)) return 'refused';
+    const now = serverClock.now();
+    if (!isInUndoWindow(Date.parse(scan.scannedAt), now)) return 'too_late';
+    const facts = { undoneAt: new Date(now).toISOString() };
+    await dispatch(writeScans([{ scan, move: 'undone', facts }]));
+    return 'done';
+  };

@@ -1,5 +1,4 @@
 /** A scan row as the server is told of it, and the server's answer as the row keeps it. */
-import { parseCursor } from '../../../rules/cursor.js';
 import { REASONS } from '../../../rules/verdict.js';
 import { factsOf } from './row.js';
 
@@ -38,18 +37,11 @@ export const toUpload = (scan, senderId) => ({
   reason: isSharedReason(scan.reason) ? scan.reason : undefined,
   madeBy: scan.userId === senderId ? undefined : scan.userId,
   checkpoint: scan.checkpoint ?? '',
-  readmits: scan.readmits,
+  eventId: scan.eventId,
+  doorLabel: scan.doorLabel,
+  undoneAt: scan.undoneAt,
   unconfirmed: scan.unconfirmed,
-  resent: scan.serverOutcome && { mode: scan.mode, undoneAt: scan.undoneAt },
-});
-
-/**
- * Where an answer stands in the event's history.
- * @param {import('../../../rules/api.js').Answer} answer
- */
-export const placeOf = ({ listed, cursor }) => ({
-  cursor,
-  version: listed?.version ?? parseCursor(cursor ?? '')?.version,
+  resent: scan.serverOutcome && { mode: scan.mode },
 });
 
 /**
@@ -58,14 +50,16 @@ export const placeOf = ({ listed, cursor }) => ({
  * @returns {Partial<Scan>}
  */
 export function fromAnswer(answer) {
-  const { serverOutcome, verdict, reason, ticket, listed, firstScan, undoneAt } = answer;
+  const { serverOutcome, verdict, reason, ticket, listed, firstScan, undoneAt, settledAt, cursor } =
+    answer;
   const facts = ticket ? { ...ticket, ticketId: ticket.id } : listed;
   return {
     serverOutcome,
     verdict,
     verdictReason: reason,
     undoneAt,
-    ...placeOf(answer),
+    settledAt,
+    cursor,
     ...(facts && factsOf(facts)),
     ...(firstScan && { firstScan }),
   };

@@ -1,4 +1,5 @@
 /** The only code that changes scan rows. Redux takes each change at once, and the disk follows. */
+import { conflictOf } from '../../../rules/conflict.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
 import { findRow, scansWritten } from './rowsState.js';
@@ -41,38 +42,59 @@ const save =
 const gone = (scan) => ({ ...scan, state: 'gone' });
 
 /**
+ * When the list says that the entry of a scan which the server has was undone, as by the organizer.
+ * @param {Scan} scan
+ * @param {import('../services/tickets/ticketList.js').TicketList} ticketList
+ */
+function listedUndo({ state, id, eventId, code, outcome }, ticketList) {
+  if (state !== 'answered' || !isGreen(outcome) || ticketList.isOutdated(eventId)) return undefined;
+  return ticketList.get(eventId, code)?.log?.find((entry) => entry.id === id)?.undoneAt;
+}
+
+/**
  * @param {Change[]} changes At most one for each row.
  * @returns {Thunk<Promise<boolean>>} Whether they are on disk. If not, it keeps trying.
  */
-export const writeScans = (changes) => async (dispatch, getState) => {
-  const changed = changes.flatMap(({ scan, move, facts }) => {
-    const row = scan.state === 'new' ? scan : findRow(getState().scans, scan);
-    const state = row && (move ? stateAfter(row.state, move) : row.state);
-    return row && state ? [{ ...row, ...facts, state }] : [];
-  });
-  if (changed.length === 0) return true;
-  dispatch(scansWritten(changed));
-  return dispatch(save(changed));
-};
+export const writeScans =
+  (changes) =>
+  async (dispatch, getState, { ticketList }) => {
+    const changed = changes.flatMap(({ scan, move, facts }) => {
+      const row = scan.state === 'new' ? scan : findRow(getState().scans, scan);
+      const state = row && (move ? stateAfter(row.state, move) : row.state);
+      if (!row || !state) return [];
+      const next = { ...row, ...facts, state };
+      // The list may have heard of an undo while the scan's own answer was on its way.
+      next.undoneAt ??= listedUndo(next, ticketList);
+      return next;
+    });
+    if (changed.length === 0) return true;
+    dispatch(scansWritten(changed));
+    return dispatch(save(changed));
+  };
 
 /**
- * Notes a green on the ticket's earlier refusals. They then know that their guest is in, whatever
- * becomes of the green's own row.
- * @param {import('../store.js').State} state
- * @param {Scan} green
- * @returns {Change[]}
+ * Copies the list's undos to these scans' rows, which outlive the list.
+ * @param {Scan[]} scans
+ * @returns {Thunk}
  */
-const refusalsBefore = (state, green) =>
-  selectScansOfTicket(state, green)
-    .filter(({ outcome, letInSince }) => !isGreen(outcome) && !letInSince)
-    .map((scan) => ({ scan, facts: { letInSince: true } }));
+export const noteListedUndos =
+  (scans) =>
+  (dispatch, _, { ticketList }) => {
+    const undone = scans.filter((scan) => !scan.undoneAt && listedUndo(scan, ticketList));
+    dispatch(writeScans(undone.map((scan) => ({ scan }))));
+  };
 
 /**
+ * Also settles the ticket's earlier rejections at once, since their guest is now in.
  * @param {Scan} scan A green whose card is up.
  * @returns {Thunk<Promise<boolean>>}
  */
-export const noteShown = (scan) => (dispatch, getState) =>
-  dispatch(writeScans([{ scan, move: 'shown' }, ...refusalsBefore(getState(), scan)]));
+export const noteShown = (scan) => (dispatch, getState) => {
+  const settled = selectScansOfTicket(getState(), scan)
+    .filter((row) => !isGreen(row.outcome) && conflictOf(row))
+    .map((row) => ({ scan: row, facts: { settledAt: scan.scannedAt } }));
+  return dispatch(writeScans([{ scan, move: 'shown' }, ...settled]));
+};
 
 /**
  * A damaged row must not keep the others from loading.
@@ -90,9 +112,9 @@ export const loadScans =
   async (dispatch, getState, { scanLog }) => {
     dispatch(scansWritten((await scanLog.load()).filter(isWhole)));
     for (const scan of selectAllScans(getState()).filter(isUnderWay)) {
-      const green = isGreen(scan.outcome);
-      const facts = green ? { unconfirmed: true } : { mode: /** @type {const} */ ('offline') };
-      const refusals = green ? refusalsBefore(getState(), scan) : [];
-      dispatch(writeScans([{ scan, move: 'interrupted', facts }, ...refusals]));
+      const facts = isGreen(scan.outcome)
+        ? { unconfirmed: true }
+        : { mode: /** @type {const} */ ('offline') };
+      dispatch(writeScans([{ scan, move: 'interrupted', facts }]));
     }
   };

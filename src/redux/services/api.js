@@ -53,7 +53,7 @@ export function createApi({ seenCursors, ...options }) {
     invite: (data) =>
       call({ method: 'post', url: '/auth/invite', data }, hasUser, { patient: true }),
     logout: () => call({ method: 'post', url: '/auth/logout', data: {} }, isEmpty),
-    deleteAccount: () => call({ method: 'delete', url: '/me' }, isEmpty, { patient: true }),
+    deleteAccount: () => doorCall({ method: 'delete', url: '/me' }, isEmpty, { patient: true }),
     /** @param {CallOptions} options */
     health: (options) => call({ url: '/health' }, () => true, options),
     /**
@@ -113,16 +113,6 @@ export function createApi({ seenCursors, ...options }) {
         { method: 'post', url: '/scans/batch', data: { scans } },
         ({ data }) => Array.isArray(data?.results) && Array.isArray(data.closedSessionIds),
         options,
-      ),
-    /**
-     * @param {string} scanId
-     * @returns {Promise<Reply<import('../../../rules/api.js').UndoReply>>}
-     */
-    undo: (scanId) =>
-      doorCall(
-        { method: 'post', url: `/scans/${encodeURIComponent(scanId)}/undo`, data: {} },
-        ({ data }) => data?.undoneAt,
-        { patient: true },
       ),
   };
 }

@@ -37,7 +37,7 @@ export function createServerClock(clock) {
     /** How far the server is ahead of the phone's date. */
     offset,
     /** @param {number} savedOffset */
-    restore: (savedOffset) => set(clock.wall() + savedOffset),
+    load: (savedOffset) => set(clock.wall() + savedOffset),
     /**
      * @param {number} time The time on a reply.
      * @param {number} roundTrip The reply is at most this old, so a reading in that range stands.

@@ -1,7 +1,7 @@
 import { createServerClock } from './clock.js';
 import { createLink } from './link.js';
 import { createScanLog } from './scanLog.js';
-import { createSeen } from './seen.js';
+import { createSeenCursors } from './seenCursors.js';
 import { createStorage } from './storage.js';
 import { createTicketList } from './tickets/ticketList.js';
 import { createTokens } from './tokens.js';
@@ -25,13 +25,13 @@ export function createServices({ disk, adapter, keychain, ...device }) {
   const { clock, newId } = device;
   const storage = createStorage(disk);
   const serverClock = createServerClock(clock);
-  const seen = createSeen(storage);
+  const seenCursors = createSeenCursors(storage);
   return {
     ...device,
     storage,
     serverClock,
-    seen,
-    link: createLink({ clock, serverClock, newId, adapter, seenCursors: seen.cursors }),
+    seenCursors,
+    link: createLink({ clock, serverClock, newId, adapter, seenCursors: seenCursors.all }),
     tokens: createTokens(keychain),
     scanLog: createScanLog(storage),
     ticketList: createTicketList({ storage, clock }),

@@ -8,7 +8,7 @@ import { migrateLists } from './tickets/migrate.js';
  * A row of format 1, whose state lay in its flags.
  * @param {any} old
  * @param {boolean} letInSince
- * @returns {import('../scan/row.js').Scan}
+ * @returns {object}
  */
 function rowFrom1({ local, readmitted, serverOutcome, unconfirmed, ...scan }, letInSince) {
   const row = {
@@ -26,18 +26,64 @@ function rowFrom1({ local, readmitted, serverOutcome, unconfirmed, ...scan }, le
   return { ...row, state, serverOutcome, verdict };
 }
 
+/**
+ * A row of format 2. That format took a scan for delivered when the server had refused it, which
+ * left it with no cursor, and could then infer an undo that nobody made. Such a row is queued again.
+ * @param {any} old
+ * @returns {import('../scan/row.js').Scan}
+ */
+function rowFrom2({ version, readmits, letInSince, ...row }) {
+  if (letInSince) row.settledAt = row.scannedAt;
+  // Rows that came from format 1 have no cursor either, and no source.
+  const wasRefused = row.state === 'answered' && row.source && !row.cursor;
+  if (!wasRefused) return row;
+  return {
+    ...row,
+    state: 'resending',
+    undoneAt: undefined,
+    serverOutcome: undefined,
+    verdict: undefined,
+  };
+}
+
+/** @param {Storage} storage */
+const readRows = async (storage) =>
+  [...(await storage.readAll(SCAN_PREFIX))].filter(([, row]) => row?.id);
+
+/**
+ * @param {Storage} storage
+ * @param {[string, unknown][]} values
+ */
+async function rewrite(storage, values) {
+  if (!(await storage.write(values))) throw new Error('What is stored could not be migrated.');
+}
+
+/** @param {Storage} storage */
+async function migrateFrom2(storage) {
+  const door = (await storage.read(['state:door'])).get('state:door');
+  if (door?.lost?.why === 'no_access') {
+    await rewrite(storage, [
+      ['state:door', { ...door, lost: { ...door.lost, why: 'access_revoked' } }],
+    ]);
+  }
+  await rewrite(
+    storage,
+    (await readRows(storage)).map(([key, row]) => [key, rowFrom2(row)]),
+  );
+}
+
 /** @param {Storage} storage */
 async function migrateScans(storage) {
-  const rows = [...(await storage.readAll(SCAN_PREFIX))].filter(([, row]) => row?.id);
+  const rows = await readRows(storage);
   /** @param {any} row */
   const ticketOf = ({ eventId, code }) => `${eventId}|${code}`;
   const letIn = new Set(rows.flatMap(([, row]) => (isGreen(row.outcome) ? ticketOf(row) : [])));
-  const written = await storage.write(
+  await rewrite(
+    storage,
     rows
       .filter(([, row]) => !row.state)
       .map(([key, row]) => [key, rowFrom1(row, !isGreen(row.outcome) && letIn.has(ticketOf(row)))]),
   );
-  if (!written) throw new Error('The scans could not be migrated.');
 }
 
 /**
@@ -50,6 +96,7 @@ const STEPS = [
     await migrateScans(storage);
     await migrateLists(storage);
   },
+  migrateFrom2,
 ];
 
 export const STORAGE_FORMAT = STEPS.length + 1;
@@ -63,7 +110,7 @@ export async function migrate(storage) {
   const stored = (await storage.read(['format'])).get('format') ?? 1;
   for (let format = stored; format < STORAGE_FORMAT; format += 1) {
     await STEPS[format - 1](storage);
-    await storage.write([['format', format + 1]]);
+    await rewrite(storage, [['format', format + 1]]);
   }
   return stored <= STORAGE_FORMAT;
 }

@@ -5,7 +5,7 @@ import { io } from 'socket.io-client';
  * @property {string} server
  * @property {string | undefined} token
  * @property {string} sessionId
- * @property {() => string[]} seenCursors A server of another history refuses the join, so no push
+ * @property {() => string[]} seenCursors A server of another timeline refuses the join, so no push
  *   carries the phone over a restore.
  * @property {() => void} onConnect Changes from before this moment will not be pushed.
  * @property {(push: import('../../../rules/api.js').ChangesEvent) => void} onChanges

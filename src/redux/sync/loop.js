@@ -1,3 +1,4 @@
+import { conflictOf } from '../../../rules/conflict.js';
 import { ask } from '../connection/ask.js';
 import {
   backedOff,
@@ -7,10 +8,13 @@ import {
   syncEnded,
   syncStarted,
 } from '../connection/state.js';
+import { selectAssignments } from '../door/selectors.js';
 import { refreshSessions } from '../door/sessions.js';
 import { catchUpAll } from '../list/follow.js';
-import { selectHasUnsent, selectQueueSize } from '../scan/selectors.js';
-import { backoffDelay } from '../services/backoff.js';
+import { selectFollowed } from '../list/selectors.js';
+import { onChange } from '../listeners.js';
+import { accessChanged } from '../scan/rowsState.js';
+import { selectHasUnsent, selectQueueSize, selectScansOfCode } from '../scan/selectors.js';
 import { uploadQueue } from './upload.js';
 
 /**
@@ -20,29 +24,18 @@ import { uploadQueue } from './upload.js';
 
 /** How often an idle phone loads its sessions, and brings every list up to date. */
 const HEARTBEAT = 60_000;
-/** After this many failures calls wait longer, or an always slow network would never drain. */
-const PATIENT_AFTER = 3;
 
-/**
- * @param {number} delay
- * @returns {Thunk}
- */
-const syncAfter =
-  (delay) =>
-  (dispatch, _, { clock, runtime: { sync } }) => {
-    sync.cancelWait();
-    sync.cancelWait = clock.after(delay, () => dispatch(syncNow()));
-  };
+/** @returns {Thunk<import('../services/loop.js').Loop>} */
+const syncLoop =
+  () =>
+  (dispatch, _, { runtime }) =>
+    runtime.loopOf('sync', (signal) => dispatch(runSync(signal)));
 
 /** @returns {Thunk} */
-const backOff =
-  () =>
-  (dispatch, getState, { runtime: { sync } }) => {
-    const { backoffs } = getState().connection;
-    sync.patient ||= backoffs + 1 >= PATIENT_AFTER;
-    dispatch(syncAfter(backoffDelay(backoffs)));
-    dispatch(backedOff());
-  };
+const backOff = () => (dispatch, getState) => {
+  dispatch(syncLoop()).backOff(getState().connection.backoffs);
+  dispatch(backedOff());
+};
 
 /**
  * Finds out whether the server is there, and takes its news if so.
@@ -58,33 +51,32 @@ const probe = (options) => async (dispatch, getState) => {
   if (await dispatch(refreshSessions(options))) dispatch(catchUpAll());
 };
 
-/** @returns {Thunk<Promise<void>>} */
+/**
+ * @param {AbortSignal} signal
+ * @returns {Thunk<Promise<void>>}
+ */
 const runSync =
-  () =>
+  (signal) =>
   async (dispatch, getState, { link, runtime, serverClock }) => {
-    const { sync } = runtime;
-    dispatch(syncStarted());
+    const loop = dispatch(syncLoop());
+    if (link.api) dispatch(syncStarted());
     const hadQueue = selectQueueSize(getState()) > 0;
-    let uploaded;
-    let healthy;
-    do {
-      sync.runAgain = false;
-      sync.attempt = new AbortController();
-      const options = { signal: sync.attempt.signal, patient: sync.patient };
+    const options = { signal, patient: getState().connection.patient };
+    let uploaded = false;
+    let healthy = false;
+    for (let more = true; link.api && more; more = healthy && selectHasUnsent(getState())) {
       uploaded = await dispatch(uploadQueue(options));
       // The probe runs even after a failed upload, which alone must not keep the door offline.
-      if (!options.signal.aborted) await dispatch(probe(options));
+      if (!signal.aborted) await dispatch(probe(options));
       healthy = uploaded && selectOnline(getState());
-    } while (link.api && (sync.runAgain || (healthy && selectHasUnsent(getState()))));
+    }
+    if (loop.hasNext()) return;
 
-    sync.running = null;
     const synced = link.api && (healthy || (uploaded && hadQueue));
     dispatch(syncEnded({ healthy, syncedAt: synced ? serverClock.now() : null }));
-
     if (!link.api) return;
     if (!healthy) return dispatch(backOff());
-    sync.patient = false;
-    dispatch(syncAfter(HEARTBEAT));
+    loop.after(HEARTBEAT);
     // The server puts out a socket that loses access, however briefly.
     runtime.room?.join();
   };
@@ -95,14 +87,12 @@ const runSync =
  */
 export const syncNow =
   () =>
-  async (dispatch, getState, { link, runtime: { sync } }) => {
+  async (dispatch, getState, { link }) => {
     if (!link.api) return;
-    sync.cancelWait();
-    if (sync.running) sync.runAgain = true;
+    const loop = dispatch(syncLoop());
     // Offline, a request under way is most likely hanging on a network that has gone.
-    if (!selectOnline(getState())) sync.attempt?.abort();
-    sync.running ??= dispatch(runSync());
-    await sync.running;
+    if (!selectOnline(getState())) loop.abort();
+    await loop.run();
   };
 
 /**
@@ -118,19 +108,45 @@ export const retryNow = () => (dispatch) => {
  * Wakes an idle loop for a new scan or a lost connection. One that is backing off keeps its pace.
  * @returns {Thunk}
  */
-export const syncSoon =
-  () =>
-  (dispatch, getState, { runtime: { sync } }) => {
-    if (sync.running || getState().connection.backoffs > 0) return;
-    dispatch(selectOnline(getState()) ? syncAfter(0) : backOff());
-  };
+export const syncSoon = () => (dispatch, getState) => {
+  const loop = dispatch(syncLoop());
+  if (loop.isBusy() || getState().connection.backoffs > 0) return;
+  if (selectOnline(getState())) loop.after(0);
+  else dispatch(backOff());
+};
 
 /**
- * Another call has found the server again, so the rest need not sit out the backoff.
+ * Syncs whenever there is a reason to.
  * @returns {Thunk}
  */
-export const syncOnReturn =
+export const followSync =
   () =>
-  (dispatch, _, { runtime: { sync } }) => {
-    if (!sync.running) dispatch(syncAfter(0));
+  (dispatch, getState, { ticketList }) => {
+    const loop = dispatch(syncLoop());
+    /** @param {unknown} isNeeded */
+    const wake = (isNeeded) => isNeeded && dispatch(syncSoon());
+    dispatch(
+      onChange(
+        (state) => selectAssignments(state)?.map(({ id }) => id),
+        () => dispatch(accessChanged()),
+      ),
+    );
+    dispatch(onChange(selectHasUnsent, wake));
+    // When a list cannot be fetched, it is for the sync to find out whether the phone is offline.
+    dispatch(
+      onChange(
+        (state) =>
+          selectFollowed(state).some(({ eventId }) => state.lists.failures[eventId]?.cause),
+        wake,
+      ),
+    );
+    // When another call has found the server again, the queue need not sit out its backoff.
+    dispatch(
+      onChange(selectOnline, (online) => (online ? loop.isBusy() || loop.after(0) : wake(true))),
+    );
+    // A change to a ticket may have settled its conflicts.
+    ticketList.subscribe((eventId, codes) => {
+      const scans = codes.flatMap((code) => selectScansOfCode(getState(), eventId, code));
+      if (selectOnline(getState()) && scans.some((scan) => conflictOf(scan))) loop.run();
+    });
   };

@@ -78,12 +78,12 @@ export async function withoutCameraOrList(venue, event, stop) {
   const phone = await venue.phone({ prepare: holdStill, serviceWorkers: 'block' });
   const at = (name) => stop(name, phone);
   const held = [];
-  await phone.page.route('**/snapshot', (route) => void held.push(route));
+  await phone.page.route('**/snapshot?*', (route) => void held.push(route));
   await phone.signIn(event.scanner);
   await phone.tap(`session-${event.sideDoor}`);
   await phone.sees('Downloading');
   await at('sessions-downloading');
-  await phone.page.route('**/snapshot', (later) => later.abort());
+  await phone.page.route('**/snapshot?*', (later) => later.abort());
   await Promise.all(held.map((route) => route.abort()));
   await phone.sees('Allow the camera');
   await at('scan-no-camera-no-list');

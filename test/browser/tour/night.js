@@ -82,8 +82,8 @@ async function conflicts({ venue, event, phone, at, card }) {
   await card('provisional', 'LONG-NAME');
   await card('unknown-offline', 'LATE-SALE');
   await other.scan('LONG-NAME');
-  await other.scan('BEN-0002');
   await refund('BEN-0002');
+  await other.scan('BEN-0002');
   await other.setOnline(true);
   await other.hasQueued(0);
   await other.context.close();

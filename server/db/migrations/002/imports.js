@@ -1,6 +1,6 @@
 /**
- * What each source last said of a ticket, null if it never listed it. `file_said` is a JSON array:
- * see domain/ticketNews.js. Every older ticket came from a file, whose words were not kept.
+ * What each source last said of a ticket, null if it never listed it. `file_said` is a JSON array.
+ * Every older ticket came from a file, whose words were not kept.
  * `import_answers` holds, for a hash of a file's headers, the options that settled its questions.
  */
 export const imports = `

@@ -146,6 +146,7 @@ const SCAN = object({
   source: oneOfOrNull(SCAN_SOURCES),
   undoneAt: TIME_OR_NULL,
   undoneBy: STRING_OR_NULL,
+  settledAt: TIME_OR_NULL,
 });
 
 export const GET_SCANS = {

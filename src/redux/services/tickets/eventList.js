@@ -10,7 +10,7 @@ import { NO_VERSION } from './pages.js';
  * @property {(code: string) => ListedTicket | undefined} get
  * @property {string | null} cursor Every change up to here is in the list.
  * @property {string | null} takenAt Null until a whole list has come.
- * @property {number} history Counts the restores of the server that this list has met.
+ * @property {number} restores Counts the restores of the server that this list has met.
  */
 
 /** How many tickets are taken in before a scan gets its turn. */
@@ -29,7 +29,7 @@ export const versionAt = (cursor) => parseCursor(cursor ?? '')?.version ?? NO_VE
 export function createEventList(services, stored, onChange) {
   /** @type {Map<string, ListedTicket>} */
   const tickets = new Map();
-  /** @type {Set<string>} Tickets of another history, which serve until the new list has come. */
+  /** @type {Set<string>} Tickets of another timeline, which serve until the new list has come. */
   let outdated = new Set();
   const { cursor, takenAt, from, outdatedBefore, tail } = stored.head;
   [...stored.pages, tail].forEach((page, index) => {
@@ -49,7 +49,7 @@ export function createEventList(services, stored, onChange) {
   }
 
   /** @type {Contents} */
-  const contents = { tickets, get, cursor, takenAt, history: 0 };
+  const contents = { tickets, get, cursor, takenAt, restores: 0 };
   const writer = createListWriter(services, stored, contents, () => onChange([]));
 
   /**
@@ -80,7 +80,6 @@ export function createEventList(services, stored, onChange) {
       if (!more) contents.takenAt = takenAt;
     }
     onChange(codes);
-    return codes;
   }
 
   return {
@@ -99,9 +98,8 @@ export function createEventList(services, stored, onChange) {
 
     /** @type {typeof advance} */
     advance(changes) {
-      const codes = advance(changes);
+      advance(changes);
       writer.saveSoon();
-      return codes;
     },
 
     /**
@@ -122,11 +120,11 @@ export function createEventList(services, stored, onChange) {
       advance({ ...snapshot, tickets: [] });
     },
 
-    /** The server has another history. Resolves to whether a restart will know that too. */
+    /** The server has another timeline. Resolves to whether a restart will know that too. */
     async outdate() {
       outdated = new Set(tickets.keys());
       contents.cursor = null;
-      contents.history += 1;
+      contents.restores += 1;
       return (await writer.saveNow()) || writer.disown();
     },
 

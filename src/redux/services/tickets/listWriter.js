@@ -1,4 +1,5 @@
-import { backoffDelay } from '../backoff.js';
+import { oneAtATime } from '../../../../rules/oneAtATime.js';
+import { backoffDelay } from '../loop.js';
 import { appendPages, headKey, inPages, LIST_PREFIX, pageKeys } from './pages.js';
 
 /** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
@@ -30,11 +31,9 @@ export function createListWriter(
   /** @type {Set<string>} */
   let unsaved = new Set();
   let storedCount = pages.reduce((count, page) => count + page.length, 0);
-  let storedHistory = list.history;
+  let storedRestores = list.restores;
   let failures = 0;
   let erased = false;
-  /** @type {Promise<boolean> | null} */
-  let running = null;
   /** @type {(() => void) | null} */
   let cancelRetry = null;
   /** @type {((share: number) => void) | undefined} */
@@ -48,13 +47,13 @@ export function createListWriter(
 
   const isBehind = () =>
     unsaved.size > 0 ||
-    storedHistory !== list.history ||
+    storedRestores !== list.restores ||
     head.cursor !== list.cursor ||
     Date.parse(list.takenAt ?? '') - Date.parse(head.takenAt ?? '') >= QUIET_INTERVAL;
 
   /** The oldest pages, when they are due to go. */
   function pagesToSweep() {
-    if (storedHistory !== list.history || !mustSweep()) return [];
+    if (storedRestores !== list.restores || !mustSweep()) return [];
     let count = 0;
     for (let seen = 0; count < pages.length && seen < SWEEP_SIZE; count += 1) {
       seen += pages[count].length;
@@ -63,7 +62,7 @@ export function createListWriter(
   }
 
   async function saveOnce() {
-    const { cursor, takenAt, history } = list;
+    const { cursor, takenAt, restores } = list;
     const codes = unsaved;
     unsaved = new Set();
     const swept = pagesToSweep();
@@ -75,7 +74,7 @@ export function createListWriter(
     const tickets = Array.from(codes, list.get).filter((ticket) => ticket !== undefined);
     const tail = tickets.length > TAIL_SIZE ? [] : tickets;
     const added = tail === tickets ? [] : inPages(tickets);
-    const outdatedBefore = history === storedHistory ? head.outdatedBefore : head.to;
+    const outdatedBefore = restores === storedRestores ? head.outdatedBefore : head.to;
     const next = { ...head, from: head.from + swept.length, tail, outdatedBefore, cursor, takenAt };
     const saved = await appendPages(storage, eventId, { head: next, pages: added }, (share) => {
       onProgress?.(share);
@@ -90,16 +89,17 @@ export function createListWriter(
     for (const page of swept) storedCount -= page.length;
     pages = pages.slice(swept.length).concat(added);
     head = saved;
-    storedHistory = history;
+    storedRestores = restores;
     return true;
   }
 
-  async function run() {
+  async function saveAll() {
+    if (erased || !isBehind()) return !erased;
     let saved;
     do saved = await saveOnce();
     while (saved && (isBehind() || mustSweep()));
-    running = null;
     if (!saved && !erased) {
+      cancelRetry?.();
       cancelRetry = clock.after(backoffDelay(failures), save);
     }
     const hadFailed = failures > 0;
@@ -108,13 +108,13 @@ export function createListWriter(
     return saved;
   }
 
+  const saves = oneAtATime(saveAll);
+
   /** Resolves to whether all that is known is on disk. */
   function save() {
     cancelRetry?.();
     cancelRetry = null;
-    if (!running && !isBehind()) return Promise.resolve(true);
-    running ??= run();
-    return running;
+    return saves.run();
   }
 
   return {

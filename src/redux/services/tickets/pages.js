@@ -12,8 +12,8 @@
  * @property {number} from The first page.
  * @property {number} to The page after the last.
  * @property {ListedTicket[]} tail The newest changes, too few yet for a page.
- * @property {number} outdatedBefore The versions in earlier pages are of another history.
- * @property {string | null} cursor Null until a whole list of this history has come.
+ * @property {number} outdatedBefore The versions in earlier pages are of another timeline.
+ * @property {string | null} cursor Null until a whole list of this timeline has come.
  * @property {string | null} takenAt When the list was last known to be current.
  */
 
@@ -56,7 +56,7 @@ export function inPages(tickets) {
       room = PAGE_SIZE;
     }
     pages[pages.length - 1].push(ticket);
-    room -= 1 + (ticket.entries?.length ?? 0) / ENTRIES_PER_TICKET;
+    room -= 1 + ((ticket.log?.length ?? 0) + (ticket.entries?.length ?? 0)) / ENTRIES_PER_TICKET;
   }
   return pages;
 }

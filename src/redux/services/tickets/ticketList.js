@@ -31,16 +31,18 @@ export function createTicketList(services) {
     /**
      * Makes room for these events' tickets, and erases those of all others.
      * @param {string[]} eventIds
+     * @returns {string[]} The events whose lists it has erased.
      */
     keepOnly(eventIds) {
-      for (const [eventId, list] of lists) {
-        if (eventIds.includes(eventId)) continue;
-        list.erase();
+      const others = [...lists.keys()].filter((eventId) => !eventIds.includes(eventId));
+      for (const eventId of others) {
+        lists.get(eventId)?.erase();
         lists.delete(eventId);
       }
       for (const eventId of eventIds) {
         if (!lists.has(eventId)) open({ eventId, head: EMPTY_HEAD, pages: [] });
       }
+      return others;
     },
 
     /** @param {string} eventId */
@@ -59,7 +61,13 @@ export function createTicketList(services) {
     learn: (eventId, listed) => listed && lists.get(eventId)?.learn(listed),
 
     /**
-     * Whether the list in hand is not of the server's present history.
+     * When the list was last known to be current. Nothing until a whole one has come.
+     * @param {string} eventId
+     */
+    takenAt: (eventId) => lists.get(eventId)?.contents.takenAt ?? undefined,
+
+    /**
+     * Whether the list in hand is not of the server's present timeline.
      * @param {string} eventId
      */
     isOutdated(eventId) {

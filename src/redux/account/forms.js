@@ -1,7 +1,6 @@
 import { object, string } from 'yup';
-import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
-import { isLoopback } from '../../rules/loopback.js';
-import { CODE_RULE, readCodes } from '../../rules/ticketCode.js';
+import { LABEL_MAX_LENGTH } from '../../../rules/limits.js';
+import { isLoopback } from '../../../rules/loopback.js';
 
 // React Native's URL class is partial, so the few parts that matter are matched here.
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d.-]+|\[[a-f\d:]+\])(:\d{1,5})?\/*$/;
@@ -51,16 +50,3 @@ export const invitationSchema = object({
     .required('Enter your name.')
     .max(LABEL_MAX_LENGTH, 'That name is too long.'),
 });
-
-/**
- * An empty field is no error: Enter alone does nothing.
- * @param {string} [template] The event's barcode template.
- */
-export const codeSchema = (template) =>
-  object({
-    code: string().test(
-      'code',
-      CODE_RULE,
-      (text) => !text?.trim() || readCodes(text, template).length > 0,
-    ),
-  });

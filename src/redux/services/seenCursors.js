@@ -9,12 +9,12 @@ const KEY = 'seen';
  * as the scans that they stand for do.
  * @param {import('./storage.js').Storage} storage
  */
-export function createSeen(storage) {
+export function createSeenCursors(storage) {
   /** @type {Map<string, {cursor: string, version: number}>} By event, the last heard of last. */
   const newest = new Map();
   let unsaved = false;
 
-  const cursors = () => Array.from(newest.values(), ({ cursor }) => cursor);
+  const all = () => Array.from(newest.values(), ({ cursor }) => cursor);
 
   /** @param {unknown} cursor */
   function note(cursor) {
@@ -30,11 +30,11 @@ export function createSeen(storage) {
   async function save() {
     if (!unsaved) return;
     unsaved = false;
-    if (!(await storage.write([[KEY, cursors()]]))) unsaved = true;
+    if (!(await storage.write([[KEY, all()]]))) unsaved = true;
   }
 
   return {
-    cursors,
+    all,
     note,
     save,
     async load() {

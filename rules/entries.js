@@ -1,0 +1,105 @@
+/** A ticket's entries are the one record of who went through a door. All else follows from them. */
+
+/**
+ * One passage through a door. Times are epoch milliseconds.
+ * @typedef {object} Entry
+ * @property {string} id At a door, the id of the scan that made it.
+ * @property {string} checkpoint Empty for the event's main one.
+ * @property {'in' | 'out'} direction
+ * @property {number} people
+ * @property {number} at
+ * @property {string | null} doorLabel Null when the ticketing platform made it.
+ * @property {number | null} undoneAt An entry stands until it is undone.
+ */
+
+/**
+ * The entries that stand at a checkpoint, by time. At one instant a way in comes before a way out.
+ * @template {Entry} T
+ * @param {readonly T[]} entries
+ * @param {string} checkpoint
+ */
+export const standingAt = (entries, checkpoint) =>
+  entries
+    .filter((entry) => entry.checkpoint === checkpoint && entry.undoneAt === null)
+    .sort((a, b) => a.at - b.at || Number(a.direction === 'out') - Number(b.direction === 'out'));
+
+/**
+ * The spec's `checkedInAt`, and what a Duplicate card calls the first scan.
+ * @template {Entry} T
+ * @param {readonly T[]} entries
+ * @param {string} checkpoint
+ */
+export const firstWayIn = (entries, checkpoint) =>
+  standingAt(entries, checkpoint).find(({ direction }) => direction === 'in');
+
+/**
+ * The first way in at each checkpoint but the main one.
+ * @template {Entry} T
+ * @param {readonly T[]} entries
+ */
+export const namedWaysIn = (entries) =>
+  entries.filter((entry) => entry.checkpoint && entry === firstWayIn(entries, entry.checkpoint));
+
+/**
+ * Plays a checkpoint's entries back by time, so the order in which they arrived does not matter.
+ * @param {readonly Entry[]} entries
+ * @param {string} checkpoint
+ * @param {number} partySize
+ * @returns {{inside: number, excess: number}} `excess` is how many were let in with no room left.
+ */
+export function occupancy(entries, checkpoint, partySize) {
+  let inside = 0;
+  let excess = 0;
+  for (const { direction, people } of standingAt(entries, checkpoint)) {
+    const next = direction === 'in' ? inside + people : inside - people;
+    excess += Math.max(0, next - partySize);
+    inside = Math.min(Math.max(next, 0), partySize);
+  }
+  return { inside, excess };
+}
+
+/**
+ * Whether a way in can be added with nobody, then or later, finding the ticket's places taken.
+ * @param {readonly Entry[]} entries
+ * @param {number} partySize
+ * @param {Pick<Entry, 'checkpoint' | 'people' | 'at'>} wayIn
+ */
+export function hasRoom(entries, partySize, { checkpoint, people, at }) {
+  /** @type {Entry} */
+  const added = {
+    id: '',
+    checkpoint,
+    direction: 'in',
+    people,
+    at,
+    doorLabel: null,
+    undoneAt: null,
+  };
+  const { excess } = occupancy(entries, checkpoint, partySize);
+  return occupancy([...entries, added], checkpoint, partySize).excess === excess;
+}
+
+/**
+ * The entry that a scan at a door stands for.
+ * @param {{id: string, checkpoint: string, at: number, doorLabel: string | null}} scan
+ * @returns {Entry}
+ */
+export const entryOfScan = ({ id, checkpoint, at, doorLabel }) => ({
+  id,
+  checkpoint,
+  direction: 'in',
+  people: 1,
+  at,
+  doorLabel,
+  undoneAt: null,
+});
+
+/**
+ * @param {Entry} entry
+ * @returns {import('./api.js').FirstScan}
+ */
+export const asFirstScan = ({ id, at, doorLabel }) => ({
+  scanId: doorLabel === null ? null : id,
+  scannedAt: new Date(at).toISOString(),
+  doorLabel,
+});

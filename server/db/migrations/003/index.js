@@ -1,0 +1,4 @@
+import { entries } from './entries.js';
+import { sources } from './sources.js';
+
+export const recordOfEntries = [entries, sources].join('\n');

@@ -1,0 +1,31 @@
+import { inserter, inSlices, marks } from './placeholders.js';
+
+/** @typedef {import('./queries.js').Queries} Queries */
+/** @typedef {{recordId: string, until: number, rules: string}} PastRules `rules` is JSON. */
+
+/**
+ * Of two changes at one instant, what held before the first is kept.
+ * @type {(tx: Queries, rows: (PastRules & {eventId: string})[]) => Promise<number>}
+ */
+export const addPastRules = inserter(
+  'past_rules',
+  ['eventId', 'recordId', 'until', 'rules'],
+  'ON CONFLICT DO NOTHING',
+);
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string[]} recordIds Of tickets and sessions.
+ * @returns {Promise<PastRules[]>} Each record's, oldest first.
+ */
+export async function findPastRules(db, eventId, recordIds) {
+  const slices = await inSlices([...new Set(recordIds)], (slice) =>
+    db.all(
+      `SELECT record_id, until, rules FROM past_rules
+       WHERE event_id = ? AND record_id IN (${marks(slice.length)}) ORDER BY record_id, until`,
+      ...[eventId, ...slice],
+    ),
+  );
+  return slices.flat();
+}
