@@ -12,10 +12,7 @@ export const SEEN_LIMIT = 20;
 
 export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search']);
 
-/** @typedef {import('./verdict.js').Outcome} Outcome */
-/** @typedef {import('./verdict.js').Verdict} Verdict */
-/** @typedef {import('./verdict.js').Reason} Reason */
-/** @typedef {import('./verdict.js').TicketStatus} TicketStatus */
+/** @import {Outcome, Reason, TicketStatus, Verdict} from './verdict.js' */
 /** @typedef {(typeof SCAN_SOURCES)[number]} ScanSource */
 
 /**

@@ -1,6 +1,6 @@
 import { isGreen } from './verdict.js';
 
-/** @typedef {import('./verdict.js').Outcome} Outcome */
+/** @import {Outcome} from './verdict.js' */
 
 /**
  * `turned_away`: the guest could enter, and the door may not have said so.

@@ -80,11 +80,11 @@ export function hasRoom(entries, partySize, { checkpoint, people, at }) {
 }
 
 /**
- * The entry that a scan at a door stands for.
- * @param {{id: string, checkpoint: string, at: number, doorLabel: string | null}} scan
+ * One person's way in.
+ * @param {{id: string, checkpoint: string, at: number, doorLabel: string | null}} passage
  * @returns {Entry}
  */
-export const entryOfScan = ({ id, checkpoint, at, doorLabel }) => ({
+export const newEntry = ({ id, checkpoint, at, doorLabel }) => ({
   id,
   checkpoint,
   direction: 'in',

@@ -3,7 +3,7 @@ import { Option } from 'commander';
 import { hasDatabase, openDatabase, openExisting, openPostgres } from '../db/open.js';
 import { warn } from './terminal.js';
 
-/** @typedef {import('commander').Command} Command */
+/** @import {Command} from 'commander' */
 
 const POSTGRES_URL = /^postgres(ql)?:\/\//i;
 

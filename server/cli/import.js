@@ -9,8 +9,7 @@ import { count, listSome, quote, wordKey } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn } from './terminal.js';
 
-/** @typedef {import('../ticketFiles/answers.js').NamedColumns} NamedColumns */
-/** @typedef {import('../ticketFiles/answers.js').Value} Value */
+/** @import {NamedColumns, Value} from '../ticketFiles/answers.js' */
 
 /**
  * @typedef {{column?: NamedColumns, ignore?: string[], value?: Value[], makeCodes?: boolean,

@@ -4,7 +4,7 @@ import { formatTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 
-/** @typedef {import('../domain/events/overview.js').EventOverview} Event */
+/** @import {EventOverview as Event} from '../domain/events/overview.js' */
 
 /** @param {import('commander').Command} program */
 export function addListCommand(program) {

@@ -16,7 +16,7 @@ import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 
-/** @typedef {import('../db/connection.js').Database} Database */
+/** @import {Database} from '../db/connection.js' */
 /** @typedef {Awaited<ReturnType<typeof resolveEvent>>} Event */
 /** @typedef {Awaited<ReturnType<typeof resolveTicket>>} Ticket */
 

@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 
 /**
  * @typedef {{id: string, userId: string, sessionId: string, isLead: number,

@@ -16,7 +16,7 @@ import { copyRecords } from './copy.js';
 import { sqliteEngine } from './engines/sqlite.js';
 import { formatOf, migrate } from './migrate.js';
 
-/** @typedef {import('./connection.js').Database} Database */
+/** @import {Database} from './connection.js' */
 
 /**
  * Writes the records of one moment into an empty file, as a SQLite database of the same format.

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { oneAtATime } from '../../rules/oneAtATime.js';
 import { CannotWriteError, DatabaseBusyError } from './engines/engine.js';
 
-/** @typedef {import('./connection.js').Transaction} Transaction */
+/** @import {Transaction} from './connection.js' */
 /** @typedef {(tx: Transaction, items: any[]) => Promise<any[]>} Work */
 /** @typedef {{work: Work, item: unknown, resolve: (result: any) => void, reject: (error: unknown) => void}} Job */
 

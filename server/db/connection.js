@@ -2,8 +2,8 @@ import { AsyncLocalStorage } from 'node:async_hooks';
 import { groupCommits } from './commits.js';
 import { watchWrites } from './writeHealth.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
-/** @typedef {import('./engines/engine.js').Transact} Transact */
+/** @import {Queries} from './queries.js' */
+/** @import {Transact} from './engines/engine.js' */
 
 /**
  * @typedef {object} CommitScope

@@ -5,8 +5,8 @@ import { sqliteEngine } from './engines/sqlite.js';
 import { formatOf, MIGRATIONS } from './migrate.js';
 import { storable } from './queries.js';
 
-/** @typedef {import('./connection.js').Database} Database */
-/** @typedef {import('./engines/engine.js').EngineQueries} EngineQueries */
+/** @import {Database} from './connection.js' */
+/** @import {EngineQueries} from './engines/engine.js' */
 /** @typedef {{name: string, columns: string[]}} Table */
 /** @typedef {import('./queries.js').Value[][]} Page */
 

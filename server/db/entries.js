@@ -1,6 +1,6 @@
 import { inserter, replacing } from './placeholders.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /**
  * @typedef {import('../../rules/entries.js').Entry & {sessionId: string | null}} Entry
  */

@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /**
  * @typedef {{id: string, orgId: string, ref: string | null, name: string, venueLabel: string | null,
  *   startsAt: number, endsAt: number, timezone: string, barcode: string | null}} Event

@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /**
  * @typedef {{hash: string, sessionId: string, isLead: number, isCancelled: number,
  *   userId: string | null}} Invitation

@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {{id: string, orgId: string, label: string | null, createdAt: number, revokedAt: number | null}} Key */
 
 /**

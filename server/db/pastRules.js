@@ -1,6 +1,6 @@
 import { inserter, inSlices, marks } from './placeholders.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {{recordId: string, until: number, rules: string}} PastRules `rules` is JSON. */
 
 /**

@@ -1,6 +1,6 @@
 import { snakeCase } from './queries.js';
 
-/** @typedef {import('./queries.js').Value} Value */
+/** @import {Value} from './queries.js' */
 
 /** Each length is a statement of its own to prepare and keep, so long lists go in slices. */
 const SLICE = 100;

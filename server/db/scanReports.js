@@ -1,7 +1,7 @@
 /** Scans with the names that people read them by. */
 import { inSlices, marks } from './placeholders.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 
 /**
  * @typedef {import('./scans.js').Scan & {doorLabel: string, staff: string | null,

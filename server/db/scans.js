@@ -1,9 +1,8 @@
 import { inserter, inSlices, marks, replacing } from './placeholders.js';
 import { moveTallies } from './tallies.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
-/** @typedef {import('../../rules/verdict.js').Outcome} Outcome */
-/** @typedef {import('../../rules/verdict.js').Verdict} Verdict */
+/** @import {Queries} from './queries.js' */
+/** @import {Outcome, Verdict} from '../../rules/verdict.js' */
 
 /**
  * @typedef {object} Scan

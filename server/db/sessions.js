@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /**
  * @typedef {{id: string, eventId: string, ref: string | null, doorLabel: string, opensAt: number,
  *   closesAt: number, admits: string[], checkpoint: string}} Session

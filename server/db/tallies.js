@@ -1,8 +1,8 @@
 import { groupOf } from '../../rules/conflict.js';
 import { inserter } from './placeholders.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
-/** @typedef {import('./scans.js').Scan} Scan */
+/** @import {Queries} from './queries.js' */
+/** @import {Scan} from './scans.js' */
 /** @typedef {{sessionId: string, kind: ReturnType<typeof groupOf>, isConflict: number, scans: number}} Tally */
 
 /** @type {(tx: Queries, tallies: Tally[]) => Promise<number>} */

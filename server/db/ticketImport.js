@@ -1,7 +1,7 @@
 import { inserter, inSlices, marks, replacing } from './placeholders.js';
 import { findTickets } from './tickets.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {'file' | 'platform'} Source */
 /** @typedef {import('./tickets.js').Ticket & {said: Partial<Record<Source, string>>}} SourcedTicket */
 /** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status'> & {said: string | null}} FileWord */
@@ -57,13 +57,9 @@ export async function* fileWordPages(db, eventId) {
 export const listImportAnswers = (db, eventId) =>
   db.all('SELECT headers_hash, answers FROM import_answers WHERE event_id = ?', eventId);
 
-/**
- * @param {Queries} tx
- * @param {{eventId: string, headersHash: string, answers: string}} record
- */
-export const putImportAnswers = (tx, { eventId, headersHash, answers }) =>
-  tx.run(
-    `INSERT INTO import_answers (event_id, headers_hash, answers) VALUES (?, ?, ?)
-     ON CONFLICT (event_id, headers_hash) DO UPDATE SET answers = excluded.answers`,
-    ...[eventId, headersHash, answers],
-  );
+/** @type {(tx: Queries, records: {eventId: string, headersHash: string, answers: string}[]) => Promise<number>} */
+export const putImportAnswers = inserter(
+  'import_answers',
+  ['eventId', 'headersHash', 'answers'],
+  replacing('event_id, headers_hash', ['answers']),
+);

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { inserter, inSlices, marks, replacing } from './placeholders.js';
 import { snakeCase } from './queries.js';
 
-/** @typedef {import('./queries.js').Queries} Queries */
-/** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
+/** @import {Queries} from './queries.js' */
+/** @import {TicketStatus} from '../../rules/verdict.js' */
 
 /**
  * @typedef {object} TicketFields

@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
 /** @typedef {Staff & {passwordHash?: string, orgActive: number, isPending: number}} User */
 

@@ -1,22 +1,5 @@
-import { eventGone } from '../refusal.js';
-
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number}} Head */
-
-/**
- * @param {Queries} tx
- * @param {string} eventId
- * @returns {Promise<Head>}
- */
-export async function lockEventRow(tx, eventId) {
-  const head = await tx.get(
-    `UPDATE events SET version = version WHERE id = ?
-     RETURNING id AS event_id, version, stamp, setup_version`,
-    eventId,
-  );
-  if (!head) throw eventGone();
-  return head;
-}
 
 /**
  * Moves an event's head, unless the same commit has deleted the event.

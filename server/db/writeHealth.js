@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { oneAtATime } from '../../rules/oneAtATime.js';
 import { CannotWriteError } from './engines/engine.js';
 
 const RECENT = 1000;
@@ -15,10 +16,8 @@ export function watchWrites(engine, transaction) {
   /** @type {CannotWriteError | null} */
   let failure = null;
   let probedAt = -Infinity;
-  /** @type {Promise<void> | null} */
-  let probing = null;
 
-  async function writeProbe() {
+  const probes = oneAtATime(async () => {
     const ballast = failure ? BALLAST : '';
     await transaction(async (tx) => {
       await tx.run('DELETE FROM write_probe');
@@ -26,19 +25,16 @@ export function watchWrites(engine, transaction) {
     });
     if (ballast) failure = null;
     probedAt = performance.now();
-  }
+  });
 
   /** Waiting for another program's lock is no failure, as long as the database answers. */
   async function outwait() {
     await setTimeout(PROBE_PATIENCE, null, { ref: false });
     if (failure) throw failure;
-    if (probing) await engine.get('SELECT 1');
+    if (probes.isBusy()) await engine.get('SELECT 1');
   }
 
-  function probe() {
-    probing ??= writeProbe().finally(() => (probing = null));
-    return Promise.race([probing, outwait()]);
-  }
+  const probe = () => Promise.race([probes.run(), outwait()]);
 
   return {
     /** @param {unknown} error */

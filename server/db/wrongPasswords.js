@@ -1,4 +1,4 @@
-/** @typedef {import('./queries.js').Queries} Queries */
+/** @import {Queries} from './queries.js' */
 /** @typedef {{from: number, to: number}} Window Counts that began outside it are over. */
 
 /**

@@ -7,8 +7,11 @@ import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
 import { describeRoutes } from './openApi/index.js';
-import { API_ROUTES } from './routes/index.js';
+import { accountRoutes } from './routes/account.js';
+import { organizerRoutes } from './routes/organizer/index.js';
+import { scanRoutes } from './routes/scans.js';
 import { FORMATS } from './routes/schemas.js';
+import { sessionRoutes } from './routes/sessions.js';
 import { webRoutes } from './routes/web.js';
 
 /**
@@ -29,6 +32,7 @@ import { webRoutes } from './routes/web.js';
  * @property {(error: unknown) => void} [onError]
  */
 
+const API_ROUTES = [accountRoutes, sessionRoutes, scanRoutes, organizerRoutes];
 const BODY_LIMIT = 64 * 1024;
 const REQUEST_PATIENCE = 30_000;
 /** Longer than a request may wait for the database. */

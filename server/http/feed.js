@@ -5,9 +5,9 @@ import { readChanges } from '../domain/changes/ticketList.js';
 import { isoTime } from '../domain/times.js';
 import { toCheckinEvent, toListedTicket } from './wire.js';
 
-/** @typedef {import('../db/versions.js').Head} Head */
-/** @typedef {import('../domain/changes/listeners.js').Topic} Topic */
-/** @typedef {import('../../rules/api.js').ChangesEvent} ChangesEvent */
+/** @import {Head} from '../db/versions.js' */
+/** @import {Topic} from '../domain/changes/listeners.js' */
+/** @import {ChangesEvent} from '../../rules/api.js' */
 /** @typedef {{topic: Topic, hear: (messages: any[]) => unknown, onBreak?: () => void}} Follower */
 
 /** Beyond this, as in an import, phones ask for the rest at their own pace. */

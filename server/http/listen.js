@@ -17,7 +17,7 @@ const LISTEN_ADVICE = {
   ENOTFOUND: 'that name is unknown. Check --host',
 };
 
-/** @typedef {import('../tls/authority.js').Pair} Pair */
+/** @import {Pair} from '../tls/authority.js' */
 
 /**
  * @typedef {object} Listening

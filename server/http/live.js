@@ -6,7 +6,7 @@ import { plainText } from '../domain/text.js';
 import { Refusal } from '../refusal.js';
 import { createRooms } from './rooms.js';
 
-/** @typedef {import('socket.io').Socket} Socket */
+/** @import {Socket} from 'socket.io' */
 
 const LOOK_INTERVAL = 50;
 /** Under load looks grow rarer, up to this, so that they take a small share of the time. */

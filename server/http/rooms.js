@@ -1,8 +1,8 @@
 import { whoMayHear } from '../domain/changes/listeners.js';
 import { lastPush } from './feed.js';
 
-/** @typedef {import('socket.io').Socket} Socket */
-/** @typedef {import('../domain/changes/listeners.js').Listener} Listener */
+/** @import {Socket} from 'socket.io' */
+/** @import {Listener} from '../domain/changes/listeners.js' */
 /** @typedef {{eventId: string, listeners: Map<Socket, Listener>, stop: () => void}} Room */
 
 /**

@@ -4,7 +4,7 @@ import { asFirstScan, firstWayIn } from '../../rules/entries.js';
 import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
-/** @typedef {import('../domain/checkIn/liveScans.js').Answered} Answered */
+/** @import {Answered} from '../domain/checkIn/liveScans.js' */
 /** @typedef {Pick<Answered, 'scan' | 'ticket'>} ScannedTicket */
 
 /**
@@ -89,7 +89,7 @@ export function toBatchResult(sentId, answered) {
 }
 
 /**
- * @param {Awaited<ReturnType<typeof import('../domain/checkIn/conflicts.js').sessionConflicts>>[number]} found
+ * @param {Awaited<ReturnType<typeof import('../domain/checkIn/counts.js').sessionConflicts>>[number]} found
  * @returns {import('../../rules/api.js').SessionConflict}
  */
 export function toSessionConflict({ scan, ticket }) {

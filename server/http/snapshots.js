@@ -7,7 +7,7 @@ import { isoTime } from '../domain/times.js';
 import { compressPart, gzipOf } from './gzipParts.js';
 import { toListedTicket } from './wire.js';
 
-/** @typedef {import('../db/versions.js').Head} Head */
+/** @import {Head} from '../db/versions.js' */
 /** @typedef {{version: number, part: import('./gzipParts.js').Part, lastCode: string | undefined}} Page */
 /** @typedef {{downloads: number, pages: Map<string, Promise<Page>>}} Shared Pages by the code before them. */
 

@@ -6,8 +6,8 @@ import { Problem } from './problems.js';
 import { answerOf, isRefusal, standingOf, statusReader } from './statuses.js';
 import { LONGEST_LIST, option, quote, wordKey } from './wording.js';
 
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('./answers.js').Value} Value */
+/** @import {Column} from './headers.js' */
+/** @import {Value} from './answers.js' */
 /** @typedef {import('./statuses.js').Standing | number | Problem} Reading A number is a check-in's time. */
 /** @typedef {(text: string) => Reading | undefined} WordReader Undefined for an unknown word. */
 /** @typedef {{column: Column, isCheckIn: boolean, readings: Map<string, Reading | undefined>}} Words */

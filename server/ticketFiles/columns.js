@@ -2,7 +2,7 @@ import { FIELDS } from './answers.js';
 import { headedBy } from './headers.js';
 import { listSome, quote } from './wording.js';
 
-/** @typedef {import('./headers.js').Column} Column */
+/** @import {Column} from './headers.js' */
 
 /**
  * @typedef {object} Mapping

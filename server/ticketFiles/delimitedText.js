@@ -14,7 +14,7 @@ import {
 } from './limits.js';
 import { quote } from './wording.js';
 
-/** @typedef {import('./headers.js').Row} Row */
+/** @import {Row} from './headers.js' */
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const HAS_CONTENT = /[^\s,;|]/;

@@ -3,10 +3,10 @@ import { formatTime } from '../domain/times.js';
 import { FIELDS } from './answers.js';
 import { count, listSome, option, quote } from './wording.js';
 
-/** @typedef {import('./readTicketFile.js').TicketList} TicketList */
-/** @typedef {import('../domain/tickets/importPlan.js').ImportPlan} ImportPlan */
-/** @typedef {import('../domain/tickets/ticketNews.js').SourceTicket} SourceTicket */
-/** @typedef {import('./headers.js').Column} Column */
+/** @import {TicketList} from './readTicketFile.js' */
+/** @import {ImportPlan} from '../domain/tickets/importPlan.js' */
+/** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
+/** @import {Column} from './headers.js' */
 /** @typedef {{startsAt: number, endsAt: number, timezone: string}} Event */
 
 const LONGEST_ROW_LIST = 100;

@@ -1,7 +1,6 @@
 import { answerOf, standingOf } from './statuses.js';
 
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('./headers.js').Row} Row */
+/** @import {Column, Row} from './headers.js' */
 
 /** Under these, the text speaks for itself. */
 const BARE_HEADER = /^(notes?|comments?|remarks?)$/i;

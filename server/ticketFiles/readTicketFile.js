@@ -10,9 +10,8 @@ import { ticketReader } from './ticketRow.js';
 import { askAboutUnread } from './unreadColumns.js';
 import { wordKey } from './wording.js';
 
-/** @typedef {import('./headers.js').Row} Row */
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('./answers.js').Answers} Answers */
+/** @import {Column, Row} from './headers.js' */
+/** @import {Answers} from './answers.js' */
 
 /**
  * @typedef {object} ReadOptions

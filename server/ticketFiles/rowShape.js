@@ -2,7 +2,7 @@ import { parseCode } from '../../rules/ticketCode.js';
 import { Problem } from './problems.js';
 import { standingOf } from './statuses.js';
 
-/** @typedef {import('./headers.js').Row} Row */
+/** @import {Row} from './headers.js' */
 
 const TOO_WIDE = new Problem(
   'These rows have more cells than the header, so their columns may have shifted. Put ' +

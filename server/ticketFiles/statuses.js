@@ -1,6 +1,6 @@
 import { vocabulary, wordKey } from './wording.js';
 
-/** @typedef {import('../../rules/verdict.js').TicketStatus} TicketStatus */
+/** @import {TicketStatus} from '../../rules/verdict.js' */
 /** @typedef {TicketStatus | 'checkedIn' | 'unstated'} Standing What one cell says of a ticket. */
 
 /** @type {Map<string, Standing>} */

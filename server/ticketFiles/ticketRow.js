@@ -9,9 +9,8 @@ import { Problem } from './problems.js';
 import { statusFrom } from './statuses.js';
 import { validityReader } from './validity.js';
 
-/** @typedef {import('./headers.js').Row} Row */
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('../domain/tickets/ticketNews.js').SourceTicket} SourceTicket */
+/** @import {Column, Row} from './headers.js' */
+/** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
 /**
  * @typedef {object} Sheet

@@ -6,8 +6,8 @@ import { textAt } from './headers.js';
 import { answerOf, isRefusal, standingOf } from './statuses.js';
 import { listSome, option, quote } from './wording.js';
 
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('./ticketRow.js').Sheet} Sheet */
+/** @import {Column} from './headers.js' */
+/** @import {Sheet} from './ticketRow.js' */
 
 const FEW = 12;
 const SAMPLE_SIZE = 200;

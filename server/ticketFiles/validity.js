@@ -4,10 +4,9 @@ import { Problem } from './problems.js';
 import { standingOf } from './statuses.js';
 import { listSome, option, quote } from './wording.js';
 
-/** @typedef {import('./headers.js').Column} Column */
-/** @typedef {import('./headers.js').Row} Row */
-/** @typedef {import('./dates.js').Moment} Moment */
-/** @typedef {import('./ticketRow.js').Sheet} Sheet */
+/** @import {Column, Row} from './headers.js' */
+/** @import {Moment} from './dates.js' */
+/** @import {Sheet} from './ticketRow.js' */
 /** @typedef {{from?: number, until?: number}} Span */
 
 /** A day's ticket lasts until six the next morning. */

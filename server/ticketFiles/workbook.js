@@ -4,7 +4,7 @@ import { MAX_CELLS, MAX_COLUMNS, tooManyCells } from './limits.js';
 import { listSome, quote } from './wording.js';
 import { onlyValues, throwDamaged, unlessDamaged } from './workbookParts.js';
 
-/** @typedef {import('./headers.js').Row} Row */
+/** @import {Row} from './headers.js' */
 
 const ZERO_PADDED = /^0[0\\ -]*$/;
 const SCIENTIFIC = /0E\+0/i;

@@ -3,7 +3,7 @@ import { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } from '
 import { join } from 'node:path';
 import { makeAuthority, makeServerCertificate, nameOf } from './authority.js';
 
-/** @typedef {import('./authority.js').Pair} Pair */
+/** @import {Pair} from './authority.js' */
 /**
  * @typedef {object} Kept
  * @property {string} root Absent from the file of version 0.2.0, whose `authority` was the root.

@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-/** @typedef {import('./authority.js').Pair} Pair */
+/** @import {Pair} from './authority.js' */
 
 const CHECK_INTERVAL = 2000;
 

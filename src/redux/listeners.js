@@ -1,7 +1,7 @@
 import { addListener as addAnyListener } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-/** @typedef {import('./store.js').State} State */
+/** @import {State} from './store.js' */
 /** @typedef {{dispatch: import('./store.js').Dispatch, getState: () => State, extra: import('./store.js').Extra}} Context */
 
 export const addListener =

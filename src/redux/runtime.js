@@ -1,6 +1,6 @@
 import { createLoop } from './services/loop.js';
 
-/** @typedef {import('./services/loop.js').Loop} Loop */
+/** @import {Loop} from './services/loop.js' */
 
 /**
  * What one store's flows share that is not state: timers and work in progress.

@@ -10,10 +10,7 @@ import { followSync, retryNow, syncNow } from './sync/loop.js';
 import { followRestores } from './sync/restore.js';
 import { followSocket } from './sync/socket.js';
 
-/**
- * @template [T=void]
- * @typedef {import('./store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from './store.js' */
 
 const CLOCK_TICK = 10_000;
 const LOGOUT_RETRY = 60_000;

@@ -10,10 +10,7 @@ import { selectAllScans, selectScanCursors } from './scan/selectors.js';
 import { loadScans, noteListedUndos } from './scan/writer.js';
 import { migrate } from './services/migrations.js';
 
-/**
- * @template [T=void]
- * @typedef {import('./store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from './store.js' */
 
 const ACCOUNT = 'state:account';
 const DOOR = 'state:door';

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { lockEvent } from '../../server/domain/changes/versions.js';
+import { timelineOf } from '../../server/domain/changes/versions.js';
 import { startServer } from '../support/server.js';
 import { connectSocket, startApp } from './harness.js';
 
@@ -50,7 +50,7 @@ test('a socket that has stopped reading is closed, and the others go on', async 
   const rounds = 60;
   for (let round = 0; round < rounds; round++) {
     await db.transaction(async (tx) => {
-      const { nextVersion } = await lockEvent(tx, eventId);
+      const { nextVersion } = await timelineOf(tx, eventId);
       await tx.run('UPDATE tickets SET version = version + 900 WHERE event_id = ?', eventId);
       const { newest } = await tx.get(
         'SELECT MAX(version) AS newest FROM tickets WHERE event_id = ?',

@@ -6,7 +6,7 @@ import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { chooseSession, refreshSnapshot } from '../../src/redux/list/opening.js';
 import { codesRead } from '../../src/redux/scan/frames.js';
 import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
-import { undoScan } from '../../src/redux/scan/undo.js';
+import { undoScan } from '../../src/redux/scan/writer.js';
 import { FAULTS } from '../support/fakeDevice.js';
 
 const HOUR = 3_600_000;

@@ -4,7 +4,7 @@ import { conflictOf, groupOf } from '../../rules/conflict.js';
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { signOut } from '../../src/redux/account/leave.js';
 import { selectCanUndo } from '../../src/redux/scan/selectors.js';
-import { undoScan } from '../../src/redux/scan/undo.js';
+import { undoScan } from '../../src/redux/scan/writer.js';
 import { openVenue } from '../support/venue.js';
 
 async function afterAdmitting({ radio = true } = {}) {

@@ -1,7 +1,6 @@
 import { Refusal } from '../../refusal.js';
 
-/** @typedef {import('../queries.js').Queries} Queries */
-/** @typedef {import('../queries.js').Value} Value */
+/** @import {Queries, Value} from '../queries.js' */
 
 /**
  * `pages` gives the rows of a query that may not fit in memory, as arrays of cells.

@@ -8,7 +8,7 @@ import {
   write,
 } from './postgresTransactions.js';
 
-/** @typedef {import('./engine.js').EngineQueries} EngineQueries */
+/** @import {EngineQueries} from './engine.js' */
 
 const READERS = 8;
 

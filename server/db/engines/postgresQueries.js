@@ -9,7 +9,7 @@ import {
   READ_ONLY,
 } from './engine.js';
 
-/** @typedef {import('../queries.js').Value} Value */
+/** @import {Value} from '../queries.js' */
 
 /** A database that is silent for this long has gone without closing its connections. */
 export const REPLY_PATIENCE = LOCK_PATIENCE + 10_000;

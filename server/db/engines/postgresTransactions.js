@@ -3,7 +3,7 @@ import { CannotWriteError, LOCK_PATIENCE, transactionOver } from './engine.js';
 import { PLAN_BY_INDEX } from './postgresPlans.js';
 import { postgresQueries, REPLY_PATIENCE, send, unreachable } from './postgresQueries.js';
 
-/** @typedef {import('./engine.js').EngineQueries} EngineQueries */
+/** @import {EngineQueries} from './engine.js' */
 
 const CONNECT_PATIENCE = 10_000;
 /** A server that freezes or vanishes in mid-commit keeps the others waiting only this long. */

@@ -11,7 +11,7 @@ import {
 } from './engine.js';
 import { sqliteQueries } from './sqliteQueries.js';
 
-/** @typedef {import('./engine.js').EngineQueries} EngineQueries */
+/** @import {EngineQueries} from './engine.js' */
 
 const LOCK_RETRY = 2;
 const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';

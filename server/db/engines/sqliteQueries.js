@@ -1,6 +1,6 @@
 import { camelCase, toRow } from '../queries.js';
 
-/** @typedef {import('../queries.js').Value} Value */
+/** @import {Value} from '../queries.js' */
 
 /**
  * Statements are prepared once for a connection.

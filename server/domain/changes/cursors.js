@@ -4,7 +4,7 @@ import { formatCursor, parseCursor } from '../../../rules/cursor.js';
 import { findHead, findStamp } from '../../db/versions.js';
 import { eventGone, Refusal } from '../../refusal.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 
 /** @param {string[]} eventIds */
 const otherTimeline = (eventIds) =>

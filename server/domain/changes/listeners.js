@@ -1,7 +1,6 @@
 /** Who may hear an event live, and what there is to hear. */
 import { formatCursor } from '../../../rules/cursor.js';
-import { findAccess } from '../../db/access.js';
-import { listAccessByToken } from '../../db/listeners.js';
+import { findAccess, listAccessByToken } from '../../db/access.js';
 import { findHead } from '../../db/versions.js';
 import { Refusal } from '../../refusal.js';
 import { mayFetchList, mayScan } from '../people/access.js';
@@ -10,8 +9,8 @@ import { checkSeen, isInTimeline } from './cursors.js';
 
 export { listCheckins as readCheckins } from '../../db/entries.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
-/** @typedef {import('../../db/versions.js').Head} Head */
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Head} from '../../db/versions.js' */
 /** @typedef {keyof typeof MAY_HEAR} Topic */
 /** @typedef {{tokenHash: string, sessionId: string, topic: Topic}} Listener */
 

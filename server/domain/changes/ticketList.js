@@ -3,8 +3,8 @@ import { formatCursor } from '../../../rules/cursor.js';
 import { listChangedTickets, listTickets } from '../../db/tickets.js';
 import { cursorAt, headOf } from './cursors.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
-/** @typedef {import('../../db/versions.js').Head} Head */
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Head} from '../../db/versions.js' */
 
 /** Few enough that neither the server nor a phone keeps a scan waiting over one page. */
 const PAGE_SIZE = 1000;

@@ -1,30 +1,31 @@
 /**
- * An event's timeline. Whatever changes its tickets, scans or doors first locks the event, and then
- * takes the next version, so versions are in commit order in every process.
+ * An event's timeline. Whatever changes its tickets, scans or doors takes the next version. There is
+ * one writer at a time, so versions are in commit order in every process.
  */
 import { randomBytes } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { formatCursor } from '../../../rules/cursor.js';
-import { addCommit, lockEventRow } from '../../db/versions.js';
+import { addCommit } from '../../db/versions.js';
+import { headOf } from './cursors.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Transaction} from '../../db/connection.js' */
 
 /**
- * @typedef {object} LockedEvent
+ * @typedef {object} Timeline
  * @property {() => number} nextVersion For one change to a ticket or a scan.
  * @property {() => void} setupChanged For a change to the event, its sessions or their staff.
  * @property {() => string} cursor A place in the timeline that has all that was written so far.
  */
 
 /**
- * Makes other writers to this event wait until the commit. Call it before reading what a write
- * depends on. Calling it again within a commit costs nothing.
+ * The event's timeline, for a transaction to add to. Calling it again within a commit costs nothing.
  * @param {Transaction} tx
  * @param {string} eventId
- * @returns {Promise<LockedEvent>}
+ * @returns {Promise<Timeline>}
  */
-export const lockEvent = (tx, eventId) =>
+export const timelineOf = (tx, eventId) =>
   tx.once(`event ${eventId}`, async () => {
-    const head = await lockEventRow(tx, eventId);
+    const head = await headOf(tx, eventId);
     const next = { ...head, stamp: randomBytes(8).toString('base64url') };
     const isChanged = () => next.version > head.version;
     tx.beforeCommit(async () => isChanged() && addCommit(tx, next));
@@ -34,3 +35,6 @@ export const lockEvent = (tx, eventId) =>
       cursor: () => formatCursor(isChanged() ? next : head),
     };
   });
+
+/** SQLite keeps no queue for its write lock, so the server gets it only if long work leaves it free. */
+export const pauseForDoors = () => setTimeout(3);

@@ -5,11 +5,12 @@ import { isGreen, judgeTicket, makesEntry, rulingFor } from '../../../rules/verd
 import { findCodesElsewhere } from '../../db/tickets.js';
 import { openLedger } from './ledger.js';
 
-/** @typedef {import('../../../rules/verdict.js').Ruling} Ruling */
-/** @typedef {import('../../../rules/ticketCode.js').ParsedCode} ParsedCode */
-/** @typedef {import('../../db/scans.js').Scan} Scan */
-/** @typedef {import('../../db/tickets.js').Ticket} Ticket */
-/** @typedef {import('./ledger.js').Ledger} Ledger */
+/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Ruling} from '../../../rules/verdict.js' */
+/** @import {ParsedCode} from '../../../rules/ticketCode.js' */
+/** @import {Scan} from '../../db/scans.js' */
+/** @import {Ticket} from '../../db/tickets.js' */
+/** @import {Ledger} from './ledger.js' */
 
 /**
  * What the door showed for a scan that it uploads.
@@ -45,12 +46,22 @@ import { openLedger } from './ledger.js';
  */
 
 /**
- * @param {import('../../db/connection.js').Transaction} tx
- * @param {Presentation[]} presentations Of one event. They are decided in this order.
+ * @param {Transaction} tx
+ * @param {Presentation[]} presentations Those of one event are decided in this order.
  * @param {number} now
- * @returns {Promise<(Recorded | null)[]>} Null where the scan id is another user's.
+ * @returns {Promise<Map<Presentation, Recorded>>} It lacks any whose scan id is another user's.
  */
 export async function recordScans(tx, presentations, now) {
+  const records = [];
+  for (const eventId of new Set(presentations.map(({ session }) => session.eventId))) {
+    const ofEvent = presentations.filter(({ session }) => session.eventId === eventId);
+    records.push(...(await recordAtEvent(tx, ofEvent, now)));
+  }
+  return new Map(records);
+}
+
+/** @type {(...args: Parameters<typeof recordScans>) => Promise<[Presentation, Recorded][]>} */
+async function recordAtEvent(tx, presentations, now) {
   const { session } = presentations[0];
   const readings = presentations.map(({ rawCode }) => readCodes(rawCode, session.barcode));
   const codes = readings.flat().map(({ code }) => code);
@@ -63,17 +74,17 @@ export async function recordScans(tx, presentations, now) {
   const missing = codes.filter((code) => !ledger.ticket(code));
   const elsewhere = new Set(await findCodesElsewhere(tx, session, missing));
 
-  const ids = presentations.map((presentation, index) => {
+  const taken = presentations.filter((presentation, index) => {
     const known = ledger.scan(presentation.scanId);
-    if (known && !isMakerOf(known, presentation)) return null;
+    if (known && !isMakerOf(known, presentation)) return false;
     const found = lookUp(ledger, presentation, readings[index], elsewhere);
     if (known) recordAgain(ledger, known, presentation, found);
     else recordNew(ledger, presentation, found, now);
     recordUndo(ledger, presentation, known);
-    return presentation.scanId;
+    return true;
   });
   await ledger.save();
-  return ids.map((id) => (id === null ? null : recordedIn(ledger, id)));
+  return taken.map((presentation) => [presentation, recordedIn(ledger, presentation.scanId)]);
 }
 
 /**

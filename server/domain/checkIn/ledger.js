@@ -3,19 +3,19 @@
  * once and written at once, so fifty scans cost as few statements as one.
  */
 import { conflictOf } from '../../../rules/conflict.js';
-import { entryOfScan } from '../../../rules/entries.js';
+import { newEntry } from '../../../rules/entries.js';
 import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { saveEntries } from '../../db/entries.js';
 import { findScans, findUnsettledScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets } from '../../db/tickets.js';
-import { lockEvent } from '../changes/versions.js';
+import { timelineOf } from '../changes/versions.js';
 import { readPastRules } from './pastRules.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
-/** @typedef {import('../../db/entries.js').Entry} Entry */
-/** @typedef {import('../../db/scans.js').Scan} Scan */
-/** @typedef {import('../../db/tickets.js').Ticket} Ticket */
+/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Entry} from '../../db/entries.js' */
+/** @import {Scan} from '../../db/scans.js' */
+/** @import {Ticket} from '../../db/tickets.js' */
 /** @typedef {import('../../../rules/verdict.js').DoorRules & {doorLabel: string}} Door */
 /** @typedef {Awaited<ReturnType<typeof openLedger>>} Ledger */
 
@@ -39,7 +39,7 @@ function rivalsOf({ entries }, scan) {
  *   of those scans are read too. With `isLive`, all the new scans have their guests waiting.
  */
 export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive = false, now }) {
-  const timeline = await lockEvent(tx, eventId);
+  const timeline = await timelineOf(tx, eventId);
   const known = await findScans(tx, scanIds);
   const allCodes = [...codes, ...known.flatMap(({ code }) => code ?? [])];
   const [found, unsettled] = await Promise.all([
@@ -93,7 +93,7 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
     let entry = ticket?.entries.find(({ id }) => id === scan.id);
     if (ticket && !entry && wentIn) {
       const { id, checkpoint, scannedAt: at, sessionId } = scan;
-      entry = { ...entryOfScan({ id, checkpoint, at, doorLabel }), sessionId };
+      entry = { ...newEntry({ id, checkpoint, at, doorLabel }), sessionId };
       ticket.entries.push(entry);
       noteEntry(ticket, entry, null);
     }

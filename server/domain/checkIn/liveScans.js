@@ -8,9 +8,9 @@ import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
-/** @typedef {import('../../db/access.js').Access} Access */
-/** @typedef {import('../../../rules/api.js').ScanRequest} ScanRequest */
+/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Access} from '../../db/access.js' */
+/** @import {ScanRequest} from '../../../rules/api.js' */
 /** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest}} LiveScan */
 /** @typedef {import('./checkIn.js').Recorded & {mayList: boolean}} Answered */
 
@@ -37,27 +37,17 @@ export function createValidator({ db, now }) {
  */
 async function decide(tx, scans, now) {
   const accesses = await accessesOf(tx, scans, now);
-  /** @type {(Answered | Refusal)[]} */
-  const answers = [];
-  /** @type {Map<string, {place: number, access: Access}[]>} */
-  const byEvent = new Map();
-  accesses.forEach((access, place) => {
-    if (access instanceof Refusal) return void (answers[place] = access);
-    if (!byEvent.has(access.eventId)) byEvent.set(access.eventId, []);
-    byEvent.get(access.eventId)?.push({ place, access });
+  const presented = accesses.flatMap((access, place) =>
+    access instanceof Refusal ? [] : present(scans[place].request, access, now),
+  );
+  const records = await recordScans(tx, presented, now);
+  let next = 0;
+  return accesses.map((access) => {
+    if (access instanceof Refusal) return access;
+    const recorded = records.get(presented[next++]);
+    if (!recorded) return new Refusal('conflict', 'This scan id is already in use.');
+    return Object.assign(recorded, { mayList: mayFetchList(access, now) });
   });
-
-  for (const group of byEvent.values()) {
-    const presented = group.map(({ place, access }) => present(scans[place].request, access, now));
-    const records = await recordScans(tx, presented, now);
-    group.forEach(({ place, access }, index) => {
-      const recorded = records[index];
-      answers[place] = recorded
-        ? Object.assign(recorded, { mayList: mayFetchList(access, now) })
-        : new Refusal('conflict', 'This scan id is already in use.');
-    });
-  }
-  return answers;
 }
 
 /**

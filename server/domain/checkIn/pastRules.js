@@ -4,7 +4,7 @@
  */
 import { addPastRules, findPastRules } from '../../db/pastRules.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 
 /** Of a ticket, and then of a door. */
 const JUDGED_FIELDS = ['status', 'ticketType', 'validFrom', 'validUntil', 'admits'];

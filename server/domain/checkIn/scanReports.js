@@ -2,7 +2,7 @@
 import { findNamedScans, listChangedScans, listScanIds } from '../../db/scanReports.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 
 const PAGE_SIZE = 2000;
 const DELETED = '(deleted account)';

@@ -10,7 +10,7 @@ import { requireTicket } from '../tickets/tickets.js';
 import { recordedIn } from './checkIn.js';
 import { openLedger } from './ledger.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
 
 /**
  * Whoever admitted a guest takes that back. Asking again changes nothing.

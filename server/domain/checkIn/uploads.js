@@ -13,11 +13,11 @@ import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
-/** @typedef {import('../../db/access.js').Access} Access */
-/** @typedef {import('../../../rules/api.js').BatchItem} BatchItem */
-/** @typedef {import('./checkIn.js').Presentation} Presentation */
-/** @typedef {import('./liveScans.js').Answered} Answered */
+/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Access} from '../../db/access.js' */
+/** @import {BatchItem} from '../../../rules/api.js' */
+/** @import {Presentation} from './checkIn.js' */
+/** @import {Answered} from './liveScans.js' */
 
 /**
  * Who made some scans at a session, and the spells in which their access was revoked.
@@ -49,37 +49,21 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
       return item && origin && present(item, origin, now);
     });
 
-    /** @type {(Answered | null)[]} */
-    const answers = items.map(() => null);
-    for (const run of runsOf(presentations)) {
-      const presented = run.map(({ presentation }) => presentation);
-      const records = await recordScans(tx, presented, now);
-      const { eventId } = presented[0].session;
-      const mayList = held.some((own) => own.eventId === eventId && mayFetchList(own, now));
-      run.forEach(({ place }, index) => {
-        const recorded = records[index];
-        answers[place] = recorded && { ...recorded, mayList };
-      });
-    }
+    const records = await recordScans(
+      tx,
+      presentations.filter((one) => one !== null),
+      now,
+    );
+    const listable = held.filter((own) => mayFetchList(own, now)).map(({ eventId }) => eventId);
+    const answers = presentations.map((presentation) => {
+      const recorded = presentation && records.get(presentation);
+      return recorded
+        ? { ...recorded, mayList: listable.includes(presentation.session.eventId) }
+        : null;
+    });
     const closed = origins.flatMap((origin) => (origin?.isClosed ? origin.session.sessionId : []));
     return { answers, closedSessionIds: [...new Set(closed)] };
   });
-}
-
-/**
- * Splits uploads into runs that can be recorded at once: those of one event.
- * @param {(Presentation | null)[]} presentations
- */
-function runsOf(presentations) {
-  /** @type {{place: number, presentation: Presentation}[][]} */
-  const runs = [];
-  presentations.forEach((presentation, place) => {
-    if (!presentation) return;
-    const previous = runs.at(-1)?.at(-1)?.presentation;
-    if (previous?.session.eventId !== presentation.session.eventId) runs.push([]);
-    runs.at(-1)?.push({ place, presentation });
-  });
-  return runs;
 }
 
 /** @typedef {{userId: string, held: Access[], now: number}} Uploader */

@@ -1,11 +1,11 @@
 import { listAssignmentsAt, listEventIdsOfUser } from '../../db/assignments.js';
 import { deleteRecords, eraseCodesElsewhere, RECORD_TABLES } from '../../db/eventRecords.js';
 import { deleteDoorAccess, deleteEventRows } from '../../db/events.js';
-import { pauseForDoors } from '../changes/pause.js';
+import { pauseForDoors } from '../changes/versions.js';
 import { deleteAccount } from '../people/staff.js';
 import { touchEvents } from './setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Transaction} from '../../db/connection.js' */
 
 const ROWS_PER_TRANSACTION = 2000;
 

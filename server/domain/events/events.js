@@ -8,10 +8,9 @@ import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
-import { lockAndReadEvent, saveIfChanged, withChanges } from './setUpChanges.js';
+import { requireEvent, saveIfChanged, withChanges } from './setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Database, Transaction} from '../../db/connection.js' */
 /** @typedef {import('../../db/events.js').Event} Event */
 /** @typedef {Partial<Omit<Event, 'id' | 'orgId' | 'ref'>>} EventChanges */
 /** @typedef {Partial<Event> & Pick<Event, 'orgId' | 'name' | 'startsAt' | 'endsAt' | 'timezone'>} NewEvent */
@@ -52,7 +51,7 @@ export async function createEvent(
  * @param {EventChanges} changes
  */
 export async function changeEvent(tx, id, changes) {
-  const before = await lockAndReadEvent(tx, id);
+  const before = await requireEvent(tx, id);
   const after = checkEvent(withChanges(before, changes));
   await followEventTimes(tx, before, after);
   return saveIfChanged(tx, id, { before, after, save: saveEvent });
@@ -68,7 +67,7 @@ export async function changeEvent(tx, id, changes) {
  */
 export function copyEvent(db, id, { name, startsAt }, now) {
   return db.transaction(async (tx) => {
-    const original = await lockAndReadEvent(tx, id);
+    const original = await requireEvent(tx, id);
     const shift = wallClockShift(original.startsAt, startsAt, original.timezone);
     const times = { startsAt, endsAt: shift(original.endsAt) };
     const event = await createEvent(tx, { ...original, ref: null, name, ...times });

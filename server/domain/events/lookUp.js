@@ -7,8 +7,8 @@ import { listUsers } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
 import { formatTime } from '../times.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
-/** @typedef {import('../../db/events.js').Event} Event */
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Event} from '../../db/events.js' */
 
 /**
  * @param {Queries} db

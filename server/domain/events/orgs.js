@@ -4,7 +4,7 @@ import { insertOrg, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
 import { touchEvents } from './setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
 
 /**
  * @param {Database} db

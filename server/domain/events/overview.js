@@ -7,7 +7,7 @@ import { listSessionsOf } from '../../db/sessions.js';
 import { listUsers } from '../../db/users.js';
 import { countGuests } from '../checkIn/counts.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 /** @typedef {Awaited<ReturnType<typeof readEvent>>} EventOverview */
 
 /**

@@ -14,10 +14,10 @@ import { checkEmail, checkPassword, writeStaff } from '../people/staff.js';
 import { isPrintable } from '../text.js';
 import { changeEvent, createEvent } from './events.js';
 import { writeSession } from './sessions.js';
-import { existing, lockAndReadEvent } from './setUpChanges.js';
+import { existing, requireEvent } from './setUpChanges.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Database} from '../../db/connection.js' */
 
 const REF_MAX_LENGTH = 200;
 export const SCAN_PAGE_LIMIT = 1000;
@@ -66,7 +66,7 @@ export function putEvent(db, { orgId, ref }, fields) {
  */
 export function putSession(db, { eventId, ref }, changes, now) {
   return db.transaction(async (tx) => {
-    const event = await lockAndReadEvent(tx, eventId);
+    const event = await requireEvent(tx, eventId);
     const session = await findOwnSession(tx, eventId, ref);
     return writeSession(tx, { event, session }, session ? changes : { ...changes, ref }, now);
   });

@@ -9,21 +9,15 @@ import {
   saveSession,
 } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
-import { CONFLICT_LIMIT } from '../checkIn/conflicts.js';
+import { CONFLICT_LIMIT } from '../checkIn/counts.js';
 import { settleConflicts } from '../checkIn/ledger.js';
 import { keepPastRules } from '../checkIn/pastRules.js';
 import { checkLabel } from '../text.js';
 import { formatTime } from '../times.js';
-import {
-  lockAndReadEvent,
-  lockAndReadSession,
-  saveIfChanged,
-  withChanges,
-} from './setUpChanges.js';
+import { requireEvent, requireSession, saveIfChanged, withChanges } from './setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
-/** @typedef {import('../../db/events.js').Event} Event */
+/** @import {Database, Transaction} from '../../db/connection.js' */
+/** @import {Event} from '../../db/events.js' */
 /** @typedef {import('../../db/sessions.js').Session} Session */
 /** @typedef {Partial<Omit<Session, 'id' | 'eventId'>>} SessionChanges */
 
@@ -43,7 +37,7 @@ export const usualHours = ({ startsAt, endsAt }) => ({
  */
 export function addSession(db, { eventId, ...changes }) {
   return db.transaction(async (tx) => {
-    const event = await lockAndReadEvent(tx, eventId);
+    const event = await requireEvent(tx, eventId);
     return (await writeSession(tx, { event, session: null }, changes)).id;
   });
 }
@@ -55,13 +49,11 @@ export function addSession(db, { eventId, ...changes }) {
  * @param {number} [now]
  */
 export function setSession(db, id, changes, now) {
-  return db.transaction(async (tx) =>
-    writeSession(tx, await lockAndReadSession(tx, id), changes, now),
-  );
+  return db.transaction(async (tx) => writeSession(tx, await requireSession(tx, id), changes, now));
 }
 
 /**
- * Adds or changes a door of an event that is locked.
+ * Adds or changes a door.
  * @param {Transaction} tx
  * @param {{event: Event, session: Session | null}} stored
  * @param {SessionChanges} changes

@@ -3,9 +3,9 @@ import { isDeepStrictEqual } from 'node:util';
 import { findEvent } from '../../db/events.js';
 import { findSession } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
-import { lockEvent } from '../changes/versions.js';
+import { timelineOf } from '../changes/versions.js';
 
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Transaction} from '../../db/connection.js' */
 
 /**
  * @template T
@@ -39,7 +39,7 @@ export const withChanges = (record, changes) => ({
 export async function saveIfChanged(tx, eventId, { before, after, save }) {
   if (isDeepStrictEqual(before, after)) return after;
   await save(tx, after);
-  (await lockEvent(tx, eventId)).setupChanged();
+  (await timelineOf(tx, eventId)).setupChanged();
   return after;
 }
 
@@ -49,23 +49,20 @@ export async function saveIfChanged(tx, eventId, { before, after, save }) {
  * @param {string[]} eventIds
  */
 export async function touchEvents(tx, eventIds) {
-  for (const eventId of eventIds.toSorted()) (await lockEvent(tx, eventId)).setupChanged();
+  for (const eventId of eventIds) (await timelineOf(tx, eventId)).setupChanged();
 }
 
 /**
  * @param {Transaction} tx
  * @param {string} eventId
  */
-export async function lockAndReadEvent(tx, eventId) {
-  await lockEvent(tx, eventId);
-  return existing(await findEvent(tx, eventId), 'event');
-}
+export const requireEvent = async (tx, eventId) => existing(await findEvent(tx, eventId), 'event');
 
 /**
  * @param {Transaction} tx
  * @param {string} sessionId
  */
-export async function lockAndReadSession(tx, sessionId) {
+export async function requireSession(tx, sessionId) {
   const session = existing(await findSession(tx, sessionId), 'session');
-  return { session, event: await lockAndReadEvent(tx, session.eventId) };
+  return { session, event: await requireEvent(tx, session.eventId) };
 }

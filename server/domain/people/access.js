@@ -1,10 +1,10 @@
 import { LIST_LEAD_TIME } from '../../../rules/limits.js';
 import { sessionStatus } from '../../../rules/sessionStatus.js';
-import { findAccess, listAccess } from '../../db/access.js';
+import { findAccess } from '../../db/access.js';
 import { Refusal } from '../../refusal.js';
 import { plainText } from '../text.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 /** @typedef {import('../../db/access.js').Access} Access */
 /** @typedef {Pick<Access, 'orgActive' | 'revokedAt' | 'opensAt' | 'closesAt'>} Standing */
 
@@ -56,4 +56,4 @@ export async function requireListAccess(db, userId, sessionId, now) {
   throw new Refusal('forbidden', 'This session is not open.', { code: 'door_closed' });
 }
 
-export const assignmentsOf = listAccess;
+export { listAccess as assignmentsOf } from '../../db/access.js';

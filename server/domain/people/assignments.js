@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { findAssignment, insertPastRevocation, saveAssignment } from '../../db/assignments.js';
 import { findUserById } from '../../db/users.js';
-import { existing, lockAndReadSession, saveIfChanged } from '../events/setUpChanges.js';
+import { existing, requireSession, saveIfChanged } from '../events/setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
 /** @typedef {import('../../db/assignments.js').Assignment} Assignment */
 
 /**
@@ -15,7 +15,7 @@ import { existing, lockAndReadSession, saveIfChanged } from '../events/setUpChan
  */
 export function assign(db, { userId, sessionId, isLead = false }, now) {
   return db.transaction(async (tx) => {
-    const { event, session } = await lockAndReadSession(tx, sessionId);
+    const { event, session } = await requireSession(tx, sessionId);
     const user = await findUserById(tx, userId);
     existing(user?.orgId === event.orgId ? user : null, "account in the event's organization");
     return (await grant(tx, session, { userId, isLead }, now)).id;
@@ -23,7 +23,7 @@ export function assign(db, { userId, sessionId, isLead = false }, now) {
 }
 
 /**
- * @param {import('../../db/connection.js').Transaction} tx With the session's event locked.
+ * @param {import('../../db/connection.js').Transaction} tx
  * @param {import('../../db/sessions.js').Session} session
  * @param {{userId: string, isLead: boolean}} staff Of the event's organization.
  * @param {number} now
@@ -51,7 +51,7 @@ export async function grant(tx, session, { userId, isLead }, now) {
  */
 export function revoke(db, pair, now) {
   return db.transaction(async (tx) => {
-    const { event } = await lockAndReadSession(tx, pair.sessionId);
+    const { event } = await requireSession(tx, pair.sessionId);
     const before = await findAssignment(tx, pair);
     if (!before) return false;
     const after = { ...before, revokedAt: before.revokedAt ?? now };

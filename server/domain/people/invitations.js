@@ -14,13 +14,12 @@ import {
 import { isOrgActive } from '../../db/orgs.js';
 import { findUserById, insertUser } from '../../db/users.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
-import { existing, lockAndReadSession } from '../events/setUpChanges.js';
+import { existing, requireSession } from '../events/setUpChanges.js';
 import { grant } from './assignments.js';
 import { checkDisplayName, eraseAccount } from './staff.js';
 import { endTokens, hashToken, issueToken } from './tokens.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Database, Transaction} from '../../db/connection.js' */
 
 const INVITATION_LIMIT = 500;
 
@@ -45,7 +44,7 @@ export async function invite(db, { sessionId, count = 1, isLead = false }, now) 
   }
   const secrets = Array.from({ length: count }, () => randomBytes(24).toString('base64url'));
   await db.transaction(async (tx) => {
-    const { session } = await lockAndReadSession(tx, sessionId);
+    const { session } = await requireSession(tx, sessionId);
     if (now >= session.closesAt) {
       throw new Refusal(
         'conflict',
@@ -98,7 +97,7 @@ export async function acceptInvitation(db, request, now) {
 async function accept(tx, hash, displayName, now) {
   const invitation = await findInvitation(tx, hash);
   if (!invitation) return refusal('invite_invalid');
-  const { session, event } = await lockAndReadSession(tx, invitation.sessionId);
+  const { session, event } = await requireSession(tx, invitation.sessionId);
   if (invitation.isCancelled || now >= session.closesAt) return refusal('invite_ended');
   if (!(await isOrgActive(tx, event.orgId))) return organizerInactive();
 

@@ -5,7 +5,7 @@ import { organizerInactive, Refusal } from '../../refusal.js';
 import { checkLabel } from '../text.js';
 import { hashToken } from './tokens.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
 
 /** Tells a key from a door's token at a glance, and keeps it from looking like an option. */
 const PREFIX = 'checkin_';

@@ -7,7 +7,7 @@ import { verifyPassword } from './passwords.js';
 import { countGuess, findLockOut } from './throttle.js';
 import { issueToken } from './tokens.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
 /** @typedef {{token: string | null, user: import('../../db/users.js').User}} SignedIn */
 
 /** Expiry alone does not remove a token: a clock that runs ahead for a while would end live ones. */

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfUser } from '../../db/assignments.js';
 import { anonymiseScans } from '../../db/scans.js';
+import { addBuriedTokens } from '../../db/tokens.js';
 import {
   deleteUserRow,
   findUser,
@@ -12,10 +13,9 @@ import { Refusal } from '../../refusal.js';
 import { touchEvents } from '../events/setUpChanges.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
-import { buryTokens, endTokens } from './tokens.js';
+import { endTokens } from './tokens.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
-/** @typedef {import('../../db/connection.js').Transaction} Transaction */
+/** @import {Database, Transaction} from '../../db/connection.js' */
 /** @typedef {{orgId: string, email: string, displayName: string, passwordHash?: string}} NewStaff */
 
 /** What a browser's e-mail field accepts, so that every account can be typed at sign-in. */
@@ -118,7 +118,8 @@ export const deleteAccount = (db, id) => db.transaction((tx) => eraseAccount(tx,
  */
 export async function eraseAccount(tx, id) {
   await touchEvents(tx, await listEventIdsOfUser(tx, id));
-  await buryTokens(tx, id);
+  // So that the holders of its tokens can be told why they have ended.
+  await addBuriedTokens(tx, id);
   await anonymiseScans(tx, id);
   await deleteUserRow(tx, id);
 }

@@ -6,7 +6,7 @@ import {
 } from '../../db/wrongPasswords.js';
 import { Refusal } from '../../refusal.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 
 export const GUESS_LIMIT = 10;
 export const GUESS_WINDOW = 5 * 60 * 1000;

@@ -1,16 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
 import { TOKEN_LIFETIME } from '../../../rules/limits.js';
 import { spendInvitation } from '../../db/invitations.js';
-import {
-  addBuriedTokens,
-  deleteTokensOf,
-  findToken,
-  insertToken,
-  isBuried,
-} from '../../db/tokens.js';
+import { deleteTokensOf, findToken, insertToken, isBuried } from '../../db/tokens.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Queries} from '../../db/queries.js' */
 /** @typedef {{userId: string, orgId: string, tokenHash: string}} Caller */
 
 export { deleteTokensOf as endTokens };
@@ -27,16 +21,6 @@ export async function issueToken(tx, userId, from) {
   const token = randomBytes(32).toString('base64url');
   await insertToken(tx, { hash: hashToken(token), userId, expiresAt: from + TOKEN_LIFETIME });
   return token;
-}
-
-/**
- * Ends the tokens of an account that is being deleted, so that their holders are told why.
- * @param {Queries} tx
- * @param {string} userId
- */
-export async function buryTokens(tx, userId) {
-  await addBuriedTokens(tx, userId);
-  await deleteTokensOf(tx, userId);
 }
 
 /**

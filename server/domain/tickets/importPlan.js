@@ -10,9 +10,9 @@ import { isRepeated, newsOf, readWord, staysRefused } from './ticketNews.js';
 import { platformEntry } from './tickets.js';
 import { applyTickets } from './ticketSource.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
+/** @import {Database} from '../../db/connection.js' */
+/** @import {SourceTicket} from './ticketNews.js' */
 
-/** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
 /** @typedef {{code: string, card: string, values: import('./ticketNews.js').News['values']}} Example */
 /** @typedef {Awaited<ReturnType<typeof planImport>>} ImportPlan */
 
@@ -142,6 +142,6 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
  */
 export async function runImport(db, eventId, { writes }, { headersHash, answers }, options) {
   const record = { eventId, headersHash, answers: JSON.stringify(answers) };
-  await db.transaction((tx) => putImportAnswers(tx, record));
+  await db.transaction((tx) => putImportAnswers(tx, [record]));
   await applyTickets(db, eventId, writes, { ...options, source: 'file' });
 }

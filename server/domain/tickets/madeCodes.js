@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { readWord } from './ticketNews.js';
 
-/** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
+/** @import {SourceTicket} from './ticketNews.js' */
 /** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'note' | 'status' | 'guest'>} Guest */
 
 /** No two look alike, and with no vowels they spell nothing. */

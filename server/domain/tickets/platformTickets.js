@@ -2,8 +2,8 @@ import { Refusal } from '../../refusal.js';
 import { parseDeadline, parseTime } from '../times.js';
 import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 
-/** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
-/** @typedef {import('../../db/events.js').Event} Event */
+/** @import {SourceTicket} from './ticketNews.js' */
+/** @import {Event} from '../../db/events.js' */
 /**
  * @typedef {{code: string, holderName?: string | null, ticketType?: string | null, note?: string | null,
  *   status?: SourceTicket['status'], validFrom?: string | null, validUntil?: string | null}} PushedTicket

@@ -2,8 +2,8 @@
 import { firstWayIn } from '../../../rules/entries.js';
 import { BLANK_TICKET } from './tickets.js';
 
-/** @typedef {import('../../../rules/verdict.js').TicketStatus} TicketStatus */
-/** @typedef {import('../../db/ticketImport.js').SourcedTicket} SourcedTicket */
+/** @import {TicketStatus} from '../../../rules/verdict.js' */
+/** @import {SourcedTicket} from '../../db/ticketImport.js' */
 /** @typedef {import('../../db/ticketImport.js').Source} Source */
 
 /**

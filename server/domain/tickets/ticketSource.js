@@ -5,13 +5,12 @@ import { TICKET_STATUSES } from '../../../rules/verdict.js';
 import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
 import { newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { pauseForDoors } from '../changes/pause.js';
+import { pauseForDoors } from '../changes/versions.js';
 import { oneLine } from '../text.js';
 import { newsOf } from './ticketNews.js';
 import { platformEntry, writeTickets } from './tickets.js';
 
-/** @typedef {import('./ticketNews.js').SourceTicket} SourceTicket */
-/** @typedef {import('./ticketNews.js').Source} Source */
+/** @import {Source, SourceTicket} from './ticketNews.js' */
 
 export const TICKETS_PER_TRANSACTION = 1000;
 

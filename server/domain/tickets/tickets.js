@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { newEntry } from '../../../rules/entries.js';
 import { CODE_RULE, namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets, newTicketId, saveTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { lockEvent } from '../changes/versions.js';
+import { timelineOf } from '../changes/versions.js';
 import { settleConflicts } from '../checkIn/ledger.js';
 import { keepPastRules } from '../checkIn/pastRules.js';
 import { withChanges } from '../events/setUpChanges.js';
 
-/** @typedef {import('../../db/connection.js').Database} Database */
-/** @typedef {import('../../db/queries.js').Queries} Queries */
+/** @import {Database} from '../../db/connection.js' */
+/** @import {Queries} from '../../db/queries.js' */
 /** @typedef {import('../../db/tickets.js').Ticket} Ticket */
 
 /** @typedef {Omit<Ticket, 'version' | 'entries'>} TicketValues */
@@ -79,8 +80,8 @@ export async function inspectTicket(db, eventId, ticket, at) {
  * @returns {import('../../db/entries.js').Entry}
  */
 export const platformEntry = (at) => ({
-  ...{ id: randomUUID(), checkpoint: '', direction: 'in', people: 1, at },
-  ...{ sessionId: null, doorLabel: null, undoneAt: null },
+  ...newEntry({ id: randomUUID(), checkpoint: '', at, doorLabel: null }),
+  sessionId: null,
 });
 
 /**
@@ -92,7 +93,7 @@ export const platformEntry = (at) => ({
  * @param {number} now
  */
 export async function writeTickets(tx, eventId, changes, now) {
-  const { nextVersion } = await lockEvent(tx, eventId);
+  const { nextVersion } = await timelineOf(tx, eventId);
   const rows = changes.map(({ after }) => ({
     ...after,
     eventId,

@@ -1,10 +1,19 @@
 import { requireSameTimeline } from '../../domain/changes/cursors.js';
+import { acceptInvitation } from '../../domain/people/invitations.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
 import { deleteAccount } from '../../domain/people/staff.js';
 import { toStaffUser } from '../wire.js';
 import { callerOf, requireSignIn, seenBy } from './caller.js';
 import { ignoreBodies } from './noBody.js';
-import { LOGIN } from './schemas.js';
+import { LOGIN, object, STRING } from './schemas.js';
+
+const INVITE = {
+  summary: 'Accept an invitation, which signs its new account in',
+  body: object({
+    invite: { ...STRING, description: 'What follows #invite= in the link.' },
+    displayName: STRING,
+  }),
+};
 
 /** @type {import('../app.js').Routes} */
 export function accountRoutes(api, context) {
@@ -16,6 +25,12 @@ export function accountRoutes(api, context) {
     const connection = new AbortController();
     reply.raw.once('close', () => connection.abort());
     const { token, user } = await signIn(db, { email, password, left: connection.signal }, now);
+    return { token, user: toStaffUser(user) };
+  });
+
+  api.post('/auth/invite', { schema: INVITE }, async (request) => {
+    const body = /** @type {{invite: string, displayName: string}} */ (request.body);
+    const { token, user } = await acceptInvitation(db, body, now());
     return { token, user: toStaffUser(user) };
   });
 

@@ -3,8 +3,8 @@ import { withLostEvents } from '../../domain/changes/cursors.js';
 import { hashToken, identify } from '../../domain/people/tokens.js';
 import { Refusal } from '../../refusal.js';
 
-/** @typedef {import('fastify').FastifyRequest} Request */
-/** @typedef {import('../../domain/people/tokens.js').Caller} Caller */
+/** @import {FastifyRequest as Request} from 'fastify' */
+/** @import {Caller} from '../../domain/people/tokens.js' */
 
 const BEARER = /^Bearer +(\S+)$/i;
 
@@ -33,3 +33,13 @@ export function requireSignIn({ db, now }, leniency) {
  * @returns {Caller}
  */
 export const callerOf = (request) => request.getDecorator('caller');
+
+/**
+ * The key's organization, and whichever of the others the route's path has.
+ * @param {Request} request
+ * @returns {{orgId: string, eventRef: string, sessionRef: string, email: string}}
+ */
+export const addressOf = (request) => ({
+  .../** @type {any} */ (request.params),
+  orgId: callerOf(request).orgId,
+});

@@ -1,4 +1,4 @@
-import { sessionConflicts } from '../../domain/checkIn/conflicts.js';
+import { sessionConflicts } from '../../domain/checkIn/counts.js';
 import { createValidator } from '../../domain/checkIn/liveScans.js';
 import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
@@ -6,7 +6,7 @@ import { toAnswer, toBatchResult, toSessionConflict, toValidateReply } from '../
 import { callerOf, requireSignIn, seenBy, tokenHashOf } from './caller.js';
 import { BATCH, BATCH_ITEM, CONFLICTS, UNDO, VALIDATE } from './scanSchemas.js';
 
-/** @typedef {import('fastify').FastifyRequest} Request */
+/** @import {FastifyRequest as Request} from 'fastify' */
 
 const BATCH_BODY_LIMIT = 1024 * 1024;
 

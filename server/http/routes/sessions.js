@@ -11,7 +11,7 @@ import { toAssignment, toListedTicket } from '../wire.js';
 import { callerOf, requireSignIn, seenBy } from './caller.js';
 import { object, SESSION_PARAMS, STRING } from './schemas.js';
 
-/** @typedef {import('fastify').FastifyRequest} Request */
+/** @import {FastifyRequest as Request} from 'fastify' */
 
 const JSON_TYPE = 'application/json; charset=utf-8';
 const ACCEPTS_GZIP = /(^|,)\s*gzip\s*(?!\s*;\s*q=0(\.0*)?\s*(,|$))(;|,|$)/i;

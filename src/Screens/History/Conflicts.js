@@ -17,7 +17,7 @@ import {
 import { othersEntry, ownEntry } from './entries.js';
 import { EntryList } from './EntryList.js';
 
-/** @typedef {import('../../../rules/api.js').SessionConflict} SessionConflict */
+/** @import {SessionConflict} from '../../../rules/api.js' */
 
 /** A lead's conflicts from every phone at the door, fetched again whenever their number changes. */
 function useSessionConflicts() {

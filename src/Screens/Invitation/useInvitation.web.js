@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** @typedef {import('./useInvitation.js').Invitation} Invitation */
+/** @import {Invitation} from './useInvitation.js' */
 
 const MARK = '#invite=';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
 import { useAppDispatch } from '../../redux/hooks.js';
-import { undoScan } from '../../redux/scan/undo.js';
+import { undoScan } from '../../redux/scan/writer.js';
 
 const FAILURES = {
   too_late: {

@@ -4,10 +4,10 @@ import { formatSpan } from '../../component/base/format.js';
 import { Icon } from '../../component/base/Icon.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
-import { GUTTER, RADIUS, themedStyles } from '../../component/theme/theme.js';
 import { Touchable } from '../../component/base/Touchable.js';
+import { GUTTER, RADIUS, themedStyles } from '../../component/theme/theme.js';
 
-/** @typedef {import('../../../rules/sessionStatus.js').SessionStatus} SessionStatus */
+/** @import {SessionStatus} from '../../../rules/sessionStatus.js' */
 
 /** @type {Record<SessionStatus, import('../../component/base/Tag.js').TagProps>} */
 const STATUS_TAGS = {

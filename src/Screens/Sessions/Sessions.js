@@ -25,7 +25,7 @@ import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { SessionRow } from './SessionRow.js';
 import { SignInEnded } from './SignInEnded.js';
 
-/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/** @import {Assignment} from '../../../rules/api.js' */
 
 const STATUS_ORDER = { open: 0, scheduled: 1, closed: 2 };
 

@@ -18,7 +18,7 @@ import { explainLostSession } from './accountWords.js';
 import { disagreementOf, explainConflict } from './conflictWords.js';
 import { nameOf } from './scanWords.js';
 
-/** @typedef {import('../../component/base/BannerStrip.js').Banner} Banner */
+/** @import {Banner} from '../../component/base/BannerStrip.js' */
 /** @typedef {(tab: 'Sessions' | 'History') => void} Open */
 
 const QUEUE_WORDS = {

@@ -1,7 +1,7 @@
 import { groupOf } from '../../../rules/conflict.js';
 import { lookOf, NOT_ADMITTED, UNDONE } from '../../component/scan/results.js';
 
-/** @typedef {import('../../redux/scan/row.js').Scan} Scan */
+/** @import {Scan} from '../../redux/scan/row.js' */
 
 /** @satisfies {Record<string, import('../../component/base/Tag.js').TagProps>} */
 export const SYNC_TAGS = {

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native-paper';
+import { GUTTER, RADIUS, themedStyles, TOUCH, TYPE, useColors } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { GUTTER, RADIUS, themedStyles, TOUCH, TYPE, useColors } from '../theme/theme.js';
 import { Touchable } from './Touchable.js';
 
-/** @typedef {import('./Icon.js').IconName} IconName */
+/** @import {IconName} from './Icon.js' */
 
 const LABEL_TONES = /** @type {const} */ ({ main: 'ground', plain: 'text', danger: 'danger' });
 

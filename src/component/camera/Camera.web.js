@@ -8,7 +8,7 @@ import { useForeground } from './useForeground.js';
 const SETTINGS_STEPS =
   'Tap the icon beside the address, open the site’s settings and set Camera to Allow. Close any other app that is using the camera.';
 
-/** @typedef {import('./Camera.js').CameraProps} CameraProps */
+/** @import {CameraProps} from './Camera.js' */
 
 /**
  * Starts afresh on each return to the page, so a permission given meanwhile is seen.

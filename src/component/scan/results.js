@@ -1,6 +1,6 @@
 import { formatTime } from '../base/format.js';
 
-/** @typedef {import('../../../rules/verdict.js').Outcome} Outcome */
+/** @import {Outcome} from '../../../rules/verdict.js' */
 /** @typedef {Outcome | 'not_saved' | 'no_list' | 'queue_full'} Result */
 /** @typedef {import('../../../rules/verdict.js').Reason | 'door_closed' | 'signed_out' | 'organizer_inactive' | 'door_changed'} Reason */
 

@@ -8,10 +8,7 @@ import { isPending } from '../scan/life.js';
 import { selectOwnScans, selectScannerBusy, selectSyncableCount } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from '../store.js' */
 
 /** Codes that still await their card are decided first, since they may join the queue. */
 const scannerIdle = () => until((state) => !selectScannerBusy(state));

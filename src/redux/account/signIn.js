@@ -9,11 +9,8 @@ import { retryNow } from '../sync/loop.js';
 import { serverOrigin } from './forms.js';
 import { endRetiredTokens } from './leave.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../services/api.js').Api} Api */
+/** @import {Api} from '../services/api.js' */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * @typedef {'wrong_password' | 'inactive' | 'locked_out' | 'busy' | 'unreachable' | 'insecure'

@@ -2,14 +2,8 @@ import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
 import { clockRead, connectionLost, restoreNoticed, serverAnswered } from './state.js';
 import { tokenExpired } from './user.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/**
- * @template T
- * @typedef {import('../services/api.js').Reply<T>} Reply
- */
+/** @import {Thunk} from '../store.js' */
+/** @import {Reply} from '../services/api.js' */
 
 /** @returns {Thunk} */
 export const readClock =

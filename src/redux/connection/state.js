@@ -1,11 +1,8 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { signedIn } from './user.js';
 
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
-/** @typedef {import('../services/http.js').Cause} Cause */
+/** @import {Cause} from '../services/http.js' */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 
 /**
  * @typedef {object} ConnectionState

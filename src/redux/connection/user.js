@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** @typedef {import('../../../rules/api.js').StaffUser} StaffUser */
+/** @import {StaffUser} from '../../../rules/api.js' */
 /**
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action

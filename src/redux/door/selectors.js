@@ -1,8 +1,8 @@
 import { sessionStatus } from '../../../rules/sessionStatus.js';
 import { selectNow } from '../connection/state.js';
 
-/** @typedef {import('../store.js').State} State */
-/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/** @import {State} from '../store.js' */
+/** @import {Assignment} from '../../../rules/api.js' */
 
 /** @param {State} state */
 export const selectAssignment = (state) => state.sessions.active;

@@ -16,10 +16,7 @@ import {
   sessionsUnreachable,
 } from './state.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from '../store.js' */
 
 /** How long Scan stays up once access has gone, so that a guest who is mid-scan gets a card. */
 const LEAVE_DELAY = 5000;

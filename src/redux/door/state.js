@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
 import { statusOf } from './selectors.js';
 
-/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/** @import {Assignment} from '../../../rules/api.js' */
 /**
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action

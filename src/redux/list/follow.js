@@ -10,12 +10,9 @@ import { versionAt } from '../services/tickets/eventList.js';
 import { selectFollowed, selectKeptEventIds } from './selectors.js';
 import { catchUpEnded, downloadEnded, downloadProgressed, listsChanged } from './state.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../services/http.js').Failed} Failed */
-/** @typedef {import('../services/tickets/eventList.js').EventList} EventList */
+/** @import {Failed} from '../services/http.js' */
+/** @import {EventList} from '../services/tickets/eventList.js' */
+/** @import {Thunk} from '../store.js' */
 /** @typedef {{eventId: string, sessionId: string, list: EventList, signal: AbortSignal}} Job */
 
 /** With a dead socket, this is how long a change can go unheard. */

@@ -12,11 +12,7 @@ import { asJudged } from '../services/tickets/listedTicket.js';
 import { selectList } from './selectors.js';
 import { searchDropped, searchUpdated } from './state.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../store.js').State} State */
+/** @import {State, Thunk} from '../store.js' */
 /** @typedef {{query: string, notArrivedOnly?: boolean, limit: number}} GuestQuery */
 
 /**
@@ -67,12 +63,12 @@ const ticketAsKnown = (eventId, listed) => (_, getState) =>
  */
 const openSearch =
   ({ eventId, admits = [], checkpoint = '' }) =>
-  (dispatch, getState, extra) => {
+  (dispatch, _, extra) => {
     /** @param {string} code */
     function standingOf(code) {
       const listed = extra.ticketList.get(eventId, code);
       if (listed?.status !== 'valid' || !admitsType(admits, listed.ticketType)) return null;
-      const { entries } = ticketAsKnown(eventId, listed)(dispatch, getState, extra);
+      const { entries } = dispatch(ticketAsKnown(eventId, listed));
       return occupancy(entries, checkpoint, 1).inside > 0 ? 'in' : 'awaited';
     }
     return createGuestSearch(extra, eventId, standingOf, () => dispatch(searchUpdated()));

@@ -5,11 +5,8 @@ import { until } from '../listeners.js';
 import { catchUp } from './follow.js';
 import { selectListOf } from './selectors.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../../../rules/api.js').Assignment} Assignment */
+/** @import {Assignment} from '../../../rules/api.js' */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * Opens the door: at once with its event's list in hand or with no network, else when the download

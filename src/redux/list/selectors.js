@@ -3,7 +3,7 @@ import { LIST_LEAD_TIME, LIST_RETENTION, SNAPSHOT_STALE_AFTER } from '../../../r
 import { selectNow, selectOnline } from '../connection/state.js';
 import { selectAssignment, selectAssignments, statusOf } from '../door/selectors.js';
 
-/** @typedef {import('../store.js').State} State */
+/** @import {State} from '../store.js' */
 
 /** @param {State} state */
 const selectChosen = ({ sessions }) => sessions.opening ?? sessions.active;

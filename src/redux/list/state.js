@@ -1,11 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from '../connection/user.js';
 
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
-/** @typedef {import('../services/tickets/ticketList.js').ListSummary} ListSummary */
+/** @import {ListSummary} from '../services/tickets/ticketList.js' */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 
 /**
  * @typedef {object} Progress

@@ -1,6 +1,6 @@
 import { factsOf } from './row.js';
 
-/** @typedef {import('./row.js').Scan} Scan */
+/** @import {Scan} from './row.js' */
 
 /**
  * Why a code got no verdict.

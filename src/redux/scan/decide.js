@@ -11,12 +11,9 @@ import { selectQueueLevel, selectScansOfCode, selectScansOfTicket } from './sele
 import { fromAnswer, toRequest } from './wire.js';
 import { writeScans } from './writer.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('./row.js').Scan} Scan */
-/** @typedef {import('./presentation.js').Presentation} Presentation */
+/** @import {Scan} from './row.js' */
+/** @import {Presentation} from './presentation.js' */
+/** @import {Thunk} from '../store.js' */
 /**
  * What the card will say. With a problem there is a row only if the server may have one.
  * @typedef {{result: import('./card.js').Card['result'], reason?: Scan['reason'], scan?: Scan}} Decision

@@ -5,11 +5,8 @@ import { markInView, presentationOf } from './presentation.js';
 import { lastCodeInView } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('./presentation.js').Presentation} Presentation */
+/** @import {Presentation} from './presentation.js' */
+/** @import {Thunk} from '../store.js' */
 
 /** How long an unlisted code waits for a ticket beside it. Decoders miss one of two codes at times. */
 const UNLISTED_GRACE = 500;

@@ -16,11 +16,7 @@ import { writeScans } from './writer.js';
 
 export { conflictsOpened, historyFiltered, historySearched } from './historyState.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../store.js').State} State */
+/** @import {State, Thunk} from '../store.js' */
 
 /** @param {State} state */
 export const selectHistoryView = (state) => state.history;

@@ -2,10 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { signedIn } from '../connection/user.js';
 import { sessionEntered } from '../door/state.js';
 
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 /** @typedef {'all' | 'admitted' | 'rejected' | 'duplicate' | 'conflicts'} HistoryFilter */
 
 /** @type {{filter: HistoryFilter, query: string}} */

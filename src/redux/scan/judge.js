@@ -1,13 +1,13 @@
 /** The verdict that the phone reaches alone: the ticket list, with its own scans laid over it. */
-import { asFirstScan, entryOfScan, firstWayIn } from '../../../rules/entries.js';
+import { asFirstScan, newEntry, firstWayIn } from '../../../rules/entries.js';
 import { judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { asJudged, parseTime } from '../services/tickets/listedTicket.js';
 import { isPending } from './life.js';
 import { factsOf, holdsEntry } from './row.js';
 
-/** @typedef {import('./row.js').Scan} Scan */
-/** @typedef {import('../../../rules/api.js').ListedTicket} ListedTicket */
-/** @typedef {import('../../../rules/verdict.js').JudgedTicket} JudgedTicket */
+/** @import {Scan} from './row.js' */
+/** @import {ListedTicket} from '../../../rules/api.js' */
+/** @import {JudgedTicket} from '../../../rules/verdict.js' */
 
 /**
  * A ticket with the entries that the server will have once it has this phone's scans. Each green is
@@ -22,8 +22,7 @@ export function withOwnScans(ticket, scans) {
     const { id, checkpoint = '', doorLabel } = scan;
     if (makesEntry(scan.outcome, scan.verdictReason)) {
       const entry =
-        entries.get(id) ??
-        entryOfScan({ id, checkpoint, doorLabel, at: Date.parse(scan.scannedAt) });
+        entries.get(id) ?? newEntry({ id, checkpoint, doorLabel, at: Date.parse(scan.scannedAt) });
       entries.set(id, { ...entry, undoneAt: entry.undoneAt ?? parseTime(scan.undoneAt) });
     } else if (isPending(scan) || !scan.settledAt) {
       // An older list may know of a guest's later green only as the entry of their first scan.

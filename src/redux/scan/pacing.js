@@ -8,11 +8,8 @@ import { cardClosed, cardShown, codeLinedUp, decisionStarted, holdEnded } from '
 import { selectDeciding } from './selectors.js';
 import { noteShown } from './writer.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('./presentation.js').Presentation} Presentation */
+/** @import {Presentation} from './presentation.js' */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * Lets the next waiting code through. A green card never gives way to a duplicate of its own.

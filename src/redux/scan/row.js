@@ -2,8 +2,7 @@ import { conflictOf } from '../../../rules/conflict.js';
 import { isGreen, makesEntry } from '../../../rules/verdict.js';
 import { isPending } from './life.js';
 
-/** @typedef {import('../../../rules/verdict.js').Reason} Reason */
-/** @typedef {import('../../../rules/verdict.js').Verdict} Verdict */
+/** @import {Reason, Verdict} from '../../../rules/verdict.js' */
 
 /** @typedef {import('../door/lostAccess.js').WhyLost | 'door_changed'} Unchecked Why a ticket was not checked. */
 

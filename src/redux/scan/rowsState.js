@@ -1,6 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
-/** @typedef {import('./row.js').Scan} Scan */
+/** @import {Scan} from './row.js' */
 /**
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action

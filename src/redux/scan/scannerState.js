@@ -2,8 +2,8 @@ import { createSlice } from '@reduxjs/toolkit';
 import { signedIn, signedOut } from '../connection/user.js';
 import { downloadStarted, sessionEntered } from '../door/state.js';
 
-/** @typedef {import('./card.js').Card} Card */
-/** @typedef {import('./presentation.js').Presentation} Presentation */
+/** @import {Card} from './card.js' */
+/** @import {Presentation} from './presentation.js' */
 /**
  * @template T
  * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action

@@ -10,8 +10,8 @@ import { isPending, isUnderWay, isUnsent } from './life.js';
 import { holdsEntry, oldestFirst } from './row.js';
 import { bucketOf, findRow } from './rowsState.js';
 
-/** @typedef {import('../store.js').State} State */
-/** @typedef {import('./row.js').Scan} Scan */
+/** @import {State} from '../store.js' */
+/** @import {Scan} from './row.js' */
 
 /** @param {State} state */
 const selectBuckets = (state) => state.scans.buckets;

@@ -2,7 +2,7 @@
 import { REASONS } from '../../../rules/verdict.js';
 import { factsOf } from './row.js';
 
-/** @typedef {import('./row.js').Scan} Scan */
+/** @import {Scan} from './row.js' */
 
 /**
  * A code that the phone has found a ticket for goes bare, so a change of the event's barcode

@@ -1,15 +1,14 @@
 /** The only code that changes scan rows. Redux takes each change at once, and the disk follows. */
 import { conflictOf } from '../../../rules/conflict.js';
+import { isInUndoWindow } from '../../../rules/limits.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
+import { holdsEntry } from './row.js';
 import { findRow, scansWritten } from './rowsState.js';
-import { selectAllScans, selectScansOfTicket } from './selectors.js';
+import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('./row.js').Scan} Scan */
+/** @import {Scan} from './row.js' */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * @typedef {object} Change
@@ -117,4 +116,22 @@ export const loadScans =
         : { mode: /** @type {const} */ ('offline') };
       dispatch(writeScans([{ scan, move: 'interrupted', facts }]));
     }
+  };
+
+/**
+ * Takes back a green that the user gave. The undo is queued like a scan, so it needs no network.
+ * @param {string} id
+ * @returns {Thunk<Promise<'done' | 'too_late' | 'refused'>>}
+ */
+export const undoScan =
+  (id) =>
+  async (dispatch, getState, { serverClock }) => {
+    const scan = selectScan(getState(), id);
+    if (scan?.undoneAt) return 'done';
+    if (!scan || !holdsEntry(scan)) return 'refused';
+    const now = serverClock.now();
+    if (!isInUndoWindow(Date.parse(scan.scannedAt), now)) return 'too_late';
+    const facts = { undoneAt: new Date(now).toISOString() };
+    await dispatch(writeScans([{ scan, move: 'undone', facts }]));
+    return 'done';
   };

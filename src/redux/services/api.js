@@ -3,12 +3,12 @@ import { OUTCOMES } from '../../../rules/verdict.js';
 import { createCaller } from './http.js';
 
 /** @typedef {import('./http.js').CallOptions} CallOptions */
-/** @typedef {import('./http.js').Failure} Failure */
+/** @import {Failure} from './http.js' */
+/** @import {AxiosResponse as Response} from 'axios' */
 /**
  * @template T
  * @typedef {import('./http.js').Reply<T>} Reply
  */
-/** @typedef {import('axios').AxiosResponse} Response */
 
 /** @param {any} value */
 const isOutcome = (value) => OUTCOMES.includes(value);

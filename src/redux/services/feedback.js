@@ -3,7 +3,7 @@ import { triggerPattern } from 'react-native-haptic-feedback';
 import Sound from 'react-native-sound';
 import { VIBRATIONS } from './vibrations.js';
 
-/** @typedef {import('./vibrations.js').FeedbackKind} FeedbackKind */
+/** @import {FeedbackKind} from './vibrations.js' */
 
 const HAPTIC_OPTIONS = { enableVibrateFallback: true, ignoreAndroidSystemSettings: true };
 

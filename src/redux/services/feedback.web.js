@@ -3,7 +3,7 @@ import duplicate from '../../../assets/tones/raw/duplicate.wav';
 import reject from '../../../assets/tones/raw/reject.wav';
 import { VIBRATIONS } from './vibrations.js';
 
-/** @typedef {import('./vibrations.js').FeedbackKind} FeedbackKind */
+/** @import {FeedbackKind} from './vibrations.js' */
 
 const FILES = { admit, duplicate, reject };
 const GESTURES = ['click', 'keydown', 'touchend'];

@@ -2,7 +2,7 @@ import { isGreen } from '../../../rules/verdict.js';
 import { SCAN_PREFIX } from './scanLog.js';
 import { migrateLists } from './tickets/migrate.js';
 
-/** @typedef {import('./storage.js').Storage} Storage */
+/** @import {Storage} from './storage.js' */
 
 /**
  * A row of format 1, whose state lay in its flags.
@@ -18,8 +18,8 @@ function rowFrom1({ local, readmitted, serverOutcome, unconfirmed, ...scan }, le
   };
   if (local) return { ...row, state: 'noted' };
   if (!serverOutcome) return { ...row, state: 'queued' };
-  const uploadedRefusal = !isGreen(scan.outcome) && (scan.mode === 'offline' || !scan.outcome);
-  const isEcho = uploadedRefusal && serverOutcome === (scan.outcome ?? 'unknown');
+  const uploadedRejection = !isGreen(scan.outcome) && (scan.mode === 'offline' || !scan.outcome);
+  const isEcho = uploadedRejection && serverOutcome === (scan.outcome ?? 'unknown');
   const verdict = scan.readmits ? 'admitted' : isEcho ? undefined : serverOutcome;
   // The server was never told of these two, and needs them to count conflicts as the phone does.
   const state = scan.readmits || unconfirmed ? 'noted' : 'answered';
@@ -73,7 +73,7 @@ async function migrateFrom2(storage) {
 }
 
 /** @param {Storage} storage */
-async function migrateScans(storage) {
+async function migrateFrom1(storage) {
   const rows = await readRows(storage);
   /** @param {any} row */
   const ticketOf = ({ eventId, code }) => `${eventId}|${code}`;
@@ -84,6 +84,7 @@ async function migrateScans(storage) {
       .filter(([, row]) => !row.state)
       .map(([key, row]) => [key, rowFrom1(row, !isGreen(row.outcome) && letIn.has(ticketOf(row)))]),
   );
+  await migrateLists(storage);
 }
 
 /**
@@ -91,13 +92,7 @@ async function migrateScans(storage) {
  * killed in the middle of a step, so each must be safe to run again over its own work.
  * @type {((storage: Storage) => Promise<void>)[]}
  */
-const STEPS = [
-  async (storage) => {
-    await migrateScans(storage);
-    await migrateLists(storage);
-  },
-  migrateFrom2,
-];
+const STEPS = [migrateFrom1, migrateFrom2];
 
 export const STORAGE_FORMAT = STEPS.length + 1;
 

@@ -1,4 +1,4 @@
-/** @typedef {import('../scan/row.js').Scan} Scan */
+/** @import {Scan} from '../scan/row.js' */
 
 export const SCAN_PREFIX = 'scan:';
 

@@ -5,16 +5,11 @@ const KEYS_PER_CALL = 500;
  *   'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'>} Disk
  */
 
-/**
- * @template T
- * @param {T[]} items
- * @param {number} size
- */
-function inChunks(items, size) {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
+/** @type {<T>(items: T[], size: number) => T[][]} */
+export const inChunks = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, n) =>
+    items.slice(n * size, (n + 1) * size),
   );
-}
 
 /**
  * JSON values by key. Calls reach the disk one at a time, in the order in which they were made.

@@ -1,3 +1,5 @@
+import { oneAtATime } from '../../../rules/oneAtATime.js';
+
 /** @typedef {{server: string, token: string, userId: string}} Credentials */
 /**
  * The token of a user who has signed out, kept only to end it at its server.
@@ -21,20 +23,13 @@ export function createTokens(keychain) {
   let current = null;
   /** @type {Retired[]} */
   let retired = [];
-  /** @type {Promise<unknown>} */
-  let last = Promise.resolve();
-
-  function save() {
+  const save = oneAtATime(() => {
     const entry = retired.length > 0 ? { ...current, retired } : current;
-    const saved = last
-      .then(() => (entry ? keychain.save(entry) : keychain.clear()))
-      .then(
-        () => true,
-        () => false,
-      );
-    last = saved;
-    return saved;
-  }
+    return (entry ? keychain.save(entry) : keychain.clear()).then(
+      () => true,
+      () => false,
+    );
+  }).run;
 
   /** @param {number} at */
   function retireCurrent(at) {

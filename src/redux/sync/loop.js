@@ -17,10 +17,7 @@ import { accessChanged } from '../scan/rowsState.js';
 import { selectHasUnsent, selectQueueSize, selectScansOfCode } from '../scan/selectors.js';
 import { uploadQueue } from './upload.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from '../store.js' */
 
 /** How often an idle phone loads its sessions, and brings every list up to date. */
 const HEARTBEAT = 60_000;

@@ -9,10 +9,7 @@ import { selectAllScans } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
 import { retryNow, syncSoon } from './loop.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * The old cursors are forgotten last. So until the scans are safely queued again, the server goes

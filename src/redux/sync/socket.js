@@ -5,10 +5,7 @@ import { selectFollowed } from '../list/selectors.js';
 import { onChange } from '../listeners.js';
 import { syncNow } from './loop.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
+/** @import {Thunk} from '../store.js' */
 
 /** @returns {Thunk} */
 const openSocket =

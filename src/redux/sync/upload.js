@@ -8,12 +8,10 @@ import { findRow, uploadEnded } from '../scan/rowsState.js';
 import { selectUploads } from '../scan/selectors.js';
 import { fromAnswer, toUpload } from '../scan/wire.js';
 import { writeScans } from '../scan/writer.js';
+import { inChunks } from '../services/storage.js';
 
-/**
- * @template [T=void]
- * @typedef {import('../store.js').Thunk<T>} Thunk
- */
-/** @typedef {import('../scan/row.js').Scan} Scan */
+/** @import {Scan} from '../scan/row.js' */
+/** @import {Thunk} from '../store.js' */
 
 /**
  * A scan that the server refuses, as when a restore has lost its maker's assignment, stays as it is
@@ -62,12 +60,10 @@ export const uploadQueue =
     const queue = selectUploads(getState());
     const refused = [];
     let complete = true;
-    for (let start = 0; start < queue.length; start += BATCH_SIZE) {
+    for (const next of inChunks(queue, BATCH_SIZE)) {
       if (api !== link.api || options.signal?.aborted) return false;
       const { scans } = getState();
-      const batch = queue
-        .slice(start, start + BATCH_SIZE)
-        .flatMap((old) => findRow(scans, old) ?? []);
+      const batch = next.flatMap((old) => findRow(scans, old) ?? []);
       const items = batch.map((scan) => toUpload(scan, senderId));
       const reply = await dispatch(ask(({ batch: send }) => send(items, options)));
       if (!reply.ok && reply.failure === 'refused') dispatch(scansUnanswered());

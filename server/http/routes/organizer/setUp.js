@@ -10,8 +10,8 @@ import {
 import { parseTimezone } from '../../../domain/events/timezones.js';
 import { assign, revoke } from '../../../domain/people/assignments.js';
 import { isoTime, parseTime } from '../../../domain/times.js';
+import { addressOf } from '../caller.js';
 import { ignoreBodies } from '../noBody.js';
-import { addressOf } from './address.js';
 import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
 import { unknownField } from './unknownFields.js';
 

@@ -1,7 +1,7 @@
 import { eventOf, readScansAfter } from '../../../domain/events/platform.js';
 import { PUSH_LIMIT, pushTickets } from '../../../domain/tickets/platformTickets.js';
 import { Refusal } from '../../../refusal.js';
-import { addressOf } from './address.js';
+import { addressOf } from '../caller.js';
 import { GET_SCANS, PUSH_TICKETS, PUSHED_TICKET } from './schemas.js';
 import { unknownField } from './unknownFields.js';
 

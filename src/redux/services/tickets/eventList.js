@@ -2,7 +2,7 @@ import { parseCursor } from '../../../../rules/cursor.js';
 import { createListWriter } from './listWriter.js';
 import { NO_VERSION } from './pages.js';
 
-/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
+/** @import {ListedTicket} from '../../../../rules/api.js' */
 
 /**
  * @typedef {object} Contents
@@ -80,6 +80,7 @@ export function createEventList(services, stored, onChange) {
       if (!more) contents.takenAt = takenAt;
     }
     onChange(codes);
+    writer.saveSoon();
   }
 
   return {
@@ -96,11 +97,7 @@ export function createEventList(services, stored, onChange) {
       onChange(codes);
     },
 
-    /** @type {typeof advance} */
-    advance(changes) {
-      advance(changes);
-      writer.saveSoon();
-    },
+    advance,
 
     /**
      * Takes a whole list, a slice at a time. Follow it with `saveNow`.

@@ -2,7 +2,7 @@ import { oneAtATime } from '../../../../rules/oneAtATime.js';
 import { backoffDelay } from '../loop.js';
 import { appendPages, headKey, inPages, LIST_PREFIX, pageKeys } from './pages.js';
 
-/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
+/** @import {ListedTicket} from '../../../../rules/api.js' */
 
 /** The most tickets that the head holds. It is rewritten for every change. */
 const TAIL_SIZE = 32;

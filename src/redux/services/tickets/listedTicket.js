@@ -1,7 +1,7 @@
-import { entryOfScan } from '../../../../rules/entries.js';
+import { newEntry } from '../../../../rules/entries.js';
 
-/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
-/** @typedef {import('../../../../rules/entries.js').Entry} Entry */
+/** @import {ListedTicket} from '../../../../rules/api.js' */
+/** @import {Entry} from '../../../../rules/entries.js' */
 
 /** @param {string} [time] */
 export const parseTime = (time) => (time ? Date.parse(time) : null);
@@ -11,7 +11,7 @@ export const parseTime = (time) => (time ? Date.parse(time) : null);
  * @param {ListedTicket} listed
  * @returns {Entry[]}
  */
-export function entriesOf({ log, checkedInAt, doorLabel, scanId, entries = [] }) {
+function entriesOf({ log, checkedInAt, doorLabel, scanId, entries = [] }) {
   if (log)
     return log.map((one) => ({
       ...one,
@@ -20,7 +20,7 @@ export function entriesOf({ log, checkedInAt, doorLabel, scanId, entries = [] })
     }));
   const main = checkedInAt ? [{ checkpoint: '', checkedInAt, doorLabel, scanId }] : [];
   return [...main, ...entries].map(({ scanId: id = '', checkedInAt: at, ...place }) =>
-    entryOfScan({ id, at: Date.parse(at), ...place }),
+    newEntry({ id, at: Date.parse(at), ...place }),
   );
 }
 

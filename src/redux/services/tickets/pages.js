@@ -4,8 +4,8 @@
  * the app dies, the stored cursor is not ahead of the stored tickets.
  */
 
-/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
-/** @typedef {import('../storage.js').Storage} Storage */
+/** @import {ListedTicket} from '../../../../rules/api.js' */
+/** @import {Storage} from '../storage.js' */
 
 /**
  * @typedef {object} Head

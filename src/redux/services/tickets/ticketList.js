@@ -1,7 +1,7 @@
 import { createEventList } from './eventList.js';
 import { EMPTY_HEAD, readLists } from './pages.js';
 
-/** @typedef {import('../../../../rules/api.js').ListedTicket} ListedTicket */
+/** @import {ListedTicket} from '../../../../rules/api.js' */
 /** @typedef {{eventId: string, takenAt: string, count: number, isSaved: boolean}} ListSummary */
 
 /**
@@ -79,15 +79,10 @@ export function createTicketList(services) {
 
     /** @returns {ListSummary[]} Of the lists that are whole. */
     summaries: () =>
-      [...lists].flatMap(
-        ([
-          eventId,
-          {
-            contents: { takenAt, tickets },
-            isFailing,
-          },
-        ]) => (takenAt ? { eventId, takenAt, count: tickets.size, isSaved: !isFailing() } : []),
-      ),
+      [...lists].flatMap(([eventId, { contents, isFailing }]) => {
+        const { takenAt, tickets } = contents;
+        return takenAt ? { eventId, takenAt, count: tickets.size, isSaved: !isFailing() } : [];
+      }),
 
     /** @param {(eventId: string, codes: string[]) => void} listener Hears which tickets changed. */
     subscribe(listener) {
