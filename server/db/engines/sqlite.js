@@ -1,4 +1,6 @@
+import { closeSync, fsync, openSync, statSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import {
   CannotWriteError,
@@ -9,11 +11,13 @@ import {
   READ_ONLY,
   transactionOver,
 } from './engine.js';
+import { hasPlainPages, zeroLeftovers } from './sqliteLeftovers.js';
 import { sqliteQueries } from './sqliteQueries.js';
 
 /** @import {EngineQueries} from './engine.js' */
 
 const LOCK_RETRY = 2;
+const TURN_FOR_DOORS = 3 * LOCK_RETRY;
 const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
 
 const SETTINGS = [
@@ -21,7 +25,7 @@ const SETTINGS = [
   'synchronous = FULL',
   // On macOS a plain fsync leaves the data in the drive's cache.
   'fullfsync = ON',
-  'secure_delete = FAST',
+  'secure_delete = ON',
   // Check-ins touch pages all over a big event. Keep those in memory, and copy them back seldom.
   'cache_size = -48000',
   'wal_autocheckpoint = 10000',
@@ -110,14 +114,16 @@ export function sqliteEngine(file) {
       return done;
     });
 
-  /** SQLite's own wait for the lock would stop the event loop, so this fails at once instead. */
-  function takeWriteLock() {
+  /** @param {string} sql SQLite's own wait for a lock would stop the event loop, so it fails at once. */
+  function withoutWaiting(sql) {
     try {
-      sqlite.exec('PRAGMA busy_timeout = 0; BEGIN IMMEDIATE');
+      sqlite.exec(`PRAGMA busy_timeout = 0; ${sql}`);
     } finally {
       sqlite.exec(WAIT_WHEN_BUSY);
     }
   }
+
+  const takeWriteLock = () => withoutWaiting('BEGIN IMMEDIATE');
 
   /** @type {import('./engine.js').Transact} */
   const write = (work) => whenUnlocked(() => transact(takeWriteLock, work));
@@ -131,6 +137,33 @@ export function sqliteEngine(file) {
     await whenFree(() => alone.exec('PRAGMA temp_store = FILE'));
     return work().finally(() => whenFree(() => alone.exec('PRAGMA temp_store = MEMORY')));
   }
+
+  /** @type {number | undefined} It closes last: closing a file drops all of a process's locks on it. */
+  let fd;
+
+  /** With the lock taken and the log empty, the file has every page and nobody can write to it. */
+  function takeFile() {
+    // Only the second holds the write lock, and the first leaves it little to copy.
+    withoutWaiting('PRAGMA wal_checkpoint(PASSIVE); PRAGMA wal_checkpoint(TRUNCATE)');
+    takeWriteLock();
+    const [{ file: path }] = /** @type {{file: string}[]} */ (sqlite.pragma('database_list'));
+    if (statSync(`${path}-wal`).size === 0) return void (fd ??= openSync(path, 'r+'));
+    sqlite.exec('ROLLBACK');
+    throw new DatabaseBusyError();
+  }
+
+  /** @param {number} slice */
+  const scrubSlice = (slice) =>
+    transact(takeFile, async (tx) => {
+      const pageSize = Number(sqlite.pragma('page_size', { simple: true }));
+      const hasMore = zeroLeftovers(/** @type {number} */ (fd), pageSize, slice);
+      // Or a cached page would be written back as it was. Any commit empties the others' caches.
+      await tx.exec('PRAGMA shrink_memory; PRAGMA user_version = 0');
+      return hasMore;
+    });
+
+  const rewrite = () =>
+    withScratchOnDisk(() => whenUnlocked(() => whenFree(() => alone.exec('VACUUM'))));
 
   return {
     name: 'sqlite',
@@ -149,15 +182,25 @@ export function sqliteEngine(file) {
     },
     alter: (work) => withScratchOnDisk(() => write(work)),
     async scrub() {
-      // Deleting zeroes a row, but not the stale copies that page splits have left elsewhere.
-      await withScratchOnDisk(() => whenUnlocked(() => whenFree(() => alone.exec('VACUUM'))));
-      await whenUnlocked(async () => {
-        const { busy } = await whenFree(() => alone.get('PRAGMA wal_checkpoint(TRUNCATE)'));
-        if (busy) throw new DatabaseBusyError();
-      });
+      if (!(await whenFree(async () => hasPlainPages(sqlite)))) {
+        await rewrite();
+        return whenUnlocked(() => transact(takeFile, async () => {}));
+      }
+      for (let slice = 0, hasMore = true; hasMore; slice++) {
+        hasMore = await whenUnlocked(() => scrubSlice(slice));
+        await Promise.all([
+          promisify(fsync)(/** @type {number} */ (fd)),
+          setTimeout(TURN_FOR_DOORS),
+        ]);
+      }
     },
+    rewrite,
     // In one step: a copy made in several starts over whenever a door writes.
     copyToFile: (target) => whenFree(() => sqlite.backup(target, { progress: () => 0x7fffffff })),
-    close: () => whenFree(async () => void sqlite.close()),
+    close: () =>
+      whenFree(async () => {
+        sqlite.close();
+        if (fd !== undefined) closeSync(fd);
+      }),
   };
 }

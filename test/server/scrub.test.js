@@ -1,0 +1,125 @@
+/** What is deleted leaves SQLite's files, whatever the rows have been through. */
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, test } from 'node:test';
+import Sqlite from 'better-sqlite3';
+import { openDatabase } from '../../server/db/open.js';
+import * as support from '../support/server.js';
+import { client, manyTickets } from './harness.js';
+
+const GUESTS = 6000;
+const ERASED = /Erased-\d+/;
+
+/** Another process reads them: closing a file here would drop this process's SQLite locks. */
+const filesWithNames = (dir) =>
+  spawnSync('grep', ['-rlaE', '--exclude=*.format-*', 'Erased-[0-9]+', dir]).stdout.toString();
+
+/** Rows of two kinds side by side, which grow, shrink and move between pages. */
+function churn(rounds = 8) {
+  const name = `CASE WHEN rowid % 3 = 0 THEN 'Erased-' ELSE 'Kept-' END || rowid`;
+  return Array.from({ length: rounds }, (_, round) => {
+    const padding = `printf('%.*c', (rowid * ${7919 + round * 131}) % ${round % 2 ? 20 : 170}, 'x')`;
+    return `UPDATE tickets SET holder_name = ${name} || ${padding} WHERE rowid % 7 <> ${round};`;
+  }).join('\n');
+}
+const ERASE = "UPDATE tickets SET holder_name = '' WHERE holder_name LIKE 'Erased-%'";
+
+function newFolder(t) {
+  const dir = support.makeTempDir();
+  const opened = [];
+  t.after(async () => {
+    for (const db of opened) await db.close();
+    support.removeDir(dir);
+  });
+  return { dir, open: async () => (opened.push(await openDatabase(dir)), opened.at(-1)) };
+}
+
+async function assertSound(db) {
+  assert.deepEqual(await db.get('PRAGMA integrity_check'), { integrityCheck: 'ok' });
+}
+
+describe('scrubbing', support.SQLITE_ONLY, () => {
+  for (const whose of ['its own', "another's"]) {
+    test(`clears the copies that secure_delete leaves, in ${whose} cache too`, async (t) => {
+      const { dir, open } = newFolder(t);
+      const db = await open();
+      const writer = whose === 'its own' ? db : await open();
+      await support.seedEvent(db, { tickets: manyTickets(GUESTS) });
+      await db.exec(churn());
+      await db.exec(ERASE);
+      await db.get('PRAGMA wal_checkpoint(TRUNCATE)');
+      assert.notEqual(filesWithNames(dir), '');
+      assert.doesNotMatch(JSON.stringify(await writer.all('SELECT * FROM tickets')), ERASED);
+
+      await db.scrub();
+      await writer.exec('UPDATE tickets SET updated_at = updated_at + 1');
+      assert.equal(filesWithNames(dir), '');
+      await assertSound(writer);
+    });
+  }
+
+  test('changes no record', async (t) => {
+    const db = await newFolder(t).open();
+    await support.seedEvent(db, { tickets: manyTickets(GUESTS) });
+    await db.exec(churn());
+    const before = await db.all('SELECT * FROM tickets');
+    await db.scrub();
+    assert.deepEqual(await db.all('SELECT * FROM tickets'), before);
+    await assertSound(db);
+  });
+
+  for (const setting of [
+    'secure_delete = FAST',
+    'secure_delete = OFF',
+    'auto_vacuum = INCREMENTAL',
+  ]) {
+    test(`reaches what an older version left behind with ${setting}`, async (t) => {
+      const { dir, open } = newFolder(t);
+      const old = new Sqlite(join(dir, 'checkin.db'));
+      old.exec(`PRAGMA ${setting}; PRAGMA foreign_keys = OFF;
+        ${readFileSync('test/fixtures/server-format-2.sql', 'utf8')}
+        WITH RECURSIVE n (i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${4 * GUESTS})
+        INSERT INTO tickets (id, event_id, code, version, status, updated_at)
+          SELECT 'id-' || i, (SELECT MIN(id) FROM events), 'CODE-' || i, 0, 'valid', 0 FROM n;
+        ${churn()}
+        DELETE FROM tickets WHERE rowid > ${GUESTS}`);
+      old.close();
+
+      const db = await open();
+      await db.exec(ERASE);
+      await db.scrub();
+      assert.equal(filesWithNames(dir), '');
+      await assertSound(db);
+    });
+  }
+
+  test('goes on beside a server that is scanning, which loses nothing', async (t) => {
+    const server = await support.startServer();
+    t.after(() => server.stop());
+    const { db, dataDir } = server;
+    // Large enough for several slices.
+    const tickets = manyTickets(8 * GUESTS);
+    const event = await server.addEvent({ tickets });
+    await db.exec(churn(3));
+    await db.exec(ERASE);
+    const token = await server.token(event.scanner);
+    const door = client(server.url, { token, sessionId: event.mainDoor });
+
+    let admitted = 0;
+    let isScrubbed = false;
+    const scanning = Array.from({ length: 4 }, async () => {
+      while (!isScrubbed) {
+        assert.equal((await door.validate(tickets.pop().code)).body.outcome, 'admitted');
+        admitted++;
+      }
+    });
+    for (let round = 0; round < 5 || admitted < 50; round++) await db.scrub();
+    isScrubbed = true;
+    await Promise.all(scanning);
+    assert.equal(filesWithNames(dataDir), '');
+    assert.equal((await server.scans(event.eventId)).length, admitted);
+    await assertSound(db);
+  });
+});
