@@ -19,19 +19,24 @@ const Stack =
     createNativeStackNavigator()
   );
 
-/** Which screens exist follows from who is signed in, and from an invitation in hand. */
 export function RootStack() {
   const dispatch = useAppDispatch();
+  const { storage } = useAppSelector(selectAccount);
+  if (storage !== 'ready') return <Starting stage={storage} onRetry={() => dispatch(start())} />;
+  return <Screens />;
+}
+
+/** Which screens exist follows from who is signed in, and from an invitation on offer. */
+function Screens() {
   const { ground } = useColors();
-  const { storage, user, expired } = useAppSelector(selectAccount);
-  const [invitation, setInvitation] = useInvitation();
+  const { user, expired } = useAppSelector(selectAccount);
+  const invitation = useInvitation();
 
   // Offered again after a sign-in has run out, but not to whoever follows a sign-out.
   const [lastEmail, setLastEmail] = useState('');
   const email = user && expired && !user.invited ? user.email : '';
   if (user && email !== lastEmail) setLastEmail(email);
 
-  if (storage !== 'ready') return <Starting stage={storage} onRetry={() => dispatch(start())} />;
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: ground } }}
@@ -39,21 +44,14 @@ export function RootStack() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false, animation: 'fade' }}>
         {invitation && (
-          <Stack.Screen name="Invitation" navigationKey={invitation.invite}>
-            {() => <Invitation invitation={invitation} onDone={() => setInvitation(null)} />}
+          <Stack.Screen name="Invitation" navigationKey={`invite=${invitation.invite}`}>
+            {() => <Invitation invitation={invitation} />}
           </Stack.Screen>
         )}
         {!invitation && !user && (
-          <>
-            <Stack.Screen name="SignIn">
-              {({ navigation }) => <SignIn navigation={navigation} lastEmail={lastEmail} />}
-            </Stack.Screen>
-            <Stack.Screen name="InvitationCamera">
-              {({ navigation }) => (
-                <InvitationCamera onFound={setInvitation} onBack={navigation.goBack} />
-              )}
-            </Stack.Screen>
-          </>
+          <Stack.Screen name="SignIn">
+            {({ navigation }) => <SignIn navigation={navigation} lastEmail={lastEmail} />}
+          </Stack.Screen>
         )}
         {!invitation && user && (
           <>
@@ -63,6 +61,11 @@ export function RootStack() {
               <Stack.Screen name="ConflictDetail" component={ConflictDetail} />
             </Stack.Group>
           </>
+        )}
+        {!invitation && (
+          <Stack.Screen name="InvitationCamera" navigationKey={user?.id ?? 'nobody'}>
+            {({ navigation }) => <InvitationCamera onBack={navigation.goBack} />}
+          </Stack.Screen>
         )}
       </Stack.Navigator>
     </NavigationContainer>

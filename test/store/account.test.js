@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { invite } from '../../server/domain/people/invitations.js';
-import { parseInvitation, serverOrigin } from '../../src/redux/account/forms.js';
 import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/account/leave.js';
 import { acceptInvitation, signIn } from '../../src/redux/account/signIn.js';
+import { serverOrigin } from '../../src/redux/connection/address.js';
+import { parseInvitation } from '../../src/redux/connection/invitation.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';

@@ -6,7 +6,7 @@ import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { invitationSchema } from '../../redux/account/forms.js';
 import { acceptInvitation } from '../../redux/account/signIn.js';
-import { selectAccount } from '../../redux/connection/user.js';
+import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
 import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
@@ -24,9 +24,10 @@ const PROBLEMS = {
 
 const STILL_SIGNED_IN = { detail: 'If it was yours, you need no other: you are still signed in.' };
 
-/** @param {{invitation: import('./useInvitation.js').Invitation, onDone: () => void}} props */
-export function Invitation({ invitation, onDone }) {
+/** @param {{invitation: import('../../redux/connection/invitation.js').Invitation}} props */
+export function Invitation({ invitation }) {
   const dispatch = useAppDispatch();
+  const onDone = () => dispatch(invitationHeld(null));
   const { user, expired } = useAppSelector(selectAccount);
   const [problem, setProblem] = useState(/** @type {keyof typeof PROBLEMS | null} */ (null));
   const form = useFormik({

@@ -1,39 +1,34 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../component/base/Button.js';
+import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Camera } from '../../component/camera/Camera';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
-import { parseInvitation } from '../../redux/account/forms.js';
-import { OWN_SERVER } from '../shared/ownServer';
+import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
+import { useAppDispatch } from '../../redux/hooks.js';
 
-const PROBLEMS = {
-  no_invitation: {
-    title: 'That is not an invitation',
-    detail: 'Scan the QR code that your organizer gave you.',
-  },
-  other_server: {
-    title: 'That invitation is for another address',
-    detail: 'Open it with this phone’s camera app instead.',
-  },
-};
-
-/**
- * @param {{onFound: (invitation: import('./useInvitation.js').Invitation) => void,
- *   onBack: () => void}} props
- */
-export function InvitationCamera({ onFound, onBack }) {
+/** @param {{onBack: () => void}} props */
+export function InvitationCamera({ onBack }) {
+  const dispatch = useAppDispatch();
   const { top, bottom } = useSafeAreaInsets();
-  const [problem, setProblem] = useState(/** @type {keyof typeof PROBLEMS | null} */ (null));
+  const [link, setLink] = useState('');
+  const [isOther, setIsOther] = useState(false);
 
   /** @param {string[]} texts */
   function read(texts) {
-    const invitation = texts.map(parseInvitation).find(Boolean);
-    if (!invitation) setProblem('no_invitation');
-    else if (OWN_SERVER && invitation.server !== OWN_SERVER) setProblem('other_server');
-    else onFound(invitation);
+    const found = texts.find(mentionsInvitation);
+    if (!found) return setIsOther(true);
+    onBack();
+    dispatch(offerInvitation(found));
+  }
+
+  /** @param {string} text A paste brings many characters at once, and needs no Enter. */
+  function edit(text) {
+    setLink(text);
+    if (text.length > link.length + 1 && mentionsInvitation(text)) read([text]);
   }
 
   return (
@@ -41,15 +36,34 @@ export function InvitationCamera({ onFound, onBack }) {
       <View style={styles.fill}>
         <Camera subject="invitation" onCodes={read} />
       </View>
-      <View style={styles.foot}>
-        {problem && <Notice {...PROBLEMS[problem]} />}
-        <Button label="Back to sign-in" onPress={onBack} />
-      </View>
+      <ScrollView
+        style={styles.foot}
+        contentContainerStyle={styles.form}
+        keyboardShouldPersistTaps="handled"
+      >
+        {isOther && (
+          <Notice
+            title="That is not an invitation"
+            detail="Scan the QR code that your organizer gave you, or paste its whole link."
+          />
+        )}
+        <Field
+          testID="invitation-link"
+          label="Or paste its link"
+          value={link}
+          inputMode="url"
+          enterKeyHint="go"
+          onChangeText={edit}
+          onSubmitEditing={() => read([link])}
+        />
+        <Button testID="leave-invitation-camera" label="Back" onPress={onBack} />
+      </ScrollView>
     </OnInk>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  foot: { ...COLUMN, gap: 8, padding: GUTTER },
+  foot: { flexGrow: 0, maxHeight: '60%' },
+  form: { ...COLUMN, gap: 8, padding: GUTTER },
 });

@@ -1,6 +1,19 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
+import { BackHandler } from 'react-native';
+import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 
-/** @typedef {{server: string, invite: string}} Invitation */
-
-/** The invitation in hand. The phone app is given one only by its camera. */
-export const useInvitation = () => useState(/** @type {Invitation | null} */ (null));
+/** The invitation on offer. Its screen is the only one, so Android's Back would leave the app. */
+export function useInvitation() {
+  const dispatch = useAppDispatch();
+  const { invitation } = useAppSelector(selectAccount);
+  useEffect(() => {
+    if (!invitation) return;
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      dispatch(invitationHeld(null));
+      return true;
+    });
+    return () => back.remove();
+  }, [dispatch, invitation]);
+  return invitation;
+}

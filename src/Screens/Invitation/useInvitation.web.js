@@ -1,39 +1,42 @@
-import { useEffect, useState } from 'react';
-
-/** @import {Invitation} from './useInvitation.js' */
-
-const MARK = '#invite=';
+import { useLayoutEffect } from 'react';
+import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
+import { selectAccount } from '../../redux/connection/user.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 
 /**
- * Keeps an invitation with this tab's history entry, where it outlasts a reload.
- * @param {Invitation | null} invitation
+ * Keeps a link with this tab's history entry, where it outlasts a reload.
+ * @param {string | null} link
  */
-const keep = (invitation) =>
-  history.replaceState({ invitation }, '', location.pathname + location.search);
+const keep = (link) => history.replaceState({ link }, '', location.pathname + location.search);
 
 /**
  * Takes the secret out of the address bar, and so out of bookmarks and shared links.
- * @returns {Invitation | null}
+ * @returns {string}
  */
-function invitationInHand() {
-  const { origin, hash } = location;
-  if (hash.startsWith(MARK)) keep({ server: origin, invite: hash.slice(MARK.length) });
-  return history.state?.invitation ?? null;
+function linkInHand() {
+  if (mentionsInvitation(location.hash)) keep(`${location.origin}/${location.hash}`);
+  return history.state?.link ?? '';
 }
 
 // At once, since the app itself may have to wait for another tab to close.
-invitationInHand();
+linkInHand();
 
-/** The invitation in hand: the link that opened this page, or one opened in it since. */
+/** The invitation on offer: the link that opened this page, or one opened or read in it since. */
 export function useInvitation() {
-  const [invitation, show] = useState(invitationInHand);
-  useEffect(() => {
-    const take = () => show(invitationInHand());
+  const dispatch = useAppDispatch();
+  const { invitation } = useAppSelector(selectAccount);
+  useLayoutEffect(() => {
+    function take() {
+      const link = linkInHand();
+      keep(null);
+      dispatch(offerInvitation(link));
+    }
     take();
     addEventListener('hashchange', take);
     return () => removeEventListener('hashchange', take);
-  }, []);
-  /** @param {Invitation | null} next */
-  const hold = (next) => (keep(next), show(next));
-  return /** @type {const} */ ([invitation, hold]);
+  }, [dispatch]);
+  useLayoutEffect(() => {
+    keep(invitation && `${invitation.server}/#invite=${invitation.invite}`);
+  }, [invitation]);
+  return invitation;
 }

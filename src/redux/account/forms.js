@@ -1,21 +1,6 @@
 import { object, string } from 'yup';
 import { LABEL_MAX_LENGTH } from '../../../rules/limits.js';
-import { isLoopback } from '../../../rules/loopback.js';
-
-// React Native's URL class is partial, so the few parts that matter are matched here.
-const ADDRESS = /^(?:(https?):\/\/)?([a-z\d.-]+|\[[a-f\d:]+\])(:\d{1,5})?\/*$/;
-
-/**
- * Turns a typed server address into an origin. Without a scheme it is HTTPS, except on loopback.
- * @param {string} text
- * @returns {string | null} Null for no address, or for plain HTTP to another device.
- */
-export function serverOrigin(text) {
-  const [, typedScheme, host, port = ''] = ADDRESS.exec(text.trim().toLowerCase()) ?? [];
-  if (!host) return null;
-  const scheme = typedScheme ?? (isLoopback(host) ? 'http' : 'https');
-  return scheme === 'https' || isLoopback(host) ? `${scheme}://${host}${port}` : null;
-}
+import { serverOrigin } from '../connection/address.js';
 
 export const signInSchema = object({
   server: string()
@@ -29,20 +14,6 @@ export const signInSchema = object({
   email: string().trim().required('Enter your e-mail.').email('That is not an e-mail address.'),
   password: string().required('Enter your password.'),
 });
-
-// Messengers and mail programs add a query to the links that they pass on.
-const INVITATION = /^([^?#\s]+)(?:\?[^#\s]*)?#invite=([\w-]+)$/;
-
-/**
- * Reads an invitation link, `<address>/#invite=<secret>`.
- * @param {string} text
- * @returns {{server: string, invite: string} | null}
- */
-export function parseInvitation(text) {
-  const [, address = '', invite] = INVITATION.exec(text.trim()) ?? [];
-  const server = serverOrigin(address);
-  return server ? { server, invite } : null;
-}
 
 export const invitationSchema = object({
   displayName: string()

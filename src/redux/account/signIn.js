@@ -1,3 +1,4 @@
+import { serverOrigin } from '../connection/address.js';
 import { readClock } from '../connection/ask.js';
 import { signedIn } from '../connection/user.js';
 import { selectAssignments } from '../door/selectors.js';
@@ -6,7 +7,6 @@ import { chooseSession } from '../list/opening.js';
 import { until } from '../listeners.js';
 import { selectScannerBusy } from '../scan/selectors.js';
 import { retryNow } from '../sync/loop.js';
-import { serverOrigin } from './forms.js';
 import { endRetiredTokens } from './leave.js';
 
 /** @import {Api} from '../services/api.js' */

@@ -17,6 +17,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @property {boolean} deleting A deletion is under way, and can no longer be called off.
  * @property {boolean} deleted The server has said that the account is gone, and the phone is wiping.
  * @property {Farewell | null} farewell What became of the last user's data.
+ * @property {import('./invitation.js').Invitation | null} invitation The one that is on offer.
  */
 
 /** @type {AccountState} */
@@ -29,6 +30,7 @@ const initialState = {
   deleting: false,
   deleted: false,
   farewell: null,
+  invitation: null,
 };
 
 export const account = createSlice({
@@ -60,6 +62,10 @@ export const account = createSlice({
       deleted: false,
       farewell: action.payload,
     }),
+    /** @param {Action<AccountState['invitation']>} action */
+    invitationHeld(state, action) {
+      state.invitation = action.payload;
+    },
     deletionStarted(state) {
       state.deleting = true;
     },
@@ -75,6 +81,7 @@ export const {
   signedIn,
   tokenExpired,
   signedOut,
+  invitationHeld,
   deletionStarted,
   deletionEnded,
 } = account.actions;

@@ -1,6 +1,9 @@
 import { oneAtATime } from '../../../rules/oneAtATime.js';
 
-/** @typedef {{server: string, token: string, userId: string}} Credentials */
+/**
+ * `invitations` has the secrets of those that this sign-in has taken.
+ * @typedef {{server: string, token: string, userId: string, invitations?: string[]}} Credentials
+ */
 /**
  * The token of a user who has signed out, kept only to end it at its server.
  * @typedef {{server: string, token: string, at: number}} Retired
@@ -39,9 +42,9 @@ export function createTokens(keychain) {
 
   return {
     async load() {
-      const { server, token, userId, ...entry } = (await keychain.load()) ?? {};
-      current = server && token && userId ? { server, token, userId } : null;
-      retired = entry.retired ?? [];
+      const { server, token, userId, retired: ended = [], ...rest } = (await keychain.load()) ?? {};
+      current = server && token && userId ? { server, token, userId, ...rest } : null;
+      retired = ended;
       return current;
     },
     /**
@@ -57,6 +60,13 @@ export function createTokens(keychain) {
       ({ current, retired } = before);
       return false;
     },
+    /** @param {string} invite */
+    noteTaken(invite) {
+      current &&= { ...current, invitations: [...(current.invitations ?? []), invite] };
+      return save();
+    },
+    /** @param {string} invite */
+    hasTaken: (invite) => current?.invitations?.includes(invite) ?? false,
     /** @param {number} now */
     retire(now) {
       retireCurrent(now);
