@@ -63,11 +63,7 @@ export async function openAddress(url, options) {
   }
   return openPostgres(url, { ...options, onMigrated }).catch((error) => {
     const { message, code } = error.cause ?? error;
-    const reason =
-      code === 'ERR_INVALID_URL'
-        ? 'Its address is not a URL. In a password, write # as %23, / as %2F and ? as %3F.'
-        : message || code;
-    throw new Error(`Cannot open the PostgreSQL database. ${reason}`, { cause: error });
+    throw new Error(`Cannot open the PostgreSQL database. ${message || code}`, { cause: error });
   });
 }
 

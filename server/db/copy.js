@@ -1,32 +1,15 @@
 /** Copies every record between the engines. It learns the tables from the migrations themselves. */
 import { hash } from 'node:crypto';
 import { Refusal } from '../refusal.js';
-import { sqliteEngine } from './engines/sqlite.js';
-import { formatOf, MIGRATIONS } from './migrate.js';
+import { formatOf, tablesOf } from './migrate.js';
 import { storable } from './queries.js';
 
 /** @import {Database} from './connection.js' */
 /** @import {EngineQueries} from './engines/engine.js' */
-/** @typedef {{name: string, columns: string[]}} Table */
+/** @import {Table} from './migrate.js' */
 /** @typedef {import('./queries.js').Value[][]} Page */
 
 const VALUES_PER_STATEMENT = 10_000;
-
-/**
- * @param {number} format
- * @returns {Promise<Table[]>}
- */
-async function listTables(format) {
-  const blank = sqliteEngine(':memory:');
-  await blank.write((tx) => tx.exec(MIGRATIONS.slice(0, format).join('\n')));
-  const tables = await blank.all(
-    `SELECT t.name, group_concat('"' || c.name || '"') AS columns
-     FROM sqlite_schema t JOIN pragma_table_info(t.name) c
-     WHERE t.type = 'table' AND t.name <> 'write_probe' GROUP BY t.name`,
-  );
-  await blank.close();
-  return tables.map(({ name, columns }) => ({ name, columns: columns.split(',') }));
-}
 
 /**
  * Reads a table, and sums its rows up in a way that does not depend on their order.
@@ -71,7 +54,9 @@ async function copyTable(from, to, table) {
  * @returns {Promise<Record<string, number>>} The rows of each table.
  */
 export async function copyRecords(source, target) {
-  const tables = await listTables(await formatOf(target));
+  const tables = (await tablesOf(await formatOf(target))).filter(
+    ({ name }) => name !== 'write_probe',
+  );
   /** @param {Pick<EngineQueries, 'get'>} db */
   async function requireEmpty(db) {
     if (!(await db.get('SELECT id FROM orgs LIMIT 1'))) return;

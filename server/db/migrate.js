@@ -1,6 +1,9 @@
+import { sqliteEngine } from './engines/sqlite.js';
 import { records } from './migrations/001-records.js';
 import { liveRecords } from './migrations/002/index.js';
 import { recordOfEntries } from './migrations/003/index.js';
+
+/** @typedef {{name: string, columns: string[]}} Table */
 
 /** A migration's number is its place here. Released ones never change. */
 export const MIGRATIONS = [records, liveRecords, recordOfEntries];
@@ -29,4 +32,20 @@ export async function migrate(db, format = MIGRATIONS.length) {
  */
 export async function formatOf(db) {
   return (await db.get('SELECT MAX(version) AS version FROM migrations')).version ?? 0;
+}
+
+/**
+ * The tables that the migrations make.
+ * @param {number} [format]
+ * @returns {Promise<Table[]>}
+ */
+export async function tablesOf(format = MIGRATIONS.length) {
+  const blank = sqliteEngine(':memory:');
+  await blank.write((tx) => tx.exec(MIGRATIONS.slice(0, format).join('\n')));
+  const tables = await blank.all(
+    `SELECT t.name, group_concat('"' || c.name || '"') AS columns
+     FROM sqlite_schema t JOIN pragma_table_info(t.name) c WHERE t.type = 'table' GROUP BY t.name`,
+  );
+  await blank.close();
+  return tables.map(({ name, columns }) => ({ name, columns: columns.split(',') }));
 }

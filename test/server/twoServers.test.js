@@ -37,7 +37,11 @@ async function openDoor(urls, settings, turn) {
         client('', settings).scan(code, { outcome: 'provisional' }),
       );
       const { results } = await ask((phone) => phone.batch(...scans));
-      return scans.map((scan, index) => ({ ...scan, outcome: results[index].serverOutcome }));
+      return scans.map((scan, index) => ({
+        ...scan,
+        outcome: results[index].serverOutcome,
+        wasGreen: true,
+      }));
     },
     async catchUp() {
       for (let more = true; more;) {
@@ -63,7 +67,10 @@ async function assertNothingLost(db, { eventId, doors, answered }) {
   const stored = await support.readTickets(db, eventId);
   assert.deepEqual(
     stored.flatMap(({ entries }) => entries.map(({ id }) => id)).sort(),
-    admitted.map(({ scanId }) => scanId).sort(),
+    answered
+      .filter(({ outcome, wasGreen }) => wasGreen || outcome === 'admitted')
+      .map(({ scanId }) => scanId)
+      .sort(),
   );
   for (const door of doors) {
     await door.catchUp();

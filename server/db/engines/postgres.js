@@ -1,35 +1,43 @@
-import { EXPECT_LARGE_EVENTS, OWN_TABLES, PLAN_FOR_BULK, renewPlans } from './postgresPlans.js';
-import {
-  BEGIN_READ,
-  beginWrite,
-  borrow,
-  createPool,
-  transact,
-  write,
-} from './postgresTransactions.js';
+import { tablesOf } from '../migrate.js';
+import { createPool, requireOwnSessions } from './postgresConnections.js';
+import { expectLargeEvents, PLAN_FOR_BULK, renewPlans, selectOwnTables } from './postgresPlans.js';
+import { BEGIN_READ, beginWrite, borrow, transact, write } from './postgresTransactions.js';
 
 /** @import {EngineQueries} from './engine.js' */
 
 const READERS = 8;
 
-const FOREIGN_KEYS = `
-  SELECT format('ALTER TABLE %s DROP CONSTRAINT %I;', conrelid::regclass, conname) AS remove,
-    format('ALTER TABLE %s ADD CONSTRAINT %I %s;', conrelid::regclass, conname,
-      pg_get_constraintdef(c.oid)) AS restore
-  FROM pg_constraint c JOIN pg_namespace n ON n.oid = connamespace
-  WHERE contype = 'f' AND nspname = current_schema()`;
+const NAME_TAKEN = '42P07';
 
-const TABLE_NAMES = `SELECT string_agg(name, ', ') AS names FROM (${OWN_TABLES}) t`;
+/** @param {string} ownTables */
+const selectForeignKeys = (ownTables) => `
+  SELECT format('ALTER TABLE %s DROP CONSTRAINT %I;', t.name, conname) AS remove,
+    format('ALTER TABLE %s ADD CONSTRAINT %I %s;', t.name, conname,
+      pg_get_constraintdef(c.oid)) AS restore
+  FROM pg_constraint c JOIN (${ownTables}) t ON t.oid = conrelid
+  WHERE contype = 'f'`;
+
+/** @param {string} problem */
+const notOurs = (problem) =>
+  new Error(
+    `Another application uses a name that checkin needs: ${problem}. Give checkin a database or a schema of its own.`,
+  );
 
 /**
  * @param {string} url
  * @returns {Promise<import('./engine.js').Engine>}
  */
 export async function postgresEngine(url) {
+  await requireOwnSessions(url);
+  const ownTables = selectOwnTables((await tablesOf()).map(({ name }) => name));
+  /** @param {EngineQueries} tx */
+  const ownNames = async (tx) =>
+    (await tx.get(`SELECT string_agg(name, ', ') AS names FROM (${ownTables}) t`)).names;
+
   const readers = createPool(url, READERS);
   // A connection of its own, so that no check-in queues behind downloads.
   const writer = createPool(url, 1);
-  const plans = renewPlans((use) => borrow(readers, use));
+  const plans = renewPlans(ownTables, (use) => borrow(readers, use));
 
   async function close() {
     await plans.finish();
@@ -37,7 +45,7 @@ export async function postgresEngine(url) {
   }
 
   try {
-    await borrow(readers, requireUnicode);
+    await borrow(readers, (tx) => Promise.all([requireUnicode(tx), requireOwnMigrations(tx)]));
   } catch (error) {
     await close();
     throw error;
@@ -52,21 +60,22 @@ export async function postgresEngine(url) {
     load: (work) =>
       transact(writer, beginWrite(0), async (tx) => {
         await tx.exec(PLAN_FOR_BULK);
-        const keys = await tx.all(FOREIGN_KEYS);
+        const keys = await tx.all(selectForeignKeys(ownTables));
         await tx.exec(keys.map(({ remove }) => remove).join('\n'));
         const result = await work(tx);
-        await tx.exec(`ANALYZE ${(await tx.get(TABLE_NAMES)).names}`);
+        await tx.exec(`ANALYZE ${await ownNames(tx)}`);
         await tx.exec(keys.map(({ restore }) => restore).join('\n'));
         return result;
       }),
     alter: (work) =>
       write(writer, async (tx) => {
         const result = await work({ ...tx, exec: (sql) => tx.exec(sortedByBytes(sql)) });
-        await tx.exec(EXPECT_LARGE_EVENTS);
+        await tx.exec(expectLargeEvents(ownTables));
         return result;
+      }).catch((error) => {
+        throw error.code === NAME_TAKEN ? notOurs(error.message) : error;
       }),
-    scrub: () =>
-      borrow(readers, async (tx) => tx.exec(`VACUUM ${(await tx.get(TABLE_NAMES)).names}`)),
+    scrub: () => borrow(readers, async (tx) => tx.exec(`VACUUM ${await ownNames(tx)}`)),
     close,
   };
 }
@@ -76,6 +85,16 @@ async function requireUnicode(tx) {
   const { serverEncoding } = await tx.get('SHOW server_encoding');
   if (['UTF8', 'SQL_ASCII'].includes(serverEncoding)) return;
   throw new Error(`Its encoding is ${serverEncoding}, which cannot hold every name. Use UTF8.`);
+}
+
+/**
+ * Many applications have a table named `migrations`. Ours comes with one that every format has.
+ * @param {EngineQueries} tx
+ */
+async function requireOwnMigrations(tx) {
+  const { isForeign } = await tx.get(`SELECT to_regclass('migrations') IS NOT NULL
+    AND to_regclass('past_revocations') IS NULL AS is_foreign`);
+  if (isForeign) throw notOurs('relation "migrations" already exists');
 }
 
 /** @param {string} schema Its text then sorts as in SQLite, whatever the database's locale. */

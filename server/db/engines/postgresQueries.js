@@ -17,6 +17,10 @@ export const REPLY_PATIENCE = LOCK_PATIENCE + 10_000;
 const MOST_PREPARED_VALUES = 200;
 const LOCK_NOT_AVAILABLE = '55P03';
 const UNREACHABLE = 'the database cannot be reached';
+const UNKNOWN_OR_KNOWN_STATEMENT = ['26000', '42P05'];
+
+export const NEEDS_SESSIONS =
+  "Its connection pooler is in transaction or statement mode. Use session mode, or the database's direct address.";
 
 /** @type {[RegExp, string][]} By SQLSTATE. */
 const CANNOT_WRITE = [
@@ -33,6 +37,8 @@ export const unreachable = (cause) => new CannotWriteError(UNREACHABLE, cause);
 function explain(error) {
   if (!(error instanceof pg.DatabaseError)) return unreachable(error);
   if (error.code === LOCK_NOT_AVAILABLE) return new DatabaseBusyError();
+  if (UNKNOWN_OR_KNOWN_STATEMENT.includes(error.code ?? ''))
+    return unreachable(new Error(NEEDS_SESSIONS));
   const reason = CANNOT_WRITE.find(([codes]) => codes.test(error.code ?? ''))?.[1];
   return reason ? new CannotWriteError(reason, error) : error;
 }

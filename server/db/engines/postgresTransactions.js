@@ -1,11 +1,10 @@
-import pg from 'pg';
 import { CannotWriteError, LOCK_PATIENCE, transactionOver } from './engine.js';
-import { PLAN_BY_INDEX } from './postgresPlans.js';
-import { postgresQueries, REPLY_PATIENCE, send, unreachable } from './postgresQueries.js';
+import { connectionFailure, lost, PoolerFullError } from './postgresConnections.js';
+import { postgresQueries, REPLY_PATIENCE, send } from './postgresQueries.js';
 
+/** @import pg from 'pg' */
 /** @import {EngineQueries} from './engine.js' */
 
-const CONNECT_PATIENCE = 10_000;
 /** A server that freezes or vanishes in mid-commit keeps the others waiting only this long. */
 const SILENT_WRITER = 2000;
 /** One that comes back to try again is only slow. */
@@ -28,43 +27,13 @@ export const beginWrite = (silence) => `
     WHERE current_setting('synchronous_commit') = 'off';
   SELECT pg_advisory_xact_lock(hashtext('checkin'), hashtext(current_schema()))`;
 
-/** @type {WeakSet<pg.ClientBase>} Connections that are known to have ended. */
-const lost = new WeakSet();
-
-/**
- * @param {string} url
- * @param {number} max
- */
-export function createPool(url, max) {
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({
-    connectionString: url,
-    max,
-    types,
-    pipeline: true,
-    keepAlive: true,
-    keepAliveInitialDelayMillis: CONNECT_PATIENCE,
-    connectionTimeoutMillis: CONNECT_PATIENCE,
-    idleTimeoutMillis: 60_000,
-    fallback_application_name: 'checkin',
-    async onConnect(client) {
-      // A lost connection fails its queries and leaves the pool. Unheard, it would end the process.
-      client.on('error', () => lost.add(client));
-      await client.query(PLAN_BY_INDEX);
-    },
-  });
-  return pool.on('error', () => {});
-}
-
 /**
  * @template T
  * @param {pg.Pool} pool
  * @param {(tx: EngineQueries, client: pg.PoolClient) => Promise<T>} use
  */
 export async function borrow(pool, use) {
-  const client = await pool.connect().catch((error) => Promise.reject(unreachable(error)));
+  const client = await pool.connect().catch((error) => Promise.reject(connectionFailure(error)));
   let isBorrowed = true;
   let isSound = true;
   const tx = postgresQueries(client, () => {
@@ -123,7 +92,9 @@ export async function write(pool, work) {
   try {
     return await transact(pool, beginWrite(SILENT_WRITER), work, () => (isInDoubt = true));
   } catch (error) {
-    if (isInDoubt || !(error instanceof CannotWriteError)) throw error;
+    const isWorthRetrying =
+      error instanceof CannotWriteError && !(error instanceof PoolerFullError);
+    if (isInDoubt || !isWorthRetrying) throw error;
     return transact(pool, beginWrite(SLOW_WRITER), work);
   }
 }
