@@ -80,7 +80,10 @@ export default [
     },
   },
 
-  forbidImports(['rules/**'], ['^(?!\\./)', 'rules/ imports nothing from outside itself.']),
+  forbidImports(
+    ['rules/**'],
+    ['^(?!\\./|@sindresorhus/transliterate$)', 'rules/ imports nothing but its table of letters.'],
+  ),
   forbidImports(['server/**'], NO_APP, NO_SQL),
   forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
   forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN),

@@ -34,7 +34,10 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  */
 /** @typedef {{token: string | null, user: StaffUser}} LoginReply */
 
-/** @typedef {{admitted: number, duplicate: number, rejected: number}} Tally */
+/**
+ * `admitted` and `left` are people, and the others are scans. `left` is absent while it is none.
+ * @typedef {{admitted: number, duplicate: number, rejected: number, left?: number}} Tally
+ */
 
 /**
  * @typedef {object} Session
@@ -46,6 +49,8 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {import('./sessionStatus.js').SessionStatus} status
  * @property {string[]} [admits] The ticket types that it lets in. Absent for all.
  * @property {string} [checkpoint] Where it counts entries. Absent for the event's main one.
+ * @property {true} [exit] It scans guests out.
+ * @property {true} [reentry] It admits a valid ticket again and again.
  */
 
 /**
@@ -54,8 +59,9 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {boolean} isLead
  * @property {Session} session
  * @property {{id: string, orgId: string, name: string, venueLabel: string | null, startsAt: string,
- *   endsAt: string, timezone: string, barcode?: string}} event
+ *   endsAt: string, timezone: string, barcode?: string, daily?: true}} event
  * @property {Tally & {conflict: number}} [counts] For leads. A conflict counts only as one.
+ * @property {number} [turnedAway] For leads: how many of those are guests who may still be outside.
  * @property {Tally} [shown] For leads: by the card that the door showed, as History's filters are.
  */
 
@@ -78,6 +84,11 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {string | null} doorLabel Null until a door checks the ticket in.
  * @property {string} [scanId]
  * @property {WayIn[]} [entries] The first way in at each named checkpoint.
+ * @property {number} [partySize] Absent for one person.
+ * @property {string} [buyerName]
+ * @property {string} [order] The order's number.
+ * @property {string} [otherName] The holder's name in another script, for the search.
+ * @property {true} [erased] Its guest's details have been erased, and must go from the phone too.
  * @property {string} [note] Lines such as "Table 14", with a line feed between them.
  * @property {string} [validFrom]
  * @property {string} [validUntil]
@@ -100,6 +111,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {string} deviceId
  * @property {string} scannedAt
  * @property {ScanSource} [source]
+ * @property {number} [people] How many of the party. Without it, all who can pass.
  */
 
 /**
@@ -107,6 +119,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {Outcome} [outcome] What the door showed.
  * @property {Reason} [reason]
  * @property {string} [checkpoint] Where the door counted entries when it scanned. Empty for the main one.
+ * @property {'in' | 'out'} [direction] Which way the door scanned then.
  * @property {string} [madeBy] The id of the colleague who made it on this phone.
  * @property {string} [eventId] With `doorLabel`, it finds a door that was added again after a restore.
  * @property {string} [doorLabel]
@@ -119,17 +132,19 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
 
 /**
  * @typedef {{id: string, holderName: string, ticketType: string, status: TicketStatus,
- *   checkedInAt: string | null, note?: string, validFrom?: string, validUntil?: string}} TicketDetails
+ *   checkedInAt: string | null, partySize?: number, inside?: number, note?: string, validFrom?: string, validUntil?: string}} TicketDetails
  */
 
 /**
  * The ticket's first other way in. It has no scan id or door when the ticketing platform made it.
- * @typedef {{scanId: string | null, scannedAt: string, doorLabel: string | null}} FirstScan
+ * @typedef {{scanId: string | null, scannedAt: string, doorLabel: string | null, staff?: string}} FirstScan
  */
 
 /**
  * @typedef {object} Answer
  * @property {Reason} [reason]
+ * @property {'out'} [direction] The scan was made at an exit.
+ * @property {number} [people] For a party's green: how many it was for.
  * @property {TicketDetails} [ticket]
  * @property {FirstScan} [firstScan]
  * @property {ListedTicket} [listed] The ticket as it is now, for a caller who may fetch the list.
@@ -160,7 +175,8 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {Reason} [reason]
  * @property {string} holderName
  * @property {string} ticketType
- * @property {FirstScan} [firstScan]
+ * @property {string} codeEnd The last few characters of the code.
+ * @property {FirstScan} [firstScan] With who made it.
  */
 /** @typedef {{conflicts: SessionConflict[]}} ConflictsReply */
 

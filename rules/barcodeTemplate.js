@@ -2,6 +2,7 @@
 
 const PLACE = '{code}';
 const TEMPLATE_MAX_LENGTH = 200;
+const MOST_FITS = 16;
 
 /**
  * @param {string} template
@@ -20,28 +21,43 @@ export function templateProblem(template) {
 }
 
 /**
- * Finds the code in a barcode. Where it fits in several ways, the code starts as late and then
- * ends as early as it can, so `*` before a slash skips a whole path. Nothing backtracks.
+ * The places at which a side of a template can end, when it is laid over the start of a text.
+ * @param {string[]} pieces The text between its stars.
+ * @param {string} text
+ * @returns {number[]} The latest first.
+ */
+function endsOf([first, ...rest], text) {
+  if (!text.startsWith(first)) return [];
+  let ends = [first.length];
+  for (const piece of rest) {
+    const earliest = ends[0];
+    ends = [];
+    for (let at = earliest; at < text.length && (at = text.indexOf(piece, at)) >= 0; at += 1) {
+      ends.push(at + piece.length);
+    }
+    if (ends.length === 0) return [];
+  }
+  return ends.reverse();
+}
+
+/** @param {string} text */
+const backwards = (text) => text.split('').reverse().join('');
+
+/**
+ * The codes that a barcode may hold. Where it fits in several ways, the first code starts as late
+ * and then ends as early as it can, so `*` before a slash skips a whole path.
  * @param {string} template One with no `templateProblem`.
  * @param {string} text
- * @returns {string | null} Null when the text does not fit.
+ * @returns {string[]} Empty when the text does not fit.
  */
-export function codeInside(template, text) {
-  const [before, after] = template.split(PLACE).map((side) => side.split('*'));
-  const ending = after[after.length - 1];
-  if (!text.startsWith(before[0]) || !text.endsWith(ending)) return null;
-
-  const floating = [...before.slice(1), null, ...after.slice(0, -1)];
-  let limit = text.length - ending.length;
-  let latestEnd = limit;
-  let start = before[0].length;
-  // From the right, each piece takes the last place that is left. The code, `null`, is not empty.
-  for (let index = floating.length - 1; index >= 0; index--) {
-    const piece = floating[index];
-    if (piece === null) latestEnd = limit--;
-    else limit = limit < piece.length ? -1 : text.lastIndexOf(piece, limit - piece.length);
-    if (limit < before[0].length) return null;
-    if (piece !== null && floating[index + 1] === null) start = limit + piece.length;
+export function codesInside(template, text) {
+  const [before, after] = template.split(PLACE);
+  const ends = endsOf(backwards(after).split('*'), backwards(text)).map((n) => text.length - n);
+  const codes = [];
+  for (const start of endsOf(before.split('*'), text)) {
+    for (const end of ends) {
+      if (end > start && codes.push(text.slice(start, end)) === MOST_FITS) return codes;
+    }
   }
-  return text.slice(start, after.length > 1 ? text.indexOf(after[0], start + 1) : latestEnd);
+  return codes;
 }

@@ -16,22 +16,23 @@ import { isGreen } from './verdict.js';
  * @param {import('./verdict.js').Verdict | null} [scan.verdict] What the server itself made of the
  *   scan, which is never an echo of the door. Absent until it has said.
  * @param {boolean | number} [scan.unconfirmed] The app died between saving a green and showing it.
+ * @param {'in' | 'out'} [scan.direction] An exit refuses nobody, so there is nothing to disagree on.
  * @param {unknown} [scan.undoneAt]
  * @param {unknown} [scan.settledAt] When the guest got in after all, or the conflict's cause went.
  * @returns {Conflict | null}
  */
-export function conflictOf({ outcome, verdict, unconfirmed, undoneAt, settledAt }) {
-  if (!verdict || undoneAt || settledAt) return null;
+export function conflictOf({ outcome, verdict, unconfirmed, direction, undoneAt, settledAt }) {
+  if (!verdict || direction === 'out' || undoneAt || settledAt) return null;
   if (verdict !== 'admitted') return isGreen(outcome) ? 'let_in' : null;
   return isGreen(outcome) && !unconfirmed ? null : 'turned_away';
 }
 
 /**
  * The History filter, and the lead's count, that a scan falls under. One that was undone has none.
- * @param {{outcome: Outcome | null, undoneAt?: unknown}} scan
- * @returns {'admitted' | 'duplicate' | 'rejected' | 'undone'}
+ * @param {{outcome: Outcome | null, direction?: 'in' | 'out', undoneAt?: unknown}} scan
+ * @returns {'admitted' | 'duplicate' | 'rejected' | 'left' | 'undone'}
  */
-export function groupOf({ outcome, undoneAt }) {
-  if (isGreen(outcome)) return undoneAt ? 'undone' : 'admitted';
+export function groupOf({ outcome, direction, undoneAt }) {
+  if (isGreen(outcome)) return undoneAt ? 'undone' : direction === 'out' ? 'left' : 'admitted';
   return outcome === 'duplicate' ? 'duplicate' : 'rejected';
 }

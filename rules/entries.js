@@ -65,34 +65,19 @@ export function occupancy(entries, checkpoint, partySize) {
  * @param {Pick<Entry, 'checkpoint' | 'people' | 'at'>} wayIn
  */
 export function hasRoom(entries, partySize, { checkpoint, people, at }) {
-  /** @type {Entry} */
-  const added = {
-    id: '',
-    checkpoint,
-    direction: 'in',
-    people,
-    at,
-    doorLabel: null,
-    undoneAt: null,
-  };
+  const added = newEntry({ id: '', checkpoint, people, at, doorLabel: null });
   const { excess } = occupancy(entries, checkpoint, partySize);
   return occupancy([...entries, added], checkpoint, partySize).excess === excess;
 }
 
 /**
- * One person's way in.
- * @param {{id: string, checkpoint: string, at: number, doorLabel: string | null}} passage
+ * @param {Pick<Entry, 'id' | 'checkpoint' | 'at' | 'doorLabel'> & Partial<Entry>} passage By default,
+ *   one person's way in.
  * @returns {Entry}
  */
-export const newEntry = ({ id, checkpoint, at, doorLabel }) => ({
-  id,
-  checkpoint,
-  direction: 'in',
-  people: 1,
-  at,
-  doorLabel,
-  undoneAt: null,
-});
+export function newEntry({ id, checkpoint, direction = 'in', people = 1, at, doorLabel }) {
+  return { id, checkpoint, direction, people, at, doorLabel, undoneAt: null };
+}
 
 /**
  * @param {Entry} entry

@@ -6,6 +6,9 @@ const DAY = 24 * 60 * MINUTE;
 
 export const CODE_MIN_LENGTH = 6;
 export const CODE_MAX_LENGTH = 128;
+/** A platform's own codes, such as signed ones, may be longer or shorter than the two above. */
+export const LISTED_CODE_MAX_LENGTH = 1024;
+export const PARTY_LIMIT = 500;
 /** The longest holder name or ticket type. It bounds the size of a stored snapshot page. */
 export const LABEL_MAX_LENGTH = 200;
 export const NOTE_MAX_LENGTH = 300;
@@ -26,7 +29,7 @@ export const UNDO_WINDOW = 10 * MINUTE;
 export const isInUndoWindow = (scannedAt, at) => at <= scannedAt + UNDO_WINDOW;
 
 /** How long before its door opens a phone may fetch the ticket list. */
-export const LIST_LEAD_TIME = DAY;
+export const LIST_LEAD_TIME = 3 * DAY;
 /** How long after its last door closes a phone that hears nothing keeps the list. */
 export const LIST_RETENTION = DAY;
 export const SNAPSHOT_STALE_AFTER = 30 * MINUTE;

@@ -1,4 +1,5 @@
-import { hasRoom } from './entries.js';
+import { dayAround } from './days.js';
+import { hasRoom, occupancy, standingAt } from './entries.js';
 
 export const TICKET_STATUSES = /** @type {const} */ (['valid', 'refunded', 'revoked', 'void']);
 
@@ -35,6 +36,7 @@ export const REASONS = /** @type {const} */ ({
  * @property {TicketStatus} status
  * @property {readonly import('./entries.js').Entry[]} entries
  * @property {string} [ticketType]
+ * @property {number} [partySize] How many people it lets in. One, if absent.
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil] It is valid up to, and at, this time.
  */
@@ -43,6 +45,10 @@ export const REASONS = /** @type {const} */ ({
  * @typedef {object} DoorRules
  * @property {readonly string[]} [admits] The ticket types that the door lets in. None means all.
  * @property {string} [checkpoint] Where it counts entries. Empty for the event's main one.
+ * @property {boolean} [exit] It scans guests out.
+ * @property {boolean} [reentry] It admits a valid ticket again and again.
+ * @property {boolean} [daily] The event's entries count for each day apart.
+ * @property {string} [timezone] The event's.
  */
 
 /**
@@ -62,21 +68,71 @@ export const isSameLabel = (a, b) => labelKey(a) === labelKey(b);
 const labelKey = (label) => label.trim().normalize().toLowerCase();
 
 /**
+ * The entries that count at a door at some time: in a daily event, only that day's.
+ * @template {import('./entries.js').Entry} T
+ * @param {readonly T[]} entries
+ * @param {DoorRules} door
+ * @param {number} at
+ */
+export function entriesAt(entries, { checkpoint = '', daily, timezone = 'UTC' }, at) {
+  const day = daily ? dayAround(at, timezone) : { from: -Infinity, to: Infinity };
+  return standingAt(
+    entries.filter((entry) => day.from <= entry.at && entry.at < day.to),
+    checkpoint,
+  );
+}
+
+/**
+ * How a ticket's party stands at a door's checkpoint.
+ * @param {JudgedTicket} ticket
+ * @param {DoorRules} door
+ * @param {number} at
+ * @returns `entries` are those that count, by time. `most` is how many a scan there can be for, and
+ *   is for when it names no number.
+ */
+export function partyAt(ticket, door, at) {
+  const { partySize = 1 } = ticket;
+  const entries = entriesAt(ticket.entries, door, at);
+  const { inside } = occupancy(entries, door.checkpoint ?? '', partySize);
+  const most = door.exit ? inside || partySize : door.reentry ? partySize : partySize - inside;
+  return { partySize, inside, entries, most };
+}
+
+/**
  * What a door makes of a ticket. The server, an offline phone, Find, `ticket show` and an import's
  * dry run all ask this.
  * @param {JudgedTicket} ticket
  * @param {DoorRules} door
  * @param {number} at When the ticket was shown.
+ * @param {number} [people] How many of its party want to pass.
  * @returns {Ruling}
  */
-export function judgeTicket(ticket, { admits = [], checkpoint = '' }, at) {
-  const { status, validFrom, validUntil, ticketType = '', entries } = ticket;
+export function judgeTicket(ticket, door, at, people = 1) {
+  const { status, validFrom, validUntil, partySize = 1 } = ticket;
+  const { checkpoint = '' } = door;
+  if (door.exit) return { outcome: 'admitted' };
   if (status === 'void') return rulingFor('void');
   if (status !== 'valid') return { outcome: status };
   if (at < (validFrom ?? -Infinity)) return rulingFor('not_yet_valid');
   if (at > (validUntil ?? Infinity)) return rulingFor('expired');
-  if (!admitsType(admits, ticketType)) return rulingFor('wrong_door');
-  return { outcome: hasRoom(entries, 1, { checkpoint, people: 1, at }) ? 'admitted' : 'duplicate' };
+  if (!admitsType(door.admits ?? [], ticket.ticketType ?? '')) return rulingFor('wrong_door');
+  const entries = door.reentry ? [] : entriesAt(ticket.entries, door, at);
+  return {
+    outcome: hasRoom(entries, partySize, { checkpoint, people, at }) ? 'admitted' : 'duplicate',
+  };
+}
+
+/**
+ * Whether a door could admit a ticket at some time of this calendar day. Only such tickets count in
+ * "N of M in".
+ * @param {Omit<JudgedTicket, 'entries'>} ticket
+ * @param {DoorRules} door
+ * @param {number} at
+ */
+export function expectedAt({ status, ticketType = '', validFrom, validUntil }, door, at) {
+  if (status !== 'valid' || !admitsType(door.admits ?? [], ticketType)) return false;
+  const { from, to } = dayAround(at, door.timezone ?? 'UTC', 0);
+  return (validFrom ?? -Infinity) < to && (validUntil ?? Infinity) >= from;
 }
 
 /**
@@ -85,6 +141,15 @@ export function judgeTicket(ticket, { admits = [], checkpoint = '' }, at) {
  */
 export const admitsType = (admits, ticketType) =>
   admits.length === 0 || admits.some((type) => isSameLabel(type, ticketType));
+
+/**
+ * @param {Pick<import('./api.js').Assignment, 'session' | 'event'>} assignment
+ * @returns {DoorRules}
+ */
+export const doorRulesOf = ({
+  session: { admits, checkpoint, exit, reentry },
+  event: { daily, timezone },
+}) => ({ admits, checkpoint, exit, reentry, daily, timezone });
 
 /**
  * Whether an outcome lets the guest in.

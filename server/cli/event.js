@@ -25,15 +25,30 @@ export function addEventCommands(program) {
     .requiredOption('--timezone <zone>', 'such as Europe/Berlin')
     .option('--venue <name>', 'where it takes place')
     .option('--barcode <template>', BARCODE)
+    .option('--daily', 'a ticket gets in once a day, and the day turns at 06:00')
+    .option('--no-daily', 'a ticket gets in once')
     .action(
-      withDatabase(async (db, org, name, { starts, ends, timezone: zone, venue, barcode }) => {
-        const timezone = parseTimezone(zone);
-        const times = { startsAt: parseTime(starts, timezone), endsAt: parseTime(ends, timezone) };
-        const orgId = (await resolveOrg(db, org)).id;
-        console.log(
-          await addEvent(db, { orgId, name, venueLabel: venue, timezone, barcode, ...times }),
-        );
-      }),
+      withDatabase(
+        async (db, org, name, { starts, ends, timezone: zone, venue, barcode, daily }) => {
+          const timezone = parseTimezone(zone);
+          const times = {
+            startsAt: parseTime(starts, timezone),
+            endsAt: parseTime(ends, timezone),
+          };
+          const orgId = (await resolveOrg(db, org)).id;
+          console.log(
+            await addEvent(db, {
+              orgId,
+              name,
+              venueLabel: venue,
+              timezone,
+              barcode,
+              daily,
+              ...times,
+            }),
+          );
+        },
+      ),
     );
 
   group
@@ -47,6 +62,8 @@ export function addEventCommands(program) {
     .option('--venue <name>', 'where it takes place')
     .option('--no-venue', 'name no venue')
     .option('--barcode <template>', BARCODE)
+    .option('--daily', 'a ticket gets in once a day, and the day turns at 06:00')
+    .option('--no-daily', 'a ticket gets in once')
     .option('--no-barcode', 'a barcode is the code alone')
     .action(withDatabase(changeEvent));
 
@@ -85,14 +102,14 @@ export function addEventCommands(program) {
  * @param {import('../db/connection.js').Database} db
  * @param {string} eventName
  * @param {{name?: string, starts?: string, ends?: string, timezone?: string,
- *   venue?: string | false, barcode?: string | false}} options
+ *   venue?: string | false, barcode?: string | false, daily?: boolean}} options
  */
 async function changeEvent(db, eventName, options) {
   if (Object.keys(options).length === 0) {
-    throw new Error('Give --name, --starts, --ends, --timezone, --venue or --barcode.');
+    throw new Error('Give --name, --starts, --ends, --timezone, --venue, --barcode or --daily.');
   }
   const event = await resolveEvent(db, eventName);
-  const { name, starts, ends, venue, barcode } = options;
+  const { name, starts, ends, venue, barcode, daily } = options;
   const timezone =
     options.timezone === undefined ? event.timezone : parseTimezone(options.timezone);
   await setEvent(db, event.id, {
@@ -102,5 +119,6 @@ async function changeEvent(db, eventName, options) {
     endsAt: ends === undefined ? undefined : parseTime(ends, timezone),
     venueLabel: venue === false ? null : venue,
     barcode: barcode === false ? null : barcode,
+    daily,
   });
 }

@@ -8,7 +8,7 @@ import { warn } from './terminal.js';
 
 /**
  * @typedef {{name?: string, opens?: string, closes?: string, admits?: string[] | false,
- *   checkpoint?: string | false}} Options
+ *   checkpoint?: string | false, exit?: boolean, reentry?: boolean}} Options
  */
 
 export const eventOption = () =>
@@ -34,6 +34,10 @@ export function addSessionCommands(program) {
     .option('--closes <time>', 'by default, when the event ends')
     .addOption(admitsOption())
     .option('--checkpoint <name>', CHECKPOINT)
+    .option('--exit', 'scan guests out, so that they can come in again at that checkpoint')
+    .option('--no-exit', 'scan guests in')
+    .option('--reentry', 'admit a valid ticket every time, as at a tent or a lounge')
+    .option('--no-reentry', 'admit a ticket only while it has room')
     .action(
       withDatabase(async (db, eventName, doorLabel, options) => {
         const event = await resolveEvent(db, eventName);
@@ -54,11 +58,17 @@ export function addSessionCommands(program) {
     .addOption(admitsOption())
     .option('--no-admits', 'let in every ticket type')
     .option('--checkpoint <name>', CHECKPOINT)
+    .option('--exit', 'scan guests out, so that they can come in again at that checkpoint')
+    .option('--no-exit', 'scan guests in')
+    .option('--reentry', 'admit a valid ticket every time, as at a tent or a lounge')
+    .option('--no-reentry', 'admit a ticket only while it has room')
     .option('--no-checkpoint', "count entries with the event's other doors")
     .action(
       withDatabase(async (db, name, { event: eventName, ...options }) => {
         if (Object.keys(options).length === 0) {
-          throw new Error('Give --opens, --closes or both, or --name, --admits or --checkpoint.');
+          throw new Error(
+            'Give --opens, --closes or both, or --name, --admits, --checkpoint, --exit or --reentry.',
+          );
         }
         const { id, event } = await resolveSession(db, name, { event: eventName });
         const now = Date.now();
@@ -74,13 +84,15 @@ export function addSessionCommands(program) {
  * @param {string} timezone
  * @param {number} now
  */
-function readChanges({ name, opens, closes, admits, checkpoint }, timezone, now) {
+function readChanges({ name, opens, closes, admits, checkpoint, exit, reentry }, timezone, now) {
   return {
     doorLabel: name,
     opensAt: opens === undefined ? undefined : parseTime(opens, timezone, now),
     closesAt: closes === undefined ? undefined : parseTime(closes, timezone, now),
     admits: admits === false ? [] : admits,
     checkpoint: checkpoint === false ? '' : checkpoint,
+    exit,
+    reentry,
   };
 }
 

@@ -95,9 +95,10 @@ function describeEntry({ checkpoint, at, doorLabel }, timezone) {
  * @param {Event} event
  * @param {Ticket} ticket
  */
-async function show(db, { id, timezone }, ticket) {
+async function show(db, event, ticket) {
+  const { timezone } = event;
   const now = Date.now();
-  const { sessions, undoers } = await inspectTicket(db, id, ticket, now);
+  const { sessions, undoers } = await inspectTicket(db, event, ticket, now);
   const at = (/** @type {number | null} */ time) => time !== null && formatTime(time, timezone);
   const byTime = ticket.entries.toSorted((a, b) => a.at - b.at);
   const standing = byTime.filter(({ undoneAt }) => undoneAt === null);

@@ -1,3 +1,5 @@
+import { toSession } from './sessions.js';
+
 /** @import {Queries} from './queries.js' */
 
 /**
@@ -9,6 +11,9 @@
  * @property {number} closesAt
  * @property {string[]} admits
  * @property {string} checkpoint
+ * @property {boolean} exit
+ * @property {boolean} reentry
+ * @property {boolean} daily
  * @property {string} eventId
  * @property {string} orgId
  * @property {number} orgActive
@@ -26,7 +31,7 @@
  */
 
 const SESSION_COLUMNS = `s.id AS session_id, s.door_label, s.opens_at, s.closes_at, s.admits,
-  s.checkpoint, s.event_id, e.org_id, o.active AS org_active, e.name, e.venue_label, e.starts_at,
+  s.checkpoint, s.is_exit, s.reentry, e.daily, s.event_id, e.org_id, o.active AS org_active, e.name, e.venue_label, e.starts_at,
   e.ends_at, e.timezone, e.barcode`;
 const SESSIONS = 'sessions s JOIN events e ON e.id = s.event_id JOIN orgs o ON o.id = e.org_id';
 
@@ -40,8 +45,8 @@ const ACCESS_TO_SESSION = `${ACCESS} AND a.session_id = ?`;
 const STANDING_ACCESS = `${ACCESS} AND a.revoked_at IS NULL
   ORDER BY s.opens_at, e.name, s.door_label, s.id`;
 
-/** @param {any} row */
-const withAdmits = (row) => row && Object.assign(row, { admits: JSON.parse(row.admits) });
+/** @type {(row: any) => any} */
+const withRules = (row) => row && Object.assign(toSession(row), { daily: row.daily === 1 });
 
 /**
  * @param {Queries} db
@@ -50,7 +55,7 @@ const withAdmits = (row) => row && Object.assign(row, { admits: JSON.parse(row.a
  * @returns {Promise<Access | null>} Null unless the user holds or held this assignment.
  */
 export async function findAccess(db, userId, sessionId) {
-  return withAdmits(await db.get(ACCESS_TO_SESSION, userId, sessionId));
+  return withRules(await db.get(ACCESS_TO_SESSION, userId, sessionId));
 }
 
 /**
@@ -59,7 +64,7 @@ export async function findAccess(db, userId, sessionId) {
  * @returns {Promise<Access[]>} Of the assignments that are not revoked.
  */
 export async function listAccess(db, userId) {
-  return (await db.all(STANDING_ACCESS, userId)).map(withAdmits);
+  return (await db.all(STANDING_ACCESS, userId)).map(withRules);
 }
 
 /**
@@ -70,7 +75,7 @@ export async function listAccess(db, userId) {
  * @returns {Promise<SessionRules | null>} Null if there is such a user, or no such session.
  */
 export async function findSessionOfDeleted(db, userId, sessionId) {
-  return withAdmits(
+  return withRules(
     await db.get(
       `SELECT ${SESSION_COLUMNS} FROM ${SESSIONS}
        WHERE s.id = ? AND NOT EXISTS (SELECT 1 FROM users WHERE id = ?)`,

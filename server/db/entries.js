@@ -25,7 +25,7 @@ export const saveEntries = inserter(
     'undoneAt',
     'undoneBy',
   ],
-  replacing('ticket_id, id', ['version', 'undoneAt', 'undoneBy']),
+  replacing('ticket_id, at, id', ['version', 'undoneAt', 'undoneBy']),
 );
 
 /**
@@ -65,4 +65,18 @@ export function listCheckins(db, eventId, { after, upTo }) {
      ORDER BY e.version`,
     ...[eventId, after, upTo],
   );
+}
+
+/**
+ * Hands a ticket's entries, and the scans that made them, to another ticket.
+ * @param {Queries} tx
+ * @param {string} fromId
+ * @param {{id: string, code: string}} to
+ */
+export async function moveEntries(tx, fromId, { id, code }) {
+  await tx.run(
+    'UPDATE scans SET ticket_id = ?, code = ? WHERE id IN (SELECT id FROM entries WHERE ticket_id = ? AND session_id IS NOT NULL)',
+    ...[id, code, fromId],
+  );
+  await tx.run('UPDATE entries SET ticket_id = ? WHERE ticket_id = ?', id, fromId);
 }

@@ -1,24 +1,38 @@
+import { inserter, replacing } from './placeholders.js';
+import { snakeCase } from './queries.js';
+
 /** @import {Queries} from './queries.js' */
 /**
  * @typedef {{id: string, orgId: string, ref: string | null, name: string, venueLabel: string | null,
- *   startsAt: number, endsAt: number, timezone: string, barcode: string | null}} Event
+ *   startsAt: number, endsAt: number, timezone: string, barcode: string | null, daily: boolean}} Event
  */
 
-const COLUMNS = 'id, org_id, ref, name, venue_label, starts_at, ends_at, timezone, barcode';
+const FIELDS = /** @type {const} */ ([
+  'orgId',
+  'ref',
+  'name',
+  'venueLabel',
+  'startsAt',
+  'endsAt',
+  'timezone',
+  'barcode',
+  'daily',
+]);
+const COLUMNS = `id, ${FIELDS.map(snakeCase)}`;
+const putEvents = inserter('events', ['id', ...FIELDS], replacing('id', FIELDS));
+
+/**
+ * @param {any} row
+ * @returns {Event}
+ */
+const toEvent = (row) => row && { ...row, daily: row.daily === 1 };
 
 /**
  * @param {Queries} tx
  * @param {Event} event
  */
 export async function saveEvent(tx, event) {
-  const { id, orgId, ref, name, venueLabel, startsAt, endsAt, timezone, barcode } = event;
-  await tx.run(
-    `INSERT INTO events (${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET name = excluded.name, venue_label = excluded.venue_label,
-       starts_at = excluded.starts_at, ends_at = excluded.ends_at, timezone = excluded.timezone,
-       barcode = excluded.barcode`,
-    ...[id, orgId, ref, name, venueLabel, startsAt, endsAt, timezone, barcode],
-  );
+  await putEvents(tx, [{ ...event, daily: Number(event.daily) }]);
 }
 
 /**
@@ -27,7 +41,7 @@ export async function saveEvent(tx, event) {
  * @returns {Promise<Event | null>}
  */
 export function findEvent(db, id) {
-  return db.get(`SELECT ${COLUMNS} FROM events WHERE id = ?`, id);
+  return db.get(`SELECT ${COLUMNS} FROM events WHERE id = ?`, id).then(toEvent);
 }
 
 /**
@@ -37,7 +51,9 @@ export function findEvent(db, id) {
  * @returns {Promise<Event | null>}
  */
 export function findEventByRef(db, orgId, ref) {
-  return db.get(`SELECT ${COLUMNS} FROM events WHERE org_id = ? AND ref = ?`, orgId, ref);
+  return db
+    .get(`SELECT ${COLUMNS} FROM events WHERE org_id = ? AND ref = ?`, orgId, ref)
+    .then(toEvent);
 }
 
 /**
@@ -45,7 +61,9 @@ export function findEventByRef(db, orgId, ref) {
  * @returns {Promise<Event[]>}
  */
 export function listEvents(db) {
-  return db.all(`SELECT ${COLUMNS} FROM events ORDER BY starts_at, name, id`);
+  return db
+    .all(`SELECT ${COLUMNS} FROM events ORDER BY starts_at, name, id`)
+    .then((rows) => rows.map(toEvent));
 }
 
 /**

@@ -10,11 +10,16 @@
  * @property {(sql: string) => Promise<void>} exec Several statements, with no values.
  */
 
-/** @param {string} name */
-export const camelCase = (name) => name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+/** @type {Record<string, string | undefined>} The columns of fields whose names are SQL's own words. */
+const COLUMNS = { order: 'order_number', exit: 'is_exit' };
 
 /** @param {string} name */
-export const snakeCase = (name) => name.replace(/[A-Z]/g, '_$&').toLowerCase();
+export const camelCase = (name) =>
+  Object.keys(COLUMNS).find((field) => COLUMNS[field] === name) ??
+  name.replace(/_(.)/g, (_, letter) => letter.toUpperCase());
+
+/** @param {string} name */
+export const snakeCase = (name) => COLUMNS[name] ?? name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /**
  * @param {string[]} keys

@@ -11,6 +11,8 @@ import { moveTallies } from './tallies.js';
  * @property {number} version
  * @property {string} sessionId
  * @property {string} checkpoint
+ * @property {'in' | 'out'} direction
+ * @property {number} people How many of the party it was for.
  * @property {string | null} userId Who made it.
  * @property {string | null} deviceId
  * @property {string | null} deliveredBy The colleague who uploaded it for them.
@@ -47,6 +49,8 @@ const CHANGING = /** @type {const} */ ([
   'deliveredBy',
   'code',
   'ticketId',
+  'direction',
+  'people',
   'mode',
   'outcome',
   'serverOutcome',

@@ -1,30 +1,45 @@
+import { inserter, replacing } from './placeholders.js';
+import { snakeCase } from './queries.js';
+
 /** @import {Queries} from './queries.js' */
 /**
  * @typedef {{id: string, eventId: string, ref: string | null, doorLabel: string, opensAt: number,
- *   closesAt: number, admits: string[], checkpoint: string}} Session
+ *   closesAt: number, admits: string[], checkpoint: string, exit: boolean, reentry: boolean}} Session
  */
 
-const COLUMNS = 'id, event_id, ref, door_label, opens_at, closes_at, admits, checkpoint';
+const FIELDS = /** @type {const} */ ([
+  'eventId',
+  'ref',
+  'doorLabel',
+  'opensAt',
+  'closesAt',
+  'admits',
+  'checkpoint',
+  'exit',
+  'reentry',
+]);
+const COLUMNS = `id, ${FIELDS.map(snakeCase)}`;
 const IN_ORDER = 'ORDER BY opens_at, door_label, id';
+const putSessions = inserter('sessions', ['id', ...FIELDS], replacing('id', FIELDS));
 
 /**
  * @param {any} row
  * @returns {Session}
  */
-const toSession = (row) => ({ ...row, admits: JSON.parse(row.admits) });
+export const toSession = (row) =>
+  Object.assign(row, {
+    admits: JSON.parse(row.admits),
+    exit: row.exit === 1,
+    reentry: row.reentry === 1,
+  });
 
 /**
  * @param {Queries} tx
  * @param {Session} session
  */
-export async function saveSession(tx, session) {
-  const { id, eventId, ref, doorLabel, opensAt, closesAt, admits, checkpoint } = session;
-  await tx.run(
-    `INSERT INTO sessions (${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET door_label = excluded.door_label, opens_at = excluded.opens_at,
-       closes_at = excluded.closes_at, admits = excluded.admits, checkpoint = excluded.checkpoint`,
-    ...[id, eventId, ref, doorLabel, opensAt, closesAt, JSON.stringify(admits), checkpoint],
-  );
+export async function saveSession(tx, { admits, exit, reentry, ...session }) {
+  const rules = { admits: JSON.stringify(admits), exit: Number(exit), reentry: Number(reentry) };
+  await putSessions(tx, [{ ...session, ...rules }]);
 }
 
 /**

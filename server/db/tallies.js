@@ -3,13 +3,14 @@ import { inserter } from './placeholders.js';
 
 /** @import {Queries} from './queries.js' */
 /** @import {Scan} from './scans.js' */
-/** @typedef {{sessionId: string, kind: ReturnType<typeof groupOf>, isConflict: number, scans: number}} Tally */
+/** @typedef {{sessionId: string, kind: ReturnType<typeof groupOf>, conflict: string, scans: number, people: number}} Tally */
 
 /** @type {(tx: Queries, tallies: Tally[]) => Promise<number>} */
 const addTallies = inserter(
   'tallies',
-  ['sessionId', 'kind', 'isConflict', 'scans'],
-  'ON CONFLICT (session_id, kind, is_conflict) DO UPDATE SET scans = tallies.scans + excluded.scans',
+  ['sessionId', 'kind', 'conflict', 'scans', 'people'],
+  `ON CONFLICT (session_id, kind, conflict)
+   DO UPDATE SET scans = tallies.scans + excluded.scans, people = tallies.people + excluded.people`,
 );
 
 /**
@@ -22,10 +23,11 @@ export async function moveTallies(tx, added, removed) {
   const tallies = new Map();
   /** @param {number} step */
   const countBy = (step) => (/** @type {Scan} */ scan) => {
-    const [kind, isConflict] = [groupOf(scan), Number(scan.conflict !== null)];
-    const key = `${scan.sessionId} ${kind} ${isConflict}`;
+    const [kind, conflict] = [groupOf(scan), scan.conflict ?? ''];
+    const key = `${scan.sessionId} ${kind} ${conflict}`;
     const scans = (tallies.get(key)?.scans ?? 0) + step;
-    tallies.set(key, { sessionId: scan.sessionId, kind, isConflict, scans });
+    const people = (tallies.get(key)?.people ?? 0) + step * scan.people;
+    tallies.set(key, { sessionId: scan.sessionId, kind, conflict, scans, people });
   };
   added.forEach(countBy(1));
   removed.forEach(countBy(-1));

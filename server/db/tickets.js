@@ -10,11 +10,17 @@ import { snakeCase } from './queries.js';
  * @property {string} id
  * @property {string} code
  * @property {string | null} ref The ticketing platform's own id for it.
+ * @property {string | null} formerRef That id, once the platform has given the ticket another code.
  * @property {number} version
  * @property {TicketStatus} status
  * @property {string} holderName
  * @property {string} ticketType
  * @property {string} note
+ * @property {number} partySize
+ * @property {string} buyerName
+ * @property {string} order
+ * @property {string} otherName The holder's name in another script, for the search.
+ * @property {number} erased 1 once its guest's details have been erased.
  * @property {number | null} validFrom
  * @property {number | null} validUntil
  */
@@ -36,11 +42,17 @@ export function newTicketId() {
 const FIELDS = /** @type {const} */ ([
   'code',
   'ref',
+  'formerRef',
   'version',
   'status',
   'holderName',
   'ticketType',
   'note',
+  'partySize',
+  'buyerName',
+  'order',
+  'otherName',
+  'erased',
   'validFrom',
   'validUntil',
 ]);
@@ -56,7 +68,8 @@ export const saveTickets = inserter(
 );
 
 /**
- * One statement, so that a ticket's version and its entries are of the same moment.
+ * One statement, so that a ticket's version and its entries are of the same moment. Its first value,
+ * after any in `tickets`, is the time from which entries are wanted.
  * @param {string} tickets
  */
 const withEntries = (tickets) => `
@@ -64,7 +77,7 @@ const withEntries = (tickets) => `
     e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at, e.session_id, e.undone_at,
     s.door_label
   FROM ${tickets} t
-  LEFT JOIN entries e ON e.ticket_id = t.id
+  LEFT JOIN entries e ON e.ticket_id = t.id AND e.at >= ?
   LEFT JOIN sessions s ON s.id = e.session_id`;
 
 const WHOLE_TICKETS = withEntries('tickets');
@@ -75,6 +88,7 @@ const IN_SPAN = 'event_id = ? AND version > ? AND version <= ?';
 const TOUCHED_IN_SPAN = `${WHOLE_TICKETS} WHERE t.id IN (
   SELECT id FROM tickets WHERE ${IN_SPAN} UNION ALL SELECT ticket_id FROM entries WHERE ${IN_SPAN})`;
 const VERSIONS_A_SPAN = 1000;
+const EVER = Number.MIN_SAFE_INTEGER;
 
 /**
  * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
@@ -103,13 +117,14 @@ function toTickets(rows) {
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @param {string[]} codes
+ * @param {string[]} keys
+ * @param {{by?: 'code' | 'ref', since?: number}} [options] Entries before `since` are left out.
  */
-export async function findTickets(db, eventId, codes) {
-  const slices = await inSlices([...new Set(codes)], (slice) =>
+export async function findTickets(db, eventId, keys, { by = 'code', since = EVER } = {}) {
+  const slices = await inSlices([...new Set(keys)], (slice) =>
     db.all(
-      `${WHOLE_TICKETS} WHERE t.event_id = ? AND t.code IN (${marks(slice.length)})`,
-      ...[eventId, ...slice],
+      `${WHOLE_TICKETS} WHERE t.event_id = ? AND t.${by} IS NOT NULL AND t.${by} IN (${marks(slice.length)})`,
+      ...[since, eventId, ...slice],
     ),
   );
   return slices.flatMap(toTickets);
@@ -119,25 +134,27 @@ export async function findTickets(db, eventId, codes) {
  * The next tickets of an event, in the order of their codes.
  * @param {Queries} db
  * @param {string} eventId
- * @param {{afterCode: string, limit: number}} page
+ * @param {{afterCode: string, limit: number, since?: number}} page
  */
-export async function listTickets(db, eventId, { afterCode, limit }) {
-  return toTickets(await db.all(PAGE_BY_CODE, eventId, afterCode, limit));
+export async function listTickets(db, eventId, { afterCode, limit, since = EVER }) {
+  return toTickets(await db.all(PAGE_BY_CODE, eventId, afterCode, limit, since));
 }
 
 /**
  * The tickets whose last change lies between two versions, in the order of those changes.
  * @param {Queries} db
  * @param {string} eventId
- * @param {{after: number, upTo: number, limit: number}} page
+ * @param {{after: number, upTo: number, limit: number, since?: number}} page
  */
-export async function listChangedTickets(db, eventId, { after, upTo, limit }) {
+export async function listChangedTickets(db, eventId, { after, upTo, limit, since = EVER }) {
   /** @type {Ticket[]} */
   const changed = [];
   for (let from = after; from < upTo && changed.length < limit; from += VERSIONS_A_SPAN) {
     const to = Math.min(from + VERSIONS_A_SPAN, upTo);
-    const touched = toTickets(await db.all(TOUCHED_IN_SPAN, eventId, from, to, eventId, from, to));
-    changed.push(...touched.filter(({ version }) => version <= to));
+    const touched = toTickets(
+      await db.all(TOUCHED_IN_SPAN, since, eventId, from, to, eventId, from, to),
+    );
+    changed.push(...touched.filter(({ version }) => from < version && version <= to));
   }
   return changed.sort((a, b) => a.version - b.version).slice(0, limit);
 }
@@ -161,13 +178,13 @@ export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
 }
 
 /**
- * The valid tickets that have any entry.
+ * The tickets that have any entry.
  * @param {Queries} db
  * @param {string} eventId
  */
 export async function listEnteredTickets(db, eventId) {
-  const sql = `${WHOLE_TICKETS} WHERE e.event_id = ? AND t.status = 'valid'`;
-  return toTickets(await db.all(sql, eventId));
+  const sql = `${WHOLE_TICKETS} WHERE e.event_id = ?`;
+  return toTickets(await db.all(sql, EVER, eventId));
 }
 
 /**

@@ -1,5 +1,5 @@
 /** @import {Queries} from './queries.js' */
-/** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number}} Head */
+/** @typedef {import('../../rules/cursor.js').Place & {setupVersion: number, daily: number, timezone: string}} Head */
 
 /**
  * Moves an event's head, unless the same commit has deleted the event.
@@ -25,7 +25,7 @@ export async function addCommit(tx, { eventId, version, stamp, setupVersion }) {
  */
 export function findHead(db, eventId) {
   return db.get(
-    'SELECT id AS event_id, version, stamp, setup_version FROM events WHERE id = ?',
+    'SELECT id AS event_id, version, stamp, setup_version, daily, timezone FROM events WHERE id = ?',
     eventId,
   );
 }

@@ -31,7 +31,7 @@ export function createFeed({ db, now }) {
       /** @type {ChangesEvent[]} */
       const pushes = [];
       for (let after = before.version; ;) {
-        const { tickets, version, cursor, more } = await readChanges(db, head, after);
+        const { tickets, version, cursor, more } = await readChanges(db, head, after, now());
         const push = { after, cursor, takenAt, tickets: tickets.map(toListedTicket), more: false };
         if (pushes.push(push) === PAGES_PUSHED || !more) {
           push.more = more || head.setupVersion > before.version;

@@ -1,11 +1,21 @@
 /** What a door is told of a scan. */
 
 import { asFirstScan, firstWayIn } from '../../rules/entries.js';
+import { codeEndOf } from '../../rules/ticketCode.js';
+import { entriesAt, isGreen, partyAt } from '../../rules/verdict.js';
 import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
 /** @import {Answered} from '../domain/checkIn/liveScans.js' */
-/** @typedef {Pick<Answered, 'scan' | 'ticket'>} ScannedTicket */
+/** @typedef {Pick<Answered, 'scan' | 'ticket' | 'door'>} ScannedTicket */
+
+/**
+ * A time on the day for which a scan counted. A live one counts today, whatever its phone's clock says.
+ * @type {(scan: Answered['scan'], ticket: NonNullable<Answered['ticket']>) => number}
+ */
+const timeOf = (scan, { entries }) =>
+  (entries.find(({ id }) => id === scan.id) ?? (scan.isLive ? entries.at(-1) : null))?.at ??
+  scan.scannedAt;
 
 /**
  * Without access to the list, a caller gets only a name that the server has already given them.
@@ -13,14 +23,17 @@ import { optionalTime, toListedTicket } from './wire.js';
  * @param {Answered} answered
  * @returns {import('../../rules/api.js').TicketDetails | undefined}
  */
-function toTicketDetails({ scan, ticket, mayList }) {
+function toTicketDetails({ scan, ticket, door, mayList }) {
   if (!ticket || !(mayList || scan.isLive)) return;
+  const { partySize, inside, entries } = partyAt(ticket, door, timeOf(scan, ticket));
   return {
     id: ticket.id,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
     status: ticket.status,
-    checkedInAt: isoTimeOrNull(firstWayIn(ticket.entries, scan.checkpoint)?.at ?? null),
+    checkedInAt: isoTimeOrNull(firstWayIn(entries, scan.checkpoint)?.at ?? null),
+    partySize,
+    inside,
     note: ticket.note || undefined,
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
@@ -31,11 +44,11 @@ function toTicketDetails({ scan, ticket, mayList }) {
  * @param {ScannedTicket} scanned
  * @returns {import('../../rules/api.js').FirstScan | undefined} Only for a duplicate.
  */
-function toFirstScan({ scan, ticket }) {
+function toFirstScan({ scan, ticket, door }) {
   const isDuplicate = scan.serverOutcome === 'duplicate' || scan.verdict === 'duplicate';
   if (!isDuplicate || !ticket) return;
   const first = firstWayIn(
-    ticket.entries.filter(({ id }) => id !== scan.id),
+    entriesAt(ticket.entries, door, timeOf(scan, ticket)).filter(({ id }) => id !== scan.id),
     scan.checkpoint,
   );
   return first && asFirstScan(first);
@@ -49,6 +62,8 @@ export function toAnswer(answered) {
   const { scan, ticket, mayList, cursor } = answered;
   return {
     reason: scan.reason ?? undefined,
+    direction: scan.direction === 'out' ? 'out' : undefined,
+    people: isGreen(scan.outcome) && (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
     ticket: toTicketDetails(answered),
     firstScan: toFirstScan(answered),
     listed: ticket && mayList ? toListedTicket(ticket) : undefined,
@@ -92,7 +107,8 @@ export function toBatchResult(sentId, answered) {
  * @param {Awaited<ReturnType<typeof import('../domain/checkIn/counts.js').sessionConflicts>>[number]} found
  * @returns {import('../../rules/api.js').SessionConflict}
  */
-export function toSessionConflict({ scan, ticket }) {
+export function toSessionConflict({ scan, ticket, door, staffOf }) {
+  const firstScan = toFirstScan({ scan, ticket, door });
   return {
     scanId: scan.id,
     conflict: /** @type {NonNullable<typeof scan.conflict>} */ (scan.conflict),
@@ -103,6 +119,10 @@ export function toSessionConflict({ scan, ticket }) {
     reason: scan.reason ?? undefined,
     holderName: scan.holderName ?? '',
     ticketType: scan.ticketType ?? '',
-    firstScan: toFirstScan({ scan, ticket }),
+    codeEnd: codeEndOf(scan.code ?? ''),
+    firstScan: firstScan && {
+      ...firstScan,
+      staff: staffOf.get(firstScan.scanId ?? '') ?? undefined,
+    },
   };
 }

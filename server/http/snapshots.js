@@ -29,7 +29,7 @@ export function createSnapshots({ db, now }) {
   async function buildPage(eventId, afterCode) {
     // Scans are answered between pages.
     await setImmediate();
-    const { version, tickets } = await readTicketPage(db, eventId, afterCode);
+    const { version, tickets } = await readTicketPage(db, eventId, afterCode, now());
     const items = JSON.stringify(tickets.map(toListedTicket)).slice(1, -1);
     const part = await compressPart(items ? (afterCode && ',') + items : ']}');
     return { version, part, lastCode: tickets.at(-1)?.code };

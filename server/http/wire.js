@@ -40,6 +40,8 @@ export function toAssignment(access, now) {
       status: sessionStatus(access.opensAt, access.closesAt, now),
       admits: access.admits.length > 0 ? access.admits : undefined,
       checkpoint: access.checkpoint || undefined,
+      exit: access.exit || undefined,
+      reentry: access.reentry || undefined,
     },
     event: {
       id: access.eventId,
@@ -50,6 +52,7 @@ export function toAssignment(access, now) {
       endsAt: isoTime(access.endsAt),
       timezone: access.timezone,
       barcode: access.barcode ?? undefined,
+      daily: access.daily || undefined,
     },
   };
 }
@@ -74,6 +77,11 @@ export function toListedTicket(ticket) {
     entries: named.length > 0 ? named.map(toWayIn) : undefined,
     log: ticket.entries.length > 0 ? ticket.entries.map(toListedEntry) : undefined,
     note: ticket.note || undefined,
+    partySize: ticket.partySize > 1 ? ticket.partySize : undefined,
+    buyerName: ticket.buyerName || undefined,
+    order: ticket.order || undefined,
+    otherName: ticket.otherName || undefined,
+    erased: ticket.erased ? true : undefined,
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
   };

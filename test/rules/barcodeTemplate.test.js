@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { codeInside, templateProblem } from '../../rules/barcodeTemplate.js';
+import { codesInside, templateProblem } from '../../rules/barcodeTemplate.js';
 import { readCodes } from '../../rules/ticketCode.js';
+
+const codeInside = (template, text) => codesInside(template, text)[0] ?? null;
 
 const codes = (text, template) => readCodes(text, template).map(({ code }) => code);
 

@@ -70,7 +70,9 @@ test('a door that turned away a guest whom the server admitted learns who it was
   const { main, scans } = await night();
   const scan = main.scan(ADA.code);
   const { ticket } = (await main.validate(scan)).body;
-  const expected = [agreed(scan, 'admitted', { ticket: { ...ticket, checkedInAt: null } })];
+  const expected = [
+    agreed(scan, 'admitted', { ticket: { ...ticket, checkedInAt: null, inside: 0 } }),
+  ];
   assert.deepEqual((await upload(main, { ...scan, outcome: 'unknown' })).results, expected);
 
   assert.deepEqual((await upload(main, { ...scan, outcome: 'provisional' })).results, expected);

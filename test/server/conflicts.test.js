@@ -156,7 +156,13 @@ test('a lead sees who, why and both times, turned-away guests first, also after 
     verdict: 'duplicate',
     holderName: ADA.holderName,
     ticketType: 'VIP',
-    firstScan: { scanId: later.scanId, scannedAt: later.scannedAt, doorLabel: 'Side door' },
+    codeEnd: '-ADA',
+    firstScan: {
+      scanId: later.scanId,
+      scannedAt: later.scannedAt,
+      doorLabel: 'Side door',
+      staff: 'Lee Lead',
+    },
   });
   assert.deepEqual((await side.conflicts()).body, { conflicts: [] });
 });

@@ -23,6 +23,8 @@ test('a valid ticket is admitted with its holder, and the scan is recorded', asy
       holderName: ADA.holderName,
       ticketType: 'VIP',
       status: 'valid',
+      partySize: 1,
+      inside: 1,
       checkedInAt: iso(now()),
     },
   });
@@ -47,6 +49,8 @@ test('a valid ticket is admitted with its holder, and the scan is recorded', asy
       mode: 'online',
       isLive: 1,
       unconfirmed: 0,
+      direction: 'in',
+      people: 1,
       conflict: null,
       settledAt: null,
       undoneAt: null,

@@ -1,5 +1,6 @@
 /** An event's tickets as a phone follows them: whole, and then by what has changed. */
 import { formatCursor } from '../../../rules/cursor.js';
+import { dayAround } from '../../../rules/days.js';
 import { listChangedTickets, listTickets } from '../../db/tickets.js';
 import { cursorAt, headOf } from './cursors.js';
 
@@ -10,14 +11,24 @@ import { cursorAt, headOf } from './cursors.js';
 const PAGE_SIZE = 1000;
 
 /**
+ * The time from which entries count. A pass costs the same however many earlier days it has seen.
+ * @param {{daily: boolean | number, timezone: string}} event
+ * @param {number} at
+ */
+export const countsSince = ({ daily, timezone }, at) =>
+  daily ? dayAround(at, timezone).from : undefined;
+
+/**
  * @param {Queries} db
  * @param {string} eventId
  * @param {string} afterCode
+ * @param {number} now
  * @returns The tickets that follow that code, with all changes up to `version` at least.
  */
-export async function readTicketPage(db, eventId, afterCode) {
-  const { version } = await headOf(db, eventId);
-  return { version, tickets: await listTickets(db, eventId, { afterCode, limit: PAGE_SIZE }) };
+export async function readTicketPage(db, eventId, afterCode, now) {
+  const head = await headOf(db, eventId);
+  const page = { afterCode, limit: PAGE_SIZE, since: countsSince(head, now) };
+  return { version: head.version, tickets: await listTickets(db, eventId, page) };
 }
 
 /**
@@ -25,10 +36,11 @@ export async function readTicketPage(db, eventId, afterCode) {
  * @param {Queries} db
  * @param {Head} head
  * @param {number} after
+ * @param {number} now
  */
-export async function readChanges(db, head, after) {
+export async function readChanges(db, head, after, now) {
   const { eventId, version: upTo } = head;
-  const range = { after, upTo, limit: PAGE_SIZE };
+  const range = { after, upTo, limit: PAGE_SIZE, since: countsSince(head, now) };
   const tickets = after < upTo ? await listChangedTickets(db, eventId, range) : [];
   const version = tickets.length < PAGE_SIZE ? upTo : tickets[PAGE_SIZE - 1].version;
   const more = version < upTo;

@@ -12,6 +12,7 @@ import { headOf } from './cursors.js';
 
 /**
  * @typedef {object} Timeline
+ * @property {{daily: boolean, timezone: string}} days How the event counts its entries.
  * @property {() => number} nextVersion For one change to a ticket or a scan.
  * @property {() => void} setupChanged For a change to the event, its sessions or their staff.
  * @property {() => string} cursor A place in the timeline that has all that was written so far.
@@ -30,6 +31,7 @@ export const timelineOf = (tx, eventId) =>
     const isChanged = () => next.version > head.version;
     tx.beforeCommit(async () => isChanged() && addCommit(tx, next));
     return {
+      days: { daily: head.daily === 1, timezone: head.timezone },
       nextVersion: () => ++next.version,
       setupChanged: () => void (next.setupVersion = ++next.version),
       cursor: () => formatCursor(isChanged() ? next : head),

@@ -1,13 +1,20 @@
 /** The one check-in, for a guest who is waiting and for an upload alike. */
 import { isInUndoWindow } from '../../../rules/limits.js';
-import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
-import { isGreen, judgeTicket, makesEntry, rulingFor } from '../../../rules/verdict.js';
+import { namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
+import {
+  entriesAt,
+  isGreen,
+  judgeTicket,
+  makesEntry,
+  partyAt,
+  rulingFor,
+} from '../../../rules/verdict.js';
 import { findCodesElsewhere } from '../../db/tickets.js';
+import { countsSince } from '../changes/ticketList.js';
 import { openLedger } from './ledger.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Ruling} from '../../../rules/verdict.js' */
-/** @import {ParsedCode} from '../../../rules/ticketCode.js' */
 /** @import {Scan} from '../../db/scans.js' */
 /** @import {Ticket} from '../../db/tickets.js' */
 /** @import {Ledger} from './ledger.js' */
@@ -31,6 +38,7 @@ import { openLedger } from './ledger.js';
  * @property {string} deviceId
  * @property {number} scannedAt
  * @property {Scan['source']} source
+ * @property {number} [people]
  * @property {import('../../db/access.js').SessionRules} session
  * @property {string | null} userId Who scanned. Null when their account is gone.
  * @property {string | null} deliveredBy
@@ -42,6 +50,7 @@ import { openLedger } from './ledger.js';
  * @typedef {object} Recorded
  * @property {Scan} scan
  * @property {Ticket} [ticket] As it is now.
+ * @property {import('../../../rules/verdict.js').DoorRules} door Where the scan counted.
  * @property {string} cursor
  */
 
@@ -63,21 +72,26 @@ export async function recordScans(tx, presentations, now) {
 /** @type {(...args: Parameters<typeof recordScans>) => Promise<[Presentation, Recorded][]>} */
 async function recordAtEvent(tx, presentations, now) {
   const { session } = presentations[0];
-  const readings = presentations.map(({ rawCode }) => readCodes(rawCode, session.barcode));
-  const codes = readings.flat().map(({ code }) => code);
+  const codes = presentations.flatMap(({ rawCode }) =>
+    readingsOf(rawCode, session.barcode).possible.map(({ code }) => code),
+  );
   const ledger = await openLedger(tx, session.eventId, {
     scanIds: presentations.map(({ scanId }) => scanId),
     codes,
+    earliest: presentations.reduce(
+      (at, one) => (one.shown ? Math.min(at, one.scannedAt) : at),
+      now,
+    ),
     isLive: presentations.every(({ shown }) => !shown),
     now,
   });
   const missing = codes.filter((code) => !ledger.ticket(code));
   const elsewhere = new Set(await findCodesElsewhere(tx, session, missing));
 
-  const taken = presentations.filter((presentation, index) => {
+  const taken = presentations.filter((presentation) => {
     const known = ledger.scan(presentation.scanId);
     if (known && !isMakerOf(known, presentation)) return false;
-    const found = lookUp(ledger, presentation, readings[index], elsewhere);
+    const found = lookUp(ledger, presentation, elsewhere);
     if (known) recordAgain(ledger, known, presentation, found);
     else recordNew(ledger, presentation, found, now);
     recordUndo(ledger, presentation, known);
@@ -94,7 +108,12 @@ async function recordAtEvent(tx, presentations, now) {
  */
 export function recordedIn(ledger, scanId) {
   const scan = /** @type {Scan} */ (ledger.scan(scanId));
-  return { scan, ticket: ledger.ticketOf(scan), cursor: ledger.cursor() };
+  return {
+    scan,
+    ticket: ledger.ticketOf(scan),
+    door: ledger.doorOf(scan),
+    cursor: ledger.cursor(),
+  };
 }
 
 /**
@@ -114,25 +133,48 @@ function isMakerOf(scan, { userId, deliveredBy, deviceId, session }) {
  * The steps of a decision that come before the ticket is judged: parse, prefix, access, look-up.
  * @param {Ledger} ledger
  * @param {Presentation} presentation
- * @param {ParsedCode[]} reading
  * @param {Set<string>} elsewhere Codes of the organizer's other events.
  * @returns {Found} The ticket, or the ruling that there is none to judge.
  */
-function lookUp(ledger, { session, access }, reading, elsewhere) {
-  const parsed = reading.at(-1);
+function lookUp(ledger, { session, access, rawCode, shown }, elsewhere) {
+  const parsed = pickCode(
+    rawCode,
+    session.barcode,
+    (code) => access === 'granted' && ledger.ticket(code),
+  );
   if (!parsed) return { code: null, ruling: { outcome: 'unknown' } };
   const { code } = parsed;
   if (namesOtherEvent(parsed, session.eventId)) return { code, ruling: { outcome: 'wrong_event' } };
   if (access === 'access_revoked') return { code, ruling: rulingFor(access) };
   if (access === 'door_closed') return { code, ruling: { outcome: 'session_closed' } };
-  const [ticket] = reading.flatMap((read) => ledger.ticket(read.code) ?? []);
+  const listed = ledger.ticket(code);
+  // Whoever was let in on a code that has since been replaced has used the new one's place.
+  const ticket = listed && shown && isGreen(shown.outcome) ? ledger.successorOf(listed) : listed;
   if (ticket) return { code: ticket.code, ticket };
-  const isElsewhere = reading.some((read) => elsewhere.has(read.code));
+  const isElsewhere = pickCode(rawCode, session.barcode, (read) => elsewhere.has(read))?.isListed;
   return { code, ruling: isElsewhere ? rulingFor('other_event') : { outcome: 'unknown' } };
 }
 
 /** @param {Ruling} ruling */
 const asVerdict = ({ outcome, reason }) => ({ verdict: outcome, reason: reason ?? null });
+
+/**
+ * A live scan comes after all that the record has, whatever its phone's clock says. Its entry keeps
+ * the phone's time only where that changes nothing.
+ * @param {Presentation} presentation
+ * @param {Ticket | undefined} ticket
+ * @param {number} now
+ */
+function liveTimes({ session, scannedAt }, ticket, now) {
+  const opposite = entriesAt(ticket?.entries ?? [], session, now).filter(
+    ({ direction }) => (direction === 'out') !== session.exit,
+  );
+  const soonest = Math.max(
+    (opposite.at(-1)?.at ?? -Infinity) + 1,
+    countsSince(session, now) ?? -Infinity,
+  );
+  return { judgedAt: Math.max(now, soonest), at: Math.max(scannedAt, soonest) };
+}
 
 /**
  * @param {Ledger} ledger
@@ -141,7 +183,12 @@ const asVerdict = ({ outcome, reason }) => ({ verdict: outcome, reason: reason ?
  * @param {number} now
  */
 function recordNew(ledger, presentation, found, now) {
-  const { scanId, session, userId, shown, access } = presentation;
+  const { scanId, session, userId, shown, access, scannedAt } = presentation;
+  const { ticket } = found;
+  const { judgedAt, at } = shown
+    ? { judgedAt: scannedAt, at: scannedAt }
+    : liveTimes(presentation, ticket, now);
+  const people = presentation.people ?? ((ticket && partyAt(ticket, session, judgedAt).most) || 1);
   /** @type {Scan} */
   const scan = {
     id: scanId,
@@ -149,12 +196,14 @@ function recordNew(ledger, presentation, found, now) {
     version: 0,
     sessionId: session.sessionId,
     checkpoint: session.checkpoint,
+    direction: session.exit ? 'out' : 'in',
+    people,
     userId,
     deviceId: userId === null ? null : presentation.deviceId,
     deliveredBy: presentation.deliveredBy,
     code: found.code,
     ticketId: found.ticket?.id ?? null,
-    scannedAt: presentation.scannedAt,
+    scannedAt,
     source: presentation.source,
     mode: shown?.mode ?? 'online',
     isLive: Number(!shown),
@@ -169,7 +218,7 @@ function recordNew(ledger, presentation, found, now) {
     undoneBy: null,
   };
   let ruling;
-  if (!shown) ruling = found.ruling ?? judgeTicket(found.ticket, session, now);
+  if (!shown) ruling = found.ruling ?? judgeTicket(found.ticket, session, judgedAt, people);
   else if (access === 'granted') ruling = reviewUpload(ledger, scan, shown, found);
   else ruling = /** @type {Ruling} */ (found.ruling);
 
@@ -179,7 +228,7 @@ function recordNew(ledger, presentation, found, now) {
     outcome: shown?.outcome ?? ruling.outcome,
     serverOutcome,
   });
-  ledger.write(scan, session.doorLabel);
+  ledger.write(scan, { doorLabel: session.doorLabel, at });
 }
 
 /**
@@ -196,7 +245,16 @@ function reviewUpload(ledger, scan, { outcome, reason, mode, isResent }, { ticke
   if (isBelieved && outcome !== 'admitted' && outcome !== 'provisional') return { outcome, reason };
   if (!ticket) return ruling;
   if (!isBelieved) return ledger.review(scan, ticket);
-  return judgeTicket({ status: 'valid', entries: ticket.entries }, scan, scan.scannedAt);
+  return judgeTicket(
+    {
+      status: 'valid',
+      partySize: Math.max(ticket.partySize, scan.people),
+      entries: ticket.entries,
+    },
+    { ...ledger.doorOf(scan), admits: [] },
+    scan.scannedAt,
+    scan.people,
+  );
 }
 
 /**
@@ -207,7 +265,7 @@ function reviewUpload(ledger, scan, { outcome, reason, mode, isResent }, { ticke
  * @param {Presentation} presentation
  * @param {Found} found
  */
-function recordAgain(ledger, known, { session, shown, deliveredBy }, found) {
+function recordAgain(ledger, known, { session, shown, deliveredBy, people }, found) {
   if (!shown || known.sessionId !== session.sessionId) return;
   const isReport = known.mode === 'online' && shown.mode === 'offline';
   const unconfirmed = known.unconfirmed || Number(shown.unconfirmed);
@@ -216,8 +274,9 @@ function recordAgain(ledger, known, { session, shown, deliveredBy }, found) {
   const { outcome, mode } = isReport ? shown : known;
   const scan = { ...known, outcome, mode, unconfirmed, deliveredBy };
   const isNewGreen = makesEntry(outcome, known.reason) && !isGreen(known.outcome);
-  const ticket = ledger.ticketOf(known) ?? found.ticket;
+  const ticket = found.ticket ?? ledger.ticketOf(known);
   if (isNewGreen && ticket) {
+    scan.people = people ?? known.people;
     Object.assign(
       scan,
       { code: ticket.code, ticketId: ticket.id },

@@ -8,7 +8,8 @@ import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { saveEntries } from '../../db/entries.js';
 import { findScans, findUnsettledScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findTickets } from '../../db/tickets.js';
+import { findTickets, saveTickets } from '../../db/tickets.js';
+import { countsSince } from '../changes/ticketList.js';
 import { timelineOf } from '../changes/versions.js';
 import { readPastRules } from './pastRules.js';
 
@@ -35,33 +36,46 @@ function rivalsOf({ entries }, scan) {
 /**
  * @param {Transaction} tx
  * @param {string} eventId
- * @param {{scanIds?: string[], codes?: string[], isLive?: boolean, now: number}} wanted The tickets
- *   of those scans are read too. With `isLive`, all the new scans have their guests waiting.
+ * @param {object} wanted
+ * @param {string[]} [wanted.scanIds] The tickets of those scans are read too.
+ * @param {string[]} [wanted.codes]
+ * @param {number} [wanted.earliest] The earliest time at which a new scan will be judged.
+ * @param {boolean} [wanted.isLive] All the new scans have their guests waiting.
+ * @param {number} wanted.now
  */
-export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive = false, now }) {
+export async function openLedger(
+  tx,
+  eventId,
+  { scanIds = [], codes = [], isLive = false, ...times },
+) {
+  const { now, earliest = now } = times;
   const timeline = await timelineOf(tx, eventId);
   const known = await findScans(tx, scanIds);
   const allCodes = [...codes, ...known.flatMap(({ code }) => code ?? [])];
-  const [found, unsettled] = await Promise.all([
-    findTickets(tx, eventId, allCodes),
-    findUnsettledScans(tx, eventId, allCodes),
-  ]);
+  const unsettled = await findUnsettledScans(tx, eventId, allCodes);
+  const first = [...known, ...unsettled].reduce(
+    (at, scan) => Math.min(at, scan.scannedAt),
+    earliest,
+  );
+  const since = countsSince(timeline.days, first);
+  const listed = await findTickets(tx, eventId, allCodes, { since });
+  const reissued = listed.flatMap(({ formerRef }) => formerRef ?? []);
+  const successors = await findTickets(tx, eventId, reissued, { by: 'ref', since });
+  const tickets = new Map([...successors, ...listed].map((ticket) => [ticket.code, ticket]));
+
   // Live scans are judged by the present alone, unless they bear on an earlier conflict.
   const looksBack = !isLive || unsettled.length > 0;
   const sessions = looksBack ? await listSessionsOf(tx, eventId) : [];
-  const records = looksBack ? [...sessions, ...found] : [];
-  const rulesAt = await readPastRules(
-    tx,
-    eventId,
-    records.map(({ id }) => id),
-  );
+  const recordIds = looksBack ? [...sessions, ...tickets.values()].map(({ id }) => id) : [];
+  const rulesAt = await readPastRules(tx, eventId, recordIds);
 
-  const tickets = new Map(found.map((ticket) => [ticket.code, ticket]));
   const stored = new Map([...known, ...unsettled].map((scan) => [scan.id, scan]));
   /** @type {Map<string, Scan>} */
   const written = new Map();
   /** @type {Map<Entry, import('../../db/entries.js').EntryRow>} */
   const entryRows = new Map();
+  /** @type {Parameters<typeof saveTickets>[1]} */
+  const touched = [];
   /** Those that a later change of this ledger may settle. */
   const watched = [...unsettled];
 
@@ -85,15 +99,15 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
   /**
    * Stores a scan, and brings its entry into line with it.
    * @param {Scan} scan A new object, which is given its version here.
-   * @param {string} [doorLabel]
+   * @param {{doorLabel: string, at: number}} [passage] For its entry, if that is new.
    */
-  function put(scan, doorLabel = doorOf(scan).doorLabel) {
+  function put(scan, passage = { doorLabel: doorOf(scan).doorLabel, at: scan.scannedAt }) {
     const ticket = ticketOf(scan);
     const wentIn = makesEntry(scan.outcome, scan.reason);
     let entry = ticket?.entries.find(({ id }) => id === scan.id);
     if (ticket && !entry && wentIn) {
-      const { id, checkpoint, scannedAt: at, sessionId } = scan;
-      entry = { ...newEntry({ id, checkpoint, at, doorLabel }), sessionId };
+      const { id, checkpoint, direction, people, sessionId } = scan;
+      entry = { ...newEntry({ id, checkpoint, direction, people, ...passage }), sessionId };
       ticket.entries.push(entry);
       noteEntry(ticket, entry, null);
     }
@@ -109,10 +123,11 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
 
   /**
    * @param {Scan} scan
-   * @returns {Door} Its door as it is now, but for the checkpoint at which the scan counted.
+   * @returns {Door} Its door as it is now, but for where and which way the scan counted.
    */
-  function doorOf({ sessionId, checkpoint }) {
-    return { doorLabel: '', ...sessions.find(({ id }) => id === sessionId), checkpoint };
+  function doorOf({ sessionId, checkpoint, direction }) {
+    const session = sessions.find(({ id }) => id === sessionId);
+    return { doorLabel: '', ...session, ...timeline.days, checkpoint, exit: direction === 'out' };
   }
 
   /**
@@ -122,9 +137,9 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
    * @param {Ticket} ticket
    */
   function review(scan, ticket) {
-    const { scannedAt: at, outcome } = scan;
+    const { scannedAt: at, outcome, people } = scan;
     const [door, entries] = [doorOf(scan), rivalsOf(ticket, scan)];
-    const present = judgeTicket({ ...ticket, entries }, door, at);
+    const present = judgeTicket({ ...ticket, entries }, door, at, people);
     if (isGreen(present.outcome) === isGreen(outcome)) return present;
     const stoodThen = (/** @type {Entry} */ entry) =>
       (entry.undoneAt ?? 0) > at ? { ...entry, undoneAt: null } : entry;
@@ -134,8 +149,9 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
         ...rulesAt(ticket.id, at),
         entries: isGreen(outcome) ? entries : entries.map(stoodThen),
       },
-      { ...door, ...rulesAt(scan.sessionId, at) },
+      { ...door, ...rulesAt(scan.sessionId, at), exit: door.exit },
       at,
+      people,
     );
   }
 
@@ -166,32 +182,49 @@ export async function openLedger(tx, eventId, { scanIds = [], codes = [], isLive
     scan: scanOf,
     /** @param {string} code */
     ticket: (code) => tickets.get(code),
+    /**
+     * The ticket that has taken this one's place, if its code has been replaced.
+     * @param {Ticket} ticket
+     */
+    successorOf: (ticket) =>
+      tickets.get(successors.find(({ ref }) => ref === ticket.formerRef)?.code ?? ticket.code) ??
+      ticket,
     ticketOf,
+    doorOf,
     review,
     settle,
 
     /** @type {typeof put} */
-    write(scan, doorLabel) {
-      put(scan, doorLabel);
+    write(scan, passage) {
+      put(scan, passage);
       if (scan.conflict && !watched.some(({ id }) => id === scan.id)) watched.push(scan);
       const ticket = ticketOf(scan);
       if (ticket && watched.length > 0) settle(ticket);
     },
 
     /**
-     * The organizer's undo. The entry's scan, if it has one, must have been read.
+     * The entry's scan, if it has one, must have been read.
      * @param {Ticket} ticket
      * @param {Entry} entry
      */
     undo(ticket, entry) {
       const scan = scanOf(entry.id);
-      if (scan) put({ ...scan, undoneAt: now, undoneBy: null });
+      if (scan && entry.sessionId) put({ ...scan, undoneAt: now, undoneBy: null });
       else noteEntry(ticket, Object.assign(entry, { undoneAt: now }), null);
+    },
+
+    /** @param {Scan} scan Its ticket takes a new version too, by which its phone hears of this. */
+    markSettled(scan) {
+      put({ ...scan, settledAt: now });
+      const ticket = ticketOf(scan);
+      if (ticket)
+        touched.push({ ...ticket, eventId, version: timeline.nextVersion(), updatedAt: now });
     },
 
     async save() {
       const replaced = [...written.keys()].flatMap((id) => stored.get(id) ?? []);
       await Promise.all([
+        saveTickets(tx, touched),
         saveEntries(tx, [...entryRows.values()]),
         saveScans(tx, [...written.values()], replaced),
       ]);
@@ -212,5 +245,30 @@ export async function settleConflicts(tx, eventId, changedCodes, now) {
   if (codes.length === 0) return;
   const ledger = await openLedger(tx, eventId, { codes, now });
   codes.flatMap((code) => ledger.ticket(code) ?? []).forEach(ledger.settle);
+  await ledger.save();
+}
+
+/**
+ * Undoes entries for the organizer or their platform, who may undo any at any time.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {{code: string, id: string, at: number}[]} entries Each with its ticket's code.
+ * @param {number} now
+ */
+export async function undoByOrganizer(tx, eventId, entries, now) {
+  if (entries.length === 0) return;
+  const ledger = await openLedger(tx, eventId, {
+    scanIds: entries.map(({ id }) => id),
+    codes: entries.map(({ code }) => code),
+    earliest: entries.reduce((first, { at }) => Math.min(first, at), now),
+    now,
+  });
+  for (const { code, id } of entries) {
+    const ticket = ledger.ticket(code);
+    const entry = ticket?.entries.find((one) => one.id === id && one.undoneAt === null);
+    if (!ticket || !entry) continue;
+    ledger.undo(ticket, entry);
+    ledger.settle(ticket);
+  }
   await ledger.save();
 }

@@ -90,7 +90,7 @@ async function accessOf(tx, { tokenHash, seen, request }, now) {
  * @param {number} now
  * @returns {import('./checkIn.js').Presentation}
  */
-function present({ scanId, rawCode, deviceId, scannedAt, source }, access, now) {
+function present({ scanId, rawCode, deviceId, scannedAt, source, people }, access, now) {
   const whyNot = access.revokedAt === null ? 'door_closed' : 'access_revoked';
   return {
     scanId: plainText(scanId),
@@ -98,6 +98,7 @@ function present({ scanId, rawCode, deviceId, scannedAt, source }, access, now) 
     deviceId: plainText(deviceId),
     scannedAt: believableTime(scannedAt, now),
     source: source ?? null,
+    people,
     session: access,
     userId: access.userId,
     deliveredBy: null,

@@ -7,7 +7,16 @@ import { addPastRules, findPastRules } from '../../db/pastRules.js';
 /** @import {Queries} from '../../db/queries.js' */
 
 /** Of a ticket, and then of a door. */
-const JUDGED_FIELDS = ['status', 'ticketType', 'validFrom', 'validUntil', 'admits'];
+const JUDGED_FIELDS = [
+  'status',
+  'ticketType',
+  'validFrom',
+  'validUntil',
+  'partySize',
+  'admits',
+  'exit',
+  'reentry',
+];
 
 /**
  * @template {{id: string}} T
@@ -36,4 +45,14 @@ export async function readPastRules(tx, eventId, recordIds) {
   const rows = await findPastRules(tx, eventId, recordIds);
   return (recordId, at) =>
     JSON.parse(rows.find((row) => row.recordId === recordId && at < row.until)?.rules ?? '{}');
+}
+
+/**
+ * @param {Queries} tx
+ * @param {{eventId: string, sessionId: string}} door
+ */
+export async function wasEverExit(tx, { eventId, sessionId }) {
+  return (await findPastRules(tx, eventId, [sessionId])).some(
+    ({ rules }) => JSON.parse(rules).exit,
+  );
 }

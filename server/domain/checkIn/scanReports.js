@@ -1,4 +1,5 @@
 /** An event's scans as the organizer reads them, in exports and through the API. */
+import { makesEntry } from '../../../rules/verdict.js';
 import { findNamedScans, listChangedScans, listScanIds } from '../../db/scanReports.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
 
@@ -13,6 +14,7 @@ export const undoerOf = ({ undoneBy, undoneByName }) =>
 
 /** @param {import('../../db/scanReports.js').NamedScan} scan */
 function reportScan(scan) {
+  const hasPassed = makesEntry(scan.outcome, scan.reason) && scan.undoneAt === null;
   return {
     version: scan.version,
     scanId: scan.id,
@@ -35,6 +37,9 @@ function reportScan(scan) {
     undoneAt: isoTimeOrNull(scan.undoneAt),
     undoneBy: scan.undoneAt === null ? null : undoerOf(scan),
     settledAt: isoTimeOrNull(scan.settledAt),
+    direction: scan.direction,
+    people: hasPassed ? scan.people : 0,
+    letIn: hasPassed && scan.direction === 'in',
   };
 }
 

@@ -4,11 +4,13 @@ import { isSameLabel, makesEntry } from '../../../rules/verdict.js';
 import { findScans } from '../../db/scans.js';
 import { Refusal } from '../../refusal.js';
 import { requireSameTimeline } from '../changes/cursors.js';
+import { countsSince } from '../changes/ticketList.js';
+import { timelineOf } from '../changes/versions.js';
 import { mayFetchList, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { requireTicket } from '../tickets/tickets.js';
 import { recordedIn } from './checkIn.js';
-import { openLedger } from './ledger.js';
+import { openLedger, undoByOrganizer } from './ledger.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
@@ -46,8 +48,8 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
 }
 
 /**
- * The organizer takes back one entry, or all that a ticket has at a checkpoint, whoever made them
- * and whenever.
+ * The organizer takes back one entry, or all that a ticket has at a checkpoint, whoever made them.
+ * In a daily event, all means all of today's.
  * @param {Database} db
  * @param {{eventId: string, code: string, checkpoint?: string, entryId?: string}} which The
  *   checkpoint is needed only when the ticket is in at several. The main one's name is empty.
@@ -56,20 +58,23 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
  */
 export function undoEntries(db, { eventId, code, checkpoint, entryId }, now) {
   return db.transaction(async (tx) => {
-    const scanIds = (await requireTicket(tx, eventId, code)).entries.map(({ id }) => id);
-    const ledger = await openLedger(tx, eventId, { scanIds, codes: [code], now });
-    const ticket = /** @type {import('../../db/tickets.js').Ticket} */ (ledger.ticket(code));
-    const chosen = ticket.entries
-      .filter(({ id, undoneAt }) => undoneAt === null && id === (entryId ?? id))
+    const since = countsSince((await timelineOf(tx, eventId)).days, now) ?? -Infinity;
+    const chosen = (await requireTicket(tx, eventId, code)).entries
+      .filter(
+        ({ id, at, undoneAt }) => undoneAt === null && (entryId ? id === entryId : at >= since),
+      )
       .filter((entry) => isSameLabel(entry.checkpoint, checkpoint ?? entry.checkpoint));
     const names = [...new Set(chosen.map((entry) => `"${entry.checkpoint}"`))];
     if (names.length > 1) {
       const message = `The ticket is in at several checkpoints. Name one with --checkpoint: ${names.join(', ')}.`;
       throw new Refusal('invalid', message);
     }
-    for (const entry of chosen) ledger.undo(ticket, entry);
-    ledger.settle(ticket);
-    await ledger.save();
+    await undoByOrganizer(
+      tx,
+      eventId,
+      chosen.map((entry) => ({ ...entry, code })),
+      now,
+    );
     return chosen;
   });
 }

@@ -12,6 +12,7 @@ import { mayFetchList, mayScan } from '../people/access.js';
 import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
+import { wasEverExit } from './pastRules.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
@@ -80,11 +81,11 @@ function originsOf(tx, items, uploader) {
     items.map((item) => {
       if (!item) return null;
       const makerId = plainText(item.madeBy ?? uploader.userId);
-      const key = JSON.stringify([makerId, item.sessionId, item.checkpoint]);
+      const key = JSON.stringify([makerId, item.sessionId, item.checkpoint, item.direction]);
       if (!found.has(key)) {
         const origin = sessionIdOf(tx, item, uploader)
           .then((sessionId) => findOrigin(tx, makerId, sessionId, uploader))
-          .then((known) => known && asItCounted(tx, known, item.checkpoint));
+          .then((known) => known && asItCounted(tx, known, item));
         found.set(key, origin);
       }
       return found.get(key) ?? null;
@@ -131,18 +132,22 @@ async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
 }
 
 /**
- * A door may have moved on to the next day's checkpoint before yesterday's scans arrive.
+ * A door may have moved on to the next day's checkpoint, or have turned from an exit into an
+ * entrance, before its scans arrive. A checkpoint counts only if a door of the event has had it.
  * @param {Transaction} tx
  * @param {Origin} origin
- * @param {string} [claimed] It counts only if a door of the event has had it.
- * @returns {Promise<Origin>}
+ * @param {BatchItem} claimed
+ * @returns {Promise<Origin | null>} Null for a way out at a door that never was an exit.
  */
-async function asItCounted(tx, origin, claimed = origin.session.checkpoint) {
+async function asItCounted(tx, origin, claimed) {
   const { session } = origin;
-  if (claimed === session.checkpoint) return origin;
-  const known = ['', ...(await listCheckpoints(tx, session.eventId))];
-  const checkpoint = known.find((name) => isSameLabel(name, claimed)) ?? session.checkpoint;
-  return { ...origin, session: { ...session, checkpoint } };
+  const exit = claimed.direction ? claimed.direction === 'out' : session.exit;
+  if (exit && !session.exit && !(await wasEverExit(tx, session))) return null;
+  const { checkpoint: name = session.checkpoint } = claimed;
+  const known =
+    name === session.checkpoint ? [] : ['', ...(await listCheckpoints(tx, session.eventId))];
+  const checkpoint = known.find((other) => isSameLabel(other, name)) ?? session.checkpoint;
+  return { ...origin, session: { ...session, checkpoint, exit } };
 }
 
 /**
@@ -162,6 +167,7 @@ function present(item, origin, now) {
     deviceId: plainText(item.deviceId),
     scannedAt: believableTime(item.scannedAt, now),
     source: item.source ?? null,
+    people: item.people,
     session,
     userId,
     deliveredBy,

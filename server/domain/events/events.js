@@ -3,9 +3,11 @@ import { templateProblem } from '../../../rules/barcodeTemplate.js';
 import { listAssignmentsAt } from '../../db/assignments.js';
 import { saveEvent } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
+import { listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
+import { writeTickets } from '../tickets/tickets.js';
 import { wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
 import { requireEvent, saveIfChanged, withChanges } from './setUpChanges.js';
@@ -39,9 +41,9 @@ export function setEvent(db, id, changes) {
  */
 export async function createEvent(
   tx,
-  { ref = null, venueLabel = null, barcode = null, ...fields },
+  { ref = null, venueLabel = null, barcode = null, daily = false, ...fields },
 ) {
-  const after = checkEvent({ ...fields, id: randomUUID(), ref, venueLabel, barcode });
+  const after = checkEvent({ ...fields, id: randomUUID(), ref, venueLabel, barcode, daily });
   return saveIfChanged(tx, after.id, { before: null, after, save: saveEvent });
 }
 
@@ -54,6 +56,16 @@ export async function changeEvent(tx, id, changes) {
   const before = await requireEvent(tx, id);
   const after = checkEvent(withChanges(before, changes));
   await followEventTimes(tx, before, after);
+  if (before.daily && (!after.daily || before.timezone !== after.timezone)) {
+    // Phones have only the present day's entries, and now others may count.
+    const entered = await listEnteredTickets(tx, id);
+    await writeTickets(
+      tx,
+      id,
+      entered.map((ticket) => ({ before: ticket, after: ticket })),
+      Date.now(),
+    );
+  }
   return saveIfChanged(tx, id, { before, after, save: saveEvent });
 }
 
@@ -76,11 +88,11 @@ export function copyEvent(db, id, { name, startsAt }, now) {
       ({ revokedAt, invited }) => revokedAt === null && !invited,
     );
     for (const old of await listSessionsOf(tx, id)) {
-      const { doorLabel, admits, checkpoint } = old;
+      const { doorLabel, admits, checkpoint, exit, reentry } = old;
       const [opensAt, closesAt] = [shift(old.opensAt), shift(old.closesAt)];
       // A door that was called off has no hours to copy.
       const hours = opensAt < closesAt ? { opensAt, closesAt } : usualHours(event);
-      const fields = { doorLabel, admits, checkpoint, ...hours };
+      const fields = { doorLabel, admits, checkpoint, exit, reentry, ...hours };
       const session = await writeSession(tx, { event, session: null }, fields);
       for (const { userId, isLead } of staff.filter(({ sessionId }) => sessionId === old.id)) {
         await grant(tx, session, { userId, isLead: isLead === 1 }, now);

@@ -65,6 +65,9 @@ export async function writeSession(tx, { event, session: before }, changes, now 
   const keepsOpening = session.opensAt === before?.opensAt;
   const isCalledOff = keepsOpening && [now, before.closesAt].includes(session.closesAt);
   if (!isCalledOff) requireOrder(session, event.timezone);
+  if (session.exit && session.reentry) {
+    throw new Refusal('invalid', 'A door is an exit or admits again and again, but not both.');
+  }
 
   const after = {
     ...session,
@@ -117,7 +120,7 @@ export async function findUnsoldTypes(db, eventId, admits) {
  * @returns {Session}
  */
 function newSession(event) {
-  const rules = { admits: [], checkpoint: '' };
+  const rules = { admits: [], checkpoint: '', exit: false, reentry: false };
   return {
     id: randomUUID(),
     eventId: event.id,
@@ -157,7 +160,7 @@ function checkTypes(admits) {
  * @param {string} eventId
  * @param {string} text
  */
-async function spellCheckpoint(tx, eventId, text) {
+export async function spellCheckpoint(tx, eventId, text) {
   if (text === '') return text;
   const name = checkLabel(text, "A checkpoint's name");
   const known = (await listCheckpoints(tx, eventId)).find((other) => isSameLabel(name, other));

@@ -7,7 +7,6 @@ import {
 } from '../../db/ticketImport.js';
 import { giveCodes } from './madeCodes.js';
 import { isRepeated, newsOf, readWord, staysRefused } from './ticketNews.js';
-import { platformEntry } from './tickets.js';
 import { applyTickets } from './ticketSource.js';
 
 /** @import {Database} from '../../db/connection.js' */
@@ -93,15 +92,14 @@ export async function planImport(db, event, tickets, { now, voidsMissing, showsE
     const isRefused = stored?.status === 'valid' && values.status !== 'valid';
     if (news.isWritten) writes[isRefused ? 'refusals' : 'others'].push(said);
     if (news.isChanged) counts[stored ? 'changed' : 'added']++;
-    if (news.checkedInAt === now) counts.undated++;
+    if (news.entries.some(({ at }) => at === now)) counts.undated++;
     if (isRefused) refused.push(code);
     if (isRefused && values.status === 'void') voided++;
     if (stored && stored.status !== 'valid' && values.status === 'valid') validAgain.push(code);
     if (news.isStillRefused) stillRefused.push(code);
 
     if (!showsExamples) continue;
-    const added = news.checkedInAt === undefined ? [] : [platformEntry(news.checkedInAt)];
-    const ticket = { ...values, entries: [...(stored?.entries ?? []), ...added] };
+    const ticket = { ...values, entries: [...(stored?.entries ?? []), ...news.entries] };
     // What the main door would show once the event has begun.
     const { outcome, reason } = judgeTicket(ticket, {}, Math.max(now, event.startsAt));
     const card = CARDS[reason ?? outcome];

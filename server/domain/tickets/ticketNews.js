@@ -1,6 +1,6 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
 import { firstWayIn } from '../../../rules/entries.js';
-import { BLANK_TICKET } from './tickets.js';
+import { BLANK_TICKET, NO_GUEST, platformEntry } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
 /** @import {SourcedTicket} from '../../db/ticketImport.js' */
@@ -14,10 +14,15 @@ import { BLANK_TICKET } from './tickets.js';
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
+ * @property {number} [partySize]
+ * @property {string} [buyerName]
+ * @property {string} [order]
+ * @property {string} [otherName]
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil]
  * @property {TicketStatus | 'absent'} [status] `absent`: a whole list no longer has it.
  * @property {number | 'undated'} [checkedInAt]
+ * @property {import('./ticketSource.js').SourceEntry[]} [entries] A platform's own, by their ids.
  * @property {string} [guest] Tells the guests of one name apart, for a code that the import made.
  */
 
@@ -28,7 +33,7 @@ import { BLANK_TICKET } from './tickets.js';
  * @property {boolean} isChanged Doors must hear of it.
  * @property {boolean} isWritten It is changed, or the memory of its source is.
  * @property {boolean} isStillRefused The source does not refuse it, yet it is not valid.
- * @property {number} [checkedInAt] A check-in to record.
+ * @property {SourcedTicket['entries']} entries The check-ins to record.
  */
 
 const DETAILS = /** @type {const} */ ([
@@ -37,11 +42,15 @@ const DETAILS = /** @type {const} */ ([
   'note',
   'validFrom',
   'validUntil',
+  'partySize',
+  'buyerName',
+  'order',
+  'otherName',
 ]);
 
 /**
  * @param {string | null} [stored] A source's last word on a ticket.
- * @returns {Record<Exclude<keyof SourceTicket, 'code' | 'ref'>, any>} Null for what it has not said.
+ * @returns {Record<Exclude<keyof SourceTicket, 'code' | 'ref' | 'entries'>, any>} Null for what it has not said.
  */
 export function readWord(stored) {
   const said = stored ? JSON.parse(stored) : [];
@@ -54,6 +63,10 @@ export function readWord(stored) {
     validUntil: said[5] ?? null,
     checkedInAt: said[6] ?? null,
     guest: said[7] ?? null,
+    partySize: said[8] ?? null,
+    buyerName: said[9] ?? null,
+    order: said[10] ?? null,
+    otherName: said[11] ?? null,
   };
 }
 
@@ -73,6 +86,10 @@ function writeWord(said, status, last) {
     said.validUntil === undefined ? last.validUntil : said.validUntil,
     said.checkedInAt ?? last.checkedInAt,
     said.guest ?? last.guest,
+    said.partySize ?? last.partySize,
+    said.buyerName ?? last.buyerName,
+    said.order ?? last.order,
+    said.otherName ?? last.otherName,
   ];
   while (words.at(-1) === null) words.pop();
   return JSON.stringify(words);
@@ -95,6 +112,15 @@ export function isRepeated(stored, said) {
 }
 
 /**
+ * A source's word with nothing of the guest left in it.
+ * @param {string} stored
+ */
+export function erasedWord(stored) {
+  const last = readWord(stored);
+  return writeWord({ code: '', ...NO_GUEST }, last.status, last);
+}
+
+/**
  * @param {TicketStatus} status
  * @param {SourceTicket} said
  */
@@ -103,12 +129,13 @@ export const staysRefused = (status, said) =>
 
 /**
  * @param {SourcedTicket | undefined} stored
- * @param {SourceTicket} said
+ * @param {SourceTicket} given
  * @param {Source} source
  * @param {number} now
  * @returns {News}
  */
-export function newsOf(stored, said, source, now) {
+export function newsOf(stored, given, source, now) {
+  const said = stored?.erased ? { ...given, ...NO_GUEST } : given;
   const before = stored ?? BLANK_TICKET;
   const last = readWord(stored?.said[source]);
   const isFile = source === 'file';
@@ -116,7 +143,7 @@ export function newsOf(stored, said, source, now) {
 
   // A platform's word is newer than any file, but a file may be older than the platform's word.
   const liftable = isFile ? [last.status] : [last.status, readWord(stored?.said.file).status];
-  const values = { ...before, ref: said.ref ?? before.ref };
+  const values = { ...before, ...(said.ref && { ref: said.ref, formerRef: null }) };
   if (status && status !== last.status)
     values.status = statusAfter(before.status, status, liftable);
   let isChanged = !stored || values.status !== before.status || values.ref !== before.ref;
@@ -140,7 +167,8 @@ export function newsOf(stored, said, source, now) {
     isChanged,
     isWritten: isChanged || word !== stored?.said[source],
     isStillRefused: staysRefused(values.status, said),
-    checkedInAt,
+    entries:
+      checkedInAt === undefined ? [] : [platformEntry(checkedInAt, { people: values.partySize })],
   };
 }
 

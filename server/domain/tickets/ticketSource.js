@@ -1,19 +1,40 @@
 /** The one way in for tickets from a file or from a ticketing platform. */
-import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../../rules/limits.js';
+import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH, PARTY_LIMIT } from '../../../rules/limits.js';
 import { CODE_RULE, namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../../rules/verdict.js';
+import { moveEntries } from '../../db/entries.js';
 import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
-import { newTicketId } from '../../db/tickets.js';
+import { findTickets, newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { pauseForDoors } from '../changes/versions.js';
+import { undoByOrganizer } from '../checkIn/ledger.js';
+import { spellCheckpoint } from '../events/sessions.js';
 import { oneLine } from '../text.js';
 import { newsOf } from './ticketNews.js';
 import { platformEntry, writeTickets } from './tickets.js';
 
 /** @import {Source, SourceTicket} from './ticketNews.js' */
 
+/**
+ * One of a platform's own entries. Each is taken once, by its id, and one that is undone stays so.
+ * @typedef {object} SourceEntry
+ * @property {string} id With `isUndone`, it may also be a door's.
+ * @property {number} [at] By default, now.
+ * @property {string} [checkpoint] By default, the main one.
+ * @property {'in' | 'out'} [direction]
+ * @property {number} [people] By default, the whole party.
+ * @property {boolean} [isUndone]
+ */
+
 export const TICKETS_PER_TRANSACTION = 1000;
 
+const LABELS = /** @type {const} */ ([
+  'holderName',
+  'ticketType',
+  'buyerName',
+  'order',
+  'otherName',
+]);
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 /**
@@ -25,20 +46,27 @@ export const withoutInvisible = (text) => text.replace(INVISIBLE, '');
 /**
  * @param {SourceTicket} input
  * @param {string} eventId
+ * @param {{anyLength?: boolean}} [codes] For the codes of a connected platform.
  * @returns {SourceTicket | string} The ticket as it is stored, or what is wrong with it.
  */
-export function checkTicket(input, eventId) {
-  const parsed = parseCode(input.code);
+export function checkTicket(input, eventId, codes) {
+  const parsed = parseCode(input.code, codes);
   if (!parsed) return CODE_RULE;
-  if (parsed.eventId !== null && parseCode(parsed.code)?.code !== parsed.code) return CODE_RULE;
+  if (parsed.eventId !== null && parseCode(parsed.code, codes)?.code !== parsed.code)
+    return CODE_RULE;
   if (namesOtherEvent(parsed, eventId)) {
     return "The code's prefix names another event, so every door would refuse it.";
   }
-  const holderName = input.holderName && oneLine(input.holderName);
-  const ticketType = input.ticketType && oneLine(input.ticketType);
+  const labels = Object.fromEntries(
+    LABELS.map((field) => [field, input[field] && oneLine(input[field])]),
+  );
   const note = input.note && input.note.split('\n').map(oneLine).filter(Boolean).join('\n');
-  if (Math.max(holderName?.length ?? 0, ticketType?.length ?? 0) > LABEL_MAX_LENGTH) {
-    return `A name or ticket type has at most ${LABEL_MAX_LENGTH} characters.`;
+  if (Object.values(labels).some((label = '') => label.length > LABEL_MAX_LENGTH)) {
+    return `A name or ticket type has at most ${LABEL_MAX_LENGTH} characters, as has an order.`;
+  }
+  const { partySize = 1 } = input;
+  if (!Number.isInteger(partySize) || partySize < 1 || partySize > PARTY_LIMIT) {
+    return `A party is 1 to ${PARTY_LIMIT} people.`;
   }
   if (note && note.length > NOTE_MAX_LENGTH) {
     return `A ticket's notes have at most ${NOTE_MAX_LENGTH} characters in all.`;
@@ -46,7 +74,7 @@ export function checkTicket(input, eventId) {
   if (input.status !== undefined && !TICKET_STATUSES.some((status) => status === input.status)) {
     return `A status is one of ${TICKET_STATUSES.join(', ')}.`;
   }
-  return { ...input, code: parsed.code, holderName, ticketType, note };
+  return { ...input, ...labels, code: parsed.code, note };
 }
 
 /**
@@ -95,6 +123,7 @@ export async function applyTickets(db, eventId, tickets, { source, now, onProgre
  * @returns {Promise<{code: string, effect: 'added' | 'changed' | 'unchanged', isStillRefused: boolean}[]>}
  */
 async function applySlice(tx, eventId, tickets, source, now) {
+  await reissue(tx, eventId, tickets, now);
   const found = await findSourcedTickets(
     tx,
     eventId,
@@ -106,24 +135,91 @@ async function applySlice(tx, eventId, tickets, source, now) {
   const changes = [];
   /** @type {Parameters<typeof saveSourceWords>[1]} */
   const words = [];
+  /** @type {Parameters<typeof undoByOrganizer>[2]} */
+  const undos = [];
   const effects = tickets.map((said) => {
     const { code } = said;
     const before = storedByCode.get(code);
-    const { values, word, checkedInAt, isChanged, isStillRefused } = newsOf(
-      before,
-      said,
-      source,
+    const { values, word, isStillRefused, ...news } = newsOf(before, said, source, now);
+    const { added, undone } = entryNews(
+      before?.entries ?? [],
+      said.entries ?? [],
+      values.partySize,
       now,
     );
     const id = before?.id ?? newTicketId();
-    const entries = checkedInAt === undefined ? [] : [platformEntry(checkedInAt)];
-    if (isChanged) changes.push({ before, after: { ...values, id, code }, entries });
+    const isChanged = news.isChanged || added.length + undone.length > 0;
+    if (isChanged)
+      changes.push({
+        before,
+        after: { ...values, id, code },
+        entries: [...news.entries, ...added],
+      });
     if (word !== before?.said[source]) words.push({ ticketId: id, source, said: word });
+    undos.push(...undone.map((entry) => ({ ...entry, code })));
     /** @type {'added' | 'changed' | 'unchanged'} */
     const effect = !before ? 'added' : isChanged ? 'changed' : 'unchanged';
     return { code, effect, isStillRefused };
   });
+
+  const entries = changes.flatMap((change) => change.entries ?? []);
+  for (const name of new Set(entries.map(({ checkpoint }) => checkpoint))) {
+    const spelled = await spellCheckpoint(tx, eventId, name);
+    for (const entry of entries) if (entry.checkpoint === name) entry.checkpoint = spelled;
+  }
   await writeTickets(tx, eventId, changes, now);
   await saveSourceWords(tx, words);
+  await undoByOrganizer(tx, eventId, undos, now);
   return effects;
+}
+
+/**
+ * @param {import('../../db/entries.js').Entry[]} stored
+ * @param {SourceEntry[]} said
+ * @param {number} partySize
+ * @param {number} now
+ */
+function entryNews(stored, said, partySize, now) {
+  const byId = new Map(said.map((entry) => [entry.id, entry]));
+  const undone = stored.filter(({ id, undoneAt }) => undoneAt === null && byId.get(id)?.isUndone);
+  for (const { id } of stored) byId.delete(id);
+  const added = Array.from(
+    byId.values(),
+    ({ at = now, people = partySize, isUndone, ...entry }) => ({
+      ...platformEntry(Math.min(at, now), { ...entry, people }),
+      undoneAt: isUndone ? now : null,
+    }),
+  );
+  return { added, undone };
+}
+
+/**
+ * Where a platform has given a ticket a new code, that code takes the ticket over, with its entries.
+ * The old code stays on the list as revoked, so that doors can say why it is no good.
+ * @param {import('../../db/connection.js').Transaction} tx
+ * @param {string} eventId
+ * @param {SourceTicket[]} tickets
+ * @param {number} now
+ */
+async function reissue(tx, eventId, tickets, now) {
+  const codes = new Map(tickets.flatMap(({ ref, code }) => (ref ? [[ref, code]] : [])));
+  for (const { ref, code: oldCode } of await findTickets(tx, eventId, [...codes.keys()], {
+    by: 'ref',
+  })) {
+    const code = /** @type {string} */ (codes.get(ref ?? ''));
+    if (code === oldCode) continue;
+    const both = await findSourcedTickets(tx, eventId, [oldCode, code]);
+    const [old, before] = [oldCode, code].map((key) => both.find((ticket) => ticket.code === key));
+    if (old?.ref !== ref) continue;
+    const after = { ...old, id: before?.id ?? newTicketId(), code };
+    const revoked = { ...old, status: /** @type {const} */ ('revoked'), ref: null, formerRef: ref };
+    await moveEntries(tx, old.id, after);
+    await writeTickets(tx, eventId, [{ before: old, after: revoked }], now);
+    await writeTickets(tx, eventId, [{ before, after }], now);
+    const sources = /** @type {[Source, string][]} */ (Object.entries(old.said));
+    await saveSourceWords(
+      tx,
+      sources.map(([source, said]) => ({ ticketId: after.id, source, said })),
+    );
+  }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { newEntry } from '../../../rules/entries.js';
-import { CODE_RULE, namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
+import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
@@ -18,13 +18,18 @@ import { withChanges } from '../events/setUpChanges.js';
 /** @typedef {Omit<Ticket, 'version' | 'entries'>} TicketValues */
 /** @typedef {{code: string, checkedInAt?: number | null} & Partial<Omit<TicketValues, 'id'>>} NewTicket */
 
+/** All that a ticket says of its guest. An erased ticket keeps none of it, and is given none again. */
+export const NO_GUEST = { holderName: '', note: '', buyerName: '', order: '', otherName: '' };
+
 /** @type {Omit<TicketValues, 'id' | 'code'>} */
 export const BLANK_TICKET = {
+  ...NO_GUEST,
   ref: null,
+  formerRef: null,
   status: 'valid',
-  holderName: '',
   ticketType: '',
-  note: '',
+  partySize: 1,
+  erased: 0,
   validFrom: null,
   validUntil: null,
 };
@@ -47,40 +52,40 @@ export async function requireTicket(db, eventId, code) {
  * @param {string} text
  */
 export async function resolveTicket(db, event, text) {
-  const reading = readCodes(text, event.barcode);
-  if (reading.length === 0) throw new Refusal('invalid', CODE_RULE);
-  if (namesOtherEvent(reading[0], event.id)) {
+  const codes = readingsOf(text, event.barcode).possible.map(({ code }) => code);
+  const found = new Map((await findTickets(db, event.id, codes)).map((one) => [one.code, one]));
+  const parsed = pickCode(text, event.barcode, (code) => found.has(code));
+  if (!parsed) throw new Refusal('invalid', CODE_RULE);
+  if (namesOtherEvent(parsed, event.id))
     throw new Refusal('invalid', 'That code names another event.');
-  }
-  const codes = reading.map(({ code }) => code);
-  const found = await findTickets(db, event.id, codes);
-  const ticket = found.find(({ code }) => code === codes[0]) ?? found[0];
+  const ticket = found.get(parsed.code);
   if (ticket) return ticket;
-  throw new Refusal('not_found', `${event.name} has no ticket with the code "${codes.at(-1)}".`);
+  throw new Refusal('not_found', `${event.name} has no ticket with the code "${parsed.code}".`);
 }
 
 /**
  * Who undid a ticket's entries, and what each door would say to it if it were open. Nothing is spent.
  * @param {Queries} db
- * @param {string} eventId
+ * @param {import('../../db/events.js').Event} event
  * @param {Ticket} ticket
  * @param {number} at
  */
-export async function inspectTicket(db, eventId, ticket, at) {
-  const sessions = (await listSessionsOf(db, eventId)).map((session) => ({
+export async function inspectTicket(db, { id, daily, timezone }, ticket, at) {
+  const sessions = (await listSessionsOf(db, id)).map((session) => ({
     ...session,
-    ruling: judgeTicket(ticket, session, at),
+    ruling: judgeTicket(ticket, { ...session, daily, timezone }, at),
   }));
   return { sessions, undoers: await listUndoers(db, ticket.id) };
 }
 
 /**
- * A check-in that the ticketing platform made.
+ * An entry that the ticketing platform made. By default it is one person's way in at the main checkpoint.
  * @param {number} at
+ * @param {Partial<Pick<import('../../db/entries.js').Entry, 'id' | 'checkpoint' | 'direction' | 'people'>>} [fields]
  * @returns {import('../../db/entries.js').Entry}
  */
-export const platformEntry = (at) => ({
-  ...newEntry({ id: randomUUID(), checkpoint: '', at, doorLabel: null }),
+export const platformEntry = (at, { id = randomUUID(), checkpoint = '', ...fields } = {}) => ({
+  ...newEntry({ ...fields, id, checkpoint, at, doorLabel: null }),
   sessionId: null,
 });
 
@@ -96,6 +101,7 @@ export async function writeTickets(tx, eventId, changes, now) {
   const { nextVersion } = await timelineOf(tx, eventId);
   const rows = changes.map(({ after }) => ({
     ...after,
+    ...(after.erased && NO_GUEST),
     eventId,
     version: nextVersion(),
     updatedAt: now,

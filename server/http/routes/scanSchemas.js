@@ -1,8 +1,9 @@
 import { SCAN_SOURCES } from '../../../rules/api.js';
-import { BATCH_SIZE } from '../../../rules/limits.js';
+import { BATCH_SIZE, PARTY_LIMIT } from '../../../rules/limits.js';
 import { OUTCOMES, REASONS } from '../../../rules/verdict.js';
 import {
   BOOLEAN,
+  INTEGER,
   LISTED_TICKET,
   listOf,
   object,
@@ -30,12 +31,20 @@ const SCAN_FIELDS = {
   deviceId: text(200),
   scannedAt: PHONE_TIME,
 };
-const SOURCE = { source: oneOf(SCAN_SOURCES) };
+const SCAN_OPTIONS = {
+  source: oneOf(SCAN_SOURCES),
+  people: { ...INTEGER, minimum: 1, maximum: PARTY_LIMIT },
+};
 
-const FIRST_SCAN = object({ scanId: STRING_OR_NULL, scannedAt: TIME, doorLabel: STRING_OR_NULL });
+const FIRST_SCAN = object(
+  { scanId: STRING_OR_NULL, scannedAt: TIME, doorLabel: STRING_OR_NULL },
+  { staff: STRING },
+);
 const ANSWER = {
   reason: REASON,
-  ticket: object({ id: STRING, ...TICKET_FIELDS }, OPTIONAL_TICKET_FIELDS),
+  direction: oneOf(['out']),
+  people: INTEGER,
+  ticket: object({ id: STRING, ...TICKET_FIELDS, inside: INTEGER }, OPTIONAL_TICKET_FIELDS),
   firstScan: FIRST_SCAN,
   listed: LISTED_TICKET,
   undoneAt: TIME,
@@ -45,12 +54,13 @@ const ANSWER = {
 
 export const VALIDATE = {
   summary: 'Decide a scan, and check its ticket in if it may enter',
-  body: object(SCAN_FIELDS, SOURCE),
+  body: object(SCAN_FIELDS, SCAN_OPTIONS),
   response: { 200: object({ outcome: VERDICT }, ANSWER) },
 };
 
 export const BATCH_ITEM = object(SCAN_FIELDS, {
-  ...SOURCE,
+  ...SCAN_OPTIONS,
+  direction: oneOf(['in', 'out']),
   outcome: OUTCOME,
   reason: REASON,
   checkpoint: STRING,
@@ -80,6 +90,11 @@ export const UNDO = {
   response: { 200: object({ undoneAt: TIME }, ANSWER) },
 };
 
+export const SETTLE = {
+  summary: 'Mark a conflict as followed up, for a lead of its door',
+  params: object({ id: ID }),
+};
+
 const CONFLICT = object(
   {
     scanId: STRING,
@@ -90,6 +105,7 @@ const CONFLICT = object(
     verdict: VERDICT,
     holderName: STRING,
     ticketType: STRING,
+    codeEnd: STRING,
   },
   { reason: REASON, firstScan: FIRST_SCAN },
 );

@@ -1,10 +1,10 @@
-import { sessionConflicts } from '../../domain/checkIn/counts.js';
+import { markSettled, sessionConflicts } from '../../domain/checkIn/counts.js';
 import { createValidator } from '../../domain/checkIn/liveScans.js';
 import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
 import { toAnswer, toBatchResult, toSessionConflict, toValidateReply } from '../scanReplies.js';
 import { callerOf, requireSignIn, seenBy, tokenHashOf } from './caller.js';
-import { BATCH, BATCH_ITEM, CONFLICTS, UNDO, VALIDATE } from './scanSchemas.js';
+import { BATCH, BATCH_ITEM, CONFLICTS, SETTLE, UNDO, VALIDATE } from './scanSchemas.js';
 
 /** @import {FastifyRequest as Request} from 'fastify' */
 
@@ -50,6 +50,11 @@ export function scanRoutes(api, context) {
   api.post('/scans/:id/undo', { onRequest, schema: UNDO }, async (request) => {
     const seen = seenBy(request);
     return toAnswer(await undoScan(db, callerOf(request), idIn(request), { now, seen }));
+  });
+
+  api.post('/scans/:id/settle', { onRequest, schema: SETTLE }, async (request, reply) => {
+    await markSettled(db, callerOf(request).userId, idIn(request), now());
+    return reply.code(204).send();
   });
 
   api.get('/sessions/:id/conflicts', { onRequest, schema: CONFLICTS }, async (request) => {

@@ -43,7 +43,12 @@ export const TICKET_FIELDS = {
   ticketType: STRING,
   checkedInAt: TIME_OR_NULL,
 };
-export const OPTIONAL_TICKET_FIELDS = { note: STRING, validFrom: TIME, validUntil: TIME };
+export const OPTIONAL_TICKET_FIELDS = {
+  partySize: INTEGER,
+  note: STRING,
+  validFrom: TIME,
+  validUntil: TIME,
+};
 
 const ENTRY = object(
   {
@@ -68,5 +73,14 @@ export const LISTED_TICKET = object(
     ...TICKET_FIELDS,
     doorLabel: STRING_OR_NULL,
   },
-  { scanId: STRING, entries: listOf(WAY_IN), log: listOf(ENTRY), ...OPTIONAL_TICKET_FIELDS },
+  {
+    scanId: STRING,
+    entries: listOf(WAY_IN),
+    log: listOf(ENTRY),
+    buyerName: STRING,
+    order: STRING,
+    otherName: STRING,
+    erased: BOOLEAN,
+    ...OPTIONAL_TICKET_FIELDS,
+  },
 );

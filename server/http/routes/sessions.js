@@ -72,7 +72,12 @@ export function sessionRoutes(api, context) {
       eventId,
       /** @type {{after: string}} */ (request.query).after,
     );
-    const { tickets, cursor, more } = await readChanges(db, await headOf(db, eventId), after);
+    const { tickets, cursor, more } = await readChanges(
+      db,
+      await headOf(db, eventId),
+      after,
+      now(),
+    );
     // Read again, so that the session is at least as new as the cursor.
     const assignment = await withCounts(await accessOf(request));
     /** @type {import('../../../rules/api.js').Changes} */

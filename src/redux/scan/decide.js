@@ -4,10 +4,10 @@ import { ask } from '../connection/ask.js';
 import { selectOnline } from '../connection/state.js';
 import { whyLostBy, whyNotChecked } from '../door/lostAccess.js';
 import { selectAssignment, selectMayScan } from '../door/selectors.js';
-import { judge } from './judge.js';
+import { judge, lookUp, partyFacts } from './judge.js';
 import { isUnsentEntry } from './row.js';
 import { checkStarted } from './scannerState.js';
-import { selectQueueLevel, selectScansOfCode, selectScansOfTicket } from './selectors.js';
+import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
 import { fromAnswer, toRequest } from './wire.js';
 import { writeScans } from './writer.js';
 
@@ -28,12 +28,12 @@ const NO_VERDICT = {
 };
 
 /**
- * @param {Presentation} presentation
+ * @param {Presentation & {people?: number}} presentation
  * @returns {Thunk<Scan>}
  */
 const newScan =
-  ({ text, parsed, source, assignment: { session, event }, userId }) =>
-  (_, getState, { newId, serverClock }) => ({
+  ({ text, parsed, source, people, assignment: { session, event }, userId }) =>
+  (_, getState, { newId, serverClock, ticketList }) => ({
     state: 'new',
     id: newId(),
     userId,
@@ -42,10 +42,16 @@ const newScan =
     eventId: event.id,
     doorLabel: session.doorLabel,
     checkpoint: session.checkpoint,
+    direction: session.exit ? 'out' : undefined,
+    people: people === 1 ? undefined : people,
     timezone: event.timezone,
     closesAt: session.closesAt,
     rawCode: parsed ? text : '',
     code: parsed?.code ?? '',
+    ticketId:
+      parsed && !namesOtherEvent(parsed, event.id)
+        ? ticketList.get(event.id, parsed.code)?.ticketId
+        : undefined,
     scannedAt: new Date(serverClock.now()).toISOString(),
     source,
     mode: selectOnline(getState()) ? 'online' : 'offline',
@@ -85,20 +91,6 @@ const conclude = (scan, move, facts) => async (dispatch) => {
 };
 
 /**
- * @param {Scan} scan
- * @param {import('../../../rules/api.js').ListedTicket} [listed] In place of the list's.
- * @returns {Thunk<ReturnType<typeof judge>>}
- */
-const judgeOnPhone =
-  (scan, listed) =>
-  (_, getState, { ticketList }) =>
-    judge(scan, {
-      listed: listed ?? ticketList.get(scan.eventId, scan.code),
-      scans: selectScansOfCode(getState(), scan.eventId, scan.code),
-      admits: selectAssignment(getState())?.session.admits,
-    });
-
-/**
  * @param {Scan} scan New, or `asking` when the server has not answered.
  * @returns {Thunk<Promise<Decision> | Decision>}
  */
@@ -113,7 +105,7 @@ const decideOnPhone =
       const move = asked ? 'decided' : 'turnedDown';
       return dispatch(conclude(scan, move, { mode: 'offline', outcome: 'session_closed', reason }));
     }
-    const judged = dispatch(judgeOnPhone(scan));
+    const judged = dispatch(judge(scan));
     if (judged.outcome === 'unknown') {
       judged.listTakenAt = ticketList.takenAt(scan.eventId);
       if (!judged.listTakenAt) return dispatch(giveUp(scan, 'no_list'));
@@ -141,14 +133,18 @@ const decideOnServer =
     const { outcome, reason, listed } = reply.data;
     ticketList.learn(scan.eventId, listed);
     // The entry in the way may be this phone's own, for a guest whom a lost reply turned away.
-    const own = outcome === 'duplicate' && listed && dispatch(judgeOnPhone(scan, listed));
+    const own = outcome === 'duplicate' && listed && dispatch(judge(scan, listed));
     if (own && isGreen(own.outcome)) {
       return dispatch(conclude(scan, 'greenSaved', { ...own, mode: 'offline' }));
     }
     const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
     const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
     const move = isGreen(outcome) ? 'admitted' : 'answered';
-    return dispatch(conclude(scan, move, { ...answer, outcome, reason: why }));
+    const known = listed && dispatch(lookUp(scan, listed));
+    const party = known && partyFacts(known.ticket, known.door, scan, isGreen(outcome));
+    // The door may have turned into an exit, or back, since this phone last heard.
+    const { direction } = reply.data;
+    return dispatch(conclude(scan, move, { ...answer, ...party, direction, outcome, reason: why }));
   };
 
 /**
@@ -162,7 +158,7 @@ const phoneKnowsBetter =
   (dispatch, getState, { ticketList }) => {
     const isAhead = selectScansOfTicket(getState(), scan).some(isUnsentEntry);
     if (!isAhead && !ticketList.isOutdated(scan.eventId)) return false;
-    const { outcome } = dispatch(judgeOnPhone(scan));
+    const { outcome } = dispatch(judge(scan));
     return outcome !== 'unknown' && (isAhead || outcome !== 'provisional');
   };
 

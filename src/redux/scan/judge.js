@@ -1,13 +1,26 @@
 /** The verdict that the phone reaches alone: the ticket list, with its own scans laid over it. */
-import { asFirstScan, newEntry, firstWayIn } from '../../../rules/entries.js';
-import { judgeTicket, makesEntry } from '../../../rules/verdict.js';
+import { asFirstScan, firstWayIn, newEntry } from '../../../rules/entries.js';
+import {
+  doorRulesOf,
+  entriesAt,
+  judgeTicket,
+  makesEntry,
+  partyAt,
+} from '../../../rules/verdict.js';
+import { selectAssignment } from '../door/selectors.js';
 import { asJudged, parseTime } from '../services/tickets/listedTicket.js';
 import { isPending } from './life.js';
 import { factsOf, holdsEntry } from './row.js';
+import { selectScansOfCode } from './selectors.js';
 
 /** @import {Scan} from './row.js' */
 /** @import {ListedTicket} from '../../../rules/api.js' */
 /** @import {JudgedTicket} from '../../../rules/verdict.js' */
+
+/** @import {DoorRules, Ruling} from '../../../rules/verdict.js' */
+/** @typedef {import('./row.js').TicketFacts & ReturnType<typeof partyAt> & {ruling: Ruling}} Preview */
+
+const PASSAGES_TOLD = 4;
 
 /**
  * A ticket with the entries that the server will have once it has this phone's scans. Each green is
@@ -19,10 +32,11 @@ import { factsOf, holdsEntry } from './row.js';
 export function withOwnScans(ticket, scans) {
   const entries = new Map(ticket.entries.map((entry) => [entry.id || entry, entry]));
   for (const scan of scans) {
-    const { id, checkpoint = '', doorLabel } = scan;
+    const { id, checkpoint = '', direction, people, doorLabel } = scan;
     if (makesEntry(scan.outcome, scan.verdictReason)) {
       const entry =
-        entries.get(id) ?? newEntry({ id, checkpoint, doorLabel, at: Date.parse(scan.scannedAt) });
+        entries.get(id) ??
+        newEntry({ id, checkpoint, direction, people, doorLabel, at: Date.parse(scan.scannedAt) });
       entries.set(id, { ...entry, undoneAt: entry.undoneAt ?? parseTime(scan.undoneAt) });
     } else if (isPending(scan) || !scan.settledAt) {
       // An older list may know of a guest's later green only as the entry of their first scan.
@@ -33,26 +47,90 @@ export function withOwnScans(ticket, scans) {
 }
 
 /**
- * @param {Scan} scan At a door that the user may scan at.
- * @param {object} known
- * @param {ListedTicket | undefined} known.listed
- * @param {Scan[]} known.scans This phone's scans of the code, with this one if it has been saved.
- * @param {string[]} [known.admits]
- * @returns {Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}}
+ * What a card tells of a ticket's other entries. A plain ticket at a plain door has nothing to tell.
+ * @param {JudgedTicket} ticket Without this scan's entry.
+ * @param {DoorRules} door
+ * @param {Pick<Scan, 'scannedAt' | 'people'>} scan
+ * @param {boolean} passes Whether the scan is green.
+ * @returns {Pick<Scan, 'inside' | 'previous' | 'wasOutside'>}
  */
-export function judge(scan, { listed, scans, admits }) {
-  const { checkpoint = '' } = scan;
-  // Without the list, a ticket is known only for as long as this phone's green has used it up.
-  const green = scans.find(
-    (row) => row.ticketId && row.checkpoint === scan.checkpoint && holdsEntry(row),
-  );
-  const known = listed ?? green;
-  if (!known) return { outcome: 'unknown' };
-
-  const ticket = withOwnScans(listed ? asJudged(listed) : { status: 'valid', entries: [] }, scans);
-  const door = { admits: listed && admits, checkpoint };
-  const { outcome, reason } = judgeTicket(ticket, door, Date.parse(scan.scannedAt));
-  if (outcome === 'admitted') return { ...factsOf(known), outcome: 'provisional' };
-  const first = outcome === 'duplicate' ? firstWayIn(ticket.entries, checkpoint) : undefined;
-  return { ...factsOf(known), outcome, reason, firstScan: first && asFirstScan(first) };
+export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
+  const { partySize, inside, entries } = partyAt(ticket, door, Date.parse(scannedAt));
+  const hasBeenOut = entries.some(({ direction }) => direction === 'out');
+  if (partySize === 1 && !door.exit && !door.reentry && !hasBeenOut) return {};
+  const change = passes ? (door.exit ? -people : people) : 0;
+  return {
+    inside: partySize > 1 ? Math.min(Math.max(inside + change, 0), partySize) : undefined,
+    wasOutside: (door.exit && inside === 0) || undefined,
+    previous: entries.slice(-PASSAGES_TOLD).map(({ direction, people, at, doorLabel }) => ({
+      ...{ direction, people, doorLabel },
+      at: new Date(at).toISOString(),
+    })),
+  };
 }
+
+/**
+ * A ticket as this phone knows it, with the rules of the active door.
+ * @param {Pick<Scan, 'eventId' | 'code' | 'checkpoint'> & {id?: string}} scan Its own entry is left out.
+ * @param {ListedTicket} [newer] In place of the list's.
+ * @returns {import('../store.js').Thunk<{ticket: JudgedTicket, door: DoorRules, facts: import('./row.js').TicketFacts} | null>}
+ */
+export const lookUp =
+  ({ id, eventId, code, checkpoint }, newer) =>
+  (_, getState, { ticketList }) => {
+    const assignment = selectAssignment(getState());
+    const door = { ...(assignment && doorRulesOf(assignment)), checkpoint };
+    const scans = selectScansOfCode(getState(), eventId, code);
+    const listed = newer ?? ticketList.get(eventId, code);
+    // Without the list, a ticket is known only for as long as this phone's green has used it up.
+    const green = scans.find(
+      (row) => row.ticketId && row.checkpoint === checkpoint && holdsEntry(row),
+    );
+    const known = listed ?? green;
+    if (!known) return null;
+    const { ticketType, partySize } = known;
+    const { entries, ...ticket } = withOwnScans(
+      listed ? asJudged(listed) : { status: 'valid', ticketType, partySize, entries: [] },
+      scans,
+    );
+    return {
+      ticket: { ...ticket, entries: entries.filter((entry) => entry.id !== id) },
+      door,
+      facts: factsOf(known),
+    };
+  };
+
+/**
+ * @param {Parameters<typeof lookUp>[0] & Pick<Scan, 'scannedAt' | 'people'>} scan At the active door.
+ * @param {ListedTicket} [newer]
+ * @returns {import('../store.js').Thunk<Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}>}
+ */
+export const judge = (scan, newer) => (dispatch) => {
+  const known = dispatch(lookUp(scan, newer));
+  if (!known) return { outcome: 'unknown' };
+  const { ticket, door } = known;
+  const at = Date.parse(scan.scannedAt);
+  const { outcome, reason } = judgeTicket(ticket, door, at, scan.people);
+  const facts = { ...known.facts, ...partyFacts(ticket, door, scan, outcome === 'admitted') };
+  if (outcome === 'admitted') return { ...facts, outcome: 'provisional' };
+  const first =
+    outcome === 'duplicate' &&
+    firstWayIn(entriesAt(ticket.entries, door, at), door.checkpoint ?? '');
+  return { ...facts, outcome, reason, firstScan: first ? asFirstScan(first) : undefined };
+};
+
+/**
+ * What a scan of a code would give at the active door, by this phone's knowledge. Nothing is spent.
+ * @param {string} code
+ * @returns {import('../store.js').Thunk<Preview | null>} Null when the phone knows no such ticket.
+ */
+export const previewTicket =
+  (code) =>
+  (dispatch, getState, { serverClock }) => {
+    const session = selectAssignment(getState())?.session;
+    const known = session && dispatch(lookUp({ ...session, id: undefined, code }));
+    if (!known) return null;
+    const { ticket, door, facts } = known;
+    const now = serverClock.now();
+    return { ...facts, ...partyAt(ticket, door, now), ruling: judgeTicket(ticket, door, now) };
+  };

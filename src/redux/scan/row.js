@@ -15,6 +15,7 @@ import { isPending } from './life.js';
  * @property {string} [note]
  * @property {string} [validFrom]
  * @property {string} [validUntil]
+ * @property {number} [partySize] Absent for one person.
  */
 
 /**
@@ -27,6 +28,8 @@ import { isPending } from './life.js';
  * @property {string} eventId
  * @property {string} doorLabel
  * @property {string} [checkpoint] The session's. Absent for the event's main one.
+ * @property {'out'} [direction] Absent for a way in.
+ * @property {number} [people] How many of the party it was for. Absent for one.
  * @property {string} timezone The event's.
  * @property {string} closesAt The session's, which starts the row's 7 days.
  * @property {string} rawCode Empty for a read that is no ticket code.
@@ -34,6 +37,8 @@ import { isPending } from './life.js';
  * @property {string} scannedAt
  * @property {import('../../../rules/api.js').ScanSource} [source]
  */
+
+/** @typedef {{direction: 'in' | 'out', people: number, at: string, doorLabel: string | null}} Passage */
 
 /**
  * What the door was shown.
@@ -43,6 +48,10 @@ import { isPending } from './life.js';
  * @property {Reason | Unchecked} [reason]
  * @property {'online' | 'offline'} mode
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
+ * @property {number} [inside] For a party: how many were inside after this scan.
+ * @property {Passage[]} [previous] The last few entries before it, oldest first, where the card
+ *   tells of them: for a party, at an exit or a re-entry door, and for a guest who has been out.
+ * @property {boolean} [wasOutside] At an exit: nobody of the ticket was known to be inside.
  * @property {string} [listTakenAt] The time of the list that lacked the code.
  * @property {boolean} [unconfirmed] The app died between saving this green and showing it.
  */
@@ -99,13 +108,22 @@ export const isUnsentEntry = (scan) => isPending(scan) && isGreen(scan.outcome);
  * @param {TicketFacts} ticket
  * @returns {TicketFacts}
  */
-export const factsOf = ({ ticketId, holderName, ticketType, note, validFrom, validUntil }) => ({
+export const factsOf = ({
   ticketId,
   holderName,
   ticketType,
   note,
   validFrom,
   validUntil,
+  partySize = 1,
+}) => ({
+  ticketId,
+  holderName,
+  ticketType,
+  note,
+  validFrom,
+  validUntil,
+  partySize: partySize > 1 ? partySize : undefined,
 });
 
 /**

@@ -17,6 +17,8 @@ export const toRequest = (scan) => ({
   deviceId: scan.deviceId,
   scannedAt: scan.scannedAt,
   source: scan.source,
+  // Always named, or a party that is newer than the list would be spent whole.
+  people: scan.people ?? 1,
 });
 
 /**
@@ -37,6 +39,7 @@ export const toUpload = (scan, senderId) => ({
   reason: isSharedReason(scan.reason) ? scan.reason : undefined,
   madeBy: scan.userId === senderId ? undefined : scan.userId,
   checkpoint: scan.checkpoint ?? '',
+  direction: scan.direction ?? 'in',
   eventId: scan.eventId,
   doorLabel: scan.doorLabel,
   undoneAt: scan.undoneAt,

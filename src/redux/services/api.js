@@ -114,6 +114,13 @@ export function createApi({ seenCursors, ...options }) {
         ({ data }) => Array.isArray(data?.results) && Array.isArray(data.closedSessionIds),
         options,
       ),
+    /** @param {string} scanId */
+    settle: (scanId) =>
+      doorCall(
+        { method: 'post', url: `/scans/${encodeURIComponent(scanId)}/settle`, data: {} },
+        isEmpty,
+        { patient: true },
+      ),
   };
 }
 

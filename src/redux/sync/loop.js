@@ -147,3 +147,14 @@ export const followSync =
       if (selectOnline(getState()) && scans.some((scan) => conflictOf(scan))) loop.run();
     });
   };
+
+/**
+ * A lead marks a conflict of their door as followed up, for every phone.
+ * @param {string} scanId
+ * @returns {Thunk<Promise<boolean>>} Whether the server took that.
+ */
+export const settleConflict = (scanId) => async (dispatch) => {
+  const reply = await dispatch(ask((api) => api.settle(scanId), { isProbe: false }));
+  if (reply.ok) await dispatch(syncNow());
+  return reply.ok;
+};

@@ -34,14 +34,14 @@ const TABLES = `
   ALTER TABLE scans ADD COLUMN conflict TEXT;
   ALTER TABLE scans ADD COLUMN settled_at BIGINT;
 
-  -- How many scans a session has under each of History's filters, conflicts apart.
+  -- How many scans a session has under each of History's filters, by their conflict or none.
   DROP TABLE tallies;
   CREATE TABLE tallies (
     session_id TEXT NOT NULL REFERENCES sessions (id) ON DELETE CASCADE,
     kind TEXT NOT NULL,
-    is_conflict INTEGER NOT NULL,
+    conflict TEXT NOT NULL,
     scans BIGINT NOT NULL,
-    PRIMARY KEY (session_id, kind, is_conflict)
+    PRIMARY KEY (session_id, kind, conflict)
   );
 `;
 
@@ -51,7 +51,7 @@ const OLD_ADMISSIONS = `
     checked_in_at, session_id, undone_at, undone_by
   FROM admissions;
   DROP TABLE admissions;
-  CREATE UNIQUE INDEX entries_by_ticket ON entries (ticket_id, id);
+  CREATE UNIQUE INDEX entries_by_ticket ON entries (ticket_id, at, id);
 `;
 
 /** Format 1 kept no reasons, and no format looked a ticket up for a door that had closed. */
@@ -75,7 +75,7 @@ const GREENS_WITH_NO_TICKET = `
  */
 const CORRECTIONS = `
   CREATE TABLE corrections AS
-  SELECT s.id, s.event_id, s.ticket_id, s.checkpoint, s.scanned_at, s.session_id,
+  SELECT s.id, s.event_id, s.ticket_id, s.checkpoint, COALESCE(e.at, s.scanned_at) AS scanned_at, s.session_id,
     v.version + ROW_NUMBER() OVER (PARTITION BY s.event_id ORDER BY s.version) AS version,
     CASE WHEN s.outcome ${GREEN} THEN s.undone_at ELSE s.scanned_at END AS undone_at,
     CASE WHEN s.outcome ${GREEN} THEN s.undone_by ELSE COALESCE(s.user_id, '') END AS undone_by
@@ -88,7 +88,7 @@ const CORRECTIONS = `
   INSERT INTO entries (id, event_id, version, ticket_id, checkpoint, at, session_id, undone_at, undone_by)
   SELECT id, event_id, version, ticket_id, checkpoint, scanned_at, session_id, undone_at, undone_by
   FROM corrections WHERE true
-  ON CONFLICT (ticket_id, id) DO UPDATE
+  ON CONFLICT (ticket_id, at, id) DO UPDATE
     SET version = excluded.version, undone_at = excluded.undone_at, undone_by = excluded.undone_by;
 
   INSERT INTO commits (event_id, version, stamp)
@@ -114,11 +114,11 @@ const CONFLICTS = `
   WHERE undone_at IS NULL AND settled_at IS NULL AND CASE WHEN verdict = 'admitted'
     THEN outcome NOT ${GREEN} OR unconfirmed = 1 ELSE verdict IS NOT NULL AND outcome ${GREEN} END;
 
-  INSERT INTO tallies (session_id, kind, is_conflict, scans)
+  INSERT INTO tallies (session_id, kind, conflict, scans)
   SELECT session_id,
     CASE WHEN outcome = 'duplicate' THEN 'duplicate' WHEN outcome NOT ${GREEN} THEN 'rejected'
       WHEN undone_at IS NULL THEN 'admitted' ELSE 'undone' END,
-    CASE WHEN conflict IS NULL THEN 0 ELSE 1 END, COUNT(*)
+    COALESCE(conflict, ''), COUNT(*)
   FROM scans GROUP BY 1, 2, 3;
 `;
 

@@ -1,6 +1,10 @@
-/** Where tickets come from. `ref` is a ticketing platform's own id for a ticket. */
+/**
+ * Where tickets come from. `ref` is a ticketing platform's own id for a ticket. When the platform
+ * gives the ticket a new code, the row with the old code keeps that id as `former_ref`.
+ */
 export const sources = `
   ALTER TABLE tickets ADD COLUMN ref TEXT;
+  ALTER TABLE tickets ADD COLUMN former_ref TEXT;
   CREATE UNIQUE INDEX tickets_by_ref ON tickets (event_id, ref) WHERE ref IS NOT NULL;
 
   -- What each source last said of a ticket, as a JSON array. ticketNews.js gives its order.

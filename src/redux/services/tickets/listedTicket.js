@@ -32,6 +32,7 @@ function entriesOf({ log, checkedInAt, doorLabel, scanId, entries = [] }) {
 export const asJudged = (listed) => ({
   status: listed.status,
   ticketType: listed.ticketType,
+  partySize: listed.partySize,
   validFrom: parseTime(listed.validFrom),
   validUntil: parseTime(listed.validUntil),
   entries: entriesOf(listed),
