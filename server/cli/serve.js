@@ -1,5 +1,7 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { isLoopback } from '../../rules/loopback.js';
+import { hasOrgs } from '../domain/events/orgs.js';
+import { log } from '../http/log.js';
 import { readCertificate } from '../tls/certificateFiles.js';
 import { dataFolder, withDatabase } from './dataFolder.js';
 
@@ -14,15 +16,19 @@ export function addServeCommand(program) {
   program
     .command('serve')
     .description('serve the API, the live check-ins and the browser app')
-    .option('--host <host>', 'the address to listen on; any but loopback needs TLS', '127.0.0.1')
-    .addOption(portOption())
+    .option(
+      '--host <host>',
+      'the address to listen on; any but loopback needs TLS or --behind-proxy',
+      '127.0.0.1',
+    )
+    .addOption(portOption().env('PORT'))
     .option('--tls-cert <file>', 'the certificate and its chain, in PEM')
     .option('--tls-key <file>', "the certificate's private key, in PEM")
     .addOption(
-      new Option('--behind-proxy', 'a proxy on this machine does the TLS').conflicts([
-        'tlsCert',
-        'tlsKey',
-      ]),
+      new Option(
+        '--behind-proxy',
+        "a proxy does the TLS, on this machine or on the host's own network",
+      ).conflicts(['tlsCert', 'tlsKey']),
     )
     .addOption(
       new Option('--local', 'HTTPS on the local network, with a certificate of its own').conflicts([
@@ -35,10 +41,30 @@ export function addServeCommand(program) {
       const network = options.local ? await onLocalNetwork(command) : onGivenAddress(options);
       // Loaded here, since the other commands start faster without it.
       const { serveUntilStopped } = await import('../http/listen.js');
-      await withDatabase((db) => serveUntilStopped({ db, port: options.port, ...network }), {
-        create: true,
-      })(command);
+      async function serve(/** @type {import('../db/connection.js').Database} */ db) {
+        const start = await describeStart(db, command);
+        const onListening = () => start.forEach(log);
+        const signal = await serveUntilStopped({ db, port: options.port, ...network, onListening });
+        log(`Stopped by ${signal}.`);
+      }
+      await withDatabase(serve, { create: true })(command);
     });
+}
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {import('commander').Command} command
+ */
+async function describeStart(db, command) {
+  const [place, option] = command.optsWithGlobals().database
+    ? ['PostgreSQL', '--database or CHECKIN_DATABASE_URL']
+    : [dataFolder(command), '--data or CHECKIN_DATA'];
+  const started = `Started checkin ${command.parent?.version()}, with its data in ${place}.`;
+  if (await hasOrgs(db)) return [started];
+  return [
+    started,
+    `There is no data there yet, so nobody can sign in. If yours is elsewhere, stop and name it with ${option}. Otherwise begin with "checkin org add".`,
+  ];
 }
 
 /** @param {import('commander').Command} command */
@@ -53,17 +79,15 @@ function onGivenAddress({ host, tlsCert, tlsKey, behindProxy }) {
   if (!tlsCert !== !tlsKey) throw new Error('Give --tls-cert and --tls-key together.');
   const certificate = tlsCert && tlsKey ? () => readCertificate(tlsCert, tlsKey) : undefined;
   requireEncryption({ host, hasTls: Boolean(certificate?.()), behindProxy });
-  return { host: host.replace(/^\[(.*)\]$/, '$1'), certificate, behindProxy };
+  const isProxyRemote = behindProxy && !isLoopback(host);
+  return { host: host.replace(/^\[(.*)\]$/, '$1'), certificate, behindProxy, isProxyRemote };
 }
 
-/**
- * A proxy on another machine is no exception: its hop to this one would be readable.
- * @param {{host: string, hasTls: boolean, behindProxy?: boolean}} options
- */
+/** @param {{host: string, hasTls: boolean, behindProxy?: boolean}} options */
 export function requireEncryption({ host, hasTls, behindProxy }) {
-  if (hasTls || isLoopback(host)) return;
-  const remedy = behindProxy
-    ? 'Leave --host out and run the proxy on this machine, or use --tls-cert and --tls-key instead.'
-    : 'Add --tls-cert and --tls-key, or leave --host out and use --behind-proxy or --local.';
-  throw new Error(`Plain HTTP is for loopback only, and "${host}" is not loopback. ${remedy}`);
+  if (hasTls || behindProxy || isLoopback(host)) return;
+  throw new Error(
+    `Plain HTTP is for loopback only, and "${host}" is not loopback. ` +
+      'Add --tls-cert and --tls-key, or --behind-proxy where a proxy does the TLS, or use --local.',
+  );
 }

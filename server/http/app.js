@@ -2,10 +2,10 @@ import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/api.js';
 import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
-import { createErrorLog } from './errorLog.js';
 import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
+import { createSparseLog } from './log.js';
 import { describeRoutes } from './openApi/index.js';
 import { accountRoutes } from './routes/account.js';
 import { organizerRoutes } from './routes/organizer/index.js';
@@ -27,9 +27,12 @@ import { webRoutes } from './routes/web.js';
  * @property {Context['now']} [now]
  * @property {import('../tls/authority.js').Pair} [tls]
  * @property {boolean} [behindProxy]
+ * @property {boolean} [isProxyRemote] Others than the proxy may reach the port, so each request must
+ *   be marked as HTTPS.
  * @property {Parameters<typeof webRoutes>[1]} [site]
  * @property {number} [stallLimit] How long a connection may move no bytes before it is closed.
  * @property {(error: unknown) => void} [onError]
+ * @property {(text: string) => void} [note] Told what the operator should know, but for failures.
  */
 
 const API_ROUTES = [accountRoutes, sessionRoutes, scanRoutes, organizerRoutes];
@@ -51,8 +54,9 @@ const API_HEADERS = {
  * @param {AppOptions} options
  */
 export function buildApp(options) {
-  const { db, now = Date.now, tls, behindProxy, site, onError = createErrorLog() } = options;
-  const replyWithError = errorReplies(now, onError);
+  const { db, now = Date.now, tls, behindProxy, isProxyRemote, site } = options;
+  const { onError = createSparseLog().onError, note = () => {} } = options;
+  const replyWithError = errorReplies(now, { onError, note });
   const app = /** @type {import('fastify').FastifyInstance} */ (
     Fastify({
       https: tls ?? null,
@@ -81,7 +85,13 @@ export function buildApp(options) {
   });
 
   /** @param {import('node:http').IncomingMessage} request */
-  const isAllowed = (request) => !behindProxy || !cameAsPlainHttp(request);
+  function isAllowed(request) {
+    if (!behindProxy) return true;
+    const schemes = forwardedSchemes(request);
+    if (schemes.length > 0) return schemes.every((scheme) => /^(https|wss)$/i.test(scheme));
+    if (isProxyRemote) note('A request with no "X-Forwarded-Proto: https" was refused.');
+    return !isProxyRemote;
+  }
   app.addHook('onRequest', (request, _reply, done) => {
     done(
       isAllowed(request.raw)
@@ -92,7 +102,7 @@ export function buildApp(options) {
 
   const context = { db, now };
   const feed = createFeed(context);
-  const live = attachLive(app.server, context, { feed, isAllowed, onError });
+  const live = attachLive(app.server, context, { feed, isAllowed, onError, note });
   app.addHook('preClose', live.close);
 
   app.register(async (api) => {
@@ -113,12 +123,11 @@ export function buildApp(options) {
 }
 
 /**
- * Whether any proxy on the way says so.
+ * How the request came to each proxy on its way, as far as they say.
  * @param {import('node:http').IncomingMessage} request
+ * @returns {string[]}
  */
-function cameAsPlainHttp({ headers }) {
-  return (
-    /\b(http|ws)\b/i.test(String(headers['x-forwarded-proto'] ?? '')) ||
-    /\bproto="?(http|ws)\b/i.test(headers.forwarded ?? '')
-  );
-}
+const forwardedSchemes = ({ headers }) => [
+  ...(String(headers['x-forwarded-proto'] ?? '').match(/\w+/g) ?? []),
+  ...(headers.forwarded?.match(/(?<=\bproto="?)\w+/gi) ?? []),
+];

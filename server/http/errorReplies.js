@@ -25,9 +25,11 @@ const statusOf = (error) =>
 /**
  * Every failure, at whatever depth, is answered as JSON with a message and the server's time.
  * @param {() => number} now
- * @param {(error: unknown) => void} onError Told of the failures that are the server's own.
+ * @param {object} log
+ * @param {(error: unknown) => void} log.onError Told of the failures that are the server's own.
+ * @param {(text: string) => void} log.note
  */
-export function errorReplies(now, onError) {
+export function errorReplies(now, { onError, note }) {
   return {
     /**
      * @param {Error & {statusCode?: number}} error
@@ -38,6 +40,8 @@ export function errorReplies(now, onError) {
       const status = statusOf(error);
       const { retryAfter, ...details } = error instanceof Refusal ? error.details : {};
       if (status >= 500) onError(error);
+      if (details.code === 'locked_out')
+        note('An account is locked out after too many wrong passwords.');
       if (status === 401) reply.header('www-authenticate', 'Bearer');
       if (retryAfter !== undefined) reply.header('retry-after', retryAfter);
       reply

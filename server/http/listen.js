@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { keepRenewed } from '../tls/renewal.js';
 import { buildApp } from './app.js';
+import { createSparseLog } from './log.js';
 
 const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
@@ -27,17 +28,20 @@ const LISTEN_ADVICE = {
  * @property {(ownAddress: string) => boolean} [accepts] Which of this machine's addresses to serve.
  * @property {import('./routes/web.js').Pages} [pages]
  * @property {(url: string) => string} [greeting]
+ * @property {() => void} [onListening]
  */
 
 /**
  * Serves until the process is told to stop, and then answers the requests that it has begun.
  * @param {Omit<import('./app.js').AppOptions, 'site' | 'tls'> & Listening} settings
+ * @returns {Promise<string>} The signal that stopped it.
  */
 export async function serveUntilStopped(settings) {
-  const { host, port, certificate, accepts, pages, greeting, ...options } = settings;
+  const { host, port, certificate, accepts, pages, greeting, onListening, ...options } = settings;
   const tls = await certificate?.();
   const isBuilt = existsSync(join(WEB_ROOT, 'index.html'));
-  const app = buildApp({ ...options, tls, site: { root: isBuilt ? WEB_ROOT : undefined, pages } });
+  const site = { root: isBuilt ? WEB_ROOT : undefined, pages };
+  const app = buildApp({ ...createSparseLog(), ...options, tls, site });
   const stopped = new Promise((stop) => STOP_SIGNALS.forEach((name) => process.on(name, stop)));
 
   /** @type {Set<import('node:net').Socket>} */
@@ -54,16 +58,18 @@ export async function serveUntilStopped(settings) {
   const address = /** @type {import('node:net').AddressInfo} */ (app.server.address());
   const scheme = tls ? 'https' : 'http';
   const url = `${scheme}://${isIPv6(host) ? `[${host}]` : host}:${address.port}`;
+  onListening?.();
   console.log(`Listening on ${url}${greeting ? `\n\n${greeting(url)}` : ''}`);
   if (!isBuilt) console.error('The browser app is not built, so only the API is served.');
   if (tls && certificate) {
     keepRenewed(/** @type {import('node:https').Server} */ (app.server), tls, certificate);
   }
 
-  await stopped;
+  const signal = await stopped;
   // A phone that has lost its network never finishes its request or its goodbye.
   setTimeout(() => connections.forEach((socket) => socket.destroy()), STOP_PATIENCE).unref();
   // Node closes only the connections that are idle when it stops, not those that become so.
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
   await app.close().finally(() => clearInterval(sweep));
+  return signal;
 }

@@ -16,6 +16,10 @@ const WAIT_PER_WORK = 8;
 const BACKLOG_LIMIT = 8 * 1024 * 1024;
 const JOINS_WAITING = 20;
 
+const NO_UPGRADE =
+  'A proxy is not passing WebSockets on, so doors hear of changes seconds late. ' +
+  'Let it forward the Upgrade and Connection headers for /socket.io/.';
+
 /**
  * Tells doors what happens in their event, over Socket.IO.
  * @param {import('node:http').Server} httpServer
@@ -24,13 +28,17 @@ const JOINS_WAITING = 20;
  * @param {import('./feed.js').Feed} options.feed
  * @param {(request: import('node:http').IncomingMessage) => boolean} options.isAllowed
  * @param {(error: unknown) => void} options.onError
+ * @param {(text: string) => void} options.note
  */
-export function attachLive(httpServer, context, { feed, isAllowed, onError }) {
+export function attachLive(httpServer, context, { feed, isAllowed, onError, note }) {
   const { db, now } = context;
   const io = new Server(httpServer, {
     serveClient: false,
     maxHttpBufferSize: 4096,
     allowRequest: (request, answer) => answer(null, isAllowed(request)),
+  });
+  io.engine.on('connection_error', ({ context }) => {
+    if (context?.name === 'TRANSPORT_HANDSHAKE_ERROR') note(NO_UPGRADE);
   });
   const rooms = createRooms(io, feed, context);
 

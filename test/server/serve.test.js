@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import { request as httpsRequest } from 'node:https';
 import { join } from 'node:path';
@@ -8,6 +8,7 @@ import { json } from 'node:stream/consumers';
 import { after, describe, test } from 'node:test';
 import selfsigned from 'selfsigned';
 import { requireEncryption } from '../../server/cli/serve.js';
+import { GUESS_LIMIT } from '../../server/domain/people/throttle.js';
 import {
   makeTempDir,
   PASSWORD,
@@ -59,22 +60,56 @@ describe('checkin serve', { concurrency: 3 }, () => {
     await assert.rejects(fetch(`${server.url.replace('https', 'http')}/health`));
   });
 
-  test('allows plain HTTP on loopback only, with or without a proxy', () => {
-    for (const behindProxy of [false, true]) {
-      const check = (host, hasTls) => () => requireEncryption({ host, hasTls, behindProxy });
-      for (const host of [
-        '0.0.0.0',
-        '::',
-        '',
-        '192.0.2.1',
-        'localhost.example',
-        '127.0.0.1.example',
-      ]) {
-        assert.throws(check(host, false), /Plain HTTP is for loopback only/);
-        assert.doesNotThrow(check(host, true));
-      }
-      for (const host of ['127.0.0.1', 'localhost', '::1']) assert.doesNotThrow(check(host, false));
+  test('allows plain HTTP on loopback only, or behind a declared proxy', () => {
+    const check = (host, settings) => () => requireEncryption({ host, hasTls: false, ...settings });
+    for (const host of [
+      '0.0.0.0',
+      '::',
+      '',
+      '192.0.2.1',
+      'localhost.example',
+      '127.0.0.1.example',
+    ]) {
+      assert.throws(check(host), /Plain HTTP is for loopback only/);
+      assert.doesNotThrow(check(host, { hasTls: true }));
+      assert.doesNotThrow(check(host, { behindProxy: true }));
     }
+    for (const host of ['127.0.0.1', 'localhost', '::1']) assert.doesNotThrow(check(host));
+  });
+
+  test('says where its data is, and when there is none', async () => {
+    const cwd = realpathSync(folder);
+    const options = { cwd, env: { CHECKIN_DATABASE_URL: '' } };
+    const logOfRun = async () =>
+      (await (await spawnListening(['serve', '--port', '0'], options)).stop()).stderr;
+    const empty = await logOfRun();
+    assert.ok(empty.includes(`with its data in ${join(cwd, 'data')}.`), empty);
+    assert.match(empty, /There is no data there yet.*--data or CHECKIN_DATA/);
+    await spawnCheckin(['org', 'add', 'Choir'], options).exited;
+    assert.doesNotMatch(await logOfRun(), /no data/);
+  });
+
+  test('logs its start, a lock-out, dropped WebSockets and its stop, each once', async (t) => {
+    const { server, event, main } = await openDoor(t);
+    for (let guess = 0; guess < GUESS_LIMIT + 2; guess++) {
+      await main.login(event.scanner.email, 'a wrong guess');
+      // What a proxy makes of an upgrade when it drops the headers.
+      await main.call('GET', '/socket.io/?EIO=4&transport=websocket');
+    }
+    const { stderr } = await server.process.stop();
+    const lines = stderr.match(/(?<=^\d{4}-\S+Z ).*/gm);
+    const { version } = JSON.parse(readFileSync('package.json', 'utf8'));
+    assert.deepEqual(
+      lines.map((line) => line.split(',')[0]),
+      [
+        `Started checkin ${version}`,
+        'There is no data there yet',
+        'A proxy is not passing WebSockets on',
+        'An account is locked out after too many wrong passwords.',
+        'Stopped by SIGTERM.',
+      ],
+    );
+    assert.doesNotMatch(stderr, /staff-|Sam|wrong guess|postgres:/);
   });
 
   test('says in one line why it cannot start', async (t) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfOrg } from '../../db/events.js';
-import { insertOrg, updateOrgActive } from '../../db/orgs.js';
+import { insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
 import { touchEvents } from './setUpChanges.js';
 
@@ -28,3 +28,6 @@ export function setOrgActive(db, id, active) {
       await touchEvents(tx, await listEventIdsOfOrg(tx, id));
   });
 }
+
+/** @param {Database} db */
+export const hasOrgs = async (db) => (await listOrgs(db)).length > 0;

@@ -1,3 +1,4 @@
+/** The server's log, on standard error. No line has a name, a code or a secret. */
 import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 
@@ -15,15 +16,19 @@ function describe(error) {
   return error.cause instanceof Error ? `${error.message} (${error.cause.message})` : error.message;
 }
 
-/** Logs each failure once a minute, since a full disk fails every request alike. */
-export function createErrorLog() {
+/** @param {string} text */
+export const log = (text) => console.error(isoTime(Date.now()), text);
+
+/** Says each thing once a minute, since a full disk fails every request alike. */
+export function createSparseLog() {
   /** @type {Map<string, number>} */
   const loggedAt = new Map();
-  return (/** @type {unknown} */ error) => {
-    const text = describe(error);
+  /** @param {string} text */
+  function note(text) {
     if (performance.now() - (loggedAt.get(text) ?? -Infinity) < REPEAT_AFTER) return;
     if (loggedAt.size >= REMEMBERED) loggedAt.clear();
     loggedAt.set(text, performance.now());
-    console.error(isoTime(Date.now()), text);
-  };
+    log(text);
+  }
+  return { note, onError: (/** @type {unknown} */ error) => note(describe(error)) };
 }
