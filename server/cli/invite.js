@@ -1,52 +1,86 @@
 import { open, rm } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
 import { isLoopback } from '../../rules/loopback.js';
-import { resolveSession } from '../domain/events/lookUp.js';
-import { cancelInvitations, invite } from '../domain/people/invitations.js';
+import { trustPageOf } from '../../rules/privateAddress.js';
+import { resolveEvent, resolveSession } from '../domain/events/lookUp.js';
+import { cancelInvitations, invite, openDoorsOf } from '../domain/people/invitations.js';
 import { count as countOf } from '../ticketFiles/wording.js';
-import { withDatabase } from './dataFolder.js';
+import { dataFolder, withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
+import { warn } from './terminal.js';
 
 /** @param {import('commander').Command} program */
 export function addInviteCommand(program) {
   program
     .command('invite')
-    .description('print links that each sign one volunteer in at a door, with no password')
-    .argument('<session>', "the door's name or id")
+    .description('print links that each sign one volunteer in at some doors, with no password')
+    .argument('[session...]', "each door's name or id")
     .addOption(eventOption())
+    .option('--all-doors', 'every door of that event that has not closed')
     .option('--url <address>', 'where phones reach the server', parseAddress)
     .option('--count <number>', 'how many; by default, one', Number)
     .option('--lead', "they also see the door's totals")
     .option('--sheet <file>', 'also write a page of QR codes to print, as a new HTML file')
     .addOption(
-      new Option('--cancel', "instead, end the door's invitations that are not yet used").conflicts(
+      new Option('--cancel', "instead, end the doors' invitations that are not yet used").conflicts(
         ['url', 'count', 'lead', 'sheet'],
       ),
     )
     .action(withDatabase(inviteVolunteers));
 }
 
+/** @typedef {{event?: string, allDoors?: boolean}} Scope */
+
 /**
  * @param {import('../db/connection.js').Database} db
- * @param {string} name
- * @param {{event?: string, url?: string, count?: number, lead?: boolean, sheet?: string, cancel?: boolean}} options
+ * @param {string[]} names
+ * @param {Scope} scope
  */
-async function inviteVolunteers(db, name, { event, url, count, lead: isLead, sheet, cancel }) {
-  const session = await resolveSession(db, name, { event });
+async function resolveDoors(db, names, { event: eventName, allDoors }) {
+  if (!allDoors && names.length > 0) {
+    return Promise.all(names.map((name) => resolveSession(db, name, { event: eventName })));
+  }
+  if (!allDoors || names.length > 0 || eventName === undefined) {
+    throw new Error('Either name one or more doors, or give --event with --all-doors.');
+  }
+  const event = await resolveEvent(db, eventName);
+  return (await openDoorsOf(db, event.id, Date.now())).map((session) => ({ ...session, event }));
+}
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {string[]} names
+ * @param {Scope & {url?: string, count?: number, lead?: boolean, sheet?: string, cancel?: boolean}} options
+ * @param {import('commander').Command} command
+ */
+async function inviteVolunteers(db, names, options, command) {
+  const { url, count, lead: isLead, sheet, cancel } = options;
+  const doors = await resolveDoors(db, names, options);
+  const sessionIds = doors.map(({ id }) => id);
   if (cancel) {
-    return console.log(`Ended ${countOf(await cancelInvitations(db, session.id), 'invitation')}.`);
+    let ended = 0;
+    for (const id of sessionIds) ended += await cancelInvitations(db, id);
+    return console.log(`Ended ${countOf(ended, 'invitation')}.`);
   }
   if (!url) throw new Error('Give --url, the address at which phones reach the server.');
 
+  const trustPage = trustPageOf(url);
   async function printLinks() {
-    const secrets = await invite(db, { sessionId: session.id, count, isLead }, Date.now());
+    const secrets = await invite(db, { sessionIds, count, isLead }, Date.now());
     const links = secrets.map((secret) => `${url}/#invite=${secret}`);
     console.log(links.join('\n'));
+    if (trustPage) warn(`Before its invitation, each phone opens ${trustPage} once.`);
     return links;
   }
   if (sheet === undefined) return void (await printLinks());
   const { invitationSheet } = await import('../pages/invitationSheet.js');
-  await writeNewFile(sheet, async () => invitationSheet(session, await printLinks(), { isLead }));
+  const { storedFingerprint } = await import('../tls/localCertificate.js');
+  const trust = trustPage
+    ? { url: trustPage, fingerprint: storedFingerprint(dataFolder(command)) }
+    : null;
+  await writeNewFile(sheet, async () =>
+    invitationSheet(doors, await printLinks(), { isLead, trust }),
+  );
 }
 
 /**

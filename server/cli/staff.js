@@ -1,12 +1,22 @@
 import { text } from 'node:stream/consumers';
-import { resolveOrg, resolveSession, resolveUser } from '../domain/events/lookUp.js';
-import { assign, revoke } from '../domain/people/assignments.js';
+import { resolveNewPost, resolveOrg, resolvePost, resolveUser } from '../domain/events/lookUp.js';
+import { assign, doorsLeftTo, revoke, shutOut } from '../domain/people/assignments.js';
 import { hashPassword } from '../domain/people/passwords.js';
-import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/people/staff.js';
+import {
+  addStaff,
+  checkNewStaff,
+  checkPassword,
+  deleteAccount,
+  setPassword,
+} from '../domain/people/staff.js';
 import { withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
+import { print } from './terminal.js';
+
+/** @import {Database} from '../db/connection.js' */
 
 const FROM_STDIN = 'read the password from standard input instead of asking';
+const PERSON = "the account's name, e-mail address or id";
 
 /** @param {import('commander').Command} program */
 export function addStaffCommands(program) {
@@ -31,53 +41,104 @@ export function addStaffCommands(program) {
   staff
     .command('password')
     .description('set a new password, which signs the account out everywhere')
-    .argument('<email>', "the account's e-mail address")
+    .argument('<person>', PERSON)
     .option('--password-stdin', FROM_STDIN)
     .action(
-      withDatabase(async (db, email, options) => {
-        const user = await resolveUser(db, email, Date.now());
+      withDatabase(async (db, person, options) => {
+        const user = await resolveUser(db, person, Date.now());
         await setPassword(db, user.id, await hashPassword(await readPassword(options)));
       }),
     );
 
+  staff
+    .command('delete')
+    .description('delete an account, and take its name off its scans')
+    .argument('<person>', PERSON)
+    .option('--yes', 'confirm it, since it cannot be undone')
+    .action(withDatabase(deleteStaff));
+
   program
     .command('assign')
     .description('let someone scan at a door, or change their role there')
-    .argument('<email>', "the account's e-mail address")
+    .argument('<person>', PERSON)
     .argument('<session>', "the door's name or id")
     .addOption(eventOption())
     .option('--lead', "they also see the door's totals")
     .action(
-      withDatabase(async (db, email, door, { event, lead }) => {
-        const pair = await resolvePair(db, email, door, event);
-        await assign(db, { ...pair, isLead: lead }, Date.now());
+      withDatabase(async (db, person, door, { event, lead }) => {
+        const { user, sessionId } = await resolveNewPost(db, { person, door, event }, Date.now());
+        await assign(db, { userId: user.id, sessionId, isLead: lead }, Date.now());
       }),
     );
 
   program
     .command('revoke')
-    .description("end someone's access to a door")
-    .argument('<email>', "the account's e-mail address, or an invited volunteer's name")
-    .argument('<session>', "the door's name or id")
+    .description("end someone's access to one door, or every door and sign-in of theirs")
+    .argument('<person>', PERSON)
+    .argument('[session]', "the door's name or id")
     .addOption(eventOption())
     .action(
-      withDatabase(async (db, email, door, { event }) => {
-        const revoked = await revoke(db, await resolvePair(db, email, door, event), Date.now());
-        if (!revoked) throw new Error(`${email} is not assigned to "${door}".`);
-      }),
+      withDatabase((db, person, door, { event }) =>
+        door === undefined ? revokeAll(db, person, event) : revokeDoor(db, { person, door, event }),
+      ),
     );
 }
 
+/** @param {import('../db/users.js').Staff} user */
+const nameOf = ({ displayName, email }) => `${displayName} <${email}>`;
+
 /**
- * @param {import('../db/queries.js').Queries} db
- * @param {string} email
- * @param {string} door
+ * @param {Database} db
+ * @param {string} person
  * @param {string} [event]
  */
-async function resolvePair(db, email, door, event) {
-  const user = await resolveUser(db, email, Date.now());
-  const session = await resolveSession(db, door, { orgId: user.orgId, event });
-  return { userId: user.id, sessionId: session.id };
+async function revokeAll(db, person, event) {
+  if (event !== undefined) {
+    throw new Error(
+      '--event says which door is meant. Name the door, or leave both out to end every door.',
+    );
+  }
+  const user = await resolveUser(db, person, Date.now());
+  await shutOut(db, user.id, Date.now());
+  print(`${nameOf(user)} is signed out on every phone, and has no door.`);
+}
+
+/**
+ * @param {Database} db
+ * @param {{person: string, door: string, event?: string}} names
+ */
+async function revokeDoor(db, names) {
+  const now = Date.now();
+  const { user, sessionId } = await resolvePost(db, names, now);
+  if (!(await revoke(db, { userId: user.id, sessionId }, now))) {
+    throw new Error(`${names.person} is not assigned to "${names.door}".`);
+  }
+  const doors = await doorsLeftTo(db, user.id, now);
+  const lines = doors.map(({ doorLabel, eventName }) => `  ${doorLabel} (${eventName})`);
+  print(
+    [
+      `${nameOf(user)} stays signed in, and ${doors.length > 0 ? 'can still scan at:' : 'has no other door.'}`,
+      ...lines,
+      `For a lost phone, end every door and sign-in: checkin revoke ${user.id}`,
+    ].join('\n'),
+  );
+}
+
+/**
+ * @param {Database} db
+ * @param {string} person
+ * @param {{yes?: boolean}} options
+ */
+async function deleteStaff(db, person, { yes }) {
+  const user = await resolveUser(db, person);
+  if (!yes) {
+    throw new Error(
+      `This deletes ${nameOf(user)} and takes the name off their scans, for good. To go on, add --yes.`,
+    );
+  }
+  await deleteAccount(db, user.id);
+  await db.scrub();
+  print(`Deleted ${nameOf(user)}. Their guests stay checked in.`);
 }
 
 /** @param {{passwordStdin?: boolean}} options */

@@ -82,3 +82,41 @@ export async function listEventIdsOfUser(db, userId) {
   );
   return rows.map(({ eventId }) => eventId);
 }
+
+/**
+ * @typedef {Assignment & {doorLabel: string, closesAt: number, eventId: string, eventName: string}} Post
+ */
+
+/**
+ * @param {Queries} db
+ * @param {string} userId
+ * @returns {Promise<Post[]>} Every assignment that the user holds or held, with its door.
+ */
+export function listPostsOf(db, userId) {
+  return db.all(
+    `SELECT a.id, a.user_id, a.session_id, a.is_lead, a.revoked_at, s.door_label, s.closes_at,
+       s.event_id, e.name AS event_name
+     FROM assignments a JOIN sessions s ON s.id = a.session_id JOIN events e ON e.id = s.event_id
+     WHERE a.user_id = ? ORDER BY s.opens_at, s.door_label`,
+    userId,
+  );
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} id An assignment's.
+ * @returns {Promise<number | null>} Null unless the platform's last word was to give this door.
+ */
+export async function findPlatformIsLead(db, id) {
+  return (await db.get('SELECT platform_is_lead FROM assignments WHERE id = ?', id)).platformIsLead;
+}
+
+/**
+ * @param {Queries} tx
+ * @param {{userId: string, sessionId: string}} pair
+ * @param {number | null} isLead
+ */
+export async function savePlatformIsLead(tx, { userId, sessionId }, isLead) {
+  const sql = 'UPDATE assignments SET platform_is_lead = ? WHERE user_id = ? AND session_id = ?';
+  await tx.run(sql, isLead, userId, sessionId);
+}

@@ -1,29 +1,27 @@
+import { inserter } from './placeholders.js';
+
 /** @import {Queries} from './queries.js' */
 /**
- * @typedef {{hash: string, sessionId: string, isLead: number, isCancelled: number,
- *   userId: string | null}} Invitation
+ * One door of an invitation. All but the door is the same in each of its rows.
+ * @typedef {{sessionId: string, isLead: number, isCancelled: number, userId: string | null}} InvitedDoor
  */
 
 const UNSPENT = `is_cancelled = 0 AND (user_id IS NULL
   OR EXISTS (SELECT 1 FROM users u WHERE u.id = invitations.user_id AND u.is_pending = 1))`;
 
-/**
- * @param {Queries} tx
- * @param {Pick<Invitation, 'hash' | 'sessionId' | 'isLead'>} invitation
- */
-export async function insertInvitation(tx, { hash, sessionId, isLead }) {
-  const sql = 'INSERT INTO invitations (hash, session_id, is_lead) VALUES (?, ?, ?)';
-  await tx.run(sql, hash, sessionId, isLead);
-}
+/** @type {ReturnType<typeof inserter<{hash: string, sessionId: string, isLead: number}>>} */
+export const insertInvitations = inserter('invitations', ['hash', 'sessionId', 'isLead']);
 
 /**
  * @param {Queries} db
  * @param {string} hash
- * @returns {Promise<Invitation | null>}
+ * @returns {Promise<InvitedDoor[]>} In the order of their opening.
  */
-export function findInvitation(db, hash) {
-  return db.get(
-    'SELECT hash, session_id, is_lead, is_cancelled, user_id FROM invitations WHERE hash = ?',
+export function listInvitedDoors(db, hash) {
+  return db.all(
+    `SELECT i.session_id, i.is_lead, i.is_cancelled, i.user_id
+     FROM invitations i JOIN sessions s ON s.id = i.session_id
+     WHERE i.hash = ? ORDER BY s.opens_at, s.door_label`,
     hash,
   );
 }
@@ -41,11 +39,10 @@ export async function linkInvitation(tx, hash, userId) {
  * Renames an invited account for whoever accepts its invitation again.
  * @param {Queries} tx
  * @param {{id: string, email: string, displayName: string}} user
- * @returns {Promise<boolean>} False when its token has been used, or it is deleted.
  */
 export async function retakePendingUser(tx, { id, email, displayName }) {
   const sql = 'UPDATE users SET email = ?, display_name = ? WHERE id = ? AND is_pending = 1';
-  return (await tx.run(sql, email, displayName, id)) === 1;
+  await tx.run(sql, email, displayName, id);
 }
 
 /**
@@ -62,13 +59,16 @@ export async function spendInvitation(db, tokenHash) {
 /**
  * @param {Queries} tx
  * @param {string} sessionId
- * @returns {Promise<{userId: string | null}[]>} Each, with its account if it has been accepted.
+ * @returns {Promise<(string | null)[]>} For each, its account if it has been accepted.
  */
-export function cancelUnspentInvitations(tx, sessionId) {
-  return tx.all(
-    `UPDATE invitations SET is_cancelled = 1 WHERE session_id = ? AND ${UNSPENT} RETURNING user_id`,
+export async function cancelUnspentInvitations(tx, sessionId) {
+  const rows = await tx.all(
+    `UPDATE invitations SET is_cancelled = 1
+     WHERE hash IN (SELECT hash FROM invitations WHERE session_id = ? AND ${UNSPENT})
+     RETURNING hash, user_id`,
     sessionId,
   );
+  return [...new Map(rows.map(({ hash, userId }) => [hash, userId])).values()];
 }
 
 /**

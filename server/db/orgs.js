@@ -25,9 +25,10 @@ export async function updateOrgActive(tx, id, active) {
 /**
  * @param {Queries} db
  * @param {string} id
+ * @returns {Promise<{id: string, name: string, active: number} | null>}
  */
-export async function isOrgActive(db, id) {
-  return (await db.get('SELECT active FROM orgs WHERE id = ?', id))?.active === 1;
+export function findOrg(db, id) {
+  return db.get('SELECT id, name, active FROM orgs WHERE id = ?', id);
 }
 
 /**

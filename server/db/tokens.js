@@ -1,4 +1,16 @@
+import { TOKEN_LIFETIME } from '../../rules/limits.js';
+
 /** @import {Queries} from './queries.js' */
+
+/**
+ * Whether token `t` works at a time, which it takes twice. An invited volunteer has no password to
+ * sign in again with, so their token's days also count from each of their doors' openings.
+ */
+export const IS_LIVE = `(t.expires_at > ? OR EXISTS (
+  SELECT 1 FROM users holder
+  JOIN assignments held ON held.user_id = holder.id JOIN sessions door ON door.id = held.session_id
+  WHERE holder.id = t.user_id AND holder.invited = 1 AND held.revoked_at IS NULL
+    AND door.opens_at + ${TOKEN_LIFETIME} > ?))`;
 
 /**
  * @param {Queries} tx
@@ -12,15 +24,15 @@ export async function insertToken(tx, { hash, userId, expiresAt }) {
 /**
  * @param {Queries} db
  * @param {string} hash
- * @returns {Promise<{userId: string, orgId: string, orgActive: number, isPending: number,
- *   expiresAt: number} | null>}
+ * @param {number} now
+ * @returns {Promise<{userId: string, orgId: string, orgActive: number, isPending: number} | null>}
  */
-export function findToken(db, hash) {
+export function findLiveToken(db, hash, now) {
   return db.get(
-    `SELECT t.user_id, t.expires_at, u.org_id, u.is_pending, o.active AS org_active
+    `SELECT t.user_id, u.org_id, u.is_pending, o.active AS org_active
      FROM tokens t JOIN users u ON u.id = t.user_id JOIN orgs o ON o.id = u.org_id
-     WHERE t.hash = ?`,
-    hash,
+     WHERE t.hash = ? AND ${IS_LIVE}`,
+    ...[hash, now, now],
   );
 }
 

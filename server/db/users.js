@@ -1,10 +1,13 @@
 /** @import {Queries} from './queries.js' */
 /** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
-/** @typedef {Staff & {passwordHash?: string, orgActive: number, isPending: number}} User */
+/**
+ * @typedef {Staff & {passwordHash?: string, platformPasswordHash: string | null, orgActive: number,
+ *   isPending: number}} User
+ */
 
 const SELECT_USER = `
   SELECT u.id, u.org_id, u.email, u.display_name, u.password_hash, u.invited, u.is_pending,
-    o.active AS org_active
+    u.platform_password_hash, o.active AS org_active
   FROM users u JOIN orgs o ON o.id = u.org_id`;
 
 /** @param {string} email */
@@ -75,6 +78,15 @@ export async function updateDisplayName(tx, id, displayName) {
 export async function updatePassword(tx, id, passwordHash) {
   const sql = 'UPDATE users SET password_hash = ?, invited = 0, is_pending = 0 WHERE id = ?';
   await tx.run(sql, passwordHash, id);
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} id
+ * @param {string} passwordHash Of the password that the organization's platform last gave.
+ */
+export async function updatePlatformPassword(tx, id, passwordHash) {
+  await tx.run('UPDATE users SET platform_password_hash = ? WHERE id = ?', passwordHash, id);
 }
 
 /**

@@ -2,7 +2,7 @@ import { renderSVG } from 'uqr';
 import { formatTime } from '../domain/times.js';
 import { escapeHtml } from './html.js';
 
-/** Six slips fit on A4 and on Letter. */
+/** Six slips fit on A4 and on Letter, or four that also lead to the trust page. */
 const STYLE = `
   @page { margin: 12mm; }
   * { box-sizing: border-box; margin: 0; }
@@ -14,6 +14,9 @@ const STYLE = `
     overflow-wrap: anywhere; }
   h2 { font-size: 16pt; line-height: 1.15; }
   div { display: grid; grid-template-columns: 38mm 1fr; gap: 2mm; align-items: center; margin: 1mm 0; }
+  .many { font-size: 12pt; }
+  .then { grid-template-columns: 1fr 38mm; }
+  .then figure { order: 1; }
   svg { display: block; shape-rendering: crispEdges; }
   ol { padding-left: 1.2em; }
   li + li { margin-top: .4em; }
@@ -21,24 +24,50 @@ const STYLE = `
   @media print { header { display: none; } }
 `;
 
+/** @typedef {import('../db/sessions.js').Session & {event: import('../db/events.js').Event}} Door */
+/** @typedef {{url: string, fingerprint: string | null}} Trust The page that a phone opens first. */
+
+/** @param {string} link */
+const qrCode = (link) =>
+  `<figure role="img" aria-label="QR code">${renderSVG(link, { ecc: 'M', border: 4 })}</figure>`;
+
+/** @param {string[]} names */
+const listed = (names) =>
+  [...new Set(names)].map((name) => `<bdi>${escapeHtml(name)}</bdi>`).join(', ');
+
+/** @param {Door[]} doors */
+function hoursOf(doors) {
+  const opens = Math.min(...doors.map(({ opensAt }) => opensAt));
+  const closes = Math.max(...doors.map(({ closesAt }) => closesAt));
+  return [opens, closes].map((time) => formatTime(time, doors[0].event.timezone)).join(' to ');
+}
+
+/** @param {Trust} trust */
+const trustStep = ({ url, fingerprint }) => `
+  <div>
+    ${qrCode(url)}
+    <p><strong>First, once for each phone:</strong> on the hall’s Wi-Fi, scan this, tap past the
+      warning and follow the page. <code>${escapeHtml(url)}</code></p>
+  </div>
+  ${fingerprint ? `<p>Its fingerprint must be: <code>${fingerprint}</code></p>` : ''}`;
+
 /**
  * A page to print and cut up: one slip for each volunteer.
- * @param {import('../db/sessions.js').Session & {event: import('../db/events.js').Event}} session
+ * @param {Door[]} doors
  * @param {string[]} links
- * @param {{isLead?: boolean}} role
+ * @param {{isLead?: boolean, trust: Trust | null}} terms
  */
-export function invitationSheet({ doorLabel, opensAt, closesAt, event }, links, { isLead }) {
-  const [door, eventName] = [doorLabel, event.name].map(escapeHtml);
-  const [opens, closes] = [opensAt, closesAt].map((time) => formatTime(time, event.timezone));
+export function invitationSheet(doors, links, { isLead, trust }) {
+  const eventNames = doors.map(({ event }) => event.name);
   const slips = links.map(
     (link, index) => `
 <section>
-  <h2><bdi>${door}</bdi>${isLead ? ' · Lead' : ''}</h2>
-  <p><strong>${eventName}</strong><br>${opens} to ${closes}</p>
-  <div>
-    <figure role="img" aria-label="QR code">${renderSVG(link, { ecc: 'M', border: 4 })}</figure>
+  <h2${doors.length > 2 ? ' class="many"' : ''}>${listed(doors.map(({ doorLabel }) => doorLabel))}${isLead ? ' · Lead' : ''}</h2>
+  <p><strong>${listed(eventNames)}</strong><br>${hoursOf(doors)}</p>${trust ? trustStep(trust) : ''}
+  <div${trust ? ' class="then"' : ''}>
+    ${qrCode(link)}
     <ol>
-      <li>Scan this with your phone’s camera, or from Sign-in in the app.</li>
+      <li>${trust ? 'Then scan' : 'Scan'} this with your phone’s camera. It opens in the browser.</li>
       <li>Type your name.</li>
     </ol>
   </div>
@@ -51,11 +80,11 @@ export function invitationSheet({ doorLabel, opensAt, closesAt, event }, links, 
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>Invitations: ${door}, ${eventName}</title>
+<title>Invitations: ${escapeHtml(eventNames[0])}</title>
 <style>${STYLE}</style>
 <header>
   <h1>Invitations</h1>
-  <p>Print this page and cut it up. Whoever scans a slip first can scan at this door and sees the
+  <p>Print this page and cut it up. Whoever scans a slip first can scan at its doors and sees the
     guest list, so hand them out as you would keys.</p>
 </header>
 <main>${slips.join('')}

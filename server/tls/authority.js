@@ -7,7 +7,7 @@ import { createPrivateKey, KeyObject, randomBytes } from 'node:crypto';
 import { AsnConvert } from '@peculiar/asn1-schema';
 import * as asn from '@peculiar/asn1-x509';
 import * as x509 from '@peculiar/x509';
-import { PRIVATE_RANGES } from './privateAddresses.js';
+import { PRIVATE_RANGES } from '../../rules/privateAddress.js';
 
 /** @typedef {{cert: string, key: string}} Pair In PEM. */
 

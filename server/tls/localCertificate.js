@@ -45,6 +45,19 @@ export async function localCertificate(dir, addresses, now) {
   return next;
 }
 
+/** @param {string} root */
+export const fingerprintOf = (root) => new X509Certificate(root).fingerprint256;
+
+/**
+ * @param {string} dir
+ * @returns {string | null} The fingerprint of the folder's authority, if it has one yet.
+ */
+export function storedFingerprint(dir) {
+  const file = join(dir, FILE);
+  const root = existsSync(file) ? read(file).root : null;
+  return root ? fingerprintOf(root) : null;
+}
+
 /**
  * @param {string} file
  * @returns {Kept}

@@ -123,3 +123,106 @@ test('whoever accepts weeks ahead is still signed in on the night', async () => 
   clock.time = opensAt + HOUR;
   assert.equal((await phone.validate(ADA.code)).body.outcome, 'admitted');
 });
+
+const doorsOf = async (phone) =>
+  (await phone.sessions()).body.map(({ session, isLead }) => [session.id, isLead]).sort();
+const look = async (phone, invite) =>
+  (await phone.call('POST', '/auth/invite/look', { invite })).body;
+const join = (phone, invite, fields) => phone.call('POST', '/auth/invite', { invite, ...fields });
+
+test('a second invitation adds its door to the account that is signed in, and is then spent', async () => {
+  const saturday = await invited({ isLead: true });
+  const sunday = await invited({ orgId: saturday.orgId });
+  const { phone, user } = await saturday.accept();
+  const joined = await join(phone, sunday.secrets[0]);
+  assert.deepEqual(joined.body, { token: phone.token, user });
+  const both = [
+    [saturday.sessionId, true],
+    [sunday.sessionId, false],
+  ].sort();
+  assert.deepEqual(await doorsOf(phone), both);
+  assert.equal((await sunday.accept('Someone else')).code, 'invite_used');
+
+  const [asScanner] = await invite(db, { sessionId: saturday.sessionId }, now());
+  await join(phone, asScanner);
+  assert.deepEqual(await doorsOf(phone), both, 'a lead stays a lead');
+});
+
+test("one's own used link changes nothing, and gives no revoked door back", async () => {
+  const { accept, secrets, sessionId } = await invited();
+  const { phone, user } = await accept();
+  await revoke(db, { userId: user.id, sessionId }, now());
+  assert.deepEqual(await look(phone, secrets[0]), { state: 'yours' });
+  assert.equal((await join(phone, secrets[0])).body.user.id, user.id);
+  assert.deepEqual(await doorsOf(phone), []);
+});
+
+test("another organizer's invitation, or an ended token, needs a name and makes a new account", async () => {
+  const [ours, theirs] = [await invited(), await invited()];
+  assert.equal((await look(ours.main, theirs.secrets[0])).joins, false);
+  assert.equal((await join(ours.main, theirs.secrets[0])).status, 400);
+  const { user } = (await join(ours.main, theirs.secrets[0], { displayName: 'Sam' })).body;
+  assert.deepEqual([user.orgId, user.invited], [theirs.orgId, true]);
+
+  await ours.main.call('POST', '/auth/logout');
+  assert.equal((await join(ours.main, ours.secrets[0])).status, 401);
+  const fresh = await join(ours.main, ours.secrets[0], { displayName: 'Sam' });
+  assert.notEqual(fresh.body.user.id, ours.scanner.id);
+});
+
+test('joining takes an invitation over from an account whose reply was lost', async () => {
+  const { accept, secrets, main } = await invited();
+  const lost = await accept();
+  assert.equal((await join(main, secrets[0])).status, 200);
+  assert.equal((await lost.phone.sessions()).status, 401);
+});
+
+test('one invitation covers several doors, names them, and is cancelled at all of them', async () => {
+  const { mainDoor, sideDoor, main, accept, opensAt } = await invited();
+  const [taken, left] = await invite(db, { sessionIds: [mainDoor, sideDoor], count: 2 }, now());
+  const offer = await look(stranger, taken);
+  assert.match(offer.organizer, /^Organizer /);
+  assert.deepEqual(
+    offer.doors.map((door) => [door.doorLabel, door.eventName, Date.parse(door.opensAt)]),
+    ['Main door', 'Side door'].map((label) => [label, 'Spring Gala', opensAt]),
+  );
+  assert.deepEqual([offer.joins, (await look(main, taken)).joins], [false, true]);
+  const { phone } = await accept('Maria', taken);
+  assert.deepEqual(
+    await doorsOf(phone),
+    [
+      [mainDoor, false],
+      [sideDoor, false],
+    ].sort(),
+  );
+  assert.deepEqual(await look(stranger, taken), { state: 'used' });
+
+  assert.equal(await cancelInvitations(db, sideDoor), 1);
+  assert.deepEqual(await look(stranger, left), { state: 'cancelled' });
+  assert.match((await accept('Late', left)).message, /was cancelled/);
+  assert.deepEqual(await look(stranger, 'made-up'), { state: 'invalid' });
+});
+
+test('an invitation lasts as long as any of its doors, and stays within one organization', async () => {
+  const { mainDoor, sideDoor, accept } = await invited();
+  const [secret] = await invite(db, { sessionIds: [mainDoor, sideDoor] }, now());
+  await setSession(db, mainDoor, { closesAt: now() });
+  assert.deepEqual(await doorsOf((await accept('Maria', secret)).phone), [[sideDoor, false]]);
+  const sessionIds = [sideDoor, (await invited()).mainDoor];
+  await assert.rejects(invite(db, { sessionIds }, now()), /one organization/);
+});
+
+test("a volunteer's sign-in follows a postponed door, and a password's does not", async () => {
+  const { accept, sessionId, main } = await invited();
+  const { phone } = await accept();
+  await phone.sessions();
+  const opensAt = now() + 21 * 24 * HOUR;
+  await setSession(db, sessionId, { opensAt, closesAt: opensAt + 4 * HOUR });
+  clock.time = opensAt + HOUR;
+  assert.equal((await phone.validate(ADA.code)).body.outcome, 'admitted');
+  assert.equal((await main.sessions()).status, 401);
+  clock.time = opensAt + TOKEN_LIFETIME - 1;
+  assert.equal((await phone.sessions()).status, 200);
+  clock.time += 1;
+  assert.equal((await phone.sessions()).status, 401);
+});

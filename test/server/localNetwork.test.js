@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { execFile, spawnSync } from 'node:child_process';
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { once } from 'node:events';
-import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { createServer, get } from 'node:https';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
@@ -14,8 +14,16 @@ import * as x509 from '@peculiar/x509';
 import { renderUnicodeCompact } from 'uqr';
 import { makeAuthority, makeServerCertificate, nameOf } from '../../server/tls/authority.js';
 import { localCertificate } from '../../server/tls/localCertificate.js';
+import { privateAddresses } from '../../server/tls/privateAddresses.js';
 import { trustPages } from '../../server/tls/trustPage.js';
-import { makeTempDir, removeDir, spawnCheckin, spawnListening } from '../support/server.js';
+import {
+  makeTempDir,
+  openTestDatabase,
+  removeDir,
+  seedEvent,
+  spawnCheckin,
+  spawnListening,
+} from '../support/server.js';
 
 const DAY = 24 * 60 * 60 * 1000;
 const ip = (value) => [{ type: 'ip', value }];
@@ -50,6 +58,11 @@ describe('certificates', { concurrency: 3 }, () => {
     const { stdout } = await first.stop();
     assert.ok(stdout.includes(renderUnicodeCompact(first.url, { border: 2 })));
     assert.ok(stdout.includes(authority.fingerprint256) && page.includes(authority.fingerprint256));
+    assert.ok(
+      page.indexOf(authority.fingerprint256) < page.indexOf('.crt'),
+      'it comes before the download',
+    );
+    assert.match(stdout, /The scanner: +\S+ {2}\(.+\)\n/);
     assert.match(page, /iPhone.*Android.*past the warning/s);
 
     const second = await spawnListening(args);
@@ -58,6 +71,71 @@ describe('certificates', { concurrency: 3 }, () => {
     assert.deepEqual([health.status, health.fingerprint256], [204, download.fingerprint256]);
     if (process.platform === 'win32') return;
     assert.equal(statSync(join(dir, 'local-certificates.json')).mode & 0o077, 0);
+  });
+
+  test('deleting the certificate file under a running server changes what it offers too', async (t) => {
+    const dir = tempDir();
+    const server = await spawnListening([
+      'serve',
+      '--local',
+      '--host',
+      '127.0.0.1',
+      '--port',
+      '0',
+      '--data',
+      dir,
+    ]);
+    t.after(() => server.stop());
+    rmSync(join(dir, 'local-certificates.json'));
+    await printed(server, 'stdout', /must trust the laptop again.*new certificate/s);
+    const { body } = await fetchWith(`${server.url}/trust/checkin.crt`, {
+      rejectUnauthorized: false,
+    });
+    const offered = new X509Certificate(body);
+    const page = await fetchWith(`${server.url}/trust`, { ca: offered.toString() });
+    for (const text of [String(page.body), server.output.stdout])
+      assert.ok(text.includes(offered.fingerprint256));
+  });
+
+  test('a slip for a private address leads to the trust page, and none speaks of an app', async () => {
+    const dir = tempDir();
+    const db = await openTestDatabase(dir);
+    const { mainDoor } = await seedEvent(db);
+    await db.close();
+    const { root } = await localCertificate(dir, ['192.168.1.20'], Date.now());
+    async function slipFor(host) {
+      const file = join(dir, `${host}.html`);
+      await spawnCheckin([
+        '--data',
+        dir,
+        'invite',
+        mainDoor,
+        '--url',
+        `${host}:8080`,
+        '--sheet',
+        file,
+      ]).exited;
+      return readFileSync(file, 'utf8');
+    }
+    const [hall, hosted] = [await slipFor('192.168.1.20'), await slipFor('doors.example.org')];
+    assert.ok(hall.includes('https://192.168.1.20:8080/trust'));
+    assert.ok(hall.includes(new X509Certificate(root).fingerprint256));
+    assert.doesNotMatch(hosted, /trust/);
+    assert.doesNotMatch(hall + hosted, /\bapp\b/);
+  });
+
+  test("the real adapter comes before a VPN's or a virtual machine's", () => {
+    const adapter = (address, mac = '3c:22:fb:01:02:03') => [{ address, mac }];
+    const found = privateAddresses({
+      lo: adapter('127.0.0.1'),
+      'Ethernet 2': adapter('192.168.56.1', '0a:00:27:00:00:0c'),
+      virbr0: adapter('192.168.122.1'),
+      office: adapter('10.8.0.2', '00:00:00:00:00:00'),
+      'vEthernet (WSL)': adapter('172.17.0.1'),
+      'Wi-Fi': [...adapter('fe80::1'), ...adapter('172.20.10.2'), ...adapter('172.32.0.1')],
+    });
+    assert.deepEqual(found[0], { adapter: 'Wi-Fi', address: '172.20.10.2' });
+    assert.deepEqual([found.length, found.at(-1).adapter], [6, 'lo']);
   });
 
   test('the authority can vouch for no host name and no public address', async () => {
@@ -110,7 +188,7 @@ describe('certificates', { concurrency: 3 }, () => {
     assert.equal(later.root, root);
     assert.ok(!readFileSync(file, 'utf8').includes(pair.key.split('\n')[2]));
     assert.match(
-      trustPages(later)['/trust'],
+      trustPages(() => later)['/trust'](),
       RegExp(`remove the older\\s+<b>${nameOf(pair.cert)}`),
     );
   });

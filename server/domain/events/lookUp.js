@@ -1,5 +1,5 @@
 /** Finds records by what an organizer types: a name or an id. */
-import { listUserIdsOnDuty } from '../../db/assignments.js';
+import { listPostsOf, listUserIdsOnDuty } from '../../db/assignments.js';
 import { listEvents } from '../../db/events.js';
 import { listOrgs } from '../../db/orgs.js';
 import { listSessions } from '../../db/sessions.js';
@@ -9,6 +9,7 @@ import { formatTime } from '../times.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Event} from '../../db/events.js' */
+/** @import {Staff} from '../../db/users.js' */
 
 /**
  * @param {Queries} db
@@ -51,21 +52,87 @@ export async function resolveSession(db, nameOrId, { orgId, event: eventName } =
 
 /**
  * @param {Queries} db
- * @param {string} emailOrId An invited account, whose address is made up, also goes by its name.
- * @param {number} now
+ * @param {string} person An account's address, name or id.
+ * @param {number} [now] With it, a name that several accounts have means the one with a door to
+ *   come: a regular volunteer's name is on many.
  */
-export async function resolveUser(db, emailOrId, now) {
-  const users = await listUsers(db);
-  const onDuty = new Set(await listUserIdsOnDuty(db, now));
-  const isAddress = emailOrId.includes('@');
-  return pickOne(emailOrId, users, {
-    kind: 'staff account',
-    nameOf: (user) => (user.invited && !isAddress ? user.displayName : user.email),
-    hint: (user) => user.email,
-    // Each invitation makes an account, so a regular volunteer's name is on many.
+export async function resolveUser(db, person, now) {
+  const onDuty = new Set(now === undefined ? [] : await listUserIdsOnDuty(db, now));
+  return pickOne(person, await listUsers(db), {
+    ...personWords(person),
     prefer: (user) => onDuty.has(user.id),
   });
 }
+
+/**
+ * A person and one of their organization's doors. Each name settles the other: "Sam" at "Main
+ * door" is the Sam who scans at a door of that name, and the door is the one that Sam has.
+ * @param {Queries} db
+ * @param {{person: string, door: string, event?: string}} names
+ * @param {number} now
+ * @returns {Promise<{user: Staff, sessionId: string}>}
+ */
+export async function resolvePost(db, { person, door, event }, now) {
+  const words = personWords(person);
+  const users = matching(person, await listUsers(db), words.nameOf);
+  const posts = (await Promise.all(users.map(({ id }) => listPostsOf(db, id)))).flat();
+  const ofEvent =
+    event === undefined
+      ? posts
+      : matching(
+          event,
+          posts,
+          (post) => post.eventName,
+          (post) => post.eventId,
+        );
+  const held = matching(
+    door,
+    ofEvent,
+    (post) => post.doorLabel,
+    (post) => post.sessionId,
+  );
+  const standing = held.filter(({ revokedAt }) => revokedAt === null);
+  const best = [standing.filter(({ closesAt }) => now < closesAt), standing, held].find(
+    (some) => some.length > 0,
+  );
+  if (!best) return resolveNewPost(db, { person, door, event }, now);
+
+  const user = pickOne(
+    person,
+    users.filter(({ id }) => best.some(({ userId }) => userId === id)),
+    words,
+  );
+  const doors = best.map(({ sessionId: id, doorLabel, eventName }) => ({
+    id,
+    doorLabel,
+    eventName,
+  }));
+  const { id } = pickOne(door, doors, {
+    kind: 'session of this person',
+    nameOf: (one) => one.doorLabel,
+    hint: (one) => one.eventName,
+    remedy: 'Add --event, or use its id',
+  });
+  return { user, sessionId: id };
+}
+
+/**
+ * A person and any door of their organization.
+ * @param {Queries} db
+ * @param {{person: string, door: string, event?: string}} names
+ * @param {number} now
+ */
+export async function resolveNewPost(db, { person, door, event }, now) {
+  const user = await resolveUser(db, person, now);
+  return { user, sessionId: (await resolveSession(db, door, { orgId: user.orgId, event })).id };
+}
+
+/** @param {string} person */
+const personWords = (person) => ({
+  kind: 'staff account',
+  nameOf: (/** @type {Staff} */ user) => (person.includes('@') ? user.email : user.displayName),
+  hint: (/** @type {Staff} */ user) => user.email,
+});
 
 /**
  * @param {string} nameOrId
@@ -88,13 +155,8 @@ function pickEvent(nameOrId, events) {
  */
 function pickOne(nameOrId, records, { kind, nameOf, hint, prefer, remedy = 'Use its id' }) {
   const wanted = nameOrId.trim();
-  const matches = [
-    records.filter((record) => record.id === wanted.toLowerCase()),
-    records.filter((record) => nameOf(record) === wanted),
-    records.filter((record) => nameOf(record).toLowerCase() === wanted.toLowerCase()),
-  ].find((found) => found.length > 0);
-
-  if (!matches) {
+  const matches = matching(wanted, records, nameOf);
+  if (matches.length === 0) {
     throw new Refusal('not_found', `No ${kind} matches "${wanted}". See "checkin list".`);
   }
   const preferred = prefer ? matches.filter(prefer) : [];
@@ -105,4 +167,22 @@ function pickOne(nameOrId, records, { kind, nameOf, hint, prefer, remedy = 'Use 
     throw new Refusal('conflict', message);
   }
   return matches[0];
+}
+
+/**
+ * The records with this id, or else with this exact name, or else with it in any case.
+ * @template {{id: string}} T
+ * @param {string} nameOrId
+ * @param {T[]} records
+ * @param {(record: T) => string} nameOf
+ * @param {(record: T) => string} [idOf]
+ */
+function matching(nameOrId, records, nameOf, idOf = ({ id }) => id) {
+  const wanted = nameOrId.trim();
+  const ways = [
+    records.filter((record) => idOf(record) === wanted.toLowerCase()),
+    records.filter((record) => nameOf(record) === wanted),
+    records.filter((record) => nameOf(record).toLowerCase() === wanted.toLowerCase()),
+  ];
+  return ways.find((found) => found.length > 0) ?? [];
 }

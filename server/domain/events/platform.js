@@ -2,19 +2,26 @@
  * Records as an organization's platform names them: by a `ref` of its own, or by our id. Whatever
  * belongs to another organization is not found.
  */
+import {
+  findAssignment,
+  findPlatformIsLead,
+  saveAssignment,
+  savePlatformIsLead,
+} from '../../db/assignments.js';
 import { findEvent, findEventByRef } from '../../db/events.js';
 import { findSession, findSessionByRef } from '../../db/sessions.js';
-import { findUser } from '../../db/users.js';
+import { findUser, updatePlatformPassword } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
 import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
 import { scanChanges } from '../checkIn/scanReports.js';
-import { inTurn } from '../people/hashQueue.js';
+import { writeAssignment, writeRevocation } from '../people/assignments.js';
+import { afterSignIns } from '../people/hashQueue.js';
 import { hashPassword, verifyPassword } from '../people/passwords.js';
 import { checkEmail, checkPassword, writeStaff } from '../people/staff.js';
 import { isPrintable } from '../text.js';
 import { changeEvent, createEvent } from './events.js';
 import { writeSession } from './sessions.js';
-import { existing, requireEvent } from './setUpChanges.js';
+import { existing, requireEvent, requireSession, saveIfChanged } from './setUpChanges.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Database} from '../../db/connection.js' */
@@ -73,19 +80,56 @@ export function putSession(db, { eventId, ref }, changes, now) {
 }
 
 /**
- * The password that the account already has is no change, and signs nobody out.
+ * A password applies only if it differs from the one that the platform last gave, so one that was set
+ * by the command stands. The password that the account already has signs nobody out.
  * @param {Database} db
  * @param {{orgId: string, email: string}} name
  * @param {{displayName: string, password?: string}} fields
  */
 export async function putStaff(db, { orgId, email }, { displayName, password }) {
-  const stored = (await findOwnStaff(db, orgId, email))?.passwordHash;
-  const passwordHash =
-    password === undefined ? undefined : await hashIfNew(checkPassword(password), stored);
+  const before = await findOwnStaff(db, orgId, email);
+  const said = password === undefined ? null : await hashIfNews(checkPassword(password), before);
   return db.transaction(async (tx) => {
     const user = await findOwnStaff(tx, orgId, email);
-    await writeStaff(tx, user, { orgId, email, displayName, passwordHash });
+    const passwordHash = said && said !== user?.passwordHash ? said : undefined;
+    const id = await writeStaff(tx, user, { orgId, email, displayName, passwordHash });
+    if (said) await updatePlatformPassword(tx, id, said);
     return staffOf(tx, orgId, email);
+  });
+}
+
+/**
+ * Only what differs from the platform's last word applies, so a revocation by the command stands
+ * until the platform has removed the assignment and given it again.
+ * @param {Database} db
+ * @param {{userId: string, sessionId: string, isLead?: boolean}} assignment
+ * @param {number} now
+ */
+export function putAssignment(db, { isLead = false, ...pair }, now) {
+  return db.transaction(async (tx) => {
+    let held = await findAssignment(tx, pair);
+    const said = held && (await findPlatformIsLead(tx, held.id));
+    if (!held || said === null) {
+      held = await writeAssignment(tx, { ...pair, isLead }, now);
+    } else if (said !== Number(isLead)) {
+      const { event } = await requireSession(tx, pair.sessionId);
+      const after = { ...held, isLead: Number(isLead) };
+      held = await saveIfChanged(tx, event.id, { before: held, after, save: saveAssignment });
+    }
+    if (said !== Number(isLead)) await savePlatformIsLead(tx, pair, Number(isLead));
+    return { id: held.id, isLead: held.isLead === 1, revoked: held.revokedAt !== null };
+  });
+}
+
+/**
+ * @param {Database} db
+ * @param {{userId: string, sessionId: string}} pair
+ * @param {number} now
+ */
+export function removeAssignment(db, pair, now) {
+  return db.transaction(async (tx) => {
+    await writeRevocation(tx, pair, now);
+    await savePlatformIsLead(tx, pair, null);
   });
 }
 
@@ -126,11 +170,20 @@ async function findOwnStaff(db, orgId, email) {
   return user && existing(user.orgId === orgId ? user : null, 'account');
 }
 
-/** @type {(password: string, stored?: string) => Promise<string | undefined>} */
-const hashIfNew = (password, stored) =>
-  inTurn(async () =>
-    stored && (await verifyPassword(password, stored)) ? undefined : hashPassword(password),
-  );
+/**
+ * @param {string} password
+ * @param {import('../../db/users.js').User | null} user
+ * @returns {Promise<string | null>} The account's own hash if it has this password already, and
+ *   null if the platform gave it last time.
+ */
+const hashIfNews = (password, user) =>
+  afterSignIns(async () => {
+    const { passwordHash: own, platformPasswordHash: said } = user ?? {};
+    if (said && (await verifyPassword(password, said))) return null;
+    return own && own !== said && (await verifyPassword(password, own))
+      ? own
+      : hashPassword(password);
+  });
 
 /** @param {string} ref */
 function checkRef(ref) {

@@ -6,6 +6,7 @@ import { Refusal } from '../../refusal.js';
 import { timelineOf } from '../changes/versions.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
+/** @import {Queries} from '../../db/queries.js' */
 
 /**
  * @template T
@@ -53,13 +54,13 @@ export async function touchEvents(tx, eventIds) {
 }
 
 /**
- * @param {Transaction} tx
+ * @param {Queries} tx
  * @param {string} eventId
  */
 export const requireEvent = async (tx, eventId) => existing(await findEvent(tx, eventId), 'event');
 
 /**
- * @param {Transaction} tx
+ * @param {Queries} tx
  * @param {string} sessionId
  */
 export async function requireSession(tx, sessionId) {

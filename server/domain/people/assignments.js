@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { findAssignment, insertPastRevocation, saveAssignment } from '../../db/assignments.js';
+import {
+  findAssignment,
+  insertPastRevocation,
+  listPostsOf,
+  saveAssignment,
+} from '../../db/assignments.js';
 import { findUserById } from '../../db/users.js';
-import { existing, requireSession, saveIfChanged } from '../events/setUpChanges.js';
+import { existing, requireSession, saveIfChanged, touchEvents } from '../events/setUpChanges.js';
+import { endTokens } from './tokens.js';
 
-/** @import {Database} from '../../db/connection.js' */
+/** @import {Database, Transaction} from '../../db/connection.js' */
 /** @typedef {import('../../db/assignments.js').Assignment} Assignment */
 
 /**
@@ -13,17 +19,23 @@ import { existing, requireSession, saveIfChanged } from '../events/setUpChanges.
  * @param {number} now
  * @returns {Promise<string>} The assignment's id.
  */
-export function assign(db, { userId, sessionId, isLead = false }, now) {
-  return db.transaction(async (tx) => {
-    const { event, session } = await requireSession(tx, sessionId);
-    const user = await findUserById(tx, userId);
-    existing(user?.orgId === event.orgId ? user : null, "account in the event's organization");
-    return (await grant(tx, session, { userId, isLead }, now)).id;
-  });
+export const assign = (db, assignment, now) =>
+  db.transaction(async (tx) => (await writeAssignment(tx, assignment, now)).id);
+
+/**
+ * @param {Transaction} tx
+ * @param {{userId: string, sessionId: string, isLead?: boolean}} assignment
+ * @param {number} now
+ */
+export async function writeAssignment(tx, { userId, sessionId, isLead = false }, now) {
+  const { event, session } = await requireSession(tx, sessionId);
+  const user = await findUserById(tx, userId);
+  existing(user?.orgId === event.orgId ? user : null, "account in the event's organization");
+  return grant(tx, session, { userId, isLead }, now);
 }
 
 /**
- * @param {import('../../db/connection.js').Transaction} tx
+ * @param {Transaction} tx
  * @param {import('../../db/sessions.js').Session} session
  * @param {{userId: string, isLead: boolean}} staff Of the event's organization.
  * @param {number} now
@@ -43,19 +55,49 @@ export async function grant(tx, session, { userId, isLead }, now) {
 }
 
 /**
- * Revoking twice keeps the first time.
  * @param {Database} db
  * @param {{userId: string, sessionId: string}} pair
  * @param {number} now
  * @returns {Promise<boolean>} False when there is no such assignment.
  */
-export function revoke(db, pair, now) {
-  return db.transaction(async (tx) => {
-    const { event } = await requireSession(tx, pair.sessionId);
-    const before = await findAssignment(tx, pair);
-    if (!before) return false;
-    const after = { ...before, revokedAt: before.revokedAt ?? now };
-    await saveIfChanged(tx, event.id, { before, after, save: saveAssignment });
-    return true;
-  });
+export const revoke = (db, pair, now) => db.transaction((tx) => writeRevocation(tx, pair, now));
+
+/**
+ * Revoking twice keeps the first time.
+ * @param {Transaction} tx
+ * @param {{userId: string, sessionId: string}} pair
+ * @param {number} now
+ */
+export async function writeRevocation(tx, pair, now) {
+  const { event } = await requireSession(tx, pair.sessionId);
+  const before = await findAssignment(tx, pair);
+  if (!before) return false;
+  const after = { ...before, revokedAt: before.revokedAt ?? now };
+  await saveIfChanged(tx, event.id, { before, after, save: saveAssignment });
+  return true;
 }
+
+/**
+ * Ends every door and every sign-in of a user.
+ * @param {Database} db
+ * @param {string} userId
+ * @param {number} now
+ */
+export const shutOut = (db, userId, now) =>
+  db.transaction(async (tx) => {
+    const posts = (await listPostsOf(tx, userId)).filter(({ revokedAt }) => revokedAt === null);
+    await Promise.all(posts.map((post) => saveAssignment(tx, { ...post, revokedAt: now })));
+    await touchEvents(tx, [...new Set(posts.map(({ eventId }) => eventId))]);
+    await endTokens(tx, userId);
+  });
+
+/**
+ * The open and coming doors at which a user may scan.
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {string} userId
+ * @param {number} now
+ */
+export const doorsLeftTo = async (db, userId, now) =>
+  (await listPostsOf(db, userId)).filter(
+    ({ revokedAt, closesAt }) => revokedAt === null && now < closesAt,
+  );

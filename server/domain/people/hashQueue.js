@@ -9,15 +9,34 @@ export const QUEUE_PATIENCE = 7000;
 /** Three of Node's four worker threads, so that a rush of sign-ins leaves one to compress snapshots. */
 const hashing = new PQueue({ concurrency: 3 });
 
+/** Where platforms' passwords wait. They take no sign-in's place, and leave it a thread. */
+const settingUp = new PQueue({ concurrency: 2 });
+
 /**
- * Hashes a password when its turn comes, or refuses as `busy` if the queue is full or too slow.
+ * Hashes a sign-in's password when its turn comes.
  * @template T
- * @param {() => Promise<T>} hash Once begun it is seen through, since it cannot be stopped.
+ * @param {() => Promise<T>} hash
  * @param {AbortSignal} [left] Whoever leaves gives up their place.
+ */
+export const inTurn = (hash, left) => waitIn(hashing, hash, left);
+
+/**
+ * Hashes a platform's password when no sign-in is waiting.
+ * @template T
+ * @param {() => Promise<T>} hash
+ */
+export const afterSignIns = (hash) => waitIn(settingUp, () => hashing.add(hash, { priority: -1 }));
+
+/**
+ * Refuses as `busy` if the queue is full or too slow.
+ * @template T
+ * @param {PQueue} queue
+ * @param {() => Promise<T>} hash Once begun it is seen through, since it cannot be stopped.
+ * @param {AbortSignal} [left]
  * @returns {Promise<T>}
  */
-export async function inTurn(hash, left) {
-  if (hashing.size >= QUEUE_LIMIT || left?.aborted) throw busy();
+async function waitIn(queue, hash, left) {
+  if (queue.size >= QUEUE_LIMIT || left?.aborted) throw busy();
   const place = new AbortController();
   const giveUp = () => place.abort(busy());
   const timer = setTimeout(giveUp, QUEUE_PATIENCE);
@@ -27,7 +46,7 @@ export async function inTurn(hash, left) {
     left?.removeEventListener('abort', giveUp);
     return hash();
   }
-  return hashing.add(begin, { signal: place.signal }).finally(() => clearTimeout(timer));
+  return queue.add(begin, { signal: place.signal }).finally(() => clearTimeout(timer));
 }
 
 /** The waits differ, so that those who were turned away together do not come back together. */

@@ -1,121 +1,250 @@
 /**
- * An invitation is a secret that makes an account at one door. Until that account's token is first
- * used, accepting it again hands the same account over, so a lost reply spends nothing.
+ * An invitation is a secret that gives some doors to one account: the one that is signed in, or a
+ * new one. Until a new account's token is first used, accepting again hands the same account over,
+ * so a lost reply spends nothing.
  */
 import { randomBytes, randomUUID } from 'node:crypto';
 import { findAssignment } from '../../db/assignments.js';
 import {
   cancelUnspentInvitations,
-  findInvitation,
-  insertInvitation,
+  insertInvitations,
   linkInvitation,
+  listInvitedDoors,
   retakePendingUser,
 } from '../../db/invitations.js';
-import { isOrgActive } from '../../db/orgs.js';
+import { findOrg } from '../../db/orgs.js';
+import { listSessionsOf } from '../../db/sessions.js';
 import { findUserById, insertUser } from '../../db/users.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 import { existing, requireSession } from '../events/setUpChanges.js';
 import { grant } from './assignments.js';
 import { checkDisplayName, eraseAccount } from './staff.js';
-import { endTokens, hashToken, issueToken } from './tokens.js';
+import { endTokens, hashToken, identify, issueToken } from './tokens.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Caller} from './tokens.js' */
 
 const INVITATION_LIMIT = 500;
+const DOOR_LIMIT = 100;
+/** Invitations times doors. It keeps the write short, since doors wait for it. */
+const PLACE_LIMIT = 10_000;
 
+/** By the state that the invitation is in. */
 const REFUSALS = /** @type {const} */ ({
-  invite_invalid: ['not_found', 'This invitation is not known here. Ask the organizer for one.'],
-  invite_used: ['conflict', 'This invitation has been used. Ask the organizer for a new one.'],
-  invite_ended: ['forbidden', 'This invitation has ended. Ask the organizer for a new one.'],
+  invalid: ['not_found', 'invite_invalid', 'This invitation is not known here.'],
+  used: ['conflict', 'invite_used', 'This invitation has been used.'],
+  cancelled: ['forbidden', 'invite_ended', 'This invitation was cancelled.'],
+  ended: ['forbidden', 'invite_ended', 'This invitation has ended.'],
 });
 
-/** @param {keyof typeof REFUSALS} code */
-const refusal = (code) => new Refusal(REFUSALS[code][0], REFUSALS[code][1], { code });
+/** @param {keyof typeof REFUSALS | 'inactive'} state */
+function refusal(state) {
+  if (state === 'inactive') return organizerInactive();
+  const [kind, code, message] = REFUSALS[state];
+  return new Refusal(kind, `${message} Ask the organizer for a new one.`, { code });
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {number} now
+ * @returns The event's doors that have not closed. It throws if there is none.
+ */
+export async function openDoorsOf(db, eventId, now) {
+  const doors = (await listSessionsOf(db, eventId)).filter(({ closesAt }) => now < closesAt);
+  if (doors.length > 0) return doors;
+  throw new Refusal('conflict', 'The event has no open or coming door to invite anyone to.');
+}
 
 /**
  * @param {Database} db
- * @param {{sessionId: string, count?: number, isLead?: boolean}} request
+ * @param {({sessionId: string} | {sessionIds: string[]}) & {count?: number, isLead?: boolean}} request
  * @param {number} now
- * @returns {Promise<string[]>} The secrets, of which only hashes are stored.
+ * @returns {Promise<string[]>} The secrets, each for all the doors. Only their hashes are stored.
  */
-export async function invite(db, { sessionId, count = 1, isLead = false }, now) {
+export async function invite(db, { count = 1, isLead = false, ...doors }, now) {
   if (!Number.isInteger(count) || count < 1 || count > INVITATION_LIMIT) {
     throw new Refusal('invalid', `Make 1 to ${INVITATION_LIMIT} invitations at a time.`);
   }
-  const secrets = Array.from({ length: count }, () => randomBytes(24).toString('base64url'));
-  await db.transaction(async (tx) => {
-    const { session } = await requireSession(tx, sessionId);
-    if (now >= session.closesAt) {
-      throw new Refusal(
-        'conflict',
-        `${session.doorLabel} has closed, so nobody can be invited to it.`,
-      );
-    }
-    const terms = { sessionId, isLead: Number(isLead) };
-    await Promise.all(
-      secrets.map((secret) => insertInvitation(tx, { hash: hashToken(secret), ...terms })),
+  const sessionIds = 'sessionIds' in doors ? [...new Set(doors.sessionIds)] : [doors.sessionId];
+  if (sessionIds.length < 1 || sessionIds.length > DOOR_LIMIT) {
+    throw new Refusal('invalid', `An invitation is for 1 to ${DOOR_LIMIT} doors.`);
+  }
+  const most = Math.floor(PLACE_LIMIT / sessionIds.length);
+  if (count > most) {
+    throw new Refusal(
+      'invalid',
+      `For ${sessionIds.length} doors, make up to ${most} invitations at a time.`,
     );
+  }
+  const secrets = Array.from({ length: count }, () => randomBytes(24).toString('base64url'));
+  const rows = secrets
+    .map(hashToken)
+    .flatMap((hash) =>
+      sessionIds.map((sessionId) => ({ hash, sessionId, isLead: Number(isLead) })),
+    );
+  await db.transaction(async (tx) => {
+    await checkDoors(tx, sessionIds, now);
+    await insertInvitations(tx, rows);
   });
   return secrets;
 }
 
 /**
- * Ends a door's invitations that have not been used, and any token that one has given and that
- * nobody has used yet. Accounts in use stay.
+ * @param {Transaction} tx
+ * @param {string[]} sessionIds
+ * @param {number} now
+ */
+async function checkDoors(tx, sessionIds, now) {
+  const doors = await Promise.all(sessionIds.map((id) => requireSession(tx, id)));
+  const closed = doors.find(({ session }) => now >= session.closesAt)?.session;
+  if (closed) {
+    throw new Refusal(
+      'conflict',
+      `${closed.doorLabel} has closed, so nobody can be invited to it.`,
+    );
+  }
+  if (doors.some(({ event }) => event.orgId !== doors[0].event.orgId)) {
+    throw new Refusal('invalid', "An invitation's doors must belong to one organization.");
+  }
+}
+
+/**
+ * Ends, at all their doors, the unused invitations that include this one, and any token that one has
+ * given and that nobody has used yet. Accounts in use stay.
  * @param {Database} db
  * @param {string} sessionId
  * @returns {Promise<number>} How many it ended.
  */
 export const cancelInvitations = (db, sessionId) =>
   db.transaction(async (tx) => {
-    const ended = await cancelUnspentInvitations(tx, sessionId);
-    for (const { userId } of ended) if (userId) await eraseAccount(tx, userId);
-    return ended.length;
+    const holders = await cancelUnspentInvitations(tx, sessionId);
+    for (const userId of holders) if (userId) await eraseAccount(tx, userId);
+    return holders.length;
   });
 
 /**
- * @param {Database} db
- * @param {{invite: string, displayName: string}} request
+ * Where an invitation stands for a caller. Only one that can be accepted comes with its doors.
+ * @param {Queries} tx
+ * @param {string} hash
+ * @param {Caller | null} caller
  * @param {number} now
  */
-export async function acceptInvitation(db, request, now) {
-  const displayName = checkDisplayName(request.displayName);
-  const hash = hashToken(request.invite);
+async function readInvitation(tx, hash, caller, now) {
+  /** @param {keyof typeof REFUSALS | 'inactive' | 'yours'} state */
+  const only = (state) => ({ state });
+  const rows = await listInvitedDoors(tx, hash);
+  if (rows.length === 0) return only('invalid');
+  const [{ userId, isLead, isCancelled }] = rows;
+  if (isCancelled) return only('cancelled');
+  if (userId !== null && userId === caller?.userId) return only('yours');
+
+  const all = await Promise.all(rows.map(({ sessionId }) => requireSession(tx, sessionId)));
+  const doors = all.filter(({ session }) => now < session.closesAt);
+  if (doors.length === 0) return only('ended');
+  const org = existing(await findOrg(tx, doors[0].event.orgId), 'organization');
+  if (!org.active) return only('inactive');
+  if (userId !== null) {
+    const held = await Promise.all(
+      rows.map(({ sessionId }) => findAssignment(tx, { userId, sessionId })),
+    );
+    if (!(await findUserById(tx, userId))?.isPending) return only('used');
+    if (held.some((assignment) => assignment && assignment.revokedAt !== null))
+      return only('cancelled');
+  }
+  return {
+    state: /** @type {const} */ ('open'),
+    org,
+    doors,
+    isLead: isLead === 1,
+    holderId: userId,
+  };
+}
+
+/**
+ * @param {Database} db
+ * @param {string | undefined} token
+ * @param {number} now
+ * @returns {Promise<Caller | Refusal | null>}
+ */
+const holderOf = async (db, token, now) =>
+  token ? identify(db, hashToken(token), now, { evenIfInactive: true }) : null;
+
+/**
+ * Tells what an invitation offers, and spends nothing.
+ * @param {Database} db
+ * @param {{invite: string, token?: string}} request
+ * @param {number} now
+ */
+export async function lookAtInvitation(db, { invite: secret, token }, now) {
+  const holder = await holderOf(db, token, now);
+  const caller = holder instanceof Refusal ? null : holder;
+  const found = await db.readTransaction((tx) =>
+    readInvitation(tx, hashToken(secret), caller, now),
+  );
+  return found.state === 'open' ? { ...found, joins: caller?.orgId === found.org.id } : found;
+}
+
+/**
+ * Gives the doors to the token's account if that is of the same organization, and else to a new one.
+ * @param {Database} db
+ * @param {{invite: string, displayName?: string, token?: string}} request
+ * @param {number} now
+ */
+export async function acceptInvitation(db, { invite: secret, displayName, token }, now) {
+  const hash = hashToken(secret);
+  const holder = await holderOf(db, token, now);
+  if (holder instanceof Refusal && displayName === undefined) throw holder;
+  const caller = holder instanceof Refusal ? null : holder;
   // Anyone can send a made-up secret, and that must not cost the doors a write.
-  if (!(await findInvitation(db, hash))) throw refusal('invite_invalid');
-  const accepted = await db.transaction((tx) => accept(tx, hash, displayName, now));
+  if ((await listInvitedDoors(db, hash)).length === 0) throw refusal('invalid');
+
+  const accepted = await db.transaction(async (tx) => {
+    const found = await readInvitation(tx, hash, caller, now);
+    if (found.state !== 'open' && found.state !== 'yours') return refusal(found.state);
+    const isNew = found.state === 'open' && caller?.orgId !== found.org.id;
+    const userId = isNew
+      ? await openAccount(tx, found, checkDisplayName(displayName ?? ''))
+      : existing(caller, 'account').userId;
+    const user = existing(await findUserById(tx, userId), 'account');
+    if (found.state === 'open') await handOver(tx, { ...found, hash }, userId, now);
+    return { token: isNew ? await issueToken(tx, userId, now) : token, user };
+  });
   if (accepted instanceof Refusal) throw accepted;
   return accepted;
 }
 
+/** @typedef {Extract<Awaited<ReturnType<typeof readInvitation>>, {state: 'open'}>} OpenInvitation */
+
+/**
+ * Makes the invitation's account, or takes over the one whose token nobody has used.
+ * @param {Transaction} tx
+ * @param {OpenInvitation} invitation
+ * @param {string} displayName
+ */
+async function openAccount(tx, { org, holderId }, displayName) {
+  const id = holderId ?? randomUUID();
+  const account = { id, email: madeUpAddress(id, displayName), displayName };
+  if (holderId === null) await insertUser(tx, { ...account, orgId: org.id, invited: 1 });
+  else await Promise.all([retakePendingUser(tx, account), endTokens(tx, id)]);
+  return id;
+}
+
 /**
  * @param {Transaction} tx
- * @param {string} hash
- * @param {string} displayName
+ * @param {OpenInvitation & {hash: string}} invitation
+ * @param {string} userId
  * @param {number} now
  */
-async function accept(tx, hash, displayName, now) {
-  const invitation = await findInvitation(tx, hash);
-  if (!invitation) return refusal('invite_invalid');
-  const { session, event } = await requireSession(tx, invitation.sessionId);
-  if (invitation.isCancelled || now >= session.closesAt) return refusal('invite_ended');
-  if (!(await isOrgActive(tx, event.orgId))) return organizerInactive();
-
-  const id = invitation.userId ?? randomUUID();
-  const account = { id, email: madeUpAddress(id, displayName), displayName };
-  if (invitation.userId === null) {
-    await insertUser(tx, { ...account, orgId: event.orgId, invited: 1 });
-    await linkInvitation(tx, hash, id);
-    await grant(tx, session, { userId: id, isLead: invitation.isLead === 1 }, now);
-  } else {
-    const assignment = await findAssignment(tx, { userId: id, sessionId: session.id });
-    if (assignment && assignment.revokedAt !== null) return refusal('invite_ended');
-    if (!(await retakePendingUser(tx, account))) return refusal('invite_used');
-    await endTokens(tx, id);
+async function handOver(tx, { hash, doors, isLead, holderId }, userId, now) {
+  if (holderId !== null && holderId !== userId) await eraseAccount(tx, holderId);
+  await linkInvitation(tx, hash, userId);
+  for (const { session } of doors) {
+    const held = await findAssignment(tx, { userId, sessionId: session.id });
+    const leadsAlready = held?.isLead === 1 && held.revokedAt === null;
+    await grant(tx, session, { userId, isLead: isLead || leadsAlready }, now);
   }
-  // There is no password to sign in again with, so the token's days count from the door's opening.
-  const token = await issueToken(tx, id, Math.max(now, session.opensAt));
-  return { token, user: existing(await findUserById(tx, id), 'account') };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { TOKEN_LIFETIME } from '../../../rules/limits.js';
 import { spendInvitation } from '../../db/invitations.js';
-import { deleteTokensOf, findToken, insertToken, isBuried } from '../../db/tokens.js';
+import { deleteTokensOf, findLiveToken, insertToken, isBuried } from '../../db/tokens.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -32,13 +32,13 @@ export async function issueToken(tx, userId, from) {
  * @returns {Promise<Caller | Refusal>} A refusal is not thrown, which would undo a shared commit.
  */
 export async function identify(db, tokenHash, now, leniency) {
-  const token = await findToken(db, tokenHash);
+  const token = await findLiveToken(db, tokenHash, now);
   if (!token && (await isBuried(db, tokenHash))) {
     return new Refusal('unauthorized', 'This account has been deleted.', {
       code: 'account_deleted',
     });
   }
-  if (!token || token.expiresAt <= now) {
+  if (!token) {
     return new Refusal('unauthorized', 'You are signed out. Sign in again.', {
       code: 'signed_out',
     });

@@ -1,19 +1,59 @@
 import { requireSameTimeline } from '../../domain/changes/cursors.js';
-import { acceptInvitation } from '../../domain/people/invitations.js';
+import { acceptInvitation, lookAtInvitation } from '../../domain/people/invitations.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
 import { deleteAccount } from '../../domain/people/staff.js';
+import { isoTime } from '../../domain/times.js';
 import { toStaffUser } from '../wire.js';
-import { callerOf, requireSignIn, seenBy } from './caller.js';
+import { callerOf, requireSignIn, seenBy, tokenOf } from './caller.js';
 import { ignoreBodies } from './noBody.js';
-import { LOGIN, object, STRING } from './schemas.js';
+import { BOOLEAN, listOf, LOGIN, object, STRING, TIME } from './schemas.js';
+
+const SECRET = { invite: { ...STRING, description: 'What follows #invite= in the link.' } };
 
 const INVITE = {
-  summary: 'Accept an invitation, which signs its new account in',
-  body: object({
-    invite: { ...STRING, description: 'What follows #invite= in the link.' },
-    displayName: STRING,
-  }),
+  summary: 'Accept an invitation, for the account that is signed in or for a new one',
+  body: object(SECRET, { displayName: { ...STRING, description: 'Needed for a new account.' } }),
 };
+
+const DOOR = object({
+  sessionId: STRING,
+  doorLabel: STRING,
+  eventName: STRING,
+  opensAt: TIME,
+  closesAt: TIME,
+  timezone: STRING,
+});
+const LOOK = {
+  hide: true,
+  summary: 'What an invitation offers, without spending it',
+  body: object(SECRET),
+  response: {
+    200: object(
+      {
+        state: {
+          ...STRING,
+          enum: ['open', 'yours', 'used', 'cancelled', 'ended', 'inactive', 'invalid'],
+        },
+      },
+      { organizer: STRING, isLead: BOOLEAN, joins: BOOLEAN, doors: listOf(DOOR) },
+    ),
+  },
+};
+
+/** @param {Awaited<ReturnType<typeof lookAtInvitation>>} found */
+function toOffer(found) {
+  if (found.state !== 'open') return found;
+  const { state, org, isLead, joins } = found;
+  const doors = found.doors.map(({ session, event }) => ({
+    sessionId: session.id,
+    doorLabel: session.doorLabel,
+    eventName: event.name,
+    opensAt: isoTime(session.opensAt),
+    closesAt: isoTime(session.closesAt),
+    timezone: event.timezone,
+  }));
+  return { state, organizer: org.name, isLead, joins, doors };
+}
 
 /** @type {import('../app.js').Routes} */
 export function accountRoutes(api, context) {
@@ -29,9 +69,14 @@ export function accountRoutes(api, context) {
   });
 
   api.post('/auth/invite', { schema: INVITE }, async (request) => {
-    const body = /** @type {{invite: string, displayName: string}} */ (request.body);
-    const { token, user } = await acceptInvitation(db, body, now());
+    const body = /** @type {{invite: string, displayName?: string}} */ (request.body);
+    const { token, user } = await acceptInvitation(db, { ...body, token: tokenOf(request) }, now());
     return { token, user: toStaffUser(user) };
+  });
+
+  api.post('/auth/invite/look', { schema: LOOK }, async (request) => {
+    const { invite } = /** @type {{invite: string}} */ (request.body);
+    return toOffer(await lookAtInvitation(db, { invite, token: tokenOf(request) }, now()));
   });
 
   api.register(async (leaving) => {

@@ -1,5 +1,7 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
+import { parsePhoneReport, PHONE_HEADER } from '../../../rules/phoneReport.js';
 import { withLostEvents } from '../../domain/changes/cursors.js';
+import { hearPhone } from '../../domain/people/phones.js';
 import { hashToken, identify } from '../../domain/people/tokens.js';
 import { Refusal } from '../../refusal.js';
 
@@ -9,8 +11,10 @@ import { Refusal } from '../../refusal.js';
 const BEARER = /^Bearer +(\S+)$/i;
 
 /** @param {Request} request */
-export const tokenHashOf = (request) =>
-  hashToken(BEARER.exec(request.headers.authorization ?? '')?.[1] ?? '');
+export const tokenOf = (request) => BEARER.exec(request.headers.authorization ?? '')?.[1];
+
+/** @param {Request} request */
+export const tokenHashOf = (request) => hashToken(tokenOf(request) ?? '');
 
 /** @param {Request} request */
 export const seenBy = (request) => request.headers[SEEN_HEADER];
@@ -25,6 +29,9 @@ export function requireSignIn({ db, now }, leniency) {
     const caller = await identify(db, tokenHashOf(request), now(), leniency);
     if (caller instanceof Refusal) throw await withLostEvents(db, caller, seenBy(request));
     request.setDecorator('caller', caller);
+    const report = parsePhoneReport(request.headers[PHONE_HEADER]);
+    // No call waits or fails for this, and the phone's next one says it again.
+    if (report) hearPhone(db, caller, report, now()).catch(() => {});
   };
 }
 

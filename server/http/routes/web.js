@@ -2,7 +2,8 @@ import { relative, sep } from 'node:path';
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
-/** @typedef {Record<string, string | {type: string, body: Buffer}>} Pages HTML or a file, by path. */
+/** @typedef {string | {type: string, body: Buffer}} Page HTML, or a file. */
+/** @typedef {Record<string, Page | (() => Page)>} Pages By path. A function is asked at each request. */
 
 const SELF = "'self'";
 const HOST = /^[\w.:[\]-]+$/;
@@ -47,12 +48,13 @@ export async function webRoutes(web, { root, pages = {} }) {
     reply.header('permissions-policy', 'camera=(self), microphone=(), geolocation=()');
   });
 
-  for (const [path, page] of Object.entries(pages)) {
-    const { type, body } =
-      typeof page === 'string' ? { type: 'text/html; charset=utf-8', body: page } : page;
-    web.get(path, (_request, reply) =>
-      reply.type(type).header('cache-control', 'no-store').send(body),
-    );
+  for (const [path, source] of Object.entries(pages)) {
+    web.get(path, (_request, reply) => {
+      const page = typeof source === 'function' ? source() : source;
+      const { type, body } =
+        typeof page === 'string' ? { type: 'text/html; charset=utf-8', body: page } : page;
+      return reply.type(type).header('cache-control', 'no-store').send(body);
+    });
   }
   if (!root) return;
 
