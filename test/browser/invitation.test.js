@@ -27,20 +27,25 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await phone.id('sign-in').waitFor();
   });
 
-  it('asks whoever is signed in, and changes nothing unless it is taken', async () => {
+  it('names its organizer and doors, and adds them to whoever is signed in only if it is taken', async () => {
     const event = await venue.addEvent();
-    const link = await venue.invite(event.sideDoor);
+    const next = await venue.addEvent({ orgId: event.orgId, name: 'Sunday Matinee' });
+    const link = await venue.invite(next.sideDoor);
     const phone = await venue.door(event);
     await phone.page.goto(link);
+    await phone.sees(/^Organizer \w+ asks you/);
+    await phone.sees(/Side door.*Sunday Matinee/, 'invited-door');
     await phone.sees('Sam Scanner is signed in here');
-    await phone.press('Go on as Sam Scanner');
+    await phone.press('Not now');
     await phone.isOn('scan');
     await phone.sees('Main door');
 
-    await phone.page.goto(link);
-    await accept(phone);
+    await phone.page.goto(`${link}.`);
+    await phone.press('Add to my doors');
     await phone.isOn('scan');
     await phone.sees('Side door');
+    await phone.tap('tab-sessions');
+    await phone.id(`session-${event.mainDoor}`).waitFor();
   });
 
   it('can be tried again after a lost reply, and then works for nobody else', async () => {
@@ -54,23 +59,43 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await phone.isOn('scan');
 
     const latecomer = await venue.phone({ url });
-    await accept(latecomer, 'Lou');
     await latecomer.sees('This invitation has been used');
     await latecomer.tap('leave-invitation');
     await latecomer.id('sign-in').waitFor();
   });
 
-  it('says when it is cut short, and when its door has closed', async () => {
+  it('says when it is cut short, cancelled or over, and can always be left', async () => {
     const event = await venue.addEvent();
-    const url = await venue.invite(event.mainDoor);
-    const phone = await venue.phone({ url: url.slice(0, -5) });
-    await accept(phone);
-    await phone.sees('This invitation is not valid');
-
+    const [url, cancelled] = [
+      await venue.invite(event.mainDoor),
+      await venue.invite(event.sideDoor),
+    ];
+    const phone = await venue.phone();
+    async function says(link, words) {
+      await phone.page.goto(link);
+      await phone.sees(words);
+      await phone.page.reload();
+      await phone.sees(words);
+      await phone.tap('leave-invitation');
+      await phone.page.reload();
+      await phone.id('sign-in').waitFor();
+    }
+    await says(url.slice(0, -5), 'This invitation is not valid');
+    await says(url.slice(0, -32), 'This invitation is not valid');
+    await venue.server.checkin('invite', event.sideDoor, '--cancel');
+    await says(cancelled, 'This invitation was cancelled');
     await venue.server.checkin('session', 'set', event.mainDoor, '--closes', 'now');
-    await phone.page.goto(url);
-    await accept(phone);
-    await phone.sees('This invitation has ended');
+    await says(url, 'This invitation has ended');
+  });
+
+  it('waits for a network, and then shows its doors', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await phone.page.goto(await venue.invite(event.sideDoor));
+    await phone.sees('The server did not answer');
+    await phone.context.setOffline(false);
+    await phone.sees('Side door', 'invited-door');
   });
 
   it('outlasts a reload until it is taken, and no longer', async () => {
@@ -81,18 +106,22 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await phone.isOn('scan');
     await phone.page.reload();
     await phone.isOn('scan');
-    assert.doesNotMatch(await phone.page.evaluate(() => JSON.stringify(history.state)), /invite"/);
+    assert.doesNotMatch(await phone.page.evaluate(() => JSON.stringify(history.state)), /invite=/);
   });
 
-  it('tells a volunteer who opens their own link again that they are still signed in', async () => {
+  it('simply goes on for a volunteer who opens their own link again, offline too', async () => {
     const url = await venue.invite((await venue.addEvent()).mainDoor);
     const phone = await venue.phone({ url });
     await accept(phone);
     await phone.isOn('scan');
+    await phone.isInstalled();
+    await phone.setOnline(false);
+    await phone.page.goto('about:blank');
     await phone.page.goto(url);
-    await accept(phone);
-    await phone.sees('you are still signed in');
-    await phone.press('Go on as Vera Volunteer');
     assert.equal((await phone.scan('ADA-0001')).colour, 'green');
+    assert.doesNotMatch(
+      await phone.page.evaluate(() => location.href + JSON.stringify(history.state)),
+      /invite=/,
+    );
   });
 });

@@ -1,63 +1,114 @@
 import { useFormik } from 'formik';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
-import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { invitationSchema } from '../../redux/account/forms.js';
-import { acceptInvitation } from '../../redux/account/signIn.js';
+import { acceptInvitation, lookAtInvitation } from '../../redux/account/invitations.js';
 import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { selectQueueSize } from '../../redux/scan/selectors.js';
-import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
+import { SignInProblem } from '../shared/SignInProblem.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
 import { OWN_SERVER } from '../shared/ownServer';
+import { OfferedDoors } from './OfferedDoors.js';
 
-/** @type {typeof SIGN_IN_PROBLEMS} */
-const PROBLEMS = {
-  ...SIGN_IN_PROBLEMS,
-  unreachable: {
-    title: 'The server did not answer',
-    detail: 'Joining needs the network. Your invitation still works: try again.',
-  },
-};
+/** @import {Invitation as Link} from '../../redux/connection/invitation.js' */
+/** @import {Offer} from '../../redux/services/api.js' */
+/** @typedef {import('../../redux/account/signIn.js').SignInProblem} Problem */
 
-const STILL_SIGNED_IN = { detail: 'If it was yours, you need no other: you are still signed in.' };
+/** How soon a server that did not answer is asked again what the invitation offers. */
+const LOOK_AGAIN_AFTER = 3000;
 
-/** @param {{invitation: import('../../redux/connection/invitation.js').Invitation}} props */
+/** @param {{invitation: Link}} props */
 export function Invitation({ invitation }) {
+  const { server, invite } = invitation;
+  if (!OWN_SERVER || !invite || server === OWN_SERVER)
+    return <Acceptance invitation={invitation} />;
+  return (
+    <WelcomePage title="Check-In Scanner" detail="This invitation cannot be used here." showEnd>
+      <Notice
+        title="That invitation is for another address"
+        detail="Open it with this phone’s camera app instead."
+      />
+      <Leave kind="main" />
+    </WelcomePage>
+  );
+}
+
+/**
+ * What the server says of the invitation. It is asked again when the sign-in ends or `round` changes.
+ * @param {Link} invitation
+ * @param {unknown} round
+ */
+function useOffer({ server, invite }, round) {
   const dispatch = useAppDispatch();
-  const onDone = () => dispatch(invitationHeld(null));
-  const { user, expired } = useAppSelector(selectAccount);
-  const [problem, setProblem] = useState(/** @type {keyof typeof PROBLEMS | null} */ (null));
+  const { expired } = useAppSelector(selectAccount);
+  const [found, setFound] = useState(
+    /** @type {Extract<Offer, {state: 'open'}> | Problem | null} */ (null),
+  );
+  useEffect(() => {
+    let isShown = true;
+    /** @type {ReturnType<typeof setTimeout> | undefined} */
+    let timer;
+    async function look() {
+      const answer = await dispatch(lookAtInvitation({ server, invite }));
+      if (!isShown) return;
+      setFound(answer);
+      if (answer === 'unreachable') timer = setTimeout(look, LOOK_AGAIN_AFTER);
+    }
+    look();
+    return () => {
+      isShown = false;
+      clearTimeout(timer);
+    };
+  }, [dispatch, server, invite, expired, round]);
+  return typeof found === 'string'
+    ? { offer: null, refusal: found }
+    : { offer: found, refusal: null };
+}
+
+/** @param {{invitation: Link}} props */
+function Acceptance({ invitation }) {
+  const dispatch = useAppDispatch();
+  const account = useAppSelector(selectAccount);
+  // Whoever was here when it opened: a new account's own sign-in must not change the page.
+  const [{ user }] = useState(account);
+  const [failure, setFailure] = useState(/** @type {Problem | null} */ (null));
+  const { offer, refusal } = useOffer(invitation, failure === 'invite_ended');
+  const signedIn = account.expired || !account.user ? null : user;
+  const needsName = !signedIn || offer?.joins === false;
   const form = useFormik({
-    initialValues: { displayName: '' },
+    initialValues: { displayName: user?.displayName ?? '' },
     validationSchema: invitationSchema,
     async onSubmit({ displayName }) {
-      setProblem(null);
-      const failed = await dispatch(acceptInvitation({ ...invitation, displayName }));
-      if (failed) setProblem(failed);
-      else onDone();
+      setFailure(null);
+      setFailure(await dispatch(acceptInvitation({ ...invitation, displayName })));
     },
   });
   const submit = () => form.isSubmitting || form.submitForm();
-  const usable = !problem?.startsWith('invite_');
-  // Volunteers open their own link again to get back to the app.
-  const mayBeOwn = problem === 'invite_used' && user?.invited && !expired;
-  const from = OWN_SERVER ? '' : ` at ${invitation.server.replace(/^\w+:\/\//, '')}`;
+  const problem = refusal === 'unreachable' ? (failure ?? refusal) : (refusal ?? failure);
 
+  if (problem?.startsWith('invite_')) {
+    return (
+      <WelcomePage title="Check-In Scanner" detail="This invitation cannot be used." showEnd>
+        <SignInProblem problem={problem} server={invitation.server} />
+        <Leave kind="main" />
+      </WelcomePage>
+    );
+  }
   return (
     <WelcomePage
-      title={usable ? 'You are invited' : 'Check-In Scanner'}
+      title="You are invited"
       detail={
-        usable
-          ? `Give your name to scan tickets${from}. You need no password.`
-          : 'This invitation cannot sign you in.'
+        offer
+          ? `${offer.organizer} asks you to scan tickets.`
+          : 'An organizer asks you to scan tickets.'
       }
       showEnd={problem !== null}
     >
-      {usable && !form.isSubmitting && user && <SignedInNotice user={user} />}
-      {usable && (
+      <OfferedDoors offer={offer} server={OWN_SERVER ? null : invitation.server} />
+      {signedIn && offer && <SignedInNotice user={signedIn} joins={offer.joins} />}
+      {needsName && (
         <Field
           testID="display-name"
           label="Your name"
@@ -70,42 +121,53 @@ export function Invitation({ invitation }) {
           onSubmitEditing={submit}
         />
       )}
-      {problem && (
-        <Notice tone="danger" {...PROBLEMS[problem]} {...(mayBeOwn && STILL_SIGNED_IN)} />
+      {problem && !form.isSubmitting && (
+        <SignInProblem problem={problem} server={invitation.server} />
       )}
-      {usable && (
+      {(offer || !signedIn) && (
         <Button
           testID="accept-invitation"
           kind="main"
-          label="Start scanning"
+          label={needsName ? 'Start scanning' : 'Add to my doors'}
           busy={form.isSubmitting}
           onPress={submit}
         />
       )}
-      <Button
-        testID="leave-invitation"
-        kind={usable ? 'plain' : 'main'}
-        label={user ? `Go on as ${user.displayName}` : 'Sign in with a password'}
-        disabled={form.isSubmitting}
-        onPress={onDone}
-      />
+      <Leave kind="plain" disabled={form.isSubmitting} />
     </WelcomePage>
   );
 }
 
-/** @param {{user: import('../../../rules/api.js').StaffUser}} props */
-function SignedInNotice({ user }) {
-  const queued = useAppSelector(selectQueueSize);
-  const effects = [
-    'Taking this invitation signs them out.',
-    user.invited && 'They would need a new one to come back.',
-    queued > 0 &&
-      `This phone keeps their ${countOf(queued, 'unsent scan')} for anyone of that event to sync.`,
-  ];
+/** @param {{kind: 'main' | 'plain', disabled?: boolean}} props */
+function Leave({ kind, disabled }) {
+  const dispatch = useAppDispatch();
+  const { user } = useAppSelector(selectAccount);
+  const back = kind === 'main' ? 'Back to my doors' : 'Not now';
   return (
-    <Notice
-      title={`${user.displayName} is signed in here`}
-      detail={effects.filter(Boolean).join(' ')}
+    <Button
+      testID="leave-invitation"
+      kind={kind}
+      label={user ? back : 'Sign in with a password'}
+      disabled={disabled}
+      onPress={() => dispatch(invitationHeld(null))}
     />
   );
+}
+
+/** @param {{user: import('../../../rules/api.js').StaffUser, joins: boolean}} props */
+function SignedInNotice({ user, joins }) {
+  const title = `${user.displayName} is signed in here`;
+  if (joins) {
+    return (
+      <Notice
+        tone="good"
+        title={title}
+        detail="This invitation adds to the doors that they have. If you are someone else, use your own phone."
+      />
+    );
+  }
+  const detail = user.invited
+    ? 'This invitation is from another organizer, so taking it signs them out. They would need a new invitation to come back.'
+    : 'This invitation is from another organizer, so taking it signs them out.';
+  return <Notice title={title} detail={detail} />;
 }

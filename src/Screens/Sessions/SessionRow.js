@@ -6,6 +6,7 @@ import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { Touchable } from '../../component/base/Touchable.js';
 import { GUTTER, RADIUS, themedStyles } from '../../component/theme/theme.js';
+import { Readiness } from './Readiness.js';
 
 /** @import {SessionStatus} from '../../../rules/sessionStatus.js' */
 
@@ -23,10 +24,10 @@ const STATUS_TAGS = {
  * @param {number} props.now
  * @param {boolean} props.active This phone is scanning at it.
  * @param {boolean} props.opening Its ticket list is on the way.
- * @param {boolean} props.listReady Its ticket list is on this phone.
+ * @param {boolean} [props.listReady]
  * @param {() => void} props.onPress
  */
-export function SessionRow({ assignment, status, now, active, opening, listReady, onPress }) {
+export function SessionRow({ assignment, status, now, active, opening, onPress }) {
   const styles = useStyles();
   const { session, event, isLead } = assignment;
   const open = status === 'open';
@@ -52,12 +53,11 @@ export function SessionRow({ assignment, status, now, active, opening, listReady
         )}
         <View style={styles.tags}>
           <Tag {...STATUS_TAGS[status]} />
+          {session.exit && <Tag label="Exit: scans guests out" icon="exit-run" tone="text" />}
           {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
           {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
-          {listReady && status === 'scheduled' && (
-            <Tag label="Ticket list ready" icon="check-bold" tone="good" />
-          )}
         </View>
+        {status === 'scheduled' && <Readiness assignment={assignment} now={now} />}
       </View>
       {opening ? <ActivityIndicator aria-hidden /> : open && <Icon name="arrow-right" />}
     </Touchable>

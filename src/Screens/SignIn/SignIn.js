@@ -5,9 +5,10 @@ import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
 import { signInSchema } from '../../redux/account/forms.js';
 import { signIn } from '../../redux/account/signIn.js';
+import { serverOrigin } from '../../redux/connection/address.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { SIGN_IN_PROBLEMS } from '../shared/accountWords.js';
+import { SignInProblem } from '../shared/SignInProblem.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
 import { OWN_SERVER } from '../shared/ownServer';
@@ -32,7 +33,7 @@ export function SignIn({ navigation, lastEmail }) {
   const dispatch = useAppDispatch();
   const { server: lastServer, farewell } = useAppSelector(selectAccount);
   const [problem, setProblem] = useState(
-    /** @type {keyof typeof SIGN_IN_PROBLEMS | null} */ (null),
+    /** @type {import('../../redux/account/signIn.js').SignInProblem | null} */ (null),
   );
   const [passwordShown, setPasswordShown] = useState(false);
   const email = useRef(/** @type {Input} */ (null));
@@ -101,7 +102,7 @@ export function SignIn({ navigation, lastEmail }) {
           onPress={() => setPasswordShown(!passwordShown)}
         />
       </Field>
-      {problem && <Notice tone="danger" {...SIGN_IN_PROBLEMS[problem]} />}
+      {problem && <SignInProblem problem={problem} server={serverOrigin(form.values.server)} />}
       <Button
         testID="sign-in"
         kind="main"
@@ -112,7 +113,7 @@ export function SignIn({ navigation, lastEmail }) {
       <Button
         testID="scan-invitation"
         icon="qrcode-scan"
-        label="Scan an invitation"
+        label="Scan or paste an invitation"
         onPress={() => navigation.navigate('InvitationCamera')}
       />
     </WelcomePage>

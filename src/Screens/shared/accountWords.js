@@ -3,7 +3,7 @@ export const INACTIVE_ORGANIZER = {
   detail: 'Nobody can scan until it is active again. Tell your organizer.',
 };
 
-/** @type {Record<NonNullable<Awaited<ReturnType<ReturnType<typeof import('../../redux/account/signIn.js').acceptInvitation>>>>, {title: string, detail: string}>} */
+/** @type {Record<import('../../redux/account/signIn.js').SignInProblem, {title: string, detail: string}>} */
 export const SIGN_IN_PROBLEMS = {
   wrong_password: {
     title: 'Wrong e-mail or password',
@@ -14,7 +14,7 @@ export const SIGN_IN_PROBLEMS = {
   busy: { title: 'The server is busy', detail: 'Wait a moment, then try again.' },
   unreachable: {
     title: 'The server did not answer',
-    detail: 'Signing in needs the network. Check the connection and the address, then try again.',
+    detail: 'This needs the network. Check the connection and the address, then try again.',
   },
   insecure: {
     title: 'This address is not secure',
@@ -31,6 +31,15 @@ export const SIGN_IN_PROBLEMS = {
   invite_used: {
     title: 'This invitation has been used',
     detail: 'Each one works once. Ask your organizer for one of your own.',
+  },
+  invite_cancelled: {
+    title: 'This invitation was cancelled',
+    detail: 'Your organizer has withdrawn it. Ask them for a new one.',
+  },
+  unsent_scans: {
+    title: 'This phone has unsent scans',
+    detail:
+      'They are for another organizer, and must be synced first. Your invitation still works.',
   },
   invite_ended: {
     title: 'This invitation has ended',

@@ -11,7 +11,7 @@ import { writeScans } from '../scan/writer.js';
 /** @import {Thunk} from '../store.js' */
 
 /** Codes that still await their card are decided first, since they may join the queue. */
-const scannerIdle = () => until((state) => !selectScannerBusy(state));
+export const scannerIdle = () => until((state) => !selectScannerBusy(state));
 
 /**
  * Whether the user may leave. Scans that a sync can deliver hold everyone back but a lead who has

@@ -1,9 +1,6 @@
 import { serverOrigin } from '../connection/address.js';
 import { readClock } from '../connection/ask.js';
 import { signedIn } from '../connection/user.js';
-import { selectAssignments } from '../door/selectors.js';
-import { refreshSessions } from '../door/sessions.js';
-import { chooseSession } from '../list/opening.js';
 import { until } from '../listeners.js';
 import { selectScannerBusy } from '../scan/selectors.js';
 import { retryNow } from '../sync/loop.js';
@@ -14,7 +11,8 @@ import { endRetiredTokens } from './leave.js';
 
 /**
  * @typedef {'wrong_password' | 'inactive' | 'locked_out' | 'busy' | 'unreachable' | 'insecure'
- *   | 'not_saved' | 'invite_invalid' | 'invite_used' | 'invite_ended'} SignInProblem
+ *   | 'not_saved' | 'invite_invalid' | 'invite_used' | 'invite_ended' | 'invite_cancelled'
+ *   | 'unsent_scans'} SignInProblem
  */
 
 /**
@@ -31,16 +29,21 @@ const PROBLEMS = {
   invite_ended: 'invite_ended',
 };
 
+/** @param {import('../services/http.js').Failed} reply */
+export const problemOf = ({ code, failure }) =>
+  PROBLEMS[code ?? ''] ?? PROBLEMS[failure] ?? 'unreachable';
+
 /** A whole team signs in at once, so a busy server is asked again before the user is told. */
 const BUSY_RETRIES = 3;
 const LONGEST_BUSY_WAIT = 10;
 
 /**
+ * Signs in as whoever the call answers with, in place of anyone who is signed in.
  * @param {string} address
  * @param {(api: Api) => ReturnType<Api['login']>} call
  * @returns {Thunk<Promise<SignInProblem | null>>}
  */
-const enter =
+export const enter =
   (address, call) =>
   async (dispatch, _, { clock, link, serverClock, tokens }) => {
     const server = serverOrigin(address);
@@ -51,7 +54,7 @@ const enter =
       await new Promise((resolve) => clock.after(seconds * 1000, () => resolve(null)));
       reply = await call(link.to({ server }));
     }
-    if (!reply.ok) return PROBLEMS[reply.code ?? ''] ?? PROBLEMS[reply.failure] ?? 'unreachable';
+    if (!reply.ok) return problemOf(reply);
     const { token, user } = reply.data;
     if (!token) return 'inactive';
 
@@ -69,22 +72,3 @@ const enter =
 /** @param {{server: string, email: string, password: string}} form */
 export const signIn = ({ server, email, password }) =>
   enter(server, (api) => api.login({ email: email.trim(), password }));
-
-/**
- * Signs in as the account that an invitation makes, in place of anyone who is signed in, and goes
- * to its door if that is open. After `unreachable` the same invitation still works.
- * @param {{server: string, invite: string, displayName: string}} form
- * @returns {Thunk<Promise<SignInProblem | null>>}
- */
-export const acceptInvitation =
-  ({ server, invite, displayName }) =>
-  async (dispatch, getState) => {
-    const problem = await dispatch(
-      enter(server, (api) => api.invite({ invite, displayName: displayName.trim() })),
-    );
-    if (problem) return problem;
-    await dispatch(refreshSessions());
-    const open = selectAssignments(getState())?.find(({ session }) => session.status === 'open');
-    if (open) dispatch(chooseSession(open));
-    return null;
-  };

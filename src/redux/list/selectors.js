@@ -48,6 +48,19 @@ export const selectFollowed = createSelector(
  */
 export const selectListOf = (state, eventId = '') => state.lists.held[eventId] ?? null;
 
+/**
+ * Whether a door's ticket list is on the phone's disk, or why not.
+ * @param {State} state
+ * @param {import('../../../rules/api.js').Assignment} assignment
+ */
+export function selectListReadiness(state, { session, event }) {
+  const list = selectListOf(state, event.id);
+  if (state.lists.downloads[event.id]) return 'coming';
+  if (list) return list.isSaved ? 'stored' : 'not_saved';
+  if (selectNow(state) < Date.parse(session.opensAt) - LIST_LEAD_TIME) return 'too_early';
+  return selectOnline(state) && !state.lists.failures[event.id] ? 'coming' : 'unreachable';
+}
+
 /** @param {State} state */
 export const selectList = (state) => selectListOf(state, selectAssignment(state)?.event.id);
 

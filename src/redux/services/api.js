@@ -1,4 +1,5 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
+import { formatPhoneReport, PHONE_HEADER } from '../../../rules/phoneReport.js';
 import { OUTCOMES } from '../../../rules/verdict.js';
 import { createCaller } from './http.js';
 
@@ -8,6 +9,14 @@ import { createCaller } from './http.js';
 /**
  * @template T
  * @typedef {import('./http.js').Reply<T>} Reply
+ */
+
+/**
+ * What an invitation offers. `joins` says that its doors go to the account that is signed in.
+ * @typedef {{state: 'yours' | 'used' | 'cancelled' | 'ended' | 'inactive' | 'invalid'}
+ *   | {state: 'open', organizer: string, isLead: boolean, joins: boolean, doors: OfferedDoor[]}} Offer
+ * @typedef {{sessionId: string, doorLabel: string, eventName: string, opensAt: string,
+ *   closesAt: string, timezone: string}} OfferedDoor
  */
 
 /** @param {any} value */
@@ -24,9 +33,10 @@ const hasTickets = ({ data }) => data?.takenAt && data.cursor && Array.isArray(d
 
 /**
  * The calls of docs/api.md.
- * @param {Parameters<typeof createCaller>[0] & {seenCursors: () => string[]}} options
+ * @param {Parameters<typeof createCaller>[0] & {seenCursors: () => string[],
+ *   report: () => import('../../../rules/phoneReport.js').PhoneReport | null}} options
  */
-export function createApi({ seenCursors, ...options }) {
+export function createApi({ seenCursors, report, ...options }) {
   const call = createCaller(options);
 
   /**
@@ -35,7 +45,12 @@ export function createApi({ seenCursors, ...options }) {
    */
   function doorCall(request, ...rest) {
     const seen = seenCursors().join();
-    return call({ ...request, headers: seen ? { [SEEN_HEADER]: seen } : {} }, ...rest);
+    const phone = report();
+    const headers = {
+      ...(seen && { [SEEN_HEADER]: seen }),
+      ...(phone && { [PHONE_HEADER]: formatPhoneReport(phone) }),
+    };
+    return call({ ...request, headers }, ...rest);
   }
 
   return {
@@ -47,11 +62,21 @@ export function createApi({ seenCursors, ...options }) {
      */
     login: (data) => call({ method: 'post', url: '/auth/login', data }, hasUser, { patient: true }),
     /**
-     * @param {{invite: string, displayName: string}} data
+     * @param {{invite: string, displayName?: string}} data
      * @returns {Promise<Reply<import('../../../rules/api.js').LoginReply>>}
      */
     invite: (data) =>
       call({ method: 'post', url: '/auth/invite', data }, hasUser, { patient: true }),
+    /**
+     * @param {string} invite
+     * @returns {Promise<Reply<Offer>>}
+     */
+    lookAtInvite: (invite) =>
+      call(
+        { method: 'post', url: '/auth/invite/look', data: { invite } },
+        ({ data }) => data?.state,
+        { patient: true },
+      ),
     logout: () => call({ method: 'post', url: '/auth/logout', data: {} }, isEmpty),
     deleteAccount: () => doorCall({ method: 'delete', url: '/me' }, isEmpty, { patient: true }),
     /** @param {CallOptions} options */

@@ -5,16 +5,19 @@ import { createApi } from './api.js';
 /**
  * The one owner of the connection to the server. `api` is a new object for each sign-in, by which
  * a flow that has outlived its own knows not to use the next user's.
- * @param {Omit<Parameters<typeof createApi>[0], keyof Target>} services
+ * @param {Omit<Parameters<typeof createApi>[0], keyof Target | 'report'>} services
  */
 export function createLink(services) {
   /** @type {import('./api.js').Api | null} */
   let api = null;
+  /** @type {Parameters<typeof createApi>[0]['report']} */
+  let report = () => null;
   /**
    * For calls outside a sign-in.
    * @param {Target} target
    */
-  const to = ({ server, token }) => createApi({ ...services, server, token });
+  const to = ({ server, token }) =>
+    createApi({ ...services, server, token, report: () => report() });
 
   return {
     to,
@@ -24,6 +27,10 @@ export function createLink(services) {
     /** @param {Required<Target>} credentials */
     open(credentials) {
       api = to(credentials);
+    },
+    /** @param {typeof report} read Gives what the phone says of itself with its calls. */
+    reportWith(read) {
+      report = read;
     },
     close() {
       api = null;

@@ -2,6 +2,8 @@ import { seedStaff } from '../../support/server.js';
 import { writeStorage } from '../storage.js';
 import { holdStill } from './holdStill.js';
 
+const HOUR = 36e5;
+
 export async function signingIn(venue, event, stop) {
   const phone = await venue.phone();
   const at = (name) => stop(name, phone);
@@ -58,7 +60,7 @@ export async function joining(venue, event, stop) {
 
   const link = await venue.invite(event.sideDoor);
   await phone.page.goto(link);
-  await phone.sees('You are invited');
+  await phone.sees('Side door', 'invited-door');
   await at('invitation');
   await accept();
   await phone.isOn('scan');
@@ -66,12 +68,31 @@ export async function joining(venue, event, stop) {
   await phone.tap('sign-out');
   await at('status-invited');
 
-  await phone.page.goto(link);
+  const opensAt = Date.now() + 5 * 24 * HOUR;
+  const { orgId } = event;
+  const later = await venue.addEvent({
+    orgId,
+    name: 'Sunday Matinee',
+    opensAt,
+    closesAt: opensAt + 4 * HOUR,
+  });
+  const allDoors = ['--event', later.eventId, '--all-doors', '--url', venue.server.url];
+  await phone.page.goto(await venue.server.checkin('invite', ...allDoors));
   await phone.sees('is signed in here');
   await at('invitation-signed-in');
-  await accept();
-  await phone.sees('has been used');
-  await at('invitation-used');
+  await phone.tap('accept-invitation');
+  await phone.tap('tab-sessions');
+  await phone.page.getByText('The ticket list comes from').first().scrollIntoViewIfNeeded();
+  await at('sessions-not-ready');
+
+  await phone.page.goto(await venue.invite((await venue.addEvent()).mainDoor));
+  await phone.sees('from another organizer');
+  await at('invitation-other-organizer');
+  const cancelled = await venue.invite(later.mainDoor);
+  await venue.server.checkin('invite', later.mainDoor, '--cancel');
+  await phone.page.goto(cancelled);
+  await phone.sees('was cancelled');
+  await at('invitation-cancelled');
 }
 
 export async function withoutCameraOrList(venue, event, stop) {

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { formatSpan } from '../../component/base/format.js';
+import { Tag } from '../../component/base/Tag.js';
+import { Text } from '../../component/base/Text.js';
+import { themedStyles } from '../../component/theme/theme.js';
+import { selectNow } from '../../redux/connection/state.js';
+import { useAppSelector } from '../../redux/hooks.js';
+
+/**
+ * @param {object} props
+ * @param {{doors: import('../../redux/services/api.js').OfferedDoor[], isLead: boolean} | null} props.offer
+ * @param {string | null} props.server Named where no address bar shows it.
+ */
+export function OfferedDoors({ offer, server }) {
+  const styles = useStyles();
+  const now = useAppSelector(selectNow);
+  return (
+    <>
+      {offer?.doors.map(({ sessionId, doorLabel, eventName, opensAt, closesAt, timezone }) => (
+        <View key={sessionId} testID="invited-door" style={styles.door}>
+          <Text variant="title">{doorLabel}</Text>
+          <Text>{eventName}</Text>
+          <Text variant="detail" tone="muted">
+            {formatSpan(opensAt, closesAt, timezone, now)}
+          </Text>
+          {offer.isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
+        </View>
+      ))}
+      {server && (
+        <Text
+          variant="detail"
+          tone="muted"
+        >{`Its server is ${server.replace(/^\w+:\/\//, '')}.`}</Text>
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  door: { gap: 2, paddingBottom: 12, borderBottomWidth: 1, borderColor: colors.line },
+}));

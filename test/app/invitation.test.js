@@ -1,0 +1,45 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler, Linking } from 'react-native';
+import { switchOn, withServer } from './phone.js';
+
+const addEvent = withServer([{ code: 'VALID-1', holderName: 'Ada Okafor' }]);
+
+async function withPastedLink() {
+  const event = await addEvent();
+  const link = await event.server.checkin('invite', event.mainDoor, '--url', event.server.url);
+  const phone = await switchOn(event);
+  await phone.press('scan-invitation');
+  await phone.fill('invitation-link', `Here is yours: ${link}. See you!`);
+  await phone.shows('invited-door', /Main door.*Spring Gala/);
+  return phone;
+}
+
+test('a pasted link names its organizer and door, and leads there', async () => {
+  const phone = await withPastedLink();
+  expect(phone.ui.getByText(/^Organizer \w+ asks you/)).toBeTruthy();
+  await phone.fill('display-name', 'Vera Volunteer');
+  await phone.press('accept-invitation');
+  await phone.ui.findByTestId('code-input');
+});
+
+test("Android's Back leaves an invitation and not the app", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const phone = await withPastedLink();
+  const [, onBack] = listen.mock.calls.at(-1);
+  act(() => expect(onBack()).toBe(true));
+  await phone.ui.findByTestId('sign-in');
+});
+
+test('a laptop that does not answer over HTTPS leads to its trust page', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const event = await addEvent();
+  const phone = await switchOn(event);
+  // The test's server speaks no TLS, which fails as an untrusted certificate does.
+  const address = event.server.url.replace('http:', 'https:');
+  await phone.fill('server', address);
+  await phone.fill('email', event.scanner.email);
+  await phone.fill('password', event.password);
+  await phone.press('sign-in');
+  await phone.press('open-trust');
+  expect(open).toHaveBeenCalledWith(`${address}/trust`);
+});
