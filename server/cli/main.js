@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { addBackupCommand } from './backup.js';
+import { addConnectCommands } from './connect.js';
 import { databaseOption, dataOption, hidePasswords } from './dataFolder.js';
 import { addDemoCommand } from './demo.js';
 import { addEventCommands } from './event.js';
@@ -36,6 +37,7 @@ addSessionCommands(program);
 addStaffCommands(program);
 addInviteCommand(program);
 addKeyCommands(program);
+addConnectCommands(program);
 addImportCommand(program);
 addTicketCommands(program);
 addExportCommand(program);

@@ -1,0 +1,137 @@
+import { text } from 'node:stream/consumers';
+import { countGuests } from '../domain/checkIn/counts.js';
+import { resolveEvent } from '../domain/events/lookUp.js';
+import { formatTime } from '../domain/times.js';
+import { ADAPTERS } from '../platforms/adapters.js';
+import { connectEvent, disconnectEvent, syncEvent } from '../platforms/connections.js';
+import { wordsFor } from '../platforms/exchange.js';
+import { describeLimits, readPlatformStatus } from '../platforms/status.js';
+import { count } from '../ticketFiles/wording.js';
+import { withDatabase } from './dataFolder.js';
+import { print, warn } from './terminal.js';
+
+/** @import {Database} from '../db/connection.js' */
+
+const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
+const BAR_WIDTH = 30;
+
+/** @param {import('commander').Command} program */
+export function addConnectCommands(program) {
+  const group = program
+    .command('connect')
+    .description("make an event and its doors from a ticketing platform's, and print its id");
+
+  for (const [platform, adapter] of Object.entries(ADAPTERS)) {
+    const command = group
+      .command(platform)
+      .description(adapter.summary)
+      .argument('<address>', "the event's address, as it stands in your browser")
+      .option('--token-stdin', 'read the token from standard input instead of asking')
+      .option('--org <org>', "the organization's name or id, if there are several");
+    for (const [flags, description] of adapter.options) command.option(flags, description);
+    command.action(async (address, options) => {
+      const place = adapter.locate(address, options);
+      const token = await readToken(options, adapter.tokenAdvice(place));
+      const action = (/** @type {Database} */ db) =>
+        connect(db, { platform, place, token }, options);
+      await withDatabase(action, { create: true })(command);
+    });
+  }
+
+  program
+    .command('sync')
+    .description("exchange tickets and check-ins with an event's platform now")
+    .argument(...EVENT)
+    .action(
+      withDatabase(async (db, name) => {
+        const { id } = await resolveEvent(db, name);
+        const { added, changed, sent, refused } = await syncWithProgress(db, id);
+        print(`Tickets: ${count(added)} new, ${count(changed)} changed.`);
+        if ((await readPlatformStatus(db, id))?.unsent === null) return;
+        const remedy = refused > 0 ? ' See "checkin list".' : '';
+        print(`Check-ins and undos: ${count(sent)} sent, ${count(refused)} refused.${remedy}`);
+      }),
+    );
+
+  program
+    .command('disconnect')
+    .description("stop following an event's platform, and forget its token")
+    .argument(...EVENT)
+    .action(
+      withDatabase(async (db, name) => {
+        const { id } = await resolveEvent(db, name);
+        await disconnectEvent(db, id);
+        const { unsent, title } = (await readPlatformStatus(db, id)) ?? {};
+        if (unsent)
+          warn(`${title} lacks ${count(unsent, 'check-in')}. Connect again to send them.`);
+      }),
+    );
+}
+
+/**
+ * @param {Database} db
+ * @param {Parameters<typeof connectEvent>[1]} wanted
+ * @param {Parameters<typeof connectEvent>[2]} options
+ */
+async function connect(db, wanted, options) {
+  const id = await connectEvent(db, wanted, options);
+  await syncWithProgress(db, id, { isThorough: false }).catch((error) => {
+    throw new Error(
+      `The event is connected, but its first exchange stopped part-way. ${wordsFor(error)} Run this again to finish, or leave it to "checkin serve".`,
+      { cause: error },
+    );
+  });
+
+  const { name, startsAt, timezone } = await resolveEvent(db, id);
+  const { tickets, valid } = await countGuests(db, id);
+  const status = await readPlatformStatus(db, id);
+  const doors = status?.lists.filter(({ hasDoor }) => hasDoor).map((list) => `"${list.name}"`);
+  const lines = [
+    `${name}, ${formatTime(startsAt, timezone)} ${timezone}`,
+    `Tickets: ${count(tickets)}, of which ${count(valid)} valid`,
+    `Doors: ${doors?.join(', ') || 'none'}`,
+    ...(status ? describeLimits(status) : []),
+  ];
+  if (status?.unsent === null) lines.push(`Check-ins do not go back to ${status.title}`);
+  // On stderr, since stdout is for the id alone.
+  warn(lines.map((line) => `${line}.`).join('\n'));
+  console.log(id);
+}
+
+/**
+ * Draws a bar on a terminal, and elsewhere a line for each tenth.
+ * @param {Database} db
+ * @param {string} id
+ * @param {import('../platforms/exchange.js').ExchangeOptions} [options]
+ */
+async function syncWithProgress(db, id, options) {
+  const { isTTY } = process.stderr;
+  let tenths = 0;
+  /** @param {number} share */
+  function onProgress(share) {
+    const bar = '#'.repeat(Math.floor(share * BAR_WIDTH)).padEnd(BAR_WIDTH, '-');
+    const line = `Reading tickets [${bar}] ${Math.floor(share * 100)}%`;
+    if (isTTY) process.stderr.write(`\r${line}`);
+    else if (Math.floor(share * 10) > tenths) warn(line);
+    tenths = Math.floor(share * 10);
+  }
+  try {
+    return await syncEvent(db, id, { ...options, onProgress });
+  } finally {
+    if (isTTY) process.stderr.write('\r\x1b[K');
+  }
+}
+
+/**
+ * @param {{tokenStdin?: boolean}} options
+ * @param {string} advice
+ */
+async function readToken({ tokenStdin }, advice) {
+  if (tokenStdin) return (await text(process.stdin)).trim();
+  if (!process.stdin.isTTY) {
+    throw new Error(`There is no terminal to ask for the token on. Use --token-stdin. ${advice}`);
+  }
+  warn(advice);
+  const { default: prompt } = await import('@inquirer/password');
+  return (await prompt({ message: 'Token:', mask: true }, { output: process.stderr })).trim();
+}

@@ -1,0 +1,232 @@
+import { inserter, inSlices, marks, replacing } from './placeholders.js';
+import { snakeCase } from './queries.js';
+
+/** @import {Queries} from './queries.js' */
+
+/**
+ * @typedef {object} Connection
+ * @property {string} eventId
+ * @property {string} platform
+ * @property {string} address Names the platform's event, so that connecting again finds this one.
+ * @property {string | null} token Null once it is disconnected.
+ * @property {any} place Where the platform's event is. This and the next two are stored as JSON.
+ * @property {any} setUp What the platform last said of the event and its lists.
+ * @property {any} reading How far the platform's tickets have been read.
+ * @property {number} written The doors' entries have gone to the platform up to this version.
+ * @property {number} triedAt When the last exchange began.
+ * @property {number} heardAt When the platform's changes were last read to their end.
+ * @property {number | null} silentSince What doors are told.
+ * @property {number} failures How many reads in a row have failed.
+ * @property {string | null} failure Why the last exchange failed.
+ * @property {string | null} holder The one exchange that may run.
+ * @property {number} heldUntil
+ */
+
+/**
+ * An entry with its ticket's id at the platform.
+ * @typedef {Omit<import('./entries.js').Entry, 'doorLabel' | 'people'> & {version: number, ref: string | null}} LinkedEntry
+ */
+
+/** @typedef {{id: string, kind: 'entry' | 'undo' | 'ticket', reason: string, ref: string | null}} PlatformRefusal */
+
+const JSON_FIELDS = ['place', 'setUp', 'reading'];
+const ENTRY = 'e.id, e.version, e.checkpoint, e.direction, e.at, e.session_id, e.undone_at, t.ref';
+const UNSENT = 'e.event_id = ? AND e.version > ? AND e.session_id IS NOT NULL';
+
+/**
+ * @param {any} row
+ * @returns {Connection | null}
+ */
+function toConnection(row) {
+  if (row) for (const field of JSON_FIELDS) row[field] = JSON.parse(row[field]);
+  return row;
+}
+
+/** @param {Partial<Connection>} fields */
+const toValues = (fields) =>
+  Object.entries(fields).map(([name, value]) =>
+    JSON_FIELDS.includes(name) ? JSON.stringify(value) : value,
+  );
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ */
+export const findConnection = async (db, eventId) =>
+  toConnection(await db.get('SELECT * FROM platform_connections WHERE event_id = ?', eventId));
+
+/**
+ * @param {Queries} db
+ * @param {string} address
+ */
+export const findConnectionAt = async (db, address) =>
+  toConnection(await db.get('SELECT * FROM platform_connections WHERE address = ?', address));
+
+/**
+ * @param {Queries} tx
+ * @param {Partial<Connection>} fields
+ */
+export function insertConnection(tx, fields) {
+  const columns = Object.keys(fields).map(snakeCase);
+  return tx.run(
+    `INSERT INTO platform_connections (${columns}) VALUES (${marks(columns.length)})`,
+    ...toValues(fields),
+  );
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {Partial<Connection>} fields
+ * @param {string} [holder] Changes nothing unless this exchange still holds the connection.
+ * @returns {Promise<boolean>} Whether it was changed.
+ */
+export async function updateConnection(tx, eventId, fields, holder) {
+  const changes = Object.keys(fields).map((name) => `${snakeCase(name)} = ?`);
+  const sql = `UPDATE platform_connections SET ${changes} WHERE event_id = ?`;
+  const values = [...toValues(fields), eventId];
+  return (
+    (await (holder ? tx.run(`${sql} AND holder = ?`, ...values, holder) : tx.run(sql, ...values))) >
+    0
+  );
+}
+
+/**
+ * @typedef {Pick<Connection, 'eventId' | 'platform' | 'triedAt' | 'heardAt' | 'silentSince' | 'failures'
+ *   | 'failure' | 'heldUntil' | 'reading' | 'written'> & {version: number, opensAt: number | null}} Schedule
+ *   `version` is the event's, and `opensAt` that of its first door that has not closed.
+ */
+
+/**
+ * What decides when each connected event has its next exchange.
+ * @param {Queries} db
+ * @param {number} now
+ * @returns {Promise<Schedule[]>}
+ */
+export async function listSchedules(db, now) {
+  const rows = await db.all(
+    `SELECT c.event_id, platform, tried_at, heard_at, silent_since, failures, failure, held_until,
+       reading, written, v.version,
+       (SELECT MIN(opens_at) FROM sessions s WHERE s.event_id = c.event_id AND closes_at > ?) AS opens_at
+     FROM platform_connections c JOIN events v ON v.id = c.event_id WHERE token IS NOT NULL`,
+    now,
+  );
+  return rows.map((row) => ({ ...row, reading: JSON.parse(row.reading) }));
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<number | null>} Since when the event has had no word from its platform.
+ */
+export async function platformSilentSince(db, eventId) {
+  const sql = 'SELECT silent_since FROM platform_connections WHERE event_id = ?';
+  return (await db.get(sql, eventId))?.silentSince ?? null;
+}
+
+/**
+ * Tickets by the platform's ids, each with all its entries.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string[]} refs
+ */
+export async function findLinkedTickets(db, eventId, refs) {
+  const slices = await inSlices(refs, (slice) =>
+    db.all(
+      `SELECT t.code, ${ENTRY} FROM tickets t LEFT JOIN entries e ON e.ticket_id = t.id
+       WHERE t.event_id = ? AND t.ref IN (${marks(slice.length)})`,
+      ...[eventId, ...slice],
+    ),
+  );
+  /** @type {Map<string, {code: string, entries: LinkedEntry[]}>} */
+  const tickets = new Map();
+  for (const { code, ...entry } of slices.flat()) {
+    if (!tickets.has(entry.ref)) tickets.set(entry.ref, { code, entries: [] });
+    if (entry.id !== null) tickets.get(entry.ref)?.entries.push(entry);
+  }
+  return tickets;
+}
+
+/**
+ * The doors' entries that were made or undone after a version, in that order.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {{after: number, limit: number}} page
+ * @returns {Promise<LinkedEntry[]>}
+ */
+export const listUnsentEntries = (db, eventId, { after, limit }) =>
+  db.all(
+    `SELECT ${ENTRY} FROM entries e JOIN tickets t ON t.id = e.ticket_id
+     WHERE ${UNSENT} ORDER BY e.version LIMIT ?`,
+    ...[eventId, after, limit],
+  );
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {number} after
+ * @returns {Promise<number>}
+ */
+export const countUnsentEntries = async (db, eventId, after) =>
+  (await db.get(`SELECT COUNT(*) AS unsent FROM entries e WHERE ${UNSENT}`, eventId, after)).unsent;
+
+/** @type {(tx: Queries, refusals: (PlatformRefusal & {eventId: string})[]) => Promise<number>} */
+export const saveRefusals = inserter(
+  'platform_refusals',
+  ['eventId', 'id', 'kind', 'reason', 'ref'],
+  replacing('event_id, id', ['kind', 'reason']),
+);
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string[]} ids
+ * @returns {Promise<Set<string>>} Those of the ids that have a refusal.
+ */
+export async function findRefused(db, eventId, ids) {
+  const slices = await inSlices(ids, (slice) =>
+    db.all(
+      `SELECT id FROM platform_refusals WHERE event_id = ? AND id IN (${marks(slice.length)})`,
+      ...[eventId, ...slice],
+    ),
+  );
+  return new Set(slices.flat().map(({ id }) => id));
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {string} id
+ */
+export const deleteRefusal = (tx, eventId, id) =>
+  tx.run('DELETE FROM platform_refusals WHERE event_id = ? AND id = ?', eventId, id);
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<(PlatformRefusal & {orderNumber: string | null})[]>}
+ */
+export const listRefusals = (db, eventId) =>
+  db.all(
+    `SELECT r.id, r.kind, r.reason, r.ref, t.order_number FROM platform_refusals r
+     LEFT JOIN tickets t ON t.event_id = r.event_id AND t.ref = r.ref
+     WHERE r.event_id = ? ORDER BY r.kind, r.reason, r.ref`,
+    eventId,
+  );
+
+/** @typedef {{account: string, spentUntil: number, pausedUntil: number}} Allowance */
+
+/**
+ * @param {Queries} db
+ * @param {string} account
+ * @returns {Promise<Allowance | null>}
+ */
+export const findAllowance = (db, account) =>
+  db.get('SELECT * FROM platform_allowances WHERE account = ?', account);
+
+/** @type {(tx: Queries, allowances: Allowance[]) => Promise<number>} */
+export const saveAllowances = inserter(
+  'platform_allowances',
+  ['account', 'spentUntil', 'pausedUntil'],
+  replacing('account', ['spentUntil', 'pausedUntil']),
+);

@@ -1,0 +1,313 @@
+/** One exchange with an event's platform: read what has changed, send the doors' entries, and go on reading in full. */
+import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  deleteRefusal,
+  findConnection,
+  findLinkedTickets,
+  findRefused,
+  listUnsentEntries,
+  saveRefusals,
+  updateConnection,
+} from '../db/platforms.js';
+import { findHead } from '../db/versions.js';
+import { touchEvents } from '../domain/events/setUpChanges.js';
+import { Refusal } from '../refusal.js';
+import { ADAPTERS } from './adapters.js';
+import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
+import { takeTickets } from './pull.js';
+import { followSetUp } from './setUp.js';
+
+/** @import {Database, Transaction} from '../db/connection.js' */
+/** @import {Connection, LinkedEntry} from '../db/platforms.js' */
+/** @import {Link, PlatformTicket, Writing} from './adapters.js' */
+
+/**
+ * How far an event has been read. The first three are by the platform's clock.
+ * @typedef {object} Reading
+ * @property {number} asOf Changes are known up to here.
+ * @property {number} checkedAsOf What `asOf` was after the last thorough read.
+ * @property {number} checkFrom What it was after the one before. A thorough read begins here, and so
+ *   finds a change that the platform was slow to commit, or that an empty answer hid.
+ * @property {number} checkedAt When the last thorough read was, which also reads the set-up.
+ * @property {{next: any} | null} sweep Where a read of all tickets has got to.
+ * @property {number} sweptAt
+ */
+
+/**
+ * @typedef {object} ExchangeOptions
+ * @property {boolean} [isThorough] By default, once a minute.
+ * @property {(connection: Connection) => boolean} [isWanted] Asked once nobody else can begin one.
+ * @property {Record<string, any>} [memory]
+ * @property {(share: number) => void} [onProgress]
+ * @property {AbortSignal} [signal]
+ * @property {import('./client.js').Clock} [clock]
+ */
+
+/** An exchange holds its connection this long at a time, so a killed one is soon taken over. */
+const HOLD = 9000;
+const THOROUGH_EVERY = 60_000;
+const ENTRIES_A_PAGE = 50;
+
+/**
+ * A hold that ends too far ahead was taken before the clock was put back.
+ * @param {Pick<Connection, 'heldUntil'>} connection
+ * @param {number} now
+ */
+export const isHeld = ({ heldUntil }, now) => heldUntil > now && heldUntil <= now + 10 * HOLD;
+
+/**
+ * Any other error's message might quote a name or a code.
+ * @param {any} error
+ */
+export const wordsFor = (error) =>
+  error instanceof PlatformFailure || error instanceof Refusal
+    ? error.message
+    : `The exchange failed on this server (${error.code ?? error.name}).`;
+
+/**
+ * @param {number} asOf
+ * @param {number} now
+ * @returns {Reading}
+ */
+export const firstReading = (asOf, now) => ({
+  asOf,
+  checkedAsOf: asOf,
+  checkFrom: asOf,
+  checkedAt: now,
+  sweep: { next: null },
+  sweptAt: now,
+});
+
+/**
+ * @param {Database} db
+ * @param {string} eventId
+ * @param {ExchangeOptions} [options]
+ * @returns What it did, or null if another exchange is under way. A failure is stored, and thrown.
+ */
+export async function exchange(db, eventId, options = {}) {
+  const { clock = REAL_CLOCK, isWanted = () => true, signal } = options;
+  const holder = randomUUID();
+  const connection = await db.transaction(async (tx) => {
+    const [found, now] = [await findConnection(tx, eventId), clock.now()];
+    if (!found?.token) throw new Refusal('not_found', 'That event is not connected to a platform.');
+    if (isHeld(found, now) || !isWanted(found)) return null;
+    await updateConnection(tx, eventId, { holder, heldUntil: now + HOLD, triedAt: now });
+    return found;
+  });
+  if (!connection) return null;
+
+  const ended = new AbortController();
+  const end = () => ended.abort(signal?.reason);
+  signal?.addEventListener('abort', end);
+  if (signal?.aborted) end();
+
+  /** @type {Save} */
+  async function save(fields, alongside) {
+    const saved = await db.transaction(async (tx) => {
+      if (!(await updateConnection(tx, eventId, { heldUntil: clock.now() + HOLD }, holder)))
+        throw new Refusal('conflict', 'The event was connected or disconnected meanwhile.');
+      const all = { ...fields, ...(await alongside?.(tx)) };
+      if (Object.keys(all).length > 0) await updateConnection(tx, eventId, all);
+      return all;
+    });
+    Object.assign(/** @type {Connection} */ (connection), saved);
+  }
+
+  const renewal = setInterval(() => save({}).catch((error) => ended.abort(error)), HOLD / 3);
+  const steps = exchangeSteps(db, connection, save, { ...options, clock, signal: ended.signal });
+  /** @type {Partial<Connection>} */
+  let outcome = { failures: connection.failures + 1 };
+  try {
+    await steps.readChanges();
+    outcome = { failures: 0, heardAt: clock.now(), silentSince: null };
+    // A platform that takes no entries must not keep the rest of its tickets from the doors.
+    await steps.sendEntries().finally(steps.sweep);
+    outcome.failure = null;
+    return steps.done;
+  } catch (error) {
+    if (ended.signal.aborted) {
+      outcome = {};
+      throw ended.signal.reason;
+    }
+    outcome.failure = wordsFor(error);
+    throw error;
+  } finally {
+    clearInterval(renewal);
+    signal?.removeEventListener('abort', end);
+    await db.transaction(async (tx) => {
+      const wasSilent = (await findConnection(tx, eventId))?.silentSince;
+      const fields = { ...outcome, holder: null, heldUntil: 0 };
+      const isSaved = await updateConnection(tx, eventId, fields, holder);
+      if (isSaved && wasSilent && outcome.heardAt) await touchEvents(tx, [eventId]);
+    });
+  }
+}
+
+/**
+ * Stores progress, with any other work in the same commit. It fails if the hold has been lost.
+ * @typedef {(fields: Partial<Connection>, alongside?: (tx: Transaction) => Promise<Partial<Connection> | void>) => Promise<void>} Save
+ */
+
+/**
+ * @param {Database} db
+ * @param {Connection} connection
+ * @param {Save} save
+ * @param {ExchangeOptions & {clock: import('./client.js').Clock}} options
+ */
+function exchangeSteps(db, connection, save, options) {
+  const { clock, signal, onProgress, memory = {} } = options;
+  const { eventId, place } = connection;
+  const adapter = ADAPTERS[connection.platform];
+  const { now } = clock;
+  const token = /** @type {string} */ (connection.token);
+  const client = createClient(db, adapter, { place, token, signal, clock });
+  /** Other work stops here, in time for the next read of changes. */
+  let deadline = now() + adapter.pollEvery;
+  const done = { added: 0, changed: 0, sent: 0, refused: 0 };
+
+  /** @type {() => Reading} */
+  const reading = () => connection.reading;
+  /** @param {Partial<Reading>} changes */
+  const readingWith = (changes) => ({ reading: { ...reading(), ...changes } });
+
+  /** @type {Link} */
+  const link = { client, place, memory, terms: () => connection.setUp.terms, refresh };
+
+  async function refresh() {
+    const last = connection.setUp;
+    const said = await adapter.readSetUp(client, place, last.terms);
+    if (isDeepStrictEqual({ ...said, places: last.places }, last)) return;
+    const sweep = isDeepStrictEqual(said.terms, last.terms) ? reading().sweep : { next: null };
+    await save(readingWith({ sweep }), async (tx) => ({
+      setUp: await followSetUp(tx, eventId, { last, said }),
+    }));
+  }
+
+  /**
+   * @param {PlatformTicket[]} tickets
+   * @param {number} [written]
+   */
+  async function take(tickets, written = connection.written) {
+    if (tickets.length === 0) return;
+    // An answer that is older than another exchange's must not be applied.
+    await save({});
+    const { setUp } = connection;
+    const { added, changed } = await takeTickets(db, tickets, {
+      eventId,
+      adapter,
+      setUp,
+      written,
+      now,
+    });
+    done.added += added;
+    done.changed += changed;
+  }
+
+  async function readChanges() {
+    const { checkedAt, checkFrom, checkedAsOf } = reading();
+    const isThorough = options.isThorough ?? Math.abs(now() - checkedAt) >= THOROUGH_EVERY;
+    if (isThorough) {
+      for (const name of Object.keys(memory)) delete memory[name];
+      await refresh();
+    }
+    const since = (isThorough ? checkFrom : reading().asOf) - adapter.overlap;
+    let page = await adapter.readPage(link, since, null);
+    const { asOf } = page;
+    await take(page.tickets);
+    while (page.next) await take((page = await adapter.readPage(link, since, page.next)).tickets);
+    const checked = isThorough && { checkedAt: now(), checkedAsOf: asOf, checkFrom: checkedAsOf };
+    await save(readingWith({ asOf, ...checked }));
+    deadline = Math.max(deadline, now() + adapter.pollEvery / 2);
+  }
+
+  async function sendEntries() {
+    for (;;) {
+      const head = await findHead(db, eventId);
+      const page = { after: connection.written, limit: ENTRIES_A_PAGE };
+      const entries = adapter.writing ? await listUnsentEntries(db, eventId, page) : [];
+      if (!adapter.writing || entries.length === 0) {
+        if (head && head.version > connection.written) await save({ written: head.version });
+        return;
+      }
+      for (const entry of entries) {
+        await sendEntry(adapter.writing, entry);
+        if (now() >= deadline) return;
+      }
+    }
+  }
+
+  /**
+   * @param {Writing} writing
+   * @param {LinkedEntry} entry
+   */
+  async function sendEntry(writing, entry) {
+    const { id, ref, version } = entry;
+    const isUndo = entry.undoneAt !== null;
+    const list = Object.keys(connection.setUp.places).find(
+      (list) => connection.setUp.places[list].checkpoint === entry.checkpoint,
+    );
+    const wasRefused = (await findRefused(db, eventId, [id])).size > 0;
+    if (isUndo && (wasRefused || !ref || !list)) {
+      return save({ written: version }, async (tx) => void (await deleteRefusal(tx, eventId, id)));
+    }
+
+    /** @type {Awaited<ReturnType<Writing['send']>>} */
+    let answer = {
+      refusal: ref
+        ? 'the checkpoint has no check-in list'
+        : `the ticket is not from ${adapter.title}`,
+    };
+    if (ref && list) {
+      answer = await writing.send(link, entry, list);
+      // Nothing changes at the platform when a restore makes us repeat ourselves, so no read of
+      // changes would put the ticket right.
+      if (answer.isWithdrawn || (await hasStrayEcho(entry, ref))) {
+        const passages = await writing.readPassages(link, ref);
+        await take([{ ref, passages }], answer.refusal ? connection.written : version);
+      }
+    }
+    const { refusal: reason } = answer;
+    done[reason ? 'refused' : 'sent']++;
+    await save({ written: version }, async (tx) => {
+      if (reason)
+        await saveRefusals(tx, [{ eventId, id, ref, reason, kind: isUndo ? 'undo' : 'entry' }]);
+      else if (wasRefused) await deleteRefusal(tx, eventId, id);
+    });
+  }
+
+  /**
+   * Whether an entry's echo was read while the entry itself was lost, and taken for the platform's own.
+   * @param {LinkedEntry} entry
+   * @param {string} ref
+   */
+  async function hasStrayEcho(entry, ref) {
+    const { entries = [] } = (await findLinkedTickets(db, eventId, [ref])).get(ref) ?? {};
+    return entries.some(
+      (other) =>
+        other.sessionId === null && other.undoneAt === null && adapter.isSame(other, entry),
+    );
+  }
+
+  async function sweep() {
+    if (!reading().sweep && now() - reading().sweptAt >= (adapter.sweepEvery ?? Infinity))
+      await save(readingWith({ sweep: { next: null } }));
+
+    for (let begun; (begun = reading().sweep);) {
+      const page = await adapter.readPage(link, null, begun.next).catch(async (error) => {
+        // The place that it had got to may be gone.
+        if ([400, 404].includes(error.status)) await save(readingWith({ sweep: { next: null } }));
+        throw error;
+      });
+      await take(page.tickets);
+      // New terms have begun it again otherwise.
+      if (reading().sweep === begun) {
+        await save(readingWith({ sweep: page.next ? { next: page.next } : null, sweptAt: now() }));
+        onProgress?.(page.share);
+      }
+      if (now() >= deadline) return;
+    }
+  }
+
+  return { readChanges, sendEntries, sweep, done };
+}

@@ -1,0 +1,147 @@
+/** Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. */
+import { LISTED_CODE_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
+import { deleteRefusal, findLinkedTickets, findRefused, saveRefusals } from '../db/platforms.js';
+import { applyTickets, checkTicket } from '../domain/tickets/ticketSource.js';
+import { asLabel, cut } from './setUp.js';
+
+/** @import {Adapter, Passage, PlatformTicket} from './adapters.js' */
+/** @import {KnownSetUp} from './setUp.js' */
+/** @import {LinkedEntry} from '../db/platforms.js' */
+/** @import {SourceEntry} from '../domain/tickets/ticketSource.js' */
+/** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
+
+const UNREADABLE = `its code is not 1 to ${LISTED_CODE_MAX_LENGTH} printable characters, or is another ticket's`;
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {PlatformTicket[]} page
+ * @param {{eventId: string, adapter: Adapter, setUp: KnownSetUp, written: number, now: () => number}} context
+ *   The page was asked for after the doors' entries up to `written` had gone to the platform.
+ */
+export async function takeTickets(db, page, { eventId, adapter, setUp, written, now }) {
+  const byRef = new Map(page.map((ticket) => [ticket.ref, ticket]));
+  const stored = await findLinkedTickets(db, eventId, [...byRef.keys()]);
+  const refused = await findRefused(db, eventId, [
+    ...[...byRef.keys()].map(ticketKey),
+    ...[...stored.values()].flatMap(({ entries }) => entries.map(({ id }) => id)),
+  ]);
+  /** Whether the platform has had an entry, so that its absence there means that it was taken back. */
+  const wasThere = (/** @type {LinkedEntry} */ { id, sessionId, version }) =>
+    sessionId === null || (Boolean(adapter.writing) && version <= written && !refused.has(id));
+
+  /** @type {Map<string, SourceTicket>} */
+  const tickets = new Map();
+  /** @type {string[]} */
+  const unreadable = [];
+  for (const { passages, ...said } of byRef.values()) {
+    const known = stored.get(said.ref);
+    const code = said.code ?? known?.code;
+    if (code === undefined) continue;
+    const entries =
+      passages && entryNews(passages, known?.entries ?? [], { adapter, setUp, wasThere });
+    const ticket = checkTicket(fitted({ ...said, code, entries }), eventId, { anyLength: true });
+    if (typeof ticket !== 'string' && !tickets.has(ticket.code)) tickets.set(ticket.code, ticket);
+    else {
+      unreadable.push(said.ref);
+      // Its earlier code has been replaced, and must not go on working.
+      if (known && !tickets.has(known.code))
+        tickets.set(known.code, { code: known.code, ref: said.ref, status: 'revoked' });
+    }
+  }
+  const result = await applyTickets(db, eventId, [...tickets.values()], {
+    source: 'platform',
+    now,
+  });
+
+  const mended = [...byRef.keys()].filter(
+    (ref) => refused.has(ticketKey(ref)) && !unreadable.includes(ref),
+  );
+  if (unreadable.length + mended.length > 0) {
+    await db.transaction(async (tx) => {
+      for (const ref of mended) await deleteRefusal(tx, eventId, ticketKey(ref));
+      await saveRefusals(
+        tx,
+        unreadable.map((ref) => ({
+          eventId,
+          id: ticketKey(ref),
+          kind: 'ticket',
+          reason: UNREADABLE,
+          ref,
+        })),
+      );
+    });
+  }
+  return result;
+}
+
+/** @param {string} ref */
+const ticketKey = (ref) => `ticket ${ref}`;
+
+/**
+ * @param {SourceTicket} ticket
+ * @returns {SourceTicket}
+ */
+function fitted(ticket) {
+  const label = (/** @type {string | null | undefined} */ text) =>
+    typeof text === 'string' ? asLabel(text) : undefined;
+  return {
+    ...ticket,
+    holderName: label(ticket.holderName),
+    buyerName: label(ticket.buyerName),
+    ticketType: label(ticket.ticketType),
+    order: label(ticket.order),
+    note: ticket.note && cut(ticket.note, NOTE_MAX_LENGTH),
+  };
+}
+
+/**
+ * Pairs each passage with the entry that it is. A passage with none is new, and an entry with none
+ * has been taken back there. Ours come first, so an echo that was once taken for new is undone again.
+ * @param {Passage[]} passages
+ * @param {LinkedEntry[]} entries
+ * @param {{adapter: Adapter, setUp: KnownSetUp, wasThere: (entry: LinkedEntry) => boolean}} context
+ * @returns {SourceEntry[]}
+ */
+function entryNews(passages, entries, { adapter, setUp, wasThere }) {
+  const checkpoints = new Map(setUp.lists.map(({ id }) => [id, setUp.places[id].checkpoint]));
+  const unpaired = new Set(passages.filter(({ list }) => checkpoints.has(list)));
+  const absent = new Set(entries);
+
+  /** @type {((passage: Passage, entry: LinkedEntry) => boolean)[]} */
+  const pairings = [
+    (passage, entry) => passage.at === entry.at && adapter.isSame(passage, entry),
+    adapter.isSame,
+    (passage, entry) => passage.id === entry.id,
+  ];
+  for (const isPair of pairings) {
+    for (const passage of unpaired) {
+      const entry = [...absent].find(
+        (entry) =>
+          entry.checkpoint === checkpoints.get(passage.list) &&
+          entry.direction === passage.direction &&
+          isPair(passage, entry),
+      );
+      if (!entry) continue;
+      absent.delete(entry);
+      unpaired.delete(passage);
+    }
+  }
+
+  // Deleting a list deletes its check-ins, but those guests are still inside.
+  const followed = new Set(checkpoints.values());
+  return [
+    ...[...unpaired]
+      .filter(({ isIgnored }) => !isIgnored)
+      .map(({ id, at, direction, list }) => ({
+        id,
+        at,
+        direction,
+        checkpoint: checkpoints.get(list),
+      })),
+    ...[...absent]
+      .filter(
+        (entry) => entry.undoneAt === null && followed.has(entry.checkpoint) && wasThere(entry),
+      )
+      .map(({ id }) => ({ id, isUndone: true })),
+  ];
+}
