@@ -46,7 +46,7 @@ function hoursOf(doors) {
 const trustStep = ({ url, fingerprint }) => `
   <div>
     ${qrCode(url)}
-    <p><strong>First, once for each phone:</strong> on the hall’s Wi-Fi, scan this, tap past the
+    <p>1. <strong>Once for each phone:</strong> on the hall’s Wi-Fi, scan this, tap past the
       warning and follow the page. <code>${escapeHtml(url)}</code></p>
   </div>
   ${fingerprint ? `<p>Its fingerprint must be: <code>${fingerprint}</code></p>` : ''}`;
@@ -66,7 +66,7 @@ export function invitationSheet(doors, links, { isLead, trust }) {
   <p><strong>${listed(eventNames)}</strong><br>${hoursOf(doors)}</p>${trust ? trustStep(trust) : ''}
   <div${trust ? ' class="then"' : ''}>
     ${qrCode(link)}
-    <ol>
+    <ol start="${trust ? 2 : 1}">
       <li>${trust ? 'Then scan' : 'Scan'} this with your phone’s camera. It opens in the browser.</li>
       <li>Type your name.</li>
     </ol>

@@ -16,7 +16,7 @@ const STYLE = `
   ol { padding-left: 1.4rem; }
   li { margin: .4rem 0; }
   main { overflow-wrap: break-word; }
-  code { font-size: .95rem; font-weight: 700; overflow-wrap: anywhere; }
+  code { display: block; max-width: 24.5ch; font-size: .95rem; font-weight: 700; overflow-wrap: anywhere; }
   a { display: block; margin: 1.25rem 0; padding: .85rem; border: 2px solid CanvasText; color: inherit;
     font-weight: 700; text-align: center; text-decoration: none; }
   a.main { color: Canvas; background: CanvasText; }

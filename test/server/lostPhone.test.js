@@ -53,6 +53,14 @@ describe('the commands for people', { concurrency: 3 }, () => {
     assert.deepEqual([await atMain.doorIds(), await atSide.doorIds()], [[mainDoor], []]);
   });
 
+  test("assign takes the namesake of the door's own organization", async () => {
+    const [ours, theirs] = [await server.addEvent(), await server.addEvent()];
+    const jo = await volunteer('Jo', ours.mainDoor);
+    await volunteer('Jo', theirs.mainDoor);
+    await checkin('assign', 'Jo', ours.sideDoor);
+    assert.deepEqual(await jo.doorIds(), [ours.mainDoor, ours.sideDoor]);
+  });
+
   test('invite takes several doors, or all of one event', async () => {
     const saturday = await server.addEvent();
     const sunday = await server.addEvent({ orgId: saturday.orgId });

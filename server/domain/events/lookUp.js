@@ -56,12 +56,18 @@ export async function resolveSession(db, nameOrId, { orgId, event: eventName } =
  * @param {number} [now] With it, a name that several accounts have means the one with a door to
  *   come: a regular volunteer's name is on many.
  */
-export async function resolveUser(db, person, now) {
+export const resolveUser = async (db, person, now) =>
+  pickUser(db, person, await listUsers(db), now);
+
+/**
+ * @param {Queries} db
+ * @param {string} person
+ * @param {Staff[]} users
+ * @param {number} [now]
+ */
+async function pickUser(db, person, users, now) {
   const onDuty = new Set(now === undefined ? [] : await listUserIdsOnDuty(db, now));
-  return pickOne(person, await listUsers(db), {
-    ...personWords(person),
-    prefer: (user) => onDuty.has(user.id),
-  });
+  return pickOne(person, users, { ...personWords(person), prefer: (user) => onDuty.has(user.id) });
 }
 
 /**
@@ -117,13 +123,20 @@ export async function resolvePost(db, { person, door, event }, now) {
 }
 
 /**
- * A person and any door of their organization.
+ * A person and any door of their organization. Namesakes in one that has no such door do not count.
  * @param {Queries} db
  * @param {{person: string, door: string, event?: string}} names
  * @param {number} now
  */
 export async function resolveNewPost(db, { person, door, event }, now) {
-  const user = await resolveUser(db, person, now);
+  const users = matching(person, await listUsers(db), personWords(person).nameOf);
+  const doors = matching(door, await listSessions(db), (session) => session.doorLabel);
+  const eventIds = new Set(doors.map(({ eventId }) => eventId));
+  const orgIds = new Set(
+    (await listEvents(db)).filter(({ id }) => eventIds.has(id)).map(({ orgId }) => orgId),
+  );
+  const near = users.filter(({ orgId }) => orgIds.has(orgId));
+  const user = await pickUser(db, person, near.length > 0 ? near : users, now);
   return { user, sessionId: (await resolveSession(db, door, { orgId: user.orgId, event })).id };
 }
 

@@ -11,7 +11,7 @@ import { createTokens } from './tokens.js';
  * @typedef {object} Device
  * @property {import('./clock.js').Clock} clock
  * @property {import('./storage.js').Disk} disk
- * @property {{play: (kind: 'admit' | 'reject' | 'duplicate') => void}} feedback
+ * @property {{play: (kind: import('./vibrations.js').FeedbackKind) => void}} feedback
  * @property {import('./tokens.js').Keychain} keychain
  * @property {typeof import('./socket.js').listenToRoom} listenToRoom
  * @property {() => string} newId
