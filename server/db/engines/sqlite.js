@@ -64,12 +64,26 @@ async function whenUnlocked(attempt) {
   }
 }
 
+/** @param {string | Buffer} file */
+function openFile(file) {
+  try {
+    return new Sqlite(file);
+  } catch (cause) {
+    if (!/bindings file|NODE_MODULE_VERSION|did not self-register/.test(String(cause))) throw cause;
+    throw new Error(
+      "SQLite's binary is missing, or is for another version of Node. Where checkin is installed, run " +
+        '"npm pkg set allowScripts.better-sqlite3=true --json" and "npm rebuild better-sqlite3".',
+      { cause },
+    );
+  }
+}
+
 /**
  * @param {string | Buffer} file Its path, or its bytes for a copy in memory.
  * @returns {import('./engine.js').Engine}
  */
 export function sqliteEngine(file) {
-  const sqlite = new Sqlite(file);
+  const sqlite = openFile(file);
   try {
     for (const setting of SETTINGS) sqlite.pragma(setting);
   } catch (error) {
