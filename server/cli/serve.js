@@ -39,12 +39,19 @@ export function addServeCommand(program) {
     )
     .action(async (options, command) => {
       const network = options.local ? await onLocalNetwork(command) : onGivenAddress(options);
-      // Loaded here, since the other commands start faster without it.
+      // Loaded here, since the other commands start faster without them.
       const { serveUntilStopped } = await import('../http/listen.js');
+      const { followPlatforms } = await import('../platforms/loop.js');
       async function serve(/** @type {import('../db/connection.js').Database} */ db) {
         const start = await describeStart(db, command);
         const onListening = () => start.forEach(log);
-        const signal = await serveUntilStopped({ db, port: options.port, ...network, onListening });
+        const stopFollowing = followPlatforms(db, { log });
+        const signal = await serveUntilStopped({
+          db,
+          port: options.port,
+          ...network,
+          onListening,
+        }).finally(stopFollowing);
         log(`Stopped by ${signal}.`);
       }
       await withDatabase(serve, { create: true })(command);
