@@ -8,14 +8,19 @@ const LONGEST_TIME = 64;
 const notATime = (text) =>
   new Refusal('invalid', `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`);
 
+/** @param {string} text */
+export const isNow = (text) => text.toLowerCase() === 'now';
+
 /**
  * @param {string} text ISO 8601, or `now`.
- * @param {string} timezone For a time with no offset.
+ * @param {string} timezone For a time with no offset. Of an hour that it repeats, the first is meant.
  * @param {number} [now]
+ * @param {number | null} [stored] The time that this one replaces. `now` keeps one that has passed,
+ *   so that saying it again changes nothing.
  * @returns {number} Epoch milliseconds.
  */
-export function parseTime(text, timezone, now = Date.now()) {
-  if (text.toLowerCase() === 'now') return now;
+export function parseTime(text, timezone, now = Date.now(), stored = null) {
+  if (isNow(text)) return Math.min(now, stored ?? now);
   if (text.length > LONGEST_TIME) throw notATime(`${text.slice(0, LONGEST_TIME)}…`);
   const iso = text.trim().replace(' ', 'T');
   const time = DateTime.fromISO(iso, { zone: timezone, setZone: true });
@@ -27,15 +32,15 @@ export function parseTime(text, timezone, now = Date.now()) {
       `${text} does not exist in ${timezone}: the clocks go forward then.`,
     );
   }
-  return time.toMillis();
+  return Math.min(...time.getPossibleOffsets().map((reading) => reading.toMillis()));
 }
 
 /**
  * As `parseTime`, but a date alone means the end of that day.
  * @type {typeof parseTime}
  */
-export function parseDeadline(text, timezone, now) {
-  const time = parseTime(text, timezone, now);
+export function parseDeadline(text, timezone, now, stored) {
+  const time = parseTime(text, timezone, now, stored);
   if (!/^[\d-]+$/.test(text.trim())) return time;
   return DateTime.fromMillis(time, { zone: timezone }).endOf('day').toMillis();
 }

@@ -17,6 +17,8 @@ export async function connectPlatform({ db, url, now }, ownOrgId) {
     orgId,
     key,
     gala,
+    get: (path) => call('GET', `/organizer${path}`),
+    post: (path, body) => call('POST', `/organizer${path}`, body),
     put: (path, body) => call('PUT', `/organizer${path}`, body),
     remove: (path, body) => call('DELETE', `/organizer${path}`, body),
     push: (event, tickets) => call('POST', `/organizer/events/${event}/tickets`, { tickets }),
@@ -33,6 +35,8 @@ const TABLES = [
   'assignments',
   'tickets',
   'scans',
+  'entries',
+  'invitations',
   'commits',
 ];
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setOrgActive } from '../../server/domain/events/orgs.js';
+import { invite } from '../../server/domain/people/invitations.js';
 import { revokeKey } from '../../server/domain/people/keys.js';
 import { ADA, client, startApp } from './harness.js';
 import { connectPlatform, readEverything } from './platform.js';
@@ -13,6 +14,8 @@ const ASSIGNMENT = '/organizer/events/{eventRef}/sessions/{sessionRef}/staff/{em
 
 /** Each would change or reveal something of the event that it is aimed at. */
 const CALLS = [
+  ['GET', '/organizer/events/{eventRef}'],
+  ['GET', '/organizer/events/{eventRef}/tickets'],
   ['GET', '/organizer/events/{eventRef}/scans'],
   ['PUT', '/organizer/events/{eventRef}', { ...gala, name: 'Taken' }],
   ['PUT', '/organizer/events/{eventRef}/sessions/{sessionRef}', { doorLabel: 'Taken' }],
@@ -20,7 +23,17 @@ const CALLS = [
   ['PUT', ASSIGNMENT, { isLead: true }],
   ['DELETE', ASSIGNMENT],
   ['POST', '/organizer/events/{eventRef}/tickets', { tickets: [{ ...ADA, status: 'void' }] }],
+  [
+    'POST',
+    '/organizer/events/{eventRef}/invitations',
+    ({ mainDoor }) => ({ sessions: [mainDoor] }),
+  ],
+  ['DELETE', '/organizer/events/{eventRef}/sessions/{sessionRef}/invitations'],
+  ['DELETE', '/organizer/staff/{email}'],
+  ['DELETE', '/organizer/events/{eventRef}'],
 ];
+/** It names no record, so any organization's key may make it. */
+const OWN_EVENTS = '/organizer/events';
 
 const keyOf = async (orgId) => (await connectPlatform(server, orgId)).key;
 
@@ -46,6 +59,7 @@ const CALLERS = {
 async function scannedNight() {
   const event = await night();
   await event.main.validate(ADA.code);
+  await invite(db, { sessionId: event.mainDoor }, now());
   return event;
 }
 
@@ -54,9 +68,15 @@ async function tryEverything(token, { eventId, mainDoor, scanner }) {
   const replies = [];
   for (const [method, path, body] of CALLS) {
     const address = path.replace(/\{(\w+)\}/g, (_, name) => names[name]);
-    replies.push(await client(url, { token }).call(method, address, body));
+    const sent = typeof body === 'function' ? body({ mainDoor }) : body;
+    replies.push(await client(url, { token }).call(method, address, sent));
   }
-  return { statuses: replies.map(({ status }) => status), learnt: JSON.stringify(replies) };
+  const listing = await client(url, { token }).call('GET', OWN_EVENTS);
+  return {
+    statuses: replies.map(({ status }) => status),
+    listing,
+    learnt: JSON.stringify([replies, listing]),
+  };
 }
 
 const PRIVATE = /TICKET-|Lovelace|Spring Gala|Sam Scanner/;
@@ -68,14 +88,14 @@ test('the table has every route of the organizer API', async () => {
   );
   assert.deepEqual(
     routes.filter((route) => route.includes('/organizer/')).sort(),
-    CALLS.map(([method, path]) => `${method} ${path}`).sort(),
+    [...CALLS, ['GET', OWN_EVENTS]].map(([method, path]) => `${method} ${path}`).sort(),
   );
 });
 
 test("an organization's own key may do everything", async () => {
   const event = await scannedNight();
   const { statuses, learnt } = await tryEverything(await keyOf(event.orgId), event);
-  assert.deepEqual(statuses, [200, 200, 200, 200, 200, 204, 200]);
+  assert.deepEqual(statuses, [200, 200, 200, 200, 200, 200, 200, 204, 200, 200, 204, 204, 204]);
   assert.match(learnt, PRIVATE);
 });
 
@@ -84,7 +104,8 @@ for (const [caller, [makeToken, status]] of Object.entries(CALLERS)) {
     const event = await scannedNight();
     const token = await makeToken(event);
     const before = await readEverything(db);
-    const { statuses, learnt } = await tryEverything(token, event);
+    const { statuses, listing, learnt } = await tryEverything(token, event);
+    assert.equal(listing.status, status === 404 ? 200 : status);
     assert.deepEqual(
       statuses,
       CALLS.map(() => status),
@@ -106,6 +127,9 @@ test("a key cannot mix its own records with another organization's", async () =>
   ]) {
     assert.equal((await platform.put(path, body)).status, 404, path);
   }
+  const invitation = { sessions: [own.mainDoor, other.mainDoor] };
+  assert.equal((await platform.post(`/events/${own.eventId}/invitations`, invitation)).status, 404);
+  assert.equal((await platform.remove(`${door(other.mainDoor)}/invitations`)).status, 404);
   assert.deepEqual(await readEverything(db), before);
 });
 

@@ -1,16 +1,25 @@
+import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { parseDeadline, parseTime } from '../times.js';
+import { checkLabel } from '../text.js';
+import { isNow, parseDeadline, parseTime } from '../times.js';
 import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
 /** @import {Event} from '../../db/events.js' */
+/** @import {Ticket} from '../../db/tickets.js' */
 /**
- * @typedef {{code: string, holderName?: string | null, ticketType?: string | null, note?: string | null,
- *   status?: SourceTicket['status'], validFrom?: string | null, validUntil?: string | null}} PushedTicket
+ * @typedef {{id: string, at?: string, checkpoint?: string | null, direction?: 'in' | 'out',
+ *   people?: number, isUndone?: boolean}} PushedEntry
+ */
+/**
+ * @typedef {{code: string, status?: SourceTicket['status'], partySize?: number | null,
+ *   entries?: PushedEntry[]} & Partial<Record<'holderName' | 'ticketType' | 'note' | 'buyerName'
+ *   | 'order' | 'validFrom' | 'validUntil', string | null>>} PushedTicket
  */
 
 /** A batch is one transaction, so it applies whole or not at all. */
 export const PUSH_LIMIT = TICKETS_PER_TRANSACTION;
+export const PUSH_ENTRY_LIMIT = 5000;
 
 /**
  * Applies a platform's batch, or refuses all of it and names each bad item.
@@ -19,20 +28,37 @@ export const PUSH_LIMIT = TICKETS_PER_TRANSACTION;
  * @param {(PushedTicket | Refusal)[]} items A refusal stands for an item of the wrong shape.
  * @param {() => number} now
  */
-export function pushTickets(db, event, items, now) {
-  const read = ticketReader(event, now());
+export async function pushTickets(db, event, items, now) {
+  const reader = ticketReader(event, now());
   /** @type {{index: number, message: string}[]} */
   const problems = [];
-  const tickets = items.flatMap((item, index) => {
+  /** @type {<T>(index: number, read: () => T) => T[]} */
+  const unlessRefused = (index, read) => {
     try {
-      if (item instanceof Refusal) throw item;
-      return read(item, index);
+      return [read()];
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       problems.push({ index, message: error.message });
       return [];
     }
-  });
+  };
+
+  const read = items.flatMap((item, index) => unlessRefused(index, () => reader.read(item, index)));
+  const timed = read.filter(({ item }) => item.validFrom || item.validUntil);
+  const found = await findTickets(
+    db,
+    event.id,
+    timed.map(({ ticket }) => ticket.code),
+    { since: now() },
+  );
+  const stored = new Map(found.map((ticket) => [ticket.code, ticket]));
+  const tickets = read.flatMap(({ item, ticket, index }) =>
+    unlessRefused(index, () => ({
+      ...ticket,
+      ...reader.readValidity(item, stored.get(ticket.code)),
+    })),
+  );
+  problems.sort((a, b) => a.index - b.index);
   if (problems.length > 0) {
     const faults = problems.map(({ index, message }) => `tickets[${index}]: ${message}`);
     throw new Refusal('invalid', `No ticket was saved. ${faults.join(' ')}`, { problems });
@@ -43,29 +69,65 @@ export function pushTickets(db, event, items, now) {
 /**
  * @param {Event} event
  * @param {number} now
- * @returns {(item: PushedTicket, index: number) => SourceTicket}
  */
 function ticketReader({ id: eventId, timezone }, now) {
-  const readFrom = timeReader((text) => parseTime(text, timezone, now));
-  const readUntil = timeReader((text) => parseDeadline(text, timezone, now));
+  const readTime = timeReader((text, stored) => parseTime(text, timezone, now, stored));
+  const readDeadline = timeReader((text, stored) => parseDeadline(text, timezone, now, stored));
   /** @type {Map<string, number>} */
   const places = new Map();
-  return ({ code, status, holderName, ticketType, note, validFrom, validUntil }, index) => {
-    const said = {
-      code,
-      status,
-      holderName: emptyIfNull(holderName),
-      ticketType: emptyIfNull(ticketType),
-      note: emptyIfNull(note),
-      validFrom: readFrom(validFrom),
-      validUntil: readUntil(validUntil),
-    };
-    const ticket = requireWellFormed(said, eventId);
-    const earlier = places.get(ticket.code);
-    if (earlier !== undefined)
-      throw new Refusal('invalid', `Its code is also that of tickets[${earlier}].`);
-    places.set(ticket.code, index);
-    return ticket;
+
+  /**
+   * @param {PushedEntry} entry
+   * @returns {import('./ticketSource.js').SourceEntry}
+   */
+  const readEntry = ({ id, at, checkpoint, direction = 'in', people, isUndone }) => ({
+    id: checkLabel(id, "An entry's id"),
+    at: readTime(at) ?? undefined,
+    checkpoint: checkpoint ? checkLabel(checkpoint, "A checkpoint's name") : '',
+    direction,
+    people,
+    isUndone,
+  });
+
+  return {
+    /**
+     * @param {PushedTicket | Refusal} item
+     * @param {number} index
+     */
+    read(item, index) {
+      if (item instanceof Refusal) throw item;
+      const said = {
+        code: item.code,
+        status: item.status,
+        holderName: emptyIfNull(item.holderName),
+        ticketType: emptyIfNull(item.ticketType),
+        note: emptyIfNull(item.note),
+        buyerName: emptyIfNull(item.buyerName),
+        order: emptyIfNull(item.order),
+        partySize: item.partySize === null ? 1 : item.partySize,
+        entries: item.entries?.map(readEntry),
+      };
+      const ticket = requireWellFormed(said, eventId);
+      const earlier = places.get(ticket.code);
+      if (earlier !== undefined)
+        throw new Refusal('invalid', `Its code is also that of tickets[${earlier}].`);
+      places.set(ticket.code, index);
+      return { item, ticket, index };
+    },
+
+    /**
+     * A time that comes alone must fit the other one, as it is stored.
+     * @param {PushedTicket} item
+     * @param {Ticket} [stored]
+     */
+    readValidity(item, stored) {
+      const validFrom = readTime(item.validFrom, stored?.validFrom);
+      const validUntil = readDeadline(item.validUntil, stored?.validUntil);
+      const from = validFrom === undefined ? stored?.validFrom : validFrom;
+      const until = validUntil === undefined ? stored?.validUntil : validUntil;
+      if ((from ?? -Infinity) <= (until ?? Infinity)) return { validFrom, validUntil };
+      throw new Refusal('invalid', 'A ticket cannot expire before it becomes valid.');
+    },
   };
 }
 
@@ -74,13 +136,17 @@ const emptyIfNull = (text) => (text === null ? '' : text);
 
 /**
  * Many tickets share a few times, and reading one in a time zone is slow.
- * @param {(text: string) => number} parse
+ * @param {(text: string, stored?: number | null) => number} parse
  */
 function timeReader(parse) {
   /** @type {Map<string, number>} */
   const known = new Map();
-  return (/** @type {string | null | undefined} */ text) => {
+  return (
+    /** @type {string | null | undefined} */ text,
+    /** @type {number | null} */ stored = null,
+  ) => {
     if (!text) return text === undefined ? undefined : null;
+    if (isNow(text)) return parse(text, stored);
     return known.get(text) ?? known.set(text, parse(text)).get(text);
   };
 }

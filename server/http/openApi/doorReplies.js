@@ -12,8 +12,9 @@ import {
 } from '../routes/schemas.js';
 
 const TALLY = { admitted: INTEGER, duplicate: INTEGER, rejected: INTEGER };
+const LEFT = { left: INTEGER };
 
-const SIGNED_IN = object({
+export const SIGNED_IN = object({
   token: STRING_OR_NULL,
   user: object(
     { id: STRING, email: STRING, displayName: STRING, orgId: STRING, orgActive: BOOLEAN },
@@ -21,7 +22,7 @@ const SIGNED_IN = object({
   ),
 });
 
-const ASSIGNMENT = object(
+export const DOOR_ASSIGNMENT = object(
   {
     id: STRING,
     isLead: BOOLEAN,
@@ -34,7 +35,7 @@ const ASSIGNMENT = object(
         closesAt: TIME,
         status: SESSION_STATUS,
       },
-      { admits: listOf(STRING), checkpoint: STRING },
+      { admits: listOf(STRING), checkpoint: STRING, exit: BOOLEAN, reentry: BOOLEAN },
     ),
     event: object(
       {
@@ -46,10 +47,14 @@ const ASSIGNMENT = object(
         endsAt: TIME,
         timezone: STRING,
       },
-      { barcode: STRING },
+      { barcode: STRING, daily: BOOLEAN },
     ),
   },
-  { counts: object({ ...TALLY, conflict: INTEGER }), shown: object(TALLY) },
+  {
+    counts: object({ ...TALLY, conflict: INTEGER }, LEFT),
+    shown: object(TALLY, LEFT),
+    turnedAway: INTEGER,
+  },
 );
 
 const LIST = { takenAt: TIME, cursor: STRING, tickets: listOf(LISTED_TICKET) };
@@ -58,7 +63,7 @@ const LIST = { takenAt: TIME, cursor: STRING, tickets: listOf(LISTED_TICKET) };
 export const DOOR_REPLIES = {
   '/auth/login': SIGNED_IN,
   '/auth/invite': SIGNED_IN,
-  '/sessions': listOf(ASSIGNMENT),
+  '/sessions': listOf(DOOR_ASSIGNMENT),
   '/sessions/:id/snapshot': object(LIST),
-  '/sessions/:id/changes': object({ ...LIST, more: BOOLEAN, assignment: ASSIGNMENT }),
+  '/sessions/:id/changes': object({ ...LIST, more: BOOLEAN, assignment: DOOR_ASSIGNMENT }),
 };

@@ -1,22 +1,12 @@
 import swagger from '@fastify/swagger';
 import { ORGANIZER_PREFIX } from '../routes/organizer/index.js';
-import { INTEGER, listOf, object, STRING } from '../routes/schemas.js';
 import { DOOR_REPLIES } from './doorReplies.js';
+import { DOOR_OPERATIONS, gatherNamed, REFUSAL, withNames } from './names.js';
 
-const OPEN_TO_ALL = ['/health', '/auth/login', '/auth/invite'];
+const OPEN_TO_ALL = ['/health', '/auth/login'];
+const WITH_OPTIONAL_TOKEN = ['/auth/invite', '/auth/invite/look'];
 
 const NO_CONTENT = { description: 'Done', type: 'null' };
-const REFUSAL = {
-  description: 'Refused, in words for whoever asked',
-  ...object(
-    { message: STRING },
-    {
-      code: STRING,
-      eventIds: listOf(STRING),
-      problems: listOf(object({ index: INTEGER, message: STRING })),
-    },
-  ),
-};
 
 /** @param {string} description */
 const bearer = (description) =>
@@ -30,6 +20,7 @@ export async function describeRoutes(api) {
   await api.register(swagger, {
     openapi: {
       info: { title: 'Event Check In Scanner', version: '2' },
+      servers: [{ url: '/' }],
       tags: [
         { name: 'doors', description: 'For the scanner app' },
         { name: 'organizer', description: "For an organization's own platform" },
@@ -42,6 +33,7 @@ export async function describeRoutes(api) {
       },
     },
     transform: ({ schema, url }) => ({ url, schema: describe(schema, url) }),
+    transformObject: (document) => gatherNamed(/** @type {any} */ (document).openapiObject),
   });
   api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
 }
@@ -55,11 +47,30 @@ function describe(schema, url) {
   const isOrganizer = url.startsWith(ORGANIZER_PREFIX);
   const reply =
     /** @type {{200?: object} | undefined} */ (schema.response)?.[200] ?? DOOR_REPLIES[url];
-  const success = reply ? { 200: { description: 'Done', ...reply } } : { 204: NO_CONTENT };
+  const operationId = schema.operationId ?? DOOR_OPERATIONS[url];
+  const success = reply
+    ? { 200: { description: 'Done', ...withNames(reply, `${operationId}Reply`) } }
+    : { 204: NO_CONTENT };
+  const refusal = withNames(REFUSAL);
   return {
     ...schema,
+    operationId,
     tags: [isOrganizer ? 'organizer' : 'doors'],
-    security: OPEN_TO_ALL.includes(url) ? [] : [{ [isOrganizer ? 'key' : 'token']: [] }],
-    response: { ...success, default: REFUSAL },
+    security: isOrganizer ? [{ key: [] }] : doorSecurity(url),
+    body: schema.body && withNames(schema.body, `${operationId}Request`),
+    response: {
+      ...success,
+      '4xx': { ...refusal, description: 'Refused, in words for whoever asked' },
+      '5xx': { ...refusal, description: 'The server is busy or cannot write. Repeat the call' },
+    },
   };
+}
+
+/**
+ * @param {string} url
+ * @returns {Record<string, string[]>[]}
+ */
+function doorSecurity(url) {
+  if (WITH_OPTIONAL_TOKEN.includes(url)) return [{}, { token: [] }];
+  return OPEN_TO_ALL.includes(url) ? [] : [{ token: [] }];
 }

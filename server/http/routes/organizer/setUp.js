@@ -1,22 +1,32 @@
 import { sessionStatus } from '../../../../rules/sessionStatus.js';
+import { deleteEvent } from '../../../domain/events/eventDeletion.js';
 import {
   eventOf,
+  putAssignment,
   putEvent,
   putSession,
   putStaff,
+  removeAssignment,
   sessionOf,
   staffOf,
 } from '../../../domain/events/platform.js';
+import { doorsOf, eventsOf } from '../../../domain/events/platformReading.js';
 import { parseTimezone } from '../../../domain/events/timezones.js';
-import { assign, revoke } from '../../../domain/people/assignments.js';
+import { cancelInvitations, invite } from '../../../domain/people/invitations.js';
+import { deleteAccount } from '../../../domain/people/staff.js';
 import { isoTime, parseTime } from '../../../domain/times.js';
+import { Refusal } from '../../../refusal.js';
 import { addressOf } from '../caller.js';
 import { ignoreBodies } from '../noBody.js';
-import { DELETE_ASSIGNMENT, PUT_ASSIGNMENT, PUT_EVENT, PUT_SESSION, PUT_STAFF } from './schemas.js';
+import * as schemas from './schemas.js';
 import { unknownField } from './unknownFields.js';
 
-const SESSION = '/events/:eventRef/sessions/:sessionRef';
-const ASSIGNMENT = `${SESSION}/staff/:email`;
+/** @import {FastifyRequest as Request} from 'fastify' */
+
+const EVENT = '/events/:eventRef';
+const SESSION = `${EVENT}/sessions/:sessionRef`;
+const STAFF = '/staff/:email';
+const ASSIGNMENT = SESSION + STAFF;
 
 /**
  * @param {{body: {properties: object}, response: {200: {properties: object}}}} schema
@@ -30,68 +40,150 @@ const strictly = (schema) => ({
   },
 });
 
+/**
+ * @template T
+ * @param {Promise<T>} record
+ */
+const ifStored = (record) =>
+  record.catch((error) => {
+    if (error instanceof Refusal && error.kind === 'not_found') return null;
+    throw error;
+  });
+
+/** @param {import('../../../db/events.js').Event} event */
+const toEvent = (event) => ({
+  ...event,
+  startsAt: isoTime(event.startsAt),
+  endsAt: isoTime(event.endsAt),
+});
+
+/**
+ * @param {import('../../../db/sessions.js').Session} session
+ * @param {number} now
+ */
+const toSession = (session, now) => ({
+  ...session,
+  opensAt: isoTime(session.opensAt),
+  closesAt: isoTime(session.closesAt),
+  status: sessionStatus(session.opensAt, session.closesAt, now),
+  checkpoint: session.checkpoint || null,
+});
+
 /** @type {import('../../app.js').Routes} */
 export function setUpRoutes(api, { db, now }) {
-  api.put('/events/:eventRef', strictly(PUT_EVENT), async (request) => {
+  /** @type {(request: Request) => ReturnType<typeof eventOf>} */
+  const eventIn = (request) => eventOf(db, addressOf(request).orgId, addressOf(request).eventRef);
+
+  /** @type {(request: Request) => ReturnType<typeof sessionOf>} */
+  const sessionIn = async (request) =>
+    sessionOf(db, (await eventIn(request)).id, addressOf(request).sessionRef);
+
+  /** @type {(request: Request) => ReturnType<typeof staffOf>} */
+  const staffIn = (request) => staffOf(db, addressOf(request).orgId, addressOf(request).email);
+
+  /** @param {Request} request */
+  async function pairIn(request) {
+    const [session, user] = [await sessionIn(request), await staffIn(request)];
+    return { sessionId: session.id, userId: user.id, email: user.email };
+  }
+
+  api.get('/events', { schema: schemas.GET_EVENTS }, async (request) => ({
+    events: (await eventsOf(db, addressOf(request).orgId)).map(toEvent),
+  }));
+
+  api.get(EVENT, { schema: schemas.GET_EVENT }, async (request) => {
+    const event = await eventIn(request);
+    const { sessions, assignments } = await doorsOf(db, event.id);
+    return {
+      ...toEvent(event),
+      sessions: sessions.map((session) => toSession(session, now())),
+      staff: assignments.map((held) => ({
+        ...held,
+        isLead: held.isLead === 1,
+        revoked: held.revokedAt !== null,
+      })),
+    };
+  });
+
+  api.put(EVENT, strictly(schemas.PUT_EVENT), async (request) => {
     const { orgId, eventRef } = addressOf(request);
     const body = /** @type {any} */ (request.body);
-    const { name, venueLabel, barcode } = body;
+    const { name, venueLabel, barcode, daily } = body;
     const timezone = parseTimezone(body.timezone);
-    const [startsAt, endsAt] = [body.startsAt, body.endsAt].map((time) =>
-      parseTime(time, timezone, now()),
-    );
-    const fields = { name, venueLabel, barcode, timezone, startsAt, endsAt };
-    const event = await putEvent(db, { orgId, ref: eventRef }, fields);
-    return { ...event, startsAt: isoTime(event.startsAt), endsAt: isoTime(event.endsAt) };
+    const stored = await ifStored(eventIn(request));
+    const startsAt = parseTime(body.startsAt, timezone, now(), stored?.startsAt);
+    const endsAt = parseTime(body.endsAt, timezone, now(), stored?.endsAt);
+    const fields = { name, venueLabel, barcode, daily, timezone, startsAt, endsAt };
+    return toEvent(await putEvent(db, { orgId, ref: eventRef }, fields));
   });
 
-  api.put(SESSION, strictly(PUT_SESSION), async (request) => {
-    const { orgId, eventRef, sessionRef } = addressOf(request);
-    const { doorLabel, opensAt, closesAt, admits, checkpoint } = /** @type {any} */ (request.body);
-    const event = await eventOf(db, orgId, eventRef);
+  api.put(SESSION, strictly(schemas.PUT_SESSION), async (request) => {
+    const { sessionRef } = addressOf(request);
+    const body = /** @type {any} */ (request.body);
+    const { doorLabel, admits, checkpoint, exit, reentry } = body;
+    const event = await eventIn(request);
+    const stored = await ifStored(sessionOf(db, event.id, sessionRef));
     const time = now();
+    const [opensAt, closesAt] = /** @type {const} */ (['opensAt', 'closesAt']).map((field) =>
+      body[field] === undefined
+        ? undefined
+        : parseTime(body[field], event.timezone, time, stored?.[field]),
+    );
     const changes = {
       doorLabel,
-      opensAt: opensAt === undefined ? undefined : parseTime(opensAt, event.timezone, time),
-      closesAt: closesAt === undefined ? undefined : parseTime(closesAt, event.timezone, time),
+      opensAt,
+      closesAt,
       admits: admits === null ? [] : admits,
       checkpoint: checkpoint === null ? '' : checkpoint,
+      exit,
+      reentry,
     };
     const session = await putSession(db, { eventId: event.id, ref: sessionRef }, changes, time);
-    return {
-      ...session,
-      opensAt: isoTime(session.opensAt),
-      closesAt: isoTime(session.closesAt),
-      status: sessionStatus(session.opensAt, session.closesAt, time),
-      checkpoint: session.checkpoint || null,
-    };
+    return toSession(session, time);
   });
 
-  api.put('/staff/:email', strictly(PUT_STAFF), async (request) => {
+  api.put(STAFF, strictly(schemas.PUT_STAFF), async (request) => {
     const user = await putStaff(db, addressOf(request), /** @type {any} */ (request.body));
     return { id: user.id, orgId: user.orgId, email: user.email, displayName: user.displayName };
   });
 
-  /** @param {import('fastify').FastifyRequest} request */
-  async function pairOf(request) {
-    const { orgId, eventRef, sessionRef, email } = addressOf(request);
-    const event = await eventOf(db, orgId, eventRef);
-    const session = await sessionOf(db, event.id, sessionRef);
-    const user = await staffOf(db, orgId, email);
-    return { sessionId: session.id, userId: user.id, email: user.email };
-  }
-
-  api.put(ASSIGNMENT, strictly(PUT_ASSIGNMENT), async (request) => {
+  api.put(ASSIGNMENT, strictly(schemas.PUT_ASSIGNMENT), async (request) => {
     const { isLead } = /** @type {{isLead: boolean}} */ (request.body);
-    const assignment = { ...(await pairOf(request)), isLead };
-    return { id: await assign(db, assignment, now()), ...assignment };
+    const { email, ...pair } = await pairIn(request);
+    return { email, ...pair, ...(await putAssignment(db, { ...pair, isLead }, now())) };
+  });
+
+  api.post(`${EVENT}/invitations`, strictly(schemas.POST_INVITATIONS), async (request) => {
+    const { sessions, count, isLead } = /** @type {any} */ (request.body);
+    const event = await eventIn(request);
+    const ids = new Set();
+    for (const ref of sessions) ids.add((await sessionOf(db, event.id, ref)).id);
+    const secrets = await invite(db, { sessionIds: [...ids], count, isLead }, now());
+    return {
+      invitations: secrets.map((secret) => ({ invite: secret, path: `/#invite=${secret}` })),
+    };
   });
 
   api.register(async (bodiless) => {
     ignoreBodies(bodiless);
-    bodiless.delete(ASSIGNMENT, { schema: DELETE_ASSIGNMENT }, async (request, reply) => {
-      await revoke(db, await pairOf(request), now());
-      return reply.code(204).send();
-    });
+    /** @type {(path: string, schema: object, remove: (request: Request) => Promise<unknown>) => unknown} */
+    const addDelete = (path, schema, remove) =>
+      bodiless.delete(path, { schema }, async (request, reply) => {
+        await remove(request);
+        return reply.code(204).send();
+      });
+
+    addDelete(ASSIGNMENT, schemas.DELETE_ASSIGNMENT, async (request) =>
+      removeAssignment(db, await pairIn(request), now()),
+    );
+    addDelete(`${SESSION}/invitations`, schemas.DELETE_INVITATIONS, async (request) =>
+      cancelInvitations(db, (await sessionIn(request)).id),
+    );
+    addDelete(STAFF, schemas.DELETE_STAFF, async (request) =>
+      deleteAccount(db, (await staffIn(request)).id),
+    );
+    addDelete(EVENT, schemas.DELETE_EVENT, async (request) =>
+      deleteEvent(db, (await eventIn(request)).id),
+    );
   });
 }

@@ -1,37 +1,91 @@
 import { eventOf, readScansAfter } from '../../../domain/events/platform.js';
-import { PUSH_LIMIT, pushTickets } from '../../../domain/tickets/platformTickets.js';
+import { readTicketsAfter } from '../../../domain/events/platformReading.js';
+import {
+  PUSH_ENTRY_LIMIT,
+  PUSH_LIMIT,
+  pushTickets,
+} from '../../../domain/tickets/platformTickets.js';
+import { isoTime, isoTimeOrNull } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
 import { addressOf } from '../caller.js';
-import { GET_SCANS, PUSH_TICKETS, PUSHED_TICKET } from './schemas.js';
+import { limitValues, takeTurns } from './largeBodies.js';
+import {
+  ENTRY,
+  GET_SCANS,
+  GET_TICKETS,
+  PUSH_TICKETS,
+  PUSHED_ENTRY,
+  PUSHED_TICKET,
+  TICKET,
+} from './schemas.js';
 import { unknownField } from './unknownFields.js';
 
-/** Room for a full batch whose every character is written as an escape. */
+/** @import {FastifyRequest as Request} from 'fastify' */
+
+const TICKETS = '/events/:eventRef/tickets';
+
 const PUSH_BODY_LIMIT = 6 * 1024 * 1024;
+/** @param {{properties: object}} schema */
+const valuesIn = (schema) => Object.keys(schema.properties).length + 2;
+const PUSH_VALUE_LIMIT = PUSH_LIMIT * valuesIn(TICKET) + PUSH_ENTRY_LIMIT * valuesIn(ENTRY);
+const TOO_MANY = `A batch has at most ${PUSH_LIMIT} tickets and ${PUSH_ENTRY_LIMIT} entries.`;
+
+/** @param {Request} request */
+const cursorIn = (request) => /** @type {{after?: string}} */ (request.query).after;
 
 /** @type {import('../../app.js').Routes} */
 export function ticketRoutes(api, { db, now }) {
-  // The schema stops at the first bad item, and a refusal is to name them all.
-  const push = { schema: PUSH_TICKETS, attachValidation: true, bodyLimit: PUSH_BODY_LIMIT };
-  api.post('/events/:eventRef/tickets', push, async (request) => {
+  /** @param {Request} request */
+  function eventIn(request) {
     const { orgId, eventRef } = addressOf(request);
-    const event = await eventOf(db, orgId, eventRef);
-    const tickets = /** @type {any} */ (request.body)?.tickets;
-    if (!Array.isArray(tickets) || tickets.length > PUSH_LIMIT) throw request.validationError;
-    const isTicket = request.compileValidationSchema(PUSHED_TICKET);
-    const items = tickets.map((item) => shapeRefusal(item, isTicket) ?? item);
-    return pushTickets(db, event, items, now);
+    return eventOf(db, orgId, eventRef);
+  }
+
+  api.register(async (pushing) => {
+    takeTurns(pushing);
+    limitValues(pushing, PUSH_VALUE_LIMIT, TOO_MANY);
+    // The schema stops at the first bad item, and a refusal is to name them all.
+    const push = { schema: PUSH_TICKETS, attachValidation: true, bodyLimit: PUSH_BODY_LIMIT };
+    pushing.post(TICKETS, push, async (request) => {
+      const event = await eventIn(request);
+      const tickets = /** @type {any} */ (request.body)?.tickets;
+      if (!Array.isArray(tickets) || tickets.length > PUSH_LIMIT) throw request.validationError;
+      if (tickets.flatMap((item) => item?.entries ?? []).length > PUSH_ENTRY_LIMIT) {
+        throw new Refusal('invalid', TOO_MANY);
+      }
+      const isTicket = request.compileValidationSchema(PUSHED_TICKET);
+      const items = tickets.map((item) => shapeRefusal(item, isTicket) ?? item);
+      return pushTickets(db, event, items, now);
+    });
   });
 
-  api.get('/events/:eventRef/scans', { schema: GET_SCANS }, async (request) => {
-    const { orgId, eventRef } = addressOf(request);
-    const { after } = /** @type {{after?: string}} */ (request.query);
-    return readScansAfter(db, (await eventOf(db, orgId, eventRef)).id, after);
+  api.get(TICKETS, { schema: GET_TICKETS }, async (request) => {
+    const page = await readTicketsAfter(db, (await eventIn(request)).id, cursorIn(request));
+    return { ...page, tickets: page.tickets.map(toTicket) };
   });
+
+  api.get('/events/:eventRef/scans', { schema: GET_SCANS }, async (request) =>
+    readScansAfter(db, (await eventIn(request)).id, cursorIn(request)),
+  );
 }
+
+/** @param {import('../../../db/tickets.js').Ticket} ticket */
+const toTicket = (ticket) => ({
+  ...ticket,
+  validFrom: isoTimeOrNull(ticket.validFrom),
+  validUntil: isoTimeOrNull(ticket.validUntil),
+  erased: ticket.erased === 1,
+  entries: ticket.entries.map((entry) => ({
+    ...entry,
+    at: isoTime(entry.at),
+    checkpoint: entry.checkpoint || null,
+    isUndone: entry.undoneAt !== null,
+  })),
+});
 
 /**
  * @param {any} item
- * @param {ReturnType<import('fastify').FastifyRequest['compileValidationSchema']>} isTicket
+ * @param {ReturnType<Request['compileValidationSchema']>} isTicket
  */
 function shapeRefusal(item, isTicket) {
   if (!isTicket(item)) {
@@ -39,5 +93,9 @@ function shapeRefusal(item, isTicket) {
     const choices = params.allowedValues ? `: ${params.allowedValues.join(', ')}` : '';
     return new Refusal('invalid', `${instancePath.slice(1) || 'A ticket'} ${message}${choices}.`);
   }
-  return unknownField(item, PUSHED_TICKET);
+  const { entries = [] } = /** @type {{entries?: object[]}} */ (item);
+  return (
+    unknownField(item, PUSHED_TICKET, TICKET) ??
+    entries.map((entry) => unknownField(entry, PUSHED_ENTRY, ENTRY)).find(Boolean)
+  );
 }

@@ -1,0 +1,50 @@
+/** What an organization's platform reads back, to compare it with its own records. */
+import { setImmediate } from 'node:timers/promises';
+import { listAssignmentsAt } from '../../db/assignments.js';
+import { listEvents } from '../../db/events.js';
+import { listSessionsOf } from '../../db/sessions.js';
+import { listChangedTickets } from '../../db/tickets.js';
+import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
+
+/** @import {Queries} from '../../db/queries.js' */
+
+export const TICKET_PAGE_LIMIT = 1000;
+
+/**
+ * @param {Queries} db
+ * @param {string} orgId
+ */
+export const eventsOf = async (db, orgId) =>
+  (await listEvents(db)).filter((event) => event.orgId === orgId);
+
+/**
+ * An event's doors, and those who are or were assigned to them.
+ * @param {Queries} db
+ * @param {string} eventId
+ */
+export const doorsOf = async (db, eventId) => ({
+  sessions: await listSessionsOf(db, eventId),
+  assignments: await listAssignmentsAt(db, eventId),
+});
+
+/**
+ * The tickets that were added, changed or scanned after a cursor, each once and as it is now.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string} [cursor]
+ */
+export async function readTicketsAfter(db, eventId, cursor) {
+  const limit = TICKET_PAGE_LIMIT;
+  let version = cursor ? await versionOf(db, eventId, cursor) : 0;
+  const head = (await headOf(db, eventId)).version;
+  const tickets = [];
+  // A long night may lie between two tickets' versions, and doors are answered on the way.
+  for (; version < head && tickets.length <= limit; await setImmediate()) {
+    const upTo = Math.min(version + limit, head);
+    tickets.push(...(await listChangedTickets(db, eventId, { after: version, upTo, limit })));
+    version = upTo;
+  }
+  const more = tickets.length > limit;
+  const end = await cursorAt(db, eventId, more ? tickets[limit - 1].version : head);
+  return { tickets: tickets.slice(0, limit), cursor: end, more };
+}
