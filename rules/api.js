@@ -9,6 +9,8 @@ export const SERVER_TIME_HEADER = 'x-server-time';
  */
 export const SEEN_HEADER = 'x-seen';
 export const SEEN_LIMIT = 20;
+/** How many events and accounts a phone may ask about at once, to learn what has been erased. */
+export const ERASURE_LIMIT = 500;
 
 export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search']);
 
@@ -61,6 +63,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {{id: string, orgId: string, name: string, venueLabel: string | null, startsAt: string,
  *   endsAt: string, timezone: string, barcode?: string, daily?: true}} event
  * @property {Tally & {conflict: number}} [counts] For leads. A conflict counts only as one.
+ * @property {string} [platformSilentSince] The event's ticketing platform has not answered since then.
  * @property {number} [turnedAway] For leads: how many of those are guests who may still be outside.
  * @property {Tally} [shown] For leads: by the card that the door showed, as History's filters are.
  */

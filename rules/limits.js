@@ -34,4 +34,6 @@ export const LIST_LEAD_TIME = 3 * DAY;
 export const LIST_RETENTION = DAY;
 export const SNAPSHOT_STALE_AFTER = 30 * MINUTE;
 export const SCAN_RETENTION = 7 * DAY;
+/** How long after it closes a door is still listed, on phones and by the command. */
+export const PAST_AFTER = 7 * DAY;
 export const TOKEN_LIFETIME = 14 * DAY;

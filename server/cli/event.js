@@ -1,4 +1,5 @@
 import { countGuests } from '../domain/checkIn/counts.js';
+import { findStrayDoors } from '../domain/events/doorTraps.js';
 import { deleteEvent } from '../domain/events/eventDeletion.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
 import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
@@ -6,6 +7,7 @@ import { parseTimezone } from '../domain/events/timezones.js';
 import { parseTime } from '../domain/times.js';
 import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
+import { warnOfAll } from './terminal.js';
 
 const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
 const STARTS = "such as 2027-06-12T19:30, in the event's time zone, or now";
@@ -53,7 +55,9 @@ export function addEventCommands(program) {
 
   group
     .command('set')
-    .description('change an event; doors that have the usual hours follow its times')
+    .description(
+      'change an event; its doors follow it to another date, and usual hours follow its times',
+    )
     .argument(...EVENT)
     .option('--name <name>', 'a new name')
     .option('--starts <time>', STARTS)
@@ -88,11 +92,11 @@ export function addEventCommands(program) {
     .option('--yes', 'it cannot be undone')
     .action(
       withDatabase(async (db, eventName, { yes }) => {
-        const { id, name } = await resolveEvent(db, eventName);
-        if (yes) return deleteEvent(db, id);
-        const tickets = count((await countGuests(db, id)).tickets, 'ticket');
+        const event = await resolveEvent(db, eventName);
+        if (yes) return deleteEvent(db, event.id);
+        const tickets = count((await countGuests(db, event, [], Date.now())).tickets, 'ticket');
         throw new Error(
-          `This erases ${name}, its ${tickets} and its scans for good. Export what you need, then add --yes.`,
+          `This erases ${event.name}, its ${tickets} and its scans for good. Export what you need, then add --yes.`,
         );
       }),
     );
@@ -121,4 +125,5 @@ async function changeEvent(db, eventName, options) {
     barcode: barcode === false ? null : barcode,
     daily,
   });
+  if (starts !== undefined || ends !== undefined) warnOfAll(await findStrayDoors(db, event.id));
 }

@@ -1,6 +1,7 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { readOverview } from '../domain/events/overview.js';
 import { formatTime } from '../domain/times.js';
+import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 
@@ -11,10 +12,13 @@ export function addListCommand(program) {
   program
     .command('list')
     .description('show organizations, events, sessions, staff and keys, with their ids')
+    .option('--all', 'also show events that ended over a week ago')
     .action(
       withDatabase(
-        async (db) => {
-          const lines = (await readOverview(db)).flatMap(describeOrg);
+        async (db, { all }) => {
+          const lines = (await readOverview(db, { now: Date.now(), withPast: all })).flatMap(
+            describeOrg,
+          );
           print(lines.join('\n') || nothingIn('the database'));
         },
         { otherwise: (dir) => print(nothingIn(dir)) },
@@ -26,9 +30,10 @@ export function addListCommand(program) {
 const nothingIn = (place) => `There is nothing in ${place} yet. Begin with "checkin org add".`;
 
 /** @param {Awaited<ReturnType<typeof readOverview>>[number]} org */
-function describeOrg({ id, name, active, events, staff, keys }) {
+function describeOrg({ id, name, active, events, pastEvents, staff, keys }) {
   return section(`Organization  ${name} (${active ? 'active' : 'inactive'})  ${id}`, [
     ...events.flatMap(describeEvent),
+    pastEvents > 0 && `${count(pastEvents, 'earlier event')}: add --all to see the past`,
     ...staff.map(
       (user) =>
         `Staff  ${user.displayName} <${user.email}>${user.invited ? ' (invited)' : ''}  ${user.id}`,
@@ -48,21 +53,23 @@ function describeEvent(event) {
     event.venueLabel ? `${event.venueLabel}, ${when}` : when,
     event.ref && `The platform's id: ${event.ref}`,
     event.barcode && `Barcode: ${event.barcode}`,
+    event.daily && 'Daily: a ticket gets in once a day, and the day turns at 06:00',
     ...describeGuests(event),
     ...event.sessions.flatMap((session) => describeSession(session, event.timezone)),
   ]);
 }
 
 /** @param {Event} event */
-function describeGuests({ guests: { tickets, valid, checkpoints }, sessions }) {
-  const entries = new Map(checkpoints.map(({ checkpoint, validIn }) => [checkpoint, validIn]));
-  const named = new Set([...sessions, ...checkpoints].map(({ checkpoint }) => checkpoint));
-  named.delete('');
-  const inAt = (/** @type {string} */ checkpoint) => entries.get(checkpoint) ?? 0;
-  return [
-    `Tickets: ${tickets}, checked in: ${inAt('')} of ${valid} valid`,
-    ...[...named].map((name) => `  At ${name}: ${inAt(name)} of ${valid} valid`),
-  ];
+function describeGuests({ guests: { tickets, valid, expected, checkpoints } }) {
+  const ofValid = expected === valid ? `${valid} valid` : `${expected} people on ${valid} valid`;
+  return [...checkpoints]
+    .sort()
+    .flatMap(([name, { arrived, inside }]) => [
+      name
+        ? `  At ${name}: ${arrived} of ${ofValid}`
+        : `Tickets: ${tickets}, checked in: ${arrived} of ${ofValid}`,
+      `${name ? '    ' : '  '}People inside: ${inside}`,
+    ]);
 }
 
 /**
@@ -70,13 +77,17 @@ function describeGuests({ guests: { tickets, valid, checkpoints }, sessions }) {
  * @param {string} timezone
  */
 function describeSession(session, timezone) {
-  const { id, doorLabel, opensAt, closesAt, admits, checkpoint, invitations } = session;
+  const { id, doorLabel, opensAt, closesAt, admits, checkpoint, exit, reentry, invitations } =
+    session;
   const status = sessionStatus(opensAt, closesAt, Date.now());
   return section(`Session  ${doorLabel} (${status})  ${id}`, [
     span(opensAt, closesAt, timezone),
     session.ref && `The platform's id: ${session.ref}`,
     admits.length > 0 && `Admits: ${admits.join(', ')}`,
     checkpoint && `Checkpoint: ${checkpoint}`,
+    exit && 'An exit: it scans guests out',
+    reentry && 'Re-entry: it admits a valid ticket every time',
+    `Today: ${session.arrived} of ${session.expected} people in`,
     status !== 'closed' && invitations > 0 && `Unused invitations: ${invitations}`,
     ...session.assignments.map(({ email, isLead, revokedAt }) => {
       const role = isLead ? 'lead' : 'scanner';

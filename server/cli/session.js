@@ -1,10 +1,10 @@
 import { Option } from 'commander';
+import { findDoorTraps } from '../domain/events/doorTraps.js';
 import { resolveEvent, resolveSession } from '../domain/events/lookUp.js';
-import { addSession, findUnsoldTypes, setSession } from '../domain/events/sessions.js';
+import { addSession, setSession } from '../domain/events/sessions.js';
 import { parseTime } from '../domain/times.js';
-import { listSome, quote } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
-import { warn } from './terminal.js';
+import { warnOfAll } from './terminal.js';
 
 /**
  * @typedef {{name?: string, opens?: string, closes?: string, admits?: string[] | false,
@@ -42,8 +42,9 @@ export function addSessionCommands(program) {
       withDatabase(async (db, eventName, doorLabel, options) => {
         const event = await resolveEvent(db, eventName);
         const changes = readChanges(options, event.timezone, Date.now());
-        console.log(await addSession(db, { ...changes, eventId: event.id, doorLabel }));
-        await warnOfUnsoldTypes(db, event, changes.admits);
+        const id = await addSession(db, { ...changes, eventId: event.id, doorLabel });
+        console.log(id);
+        warnOfAll(await findDoorTraps(db, event, id));
       }),
     );
 
@@ -74,7 +75,7 @@ export function addSessionCommands(program) {
         const now = Date.now();
         const changes = readChanges(options, event.timezone, now);
         await setSession(db, id, changes, now);
-        await warnOfUnsoldTypes(db, event, changes.admits);
+        warnOfAll(await findDoorTraps(db, event, id));
       }),
     );
 }
@@ -94,21 +95,4 @@ function readChanges({ name, opens, closes, admits, checkpoint, exit, reentry },
     exit,
     reentry,
   };
-}
-
-/**
- * @param {import('../db/queries.js').Queries} db
- * @param {import('../db/events.js').Event} event
- * @param {string[]} [admits]
- */
-async function warnOfUnsoldTypes(db, event, admits = []) {
-  const { unsold, sold } = await findUnsoldTypes(db, event.id, admits);
-  if (unsold.length === 0) return;
-  const advice =
-    sold.length > 0
-      ? `Its types are ${listSome(sold, quote)}.`
-      : 'Check the spelling after the import.';
-  warn(
-    `warning: No ticket of ${event.name} has the type ${unsold.map((type) => quote(type)).join(' or ')}. ${advice}`,
-  );
 }

@@ -11,3 +11,6 @@ export const print = (text) => console.log(plain(text));
 
 /** @param {string} text */
 export const warn = (text) => console.error(plain(text));
+
+/** @param {string[]} warnings */
+export const warnOfAll = (warnings) => warnings.forEach((text) => warn(`warning: ${text}`));

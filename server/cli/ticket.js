@@ -1,24 +1,30 @@
 import { Option } from 'commander';
 import { standingAt } from '../../rules/entries.js';
+import { searchTickets } from '../../rules/search.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { TICKET_STATUSES } from '../../rules/verdict.js';
+import { partyAt, TICKET_STATUSES } from '../../rules/verdict.js';
 import { undoerOf } from '../domain/checkIn/scanReports.js';
 import { undoEntries } from '../domain/checkIn/undo.js';
+import { findShutOutTypes } from '../domain/events/doorTraps.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
+import { eraseTicket } from '../domain/tickets/erasure.js';
 import {
   addTickets,
+  everyTicket,
   inspectTicket,
   resolveTicket,
   setTicketStatus,
 } from '../domain/tickets/tickets.js';
-import { requireWellFormed } from '../domain/tickets/ticketSource.js';
+import { checkTicket, requireWellFormed } from '../domain/tickets/ticketSource.js';
 import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
-import { print } from './terminal.js';
+import { print, warn, warnOfAll } from './terminal.js';
 
 /** @import {Database} from '../db/connection.js' */
 /** @typedef {Awaited<ReturnType<typeof resolveEvent>>} Event */
 /** @typedef {Awaited<ReturnType<typeof resolveTicket>>} Ticket */
+
+const MOST_FOUND = 50;
 
 /** @param {import('commander').Command} program */
 export function addTicketCommands(program) {
@@ -30,21 +36,32 @@ export function addTicketCommands(program) {
       .argument('<event>', "the event's name or id")
       .argument('<code>', "the ticket's code");
 
-  command('add', 'add a ticket, such as a late sale, and print its id')
-    .option('--name <name>', "the holder's name")
-    .option('--type <type>', 'the ticket type')
-    .option('--note <text>', 'shown on the card, such as "Table 14"')
+  const withDetails = (/** @type {import('commander').Command} */ each) =>
+    each
+      .option('--name <name>', "the holder's name")
+      .option('--type <type>', 'the ticket type')
+      .option('--note <text>', 'shown on the card, such as "Table 14"')
+      .option('--party <people>', 'how many people it lets in', Number);
+
+  withDetails(command('add', 'add a ticket, such as a late sale, and print its id'))
     .option('--valid-from <time>', 'refuse it before this time')
     .option('--valid-until <time>', 'refuse it after this time, or after this day')
     .action(withDatabase(add));
 
-  command('set', "change a ticket's status; its entries stay")
-    .addOption(new Option('--status <status>').choices(TICKET_STATUSES).makeOptionMandatory())
-    .action(
-      withTicket((db, event, { code }, { status }) =>
-        setTicketStatus(db, { eventId: event.id, code, status }, Date.now()),
-      ),
-    );
+  withDetails(command('set', 'change a ticket; its entries stay'))
+    .addOption(new Option('--status <status>').choices(TICKET_STATUSES))
+    .action(withTicket(set));
+
+  group
+    .command('find')
+    .description('search the tickets as a door does, and print their whole codes')
+    .argument('<event>', "the event's name or id")
+    .argument('<text...>', 'part of a name, a buyer, an order, a note or a code')
+    .action(withDatabase(find));
+
+  command('erase', "erase a guest's name, notes, buyer and order, here and on the phones")
+    .option('--yes', 'it cannot be undone')
+    .action(withTicket(erase));
 
   command('show', "show a ticket and each door's verdict on it, without using it").action(
     withTicket(show),
@@ -63,31 +80,86 @@ const withTicket = (action) =>
     await action(db, event, await resolveTicket(db, event, text), options);
   });
 
+/** @param {Record<string, any>} options */
+const detailsOf = ({ name, type, note, party }) => ({
+  holderName: name,
+  ticketType: type,
+  note,
+  partySize: party,
+});
+
 /**
  * @param {Database} db
  * @param {string} eventName
  * @param {string} code
- * @param {Record<string, string | undefined>} options
+ * @param {Record<string, any>} options
  */
-async function add(db, eventName, code, { name, type, note, validFrom, validUntil }) {
+async function add(db, eventName, code, { validFrom, validUntil, ...options }) {
   const { id: eventId, timezone } = await resolveEvent(db, eventName);
   const times = {
     validFrom: validFrom === undefined ? null : parseTime(validFrom, timezone),
     validUntil: validUntil === undefined ? null : parseDeadline(validUntil, timezone),
   };
-  const input = { code, holderName: name, ticketType: type, note, ...times };
-  const ticket = requireWellFormed(input, eventId);
+  const ticket = requireWellFormed({ code, ...detailsOf(options), ...times }, eventId);
   const added = { ...ticket, status: /** @type {const} */ ('valid'), checkedInAt: null };
   print((await addTickets(db, eventId, [added], Date.now()))[0]);
+  warnOfAll(await findShutOutTypes(db, eventId, [ticket.ticketType ?? '']));
+}
+
+/** @type {Parameters<typeof withTicket>[0]} */
+async function set(db, { id: eventId }, { code }, options) {
+  if (Object.keys(options).length === 0)
+    throw new Error('Give --status, --name, --type, --note or --party.');
+  const details = checkTicket({ code, ...detailsOf(options) }, eventId, { anyLength: true });
+  if (typeof details === 'string') throw new Error(details);
+  const { holderName, ticketType, note, partySize } = details;
+  const changes = { status: options.status, holderName, ticketType, note, partySize };
+  await setTicketStatus(db, { eventId, code, ...changes }, Date.now());
+  if (ticketType !== undefined) warnOfAll(await findShutOutTypes(db, eventId, [ticketType]));
+}
+
+/**
+ * @param {Database} db
+ * @param {string} eventName
+ * @param {string[]} words
+ */
+async function find(db, eventName, words) {
+  const event = await resolveEvent(db, eventName);
+  const tickets = [];
+  for await (const page of everyTicket(db, event.id)) tickets.push(...page);
+  const found = searchTickets(tickets, words.join(' '), MOST_FOUND + 1);
+  if (found.length === 0)
+    throw new Error(`No ticket of ${event.name} matches "${words.join(' ')}".`);
+  for (const ticket of found.slice(0, MOST_FOUND)) {
+    const { partySize, inside } = partyAt(ticket, event, Date.now());
+    const facts = [
+      ...[ticket.code, ticket.holderName, ticket.ticketType, ticket.status],
+      partySize > 1 ? `${inside} of ${partySize} in` : inside > 0 && 'in',
+      ticket.buyerName && `bought by ${ticket.buyerName}`,
+      ticket.order && `order ${ticket.order}`,
+      ticket.note.replaceAll('\n', ', '),
+    ];
+    print(facts.filter(Boolean).join('  '));
+  }
+  if (found.length > MOST_FOUND)
+    warn(`These are the best ${MOST_FOUND}. Type more to narrow them down.`);
+}
+
+/** @type {Parameters<typeof withTicket>[0]} */
+async function erase(db, { id: eventId }, { code, holderName }, { yes }) {
+  if (yes) return eraseTicket(db, { eventId, code }, Date.now());
+  throw new Error(
+    `This erases what is known of ${holderName || 'this guest'} for good. The ticket stays. Add --yes.`,
+  );
 }
 
 /**
  * @param {Ticket['entries'][number]} entry
  * @param {string} timezone
  */
-function describeEntry({ checkpoint, at, doorLabel }, timezone) {
+function describeEntry({ checkpoint, at, doorLabel, people }, timezone) {
   const where = doorLabel ? `at ${doorLabel}` : 'on the ticketing platform';
-  return `${formatTime(at, timezone)} ${where}${checkpoint && ` (${checkpoint})`}`;
+  return `${formatTime(at, timezone)} ${where}${checkpoint && ` (${checkpoint})`}${people > 1 ? `, ${people} people` : ''}`;
 }
 
 /**
@@ -104,7 +176,8 @@ async function show(db, event, ticket) {
   const standing = byTime.filter(({ undoneAt }) => undoneAt === null);
   const entries = standing.map((entry) => {
     const isOneOfSeveral = standingAt(standing, entry.checkpoint).length > 1;
-    return describeEntry(entry, timezone) + (isOneOfSeveral ? `, entry ${entry.id}` : '');
+    const label = entry.direction === 'in' ? 'Checked in' : 'Left';
+    return [label, describeEntry(entry, timezone) + (isOneOfSeveral ? `, entry ${entry.id}` : '')];
   });
   const undone = byTime.flatMap((entry) =>
     undoers.filter((undoer) => undoer.id === entry.id).map((undoer) => ({ ...entry, ...undoer })),
@@ -112,20 +185,30 @@ async function show(db, event, ticket) {
   const facts = [
     ['Code', ticket.code],
     ["The platform's id", ticket.ref],
-    ['Name', ticket.holderName],
+    ['Name', ticket.erased ? '(erased)' : ticket.holderName],
+    ['Buyer', ticket.buyerName],
+    ['Order', ticket.order],
+    [
+      'Party',
+      ticket.partySize > 1 && `${partyAt(ticket, event, now).inside} of ${ticket.partySize} in`,
+    ],
     ['Type', ticket.ticketType],
     ['Status', ticket.status],
     ...ticket.note.split('\n').map((line) => ['Note', line]),
     ['Valid from', at(ticket.validFrom)],
     ['Valid until', at(ticket.validUntil)],
-    ...(entries.length > 0 ? entries : ['no']).map((entry) => ['Checked in', entry]),
+    ...(entries.length > 0 ? entries : [['Checked in', 'no']]),
     ...undone.map((entry) => [
       'Undone',
       `${describeEntry(entry, timezone)}, by ${undoerOf(entry)} at ${at(entry.undoneAt)}`,
     ]),
-    ...sessions.map(({ doorLabel, opensAt, closesAt, ruling: { outcome, reason } }) => [
+    ...sessions.map(({ doorLabel, opensAt, closesAt, exit, ruling: { outcome, reason } }) => [
       `${doorLabel} (${sessionStatus(opensAt, closesAt, now)})`,
-      outcome === 'admitted' ? 'would admit' : `would refuse (${reason ?? outcome})`,
+      outcome === 'admitted'
+        ? exit
+          ? 'would let out'
+          : 'would admit'
+        : `would refuse (${reason ?? outcome})`,
     ]),
   ];
   for (const [label, value] of facts) if (value) print(`${label}: ${value}`);
@@ -139,7 +222,10 @@ async function show(db, event, ticket) {
  */
 async function undo(db, { id: eventId, timezone }, { code }, { checkpoint, entry: entryId }) {
   const undone = await undoEntries(db, { eventId, code, checkpoint, entryId }, Date.now());
-  for (const entry of undone) print(`Undid the check-in of ${describeEntry(entry, timezone)}.`);
+  for (const entry of undone)
+    print(
+      `Undid the ${entry.direction === 'in' ? 'check-in' : 'exit'} of ${describeEntry(entry, timezone)}.`,
+    );
   if (undone.length > 0) return;
   if (entryId !== undefined) throw new Error('The ticket has no such entry that stands.');
   const there = checkpoint === undefined ? '' : ' at that checkpoint';

@@ -42,7 +42,7 @@ const ACCESS = `
   JOIN users u ON u.id = a.user_id AND u.org_id = e.org_id
   WHERE a.user_id = ?`;
 const ACCESS_TO_SESSION = `${ACCESS} AND a.session_id = ?`;
-const STANDING_ACCESS = `${ACCESS} AND a.revoked_at IS NULL
+const STANDING_ACCESS = `${ACCESS} AND a.revoked_at IS NULL AND s.closes_at > ?
   ORDER BY s.opens_at, e.name, s.door_label, s.id`;
 
 /** @type {(row: any) => any} */
@@ -61,10 +61,11 @@ export async function findAccess(db, userId, sessionId) {
 /**
  * @param {Queries} db
  * @param {string} userId
+ * @param {number} [closedAfter] Doors that closed by then are left out.
  * @returns {Promise<Access[]>} Of the assignments that are not revoked.
  */
-export async function listAccess(db, userId) {
-  return (await db.all(STANDING_ACCESS, userId)).map(withRules);
+export async function listAccess(db, userId, closedAfter = Number.MIN_SAFE_INTEGER) {
+  return (await db.all(STANDING_ACCESS, userId, closedAfter)).map(withRules);
 }
 
 /**

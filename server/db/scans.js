@@ -22,6 +22,7 @@ import { moveTallies } from './tallies.js';
  * @property {import('../../rules/api.js').ScanSource | null} source
  * @property {'online' | 'offline'} mode
  * @property {number} isLive 1 if the server decided it while the guest waited.
+ * @property {number} mayName 1 if whoever sent it could see the event's names at the time.
  * @property {Outcome} outcome What the door showed.
  * @property {Verdict} serverOutcome The first verdict, or the echo of a door's rejection.
  * @property {Verdict | null} verdict The server's own.
@@ -43,6 +44,7 @@ const FIXED = /** @type {const} */ ([
   'scannedAt',
   'source',
   'isLive',
+  'mayName',
 ]);
 const CHANGING = /** @type {const} */ ([
   'version',
@@ -108,20 +110,4 @@ export async function findUnsettledScans(db, eventId, codes) {
     ),
   );
   return slices.flat().sort((a, b) => a.version - b.version);
-}
-
-/**
- * Leaves a user's scans, deliveries and undos with nothing of who made them.
- * @param {Queries} tx
- * @param {string} userId
- */
-export async function anonymiseScans(tx, userId) {
-  await tx.run(
-    `UPDATE scans SET user_id = NULLIF(user_id, ?),
-       device_id = CASE WHEN user_id = ? THEN NULL ELSE device_id END,
-       delivered_by = REPLACE(delivered_by, ?, ''), undone_by = REPLACE(undone_by, ?, '')
-     WHERE ? IN (user_id, delivered_by, undone_by)`,
-    ...Array(5).fill(userId),
-  );
-  await tx.run("UPDATE entries SET undone_by = '' WHERE undone_by = ?", userId);
 }

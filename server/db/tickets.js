@@ -186,16 +186,3 @@ export async function listEnteredTickets(db, eventId) {
   const sql = `${WHOLE_TICKETS} WHERE e.event_id = ?`;
   return toTickets(await db.all(sql, EVER, eventId));
 }
-
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @returns {Promise<{tickets: number, valid: number}>}
- */
-export function countTickets(db, eventId) {
-  return db.get(
-    `SELECT COUNT(*) AS tickets, COUNT(CASE WHEN status = 'valid' THEN 1 END) AS valid
-     FROM tickets WHERE event_id = ?`,
-    eventId,
-  );
-}

@@ -6,6 +6,7 @@ import { followLists } from './list/follow.js';
 import { followGuests } from './list/guests.js';
 import { purgeOldScans } from './scan/history.js';
 import { keepSaved, loadStored } from './stored.js';
+import { askForErasures } from './sync/erasures.js';
 import { followSync, retryNow, syncNow } from './sync/loop.js';
 import { followRestores } from './sync/restore.js';
 import { followSocket } from './sync/socket.js';
@@ -15,6 +16,17 @@ import { followSocket } from './sync/socket.js';
 const CLOCK_TICK = 10_000;
 const LOGOUT_RETRY = 60_000;
 const TIDY_INTERVAL = 60 * 60_000;
+
+/**
+ * The calls that need no sign-in. With one, it is each sync that asks for erasures.
+ * @returns {Thunk}
+ */
+const tidyUp =
+  () =>
+  (dispatch, _, { link }) => {
+    dispatch(endRetiredTokens());
+    if (!link.api) dispatch(askForErasures());
+  };
 
 /**
  * Reacts to the radio, the foreground and the passing of time.
@@ -35,11 +47,11 @@ const followDevice =
     every(CLOCK_TICK, readClock);
     every(TIDY_INTERVAL, leaveSessionIfOver);
     every(TIDY_INTERVAL, purgeOldScans);
-    every(LOGOUT_RETRY, endRetiredTokens);
+    every(LOGOUT_RETRY, tidyUp);
     watchRadio((connected) => {
       if (!connected) return void dispatch(connectionLost('no_network'));
       dispatch(retryNow());
-      dispatch(endRetiredTokens());
+      dispatch(tidyUp());
     });
     watchForeground((active) => {
       if (!active) return serverClock.pause();
@@ -48,7 +60,7 @@ const followDevice =
       dispatch(leaveSessionIfOver());
       dispatch(purgeOldScans());
       dispatch(syncNow());
-      dispatch(endRetiredTokens());
+      dispatch(tidyUp());
     });
   };
 

@@ -7,7 +7,7 @@ import { doorLoaded } from './door/state.js';
 import { listsChanged } from './list/state.js';
 import { onChange } from './listeners.js';
 import { selectAllScans, selectScanCursors } from './scan/selectors.js';
-import { loadScans, noteListedUndos } from './scan/writer.js';
+import { loadScans, noteListNews } from './scan/writer.js';
 import { migrate } from './services/migrations.js';
 
 /** @import {Thunk} from './store.js' */
@@ -77,7 +77,7 @@ const loadAll =
     ]);
     await dispatch(loadScans());
     // The app can die with an undo saved in the list, but not yet in its row.
-    dispatch(noteListedUndos(selectAllScans(getState())));
+    dispatch(noteListNews(selectAllScans(getState())));
     [...ticketList.cursors(), ...selectScanCursors(getState())].forEach(seenCursors.note);
 
     const connection = saved.get(CONNECTION) ?? {};

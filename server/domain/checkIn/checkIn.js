@@ -43,6 +43,7 @@ import { openLedger } from './ledger.js';
  * @property {string | null} userId Who scanned. Null when their account is gone.
  * @property {string | null} deliveredBy
  * @property {'granted' | 'door_closed' | 'access_revoked'} access As it was for this scan.
+ * @property {boolean} mayList Whoever sends it may fetch the event's ticket list now.
  * @property {Shown | null} shown Null while the guest waits for the server.
  */
 
@@ -207,6 +208,7 @@ function recordNew(ledger, presentation, found, now) {
     source: presentation.source,
     mode: shown?.mode ?? 'online',
     isLive: Number(!shown),
+    mayName: Number(presentation.mayList),
     outcome: shown?.outcome ?? 'unknown',
     serverOutcome: 'unknown',
     verdict: null,

@@ -1,14 +1,18 @@
-import { occupancy } from '../../../rules/entries.js';
+import { expectedAt, partyAt } from '../../../rules/verdict.js';
 import { findNamedScans, listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
-import { countTickets, findTickets, listEnteredTickets } from '../../db/tickets.js';
+import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { noAccess, requireAssignment } from '../people/access.js';
+import { countsSince } from '../changes/ticketList.js';
+import { mayFetchList, noAccess, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
+import { everyTicket } from '../tickets/tickets.js';
 import { openLedger } from './ledger.js';
 
 /** @import {Queries} from '../../db/queries.js' */
+
+const DAY = 24 * 60 * 60 * 1000;
 
 /**
  * A session's scans from all phones, at a cost that does not grow with their number. In `counts`
@@ -34,21 +38,46 @@ export async function countsOf(db, sessionId) {
 }
 
 /**
- * An event's tickets, and how many valid ones are in at each checkpoint that has let any in.
+ * An event's people, as its doors count them. Before and after the event, its first and last days count.
+ * @template {import('../../../rules/verdict.js').DoorRules} Door
  * @param {Queries} db
- * @param {string} eventId
+ * @param {import('../../db/events.js').Event} event
+ * @param {Door[]} doors
+ * @param {number} now
+ * @returns `arrived` is the people of valid tickets who are in, and `inside` those of any ticket.
  */
-export async function countGuests(db, eventId) {
-  /** @type {Map<string, number>} */
-  const counts = new Map();
-  for (const { entries } of await listEnteredTickets(db, eventId)) {
-    for (const checkpoint of new Set(entries.map((entry) => entry.checkpoint))) {
-      const { inside } = occupancy(entries, checkpoint, 1);
-      if (inside > 0) counts.set(checkpoint, (counts.get(checkpoint) ?? 0) + inside);
+export async function countGuests(db, event, doors, now) {
+  const { daily, timezone, startsAt, endsAt } = event;
+  const at = now < startsAt - DAY ? startsAt : now > endsAt + DAY ? endsAt - 1 : now;
+  const totals = { tickets: 0, valid: 0, expected: 0 };
+  const atDoors = doors.map((door) => ({ ...door, daily, timezone, expected: 0, arrived: 0 }));
+  const checkpoints = new Map(
+    ['', ...doors.map(({ checkpoint = '' }) => checkpoint)].map((name) => [
+      name,
+      { arrived: 0, inside: 0 },
+    ]),
+  );
+  for await (const page of everyTicket(db, event.id, countsSince(event, Math.min(at, now)))) {
+    for (const ticket of page) {
+      const isValid = ticket.status === 'valid';
+      totals.tickets += 1;
+      totals.valid += Number(isValid);
+      totals.expected += isValid ? ticket.partySize : 0;
+      for (const checkpoint of new Set(ticket.entries.map((entry) => entry.checkpoint))) {
+        const { inside } = partyAt(ticket, { checkpoint, daily, timezone }, at);
+        const sums = checkpoints.get(checkpoint) ?? { arrived: 0, inside: 0 };
+        checkpoints.set(checkpoint, {
+          inside: sums.inside + inside,
+          arrived: sums.arrived + (isValid ? inside : 0),
+        });
+      }
+      for (const door of atDoors.filter((rules) => expectedAt(ticket, rules, at))) {
+        door.expected += ticket.partySize;
+        door.arrived += partyAt(ticket, door, at).inside;
+      }
     }
   }
-  const checkpoints = [...counts].sort().map(([checkpoint, validIn]) => ({ checkpoint, validIn }));
-  return { ...(await countTickets(db, eventId)), checkpoints };
+  return { ...totals, checkpoints, doors: atDoors };
 }
 
 /** More than a lead can follow up, and few enough that no door waits while they are read. */
@@ -60,8 +89,9 @@ export const CONFLICT_LIMIT = 1000;
  * @param {Queries} db
  * @param {string} userId
  * @param {string} sessionId
+ * @param {number} now
  */
-export async function sessionConflicts(db, userId, sessionId) {
+export async function sessionConflicts(db, userId, sessionId, now) {
   const access = await requireLead(db, userId, sessionId);
   const scans = await listConflicts(db, access.sessionId, CONFLICT_LIMIT);
   const codes = scans.flatMap(({ code }) => code ?? []);
@@ -70,7 +100,15 @@ export async function sessionConflicts(db, userId, sessionId) {
   const staffOf = new Map((await findNamedScans(db, entryIds)).map(({ id, staff }) => [id, staff]));
   return scans.map((scan) => {
     const door = { ...access, checkpoint: scan.checkpoint };
-    return { scan, ticket: tickets.get(scan.ticketId ?? ''), door, staffOf };
+    const ticket = tickets.get(scan.ticketId ?? '');
+    // Or a lead could upload any code with an earlier time, to learn whose it is.
+    const isNamed = scan.mayName === 1 || mayFetchList(access, now);
+    return {
+      scan: isNamed ? scan : { ...scan, holderName: null, ticketType: null },
+      ticket,
+      door,
+      staffOf,
+    };
   });
 }
 

@@ -103,6 +103,7 @@ function present({ scanId, rawCode, deviceId, scannedAt, source, people }, acces
     userId: access.userId,
     deliveredBy: null,
     access: mayScan(access, now) ? 'granted' : whyNot,
+    mayList: mayFetchList(access, now),
     shown: null,
   };
 }

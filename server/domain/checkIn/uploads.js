@@ -45,9 +45,11 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
 
     const held = await listAccess(tx, caller.userId);
     const origins = await originsOf(tx, items, { userId: caller.userId, held, now });
+    const listable = held.filter((own) => mayFetchList(own, now)).map(({ eventId }) => eventId);
     const presentations = items.map((item, place) => {
       const origin = origins[place];
-      return item && origin && present(item, origin, now);
+      if (!item || !origin) return null;
+      return { ...present(item, origin, now), mayList: listable.includes(origin.session.eventId) };
     });
 
     const records = await recordScans(
@@ -55,12 +57,9 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
       presentations.filter((one) => one !== null),
       now,
     );
-    const listable = held.filter((own) => mayFetchList(own, now)).map(({ eventId }) => eventId);
     const answers = presentations.map((presentation) => {
       const recorded = presentation && records.get(presentation);
-      return recorded
-        ? { ...recorded, mayList: listable.includes(presentation.session.eventId) }
-        : null;
+      return recorded ? { ...recorded, mayList: presentation.mayList } : null;
     });
     const closed = origins.flatMap((origin) => (origin?.isClosed ? origin.session.sessionId : []));
     return { answers, closedSessionIds: [...new Set(closed)] };
@@ -154,7 +153,7 @@ async function asItCounted(tx, origin, claimed) {
  * @param {BatchItem} item
  * @param {Origin} origin
  * @param {number} now
- * @returns {Presentation}
+ * @returns {Omit<Presentation, 'mayList'>}
  */
 function present(item, origin, now) {
   const { outcome = 'provisional', reason, resent } = item;

@@ -1,34 +1,52 @@
 import { listAssignmentsAt, listEventIdsOfUser } from '../../db/assignments.js';
-import { deleteRecords, eraseCodesElsewhere, RECORD_TABLES } from '../../db/eventRecords.js';
+import {
+  deleteRecords,
+  eraseCodesElsewhere,
+  noteDeletion,
+  RECORD_TABLES,
+} from '../../db/erasure.js';
 import { deleteDoorAccess, deleteEventRows } from '../../db/events.js';
 import { pauseForDoors } from '../changes/versions.js';
 import { deleteAccount } from '../people/staff.js';
 import { touchEvents } from './setUpChanges.js';
 
-/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Database, Transaction} from '../../db/connection.js' */
 
-const ROWS_PER_TRANSACTION = 2000;
+const ROWS_PER_TRANSACTION = 1000;
 
 /**
  * Erases an event with its doors, tickets and scans, and the accounts that were invited only to it.
- * Its doors are shut first. The rest goes in short transactions, so other events' doors are
- * answered meanwhile, and if that is interrupted, deleting again finishes it.
- * @param {import('../../db/connection.js').Database} db
+ * It goes in short transactions, so other events' doors are answered meanwhile. If that is
+ * interrupted, deleting again finishes it.
+ * @param {Database} db
  * @param {string} id
  */
 export async function deleteEvent(db, id) {
-  for (const { userId, invited } of await listAssignmentsAt(db, id)) {
-    if (!invited || (await listEventIdsOfUser(db, userId)).length !== 1) continue;
-    await deleteAccount(db, userId);
-    await pauseForDoors();
+  // An invitation may be accepted at any moment until the doors are shut.
+  for (let isShut = false; !isShut;) {
+    for (const userId of await listOwnAccounts(db, id)) await deleteAccount(db, userId);
+    isShut = await db.transaction(async (tx) => {
+      if ((await listOwnAccounts(tx, id)).length > 0) return false;
+      await touchEvents(tx, [id]);
+      await deleteDoorAccess(tx, id);
+      await noteDeletion(tx, id);
+      return true;
+    });
   }
-  await db.transaction(async (tx) => {
-    await touchEvents(tx, [id]);
-    await deleteDoorAccess(tx, id);
-    await eraseCodesElsewhere(tx, id);
-  });
   while (await db.transaction((tx) => eraseSome(tx, id))) await pauseForDoors();
   await db.scrub();
+}
+
+/**
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {string} eventId
+ */
+async function listOwnAccounts(db, eventId) {
+  const own = new Set();
+  for (const { userId, invited } of await listAssignmentsAt(db, eventId)) {
+    if (invited && (await listEventIdsOfUser(db, userId)).length === 1) own.add(userId);
+  }
+  return [...own];
 }
 
 /**
@@ -38,6 +56,7 @@ export async function deleteEvent(db, id) {
  */
 async function eraseSome(tx, id) {
   for (const table of RECORD_TABLES) {
+    if (table === 'tickets') await eraseCodesElsewhere(tx, id, ROWS_PER_TRANSACTION);
     if ((await deleteRecords(tx, table, id, ROWS_PER_TRANSACTION)) > 0) return true;
   }
   await deleteEventRows(tx, id);

@@ -5,7 +5,6 @@ import {
   insertCheckpoint,
   listCheckpoints,
   listSessionsOf,
-  listTicketTypes,
   saveSession,
 } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
@@ -13,7 +12,7 @@ import { CONFLICT_LIMIT } from '../checkIn/counts.js';
 import { settleConflicts } from '../checkIn/ledger.js';
 import { keepPastRules } from '../checkIn/pastRules.js';
 import { checkLabel } from '../text.js';
-import { formatTime } from '../times.js';
+import { formatTime, wallClockShift } from '../times.js';
 import { requireEvent, requireSession, saveIfChanged, withChanges } from './setUpChanges.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -89,31 +88,36 @@ export async function writeSession(tx, { event, session: before }, changes, now 
 }
 
 /**
- * When an event's times change, each opening and closing that was the usual one stays so.
+ * When an event's times change, each opening and closing that was the usual one stays so. When it
+ * moves to another date altogether, the others move along, on the wall clock.
  * @param {Transaction} tx
  * @param {Event} before
  * @param {Event} event
  */
 export async function followEventTimes(tx, before, event) {
   const [old, usual] = [usualHours(before), usualHours(event)];
+  const isMoved = event.startsAt >= before.endsAt || event.endsAt <= before.startsAt;
+  const shift = wallClockShift(
+    before.startsAt,
+    isMoved ? event.startsAt : before.startsAt,
+    event.timezone,
+  );
   for (const session of await listSessionsOf(tx, event.id)) {
-    const opensAt = session.opensAt === old.opensAt ? usual.opensAt : session.opensAt;
-    const closesAt = session.closesAt === old.closesAt ? usual.closesAt : session.closesAt;
+    // A door that the organizer has already given the new date stays there.
+    const isAhead = overlaps(session, usual) && !overlaps(session, old);
+    const follow = (/** @type {'opensAt' | 'closesAt'} */ time) =>
+      session[time] === old[time]
+        ? usual[time]
+        : isMoved && !isAhead
+          ? shift(session[time])
+          : session[time];
+    const [opensAt, closesAt] = [follow('opensAt'), follow('closesAt')];
     if (opensAt < closesAt) await writeSession(tx, { event, session }, { opensAt, closesAt });
   }
 }
 
-/**
- * @param {import('../../db/queries.js').Queries} db
- * @param {string} eventId
- * @param {string[]} admits
- * @returns The types in `admits` that no ticket of the event has, and those that tickets do have.
- */
-export async function findUnsoldTypes(db, eventId, admits) {
-  const sold = admits.length > 0 ? await listTicketTypes(db, eventId) : [];
-  const unsold = admits.filter((type) => !sold.some((other) => isSameLabel(type, other)));
-  return { unsold, sold: sold.filter(Boolean).sort() };
-}
+/** @type {(a: ReturnType<typeof usualHours>, b: ReturnType<typeof usualHours>) => boolean} */
+export const overlaps = (a, b) => a.opensAt < b.closesAt && b.opensAt < a.closesAt;
 
 /**
  * @param {Event} event

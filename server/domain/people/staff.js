@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfUser } from '../../db/assignments.js';
-import { anonymiseScans } from '../../db/scans.js';
 import { addBuriedTokens } from '../../db/tokens.js';
 import {
   deleteUserRow,
@@ -10,6 +9,7 @@ import {
   updatePassword,
 } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
+import { anonymiseAhead, anonymiseScans } from '../checkIn/anonymise.js';
 import { touchEvents } from '../events/setUpChanges.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
@@ -109,7 +109,10 @@ async function replacePassword(tx, id, passwordHash) {
  * @param {Database} db
  * @param {string} id
  */
-export const deleteAccount = (db, id) => db.transaction((tx) => eraseAccount(tx, id));
+export async function deleteAccount(db, id) {
+  await anonymiseAhead(db, id);
+  await db.transaction((tx) => eraseAccount(tx, id));
+}
 
 /**
  * Tokens and assignments go with the account. Its scans stay, with nothing of who made them.

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { newEntry } from '../../../rules/entries.js';
 import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findTickets, newTicketId, saveTickets } from '../../db/tickets.js';
+import { findTickets, listTickets, newTicketId, saveTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { timelineOf } from '../changes/versions.js';
 import { settleConflicts } from '../checkIn/ledger.js';
@@ -158,15 +159,37 @@ export function addTickets(db, eventId, tickets, now) {
 }
 
 /**
- * The ticket's entries stay.
+ * The organizer's own change to a ticket. Its entries stay.
  * @param {Database} db
- * @param {{eventId: string, code: string, status: Ticket['status']}} change
+ * @param {{eventId: string} & NewTicket} change Well formed. A field that is absent stays as it is.
  * @param {number} now
  */
-export function setTicketStatus(db, { eventId, code, status }, now) {
+export function setTicketStatus(db, { eventId, ...changes }, now) {
   return db.transaction(async (tx) => {
-    const before = await requireTicket(tx, eventId, code);
-    if (before.status === status) return;
-    await writeTickets(tx, eventId, [{ before, after: { ...before, status } }], now);
+    const before = await requireTicket(tx, eventId, changes.code);
+    if (before.erased && Object.keys(NO_GUEST).some((field) => Object(changes)[field])) {
+      throw new Refusal(
+        'conflict',
+        "This ticket's guest has been erased, and it keeps no name or note.",
+      );
+    }
+    const after = withChanges(before, changes);
+    if (!isDeepStrictEqual(before, after))
+      await writeTickets(tx, eventId, [{ before, after }], now);
   });
+}
+
+/**
+ * All of an event's tickets, a page at a time, in the order of their codes.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {number} [since] Entries before this time are left out.
+ */
+export async function* everyTicket(db, eventId, since) {
+  for (let afterCode = ''; ;) {
+    const page = await listTickets(db, eventId, { afterCode, limit: 2000, since });
+    if (page.length === 0) return;
+    yield page;
+    afterCode = page[page.length - 1].code;
+  }
 }

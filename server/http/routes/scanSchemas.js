@@ -1,4 +1,4 @@
-import { SCAN_SOURCES } from '../../../rules/api.js';
+import { ERASURE_LIMIT, SCAN_SOURCES } from '../../../rules/api.js';
 import { BATCH_SIZE, PARTY_LIMIT } from '../../../rules/limits.js';
 import { OUTCOMES, REASONS } from '../../../rules/verdict.js';
 import {
@@ -88,6 +88,13 @@ export const UNDO = {
   summary: 'Take back a check-in of your own, within ten minutes',
   params: object({ id: ID }),
   response: { 200: object({ undoneAt: TIME }, ANSWER) },
+};
+
+export const ERASURES = {
+  summary:
+    'Which of some events and accounts are deleted, and which tickets of those events erased',
+  body: object({ ids: { ...listOf(ID), maxItems: ERASURE_LIMIT } }),
+  response: { 200: object({ erased: listOf(STRING) }) },
 };
 
 export const SETTLE = {

@@ -2,9 +2,10 @@ import { markSettled, sessionConflicts } from '../../domain/checkIn/counts.js';
 import { createValidator } from '../../domain/checkIn/liveScans.js';
 import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
+import { findErasures } from '../../domain/tickets/erasure.js';
 import { toAnswer, toBatchResult, toSessionConflict, toValidateReply } from '../scanReplies.js';
 import { callerOf, requireSignIn, seenBy, tokenHashOf } from './caller.js';
-import { BATCH, BATCH_ITEM, CONFLICTS, SETTLE, UNDO, VALIDATE } from './scanSchemas.js';
+import { BATCH, BATCH_ITEM, CONFLICTS, ERASURES, SETTLE, UNDO, VALIDATE } from './scanSchemas.js';
 
 /** @import {FastifyRequest as Request} from 'fastify' */
 
@@ -52,13 +53,19 @@ export function scanRoutes(api, context) {
     return toAnswer(await undoScan(db, callerOf(request), idIn(request), { now, seen }));
   });
 
+  // A phone must hear this even when its account is gone. The ids are random, and name nobody.
+  api.post('/erasures', { schema: ERASURES }, async (request) => {
+    const { ids } = /** @type {{ids: string[]}} */ (request.body);
+    return { erased: await findErasures(db, ids) };
+  });
+
   api.post('/scans/:id/settle', { onRequest, schema: SETTLE }, async (request, reply) => {
     await markSettled(db, callerOf(request).userId, idIn(request), now());
     return reply.code(204).send();
   });
 
   api.get('/sessions/:id/conflicts', { onRequest, schema: CONFLICTS }, async (request) => {
-    const conflicts = await sessionConflicts(db, callerOf(request).userId, idIn(request));
+    const conflicts = await sessionConflicts(db, callerOf(request).userId, idIn(request), now());
     return { conflicts: conflicts.map(toSessionConflict) };
   });
 }

@@ -1,7 +1,8 @@
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
-import { headOf, versionOf, requireSameTimeline } from '../../domain/changes/cursors.js';
+import { PAST_AFTER } from '../../../rules/limits.js';
+import { headOf, requireSameTimeline, versionOf } from '../../domain/changes/cursors.js';
 import { readChanges } from '../../domain/changes/ticketList.js';
 import { countsOf } from '../../domain/checkIn/counts.js';
 import { assignmentsOf, requireListAccess } from '../../domain/people/access.js';
@@ -54,7 +55,9 @@ export function sessionRoutes(api, context) {
   });
 
   api.get('/sessions', { onRequest, schema: SESSIONS }, async (request) =>
-    Promise.all((await assignmentsOf(db, callerOf(request).userId)).map(withCounts)),
+    Promise.all(
+      (await assignmentsOf(db, callerOf(request).userId, now() - PAST_AFTER)).map(withCounts),
+    ),
   );
 
   api.get('/sessions/:id/snapshot', { onRequest, schema: SNAPSHOT }, async (request, reply) => {

@@ -5,7 +5,7 @@ import { whyLostBy } from '../door/lostAccess.js';
 import { accessRefused, assignmentHeard } from '../door/state.js';
 import { onChange, until } from '../listeners.js';
 import { selectDeciding, selectScansOfCode } from '../scan/selectors.js';
-import { noteListedUndos } from '../scan/writer.js';
+import { noteListNews } from '../scan/writer.js';
 import { versionAt } from '../services/tickets/eventList.js';
 import { selectFollowed, selectKeptEventIds } from './selectors.js';
 import { catchUpEnded, downloadEnded, downloadProgressed, listsChanged } from './state.js';
@@ -184,9 +184,7 @@ export const followLists =
     const tellStore = () => dispatch(listsChanged(ticketList.summaries()));
     ticketList.subscribe((eventId, codes) => {
       tellStore();
-      dispatch(
-        noteListedUndos(codes.flatMap((code) => selectScansOfCode(getState(), eventId, code))),
-      );
+      dispatch(noteListNews(codes.flatMap((code) => selectScansOfCode(getState(), eventId, code))));
     });
     dispatch(
       onChange(selectKeptEventIds, (eventIds) => {

@@ -1,6 +1,6 @@
 /**
  * A scan's life: for each state, the moves that it allows and the state that each leads to.
- * No move leads from a pending state to `gone`, so a scan that the server needs is never deleted.
+ * A pending scan is deleted only with its event, so one that the server needs never is.
  */
 export const LIFE = /** @type {const} */ ({
   // A code has just been read.
@@ -25,17 +25,23 @@ export const LIFE = /** @type {const} */ ({
     serverRestored: 'showing',
   },
   // Pending: the server does not know what the door showed.
-  queued: { answered: 'answered', undone: 'queued' },
+  queued: { answered: 'answered', undone: 'queued', eventDeleted: 'gone' },
   // Pending again: it has been undone, or the server that answered it has been restored.
-  resending: { answered: 'answered', undone: 'resending', serverRestored: 'resending' },
+  resending: {
+    answered: 'answered',
+    undone: 'resending',
+    serverRestored: 'resending',
+    eventDeleted: 'gone',
+  },
   // It goes up with a later sync. No ticket depends on it, so it holds nobody back.
-  noted: { answered: 'answered', removed: 'gone' },
+  noted: { answered: 'answered', removed: 'gone', eventDeleted: 'gone' },
   // The server has it. While it is a conflict, each sync asks whether that has been settled.
   answered: {
     answered: 'answered',
     undone: 'resending',
     serverRestored: 'resending',
     removed: 'gone',
+    eventDeleted: 'gone',
   },
   gone: {},
 });

@@ -132,3 +132,9 @@ export const factsOf = ({
  */
 export const oldestFirst = (a, b) =>
   a.scannedAt < b.scannedAt ? -1 : +(a.scannedAt > b.scannedAt);
+
+/** What is left of an erased guest in a row. */
+export const NO_NAMES = { holderName: undefined, note: undefined };
+
+/** @param {Scan} scan */
+export const namesGuest = ({ holderName, note }) => Boolean(holderName || note);

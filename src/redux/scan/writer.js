@@ -3,7 +3,7 @@ import { conflictOf } from '../../../rules/conflict.js';
 import { isInUndoWindow } from '../../../rules/limits.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
-import { holdsEntry } from './row.js';
+import { holdsEntry, namesGuest, NO_NAMES } from './row.js';
 import { findRow, scansWritten } from './rowsState.js';
 import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js';
 
@@ -41,13 +41,19 @@ const save =
 const gone = (scan) => ({ ...scan, state: 'gone' });
 
 /**
- * When the list says that the entry of a scan which the server has was undone, as by the organizer.
+ * What the list says of a scan that its row lacks: that its guest has been erased, or that the entry
+ * which the server has of it was undone, as by the organizer.
  * @param {Scan} scan
  * @param {import('../services/tickets/ticketList.js').TicketList} ticketList
+ * @returns {Partial<Scan> | null}
  */
-function listedUndo({ state, id, eventId, code, outcome }, ticketList) {
-  if (state !== 'answered' || !isGreen(outcome) || ticketList.isOutdated(eventId)) return undefined;
-  return ticketList.get(eventId, code)?.log?.find((entry) => entry.id === id)?.undoneAt;
+function listNews(scan, ticketList) {
+  const listed = ticketList.get(scan.eventId, scan.code);
+  const isErased = listed?.erased && namesGuest(scan);
+  const mayBeUndone =
+    scan.state === 'answered' && holdsEntry(scan) && !ticketList.isOutdated(scan.eventId);
+  const undoneAt = mayBeUndone && listed?.log?.find(({ id }) => id === scan.id)?.undoneAt;
+  return isErased || undoneAt ? { ...(isErased && NO_NAMES), ...(undoneAt && { undoneAt }) } : null;
 }
 
 /**
@@ -62,9 +68,8 @@ export const writeScans =
       const state = row && (move ? stateAfter(row.state, move) : row.state);
       if (!row || !state) return [];
       const next = { ...row, ...facts, state };
-      // The list may have heard of an undo while the scan's own answer was on its way.
-      next.undoneAt ??= listedUndo(next, ticketList);
-      return next;
+      // The list may have heard its news while the scan's own answer was on its way.
+      return { ...next, ...listNews(next, ticketList) };
     });
     if (changed.length === 0) return true;
     dispatch(scansWritten(changed));
@@ -72,15 +77,15 @@ export const writeScans =
   };
 
 /**
- * Copies the list's undos to these scans' rows, which outlive the list.
+ * Copies the list's news to these scans' rows, which outlive the list.
  * @param {Scan[]} scans
  * @returns {Thunk}
  */
-export const noteListedUndos =
+export const noteListNews =
   (scans) =>
   (dispatch, _, { ticketList }) => {
-    const undone = scans.filter((scan) => !scan.undoneAt && listedUndo(scan, ticketList));
-    dispatch(writeScans(undone.map((scan) => ({ scan }))));
+    const changed = scans.filter((scan) => listNews(scan, ticketList));
+    dispatch(writeScans(changed.map((scan) => ({ scan }))));
   };
 
 /**

@@ -139,6 +139,16 @@ export function createApi({ seenCursors, report, ...options }) {
         ({ data }) => Array.isArray(data?.results) && Array.isArray(data.closedSessionIds),
         options,
       ),
+    /**
+     * @param {string[]} ids
+     * @returns {Promise<Reply<{erased: string[]}>>}
+     */
+    erasures: (ids) =>
+      call(
+        { method: 'post', url: '/erasures', data: { ids } },
+        ({ data }) => Array.isArray(data?.erased),
+        { patient: true },
+      ),
     /** @param {string} scanId */
     settle: (scanId) =>
       doorCall(

@@ -15,6 +15,7 @@ import { selectFollowed } from '../list/selectors.js';
 import { onChange } from '../listeners.js';
 import { accessChanged } from '../scan/rowsState.js';
 import { selectHasUnsent, selectQueueSize, selectScansOfCode } from '../scan/selectors.js';
+import { askForErasures } from './erasures.js';
 import { uploadQueue } from './upload.js';
 
 /** @import {Thunk} from '../store.js' */
@@ -68,6 +69,7 @@ const runSync =
       healthy = uploaded && selectOnline(getState());
     }
     if (loop.hasNext()) return;
+    if (selectOnline(getState())) dispatch(askForErasures());
 
     const synced = link.api && (healthy || (uploaded && hadQueue));
     dispatch(syncEnded({ healthy, syncedAt: synced ? serverClock.now() : null }));

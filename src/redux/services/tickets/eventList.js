@@ -63,7 +63,7 @@ export function createEventList(services, stored, onChange) {
       if (!outdated.delete(code) && !(version > (tickets.get(code)?.version ?? NO_VERSION)))
         continue;
       tickets.set(code, fact);
-      writer.noteChange(code);
+      writer.noteChange(fact);
       codes.push(code);
     }
     return codes;

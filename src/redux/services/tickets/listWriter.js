@@ -34,6 +34,9 @@ export function createListWriter(
   let storedRestores = list.restores;
   let failures = 0;
   let erased = false;
+  /** Whether a page may hold an earlier copy of a ticket whose guest has since been erased. */
+  let mustScrub =
+    pages.some((page) => page.some((one) => one.erased)) || head.tail.some((one) => one.erased);
   /** @type {(() => void) | null} */
   let cancelRetry = null;
   /** @type {((share: number) => void) | undefined} */
@@ -47,6 +50,7 @@ export function createListWriter(
 
   const isBehind = () =>
     unsaved.size > 0 ||
+    mustScrub ||
     storedRestores !== list.restores ||
     head.cursor !== list.cursor ||
     Date.parse(list.takenAt ?? '') - Date.parse(head.takenAt ?? '') >= QUIET_INTERVAL;
@@ -59,6 +63,23 @@ export function createListWriter(
       seen += pages[count].length;
     }
     return pages.slice(0, count);
+  }
+
+  /** Replaces those copies where they lie, since compaction might not reach them for days. */
+  async function scrub() {
+    mustScrub = false;
+    let isClean = true;
+    for (const [index, page] of pages.entries()) {
+      const isStale = (/** @type {ListedTicket} */ old) =>
+        !old.erased && list.tickets.get(old.code)?.erased;
+      if (!page.some(isStale) || erased) continue;
+      const clean = page.map((old) => (isStale(old) && list.tickets.get(old.code)) || old);
+      const [key] = pageKeys(eventId, head.from + index, head.from + index + 1);
+      if (await storage.write([[key, clean]])) pages[index] = clean;
+      else isClean = false;
+    }
+    mustScrub ||= !isClean;
+    return isClean;
   }
 
   async function saveOnce() {
@@ -90,7 +111,7 @@ export function createListWriter(
     pages = pages.slice(swept.length).concat(added);
     head = saved;
     storedRestores = restores;
-    return true;
+    return !mustScrub || scrub();
   }
 
   async function saveAll() {
@@ -119,8 +140,11 @@ export function createListWriter(
 
   return {
     isFailing: () => failures > 0,
-    /** @param {string} code */
-    noteChange: (code) => void unsaved.add(code),
+    /** @param {ListedTicket} ticket */
+    noteChange(ticket) {
+      unsaved.add(ticket.code);
+      mustScrub ||= ticket.erased === true;
+    },
     /** After a failed save this waits for the retry, so that a full disk is left to the scans. */
     saveSoon: () => void (cancelRetry ?? save()),
     /** @param {(share: number) => void} [report] */
