@@ -1,6 +1,7 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { readOverview } from '../domain/events/overview.js';
 import { formatTime } from '../domain/times.js';
+import { describePlatform } from '../platforms/status.js';
 import { count } from '../ticketFiles/wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
@@ -30,13 +31,18 @@ export function addListCommand(program) {
 const nothingIn = (place) => `There is nothing in ${place} yet. Begin with "checkin org add".`;
 
 /** @param {Awaited<ReturnType<typeof readOverview>>[number]} org */
-function describeOrg({ id, name, active, events, pastEvents, staff, keys }) {
+function describeOrg({ id, name, active, events, pastEvents, staff, phones, keys }) {
+  const timezone = events.at(-1)?.timezone ?? 'UTC';
   return section(`Organization  ${name} (${active ? 'active' : 'inactive'})  ${id}`, [
     ...events.flatMap(describeEvent),
     pastEvents > 0 && `${count(pastEvents, 'earlier event')}: add --all to see the past`,
     ...staff.map(
       (user) =>
         `Staff  ${user.displayName} <${user.email}>${user.invited ? ' (invited)' : ''}  ${user.id}`,
+    ),
+    ...phones.map(
+      ({ id, displayName, heardAt, unsent }) =>
+        `Phone  ${displayName}, last heard ${formatTime(heardAt, timezone)} ${timezone} with ${count(unsent, 'unsent scan')}  ${id}`,
     ),
     ...keys.map((key) => {
       const state =
@@ -54,6 +60,7 @@ function describeEvent(event) {
     event.ref && `The platform's id: ${event.ref}`,
     event.barcode && `Barcode: ${event.barcode}`,
     event.daily && 'Daily: a ticket gets in once a day, and the day turns at 06:00',
+    ...describePlatform(event.platform, event.timezone),
     ...describeGuests(event),
     ...event.sessions.flatMap((session) => describeSession(session, event.timezone)),
   ]);

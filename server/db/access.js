@@ -1,4 +1,5 @@
 import { toSession } from './sessions.js';
+import { IS_LIVE } from './tokens.js';
 
 /** @import {Queries} from './queries.js' */
 
@@ -113,7 +114,7 @@ export function listAccessByToken(db, eventId, now) {
      JOIN orgs o ON o.id = e.org_id
      JOIN assignments a ON a.session_id = s.id
      JOIN tokens t ON t.user_id = a.user_id
-     WHERE s.event_id = ? AND t.expires_at > ?`,
-    ...[eventId, now],
+     WHERE s.event_id = ? AND ${IS_LIVE}`,
+    ...[eventId, now, now],
   );
 }

@@ -1,4 +1,5 @@
 import { endRetiredTokens, followToken } from './account/leave.js';
+import { reportPhone } from './account/phoneReport.js';
 import { readClock } from './connection/ask.js';
 import { connectionLost } from './connection/state.js';
 import { followAccess, followClosedDoors, leaveSessionIfOver } from './door/sessions.js';
@@ -77,6 +78,7 @@ export const start =
     if (!runtime.started) return;
     dispatch(keepSaved());
     dispatch(followToken());
+    dispatch(reportPhone());
     dispatch(followAccess());
     dispatch(followClosedDoors());
     dispatch(followLists());

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { codesInside, templateProblem } from '../../rules/barcodeTemplate.js';
-import { readCodes } from '../../rules/ticketCode.js';
+import { pickCode, readCodes } from '../../rules/ticketCode.js';
 
 const codeInside = (template, text) => codesInside(template, text)[0] ?? null;
 
@@ -47,5 +47,19 @@ test('a template fits exactly the texts that its plain reading fits, and the cod
 test('a template that cannot say where the code is, is refused', () => {
   for (const template of ['*', '{code}-{code}', '*{code}', '{code}*', `${'x'.repeat(200)}{code}`]) {
     assert.match(templateProblem(template), /\S/, template);
+  }
+});
+
+test('a door takes the one listed code that a text can stand for', () => {
+  const uuid = '0b6f6c0e-6a55-4a0c-9d53-0d5d1f1d3c11';
+  const pick = (text, template, ...list) =>
+    pickCode(text, template, (code) => list.includes(code))?.code;
+  assert.equal(pick(`${uuid}-2`, '{code}-*', uuid), uuid);
+  assert.equal(pick(`${uuid}-2`, '{code}-*', uuid, uuid.slice(0, 13)), '0b6f6c0e');
+  assert.equal(pick('\\000001GALA-1001', null, 'GALA-1001'), 'GALA-1001');
+  assert.equal(pick(']Q2\\000026EV:gala|GALA-1001', null, 'GALA-1001'), 'GALA-1001');
+  assert.equal(pick(']Q1-TICKET', null, ']Q1-TICKET', '-TICKET'), ']Q1-TICKET');
+  for (const code of ['A1', 'x'.repeat(300)]) {
+    assert.deepEqual([pick(code, null, code), pick(code, null)], [code, undefined]);
   }
 });

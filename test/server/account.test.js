@@ -102,8 +102,8 @@ test('deleting an account removes the person, and leaves tickets checked in', as
   assert.deepEqual(
     (await scans()).map(({ userId, deviceId }) => [userId, deviceId]),
     [
-      [null, null],
       [lead.id, 'phone-1'],
+      [null, null],
     ],
   );
   assert.equal((await ticket(ADA.code)).checkedInAt, now());

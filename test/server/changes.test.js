@@ -92,10 +92,10 @@ test("changes carry the door's own hours and a lead's counts, and say why access
   );
 });
 
-test('the list can be fetched and followed from a day before the door opens', async (t) => {
+test('the list can be fetched and followed from three days before the door opens', async (t) => {
   for (const [hours, status] of [
-    [24, 200],
-    [24.01, 403],
+    [72, 200],
+    [72.01, 403],
   ]) {
     const opensAt = now() + hours * HOUR;
     const { main, mainDoor } = await night([ADA], { opensAt, closesAt: opensAt + HOUR });

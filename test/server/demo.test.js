@@ -29,7 +29,7 @@ test('the demo prints sign-ins for a scanner, a lead and an inactive organizer',
     const { body } = await client(demo.url, signIn).sessions();
     assert.deepEqual(
       body.map((assignment) => [assignment.isLead, assignment.session.status]),
-      Array(3).fill([isLead, 'open']),
+      Array(4).fill([isLead, 'open']),
     );
   }
   assert.equal(inactive.user.orgActive, false);
@@ -37,7 +37,7 @@ test('the demo prints sign-ins for a scanner, a lead and an inactive organizer',
 
 test('the note, the search and the VIP door are as the greeting says', async () => {
   const { token } = signIns[0];
-  const { session } = (await client(demo.url, { token }).sessions()).body.at(-1);
+  const { session } = (await client(demo.url, { token }).sessions()).body.at(-2);
   const vipDoor = client(demo.url, { token, sessionId: session.id });
   const { tickets } = (await vipDoor.snapshot()).body;
   const [, code, note] = /(\S+) +Admit, with the note "(.+)"/.exec(stdout);
@@ -67,6 +67,7 @@ test('each sample barcode gets the verdict that is printed on it', async () => {
     [...outcomes],
     [
       'Admit: admitted',
+      'How many?: admitted',
       'Duplicate: duplicate',
       'Refunded: refunded',
       'Revoked: revoked',

@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 import { parseCursor } from '../../rules/cursor.js';
+import { setSession } from '../../server/domain/events/sessions.js';
 import { createSnapshots } from '../../server/http/snapshots.js';
 import { ADA, BOB, HOUR, iso, manyTickets, startApp } from './harness.js';
 
@@ -126,4 +127,14 @@ test('downloads that overlap share their pages, and a later one has the latest c
   for (const list of later)
     assert.deepEqual([list.length, list[0].checkedInAt], [20_000, iso(now())]);
   assert.ok(pagesRead - before <= 2 * 21, `ten downloads read ${pagesRead - before} pages`);
+});
+
+test('doors that closed over a week ago are left out', async () => {
+  const { main, mainDoor, sideDoor } = await night([], { opensAt: now() - 200 * HOUR });
+  await setSession(db, mainDoor, { closesAt: now() - 168 * HOUR }, now());
+  await setSession(db, sideDoor, { closesAt: now() - 167 * HOUR }, now());
+  assert.deepEqual(
+    (await main.sessions()).body.map(({ session }) => session.id),
+    [sideDoor],
+  );
 });

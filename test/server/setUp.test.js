@@ -109,7 +109,7 @@ test('a copy has the rules and staff, without tickets, the revoked or the invite
   await acceptInvitation(db, { invite: secret, displayName: 'Maria' }, now());
 
   const { id } = await copyEvent(db, eventId, { name: 'Next', startsAt: at('2040-01-01') }, now());
-  const { events } = (await readOverview(db)).find((org) => org.id === orgId);
+  const { events } = (await readOverview(db, { now: now() })).find((org) => org.id === orgId);
   const { barcode, guests, sessions } = events.find((event) => event.id === id);
   const [{ admits, checkpoint, assignments }] = sessions;
   assert.deepEqual([barcode, guests.tickets, { admits, checkpoint }], ['{code}-*', 0, rules]);

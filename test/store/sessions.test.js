@@ -32,9 +32,9 @@ async function restartAfter(venue, phone, duration) {
   await phone.start();
 }
 
-test('a phone fetches the list by itself a day before opening, and starts with no network', async () => {
+test('a phone fetches the list by itself three days before opening, and starts with no network', async () => {
   const venue = await openVenue();
-  const [opensAt, closesAt] = [25, 30].map((hours) => venue.time.now() + hours * HOUR);
+  const [opensAt, closesAt] = [73, 78].map((hours) => venue.time.now() + hours * HOUR);
   for (const door of [venue.mainDoor, venue.sideDoor]) {
     await venue.setDoor(door, { opensAt, closesAt });
   }
@@ -46,7 +46,7 @@ test('a phone fetches the list by itself a day before opening, and starts with n
   await venue.time.advance(75_000);
   assert.equal(selectListOf(phone.state, venue.eventId).count, 10);
   phone.setRadio(false);
-  await restartAfter(venue, phone, 24 * HOUR);
+  await restartAfter(venue, phone, 72 * HOUR);
   await phone.choose(venue.mainDoor);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
 });

@@ -16,7 +16,7 @@ const HOUR = 60 * 60 * 1000;
 const CHEAP_SCRYPT = { N: 2, r: 1, p: 1 };
 
 /** @typedef {import('../../server/db/connection.js').Database} Database */
-/** @typedef {{admits?: string[], checkpoint?: string, opensAt?: number, closesAt?: number}} DoorRules */
+/** @typedef {{admits?: string[], checkpoint?: string, exit?: boolean, reentry?: boolean, opensAt?: number, closesAt?: number}} DoorRules */
 
 /**
  * Adds a user whose password is PASSWORD, assigned to the given sessions.
@@ -55,6 +55,7 @@ export const seedTickets = (db, eventId, tickets, now = Date.now()) =>
  * @param {string | null} [options.venueLabel]
  * @param {string} [options.timezone]
  * @param {string} [options.barcode]
+ * @param {boolean} [options.daily]
  * @param {{main?: DoorRules, side?: DoorRules}} [options.doors]
  * @param {string} [options.orgId] An organization that is already there.
  * @param {number} [options.now]
@@ -64,7 +65,7 @@ export const seedTickets = (db, eventId, tickets, now = Date.now()) =>
  *   closesAt}`. A door is its session id, and each of the staff is `{id, email, displayName}`.
  */
 export async function seedEvent(db, options = {}) {
-  const { tickets = [], doors, barcode } = options;
+  const { tickets = [], doors, barcode, daily } = options;
   const { name = 'Spring Gala', venueLabel = 'Town Hall', timezone = 'UTC' } = options;
   const { now = Date.now(), opensAt = now - 2 * HOUR, closesAt = now + 12 * HOUR } = options;
 
@@ -74,7 +75,7 @@ export async function seedEvent(db, options = {}) {
   ]);
   const times = { startsAt: opensAt, endsAt: closesAt };
   const [eventId] = await Promise.all([
-    addEvent(db, { orgId, name, venueLabel, timezone, barcode, ...times }),
+    addEvent(db, { orgId, name, venueLabel, timezone, barcode, daily, ...times }),
     setOrgActive(db, inactiveOrgId, false),
   ]);
   const [mainDoor, sideDoor] = await Promise.all([

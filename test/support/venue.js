@@ -98,6 +98,9 @@ export async function openVenue({ tickets = guests(10), ...options } = {}) {
     get db() {
       return db;
     },
+    get dataDir() {
+      return dataDir;
+    },
     time,
     serverErrors,
     connect,

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
-import { countTickets } from '../../server/db/tickets.js';
 import { planImport, runImport } from '../../server/domain/tickets/importPlan.js';
 import { spawnCheckin, startServer } from '../support/server.js';
 import { readList, save } from './files.js';
@@ -175,7 +174,13 @@ test('a long import shows progress, lets doors scan, and after a kill is finishe
   const file = save(
     ['Code', ...Array.from({ length: total }, (_, n) => `T${total + n}`)].join('\n'),
   );
-  const stored = async () => (await countTickets(server.db, event.eventId)).tickets;
+  const stored = async () =>
+    (
+      await server.db.get(
+        'SELECT COUNT(*) AS tickets FROM tickets WHERE event_id = ?',
+        event.eventId,
+      )
+    ).tickets;
 
   const running = spawnCheckin(['import', event.eventId, file, '--data', server.dataDir]);
   while (!running.output.stderr.includes('Saved 50,000 of 150,000')) {

@@ -6,7 +6,9 @@ import { listKeys } from '../../db/keys.js';
 import { listOrgs } from '../../db/orgs.js';
 import { listSessions, listSessionsOf } from '../../db/sessions.js';
 import { listUsers } from '../../db/users.js';
+import { readPlatformStatus } from '../../platforms/status.js';
 import { countGuests } from '../checkIn/counts.js';
+import { recentPhones } from '../people/phones.js';
 
 /** @import {Event} from '../../db/events.js' */
 /** @import {Queries} from '../../db/queries.js' */
@@ -27,6 +29,7 @@ export async function readOverview(db, { now, withPast = false }) {
   const inUse = new Set(
     allSessions.filter(({ closesAt }) => now < closesAt + PAST_AFTER).map(({ eventId }) => eventId),
   );
+  const phones = await recentPhones(db, now);
   const all = await listEvents(db);
   const isShown = (/** @type {Event} */ event) =>
     withPast || now < event.endsAt + PAST_AFTER || inUse.has(event.id);
@@ -48,6 +51,7 @@ export async function readOverview(db, { now, withPast = false }) {
       staff: staff.filter(
         (user) => isOwn(user) && (withPast || !user.invited || onDuty.has(user.id)),
       ),
+      phones: phones.filter(isOwn),
       keys: keys.filter(isOwn),
     };
   });
@@ -71,5 +75,6 @@ async function readEvent(db, event, now) {
     assignments: assignments.filter(({ sessionId }) => sessionId === session.id),
     invitations: await countUnspentInvitations(db, session.id),
   }));
-  return { ...event, sessions: await Promise.all(sessions), guests };
+  const platform = await readPlatformStatus(db, event.id);
+  return { ...event, sessions: await Promise.all(sessions), guests, platform };
 }

@@ -2,6 +2,7 @@ import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
 import { PAST_AFTER } from '../../../rules/limits.js';
+import { platformSilentSince } from '../../db/platforms.js';
 import { headOf, requireSameTimeline, versionOf } from '../../domain/changes/cursors.js';
 import { readChanges } from '../../domain/changes/ticketList.js';
 import { countsOf } from '../../domain/checkIn/counts.js';
@@ -49,10 +50,14 @@ export function sessionRoutes(api, context) {
   }
 
   /** @param {import('../../db/access.js').Access} access */
-  const withCounts = async (access) => ({
-    ...toAssignment(access, now()),
-    ...(access.isLead && (await countsOf(db, access.sessionId))),
-  });
+  async function withCounts(access) {
+    const silentSince = await platformSilentSince(db, access.eventId);
+    return {
+      ...toAssignment(access, now()),
+      ...(access.isLead && (await countsOf(db, access.sessionId))),
+      ...(silentSince !== null && { platformSilentSince: new Date(silentSince).toISOString() }),
+    };
+  }
 
   api.get('/sessions', { onRequest, schema: SESSIONS }, async (request) =>
     Promise.all(
