@@ -82,8 +82,9 @@ async function connect(db, wanted, options) {
     );
   });
 
-  const { name, startsAt, timezone } = await resolveEvent(db, id);
-  const { tickets, valid } = await countGuests(db, id);
+  const event = await resolveEvent(db, id);
+  const { name, startsAt, timezone } = event;
+  const { tickets, valid } = await countGuests(db, event, [], Date.now());
   const status = await readPlatformStatus(db, id);
   const doors = status?.lists.filter(({ hasDoor }) => hasDoor).map((list) => `"${list.name}"`);
   const lines = [

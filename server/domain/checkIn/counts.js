@@ -1,4 +1,5 @@
 import { expectedAt, partyAt } from '../../../rules/verdict.js';
+import { platformSilentSince } from '../../db/platforms.js';
 import { findNamedScans, listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
@@ -36,6 +37,16 @@ export async function countsOf(db, sessionId) {
   }
   return { counts, shown, ...(turnedAway > 0 && { turnedAway }) };
 }
+
+/**
+ * What a door is told each time it asks, beside its tickets. Counts are for leads.
+ * @param {Queries} db
+ * @param {import('../../db/access.js').Access} access
+ */
+export const newsFor = async (db, { eventId, sessionId, isLead }) => ({
+  ...(isLead && (await countsOf(db, sessionId))),
+  platformSilentSince: await platformSilentSince(db, eventId),
+});
 
 /**
  * An event's people, as its doors count them. Before and after the event, its first and last days count.

@@ -2,14 +2,13 @@ import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
 import { PAST_AFTER } from '../../../rules/limits.js';
-import { platformSilentSince } from '../../db/platforms.js';
 import { headOf, requireSameTimeline, versionOf } from '../../domain/changes/cursors.js';
 import { readChanges } from '../../domain/changes/ticketList.js';
-import { countsOf } from '../../domain/checkIn/counts.js';
+import { newsFor } from '../../domain/checkIn/counts.js';
 import { assignmentsOf, requireListAccess } from '../../domain/people/access.js';
 import { isoTime } from '../../domain/times.js';
 import { createSnapshots } from '../snapshots.js';
-import { toAssignment, toListedTicket } from '../wire.js';
+import { optionalTime, toAssignment, toListedTicket } from '../wire.js';
 import { callerOf, requireSignIn, seenBy } from './caller.js';
 import { object, SESSION_PARAMS, STRING } from './schemas.js';
 
@@ -50,18 +49,18 @@ export function sessionRoutes(api, context) {
   }
 
   /** @param {import('../../db/access.js').Access} access */
-  async function withCounts(access) {
-    const silentSince = await platformSilentSince(db, access.eventId);
+  async function withNews(access) {
+    const { platformSilentSince, ...counts } = await newsFor(db, access);
     return {
       ...toAssignment(access, now()),
-      ...(access.isLead && (await countsOf(db, access.sessionId))),
-      ...(silentSince !== null && { platformSilentSince: new Date(silentSince).toISOString() }),
+      ...counts,
+      platformSilentSince: optionalTime(platformSilentSince),
     };
   }
 
   api.get('/sessions', { onRequest, schema: SESSIONS }, async (request) =>
     Promise.all(
-      (await assignmentsOf(db, callerOf(request).userId, now() - PAST_AFTER)).map(withCounts),
+      (await assignmentsOf(db, callerOf(request).userId, now() - PAST_AFTER)).map(withNews),
     ),
   );
 
@@ -87,7 +86,7 @@ export function sessionRoutes(api, context) {
       now(),
     );
     // Read again, so that the session is at least as new as the cursor.
-    const assignment = await withCounts(await accessOf(request));
+    const assignment = await withNews(await accessOf(request));
     /** @type {import('../../../rules/api.js').Changes} */
     const changes = { cursor, takenAt, tickets: tickets.map(toListedTicket), more, assignment };
     const json = JSON.stringify(changes);
