@@ -182,7 +182,9 @@ export function bestMatches(tickets, query, limit, isWanted) {
   const rankOf = plain ? rankOfQuery(plain) : () => EXACT;
   const stems = plain.split(' ').map(stemOf);
   const [start, phrase, code] = [` ${stems[0]}`, ` ${plain} `, `|${unspaced(plain)}`];
+  const whole = stems[0] === plain ? phrase : start;
   const [longest, ...others] = stems.sort((a, b) => b.length - a.length);
+  const [longestAt, codeLength] = [phrase.lastIndexOf(longest), code.length];
 
   /** @type {{ticket: T, rank: number}[]} */
   let best = [];
@@ -195,21 +197,25 @@ export function bestMatches(tickets, query, limit, isWanted) {
   for (let n = 0; n < tickets.length; n += 1) {
     const ticket = tickets[n];
     const { text } = ticket;
-    const at = text.indexOf(longest);
+    let at = text.indexOf(longest);
     if (at < 0) continue;
     const needed = ticket.name <= lastName ? lastRank : lastRank - 1;
     if (needed < EXACT) continue;
-    const isCode = text.length - ticket.codeAt === code.length && text.endsWith(code);
-    if (needed < IN_DETAIL && !isCode) {
-      // Only a match in the name will do now, or a detail that is the whole query.
-      const inName = at < ticket.detailsAt;
-      const startAt = inName && needed < IN_NAME ? text.indexOf(start) : 0;
-      const mayBeName = inName && startAt >= 0 && startAt < ticket.detailsAt;
-      if (!mayBeName && (needed < IS_DETAIL || !text.includes(phrase))) continue;
+
+    // A match outside the name will not do now, unless it is a whole detail or the whole code.
+    const nameOnly =
+      needed < IN_DETAIL &&
+      !(text.length - ticket.codeAt === codeLength && text.endsWith(code)) &&
+      !(needed >= IS_DETAIL && text.includes(phrase, at - longestAt));
+    const end = nameOnly ? ticket.detailsAt : text.length;
+    if (at >= end) continue;
+    if (nameOnly && needed < IN_NAME) {
+      at = text.indexOf(needed < STARTS_NAME ? whole : start);
     }
-    let found = 0;
-    while (found < others.length && text.includes(others[found])) found += 1;
-    if (found < others.length || (isWanted && !isWanted(ticket))) continue;
+    for (let other = 0; other < others.length && at >= 0 && at < end; other += 1) {
+      at = text.indexOf(others[other]);
+    }
+    if (at < 0 || at >= end || (isWanted && !isWanted(ticket))) continue;
 
     const rank = rankOf(ticket);
     if (rank > needed || best.push({ ticket, rank }) < 2 * limit) continue;

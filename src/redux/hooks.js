@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectNow } from './connection/state.js';
-import { findGuests, selectSearchRevision } from './list/guests.js';
+import { countGuests, findGuests, selectSearchRevision } from './list/guests.js';
 
 /** @type {() => import('./store.js').Dispatch} */
 export const useAppDispatch = useDispatch;
@@ -13,13 +13,21 @@ export const useAppSelector = useSelector;
  * The guests who match, kept up to date as the list and this phone's scans change.
  * @param {import('./list/guests.js').GuestQuery} request
  */
-export function useGuests({ query, notArrivedOnly, limit }) {
+export function useGuests({ query, filter, limit }) {
   const dispatch = useAppDispatch();
   const revision = useAppSelector(selectSearchRevision);
   const now = useAppSelector(selectNow);
   return useMemo(
-    () => dispatch(findGuests({ query, notArrivedOnly, limit })),
+    () => dispatch(findGuests({ query, filter, limit })),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.
-    [dispatch, query, notArrivedOnly, limit, revision, now],
+    [dispatch, query, filter, limit, revision, now],
   );
+}
+
+/** How many people the active door expects and how many are in, or null while that is unknown. */
+export function useGuestCount() {
+  const dispatch = useAppDispatch();
+  const revision = useAppSelector(selectSearchRevision);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- The counts are outside Redux, and change with the revision.
+  return useMemo(() => dispatch(countGuests()), [dispatch, revision]);
 }

@@ -27,6 +27,7 @@ describeInBrowser('finding a guest', (venue) => {
 
     await phone.tap('guest-admit');
     assert.match((await phone.cards(1))[0].text, /Admit \(provisional\)\s+Zoë Müller/);
+    await phone.tap('close-search');
     await phone.tap('last-scan');
     await phone.sees(/Zoë Müller.*Table 14.*Search/, 'sheet');
     assert.ok(!(await phone.page.content()).includes(ZOE.code));

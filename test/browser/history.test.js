@@ -22,7 +22,12 @@ describeInBrowser('History and conflicts', (venue) => {
     await phone.sees('No duplicate scans');
     await phone.tap('filter-admitted');
     await phone.tap('scan-row');
-    await phone.sees(/Ada Okafor.*Patron.*Main door.*ADA-0001.*Device ID/, 'sheet');
+    await phone.sees(/Ada Okafor.*Patron.*Main door.*ADA-0001/, 'sheet');
+    const uuids = async () => (await phone.id('sheet').innerText()).match(/[\da-f-]{36}/g) ?? [];
+    assert.deepEqual(await uuids(), []);
+    await phone.tap('show-ids');
+    await phone.sees(/Ticket ID.*Scan ID.*Session ID.*User ID.*Device ID/, 'sheet');
+    assert.equal((await uuids()).length, 5);
     await phone.page.keyboard.press('Escape');
     await phone.id('sheet').waitFor({ state: 'detached' });
     assert.equal(await phone.id('scan-row').count(), 1);
@@ -103,7 +108,7 @@ describeInBrowser('History and conflicts', (venue) => {
     await lead.tap('tab-status');
     const phone = await withTwoConflicts(event);
     for (const code of ['abcdef', 'EV:another-event|ADA-0001']) await phone.scan(code);
-    const counts = /Admitted2Duplicates0Rejected3Conflicts2/;
+    const counts = /Admitted2 peopleDuplicates0Rejected3Conflicts2/;
     await lead.sees(counts, 'session-counts');
 
     await venue.server.checkin('session', 'set', event.mainDoor, '--closes', 'now');

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { findGuests } from '../../src/redux/list/guests.js';
+import { setEvent } from '../../server/domain/events/events.js';
+import { countGuests, findGuests } from '../../src/redux/list/guests.js';
 import { createGuestSearch } from '../../src/redux/services/tickets/guestSearch.js';
+import { seedDoor, seedScans } from '../support/server.js';
 import { guests, openVenue } from '../support/venue.js';
 
 async function search(venue, phone, query, options) {
@@ -10,6 +12,7 @@ async function search(venue, phone, query, options) {
 }
 const namesOf = (found) => found.guests.map(({ holderName }) => holderName);
 
+const HOUR = 3_600_000;
 const QUERIES = {
   'José Álvarez': ['jose', 'ALVAREZ José', 'álv jo', 'Alvarez, Jose', 'vare', 'jose\u0301'],
   'Søren Weiß-Łukasz': ['soren weiss', 'lukasz', 'weiß-łuk'],
@@ -67,7 +70,7 @@ test('rows come by name, with what a scan would give and only the end of the cod
       ['', '0002', undefined, 'admitted'],
     ],
   );
-  assert.deepEqual([found.expected, found.more], [2, false]);
+  assert.deepEqual([phone.dispatch(countGuests()).expected, found.more], [2, false]);
   assert.equal((await search(venue, phone, '', { limit: 3 })).more, true);
 });
 
@@ -76,8 +79,9 @@ test("who is in follows the list, this phone's unsent scans and the door's check
   const other = await venue.openDoor();
   const phone = await venue.openDoor();
   async function awaited() {
-    const found = await search(venue, phone, '', { notArrivedOnly: true });
-    return [`${found.inside} of ${found.expected}`, ...namesOf(found)];
+    const found = await search(venue, phone, '', { filter: 'not-arrived' });
+    const { inside, expected } = phone.dispatch(countGuests());
+    return [`${inside} of ${expected}`, ...namesOf(found)];
   }
   assert.deepEqual(await awaited(), ['0 of 4', 'Guest 0', 'Guest 1', 'Guest 2', 'Guest 3']);
   await other.scan('GUEST-0');
@@ -98,6 +102,128 @@ test("who is in follows the list, this phone's unsent scans and the door's check
   assert.deepEqual(await awaited(), ['1 of 4', 'Ada Late', 'Guest 0', 'Guest 1']);
 });
 
+/** What Find says above its rows, and whom it lists under a filter. */
+async function figures(venue, phone, filter = 'not-arrived') {
+  const names = namesOf(await search(venue, phone, '', { filter }));
+  const { inside, expected } = phone.dispatch(countGuests());
+  return [`${inside} of ${expected}`, ...names];
+}
+
+/** Another phone's scan, which this one then hears of. */
+async function pass(venue, rawCode, sessionId, people) {
+  await seedScans(venue.db, venue, [{ rawCode, sessionId, people }], venue.time.now());
+  await venue.time.advance(4000);
+}
+
+test('namesakes are told apart by buyer and order, offline and after a restart', async () => {
+  const venue = await openVenue({
+    tickets: [
+      { code: 'SMITH-1', holderName: 'John Smith', buyerName: 'Ada King', order: 'K7Q2' },
+      { code: 'SMITH-2', holderName: 'John Smith', buyerName: 'Bea Hall', order: 'M3X9' },
+      { code: 'WANG-03', holderName: '王小明', otherName: 'Xiaoming Wang' },
+    ],
+  });
+  const phone = await venue.openDoor();
+  phone.setRadio(false);
+  await phone.start();
+  const found = async (query) =>
+    (await search(venue, phone, query)).guests.map(({ code, buyerName, order }) => [
+      code,
+      buyerName,
+      order,
+    ]);
+  assert.deepEqual(await found('smith hall'), [['SMITH-2', 'Bea Hall', 'M3X9']]);
+  assert.deepEqual(await found('k7q2'), [['SMITH-1', 'Ada King', 'K7Q2']]);
+  assert.deepEqual(await found('wangxiao'), [['WANG-03', undefined, undefined]]);
+});
+
+test('only tickets that the door could admit today are expected, and midnight changes them', async () => {
+  const now = (await openVenue()).time.now();
+  const midnight = new Date(now).setUTCHours(24, 0, 0, 0);
+  const venue = await openVenue({
+    closesAt: midnight + 2 * HOUR,
+    doors: { main: { admits: ['General'] } },
+    tickets: [
+      { code: 'TODAY-1', holderName: 'Today', validUntil: midnight - 1 },
+      { code: 'LATER-1', holderName: 'Tonight', validFrom: midnight - 1000, partySize: 3 },
+      { code: 'MORROW-1', holderName: 'Tomorrow', validFrom: midnight },
+      { code: 'PAST-001', holderName: 'Yesterday', validUntil: midnight - 25 * HOUR },
+      { code: 'REFUND-1', holderName: 'Refunded', status: 'refunded' },
+      { code: 'PARKING-1', holderName: 'Parking', ticketType: 'Parking' },
+    ].map((ticket) => ({ ticketType: 'General', ...ticket })),
+  });
+  const phone = await venue.openDoor();
+  assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
+  await pass(venue, 'PARKING-1', venue.sideDoor);
+  assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
+  assert.equal(phone.dispatch(countGuests()).insideAt.get(''), 1);
+  phone.setRadio(false);
+  await venue.time.advance(midnight + 60_000 - venue.time.now());
+  assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Tomorrow', 'Tonight']);
+});
+
+test('a party is counted in people, and whoever has left has still arrived', async () => {
+  const family = { code: 'FAMILY-1', holderName: 'Family', partySize: 4 };
+  const venue = await openVenue({
+    tickets: [family, ...guests(1)],
+    doors: { side: { exit: true } },
+  });
+  const tent = await seedDoor(venue.db, venue, {
+    doorLabel: 'Tent',
+    checkpoint: 'Tent',
+    reentry: true,
+  });
+  const phone = await venue.openDoor();
+  await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
+  await phone.scan('GUEST-0');
+  assert.deepEqual(await figures(venue, phone), ['3 of 5', 'Family']);
+
+  await pass(venue, 'GUEST-0', venue.sideDoor);
+  await pass(venue, 'FAMILY-1', venue.sideDoor, 2);
+  await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
+  await pass(venue, 'FAMILY-1', tent, 1);
+  assert.deepEqual(await figures(venue, phone), ['2 of 5', 'Family']);
+  assert.deepEqual([...phone.dispatch(countGuests()).insideAt].sort(), [
+    ['', 2],
+    ['Tent', 1],
+  ]);
+  const rows = async () =>
+    (await search(venue, phone, '')).guests.map(({ partySize, inside, entry, ruling }) => [
+      `${inside} of ${partySize}`,
+      entry?.direction,
+      ruling.outcome,
+    ]);
+  assert.deepEqual(await rows(), [
+    ['2 of 4', 'in', 'admitted'],
+    ['0 of 1', 'out', 'admitted'],
+  ]);
+
+  await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
+  assert.deepEqual(await figures(venue, phone), ['4 of 5']);
+  assert.deepEqual((await rows())[0], ['4 of 4', 'in', 'duplicate']);
+  await phone.choose(venue.sideDoor);
+  assert.deepEqual(await figures(venue, phone, 'inside'), ['4 of 5', 'Family']);
+  await phone.choose(tent);
+  assert.deepEqual(await rows(), [
+    ['1 of 4', 'in', 'admitted'],
+    ['0 of 1', undefined, 'admitted'],
+  ]);
+});
+
+test('in a daily event nobody has arrived once the day turns, offline too', async () => {
+  const now = (await openVenue()).time.now();
+  const turn = new Date(now - 6 * HOUR).setUTCHours(30, 0, 0, 0);
+  const venue = await openVenue({ tickets: guests(2), closesAt: turn + HOUR });
+  await setEvent(venue.db, venue.eventId, { daily: true }, now);
+  const phone = await venue.openDoor();
+  await phone.scan('GUEST-0');
+  phone.setRadio(false);
+  await venue.time.advance(turn - 60_000 - venue.time.now());
+  assert.deepEqual(await figures(venue, phone), ['1 of 2', 'Guest 1']);
+  await venue.time.advance(120_000);
+  assert.deepEqual(await figures(venue, phone), ['0 of 2', 'Guest 0', 'Guest 1']);
+});
+
 test('the first rows of a long list are those that sorting every match would give', async () => {
   const tickets = guests(300).map((guest, n) => ({
     ...guest,
@@ -108,8 +234,8 @@ test('the first rows of a long list are those that sorting every match would giv
   const sorted = tickets.map(({ holderName }) => holderName).sort();
   assert.deepEqual(namesOf(await search(venue, phone, '', { limit: 7 })), sorted.slice(0, 7));
   assert.deepEqual(
-    namesOf(await search(venue, phone, '9', { limit: 7 })),
-    sorted.filter((name) => name.includes('9')).slice(0, 7),
+    namesOf(await search(venue, phone, '1', { limit: 7 })),
+    sorted.filter((name) => name.startsWith('Guest 1')).slice(0, 7),
   );
 });
 
@@ -127,7 +253,7 @@ test('the names are prepared in slices of a few milliseconds, with turns between
   const prepared = createGuestSearch(
     { ticketList, clock },
     'gala',
-    () => 'awaited',
+    () => ({ expected: 1, inside: 0, isAwaited: true, checkpoints: [] }),
     () => (isReady = true),
   );
   assert.equal(now, 0);
@@ -136,5 +262,5 @@ test('the names are prepared in slices of a few milliseconds, with turns between
     turns.shift()();
     assert.ok(now - start <= 4);
   }
-  assert.deepEqual(prepared.count(), { inside: 0, expected: 1000 });
+  assert.deepEqual(prepared.count(), { inside: 0, expected: 1000, insideAt: new Map() });
 });

@@ -9,8 +9,17 @@ import {
   historySearched,
   selectHistoryMixesDoors,
   selectListedHistory,
+  selectListedOthers,
 } from '../../src/redux/scan/history.js';
+import {
+  followOthersConflicts,
+  refreshOthersConflicts,
+  selectOthersProgress,
+  selectTurnedAwayElsewhere,
+  selectTurnedAwayUnnamed,
+} from '../../src/redux/scan/othersConflicts.js';
 import { selectConflicts } from '../../src/redux/scan/selectors.js';
+import { settleConflict } from '../../src/redux/sync/loop.js';
 import { guests, openVenue } from '../support/venue.js';
 
 const shown = (phone) => selectListedHistory(phone.state).map(({ code }) => code);
@@ -86,4 +95,99 @@ test("a lead's counts equal the phones' History, reads that needed no call inclu
     duplicate: 1,
     rejected: 6,
   });
+});
+
+test("a search covers all of the user's doors, and exits have a filter of their own", async () => {
+  const venue = await openVenue({ doors: { side: { exit: true } } });
+  const phone = await venue.openDoor();
+  await scanAll(venue, phone, ['GUEST-1', 'GUEST-2']);
+  await phone.choose(venue.sideDoor);
+  await scanAll(venue, phone, ['GUEST-1']);
+  assert.deepEqual(shown(phone), ['GUEST-1']);
+  phone.dispatch(historySearched('guest'));
+  assert.deepEqual(shown(phone), ['GUEST-1', 'GUEST-2', 'GUEST-1']);
+  assert.equal(selectHistoryMixesDoors(phone.state), true);
+  phone.dispatch(historyFiltered('left'));
+  assert.deepEqual(shown(phone), ['GUEST-1']);
+  phone.dispatch(historyFiltered('admitted'));
+  assert.deepEqual(shown(phone), ['GUEST-2', 'GUEST-1']);
+});
+
+/** A lead on Scan, and a phone at their other door that has turned a late sale away. */
+async function withTurnedAwayGuest() {
+  const venue = await openVenue({ tickets: guests(20) });
+  const lead = await venue.openDoor({ user: venue.lead });
+  lead.dispatch(followOthersConflicts());
+  const phone = await venue.openDoor({ door: venue.sideDoor });
+  phone.setRadio(false);
+  await venue.sell({ code: 'LATE-SALE-X9K2', holderName: 'Lata Sale' });
+  await phone.scan('LATE-SALE-X9K2');
+  await phone.reconnect();
+  return { venue, lead, phone };
+}
+const heardBy = (lead) => selectTurnedAwayElsewhere(lead.state).map(({ holderName }) => holderName);
+
+test("a lead at a busy door hears of another phone's turned-away guest, until they are in", async () => {
+  const { venue, lead, phone } = await withTurnedAwayGuest();
+  for (let n = 0; n < 4; n += 1) {
+    await phone.scan(`GUEST-${n}`);
+    await venue.time.advance(1000);
+  }
+  assert.deepEqual(heardBy(lead), ['Lata Sale']);
+  assert.equal(selectConflicts(phone.state).length, 1);
+
+  assert.equal(await lead.result('LATE-SALE-X9K2'), 'admitted');
+  await venue.time.advance(4000);
+  assert.deepEqual([heardBy(lead), selectConflicts(phone.state)], [[], []]);
+});
+
+test('a lead finds that guest by the ending or the whole of the code, and settles it for all', async () => {
+  const { venue, lead, phone } = await withTurnedAwayGuest();
+  await venue.time.advance(4000);
+  const under = (query) => {
+    lead.dispatch(conflictsOpened());
+    lead.dispatch(historySearched(query));
+    return selectListedOthers(lead.state).map(({ scanId }) => scanId);
+  };
+  const [{ id }] = selectConflicts(phone.state);
+  for (const query of ['x9k2', '9K2', 'LATE-SALE-X9K2', 'lata'])
+    assert.deepEqual(under(query), [id]);
+  assert.deepEqual(under('x9k3'), []);
+
+  assert.equal(await lead.do(settleConflict(id)), true);
+  await venue.time.advance(4000);
+  assert.deepEqual([under(''), selectConflicts(phone.state)], [[], []]);
+});
+
+test('after a restart offline a lead still knows that a guest was turned away', async () => {
+  const { venue, lead } = await withTurnedAwayGuest();
+  await venue.time.advance(4000);
+  assert.equal(selectTurnedAwayUnnamed(lead.state), 0);
+  lead.setRadio(false);
+  await lead.start();
+  await venue.time.advance(4000);
+  assert.deepEqual(
+    [selectTurnedAwayUnnamed(lead.state), selectOthersProgress(lead.state)],
+    [1, 'failed'],
+  );
+});
+
+test("a closed door's conflicts leave a lead's banner, and are listed when asked for", async () => {
+  const { venue, lead } = await withTurnedAwayGuest();
+  await venue.time.advance(1000);
+  await venue.closeAt(venue.sideDoor);
+  await venue.time.advance(7000);
+  assert.deepEqual(heardBy(lead), []);
+  lead.dispatch(conflictsOpened(venue.sideDoor));
+  await lead.do(refreshOthersConflicts());
+  const listed = selectListedOthers(lead.state).map((one) => [one.holderName, one.doorLabel]);
+  assert.deepEqual(listed, [['Lata Sale', 'Side door']]);
+});
+
+test('a scanner asks for no counts or conflicts of others', async () => {
+  const { venue, phone } = await withTurnedAwayGuest();
+  phone.dispatch(followOthersConflicts());
+  phone.requests.length = 0;
+  await venue.time.advance(10_000);
+  assert.deepEqual([...phone.sent('/sessions'), ...phone.sent('/conflicts')], []);
 });

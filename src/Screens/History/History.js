@@ -6,6 +6,7 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import {
   historyFiltered,
   historySearched,
+  selectHistoryHasExits,
   selectHistoryMixesDoors,
   selectHistoryView,
   selectListedHistory,
@@ -22,6 +23,16 @@ const FILTERS = {
   duplicate: 'Duplicate',
   conflicts: 'Conflicts',
 };
+const FILTERS_WITH_EXITS = Object.assign({ all: 'All', left: 'Out' }, FILTERS);
+
+/** @type {Record<string, string>} */
+const NO_SCANS = {
+  all: 'No scans yet',
+  admitted: 'No admitted scans',
+  rejected: 'No rejected scans',
+  duplicate: 'No duplicate scans',
+  left: 'Nobody has been scanned out',
+};
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function History({ navigation }) {
@@ -33,17 +44,18 @@ export function History({ navigation }) {
 function HistoryPage({ navigation }) {
   const dispatch = useAppDispatch();
   const { filter, query } = useAppSelector(selectHistoryView);
+  const hasExits = useAppSelector(selectHistoryHasExits);
   const List = filter === 'conflicts' ? Conflicts : Scans;
   return (
     <>
       <SearchField
         testID="history-search"
-        label="Search these scans"
+        label="Search your scans"
         value={query}
         onChange={(text) => dispatch(historySearched(text))}
       />
       <FilterChips
-        labels={FILTERS}
+        labels={/** @type {typeof FILTERS_WITH_EXITS} */ (hasExits ? FILTERS_WITH_EXITS : FILTERS)}
         selected={filter}
         onSelect={(chosen) => dispatch(historyFiltered(chosen))}
       />
@@ -65,17 +77,16 @@ function Scans({ navigation }) {
   );
   if (entries.length > 0) return <EntryList key={query} entries={entries} onOpen={open} />;
 
-  const kind = filter === 'all' ? 'scans' : `${filter} scans`;
   return query.trim() ? (
     <Message
       icon="magnify"
-      title={`No ${kind} match`}
-      detail="History has only this phone’s scans. To look up any guest, use Find on Scan."
+      title={filter === 'all' ? 'No scans match' : 'No scans match under this filter'}
+      detail="This searches your scans on this phone, at all your doors. To look up any guest, use Find on Scan."
     />
   ) : (
     <Message
       icon="history"
-      title={filter === 'all' ? 'No scans yet' : `No ${kind}`}
+      title={NO_SCANS[filter]}
       detail="Tickets that you scan at this door are listed here, newest first."
     />
   );

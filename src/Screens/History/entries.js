@@ -41,20 +41,26 @@ export function ownEntry(scan, withDoor) {
 
 /**
  * A conflict that a lead has from another phone.
- * @param {import('../../../rules/api.js').SessionConflict} conflict
- * @param {string} timezone
+ * @param {import('../../redux/scan/othersConflicts.js').OthersConflict} conflict
+ * @param {boolean} withDoor
  * @returns {Entry}
  */
-export const othersEntry = (conflict, timezone) => ({
+export const othersEntry = (conflict, withDoor) => ({
   id: conflict.scanId,
   conflict: conflict.conflict,
   extraLines: 2,
   words: (now) => ({
     name: conflict.holderName || NO_NAME,
     look: lookOfOthers(conflict),
-    time: formatTime(conflict.scannedAt, timezone, now),
+    time: formatTime(conflict.scannedAt, conflict.timezone, now),
     syncState: 'conflict',
     conflict: summarizeConflict(conflict),
-    aside: conflict.staff ? `Scanned by ${conflict.staff}` : 'On another phone',
+    aside: [
+      conflict.codeEnd && `…${conflict.codeEnd}`,
+      withDoor && conflict.doorLabel,
+      conflict.staff ? `Scanned by ${conflict.staff}` : 'On another phone',
+    ]
+      .filter(Boolean)
+      .join(' · '),
   }),
 });

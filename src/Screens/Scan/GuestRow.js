@@ -4,28 +4,32 @@ import { formatTime } from '../../component/base/format.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { useSettled } from '../../component/base/useSettled.js';
-import { lookOf, noteLine, whereOf } from '../../component/scan/results.js';
+import { lookOf, noteLine } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { NO_NAME } from '../shared/scanWords.js';
 
-/** @typedef {ReturnType<typeof import('../../redux/hooks.js').useGuests>['guests'][number]} Guest */
+/** @import {Guest} from '../../redux/list/guests.js' */
+/** @import {TagProps} from '../../component/base/Tag.js' */
+/** @typedef {{exit?: boolean, reentry?: boolean}} Door */
 
 /** @param {{guest: Guest, onAdmit: (code: string) => void}} props */
 export function GuestRow({ guest, onAdmit }) {
   const styles = useStyles();
   const now = useAppSelector(selectNow);
   const timezone = useAppSelector((state) => selectAssignment(state)?.event.timezone);
-  const { code, codeEnd, holderName, ticketType, note, entry, ruling } = guest;
+  const door = useAppSelector((state) => selectAssignment(state)?.session) ?? {};
+  const { code, codeEnd, holderName, ticketType, buyerName, order, note, erased } = guest;
   // Another door's check-in or a late sale can move a different guest under the finger.
   const settled = useSettled(code, { atFirst: true });
-  const name = holderName || NO_NAME;
-  const admissible = ruling.outcome === 'admitted';
-  const rejection =
-    !admissible && ruling.outcome !== 'duplicate' && lookOf(ruling.outcome, ruling.reason);
-  const label = admissible ? 'Admit' : 'Check';
+  const name = erased ? 'Erased guest' : holderName || NO_NAME;
+  const purchase = [
+    buyerName && buyerName !== holderName && `Bought by ${buyerName}`,
+    order && `Order ${order}`,
+  ].filter(Boolean);
+  const action = actionFor(guest, door, name);
 
   return (
     <View testID="guest-row" style={styles.row}>
@@ -34,27 +38,76 @@ export function GuestRow({ guest, onAdmit }) {
         <Text variant="detail" tone="muted">
           {[ticketType, `…${codeEnd}`].filter(Boolean).join(' · ')}
         </Text>
-        {!!note && <Text variant="label">{noteLine(note)}</Text>}
-        {rejection && <Tag label={rejection.word} icon={rejection.icon} tone="danger" />}
-        {entry && (
-          <Tag
-            label={`In since ${formatTime(entry.at, timezone, now)} ${whereOf(entry)}`}
-            icon="check-bold"
-            tone="good"
-          />
+        {purchase.length > 0 && (
+          <Text variant="detail" tone="muted">
+            {purchase.join(' · ')}
+          </Text>
         )}
-        {admissible && <Tag label="Not arrived" icon="clock-outline" tone="muted" />}
+        {!!note && <Text variant="label">{noteLine(note)}</Text>}
+        {tagsOf(guest, door, (at) => formatTime(at, timezone, now)).map((tag) => (
+          <Tag key={tag.label} {...tag} />
+        ))}
       </View>
-      <Button
-        testID="guest-admit"
-        kind={admissible ? 'main' : 'plain'}
-        label={label}
-        spoken={`${label} ${name}`}
-        disabled={!settled}
-        onPress={() => onAdmit(code)}
-      />
+      {action && (
+        <Button
+          testID="guest-admit"
+          {...action}
+          disabled={!settled}
+          onPress={() => onAdmit(code)}
+        />
+      )}
     </View>
   );
+}
+
+/**
+ * A guest who is in has no button: the row says all that a Duplicate would. A rejected one can be
+ * checked, since the server may know better than this phone's list.
+ * @param {Guest} guest
+ * @param {Door} door
+ * @param {string} name
+ * @returns {{kind: 'main' | 'plain', label: string, spoken: string} | null}
+ */
+function actionFor({ ruling: { outcome }, inside }, { exit }, name) {
+  if (exit) return { kind: inside ? 'main' : 'plain', label: 'Let out', spoken: `Let out ${name}` };
+  if (outcome === 'admitted') return { kind: 'main', label: 'Admit', spoken: `Admit ${name}` };
+  if (outcome === 'duplicate') return null;
+  return { kind: 'plain', label: 'Check', spoken: `Check ${name}` };
+}
+
+/**
+ * @param {Guest} guest
+ * @param {Door} door
+ * @param {(at: number) => string} time
+ * @returns {TagProps[]}
+ */
+function tagsOf({ ruling: { outcome, reason }, partySize, inside, entry }, door, time) {
+  /** @type {TagProps[]} */
+  const tags = [];
+  const isRejected = outcome !== 'admitted' && outcome !== 'duplicate';
+  if (isRejected) {
+    const { word, icon } = lookOf(outcome, reason);
+    tags.push({ label: word, icon, tone: 'danger' });
+  }
+  if (partySize > 1) {
+    const label = entry ? `${inside} of ${partySize} in` : `Party of ${partySize}`;
+    tags.push({ label, icon: 'account-multiple', tone: inside > 0 ? 'good' : 'text' });
+  }
+  if (!entry) {
+    const label = door.exit ? 'Not known to be inside' : 'Not arrived';
+    return isRejected ? tags : [...tags, { label, icon: 'clock-outline', tone: 'muted' }];
+  }
+  const at = time(entry.at);
+  if (entry.direction === 'out') {
+    const label = partySize > 1 ? `${entry.people} left at ${at}` : `Left at ${at}`;
+    return [...tags, { label, icon: 'exit-run', tone: 'muted' }];
+  }
+  const { doorLabel } = entry;
+  let label = `In since ${at} at ${doorLabel}`;
+  if (doorLabel === null) label = `In since ${at} on the ticketing platform`;
+  else if (door.reentry) label = `Last here at ${at}`;
+  else if (partySize > 1) label = `${entry.people} came in at ${at} at ${doorLabel}`;
+  return [...tags, { label, icon: 'check-bold', tone: 'good' }];
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,23 +1,39 @@
+import { useState } from 'react';
 import { Facts } from '../../component/base/Facts.js';
+import { Fold } from '../../component/base/Fold.js';
 import { formatExactTime } from '../../component/base/format.js';
 import { Sheet } from '../../component/base/Sheet.js';
 import { titleOf } from '../../component/scan/results.js';
+import { useAppSelector } from '../../redux/hooks.js';
+import { selectOthersConflicts } from '../../redux/scan/othersConflicts.js';
 import { describeVerdict, lookOfOthers, NO_NAME } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
+import { SettleButton, SettlePrompt } from './SettlePrompt.js';
 
 /**
  * The sheet of a conflict on another phone.
  * @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ConflictDetail'>} props
  */
 export function ConflictDetail({ navigation, route }) {
-  const { conflict, timezone } = route.params;
+  const { conflict } = route.params;
+  const { scanId, timezone, codeEnd } = conflict;
+  const isOpen = useAppSelector((state) =>
+    selectOthersConflicts(state).some((other) => other.scanId === scanId),
+  );
+  const [settling, setSettling] = useState(false);
   const look = lookOfOthers(conflict);
   return (
-    <Sheet label="Conflict details" onClose={() => navigation.goBack()}>
+    <Sheet
+      label="Conflict details"
+      onClose={() => navigation.goBack()}
+      action={isOpen && <SettleButton onPress={() => setSettling(true)} />}
+      prompt={settling && <SettlePrompt scanId={scanId} onDone={() => setSettling(false)} />}
+    >
       <DetailHead
         name={conflict.holderName || NO_NAME}
         look={look}
-        disagreement={conflict}
+        disagreement={isOpen ? conflict : null}
+        isSettled={!isOpen}
         timezone={timezone}
       />
       <Facts
@@ -25,11 +41,16 @@ export function ConflictDetail({ navigation, route }) {
           ['Shown at the door', titleOf(look)],
           ['Server’s answer', describeVerdict(conflict.verdict, conflict.reason)],
           ['Ticket type', conflict.ticketType],
+          ['Code ends in', codeEnd],
           ['Time', formatExactTime(conflict.scannedAt, timezone)],
+          ['Door', conflict.doorLabel],
           ['Scanned by', conflict.staff],
-          ['Scan ID', conflict.scanId],
+          ['First scanned by', conflict.firstScan?.staff],
         ]}
       />
+      <Fold testID="show-ids" label="IDs for the organizer">
+        <Facts facts={[['Scan ID', scanId]]} />
+      </Fold>
     </Sheet>
   );
 }

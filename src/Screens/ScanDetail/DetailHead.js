@@ -8,9 +8,9 @@ import { explainConflict } from '../shared/conflictWords.js';
 
 /**
  * @param {{name: string, look: import('../../component/scan/results.js').Look, timezone: string,
- *   disagreement: import('../shared/conflictWords.js').Disagreement | null}} props
+ *   disagreement: import('../shared/conflictWords.js').Disagreement | null, isSettled: boolean}} props
  */
-export function DetailHead({ name, look, disagreement, timezone }) {
+export function DetailHead({ name, look, disagreement, isSettled, timezone }) {
   const now = useAppSelector(selectNow);
   return (
     <>
@@ -25,6 +25,13 @@ export function DetailHead({ name, look, disagreement, timezone }) {
           tone="conflict"
           title="For a lead to follow up"
           detail={explainConflict(disagreement, timezone, now)}
+        />
+      )}
+      {isSettled && (
+        <Notice
+          tone="good"
+          title="Settled"
+          detail="This scan was a conflict. Nothing is left to follow up."
         />
       )}
     </>

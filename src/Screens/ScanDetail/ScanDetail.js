@@ -1,6 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { isGreen } from '../../../rules/verdict.js';
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
+import { Fold } from '../../component/base/Fold.js';
 import { formatExactTime, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Sheet } from '../../component/base/Sheet.js';
@@ -8,32 +11,44 @@ import { Text } from '../../component/base/Text.js';
 import { describeFirstScan, lookOf, titleOf } from '../../component/scan/results.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
+import { selectLeadsSession } from '../../redux/door/selectors.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { selectCanUndo, selectScan } from '../../redux/scan/selectors.js';
 import { disagreementOf } from '../shared/conflictWords.js';
 import { describeVerdict, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
+import { SettleButton, SettlePrompt } from './SettlePrompt.js';
 import { UndoPrompt } from './UndoPrompt.js';
 
 const SOURCES = { camera: 'Camera', typed: 'Typed', search: 'Search' };
+const PROMPTS = { undo: UndoPrompt, settle: SettlePrompt };
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ScanDetail'>} props */
 export function ScanDetail({ navigation, route }) {
   const { id } = route.params;
   const scan = useAppSelector((state) => selectScan(state, id));
   const canUndo = useAppSelector((state) => selectCanUndo(state, id));
-  const [undoing, setUndoing] = useState(false);
+  const canSettle = useAppSelector(
+    (state) => !!scan && !!disagreementOf(scan) && selectLeadsSession(state, scan.sessionId),
+  );
+  const [asking, setAsking] = useState(/** @type {keyof typeof PROMPTS | null} */ (null));
+  const Question = asking && PROMPTS[asking];
   return (
     <Sheet
       label="Scan details"
       onClose={() => navigation.goBack()}
       action={
-        canUndo && (
-          <Button testID="undo" icon="undo" label="Undo" onPress={() => setUndoing(true)} />
+        (canUndo || canSettle) && (
+          <View style={styles.actions}>
+            {canSettle && <SettleButton onPress={() => setAsking('settle')} />}
+            {canUndo && (
+              <Button testID="undo" icon="undo" label="Undo" onPress={() => setAsking('undo')} />
+            )}
+          </View>
         )
       }
-      prompt={undoing && <UndoPrompt scanId={id} onDone={() => setUndoing(false)} />}
+      prompt={Question && <Question scanId={id} onDone={() => setAsking(null)} />}
     >
       {scan ? <Details scan={scan} /> : <Text>This scan is no longer on this phone.</Text>}
     </Sheet>
@@ -44,7 +59,7 @@ export function ScanDetail({ navigation, route }) {
 function Details({ scan }) {
   const now = useAppSelector(selectNow);
   const { user } = useAppSelector(selectAccount);
-  const { outcome, verdict, firstScan, timezone } = scan;
+  const { outcome, verdict, firstScan, timezone, people = 1, partySize } = scan;
   const syncState = syncStateOf(scan);
   const noVerdict = syncState === 'synced' ? 'Recorded, not checked' : 'None yet';
   /** @param {string} [at] */
@@ -55,28 +70,26 @@ function Details({ scan }) {
         name={nameOf(scan)}
         look={lookOfScan(scan)}
         disagreement={disagreementOf(scan)}
+        isSettled={!!scan.settledAt && !scan.undoneAt}
         timezone={timezone}
       />
       {!!scan.undoneAt && (
-        <Notice tone="good" title="Undone" detail="This scan no longer counts as a check-in." />
-      )}
-      {!!scan.settledAt && !scan.undoneAt && (
-        <Notice
-          tone="good"
-          title="Settled"
-          detail="This scan was a conflict. Nothing is left to follow up."
-        />
+        <Notice tone="good" title="Undone" detail="This scan no longer counts." />
       )}
       <Facts
         facts={[
           ['Shown at the door', outcome ? titleOf(lookOf(outcome, scan.reason)) : 'No verdict'],
           ['Server’s answer', verdict ? describeVerdict(verdict, scan.verdictReason) : noVerdict],
           ['Sync state', SYNC_TAGS[syncState].label],
+          ['Direction', scan.direction === 'out' && 'Out'],
+          ['People', !!partySize && isGreen(outcome) && `${people} of a party of ${partySize}`],
+          ['Party', !!partySize && !isGreen(outcome) && `${partySize} people`],
           ['Ticket type', scan.ticketType],
           ['Notes', scan.note],
           ['Valid from', time(scan.validFrom)],
           ['Valid until', time(scan.validUntil)],
           ['Checked in', firstScan && describeFirstScan(firstScan, timezone, now)],
+          ['First scanned by', firstScan?.staff],
           ['Time', formatExactTime(scan.scannedAt, timezone)],
           ['Door', scan.doorLabel],
           ['Scanned by', user?.displayName],
@@ -84,13 +97,21 @@ function Details({ scan }) {
           ['Ticket list from', time(scan.listTakenAt)],
           ['Read by', scan.source && SOURCES[scan.source]],
           ['Code', scan.source !== 'search' && (scan.rawCode || 'Not kept')],
-          ['Ticket ID', scan.ticketId],
-          ['Scan ID', scan.id],
-          ['Session ID', scan.sessionId],
-          ['User ID', scan.userId],
-          ['Device ID', scan.deviceId],
         ]}
       />
+      <Fold testID="show-ids" label="IDs for the organizer">
+        <Facts
+          facts={[
+            ['Ticket ID', scan.ticketId],
+            ['Scan ID', scan.id],
+            ['Session ID', scan.sessionId],
+            ['User ID', scan.userId],
+            ['Device ID', scan.deviceId],
+          ]}
+        />
+      </Fold>
     </>
   );
 }
+
+const styles = StyleSheet.create({ actions: { gap: 8 } });

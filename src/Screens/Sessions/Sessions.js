@@ -1,7 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
+import { Fold } from '../../component/base/Fold.js';
+import { countOf } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
@@ -21,6 +23,7 @@ import { chooseSession } from '../../redux/list/opening.js';
 import { selectDownload, selectListOf } from '../../redux/list/selectors.js';
 import { selectCard } from '../../redux/scan/selectors.js';
 import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
+import { DoorCounts } from '../shared/DoorCounts.js';
 import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { SessionRow } from './SessionRow.js';
 import { SignInEnded } from './SignInEnded.js';
@@ -71,8 +74,16 @@ export function Sessions({ navigation }) {
   const sorted = [...(assignments ?? [])].sort(
     (a, b) => STATUS_ORDER[statusOf(a, now)] - STATUS_ORDER[statusOf(b, now)],
   );
-  const refreshButton = (
-    <Button icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
+  const buttons = (
+    <>
+      <Button icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
+      <Button
+        testID="scan-invitation"
+        icon="qrcode-scan"
+        label="Add an invitation"
+        onPress={() => navigation.navigate('InvitationCamera')}
+      />
+    </>
   );
 
   return (
@@ -84,7 +95,7 @@ export function Sessions({ navigation }) {
       >
         <RefusedNotice />
         {sorted.length === 0 ? (
-          <Message {...NO_ROWS[problem ?? 'none']}>{refreshButton}</Message>
+          <Message {...NO_ROWS[problem ?? 'none']}>{buttons}</Message>
         ) : (
           <>
             <Text role="heading" variant="heading">
@@ -96,7 +107,7 @@ export function Sessions({ navigation }) {
             {sorted.map((assignment) => (
               <Choice key={assignment.id} assignment={assignment} navigation={navigation} />
             ))}
-            {refreshButton}
+            {buttons}
           </>
         )}
       </ScrollView>
@@ -122,24 +133,42 @@ function Choice({ assignment, navigation }) {
   const { session, event } = assignment;
   const now = useAppSelector(selectNow);
   const active = useAppSelector((state) => selectAssignment(state)?.session.id === session.id);
+  const status = statusOf(assignment, now);
   return (
-    <SessionRow
-      assignment={assignment}
-      status={statusOf(assignment, now)}
-      now={now}
-      active={active}
-      opening={useAppSelector((state) => selectDownload(state)?.sessionId === session.id)}
-      listReady={useAppSelector((state) => selectListOf(state, event.id) !== null)}
-      onPress={() => {
-        dispatch(chooseSession(assignment));
-        if (active) navigation.navigate('Scan');
-      }}
-    />
+    <View>
+      <SessionRow
+        assignment={assignment}
+        status={status}
+        now={now}
+        active={active}
+        opening={useAppSelector((state) => selectDownload(state)?.sessionId === session.id)}
+        listReady={useAppSelector((state) => selectListOf(state, event.id) !== null)}
+        onPress={() => {
+          dispatch(chooseSession(assignment));
+          if (active) navigation.navigate('Scan');
+        }}
+      />
+      {status === 'closed' && assignment.counts && (
+        <View testID={`closed-${session.id}`} style={styles.counts}>
+          <Fold
+            testID="door-counts"
+            label={
+              assignment.counts.conflict > 0
+                ? `Counts and ${countOf(assignment.counts.conflict, 'conflict')}`
+                : 'Counts'
+            }
+          >
+            <DoorCounts assignment={assignment} navigation={navigation} />
+          </Fold>
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { ...COLUMN, flexGrow: 1, gap: 12, padding: GUTTER },
+  counts: { paddingHorizontal: GUTTER },
   pinned: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
   notice: { ...COLUMN, padding: GUTTER, paddingBottom: 4 },
 });

@@ -1,47 +1,65 @@
-import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { formatNumber } from '../../component/base/format.js';
 import { selectOnline } from '../../redux/connection/state.js';
-import { selectCountedAssignment } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { conflictsOpened } from '../../redux/scan/history.js';
+import { selectAssignment, selectCountedAssignment } from '../../redux/door/selectors.js';
+import { useAppSelector, useGuestCount } from '../../redux/hooks.js';
+import { DoorCounts } from '../shared/DoorCounts.js';
 import { Section } from './Section.js';
 
+/** The figure that Find shows, and for a lead how many are inside at each checkpoint. */
+export function GuestCounts() {
+  const assignment = useAppSelector(selectAssignment);
+  const online = useAppSelector(selectOnline);
+  const count = useGuestCount();
+  if (!assignment || !count) return null;
+  const { checkpoint: own = '', exit } = assignment.session;
+  const { inside, expected, insideAt } = count;
+  const checkpoints = assignment.isLead ? [own, ...insideAt.keys()] : exit ? [own] : [];
+  const names = [...new Set(checkpoints)].sort();
+  const main = names.length > 1 ? 'Inside at the main checkpoint' : 'Inside now';
+  return (
+    <Section
+      testID="guest-counts"
+      title="People"
+      detail={
+        online
+          ? 'A party counts as its number of people.'
+          : 'As far as this phone knows. A party counts as its number of people.'
+      }
+    >
+      <Facts
+        facts={[
+          ['Expected today', !exit && `${formatNumber(inside)} of ${formatNumber(expected)} in`],
+          ...names.map(
+            /** @returns {[string, string]} */
+            (name) => [name ? `Inside at ${name}` : main, formatNumber(insideAt.get(name) ?? 0)],
+          ),
+        ]}
+      />
+    </Section>
+  );
+}
+
 /**
- * For a lead. The first three are the sums of the phones' History filters.
+ * For a lead.
  * @param {import('../shared/routes.js').ScreenProps} props
  */
 export function SessionCounts({ navigation }) {
-  const dispatch = useAppDispatch();
-  const { session, shown, counts } = useAppSelector(selectCountedAssignment) ?? {};
+  const assignment = useAppSelector(selectCountedAssignment);
   const online = useAppSelector(selectOnline);
-  if (!session || !shown || !counts) return null;
-  const asOf = online ? 'as far as each has synced' : 'when this phone was last online';
+  if (!assignment?.counts) return null;
+  const { doorLabel } = assignment.session;
   return (
     <Section
       testID="session-counts"
       title="Whole session"
-      detail={`Every phone at ${session.doorLabel}, ${asOf}.`}
+      detail={
+        online
+          ? `Every phone at ${doorLabel}, as far as each has synced.`
+          : `Every phone at ${doorLabel}, when this phone was last online.`
+      }
     >
-      <Facts
-        facts={[
-          ['Admitted', formatNumber(shown.admitted)],
-          ['Duplicates', formatNumber(shown.duplicate)],
-          ['Rejected', formatNumber(shown.rejected)],
-          ['Conflicts', formatNumber(counts.conflict)],
-        ]}
-      />
-      {counts.conflict > 0 && (
-        <Button
-          testID="see-conflicts"
-          icon="flag"
-          label="See the conflicts"
-          onPress={() => {
-            dispatch(conflictsOpened());
-            navigation.navigate('History');
-          }}
-        />
-      )}
+      <DoorCounts assignment={assignment} navigation={navigation} />
     </Section>
   );
 }

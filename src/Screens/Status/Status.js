@@ -11,7 +11,7 @@ import { AccountNotice } from '../shared/AccountNotice.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { LeavePrompt } from './LeavePrompt.js';
 import { Section } from './Section.js';
-import { SessionCounts } from './SessionCounts.js';
+import { GuestCounts, SessionCounts } from './SessionCounts.js';
 import { ThisPhone } from './ThisPhone.js';
 import { useLeaving } from './useLeaving.js';
 
@@ -29,6 +29,7 @@ export function Status({ navigation }) {
       <ScrollView style={styles.scroll} contentContainerStyle={styles.page}>
         <AccountNotice />
         <ThisPhone />
+        <GuestCounts />
         <SessionCounts navigation={navigation} />
         <Section
           title={user.displayName}

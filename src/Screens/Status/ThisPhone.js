@@ -2,6 +2,7 @@ import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
+import { Text } from '../../component/base/Text.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectAssignment, selectIsLead } from '../../redux/door/selectors.js';
@@ -55,6 +56,12 @@ export function ThisPhone() {
           ['Tickets in it', list && formatNumber(list.count)],
         ]}
       />
+      {assignment && (
+        <Text variant="detail" tone="muted">
+          The snapshot is this phone’s copy of the ticket list, for scanning with no network. It
+          keeps itself up to date while you are online.
+        </Text>
+      )}
       <Button
         testID="sync-now"
         kind="main"

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
 import { BannerStrip } from '../../component/base/BannerStrip.js';
 import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
@@ -12,11 +13,16 @@ import {
   selectListIsStale,
 } from '../../redux/list/selectors.js';
 import { conflictsOpened } from '../../redux/scan/history.js';
+import {
+  followOthersConflicts,
+  selectTurnedAwayElsewhere,
+  selectTurnedAwayUnnamed,
+} from '../../redux/scan/othersConflicts.js';
 import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js';
 import { syncNow } from '../../redux/sync/loop.js';
 import { explainLostSession } from './accountWords.js';
 import { disagreementOf, explainConflict } from './conflictWords.js';
-import { nameOf } from './scanWords.js';
+import { nameOf, NO_NAME } from './scanWords.js';
 
 /** @import {Banner} from '../../component/base/BannerStrip.js' */
 /** @typedef {(tab: 'Sessions' | 'History') => void} Open */
@@ -71,17 +77,32 @@ function useLostSessionBanner(open) {
  */
 function useConflictBanner(open) {
   const dispatch = useAppDispatch();
-  const first = useAppSelector((state) => selectConflicts(state).at(0));
-  const count = useAppSelector((state) => selectConflicts(state).length);
+  const own = useAppSelector(selectConflicts);
+  const others = useAppSelector(selectTurnedAwayElsewhere);
+  const unnamed = useAppSelector(selectTurnedAwayUnnamed);
   const now = useAppSelector(selectNow);
-  const disagreement = first && disagreementOf(first);
-  if (!first || !disagreement) return null;
+  useEffect(() => dispatch(followOthersConflicts()), [dispatch]);
+  const count = own.length + others.length + unnamed;
+  if (count === 0) return null;
+
+  const [scan, other] = [own.at(0), others.at(0)];
+  const disagreement = scan && disagreementOf(scan);
+  let name = '';
+  let detail = 'Another phone may have turned a valid guest away.';
+  if (scan && disagreement && (disagreement.conflict === 'turned_away' || !other)) {
+    name = nameOf(scan);
+    detail = explainConflict(disagreement, scan.timezone, now);
+  } else if (other) {
+    name = other.holderName || NO_NAME;
+    detail = explainConflict(other, other.timezone, now);
+  }
+  const rest = count > 1 ? ` +${formatNumber(count - 1)}` : '';
   return {
     testID: 'conflict-banner',
     signal: 'conflict',
     icon: 'flag',
-    title: `${countOf(count, 'conflict')}: ${nameOf(first)}${count > 1 ? ` +${formatNumber(count - 1)}` : ''}`,
-    detail: explainConflict(disagreement, first.timezone, now),
+    title: name ? `${countOf(count, 'conflict')}: ${name}${rest}` : countOf(count, 'conflict'),
+    detail,
     onPress() {
       dispatch(conflictsOpened());
       open('History');
@@ -154,7 +175,7 @@ function useListBanner() {
   return {
     ...banner,
     testID: stale ? 'stale-banner' : 'download-failed-banner',
-    title: stale ? 'Snapshot is over 30 minutes old' : 'The ticket list did not download',
+    title: stale ? 'The ticket list is over 30 minutes old' : 'The ticket list did not download',
     detail: stale
       ? `It is from ${from}. ${online ? retry : 'Get online to update it.'}`
       : `Still using the one from ${from}. ${retry}`,

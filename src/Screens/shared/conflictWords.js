@@ -6,14 +6,13 @@ import { whereOf } from '../../component/scan/results.js';
  * A conflict of this phone or of another, as far as words need it.
  * @typedef {Pick<import('../../../rules/api.js').SessionConflict,
  *   'conflict' | 'scannedAt' | 'verdict' | 'reason' | 'firstScan'> &
- *   {followUp?: keyof typeof FOLLOW_UPS}} Disagreement
+ *   {followUp?: keyof typeof FOLLOW_UPS, staff?: string | null, doorLabel?: string}} Disagreement
  */
 
 const FOLLOW_UPS = {
   scan_again: 'A valid guest may have been turned away. Scan the ticket again to admit them.',
   unconfirmed:
     'A valid guest may have been turned away: the app closed mid-scan. If still outside, let them in.',
-  elsewhere: 'A valid guest may have been turned away. Ask whoever scanned the ticket.',
 };
 
 /**
@@ -67,8 +66,13 @@ export function summarizeConflict(disagreement) {
  * @param {number} now
  */
 export function explainConflict(disagreement, timezone, now) {
-  const { conflict, followUp = 'elsewhere', verdict, scannedAt, firstScan } = disagreement;
-  if (conflict === 'turned_away') return FOLLOW_UPS[followUp];
+  const { conflict, followUp, verdict, scannedAt, firstScan, staff, doorLabel } = disagreement;
+  if (conflict === 'turned_away') {
+    if (followUp) return FOLLOW_UPS[followUp];
+    return staff
+      ? `A valid guest may have been turned away at ${doorLabel}. Ask ${staff}.`
+      : `A valid guest may have been turned away at ${doorLabel}.`;
+  }
   if (verdict !== 'duplicate' || !firstScan) {
     return `Let in, but ${rejectionOf(disagreement)[1]}.`;
   }

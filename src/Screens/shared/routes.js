@@ -8,7 +8,7 @@ import { useNavigationState, useRoute } from '@react-navigation/native';
  * @property {undefined} Invitation
  * @property {undefined} Tabs
  * @property {{id: string}} ScanDetail
- * @property {{conflict: import('../../../rules/api.js').SessionConflict, timezone: string}} ConflictDetail
+ * @property {{conflict: import('../../redux/scan/othersConflicts.js').OthersConflict}} ConflictDetail
  */
 /** @typedef {{navigation: Pick<import('@react-navigation/native').NavigationProp<TabRoutes & StackRoutes>, 'navigate'>}} ScreenProps */
 

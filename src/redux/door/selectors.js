@@ -51,6 +51,13 @@ export const selectIsLead = ({ sessions }) =>
   sessions.active?.isLead ?? sessions.assignments?.some(({ isLead }) => isLead) ?? false;
 
 /**
+ * @param {State} state
+ * @param {string | undefined} sessionId
+ */
+export const selectLeadsSession = (state, sessionId) =>
+  !!selectAssignments(state)?.some(({ isLead, session }) => isLead && session.id === sessionId);
+
+/**
  * The assignment whose counts a lead sees: the active one, else the one last left.
  * @param {State} state
  */

@@ -1,7 +1,10 @@
-/** Finding a guest in the active door's ticket list. */
+/** Finding and counting guests in the active door's ticket list. */
 import { createSelector } from '@reduxjs/toolkit';
-import { firstWayIn, occupancy } from '../../../rules/entries.js';
-import { admitsType, judgeTicket } from '../../../rules/verdict.js';
+import { dayAround } from '../../../rules/days.js';
+import { occupancy } from '../../../rules/entries.js';
+import { codeEndOf } from '../../../rules/ticketCode.js';
+import { doorRulesOf, expectedAt, judgeTicket, partyAt } from '../../../rules/verdict.js';
+import { selectNow } from '../connection/state.js';
 import { selectAssignment } from '../door/selectors.js';
 import { addListener, onChange } from '../listeners.js';
 import { withOwnScans } from '../scan/judge.js';
@@ -13,7 +16,10 @@ import { selectList } from './selectors.js';
 import { searchDropped, searchUpdated } from './state.js';
 
 /** @import {State, Thunk} from '../store.js' */
-/** @typedef {{query: string, notArrivedOnly?: boolean, limit: number}} GuestQuery */
+/** @import {Assignment, ListedTicket} from '../../../rules/api.js' */
+/** @import {DoorRules, JudgedTicket} from '../../../rules/verdict.js' */
+/** @import {GuestFilter, GuestSearch, Standing} from '../services/tickets/guestSearch.js' */
+/** @typedef {{query: string, filter?: GuestFilter, limit: number}} GuestQuery */
 
 /**
  * @typedef {object} Guest
@@ -21,16 +27,19 @@ import { searchDropped, searchUpdated } from './state.js';
  * @property {string} codeEnd
  * @property {string} holderName
  * @property {string} ticketType
+ * @property {string} [buyerName]
+ * @property {string} [order]
  * @property {string} [note]
- * @property {import('../../../rules/verdict.js').TicketStatus} status
- * @property {import('../../../rules/entries.js').Entry | null} entry The first way in at this door's checkpoint.
+ * @property {boolean} erased
+ * @property {number} partySize
+ * @property {number} inside
+ * @property {import('../../../rules/entries.js').Entry | null} entry The latest that counts at this door.
  * @property {import('../../../rules/verdict.js').Ruling} ruling What a scan would give.
  */
-/** @typedef {{ready: boolean, guests: Guest[], more: boolean, inside: number, expected: number}} Found */
+/** @typedef {{ready: boolean, guests: Guest[], more: boolean}} Found */
 
-const CODE_END_LENGTH = 4;
 /** @type {Found} */
-const NOT_READY = { ready: false, guests: [], more: false, inside: 0, expected: 0 };
+const NOT_READY = { ready: false, guests: [], more: false };
 
 /** @param {State} state */
 export const selectSearchRevision = (state) => state.lists.searchRevision;
@@ -38,41 +47,72 @@ export const selectSearchRevision = (state) => state.lists.searchRevision;
 /** All that a search is prepared for. Empty while there is no list to search. */
 const selectSearchScope = createSelector(
   [selectAssignment, (/** @type {State} */ state) => selectList(state) !== null],
-  (assignment, hasList) =>
-    assignment && hasList
-      ? JSON.stringify([
-          assignment.event.id,
-          assignment.session.checkpoint,
-          assignment.session.admits,
-        ])
-      : '',
+  (assignment, hasList) => {
+    if (!assignment || !hasList) return '';
+    const { admits, checkpoint, daily, timezone } = doorRulesOf(assignment);
+    return JSON.stringify([assignment.event.id, admits, checkpoint, daily, timezone]);
+  },
 );
+
+/** Changes at midnight, which changes who is expected, and when a daily event's day turns. */
+const selectDay = createSelector([selectAssignment, selectNow], (assignment, now) => {
+  if (!assignment) return '';
+  const { daily, timezone } = assignment.event;
+  return `${dayAround(now, timezone, 0).from} ${daily && dayAround(now, timezone).from}`;
+});
 
 /**
  * A listed ticket with this phone's scans laid over it, just as a scan would find it.
+ * @param {State} state
  * @param {string} eventId
- * @param {import('../../../rules/api.js').ListedTicket} listed
- * @returns {Thunk<import('../../../rules/verdict.js').JudgedTicket>}
+ * @param {ListedTicket} listed
  */
-const ticketAsKnown = (eventId, listed) => (_, getState) =>
-  withOwnScans(asJudged(listed), selectScansOfCode(getState(), eventId, listed.code));
+const ticketAsKnown = (state, eventId, listed) =>
+  withOwnScans(asJudged(listed), selectScansOfCode(state, eventId, listed.code));
 
 /**
- * @param {import('../../../rules/api.js').Session} session
- * @returns {Thunk<import('../services/tickets/guestSearch.js').GuestSearch>}
+ * @param {JudgedTicket} ticket
+ * @param {DoorRules} door
+ * @param {number} now
+ * @returns {Standing}
  */
-const openSearch =
-  ({ eventId, admits = [], checkpoint = '' }) =>
-  (dispatch, _, extra) => {
-    /** @param {string} code */
-    function standingOf(code) {
-      const listed = extra.ticketList.get(eventId, code);
-      if (listed?.status !== 'valid' || !admitsType(admits, listed.ticketType)) return null;
-      const { entries } = dispatch(ticketAsKnown(eventId, listed));
-      return occupancy(entries, checkpoint, 1).inside > 0 ? 'in' : 'awaited';
-    }
-    return createGuestSearch(extra, eventId, standingOf, () => dispatch(searchUpdated()));
+function standingOf(ticket, door, now) {
+  const expected = expectedAt(ticket, door, now) ? (ticket.partySize ?? 1) : 0;
+  if (ticket.entries.length === 0) {
+    return { expected, inside: 0, isAwaited: expected > 0, checkpoints: [] };
+  }
+  const { partySize, inside, entries } = partyAt(ticket, door, now);
+  // A guest who has gone out again has still arrived.
+  const allHaveArrived = entries.some(
+    ({ checkpoint }, n) =>
+      occupancy(entries.slice(0, n + 1), checkpoint, partySize).inside === partySize,
+  );
+  const names = [...new Set(ticket.entries.map(({ checkpoint }) => checkpoint))];
+  return {
+    expected,
+    inside,
+    isAwaited: expected > 0 && !allHaveArrived,
+    checkpoints: names.map((name) => [
+      name,
+      partyAt(ticket, { ...door, checkpoint: name }, now).inside,
+    ]),
   };
+}
+
+/**
+ * @param {Assignment} assignment
+ * @returns {Thunk<GuestSearch>}
+ */
+const openSearch = (assignment) => (dispatch, getState, extra) => {
+  const [eventId, door] = [assignment.event.id, doorRulesOf(assignment)];
+  return createGuestSearch(
+    extra,
+    eventId,
+    (listed) =>
+      standingOf(ticketAsKnown(getState(), eventId, listed), door, extra.serverClock.now()),
+    () => dispatch(searchUpdated()),
+  );
+};
 
 /**
  * Gives the active door its search, and a new one whenever the door or its rules change.
@@ -81,11 +121,12 @@ const openSearch =
 export const followGuests =
   () =>
   (dispatch, getState, { runtime }) => {
+    dispatch(onChange(selectDay, () => runtime.search?.reviewAll()));
     dispatch(
       onChange(selectSearchScope, (scope) => {
         const assignment = scope && selectAssignment(getState());
         runtime.search?.close();
-        runtime.search = assignment ? dispatch(openSearch(assignment.session)) : null;
+        runtime.search = assignment ? dispatch(openSearch(assignment)) : null;
         dispatch(searchDropped());
       }),
     );
@@ -98,25 +139,47 @@ export const followGuests =
   };
 
 /**
- * Reads only, so it may be dispatched while a screen is drawn.
+ * How many people the active door expects today, and how many are in. It only reads, so it may be
+ * dispatched while a screen is drawn.
+ * @returns {Thunk<ReturnType<GuestSearch['count']> | null>} Null until the whole list has been read.
+ */
+export const countGuests =
+  () =>
+  (_, getState, { runtime: { search } }) =>
+    search && selectSearchRevision(getState()) > 0 ? search.count() : null;
+
+/**
+ * It only reads, so it may be dispatched while a screen is drawn.
  * @param {GuestQuery} request
  * @returns {Thunk<Found>}
  */
 export const findGuests =
-  ({ query, notArrivedOnly = false, limit }) =>
-  (dispatch, getState, { runtime: { search }, serverClock, ticketList }) => {
-    const session = selectAssignment(getState())?.session;
-    if (!search || !session || selectSearchRevision(getState()) === 0) return NOT_READY;
-    const codes = search.find({ query, notArrivedOnly, limit: limit + 1 });
+  ({ query, filter = 'everyone', limit }) =>
+  (_, getState, { runtime: { search }, serverClock, ticketList }) => {
+    const assignment = selectAssignment(getState());
+    if (!search || !assignment || selectSearchRevision(getState()) === 0) return NOT_READY;
+    const [eventId, door, now] = [assignment.event.id, doorRulesOf(assignment), serverClock.now()];
+    const codes = search.find({ query, filter, limit: limit + 1 });
     const guests = codes.slice(0, limit).flatMap((code) => {
-      const listed = ticketList.get(session.eventId, code);
+      const listed = ticketList.get(eventId, code);
       if (!listed) return [];
-      const { holderName, ticketType, note, status } = listed;
-      const ticket = dispatch(ticketAsKnown(session.eventId, listed));
-      const entry = firstWayIn(ticket.entries, session.checkpoint ?? '') ?? null;
-      const ruling = judgeTicket(ticket, session, serverClock.now());
-      const codeEnd = code.slice(-Math.min(CODE_END_LENGTH, code.length >> 1));
-      return { code, codeEnd, holderName, ticketType, note, status, entry, ruling };
+      const { holderName, ticketType, buyerName, order, note, erased = false } = listed;
+      const ticket = ticketAsKnown(getState(), eventId, listed);
+      const { partySize, inside, entries } = partyAt(ticket, door, now);
+      return {
+        code,
+        codeEnd: codeEndOf(code),
+        holderName,
+        ticketType,
+        buyerName,
+        order,
+        note,
+        erased,
+        partySize,
+        inside,
+        entry: entries.at(-1) ?? null,
+        ruling: judgeTicket(ticket, door, now),
+      };
     });
-    return { ready: true, guests, more: codes.length > limit, ...search.count() };
+    return { ready: true, guests, more: codes.length > limit };
   };

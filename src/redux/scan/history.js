@@ -1,9 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { conflictOf, groupOf } from '../../../rules/conflict.js';
 import { SCAN_RETENTION } from '../../../rules/limits.js';
+import { matcherFor, prepareForSearch } from '../../../rules/search.js';
 import { selectAssignment, selectAssignments } from '../door/selectors.js';
-import { foldName, wordsOf } from '../services/tickets/searchText.js';
 import { isPending } from './life.js';
+import { selectOthersConflicts } from './othersConflicts.js';
 import { oldestFirst } from './row.js';
 import {
   isOnBanner,
@@ -23,58 +24,88 @@ export const selectHistoryView = (state) => state.history;
 /** @param {State} state */
 const selectSessionId = (state) => selectAssignment(state)?.session.id;
 
+/** @param {State} state */
+const selectQuery = (state) => state.history.query;
+
 /**
  * Newest first: the active session's scans, and those of other doors that the queue's count or
- * the conflict banner points to. With no active session, all of the user's.
+ * the conflict banner points to. In a search, or with no active session, all of the user's.
  */
-export const selectHistory = createSelector([selectOwnScans, selectSessionId], (scans, sessionId) =>
-  scans
-    .filter(
-      (scan) => !sessionId || scan.sessionId === sessionId || isPending(scan) || isOnBanner(scan),
-    )
-    .sort(oldestFirst)
-    .reverse(),
+export const selectHistory = createSelector(
+  [
+    selectOwnScans,
+    (/** @type {State} */ state) => !selectQuery(state).trim() && selectSessionId(state),
+  ],
+  (scans, sessionId) =>
+    scans
+      .filter(
+        (scan) => !sessionId || scan.sessionId === sessionId || isPending(scan) || isOnBanner(scan),
+      )
+      .sort(oldestFirst)
+      .reverse(),
 );
 
-/** @typedef {{holderName?: string, ticketType?: string, note?: string, code?: string}} Searchable */
+/** @param {State} state */
+export const selectHistoryHasExits = (state) =>
+  !!selectAssignment(state)?.session.exit ||
+  state.history.filter === 'left' ||
+  selectHistory(state).some(({ direction }) => direction === 'out');
 
-/** @type {WeakMap<Searchable, string>} */
-const searchTexts = new WeakMap();
-
-/**
- * Whether a row has every word of a query, in any order, case or accents.
- * @param {string} query
- * @returns {(row: Searchable) => boolean}
- */
-export function matcherOf(query) {
-  const words = wordsOf(query);
-  return (row) =>
-    words.every((word) => {
-      const { holderName, ticketType, note, code } = row;
-      const text = searchTexts.get(row) ?? foldName([holderName, ticketType, note, code].join(' '));
-      searchTexts.set(row, text);
-      return text.includes(word);
-    });
-}
+const prepared = weakMapMemoize(prepareForSearch);
 
 const selectFiltered = createSelector(
-  [selectHistory, selectOwnScans, (/** @type {State} */ state) => state.history.filter],
-  (history, scans, filter) => {
-    if (filter === 'conflicts') return scans.filter((scan) => conflictOf(scan)).sort(urgentFirst);
-    return filter === 'all' ? history : history.filter((scan) => groupOf(scan) === filter);
+  [
+    selectHistory,
+    selectOwnScans,
+    (/** @type {State} */ state) => state.history.filter,
+    (/** @type {State} */ state) => state.history.sessionId,
+  ],
+  (history, scans, filter, sessionId) => {
+    if (filter === 'all') return history;
+    if (filter !== 'conflicts') return history.filter((scan) => groupOf(scan) === filter);
+    return scans
+      .filter((scan) => conflictOf(scan) && (!sessionId || scan.sessionId === sessionId))
+      .sort(urgentFirst);
   },
 );
 
-/** History under its filter and search. Conflicts are those of all the user's doors. */
-export const selectListedHistory = createSelector(
-  [selectFiltered, (/** @type {State} */ state) => state.history.query],
-  (scans, query) => scans.filter(matcherOf(query)),
+/** History under its filter and search. Conflicts are those of all the user's doors, unless one was asked for. */
+export const selectListedHistory = createSelector([selectFiltered, selectQuery], (scans, query) => {
+  if (!query.trim()) return scans;
+  const matches = matcherFor(query);
+  return scans.filter((scan) => matches(prepared(scan)));
+});
+
+/** Other phones' conflicts that History lists. Of their codes a lead has only the endings. */
+export const selectListedOthers = createSelector(
+  [selectOthersConflicts, selectHistoryView],
+  (conflicts, { filter, query, sessionId }) => {
+    if (filter !== 'conflicts') return [];
+    const matches = matcherFor(query);
+    const typed = query.trim().toLowerCase();
+    return conflicts.filter(
+      (one) =>
+        (!sessionId || one.sessionId === sessionId) &&
+        (!typed ||
+          (!!one.codeEnd && typed.endsWith(one.codeEnd.toLowerCase())) ||
+          matches(prepareForSearch({ ...one, code: one.codeEnd }))),
+    );
+  },
 );
 
 /** Whether rows need their door's label. */
 export const selectHistoryMixesDoors = createSelector(
-  [selectFiltered, selectSessionId],
-  (scans, sessionId) => scans.some((scan) => scan.sessionId !== (sessionId ?? scans[0].sessionId)),
+  [
+    selectListedHistory,
+    selectListedOthers,
+    selectSessionId,
+    (/** @type {State} */ state) => !!state.history.sessionId || !!selectQuery(state).trim(),
+  ],
+  (own, others, activeId, isNarrowed) => {
+    const rows = [...own, ...others];
+    const usual = activeId ?? (isNarrowed ? null : rows[0]?.sessionId);
+    return rows.some(({ sessionId }) => sessionId !== usual);
+  },
 );
 
 /**

@@ -96,7 +96,7 @@ async function conflicts({ venue, event, phone, at, card }) {
   await at('conflict-detail');
   await phone.press('Close');
   await phone.id('scan-row').filter({ hasText: 'Maria' }).click();
-  await phone.sees('Device ID');
+  await phone.sees('IDs for the organizer');
   await at('scan-detail');
   await phone.press('Close');
   await phone.tap('filter-all');

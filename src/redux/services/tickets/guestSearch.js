@@ -1,46 +1,79 @@
-import { fold, foldName, wordsOf } from './searchText.js';
+import { bestMatches, prepareForSearch } from '../../../../rules/search.js';
+
+/** @import {ListedTicket} from '../../../../rules/api.js' */
 
 /**
- * A ticket, prepared for the search.
- * @typedef {object} Guest
- * @property {string} code
- * @property {string} name Folded.
- * @property {string} text The folded name and code. It also gives the order of the results.
- * @property {'in' | 'awaited' | null} standing Null when the door would not let the ticket in.
+ * How a ticket stands at a door. The numbers are people.
+ * @typedef {object} Standing
+ * @property {number} expected None if the door could not admit the ticket today.
+ * @property {number} inside At the door's checkpoint, expected or not.
+ * @property {boolean} isAwaited Some who are expected have yet to arrive.
+ * @property {[checkpoint: string, inside: number][]} checkpoints Each one at which it has entries.
  */
+/** @typedef {import('../../../../rules/search.js').Prepared & {code: string, standing: Standing}} Guest */
+/** @typedef {keyof typeof FILTERS} GuestFilter */
 
 /** How long tickets are prepared before a scan gets its turn, in milliseconds. */
 const SLICE = 4;
-/** Sorts tickets with no name after all others. */
-const NO_NAME = '\uffff';
-/** A shorter word would be found in too many codes by chance. */
-const SHORTEST_CODE_PART = 3;
+
+const FILTERS = {
+  everyone: undefined,
+  'not-arrived': (/** @type {Guest} */ { standing }) => standing.isAwaited,
+  inside: (/** @type {Guest} */ { standing }) => standing.inside > 0,
+};
 
 /**
  * The guests of one event as one door sees them. A search is one pass over their prepared text.
  * @param {{ticketList: import('./ticketList.js').TicketList, clock: import('../clock.js').Clock}} services
  * @param {string} eventId
- * @param {(code: string) => Guest['standing']} standingOf
+ * @param {(listed: ListedTicket) => Standing} standingOf
  * @param {() => void} onCaughtUp Called whenever every ticket that has changed is prepared.
  */
 export function createGuestSearch({ ticketList, clock }, eventId, standingOf, onCaughtUp) {
-  /** @type {Map<string, Guest>} */
-  const guests = new Map();
+  /** @type {Guest[]} An array, since a pass over a map costs twice as much with no JIT. */
+  const guests = [];
+  /** @type {Map<string, number>} Each code's place in it. */
+  const places = new Map();
   /** @type {Iterator<string>[]} The codes that have yet to be prepared. */
   const waiting = [];
   /** @type {(() => void) | null} */
   let cancelWork = null;
-  const totals = { in: 0, awaited: 0 };
+  const totals = { inside: 0, expected: 0 };
+  /** @type {Map<string, number>} */
+  const insideAt = new Map();
+
+  /**
+   * @param {Standing} standing
+   * @param {1 | -1} sign
+   */
+  function tally({ expected, inside, checkpoints }, sign) {
+    totals.expected += sign * expected;
+    totals.inside += sign * Math.min(inside, expected);
+    for (const [checkpoint, people] of checkpoints) {
+      insideAt.set(checkpoint, (insideAt.get(checkpoint) ?? 0) + sign * people);
+    }
+  }
+
+  /** @param {string} code */
+  function remove(code) {
+    const place = places.get(code);
+    if (place === undefined) return;
+    tally(guests[place].standing, -1);
+    guests[place] = guests[guests.length - 1];
+    places.set(guests[place].code, place);
+    guests.pop();
+    places.delete(code);
+  }
 
   /** @param {string} code */
   function prepare(code) {
-    const before = guests.get(code)?.standing;
-    if (before) totals[before] -= 1;
-    const ticket = ticketList.get(eventId, code);
-    if (!ticket) return void guests.delete(code);
-    const [name, standing] = [foldName(ticket.holderName), standingOf(code)];
-    guests.set(code, { code, name, text: `${name || NO_NAME}\t${fold(code)}`, standing });
-    if (standing) totals[standing] += 1;
+    remove(code);
+    const listed = ticketList.get(eventId, code);
+    if (!listed) return;
+    const standing = standingOf(listed);
+    places.set(code, guests.length);
+    guests.push(Object.assign(prepareForSearch(listed), { code, standing }));
+    tally(standing, 1);
   }
 
   function work() {
@@ -59,40 +92,24 @@ export function createGuestSearch({ ticketList, clock }, eventId, standingOf, on
     cancelWork ??= clock.after(0, work);
   }
 
-  review([...(ticketList.of(eventId)?.contents.tickets.keys() ?? [])]);
+  const reviewAll = () => review([...(ticketList.of(eventId)?.contents.tickets.keys() ?? [])]);
+  reviewAll();
   const unsubscribe = ticketList.subscribe((changedEventId, codes) => {
     if (changedEventId === eventId && codes.length > 0) review(codes);
   });
 
   return {
     review,
-    /** Of the valid tickets that the door lets in. */
-    count: () => ({ inside: totals.in, expected: totals.in + totals.awaited }),
+    reviewAll,
+    /** In people. `inside` is of those expected, and `insideAt` has everyone at each checkpoint. */
+    count: () => ({ ...totals, insideAt: new Map(insideAt) }),
 
     /**
-     * @param {{query: string, notArrivedOnly: boolean, limit: number}} request
-     * @returns {string[]} Codes, by name.
+     * @param {{query: string, filter: GuestFilter, limit: number}} request
+     * @returns {string[]} Codes, the best match first.
      */
-    find({ query, notArrivedOnly, limit }) {
-      const words = wordsOf(query);
-      if (words.length === 0 && query.trim()) return [];
-      /** @type {Guest[]} */
-      let first = [];
-      let bar = NO_NAME + NO_NAME;
-      const keepFirst = () => first.sort((a, b) => (a.text < b.text ? -1 : 1)).slice(0, limit);
-      for (const guest of guests.values()) {
-        if (guest.text >= bar || (notArrivedOnly && guest.standing !== 'awaited')) continue;
-        let found = 0;
-        for (; found < words.length; found += 1) {
-          const word = words[found];
-          if (!(word.length < SHORTEST_CODE_PART ? guest.name : guest.text).includes(word)) break;
-        }
-        if (found < words.length || first.push(guest) < 2 * limit) continue;
-        first = keepFirst();
-        bar = first[limit - 1].text;
-      }
-      return keepFirst().map(({ code }) => code);
-    },
+    find: ({ query, filter, limit }) =>
+      bestMatches(guests, query, limit, FILTERS[filter]).map(({ code }) => code),
 
     close() {
       unsubscribe();

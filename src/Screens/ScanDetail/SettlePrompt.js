@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Button } from '../../component/base/Button.js';
+import { Prompt } from '../../component/base/Prompt.js';
+import { useAppDispatch } from '../../redux/hooks.js';
+import { refreshOthersConflicts } from '../../redux/scan/othersConflicts.js';
+import { settleConflict } from '../../redux/sync/loop.js';
+
+/** @param {{onPress: () => void}} props */
+export const SettleButton = ({ onPress }) => (
+  <Button testID="settle" icon="check-bold" label="Mark settled" onPress={onPress} />
+);
+
+/** @param {{scanId: string, onDone: () => void}} props */
+export function SettlePrompt({ scanId, onDone }) {
+  const dispatch = useAppDispatch();
+  const [failed, setFailed] = useState(false);
+
+  async function settle() {
+    if (!(await dispatch(settleConflict(scanId)))) return setFailed(true);
+    await dispatch(refreshOthersConflicts());
+    onDone();
+  }
+
+  if (failed) {
+    return (
+      <Prompt
+        title="It is not settled yet"
+        detail="This needs the server. Try again once you are online."
+      >
+        <Button label="Back" onPress={onDone} />
+      </Prompt>
+    );
+  }
+  return (
+    <Prompt
+      title="Mark this as settled?"
+      detail="It leaves the conflicts on every phone. Nobody is checked in or out by this."
+      final={{ testID: 'confirm-settle', label: 'Yes, it is settled', onPress: settle }}
+    >
+      <Button label="Cancel" onPress={onDone} />
+    </Prompt>
+  );
+}
