@@ -12,6 +12,7 @@ import { contract, fold, spellingsOf, stemOf } from './searchText.js';
  * type), those run together, and the code. The numbers say where each part starts.
  * @typedef {object} Prepared
  * @property {string} name The holder's name alone, which orders equal matches.
+ * @property {number} nameLength In letters, which is the same however it is spelled or spaced.
  * @property {string} text
  * @property {number} nameRunsAt
  * @property {number} detailsAt
@@ -45,6 +46,8 @@ const NO_NAME = '\uffff';
 
 /** @param {string} words */
 const unspaced = (words) => words.replaceAll(' ', '');
+/** @param {string} name Folded. */
+const lengthOf = (name) => unspaced(contract(name)).length;
 
 /**
  * Neighbouring words with no space between them, as in "vanhoorn". The last word runs on into the
@@ -86,7 +89,15 @@ export function prepareForSearch(ticket) {
   const detailRunsAt = detailsAt + parts[2].length;
   const codeAt = detailRunsAt + parts[3].length;
   const name = own[0] ? ` ${own[0]} ` : NO_NAME;
-  return { name, text: parts.join(''), nameRunsAt, detailsAt, detailRunsAt, codeAt };
+  return {
+    name,
+    nameLength: lengthOf(own[0] ?? ''),
+    text: parts.join(''),
+    nameRunsAt,
+    detailsAt,
+    detailRunsAt,
+    codeAt,
+  };
 }
 
 /**
@@ -139,7 +150,7 @@ function rankOfQuery(plain) {
   const fits = [...new Set(words)].map(fitOfWord);
   const together = words.length > 1 ? fitOfWord(plain) : null;
   const [phrase, code] = [` ${plain} `, `|${unspaced(plain)}`];
-  const nameLength = contract(unspaced(plain)).length;
+  const nameLength = lengthOf(plain);
 
   return (ticket) => {
     const { name, text, detailsAt } = ticket;
@@ -149,7 +160,7 @@ function rankOfQuery(plain) {
       rank = Math.max(rank, fits[n](ticket));
     if (together && rank > OTHER_SPELLING) rank = Math.min(rank, together(ticket));
     if (rank > IS_DETAIL) return text.includes(phrase, detailsAt) ? IS_DETAIL : rank;
-    const isAllOfName = rank <= OTHER_SPELLING && contract(unspaced(name)).length === nameLength;
+    const isAllOfName = rank <= OTHER_SPELLING && ticket.nameLength === nameLength;
     return isAllOfName ? EXACT_IN_OTHER_FORM : rank;
   };
 }
@@ -184,7 +195,11 @@ export function bestMatches(tickets, query, limit, isWanted) {
   const [start, phrase, code] = [` ${stems[0]}`, ` ${plain} `, `|${unspaced(plain)}`];
   const whole = stems[0] === plain ? phrase : start;
   const [longest, ...others] = stems.sort((a, b) => b.length - a.length);
-  const [longestAt, codeLength] = [phrase.lastIndexOf(longest), code.length];
+  const [longestAt, codeLength, nameLength] = [
+    phrase.lastIndexOf(longest),
+    code.length,
+    lengthOf(plain),
+  ];
 
   /** @type {{ticket: T, rank: number}[]} */
   let best = [];
@@ -200,12 +215,17 @@ export function bestMatches(tickets, query, limit, isWanted) {
     let at = text.indexOf(longest);
     if (at < 0) continue;
     const needed = ticket.name <= lastName ? lastRank : lastRank - 1;
-    if (needed < EXACT) continue;
+    const isCode = text.length - ticket.codeAt === codeLength && text.endsWith(code);
+    if (
+      needed < EXACT ||
+      (plain && needed < AS_WRITTEN && !isCode && ticket.nameLength !== nameLength)
+    )
+      continue;
 
     // A match outside the name will not do now, unless it is a whole detail or the whole code.
     const nameOnly =
       needed < IN_DETAIL &&
-      !(text.length - ticket.codeAt === codeLength && text.endsWith(code)) &&
+      !isCode &&
       !(needed >= IS_DETAIL && text.includes(phrase, at - longestAt));
     const end = nameOnly ? ticket.detailsAt : text.length;
     if (at >= end) continue;
