@@ -4,7 +4,12 @@ import { resolveEvent } from '../domain/events/lookUp.js';
 import { ticketPages } from '../domain/tickets/ticketReports.js';
 import { csvChunks, SCAN_COLUMNS, TICKET_COLUMNS } from '../ticketFiles/csvExport.js';
 import { withDatabase } from './dataFolder.js';
+import { checkOutput, writeOutput } from './outputFile.js';
 
+/**
+ * @type {{name: string, description: string, columns: string[],
+ *   pages: (...args: Parameters<typeof ticketPages>) => AsyncIterable<Record<string, unknown>[]>}[]}
+ */
 const EXPORTS = [
   {
     name: 'tickets',
@@ -16,7 +21,7 @@ const EXPORTS = [
     name: 'scans',
     description: "print an event's scans, oldest first, conflicts included",
     columns: SCAN_COLUMNS,
-    pages: scanPages,
+    pages: (db, event) => scanPages(db, event.id),
   },
 ];
 
@@ -27,10 +32,14 @@ export function addExportCommand(program) {
     group
       .command(`${name} <event>`)
       .description(description)
+      .option('--output <file>', 'write this file instead, which no shell can garble')
       .action(
-        withDatabase(async (db, eventName) => {
+        withDatabase(async (db, eventName, { output }) => {
           const event = await resolveEvent(db, eventName);
-          await pipeline(csvChunks(columns, pages(db, event.id)), process.stdout, { end: false });
+          const chunks = csvChunks(columns, pages(db, event, Date.now()));
+          if (output === undefined) return pipeline(chunks, process.stdout, { end: false });
+          await checkOutput(output, /\.(csv|txt)$/i);
+          await writeOutput(output, chunks);
         }),
       );
   }

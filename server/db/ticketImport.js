@@ -6,6 +6,12 @@ import { findTickets } from './tickets.js';
 /** @typedef {import('./tickets.js').Ticket & {said: Partial<Record<Source, string>>}} SourcedTicket */
 /** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status'> & {said: string | null}} FileWord */
 
+/**
+ * @typedef {{eventId: string, headersHash: string, list: string, answers: string,
+ *   headers: string | null, changes: string | null}} AnswersRow
+ */
+/** @typedef {{eventId: string, holder: string, now: number, until: number}} Lease */
+
 const PAGE_SIZE = 2000;
 
 /**
@@ -18,13 +24,22 @@ const PAGE_SIZE = 2000;
 export async function findSourcedTickets(db, eventId, codes) {
   const tickets = await findTickets(db, eventId, codes);
   const byId = new Map(tickets.map((ticket) => [ticket.id, Object.assign(ticket, { said: {} })]));
-  const words = await inSlices([...byId.keys()], (ids) =>
-    db.all(`SELECT * FROM ticket_sources WHERE ticket_id IN (${marks(ids.length)})`, ...ids),
-  );
-  for (const { ticketId, source, said } of words.flat()) {
+  for (const { ticketId, source, said } of await listSourceWords(db, [...byId.keys()])) {
     Object.assign(byId.get(ticketId)?.said ?? {}, { [source]: said });
   }
   return [...byId.values()];
+}
+
+/**
+ * @param {Queries} db
+ * @param {string[]} ticketIds
+ * @returns {Promise<{ticketId: string, source: Source, said: string}[]>}
+ */
+export async function listSourceWords(db, ticketIds) {
+  const slices = await inSlices(ticketIds, (ids) =>
+    db.all(`SELECT * FROM ticket_sources WHERE ticket_id IN (${marks(ids.length)})`, ...ids),
+  );
+  return slices.flat();
 }
 
 /** @type {(tx: Queries, words: {ticketId: string, source: Source, said: string}[]) => Promise<number>} */
@@ -52,14 +67,73 @@ export async function* fileWordPages(db, eventId) {
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<{headersHash: string, answers: string}[]>}
+ * @returns {Promise<AnswersRow[]>}
  */
 export const listImportAnswers = (db, eventId) =>
-  db.all('SELECT headers_hash, answers FROM import_answers WHERE event_id = ?', eventId);
+  db.all('SELECT * FROM import_answers WHERE event_id = ? ORDER BY headers_hash', eventId);
 
-/** @type {(tx: Queries, records: {eventId: string, headersHash: string, answers: string}[]) => Promise<number>} */
+/** @type {(tx: Queries, records: AnswersRow[]) => Promise<number>} */
 export const putImportAnswers = inserter(
   'import_answers',
-  ['eventId', 'headersHash', 'answers'],
-  replacing('event_id, headers_hash', ['answers']),
+  ['eventId', 'headersHash', 'list', 'answers', 'headers', 'changes'],
+  replacing('event_id, headers_hash', ['list', 'answers', 'headers', 'changes']),
 );
+
+/**
+ * An event keeps its first key.
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {string} key
+ */
+export const addHashKey = (tx, eventId, key) =>
+  tx.run(
+    'INSERT INTO imports (event_id, hash_key) VALUES (?, ?) ON CONFLICT DO NOTHING',
+    eventId,
+    key,
+  );
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<string | undefined>}
+ */
+export const findHashKey = async (db, eventId) =>
+  (await db.get('SELECT hash_key FROM imports WHERE event_id = ?', eventId))?.hashKey;
+
+/**
+ * @param {Queries} tx
+ * @param {Lease} lease
+ * @returns {Promise<number>} None while another import holds the event.
+ */
+export const takeImport = (tx, { eventId, holder, now, until }) =>
+  tx.run(
+    `UPDATE imports SET holder = ?, held_until = ?
+     WHERE event_id = ? AND (held_until <= ? OR held_until > ?)`,
+    // A lease that ends far ahead was taken before the clock was set back.
+    ...[holder, until, eventId, now, until + 60_000],
+  );
+
+/**
+ * @param {Queries} tx
+ * @param {Lease} lease
+ * @returns {Promise<number>} None if another import has taken over.
+ */
+export const renewImport = (tx, { eventId, holder, until }) =>
+  tx.run(
+    'UPDATE imports SET held_until = ? WHERE event_id = ? AND holder = ?',
+    until,
+    eventId,
+    holder,
+  );
+
+/**
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {string} holder
+ */
+export const releaseImport = (tx, eventId, holder) =>
+  tx.run(
+    'UPDATE imports SET holder = NULL, held_until = 0 WHERE event_id = ? AND holder = ?',
+    eventId,
+    holder,
+  );

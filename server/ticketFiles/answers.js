@@ -11,12 +11,18 @@ export const FIELDS = /** @type {const} */ ([
   'validFrom',
   'validUntil',
   'date',
+  'partySize',
+  'companions',
+  'buyerName',
+  'order',
+  'otherName',
 ]);
 
 /** @typedef {(typeof FIELDS)[number]} Field */
 /** @typedef {Partial<Record<Field, string[]>>} NamedColumns An empty header stands for none. */
 /** @typedef {import('../../rules/verdict.js').TicketStatus | 'checkedIn'} Meaning */
 /** @typedef {{header?: string, word: string, meaning: Meaning}} Value With no header, for any column. */
+/** @typedef {{header: string, word: string}} Only */
 
 /**
  * What the organizer has said of a kind of file.
@@ -26,6 +32,9 @@ export const FIELDS = /** @type {const} */ ([
  * @property {Value[]} values
  * @property {boolean} [makeCodes]
  * @property {'dmy' | 'mdy'} [dateOrder]
+ * @property {Record<string, string>} [checkpoints] By the check-in list or the column's header.
+ * @property {Only[]} [only] The rows of other events are left out.
+ * @property {Record<string, 'guest' | 'skip'>} [rows] By the row's keyed hash.
  */
 
 /** @type {Answers} */
@@ -76,5 +85,35 @@ export function mergeAnswers(earlier, given) {
     values: [...earlier.values.filter(({ header = '' }) => isNotIgnored(header)), ...given.values],
     makeCodes: given.makeCodes ?? earlier.makeCodes,
     dateOrder: given.dateOrder ?? earlier.dateOrder,
+    checkpoints: { ...earlier.checkpoints, ...given.checkpoints },
+    only: given.only ?? earlier.only?.filter(({ header }) => isNotIgnored(header)),
+    rows: { ...earlier.rows },
   };
+}
+
+/**
+ * The options that give these answers.
+ * @param {Answers} answers
+ * @returns {import('./problems.js').Option[]}
+ */
+export function asOptions({ named, ignored, values, makeCodes, dateOrder, checkpoints, only }) {
+  /** @type {Record<string, string[]>} */
+  const valuesByOption = {
+    '--column': Object.entries(named).flatMap(([field, headers]) =>
+      headers.map((header) => `${field}=${header}`),
+    ),
+    '--ignore': ignored,
+    '--value': values.map(({ header, word, meaning }) =>
+      header ? `${header}:${word}=${meaning}` : `${word}=${meaning}`,
+    ),
+    '--only': (only ?? []).map(({ header, word }) => `${header}=${word}`),
+    '--checkpoint': Object.entries(checkpoints ?? {}).map((pair) => pair.join('=')),
+    '--date-order': dateOrder ? [dateOrder] : [],
+  };
+  /** @type {import('./problems.js').Option[]} */
+  const options = makeCodes ? [['--make-codes']] : [];
+  for (const [name, texts] of Object.entries(valuesByOption)) {
+    for (const text of texts) options.push([name, text]);
+  }
+  return options;
 }

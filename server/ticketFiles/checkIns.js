@@ -1,21 +1,35 @@
-import { dateReader, ZONE_SPREAD } from './dates.js';
+/** Reads the check-ins that a ticketing platform made, and finds the checkpoint of each. */
+import { dayAround } from '../../rules/days.js';
+import { dateReader, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { textAt } from './headers.js';
-import { Problem } from './problems.js';
+import { asColumn, choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
-import { option, quote } from './wording.js';
+import { quote, wordKey } from './wording.js';
 
-/** Such as "0 of 2", "No show" or "Not checked in (day 1)". */
-const DENIAL = /^(0\s*(\/|of)\s*\d+$|not?\s)/i;
-const COUNT = /^\d\d?(\s*(\/|of)\s*\d+)?$/;
+/** @import {Column, Row} from './headers.js' */
+/** @import {Sheet} from './ticketRow.js' */
+/** @import {CheckIn} from '../domain/tickets/fileCheckIns.js' */
+/**
+ * What one cell says of a check-in. `places` is the 4 of "1 of 4", also when nobody is in.
+ * @typedef {{at: CheckIn['at'], list?: string, people?: number, places?: number}} Mark
+ */
+
+/** Such as "No show" or "Not checked in (day 1)". */
+const DENIAL = /^not?\s/i;
+const COUNT = /^(\d{1,3})(?:\.0)?(?:\s*(?:\/|of)\s*(\d{1,3}))?$/i;
 const YEAR = /[12]\d{3}/;
 const TIME_OF_DAY = /^\d\d?([:.h]\d\d|\s?[ap]\.?m)/i;
 /** Hi.Events writes each check-in as "List (time)", in UTC. */
-const LIST_AND_TIME = /\(\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\)/;
+const LIST_AND_TIME = /(\S.{0,200}?) ?\((\d[^()]{5,40})\)[,;]?\s*/gy;
+/** A list whose name has only these words is the way into the event. */
+const MAIN_LIST = /^(main|default|general|front|entrance|entry|admission|door|gate|checkin|list)+$/;
 const FIVE_MINUTES = 5 * 60 * 1000;
+/** What `--checkpoint` takes besides a checkpoint's name. */
+const [MAIN, NONE] = ['main', 'none'];
 
 /**
- * @param {import('./headers.js').Column} column
- * @param {import('./ticketRow.js').Sheet} sheet
+ * @param {Column} column
+ * @param {Sheet} sheet
  * @returns {import('./cellWords.js').WordReader}
  */
 export function checkInReader(column, { rows, event, now }) {
@@ -23,36 +37,161 @@ export function checkInReader(column, { rows, event, now }) {
   const inUtc = dateReader('utc');
   const inZone = /\bUTC\b/i.test(header) ? inUtc : dateReader(event.timezone);
   const maybeSlot = role === 'checkInOrSlot';
-  const ignore = option('--ignore', header);
+  const slots = choice('They are entry slots', ['--ignore', header]);
   const future = new Problem(
-    `Column ${quote(header)} has times that are still to come, so they are no check-ins.\n` +
-      `  If they are entry slots, add ${ignore}`,
+    `Column ${quote(header)} has times that are still to come, so they are no check-ins.`,
+    [slots],
   );
-  const slot = new Problem(
-    `Column ${quote(header)} may give entry slots rather than check-ins.\n` +
-      `  If it gives slots, add ${ignore}\n` +
-      `  Only if these guests are already inside, add ${option('--column', `checkedInAt=${header}`)}`,
-  );
-  const isRound = (/** @type {import('./headers.js').Row} */ row) =>
+  const slot = new Problem(`Column ${quote(header)} may give entry slots rather than check-ins.`, [
+    slots,
+    choice('These guests are already inside', asColumn('checkedInAt', header)),
+  ]);
+  const isRound = (/** @type {Row} */ row) =>
     inZone(textAt(row, column))[0]?.at % FIVE_MINUTES === 0;
   const isTimetable = maybeSlot && !named && rows.length > 1 && rows.every(isRound);
 
+  /**
+   * @param {string} text
+   * @param {typeof inZone} readDate
+   * @returns {Mark['at'] | Problem}
+   */
+  function timeOf(text, readDate) {
+    const moments = readDate(text);
+    const days = moments.length > 0 ? moments : mentionedDates(text, readDate);
+    // Under a header that says "checked in", a time a little ahead is one from another zone.
+    const latest = now + (maybeSlot ? 0 : ZONE_SPREAD);
+    if (days.length > 0 && days.every(({ at }) => at > latest)) return future;
+    const isUnclear = moments.length === 0 && (maybeSlot || (!days[0] && TIME_OF_DAY.test(text)));
+    if (isTimetable || (isUnclear && !named)) return slot;
+    return moments.length === 1 && moments[0].at > 0 ? moments[0].at : 'undated';
+  }
+
   return (text) => {
+    const [, people, places] = COUNT.exec(text)?.map((part) => Number(part ?? 0)) ?? [];
+    if (people || places) return [{ at: 'undated', people, places }];
     const answer = YEAR.test(text) ? undefined : answerOf(text);
     if (answer === false || DENIAL.test(text)) return 'unstated';
-    if (answer || COUNT.test(text)) return 'checkedIn';
+    if (answer) return 'checkedIn';
     if (!/\d/.test(text)) {
       const standing = standingOf(text);
       return standing === 'valid' ? undefined : standing;
     }
-    const moments = (LIST_AND_TIME.test(text) ? inUtc : inZone)(text);
-    if (moments.length === 0) {
-      return !named && (maybeSlot || TIME_OF_DAY.test(text)) ? slot : 'checkedIn';
+
+    const listed =
+      text.includes('(') && !/^\d{4}/.test(text) ? [...text.matchAll(LIST_AND_TIME)] : [];
+    if (listed.length === 0 && /^\p{L}/u.test(text) && inZone(text).length === 0) return undefined;
+    /** @type {Mark[]} */
+    const marks = [];
+    for (const [, name = '', time] of listed.length > 0 ? listed : [['', '', text]]) {
+      const list = answerOf(name) || standingOf(name) ? undefined : name;
+      const at = timeOf(time, list ? inUtc : inZone);
+      if (at instanceof Problem) return at;
+      marks.push({ at, list });
     }
-    // Under a header that says "checked in", a time a little ahead is one from another zone.
-    if (moments.every(({ at }) => at > now + (maybeSlot ? 0 : ZONE_SPREAD))) return future;
-    if (isTimetable) return slot;
-    const [{ at, isVague }] = moments;
-    return moments.length > 1 || isVague || at <= 0 ? 'checkedIn' : at;
+    return marks;
   };
+}
+
+/**
+ * Makes the function that gives a row's check-ins, one for each checkpoint.
+ * @param {Sheet} sheet
+ * @returns {(row: Row, readings: import('./cellWords.js').Reading[]) => CheckIn[]}
+ */
+export function checkInPlacer({
+  mapping,
+  answers,
+  checkpoints,
+  problems,
+  isOwnExport,
+  event,
+  now,
+}) {
+  const columns = [...mapping.status, ...mapping.checkedInAt];
+  const names = checkpoints.filter(Boolean);
+  const hasMain = names.length === 0 || checkpoints.includes('');
+  /** @type {Map<string, string | null>} Null is for a list that lets nobody in. */
+  const known = new Map([
+    [NONE, null],
+    [MAIN, ''],
+    ['', ''],
+  ]);
+  for (const name of names) known.set(wordKey(name), name);
+  const given = new Map(
+    Object.entries(answers.checkpoints ?? {}).map(([list, name]) => [wordKey(list), name]),
+  );
+
+  /**
+   * @param {string} list
+   * @param {boolean} isHeader The file names no list, so the column stands for it.
+   */
+  function checkpointOf(list, isHeader) {
+    const key = wordKey(list);
+    const answer = given.get(key);
+    const place = known.get(wordKey(answer ?? list));
+    if (place !== undefined) return place;
+    const isMain = isHeader ? isOwnExport || names.length === 0 : hasMain && MAIN_LIST.test(key);
+    if (isMain && answer === undefined) return '';
+
+    const at = (/** @type {string} */ label, /** @type {string} */ name) =>
+      choice(label, ['--checkpoint', `${list}=${name}`]);
+    const fault = answer === undefined ? '' : `The event has no checkpoint ${quote(answer)}. `;
+    return new Problem(
+      `${fault}Where were the check-ins ${isHeader ? 'under' : 'of the list'} ${quote(list)} made?`,
+      [
+        at("At the event's main way in", MAIN),
+        ...names.map((name) => at(`At the checkpoint ${quote(name)}`, name)),
+        at('Somewhere else, such as a wristband desk, so the tickets are unused', NONE),
+      ],
+    );
+  }
+  /** @type {Map<string, ReturnType<typeof checkpointOf>>} */
+  const places = new Map();
+
+  /** @param {CheckIn['at']} at */
+  function dayOf(at) {
+    if (!event.daily) return undefined;
+    const { from, to } = dayAround(at === 'undated' ? now : Math.min(at, now), event.timezone);
+    return { from, to };
+  }
+
+  return (row, readings) => {
+    /** @type {CheckIn[]} */
+    const checkIns = [];
+    for (const [index, reading] of readings.entries()) {
+      if (reading !== 'checkedIn' && !Array.isArray(reading)) continue;
+      const column = columns[index];
+      /** @type {Mark[]} */
+      const marks = reading === 'checkedIn' ? [{ at: 'undated' }] : reading;
+      for (const { at, people, list: inCell } of marks.filter((mark) => mark.people !== 0)) {
+        const list = inCell || (mapping.checkInList[0] && textAt(row, mapping.checkInList[0]));
+        const name = list || column.header;
+        if (!places.has(name)) places.set(name, checkpointOf(name, !list));
+        const checkpoint = places.get(name);
+        if (checkpoint instanceof Problem)
+          problems.add(checkpoint, row.number, textAt(row, column));
+        else if (typeof checkpoint === 'string')
+          checkIns.push({ checkpoint, at, people, day: dayOf(at) });
+      }
+    }
+    return oneForEachCheckpoint(checkIns);
+  };
+}
+
+/**
+ * Several columns or rows may tell of one way in. It gets their first time and their highest count.
+ * @param {CheckIn[]} checkIns
+ */
+export function oneForEachCheckpoint(checkIns) {
+  if (checkIns.length < 2) return checkIns;
+  /** @type {Map<string, CheckIn>} */
+  const merged = new Map();
+  for (const checkIn of checkIns) {
+    const { checkpoint, day, at, people = 0 } = checkIn;
+    const key = `${checkpoint}\n${day?.from}`;
+    const other = merged.get(key) ?? checkIn;
+    const isFirst = other.at === 'undated' || (at !== 'undated' && at < other.at);
+    const most = Math.max(people, other.people ?? 0) || undefined;
+    merged.set(key, { ...checkIn, at: isFirst ? at : other.at, people: most });
+  }
+  return [...merged.values()];
 }

@@ -14,6 +14,12 @@ export const TICKET_COLUMNS = [
   'validFrom',
   'validUntil',
   'checkpoints',
+  'partySize',
+  'buyerName',
+  'order',
+  'otherName',
+  'inside',
+  'entries',
 ];
 export const SCAN_COLUMNS = [
   'scanId',
@@ -34,13 +40,18 @@ export const SCAN_COLUMNS = [
   'undoneAt',
   'undoneBy',
   'settledAt',
+  'direction',
+  'people',
+  'letIn',
 ];
 
 /** Without it, Excel reads UTF-8 in the local code page. */
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 
-const FORMULA_OR_GUARD = /^[\t\r]|^\s*[=+\-@＝＋－＠']/;
+export const FORMULA = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
+/** What UTF-8 becomes when it is read in a code page of DOS or of Western Windows. */
+const GARBLED = /[\u2500-\u259f]|[ÃÐÑ][\u00a0-\u00bf]/;
 /** Excel shows, and saves, a longer whole number as 1.23E+11. */
 const SAFE_NUMBER = /^(0|[1-9]\d{0,10})$/;
 const NUMBER_OR_DATE =
@@ -51,7 +62,7 @@ const NUMBER_OR_DATE =
  * @param {string} text
  */
 function needsGuard(text) {
-  if (FORMULA_OR_GUARD.test(text) || looksDestroyed(text)) return true;
+  if (FORMULA.test(text) || /^\s*'/.test(text) || looksDestroyed(text)) return true;
   return NUMBER_OR_DATE.test(text) && !SAFE_NUMBER.test(text);
 }
 
@@ -64,6 +75,21 @@ export const isTicketExport = (headers) =>
   headers.some((header) => wordKey(header) === 'doorlabel');
 
 /**
+ * Windows PowerShell 5 reads a command's output in the console's code page, and `>` saves it as
+ * UTF-16. The byte order mark then turns into letters, and so does every accent.
+ * @param {import('./readTable.js').Table} table An export of this command.
+ */
+export function refuseGarbledExport({ rows, source }) {
+  const isGarbled = (/** @type {{cells: string[]}} */ { cells }) => GARBLED.test(cells.join());
+  const hasMark = /^[^ -~]+c?ode$/.test(rows[0].cells[0]);
+  if (!hasMark && !(/^utf-16/i.test(source) && rows.some(isGarbled))) return;
+  throw new Error(
+    'This export was garbled as it was saved, as by > in Windows PowerShell. ' +
+      'Export it again with --output tickets.csv.',
+  );
+}
+
+/**
  * @param {string} text A cell of an export.
  * @returns {string | undefined} The text behind the guard, if there is one.
  */
@@ -73,7 +99,7 @@ export function unguard(text) {
 
 /** @param {unknown} value */
 function toCell(value) {
-  if (!value) return '';
+  if (value === null || value === undefined) return '';
   const text = plainExcept(String(value), '\t\n\r');
   return needsGuard(text) ? `'${text}` : text;
 }
@@ -86,7 +112,16 @@ export async function* csvChunks(columns, pages) {
   yield BYTE_ORDER_MARK + columns.join(',') + NEWLINE;
   for await (const page of pages) {
     const rows = page.map((record) => columns.map((column) => toCell(record[column])));
-    // Some spreadsheets also split at semicolons and tabs, which could start a formula.
-    yield Papa.unparse(rows, { newline: NEWLINE, quotes: (cell) => /[;\t]/.test(cell) }) + NEWLINE;
+    yield csvLines(rows);
   }
+}
+
+/**
+ * @param {string[][]} rows
+ * @param {string} [delimiter]
+ */
+export function csvLines(rows, delimiter = ',') {
+  // Some spreadsheets split at other separators too, which could start a formula.
+  const quotes = (/** @type {string} */ cell) => /[,;\t]/.test(cell);
+  return Papa.unparse(rows, { delimiter, newline: NEWLINE, quotes }) + NEWLINE;
 }

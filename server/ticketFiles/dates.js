@@ -1,4 +1,4 @@
-import { FixedOffsetZone, Info } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 /**
  * @typedef {object} Moment
@@ -7,91 +7,160 @@ import { FixedOffsetZone, Info } from 'luxon';
  * @property {number} nextDayStart
  * @property {boolean} hasTime
  * @property {'dmy' | 'mdy'} [order] For a date such as 03/04/2027, the order that gives it.
- * @property {boolean} isVague More text follows it, such as a zone's abbreviation.
  */
+/** @typedef {{midnight: number, order?: Moment['order']}} Day Its midnight is in UTC. */
 
 export const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
 /** No two clocks on Earth differ by more. */
 export const ZONE_SPREAD = 26 * HOUR;
 
-const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
-const MONTH = `(?<name>${MONTHS.join('|')})[a-z]*\\.?`;
-const CLOCK =
-  String.raw`(?:(?:T|,? (?:at |- )?)(?<hour>\d\d?)(?::(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))?|(?= ?[ap]\.?m))` +
-  String.raw` ?(?:(?<half>[ap])\.?m\.?)? ?(?<offset>Z|(?:UTC|GMT)? ?[+-]\d\d?(?::?\d\d)?|UTC|GMT)?)?`;
-const YEAR = String.raw`(?<year>\d{4}|\d\d)`;
-const FORMS = [
-  String.raw`(?<year>\d{4})[-/.年](?<month>\d\d?)[-/.月](?<day>\d\d?)日?`,
-  String.raw`(?<day>\d\d?)\.(?<month>\d\d?)\.${YEAR}`,
-  String.raw`(?<first>\d\d?)[-/](?<other>\d\d?)[-/]${YEAR}`,
-  String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?[- ]${MONTH},?[- ]${YEAR}`,
-  String.raw`${MONTH} (?<day>\d\d?)(?:st|nd|rd|th)?,? (?<year>\d{4})`,
-].map((date) => new RegExp(String.raw`(?:^|[ (])${date}(?!\d)${CLOCK}(?<next>[^)]?)`, 'i'));
+const WALL = { zone: 'utc', locale: 'en-US' };
+const withYears = (/** @type {string[]} */ ...formats) =>
+  formats.flatMap((format) => [`${format}yyyy`, `${format}yy`]);
+/** @type {[Moment['order'], string[]][]} */
+const DAY_FORMATS = [
+  [undefined, ['yyyy-M-d', 'yyyy/M/d', 'yyyy.M.d', "yyyy'年'M'月'd'日'"]],
+  [undefined, withYears('d.M.', 'd-MMM-', 'd MMM ', 'd MMMM ', 'MMM d ', 'MMMM d ')],
+  ['dmy', withYears('d/M/', 'd-M-')],
+  ['mdy', withYears('M/d/', 'M-d-')],
+];
+const CLOCK_FORMATS = [
+  ...['H:mm:ss', 'H:mm', 'H:mm:ss.u', 'H.mm', 'H.mm.ss', "H'h'mm"],
+  ...['h:mma', 'h:mm:ssa', 'h.mma', 'ha'],
+];
+
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+/** Only cuts a cell into its day, clock and zone. Luxon reads each of them. */
+const PARTS =
+  /^(?<day>.+?)(?:(?<joint>T|,? (?:at |- )?)(?<clock>\d\d?(?:[:.h]\d[\d:.]*|(?= ?[ap]\.?m))(?: ?[ap]\.?m\.?)?)(?<zone> ?[A-Z+-].*)?)?$/i;
 const LONGEST_DATE_TEXT = 200;
 
 /**
- * Makes the function that finds the first date in a cell.
+ * @template T
+ * @param {(text: string) => T} read
+ * @returns {(text: string) => T}
+ */
+function remembering(read) {
+  const known = new Map();
+  return (text) => (known.has(text) ? known : known.set(text, read(text))).get(text);
+}
+
+const parserOf = remembering((format) => DateTime.buildFormatParser(format, WALL));
+
+/**
+ * @param {string} text
+ * @param {string[]} formats
+ */
+function parseWhole(text, formats) {
+  for (const format of formats) {
+    const time = DateTime.fromFormatParser(text, parserOf(format), WALL);
+    if (time.isValid) return time;
+  }
+}
+
+/**
+ * @param {string} text
+ * @returns {Day[]}
+ */
+function daysOf(text) {
+  const bare = text.replace(/(?<=\d)(st|nd|rd|th)\b|(?<=[a-z])\.|,|(?<=sep)t\b/gi, '');
+  const days = DAY_FORMATS.flatMap(([order, formats]) => {
+    const day = parseWhole(bare, formats);
+    return day && day.year >= 1900 && day.year <= 9000 ? { midnight: day.toMillis(), order } : [];
+  });
+  return days[1] && days[0].midnight === days[1].midnight ? [{ midnight: days[0].midnight }] : days;
+}
+
+/**
+ * @param {string} text
+ * @returns {number | undefined} Milliseconds since midnight.
+ */
+function clockOf(text) {
+  const bare = text.replace(/ ?([ap])\.?m\.?$/i, '$1m');
+  const time = parseWhole(bare, CLOCK_FORMATS);
+  if (!time) return undefined;
+  return time.toMillis() - time.startOf('day').toMillis() + (text.startsWith('24') ? DAY : 0);
+}
+
+/**
+ * @param {string} text Such as Z, +0530 or GMT-4.
+ * @returns {number | undefined} Milliseconds ahead of UTC.
+ */
+function offsetOf(text) {
+  const signed = text.trim().replace(/^(Z$|UTC ?|GMT ?)/i, '') || '+0';
+  const time = parseWhole(`1970 ${signed}`, ['yyyy ZZZ', 'yyyy ZZ']);
+  return time && Math.abs(time.toMillis()) <= 14 * HOUR ? -time.toMillis() : undefined;
+}
+
+/**
+ * In "10:00-11:00" the end of a slot looks just like an offset. Programs write a negative offset
+ * after a T, after seconds, or as in "10:00 -0400".
+ * @param {Record<string, string>} parts
+ */
+const mayBeRange = ({ joint, clock, zone }) =>
+  /^ ?-/.test(zone) && joint !== 'T' && !/^ -\d{4}$/.test(zone) && !/:.*:/.test(clock);
+
+/**
+ * Makes the function that reads a cell which is a date or a time, with nothing left over.
  * @param {string} timezone For a time with no offset.
- * @returns {(text: string) => Moment[]} None for no date, and two when day and month could swap.
+ * @returns {(text: string) => Moment[]} None for other text, and two when day and month could swap.
  */
 export function dateReader(timezone) {
   const zone = Info.normalizeZone(timezone);
-  /** @type {Map<number, number>} Asking the zone is slow, and clocks change on the half hour. */
-  const offsets = new Map();
-  const offsetAt = (/** @type {number} */ time) => {
-    const slot = Math.floor(time / (HOUR / 2));
-    if (!offsets.has(slot)) offsets.set(slot, zone.offset(time) * 60_000);
-    return offsets.get(slot) ?? 0;
-  };
-  const fromWall = (/** @type {number} */ wall) => wall - offsetAt(wall - offsetAt(wall));
+  const [readDays, readClock] = [remembering(daysOf), remembering(clockOf)];
+  const readOffset = remembering(offsetOf);
+  // Asking the zone is slow, and clocks change on the half hour.
+  const slotOf = (/** @type {number} */ time) => String(time - (time % (HOUR / 2)));
+  const offsetIn = remembering((slot) => zone.offset(Number(slot)) * 60_000);
+  const namesIn = remembering((slot) =>
+    ['en-US', 'en-GB', 'en-AU'].map((locale) =>
+      zone.offsetName(Number(slot), { format: 'short', locale }),
+    ),
+  );
+  const fromWall = (/** @type {number} */ wall) =>
+    wall - offsetIn(slotOf(wall - offsetIn(slotOf(wall))));
+
+  /**
+   * An abbreviation such as CST stands for several zones, so only the event's own is understood.
+   * @param {number} wall
+   * @param {Record<string, string>} parts
+   */
+  function instantOf(wall, parts) {
+    const local = fromWall(wall);
+    if (!parts.zone) return local;
+    const offset = mayBeRange(parts) ? undefined : readOffset(parts.zone);
+    if (offset !== undefined) return wall - offset;
+    return namesIn(slotOf(local)).includes(parts.zone.trim()) ? local : undefined;
+  }
 
   return (cell) => {
-    const text = cell.slice(0, LONGEST_DATE_TEXT).replace(/\s+/g, ' ');
-    const parts = FORMS.find((form) => form.test(text))?.exec(text)?.groups;
-    if (!parts) return [];
-    const year = Number(parts.year.padStart(4, '20'));
-    let hour = Number(parts.hour ?? 0);
-    if (parts.half) hour = (hour % 12) + (parts.half.toLowerCase() === 'p' ? 12 : 0);
-    const [minute, second] = [Number(parts.minute ?? 0), Number(parts.second ?? 0)];
-    if (hour > 24 || minute > 59 || year < 1900 || year > 9000) return [];
-    const clock = hour * HOUR + minute * 60_000 + Math.round(second * 1000);
-
-    return daysOf(parts).flatMap(({ month, day, order }) => {
-      const midnight = Date.UTC(year, month - 1, day);
-      if (new Date(midnight).getUTCMonth() !== month - 1) return [];
-      const wall = midnight + clock;
-      return {
-        at: parts.offset ? wall - offsetOf(parts.offset) : fromWall(wall),
-        dayStart: fromWall(midnight),
-        nextDayStart: fromWall(midnight + DAY),
-        hasTime: parts.hour !== undefined,
-        order,
-        isVague: parts.next !== '',
-      };
+    if (cell.length > LONGEST_DATE_TEXT || !/\d/.test(cell)) return [];
+    const text = cell.replace(/\s+/g, ' ').replace(WEEKDAY, '');
+    const parts = PARTS.exec(text)?.groups ?? { day: text };
+    const clock = parts.clock === undefined ? 0 : readClock(parts.clock);
+    if (clock === undefined) return [];
+    return readDays(parts.day).flatMap(({ midnight, order }) => {
+      const at = instantOf(midnight + clock, parts);
+      if (at === undefined) return [];
+      const [dayStart, nextDayStart] = [fromWall(midnight), fromWall(midnight + DAY)];
+      return { at, dayStart, nextDayStart, hasTime: parts.clock !== undefined, order };
     });
   };
 }
 
 /**
- * @param {Record<string, string>} parts
- * @returns {{month: number, day: number, order?: Moment['order']}[]}
+ * The days that a text names anywhere, as "June concert, 12.06.2027 19:30-22:00" does. They are a
+ * reason to ask, and are never stored.
+ * @param {string} text
+ * @param {(text: string) => Moment[]} readDate
  */
-function daysOf({ name, month, day, first, other }) {
-  if (name) return [{ month: MONTHS.indexOf(name.toLowerCase()) + 1, day: Number(day) }];
-  if (month) return [{ month: Number(month), day: Number(day) }];
-  const [a, b] = [Number(first), Number(other)];
-  if (a === b) return [{ month: a, day: b }];
-  return [
-    { month: b, day: a, order: 'dmy' },
-    { month: a, day: b, order: 'mdy' },
-  ];
-}
-
-/** @param {string} offset */
-function offsetOf(offset) {
-  const [, hours = '+0', minutes = '00'] = /([+-]\d\d??):?(\d\d)?$/.exec(offset) ?? [];
-  return FixedOffsetZone.parseSpecifier(`UTC${hours}:${minutes}`).offset(0) * 60_000;
+export function mentionedDates(text, readDate) {
+  const whole = readDate(text);
+  if (whole.length > 0 || !/\d{4}|\d[-/.]\w+[-/.]\d/.test(text)) return whole;
+  const words = text.slice(0, LONGEST_DATE_TEXT).split(/[\s()]+|(?<=\d)T/);
+  const phrases = words.flatMap((word, index) => [word, words.slice(index, index + 3).join(' ')]);
+  return phrases.map(readDate).find((moments) => moments.length > 0) ?? [];
 }
 
 /**

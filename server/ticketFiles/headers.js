@@ -11,8 +11,8 @@ import { vocabulary, wordKey } from './wording.js';
 /** @typedef {{named: import('./answers.js').NamedColumns, knownHashes: Set<string>}} Clues */
 
 /**
- * English only: under other headers the import asks. Order numbers, row ids and the like are left
- * out on purpose, since a ticket does not show them.
+ * English only: under other headers the import asks. An order's number or a row's id is never
+ * taken for the code, since a barcode does not hold it.
  */
 const ROLE_BY_HEADER = vocabulary([
   ['code', 'Code, Ticket code, Secret, Ticket secret, Public ID, QR, QR code, Check-in code'],
@@ -26,6 +26,9 @@ const ROLE_BY_HEADER = vocabulary([
   ['name', 'Name, Full name'],
   ['person', 'Attendee, Guest, Participant'],
   ['buyer', 'Buyer, Buyer name, Customer name, Purchaser name, Invoice address name'],
+  ['buyer', 'Booked by, Ordered by, Purchased by, Purchaser, Billing name'],
+  ['otherName', 'Attendee name: Latin transcription, Latin transcription'],
+  ['order', 'Order, Order #, Order no., Order ID, Order code, Order reference, Booking reference'],
   ['buyerFirst', 'Buyer first name, Customer first name, Purchaser first name'],
   ['buyerLast', 'Buyer last name, Customer last name, Purchaser last name'],
   ['ticketType', 'Ticket type'],
@@ -33,17 +36,19 @@ const ROLE_BY_HEADER = vocabulary([
   ['product', 'Product, Product name, Ticket name, Item'],
   ['type', 'Type, Category, Tier'],
   ['ticket', 'Ticket'],
-  ['status', 'Status, Ticket status, Attendee status, Order status, Payment status'],
+  ['status', 'Status, Ticket status, Attendee status, Order status'],
   ['status', 'Registration status, Booking status, Guest status, Approval status'],
   ['status', 'Ticket state, Order state'],
   ['validIf', 'Valid, Active, Attending, RSVP, RSVP status'],
-  ['paidIf', 'Paid'],
+  ['paidIf', 'Paid, Payment status'],
   ['voidIf', 'Cancelled, Canceled, Cancelled at, Canceled at, Cancellation date, Void, Voided'],
   ['refundedIf', 'Refunded, Refunded at, Refund date'],
   ['revokedIf', 'Revoked, Blocked'],
   ['checkedIn', 'Checked in, Checked in at, Checked in on, Check ins, Check-in status'],
   ['checkedIn', 'Checked in date, Is checked in, Scanned, Scanned at, Attended'],
   ['checkInOrSlot', 'Check in, Check-in time, Check-in date'],
+  ['checkInList', 'Check-in list, Checkpoint'],
+  ['event', 'Event, Event name, Event title, Event ID, Event slug'],
   ['validFrom', 'Valid from'],
   ['validUntil', 'Valid until, Valid to, Valid through'],
   ['startDate', 'Start date, Event start date, Event start, Event date, Performance date'],
@@ -53,9 +58,14 @@ const ROLE_BY_HEADER = vocabulary([
   ['seat', 'Seat, Seat #, Seat no., Seat row, Seat zone'],
   ['seatPart', 'Section, Row'],
   ['seating', 'Seating location 1, Seating location 2, Seating location 3'],
-  ['party', 'Party size, Group size, Number of guests'],
+  ['party', 'Party size, Group size'],
+  ['quantity', 'Quantity, Qty, Ticket quantity, Tickets, Number of tickets, No. of tickets, Seats'],
+  ['quantity', 'Guests, Number of guests, No. of guests, Guest count, Attendees, Headcount, Party'],
+  ['quantity', 'People, Number of people, No. of people, Persons, Pax, Admits'],
+  ['companions', 'Plus ones, Additional guests, Extra guests, Companions'],
+  ['doorText', 'Check-in text'],
   ['attention', 'Requires special attention'],
-  ['other', 'Checked out, Automatically checked in, Check-in text, Email, Notes'],
+  ['other', 'Checked out, Automatically checked in, Email, Notes, QR image'],
 ]);
 
 /**
@@ -63,6 +73,22 @@ const ROLE_BY_HEADER = vocabulary([
  * @param {Column} column
  */
 export const textAt = ({ cells }, { index }) => cells[index]?.trim() ?? '';
+
+/**
+ * The first few different cells of a column that are not empty.
+ * @param {Row[]} rows
+ * @param {Column} column
+ * @param {number} limit
+ */
+export function sampleOf(rows, column, limit) {
+  /** @type {Set<string>} */
+  const texts = new Set();
+  for (const row of rows) {
+    const text = textAt(row, column);
+    if (text && texts.add(text).size === limit) break;
+  }
+  return [...texts];
+}
 
 /**
  * @param {Row} row

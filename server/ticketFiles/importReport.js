@@ -1,7 +1,7 @@
 import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { formatTime } from '../domain/times.js';
-import { FIELDS } from './answers.js';
-import { count, listSome, option, quote } from './wording.js';
+import { asOptions, FIELDS } from './answers.js';
+import { count, listSome, optionsText, quote } from './wording.js';
 
 /** @import {TicketList} from './readTicketFile.js' */
 /** @import {ImportPlan} from '../domain/tickets/importPlan.js' */
@@ -11,6 +11,9 @@ import { count, listSome, option, quote } from './wording.js';
 
 const LONGEST_ROW_LIST = 100;
 const PREVIEW_ROWS = 5;
+const LUMA_WARNING =
+  "Warning: this looks like Luma's export. By Luma's help pages, guests show another key than the " +
+  'one in "qr_code_url". Scan a real ticket before the event.';
 const ALWAYS_SHOWN = ['code', 'holderName', 'ticketType', 'status', 'checkedInAt'];
 
 /** @param {Column} column */
@@ -20,35 +23,32 @@ const headerOf = ({ header }) => quote(header);
  * Which column each field is read from.
  * @param {TicketList} list
  */
-export function describeMapping({ mapping, earlier }) {
+export function describeMapping({ mapping, earlier, tickets, addressColumn }) {
   const fields = FIELDS.flatMap((field) => {
     const choices = /** @type {Column[][]} */ (
-      field === 'holderName' || field === 'ticketType' ? mapping[field] : [mapping[field]]
+      ['holderName', 'ticketType', 'buyerName'].includes(field) ? mapping[field] : [mapping[field]]
     );
     const headers = choices.map((parts) => parts.map(headerOf).join(' + '));
     const text = headers.join(', else ');
     return text || ALWAYS_SHOWN.includes(field) ? [[field, text || '(no column)']] : [];
   });
+  const address = addressColumn ? ` and of ${headerOf(addressColumn)}` : '';
+  const hashes = `a keyed hash of each row${address}, by which a made code stays with its guest`;
+  const unread = mapping.unread.filter((column) => column.index !== addressColumn?.index);
   const rest = [
+    ['kept', tickets.some(({ guest }) => guest) ? hashes : ''],
     ['ignored', listSome(mapping.ignored, headerOf, 60)],
-    ['not read', listSome(mapping.unread, headerOf, 60)],
-    ['remembered', earlier ? optionsOf(earlier) : ''],
+    ['not read', listSome(unread, headerOf, 60)],
+    ['remembered', earlier ? optionsText(asOptions(earlier)) : ''],
   ].filter(([, text]) => text);
   return [...fields, ...rest].map(([label, text]) => `  ${label.padEnd(12)} ${text}`);
 }
 
-/** @param {import('./answers.js').Answers} answers */
-function optionsOf({ named, ignored, values, makeCodes, dateOrder }) {
-  return [
-    ...Object.entries(named).flatMap(([field, headers]) =>
-      headers.map((header) => option('--column', `${field}=${header}`)),
-    ),
-    ...ignored.map((header) => option('--ignore', header)),
-    ...values.map(({ header, word, meaning }) => option('--value', `${header}:${word}=${meaning}`)),
-    ...(makeCodes ? ['--make-codes'] : []),
-    ...(dateOrder ? [`--date-order ${dateOrder}`] : []),
-  ].join(' ');
-}
+/** @param {TicketList} list */
+export const warningsOf = ({ header }) =>
+  ['qr_code_url', 'approval_status'].every((name) => header.cells.includes(name))
+    ? [LUMA_WARNING]
+    : [];
 
 /**
  * @param {TicketList} list
@@ -64,7 +64,12 @@ export function describeImport(list, plan, { event, missing, dryRun }) {
 
   /** @type {[title: string, rows: number[]][]} */
   const rowNotes = [
-    ['Skipped for having no code, which --make-codes gives to a guest with a name', skippedRows],
+    [
+      list.known.answers.makeCodes
+        ? 'Skipped for being no guest'
+        : 'Skipped for having no code, which --make-codes gives to a guest with a name',
+      skippedRows,
+    ],
     ['Shorter than the header, and read with empty last cells', narrowRows],
   ];
   /** @type {[title: string, codes: string[]][]} */
@@ -72,11 +77,15 @@ export function describeImport(list, plan, { event, missing, dryRun }) {
     [`Not in the file, and ${absent}`, plan.missing],
     ['No longer valid, as the file says', plan.refused],
     ['Valid again, as the file says', plan.validAgain],
-    ['Still not valid, as the file has not taken that back; "ticket set" can', plan.stillRefused],
+    [
+      'Still not valid, as only whoever refused them can take that back, or "ticket set"',
+      plan.stillRefused,
+    ],
   ];
   /** @type {[title: string, amount: number][]} */
   const amounts = [
-    ['Codes made, which "export tickets" lists', plan.made.size],
+    ['Rows of other events left out', list.otherEventRows],
+    ['Codes made, which "ticket sheet" prints and --out writes beside their rows', plan.made.size],
     ['Check-ins given the time of import, for want of a clear one', plan.undated],
   ];
 
@@ -111,9 +120,10 @@ export function describeImport(list, plan, { event, missing, dryRun }) {
  * @param {Event} event
  */
 function preview({ code, card, values }, { made }, { timezone }) {
-  const { holderName, ticketType, note, validFrom, validUntil } = values;
+  const { holderName, ticketType, note, validFrom, validUntil, partySize } = values;
   const parts = [
     ...[holderName, ticketType, ...note.split('\n')].filter(Boolean).map(quote),
+    ...(partySize > 1 ? [`party of ${partySize}`] : []),
     ...(validFrom === null ? [] : [`from ${formatTime(validFrom, timezone)}`]),
     ...(validUntil === null ? [] : [`until ${formatTime(validUntil, timezone)}`]),
   ];
@@ -128,7 +138,7 @@ function tally(tickets, { startsAt, endsAt }) {
   /** @type {[label: string, isMember: (ticket: SourceTicket) => boolean][]} */
   const groups = TICKET_STATUSES.map((name) => [name, ({ status = 'valid' }) => status === name]);
   groups.push(
-    ['already checked in', ({ checkedInAt }) => checkedInAt !== undefined],
+    ['already checked in', ({ checkedInAt, checkIns }) => Boolean(checkedInAt ?? checkIns)],
     ['for another date', (t) => (t.validFrom ?? 0) > endsAt || (t.validUntil ?? endsAt) < startsAt],
   );
   return groups

@@ -3,11 +3,11 @@ import { answerOf, standingOf } from './statuses.js';
 /** @import {Column, Row} from './headers.js' */
 
 /** Under these, the text speaks for itself. */
-const BARE_HEADER = /^(notes?|comments?|remarks?)$/i;
+const BARE_HEADER = /^(notes?|comments?|remarks?|check.?in text)$/i;
 /** "Table number" and "Seat name" are worded as "Table" and "Seat". */
 const HEADER_TAIL = /(?<=^(table|seat))[ _]?(name|number|no\.?|#)$|(?<=^seating) location \d$|:$/i;
 /** Data tools write 14 as 14.0. */
-const WHOLE_NUMBER_TAIL = /(?<=^\d+)\.0$/;
+export const WHOLE_NUMBER_TAIL = /(?<=^\d+)\.0$/;
 /** Such as 14, B or 12a, which follow their label with no colon. */
 const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
 
@@ -44,9 +44,8 @@ export function noteReader(columns, cellOf) {
  * @param {string} text
  */
 function lineOf({ header, role, named }, text) {
-  if (!named && standingOf(text) === 'unstated') return '';
+  if (!text || (!named && standingOf(text) === 'unstated')) return '';
   if (role === 'attention') return answerOf(text) === false ? '' : header;
-  if (role === 'party' && !named && Number(text) <= 1) return '';
   const label = header.replace(/\s+/g, ' ').replace(HEADER_TAIL, '');
   if (BARE_HEADER.test(label) || ` ${text} `.toLowerCase().includes(` ${label.toLowerCase()} `)) {
     return text;

@@ -19,13 +19,30 @@ const REASON_BY_ERROR = {
 };
 
 /**
- * Reads CSV, TSV or .xlsx. The content decides, since downloads are often misnamed.
+ * Makes the function that reads a file, which it does once however many questions follow.
  * @param {string} path
+ * @returns {(options: ReadOptions) => Promise<Table>}
+ */
+export function tableReader(path) {
+  /** @type {Buffer | undefined} */
+  let bytes;
+  /** @type {{table: Table, sheet?: string} | undefined} */
+  let last;
+  return async (options) => {
+    if (last && last.sheet === options.sheet) return last.table;
+    bytes ??= await readBytes(path);
+    last = { table: await readTable(bytes, options), sheet: options.sheet };
+    return last.table;
+  };
+}
+
+/**
+ * Reads CSV, TSV or .xlsx. The content decides, since downloads are often misnamed.
+ * @param {Buffer} bytes
  * @param {ReadOptions} options
  * @returns {Promise<Table>}
  */
-export async function readTable(path, options) {
-  const bytes = await readBytes(path);
+async function readTable(bytes, options) {
   if (bytes.length === 0) return { rows: [], source: 'nothing' };
 
   // The readers load slowly, and no other command needs them.

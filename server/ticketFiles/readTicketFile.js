@@ -1,10 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
+import { OWN_EXPORT } from '../domain/tickets/fileRefusals.js';
+import { addressIndex } from './addresses.js';
 import { mergeAnswers, NO_ANSWERS, withHeader } from './answers.js';
-import { mapColumns } from './columns.js';
-import { isTicketExport } from './csvExport.js';
-import { columnsOf, findHeader, hashOf, textAt } from './headers.js';
+import { oneForEachCheckpoint } from './checkIns.js';
+import { askForNames, mapColumns, settleCode } from './columns.js';
+import { isTicketExport, refuseGarbledExport } from './csvExport.js';
+import { ofThisEvent, withoutFootnotes, withoutRemarks } from './guestRows.js';
+import { columnsOf, findHeader, hashOf, headedBy, textAt } from './headers.js';
 import { MAX_ROWS, tooManyRows } from './limits.js';
-import { Problem, Problems } from './problems.js';
-import { readTable } from './readTable.js';
+import { choice, Problem, Problems } from './problems.js';
 import { shapeChecker } from './rowShape.js';
 import { ticketReader } from './ticketRow.js';
 import { askAboutUnread } from './unreadColumns.js';
@@ -12,109 +16,209 @@ import { wordKey } from './wording.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Answers} from './answers.js' */
+/** @import {Sheet} from './ticketRow.js' */
+/** @import {ImportMemory, KnownList} from '../domain/tickets/importMemory.js' */
+/** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
 /**
- * @typedef {object} ReadOptions
- * @property {import('./ticketRow.js').Sheet['event']} event
- * @property {number} now
- * @property {Answers} given
- * @property {Map<string, Answers>} remembered By the hash of their headers.
- * @property {string} [sheet]
- * @property {string} [encoding]
- * @property {(checked: number, total: number) => void} [onProgress]
+ * @typedef {Pick<Sheet, 'event' | 'checkpoints' | 'now' | 'memory' | 'rowAnswers'>
+ *   & {given: Answers, onProgress?: (checked: number, total: number) => void}} ReadOptions
  */
-/** @typedef {Awaited<ReturnType<typeof readTicketList>>} TicketList */
+/** @typedef {ReturnType<typeof readTicketList>} TicketList */
 
-const TOTAL = /^(grand |sub)?totals?(:.*)?$/i;
 const REPEATED = new Problem(
   'These codes are given more than once. Keep one row for each ticket or, if this is not the ' +
     'column of ticket codes, name the right one with --column.',
 );
+/** @type {Record<string, string>} The columns of this command's export that other files do not have. */
+const OWN_ROLES = { note: 'note', othername: 'otherName', entries: 'entries' };
+const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside'];
 
 /**
- * Reads and checks a whole file. Its tickets may be used only if it has no `problems`.
- * @param {string} path
+ * What helps to find a file's header.
+ * @param {Pick<ReadOptions, 'given' | 'memory'>} options
+ * @returns {import('./headers.js').Clues}
+ */
+export const cluesOf = ({ given, memory }) => ({
+  named: given.named,
+  knownHashes: new Set(memory.lists.keys()),
+});
+
+/**
+ * Reads and checks a whole table. Its tickets may be used only if it has no `problems`.
+ * @param {import('./readTable.js').Table} table
  * @param {ReadOptions} options
  */
-export async function readTicketList(path, options) {
-  const { event, now, given, remembered, onProgress, ...choices } = options;
-  const clues = { named: given.named, knownHashes: new Set(remembered.keys()) };
-  const { rows, source, delimiter } = await readTable(path, { ...clues, ...choices });
-  const header = findHeader(rows, clues)?.row;
+export function readTicketList(table, options) {
+  const { given, memory, onProgress, ...setting } = options;
+  const { rows, source, delimiter } = table;
+  const header = findHeader(rows, cluesOf(options))?.row;
   if (!header) throw new Error('The file is empty. Export the ticket list again.');
   const body = rows.slice(rows.indexOf(header) + 1);
   if (body.length > MAX_ROWS) throw tooManyRows();
 
   const headed = columnsOf(header);
   const headersHash = hashOf(headed);
-  const earlier = remembered.get(headersHash);
+  const earlier = /** @type {Answers | undefined} */ (memory.lists.get(headersHash)?.answers);
   const isOwnExport = isTicketExport(header.cells);
+  if (isOwnExport) refuseGarbledExport(table);
   const columns = isOwnExport ? ownColumns(headed) : [...headed, ...unheaded(header, body)];
   const answers = mergeAnswers(earlier ?? NO_ANSWERS, {
     ...given,
     values: given.values.map((value) => withHeader(value, columns)),
+    only: given.only?.map((only) => ({
+      ...only,
+      header: headedBy(columns, only.header)[0]?.header ?? only.header,
+    })),
   });
   const problems = new Problems();
   const mapping = mapColumns(columns, answers, problems);
+  if (isOwnExport) mapping.holderName.length = Math.min(mapping.holderName.length, 1);
+
+  /** @type {Sheet} */
+  const sheet = {
+    ...{ ...setting, memory, columns, mapping, answers, earlier, isOwnExport, problems },
+    rows: body,
+    rowHash: rowHasher(headed, memory),
+  };
+  settleCode(sheet);
+  askForNames(sheet);
   const [codeColumn] = mapping.code;
+  const { makeCodes } = answers;
   const hasCode = (/** @type {Row} */ row) => Boolean(codeColumn && textAt(row, codeColumn));
 
-  const entries = isOwnExport ? body : withoutRemarks(body, header, codeColumn, answers);
-  const listed = codeColumn && !answers.makeCodes ? entries.filter(hasCode) : entries;
-  const isRepeat = earlier !== undefined;
-  const sheet = {
-    rows: listed,
-    columns,
-    mapping,
-    answers,
-    event,
-    now,
-    isOwnExport,
-    isRepeat,
-    problems,
-  };
+  if (!isOwnExport) sheet.rows = withoutRemarks(body, header, codeColumn, makeCodes);
+  const entries = (sheet.rows = withoutFootnotes(sheet));
+  const ownRows = (sheet.rows = ofThisEvent(sheet));
+  if (codeColumn && !makeCodes) sheet.rows = ownRows.filter(hasCode);
+  const known = knownList(sheet, headed);
   const { width } = header;
   const checkShape = delimiter ? shapeChecker(entries, { width, delimiter, mapping }) : undefined;
-  const { ticketOf, values } = ticketReader(sheet);
+  const { ticketOf, values } = ticketReader(sheet, known.list);
 
-  /** @type {import('../domain/tickets/ticketNews.js').SourceTicket[]} */
-  const tickets = [];
-  /** @type {Map<string, number>} */
-  const rowByCode = new Map();
-  const isRead = new Uint8Array((body.at(-1)?.number ?? 0) + 1);
+  const isOwn = new Uint8Array((body.at(-1)?.number ?? 0) + 1);
+  for (const { number } of ownRows) isOwn[number] = 1;
+  const gathered = gatherer(sheet);
+  /** @type {Map<number, SourceTicket>} */
+  const ticketByRow = new Map();
   const narrowRows = [];
-  let hasAllCodes = Boolean(codeColumn || answers.makeCodes);
+  let hasAllCodes = Boolean(codeColumn || makeCodes);
   for (const [index, row] of entries.entries()) {
     onProgress?.(index + 1, entries.length);
     const misshapen = checkShape?.(row);
     if (misshapen) problems.add(misshapen, row.number, row.cells.join(delimiter));
-    else if (codeColumn && !answers.makeCodes && !hasCode(row)) continue;
+    else if (!isOwn[row.number] || (codeColumn && !makeCodes && !hasCode(row))) continue;
     const ticket = misshapen ? null : ticketOf(row);
     hasAllCodes &&= ticket !== null;
-    if (!ticket || !(ticket.code || (answers.makeCodes && ticket.holderName))) continue;
-
-    const first = rowByCode.get(ticket.code);
-    if (first) problems.add(REPEATED, row.number, ticket.code, `as in row ${first}`);
-    else tickets.push(ticket);
-    if (ticket.code && !first) rowByCode.set(ticket.code, row.number);
-    isRead[row.number] = 1;
+    if (!ticket || !(ticket.code || (makeCodes && ticket.guest))) continue;
+    ticketByRow.set(row.number, gathered.add(ticket));
     if (delimiter && row.width < width) narrowRows.push(row.number);
   }
+  const tickets = gathered.finish();
   askAboutUnread(sheet);
   if (tickets.length === 0 && problems.isEmpty) problems.ask(noTickets(answers, body));
 
+  const otherEventRows = new Set(entries.filter((row) => !isOwn[row.number]));
+  const kept = otherEventRows.size > 0 ? body.filter((row) => !otherEventRows.has(row)) : body;
+  const addressed =
+    tickets.some(({ guest }) => guest) && ownRows.find((row) => addressIndex(row) >= 0);
   return {
-    source,
-    mapping,
-    headersHash,
-    answers: { ...answers, values },
-    earlier,
-    problems,
-    tickets,
+    ...{ source, mapping, earlier, problems, tickets, narrowRows, ticketByRow },
+    ...{ table, header, rows: kept, isOwnExport },
+    known: { ...known, answers: { ...answers, values } },
     hasAllCodes: hasAllCodes && tickets.length > 0,
-    skippedRows: body.filter((row) => !isRead[row.number]).map((row) => row.number),
-    narrowRows,
+    skippedRows: kept.filter((row) => !ticketByRow.has(row.number)).map((row) => row.number),
+    otherEventRows: otherEventRows.size,
+    addressColumn: addressed
+      ? columns.find(({ index }) => index === addressIndex(addressed))
+      : undefined,
   };
+}
+
+/**
+ * Collects each ticket once. A file with a row for each scan has several rows for a guest who is
+ * in, which agree in all but their check-ins.
+ * @param {Sheet} sheet
+ */
+function gatherer({ problems }) {
+  /** @type {SourceTicket[]} */
+  const tickets = [];
+  /** @type {Map<string, SourceTicket>} */
+  const byCode = new Map();
+  /** @type {[first: SourceTicket, again: SourceTicket][]} */
+  const repeats = [];
+  const withoutScan = (/** @type {SourceTicket} */ ticket) => ({
+    ...ticket,
+    ...{ row: 0, checkIns: null, status: ticket.status ?? 'valid' },
+  });
+
+  return {
+    add(/** @type {SourceTicket} */ ticket) {
+      const first = byCode.get(ticket.code);
+      if (!first) {
+        if (ticket.code) byCode.set(ticket.code, ticket);
+        tickets.push(ticket);
+        return ticket;
+      }
+      repeats.push([first, ticket]);
+      if (ticket.checkIns)
+        first.checkIns = oneForEachCheckpoint([...(first.checkIns ?? []), ...ticket.checkIns]);
+      return first;
+    },
+    finish() {
+      for (const [first, again] of repeats) {
+        if (first.checkIns && isDeepStrictEqual(withoutScan(first), withoutScan(again))) continue;
+        problems.add(REPEATED, again.row ?? 0, again.code, `as in row ${first.row}`);
+      }
+      // The usual check-in has a short form, which is also what earlier versions remembered.
+      for (const ticket of tickets) {
+        const [only, other] = ticket.checkIns ?? [];
+        if (!only || other || only.checkpoint || only.people || only.day) continue;
+        Object.assign(ticket, { checkedInAt: only.at, checkIns: undefined });
+      }
+      return tickets;
+    },
+  };
+}
+
+/**
+ * Files are one list if they have the same headers, or if they have the same columns of statuses
+ * and one only has more columns than the other.
+ * @param {Sheet} sheet
+ * @param {Column[]} headed
+ * @returns {Omit<KnownList, 'answers'>}
+ */
+function knownList({ memory, mapping, isOwnExport }, headed) {
+  const keysOf = (/** @type {Column[]} */ some) => some.map(({ header }) => wordKey(header)).sort();
+  const [all, status] = [keysOf(headed), keysOf(mapping.status)];
+  const headersHash = hashOf(headed);
+  const same = memory.lists.get(headersHash);
+  const kin = [...memory.lists.values()].find(
+    ({ headers, list }) =>
+      list !== OWN_EXPORT &&
+      status.length > 0 &&
+      isDeepStrictEqual(headers?.status, status) &&
+      (headers?.all.every((key) => all.includes(key)) ||
+        all.every((key) => headers?.all.includes(key))),
+  );
+  const list = isOwnExport ? OWN_EXPORT : ((same ?? kin)?.list ?? headersHash.slice(0, 8));
+  return { headersHash, list, headers: { all, status }, changes: same?.changes ?? null };
+}
+
+/**
+ * The hash is the same for the same cells, in any order of columns.
+ * @param {Column[]} headed
+ * @param {ImportMemory} memory
+ */
+function rowHasher(headed, { hash }) {
+  const inOrder = headed.toSorted((a, b) => (wordKey(a.header) < wordKey(b.header) ? -1 : 1));
+  return (/** @type {Row} */ row) =>
+    hash(
+      inOrder
+        .map((column) => textAt(row, column))
+        .filter(Boolean)
+        .join('\n'),
+    );
 }
 
 /**
@@ -122,20 +226,21 @@ export async function readTicketList(path, options) {
  * @param {Row[]} body
  */
 function noTickets({ makeCodes }, body) {
-  if (body.length === 0) return 'The file has no tickets below its header.';
+  if (body.length === 0) return new Problem('The file has no tickets below its header.');
   return makeCodes
-    ? 'The file has no tickets: a guest needs a name. Name its column with --column "holderName=Header".'
-    : 'The file has no tickets: no row has a code. To give each guest one, add --make-codes.';
+    ? new Problem(
+        'The file has no tickets: a guest needs a name. Name its column with --column "holderName=Header".',
+      )
+    : new Problem('The file has no tickets: no row has a code.', [
+        choice('Give each guest one', ['--make-codes']),
+      ]);
 }
 
-/**
- * This command's export has its notes ready-made, and its doors and checkpoints are for people.
- * @param {Column[]} columns
- */
+/** @param {Column[]} columns */
 const ownColumns = (columns) =>
   columns
-    .filter(({ header }) => !['doorlabel', 'checkpoints'].includes(wordKey(header)))
-    .map((column) => (wordKey(column.header) === 'note' ? { ...column, role: 'note' } : column));
+    .filter(({ header }) => !FOR_PEOPLE_ONLY.includes(wordKey(header)))
+    .map((column) => ({ ...column, role: OWN_ROLES[wordKey(column.header)] ?? column.role }));
 
 /**
  * Someone may have written "cancelled" beside the list.
@@ -148,25 +253,4 @@ function unheaded(header, body) {
   return Array.from({ length: width }, (_, index) => ({ index, header: `Column ${index + 1}` }))
     .filter((column) => !textAt(header, column) && body.some((row) => textAt(row, column)))
     .map((column) => ({ ...column, role: 'other' }));
-}
-
-/**
- * Leaves out totals, lines of prose and repeated headers, which reports and joined files have.
- * @param {Row[]} rows
- * @param {Row} header
- * @param {Column | undefined} codeColumn
- * @param {Answers} answers
- */
-function withoutRemarks(rows, header, codeColumn, { makeCodes }) {
-  const key = codeColumn ?? columnsOf(header)[0];
-  const entries = rows.filter(
-    (row) => !TOTAL.test(row.cells[0].trim()) && textAt(row, key) !== key.header,
-  );
-  const standsAlone = (/** @type {Row} */ { cells }) => header.width > 1 && cells.length === 1;
-  if (!codeColumn || codeColumn.index > 0) {
-    return makeCodes ? entries : entries.filter((row) => !standsAlone(row));
-  }
-  const hasSpace = (/** @type {Row} */ row) => textAt(row, codeColumn).includes(' ');
-  const codesHaveSpaces = entries.some((row) => hasSpace(row) && !standsAlone(row));
-  return codesHaveSpaces ? entries : entries.filter((row) => !(standsAlone(row) && hasSpace(row)));
 }

@@ -1,10 +1,14 @@
 import { createHash } from 'node:crypto';
+import { PARTY_LIMIT } from '../../rules/limits.js';
 import { checkTicket, withoutInvisible } from '../domain/tickets/ticketSource.js';
+import { addressIndex, withoutAddresses } from './addresses.js';
 import { readWords } from './cellWords.js';
+import { checkInPlacer } from './checkIns.js';
 import { DESTROYED, findRounded, looksDestroyed, unwrapFormula } from './codes.js';
 import { unguard } from './csvExport.js';
 import { textAt } from './headers.js';
-import { noteReader } from './notes.js';
+import { noteReader, WHOLE_NUMBER_TAIL } from './notes.js';
+import { partyReader } from './party.js';
 import { Problem } from './problems.js';
 import { statusFrom } from './statuses.js';
 import { validityReader } from './validity.js';
@@ -18,16 +22,29 @@ import { validityReader } from './validity.js';
  * @property {Column[]} columns
  * @property {import('./columns.js').Mapping} mapping
  * @property {import('./answers.js').Answers} answers
- * @property {{id: string, timezone: string, startsAt: number, endsAt: number}} event
+ * @property {import('./answers.js').Answers} [earlier] Those of the last file with these headers.
+ * @property {Record<string, string>} rowAnswers What `--row` says, by the row's number, or whole if it has a star.
+ * @property {(row: Row) => string} rowHash
+ * @property {import('../domain/tickets/importMemory.js').ImportMemory} memory
+ * @property {{id: string, timezone: string, startsAt: number, endsAt: number, daily: boolean}} event
+ * @property {string[]} checkpoints Those of the event's doors. Empty text is the main one.
  * @property {number} now
  * @property {boolean} isOwnExport
- * @property {boolean} isRepeat The event has imported a file with these headers before.
  * @property {import('./problems.js').Problems} problems
  */
 
 /** Lets the rest of a row be checked before its code is made. */
 const CODE_TO_COME = 'to-come';
-const ADDRESS = /^[^\s@]+@[^\s@]+$/;
+const ROW_WORDS = ['guest', 'new', 'skip'];
+const OWN_ENTRY = /^(\S+Z) (in|out) ([1-9]\d*) ?(.*)$/;
+
+const ADDRESS_AS_CODE = new Problem(
+  'These codes are e-mail addresses, which must not go to phones. Name another column with ' +
+    '--column "code=Header", or leave this one out with --ignore and add --make-codes.',
+);
+const NO_ENTRY = new Problem(
+  'Under "entries", write each on a line of its own, as in 2027-06-12T19:30:00Z in 2.',
+);
 
 /**
  * The text that an exporter has kept a spreadsheet from running or changing. pretix also guards a
@@ -43,9 +60,10 @@ function unescaped(text) {
 /**
  * Makes the function that reads one row. It adds what is wrong to the sheet's problems.
  * @param {Sheet} sheet
+ * @param {string} list Which of the event's lists the file is.
  */
-export function ticketReader(sheet) {
-  const { rows, mapping, event, isOwnExport, problems } = sheet;
+export function ticketReader(sheet, list) {
+  const { rows, mapping, event, isOwnExport, problems, answers, rowAnswers } = sheet;
   const [codeColumn] = mapping.code;
   const rounded = findRounded(codeColumn ? rows.map((row) => textAt(row, codeColumn)) : []);
   const exactText = isOwnExport ? unguard : unescaped;
@@ -53,7 +71,7 @@ export function ticketReader(sheet) {
   /** @type {(row: Row, column: Column) => string} */
   const cellOf = (row, column) => {
     const text = textAt(row, column);
-    return exactText(text) ?? text;
+    return withoutAddresses(exactText(text) ?? text);
   };
   /** @type {(row: Row, choices: Column[][]) => string | undefined} */
   const labelOf = (row, choices) => {
@@ -66,6 +84,8 @@ export function ticketReader(sheet) {
     }
   };
   const { readingsOf, values } = readWords(sheet);
+  const checkInsOf = checkInPlacer(sheet);
+  const partyOf = partyReader(sheet);
   const validityOf = validityReader(sheet);
   const noteOf =
     isOwnExport && mapping.note.length === 1
@@ -79,10 +99,56 @@ export function ticketReader(sheet) {
   function codeOf(row) {
     const cell = codeColumn ? textAt(row, codeColumn) : '';
     const text = isOwnExport ? cell : withoutInvisible(cell).trim();
+    if (withoutAddresses(text) === '' && text) {
+      problems.add(ADDRESS_AS_CODE, row.number, text);
+      return null;
+    }
     const exact = exactText(text);
     if (exact !== undefined || !(looksDestroyed(text) || rounded.has(text))) return exact ?? text;
     problems.add(DESTROYED, row.number, text);
     return null;
+  }
+
+  /** @param {Row} row */
+  function orderOf(row) {
+    const order = labelOf(row, [mapping.order]);
+    if (!order || isOwnExport) return order;
+    const whole = order.replace(WHOLE_NUMBER_TAIL, '');
+    return /^\d[.,]\d+E\+\d+$/i.test(whole) ? undefined : whole;
+  }
+
+  /**
+   * @param {Row} row
+   * @returns {import('../domain/tickets/fileCheckIns.js').CheckIn[]}
+   */
+  function ownEntriesOf(row) {
+    const lines = mapping.entries.flatMap((column) => textAt(row, column).split('\n'));
+    return lines.filter(Boolean).flatMap((line) => {
+      const [, time = '', way, people, checkpoint] = OWN_ENTRY.exec(line) ?? [];
+      const at = Date.parse(time);
+      const direction = way === 'out' ? 'out' : 'in';
+      if (at > 0 && Number(people) <= PARTY_LIMIT)
+        return { at, direction, people: Number(people), checkpoint };
+      problems.add(NO_ENTRY, row.number, line);
+      return [];
+    });
+  }
+
+  /**
+   * What lets a later import find this row's guest again, and what the organizer has said of them.
+   * @param {Row} row
+   * @returns {Partial<SourceTicket>}
+   */
+  function guestOf(row) {
+    const isNamed = mapping.holderName.flat().some((column) => textAt(row, column));
+    if (!isNamed || !answers.makeCodes) return { code: '' };
+    const address = row.cells[addressIndex(row)];
+    const said = rowAnswers[row.number];
+    return {
+      code: said && !ROW_WORDS.includes(said) ? said : '',
+      guest: `${address ? sheet.memory.hash(digestOf(address)) : ''}.${sheet.rowHash(row)}`,
+      isNew: said === 'new' ? 'surely' : rowAnswers['*=new'] ? 'unlessKnown' : undefined,
+    };
   }
 
   /**
@@ -92,33 +158,44 @@ export function ticketReader(sheet) {
   function ticketOf(row) {
     const code = codeOf(row);
     const readings = readingsOf(row);
-    const time = readings.find((reading) => typeof reading === 'number');
+    const entries = ownEntriesOf(row);
+    const checkIns = entries.some(({ checkpoint }) => !checkpoint)
+      ? entries
+      : [...entries, ...checkInsOf(row, readings)];
+    const places = readings.flatMap((marks) => (Array.isArray(marks) && marks[0].places) || [])[0];
     const { validFrom, validUntil } = validityOf(row);
     /** @type {SourceTicket} */
     const said = {
       code: code || CODE_TO_COME,
+      list,
+      row: row.number,
       holderName: labelOf(row, mapping.holderName),
       ticketType: labelOf(row, mapping.ticketType),
       status: statusFrom(readings, mapping.status.length),
-      checkedInAt: time ?? (readings.includes('checkedIn') ? 'undated' : undefined),
+      isCleared: readings.includes('cleared'),
+      checkIns: checkIns.length > 0 ? checkIns : undefined,
       note: noteOf(row),
       validFrom,
       validUntil,
+      partySize: partyOf(row) ?? places,
+      buyerName: labelOf(row, mapping.buyerName),
+      order: orderOf(row),
+      otherName: labelOf(row, [mapping.otherName]),
     };
     const ticket = checkTicket(said, event.id);
     if (typeof ticket === 'string') {
       problems.add(new Problem(ticket), row.number, code || (said.holderName ?? ''));
       return null;
     }
-    if (code === '') return { ...ticket, code, guest: addressHash(row) };
+    if (code === '') return Object.assign(ticket, guestOf(row));
     return code === null ? null : ticket;
   }
   return { ticketOf, values };
 }
 
-/** @param {Row} row */
-function addressHash({ cells }) {
-  const address = cells.find((cell) => ADDRESS.test(cell.trim()));
-  if (!address) return '';
-  return createHash('sha256').update(address.trim().toLowerCase()).digest('base64url').slice(0, 12);
-}
+/**
+ * Format 2 stored this with no key. It is still taken first, so that those guests are found again.
+ * @param {string} address
+ */
+const digestOf = (address) =>
+  createHash('sha256').update(address.trim().toLowerCase()).digest('base64url').slice(0, 12);

@@ -1,8 +1,8 @@
 import { dateReader, HOUR, isDuring } from './dates.js';
 import { textAt } from './headers.js';
-import { Problem } from './problems.js';
+import { asColumn, choice, Problem } from './problems.js';
 import { standingOf } from './statuses.js';
-import { listSome, option, quote } from './wording.js';
+import { listSome, quote } from './wording.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Moment} from './dates.js' */
@@ -11,6 +11,14 @@ import { listSome, option, quote } from './wording.js';
 
 /** A day's ticket lasts until six the next morning. */
 const NIGHT = 6 * HOUR;
+
+const BACKWARDS = new Problem(
+  'These tickets would expire before they become valid. Correct their times.',
+);
+const TWO_DATES = new Problem('Day and month could be either way round in these dates.', [
+  choice('The day comes first', ['--date-order', 'dmy']),
+  choice('The month comes first', ['--date-order', 'mdy']),
+]);
 
 /**
  * Makes the function that gives a row's validity times: undefined where the file has no column for
@@ -26,11 +34,21 @@ export function validityReader(sheet) {
 
   return (row) => {
     const span = spanOf?.(row);
-    const froms = [span?.from, ...starts.map((read) => read(row)?.at)];
-    const untils = [span?.until, ...ends.map((read) => lastInstant(read(row)))];
+    const from = narrowest(
+      Math.max,
+      starts.map((read) => read(row)?.at),
+    );
+    const until = narrowest(
+      Math.min,
+      ends.map((read) => lastInstant(read(row))),
+    );
+    if (from !== null && until !== null && from > until) {
+      const [start, end] = [validFrom[0], validUntil[0]].map((column) => textAt(row, column));
+      sheet.problems.add(BACKWARDS, row.number, start, `until ${quote(end)}`);
+    }
     return {
-      validFrom: span || starts.length > 0 ? narrowest(Math.max, froms) : undefined,
-      validUntil: span || ends.length > 0 ? narrowest(Math.min, untils) : undefined,
+      validFrom: span || starts.length > 0 ? narrowest(Math.max, [span?.from, from]) : undefined,
+      validUntil: span || ends.length > 0 ? narrowest(Math.min, [span?.until, until]) : undefined,
     };
   };
 }
@@ -40,10 +58,10 @@ const lastInstant = (moment) => moment && (moment.hasTime ? moment.at : moment.n
 
 /**
  * @param {(...times: number[]) => number} pick
- * @param {(number | undefined)[]} times
+ * @param {(number | null | undefined)[]} times
  */
 function narrowest(pick, times) {
-  const stated = times.filter((time) => time !== undefined);
+  const stated = times.filter((time) => typeof time === 'number');
   return stated.length > 0 ? pick(...stated) : null;
 }
 
@@ -61,19 +79,14 @@ function momentReader(column, { rows, event, answers, mapping, problems }) {
   const all = [...found.values()];
   const isThisEvent = (/** @type {Moment} */ moment) =>
     mapping.date.includes(column) && all.length === 1 && isDuring(moment, event);
+  const shown = new Set(all.flatMap((moments) => (moments.length === 1 && moments[0].order) || []));
   const order =
-    all.find((moments) => moments.length === 1 && moments[0].order)?.[0].order ??
-    answers.dateOrder ??
-    all[0]?.find(isThisEvent)?.order;
+    (shown.size === 1 ? [...shown][0] : answers.dateOrder) ?? all[0]?.find(isThisEvent)?.order;
 
   const noDate = new Problem(
-    `Column ${quote(header)} has cells that are no date. Write them as 2027-06-12 19:30.\n` +
-      `  Only if it does not limit when a ticket is valid, add ${option('--ignore', header)}`,
-  );
-  const twoDates = new Problem(
-    'Day and month could be either way round in these dates.\n' +
-      '  If the day comes first, add --date-order dmy\n' +
-      '  If the month comes first, add --date-order mdy',
+    `Column ${quote(header)} has cells that are no date, or more than one. Write each as ` +
+      "2027-06-12 19:30 in the event's time zone, or as 2027-06-12T19:30-04:00.",
+    [choice('Only if it does not limit when a ticket is valid', ['--ignore', header])],
   );
   const pick = (/** @type {Moment[]} */ moments) =>
     moments.length === 1 ? moments[0] : moments.find((moment) => moment.order === order);
@@ -85,7 +98,7 @@ function momentReader(column, { rows, event, answers, mapping, problems }) {
       const text = textAt(row, column);
       const moments = found.get(text);
       const moment = moments && pick(moments);
-      if (moments && !moment) problems.add(moments.length ? twoDates : noDate, row.number, text);
+      if (moments && !moment) problems.add(moments.length ? TWO_DATES : noDate, row.number, text);
       return moment;
     },
   };
@@ -107,11 +120,14 @@ function seriesReader([startColumn, endColumn], sheet) {
 
   if (!startColumn.named && starts.moments.length > 0 && days !== 1) {
     const { header } = startColumn;
-    problems.ask(
+    const text =
       `Column ${quote(header)} has ${days ? 'several days' : 'no date'} of this event: ` +
-        `${listSome(starts.texts, quote, 4)}.\n` +
-        `  If a ticket is valid only on its date, add ${option('--column', `date=${header}`)}\n` +
-        `  If it is valid throughout this event, add ${option('--ignore', header)}`,
+      `${listSome(starts.texts, quote, 4)}.`;
+    problems.ask(
+      new Problem(text, [
+        choice('A ticket is valid only on its date', asColumn('date', header)),
+        choice('It is valid throughout this event', ['--ignore', header]),
+      ]),
     );
   }
 

@@ -1,6 +1,7 @@
 import XLSX from '@e965/xlsx';
 import { findHeader } from './headers.js';
 import { MAX_CELLS, MAX_COLUMNS, tooManyCells } from './limits.js';
+import { choice, Problem, Unsettled } from './problems.js';
 import { listSome, quote } from './wording.js';
 import { onlyValues, throwDamaged, unlessDamaged } from './workbookParts.js';
 
@@ -46,9 +47,10 @@ function chooseSheet(sheets, { sheet: wanted, ...clues }) {
   const withCodes = filled.filter(({ rows }) => findHeader(rows, clues)?.hasCode);
   const candidates = withCodes.length > 0 ? withCodes : filled;
   if (candidates.length > 1) {
-    throw new Error(
-      `The tickets could be on any of the sheets ${names(candidates)}. Name one with --sheet.`,
-    );
+    const text = `The tickets could be on any of the sheets ${names(candidates)}.`;
+    const choices = candidates.map(({ name }) => choice(quote(name), ['--sheet', name]));
+    const problem = new Problem(text, choices, { listed: `${text} Name one with --sheet.` });
+    throw new Unsettled([{ problem, total: 0, examples: [] }]);
   }
   return candidates[0] ?? sheets[0];
 }

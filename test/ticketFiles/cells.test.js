@@ -77,8 +77,7 @@ describe('statuses', () => {
     ['Cancelled', { TRUE: 'void', FALSE: null, '2025-03-01 10:00': 'void', '': null }],
     ['Refunded', { yes: 'refunded', no: null, '0.00': null }],
     ['Paid', { Yes: 'valid', No: 'void' }],
-    ['Paid', { 1: 'valid', 0: 'void' }],
-    ['Paid', { 25: null, 0: null, '$0.00': null, unpaid: 'void' }],
+    ['Paid', { 1: 'valid', 25: 'valid', '$9.50': 'valid', '2025-03-01': 'valid', unpaid: 'void' }],
   ];
   for (const [header, expected] of COLUMNS) {
     test(`${header}: ${Object.keys(expected).join(' | ')}`, async () => {
@@ -146,6 +145,37 @@ describe('statuses', () => {
     ]);
   });
 
+  const UNCLEAR = [
+    ['Paid', ['x', '', 'yes'], ''],
+    ['Paid', ['Yes', 'No', ''], ''],
+    ['Paid', ['2025-03-01', ''], ''],
+    ['Paid', ['25.00', '-'], '-'],
+    ['Paid', ['', ''], ''],
+    ['Paid', ['0', '0'], '0'],
+    ['Paid', ['1', '0'], '0'],
+    ['Paid', ['25.00', '0.00'], '0.00'],
+    ['Payment status', ['Paid', ''], ''],
+    ['RSVP', ['Yes', 'n/a'], 'n/a'],
+  ];
+  for (const [header, cells, word] of UNCLEAR) {
+    test(`"${word}" under ${header} is asked about, beside ${cells.join(' | ')}`, async () => {
+      const list = listWith(header, cells);
+      await assertRefused(list, new RegExp(`--value "${header}:${word}=MEANING"`));
+      for (const meaning of ['valid', 'void']) {
+        const statuses = await readField('status', list, {
+          values: { [`${header}:${word}`]: meaning },
+        });
+        assert.equal(statuses.at(cells.indexOf(word)), meaning);
+      }
+    });
+  }
+
+  test("an empty cell beside the organizer's own word for paid is asked about", async () => {
+    const values = { 'Pagado:Sí': 'valid', 'Pagado:No': 'void' };
+    await assertRefused(listWith('Pagado', ['Sí', 'No', '']), /"Pagado:=MEANING"/, { values });
+    await assertRefused(listWith('Pagado', ['No', '']), /"Pagado:=MEANING"/, { values });
+  });
+
   test('a value overrules a known word', async () => {
     const list = listWith('Status', ['Pending', 'Cancelled']);
     assert.deepEqual(await readField('status', list, { values: { pending: 'valid' } }), [
@@ -165,14 +195,7 @@ describe('check-ins', () => {
   });
 
   test('a yes, or a date that is ambiguous or impossible, has no time of its own', async () => {
-    const cells = [
-      'Yes',
-      'x',
-      '2',
-      '03/04/2025 7:15 p.m.',
-      '2025-02-30 10:00',
-      '2025-03-04 19:15 CST',
-    ];
+    const cells = ['Yes', 'x', '03/04/2025 7:15 p.m.', '2025-02-30 10:00', '2025-03-04 19:15 CST'];
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill('undated'));
   });
 
@@ -190,7 +213,8 @@ describe('check-ins', () => {
       'July 24, 2025 at 7:15\u202fPM',
       'Thu 24 Jul 2025, 7:15pm',
       '2025年7月24日 19:15',
-      'Day 1 (2025-07-24 17:15:00), Day 2 (2025-07-25 09:00:00)',
+      '2025-07-24 19:15:00 CEST',
+      'Main list (2025-07-24 17:15:00), Front gate (2025-07-25 09:00:00)',
     ];
     const expected = Date.parse('2025-07-24T17:15Z');
     assert.deepEqual(await timesOf(cells), Array(cells.length).fill(expected));

@@ -49,9 +49,9 @@ test('tickets come out as CSV that Excel reads as UTF-8', async () => {
   assert.equal(
     await checkin('export', 'tickets', event.eventId),
     csv(
-      'code,holderName,ticketType,status,checkedInAt,doorLabel,note,validFrom,validUntil,checkpoints',
-      `ABC121,李明,VIP,valid,${after7(0)},Side door,"Table 1\nVegan",,,Sunday ${after7(60)}`,
-      `ABC122,"Lee, ""Ann""",,refunded,,,,${after7(0)},,`,
+      'code,holderName,ticketType,status,checkedInAt,doorLabel,note,validFrom,validUntil,checkpoints,partySize,buyerName,order,otherName,inside,entries',
+      `ABC121,李明,VIP,valid,${after7(0)},Side door,"Table 1\nVegan",,,Sunday ${after7(60)},1,,,,1,"${after7(0)} in 1\n${after7(60)} in 1 Sunday"`,
+      `ABC122,"Lee, ""Ann""",,refunded,,,,${after7(0)},,,1,,,,0,`,
     ),
   );
 });
@@ -91,10 +91,10 @@ test("scans come out oldest first, with conflicts and deleted staff, and no othe
   assert.equal(
     await checkin('export', 'scans', event.eventId),
     csv(
-      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode,verdict,reason,conflict,source,checkpoint,deliveredBy,undoneAt,undoneBy,settledAt',
-      `scan-b,${after7(0)},Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline,duplicate,,let_in,,,,,,`,
-      `scan-c,${after7(1)},Main door,,ABC122,,unknown,unknown,offline,revoked,void,,,,Sam Scanner,,,`,
-      `scan-a,${after7(2)},Main door,Sam Scanner,'=ABC121,Ann,provisional,admitted,offline,admitted,,,search,,,,,`,
+      'scanId,scannedAt,doorLabel,staff,code,holderName,outcome,serverOutcome,mode,verdict,reason,conflict,source,checkpoint,deliveredBy,undoneAt,undoneBy,settledAt,direction,people,letIn',
+      `scan-b,${after7(0)},Side door,Sam Scanner,'=ABC121,Ann,provisional,duplicate,offline,duplicate,,let_in,,,,,,,in,1,true`,
+      `scan-c,${after7(1)},Main door,,ABC122,,unknown,unknown,offline,revoked,void,,,,Sam Scanner,,,,in,0,false`,
+      `scan-a,${after7(2)},Main door,Sam Scanner,'=ABC121,Ann,provisional,admitted,offline,admitted,,,search,,,,,,in,1,true`,
     ),
   );
 });
@@ -183,6 +183,10 @@ test('any exported ticket list imports back to the same tickets', async () => {
     code: text.filter((code) => parseCode(code)?.code === code),
     holderName: text,
     ticketType: text,
+    buyerName: text,
+    order: text,
+    otherName: text,
+    partySize: fc.integer({ min: 1, max: 9 }),
     note: fc.array(text, { maxLength: 3 }).map((lines) => lines.filter(Boolean).join('\n')),
     validFrom: fc.option(fc.integer({ min: 1, max: SEVEN_PM })),
     validUntil: fc.option(fc.integer({ min: SEVEN_PM, max: 2 * SEVEN_PM })),
@@ -195,7 +199,11 @@ test('any exported ticket list imports back to the same tickets', async () => {
     maxLength: 2500,
   });
   const contents = async ({ eventId }) =>
-    (await readTickets(db, eventId)).map((stored) => TICKET_COLUMNS.map((field) => stored[field]));
+    (await readTickets(db, eventId)).map((stored) =>
+      TICKET_COLUMNS.map((field) =>
+        field === 'entries' ? stored.entries.map(({ at, people }) => [at, people]) : stored[field],
+      ),
+    );
 
   const roundTrip = fc.asyncProperty(lists, async (tickets) => {
     const [source, copy] = [await seedEvent(db, { tickets }), await seedEvent(db)];

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { readTicketList } from '../../server/ticketFiles/readTicketFile.js';
+import { tableReader } from '../../server/ticketFiles/readTable.js';
+import { cluesOf, readTicketList } from '../../server/ticketFiles/readTicketFile.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
 export const EVENT = {
@@ -28,16 +29,25 @@ export function save(content) {
 
 /** `values` is an object such as `{'Paid:No': 'valid'}`. */
 export async function readList(content, options = {}) {
-  const { named = {}, ignored = [], values = {}, makeCodes, dateOrder, ...rest } = options;
+  const { named = {}, ignored = [], values = {}, makeCodes, dateOrder, only, places } = options;
+  const { event = EVENT, checkpoints = [''], rowAnswers = {}, sheet, encoding } = options;
   const meanings = Object.entries(values).map(([word, meaning]) => ({ word, meaning }));
-  const given = { named, ignored, values: meanings, makeCodes, dateOrder };
-  const list = await readTicketList(save(content), {
-    event: EVENT,
-    now: NOW,
-    remembered: new Map(),
-    given,
-    ...rest,
+  const given = {
+    named,
+    ignored,
+    values: meanings,
+    makeCodes,
+    dateOrder,
+    only,
+    checkpoints: places,
+  };
+  const memory = { lists: new Map(), hash: (text) => text };
+  const table = await tableReader(save(content))({
+    ...cluesOf({ given, memory }),
+    sheet,
+    encoding,
   });
+  const list = readTicketList(table, { event, now: NOW, memory, given, checkpoints, rowAnswers });
   list.problems.throwIfAny();
   return list;
 }

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
+import { recallImports } from '../../server/domain/tickets/importMemory.js';
 import { planImport, runImport } from '../../server/domain/tickets/importPlan.js';
 import { spawnCheckin, startServer } from '../support/server.js';
 import { readList, save } from './files.js';
@@ -46,7 +47,8 @@ test("a platform's export reaches the door, and the import says what it did", as
       '  ticketType   "Ticket Type"',
       '  status       "Attendee Status"',
       '  checkedInAt  (no column)',
-      '  not read     "Order #", "Order Date", "Email", "Quantity", "Attendee #", "Order Type"',
+      '  order        "Order #"',
+      '  not read     "Order Date", "Email", "Quantity", "Attendee #", "Order Type"',
       'Added 3, changed 0, unchanged 0, skipped 0.',
       'Check-ins given the time of import, for want of a clear one: 1.',
     ].join('\n'),
@@ -152,13 +154,12 @@ test('a check-in or a revocation made while an import runs outlasts it', async (
   await importInto(event, 'Code,Status\nABC121,paid\nABC122,unpaid');
   const list = await readList('Code,Name,Status\nABC121,Ann,checked in\nABC122,Bo,valid');
   const now = Date.now();
-  const plan = await planImport(server.db, { id: event.eventId, startsAt: now }, list.tickets, {
-    now,
-  });
+  const memory = await recallImports(server.db, event.eventId);
+  const plan = await planImport(server.db, { id: event.eventId }, list, { now, memory });
 
   const { ticket } = await scan(event, 'ABC121');
   await server.checkin('ticket', 'set', event.eventId, 'ABC122', '--status', 'revoked');
-  await runImport(server.db, event.eventId, plan, list, { now: Date.now });
+  await runImport(server.db, event.eventId, plan, [list.known], { now: Date.now, stillAlone() {} });
 
   const [ann, bo] = await server.tickets(event.eventId);
   assert.deepEqual(

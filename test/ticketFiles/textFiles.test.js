@@ -3,9 +3,10 @@ import { truncateSync } from 'node:fs';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { readTable } from '../../server/ticketFiles/readTable.js';
+import { tableReader } from '../../server/ticketFiles/readTable.js';
 import { assertRefused, fixture, read, readField, readList, save } from './files.js';
 
+const readTable = (path, options) => tableReader(path)(options);
 const parse = (text) => Papa.parse(text.trim()).data;
 const resave = (text, options) => Papa.unparse(parse(text), options);
 const eachLine = (text, change) =>

@@ -1,65 +1,195 @@
+/** Keeps each made code with its guest from one import to the next, and asks where it cannot tell. */
 import { randomInt } from 'node:crypto';
+import { refusalsOf, wasMissing } from './fileRefusals.js';
 import { readWord } from './ticketNews.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
-/** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'note' | 'status' | 'guest'>} Guest */
+/** @import {KeyedHash} from './importMemory.js' */
+
+/**
+ * A guest in the file or in the event. `address` and `row` are keyed hashes.
+ * @typedef {{name: string, address: string, row: string, details: string, status: string}} Guest
+ */
+/** @typedef {Guest & {code: string, id: string, label: string, erasedName: string, isGone: boolean}} Stored */
+/** @typedef {Guest & {ticket: SourceTicket}} Listed */
+/** @typedef {{ticket: SourceTicket, candidates: {code: string, label: string}[]}} Doubt */
 
 /** No two look alike, and with no vowels they spell nothing. */
 const SYMBOLS = '23456789BCDFGHJKMNPQRSTVWXZ';
 const LENGTH = 10;
+const MOST_CANDIDATES = 5;
 
 const newCode = () =>
   `G-${Array.from({ length: LENGTH }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join('')}`;
 
-/** @param {Guest} guest */
+/** @param {{holderName?: string | null}} ticket */
 const nameOf = ({ holderName }) =>
   (holderName ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
-/** @param {Guest} guest */
-const identityOf = (guest) => `${nameOf(guest)}\n${guest.guest}`;
-/** @param {Guest} guest */
-const detailsOf = (guest) => `${identityOf(guest)}\n${guest.ticketType ?? ''}\n${guest.note ?? ''}`;
 
 /**
- * From the surest match to the loosest, each as the keys of a stored guest and of a listed one.
- * The last two are for an e-mail address that has been added or removed.
- * @type {[(stored: Guest) => string, (listed: Guest) => string][]}
+ * A word's `guest` is "address.row", and ".name" after that once the guest is erased. Format 2 had
+ * only the address, hashed with no key, and the keyed hash is taken of that hash.
+ * @param {string} guest
+ * @param {KeyedHash} hash
+ */
+function hashesOf(guest, hash) {
+  const [address, row = '', name = ''] = guest.includes('.')
+    ? guest.split('.')
+    : [guest && hash(guest)];
+  return { address, row, name };
+}
+
+/**
+ * @param {ReturnType<typeof readWord>} word
+ * @param {KeyedHash} hash
+ */
+export function erasedGuest(word, hash) {
+  if (word.guest === null) return undefined;
+  const { address, row, name } = hashesOf(word.guest, hash);
+  return [address, row, name || hash(nameOf(word))].join('.');
+}
+
+/**
+ * @param {Pick<SourceTicket, 'holderName' | 'ticketType' | 'note' | 'status'>} ticket
+ * @param {{address: string, row: string}} hashes
+ * @returns {Guest}
+ */
+const guestOf = (ticket, { address, row }) => ({
+  name: nameOf(ticket),
+  address,
+  row,
+  details: `${ticket.ticketType ?? ''}\n${ticket.note ?? ''}`,
+  status: ticket.status ?? 'valid',
+});
+
+/** @param {Guest} guest */
+const identityOf = ({ name, address }) => `${name}\n${address}`;
+
+/**
+ * From the surest match to the loosest: a key, and whether the stored and the listed guests who
+ * share it are the same ones, in order. Guests at one address all get their codes there.
+ * @type {[(guest: Guest) => string, (stored: Guest[], listed: Guest[]) => boolean][]}
  */
 const MATCHES = [
-  [(g) => `${detailsOf(g)}\n${g.status}`, (g) => `${detailsOf(g)}\n${g.status ?? 'valid'}`],
-  [detailsOf, detailsOf],
-  [identityOf, identityOf],
-  [identityOf, (g) => `${nameOf(g)}\n`],
-  [(g) => `${nameOf(g)}\n`, identityOf],
+  [(g) => g.row, (stored, listed) => stored.length === listed.length || listed[0].address !== ''],
+  [(g) => `${identityOf(g)}\n${g.details}\n${g.status}`, (a, b) => a.length === b.length],
+  [(g) => `${identityOf(g)}\n${g.details}`, (a, b) => a.length === b.length],
+  [identityOf, (a, b) => a.length + b.length === 2 || a[0].address !== ''],
+  // An address has been added or removed.
+  [(g) => g.name, (a, b) => a.length + b.length === 2 && !(a[0].address && b[0].address)],
 ];
+
+/**
+ * @template T
+ * @param {T[]} items
+ * @param {(item: T) => string[]} keysOf
+ */
+function indexBy(items, keysOf) {
+  /** @type {Map<string, T[]>} */
+  const index = new Map();
+  for (const item of items) {
+    for (const key of keysOf(item)) if (key && !index.get(key)?.push(item)) index.set(key, [item]);
+  }
+  return index;
+}
+
+/** @param {Guest} guest */
+const sureSigns = ({ name, address }) => [address && `@${address}`, name && `=${name}`];
+
+/**
+ * What a corrected name may still share with the old one: a word, or its initials.
+ * @param {Guest} guest
+ */
+function faintSigns({ name }) {
+  const words =
+    name
+      .normalize('NFD')
+      .replace(/\p{M}/gu, '')
+      .match(/\p{L}+/gu) ?? [];
+  return [`.${words.map((word) => word[0]).join('')}`, ...words];
+}
+
+/**
+ * The event's guests who have a made code that the file does not give.
+ * @param {Map<string, import('../../db/ticketImport.js').FileWord>} stored
+ * @param {Set<string>} taken
+ * @param {KeyedHash} hash
+ * @returns {Stored[]}
+ */
+function storedGuests(stored, taken, hash) {
+  const guests = [...stored.values()].flatMap(({ code, id, said }) => {
+    const word = readWord(said);
+    if (word.guest === null || taken.has(code)) return [];
+    const hashes = hashesOf(word.guest, hash);
+    const label = [word.holderName, word.ticketType, word.note].filter(Boolean).join(', ');
+    const isGone = wasMissing(refusalsOf(word));
+    return { ...guestOf(word, hashes), code, id, label, erasedName: hashes.name, isGone };
+  });
+  // Ids count up, so namesakes who are otherwise alike keep their order.
+  return guests.sort((a, b) => (a.id < b.id ? -1 : 1));
+}
 
 /**
  * Fills in each empty code: with the one that was made for that guest before, else a new one.
  * @param {SourceTicket[]} tickets
  * @param {Map<string, import('../../db/ticketImport.js').FileWord>} stored By code.
- * @returns {Set<string>} The new codes.
+ * @param {{hash: KeyedHash, keepsMissing?: boolean}} options
+ * @returns {{made: Set<string>, doubts: Doubt[]}} A doubt is a new guest who may be a stored one.
  */
-export function giveCodes(tickets, stored) {
-  let waiting = tickets.filter(({ code }) => !code);
-  if (waiting.length === 0) return new Set();
-  const listed = new Set(tickets.map(({ code }) => code));
-  let free = [...stored.values()]
-    .filter(({ code }) => !listed.has(code))
-    .map((ticket) => ({ ...readWord(ticket.said), code: ticket.code, id: ticket.id }))
-    .filter(({ guest }) => guest !== null)
-    // Ids count up, so namesakes who are otherwise alike keep their order.
-    .sort((a, b) => (a.id < b.id ? 1 : -1));
-
-  for (const [storedKey, listedKey] of MATCHES) {
-    /** @type {Map<string, string[]>} */
-    const codesByKey = new Map();
-    for (const guest of free) {
-      const key = storedKey(guest);
-      if (!codesByKey.get(key)?.push(guest.code)) codesByKey.set(key, [guest.code]);
-    }
-    for (const ticket of waiting) ticket.code = codesByKey.get(listedKey(ticket))?.pop() ?? '';
-    const given = new Set(waiting.map(({ code }) => code));
-    free = free.filter(({ code }) => !given.has(code));
-    waiting = waiting.filter(({ code }) => !code);
+export function giveCodes(tickets, stored, { hash, keepsMissing }) {
+  /** @type {Listed[]} */
+  let waiting = tickets
+    .filter(({ code }) => !code)
+    .map((ticket) => ({ ...guestOf(ticket, hashesOf(ticket.guest ?? '', hash)), ticket }));
+  for (const ticket of tickets.filter(({ code, guest }) => code && guest)) {
+    const { name } = hashesOf(readWord(stored.get(ticket.code)?.said).guest ?? '', hash);
+    if (name) ticket.guest += `.${hash(nameOf(ticket))}`;
   }
-  return new Set(waiting.map((ticket) => (ticket.code = newCode())));
+  if (waiting.length === 0) return { made: new Set(), doubts: [] };
+  const all = waiting;
+  waiting = waiting.filter(({ ticket }) => ticket.isNew !== 'surely');
+  let free = storedGuests(stored, new Set(tickets.map(({ code }) => code)), hash);
+
+  if (free.some(({ erasedName }) => erasedName)) {
+    const names = new Map(waiting.map(({ name }) => [hash(name), name]));
+    for (const guest of free) guest.name ||= names.get(guest.erasedName) ?? '';
+  }
+
+  let isPart = false;
+  for (const [index, [keyOf, areSame]] of MATCHES.entries()) {
+    const storedByKey = indexBy(free, (guest) => [keyOf(guest)]);
+    for (const [key, listed] of indexBy(waiting, (guest) => [keyOf(guest)])) {
+      const earlier = storedByKey.get(key);
+      if (!earlier || !areSame(earlier, listed)) continue;
+      for (const [place, { code, erasedName, address }] of earlier
+        .slice(0, listed.length)
+        .entries()) {
+        // In a list of late guests, a name alone may be a namesake's.
+        if (isPart && !(address && listed[place].address)) continue;
+        listed[place].ticket.code = code;
+        if (erasedName) listed[place].ticket.guest += `.${erasedName}`;
+      }
+    }
+    const given = new Set(waiting.map(({ ticket }) => ticket.code));
+    free = free.filter(({ code }) => !given.has(code));
+    waiting = waiting.filter(({ ticket }) => !ticket.code);
+    if (index === 2)
+      isPart =
+        Boolean(keepsMissing) && waiting.length === all.length && free.length > waiting.length;
+  }
+
+  const bySign = indexBy(free, (guest) => [
+    ...sureSigns(guest),
+    ...(isPart || guest.isGone || guest.erasedName ? [] : faintSigns(guest)),
+  ]);
+  const doubts = waiting.flatMap((guest) => {
+    const alike = [...sureSigns(guest), ...faintSigns(guest)]
+      .map((sign) => bySign.get(sign) ?? [])
+      .sort((a, b) => a.length - b.length)
+      .flatMap((guests) => guests.slice(0, MOST_CANDIDATES));
+    const candidates = [...new Set(alike)].slice(0, MOST_CANDIDATES);
+    return candidates.length > 0 && !guest.ticket.isNew ? { ticket: guest.ticket, candidates } : [];
+  });
+  const lacking = all.filter(({ ticket }) => !ticket.code);
+  return { made: new Set(lacking.map(({ ticket }) => (ticket.code = newCode()))), doubts };
 }

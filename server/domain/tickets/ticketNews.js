@@ -1,6 +1,7 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
-import { firstWayIn } from '../../../rules/entries.js';
-import { BLANK_TICKET, NO_GUEST, platformEntry } from './tickets.js';
+import { lackingEntries } from './fileCheckIns.js';
+import { afterFile, filesOwnRefusal, refusalsOf } from './fileRefusals.js';
+import { BLANK_TICKET, NO_GUEST } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
 /** @import {SourcedTicket} from '../../db/ticketImport.js' */
@@ -21,9 +22,14 @@ import { BLANK_TICKET, NO_GUEST, platformEntry } from './tickets.js';
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil]
  * @property {TicketStatus | 'absent'} [status] `absent`: a whole list no longer has it.
- * @property {number | 'undated'} [checkedInAt]
+ * @property {boolean} [isCleared] Its file says "not refunded", or the like, and nothing more.
+ * @property {string} [list] Which of the event's lists its file is.
+ * @property {number | 'undated'} [checkedInAt] The whole party's way in at the main checkpoint.
+ * @property {import('./fileCheckIns.js').CheckIn[]} [checkIns] Any others.
  * @property {import('./ticketSource.js').SourceEntry[]} [entries] A platform's own, by their ids.
  * @property {string} [guest] Tells the guests of one name apart, for a code that the import made.
+ * @property {'surely' | 'unlessKnown'} [isNew] The organizer's word on a guest who has no code.
+ * @property {number} [row] Its number in the file.
  */
 
 /**
@@ -50,7 +56,8 @@ const DETAILS = /** @type {const} */ ([
 
 /**
  * @param {string | null} [stored] A source's last word on a ticket.
- * @returns {Record<Exclude<keyof SourceTicket, 'code' | 'ref' | 'entries'>, any>} Null for what it has not said.
+ * @returns {Record<(typeof DETAILS)[number] | 'status' | 'checkedInAt' | 'guest' | 'origin'
+ *   | 'refusals' | 'checkIns', any>} Null for what it has not said.
  */
 export function readWord(stored) {
   const said = stored ? JSON.parse(stored) : [];
@@ -67,18 +74,20 @@ export function readWord(stored) {
     buyerName: said[9] ?? null,
     order: said[10] ?? null,
     otherName: said[11] ?? null,
+    origin: said[12] ?? null,
+    refusals: said[13] ?? null,
+    checkIns: said[14] ?? null,
   };
 }
 
 /**
  * The reverse of `readWord`. The order is stored, so it may only grow.
  * @param {SourceTicket} said
- * @param {string | null} status
- * @param {ReturnType<typeof readWord>} last
+ * @param {ReturnType<typeof readWord>} last With its `status`, `origin` and `refusals` as they are now.
  */
-function writeWord(said, status, last) {
+function writeWord(said, last) {
   const words = [
-    status,
+    last.status,
     said.holderName ?? last.holderName,
     said.ticketType ?? last.ticketType,
     said.note ?? last.note,
@@ -90,35 +99,74 @@ function writeWord(said, status, last) {
     said.buyerName ?? last.buyerName,
     said.order ?? last.order,
     said.otherName ?? last.otherName,
+    last.origin,
+    last.refusals,
+    said.checkIns ? checkInsText(said) : last.checkIns,
   ];
   while (words.at(-1) === null) words.pop();
   return JSON.stringify(words);
 }
 
-/**
- * @param {SourceTicket} said
- * @param {TicketStatus | 'absent' | null} last
- */
-const statusSaid = (said, last) => said.status ?? (last === 'absent' ? 'valid' : last);
+/** @param {SourceTicket} said */
+const checkInsText = ({ checkIns = [] }) =>
+  checkIns.map(({ checkpoint, at, people }) => [checkpoint, at, people]).join();
 
 /**
- * Whether a source says of a ticket only what it last did, so that it has no news.
- * @param {string | null} stored
+ * A ticket's status once a file has spoken, and the word that keeps who refuses it.
+ * @param {TicketStatus | undefined} current
+ * @param {string | null | undefined} stored
  * @param {SourceTicket} said
  */
-export function isRepeated(stored, said) {
+function hearFile(current, stored, said) {
   const last = readWord(stored);
-  return writeWord(said, statusSaid(said, last.status), last) === stored;
+  const origin = stored ? last.origin : (said.list ?? null);
+  const { status, refusals } = afterFile(current, refusalsOf(last), said, origin);
+  const own = refusals.findLast(([, , holds]) => holds)?.[1] ?? 'valid';
+  return {
+    status,
+    word: writeWord(said, {
+      ...last,
+      origin,
+      status: own,
+      refusals: refusals.length ? refusals : null,
+    }),
+  };
 }
+
+/**
+ * A platform's refund, block or void always applies. Its "valid" lifts its own or a file's, as its
+ * word is newer than any file, but never the organizer's.
+ * @param {SourcedTicket | undefined} stored
+ * @param {SourceTicket} said
+ */
+function hearPlatform(stored, said) {
+  const last = readWord(stored?.said.platform);
+  const current = stored?.status ?? 'valid';
+  const told = said.status ?? (stored ? last.status : 'valid');
+  const word = writeWord(said, { ...last, status: told });
+  if (!told || told === last.status) return { status: current, word };
+  if (told === 'absent') return { status: current === 'valid' ? 'void' : current, word };
+  if (told !== 'valid') return { status: told, word };
+  const liftable = [last.status, filesOwnRefusal(refusalsOf(readWord(stored?.said.file)))];
+  const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
+  return { status: isOwn ? 'valid' : current, word };
+}
+
+/**
+ * Whether a file says of a ticket only what files last did, so that it has no news.
+ * @param {import('../../db/ticketImport.js').FileWord} stored
+ * @param {SourceTicket} said
+ */
+export const isRepeated = (stored, said) =>
+  hearFile(stored.status, stored.said, said).word === stored.said;
 
 /**
  * A source's word with nothing of the guest left in it.
  * @param {string} stored
+ * @param {string} [guest] What a made code still knows them by.
  */
-export function erasedWord(stored) {
-  const last = readWord(stored);
-  return writeWord({ code: '', ...NO_GUEST }, last.status, last);
-}
+export const erasedWord = (stored, guest) =>
+  writeWord({ code: '', ...NO_GUEST, guest }, readWord(stored));
 
 /**
  * @param {TicketStatus} status
@@ -139,13 +187,11 @@ export function newsOf(stored, given, source, now) {
   const before = stored ?? BLANK_TICKET;
   const last = readWord(stored?.said[source]);
   const isFile = source === 'file';
-  const status = stored ? statusSaid(said, last.status) : (said.status ?? 'valid');
+  const { status, word } = isFile
+    ? hearFile(stored?.status, stored?.said.file, said)
+    : hearPlatform(stored, said);
 
-  // A platform's word is newer than any file, but a file may be older than the platform's word.
-  const liftable = isFile ? [last.status] : [last.status, readWord(stored?.said.file).status];
-  const values = { ...before, ...(said.ref && { ref: said.ref, formerRef: null }) };
-  if (status && status !== last.status)
-    values.status = statusAfter(before.status, status, liftable);
+  const values = { ...before, status, ...(said.ref && { ref: said.ref, formerRef: null }) };
   let isChanged = !stored || values.status !== before.status || values.ref !== before.ref;
   for (const field of DETAILS) {
     const value = said[field];
@@ -155,46 +201,19 @@ export function newsOf(stored, given, source, now) {
     isChanged = true;
   }
 
-  const isOldCheckIn = said.checkedInAt === last.checkedInAt;
-  const checkedInAt = isOldCheckIn
-    ? undefined
-    : checkInTime(stored?.entries ?? [], said.checkedInAt, now);
-  isChanged ||= checkedInAt !== undefined;
-  const word = writeWord(said, status, last);
+  const { checkedInAt: at } = said;
+  const checkIns = [
+    ...(at === undefined || at === last.checkedInAt ? [] : [{ checkpoint: '', at }]),
+    ...(said.checkIns && checkInsText(said) !== last.checkIns ? said.checkIns : []),
+  ];
+  const entries = lackingEntries(stored?.entries ?? [], checkIns, values.partySize, now);
+  isChanged ||= entries.length > 0;
   return {
     values,
     word,
     isChanged,
     isWritten: isChanged || word !== stored?.said[source],
     isStillRefused: staysRefused(values.status, said),
-    entries:
-      checkedInAt === undefined ? [] : [platformEntry(checkedInAt, { people: values.partySize })],
+    entries,
   };
-}
-
-/**
- * A refund, block or void always applies. "Valid" lifts only the source's own, never the organizer's.
- * @param {TicketStatus} current
- * @param {TicketStatus | 'absent'} said
- * @param {(string | null)[]} liftable
- * @returns {TicketStatus}
- */
-function statusAfter(current, said, liftable) {
-  if (said === 'absent') return current === 'valid' ? 'void' : current;
-  if (said !== 'valid') return said;
-  const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
-  return isOwn ? 'valid' : current;
-}
-
-/**
- * After an undo, only a check-in that is known to be later counts.
- * @param {SourcedTicket['entries']} entries
- * @param {SourceTicket['checkedInAt']} said
- * @param {number} now
- */
-function checkInTime(entries, said, now) {
-  if (said === undefined || firstWayIn(entries, '')) return undefined;
-  const undos = entries.flatMap(({ checkpoint, undoneAt }) => (checkpoint ? [] : (undoneAt ?? [])));
-  if (said === 'undated' || said > now) return undos.length === 0 ? now : undefined;
-  return undos.every((undoneAt) => said > undoneAt) ? said : undefined;
 }

@@ -1,12 +1,17 @@
 /** An event's tickets as the organizer reads them in an export. */
 import { firstWayIn, namedWaysIn } from '../../../rules/entries.js';
+import { partyAt } from '../../../rules/verdict.js';
 import { listTickets } from '../../db/tickets.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
 
 const PAGE_SIZE = 2000;
 
-/** @param {import('../../db/tickets.js').Ticket} ticket */
-function reportTicket(ticket) {
+/**
+ * @param {import('../../db/tickets.js').Ticket} ticket
+ * @param {import('../../db/events.js').Event} event
+ * @param {number} now
+ */
+function reportTicket(ticket, { daily, timezone }, now) {
   const main = firstWayIn(ticket.entries, '');
   return {
     code: ticket.code,
@@ -21,6 +26,18 @@ function reportTicket(ticket) {
     checkpoints: namedWaysIn(ticket.entries)
       .map(({ checkpoint, at }) => `${checkpoint} ${isoTime(at)}`)
       .join('\n'),
+    partySize: ticket.partySize,
+    buyerName: ticket.buyerName,
+    order: ticket.order,
+    otherName: ticket.otherName,
+    inside: partyAt(ticket, { daily, timezone }, now).inside,
+    entries: ticket.entries
+      .filter(({ undoneAt }) => undoneAt === null)
+      .sort((a, b) => a.at - b.at)
+      .map(({ at, direction, people, checkpoint }) =>
+        `${isoTime(at)} ${direction} ${people} ${checkpoint}`.trim(),
+      )
+      .join('\n'),
   };
 }
 
@@ -29,11 +46,35 @@ function reportTicket(ticket) {
  * @param {import('../../db/queries.js').Queries} db
  * @param {string} eventId
  */
-export async function* ticketPages(db, eventId) {
+async function* pagesOf(db, eventId) {
   for (let afterCode = ''; ;) {
     const page = await listTickets(db, eventId, { afterCode, limit: PAGE_SIZE });
     if (page.length === 0) return;
-    yield page.map(reportTicket);
+    yield page;
     afterCode = page[page.length - 1].code;
   }
+}
+
+/**
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {import('../../db/events.js').Event} event
+ * @param {number} now
+ */
+export async function* ticketPages(db, event, now) {
+  for await (const page of pagesOf(db, event.id)) {
+    yield page.map((ticket) => reportTicket(ticket, event, now));
+  }
+}
+
+/**
+ * The tickets that may be handed to a guest: the valid ones whose guest is not erased.
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {string} eventId
+ */
+export async function ticketsToHandOut(db, eventId) {
+  const tickets = [];
+  for await (const page of pagesOf(db, eventId)) {
+    tickets.push(...page.filter(({ status, erased }) => status === 'valid' && !erased));
+  }
+  return tickets;
 }

@@ -1,0 +1,148 @@
+/** What an event keeps from one import to the next, and the lock that lets one run at a time. */
+import { createHmac, randomBytes, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import {
+  addHashKey,
+  findHashKey,
+  listImportAnswers,
+  listSourceWords,
+  putImportAnswers,
+  releaseImport,
+  renewImport,
+  saveSourceWords,
+  takeImport,
+} from '../../db/ticketImport.js';
+import { Refusal } from '../../refusal.js';
+import { erasedGuest } from './madeCodes.js';
+import { erasedWord, readWord } from './ticketNews.js';
+
+/** @import {Queries} from '../../db/queries.js' */
+/** @import {Database, Transaction} from '../../db/connection.js' */
+
+/**
+ * What an import did to tickets' statuses.
+ * @typedef {object} Changes
+ * @property {Record<string, string>} before By code, the earlier status, or `new`.
+ * @property {boolean} [isFirst] The event had no ticket of a file yet, so only refunds are noted.
+ */
+/**
+ * What is known of the files that have one set of headers.
+ * @typedef {object} KnownList
+ * @property {string} headersHash
+ * @property {string} list The source that they are. Only it takes its own refusals back.
+ * @property {any} answers
+ * @property {{all: string[], status: string[]} | null} headers
+ * @property {Changes | null} changes Those of the last import that made any.
+ */
+/** @typedef {(text: string) => string} KeyedHash */
+/** @typedef {{lists: Map<string, KnownList>, hash: KeyedHash}} ImportMemory By the hash of the headers. */
+
+/** An import that was killed holds the next one up for this long. */
+const LEASE = 8000;
+const RETRY = 200;
+
+const newKey = () => randomBytes(32).toString('base64url');
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<KeyedHash>}
+ */
+async function keyedHash(db, eventId) {
+  const key = (await findHashKey(db, eventId)) ?? newKey();
+  return (text) => createHmac('sha256', key).update(text).digest('base64url').slice(0, 11);
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<ImportMemory>}
+ */
+export async function recallImports(db, eventId) {
+  const lists = (await listImportAnswers(db, eventId)).map((row) => ({
+    ...row,
+    answers: JSON.parse(row.answers),
+    headers: JSON.parse(row.headers ?? 'null'),
+    changes: JSON.parse(row.changes ?? 'null'),
+  }));
+  return {
+    lists: new Map(lists.map((list) => [list.headersHash, list])),
+    hash: await keyedHash(db, eventId),
+  };
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {KnownList[]} lists
+ */
+export function rememberLists(tx, eventId, lists) {
+  const rows = lists.map(({ headersHash, list, answers, headers, changes }) => ({
+    ...{ eventId, headersHash, list, answers: JSON.stringify(answers) },
+    ...{ headers: JSON.stringify(headers), changes: JSON.stringify(changes) },
+  }));
+  return putImportAnswers(tx, rows);
+}
+
+/**
+ * Gives a copy of an event the answers about its kinds of file, but none about particular rows.
+ * @param {Transaction} tx
+ * @param {string} fromEventId
+ * @param {string} toEventId
+ */
+export async function copyImportAnswers(tx, fromEventId, toEventId) {
+  const copies = [...(await recallImports(tx, fromEventId)).lists.values()].map((known) => ({
+    ...known,
+    answers: { ...known.answers, only: undefined, rows: undefined },
+    changes: null,
+  }));
+  await rememberLists(tx, toEventId, copies);
+}
+
+/**
+ * Removes a guest from what the sources said of their ticket. For a made code a keyed hash of the
+ * name stays, without which the next import would give that guest a new ticket.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {string} ticketId
+ */
+export async function eraseSourceWords(tx, eventId, ticketId) {
+  await addHashKey(tx, eventId, newKey());
+  const hash = await keyedHash(tx, eventId);
+  const words = (await listSourceWords(tx, [ticketId])).map(({ source, said }) => ({
+    ...{ ticketId, source },
+    said: erasedWord(said, erasedGuest(readWord(said), hash)),
+  }));
+  await saveSourceWords(tx, words);
+}
+
+/**
+ * Runs an import once no other is running for the event, in any process.
+ * @template T
+ * @param {Database} db
+ * @param {string} eventId
+ * @param {(stillAlone: () => Promise<void>) => Promise<T>} work It calls `stillAlone` before each write.
+ * @param {() => void} [onWait]
+ */
+export async function asOnlyImport(db, eventId, work, onWait) {
+  const holder = randomUUID();
+  const lease = () => ({ eventId, holder, now: Date.now(), until: Date.now() + LEASE });
+  const take = () =>
+    db.transaction(async (tx) => {
+      await addHashKey(tx, eventId, newKey());
+      return takeImport(tx, lease());
+    });
+  for (let tries = 0; !(await take()); tries++) {
+    if (tries === 0) onWait?.();
+    await setTimeout(RETRY);
+  }
+  try {
+    return await work(async () => {
+      if (await db.transaction((tx) => renewImport(tx, lease()))) return;
+      throw new Refusal('conflict', 'Another import of this event has begun.');
+    });
+  } finally {
+    // If the database has failed, the lease runs out by itself.
+    await db.transaction((tx) => releaseImport(tx, eventId, holder)).catch(() => {});
+  }
+}

@@ -1,0 +1,108 @@
+import { DateTime } from 'luxon';
+import { encode } from 'uqr';
+import { escapeHtml } from './html.js';
+
+/** @import {Event} from '../db/events.js' */
+/** @import {Ticket} from '../db/tickets.js' */
+
+/** All that the page says by itself. */
+const WORDS = {
+  locale: 'en-GB',
+  title: 'Tickets: {event}',
+  advice:
+    'Print this page and cut it up. Whoever shows a slip first gets in with it, so hand each one only to its guest.',
+  qrCode: 'QR code',
+  party: 'Admits {people}',
+  validFrom: 'Valid from {time}',
+  validUntil: 'Valid until {time}',
+};
+
+/** Eight slips fit on A4 and on Letter. Their codes lie far enough apart to be scanned one by one. */
+const STYLE = `
+  @page { margin: 12mm; }
+  * { box-sizing: border-box; margin: 0; }
+  body { max-width: 186mm; margin: auto; font: 9.5pt/1.3 system-ui, sans-serif; color: #000;
+    background: #fff; }
+  header { padding: 8mm 0; }
+  main { display: grid; grid-template-columns: repeat(auto-fill, minmax(80mm, 1fr)); }
+  section { display: flex; flex-direction: column; min-height: 62mm; padding: 4mm 2mm 2mm 5mm;
+    border: 1px dashed #888; break-inside: avoid; overflow-wrap: anywhere; }
+  section > div { display: grid; grid-template-columns: 1fr 38mm; gap: 1mm; align-items: center; flex: 1; }
+  section > div.dense { grid-template-columns: 1fr 58mm; }
+  h2 { font-size: 13pt; line-height: 1.2; margin-bottom: 1mm; }
+  svg { display: block; shape-rendering: crispEdges; }
+  code { display: block; text-align: center; word-break: break-all; font: 8pt ui-monospace, monospace; }
+  .party { font-size: 12pt; font-weight: bold; }
+  @media print { header { display: none; } }
+`;
+/** With more modules than this, a code is printed larger, so that each stays near half a millimetre. */
+const DENSE = 65;
+const LONGEST_TYPED_CODE = 48;
+
+/**
+ * @param {string} words
+ * @param {Record<string, string | number>} values
+ */
+const say = (words, values = {}) =>
+  escapeHtml(words.replace(/\{(\w+)\}/g, (_, name) => String(values[name])));
+
+/** @param {string} text It may be written from right to left. */
+const isolated = (text) => `<bdi>${escapeHtml(text)}</bdi>`;
+
+/**
+ * One stroke for each run of dark modules keeps a page of thousands of codes small.
+ * @param {boolean[][]} rows
+ */
+function pathOf(rows) {
+  const runs = rows.flatMap((row, y) =>
+    [...row.map(Number).join('').matchAll(/1+/g)].map(
+      (run) => `M${run.index} ${y}.5h${run[0].length}`,
+    ),
+  );
+  return runs.join('');
+}
+
+/**
+ * A page to print and cut up, in pieces. Notes are for the door, and are not printed.
+ * @param {Event} event
+ * @param {Ticket[]} tickets
+ */
+export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets) {
+  const timeOf = (/** @type {number} */ time) =>
+    DateTime.fromMillis(time, { zone: timezone, locale: WORDS.locale }).toLocaleString(
+      DateTime.DATETIME_MED_WITH_WEEKDAY,
+    );
+  const when = [timeOf(startsAt), venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
+  const title = say(WORDS.title, { event: name });
+  yield `<!doctype html>
+<html lang="${WORDS.locale}">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
+<title>${title}</title>
+<style>${STYLE}</style>
+<header><h1>${title}</h1><p>${say(WORDS.advice)}</p></header>
+<main>`;
+  for (const { code, holderName, ticketType, partySize, validFrom, validUntil } of tickets) {
+    const { data, size } = encode(code, { ecc: 'M', border: 4 });
+    const details = [
+      holderName && `<h2>${isolated(holderName)}</h2>`,
+      ticketType && `<p>${isolated(ticketType)}</p>`,
+      `<p class="party">${say(WORDS.party, { people: partySize })}</p>`,
+      validFrom !== null && `<p>${say(WORDS.validFrom, { time: timeOf(validFrom) })}</p>`,
+      validUntil !== null && `<p>${say(WORDS.validUntil, { time: timeOf(validUntil) })}</p>`,
+    ];
+    yield `
+<section>
+  <p><strong>${isolated(name)}</strong><br>${when}</p>
+  <div${size > DENSE ? ' class="dense"' : ''}>
+    <div>${details.filter(Boolean).join('')}</div>
+    <figure>
+      <svg role="img" aria-label="${say(WORDS.qrCode)}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(data)}"/></svg>
+      ${code.length <= LONGEST_TYPED_CODE ? `<code>${escapeHtml(code)}</code>` : ''}
+    </figure>
+  </div>
+</section>`;
+  }
+  yield '\n</main>\n</html>\n';
+}
