@@ -212,14 +212,17 @@ test('an invitation lasts as long as any of its doors, and stays within one orga
   await assert.rejects(invite(db, { sessionIds }, now()), /one organization/);
 });
 
-test("a volunteer's sign-in follows a postponed door, and a password's does not", async () => {
+test("a volunteer's sign-in follows a postponed door, and a password's does not", async (t) => {
   const { accept, sessionId, main } = await invited();
   const { phone } = await accept();
   await phone.sessions();
   const opensAt = now() + 21 * 24 * HOUR;
   await setSession(db, sessionId, { opensAt, closesAt: opensAt + 4 * HOUR });
   clock.time = opensAt + HOUR;
+  const listener = await connectSocket(t, url, phone.token);
+  await listener.join(sessionId);
   assert.equal((await phone.validate(ADA.code)).body.outcome, 'admitted');
+  assert.equal((await listener.hear(1)).length, 1);
   assert.equal((await main.sessions()).status, 401);
   clock.time = opensAt + TOKEN_LIFETIME - 1;
   assert.equal((await phone.sessions()).status, 200);

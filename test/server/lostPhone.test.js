@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { PHONE_HEADER } from '../../rules/phoneReport.js';
-import { putAssignment, putStaff, removeAssignment } from '../../server/domain/events/platform.js';
+import { putStaff } from '../../server/domain/events/platform.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { afterSignIns, inTurn, QUEUE_LIMIT } from '../../server/domain/people/hashQueue.js';
 import { hashPassword } from '../../server/domain/people/passwords.js';
@@ -9,8 +9,10 @@ import { HEARD_PRECISION, recentPhones } from '../../server/domain/people/phones
 import { deleteAccount, setPassword } from '../../server/domain/people/staff.js';
 import { startServer } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
+import { connectPlatform } from './platform.js';
 
-const { db, now, clock, night, stranger } = await startApp();
+const app = await startApp();
+const { db, now, clock, night, stranger } = app;
 const server = await startServer();
 after(server.stop);
 const { checkin, url } = server;
@@ -61,6 +63,17 @@ describe('the commands for people', { concurrency: 3 }, () => {
     assert.deepEqual(await jo.doorIds(), [ours.mainDoor, ours.sideDoor]);
   });
 
+  test('list shows a phone with its user and what it held, also once it is shut out', async () => {
+    const { mainDoor } = await server.addEvent();
+    const phone = (await volunteer('Rae Lost', mainDoor)).at(mainDoor);
+    await phone.call('GET', '/sessions', undefined, { [PHONE_HEADER]: 'raes-phone 12' });
+    await checkin('revoke', 'Rae Lost');
+    assert.match(
+      await checkin('list'),
+      /Phone {2}Rae Lost, last heard .* with 12 unsent scans {2}raes-phone/,
+    );
+  });
+
   test('invite takes several doors, or all of one event', async () => {
     const saturday = await server.addEvent();
     const sunday = await server.addEvent({ orgId: saturday.orgId });
@@ -99,9 +112,11 @@ describe('the commands for people', { concurrency: 3 }, () => {
 });
 
 test("a platform's repeated word undoes no revocation, until it removes the door and gives it again", async () => {
-  const { scanner, mainDoor, main } = await night();
+  const { scanner, mainDoor, main, orgId, eventId } = await night();
+  const platform = await connectPlatform(app, orgId);
+  const path = `/events/${eventId}/sessions/${mainDoor}/staff/${scanner.email}`;
   const pair = { userId: scanner.id, sessionId: mainDoor };
-  const put = (isLead) => putAssignment(db, { ...pair, isLead }, now());
+  const put = async (isLead) => (await platform.put(path, { isLead })).body;
   await put(false);
   await revoke(db, pair, now());
   assert.equal((await put(false)).revoked, true);
@@ -109,7 +124,7 @@ test("a platform's repeated word undoes no revocation, until it removes the door
   assert.deepEqual([isLead, revoked], [true, true]);
   assert.equal((await main.validate(ADA.code)).body.outcome, 'session_closed');
 
-  await removeAssignment(db, pair, now());
+  await platform.remove(path);
   assert.equal((await put(true)).revoked, false);
   assert.equal((await main.validate(ADA.code)).body.outcome, 'admitted');
 });

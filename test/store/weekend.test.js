@@ -6,6 +6,7 @@ import Papa from 'papaparse';
 import { LIST_LEAD_TIME } from '../../rules/limits.js';
 import { DATABASE_FILE } from '../../server/db/open.js';
 import { invite } from '../../server/domain/people/invitations.js';
+import { recentPhones } from '../../server/domain/people/phones.js';
 import { acceptInvitation } from '../../src/redux/account/invitations.js';
 import { signOut } from '../../src/redux/account/leave.js';
 import { offerInvitation } from '../../src/redux/connection/invitation.js';
@@ -185,4 +186,22 @@ test('a door says why its list is missing until it is on the disk', async () => 
   phone.diskFails = () => false;
   await venue.time.advance(60_000);
   assert.equal(await settled(), 'stored');
+});
+
+test('the server hears how many scans a phone holds, and when it holds none', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  async function held() {
+    await venue.time.advance(1000);
+    await venue.db.transaction(async () => {});
+    const phones = await recentPhones(venue.db, venue.time.now());
+    return phones.find(({ id }) => id === phone.state.account.deviceId)?.unsent;
+  }
+  phone.setRadio(false);
+  for (const code of ['GUEST-1', 'GUEST-2']) await phone.scan(code);
+  phone.fail('/batch', FAULTS.serverError);
+  phone.setRadio(true);
+  assert.equal(await held(), 2);
+  await phone.reconnect();
+  assert.equal(await held(), 0);
 });

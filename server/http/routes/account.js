@@ -24,7 +24,6 @@ const DOOR = object({
   timezone: STRING,
 });
 const LOOK = {
-  hide: true,
   summary: 'What an invitation offers, without spending it',
   body: object(SECRET),
   response: {
