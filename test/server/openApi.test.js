@@ -39,7 +39,7 @@ test('each call says what it does and which credential it takes', () => {
     }
   }
   assert.deepEqual(credentials, {
-    none: new Set(['health', 'auth']),
+    none: new Set(['health', 'auth', 'erasures']),
     token: new Set(['auth', 'me', 'sessions', 'scans']),
     key: new Set(['organizer']),
   });
@@ -94,6 +94,7 @@ test('real replies have the shapes that are described', async () => {
     }),
     'post /scans/validate': await side.validate(scan),
     'post /scans/batch': await side.batch(side.scan(ADA.code, { scannedAt: iso(now() - 1) })),
+    'post /erasures': await stranger.call('POST', '/erasures', { ids: [eventId] }),
     'get /sessions': await side.sessions(),
     'get /sessions/{id}/snapshot': await side.snapshot(),
     'get /sessions/{id}/changes': await side.call(

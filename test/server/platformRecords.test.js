@@ -162,6 +162,25 @@ test('a bad entry refuses the batch, and is named', async () => {
   assert.deepEqual(await tickets(), []);
 });
 
+test('an erased guest is in no reply, and a repeated push does not bring them back', async () => {
+  const { platform, path, push, read, main, eventId } = await night();
+  const ada = { ...ADA, note: 'Lovelace table', buyerName: 'Lord Lovelace' };
+  await push(ada, BOB);
+  await main.validate(ADA.code);
+  const erase = async () =>
+    (await platform.post(`${path}/tickets/erase`, { code: ADA.code })).status;
+  assert.deepEqual(await Promise.all([erase(), erase(), erase()]), [204, 204, 204]);
+  await push(ada);
+  const replies = JSON.stringify([
+    await read(),
+    await platform.scans(eventId),
+    await main.snapshot(),
+  ]);
+  assert.doesNotMatch(replies, /Lovelace/);
+  assert.match(replies, /Marley.*"erased":true/);
+  assert.equal((await platform.post(`${path}/tickets/erase`, { code: CY.code })).status, 404);
+});
+
 test('a deleted account leaves its scans nameless, and a deleted event leaves nothing', async () => {
   const { platform, path, main, side, scanner, eventId, tickets } = await night([ADA]);
   await main.validate(ADA.code);

@@ -2,6 +2,7 @@ import { closeSync, fsync, openSync, statSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
+import { oneAtATime } from '../../../rules/oneAtATime.js';
 import {
   CannotWriteError,
   DatabaseBusyError,
@@ -179,6 +180,18 @@ export function sqliteEngine(file) {
   const rewrite = () =>
     withScratchOnDisk(() => whenUnlocked(() => whenFree(() => alone.exec('VACUUM'))));
 
+  // Erasures that come together share one pass over the file.
+  const scrubs = oneAtATime(async () => {
+    if (!(await whenFree(async () => hasPlainPages(sqlite)))) {
+      await rewrite();
+      return whenUnlocked(() => transact(takeFile, async () => {}));
+    }
+    for (let slice = 0, hasMore = true; hasMore; slice++) {
+      hasMore = await whenUnlocked(() => scrubSlice(slice));
+      await Promise.all([promisify(fsync)(/** @type {number} */ (fd)), setTimeout(TURN_FOR_DOORS)]);
+    }
+  });
+
   return {
     name: 'sqlite',
     get: (sql, ...values) => whenFree(() => alone.get(sql, ...values)),
@@ -195,19 +208,7 @@ export function sqliteEngine(file) {
       }).finally(() => sqlite.pragma('foreign_keys = ON'));
     },
     alter: (work) => withScratchOnDisk(() => write(work)),
-    async scrub() {
-      if (!(await whenFree(async () => hasPlainPages(sqlite)))) {
-        await rewrite();
-        return whenUnlocked(() => transact(takeFile, async () => {}));
-      }
-      for (let slice = 0, hasMore = true; hasMore; slice++) {
-        hasMore = await whenUnlocked(() => scrubSlice(slice));
-        await Promise.all([
-          promisify(fsync)(/** @type {number} */ (fd)),
-          setTimeout(TURN_FOR_DOORS),
-        ]);
-      }
-    },
+    scrub: scrubs.run,
     rewrite,
     // In one step: a copy made in several starts over whenever a door writes.
     copyToFile: (target) => whenFree(() => sqlite.backup(target, { progress: () => 0x7fffffff })),

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { checkLabel } from '../text.js';
@@ -20,6 +21,7 @@ import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './tick
 /** A batch is one transaction, so it applies whole or not at all. */
 export const PUSH_LIMIT = TICKETS_PER_TRANSACTION;
 export const PUSH_ENTRY_LIMIT = 5000;
+const READ_AT_A_TIME = 100;
 
 /**
  * Applies a platform's batch, or refuses all of it and names each bad item.
@@ -32,18 +34,30 @@ export async function pushTickets(db, event, items, now) {
   const reader = ticketReader(event, now());
   /** @type {{index: number, message: string}[]} */
   const problems = [];
-  /** @type {<T>(index: number, read: () => T) => T[]} */
-  const unlessRefused = (index, read) => {
-    try {
-      return [read()];
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      problems.push({ index, message: error.message });
-      return [];
+  /**
+   * Reading times is slow, so doors are answered on the way.
+   * @template {{index: number}} T, R
+   * @param {T[]} list
+   * @param {(one: T) => R} read
+   */
+  async function readEach(list, read) {
+    const results = [];
+    for (const [place, one] of list.entries()) {
+      if (place % READ_AT_A_TIME === READ_AT_A_TIME - 1) await setImmediate();
+      try {
+        results.push(read(one));
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        problems.push({ index: one.index, message: error.message });
+      }
     }
-  };
+    return results;
+  }
 
-  const read = items.flatMap((item, index) => unlessRefused(index, () => reader.read(item, index)));
+  const read = await readEach(
+    items.map((item, index) => ({ item, index })),
+    reader.read,
+  );
   const timed = read.filter(({ item }) => item.validFrom || item.validUntil);
   const found = await findTickets(
     db,
@@ -52,12 +66,10 @@ export async function pushTickets(db, event, items, now) {
     { since: now() },
   );
   const stored = new Map(found.map((ticket) => [ticket.code, ticket]));
-  const tickets = read.flatMap(({ item, ticket, index }) =>
-    unlessRefused(index, () => ({
-      ...ticket,
-      ...reader.readValidity(item, stored.get(ticket.code)),
-    })),
-  );
+  const tickets = await readEach(read, ({ item, ticket }) => ({
+    ...ticket,
+    ...reader.readValidity(item, stored.get(ticket.code)),
+  }));
   problems.sort((a, b) => a.index - b.index);
   if (problems.length > 0) {
     const faults = problems.map(({ index, message }) => `tickets[${index}]: ${message}`);
@@ -90,11 +102,8 @@ function ticketReader({ id: eventId, timezone }, now) {
   });
 
   return {
-    /**
-     * @param {PushedTicket | Refusal} item
-     * @param {number} index
-     */
-    read(item, index) {
+    /** @param {{item: PushedTicket | Refusal, index: number}} place */
+    read({ item, index }) {
       if (item instanceof Refusal) throw item;
       const said = {
         code: item.code,

@@ -3,7 +3,7 @@ import { ORGANIZER_PREFIX } from '../routes/organizer/index.js';
 import { DOOR_REPLIES } from './doorReplies.js';
 import { DOOR_OPERATIONS, gatherNamed, REFUSAL, withNames } from './names.js';
 
-const OPEN_TO_ALL = ['/health', '/auth/login'];
+const OPEN_TO_ALL = ['/health', '/auth/login', '/erasures'];
 const WITH_OPTIONAL_TOKEN = ['/auth/invite', '/auth/invite/look'];
 
 const NO_CONTENT = { description: 'Done', type: 'null' };

@@ -11,6 +11,7 @@ export const DOOR_OPERATIONS = {
   '/auth/logout': 'signOut',
   '/auth/invite': 'acceptInvitation',
   '/auth/invite/look': 'lookAtInvitation',
+  '/erasures': 'findErasures',
   '/me': 'deleteOwnAccount',
   '/sessions': 'listOwnSessions',
   '/sessions/:id/snapshot': 'getSnapshot',

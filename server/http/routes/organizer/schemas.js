@@ -183,18 +183,21 @@ export const PUSHED_ENTRY = object(
   },
 );
 
+/** Far above any field's own limit, which applies once its white space has been tidied. */
+const PUSHED_TEXT = { ...STRING_OR_NULL, maxLength: 2000 };
+
 export const PUSHED_TICKET = object(
   { code: STRING },
   {
-    holderName: STRING_OR_NULL,
-    ticketType: STRING_OR_NULL,
+    holderName: PUSHED_TEXT,
+    ticketType: PUSHED_TEXT,
     status: oneOf(TICKET_STATUSES),
-    note: STRING_OR_NULL,
+    note: PUSHED_TEXT,
     validFrom: GIVEN_TIME_OR_NULL,
     validUntil: GIVEN_TIME_OR_NULL,
     partySize: { ...PEOPLE, nullable: true },
-    buyerName: STRING_OR_NULL,
-    order: STRING_OR_NULL,
+    buyerName: PUSHED_TEXT,
+    order: PUSHED_TEXT,
     entries: listOf(PUSHED_ENTRY),
   },
 );

@@ -1,16 +1,19 @@
 import { eventOf, readScansAfter } from '../../../domain/events/platform.js';
 import { readTicketsAfter } from '../../../domain/events/platformReading.js';
+import { eraseTicket } from '../../../domain/tickets/erasure.js';
 import {
   PUSH_ENTRY_LIMIT,
   PUSH_LIMIT,
   pushTickets,
 } from '../../../domain/tickets/platformTickets.js';
+import { resolveTicket } from '../../../domain/tickets/tickets.js';
 import { isoTime, isoTimeOrNull } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
 import { addressOf } from '../caller.js';
 import { limitValues, takeTurns } from './largeBodies.js';
 import {
   ENTRY,
+  ERASE_GUEST,
   GET_SCANS,
   GET_TICKETS,
   PUSH_TICKETS,
@@ -62,6 +65,18 @@ export function ticketRoutes(api, { db, now }) {
   api.get(TICKETS, { schema: GET_TICKETS }, async (request) => {
     const page = await readTicketsAfter(db, (await eventIn(request)).id, cursorIn(request));
     return { ...page, tickets: page.tickets.map(toTicket) };
+  });
+
+  // The code is in the body, since proxies log addresses.
+  api.post(`${TICKETS}/erase`, { schema: ERASE_GUEST }, async (request, reply) => {
+    const event = await eventIn(request);
+    const { code } = await resolveTicket(
+      db,
+      event,
+      /** @type {{code: string}} */ (request.body).code,
+    );
+    await eraseTicket(db, { eventId: event.id, code }, now());
+    return reply.code(204).send();
   });
 
   api.get('/events/:eventRef/scans', { schema: GET_SCANS }, async (request) =>
