@@ -195,11 +195,8 @@ export function bestMatches(tickets, query, limit, isWanted) {
   const [start, phrase, code] = [` ${stems[0]}`, ` ${plain} `, `|${unspaced(plain)}`];
   const whole = stems[0] === plain ? phrase : start;
   const [longest, ...others] = stems.sort((a, b) => b.length - a.length);
-  const [longestAt, codeLength, nameLength] = [
-    phrase.lastIndexOf(longest),
-    code.length,
-    lengthOf(plain),
-  ];
+  const longestAt = phrase.lastIndexOf(longest);
+  const [codeLength, nameLength] = [code.length, lengthOf(plain)];
 
   /** @type {{ticket: T, rank: number}[]} */
   let best = [];
@@ -215,23 +212,18 @@ export function bestMatches(tickets, query, limit, isWanted) {
     let at = text.indexOf(longest);
     if (at < 0) continue;
     const needed = ticket.name <= lastName ? lastRank : lastRank - 1;
+    if (needed < EXACT) continue;
     const isCode = text.length - ticket.codeAt === codeLength && text.endsWith(code);
-    if (
-      needed < EXACT ||
-      (plain && needed < AS_WRITTEN && !isCode && ticket.nameLength !== nameLength)
-    )
-      continue;
-
     // A match outside the name will not do now, unless it is a whole detail or the whole code.
     const nameOnly =
       needed < IN_DETAIL &&
+      plain !== '' &&
       !isCode &&
       !(needed >= IS_DETAIL && text.includes(phrase, at - longestAt));
     const end = nameOnly ? ticket.detailsAt : text.length;
-    if (at >= end) continue;
-    if (nameOnly && needed < IN_NAME) {
-      at = text.indexOf(needed < STARTS_NAME ? whole : start);
-    }
+    if (at >= end || (nameOnly && needed < AS_WRITTEN && ticket.nameLength !== nameLength))
+      continue;
+    if (nameOnly && needed < IN_NAME) at = text.indexOf(needed < STARTS_NAME ? whole : start);
     for (let other = 0; other < others.length && at >= 0 && at < end; other += 1) {
       at = text.indexOf(others[other]);
     }

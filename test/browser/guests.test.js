@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { seedDoor, seedScans } from '../support/server.js';
 import { describeInBrowser, TICKETS } from './venue.js';
 
 const ZOE = {
@@ -39,6 +40,95 @@ describeInBrowser('finding a guest', (venue) => {
     await phone.setOnline(true);
     await phone.hasQueued(0);
     assert.deepEqual(await venue.checkedIn(event), [ZOE.code]);
+  });
+
+  const rowOf = (phone, text) => phone.id('guest-row').filter({ hasText: text });
+
+  it('admits a family in one search of their buyer, offline and after a reload', async () => {
+    const bought = { buyerName: 'Inés García López', order: 'K7Q2' };
+    const event = await venue.addEvent({
+      tickets: [
+        { code: 'FAMILY-1', holderName: 'John Smith', ...bought },
+        { code: 'FAMILY-2', holderName: 'Mia Smith', ...bought },
+        { code: 'NAMESAKE', holderName: 'John Smith', buyerName: 'Bea Hall', order: 'M3X9' },
+      ],
+    });
+    const phone = await venue.door(event);
+    await phone.isInstalled();
+    await phone.setOnline(false);
+    await phone.page.reload();
+    await find(phone, 'john smith');
+    await phone.sees(/Bought by Bea Hall · Order M3X9/, 'guest-row');
+    await phone.id('guest-search').fill('garcia-lopez');
+    await rowOf(phone, 'Bea Hall').waitFor({ state: 'detached' });
+    for (const name of ['John', 'Mia']) {
+      await rowOf(phone, name).getByTestId('guest-admit').click();
+      await rowOf(phone, name).getByText('In since').waitFor();
+    }
+    assert.equal(await phone.id('guest-search').inputValue(), 'garcia-lopez');
+    await phone.sees(/People2 of 3 in/, 'guest-count');
+
+    // A guest who is in has nothing to tap, so looking at them records no Duplicate.
+    assert.equal(await phone.id('guest-admit').count(), 0);
+    await rowOf(phone, 'John').click();
+    await phone.tap('tab-status');
+    await phone.sees('2 of 3 in', 'guest-counts');
+    await phone.hasQueued(2);
+    await phone.setOnline(true);
+    await phone.hasQueued(0);
+    assert.deepEqual(await venue.checkedIn(event), ['FAMILY-1', 'FAMILY-2']);
+  });
+
+  it('shows who is inside and who has left, at an entrance, a tent and an exit', async () => {
+    const event = await venue.addEvent({
+      tickets: [{ code: 'PARTY-01', holderName: 'Okoro family', partySize: 4 }, ...TICKETS],
+      doors: { side: { exit: true } },
+    });
+    const { db } = venue.server;
+    const tent = await seedDoor(db, event, {
+      doorLabel: 'Tent',
+      checkpoint: 'Tent',
+      reentry: true,
+    });
+    await seedScans(db, event, [
+      { rawCode: 'PARTY-01', people: 2 },
+      { rawCode: 'ADA-0001' },
+      { rawCode: 'BEN-0002' },
+      { rawCode: 'BEN-0002', sessionId: tent },
+    ]);
+    const phone = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
+    await phone.setOnline(false);
+    await find(phone, '');
+    await phone.sees('4 inside', 'guest-count');
+    await phone.tap('filter-inside');
+    await rowOf(phone, 'Cleo').waitFor({ state: 'detached' });
+    await phone.press('Let out Ada Okafor');
+    await phone.sees('3 inside', 'guest-count');
+
+    async function goTo(door) {
+      await phone.tap('tab-sessions');
+      await phone.tap(`session-${door}`);
+      await find(phone, '');
+    }
+    await goTo(event.mainDoor);
+    await phone.sees(/Ada Okafor.*Left at \d.*Admit/, 'guest-row');
+    await phone.sees(/Okoro family.*2 of 4 in.*Admit/, 'guest-row');
+    await phone.sees('3 of 7 in', 'guest-count');
+    await goTo(tent);
+    await phone.sees(/Ben Sato.*Last here at \d.*Admit/, 'guest-row');
+    await phone.tap('tab-status');
+    await phone.sees(/1 of 7 in.*main checkpoint3Inside at Tent1/, 'guest-counts');
+  });
+
+  it('forgets the name of a guest who is erased', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await find(phone, '0001');
+    await phone.sees('Ada Okafor', 'guest-row');
+    await venue.server.checkin('ticket', 'erase', event.eventId, 'ADA-0001', '--yes');
+    await phone.sees('Erased guest', 'guest-row');
+    await phone.id('guest-search').fill('okafor');
+    await phone.sees('Nobody found');
   });
 
   it('gives a refunded guest the same red card as their code would', async () => {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { insertConnection } from '../../server/db/platforms.js';
 import { seedTickets } from '../support/server.js';
 import { addScans } from './storage.js';
-import { describeInBrowser, SMALL } from './venue.js';
+import { describeInBrowser, eventTime, SMALL } from './venue.js';
 
 const rowsOf = (phone) => phone.id('scan-row').allTextContents();
 
@@ -119,6 +120,90 @@ describeInBrowser('History and conflicts', (venue) => {
     await lead.sees(/Ada Okafor.*Scanned by Sam Scanner/, 'scan-row');
     await lead.id('scan-row').first().click();
     await lead.sees(/Lata Sale.*may have been turned away.*Sam Scanner/, 'sheet');
+  });
+
+  it('tells a lead on Scan of a guest whom another phone turned away, until it is settled', async () => {
+    const event = await venue.addEvent();
+    const lead = await venue.door(event, { staff: event.lead });
+    const phone = await withTwoConflicts(event);
+    await lead.sees(/1 conflict: Lata Sale.*at Main door. Ask Sam Scanner/, 'conflict-banner');
+    await lead.isOn('scan');
+
+    await lead.isInstalled();
+    await lead.setOnline(false);
+    await lead.page.reload();
+    await lead.sees('Another phone may have turned a valid guest away', 'conflict-banner');
+    await lead.setOnline(true);
+    await lead.sees('Lata Sale', 'conflict-banner');
+
+    await lead.tap('conflict-banner');
+    await lead.sees('Ada Okafor', 'scan-row');
+    await lead.id('history-search').fill('E-1');
+    await lead.id('scan-row').filter({ hasText: 'Ada' }).waitFor({ state: 'detached' });
+    await lead.tap('scan-row');
+    await lead.sees(/Lata Sale.*Code ends inE-1/, 'sheet');
+    await lead.context.setOffline(true);
+    for (const control of ['settle', 'confirm-settle']) await lead.tap(control);
+    await lead.sees('It is not settled yet', 'prompt');
+    await lead.setOnline(true);
+    await lead.press('Back');
+    for (const control of ['settle', 'confirm-settle']) await lead.tap(control);
+    await lead.sees('Nothing is left to follow up', 'sheet');
+    await lead.id('conflict-banner').waitFor({ state: 'detached' });
+    await phone.sees('1 conflict: Ada Okafor', 'conflict-banner');
+  });
+
+  it('shows a lead who made the first scan, and a closed door’s counts on Sessions', async () => {
+    const event = await venue.addEvent();
+    const lead = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
+    const phone = await venue.door(event);
+    await phone.setOnline(false);
+    await lead.scan('ADA-0001');
+    await phone.scan('ADA-0001');
+    await phone.scan('BEN-0002');
+    await phone.setOnline(true);
+    await phone.hasQueued(0);
+    await lead.scan('BEN-0002');
+    await lead.tap('last-scan');
+    await lead.sees(/Duplicate.*First scanned bySam Scanner/, 'sheet');
+    await lead.press('Close');
+
+    await venue.server.checkin('session', 'set', event.mainDoor, '--closes', 'now');
+    await lead.page.reload();
+    await lead.tap('tab-sessions');
+    await lead.press('Counts and 1 conflict');
+    await lead.sees(/Admitted2 people.*Conflicts1/, `closed-${event.mainDoor}`);
+    await lead.tap('see-conflicts');
+    await lead.sees(/Ada Okafor.*Main door/, 'scan-row');
+    await lead.tap('scan-row');
+    await lead.sees(/Scanned bySam ScannerFirst scanned byLee Lead/, 'sheet');
+  });
+
+  it('searches the scans of every door, and labels those of another', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await phone.scan('ADA-0001');
+    await phone.tap('tab-sessions');
+    await phone.tap(`session-${event.sideDoor}`);
+    await phone.isOn('scan');
+    await phone.tap('tab-history');
+    await phone.sees('No scans yet');
+    await phone.id('history-search').fill('okafor');
+    await phone.sees(/Ada Okafor.*Main door/, 'scan-row');
+  });
+
+  it('says since when the ticket platform has been silent, but only online', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    const { eventId } = event;
+    const silentSince = Date.now();
+    const connection = { eventId, platform: 'pretix', address: eventId, heardAt: silentSince };
+    await venue.server.db.transaction((tx) =>
+      insertConnection(tx, { ...connection, place: {}, setUp: {}, reading: {}, silentSince }),
+    );
+    await phone.sees(`made after ${eventTime(silentSince)} are not known`, 'platform-banner');
+    await phone.setOnline(false);
+    await phone.id('platform-banner').waitFor({ state: 'detached' });
   });
 
   it('tells two admissions in the order in which they happened', async () => {

@@ -49,6 +49,7 @@ export function Banners({ open }) {
     useQueueBanner(),
     // A lost door takes its list with it, and no retry brings that back.
     lost ? null : list,
+    usePlatformBanner(),
   ];
   return <BannerStrip banners={banners.filter((banner) => banner !== null)} />;
 }
@@ -179,5 +180,24 @@ function useListBanner() {
     detail: stale
       ? `It is from ${from}. ${online ? retry : 'Get online to update it.'}`
       : `Still using the one from ${from}. ${retry}`,
+  };
+}
+
+/**
+ * Offline the phone hears of no sale anyway, and may not know that the platform is back.
+ * @returns {Banner | null}
+ */
+function usePlatformBanner() {
+  const assignment = useAppSelector(selectAssignment);
+  const online = useAppSelector(selectOnline);
+  const now = useAppSelector(selectNow);
+  if (!online || !assignment?.platformSilentSince) return null;
+  const since = formatTime(assignment.platformSilentSince, assignment.event.timezone, now);
+  return {
+    testID: 'platform-banner',
+    signal: 'progress',
+    icon: 'cloud-alert-outline',
+    title: 'No word from the ticket platform',
+    detail: `Sales and refunds made after ${since} are not known here.`,
   };
 }

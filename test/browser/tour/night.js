@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { QUEUE_LIMIT, QUEUE_WARNING } from '../../../rules/limits.js';
-import { seedTickets } from '../../support/server.js';
+import { seedDoor, seedScans, seedTickets } from '../../support/server.js';
 import { addScans, passTime, QUEUED } from '../storage.js';
 import { holdStill } from './holdStill.js';
 
@@ -15,6 +15,7 @@ export async function aLongNight(venue, event, stop) {
   for (const part of [cards, searchAndUndo, conflicts, aFullQueue]) {
     await part({ venue, event, phone, at, card });
   }
+  await aFestival(venue, stop);
 }
 
 async function cards({ event, phone, at, card }) {
@@ -28,7 +29,7 @@ async function cards({ event, phone, at, card }) {
   await card('duplicate', 'ADA-0001');
   await card('refunded', 'REFUNDED-4');
   await card('void', 'UNPAID-1');
-  await card('unknown', 'ada-0001');
+  await card('unknown', 'NO-SUCH-1');
   await card('wrong-event', `EV:${randomUUID()}|ADA-0001`);
   await card('wrong-door', 'PARKING-1');
   await card('not-valid-yet', 'SUNDAY-1');
@@ -98,6 +99,9 @@ async function conflicts({ venue, event, phone, at, card }) {
   await phone.id('scan-row').filter({ hasText: 'Maria' }).click();
   await phone.sees('IDs for the organizer');
   await at('scan-detail');
+  await phone.tap('show-ids');
+  await phone.page.getByText('Device ID').scrollIntoViewIfNeeded();
+  await at('scan-detail-ids');
   await phone.press('Close');
   await phone.tap('filter-all');
   await at('history');
@@ -131,4 +135,64 @@ async function aFullQueue({ phone, at, card }) {
   for (const control of ['sign-out', 'leave-anyway', 'confirm-leave']) await phone.tap(control);
   await phone.id('sign-in').waitFor();
   await at('sign-in-stranded');
+}
+
+/** A lead at an event with a party, an exit, a tent, and a door that has turned a guest away. */
+async function aFestival(venue, stop) {
+  const { db } = venue.server;
+  const bought = { ticketType: 'Weekend', buyerName: 'Ngozi Okoro', order: 'K7Q2M' };
+  const event = await venue.addEvent({
+    name: 'Harbour Folk Festival',
+    doors: { side: { doorLabel: 'Way out', exit: true } },
+    tickets: [
+      { code: 'FAMILY-7H2K', holderName: 'Okoro family', partySize: 4, ...bought },
+      { code: 'CHIDI-P4M9', holderName: 'Chidi Okoro', ...bought },
+      { code: 'AMARA-X3D8', holderName: 'Amara Okoro', ...bought },
+      { code: 'LATE-W5N6', holderName: 'Lata Singh', ticketType: 'Weekend' },
+    ],
+  });
+  const tent = await seedDoor(db, event, { doorLabel: 'Tent', checkpoint: 'Tent', reentry: true });
+  await seedScans(db, event, [
+    { rawCode: 'FAMILY-7H2K', people: 2 },
+    { rawCode: 'CHIDI-P4M9' },
+    { rawCode: 'CHIDI-P4M9', sessionId: tent },
+    { rawCode: 'LATE-W5N6', sessionId: tent, outcome: 'unknown' },
+  ]);
+  const options = { prepare: holdStill, permissions: ['camera'] };
+  const phone = await venue.door(event, {
+    ...options,
+    staff: event.lead,
+    sessionId: event.sideDoor,
+  });
+  const at = (name) => stop(name, phone);
+
+  await phone.tap('find-guest');
+  await phone.press('Let out Chidi Okoro');
+  await phone.sees('Left at', 'guest-row');
+  await at('find-guest-exit');
+  await phone.tap('result-card');
+  await phone.tap('tab-history');
+  await at('history-exit');
+  await phone.tap('tab-sessions');
+  await phone.tap(`session-${event.mainDoor}`);
+  await phone.tap('find-guest');
+  await phone.id('guest-search').fill('okoro');
+  await phone.sees('2 of 4 in', 'guest-row');
+  await at('find-guest-party');
+  await phone.tap('close-search');
+
+  await phone.sees('Lata Singh', 'conflict-banner');
+  await at('scan-turned-away');
+  await phone.tap('tab-status');
+  await phone.page.getByText('Inside at Tent').scrollIntoViewIfNeeded();
+  await at('status-people');
+  await venue.server.checkin('session', 'set', tent, '--closes', 'now');
+  await phone.tap('tab-sessions');
+  await phone.tap('door-counts');
+  await phone.id('see-conflicts').scrollIntoViewIfNeeded();
+  await at('sessions-closed-door');
+  await phone.tap('see-conflicts');
+  await phone.tap('scan-row');
+  await phone.tap('settle');
+  await at('conflict-settle');
 }
