@@ -58,7 +58,7 @@ describeInBrowser('finding a guest', (venue) => {
     await phone.setOnline(false);
     await phone.page.reload();
     await find(phone, 'john smith');
-    await phone.sees(/Bought by Bea Hall · Order M3X9/, 'guest-row');
+    await phone.sees(/Bought by Bea HallOrder M3X9/, 'guest-row');
     await phone.id('guest-search').fill('garcia-lopez');
     await rowOf(phone, 'Bea Hall').waitFor({ state: 'detached' });
     for (const name of ['John', 'Mia']) {

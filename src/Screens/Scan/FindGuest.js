@@ -158,7 +158,7 @@ function whyNobody({ hasList, ready, query, filter }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   head: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingRight: GUTTER },
-  count: { maxWidth: '45%', paddingBottom: 8 },
+  count: { maxWidth: '45%', paddingLeft: 8, paddingBottom: 8 },
   right: { textAlign: 'right' },
   list: COLUMN,
   foot: { padding: GUTTER },

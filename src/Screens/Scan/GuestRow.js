@@ -25,10 +25,6 @@ export function GuestRow({ guest, onAdmit }) {
   // Another door's check-in or a late sale can move a different guest under the finger.
   const settled = useSettled(code, { atFirst: true });
   const name = erased ? 'Erased guest' : holderName || NO_NAME;
-  const purchase = [
-    buyerName && buyerName !== holderName && `Bought by ${buyerName}`,
-    order && `Order ${order}`,
-  ].filter(Boolean);
   const action = actionFor(guest, door, name);
 
   return (
@@ -38,11 +34,10 @@ export function GuestRow({ guest, onAdmit }) {
         <Text variant="detail" tone="muted">
           {[ticketType, `…${codeEnd}`].filter(Boolean).join(' · ')}
         </Text>
-        {purchase.length > 0 && (
-          <Text variant="detail" tone="muted">
-            {purchase.join(' · ')}
-          </Text>
+        {!!buyerName && buyerName !== holderName && (
+          <Text variant="detail" tone="muted">{`Bought by ${buyerName}`}</Text>
         )}
+        {!!order && <Text variant="detail" tone="muted">{`Order ${order}`}</Text>}
         {!!note && <Text variant="label">{noteLine(note)}</Text>}
         {tagsOf(guest, door, (at) => formatTime(at, timezone, now)).map((tag) => (
           <Tag key={tag.label} {...tag} />
@@ -102,12 +97,11 @@ function tagsOf({ ruling: { outcome, reason }, partySize, inside, entry }, door,
     const label = partySize > 1 ? `${entry.people} left at ${at}` : `Left at ${at}`;
     return [...tags, { label, icon: 'exit-run', tone: 'muted' }];
   }
-  const { doorLabel } = entry;
-  let label = `In since ${at} at ${doorLabel}`;
-  if (doorLabel === null) label = `In since ${at} on the ticketing platform`;
-  else if (door.reentry) label = `Last here at ${at}`;
-  else if (partySize > 1) label = `${entry.people} came in at ${at} at ${doorLabel}`;
-  return [...tags, { label, icon: 'check-bold', tone: 'good' }];
+  let label = `In since ${at} at ${entry.doorLabel}`;
+  if (door.reentry) label = `Last here at ${at}`;
+  else if (partySize > 1) label = `${entry.people} came in at ${at}`;
+  else if (entry.doorLabel === null) label = `In since ${at} on the ticketing platform`;
+  return [...tags, { label, icon: 'check-bold', tone: partySize > 1 ? 'muted' : 'good' }];
 }
 
 const useStyles = themedStyles((colors) => ({

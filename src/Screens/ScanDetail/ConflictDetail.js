@@ -8,7 +8,7 @@ import { useAppSelector } from '../../redux/hooks.js';
 import { selectOthersConflicts } from '../../redux/scan/othersConflicts.js';
 import { describeVerdict, lookOfOthers, NO_NAME } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
-import { SettleButton, SettlePrompt } from './SettlePrompt.js';
+import { SettlePrompt } from './SettlePrompt.js';
 
 /**
  * The sheet of a conflict on another phone.
@@ -26,7 +26,6 @@ export function ConflictDetail({ navigation, route }) {
     <Sheet
       label="Conflict details"
       onClose={() => navigation.goBack()}
-      action={isOpen && <SettleButton onPress={() => setSettling(true)} />}
       prompt={settling && <SettlePrompt scanId={scanId} onDone={() => setSettling(false)} />}
     >
       <DetailHead
@@ -34,6 +33,7 @@ export function ConflictDetail({ navigation, route }) {
         look={look}
         disagreement={isOpen ? conflict : null}
         isSettled={!isOpen}
+        onSettle={settling ? undefined : () => setSettling(true)}
         timezone={timezone}
       />
       <Facts

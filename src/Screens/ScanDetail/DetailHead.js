@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../component/base/Button.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
@@ -8,9 +9,10 @@ import { explainConflict } from '../shared/conflictWords.js';
 
 /**
  * @param {{name: string, look: import('../../component/scan/results.js').Look, timezone: string,
- *   disagreement: import('../shared/conflictWords.js').Disagreement | null, isSettled: boolean}} props
+ *   disagreement: import('../shared/conflictWords.js').Disagreement | null, isSettled: boolean,
+ *   onSettle?: () => void}} props
  */
-export function DetailHead({ name, look, disagreement, isSettled, timezone }) {
+export function DetailHead({ name, look, disagreement, isSettled, onSettle, timezone }) {
   const now = useAppSelector(selectNow);
   return (
     <>
@@ -25,7 +27,11 @@ export function DetailHead({ name, look, disagreement, isSettled, timezone }) {
           tone="conflict"
           title="For a lead to follow up"
           detail={explainConflict(disagreement, timezone, now)}
-        />
+        >
+          {onSettle && (
+            <Button testID="settle" icon="check-bold" label="Mark settled" onPress={onSettle} />
+          )}
+        </Notice>
       )}
       {isSettled && (
         <Notice

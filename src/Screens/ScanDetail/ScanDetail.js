@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { isGreen } from '../../../rules/verdict.js';
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
@@ -18,7 +17,7 @@ import { selectCanUndo, selectScan } from '../../redux/scan/selectors.js';
 import { disagreementOf } from '../shared/conflictWords.js';
 import { describeVerdict, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
-import { SettleButton, SettlePrompt } from './SettlePrompt.js';
+import { SettlePrompt } from './SettlePrompt.js';
 import { UndoPrompt } from './UndoPrompt.js';
 
 const SOURCES = { camera: 'Camera', typed: 'Typed', search: 'Search' };
@@ -29,9 +28,7 @@ export function ScanDetail({ navigation, route }) {
   const { id } = route.params;
   const scan = useAppSelector((state) => selectScan(state, id));
   const canUndo = useAppSelector((state) => selectCanUndo(state, id));
-  const canSettle = useAppSelector(
-    (state) => !!scan && !!disagreementOf(scan) && selectLeadsSession(state, scan.sessionId),
-  );
+  const isLead = useAppSelector((state) => selectLeadsSession(state, scan?.sessionId));
   const [asking, setAsking] = useState(/** @type {keyof typeof PROMPTS | null} */ (null));
   const Question = asking && PROMPTS[asking];
   return (
@@ -39,24 +36,23 @@ export function ScanDetail({ navigation, route }) {
       label="Scan details"
       onClose={() => navigation.goBack()}
       action={
-        (canUndo || canSettle) && (
-          <View style={styles.actions}>
-            {canSettle && <SettleButton onPress={() => setAsking('settle')} />}
-            {canUndo && (
-              <Button testID="undo" icon="undo" label="Undo" onPress={() => setAsking('undo')} />
-            )}
-          </View>
+        canUndo && (
+          <Button testID="undo" icon="undo" label="Undo" onPress={() => setAsking('undo')} />
         )
       }
       prompt={Question && <Question scanId={id} onDone={() => setAsking(null)} />}
     >
-      {scan ? <Details scan={scan} /> : <Text>This scan is no longer on this phone.</Text>}
+      {scan ? (
+        <Details scan={scan} onSettle={isLead && !asking ? () => setAsking('settle') : undefined} />
+      ) : (
+        <Text>This scan is no longer on this phone.</Text>
+      )}
     </Sheet>
   );
 }
 
-/** @param {{scan: import('../../redux/scan/row.js').Scan}} props */
-function Details({ scan }) {
+/** @param {{scan: import('../../redux/scan/row.js').Scan, onSettle?: () => void}} props */
+function Details({ scan, onSettle }) {
   const now = useAppSelector(selectNow);
   const { user } = useAppSelector(selectAccount);
   const { outcome, verdict, firstScan, timezone, people = 1, partySize } = scan;
@@ -71,6 +67,7 @@ function Details({ scan }) {
         look={lookOfScan(scan)}
         disagreement={disagreementOf(scan)}
         isSettled={!!scan.settledAt && !scan.undoneAt}
+        onSettle={onSettle}
         timezone={timezone}
       />
       {!!scan.undoneAt && (
@@ -113,5 +110,3 @@ function Details({ scan }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ actions: { gap: 8 } });

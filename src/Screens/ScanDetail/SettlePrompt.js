@@ -5,11 +5,6 @@ import { useAppDispatch } from '../../redux/hooks.js';
 import { refreshOthersConflicts } from '../../redux/scan/othersConflicts.js';
 import { settleConflict } from '../../redux/sync/loop.js';
 
-/** @param {{onPress: () => void}} props */
-export const SettleButton = ({ onPress }) => (
-  <Button testID="settle" icon="check-bold" label="Mark settled" onPress={onPress} />
-);
-
 /** @param {{scanId: string, onDone: () => void}} props */
 export function SettlePrompt({ scanId, onDone }) {
   const dispatch = useAppDispatch();

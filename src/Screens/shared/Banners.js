@@ -82,7 +82,10 @@ function useConflictBanner(open) {
   const others = useAppSelector(selectTurnedAwayElsewhere);
   const unnamed = useAppSelector(selectTurnedAwayUnnamed);
   const now = useAppSelector(selectNow);
-  useEffect(() => dispatch(followOthersConflicts()), [dispatch]);
+  const online = useAppSelector(selectOnline);
+  const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
+  // It starts afresh at a new door and once online again, so a lead does not wait for a round.
+  useEffect(() => dispatch(followOthersConflicts()), [dispatch, sessionId, online]);
   const count = own.length + others.length + unnamed;
   if (count === 0) return null;
 
