@@ -1,4 +1,4 @@
-// Writes the three verdict tones. Run `node scripts/makeTones.js` after changing the table.
+// Writes the app's tones. Run `node scripts/makeTones.js` after changing the table.
 import { writeFileSync } from 'node:fs';
 
 const SAMPLE_RATE = 22_050;
@@ -12,6 +12,7 @@ const PEAK = 0.95;
  * @property {number} beeps
  * @property {number} beepMs
  * @property {number} gapMs
+ * @property {number} [glide] By how many hertz the pitch moves from the first beep's start to the end.
  */
 
 /**
@@ -23,15 +24,20 @@ const TONES = {
   admit: { hertz: 2500, harmonics: [1], beeps: 1, beepMs: 150, gapMs: 0 },
   duplicate: { hertz: 1400, harmonics: [1, 0, 0.25], beeps: 3, beepMs: 80, gapMs: 60 },
   reject: { hertz: 560, harmonics: [1, 0, 0.6, 0, 0.4], beeps: 2, beepMs: 280, gapMs: 80 },
+  // An exit falls and a question rises, as a voice would. No verdict changes its pitch.
+  exit: { hertz: 1700, harmonics: [1, 0.3], beeps: 1, beepMs: 340, gapMs: 0, glide: -900 },
+  ask: { hertz: 800, harmonics: [1, 0.3], beeps: 2, beepMs: 110, gapMs: 50, glide: 700 },
 };
 
 /** @param {Tone} tone */
-function synthesise({ hertz, harmonics, beeps, beepMs, gapMs }) {
+function synthesise({ hertz, harmonics, beeps, beepMs, gapMs, glide = 0 }) {
   const totalMs = beeps * beepMs + (beeps - 1) * gapMs;
   return Array.from({ length: Math.round((totalMs * SAMPLE_RATE) / 1000) }, (_, index) => {
-    const ms = ((index * 1000) / SAMPLE_RATE) % (beepMs + gapMs);
+    const elapsed = (index * 1000) / SAMPLE_RATE;
+    const ms = elapsed % (beepMs + gapMs);
     const envelope = Math.max(0, Math.min(1, ms / FADE_MS, (beepMs - ms) / FADE_MS));
-    const phase = (2 * Math.PI * hertz * ms) / 1000;
+    const meanHertz = hertz + (glide * (elapsed - ms / 2)) / totalMs;
+    const phase = (2 * Math.PI * meanHertz * ms) / 1000;
     return envelope * harmonics.reduce((sum, gain, n) => sum + gain * Math.sin((n + 1) * phase), 0);
   });
 }

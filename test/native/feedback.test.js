@@ -14,7 +14,7 @@ beforeEach(() => Object.assign(device, { players: [], heard: [], felt: [], broke
 
 test('tones are loaded before the first scan, to sound with the ringer off', () => {
   createFeedback();
-  assert.deepEqual(loaded(), TONES);
+  assert.deepEqual(loaded(), TONES.toSorted());
   assert.deepEqual(device.session, { category: 'Playback', mixWithOthers: false });
 });
 
@@ -23,7 +23,7 @@ test('each verdict has its own tone and its own pulses', () => {
   assert.deepEqual(device.heard, TONES);
   assert.deepEqual(
     device.felt.map((pulses) => pulses.map(({ time }) => time)),
-    [[0], [0, 140, 280], [0, 360]],
+    [[0], [0, 140, 280], [0, 360], [0], [0, 100]],
   );
 });
 
@@ -34,7 +34,7 @@ test('a tone sounds again while the last is still playing, and spent players are
   assert.deepEqual(device.heard, ['reject.wav', 'reject.wav']);
 
   for (const player of [...device.players]) player.end?.();
-  assert.deepEqual(loaded(), TONES);
+  assert.deepEqual(loaded(), TONES.toSorted());
 });
 
 test('with a broken speaker the phone still vibrates', () => {

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-export const KINDS = ['admit', 'duplicate', 'reject'];
+export const KINDS = ['admit', 'duplicate', 'reject', 'exit', 'ask'];
 
 const inProject = (path) => new URL(`../../${path}`, import.meta.url);
 

@@ -45,6 +45,7 @@ function measure(kind) {
   const sounding = loudness.map((level) => level > 0.1);
   return {
     hertz: pitch(wav),
+    endHertz: pitch({ ...wav, samples: wav.samples.slice(-wav.rate / 20) }),
     beeps: sounding.filter((on, index) => on && !sounding[index - 1]).length,
     level: Math.max(...loudness),
     ms: (wav.samples.length * 1000) / wav.rate,
@@ -52,7 +53,7 @@ function measure(kind) {
 }
 
 const tones = Object.fromEntries(KINDS.map((kind) => [kind, measure(kind)]));
-const { admit, duplicate, reject } = tones;
+const { admit, duplicate, reject, exit, ask } = tones;
 
 test('the pitch falls by more than a fifth from admit to duplicate to reject', () => {
   assert.ok(admit.hertz / duplicate.hertz > 1.5);
@@ -63,8 +64,15 @@ test('admit is one beep, reject two and duplicate three', () => {
   assert.deepEqual([admit.beeps, reject.beeps, duplicate.beeps], [1, 2, 3]);
 });
 
-test('admit is over before the next guest can be scanned', () => {
-  assert.ok(admit.ms < 400);
+test('an exit falls and a question rises, where every other tone keeps its pitch', () => {
+  assert.ok(exit.hertz / exit.endHertz > 1.5);
+  assert.ok(ask.endHertz / ask.hertz > 1.5);
+  for (const tone of [admit, duplicate, reject]) assert.equal(tone.endHertz, tone.hertz);
+  assert.ok(VIBRATIONS.exit[0] > 3 * VIBRATIONS.admit[0]);
+});
+
+test('admit and exit are over before the next guest can be scanned', () => {
+  assert.ok(admit.ms < 400 && exit.ms < 400);
 });
 
 for (const [kind, tone] of Object.entries(tones)) {

@@ -12,7 +12,8 @@ export function createFeedback() {
   // Playback sounds with the ringer off. On iOS, mixing with other audio makes the library ask for
   // a Bluetooth option that Playback does not take, which would leave the tones muted.
   attempt(() => Sound.setCategory('Playback', Platform.OS === 'android'));
-  const tones = { admit: load('admit'), duplicate: load('duplicate'), reject: load('reject') };
+  const kinds = /** @type {FeedbackKind[]} */ (Object.keys(VIBRATIONS));
+  const tones = Object.fromEntries(kinds.map((kind) => [kind, load(kind)]));
 
   /**
    * A player is used once. Android ignores `play` on one that is still sounding, and iOS replays

@@ -1,11 +1,13 @@
 import admit from '../../../assets/tones/raw/admit.wav';
+import ask from '../../../assets/tones/raw/ask.wav';
 import duplicate from '../../../assets/tones/raw/duplicate.wav';
+import exit from '../../../assets/tones/raw/exit.wav';
 import reject from '../../../assets/tones/raw/reject.wav';
 import { VIBRATIONS } from './vibrations.js';
 
 /** @import {FeedbackKind} from './vibrations.js' */
 
-const FILES = { admit, duplicate, reject };
+const FILES = { admit, duplicate, reject, exit, ask };
 const GESTURES = ['click', 'keydown', 'touchend'];
 const LATEST_TONE = 1000;
 

@@ -1,4 +1,4 @@
-/** @typedef {'admit' | 'reject' | 'duplicate'} FeedbackKind */
+/** @typedef {'admit' | 'reject' | 'duplicate' | 'exit' | 'ask'} FeedbackKind */
 
 /**
  * The rhythm of each tone, for the hand: milliseconds on, off, on and so on.
@@ -8,4 +8,6 @@ export const VIBRATIONS = {
   admit: [80],
   duplicate: [70, 70, 70, 70, 70],
   reject: [260, 100, 260],
+  exit: [300],
+  ask: [40, 60, 120],
 };
