@@ -1,25 +1,34 @@
-import { useEffect, useRef } from 'react';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ReaderKeys } from '../component/entry/ReaderKeys';
+import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
-import { INK, INK_LINE } from '../component/theme/theme.js';
+import { EXIT_GROUND, INK, INK_LINE } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
 import { selectOnline } from '../redux/connection/state.js';
 import { selectAccount } from '../redux/connection/user.js';
 import { selectAssignment } from '../redux/door/selectors.js';
-import { useAppSelector } from '../redux/hooks.js';
-import { selectQueueSize } from '../redux/scan/selectors.js';
+import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { selectChoice } from '../redux/scan/choices.js';
+import { readerScanned } from '../redux/scan/pacing.js';
+import { isRecognised } from '../redux/scan/presentation.js';
+import { selectCard, selectQueueSize } from '../redux/scan/selectors.js';
 import { Banners } from '../Screens/shared/Banners.js';
+import { ResultOverBars } from '../Screens/shared/CurrentResult.js';
 
 /**
- * What the four tabs share: the door bar, the banners, and following the door as it comes and goes.
+ * What the four tabs share: the door bar, the banners, the reader, and following the door as it comes and goes.
  * @param {import('react').PropsWithChildren<{navigation: {navigate: (tab: string) => void}}>} props
  */
 export function TabsFrame({ navigation, children }) {
   const { top, left, right } = useSafeAreaInsets();
   const keyboardUp = useSoftKeyboard();
   const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
+  const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
+  const reader = useReader(!!sessionId);
   const followed = useRef(sessionId);
 
   useEffect(() => {
@@ -29,16 +38,52 @@ export function TabsFrame({ navigation, children }) {
   }, [navigation, sessionId]);
 
   return (
-    <View style={[styles.frame, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <OnInk style={styles.bar}>
+    <View
+      style={[
+        styles.frame,
+        exit && styles.exit,
+        { paddingTop: top, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      <OnInk exit={exit} style={styles.bar}>
         <CurrentDoor />
       </OnInk>
       <View style={keyboardUp && styles.hidden}>
         <Banners open={(tab) => navigation.navigate(tab)} />
       </View>
-      {children}
+      <ReaderContext value={reader}>{children}</ReaderContext>
+      {reader && <ReaderKeys onScan={reader.scan} />}
+      <ResultOverBars />
+      <CloseSheets />
     </View>
   );
+}
+
+/**
+ * @param {boolean} atDoor
+ * @returns {import('../component/entry/useBurst.js').Reader | null}
+ */
+function useReader(atDoor) {
+  const dispatch = useAppDispatch();
+  const reader = useMemo(
+    () => ({
+      /** @type {(text: string, line: string) => void} */
+      scan: (text, line) => dispatch(readerScanned(text, line)),
+      isRecognised: (/** @type {string} */ text) => dispatch(isRecognised(text)),
+    }),
+    [dispatch],
+  );
+  return atDoor ? reader : null;
+}
+
+/** A new card or choice closes any sheet, under which it could not be read. */
+function CloseSheets() {
+  const stack = useNavigation();
+  const shown = useAppSelector((state) => (selectCard(state) ?? selectChoice(state))?.id);
+  useEffect(() => {
+    if (shown && !stack.isFocused()) stack.dispatch(StackActions.popTo('Tabs'));
+  }, [shown, stack]);
+  return null;
 }
 
 function CurrentDoor() {
@@ -48,6 +93,7 @@ function CurrentDoor() {
     <DoorBar
       title={assignment?.session.doorLabel ?? 'No door chosen'}
       subtitle={assignment?.event.name ?? userName}
+      exit={!!assignment?.session.exit}
       online={useAppSelector(selectOnline)}
       queued={useAppSelector(selectQueueSize)}
     />
@@ -56,6 +102,7 @@ function CurrentDoor() {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: INK },
+  exit: { backgroundColor: EXIT_GROUND },
   bar: { borderBottomWidth: 1, borderColor: INK_LINE },
   hidden: { display: 'none' },
 });

@@ -1,3 +1,4 @@
+import { createView } from './scan/view.js';
 import { createLoop } from './services/loop.js';
 
 /** @import {Loop} from './services/loop.js' */
@@ -26,16 +27,10 @@ export function createRuntime(clock) {
     /** @type {Set<string>} The events whose whole list is to be fetched again. */
     downloadsWanted: new Set(),
     scanner: {
-      /** @type {Map<string, number>} When each recent code was last in view, oldest first. */
-      lastInView: new Map(),
+      view: createView(clock),
       /** @type {(() => void)[]} */
       cardTimers: [],
-      /**
-       * An unlisted code whose card is being held back.
-       * @type {{presentation: import('./scan/presentation.js').Presentation, cancel: () => void} | null}
-       */
-      unlisted: null,
-      cancelOutOfView: () => {},
+      cancelNextLook: () => {},
     },
     /** @type {ReturnType<import('./services/index.js').Device['listenToRoom']> | null} */
     room: null,

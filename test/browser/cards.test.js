@@ -47,7 +47,7 @@ describeInBrowser('what a card says', (venue) => {
 
   it('shows what was typed on an Unknown, and offline the time of the list', async () => {
     const phone = await venue.door(await venue.addEvent());
-    assert.match(await read(phone, 'ada-0001'), /^red: Unknown ticket “ada-0001” No entry/);
+    assert.match(await read(phone, 'ada-0009'), /^red: Unknown ticket “ada-0009” No entry/);
     await phone.setOnline(false);
     assert.match(
       await read(phone, 'LATE-SALE'),

@@ -21,7 +21,7 @@ test('verdicts agree online and offline for every ticket state, on a second try 
     phone.setRadio(radio);
     const texts = [
       ...tickets.map(({ code }) => code),
-      'VALID-UNUSED',
+      'valid-unsold',
       `EV:${venue.eventId.toUpperCase()}|valid-unused`,
       'EV:other|valid-unused',
     ];

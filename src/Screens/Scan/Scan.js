@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
+import { SIGNALS, useRoom } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
-import { codesRead } from '../../redux/scan/frames.js';
-import { codeTyped } from '../../redux/scan/pacing.js';
-import { selectCard, selectCodeSchema } from '../../redux/scan/selectors.js';
+import { cameraRuns, codesRead } from '../../redux/scan/frames.js';
+import { codeTyped, readerScanned } from '../../redux/scan/pacing.js';
+import { codeSchema } from '../../redux/scan/presentation.js';
+import { selectCard } from '../../redux/scan/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { FindGuest } from './FindGuest.js';
@@ -27,6 +29,8 @@ export function Scan({ navigation }) {
   // Under a sheet nothing is scanned, since its card could not be read.
   const uncovered = useIsFocused();
   const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
+  const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
+  const sideways = useRoom().sideways && atDoor;
   const needsTap = useAwake(current && atDoor);
   const [compact, setCompact] = useState(false);
   const [finding, setFinding] = useState(false);
@@ -38,11 +42,16 @@ export function Scan({ navigation }) {
 
   if (finding) return <FindGuest onClose={() => setFinding(false)} />;
   return (
-    <OnInk style={styles.fill}>
-      <View style={styles.fill} onLayout={fitCard}>
+    <OnInk exit={exit} style={[styles.fill, sideways && styles.row]}>
+      <View style={[styles.picture, exit && styles.exit]} onLayout={fitCard}>
         {atDoor ? (
           uncovered && (
-            <Camera needsTap={needsTap} onCodes={(texts) => dispatch(codesRead(texts))} />
+            <Camera
+              subject={exit ? 'exit' : 'ticket'}
+              needsTap={needsTap}
+              onCodes={(texts) => dispatch(codesRead(texts))}
+              onRunning={(running) => dispatch(cameraRuns(running))}
+            />
           )
         ) : (
           <Message
@@ -59,13 +68,15 @@ export function Scan({ navigation }) {
         )}
         <View style={styles.overlay}>{current && <CurrentResult compact={compact} />}</View>
       </View>
-      {atDoor && current && (
-        <ScanTools
-          onOpen={(id) => navigation.navigate('ScanDetail', { id })}
-          onFind={() => setFinding(true)}
-        />
-      )}
-      {atDoor && <CodeField active={uncovered} />}
+      <View style={sideways && styles.side}>
+        {atDoor && current && (
+          <ScanTools
+            onOpen={(id) => navigation.navigate('ScanDetail', { id })}
+            onFind={() => setFinding(true)}
+          />
+        )}
+        {atDoor && <CodeField active={uncovered} />}
+      </View>
     </OnInk>
   );
 }
@@ -73,10 +84,14 @@ export function Scan({ navigation }) {
 /** @param {{active: boolean}} props */
 function CodeField({ active }) {
   const dispatch = useAppDispatch();
+  const [schema] = useState(() => dispatch(codeSchema()));
+  const turn = useAppSelector((state) => state.scanner.current);
   return (
     <ManualEntry
-      schema={useAppSelector(selectCodeSchema)}
+      schema={schema}
       cardId={useAppSelector((state) => selectCard(state)?.id)}
+      cardCode={turn?.source === 'camera' ? turn.text : undefined}
+      onScan={(text, line) => dispatch(readerScanned(text, line))}
       active={active}
       onCode={(text) => dispatch(codeTyped(text))}
     />
@@ -85,6 +100,10 @@ function CodeField({ active }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  picture: { flex: 1, overflow: 'hidden' },
+  row: { flexDirection: 'row' },
+  side: { flex: 1, justifyContent: 'flex-end' },
+  exit: { borderWidth: 4, borderColor: SIGNALS.exit.fill },
   overlay: {
     position: 'absolute',
     inset: 0,

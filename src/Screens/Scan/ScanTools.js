@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { Announced } from '../../component/base/Announced';
 import { formatTime } from '../../component/base/format.js';
 import { Icon } from '../../component/base/Icon.js';
 import { Text } from '../../component/base/Text.js';
@@ -14,6 +15,10 @@ import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 const IN_VIEW = { still: 'Code still in view', again: 'Same code again' };
+const CUES = /** @type {const} */ ({
+  waiting: { icon: 'timer-sand', words: 'The next code is not checked yet' },
+  missed: { icon: 'alert', words: 'A code was not checked. Show it again' },
+});
 
 /**
  * The strip under the camera: the last scan, and the way to the search.
@@ -23,10 +28,12 @@ export function ScanTools({ onOpen, onFind }) {
   const styles = useStyles();
   const last = useAppSelector(selectLastScan);
   const cardIsUp = useAppSelector((state) => selectCard(state) !== null);
+  const cue = useAppSelector((state) => state.scanner.cue);
   if (useSoftKeyboard()) return null;
   return (
     <View style={styles.strip}>
-      {last && (
+      {cue && <Cue {...CUES[cue]} />}
+      {last && !cue && (
         <View style={styles.wide}>
           {/* A second guest with the same code must not pass on the green that is still up. */}
           {cardIsUp && last.inView !== 'again' ? (
@@ -44,14 +51,35 @@ export function ScanTools({ onOpen, onFind }) {
         testID="find-guest"
         aria-label="Find a guest"
         onPress={onFind}
-        style={[styles.find, !last && styles.wide]}
+        style={[styles.find, !last && !cue && styles.wide]}
       >
         <Icon name="account-search" size={22} />
         <Text variant="strong" {...ONE_LINE}>
-          {last ? 'Find' : 'Find a guest'}
+          {last || cue ? 'Find' : 'Find a guest'}
         </Text>
       </Touchable>
     </View>
+  );
+}
+
+/**
+ * A code with no card yet must not pass on the green that is up for someone else.
+ * @param {(typeof CUES)[keyof typeof CUES]} props
+ */
+function Cue({ icon, words }) {
+  const styles = useStyles();
+  const { fill, on } = SIGNALS.warning;
+  return (
+    <Announced
+      testID="scan-cue"
+      text={words}
+      style={[styles.wide, styles.last, { backgroundColor: fill }]}
+    >
+      <Icon name={icon} color={on} />
+      <Text variant="label" color={on} {...ONE_LINE} numberOfLines={2} style={styles.wide}>
+        {words}
+      </Text>
+    </Announced>
   );
 }
 

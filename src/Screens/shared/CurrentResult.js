@@ -1,27 +1,93 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Checking } from '../../component/scan/Checking.js';
-import { ResultCard } from '../../component/scan/ResultCard.js';
+import { PageChoice, PartyChoice } from '../../component/scan/ChoiceCard.js';
+import { ResultCard, ResultStrip } from '../../component/scan/ResultCard.js';
+import { useRoom } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import {
+  chooseAll,
+  choosePeople,
+  chooseTicket,
+  closeChoice,
+  listOptions,
+  selectChoice,
+} from '../../redux/scan/choices.js';
 import { closeCard } from '../../redux/scan/pacing.js';
 import { selectCard, selectChecking } from '../../redux/scan/selectors.js';
+import { undoScan } from '../../redux/scan/writer.js';
+
+/** Whether the window lacks the room between its bars for what is to be shown. */
+function useLiesOverBars() {
+  const { short, small } = useRoom();
+  return useAppSelector((state) => short || (small && selectChoice(state) !== null));
+}
 
 /**
- * The latest scan's card, or the wait for it. Only the tab that is showing draws this.
+ * The latest scan's card, the wait for it, or a choice. Only the tab that is showing draws this.
  * @param {{compact: boolean}} props
  */
 export function CurrentResult({ compact }) {
+  return !useLiesOverBars() && <Result compact={compact} />;
+}
+
+/** Short of room it lies over the door bar instead, and a long choice over the tabs too. */
+export function ResultOverBars() {
+  const insets = useSafeAreaInsets();
+  const { sideways } = useRoom();
+  const besideTools = useAppSelector((state) => sideways && selectChoice(state) === null);
+  return (
+    useLiesOverBars() && (
+      <View style={[styles.over, insets, besideTools && styles.left]}>
+        <Result compact />
+      </View>
+    )
+  );
+}
+
+/** @param {{compact: boolean}} props */
+function Result({ compact }) {
   const dispatch = useAppDispatch();
   const card = useAppSelector(selectCard);
+  const choice = useAppSelector(selectChoice);
   const checking = useAppSelector(selectChecking);
   const now = useAppSelector(selectNow);
+  const close = () => dispatch(closeCard());
+  if (choice) {
+    const strip = card && <ResultStrip key={card.id} card={card} now={now} onClose={close} />;
+    return <CurrentChoice choice={choice} verdict={strip} />;
+  }
   if (!card) return checking && <Checking />;
-  return (
-    <ResultCard
-      key={card.id}
-      card={card}
-      now={now}
-      compact={compact}
-      onClose={() => dispatch(closeCard())}
+  return <ResultCard key={card.id} card={card} now={now} compact={compact} onClose={close} />;
+}
+
+/** @param {{choice: import('../../redux/scan/scannerState.js').Choice, verdict: import('react').ReactNode}} props */
+function CurrentChoice({ choice, verdict }) {
+  const dispatch = useAppDispatch();
+  // The tickets are outside Redux, but whatever changes them also changes the state.
+  useAppSelector((state) => state.scanner);
+  useAppSelector((state) => state.scans);
+  useAppSelector((state) => state.lists);
+  const options = dispatch(listOptions());
+  const exit = !!choice.offers[0].presentation.assignment.session.exit;
+  const shared = { exit, onClose: () => dispatch(closeChoice()) };
+  if (options.length === 0) return null;
+  return choice.kind === 'party' ? (
+    <PartyChoice {...shared} option={options[0]} onChoose={(n) => dispatch(choosePeople(n))} />
+  ) : (
+    <PageChoice
+      {...shared}
+      options={options}
+      verdict={verdict}
+      onChoose={(key) => dispatch(chooseTicket(key))}
+      onChooseAll={() => dispatch(chooseAll())}
+      onUndo={(id) => dispatch(undoScan(id))}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  over: { position: 'absolute', pointerEvents: 'box-none' },
+  left: { right: '50%' },
+});

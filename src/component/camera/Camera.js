@@ -7,6 +7,7 @@ import { createCameraChoice } from './cameraChoice.js';
 import { CameraHelp } from './CameraHelp.js';
 import { useForeground } from './useForeground.js';
 import { useLens } from './useLens.js';
+import { useRunning } from './useRunning.js';
 import { Viewfinder } from './Viewfinder.js';
 
 /**
@@ -25,6 +26,7 @@ const useCameraChoice = createCameraChoice(/** @type {'back' | 'front'} */ ('bac
 /**
  * @typedef {object} CameraProps
  * @property {(texts: string[]) => void} onCodes Takes all the codes of a frame that has any.
+ * @property {(running: boolean) => void} [onRunning] Hears when frames start and stop coming.
  * @property {import('./CameraHelp.js').Subject} [subject] What the user should hold up.
  * @property {boolean} [needsTap] Asks for the tap that a browser wants: see `useAwake`.
  */
@@ -59,7 +61,7 @@ export function Camera(props) {
 }
 
 /** @param {CameraProps & {active: boolean, onFailed: (failed: true) => void}} props */
-function Preview({ active, onCodes, onFailed, ...words }) {
+function Preview({ active, onCodes, onRunning, onFailed, ...words }) {
   const { camera: side, torch, setCamera, setTorch } = useCameraChoice();
   const { device, zoom, canSwitch } = useLens(side);
   const camera = useRef(
@@ -67,6 +69,7 @@ function Preview({ active, onCodes, onFailed, ...words }) {
   );
   const [started, setStarted] = useState(false);
   const [paused, setPaused] = useState(false);
+  useRunning(active && started && !paused, onRunning);
   const badFrames = useRef(0);
   const output = useBarcodeScannerOutput({
     barcodeFormats: FORMATS,
@@ -106,6 +109,8 @@ function Preview({ active, onCodes, onFailed, ...words }) {
           isActive={active}
           device={device}
           zoom={zoom}
+          // Codes are read in the whole frame, so none of it may be out of sight.
+          resizeMode="contain"
           outputs={[output]}
           allowHapticsAndSystemSoundsPlayback
           onStarted={() => setStarted(true)}

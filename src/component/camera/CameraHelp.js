@@ -8,9 +8,11 @@ const TITLES = {
   paused: 'The camera is paused',
 };
 
+const FOR_TICKETS =
+  'The camera is needed to read ticket codes. It records nothing. Until it works, type each code below.';
 const NEEDED = {
-  ticket:
-    'The camera is needed to read ticket codes. It records nothing. Until it works, type each code below.',
+  ticket: FOR_TICKETS,
+  exit: FOR_TICKETS,
   invitation: 'The camera is needed to read your invitation. It records nothing.',
 };
 

@@ -4,10 +4,20 @@ import { createCameraChoice } from './cameraChoice.js';
 import { CameraHelp } from './CameraHelp.js';
 import { openCamera, REAR_CAMERA } from './openCamera.web.js';
 import { readFrames } from './readFrames.web.js';
+import { useRunning } from './useRunning.js';
 import { Viewfinder } from './Viewfinder.js';
 
-/** @type {import('react').CSSProperties} */
-const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
+/**
+ * Codes are read in the whole frame, so none of it may be out of sight.
+ * @type {import('react').CSSProperties}
+ */
+const FILL = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  objectFit: 'contain',
+  objectPosition: '50% 35%',
+};
 
 const useCameraChoice = createCameraChoice(REAR_CAMERA);
 
@@ -16,13 +26,14 @@ const useCameraChoice = createCameraChoice(REAR_CAMERA);
  * @param {import('./Camera.js').CameraProps & {
  *   onProblem: (problem: import('./CameraHelp.js').CameraProblem) => void}} props
  */
-export function Preview({ onCodes, onProblem, ...words }) {
+export function Preview({ onCodes, onRunning, onProblem, ...words }) {
   const video = useRef(/** @type {HTMLVideoElement | null} */ (null));
   const { camera: wanted, torch, setCamera, setTorch } = useCameraChoice();
   const [camera, setOpened] = useState(
     /** @type {Awaited<ReturnType<typeof openCamera>> | null} */ (null),
   );
   const [paused, setPaused] = useState(false);
+  useRunning(!!camera && !paused, onRunning);
   const report = useEffectEvent(onCodes);
 
   useEffect(() => {

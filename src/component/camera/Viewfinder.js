@@ -15,6 +15,7 @@ const HINTS = {
   starting: 'Starting the camera…',
   needsTap: 'Tap once to keep the screen on',
   ticket: 'Hold a ticket’s code in view',
+  exit: 'Scan guests who are leaving',
   invitation: 'Hold your invitation in view',
 };
 

@@ -1,11 +1,11 @@
 import { useFormik } from 'formik';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '../base/Button.js';
 import { Field } from '../base/Field.js';
 import { BAR_SCALE, COLUMN } from '../theme/theme.js';
-import { watchForBurst } from './burst.js';
 import { createTypedLine } from './typedLine.js';
+import { useBurst } from './useBurst.js';
 import { useReaderFocus } from './useReaderFocus';
 
 const QUOTED_LENGTH = 16;
@@ -20,10 +20,12 @@ const quoted = (text) =>
  * @param {object} props
  * @param {import('yup').AnyObjectSchema} props.schema
  * @param {(text: string) => void} props.onCode
+ * @param {(text: string, line: string) => void} props.onScan Takes a reader's keys, and the whole line.
  * @param {boolean} props.active
  * @param {string} [props.cardId] The card in view. A new one takes the last code's error away.
+ * @param {string} [props.cardCode] Its code, if the camera read it. Typing it is then given up.
  */
-export function ManualEntry({ schema, onCode, active, cardId }) {
+export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }) {
   const input = useRef(/** @type {import('react-native').TextInput | null} */ (null));
   const [line] = useState(() => createTypedLine({ clearsLate: Platform.OS !== 'web' }));
   const [softKeyboard, setSoftKeyboard] = useState(false);
@@ -34,24 +36,27 @@ export function ManualEntry({ schema, onCode, active, cardId }) {
     validateOnChange: false,
     onSubmit: submit,
   });
-  const { setErrors } = form;
-  useEffect(() => {
-    if (cardId) setErrors({});
-  }, [cardId, setErrors]);
+  const burst = useBurst(submit);
 
-  const latestSubmit = useRef(submit);
-  useEffect(() => {
-    latestSubmit.current = submit;
+  const makeWayForCard = useEffectEvent(() => {
+    form.setErrors({});
+    const typed = form.values.code.trim().toLowerCase();
+    if (!typed || !burst.isQuiet() || !cardCode?.toLowerCase().includes(typed)) return;
+    burst.reset();
+    line.take();
+    form.resetForm();
   });
-  const [burst] = useState(() => watchForBurst(() => latestSubmit.current()));
-  useEffect(() => burst.reset, [burst]);
+  useEffect(() => {
+    if (cardId) makeWayForCard();
+  }, [cardId]);
 
   // Formik's own submit is asynchronous, and a reader's next keystrokes would get in before it.
   function submit() {
-    burst.reset();
     const text = line.take();
+    const byReader = burst.isBurst();
+    const code = (byReader ? burst.scanIn(text) : text).trim();
+    burst.reset();
     if (!text) return;
-    const code = text.trim();
     // Cleared after an error too, or a reader's next code would be added to the bad one.
     form.resetForm();
     try {
@@ -61,7 +66,8 @@ export function ManualEntry({ schema, onCode, active, cardId }) {
       form.setFieldError('code', `${quoted(code)} was not checked. ${message}`);
       return;
     }
-    if (code) onCode(code);
+    if (byReader) onScan(code, text.trim());
+    else if (code) onCode(code);
   }
 
   /** @param {string} text */
@@ -77,6 +83,7 @@ export function ManualEntry({ schema, onCode, active, cardId }) {
    * @param {import('react-native').TextInputKeyPressEvent} event
    */
   function submitOnTab(event) {
+    burst.pressed(event);
     if (event.nativeEvent.key !== 'Tab' || !form.values.code) return;
     event.preventDefault();
     submit();

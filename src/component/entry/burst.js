@@ -15,6 +15,8 @@ export function watchForBurst(onEnd) {
   /** The last character of each change since a pause. A paste is one change, and so no burst. */
   let keys = '';
   let length = 0;
+  /** Where in the line those keys begin. */
+  let start = 0;
   let firstAt = 0;
   let lastAt = 0;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
@@ -26,23 +28,29 @@ export function watchForBurst(onEnd) {
     // A key that is held down repeats as fast.
     new Set(keys).size > 1;
 
-  function reset() {
+  /** @param {string} [held] What the field is left with. */
+  function reset(held = '') {
     clearTimeout(timer);
     keys = '';
-    length = 0;
+    length = held.length;
   }
 
   return {
     isBurst,
+    isQuiet: () => performance.now() - lastAt > PAUSE,
     reset,
-    /** @param {string} line All that has been typed, after each change. */
-    typed(line) {
-      const now = performance.now();
+    /** @param {string} line Gives the reader's part of it, without what a person had typed before. */
+    scanIn: (line) => line.slice(start),
+    /**
+     * @param {string} line All that has been typed, after each change.
+     * @param {number} [now] When the key was pressed, if that is known.
+     */
+    typed(line, now = performance.now()) {
       const grew = line.length > length;
       // A burst that is still open after a gap was held up by the app, not by the reader.
       if (isBurst()) firstAt += Math.max(0, now - lastAt - SLOWEST_READER);
       else if (now - lastAt > PAUSE) keys = '';
-      if (!keys) firstAt = now;
+      if (!keys) [firstAt, start] = [now, length];
       keys = grew ? keys + line.slice(-1) : '';
       length = line.length;
       lastAt = now;

@@ -1,15 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
-import { BAR_SCALE, GUTTER } from '../theme/theme.js';
+import { BAR_SCALE, GUTTER, RADIUS, SIGNALS } from '../theme/theme.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_SCALE };
 
-/** @param {{title: string, subtitle: string, online: boolean, queued: number}} props */
-export function DoorBar({ title, subtitle, online, queued }) {
+/** @param {{title: string, subtitle: string, online: boolean, queued: number, exit: boolean}} props */
+export function DoorBar({ title, subtitle, online, queued, exit }) {
   const tone = online ? 'good' : 'warning';
   return (
     <View style={styles.bar}>
+      {exit && (
+        <View testID="exit-mark" style={styles.exit}>
+          <Icon name="exit-run" size={20} color={SIGNALS.exit.on} />
+          <Text variant="label" color={SIGNALS.exit.on} maxFontSizeMultiplier={1}>
+            EXIT
+          </Text>
+        </View>
+      )}
       <View style={styles.names}>
         <Text variant="heading" {...ONE_LINE}>
           {title}
@@ -46,6 +54,13 @@ export function DoorBar({ title, subtitle, online, queued }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  exit: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+    borderRadius: RADIUS,
+    backgroundColor: SIGNALS.exit.fill,
+  },
   names: { flex: 1 },
   state: { alignItems: 'flex-end', justifyContent: 'space-between' },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },

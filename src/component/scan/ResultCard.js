@@ -6,7 +6,7 @@ import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
-import { lookOf, noteLine, titleOf } from './results.js';
+import { lookFor, noteLine, titleOf } from './results.js';
 
 const COMPACT_SCALE = 1.15;
 
@@ -27,7 +27,7 @@ function useArrival() {
  * @param {{card: import('./results.js').CardFacts, now: number, compact: boolean, onClose: () => void}} props
  */
 export function ResultCard({ card, now, compact, onClose }) {
-  const look = lookOf(card.result, card.reason);
+  const look = lookFor(card);
   const { fill, on } = SIGNALS[look.signal];
   // With a reason, the code was read rightly and belongs elsewhere.
   const typed = card.typedText && !card.reason ? `“${card.typedText}”` : '';
@@ -66,7 +66,7 @@ export function ResultCard({ card, now, compact, onClose }) {
                   variant={compact ? 'heading' : 'title'}
                   color={on}
                   maxFontSizeMultiplier={scale}
-                  numberOfLines={compact && (advice || note) ? 1 : 2}
+                  numberOfLines={compact && advice && note ? 1 : 2}
                 >
                   {name}
                 </Text>
@@ -113,7 +113,39 @@ export function ResultCard({ card, now, compact, onClose }) {
   );
 }
 
+/**
+ * The same answer in one line, at the head of a page whose rows say the rest.
+ * @param {{card: import('./results.js').CardFacts, now: number, onClose: () => void}} props
+ */
+export function ResultStrip({ card, now, onClose }) {
+  const look = lookFor(card);
+  const { fill, on } = SIGNALS[look.signal];
+  const detail = [card.holderName, look.advice?.(card, now)].filter(Boolean).join(' · ');
+  const text = { color: on, maxFontSizeMultiplier: COMPACT_SCALE };
+  return (
+    <Announced text={`${titleOf(look)}. ${detail}`} style={styles.word}>
+      <Touchable
+        testID="result-card"
+        accessibilityHint="Closes the card"
+        onPress={onClose}
+        style={[styles.verdict, styles.strip, { backgroundColor: fill }]}
+      >
+        <Icon name={look.icon} size={32} color={on} />
+        <View style={styles.word}>
+          <Text variant="heading" {...text}>
+            {titleOf(look)}
+          </Text>
+          <Text variant="label" numberOfLines={3} {...text}>
+            {detail}
+          </Text>
+        </View>
+      </Touchable>
+    </Announced>
+  );
+}
+
 const styles = StyleSheet.create({
+  strip: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: 6 },
   // Short of room, the card loses its last line and never the verdict.
   slot: { ...COLUMN, flexShrink: 1, overflow: 'hidden' },
   roomy: { minHeight: 208, justifyContent: 'center', gap: 12, padding: GUTTER + 4 },

@@ -4,6 +4,8 @@ import { formatTime } from '../base/format.js';
 /** @typedef {Outcome | 'not_saved' | 'no_list' | 'queue_full'} Result */
 /** @typedef {import('../../../rules/verdict.js').Reason | 'door_closed' | 'signed_out' | 'organizer_inactive' | 'door_changed'} Reason */
 
+/** @typedef {{direction: 'in' | 'out', people: number, at: string, doorLabel: string | null}} Passage */
+
 /**
  * All that a card can say.
  * @typedef {object} CardFacts
@@ -17,6 +19,13 @@ import { formatTime } from '../base/format.js';
  * @property {string} [validFrom]
  * @property {string} [validUntil]
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
+ * @property {'out'} [direction]
+ * @property {boolean} [reentry] The door admits a ticket again and again.
+ * @property {number} [partySize]
+ * @property {number} [people] How many of the party this scan was for. One, if absent.
+ * @property {number} [inside] How many of the party are inside after it.
+ * @property {Passage[]} [previous] The ticket's last few entries before it, oldest first.
+ * @property {boolean} [wasOutside] At an exit: nobody was known to be inside.
  * @property {string} [typedText] What was typed, when no ticket has that code.
  * @property {string} [listTakenAt] When this phone's list was current, if the list decided.
  */
@@ -30,7 +39,33 @@ import { formatTime } from '../base/format.js';
  * @property {(card: CardFacts, now: number) => string} [advice]
  */
 
-const ADMIT = /** @type {const} */ ({ signal: 'admit', icon: 'check-bold', word: 'Admit' });
+/** @type {Look} */
+const ADMIT = {
+  signal: 'admit',
+  icon: 'check-bold',
+  word: 'Admit',
+  advice: (card, now) => [whoIsToCome(card), lastPassage(card, now)].filter(Boolean).join(' '),
+};
+
+/** @type {Look} */
+const EXIT = {
+  signal: 'exit',
+  icon: 'exit-run',
+  word: 'Out',
+  advice({ wasOutside, inside }) {
+    if (wasOutside) return 'Scanned out, but not known to be inside.';
+    return inside ? `Scanned out. ${inside} still inside.` : 'Scanned out.';
+  },
+};
+
+/** @type {Look} */
+const NO_TICKET_AT_EXIT = {
+  signal: 'neutral',
+  icon: 'help-circle-outline',
+  word: 'Not scanned out',
+  advice: ({ eventName }) => `They may leave, but no ticket for ${eventName} was found.`,
+};
+
 const REJECT = /** @type {const} */ ({ signal: 'reject', icon: 'close-octagon' });
 
 /** @type {Look} */
@@ -69,8 +104,7 @@ const RESULTS = {
     signal: 'duplicate',
     icon: 'alert',
     word: 'Duplicate',
-    advice: ({ firstScan, timezone }, now) =>
-      `Already scanned ${firstScan ? describeFirstScan(firstScan, timezone, now) : 'earlier'}`,
+    advice: whoIsIn,
   },
   refunded: { ...REJECT, word: 'Refunded', advice: () => 'No entry. The ticket was paid back.' },
   revoked: { ...REJECT, word: 'Revoked', advice: () => 'No entry. It was cancelled or blocked.' },
@@ -143,6 +177,56 @@ const REASONS = {
 export const lookOf = (result, reason) =>
   result ? (reason && REASONS[reason]) || RESULTS[result] : NO_VERDICT;
 
+/**
+ * The look of one scan, which also shows its direction and how many of a party it was for.
+ * @param {Pick<CardFacts, 'reason' | 'direction' | 'people' | 'partySize'> & {result: Result | null}} scan
+ * @returns {Look}
+ */
+export function lookFor({ result, reason, direction, people = 1, partySize = 1 }) {
+  const look = lookOf(result, reason);
+  const isParty = partySize > 1 || people > 1;
+  if (direction !== 'out') {
+    return look.signal === 'admit' && isParty ? { ...look, word: `Admit ${people}` } : look;
+  }
+  if (look.signal === 'admit')
+    return { ...look, ...EXIT, ...(isParty && { word: `${people} out` }) };
+  return result === 'unknown' || result === 'wrong_event' ? NO_TICKET_AT_EXIT : look;
+}
+
+/** @param {CardFacts} card */
+function whoIsToCome({ partySize = 1, inside = partySize, reentry }) {
+  if (partySize === 1 || reentry) return '';
+  return inside < partySize ? `${partySize - inside} more to come.` : `All ${partySize} are in.`;
+}
+
+/** @type {(card: CardFacts, now: number) => string} */
+function lastPassage({ previous, reentry, partySize = 1, timezone }, now) {
+  const last = previous?.at(-1);
+  if (!last) return '';
+  const time = formatTime(last.at, timezone, now);
+  if (last.direction === 'in') return reentry ? `Last here at ${time}.` : '';
+  return partySize > 1 ? `${last.people} left at ${time}.` : `Back in. Left at ${time}.`;
+}
+
+/** @type {(card: CardFacts, now: number) => string} */
+function whoIsIn({ firstScan, previous = [], partySize = 1, inside = partySize, timezone }, now) {
+  const last = previous.at(-1);
+  if (partySize === 1 || !last) {
+    // A guest who has been out is inside since their latest way in, not their first.
+    const scan = last?.direction === 'in' ? { ...last, scannedAt: last.at } : firstScan;
+    return `Already scanned ${scan ? describeFirstScan(scan, timezone, now) : 'earlier'}`;
+  }
+  const passages = previous.map(({ direction, people, at }) => {
+    const time = formatTime(at, timezone, now);
+    return direction === 'in' ? `${people} came at ${time}.` : `${people} left at ${time}.`;
+  });
+  const head =
+    inside < partySize
+      ? `Too many: ${inside} of ${partySize} are in. Scan it again.`
+      : `All ${partySize} are in.`;
+  return [head, ...passages].join(' ');
+}
+
 /** @param {Look} look */
 export const titleOf = ({ word, aside }) => (aside ? `${word} ${aside}` : word);
 
@@ -155,7 +239,7 @@ export const whereOf = ({ doorLabel }) =>
 
 /**
  * When and where a ticket was first let in.
- * @param {import('../../../rules/api.js').FirstScan} firstScan
+ * @param {Omit<import('../../../rules/api.js').FirstScan, 'scanId'>} firstScan
  * @param {string} timezone
  * @param {number} now
  */

@@ -1,8 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme } from 'react-native-paper';
 
 export const INK = '#101828';
 export const INK_LINE = '#344054';
+/** The ground of the door bar and of Scan at an exit. */
+export const EXIT_GROUND = '#0B2A6F';
 export const WHITE = '#FFFFFF';
 export const SCRIM = 'rgba(0, 0, 0, 0.72)';
 
@@ -24,6 +26,7 @@ const LIGHT = {
   warning: '#93370D',
   danger: '#B42318',
   conflict: '#5925DC',
+  exit: '#1849A9',
 };
 
 /** @type {Colors} */
@@ -38,6 +41,7 @@ const DARK = {
   warning: '#FFB27D',
   danger: '#FDA29B',
   conflict: '#BDB4FE',
+  exit: '#84CAFF',
 };
 
 /** Solid fills with their text colours, the same in light and dark. */
@@ -45,6 +49,7 @@ export const SIGNALS = {
   admit: { fill: '#12B76A', on: INK },
   reject: { fill: '#D92D20', on: WHITE },
   duplicate: { fill: '#FEC84B', on: INK },
+  exit: { fill: '#84CAFF', on: INK },
   neutral: { fill: '#EAECF0', on: INK },
   warning: { fill: '#FF9147', on: INK },
   conflict: { fill: '#5925DC', on: WHITE },
@@ -95,6 +100,16 @@ export const PAPER_THEMES = {
   light: paperTheme(MD3LightTheme, LIGHT),
   dark: paperTheme(MD3DarkTheme, DARK),
 };
+
+/**
+ * How much room the window has between its bars. It is `short` on a phone on its side and in a
+ * browser above its keyboard, and `sideways` when it is short but wide enough for two columns.
+ */
+export function useRoom() {
+  const { width, height } = useWindowDimensions();
+  const short = height < 520;
+  return { height, short, sideways: short && width >= 560, small: height < 600 };
+}
 
 export const useColors = () => (useTheme().dark ? DARK : LIGHT);
 

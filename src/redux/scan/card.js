@@ -1,3 +1,4 @@
+import { isGreen } from '../../../rules/verdict.js';
 import { factsOf } from './row.js';
 
 /** @import {Scan} from './row.js' */
@@ -14,9 +15,12 @@ import { factsOf } from './row.js';
  * @property {import('../../../rules/verdict.js').Outcome | Problem} result
  * @property {string} eventName
  * @property {string} timezone
+ * @property {'out'} [direction]
+ * @property {boolean} [reentry] The door admits a ticket again and again.
  * @property {string} [typedText] On an Unknown, so that Caps Lock or a keyboard layout shows.
  */
-/** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, 'reason' | 'firstScan' | 'listTakenAt'>} Card */
+/** @typedef {'reason' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} Told */
+/** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, Told>} Card */
 
 /**
  * @param {string} id
@@ -24,13 +28,25 @@ import { factsOf } from './row.js';
  * @param {import('./decide.js').Decision} decision
  * @returns {Card}
  */
-export function cardFor(id, { assignment: { event }, source, text }, { scan, result, reason }) {
+export function cardFor(id, { assignment, source, text }, { scan, result, reason }) {
+  const { event, session } = assignment;
   const card = { id, scanId: scan?.id, result, reason, eventName: event.name };
   if (scan?.outcome !== result) return { ...card, timezone: event.timezone };
-  const { firstScan, listTakenAt, timezone } = scan;
+  const { firstScan, listTakenAt, timezone, people, inside, previous, wasOutside } = scan;
   const typedText = result === 'unknown' && source === 'typed' ? text : undefined;
-  return { ...card, ...factsOf(scan), firstScan, listTakenAt, timezone, typedText };
+  const direction = scan.direction ?? (session.exit && !isGreen(scan.outcome) ? 'out' : undefined);
+  const passage = { direction, reentry: session.reentry, people, inside, previous, wasOutside };
+  return { ...card, ...factsOf(scan), ...passage, firstScan, listTakenAt, timezone, typedText };
 }
 
 /** @param {Card | null} card */
 export const isGreenCard = (card) => card?.result === 'admitted' || card?.result === 'provisional';
+
+/**
+ * @param {Card} card
+ * @returns {import('../services/vibrations.js').FeedbackKind}
+ */
+export function toneOf(card) {
+  if (isGreenCard(card)) return card.direction === 'out' ? 'exit' : 'admit';
+  return card.result === 'duplicate' ? 'duplicate' : 'reject';
+}

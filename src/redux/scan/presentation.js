@@ -1,6 +1,10 @@
-import { namesOtherEvent, readCodes } from '../../../rules/ticketCode.js';
+import { object, string } from 'yup';
+import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
+import { mentionsInvitation } from '../connection/invitation.js';
 import { selectUser } from '../connection/user.js';
 import { selectAssignment } from '../door/selectors.js';
+
+/** @import {Thunk} from '../store.js' */
 
 /**
  * A code as it was shown to one user at one door.
@@ -12,12 +16,33 @@ import { selectAssignment } from '../door/selectors.js';
  * @property {import('../../../rules/ticketCode.js').ParsedCode | null} parsed
  * @property {boolean} isListed With no list to tell, any ticket code of this event counts.
  * @property {string} key The same for every form of one ticket's code at one door.
+ * @property {boolean} [isInvitation] A volunteer's slip, whose secret must reach no row.
+ * @property {number} [people] How many of a party, once the volunteer has said.
  */
+
+/**
+ * The only listed code that typed text stands for if case is ignored. It takes a pass over the list,
+ * so it is tried last.
+ * @param {string} text
+ * @param {string | undefined} template
+ * @param {Iterable<string>} codes
+ */
+function inOtherCase(text, template, codes) {
+  const readings = readingsOf(text, template).possible;
+  const wanted = readings.map(({ code }) => code.toLowerCase());
+  const lengths = wanted.map(({ length }) => length);
+  const fitting = [];
+  for (const code of codes) {
+    const place = lengths.includes(code.length) ? wanted.indexOf(code.toLowerCase()) : -1;
+    if (place >= 0) fitting.push({ ...readings[place], code, isListed: true });
+  }
+  return fitting.length === 1 ? fitting[0] : null;
+}
 
 /**
  * @param {string} read
  * @param {Presentation['source']} source
- * @returns {import('../store.js').Thunk<Presentation | null>} Null with no door to scan at.
+ * @returns {Thunk<Presentation | null>} Null with no door to scan at.
  */
 export const presentationOf =
   (read, source) =>
@@ -27,23 +52,43 @@ export const presentationOf =
     if (!assignment || !user) return null;
     const { event, session } = assignment;
     const text = read.trim();
-    const codes = readCodes(text, event.barcode);
-    const ours = codes.filter((parsed) => !namesOtherEvent(parsed, event.id));
-    const listed = ours.find(({ code }) => ticketList.get(event.id, code));
-    const parsed = listed ?? codes[codes.length - 1] ?? null;
-    const key = `${session.id}|${ours.length > 0 ? parsed.code : text}`;
-    const isListed = ticketList.takenAt(event.id) ? !!listed : ours.length > 0;
-    return { text, source, assignment, userId: user.id, parsed, isListed, key };
+    const shown = { text, source, assignment, userId: user.id };
+    if (mentionsInvitation(text)) {
+      return { ...shown, parsed: null, isListed: false, isInvitation: true, key: text };
+    }
+    const list = ticketList.of(event.id)?.contents;
+    let picked = pickCode(text, event.barcode, (code) => list?.tickets.has(code));
+    if (list && source === 'typed' && !picked?.isListed) {
+      picked = inOtherCase(text, event.barcode, list.tickets.keys()) ?? picked;
+    }
+    const parsed = picked && { code: picked.code, eventId: picked.eventId };
+    const ours = picked && !namesOtherEvent(picked, event.id) ? picked : null;
+    const key = `${session.id}|${ours?.code ?? text}`;
+    const isListed = !!ours && (ours.isListed || !list?.takenAt);
+    return { ...shown, parsed, isListed, key };
   };
 
 /**
- * Starts or slides a code's repeat window.
- * @param {Presentation} presentation
- * @returns {import('../store.js').Thunk}
+ * Whether typed text is for certain a whole barcode: a ticket on this phone's list, or an invitation.
+ * @param {string} text
+ * @returns {Thunk<boolean>}
  */
-export const markInView =
-  ({ key }) =>
-  (_dispatch, _getState, { clock, runtime: { scanner } }) => {
-    scanner.lastInView.delete(key);
-    scanner.lastInView.set(key, clock.monotonic());
+export const isRecognised =
+  (text) =>
+  (dispatch, _, { ticketList }) => {
+    const presentation = dispatch(presentationOf(text, 'typed'));
+    if (!presentation?.isListed) return !!presentation?.isInvitation;
+    return !!ticketList.get(presentation.assignment.event.id, presentation.parsed?.code ?? '');
   };
+
+/**
+ * The rule for the code field, by the door's list and barcode template. An empty field is no error.
+ * @returns {Thunk<import('yup').AnyObjectSchema>}
+ */
+export const codeSchema = () => (dispatch) =>
+  object({
+    code: string().test('code', CODE_RULE, (text = '') => {
+      const presentation = text.trim() ? dispatch(presentationOf(text, 'typed')) : null;
+      return !presentation || !!presentation.parsed || !!presentation.isInvitation;
+    }),
+  });

@@ -1,0 +1,131 @@
+/** What a choice offers, and the volunteer's answers to it. pacing.js says when one comes up. */
+import { codeEndOf } from '../../../rules/ticketCode.js';
+import { isGreenCard } from './card.js';
+import { previewTicket } from './judge.js';
+import { advance, closeCard, isAtDoor, isAwaited } from './pacing.js';
+import { holdsEntry } from './row.js';
+import { findRow } from './rowsState.js';
+import { choiceClosed, choiceMade, offerOf } from './scannerState.js';
+import { selectCanUndo, selectDeciding } from './selectors.js';
+
+/** @import {Presentation} from './presentation.js' */
+/** @import {State, Thunk} from '../store.js' */
+
+/**
+ * A ticket on a choice, as it stands now.
+ * @typedef {object} Option
+ * @property {string} key
+ * @property {'open' | 'checking' | 'passed' | 'refused'} status
+ * @property {string} codeEnd
+ * @property {string} [holderName]
+ * @property {string} [ticketType]
+ * @property {string} [note]
+ * @property {number} partySize
+ * @property {number} inside
+ * @property {number} everyone How many people "all" means.
+ * @property {number} most How many people can be chosen.
+ * @property {boolean} isSpent Choosing it again could add nothing to this phone's green.
+ * @property {Pick<import('./card.js').Card, 'result' | 'reason' | 'direction' | 'people' | 'partySize'>} [verdict]
+ *   What its card said, or would say if it is refused.
+ * @property {string} [undoes] The id of the scan that can be taken back.
+ */
+
+/**
+ * The choice on screen. Another guest's card takes its place for as long as that is up.
+ * @param {State} state
+ */
+export function selectChoice(state) {
+  const { choices, card, current } = state.scanner;
+  const choice = choices.at(-1);
+  if (!choice || !isAtDoor(state, choice.offers[0].presentation)) return null;
+  const isCovered = (card || selectDeciding(state)) && !offerOf(choice, current);
+  return isCovered ? null : choice;
+}
+
+/**
+ * @param {import('./scannerState.js').Offer} offer
+ * @returns {Thunk<Option>}
+ */
+const optionOf =
+  ({ presentation, card }) =>
+  (dispatch, getState) => {
+    const state = getState();
+    const { exit, reentry } = presentation.assignment.session;
+    const code = presentation.parsed?.code ?? '';
+    const ticket = dispatch(previewTicket(code));
+    const { holderName, ticketType, note, partySize = 1 } = ticket ?? card ?? {};
+    const { inside = 0, most = partySize } = ticket ?? {};
+    const facts = {
+      ...{ key: presentation.key, codeEnd: codeEndOf(code), holderName, ticketType, note },
+      // An exit may not have heard of every way in.
+      ...{ partySize, inside, everyone: most, most: exit ? partySize : most, isSpent: false },
+    };
+    if (isAwaited(state, presentation)) return { ...facts, status: 'checking' };
+
+    const scan = card?.scanId ? findRow(state.scans, { id: card.scanId, code }) : undefined;
+    if (scan && holdsEntry(scan)) {
+      const undoes = selectCanUndo(state, scan.id) ? scan.id : undefined;
+      const isSpent = partySize === 1 || most === 0 || !!exit || !!reentry;
+      return { ...facts, status: 'passed', verdict: card, undoes, isSpent };
+    }
+    if (card && !isGreenCard(card)) return { ...facts, status: 'refused', verdict: card };
+    if (!ticket || ticket.ruling.outcome === 'admitted') return { ...facts, status: 'open' };
+    const { outcome: result, reason } = ticket.ruling;
+    return { ...facts, status: 'refused', verdict: { result, reason } };
+  };
+
+/** @returns {Thunk<Option[]>} Of the choice on screen. */
+export const listOptions = () => (dispatch, getState) =>
+  selectChoice(getState())?.offers.map((offer) => dispatch(optionOf(offer))) ?? [];
+
+/**
+ * @param {(option: Option, presentation: Presentation) => Presentation | false} pick
+ * @returns {Thunk}
+ */
+const choose = (pick) => (dispatch, getState) => {
+  const chosen = selectChoice(getState())?.offers.flatMap((offer) => {
+    const option = dispatch(optionOf(offer));
+    return (
+      (option.status !== 'checking' && !option.isSpent && pick(option, offer.presentation)) || []
+    );
+  });
+  if (!chosen?.length) return;
+  const isIdle = !selectDeciding(getState()) && getState().scanner.waiting.length === 0;
+  dispatch(choiceMade(chosen));
+  // Whoever taps has seen the last card, so it need not have the rest of its time.
+  dispatch(isIdle ? closeCard() : advance());
+};
+
+/**
+ * Scans one ticket of the page. A party's then asks how many.
+ * @param {string} key
+ */
+export const chooseTicket = (key) =>
+  choose((option, presentation) => option.key === key && presentation);
+
+/** Scans every ticket of the page that can pass, each for all of its party. */
+export const chooseAll = () =>
+  choose(
+    ({ status, everyone }, presentation) =>
+      status === 'open' && { ...presentation, people: everyone },
+  );
+
+/**
+ * Answers a party's "how many?".
+ * @param {number} people
+ * @returns {Thunk}
+ */
+export const choosePeople = (people) => (dispatch, getState) => {
+  if (selectChoice(getState())?.kind !== 'party') return;
+  dispatch(choose((_, presentation) => ({ ...presentation, people })));
+};
+
+/**
+ * Puts the choice away. What was not chosen stays unspent.
+ * @returns {Thunk}
+ */
+export const closeChoice = () => (dispatch, getState) => {
+  if (!selectChoice(getState())) return;
+  dispatch(choiceClosed());
+  dispatch(advance());
+};
