@@ -13,6 +13,7 @@ import { createOracle } from './nightOracle.js';
 
 const STEPS = 160;
 const HOUR = 3_600_000;
+const DAY = 24 * HOUR;
 /** A backup copies every earlier night too, so the database is emptied now and then. */
 const NIGHTS_TO_A_DATABASE = 25;
 
@@ -31,18 +32,37 @@ const emptyDatabase = join(makeTempDir(), 'empty.db');
 copyFileSync(await first.backUp(), emptyDatabase);
 after(() => removeDir(dirname(emptyDatabase)));
 
+/** Moves the clock to `lead` milliseconds before the next 06:00, and gives that time. */
+async function skipToMorning(lead) {
+  const { time } = first;
+  const morning = Math.ceil((time.now() + lead - 6 * HOUR) / DAY) * DAY + 6 * HOUR;
+  time.dropTimers();
+  await time.advance(morning - lead - time.now());
+  return morning;
+}
+
 async function setUp(seed) {
   if (seed % NIGHTS_TO_A_DATABASE === 0) await first.restore(emptyDatabase);
   const dice = createDice(seed);
   const { chance, pick, random } = dice;
+  // Two nights in three have families, an exit and a lounge, and half of those run past 06:00.
+  const isFestival = chance(2 / 3);
+  const daily = isFestival && chance(0.5);
+  const dayTurnsAt = daily ? await skipToMorning(20_000 + Math.floor(random() * 80_000)) : Infinity;
   const soon = () => first.time.now() + Math.floor(random() * 120_000);
   const outside = guests(60).map((guest) => ({
     ...guest,
     ticketType: chance(0.5) ? 'VIP' : 'General',
+    ...(isFestival && chance(0.4) && { partySize: pick([2, 3, 5]) }),
     ...(chance(0.15) && { [pick(['validFrom', 'validUntil'])]: soon() }),
   }));
-  const venue = await openVenue({ tickets: outside, barcode: '*?code={code}&*' });
-  const rules = pick([{ admits: ['VIP'] }, { checkpoint: 'Lounge' }]);
+  const venue = await openVenue({
+    tickets: outside,
+    barcode: '*?code={code}&*',
+    daily,
+    doors: { side: { exit: isFestival && chance(0.7) } },
+  });
+  const rules = pick([{ admits: ['VIP'] }, { checkpoint: 'Lounge', reentry: isFestival }]);
   const third = await seedDoor(venue.db, venue, { doorLabel: 'Third door', ...rules });
   const doors = [venue.mainDoor, venue.sideDoor, third];
   const { orgId, db, time } = venue;
@@ -57,7 +77,7 @@ async function setUp(seed) {
   const { eventId, opensAt, closesAt } = venue;
   const unstaffed = await addSession(db, { eventId, doorLabel: 'Fourth door', opensAt, closesAt });
 
-  const oracle = await createOracle(venue);
+  const oracle = await createOracle(venue, dayTurnsAt);
   const night = {
     ...dice,
     venue,

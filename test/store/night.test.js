@@ -4,6 +4,7 @@ import { conflictOf, groupOf } from '../../rules/conflict.js';
 import { isGreen } from '../../rules/verdict.js';
 import { countsOf } from '../../server/domain/checkIn/counts.js';
 import { simulateNight } from './night.js';
+import { overflowOf } from './nightOracle.js';
 
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */
 const [first, last = first] = (process.env.NIGHTS ?? '1-40').split('-').map(Number);
@@ -28,10 +29,12 @@ function checkGreens({ cards, rows }, onServer, seen) {
 }
 
 /** Phone and server tell the same story of every scan. */
-function checkRows({ rows, state }, onServer, seen) {
+function checkRows({ rows, state }, onServer, isToday, seen) {
   for (const row of rows) {
     const record = onServer.get(row.id);
     assert.ok(row.state === 'answered' && record, `a scan of ${row.code} is still ${row.state}`);
+    // A daily event's list holds only today's entries, so an undo of yesterday's may go unheard.
+    if (record.undoneAt !== null && !isToday(record.scannedAt)) continue;
     // A phone that dies with a failing disk can forget which rejection it showed.
     if (row.outcome) assert.equal(groupOf(row), groupOf(record), `the group of ${row.code}`);
     // Only the present user's conflicts are shown, and so only those are kept up to date.
@@ -46,14 +49,28 @@ function checkRows({ rows, state }, onServer, seen) {
   }
 }
 
-/** Of the greens that stand for one place, all but one are conflicts. */
-function checkPlaces(tickets, onServer) {
-  for (const { code, entries } of tickets) {
-    const undisputed = entries.filter(
-      ({ id }) => onServer.has(id) && onServer.get(id).conflict !== 'let_in',
-    );
-    const places = new Set(undisputed.map(({ checkpoint }) => checkpoint));
-    assert.equal(undisputed.length, places.size, `${code} let two in with no conflict`);
+/** No ticket lets more people in than it is for, but by a conflict. */
+function checkPlaces(tickets, onServer, { isSameDay }, seen) {
+  for (const { code, log, partySize } of tickets) {
+    // A way in was right if a way out made room for it, even one that was later undone.
+    const undisputed = log.filter(({ id, direction, undoneAt }) => {
+      const scan = onServer.get(id);
+      return direction === 'out' || (undoneAt === null && scan && scan.conflict !== 'let_in');
+    });
+    for (const entry of undisputed.filter(({ id }) => !onServer.get(id)?.isReentry)) {
+      const rivals = undisputed.filter(
+        ({ checkpoint, at }) => checkpoint === entry.checkpoint && isSameDay(at, entry.at),
+      );
+      assert.equal(overflowOf(rivals, partySize), 0, `${code} let too many in with no conflict`);
+    }
+    const waysIn = undisputed.filter(({ direction }) => direction === 'in');
+    for (const [index, entry] of waysIn.entries()) {
+      if (entry.people > 1) seen.add('party');
+      const last = waysIn.slice(0, index).findLast((one) => one.checkpoint === entry.checkpoint);
+      if (!last || partySize > 1) continue;
+      if (onServer.get(entry.id).isReentry) seen.add('re-entered');
+      else seen.add(isSameDay(last.at, entry.at) ? 'came back' : 'came on a new day');
+    }
   }
 }
 
@@ -63,12 +80,19 @@ async function check({ venue, oracle, phones, doors }, seen) {
   for (const kind of oracle.kinds) seen.add(kind);
   const [scans, tickets] = [await venue.scans(), await venue.tickets()];
   const sold = new Set(tickets.map(({ code }) => code));
-  const onServer = new Map(
-    scans.map((scan) => [scan.id, { ...scan, isSold: sold.has(scan.code) }]),
+  const lounge = await venue.db.get(
+    'SELECT id FROM sessions WHERE event_id = ? AND reentry = 1',
+    venue.eventId,
   );
-  checkPlaces(tickets, onServer);
+  const onServer = new Map(
+    scans.map((scan) => [
+      scan.id,
+      { ...scan, isSold: sold.has(scan.code), isReentry: scan.sessionId === lounge?.id },
+    ]),
+  );
+  checkPlaces(tickets, onServer, oracle, seen);
   for (const phone of phones) {
-    checkRows(phone, onServer, seen);
+    checkRows(phone, onServer, (at) => oracle.isSameDay(at, venue.time.now()), seen);
     checkGreens(phone, onServer, seen);
   }
 
@@ -106,6 +130,7 @@ test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`,
     ...['admitted', 'provisional', 'undone', 'delivered', 'checkpoint', 'resent'],
     ...['conflict: duplicate', 'conflict: refunded', 'conflict: session_closed'],
     ...['settled: let in', 'settled: turned away', 'waited for an assignment'],
+    ...['party', 'came back', 're-entered', 'came on a new day', 'offline provisional party'],
     ...['flagged: null', 'flagged: unknown', 'flagged: unconfirmed'],
     ...['duplicate', 'refunded', 'wrong_door', 'not_yet_valid', 'expired', 'session_closed'].map(
       (card) => `offline ${card}`,

@@ -8,18 +8,34 @@ import { selectAllScans } from '../../src/redux/scan/selectors.js';
 
 const GREENS = ['admitted', 'provisional'];
 
-/** The card that a ticket deserves at a door, as its reason or else its result. */
-function deserved(ticket, { admits, at, isUsed }) {
-  // A restore can lose the sale of a ticket that this phone has let in.
-  if (!ticket) return isUsed ? 'duplicate' : 'unknown';
-  if (ticket.status !== 'valid') return ticket.status;
-  if (ticket.validFrom !== null && at < ticket.validFrom) return 'not_yet_valid';
-  if (ticket.validUntil !== null && at > ticket.validUntil) return 'expired';
-  if (admits.length > 0 && !admits.includes(ticket.ticketType)) return 'wrong_door';
-  return isUsed ? 'duplicate' : 'provisional';
+/** How many people a list of passages lets in beyond a party's size. */
+export function overflowOf(passages, partySize) {
+  const steps = passages
+    .map(({ at, direction, people = 1 }) => [at, direction === 'out' ? -people : people])
+    .sort(([at, change], [otherAt, otherChange]) => at - otherAt || otherChange - change);
+  let [room, overflow] = [partySize, 0];
+  for (const [, change] of steps) {
+    overflow += Math.max(change - room, 0);
+    room = Math.max(Math.min(room - change, partySize), 0);
+  }
+  return overflow;
 }
 
-export async function createOracle(venue) {
+/** The card that a ticket deserves at a door, as its reason or else its result. */
+function deserved(ticket, { admits, exit, reentry }, wayIn, passages) {
+  if (!ticket) return 'unknown';
+  if (exit) return 'provisional';
+  if (ticket.status !== 'valid') return ticket.status;
+  if (ticket.validFrom !== null && wayIn.at < ticket.validFrom) return 'not_yet_valid';
+  if (ticket.validUntil !== null && wayIn.at > ticket.validUntil) return 'expired';
+  if (admits.length > 0 && !admits.includes(ticket.ticketType)) return 'wrong_door';
+  const before = reentry ? [] : passages;
+  const size = ticket.partySize;
+  const fits = overflowOf([...before, wayIn], size) === overflowOf(before, size);
+  return fits ? 'provisional' : 'duplicate';
+}
+
+export async function createOracle(venue, dayTurnsAt) {
   /** Every state that the database has been in, restored ones too, oldest first. */
   const moments = [];
   const faults = [];
@@ -34,7 +50,7 @@ export async function createOracle(venue) {
       const [tickets, access] = await Promise.all([
         venue.tickets(),
         db.all(
-          `SELECT a.user_id, a.session_id, a.revoked_at, s.closes_at, s.admits FROM sessions s
+          `SELECT a.user_id, a.session_id, a.revoked_at, s.* FROM sessions s
            JOIN assignments a ON a.session_id = s.id WHERE s.event_id = ?`,
           eventId,
         ),
@@ -53,6 +69,7 @@ export async function createOracle(venue) {
   };
   await readServer();
 
+  const isSameDay = (one, other) => one < dayTurnsAt === other < dayTurnsAt;
   const ticketAt = ({ tickets }, code) => tickets.find((ticket) => ticket.code === code);
   const logAt = (moment, { code, checkpoint = '' }) =>
     ticketAt(moment, code)?.log.filter((entry) => entry.checkpoint === checkpoint) ?? [];
@@ -66,16 +83,23 @@ export async function createOracle(venue) {
       (row) => GREENS.includes(row.outcome) && row.verdictReason !== 'access_revoked',
     );
     const ownIds = [scan, ...earlier].map(({ id }) => id);
-    /** Whether anyone is in on this ticket. The phone knows best what its own door showed. */
-    function isUsedAt(moment) {
+    const at = Date.parse(scan.scannedAt);
+    /** Who has passed on this ticket today. The phone knows best what its own door showed. */
+    function passagesAt(moment) {
       const log = logAt(moment, scan);
-      const isUndone = (row) =>
-        row.undoneAt || log.some((one) => one.id === row.id && one.undoneAt);
-      return (
-        greens.some((row) => !isUndone(row)) ||
-        log.some(({ id, undoneAt }) => undoneAt === null && !ownIds.includes(id))
+      const own = greens
+        .filter((row) => !row.undoneAt)
+        .map(
+          (row) => log.find(({ id }) => id === row.id) ?? { ...row, at: Date.parse(row.scannedAt) },
+        );
+      return [...own, ...log.filter(({ id }) => !ownIds.includes(id))].filter(
+        (one) => !one.undoneAt && isSameDay(one.at, at),
       );
     }
+    // A restore can lose the sale of a ticket that this phone has let in.
+    const lostSale = greens.some((row) => !row.undoneAt && row.direction !== 'out' && row.ticketId)
+      ? { status: 'valid', validFrom: null, validUntil: null, ticketType: 'VIP', partySize: 1 }
+      : undefined;
 
     const claimed = Date.parse(selectListOf(state, venue.eventId)?.takenAt);
     const { reached = 0, sessionId } = floors.get(phone.run) ?? {};
@@ -83,7 +107,6 @@ export async function createOracle(venue) {
       reached,
       moments.findLastIndex(({ at }) => at < claimed),
     );
-    const at = Date.parse(scan.scannedAt);
     const right = new Set();
     // The feed follows the hours of the phone's own door. Others' come with the next sync.
     const doors = moments
@@ -97,10 +120,9 @@ export async function createOracle(venue) {
     if (open.length < doors.length || closes) right.add('session_closed');
     for (const admits of new Set(open.map((door) => door.admits))) {
       for (const moment of moments.slice(since)) {
-        const isUsed = isUsedAt(moment);
-        right.add(
-          deserved(ticketAt(moment, scan.code), { admits: JSON.parse(admits), at, isUsed }),
-        );
+        const ticket = ticketAt(moment, scan.code) ?? lostSale;
+        const door = { ...open[0], admits: JSON.parse(admits) };
+        right.add(deserved(ticket, door, { at, people: scan.people }, passagesAt(moment)));
       }
     }
     return right;
@@ -114,6 +136,7 @@ export async function createOracle(venue) {
     const states = [stateAtRead, phone.state];
     const right = new Set(states.flatMap((state) => [...rightCards(phone, state, scan)]));
     kinds.add(`offline ${shown}`);
+    if (scan.people > 1) kinds.add(`offline ${shown} party`);
     if (!right.has(shown))
       faults.push(`${scan.code} was ${reason ?? result} offline, not ${[...right]}`);
   }
@@ -122,6 +145,7 @@ export async function createOracle(venue) {
     moments,
     faults,
     kinds,
+    isSameDay,
     readServer,
     checkCard,
     tickets: () => moments.at(-1).tickets,
