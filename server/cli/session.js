@@ -71,9 +71,11 @@ export function addSessionCommands(program) {
             'Give --opens, --closes or both, or --name, --admits, --checkpoint, --exit or --reentry.',
           );
         }
-        const { id, event } = await resolveSession(db, name, { event: eventName });
+        const { id, event, opensAt, closesAt } = await resolveSession(db, name, {
+          event: eventName,
+        });
         const now = Date.now();
-        const changes = readChanges(options, event.timezone, now);
+        const changes = readChanges(options, event.timezone, now, { opensAt, closesAt });
         await setSession(db, id, changes, now);
         warnOfAll(await findDoorTraps(db, event, id));
       }),
@@ -84,12 +86,14 @@ export function addSessionCommands(program) {
  * @param {Options} options
  * @param {string} timezone
  * @param {number} now
+ * @param {{opensAt?: number, closesAt?: number}} [stored]
  */
-function readChanges({ name, opens, closes, admits, checkpoint, exit, reentry }, timezone, now) {
+function readChanges(options, timezone, now, stored = {}) {
+  const { name, opens, closes, admits, checkpoint, exit, reentry } = options;
   return {
     doorLabel: name,
-    opensAt: opens === undefined ? undefined : parseTime(opens, timezone, now),
-    closesAt: closes === undefined ? undefined : parseTime(closes, timezone, now),
+    opensAt: opens === undefined ? undefined : parseTime(opens, timezone, now, stored.opensAt),
+    closesAt: closes === undefined ? undefined : parseTime(closes, timezone, now, stored.closesAt),
     admits: admits === false ? [] : admits,
     checkpoint: checkpoint === false ? '' : checkpoint,
     exit,

@@ -19,6 +19,7 @@ import { checkTicket, requireWellFormed } from '../domain/tickets/ticketSource.j
 import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn, warnOfAll } from './terminal.js';
+import { addTicketSheetCommand } from './ticketSheet.js';
 
 /** @import {Database} from '../db/connection.js' */
 /** @typedef {Awaited<ReturnType<typeof resolveEvent>>} Event */
@@ -47,6 +48,8 @@ export function addTicketCommands(program) {
     .option('--valid-from <time>', 'refuse it before this time')
     .option('--valid-until <time>', 'refuse it after this time, or after this day')
     .action(withDatabase(add));
+
+  addTicketSheetCommand(group);
 
   withDetails(command('set', 'change a ticket; its entries stay'))
     .addOption(new Option('--status <status>').choices(TICKET_STATUSES))

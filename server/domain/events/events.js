@@ -7,6 +7,7 @@ import { listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
+import { copyImportAnswers } from '../tickets/importMemory.js';
 import { writeTickets } from '../tickets/tickets.js';
 import { wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
@@ -83,6 +84,7 @@ export function copyEvent(db, id, { name, startsAt }, now) {
     const shift = wallClockShift(original.startsAt, startsAt, original.timezone);
     const times = { startsAt, endsAt: shift(original.endsAt) };
     const event = await createEvent(tx, { ...original, ref: null, name, ...times });
+    await copyImportAnswers(tx, id, event.id);
 
     const staff = (await listAssignmentsAt(tx, id)).filter(
       ({ revokedAt, invited }) => revokedAt === null && !invited,

@@ -1,9 +1,9 @@
 import { findErased, listCodesOfRef, listScansOfTicket, reversionScans } from '../../db/erasure.js';
-import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
+import { findSourcedTickets } from '../../db/ticketImport.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../changes/versions.js';
 import { plainText } from '../text.js';
-import { erasedWord } from './ticketNews.js';
+import { eraseSourceWords } from './importMemory.js';
 import { requireTicket, writeTickets } from './tickets.js';
 
 /** @import {Database} from '../../db/connection.js' */
@@ -24,13 +24,7 @@ export async function eraseTicket(db, { eventId, code }, now) {
     await db.transaction(async (tx) => {
       const [before] = await findSourcedTickets(tx, eventId, [each]);
       await writeTickets(tx, eventId, [{ before, after: { ...before, erased: 1 } }], now);
-      const words = /** @type {[import('../../db/ticketImport.js').Source, string][]} */ (
-        Object.entries(before.said)
-      );
-      await saveSourceWords(
-        tx,
-        words.map(([source, said]) => ({ ticketId: id, source, said: erasedWord(said) })),
-      );
+      await eraseSourceWords(tx, eventId, id);
       const { nextVersion } = await timelineOf(tx, eventId);
       await reversionScans(
         tx,
