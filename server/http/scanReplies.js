@@ -7,7 +7,7 @@ import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
 /** @import {Answered} from '../domain/checkIn/liveScans.js' */
-/** @typedef {Pick<Answered, 'scan' | 'ticket' | 'door'>} ScannedTicket */
+/** @typedef {Pick<Answered, 'scan' | 'ticket' | 'door' | 'staffOf'>} ScannedTicket */
 
 /**
  * A time on the day for which a scan counted. A live one counts today, whatever its phone's clock says.
@@ -44,14 +44,14 @@ function toTicketDetails({ scan, ticket, door, mayList }) {
  * @param {ScannedTicket} scanned
  * @returns {import('../../rules/api.js').FirstScan | undefined} Only for a duplicate.
  */
-function toFirstScan({ scan, ticket, door }) {
+function toFirstScan({ scan, ticket, door, staffOf }) {
   const isDuplicate = scan.serverOutcome === 'duplicate' || scan.verdict === 'duplicate';
   if (!isDuplicate || !ticket) return;
   const first = firstWayIn(
     entriesAt(ticket.entries, door, timeOf(scan, ticket)).filter(({ id }) => id !== scan.id),
     scan.checkpoint,
   );
-  return first && asFirstScan(first);
+  return first && { ...asFirstScan(first), staff: staffOf?.get(first.id) ?? undefined };
 }
 
 /**
@@ -108,7 +108,6 @@ export function toBatchResult(sentId, answered) {
  * @returns {import('../../rules/api.js').SessionConflict}
  */
 export function toSessionConflict({ scan, ticket, door, staffOf }) {
-  const firstScan = toFirstScan({ scan, ticket, door });
   return {
     scanId: scan.id,
     conflict: /** @type {NonNullable<typeof scan.conflict>} */ (scan.conflict),
@@ -120,9 +119,6 @@ export function toSessionConflict({ scan, ticket, door, staffOf }) {
     holderName: scan.holderName ?? '',
     ticketType: scan.ticketType ?? '',
     codeEnd: codeEndOf(scan.code ?? ''),
-    firstScan: firstScan && {
-      ...firstScan,
-      staff: staffOf.get(firstScan.scanId ?? '') ?? undefined,
-    },
+    firstScan: toFirstScan({ scan, ticket, door, staffOf }),
   };
 }

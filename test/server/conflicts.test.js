@@ -195,3 +195,12 @@ test("only a lead of a conflict's door marks it as settled", async () => {
   assert.deepEqual([await settle(event.side), await settle(event.side)], [204, 204]);
   assert.deepEqual(await conflictsAt(event), []);
 });
+
+test('a lead is told who made the first scan of a duplicate, and a scanner is not', async () => {
+  const { main, side } = await night();
+  await main.validate(ADA.code);
+  assert.equal((await side.validate(ADA.code)).body.firstScan.staff, 'Sam Scanner');
+  assert.equal((await side.upload(side.scan(ADA.code)))[0].firstScan.staff, 'Sam Scanner');
+  assert.equal((await main.validate(ADA.code)).body.firstScan.staff, undefined);
+  assert.equal((await main.upload(main.scan(ADA.code)))[0].firstScan.staff, undefined);
+});

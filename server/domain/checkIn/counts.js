@@ -1,6 +1,6 @@
 import { expectedAt, partyAt } from '../../../rules/verdict.js';
 import { platformSilentSince } from '../../db/platforms.js';
-import { findNamedScans, listConflicts } from '../../db/scanReports.js';
+import { listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
 import { findTickets } from '../../db/tickets.js';
@@ -10,6 +10,7 @@ import { mayFetchList, noAccess, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { everyTicket } from '../tickets/tickets.js';
 import { openLedger } from './ledger.js';
+import { staffOfEntries } from './scanReports.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 
@@ -107,8 +108,7 @@ export async function sessionConflicts(db, userId, sessionId, now) {
   const scans = await listConflicts(db, access.sessionId, CONFLICT_LIMIT);
   const codes = scans.flatMap(({ code }) => code ?? []);
   const tickets = new Map((await findTickets(db, access.eventId, codes)).map((t) => [t.id, t]));
-  const entryIds = [...tickets.values()].flatMap(({ entries }) => entries.map(({ id }) => id));
-  const staffOf = new Map((await findNamedScans(db, entryIds)).map(({ id, staff }) => [id, staff]));
+  const staffOf = await staffOfEntries(db, [...tickets.values()]);
   return scans.map((scan) => {
     const door = { ...access, checkpoint: scan.checkpoint };
     const ticket = tickets.get(scan.ticketId ?? '');

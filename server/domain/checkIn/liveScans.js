@@ -7,12 +7,13 @@ import { identify } from '../people/tokens.js';
 import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
+import { nameFirstScanners } from './scanReports.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
 /** @import {ScanRequest} from '../../../rules/api.js' */
 /** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest}} LiveScan */
-/** @typedef {import('./checkIn.js').Recorded & {mayList: boolean}} Answered */
+/** @typedef {import('./checkIn.js').Recorded & {mayList: boolean, staffOf?: Map<string, string | null>}} Answered */
 
 /**
  * @param {{db: import('../../db/connection.js').Database, now: () => number}} context
@@ -42,12 +43,18 @@ async function decide(tx, scans, now) {
   );
   const records = await recordScans(tx, presented, now);
   let next = 0;
-  return accesses.map((access) => {
+  /** @type {Answered[]} */
+  const forLeads = [];
+  const answers = accesses.map((access) => {
     if (access instanceof Refusal) return access;
     const recorded = records.get(presented[next++]);
     if (!recorded) return new Refusal('conflict', 'This scan id is already in use.');
-    return Object.assign(recorded, { mayList: mayFetchList(access, now) });
+    const answered = Object.assign(recorded, { mayList: mayFetchList(access, now) });
+    if (access.isLead) forLeads.push(answered);
+    return answered;
   });
+  await nameFirstScanners(tx, forLeads);
+  return answers;
 }
 
 /**

@@ -13,6 +13,7 @@ import { plainText } from '../text.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
 import { wasEverExit } from './pastRules.js';
+import { nameFirstScanners } from './scanReports.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
@@ -61,6 +62,11 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
       const recorded = presentation && records.get(presentation);
       return recorded ? { ...recorded, mayList: presentation.mayList } : null;
     });
+    const led = held.filter(({ isLead }) => isLead).map(({ sessionId }) => sessionId);
+    await nameFirstScanners(
+      tx,
+      answers.flatMap((answer) => (answer && led.includes(answer.scan.sessionId) ? answer : [])),
+    );
     const closed = origins.flatMap((origin) => (origin?.isClosed ? origin.session.sessionId : []));
     return { answers, closedSessionIds: [...new Set(closed)] };
   });
