@@ -204,7 +204,7 @@ export const deleteRefusal = (tx, eventId, id) =>
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<(PlatformRefusal & {orderNumber: string | null})[]>}
+ * @returns {Promise<(PlatformRefusal & {order: string | null})[]>}
  */
 export const listRefusals = (db, eventId) =>
   db.all(

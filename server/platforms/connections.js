@@ -52,8 +52,9 @@ export async function connectEvent(db, { platform, place: located, token }, opti
 
     const eventId = event.id;
     const setUp = await followSetUp(tx, eventId, { last: known?.setUp ?? null, said, takesAll });
+    const reading = known ? { ...known.reading, sweep: { next: null } } : firstReading(asOf, now);
     // With no holder, an exchange that is under way with the old token ends at its next step.
-    const fields = { token, place, setUp, reading: firstReading(asOf, now), holder: null };
+    const fields = { token, place, setUp, reading, holder: null };
     if (known) await updateConnection(tx, eventId, fields);
     else await insertConnection(tx, { eventId, platform, address, heardAt: now, ...fields });
     return eventId;

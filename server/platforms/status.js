@@ -93,7 +93,7 @@ export function describeLimits({ title, lists, leftOut, refusals }) {
   }
   for (const group of groups.values()) {
     const [noun, fate] = REFUSED[group[0].kind];
-    const names = group.flatMap(({ orderNumber: order, ref }) =>
+    const names = group.flatMap(({ order, ref }) =>
       order ? `order ${order}` : ref ? `id ${ref}` : [],
     );
     const which = names.length > 0 ? ` (${listSome([...new Set(names)])})` : '';
