@@ -16,6 +16,7 @@ const SUITES = {
   rules: nodeTests,
   server: nodeTests,
   ticketFiles: nodeTests,
+  platforms: nodeTests,
   store: nodeTests,
   native: nodeTests,
   app: () => ['node_modules/jest/bin/jest.js'],
