@@ -70,7 +70,12 @@ test('a second door is told the holder, and the first time and door', async () =
   assert.equal(body.outcome, 'duplicate');
   assert.equal(body.ticket.holderName, ADA.holderName);
   const { scanId, scannedAt } = first;
-  assert.deepEqual(body.firstScan, { scanId, scannedAt, doorLabel: 'Main door' });
+  assert.deepEqual(body.firstScan, {
+    scanId,
+    scannedAt,
+    doorLabel: 'Main door',
+    staff: 'Sam Scanner',
+  });
 });
 
 test('a ticket that the platform checked in is a duplicate with no scan or door', async () => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { admitGuest } from '../../src/redux/scan/pacing.js';
+import { codeSchema } from '../../src/redux/scan/presentation.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
-import { selectCodeSchema } from '../../src/redux/scan/selectors.js';
 import { openVenue } from '../support/venue.js';
 
 const HOUR = 3_600_000;
@@ -90,7 +90,7 @@ bothWays(
       [...results, await say(wrapped('NO-SUCH'))],
       ['green', 'duplicate', 'unknown'],
     );
-    const isValid = (code) => selectCodeSchema(phone.state).isValidSync({ code });
+    const isValid = (code) => phone.dispatch(codeSchema()).isValidSync({ code });
     assert.deepEqual([wrapped('GUEST-2'), 'x'.repeat(200)].map(isValid), [true, false]);
   },
 );

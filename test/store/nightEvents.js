@@ -4,6 +4,7 @@ import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { endSession, signOut } from '../../src/redux/account/leave.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
 import { chooseSession, refreshSnapshot } from '../../src/redux/list/opening.js';
+import { choosePeople, closeChoice, listOptions } from '../../src/redux/scan/choices.js';
 import { codesRead } from '../../src/redux/scan/frames.js';
 import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { undoScan } from '../../src/redux/scan/writer.js';
@@ -32,10 +33,15 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
 
   const FORMS = [(code) => `EV:${eventId}|${code}`, (code) => `https://t.test/?code=${code}&n=1`];
   const WAYS = [codeTyped, codeTyped, admitGuest, ...Array(3).fill((text) => codesRead([text]))];
+  function sayHowMany(phone) {
+    const [party] = phone.dispatch(listOptions()) || [];
+    if (party?.most > 0) phone.dispatch(choosePeople(Math.ceil(random() * party.most)));
+  }
   function present(phone, code) {
     presented.push(code);
     const way = pick(WAYS);
     phone.dispatch(way(way !== admitGuest && chance(0.2) ? pick(FORMS)(code) : code));
+    if (chance(0.9)) sayHowMany(phone);
   }
 
   const laterOn = (mend) =>
@@ -93,11 +99,12 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     phone.dispatch(codeTyped(code));
   }
 
-  /** A phone with no network is shown a ticket that has just been refunded. */
+  /** A phone with no network is shown a ticket that has just been refunded, maybe by mistake. */
   async function refundUnheard(phone) {
-    const { code } = anyTicket();
+    const { code } = anyTicket((ticket) => ticket.code.startsWith('GUEST'));
     phone.setRadio(false);
     await venue.setStatus(code, 'refunded');
+    if (chance(0.5)) laterOn(() => venue.setStatus(code, 'valid'));
     await oracle.readServer();
     await time.advance(200);
     present(phone, code);
@@ -134,6 +141,8 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     [20, (phone) => present(phone, pick(presented))],
     [24, (phone) => present(phone, pick(presented.slice(-3)))],
     [8, (phone) => phone.dispatch(closeCard())],
+    [8, sayHowMany],
+    [1, (phone) => phone.dispatch(closeChoice())],
     [5, (phone) => void phone.dispatch(undoScan(pick(phone.cards.slice(-3))?.scanId))],
     [3, (phone) => void phone.dispatch(refreshSnapshot())],
     [2, (phone) => void phone.dispatch(endSession({ confirmed: true }))],

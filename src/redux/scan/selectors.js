@@ -1,9 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
-import { object, string } from 'yup';
 import { conflictOf } from '../../../rules/conflict.js';
 import { parseCursor } from '../../../rules/cursor.js';
 import { isInUndoWindow, QUEUE_LIMIT, QUEUE_WARNING } from '../../../rules/limits.js';
-import { CODE_RULE, readCodes } from '../../../rules/ticketCode.js';
 import { selectNow } from '../connection/state.js';
 import { selectAssignment, selectAssignments } from '../door/selectors.js';
 import { isPending, isUnderWay, isUnsent } from './life.js';
@@ -233,17 +231,4 @@ export const selectLastScan = createSelector(
   ],
   (scan, inView, sessionId, userId) =>
     scan && scan.sessionId === sessionId && scan.userId === userId ? { scan, inView } : null,
-);
-
-/** The rule for a typed code, which knows the event's barcode template. An empty field is no error. */
-export const selectCodeSchema = createSelector(
-  [(/** @type {State} */ state) => selectAssignment(state)?.event.barcode],
-  (template) =>
-    object({
-      code: string().test(
-        'code',
-        CODE_RULE,
-        (text) => !text?.trim() || readCodes(text, template).length > 0,
-      ),
-    }),
 );

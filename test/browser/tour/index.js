@@ -2,6 +2,7 @@
 import { seedDoor } from '../../support/server.js';
 import { TICKETS } from '../venue.js';
 import { joining, signingIn, withoutCameraOrList } from './arriving.js';
+import { choosing } from './choosing.js';
 import { aLongNight } from './night.js';
 
 const HOUR = 36e5;
@@ -50,7 +51,7 @@ export async function tour(venue, look) {
     await phone.rests?.();
     await look(name, phone);
   }
-  for (const part of [signingIn, joining, aLongNight, withoutCameraOrList]) {
+  for (const part of [signingIn, joining, aLongNight, choosing, withoutCameraOrList]) {
     await part(venue, event, stop);
     await venue.closePhones();
   }
