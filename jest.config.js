@@ -9,6 +9,6 @@ export default {
     '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@reduxjs|immer|react-redux|standard-navigation|uuid)/)',
+    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@reduxjs|immer|react-redux|standard-navigation|uuid|@sindresorhus)/)',
   ],
 };

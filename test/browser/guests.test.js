@@ -66,7 +66,7 @@ describeInBrowser('finding a guest', (venue) => {
       await rowOf(phone, name).getByText('In since').waitFor();
     }
     assert.equal(await phone.id('guest-search').inputValue(), 'garcia-lopez');
-    await phone.sees(/People2 of 3 in/, 'guest-count');
+    await phone.sees('2 of 3 in', 'guest-count');
 
     // A guest who is in has nothing to tap, so looking at them records no Duplicate.
     assert.equal(await phone.id('guest-admit').count(), 0);
@@ -118,6 +118,34 @@ describeInBrowser('finding a guest', (venue) => {
     await phone.sees(/Ben Sato.*Last here at \d.*Admit/, 'guest-row');
     await phone.tap('tab-status');
     await phone.sees(/1 of 7 in.*main checkpoint3Inside at Tent1/, 'guest-counts');
+  });
+
+  it('asks how many of a party, keeps the search open, and has them in History', async () => {
+    const party = { code: 'PARTY-01', holderName: 'Okoro family', partySize: 4 };
+    const event = await venue.addEvent({ tickets: [party], doors: { side: { exit: true } } });
+    const phone = await venue.door(event);
+    await phone.isInstalled();
+    await phone.setOnline(false);
+    await find(phone, 'okoro');
+    await phone.sees('Party of 4', 'guest-row');
+    await phone.tap('guest-admit');
+    await phone.tap('party-3');
+    await phone.sees('3 of 4 in', 'guest-row');
+
+    await phone.tap('tab-sessions');
+    await phone.tap(`session-${event.sideDoor}`);
+    await find(phone, 'okoro');
+    await phone.tap('guest-admit');
+    await phone.tap('party-2');
+    await phone.sees(/1 of 4 in.*2 left at \d/, 'guest-row');
+
+    await phone.page.reload();
+    await phone.tap('tab-history');
+    await phone.sees(/Okoro family.*Admit 3/, 'scan-row');
+    await phone.tap('filter-left');
+    await phone.id('scan-row').filter({ hasText: 'Admit 3' }).waitFor({ state: 'detached' });
+    await phone.tap('scan-row');
+    await phone.sees(/door2 out.*DirectionOutPeople2 of a party of 4/, 'sheet');
   });
 
   it('forgets the name of a guest who is erased', async () => {

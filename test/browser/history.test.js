@@ -163,6 +163,10 @@ describeInBrowser('History and conflicts', (venue) => {
     await phone.scan('BEN-0002');
     await phone.setOnline(true);
     await phone.hasQueued(0);
+    await lead.scan('BEN-0002');
+    await lead.tap('last-scan');
+    await lead.sees(/Duplicate.*First scanned bySam Scanner/, 'sheet');
+    await lead.press('Close');
 
     await venue.server.checkin('session', 'set', event.mainDoor, '--closes', 'now');
     await lead.page.reload();

@@ -117,11 +117,11 @@ function Count() {
     : `${formatNumber(inside)} of ${formatNumber(expected)} in`;
   const text = { maxFontSizeMultiplier: BAR_SCALE, style: styles.right };
   return (
-    <View testID="guest-count" accessible style={styles.count}>
+    <View accessible style={styles.count}>
       <Text variant="detail" tone="muted" {...text}>
         People
       </Text>
-      <Text variant="label" {...text}>
+      <Text testID="guest-count" variant="label" {...text}>
         {figure}
       </Text>
       {!session.exit && everyone !== inside && (

@@ -7,7 +7,7 @@ import { formatExactTime, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Sheet } from '../../component/base/Sheet.js';
 import { Text } from '../../component/base/Text.js';
-import { describeFirstScan, lookOf, titleOf } from '../../component/scan/results.js';
+import { describeFirstScan, titleOf } from '../../component/scan/results.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectLeadsSession } from '../../redux/door/selectors.js';
@@ -15,7 +15,7 @@ import { useAppSelector } from '../../redux/hooks.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { selectCanUndo, selectScan } from '../../redux/scan/selectors.js';
 import { disagreementOf } from '../shared/conflictWords.js';
-import { describeVerdict, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
+import { describeVerdict, lookAtDoor, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
 import { UndoPrompt } from './UndoPrompt.js';
@@ -58,6 +58,9 @@ function Details({ scan, onSettle }) {
   const { outcome, verdict, firstScan, timezone, people = 1, partySize } = scan;
   const syncState = syncStateOf(scan);
   const noVerdict = syncState === 'synced' ? 'Recorded, not checked' : 'None yet';
+  // An exit checks nothing, so the server's "admitted" does not mean that the ticket is valid.
+  const isChecked = verdict && !(scan.direction === 'out' && verdict === 'admitted');
+  const answer = isChecked ? describeVerdict(verdict, scan.verdictReason) : noVerdict;
   /** @param {string} [at] */
   const time = (at) => at && formatTime(at, timezone, now);
   return (
@@ -75,8 +78,8 @@ function Details({ scan, onSettle }) {
       )}
       <Facts
         facts={[
-          ['Shown at the door', outcome ? titleOf(lookOf(outcome, scan.reason)) : 'No verdict'],
-          ['Server’s answer', verdict ? describeVerdict(verdict, scan.verdictReason) : noVerdict],
+          ['Shown at the door', outcome ? titleOf(lookAtDoor(scan)) : 'No verdict'],
+          ['Server’s answer', answer],
           ['Sync state', SYNC_TAGS[syncState].label],
           ['Direction', scan.direction === 'out' && 'Out'],
           ['People', !!partySize && isGreen(outcome) && `${people} of a party of ${partySize}`],

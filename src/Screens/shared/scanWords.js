@@ -1,5 +1,5 @@
 import { groupOf } from '../../../rules/conflict.js';
-import { lookOf, NOT_ADMITTED, UNDONE } from '../../component/scan/results.js';
+import { lookFor, lookOf, NOT_ADMITTED, UNDONE } from '../../component/scan/results.js';
 
 /** @import {Scan} from '../../redux/scan/row.js' */
 
@@ -22,11 +22,16 @@ export const nameOf = ({ holderName, code, source }) =>
   holderName || (source === 'search' ? NO_NAME : code) || 'Not a ticket code';
 
 /**
+ * What the door showed, with its direction and people.
+ * @param {Scan} scan
+ */
+export const lookAtDoor = (scan) => lookFor({ ...scan, result: scan.outcome });
+
+/**
  * How a scan stands in a list.
  * @param {Scan} scan
  */
-export const lookOfScan = ({ outcome, reason, undoneAt }) =>
-  undoneAt ? UNDONE : lookOf(outcome, reason);
+export const lookOfScan = (scan) => (scan.undoneAt ? UNDONE : lookAtDoor(scan));
 
 /**
  * What another phone showed. The server keeps a rejection's outcome and not its card, which may have

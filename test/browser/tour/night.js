@@ -179,6 +179,11 @@ async function aFestival(venue, stop) {
   await phone.id('guest-search').fill('okoro');
   await phone.sees('2 of 4 in', 'guest-row');
   await at('find-guest-party');
+  await phone.press('Admit Okoro family');
+  await phone.id('party-1').waitFor();
+  await at('find-guest-how-many');
+  await phone.tap('party-1');
+  await phone.tap('result-card');
   await phone.tap('close-search');
 
   await phone.sees('Lata Singh', 'conflict-banner');
