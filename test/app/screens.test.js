@@ -58,6 +58,7 @@ test('a guest found by name is admitted, and that can be undone', async () => {
   await phone.press('guest-admit');
   expect((await phone.takeCard()).text).toMatch(/Admit.*Ada Okafor/);
 
+  await phone.press('close-search');
   await phone.press('last-scan');
   await phone.press('undo');
   expect(phone.camera()).toBeNull();

@@ -5,7 +5,7 @@ import { formatExactTime } from '../../component/base/format.js';
 import { Sheet } from '../../component/base/Sheet.js';
 import { titleOf } from '../../component/scan/results.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { selectOthersConflicts } from '../../redux/scan/othersConflicts.js';
+import { selectIsSettled } from '../../redux/scan/othersConflicts.js';
 import { describeVerdict, lookOfOthers, NO_NAME } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
@@ -17,9 +17,7 @@ import { SettlePrompt } from './SettlePrompt.js';
 export function ConflictDetail({ navigation, route }) {
   const { conflict } = route.params;
   const { scanId, timezone, codeEnd } = conflict;
-  const isOpen = useAppSelector((state) =>
-    selectOthersConflicts(state).some((other) => other.scanId === scanId),
-  );
+  const isSettled = useAppSelector((state) => selectIsSettled(state, conflict));
   const [settling, setSettling] = useState(false);
   const look = lookOfOthers(conflict);
   return (
@@ -31,8 +29,8 @@ export function ConflictDetail({ navigation, route }) {
       <DetailHead
         name={conflict.holderName || NO_NAME}
         look={look}
-        disagreement={isOpen ? conflict : null}
-        isSettled={!isOpen}
+        disagreement={isSettled ? null : conflict}
+        isSettled={isSettled}
         onSettle={settling ? undefined : () => setSettling(true)}
         timezone={timezone}
       />

@@ -29,7 +29,7 @@ export function SettlePrompt({ scanId, onDone }) {
   return (
     <Prompt
       title="Mark this as settled?"
-      detail="It leaves the conflicts on every phone. Nobody is checked in or out by this."
+      detail="No phone will list it as a conflict. This checks nobody in or out."
       final={{ testID: 'confirm-settle', label: 'Yes, it is settled', onPress: settle }}
     >
       <Button label="Cancel" onPress={onDone} />

@@ -21,11 +21,7 @@ export function GuestCounts() {
     <Section
       testID="guest-counts"
       title="People"
-      detail={
-        online
-          ? 'A party counts as its number of people.'
-          : 'As far as this phone knows. A party counts as its number of people.'
-      }
+      detail={online ? undefined : 'As far as this phone knows while it is offline.'}
     >
       <Facts
         facts={[

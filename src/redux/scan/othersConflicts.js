@@ -60,6 +60,17 @@ export function selectOthersProgress(state) {
   return fetched.some((one) => !one) ? 'loading' : 'current';
 }
 
+/**
+ * Whether the server has stopped listing a conflict. Losing its door says nothing either way.
+ * @param {State} state
+ * @param {OthersConflict} conflict
+ */
+export function selectIsSettled(state, { scanId, sessionId }) {
+  const counts = selectAssignments(state)?.find(({ session }) => session.id === sessionId)?.counts;
+  const listed = selectFetched(state)[sessionId]?.conflicts;
+  return counts?.conflict === 0 || listed?.every((one) => one.scanId !== scanId) === true;
+}
+
 /** Guests whom another phone may have turned away, at a door where they could still get in. */
 export const selectTurnedAwayElsewhere = createSelector(
   [selectOthersConflicts, selectTroubled],
