@@ -1,7 +1,7 @@
 /** What is deleted leaves SQLite's files, whatever the rows have been through. */
 import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
 import Sqlite from 'better-sqlite3';
@@ -88,6 +88,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
       old.close();
 
       const db = await open();
+      assert.equal(statSync(join(dir, 'checkin.db-wal')).size, 0);
       await db.exec(ERASE);
       await db.scrub();
       assert.equal(filesWithNames(dir), '');

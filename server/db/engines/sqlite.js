@@ -156,10 +156,13 @@ export function sqliteEngine(file) {
   /** @type {number | undefined} It closes last: closing a file drops all of a process's locks on it. */
   let fd;
 
+  /** Unless it is in use. Only the second step holds the write lock, with little left to copy. */
+  const emptyLog = () =>
+    withoutWaiting('PRAGMA wal_checkpoint(PASSIVE); PRAGMA wal_checkpoint(TRUNCATE)');
+
   /** With the lock taken and the log empty, the file has every page and nobody can write to it. */
   function takeFile() {
-    // Only the second holds the write lock, and the first leaves it little to copy.
-    withoutWaiting('PRAGMA wal_checkpoint(PASSIVE); PRAGMA wal_checkpoint(TRUNCATE)');
+    emptyLog();
     takeWriteLock();
     const [{ file: path }] = /** @type {{file: string}[]} */ (sqlite.pragma('database_list'));
     if (statSync(`${path}-wal`).size === 0) return void (fd ??= openSync(path, 'r+'));
@@ -207,7 +210,12 @@ export function sqliteEngine(file) {
         return result;
       }).finally(() => sqlite.pragma('foreign_keys = ON'));
     },
-    alter: (work) => withScratchOnDisk(() => write(work)),
+    async alter(work) {
+      const result = await withScratchOnDisk(() => write(work));
+      // The log may now be as large as the database, and cutting it later would hold a door up.
+      await whenFree(async () => emptyLog());
+      return result;
+    },
     scrub: scrubs.run,
     rewrite,
     // In one step: a copy made in several starts over whenever a door writes.
