@@ -145,6 +145,23 @@ describe('behind PgBouncer', { ...WITH_POOLER, concurrency: 3 }, () => {
   });
 });
 
+test(
+  'a pooler that begins to share sessions later is named too',
+  support.POSTGRES_ONLY,
+  async (t) => {
+    const db = await support.openTestDatabase(newFolder(t));
+    const forgetful = db.readTransaction(async (tx) => {
+      await tx.get('SELECT 1');
+      await tx.exec('DEALLOCATE ALL');
+      await tx.get('SELECT 1');
+    });
+    await assert.rejects(
+      forgetful.finally(db.close),
+      ({ kind, cause }) => kind === 'unavailable' && /session mode/.test(cause.message),
+    );
+  },
+);
+
 describe("beside another application's tables", support.POSTGRES_ONLY, () => {
   const THEIRS = `
     SELECT c.relname, c.reltuples, c.xmin::text,
