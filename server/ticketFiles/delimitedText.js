@@ -1,4 +1,5 @@
 import { isAscii } from 'node:buffer';
+import { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
@@ -7,12 +8,15 @@ import {
   HEADER_SEARCH_ROWS,
   MAX_CELLS,
   MAX_COLUMNS,
+  MAX_ROW_LENGTH,
   MAX_ROWS,
+  needMemory,
+  ROW_COST,
   tooManyCells,
   tooManyRows,
   tooWide,
 } from './limits.js';
-import { quote } from './wording.js';
+import { count, quote } from './wording.js';
 
 /** @import {Row} from './headers.js' */
 
@@ -26,6 +30,11 @@ const PADDING = new RegExp(
   'g',
 );
 const SAMPLE_LENGTH = 100_000;
+/** In bytes. A file is decoded piece by piece, so that only its filled cells take memory. */
+const PIECE = 512 * 1024;
+/** The bytes of memory that a filled cell takes besides its text. */
+const CELL_COST = 24;
+const PARSING = { newline: /** @type {const} */ ('\n') };
 
 /** Other Latin code pages are left out: on a list of names they are mistaken for cp1252. */
 const ENCODINGS = [
@@ -36,31 +45,42 @@ const ENCODINGS = [
 /**
  * @param {Buffer} bytes
  * @param {import('./readTable.js').ReadOptions} options
- * @returns {import('./readTable.js').Table | null} Null when the bytes are not text.
+ * @returns {Promise<import('./readTable.js').Table | null>} Null when the bytes are not text.
  */
-export function readDelimitedText(bytes, { encoding: namedEncoding, ...clues }) {
+export async function readDelimitedText(bytes, { encoding: namedEncoding, ...clues }) {
   const encoding =
     namedEncoding ?? chardet.detect(tellingPart(bytes), { includeEncodings: ENCODINGS }).encoding;
   if (!encoding) return null;
   if (!iconv.encodingExists(encoding)) {
     throw new Error(`${quote(encoding)} is no known encoding. Try one such as windows-1250.`);
   }
-  const text = iconv
-    .decode(bytes, encoding)
-    .replace(/\r\r?\n|\r/g, '\n')
-    .replace(PADDING, (run) => run[0].repeat(MAX_COLUMNS));
-  const delimiter = chooseDelimiter(text.slice(0, SAMPLE_LENGTH), clues);
-  if (text.length > MAX_CELLS && countCells(text, delimiter) > MAX_CELLS) throw tooManyCells();
-
-  const { rows, badQuoteRow, wideRow } = parseRows(text, delimiter);
-  if (wideRow) throw tooWide(`row ${wideRow}`);
-  if (badQuoteRow) {
-    throw new Error(
-      `Row ${badQuoteRow} has a quotation mark (") that is not closed at the end of its cell. ` +
-        'Close or remove it. Inside a quoted cell, write it twice ("").',
-    );
-  }
+  const [sample = ''] = piecesOf(bytes, encoding);
+  const delimiter = chooseDelimiter(sample.slice(0, SAMPLE_LENGTH), clues);
+  const rows = await parseRows(piecesOf(bytes, encoding), delimiter);
   return { rows, delimiter, source: `${encoding} text` };
+}
+
+/**
+ * The text, with one kind of line end.
+ * @param {Buffer} bytes
+ * @param {string} encoding
+ */
+function* piecesOf(bytes, encoding) {
+  const decoder = iconv.getDecoder(/** @type {import('iconv-lite').Encoding} */ (encoding));
+  let held = '';
+  for (let start = 0; start < bytes.length; start += PIECE) {
+    const isLast = start + PIECE >= bytes.length;
+    const text =
+      held +
+      decoder.write(bytes.subarray(start, start + PIECE)) +
+      ((isLast && decoder.end()) || '');
+    // The next piece may have the rest of a line end.
+    held = isLast ? '' : (/\r+$/.exec(text.slice(-2))?.[0] ?? '');
+    yield text
+      .slice(0, text.length - held.length)
+      .replace(/\r\r?\n|\r/g, '\n')
+      .replace(PADDING, (run) => run[0].repeat(MAX_COLUMNS));
+  }
 }
 
 /**
@@ -82,7 +102,9 @@ function tellingPart(bytes) {
  */
 function chooseDelimiter(sample, clues) {
   const trials = DELIMITERS.map((delimiter) => {
-    const { rows } = parseRows(sample, delimiter);
+    const { data } = Papa.parse(sample, { ...PARSING, delimiter });
+    if (sample.length === SAMPLE_LENGTH && data.length > 1) data.pop();
+    const rows = data.flatMap((cells, index) => rowOf(cells, index + 1) ?? []);
     const header = findHeader(rows, clues);
     const width = header?.row.width;
     const fitting = rows.filter((row) => row.width === width).length;
@@ -97,55 +119,67 @@ function chooseDelimiter(sample, clues) {
 }
 
 /**
- * Measures a file before parsing it takes the memory. Empty cells at a line's end do not count.
- * @param {string} text
- * @param {string} delimiter
+ * @param {string[]} data
+ * @param {number} number
+ * @returns {Row | undefined} Nothing for an empty row.
  */
-function countCells(text, delimiter) {
-  const [mark, quotation, newline] = [delimiter, '"', '\n'].map((char) => char.charCodeAt(0));
-  let cells = 0;
-  for (let at = 0, empty = 1; at < text.length && cells <= MAX_CELLS; at++) {
-    const char = text.charCodeAt(at);
-    if (char === mark) empty++;
-    else if (char === newline) empty = 1;
-    else if (char !== quotation) {
-      cells += empty;
-      empty = 0;
-    }
-  }
-  return cells;
+function rowOf(data, number) {
+  const cells = data.slice(0, data.findLastIndex((cell) => cell.trim()) + 1);
+  const width = Math.min(data.length, MAX_COLUMNS);
+  return cells.some((cell) => HAS_CONTENT.test(cell)) ? { number, cells, width } : undefined;
 }
 
 /**
- * @param {string} text
+ * Stops at the first row that is past a limit.
+ * @param {Iterable<string>} pieces
  * @param {string} delimiter
+ * @returns {Promise<Row[]>}
  */
-function parseRows(text, delimiter) {
+function parseRows(pieces, delimiter) {
   /** @type {Row[]} */
   const rows = [];
-  let number = 0;
-  let badQuoteRow = 0;
-  let wideRow = 0;
-  Papa.parse(text, {
-    delimiter,
-    newline: '\n',
-    // The fast mode splits the whole text before the first row can be counted.
-    fastMode: false,
-    step(/** @type {Papa.ParseStepResult<string[]>} */ { data, errors }, parser) {
-      number++;
-      if (errors.length > 0) badQuoteRow ||= number;
-      const filled = data.findLastIndex((cell) => cell.trim()) + 1;
-      if (filled > MAX_COLUMNS) {
-        wideRow = number;
-        parser.abort();
+  let [number, cells, memory, unparsed] = [0, 0, 0, 0];
+
+  /** @param {Papa.ParseStepResult<string[]>} result */
+  function step({ data, errors }) {
+    unparsed = 0;
+    const row = rowOf(data, ++number);
+    if (errors.length > 0) {
+      throw new Error(
+        `Row ${number} has a quotation mark (") that is not closed at the end of its cell. ` +
+          'Close or remove it. Inside a quoted cell, write it twice ("").',
+      );
+    }
+    if (number > MAX_ROWS_WITH_EMPTY) throw tooManyRows();
+    if (!row) return;
+    if (row.cells.length > MAX_COLUMNS) throw tooWide(`row ${number}`);
+    if (rows.push(row) > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
+    if ((cells += row.cells.length) > MAX_CELLS) throw tooManyCells();
+    memory += row.cells.reduce((sum, cell) => sum + (cell ? CELL_COST + cell.length : 8), ROW_COST);
+    needMemory(memory);
+  }
+
+  function* bounded() {
+    for (const piece of pieces) {
+      if ((unparsed += piece.length) > MAX_ROW_LENGTH + PIECE) {
+        throw new Error(
+          `Row ${number + 1} is longer than ${count(MAX_ROW_LENGTH, 'character')}. ` +
+            'It may have a quotation mark (") that is never closed.',
+        );
       }
-      const cells = data.slice(0, Math.min(filled, MAX_COLUMNS));
-      const width = Math.min(data.length, MAX_COLUMNS);
-      if (cells.some((cell) => HAS_CONTENT.test(cell))) rows.push({ number, cells, width });
-      if (rows.length > MAX_ROWS + HEADER_SEARCH_ROWS || number > MAX_ROWS_WITH_EMPTY) {
-        throw tooManyRows();
-      }
-    },
-  });
-  return { rows, badQuoteRow, wideRow };
+      yield piece;
+    }
+  }
+
+  const stream = Readable.from(bounded(), { highWaterMark: 0 });
+  return new Promise((resolve, reject) => {
+    stream.on('error', reject);
+    Papa.parse(stream, {
+      ...PARSING,
+      delimiter,
+      step,
+      complete: () => resolve(rows),
+      error: reject,
+    });
+  }).finally(() => stream.destroy());
 }

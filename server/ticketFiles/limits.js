@@ -1,3 +1,4 @@
+import { getHeapStatistics } from 'node:v8';
 import { count } from './wording.js';
 
 export const MAX_ROWS = 1_000_000;
@@ -6,6 +7,8 @@ export const MAX_COLUMNS = 500;
 export const MAX_CELLS = 20_000_000;
 /** For a workbook, this is its size once unpacked. */
 export const MAX_BYTES = 200 * 1024 * 1024;
+/** A row of 16,384 quoted cells fits in this many characters. */
+export const MAX_ROW_LENGTH = 2_000_000;
 /** The header is among the first rows that are not empty. */
 export const HEADER_SEARCH_ROWS = 50;
 
@@ -19,6 +22,22 @@ export const tooLarge = () =>
 
 export const tooManyCells = () =>
   new Error(`The file has more than ${count(MAX_CELLS, 'cell')}. ${SPLIT}`);
+
+/** The bytes of memory that a whole import takes for a row, besides its cells. */
+export const ROW_COST = 1200;
+const HEAP_LIMIT = getHeapStatistics().heap_size_limit;
+
+/**
+ * Node aborts when its heap is full, so a file that would fill it is refused first.
+ * @param {number} bytes An estimate of what it takes.
+ */
+export function needMemory(bytes) {
+  if (bytes <= HEAP_LIMIT * 0.75) return;
+  throw new Error(
+    `The file is too large for the ${count(Math.round(HEAP_LIMIT / 2 ** 20))} MB of memory that Node has here. ` +
+      `${SPLIT} Or give Node more, as with NODE_OPTIONS=--max-old-space-size=4096.`,
+  );
+}
 
 /** @param {string} place */
 export const tooWide = (place) =>

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { buffer } from 'node:stream/consumers';
 import { MAX_BYTES, tooLarge } from './limits.js';
 
@@ -49,7 +49,7 @@ async function readTable(bytes, options) {
   const table =
     bytes.toString('latin1', 0, 4) === 'PK\x03\x04'
       ? (await import('./workbook.js')).readWorkbook(bytes, options)
-      : (await import('./delimitedText.js')).readDelimitedText(bytes, options);
+      : await (await import('./delimitedText.js')).readDelimitedText(bytes, options);
   if (table) return table;
   throw new Error(
     'The file is not CSV, TSV or .xlsx. Old .xls, .ods, Numbers, PDF, zip and password-protected ' +
@@ -62,9 +62,13 @@ async function readBytes(path) {
   const explain = (/** @type {NodeJS.ErrnoException} */ error) => {
     throw new Error(`Cannot read ${path}: ${REASON_BY_ERROR[error.code ?? ''] ?? error.message}.`);
   };
-  if ((await stat(path).catch(explain)).size > MAX_BYTES) throw tooLarge();
-  // A pipe has no size, so the read has a bound of its own.
-  const bytes = await buffer(createReadStream(path, { end: MAX_BYTES })).catch(explain);
+  const file = await stat(path).catch(explain);
+  if (file.size > MAX_BYTES) throw tooLarge();
+  // A pipe has no size, so its read has a bound of its own. That way takes thrice the memory.
+  const reading = file.isFile()
+    ? readFile(path)
+    : buffer(createReadStream(path, { end: MAX_BYTES }));
+  const bytes = await reading.catch(explain);
   if (bytes.length > MAX_BYTES) throw tooLarge();
   return bytes;
 }

@@ -1,6 +1,6 @@
 import XLSX from '@e965/xlsx';
 import { findHeader } from './headers.js';
-import { MAX_CELLS, MAX_COLUMNS, tooManyCells } from './limits.js';
+import { MAX_CELLS, MAX_COLUMNS, needMemory, ROW_COST, tooManyCells } from './limits.js';
 import { choice, Problem, Unsettled } from './problems.js';
 import { listSome, quote } from './wording.js';
 import { onlyValues, throwDamaged, unlessDamaged } from './workbookParts.js';
@@ -29,6 +29,7 @@ export function readWorkbook(bytes, options) {
     rows: rowsOf(book.Sheets[name] ?? throwDamaged(), date1904),
   }));
   const { name, rows } = chooseSheet(sheets, options);
+  needMemory(rows.length * ROW_COST);
   return { rows, source: `sheet ${quote(name)}` };
 }
 

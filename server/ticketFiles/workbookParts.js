@@ -5,6 +5,7 @@ import {
   MAX_CELLS,
   MAX_COLUMNS,
   MAX_ROWS,
+  needMemory,
   tooLarge,
   tooManyCells,
   tooManyRows,
@@ -16,6 +17,8 @@ const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 const NEEDED =
   /^(\[Content_Types\]\.xml|(xl\/)?_rels\/[^/]+|(docProps|xl|xl\/worksheets)\/[^/]+\.xml)$/;
 const LAST_SHEET_ROW = 1_048_576;
+/** The bytes of memory that pruning takes for a byte of XML, and that parsing takes for a tag. */
+const [BYTE_COST, TAG_COST] = [4, 60];
 
 /** @param {string} pattern Its tags may have a namespace prefix. */
 const tags = (pattern) => new RegExp(pattern.replace(/<\/?(?=[a-z])/g, '$&(?:\\w+:)?'), 'g');
@@ -58,12 +61,15 @@ export function unlessDamaged(read) {
  */
 export function onlyValues(bytes) {
   let size = 0;
-  const parts = unlessDamaged(() =>
-    unzipSync(bytes, {
-      filter: ({ name, originalSize }) => NEEDED.test(name) && (size += originalSize) <= MAX_BYTES,
-    }),
-  );
+  // A filter that takes nothing only reads the archive's index.
+  const measuring = (/** @type {import('fflate').UnzipFileInfo} */ { name, originalSize }) => {
+    if (NEEDED.test(name)) size += originalSize;
+    return false;
+  };
+  unlessDamaged(() => unzipSync(bytes, { filter: measuring }));
   if (size > MAX_BYTES) throw tooLarge();
+  needMemory(size * BYTE_COST);
+  const parts = unlessDamaged(() => unzipSync(bytes, { filter: ({ name }) => NEEDED.test(name) }));
 
   const worksheets = Object.keys(parts).filter((name) => WORKSHEET.test(name));
   let cells = 0;
@@ -82,6 +88,9 @@ export function onlyValues(bytes) {
     parts[name] = Buffer.from(xml, 'latin1');
   }
   if (worksheets.length === 0) return null;
+  needMemory(
+    Object.values(parts).reduce((sum, part) => sum + part.length + countTags(part) * TAG_COST, 0),
+  );
   const { buffer, byteOffset, length } = zipSync(parts, { level: 0 });
   return Buffer.from(buffer, byteOffset, length);
 }
@@ -107,6 +116,13 @@ function measure(xml) {
     column = next;
   }
   return cells;
+}
+
+/** @param {Uint8Array} xml */
+function countTags(xml) {
+  let found = 0;
+  for (let at = 0; at < xml.length; at++) if (xml[at] === 0x3c) found++;
+  return found;
 }
 
 /** @param {string} letters */

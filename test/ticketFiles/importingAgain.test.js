@@ -1,42 +1,15 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
-import {
-  makeTempDir,
-  openTestDatabase,
-  readTickets,
-  removeDir,
-  seedEvent,
-  spawnCheckin,
-  SQLITE_ONLY,
-} from '../support/server.js';
+import { makeTempDir, removeDir, spawnCheckin, SQLITE_ONLY } from '../support/server.js';
+import { db, newEvent } from './command.js';
 import { save } from './files.js';
 
-const dataDir = makeTempDir();
-const db = await openTestDatabase(dataDir);
-after(() => db.close().then(() => removeDir(dataDir)));
-
-async function checkin(...args) {
-  const { status, stdout, stderr } = await spawnCheckin([...args, '--data', dataDir]).exited;
-  if (status !== 0) throw new Error(stderr);
-  return stdout;
-}
-
-async function newEvent(options) {
-  const { eventId } = await seedEvent(db, options);
-  const tickets = () => readTickets(db, eventId);
-  return {
-    eventId,
-    tickets,
-    import: (text, ...args) => checkin('import', eventId, save(text), ...args),
-    ticket: (verb, ...args) => checkin('ticket', verb, eventId, ...args),
-    apply: (source, ...inputs) => applyTickets(db, eventId, inputs, { source, now: Date.now }),
-    all: async (field) => (await tickets()).map((ticket) => ticket[field]),
-  };
-}
+const push = ({ eventId }, ...tickets) =>
+  applyTickets(db, eventId, tickets, { source: 'platform', now: Date.now });
 
 const codes = (amount) =>
   ['Code', ...Array.from({ length: amount }, (_, n) => `ABC${100 + n}`)].join('\n');
@@ -149,11 +122,7 @@ test("an old file does not undo the platform's news, nor a repeated push the org
   const list = 'Code,Name,Status,Table\nABC121,Ann,Paid,\nABC122,Bo,Unpaid,';
   await event.import(list);
   const paid = { code: 'ABC122', status: 'valid' };
-  await event.apply(
-    'platform',
-    { code: 'ABC121', holderName: 'Cy', status: 'refunded', note: 'VIP' },
-    paid,
-  );
+  await push(event, { code: 'ABC121', holderName: 'Cy', status: 'refunded', note: 'VIP' }, paid);
   await event.import(list);
   assert.deepEqual(
     (await event.tickets()).map(({ holderName, status, note }) => [holderName, status, note]),
@@ -163,7 +132,7 @@ test("an old file does not undo the platform's news, nor a repeated push the org
     ],
   );
   await event.ticket('set', 'ABC122', '--status', 'revoked');
-  assert.deepEqual(await event.apply('platform', paid), {
+  assert.deepEqual(await push(event, paid), {
     added: 0,
     changed: 0,
     unchanged: 1,
@@ -177,7 +146,7 @@ test('two writers of the same tickets add each once', async () => {
   await Promise.all([
     event.import(list),
     event.import(list),
-    event.apply('platform', { code: 'ABC100', note: 'VIP' }),
+    push(event, { code: 'ABC100', note: 'VIP' }),
   ]);
   assert.equal(new Set(await event.all('version')).size, 3000);
   assert.equal((await event.all('note'))[0], 'VIP');

@@ -116,3 +116,18 @@ test('a file past the limits is refused', async () => {
   truncateSync(large, 200 * 1024 * 1024 + 1);
   await assert.rejects(readTable(large, { named: {} }), /more than 200 MB/);
 });
+
+test('a file is read alike wherever its pieces are cut', async () => {
+  const names = Array.from({ length: 40_000 }, (_, n) => `Zoë "${'é'.repeat(n % 7)}", 李\r\nLee`);
+  const text = Papa.unparse([
+    ['Code', 'Name'],
+    ...names.map((name, n) => [`ABC${1000 + n}`, name]),
+  ]);
+  for (const encoding of ['utf-8', 'utf-16']) {
+    const { tickets } = await readList(iconv.encode(text, encoding));
+    assert.deepEqual(
+      tickets.map(({ row, holderName }) => [row, holderName]),
+      names.map((name, n) => [n + 2, name.replace('\r\n', ' ')]),
+    );
+  }
+});
