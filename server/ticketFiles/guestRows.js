@@ -76,10 +76,9 @@ function oddRows(rows) {
   const areNamesPlain = rows.filter(isProse).length * 2 <= rows.length;
   const isFull = !sizes.includes(2) && sizes.filter((size) => size > 2).length * 2 >= sizes.length;
   const usualSize = sizes.toSorted((a, b) => b - a)[Math.floor((sizes.length - 1) / 2)];
-  const usualStep = rows.length > 2 ? rows[1].number - rows[0].number : 1;
-  const lastGap = rows.findLastIndex(
-    (row, n) => n > 0 && row.number - rows[n - 1].number > usualStep,
-  );
+  const steps = rows.slice(1).map((row, index) => row.number - rows[index].number);
+  const usualStep = steps.length > 1 ? steps.reduce((a, b) => Math.min(a, b)) : 1;
+  const lastGap = steps.findLastIndex((step) => step > usualStep) + 1;
   const footer = lastGap > 0 && rows.length - lastGap <= LONGEST_FOOTNOTE ? lastGap : rows.length;
 
   return rows.filter((row, index) => {

@@ -150,11 +150,15 @@ describe('a row that may be no guest', () => {
   }
 
   test('is not seen in a guest with empty cells, or in a list with blank lines', async () => {
-    const lists = ['Name,E-mail\nAnn Lee,a@example.org\nBo Kim,', 'Name\nAnn Lee\n\nBo Kim\n'];
+    const lists = [
+      'Name,E-mail\nAnn Lee,a@example.org\nBo Kim,\nCy Oh,',
+      'Name\nAnn Lee\n\nBo Kim\n\nCy Oh',
+    ];
     for (const list of lists) {
       assert.deepEqual(await readField('holderName', list, { makeCodes: true }), [
         'Ann Lee',
         'Bo Kim',
+        'Cy Oh',
       ]);
     }
   });
