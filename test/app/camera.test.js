@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, waitFor } from '@testing-library/react-native';
 import { hardware } from './hardware.js';
 import { atDoor, withServer } from './phone.js';
 
@@ -53,6 +53,16 @@ test('a ticket is green only, when its frame holds an advert too', async () => {
   act(() => void phone.camera().props.outputs[0].onBarcodeScanned(frame));
   expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
   expect(hardware.tones).toEqual(['admit.wav']);
+});
+
+test('two tickets in a frame are a choice, with its own tone', async () => {
+  const phone = await atDoor(await addEvent());
+  const frame = [{ rawValue: 'VALID-1' }, { rawValue: 'VALID-2' }];
+  act(() => void phone.camera().props.outputs[0].onBarcodeScanned(frame));
+  expect(await phone.ui.findAllByTestId('choice-row')).toHaveLength(2);
+  fireEvent.press(phone.ui.getByLabelText('Admit Ben Ito'));
+  expect((await phone.takeCard()).text).toMatch(/Ben Ito/);
+  expect(hardware.tones).toEqual(['ask.wav', 'admit.wav']);
 });
 
 test('an interrupted camera says so until it is back', async () => {

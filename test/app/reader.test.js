@@ -9,12 +9,15 @@ const addEvent = withServer([
 ]);
 
 /** Types with no time between the keys, however busy the machine is. */
-function burst(phone, code) {
+function burst(phone, code, field = 'code-input') {
   const { now } = performance;
   const moment = performance.now();
   performance.now = () => moment;
   for (let typed = 1; typed <= code.length; typed += 1) {
-    fireEvent.changeText(phone.ui.getByTestId('code-input'), code.slice(0, typed));
+    fireEvent.changeText(
+      phone.ui.getByTestId(field, { includeHiddenElements: true }),
+      code.slice(0, typed),
+    );
   }
   performance.now = now;
 }
@@ -61,4 +64,15 @@ test('a reader’s Tab that arrives as text ends the code too', async () => {
   const phone = await atDoor(await addEvent());
   await phone.fill('code-input', 'VALID-1\t');
   expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
+});
+
+test('a reader is heard in Find’s search, and on a tab that has no field in focus', async () => {
+  const phone = await atDoor(await addEvent());
+  await phone.press('find-guest');
+  burst(phone, 'VALID-1', 'guest-search');
+  expect((await phone.takeCard()).text).toMatch(/Ada Okafor/);
+  expect(phone.ui.getByTestId('guest-search').props.value).toBe('');
+  await phone.press('tab-status');
+  burst(phone, 'VALID-2', 'reader-keys');
+  expect((await phone.takeCard()).text).toMatch(/Ben Ito/);
 });

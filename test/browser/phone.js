@@ -25,7 +25,7 @@ function noteCards() {
 export function colourOf(fill) {
   const [red, green, blue] = fill.match(/\d+/g).map(Number);
   if (Math.max(red, green, blue) - Math.min(red, green, blue) < 40) return 'grey';
-  if (blue > red && blue > green) return 'violet';
+  if (blue > red && blue > green) return green > red ? 'blue' : 'violet';
   if (green > red) return 'green';
   if (green > 0.7 * red) return 'amber';
   return green > 0.4 * red ? 'orange' : 'red';

@@ -1,24 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { read } from './reader.js';
 import { describeInBrowser } from './venue.js';
-
-const KEYS = {
-  '\n': { key: 'Enter', windowsVirtualKeyCode: 13, text: '\r' },
-  '\t': { key: 'Tab', windowsVirtualKeyCode: 9 },
-};
-
-/** Types as a reader does, which never waits for the page between keys. */
-async function read({ context, page }, text) {
-  const session = await context.newCDPSession(page);
-  const presses = [...text].map((key) => KEYS[key] ?? { key, text: key });
-  await Promise.all(
-    presses.flatMap((press) =>
-      ['keyDown', 'keyUp'].map((type) =>
-        session.send('Input.dispatchKeyEvent', { type, ...press }),
-      ),
-    ),
-  );
-}
 
 describeInBrowser('typing codes in a browser', (venue) => {
   const namesOn = (cards) => cards.map(({ text }) => /Ada|Ben|Cleo/.exec(text)?.[0]);

@@ -12,7 +12,7 @@ describe('keys with no Enter after them', () => {
     t.mock.method(performance, 'now', () => now);
     const codes = [];
     const burst = watchForBurst(() => {
-      codes.push(line);
+      codes.push(burst.scanIn(line));
       line = '';
       burst.reset();
     });
@@ -57,6 +57,15 @@ describe('keys with no Enter after them', () => {
       assert.deepEqual(reader.codes, ['TICKET-042']);
     });
   }
+
+  it('are not joined to what a person had typed before', (t) => {
+    const { type, wait, codes } = field(t);
+    type('ADA-0', 200);
+    wait(500);
+    type('BEN-0002', 5);
+    wait(250);
+    assert.deepEqual(codes, ['BEN-0002']);
+  });
 
   for (const [name, act] of Object.entries({
     'a quick typist': ({ type }) => type('CLEO-0003', 70),

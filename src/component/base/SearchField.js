@@ -18,7 +18,8 @@ export function SearchField({ onChange, children, ...field }) {
   const burst = useBurst(() => takeScan(reader?.isRecognised));
 
   useEffect(() => {
-    if (burst.isQuiet()) burst.reset((line.current = field.value));
+    // The screen may set the search itself.
+    if (field.value !== line.current) burst.reset((line.current = field.value));
   }, [burst, field.value]);
 
   /**

@@ -19,6 +19,8 @@ export function watchForBurst(onEnd) {
   let start = 0;
   let firstAt = 0;
   let lastAt = 0;
+  /** When the last key reached the app, which a busy one hears well after it was pressed. */
+  let heardAt = -Infinity;
   /** @type {ReturnType<typeof setTimeout> | undefined} */
   let timer;
 
@@ -37,7 +39,7 @@ export function watchForBurst(onEnd) {
 
   return {
     isBurst,
-    isQuiet: () => performance.now() - lastAt > PAUSE,
+    isQuiet: () => performance.now() - heardAt > PAUSE,
     reset,
     /** @param {string} line Gives the reader's part of it, without what a person had typed before. */
     scanIn: (line) => line.slice(start),
@@ -54,6 +56,7 @@ export function watchForBurst(onEnd) {
       keys = grew ? keys + line.slice(-1) : '';
       length = line.length;
       lastAt = now;
+      heardAt = performance.now();
       clearTimeout(timer);
       if (isBurst()) timer = setTimeout(() => (timer = setTimeout(onEnd, GRACE)), PAUSE);
     },

@@ -1,5 +1,6 @@
 /** What a choice offers, and the volunteer's answers to it. pacing.js says when one comes up. */
 import { codeEndOf } from '../../../rules/ticketCode.js';
+import { selectAssignment } from '../door/selectors.js';
 import { isGreenCard } from './card.js';
 import { previewTicket } from './judge.js';
 import { advance, closeCard, isAtDoor, isAwaited } from './pacing.js';
@@ -89,9 +90,11 @@ const choose = (pick) => (dispatch, getState) => {
       (option.status !== 'checking' && !option.isSpent && pick(option, offer.presentation)) || []
     );
   });
-  if (!chosen?.length) return;
+  const assignment = selectAssignment(getState());
+  if (!assignment || !chosen?.length) return;
   const isIdle = !selectDeciding(getState()) && getState().scanner.waiting.length === 0;
-  dispatch(choiceMade(chosen));
+  // The door's rules may have changed while the choice was up.
+  dispatch(choiceMade(chosen.map((presentation) => ({ ...presentation, assignment }))));
   // Whoever taps has seen the last card, so it need not have the rest of its time.
   dispatch(isIdle ? closeCard() : advance());
 };
