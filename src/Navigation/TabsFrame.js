@@ -6,7 +6,7 @@ import { ReaderKeys } from '../component/entry/ReaderKeys';
 import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
-import { EXIT_GROUND, INK, INK_LINE } from '../component/theme/theme.js';
+import { EXIT_GROUND, INK, INK_LINE, useRoom } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
 import { selectOnline } from '../redux/connection/state.js';
 import { selectAccount } from '../redux/connection/user.js';
@@ -28,6 +28,8 @@ export function TabsFrame({ navigation, children }) {
   const keyboardUp = useSoftKeyboard();
   const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
   const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
+  const { short, small } = useRoom();
+  const makesRoom = useAppSelector((state) => small && !short && selectChoice(state) !== null);
   const reader = useReader(!!sessionId);
   const followed = useRef(sessionId);
 
@@ -45,10 +47,10 @@ export function TabsFrame({ navigation, children }) {
         { paddingTop: top, paddingLeft: left, paddingRight: right },
       ]}
     >
-      <OnInk exit={exit} style={styles.bar}>
+      <OnInk exit={exit} style={[styles.bar, makesRoom && styles.hidden]}>
         <CurrentDoor />
       </OnInk>
-      <View style={keyboardUp && styles.hidden}>
+      <View style={(keyboardUp || makesRoom) && styles.hidden}>
         <Banners open={(tab) => navigation.navigate(tab)} />
       </View>
       <ReaderContext value={reader}>{children}</ReaderContext>
@@ -103,6 +105,6 @@ function CurrentDoor() {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: INK },
   exit: { backgroundColor: EXIT_GROUND },
-  bar: { borderBottomWidth: 1, borderColor: INK_LINE },
+  bar: { borderBottomWidth: 1, borderColor: INK_LINE, useRoom },
   hidden: { display: 'none' },
 });

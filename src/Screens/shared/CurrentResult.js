@@ -18,27 +18,21 @@ import { closeCard } from '../../redux/scan/pacing.js';
 import { selectCard, selectChecking } from '../../redux/scan/selectors.js';
 import { undoScan } from '../../redux/scan/writer.js';
 
-/** Whether the window lacks the room between its bars for what is to be shown. */
-function useLiesOverBars() {
-  const { short, small } = useRoom();
-  return useAppSelector((state) => short || (small && selectChoice(state) !== null));
-}
-
 /**
  * The latest scan's card, the wait for it, or a choice. Only the tab that is showing draws this.
  * @param {{compact: boolean}} props
  */
 export function CurrentResult({ compact }) {
-  return !useLiesOverBars() && <Result compact={compact} />;
+  return !useRoom().short && <Result compact={compact} />;
 }
 
-/** Short of room it lies over the door bar instead, and a long choice over the tabs too. */
+/** In a short window it lies over the door bar instead, and a long choice over the tabs too. */
 export function ResultOverBars() {
   const insets = useSafeAreaInsets();
-  const { sideways } = useRoom();
+  const { short, sideways } = useRoom();
   const besideTools = useAppSelector((state) => sideways && selectChoice(state) === null);
   return (
-    useLiesOverBars() && (
+    short && (
       <View style={[styles.over, insets, besideTools && styles.left]}>
         <Result compact />
       </View>
