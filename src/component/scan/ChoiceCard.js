@@ -26,6 +26,7 @@ import { lookFor, noteLine } from './results.js';
  * @property {string} key
  * @property {'open' | 'checking' | 'passed' | 'refused'} status
  * @property {string} codeEnd
+ * @property {boolean} isKnown
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
@@ -110,7 +111,7 @@ function stateOf(option, exit) {
   const party = partySize > 1 && partyLine(option);
   if (!verdict) {
     const outside = exit ? 'Not known to be inside' : 'Not in yet';
-    const words = party || (inside > 0 ? 'Inside' : outside);
+    const words = option.isKnown ? party || (inside > 0 ? 'Inside' : outside) : 'Not checked yet';
     return { words, icon: party ? 'account-multiple' : 'account', signal: 'neutral' };
   }
   const look = lookFor(verdict);

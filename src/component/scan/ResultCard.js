@@ -101,7 +101,7 @@ export function ResultCard({ card, now, compact, onClose }) {
                 variant={compact ? 'strong' : 'heading'}
                 color={on}
                 maxFontSizeMultiplier={scale}
-                numberOfLines={4}
+                numberOfLines={5}
               >
                 {advice}
               </Text>

@@ -44,7 +44,7 @@ const ADMIT = {
   signal: 'admit',
   icon: 'check-bold',
   word: 'Admit',
-  advice: (card, now) => [whoIsToCome(card), lastPassage(card, now)].filter(Boolean).join(' '),
+  advice: (card, now) => [whoIsToCome(card), lastPassage(card, now)].filter(Boolean).join('\n'),
 };
 
 /** @type {Look} */
@@ -62,8 +62,8 @@ const EXIT = {
 const NO_TICKET_AT_EXIT = {
   signal: 'neutral',
   icon: 'help-circle-outline',
-  word: 'Not scanned out',
-  advice: ({ eventName }) => `They may leave, but no ticket for ${eventName} was found.`,
+  word: 'Not found',
+  advice: ({ eventName }) => `They may leave. The code is not on the list for ${eventName}.`,
 };
 
 const REJECT = /** @type {const} */ ({ signal: 'reject', icon: 'close-octagon' });
@@ -224,7 +224,7 @@ function whoIsIn({ firstScan, previous = [], partySize = 1, inside = partySize, 
     inside < partySize
       ? `Too many: ${inside} of ${partySize} are in. Scan it again.`
       : `All ${partySize} are in.`;
-  return [head, ...passages].join(' ');
+  return [head, ...passages].join('\n');
 }
 
 /** @param {Look} look */

@@ -18,6 +18,7 @@ import { selectCanUndo, selectDeciding } from './selectors.js';
  * @property {string} key
  * @property {'open' | 'checking' | 'passed' | 'refused'} status
  * @property {string} codeEnd
+ * @property {boolean} isKnown With no list, only a scan can tell how it stands.
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
@@ -57,7 +58,14 @@ const optionOf =
     const { holderName, ticketType, note, partySize = 1 } = ticket ?? card ?? {};
     const { inside = 0, most = partySize } = ticket ?? {};
     const facts = {
-      ...{ key: presentation.key, codeEnd: codeEndOf(code), holderName, ticketType, note },
+      ...{
+        key: presentation.key,
+        codeEnd: codeEndOf(code),
+        isKnown: !!ticket,
+        holderName,
+        ticketType,
+        note,
+      },
       // An exit may not have heard of every way in.
       ...{ partySize, inside, everyone: most, most: exit ? partySize : most, isSpent: false },
     };
