@@ -48,6 +48,19 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await phone.id(`session-${event.mainDoor}`).waitFor();
   });
 
+  it('is offered when a reader scans its slip at the door, and leaves no scan', async () => {
+    const event = await venue.addEvent();
+    const phone = await venue.door(event);
+    await phone.id('code-input').fill(await venue.invite(event.sideDoor));
+    await phone.id('code-input').press('Enter');
+    await phone.press('Add to my doors');
+    await phone.sees('Side door');
+    assert.equal((await phone.scan('ADA-0001')).colour, 'green');
+    await phone.tap('tab-history');
+    await phone.sees('Ada Okafor', 'scan-row');
+    assert.equal(await phone.id('scan-row').count(), 1);
+  });
+
   it('can be tried again after a lost reply, and then works for nobody else', async () => {
     const url = await venue.invite((await venue.addEvent()).mainDoor);
     const phone = await venue.phone({ url, serviceWorkers: 'block' });

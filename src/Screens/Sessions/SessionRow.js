@@ -53,7 +53,7 @@ export function SessionRow({ assignment, status, now, active, opening, onPress }
         )}
         <View style={styles.tags}>
           <Tag {...STATUS_TAGS[status]} />
-          {session.exit && <Tag label="Exit: scans guests out" icon="exit-run" tone="text" />}
+          {session.exit && <Tag label="Exit: scans guests out" icon="exit-run" tone="exit" />}
           {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
           {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
         </View>
