@@ -105,6 +105,6 @@ function CurrentDoor() {
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: INK },
   exit: { backgroundColor: EXIT_GROUND },
-  bar: { borderBottomWidth: 1, borderColor: INK_LINE, useRoom },
+  bar: { borderBottomWidth: 1, borderColor: INK_LINE },
   hidden: { display: 'none' },
 });
