@@ -17,8 +17,8 @@ const forbidImports = (files, ...bans) => ({
 /** The store's subjects. Each may import only those before it. */
 const STORE_LAYERS = ['connection', 'door', 'scan', 'list', 'sync', 'account'];
 
-const NO_SERVER = ['(^|/)server/', 'The app and the server share only rules/.'];
-const NO_APP = ['(^|/)src/', 'The app and the server share only rules/.'];
+const NO_SERVER = ['(^|/)server/', 'The app and the server share only rules/ and languages/.'];
+const NO_APP = ['(^|/)src/', 'The app and the server share only rules/ and languages/.'];
 const NO_NAVIGATION = ['/Navigation/', 'Imports run Navigation, Screens, then component or redux.'];
 const NO_SCREENS = ['/Screens/', 'Imports run Navigation, Screens, then component or redux.'];
 const NO_COMPONENTS = ['/component/', 'Flows and services draw nothing.'];
@@ -34,6 +34,17 @@ const NO_QUERIES = [
 ];
 const NO_DOMAIN = ['/domain/', 'The domain uses the queries, and never the reverse.'];
 const NO_WAYS_IN = ['/(http|cli)/', 'The domain knows neither way in.'];
+
+const TWO_WORDS = '/[a-z]{2}[,.:]? [a-z]{2}/i';
+const SHOWN =
+  '/^(label|title|subtitle|detail|spoken|placeholder|aria-label|accessibility(Label|Hint))$/';
+const BARE_TEXTS = [
+  'JSXText[value=/[a-z]/i]',
+  `:not(NewExpression) > Literal[value=${TWO_WORDS}]`,
+  `TemplateElement[value.raw=/(^| )[a-z]{2,} | [a-z]{2,}/i]`,
+  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) > Literal[value=/^[A-Z]/]`,
+  'JSXExpressionContainer :matches(ConditionalExpression, LogicalExpression) > Literal[value=/^[A-Z]/]',
+];
 
 export default [
   { ignores: ['android/', 'ios/', 'dist/'] },
@@ -106,6 +117,18 @@ export default [
     NO_COMPONENTS,
     NO_REDUX,
   ),
+  {
+    files: ['src/{Navigation,Screens,component}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_TEXTS.map((selector) => ({
+          selector,
+          message: 'Put the text in languages/en.json, and look it up with t().',
+        })),
+      ],
+    },
+  },
   {
     files: ['src/**/*.js'],
     ignores: ['src/App.js', 'src/{Navigation,Screens,component,redux}/**'],

@@ -72,14 +72,6 @@ export function pickCode(text, template, isListed) {
 }
 
 /**
- * The plain readings that keep to the rule for codes.
- * @param {string} text
- * @param {string | null} [template]
- */
-export const readCodes = (text, template) =>
-  readingsOf(text, template).plain.filter(({ code }) => TICKET_CODE.test(code));
-
-/**
  * Reads text that is a ticket code as it stands.
  * @param {string} text
  * @param {{anyLength?: boolean}} [options] For a code that a platform has issued.

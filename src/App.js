@@ -1,23 +1,34 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { TapShield } from './component/base/TapShield.js';
+import { Speaking } from './component/language/language.js';
 import { INK } from './component/theme/theme.js';
 import { Themed } from './component/theme/Themed.js';
 import { RootStack } from './Navigation/RootStack.js';
+import { selectAccount } from './redux/connection/user.js';
+import { useAppSelector } from './redux/hooks.js';
 
 /** @param {{store: import('./redux/store.js').Store}} props */
 export function App({ store }) {
   return (
     <Provider store={store}>
-      <Themed>
-        {/* Drawn edge to edge, Android no longer shrinks the window for the keyboard either. */}
-        <KeyboardAvoidingView behavior="padding" style={styles.app}>
-          <RootStack />
-        </KeyboardAvoidingView>
-        <TapShield />
-      </Themed>
+      <InChosenLanguage>
+        <Themed>
+          {/* Drawn edge to edge, Android no longer shrinks the window for the keyboard either. */}
+          <KeyboardAvoidingView behavior="padding" style={styles.app}>
+            <RootStack />
+          </KeyboardAvoidingView>
+          <TapShield />
+        </Themed>
+      </InChosenLanguage>
     </Provider>
   );
+}
+
+/** @param {import('react').PropsWithChildren} props */
+function InChosenLanguage({ children }) {
+  const chosen = useAppSelector((state) => selectAccount(state).language);
+  return <Speaking chosen={chosen}>{children}</Speaking>;
 }
 
 const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: INK } });

@@ -21,9 +21,10 @@ export function addInviteCommand(program) {
     .option('--count <number>', 'how many; by default, one', Number)
     .option('--lead', "they also see the door's totals")
     .option('--sheet <file>', 'also write a page of QR codes to print, as a new HTML file')
+    .option('--language <tag>', 'of the sheet, such as de or pt-BR')
     .addOption(
       new Option('--cancel', "instead, end the doors' invitations that are not yet used").conflicts(
-        ['url', 'count', 'lead', 'sheet'],
+        ['url', 'count', 'lead', 'sheet', 'language'],
       ),
     )
     .action(withDatabase(inviteVolunteers));
@@ -50,11 +51,11 @@ async function resolveDoors(db, names, { event: eventName, allDoors }) {
 /**
  * @param {import('../db/connection.js').Database} db
  * @param {string[]} names
- * @param {Scope & {url?: string, count?: number, lead?: boolean, sheet?: string, cancel?: boolean}} options
+ * @param {Scope & {url?: string, count?: number, lead?: boolean, sheet?: string, language?: string, cancel?: boolean}} options
  * @param {import('commander').Command} command
  */
 async function inviteVolunteers(db, names, options, command) {
-  const { url, count, lead: isLead, sheet, cancel } = options;
+  const { url, count, lead: isLead, sheet, language, cancel } = options;
   const doors = await resolveDoors(db, names, options);
   const sessionIds = doors.map(({ id }) => id);
   if (cancel) {
@@ -73,13 +74,14 @@ async function inviteVolunteers(db, names, options, command) {
     return links;
   }
   if (sheet === undefined) return void (await printLinks());
+  const words = (await import('../pages/languages.js')).wordsToPrint(language);
   const { invitationSheet } = await import('../pages/invitationSheet.js');
   const { storedFingerprint } = await import('../tls/localCertificate.js');
   const trust = trustPage
     ? { url: trustPage, fingerprint: storedFingerprint(dataFolder(command)) }
     : null;
   await writeNewFile(sheet, async () =>
-    invitationSheet(doors, await printLinks(), { isLead, trust }),
+    invitationSheet(doors, await printLinks(), { isLead, trust }, words),
   );
 }
 

@@ -14,6 +14,7 @@ export function addTicketSheetCommand(group) {
     .argument('<event>', "the event's name or id")
     .argument('<file>', 'the HTML file to write')
     .option('--code <code>', 'only this ticket; may be repeated', addCode)
+    .option('--language <tag>', 'of the slips, such as de or pt-BR')
     .action(withDatabase(writeSheet));
 }
 
@@ -27,9 +28,9 @@ const addCode = (code, codes = []) => [...codes, code];
  * @param {import('../db/connection.js').Database} db
  * @param {string} eventName
  * @param {string} file
- * @param {{code?: string[]}} options
+ * @param {{code?: string[], language?: string}} options
  */
-async function writeSheet(db, eventName, file, { code: codes }) {
+async function writeSheet(db, eventName, file, { code: codes, language }) {
   const event = await resolveEvent(db, eventName);
   if (/\.pdf$/i.test(file)) {
     throw new Error(
@@ -41,8 +42,9 @@ async function writeSheet(db, eventName, file, { code: codes }) {
   if (tickets.length === 0) throw new Error(`${event.name} has no valid ticket to print.`);
   const { compare } = new Intl.Collator(undefined, { numeric: true });
   if (!codes) tickets.sort((a, b) => compare(a.holderName, b.holderName));
+  const { wordsToPrint } = await import('../pages/languages.js');
   const { ticketSheet } = await import('../pages/ticketSheet.js');
-  await writeOutput(file, ticketSheet(event, tickets));
+  await writeOutput(file, ticketSheet(event, tickets, wordsToPrint(language)));
   print(`Wrote ${count(tickets.length, 'ticket')} to ${file}. Open it in a browser and print it.`);
 }
 

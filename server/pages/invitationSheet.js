@@ -1,6 +1,6 @@
 import { renderSVG } from 'uqr';
-import { formatTime } from '../domain/times.js';
 import { escapeHtml } from './html.js';
+import { isolated } from './languages.js';
 
 /** Six slips fit on A4 and on Letter, or four that also lead to the trust page. */
 const STYLE = `
@@ -27,65 +27,71 @@ const STYLE = `
 /** @typedef {import('../db/sessions.js').Session & {event: import('../db/events.js').Event}} Door */
 /** @typedef {{url: string, fingerprint: string | null}} Trust The page that a phone opens first. */
 
-/** @param {string} link */
-const qrCode = (link) =>
-  `<figure role="img" aria-label="QR code">${renderSVG(link, { ecc: 'M', border: 4 })}</figure>`;
+/** @import {Words} from './languages.js' */
+
+/** @type {(link: string, words: Words) => string} */
+const qrCode = (link, { plain }) =>
+  `<figure role="img" aria-label="${plain('common.qrCode')}">${renderSVG(link, { ecc: 'M', border: 4 })}</figure>`;
 
 /** @param {string[]} names */
-const listed = (names) =>
-  [...new Set(names)].map((name) => `<bdi>${escapeHtml(name)}</bdi>`).join(', ');
+const listed = (names) => [...new Set(names)].map(isolated).join(', ');
 
-/** @param {Door[]} doors */
-function hoursOf(doors) {
+/**
+ * @param {Door[]} doors
+ * @param {Words} words
+ */
+function hoursOf(doors, { timeOf }) {
   const opens = Math.min(...doors.map(({ opensAt }) => opensAt));
   const closes = Math.max(...doors.map(({ closesAt }) => closesAt));
-  return [opens, closes].map((time) => formatTime(time, doors[0].event.timezone)).join(' to ');
+  return [opens, closes].map((time) => timeOf(time, doors[0].event.timezone)).join(' – ');
 }
 
-/** @param {Trust} trust */
-const trustStep = ({ url, fingerprint }) => `
+/** @type {(trust: Trust, words: Words) => string} */
+const trustStep = ({ url, fingerprint }, words) => `
   <div>
-    ${qrCode(url)}
-    <p>1. <strong>Once for each phone:</strong> on the hall’s Wi-Fi, scan this, tap past the
-      warning and follow the page. <code>${escapeHtml(url)}</code></p>
+    ${qrCode(url, words)}
+    <p>1. ${words.t('slip.onceForEach')} <code>${escapeHtml(url)}</code></p>
   </div>
-  ${fingerprint ? `<p>Its fingerprint must be: <code>${fingerprint}</code></p>` : ''}`;
+  ${fingerprint ? `<p>${words.t('slip.fingerprintMust')} <code>${fingerprint}</code></p>` : ''}`;
 
 /**
  * A page to print and cut up: one slip for each volunteer.
  * @param {Door[]} doors
  * @param {string[]} links
  * @param {{isLead?: boolean, trust: Trust | null}} terms
+ * @param {Words} words
  */
-export function invitationSheet(doors, links, { isLead, trust }) {
+export function invitationSheet(doors, links, { isLead, trust }, words) {
+  const { locale, t, plain } = words;
   const eventNames = doors.map(({ event }) => event.name);
+  const scanIt = trust ? t('slip.thenScanWith') : t('slip.scanWithPhone');
   const slips = links.map(
     (link, index) => `
 <section>
-  <h2${doors.length > 2 ? ' class="many"' : ''}>${listed(doors.map(({ doorLabel }) => doorLabel))}${isLead ? ' · Lead' : ''}</h2>
-  <p><strong>${listed(eventNames)}</strong><br>${hoursOf(doors)}</p>${trust ? trustStep(trust) : ''}
+  <h2${doors.length > 2 ? ' class="many"' : ''}>${listed(doors.map(({ doorLabel }) => doorLabel))}${isLead ? ` · ${t('common.lead')}` : ''}</h2>
+  <p><strong>${listed(eventNames)}</strong><br>${hoursOf(doors, words)}</p>${trust ? trustStep(trust, words) : ''}
   <div${trust ? ' class="then"' : ''}>
-    ${qrCode(link)}
+    ${qrCode(link, words)}
     <ol start="${trust ? 2 : 1}">
-      <li>${trust ? 'Then scan' : 'Scan'} this with your phone’s camera. It opens in the browser.</li>
-      <li>Type your name.</li>
+      <li>${scanIt}</li>
+      <li>${t('slip.typeYourName')}</li>
     </ol>
   </div>
-  <p>No. ${index + 1} of ${links.length}. It works for one phone.</p>
+  <p>${t('slip.noNumberTotal', { number: index + 1, total: links.length })}</p>
   <code>${escapeHtml(link)}</code>
 </section>`,
   );
+  const title = plain('slip.invitationsEvent', { event: eventNames[0] });
   return `<!doctype html>
-<html lang="en">
+<html lang="${locale}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>Invitations: ${escapeHtml(eventNames[0])}</title>
+<title>${title}</title>
 <style>${STYLE}</style>
 <header>
-  <h1>Invitations</h1>
-  <p>Print this page and cut it up. Whoever scans a slip first can scan at its doors and sees the
-    guest list, so hand them out as you would keys.</p>
+  <h1>${title}</h1>
+  <p>${t('slip.printPageCut')}</p>
 </header>
 <main>${slips.join('')}
 </main>

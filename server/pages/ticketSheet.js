@@ -1,21 +1,9 @@
-import { DateTime } from 'luxon';
 import { encode } from 'uqr';
 import { escapeHtml } from './html.js';
+import { isolated } from './languages.js';
 
 /** @import {Event} from '../db/events.js' */
 /** @import {Ticket} from '../db/tickets.js' */
-
-/** All that the page says by itself. */
-const WORDS = {
-  locale: 'en-GB',
-  title: 'Tickets: {event}',
-  advice:
-    'Print this page and cut it up. Whoever shows a slip first gets in with it, so hand each one only to its guest.',
-  qrCode: 'QR code',
-  party: 'Admits {people}',
-  validFrom: 'Valid from {time}',
-  validUntil: 'Valid until {time}',
-};
 
 /** Eight slips fit on A4 and on Letter. Their codes lie far enough apart to be scanned one by one. */
 const STYLE = `
@@ -40,16 +28,6 @@ const DENSE = 65;
 const LONGEST_TYPED_CODE = 48;
 
 /**
- * @param {string} words
- * @param {Record<string, string | number>} values
- */
-const say = (words, values = {}) =>
-  escapeHtml(words.replace(/\{(\w+)\}/g, (_, name) => String(values[name])));
-
-/** @param {string} text It may be written from right to left. */
-const isolated = (text) => `<bdi>${escapeHtml(text)}</bdi>`;
-
-/**
  * One stroke for each run of dark modules keeps a page of thousands of codes small.
  * @param {boolean[][]} rows
  */
@@ -66,31 +44,31 @@ function pathOf(rows) {
  * A page to print and cut up, in pieces. Notes are for the door, and are not printed.
  * @param {Event} event
  * @param {Ticket[]} tickets
+ * @param {import('./languages.js').Words} words
  */
-export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets) {
-  const timeOf = (/** @type {number} */ time) =>
-    DateTime.fromMillis(time, { zone: timezone, locale: WORDS.locale }).toLocaleString(
-      DateTime.DATETIME_MED_WITH_WEEKDAY,
-    );
+export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, words) {
+  const { locale, t, plain } = words;
+  const timeOf = (/** @type {number} */ time) => words.timeOf(time, timezone);
   const when = [timeOf(startsAt), venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
-  const title = say(WORDS.title, { event: name });
+  const title = plain('ticketSheet.ticketsEvent', { event: name });
   yield `<!doctype html>
-<html lang="${WORDS.locale}">
+<html lang="${locale}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <title>${title}</title>
 <style>${STYLE}</style>
-<header><h1>${title}</h1><p>${say(WORDS.advice)}</p></header>
+<header><h1>${title}</h1><p>${t('ticketSheet.printPageCut')}</p></header>
 <main>`;
   for (const { code, holderName, ticketType, partySize, validFrom, validUntil } of tickets) {
     const { data, size } = encode(code, { ecc: 'M', border: 4 });
     const details = [
       holderName && `<h2>${isolated(holderName)}</h2>`,
       ticketType && `<p>${isolated(ticketType)}</p>`,
-      `<p class="party">${say(WORDS.party, { people: partySize })}</p>`,
-      validFrom !== null && `<p>${say(WORDS.validFrom, { time: timeOf(validFrom) })}</p>`,
-      validUntil !== null && `<p>${say(WORDS.validUntil, { time: timeOf(validUntil) })}</p>`,
+      `<p class="party">${t('ticketSheet.admitsCount', { count: partySize })}</p>`,
+      validFrom !== null && `<p>${t('ticketSheet.validFromTime', { time: timeOf(validFrom) })}</p>`,
+      validUntil !== null &&
+        `<p>${t('ticketSheet.validUntilTime', { time: timeOf(validUntil) })}</p>`,
     ];
     yield `
 <section>
@@ -98,7 +76,7 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets) 
   <div${size > DENSE ? ' class="dense"' : ''}>
     <div>${details.filter(Boolean).join('')}</div>
     <figure>
-      <svg role="img" aria-label="${say(WORDS.qrCode)}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(data)}"/></svg>
+      <svg role="img" aria-label="${plain('common.qrCode')}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(data)}"/></svg>
       ${code.length <= LONGEST_TYPED_CODE ? `<code>${escapeHtml(code)}</code>` : ''}
     </figure>
   </div>

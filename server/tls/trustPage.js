@@ -1,5 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { TRUST_PATH } from '../../rules/privateAddress.js';
+import { wordsIn } from '../pages/languages.js';
 import { nameOf } from './authority.js';
 import { fingerprintOf } from './localCertificate.js';
 
@@ -28,65 +29,58 @@ const STYLE = `
  * @returns {import('../http/routes/web.js').Pages}
  */
 export const trustPages = (current) => ({
-  [TRUST_PATH]: () => trustPage(current()),
+  [TRUST_PATH]: (languages) => trustPage(current(), wordsIn(languages)),
   [DOWNLOAD_PATH]: () => ({
     type: 'application/x-x509-ca-cert',
     body: new X509Certificate(current().root).raw,
   }),
 });
 
-/** @param {Kept} certificates */
-function trustPage({ root, unsafeRoot }) {
+/**
+ * @param {Kept} certificates
+ * @param {import('../pages/languages.js').Words} words
+ */
+function trustPage({ root, unsafeRoot }, { locale, t, plain }) {
   const name = nameOf(root);
-  const removal = `<p>If this phone has trusted the laptop before, also remove the older
-    <b>${unsafeRoot}</b> in the same way. On Android it could vouch for any website.</p>`;
+  const removal = `<p>${t('trust.ifPhoneTrusted', { name: unsafeRoot ?? '' })}</p>`;
   return `<!doctype html>
-<html lang="en">
+<html lang="${locale}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Trust this server</title>
+<title>${plain('trust.trustThisServer')}</title>
 <link rel="icon" href="data:,">
 <style>${STYLE}</style>
 <main>
-  <h1>Let this phone trust the laptop</h1>
-  <p>Do this once, before the doors open. The certificate counts only for private network
-    addresses, so it cannot vouch for any website.</p>
+  <h1>${t('trust.letPhoneTrust')}</h1>
+  <p>${t('trust.doOnceBefore')}</p>
 
-  <h2>First, compare the fingerprint</h2>
-  <p>It must be the one on your slip or on the laptop's screen. If it differs, here or in the
-    phone's settings, install nothing and tell your organizer.</p>
+  <h2>${t('trust.firstCompareFingerprint')}</h2>
+  <p>${t('trust.mustOneOn')}</p>
   <p><code>${fingerprintOf(root)}</code></p>
-  <a class="main" href="${DOWNLOAD_PATH}">It matches: download the certificate</a>
+  <a class="main" href="${DOWNLOAD_PATH}">${t('trust.matchesDownloadCertificate')}</a>
 
   <h2>iPhone</h2>
   <ol>
-    <li>In Safari, download the certificate and tap <b>Allow</b>.</li>
-    <li>Open Settings, and tap <b>Profile Downloaded</b>, <b>More Details</b> and the certificate.
-      Compare its SHA-256 fingerprint too, then go back and tap <b>Install</b>.</li>
-    <li>In Settings, open <b>General › About › Certificate Trust Settings</b>, and turn on
-      <b>${name}</b>.</li>
+    <li>${t('trust.inSafariDownload')}</li>
+    <li>${t('trust.openSettingsTap')}</li>
+    <li>${t('trust.inSettingsOpen', { name })}</li>
   </ol>
 
   <h2>Android</h2>
   <ol>
-    <li>Download the certificate. If the phone says that it cannot install it, close that message.</li>
-    <li>Search Settings for <b>CA certificate</b>, open it and tap <b>Install anyway</b>.</li>
-    <li>Choose <b>checkin.crt</b> from Downloads.</li>
-    <li>Under <b>Trusted credentials › User</b>, compare its SHA-256 fingerprint too, and remove it if
-      that differs. Then close the browser and open it again.</li>
+    <li>${t('trust.downloadCertificateIf')}</li>
+    <li>${t('trust.searchSettingsFor')}</li>
+    <li>${t('trust.chooseCheckinCrt')}</li>
+    <li>${t('trust.underTrustedCredentials')}</li>
   </ol>
-  <p>With an invitation, scan its code now.</p>
-  <a href="/">Open the scanner</a>
+  <p>${t('trust.withInvitationScan')}</p>
+  <a href="/">${t('trust.openTheScanner')}</a>
 
-  <h2>If you only tap past the warning</h2>
-  <p>The scanner works, offline too, for as long as its page stays open. But Chrome will not keep a
-    copy of it: reload the page while the laptop is down or out of reach, and the scanner is gone
-    until the laptop is back. Queued scans wait on the phone. The phone app does not connect at all
-    without the certificate.</p>
+  <h2>${t('trust.ifOnlyTap')}</h2>
+  <p>${t('trust.scannerWorksOffline')}</p>
 
-  <h2>Removing it</h2>
-  <p>After the event, remove <b>${name}</b>: on an iPhone in <b>General › VPN &amp; Device
-    Management</b>, and on Android under <b>User credentials</b>.</p>
+  <h2>${t('trust.removingIt')}</h2>
+  <p>${t('trust.afterEventRemove', { name })}</p>
   ${unsafeRoot ? removal : ''}
 </main>
 </html>`;

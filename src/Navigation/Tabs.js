@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TabBar } from '../component/base/TabBar.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
+import { useLanguage } from '../component/language/language.js';
 import { selectAssignment } from '../redux/door/selectors.js';
 import { useAppSelector } from '../redux/hooks.js';
 import { History } from '../Screens/History/History.js';
@@ -17,10 +18,10 @@ const Tab = createBottomTabNavigator();
 
 /** @type {(import('../component/base/TabBar.js').Tab & {screen: import('react').ComponentType<any>})[]} */
 const TABS = [
-  { name: 'Sessions', icon: 'door-open', screen: Sessions },
-  { name: 'Scan', icon: 'line-scan', screen: Scan },
-  { name: 'History', icon: 'history', screen: History },
-  { name: 'Status', icon: 'sync', screen: Status },
+  { name: 'Sessions', label: 'tab.sessions', icon: 'door-open', screen: Sessions },
+  { name: 'Scan', label: 'tab.scan', icon: 'line-scan', screen: Scan },
+  { name: 'History', label: 'tab.history', icon: 'history', screen: History },
+  { name: 'Status', label: 'tab.status', icon: 'sync', screen: Status },
 ];
 
 export function Tabs() {
@@ -50,17 +51,22 @@ export function Tabs() {
  */
 function TabPage({ name, children }) {
   const current = useIsCurrentTab();
+  const language = useLanguage();
   return (
     // A browser only stacks the tabs, which would leave the lower ones in reach of the Tab key.
     <View style={current ? styles.page : styles.hidden}>
       <View style={styles.card}>{current && name !== 'Scan' && <CurrentResult compact />}</View>
-      <View style={styles.page}>{children}</View>
+      {/* Begun afresh in a new language, so that no row or form keeps its old words. */}
+      <View key={language} style={styles.page}>
+        {children}
+      </View>
     </View>
   );
 }
 
 /** @param {import('@react-navigation/bottom-tabs').BottomTabBarProps} props */
 function Bar({ state, navigation }) {
+  useLanguage();
   const current = state.routes[state.index].name;
   return (
     !useSoftKeyboard() && (

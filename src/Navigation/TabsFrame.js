@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReaderKeys } from '../component/entry/ReaderKeys';
 import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
+import { t, useLanguage } from '../component/language/language.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
 import { EXIT_GROUND, INK, INK_LINE, useRoom } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
@@ -24,6 +25,7 @@ import { ResultOverBars } from '../Screens/shared/CurrentResult.js';
  * @param {import('react').PropsWithChildren<{navigation: {navigate: (tab: string) => void}}>} props
  */
 export function TabsFrame({ navigation, children }) {
+  useLanguage();
   const { top, left, right } = useSafeAreaInsets();
   const keyboardUp = useSoftKeyboard();
   const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
@@ -93,7 +95,7 @@ function CurrentDoor() {
   const userName = useAppSelector((state) => selectAccount(state).user?.displayName ?? '');
   return (
     <DoorBar
-      title={assignment?.session.doorLabel ?? 'No door chosen'}
+      title={assignment?.session.doorLabel ?? t('doorBar.noDoorChosen')}
       subtitle={assignment?.event.name ?? userName}
       exit={!!assignment?.session.exit}
       online={useAppSelector(selectOnline)}

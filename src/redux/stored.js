@@ -26,8 +26,9 @@ const SAVED = {
     lastSessionId,
   }),
   [CONNECTION]: ({ connection: { clockOffset, lastSyncAt } }) => ({ clockOffset, lastSyncAt }),
-  [ACCOUNT]: ({ account: { deviceId, server, user, farewell } }) => ({
+  [ACCOUNT]: ({ account: { deviceId, language, server, user, farewell } }) => ({
     deviceId,
+    language,
     server,
     user,
     farewell,
@@ -87,6 +88,7 @@ const loadAll =
 
     const {
       deviceId = newId(),
+      language = null,
       server = '',
       user = null,
       farewell = null,
@@ -100,7 +102,14 @@ const loadAll =
       dispatch(leaveSessionIfOver());
     }
     dispatch(
-      accountLoaded({ deviceId, server, user, farewell, expired: user !== null && !link.api }),
+      accountLoaded({
+        deviceId,
+        language,
+        server,
+        user,
+        farewell,
+        expired: user !== null && !link.api,
+      }),
     );
   };
 

@@ -72,3 +72,21 @@ jest.mock('react-native-vision-camera', () => ({
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: (options) => options,
 }));
+
+// Hermes has no plural rules of its own.
+delete Intl.PluralRules;
+
+// Jest has no `require.context`, which is Metro's.
+jest.mock('../../src/component/language/bundled.js', () => ({
+  CATALOGUE_FILES: Object.fromEntries(
+    require('node:fs')
+      .readdirSync('languages')
+      .filter((file) => file.endsWith('.json'))
+      .map((file) => [`./${file}`, require(`../../languages/${file}`)]),
+  ),
+}));
+
+jest.mock('react-native/Libraries/Settings/Settings', () => ({
+  __esModule: true,
+  default: { get: (key) => ({ AppleLanguages: mockHardware.languages ?? ['en-GB'] })[key] },
+}));

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { codesInside, templateProblem } from '../../rules/barcodeTemplate.js';
-import { pickCode, readCodes } from '../../rules/ticketCode.js';
+import { parseCode, pickCode, readingsOf } from '../../rules/ticketCode.js';
 
 const codeInside = (template, text) => codesInside(template, text)[0] ?? null;
 
-const codes = (text, template) => readCodes(text, template).map(({ code }) => code);
+const codes = (text, template) => readingsOf(text, template).plain.map(({ code }) => code).filter((code) => parseCode(code));
 
 test('a template finds the code in a URL, in JSON and before a suffix', () => {
   const cases = [

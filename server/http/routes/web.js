@@ -3,7 +3,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 
 /** @typedef {string | {type: string, body: Buffer}} Page HTML, or a file. */
-/** @typedef {Record<string, Page | (() => Page)>} Pages By path. A function is asked at each request. */
+/** @typedef {Record<string, Page | ((languages: string[]) => Page)>} Pages By path. A function is asked at each request, with the browser's languages. */
 
 const SELF = "'self'";
 const HOST = /^[\w.:[\]-]+$/;
@@ -49,8 +49,10 @@ export async function webRoutes(web, { root, pages = {} }) {
   });
 
   for (const [path, source] of Object.entries(pages)) {
-    web.get(path, (_request, reply) => {
-      const page = typeof source === 'function' ? source() : source;
+    web.get(path, ({ headers }, reply) => {
+      // Browsers list them in the order of their weights.
+      const languages = (headers['accept-language'] ?? '').replace(/;[^,]*/g, '').split(',');
+      const page = typeof source === 'function' ? source(languages) : source;
       const { type, body } =
         typeof page === 'string' ? { type: 'text/html; charset=utf-8', body: page } : page;
       return reply.type(type).header('cache-control', 'no-store').send(body);

@@ -1,8 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { Button } from '../../component/base/Button.js';
-import { countOf } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { followCounts } from '../../redux/door/sessions.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import {
@@ -19,7 +19,7 @@ import { EntryList } from './EntryList.js';
 /** @param {import('./entries.js').Entry} entry */
 const urgencyOf = ({ conflict }) => (conflict === 'turned_away' ? 1 : 0);
 
-const OTHERS_MISSING = 'Other phones’ conflicts could not be fetched. They need the network.';
+const othersMissing = () => t('history.otherPhonesConflicts');
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Conflicts({ navigation }) {
@@ -49,17 +49,21 @@ export function Conflicts({ navigation }) {
   }
 
   if (entries.length === 0) {
-    if (progress === 'loading') return <Message title="Asking the server…" />;
+    if (progress === 'loading') return <Message title={t('history.askingTheServer')} />;
     if (progress === 'failed') {
       return (
-        <Message icon="cloud-off-outline" title="None on this phone" detail={OTHERS_MISSING} />
+        <Message
+          icon="cloud-off-outline"
+          title={t('history.noneOnPhone')}
+          detail={othersMissing()}
+        />
       );
     }
     return (
       <Message
         icon="flag-outline"
-        title={query.trim() ? 'No conflicts match' : 'No conflicts'}
-        detail="A conflict is a scan on which the door and the server disagree."
+        title={query.trim() ? t('history.noConflictsMatch') : t('history.noConflicts')}
+        detail={t('history.conflictScanOn')}
       />
     );
   }
@@ -67,12 +71,12 @@ export function Conflicts({ navigation }) {
   // At the foot, so that the banner is not cleared before its conflicts have been in view.
   const footer = (
     <>
-      {progress === 'failed' && <Text tone="muted">{OTHERS_MISSING}</Text>}
+      {progress === 'failed' && <Text tone="muted">{othersMissing()}</Text>}
       {onBanner.length > 0 && (
         <Button
           testID="dismiss-conflicts"
           icon="check-bold"
-          label={`Mark ${countOf(onBanner.length, 'conflict')} as seen`}
+          label={t('history.markCountConflicts', { count: onBanner.length })}
           onPress={() => dispatch(dismissConflicts(onBanner))}
         />
       )}

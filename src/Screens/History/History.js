@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { FilterChips } from '../../component/base/FilterChips.js';
 import { Message } from '../../component/base/Message.js';
 import { SearchField } from '../../component/base/SearchField.js';
+import { t } from '../../component/language/language.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import {
   historyFiltered,
@@ -16,23 +17,24 @@ import { Conflicts } from './Conflicts.js';
 import { ownEntry } from './entries.js';
 import { EntryList } from './EntryList.js';
 
-const FILTERS = {
-  all: 'All',
-  admitted: 'Admitted',
-  rejected: 'Rejected',
-  duplicate: 'Duplicate',
-  conflicts: 'Conflicts',
-};
-const FILTERS_WITH_EXITS = Object.assign({ all: 'All', left: 'Out' }, FILTERS);
+const filterNames = () => ({
+  all: t('history.all'),
+  admitted: t('history.admitted'),
+  rejected: t('history.rejected'),
+  duplicate: t('history.duplicate'),
+  conflicts: t('history.conflicts'),
+});
+const filterNamesWithExits = () =>
+  Object.assign({ all: filterNames().all, left: t('history.out') }, filterNames());
 
-/** @type {Record<string, string>} */
-const NO_SCANS = {
-  all: 'No scans yet',
-  admitted: 'No admitted scans',
-  rejected: 'No rejected scans',
-  duplicate: 'No duplicate scans',
-  left: 'Nobody has been scanned out',
-};
+/** @type {() => Record<string, string>} */
+const noScansTitles = () => ({
+  all: t('history.noScansYet'),
+  admitted: t('history.noAdmittedScans'),
+  rejected: t('history.noRejectedScans'),
+  duplicate: t('history.noDuplicateScans'),
+  left: t('history.nobodyScannedOut'),
+});
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function History({ navigation }) {
@@ -50,12 +52,16 @@ function HistoryPage({ navigation }) {
     <>
       <SearchField
         testID="history-search"
-        label="Search your scans"
+        label={t('history.searchYourScans')}
         value={query}
         onChange={(text) => dispatch(historySearched(text))}
       />
       <FilterChips
-        labels={/** @type {typeof FILTERS_WITH_EXITS} */ (hasExits ? FILTERS_WITH_EXITS : FILTERS)}
+        labels={
+          /** @type {ReturnType<typeof filterNamesWithExits>} */ (
+            hasExits ? filterNamesWithExits() : filterNames()
+          )
+        }
         selected={filter}
         onSelect={(chosen) => dispatch(historyFiltered(chosen))}
       />
@@ -80,14 +86,10 @@ function Scans({ navigation }) {
   return query.trim() ? (
     <Message
       icon="magnify"
-      title={filter === 'all' ? 'No scans match' : 'No scans match under this filter'}
-      detail="This searches your scans on this phone, at all your doors. To look up any guest, use Find on Scan."
+      title={filter === 'all' ? t('history.noScansMatch') : t('history.noScansMatchUnder')}
+      detail={t('history.searchesScansOn')}
     />
   ) : (
-    <Message
-      icon="history"
-      title={NO_SCANS[filter]}
-      detail="Tickets that you scan at this door are listed here, newest first."
-    />
+    <Message icon="history" title={noScansTitles()[filter]} detail={t('history.ticketsScanAt')} />
   );
 }

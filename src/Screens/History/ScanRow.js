@@ -6,7 +6,7 @@ import { Touchable } from '../../component/base/Touchable.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
 import { titleOf } from '../../component/scan/results.js';
 import { GUTTER, themedStyles, TYPE } from '../../component/theme/theme.js';
-import { SYNC_TAGS } from '../shared/scanWords.js';
+import { syncTags } from '../shared/scanWords.js';
 
 const MAX_SCALE = 1.5;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SCALE };
@@ -30,7 +30,7 @@ export const heightOfRow = (extraLines, fontScale) =>
  * @property {string} name
  * @property {import('../../component/scan/results.js').Look} look
  * @property {string} time
- * @property {keyof typeof SYNC_TAGS} syncState
+ * @property {keyof ReturnType<typeof syncTags>} syncState
  * @property {string} [conflict] An extra line.
  * @property {string} [aside] An extra line: the door, who scanned, the ticket's notes.
  */
@@ -39,7 +39,7 @@ export const ScanRow = memo(
   /** @param {RowWords & {id: string, height: number, onOpen: (id: string) => void}} props */
   function ScanRow({ id, name, look, time, syncState, conflict, aside, height, onOpen }) {
     const styles = useStyles();
-    const { label, icon, tone } = SYNC_TAGS[syncState];
+    const { label, icon, tone } = syncTags()[syncState];
     return (
       <Touchable
         testID="scan-row"

@@ -1,9 +1,10 @@
 import { conflictOf } from '../../../rules/conflict.js';
 import { formatTime } from '../../component/base/format.js';
+import { t } from '../../component/language/language.js';
 import { noteLine } from '../../component/scan/results.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { disagreementOf, summarizeConflict } from '../shared/conflictWords.js';
-import { lookOfOthers, lookOfScan, nameOf, NO_NAME } from '../shared/scanWords.js';
+import { lookOfOthers, lookOfScan, nameOf, noName } from '../shared/scanWords.js';
 
 /**
  * A row of History. Its words are made only when it is drawn.
@@ -50,7 +51,7 @@ export const othersEntry = (conflict, withDoor) => ({
   conflict: conflict.conflict,
   extraLines: 2,
   words: (now) => ({
-    name: conflict.holderName || NO_NAME,
+    name: conflict.holderName || noName(),
     look: lookOfOthers(conflict),
     time: formatTime(conflict.scannedAt, conflict.timezone, now),
     syncState: 'conflict',
@@ -58,7 +59,9 @@ export const othersEntry = (conflict, withDoor) => ({
     aside: [
       conflict.codeEnd && `…${conflict.codeEnd}`,
       withDoor && conflict.doorLabel,
-      conflict.staff ? `Scanned by ${conflict.staff}` : 'On another phone',
+      conflict.staff
+        ? t('history.scannedByName', { name: conflict.staff })
+        : t('history.onAnotherPhone'),
     ]
       .filter(Boolean)
       .join(' · '),

@@ -3,14 +3,16 @@ import { useEffect, useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
+import { t, useLanguage } from '../../component/language/language.js';
 import { invitationSchema } from '../../redux/account/forms.js';
 import { acceptInvitation, lookAtInvitation } from '../../redux/account/invitations.js';
 import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { fieldError } from '../shared/accountWords.js';
 import { SignInProblem } from '../shared/SignInProblem.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
-import { OWN_SERVER } from '../shared/ownServer';
 import { OfferedDoors } from './OfferedDoors.js';
+import { OWN_SERVER } from '../shared/ownServer';
 
 /** @import {Invitation as Link} from '../../redux/connection/invitation.js' */
 /** @import {Offer} from '../../redux/services/api.js' */
@@ -21,15 +23,13 @@ const LOOK_AGAIN_AFTER = 3000;
 
 /** @param {{invitation: Link}} props */
 export function Invitation({ invitation }) {
+  useLanguage();
   const { server, invite } = invitation;
   if (!OWN_SERVER || !invite || server === OWN_SERVER)
     return <Acceptance invitation={invitation} />;
   return (
-    <WelcomePage title="Check-In Scanner" detail="This invitation cannot be used here." showEnd>
-      <Notice
-        title="That invitation is for another address"
-        detail="Open it with this phone’s camera app instead."
-      />
+    <WelcomePage title={t('common.checkinScanner')} detail={t('invitation.unusableHere')} showEnd>
+      <Notice title={t('invitation.invitationForAnother')} detail={t('invitation.openWithPhone')} />
       <Leave kind="main" />
     </WelcomePage>
   );
@@ -90,7 +90,7 @@ function Acceptance({ invitation }) {
 
   if (problem?.startsWith('invite_')) {
     return (
-      <WelcomePage title="Check-In Scanner" detail="This invitation cannot be used." showEnd>
+      <WelcomePage title={t('common.checkinScanner')} detail={t('invitation.unusable')} showEnd>
         <SignInProblem problem={problem} server={invitation.server} />
         <Leave kind="main" />
       </WelcomePage>
@@ -98,11 +98,11 @@ function Acceptance({ invitation }) {
   }
   return (
     <WelcomePage
-      title="You are invited"
+      title={t('invitation.youAreInvited')}
       detail={
         offer
-          ? `${offer.organizer} asks you to scan tickets.`
-          : 'An organizer asks you to scan tickets.'
+          ? t('invitation.organizerAsksScan', { organizer: offer.organizer })
+          : t('invitation.organizerAsksScanTickets')
       }
       showEnd={problem !== null}
     >
@@ -111,9 +111,9 @@ function Acceptance({ invitation }) {
       {needsName && (
         <Field
           testID="display-name"
-          label="Your name"
+          label={t('invitation.yourName')}
           value={form.values.displayName}
-          error={form.touched.displayName ? form.errors.displayName : undefined}
+          error={fieldError(form, 'displayName')}
           autoComplete="name"
           autoCapitalize="words"
           enterKeyHint="go"
@@ -128,7 +128,7 @@ function Acceptance({ invitation }) {
         <Button
           testID="accept-invitation"
           kind="main"
-          label={needsName ? 'Start scanning' : 'Add to my doors'}
+          label={needsName ? t('invitation.startScanning') : t('invitation.addMyDoors')}
           busy={form.isSubmitting}
           onPress={submit}
         />
@@ -142,12 +142,12 @@ function Acceptance({ invitation }) {
 function Leave({ kind, disabled }) {
   const dispatch = useAppDispatch();
   const { user } = useAppSelector(selectAccount);
-  const back = kind === 'main' ? 'Back to my doors' : 'Not now';
+  const back = kind === 'main' ? t('invitation.backMyDoors') : t('invitation.notNow');
   return (
     <Button
       testID="leave-invitation"
       kind={kind}
-      label={user ? back : 'Sign in with a password'}
+      label={user ? back : t('invitation.signInWith')}
       disabled={disabled}
       onPress={() => dispatch(invitationHeld(null))}
     />
@@ -156,18 +156,12 @@ function Leave({ kind, disabled }) {
 
 /** @param {{user: import('../../../rules/api.js').StaffUser, joins: boolean}} props */
 function SignedInNotice({ user, joins }) {
-  const title = `${user.displayName} is signed in here`;
+  const title = t('invitation.nameSignedIn', { name: user.displayName });
   if (joins) {
-    return (
-      <Notice
-        tone="good"
-        title={title}
-        detail="This invitation adds to the doors that they have. If you are someone else, use your own phone."
-      />
-    );
+    return <Notice tone="good" title={title} detail={t('invitation.invitationAddsDoors')} />;
   }
   const detail = user.invited
-    ? 'This invitation is from another organizer, so taking it signs them out. They would need a new invitation to come back.'
-    : 'This invitation is from another organizer, so taking it signs them out.';
+    ? t('invitation.invitationFromAnother')
+    : t('invitation.invitationFromAnotherOrganizer');
   return <Notice title={title} detail={detail} />;
 }

@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
-import { Camera } from '../../component/camera/Camera';
+import { t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
 import { useAppDispatch } from '../../redux/hooks.js';
+import { Camera } from '../../component/camera/Camera';
 
 /** @param {{onBack: () => void}} props */
 export function InvitationCamera({ onBack }) {
@@ -42,21 +43,18 @@ export function InvitationCamera({ onBack }) {
         keyboardShouldPersistTaps="handled"
       >
         {isOther && (
-          <Notice
-            title="That is not an invitation"
-            detail="Scan the QR code that your organizer gave you, or paste its whole link."
-          />
+          <Notice title={t('invitation.notInvitation')} detail={t('invitation.scanQrCode')} />
         )}
         <Field
           testID="invitation-link"
-          label="Or paste its link"
+          label={t('invitation.pasteLink')}
           value={link}
           inputMode="url"
           enterKeyHint="go"
           onChangeText={edit}
           onSubmitEditing={() => read([link])}
         />
-        <Button testID="leave-invitation-camera" label="Back" onPress={onBack} />
+        <Button testID="leave-invitation-camera" label={t('common.back')} onPress={onBack} />
       </ScrollView>
     </OnInk>
   );

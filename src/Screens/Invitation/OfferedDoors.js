@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { formatSpan } from '../../component/base/format.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
@@ -23,14 +24,13 @@ export function OfferedDoors({ offer, server }) {
           <Text variant="detail" tone="muted">
             {formatSpan(opensAt, closesAt, timezone, now)}
           </Text>
-          {offer.isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
+          {offer.isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
         </View>
       ))}
       {server && (
-        <Text
-          variant="detail"
-          tone="muted"
-        >{`Its server is ${server.replace(/^\w+:\/\//, '')}.`}</Text>
+        <Text variant="detail" tone="muted">
+          {t('invitation.serverAddress', { address: server.replace(/^\w+:\/\//, '') })}
+        </Text>
       )}
     </>
   );

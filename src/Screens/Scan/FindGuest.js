@@ -2,10 +2,10 @@ import { useEffect, useState } from 'react';
 import { BackHandler, FlatList, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../component/base/Button.js';
 import { FilterChips } from '../../component/base/FilterChips.js';
-import { formatNumber } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
 import { SearchField } from '../../component/base/SearchField.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { BAR_SCALE, COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector, useGuestCount, useGuests } from '../../redux/hooks.js';
@@ -17,11 +17,11 @@ import { GuestRow } from './GuestRow.js';
 /** @import {GuestFilter} from '../../redux/services/tickets/guestSearch.js' */
 
 const PAGE = 30;
-/** @type {Record<'entrance' | 'exit', Record<string, string>>} */
-const FILTERS = {
-  entrance: { everyone: 'All', 'not-arrived': 'Not arrived' },
-  exit: { everyone: 'All', inside: 'Inside' },
-};
+/** @type {() => Record<'entrance' | 'exit', Record<string, string>>} */
+const filterNames = () => ({
+  entrance: { everyone: t('find.all'), 'not-arrived': t('find.notArrived') },
+  exit: { everyone: t('find.all'), inside: t('find.inside') },
+});
 
 /**
  * A search of this phone's ticket list, in the camera's place.
@@ -55,17 +55,22 @@ export function FindGuest({ onClose }) {
     <>
       <SearchField
         testID="guest-search"
-        label="Find a guest"
+        label={t('common.findAGuest')}
         autoFocus
         value={query}
         onChange={(text) => setSearch({ ...search, query: text, limit: PAGE })}
       >
-        <IconButton testID="close-search" icon="arrow-left" label="Back" onPress={onClose} />
+        <IconButton
+          testID="close-search"
+          icon="arrow-left"
+          label={t('common.back')}
+          onPress={onClose}
+        />
       </SearchField>
       <View style={styles.head}>
         <View style={styles.fill}>
           <FilterChips
-            labels={FILTERS[isExit ? 'exit' : 'entrance']}
+            labels={filterNames()[isExit ? 'exit' : 'entrance']}
             selected={filter}
             onSelect={(chosen) =>
               setSearch({ query, filter: /** @type {GuestFilter} */ (chosen), limit: PAGE })
@@ -91,7 +96,7 @@ export function FindGuest({ onClose }) {
           ListFooterComponent={
             more ? (
               <Button
-                label="Show more"
+                label={t('find.showMore')}
                 onPress={() => setSearch({ ...search, limit: limit * 2 })}
               />
             ) : null
@@ -113,19 +118,21 @@ function Count() {
   const { inside, expected, insideAt } = count;
   const everyone = insideAt.get(session.checkpoint ?? '') ?? 0;
   const figure = session.exit
-    ? `${formatNumber(everyone)} inside`
-    : `${formatNumber(inside)} of ${formatNumber(expected)} in`;
+    ? t('find.peopleInside', { people: everyone })
+    : t('common.insideTotalIn', { inside, total: expected });
   const text = { maxFontSizeMultiplier: BAR_SCALE, style: styles.right };
   return (
     <View accessible style={styles.count}>
       <Text variant="detail" tone="muted" {...text}>
-        People
+        {t('find.people')}
       </Text>
       <Text testID="guest-count" variant="label" {...text}>
         {figure}
       </Text>
       {!session.exit && everyone !== inside && (
-        <Text variant="detail" {...text}>{`${formatNumber(everyone)} inside in all`}</Text>
+        <Text variant="detail" {...text}>
+          {t('find.peopleInsideIn', { people: everyone })}
+        </Text>
       )}
     </View>
   );
@@ -137,21 +144,20 @@ function Count() {
  */
 function whyNobody({ hasList, ready, query, filter }) {
   if (!hasList) {
-    const detail = 'The search works once it has downloaded. Until then, scan or type the code.';
-    return { icon: 'cloud-off-outline', title: 'This phone has no ticket list', detail };
+    const detail = t('find.searchWorksOnce');
+    return { icon: 'cloud-off-outline', title: t('find.phoneNoTicket'), detail };
   }
-  if (!ready) return { title: 'Reading the ticket list…' };
+  if (!ready) return { title: t('find.readingTicketList') };
   if (query.trim()) {
     const detail = {
-      everyone:
-        'Try a part of the name, the name of whoever bought the ticket, or the order number.',
-      'not-arrived': 'They may be in already. Look under All.',
-      inside: 'Their way in may not have reached this phone. Look under All.',
+      everyone: t('find.tryPartName'),
+      'not-arrived': t('find.theyMayIn'),
+      inside: t('find.theirWayIn'),
     }[filter];
-    return { icon: 'account-search', title: 'Nobody found', detail };
+    return { icon: 'account-search', title: t('find.nobodyFound'), detail };
   }
-  if (filter === 'not-arrived') return { icon: 'check-bold', title: 'Nobody is still to come' };
-  const title = filter === 'inside' ? 'Nobody is inside' : 'The list has no tickets';
+  if (filter === 'not-arrived') return { icon: 'check-bold', title: t('find.nobodyStillCome') };
+  const title = filter === 'inside' ? t('find.nobodyIsInside') : t('find.listNoTickets');
   return { icon: 'account-search', title };
 }
 

@@ -4,12 +4,13 @@ import { formatTime } from '../../component/base/format.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { useSettled } from '../../component/base/useSettled.js';
+import { t } from '../../component/language/language.js';
 import { lookOf, noteLine } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { NO_NAME } from '../shared/scanWords.js';
+import { noName } from '../shared/scanWords.js';
 
 /** @import {Guest} from '../../redux/list/guests.js' */
 /** @import {TagProps} from '../../component/base/Tag.js' */
@@ -24,7 +25,7 @@ export function GuestRow({ guest, onAdmit }) {
   const { code, codeEnd, holderName, ticketType, buyerName, order, note, erased } = guest;
   // Another door's check-in or a late sale can move a different guest under the finger.
   const settled = useSettled(code, { atFirst: true });
-  const name = erased ? 'Erased guest' : holderName || NO_NAME;
+  const name = erased ? t('find.erasedGuest') : holderName || noName();
   const action = actionFor(guest, door, name);
 
   return (
@@ -35,9 +36,15 @@ export function GuestRow({ guest, onAdmit }) {
           {[ticketType, `…${codeEnd}`].filter(Boolean).join(' · ')}
         </Text>
         {!!buyerName && buyerName !== holderName && (
-          <Text variant="detail" tone="muted">{`Bought by ${buyerName}`}</Text>
+          <Text variant="detail" tone="muted">
+            {t('find.boughtByName', { name: buyerName })}
+          </Text>
         )}
-        {!!order && <Text variant="detail" tone="muted">{`Order ${order}`}</Text>}
+        {!!order && (
+          <Text variant="detail" tone="muted">
+            {t('find.order', { order })}
+          </Text>
+        )}
         {!!note && <Text variant="label">{noteLine(note)}</Text>}
         {tagsOf(guest, door, (at) => formatTime(at, timezone, now)).map((tag) => (
           <Tag key={tag.label} {...tag} />
@@ -64,10 +71,16 @@ export function GuestRow({ guest, onAdmit }) {
  * @returns {{kind: 'main' | 'plain', label: string, spoken: string} | null}
  */
 function actionFor({ ruling: { outcome }, inside }, { exit }, name) {
-  if (exit) return { kind: inside ? 'main' : 'plain', label: 'Let out', spoken: `Let out ${name}` };
-  if (outcome === 'admitted') return { kind: 'main', label: 'Admit', spoken: `Admit ${name}` };
+  if (exit)
+    return {
+      kind: inside ? 'main' : 'plain',
+      label: t('find.letOut'),
+      spoken: t('common.letOutName', { name }),
+    };
+  if (outcome === 'admitted')
+    return { kind: 'main', label: t('find.admit'), spoken: t('common.admitName', { name }) };
   if (outcome === 'duplicate') return null;
-  return { kind: 'plain', label: 'Check', spoken: `Check ${name}` };
+  return { kind: 'plain', label: t('find.check'), spoken: t('common.checkName', { name }) };
 }
 
 /**
@@ -82,25 +95,30 @@ function tagsOf({ ruling: { outcome, reason }, partySize, inside, entry }, door,
   const isRejected = outcome !== 'admitted' && outcome !== 'duplicate';
   if (isRejected) {
     const { word, icon } = lookOf(outcome, reason);
-    tags.push({ label: word, icon, tone: 'danger' });
+    tags.push({ label: word(), icon, tone: 'danger' });
   }
   if (partySize > 1) {
-    const label = entry ? `${inside} of ${partySize} in` : `Party of ${partySize}`;
+    const label = entry
+      ? t('common.insideTotalIn', { inside, total: partySize })
+      : t('common.partyOfSize', { size: partySize });
     tags.push({ label, icon: 'account-multiple', tone: inside > 0 ? 'good' : 'text' });
   }
   if (!entry) {
-    const label = door.exit ? 'Not known to be inside' : 'Not arrived';
+    const label = door.exit ? t('common.notKnownInside') : t('find.notArrived');
     return isRejected ? tags : [...tags, { label, icon: 'clock-outline', tone: 'muted' }];
   }
   const at = time(entry.at);
   if (entry.direction === 'out') {
-    const label = partySize > 1 ? `${entry.people} left at ${at}` : `Left at ${at}`;
+    const label =
+      partySize > 1
+        ? t('find.countLeftAt', { count: entry.people, time: at })
+        : t('find.leftAtTime', { time: at });
     return [...tags, { label, icon: 'exit-run', tone: 'muted' }];
   }
-  let label = `In since ${at} at ${entry.doorLabel}`;
-  if (door.reentry) label = `Last here at ${at}`;
-  else if (partySize > 1) label = `${entry.people} came in at ${at}`;
-  else if (entry.doorLabel === null) label = `In since ${at} on the ticketing platform`;
+  let label = t('find.inSinceTime', { time: at, door: entry.doorLabel ?? '' });
+  if (door.reentry) label = t('find.lastHereAt', { time: at });
+  else if (partySize > 1) label = t('find.countCameIn', { count: entry.people, time: at });
+  else if (entry.doorLabel === null) label = t('find.inSinceTimeOn', { time: at });
   return [...tags, { label, icon: 'check-bold', tone: partySize > 1 ? 'muted' : 'good' }];
 }
 

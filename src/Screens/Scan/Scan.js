@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
+import { t } from '../../component/language/language.js';
 import { SIGNALS, useRoom } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
@@ -56,12 +57,12 @@ export function Scan({ navigation }) {
         ) : (
           <Message
             icon="line-scan"
-            title="Choose a door first"
-            detail="Then scan its tickets here."
+            title={t('scan.chooseDoorFirst')}
+            detail={t('scan.thenScanTickets')}
           >
             <Button
               kind="main"
-              label="See your doors"
+              label={t('scan.seeYourDoors')}
               onPress={() => navigation.navigate('Sessions')}
             />
           </Message>

@@ -5,6 +5,7 @@ import { Icon } from '../../component/base/Icon.js';
 import { Text } from '../../component/base/Text.js';
 import { Touchable } from '../../component/base/Touchable.js';
 import { useSoftKeyboard } from '../../component/entry/useSoftKeyboard.js';
+import { t } from '../../component/language/language.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
 import { titleOf } from '../../component/scan/results.js';
 import { COLUMN, RADIUS, SIGNALS, themedStyles, TOUCH } from '../../component/theme/theme.js';
@@ -14,10 +15,13 @@ import { selectCard, selectLastScan } from '../../redux/scan/selectors.js';
 import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
-const IN_VIEW = { still: 'Code still in view', again: 'Same code again' };
-const CUES = /** @type {const} */ ({
-  waiting: { icon: 'timer-sand', words: 'The next code is not checked yet' },
-  missed: { icon: 'alert', words: 'A code was not checked. Show it again' },
+const inViewWords = () => ({ still: t('scan.codeStillIn'), again: t('scan.sameCodeAgain') });
+/** @typedef {{icon: import('../../component/base/Icon.js').IconName, words: string}} CueWords */
+
+/** @type {() => Record<'waiting' | 'missed', CueWords>} */
+const cues = () => ({
+  waiting: { icon: 'timer-sand', words: t('scan.nextCodeNot') },
+  missed: { icon: 'alert', words: t('scan.codeNotChecked') },
 });
 
 /**
@@ -32,14 +36,14 @@ export function ScanTools({ onOpen, onFind }) {
   if (useSoftKeyboard()) return null;
   return (
     <View style={styles.strip}>
-      {cue && <Cue {...CUES[cue]} />}
+      {cue && <Cue {...cues()[cue]} />}
       {last && !cue && (
         <View style={styles.wide}>
           {/* A second guest with the same code must not pass on the green that is still up. */}
           {cardIsUp && last.inView !== 'again' ? (
             <View style={styles.hint}>
               <Text variant="detail" tone="muted" {...ONE_LINE}>
-                Tap the card to close it
+                {t('scan.tapCardClose')}
               </Text>
             </View>
           ) : (
@@ -49,13 +53,13 @@ export function ScanTools({ onOpen, onFind }) {
       )}
       <Touchable
         testID="find-guest"
-        aria-label="Find a guest"
+        aria-label={t('common.findAGuest')}
         onPress={onFind}
         style={[styles.find, !last && !cue && styles.wide]}
       >
         <Icon name="account-search" size={22} />
         <Text variant="strong" {...ONE_LINE}>
-          {last || cue ? 'Find' : 'Find a guest'}
+          {last || cue ? t('scan.find') : t('common.findAGuest')}
         </Text>
       </Touchable>
     </View>
@@ -64,7 +68,7 @@ export function ScanTools({ onOpen, onFind }) {
 
 /**
  * A code with no card yet must not pass on the green that is up for someone else.
- * @param {(typeof CUES)[keyof typeof CUES]} props
+ * @param {CueWords} props
  */
 function Cue({ icon, words }) {
   const styles = useStyles();
@@ -93,7 +97,7 @@ function LastScan({ scan, inView, onPress }) {
   return (
     <Touchable
       testID="last-scan"
-      accessibilityHint="Opens the last scan"
+      accessibilityHint={t('scan.opensLastScan')}
       onPress={onPress}
       style={[styles.last, alarm && { backgroundColor: alarm.fill }]}
     >
@@ -103,7 +107,7 @@ function LastScan({ scan, inView, onPress }) {
           {nameOf(scan)}
         </Text>
         <Text variant="detail" tone={inView ? 'warning' : 'muted'} color={alarm?.on} {...ONE_LINE}>
-          {inView ? IN_VIEW[inView] : `${titleOf(look)} · ${time}`}
+          {inView ? inViewWords()[inView] : `${titleOf(look)} · ${time}`}
         </Text>
       </View>
     </Touchable>

@@ -3,10 +3,11 @@ import { Facts } from '../../component/base/Facts.js';
 import { Fold } from '../../component/base/Fold.js';
 import { formatExactTime } from '../../component/base/format.js';
 import { Sheet } from '../../component/base/Sheet.js';
+import { t } from '../../component/language/language.js';
 import { titleOf } from '../../component/scan/results.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { selectIsSettled } from '../../redux/scan/othersConflicts.js';
-import { describeVerdict, lookOfOthers, NO_NAME } from '../shared/scanWords.js';
+import { describeVerdict, lookOfOthers, noName } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
 
@@ -22,12 +23,12 @@ export function ConflictDetail({ navigation, route }) {
   const look = lookOfOthers(conflict);
   return (
     <Sheet
-      label="Conflict details"
+      label={t('detail.conflictDetails')}
       onClose={() => navigation.goBack()}
       prompt={settling && <SettlePrompt scanId={scanId} onDone={() => setSettling(false)} />}
     >
       <DetailHead
-        name={conflict.holderName || NO_NAME}
+        name={conflict.holderName || noName()}
         look={look}
         disagreement={isSettled ? null : conflict}
         isSettled={isSettled}
@@ -36,18 +37,18 @@ export function ConflictDetail({ navigation, route }) {
       />
       <Facts
         facts={[
-          ['Shown at the door', titleOf(look)],
-          ['Server’s answer', describeVerdict(conflict.verdict, conflict.reason)],
-          ['Ticket type', conflict.ticketType],
-          ['Code ends in', codeEnd],
-          ['Time', formatExactTime(conflict.scannedAt, timezone)],
-          ['Door', conflict.doorLabel],
-          ['Scanned by', conflict.staff],
-          ['First scanned by', conflict.firstScan?.staff],
+          [t('detail.shownAtDoor'), titleOf(look)],
+          [t('detail.serverAnswer'), describeVerdict(conflict.verdict, conflict.reason)],
+          [t('detail.ticketType'), conflict.ticketType],
+          [t('detail.codeEndsIn'), codeEnd],
+          [t('detail.time'), formatExactTime(conflict.scannedAt, timezone)],
+          [t('detail.door'), conflict.doorLabel],
+          [t('detail.scannedBy'), conflict.staff],
+          [t('detail.firstScannedBy'), conflict.firstScan?.staff],
         ]}
       />
-      <Fold testID="show-ids" label="IDs for the organizer">
-        <Facts facts={[['Scan ID', scanId]]} />
+      <Fold testID="show-ids" label={t('detail.idsForOrganizer')}>
+        <Facts facts={[[t('detail.scanId'), scanId]]} />
       </Fold>
     </Sheet>
   );

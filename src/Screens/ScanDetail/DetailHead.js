@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
@@ -25,20 +26,21 @@ export function DetailHead({ name, look, disagreement, isSettled, onSettle, time
       {disagreement && (
         <Notice
           tone="conflict"
-          title="For a lead to follow up"
+          title={t('detail.forLeadFollow')}
           detail={explainConflict(disagreement, timezone, now)}
         >
           {onSettle && (
-            <Button testID="settle" icon="check-bold" label="Mark settled" onPress={onSettle} />
+            <Button
+              testID="settle"
+              icon="check-bold"
+              label={t('detail.markSettled')}
+              onPress={onSettle}
+            />
           )}
         </Notice>
       )}
       {isSettled && (
-        <Notice
-          tone="good"
-          title="Settled"
-          detail="This scan was a conflict. Nothing is left to follow up."
-        />
+        <Notice tone="good" title={t('detail.settled')} detail={t('detail.scanConflictNothing')} />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { formatExactTime, formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Sheet } from '../../component/base/Sheet.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { describeFirstScan, titleOf } from '../../component/scan/results.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
@@ -15,12 +16,16 @@ import { useAppSelector } from '../../redux/hooks.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { selectCanUndo, selectScan } from '../../redux/scan/selectors.js';
 import { disagreementOf } from '../shared/conflictWords.js';
-import { describeVerdict, lookAtDoor, lookOfScan, nameOf, SYNC_TAGS } from '../shared/scanWords.js';
+import { describeVerdict, lookAtDoor, lookOfScan, nameOf, syncTags } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
 import { UndoPrompt } from './UndoPrompt.js';
 
-const SOURCES = { camera: 'Camera', typed: 'Typed', search: 'Search' };
+const sources = () => ({
+  camera: t('detail.camera'),
+  typed: t('detail.typed'),
+  search: t('detail.search'),
+});
 const PROMPTS = { undo: UndoPrompt, settle: SettlePrompt };
 
 /** @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ScanDetail'>} props */
@@ -33,11 +38,16 @@ export function ScanDetail({ navigation, route }) {
   const Question = asking && PROMPTS[asking];
   return (
     <Sheet
-      label="Scan details"
+      label={t('detail.scanDetails')}
       onClose={() => navigation.goBack()}
       action={
         canUndo && (
-          <Button testID="undo" icon="undo" label="Undo" onPress={() => setAsking('undo')} />
+          <Button
+            testID="undo"
+            icon="undo"
+            label={t('common.undo')}
+            onPress={() => setAsking('undo')}
+          />
         )
       }
       prompt={Question && <Question scanId={id} onDone={() => setAsking(null)} />}
@@ -45,7 +55,7 @@ export function ScanDetail({ navigation, route }) {
       {scan ? (
         <Details scan={scan} onSettle={isLead && !asking ? () => setAsking('settle') : undefined} />
       ) : (
-        <Text>This scan is no longer on this phone.</Text>
+        <Text>{t('detail.scanNoLonger')}</Text>
       )}
     </Sheet>
   );
@@ -57,7 +67,7 @@ function Details({ scan, onSettle }) {
   const { user } = useAppSelector(selectAccount);
   const { outcome, verdict, firstScan, timezone, people = 1, partySize } = scan;
   const syncState = syncStateOf(scan);
-  const noVerdict = syncState === 'synced' ? 'Recorded, not checked' : 'None yet';
+  const noVerdict = syncState === 'synced' ? t('detail.recordedNotChecked') : t('detail.noneYet');
   // An exit checks nothing, so the server's "admitted" does not mean that the ticket is valid.
   const isChecked = verdict && !(scan.direction === 'out' && verdict === 'admitted');
   const answer = isChecked ? describeVerdict(verdict, scan.verdictReason) : noVerdict;
@@ -74,39 +84,47 @@ function Details({ scan, onSettle }) {
         timezone={timezone}
       />
       {!!scan.undoneAt && (
-        <Notice tone="good" title="Undone" detail="This scan no longer counts." />
+        <Notice tone="good" title={t('detail.undone')} detail={t('detail.scanNoLongerCounts')} />
       )}
       <Facts
         facts={[
-          ['Shown at the door', outcome ? titleOf(lookAtDoor(scan)) : 'No verdict'],
-          ['Server’s answer', answer],
-          ['Sync state', SYNC_TAGS[syncState].label],
-          ['Direction', scan.direction === 'out' && 'Out'],
-          ['People', !!partySize && isGreen(outcome) && `${people} of a party of ${partySize}`],
-          ['Party', !!partySize && !isGreen(outcome) && `${partySize} people`],
-          ['Ticket type', scan.ticketType],
-          ['Notes', scan.note],
-          ['Valid from', time(scan.validFrom)],
-          ['Valid until', time(scan.validUntil)],
-          ['Checked in', firstScan && describeFirstScan(firstScan, timezone, now)],
-          ['First scanned by', firstScan?.staff],
-          ['Time', formatExactTime(scan.scannedAt, timezone)],
-          ['Door', scan.doorLabel],
-          ['Scanned by', user?.displayName],
-          ['Mode', scan.mode === 'online' ? 'Online' : 'Offline'],
-          ['Ticket list from', time(scan.listTakenAt)],
-          ['Read by', scan.source && SOURCES[scan.source]],
-          ['Code', scan.source !== 'search' && (scan.rawCode || 'Not kept')],
+          [t('detail.shownAtDoor'), outcome ? titleOf(lookAtDoor(scan)) : t('detail.noVerdict')],
+          [t('detail.serverAnswer'), answer],
+          [t('detail.syncState'), syncTags()[syncState].label],
+          [t('detail.direction'), scan.direction === 'out' && t('detail.out')],
+          [
+            t('detail.people'),
+            !!partySize &&
+              isGreen(outcome) &&
+              t('detail.peoplePartySize', { people, size: partySize }),
+          ],
+          [
+            t('detail.party'),
+            !!partySize && !isGreen(outcome) && t('common.countPeople', { count: partySize }),
+          ],
+          [t('detail.ticketType'), scan.ticketType],
+          [t('detail.notes'), scan.note],
+          [t('detail.validFrom'), time(scan.validFrom)],
+          [t('detail.validUntil'), time(scan.validUntil)],
+          [t('detail.checkedIn'), firstScan && describeFirstScan(firstScan, timezone, now)],
+          [t('detail.firstScannedBy'), firstScan?.staff],
+          [t('detail.time'), formatExactTime(scan.scannedAt, timezone)],
+          [t('detail.door'), scan.doorLabel],
+          [t('detail.scannedBy'), user?.displayName],
+          [t('detail.mode'), scan.mode === 'online' ? t('common.online') : t('common.offline')],
+          [t('detail.ticketListFrom'), time(scan.listTakenAt)],
+          [t('detail.readBy'), scan.source && sources()[scan.source]],
+          [t('detail.code'), scan.source !== 'search' && (scan.rawCode || t('detail.notKept'))],
         ]}
       />
-      <Fold testID="show-ids" label="IDs for the organizer">
+      <Fold testID="show-ids" label={t('detail.idsForOrganizer')}>
         <Facts
           facts={[
-            ['Ticket ID', scan.ticketId],
-            ['Scan ID', scan.id],
-            ['Session ID', scan.sessionId],
-            ['User ID', scan.userId],
-            ['Device ID', scan.deviceId],
+            [t('detail.ticketId'), scan.ticketId],
+            [t('detail.scanId'), scan.id],
+            [t('detail.sessionId'), scan.sessionId],
+            [t('detail.userId'), scan.userId],
+            [t('detail.deviceId'), scan.deviceId],
           ]}
         />
       </Fold>

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
+import { t } from '../../component/language/language.js';
 import { useAppDispatch } from '../../redux/hooks.js';
 import { refreshOthersConflicts } from '../../redux/scan/othersConflicts.js';
 import { settleConflict } from '../../redux/sync/loop.js';
@@ -18,21 +19,18 @@ export function SettlePrompt({ scanId, onDone }) {
 
   if (failed) {
     return (
-      <Prompt
-        title="It is not settled yet"
-        detail="This needs the server. Try again once you are online."
-      >
-        <Button label="Back" onPress={onDone} />
+      <Prompt title={t('detail.notSettledYet')} detail={t('detail.needsServerTry')}>
+        <Button label={t('common.back')} onPress={onDone} />
       </Prompt>
     );
   }
   return (
     <Prompt
-      title="Mark this as settled?"
-      detail="No phone will list it as a conflict. This checks nobody in or out."
-      final={{ testID: 'confirm-settle', label: 'Yes, it is settled', onPress: settle }}
+      title={t('detail.markAsSettled')}
+      detail={t('detail.noPhoneWill')}
+      final={{ testID: 'confirm-settle', label: t('detail.yesSettled'), onPress: settle }}
     >
-      <Button label="Cancel" onPress={onDone} />
+      <Button label={t('common.cancel')} onPress={onDone} />
     </Prompt>
   );
 }

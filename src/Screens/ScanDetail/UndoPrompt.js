@@ -1,24 +1,27 @@
 import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
+import { t } from '../../component/language/language.js';
 import { useAppDispatch } from '../../redux/hooks.js';
 import { undoScan } from '../../redux/scan/writer.js';
 
-const FAILURES = {
+const failures = () => ({
   too_late: {
-    title: 'It is too late to undo',
-    detail: 'Ten minutes have passed. Your organizer can still undo it.',
+    title: t('detail.tooLateUndo'),
+    detail: t('detail.tenMinutesPassed'),
   },
   refused: {
-    title: 'There is no check-in to undo',
-    detail: 'The server did not record this scan as one.',
+    title: t('detail.thereNoCheckin'),
+    detail: t('detail.notRecordedAsCheckIn'),
   },
-};
+});
 
 /** @param {{scanId: string, onDone: () => void}} props */
 export function UndoPrompt({ scanId, onDone }) {
   const dispatch = useAppDispatch();
-  const [step, setStep] = useState(/** @type {'asking' | keyof typeof FAILURES} */ ('asking'));
+  const [step, setStep] = useState(
+    /** @type {'asking' | keyof ReturnType<typeof failures>} */ ('asking'),
+  );
 
   async function undo() {
     const result = await dispatch(undoScan(scanId));
@@ -28,18 +31,18 @@ export function UndoPrompt({ scanId, onDone }) {
 
   if (step !== 'asking') {
     return (
-      <Prompt {...FAILURES[step]}>
-        <Button label="Back" onPress={onDone} />
+      <Prompt {...failures()[step]}>
+        <Button label={t('common.back')} onPress={onDone} />
       </Prompt>
     );
   }
   return (
     <Prompt
-      title="Undo this check-in?"
-      detail="The ticket can then be used again. The undo is recorded with your name."
-      final={{ testID: 'confirm-undo', label: 'Yes, undo', onPress: undo }}
+      title={t('detail.undoThisCheckin')}
+      detail={t('detail.ticketCanThen')}
+      final={{ testID: 'confirm-undo', label: t('detail.yesUndo'), onPress: undo }}
     >
-      <Button label="Cancel" onPress={onDone} />
+      <Button label={t('common.cancel')} onPress={onDone} />
     </Prompt>
   );
 }

@@ -1,21 +1,23 @@
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { isolate } from '../../../languages/translator.js';
 import { formatSpan } from '../../component/base/format.js';
 import { Icon } from '../../component/base/Icon.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { Touchable } from '../../component/base/Touchable.js';
+import { t } from '../../component/language/language.js';
 import { GUTTER, RADIUS, themedStyles } from '../../component/theme/theme.js';
 import { Readiness } from './Readiness.js';
 
 /** @import {SessionStatus} from '../../../rules/sessionStatus.js' */
 
-/** @type {Record<SessionStatus, import('../../component/base/Tag.js').TagProps>} */
-const STATUS_TAGS = {
-  open: { label: 'Open', icon: 'door-open', tone: 'good' },
-  scheduled: { label: 'Scheduled', icon: 'clock-outline', tone: 'muted' },
-  closed: { label: 'Closed', icon: 'door-closed-lock', tone: 'muted' },
-};
+/** @type {() => Record<SessionStatus, import('../../component/base/Tag.js').TagProps>} */
+const statusTags = () => ({
+  open: { label: t('sessions.open'), icon: 'door-open', tone: 'good' },
+  scheduled: { label: t('sessions.scheduled'), icon: 'clock-outline', tone: 'muted' },
+  closed: { label: t('sessions.closed'), icon: 'door-closed-lock', tone: 'muted' },
+});
 
 /**
  * @param {object} props
@@ -24,7 +26,6 @@ const STATUS_TAGS = {
  * @param {number} props.now
  * @param {boolean} props.active This phone is scanning at it.
  * @param {boolean} props.opening Its ticket list is on the way.
- * @param {boolean} [props.listReady]
  * @param {() => void} props.onPress
  */
 export function SessionRow({ assignment, status, now, active, opening, onPress }) {
@@ -49,13 +50,17 @@ export function SessionRow({ assignment, status, now, active, opening, onPress }
           {event.venueLabel ? `${event.venueLabel} · ${hours}` : hours}
         </Text>
         {!!session.admits?.length && (
-          <Text variant="detail" tone="muted">{`Only for: ${session.admits.join(', ')}`}</Text>
+          <Text variant="detail" tone="muted">
+            {t('sessions.onlyForTypes', { types: session.admits.map(isolate).join(', ') })}
+          </Text>
         )}
         <View style={styles.tags}>
-          <Tag {...STATUS_TAGS[status]} />
-          {session.exit && <Tag label="Exit: scans guests out" icon="exit-run" tone="exit" />}
-          {isLead && <Tag label="Lead" icon="flag-outline" tone="muted" />}
-          {active && <Tag label="Scanning here" icon="line-scan" tone="text" />}
+          <Tag {...statusTags()[status]} />
+          {session.exit && (
+            <Tag label={t('sessions.exitScansGuests')} icon="exit-run" tone="exit" />
+          )}
+          {isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
+          {active && <Tag label={t('sessions.scanningHere')} icon="line-scan" tone="text" />}
         </View>
         {status === 'scheduled' && <Readiness assignment={assignment} now={now} />}
       </View>

@@ -3,10 +3,10 @@ import { useCallback, useState } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Fold } from '../../component/base/Fold.js';
-import { countOf } from '../../component/base/format.js';
 import { Message } from '../../component/base/Message.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
+import { t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
@@ -20,9 +20,9 @@ import {
 import { refreshSessions } from '../../redux/door/sessions.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 import { chooseSession } from '../../redux/list/opening.js';
-import { selectDownload, selectListOf } from '../../redux/list/selectors.js';
+import { selectDownload } from '../../redux/list/selectors.js';
 import { selectCard } from '../../redux/scan/selectors.js';
-import { explainLostSession, INACTIVE_ORGANIZER } from '../shared/accountWords.js';
+import { explainLostSession, inactiveOrganizer } from '../shared/accountWords.js';
 import { DoorCounts } from '../shared/DoorCounts.js';
 import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { SessionRow } from './SessionRow.js';
@@ -32,20 +32,20 @@ import { SignInEnded } from './SignInEnded.js';
 
 const STATUS_ORDER = { open: 0, scheduled: 1, closed: 2 };
 
-/** @satisfies {Record<string, Parameters<typeof Message>[0]>} */
-const NO_ROWS = {
-  inactive: { icon: 'account-cancel-outline', ...INACTIVE_ORGANIZER },
+/** @type {() => Record<'inactive' | 'unreachable' | 'none', Parameters<typeof Message>[0]>} */
+const noRowsMessages = () => ({
+  inactive: { icon: 'account-cancel-outline', ...inactiveOrganizer() },
   unreachable: {
     icon: 'cloud-off-outline',
-    title: 'Your sessions could not be loaded',
-    detail: 'Check the connection, then refresh.',
+    title: t('sessions.sessionsCouldNot'),
+    detail: t('sessions.checkConnectionThen'),
   },
   none: {
     icon: 'door-closed',
-    title: 'No sessions assigned to you.',
-    detail: 'Ask your organizer to assign you to a door, then refresh.',
+    title: t('sessions.noSessionsAssigned'),
+    detail: t('sessions.askOrganizerAssign'),
   },
-};
+});
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Sessions({ navigation }) {
@@ -69,18 +69,18 @@ export function Sessions({ navigation }) {
   }
 
   if (expired) return <SignInEnded />;
-  if (!assignments && !problem) return <Message title="Loading your sessions…" />;
+  if (!assignments && !problem) return <Message title={t('sessions.loadingYourSessions')} />;
 
   const sorted = [...(assignments ?? [])].sort(
     (a, b) => STATUS_ORDER[statusOf(a, now)] - STATUS_ORDER[statusOf(b, now)],
   );
   const buttons = (
     <>
-      <Button icon="refresh" label="Refresh" busy={refreshing} onPress={refresh} />
+      <Button icon="refresh" label={t('sessions.refresh')} busy={refreshing} onPress={refresh} />
       <Button
         testID="scan-invitation"
         icon="qrcode-scan"
-        label="Add an invitation"
+        label={t('sessions.addAnInvitation')}
         onPress={() => navigation.navigate('InvitationCamera')}
       />
     </>
@@ -95,14 +95,14 @@ export function Sessions({ navigation }) {
       >
         <RefusedNotice />
         {sorted.length === 0 ? (
-          <Message {...NO_ROWS[problem ?? 'none']}>{buttons}</Message>
+          <Message {...noRowsMessages()[problem ?? 'none']}>{buttons}</Message>
         ) : (
           <>
             <Text role="heading" variant="heading">
-              Choose your door
+              {t('sessions.chooseYourDoor')}
             </Text>
             {problem === 'unreachable' && (
-              <Text tone="muted">With no connection, this list may be out of date.</Text>
+              <Text tone="muted">{t('sessions.withNoConnection')}</Text>
             )}
             {sorted.map((assignment) => (
               <Choice key={assignment.id} assignment={assignment} navigation={navigation} />
@@ -130,7 +130,7 @@ function LostSession() {
 /** @param {import('../shared/routes.js').ScreenProps & {assignment: Assignment}} props */
 function Choice({ assignment, navigation }) {
   const dispatch = useAppDispatch();
-  const { session, event } = assignment;
+  const { session } = assignment;
   const now = useAppSelector(selectNow);
   const active = useAppSelector((state) => selectAssignment(state)?.session.id === session.id);
   const status = statusOf(assignment, now);
@@ -142,7 +142,6 @@ function Choice({ assignment, navigation }) {
         now={now}
         active={active}
         opening={useAppSelector((state) => selectDownload(state)?.sessionId === session.id)}
-        listReady={useAppSelector((state) => selectListOf(state, event.id) !== null)}
         onPress={() => {
           dispatch(chooseSession(assignment));
           if (active) navigation.navigate('Scan');
@@ -154,8 +153,8 @@ function Choice({ assignment, navigation }) {
             testID="door-counts"
             label={
               assignment.counts.conflict > 0
-                ? `Counts and ${countOf(assignment.counts.conflict, 'conflict')}`
-                : 'Counts'
+                ? t('sessions.countsCountConflicts', { count: assignment.counts.conflict })
+                : t('sessions.counts')
             }
           >
             <DoorCounts assignment={assignment} navigation={navigation} />

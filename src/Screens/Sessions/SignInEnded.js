@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
+import { sentences, t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { removeMyData } from '../../redux/account/leave.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
@@ -13,29 +14,29 @@ export function SignInEnded() {
   const dispatch = useAppDispatch();
   const queued = useAppSelector(selectQueueSize);
   const [removing, setRemoving] = useState(false);
-  const unsent = queued ? ' Unsent scans stay until someone of the event syncs them.' : '';
+  const unsent = queued > 0 && t('leave.unsentScansStay');
   return (
     <>
       <ScrollView style={styles.scroll} contentContainerStyle={styles.page}>
         <AccountNotice>
           <Button
             testID="remove-data"
-            label="Remove my data from this phone"
+            label={t('leave.removeMyData')}
             onPress={() => setRemoving(true)}
           />
         </AccountNotice>
       </ScrollView>
       {removing && (
         <Prompt
-          title="Remove your data from this phone?"
-          detail={`Your name and your scans go from this phone only. It does not delete your account.${unsent}`}
+          title={t('leave.removeDataFrom')}
+          detail={sentences(t('leave.nameScansGo'), unsent)}
           final={{
             testID: 'confirm-remove',
-            label: 'Yes, remove my data',
+            label: t('leave.yesRemoveMy'),
             onPress: () => dispatch(removeMyData()),
           }}
         >
-          <Button label="Cancel" onPress={() => setRemoving(false)} />
+          <Button label={t('common.cancel')} onPress={() => setRemoving(false)} />
         </Prompt>
       )}
     </>

@@ -3,11 +3,13 @@ import { useRef, useState } from 'react';
 import { Button, IconButton } from '../../component/base/Button.js';
 import { Field } from '../../component/base/Field.js';
 import { Notice } from '../../component/base/Notice.js';
+import { t, useLanguage } from '../../component/language/language.js';
 import { signInSchema } from '../../redux/account/forms.js';
 import { signIn } from '../../redux/account/signIn.js';
 import { serverOrigin } from '../../redux/connection/address.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { fieldError } from '../shared/accountWords.js';
 import { SignInProblem } from '../shared/SignInProblem.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
@@ -15,21 +17,22 @@ import { OWN_SERVER } from '../shared/ownServer';
 
 /** @typedef {import('react-native').TextInput | null} Input */
 
-const FAREWELLS = {
+const farewells = () => ({
   account_deleted: {
-    title: 'Your account has been deleted',
-    detail: 'Your data has been removed from this phone too.',
+    title: t('signIn.accountDeleted'),
+    detail: t('signIn.dataRemovedFrom'),
   },
   data_removed: {
-    title: 'Your data has been removed from this phone',
-    detail: 'Nothing was changed on the server.',
+    title: t('signIn.dataRemovedFromPhone'),
+    detail: t('signIn.nothingChangedOn'),
   },
-};
+});
 
 const SCHEMA = OWN_SERVER ? signInSchema.omit(['server']) : signInSchema;
 
 /** @param {import('../shared/routes.js').ScreenProps & {lastEmail: string}} props */
 export function SignIn({ navigation, lastEmail }) {
+  useLanguage();
   const dispatch = useAppDispatch();
   const { server: lastServer, farewell } = useAppSelector(selectAccount);
   const [problem, setProblem] = useState(
@@ -56,22 +59,22 @@ export function SignIn({ navigation, lastEmail }) {
   const bind = (name) => ({
     testID: name,
     value: form.values[name],
-    error: form.touched[name] ? form.errors[name] : undefined,
+    error: fieldError(form, name),
     onChangeText: form.handleChange(name),
   });
 
   return (
     <WelcomePage
-      title="Check-In Scanner"
-      detail="Use the sign-in from your organizer."
+      title={t('common.checkinScanner')}
+      detail={t('signIn.useSigninFrom')}
       showEnd={problem !== null}
     >
-      {farewell && <Notice tone="good" {...FAREWELLS[farewell]} />}
+      {farewell && <Notice tone="good" {...farewells()[farewell]} />}
       <StrandedNotice />
       {!OWN_SERVER && (
         <Field
           {...bind('server')}
-          label="Server address"
+          label={t('signIn.serverAddress')}
           placeholder="door.example.org"
           inputMode="url"
           enterKeyHint="next"
@@ -81,7 +84,7 @@ export function SignIn({ navigation, lastEmail }) {
       <Field
         {...bind('email')}
         ref={email}
-        label="E-mail"
+        label={t('signIn.email')}
         inputMode="email"
         autoComplete="username"
         enterKeyHint="next"
@@ -90,7 +93,7 @@ export function SignIn({ navigation, lastEmail }) {
       <Field
         {...bind('password')}
         ref={password}
-        label="Password"
+        label={t('signIn.password')}
         secureTextEntry={!passwordShown}
         autoComplete="current-password"
         enterKeyHint="go"
@@ -98,7 +101,7 @@ export function SignIn({ navigation, lastEmail }) {
       >
         <IconButton
           icon={passwordShown ? 'eye-off-outline' : 'eye-outline'}
-          label={passwordShown ? 'Hide what is typed' : 'Show what is typed'}
+          label={passwordShown ? t('signIn.hideWhatTyped') : t('signIn.showWhatTyped')}
           onPress={() => setPasswordShown(!passwordShown)}
         />
       </Field>
@@ -106,14 +109,14 @@ export function SignIn({ navigation, lastEmail }) {
       <Button
         testID="sign-in"
         kind="main"
-        label="Sign in"
+        label={t('signIn.signIn')}
         busy={form.isSubmitting}
         onPress={submit}
       />
       <Button
         testID="scan-invitation"
         icon="qrcode-scan"
-        label="Scan or paste an invitation"
+        label={t('signIn.scanPasteInvitation')}
         onPress={() => navigation.navigate('InvitationCamera')}
       />
     </WelcomePage>

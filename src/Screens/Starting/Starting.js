@@ -1,38 +1,39 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
+import { t } from '../../component/language/language.js';
 import { OnInk } from '../../component/theme/Themed.js';
 
-/** @satisfies {Record<string, Parameters<typeof Message>[0]>} */
-const STAGES = {
-  loading: { title: 'Starting…' },
+/** @type {() => Record<'loading' | 'unreadable' | 'too_new' | 'other_tab', Parameters<typeof Message>[0]>} */
+const stages = () => ({
+  loading: { title: t('starting.starting') },
   unreadable: {
     icon: 'database-alert-outline',
-    title: 'This phone’s saved scans could not be read',
-    detail: 'Nothing has been deleted. Free some storage or restart the phone, then try again.',
+    title: t('starting.phoneSavedScans'),
+    detail: t('starting.nothingDeletedFree'),
   },
   too_new: {
     icon: 'update',
-    title: 'Update the app',
-    detail: 'A newer version saved the scans on this phone. They are safe, and it can open them.',
+    title: t('starting.updateTheApp'),
+    detail: t('starting.newerVersionSaved'),
   },
   other_tab: {
     icon: 'tab',
-    title: 'The scanner is open in another tab',
-    detail: 'Go on scanning there, or close that tab and this one takes over.',
+    title: t('starting.scannerOpenIn'),
+    detail: t('starting.goOnScanning'),
   },
-};
+});
 
 /**
  * What shows until the stored data is in hand.
- * @param {{stage: keyof typeof STAGES, onRetry?: () => void}} props
+ * @param {{stage: keyof ReturnType<typeof stages>, onRetry?: () => void}} props
  */
 export function Starting({ stage, onRetry }) {
   return (
     <OnInk style={styles.screen}>
-      <Message {...STAGES[stage]}>
+      <Message {...stages()[stage]}>
         {stage === 'unreadable' && onRetry && (
-          <Button kind="main" label="Try again" onPress={onRetry} />
+          <Button kind="main" label={t('common.tryAgain')} onPress={onRetry} />
         )}
       </Message>
     </OnInk>

@@ -1,6 +1,6 @@
 import { Button } from '../../component/base/Button.js';
-import { countOf } from '../../component/base/format.js';
 import { Prompt } from '../../component/base/Prompt.js';
+import { sentences, t } from '../../component/language/language.js';
 import { signInAgain } from '../../redux/account/leave.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectIsLead } from '../../redux/door/selectors.js';
@@ -9,22 +9,34 @@ import { selectConnection } from '../../redux/list/selectors.js';
 import { selectSyncableCount } from '../../redux/scan/selectors.js';
 import { syncNow } from '../../redux/sync/loop.js';
 
-const WAYS = {
-  end: { label: 'End session', doing: 'end the session' },
-  signOut: { label: 'Sign out', doing: 'sign out' },
-  delete: { label: 'Delete my data', doing: 'delete your data' },
-};
+/** @param {number} count How many scans are queued. */
+const wordsFor = (count) => ({
+  end: {
+    blocked: t('leave.cannotEndSession', { count }),
+    anyway: t('leave.endSessionAnyway'),
+    warning: t('leave.endSessionWith', { count }),
+    free: t('leave.canEndSession'),
+    yes: t('leave.yesEndSession'),
+  },
+  signOut: {
+    blocked: t('leave.cannotSignOut', { count }),
+    anyway: t('leave.signOutAnyway'),
+    warning: t('leave.signOutWith', { count }),
+    free: t('leave.canSignOut'),
+    yes: t('leave.yesSignOut'),
+  },
+});
 
-const FAILURES = {
+const failures = () => ({
   unreachable: {
-    title: 'The server did not answer',
-    detail: 'Your account may not have been deleted. Try again when this phone is online.',
+    title: t('common.noAnswer'),
+    detail: t('leave.accountMayNot'),
   },
   expired: {
-    title: 'Nothing was deleted',
-    detail: 'Your sign-in has ended. Sign in again, then ask once more.',
+    title: t('leave.nothingWasDeleted'),
+    detail: t('leave.signinEndedSign'),
   },
-};
+});
 
 /**
  * The question that an attempt has run into. It follows the queue, so a block lifts as it drains.
@@ -36,37 +48,32 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost
   const isLead = useAppSelector(selectIsLead);
   const { online, syncing } = useAppSelector(selectConnection);
   const { expired, deleting } = useAppSelector(selectAccount);
-  if (deleting) return <Prompt title="Deleting your data…" detail="Waiting for the server." />;
+  if (deleting)
+    return <Prompt title={t('leave.deletingYourData')} detail={t('leave.waitingForServer')} />;
   if (!attempt) return null;
 
   const { way, step } = attempt;
-  const { label, doing } = WAYS[way];
-  const scans = countOf(queued, 'scan');
+  const words = way === 'delete' ? null : wordsFor(queued)[way];
   const cost = way === 'signOut' ? signOutCost : null;
-  const cancel = <Button label="Cancel" onPress={() => setAttempt(null)} />;
-  /** @param {{confirmed: boolean}} options */
-  const yes = (options) => ({
+  const cancel = <Button label={t('common.cancel')} onPress={() => setAttempt(null)} />;
+  /** @type {(label: string, confirmed: boolean) => import('../../component/base/Prompt.js').Final} */
+  const yes = (label, confirmed) => ({
     testID: 'confirm-leave',
-    label: `Yes, ${doing}`,
-    onPress: () => leave(way, options),
+    label,
+    onPress: () => leave(way, { confirmed }),
   });
 
   if (step === 'unreachable' || step === 'expired') {
     return (
-      <Prompt {...FAILURES[step]}>
-        <Button label="Close" onPress={() => setAttempt(null)} />
+      <Prompt {...failures()[step]}>
+        <Button label={t('common.close')} onPress={() => setAttempt(null)} />
       </Prompt>
     );
   }
-  if (queued > 0 && step === 'warned') {
-    const risk =
-      'They are lost unless this phone gets online with someone of this event signed in. Until then, other doors can let the same tickets in.';
+  if (words && queued > 0 && step === 'warned') {
+    const risk = t('leave.theyLostUnless');
     return (
-      <Prompt
-        title={`${label} with ${scans} unsent?`}
-        detail={cost ? `${risk} ${cost}` : risk}
-        final={yes({ confirmed: true })}
-      >
+      <Prompt title={words.warning} detail={sentences(risk, cost)} final={yes(words.yes, true)}>
         {cancel}
       </Prompt>
     );
@@ -74,36 +81,39 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost
   if (queued > 0) {
     return (
       <Prompt
-        title="Sync first"
-        detail={`You cannot ${doing} with ${scans} still queued.${online ? '' : ' This phone is offline: find a connection.'}`}
+        title={t('leave.syncFirst')}
+        detail={sentences(
+          words?.blocked ?? t('leave.cannotDeleteData', { count: queued }),
+          !online && t('leave.phoneOfflineFind'),
+        )}
       >
         {cancel}
         <Button
           testID="sync-first"
           kind="main"
-          label={expired ? 'Sign in again to sync' : 'Sync now'}
+          label={expired ? t('leave.signInAgain') : t('common.syncNow')}
           busy={syncing}
           onPress={() => dispatch(expired ? signInAgain() : syncNow())}
         />
-        {isLead && way !== 'delete' && (
+        {isLead && words && (
           <Button
             testID="leave-anyway"
             kind="danger"
-            label={`${label} anyway`}
+            label={words.anyway}
             onPress={() => setAttempt({ way, step: 'warned' })}
           />
         )}
       </Prompt>
     );
   }
-  if (way === 'delete') {
+  if (!words) {
     return (
       <Prompt
-        title="Delete your data?"
-        detail="This deletes your account and removes your scans from this phone. Guests stay checked in. It cannot be undone."
+        title={t('leave.deleteYourData')}
+        detail={t('leave.deletesAccountRemoves')}
         final={{
           testID: 'confirm-delete',
-          label: 'Yes, delete my data',
+          label: t('leave.yesDeleteMy'),
           onPress: () => leave(way),
         }}
       >
@@ -113,9 +123,9 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost
   }
   return (
     <Prompt
-      title={cost ? 'Sign out?' : 'Every scan has been sent'}
-      detail={cost ?? `You can ${doing} now.`}
-      final={yes({ confirmed: false })}
+      title={cost ? t('leave.signOut') : t('leave.everyScanSent')}
+      detail={cost ?? words.free}
+      final={yes(words.yes, false)}
     >
       {cancel}
     </Prompt>

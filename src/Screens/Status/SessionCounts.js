@@ -1,5 +1,5 @@
 import { Facts } from '../../component/base/Facts.js';
-import { formatNumber } from '../../component/base/format.js';
+import { formatNumber, t } from '../../component/language/language.js';
 import { selectOnline } from '../../redux/connection/state.js';
 import { selectAssignment, selectCountedAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector, useGuestCount } from '../../redux/hooks.js';
@@ -16,19 +16,25 @@ export function GuestCounts() {
   const { inside, expected, insideAt } = count;
   const checkpoints = assignment.isLead ? [own, ...insideAt.keys()] : exit ? [own] : [];
   const names = [...new Set(checkpoints)].sort();
-  const main = names.length > 1 ? 'Inside at the main checkpoint' : 'Inside now';
+  const main = names.length > 1 ? t('status.insideAtMain') : t('status.insideNow');
   return (
     <Section
       testID="guest-counts"
-      title="People"
-      detail={online ? undefined : 'As far as this phone knows while it is offline.'}
+      title={t('status.people')}
+      detail={online ? undefined : t('status.asFarAs')}
     >
       <Facts
         facts={[
-          ['Expected today', !exit && `${formatNumber(inside)} of ${formatNumber(expected)} in`],
+          [
+            t('status.expectedToday'),
+            !exit && t('common.insideTotalIn', { inside, total: expected }),
+          ],
           ...names.map(
             /** @returns {[string, string]} */
-            (name) => [name ? `Inside at ${name}` : main, formatNumber(insideAt.get(name) ?? 0)],
+            (name) => [
+              name ? t('status.insideAtCheckpoint', { checkpoint: name }) : main,
+              formatNumber(insideAt.get(name) ?? 0),
+            ],
           ),
         ]}
       />
@@ -48,11 +54,11 @@ export function SessionCounts({ navigation }) {
   return (
     <Section
       testID="session-counts"
-      title="Whole session"
+      title={t('status.wholeSession')}
       detail={
         online
-          ? `Every phone at ${doorLabel}, as far as each has synced.`
-          : `Every phone at ${doorLabel}, when this phone was last online.`
+          ? t('status.everyPhoneAt', { door: doorLabel })
+          : t('status.everyPhoneAtDoor', { door: doorLabel })
       }
     >
       <DoorCounts assignment={assignment} navigation={navigation} />

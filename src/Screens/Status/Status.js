@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../component/base/Button.js';
+import { t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
@@ -14,6 +15,7 @@ import { Section } from './Section.js';
 import { GuestCounts, SessionCounts } from './SessionCounts.js';
 import { ThisPhone } from './ThisPhone.js';
 import { useLeaving } from './useLeaving.js';
+import { Language } from '../shared/Language.js';
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Status({ navigation }) {
@@ -31,15 +33,18 @@ export function Status({ navigation }) {
         <ThisPhone />
         <GuestCounts />
         <SessionCounts navigation={navigation} />
+        <Section title={t('status.language')}>
+          <Language />
+        </Section>
         <Section
           title={user.displayName}
-          detail={user.invited ? 'Signed in by invitation' : user.email}
+          detail={user.invited ? t('status.signedInBy') : user.email}
         >
           {atDoor && (
             <Button
               testID="end-session"
               icon="door-closed"
-              label="End session"
+              label={t('status.endSession')}
               disabled={deleting}
               onPress={() => leaving.begin('end')}
             />
@@ -47,7 +52,7 @@ export function Status({ navigation }) {
           <Button
             testID="sign-out"
             icon="logout"
-            label="Sign out"
+            label={t('status.signOut')}
             disabled={deleting}
             onPress={() => leaving.begin('signOut')}
           />
@@ -55,7 +60,7 @@ export function Status({ navigation }) {
             testID="delete-data"
             kind="danger"
             icon="delete-outline"
-            label="Delete my data"
+            label={t('status.deleteMyData')}
             disabled={deleting}
             onPress={() => leaving.begin('delete')}
           />

@@ -1,8 +1,9 @@
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
-import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
+import { formatTime } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
 import { Text } from '../../component/base/Text.js';
+import { formatNumber, sentences, t } from '../../component/language/language.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectAssignment, selectIsLead } from '../../redux/door/selectors.js';
@@ -15,19 +16,16 @@ import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { Section } from './Section.js';
 
-/** @type {Record<NonNullable<ReturnType<typeof selectConnection>['failure']>, [string, string]>} */
-const FAILURES = {
-  no_network: ['The server cannot be reached', 'Check the Wi-Fi or mobile data.'],
-  timeout: ['The server is not answering in time', 'The signal may be weak here.'],
-  not_our_server: [
-    'Something else answers in the server’s place',
-    'This Wi-Fi may want a sign-in, or the server may be down.',
-  ],
-  cannot_write: ['The server cannot save scans', 'Its disk may be full. Tell your organizer.'],
-  busy: ['The server is busy', 'Give it a moment.'],
-  server_error: ['The server has a fault', 'Tell your organizer if it lasts.'],
-  unanswered: ['The server did not take some scans', 'Tell your organizer if it lasts.'],
-};
+/** @type {() => Record<NonNullable<ReturnType<typeof selectConnection>['failure']>, [string, string]>} */
+const failures = () => ({
+  no_network: [t('status.serverCannotReached'), t('status.checkWifiMobile')],
+  timeout: [t('status.serverNotAnswering'), t('status.signalMayWeak')],
+  not_our_server: [t('status.somethingElseAnswers'), t('status.wifiMayWant')],
+  cannot_write: [t('status.serverCannotSave'), t('status.diskMayFull')],
+  busy: [t('common.serverBusy'), t('status.giveMoment')],
+  server_error: [t('status.serverFault'), t('status.tellOrganizerIf')],
+  unanswered: [t('status.scansNotTaken'), t('status.tellOrganizerIf')],
+});
 
 export function ThisPhone() {
   const dispatch = useAppDispatch();
@@ -40,46 +38,46 @@ export function ThisPhone() {
   const { online, syncing, lastSyncAt, failure } = useAppSelector(selectConnection);
   const { expired } = useAppSelector(selectAccount);
   const now = useAppSelector(selectNow);
-  const trouble = failure ? FAILURES[failure] : !online && FAILURES.no_network;
-  const outlook = expired ? 'until you sign in again' : 'and sync by themselves';
-  const noQueue = stranded ? 'None of yours' : 'Empty';
+  const trouble = failure ? failures()[failure] : !online && failures().no_network;
+  const outlook = expired ? t('status.scansStayOn') : t('status.scansStayOnPhone');
+  const noQueue = stranded ? t('status.noneOfYours') : t('status.empty');
   /** @param {string | number} at */
   const time = (at) => formatTime(at, assignment?.event.timezone, now);
 
   return (
-    <Section title="This phone">
+    <Section title={t('status.thisPhone')}>
       <Facts
         facts={[
-          ['Queue', queued ? `${countOf(queued, 'scan')} waiting` : noQueue],
-          ['Last sync', lastSyncAt ? time(lastSyncAt) : 'Not yet'],
-          ['Snapshot taken', assignment && (list ? time(list.takenAt) : 'No ticket list')],
-          ['Tickets in it', list && formatNumber(list.count)],
+          [t('status.queue'), queued ? t('status.countScansWaiting', { count: queued }) : noQueue],
+          [t('status.lastSync'), lastSyncAt ? time(lastSyncAt) : t('status.notYet')],
+          [
+            t('status.snapshotTaken'),
+            assignment && (list ? time(list.takenAt) : t('status.noTicketList')),
+          ],
+          [t('status.ticketsInIt'), list && formatNumber(list.count)],
         ]}
       />
       {assignment && (
         <Text variant="detail" tone="muted">
-          The snapshot is this phone’s copy of the ticket list, for scanning with no network. It
-          keeps itself up to date while you are online.
+          {t('status.snapshotPhoneCopy')}
         </Text>
       )}
       <Button
         testID="sync-now"
         kind="main"
         icon="sync"
-        label="Sync now"
+        label={t('common.syncNow')}
         busy={syncing}
         onPress={() => dispatch(syncNow())}
       />
-      {trouble && (
-        <Notice title={trouble[0]} detail={`${trouble[1]} Scans stay on this phone ${outlook}.`} />
-      )}
+      {trouble && <Notice title={trouble[0]} detail={sentences(trouble[1], outlook)} />}
       <RefusedNotice />
       <StrandedNotice />
       {isLead && queued > 0 && (
         <Button
           testID="force-retry"
           icon="restart"
-          label="Force retry"
+          label={t('status.forceRetry')}
           onPress={() => dispatch(retryNow())}
         />
       )}
@@ -87,7 +85,7 @@ export function ThisPhone() {
         <Button
           testID="refresh-snapshot"
           icon="download"
-          label="Refresh snapshot"
+          label={t('status.refreshSnapshot')}
           busy={downloading}
           onPress={() => dispatch(refreshSnapshot())}
         />

@@ -1,5 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { t } from '../../component/language/language.js';
 import { deleteMyData, endSession, signOut } from '../../redux/account/leave.js';
 import { selectOnline } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
@@ -7,10 +8,10 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 
 const FLOWS = { end: endSession, signOut, delete: deleteMyData };
 
-const SIGN_OUT_COSTS = {
-  invited: 'You have no password, so you will need a new invitation to scan again.',
-  offline: 'This phone is offline, and signing in again needs the network.',
-};
+const signOutCosts = () => ({
+  invited: t('leave.noPasswordSo'),
+  offline: t('leave.phoneOfflineSigning'),
+});
 
 /** @typedef {keyof typeof FLOWS} Way */
 /** @typedef {'unreachable' | 'expired'} Failure */
@@ -22,7 +23,7 @@ export function useLeaving() {
   const { user, expired } = useAppSelector(selectAccount);
   const online = useAppSelector(selectOnline);
   const [attempt, setAttempt] = useState(/** @type {Attempt | null} */ (null));
-  const cost = user?.invited ? SIGN_OUT_COSTS.invited : !online && SIGN_OUT_COSTS.offline;
+  const cost = user?.invited ? signOutCosts().invited : !online && signOutCosts().offline;
   const signOutCost = (!expired && cost) || null;
 
   // A question lapses when its tab is left. How a deletion ended waits to be read.

@@ -1,6 +1,6 @@
 import { Button } from '../../component/base/Button.js';
-import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
+import { sentences, t } from '../../component/language/language.js';
 import { signInAgain } from '../../redux/account/leave.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
@@ -16,16 +16,16 @@ export function AccountNotice({ children }) {
   const queued = useAppSelector(selectQueueSize);
   if (!expired) return null;
 
-  const wayBack = user?.invited ? 'Ask for a new invitation' : 'Enter your password';
-  const kept = queued
-    ? ` The server lacks ${countOf(queued, 'scan')} that only this phone has. They are delivered when you, or anyone of this event, signs in here.`
-    : '';
+  const detail = sentences(
+    user?.invited ? t('signIn.askForNew') : t('signIn.enterPasswordGo'),
+    queued > 0 && t('signIn.serverLacksCount', { count: queued }),
+  );
   return (
-    <Notice title="Your sign-in has ended" detail={`${wayBack} to go on scanning.${kept}`}>
+    <Notice title={t('signIn.signinEnded')} detail={detail}>
       <Button
         testID="sign-in-again"
         kind="main"
-        label="Sign in again"
+        label={t('signIn.signInAgain')}
         onPress={() => dispatch(signInAgain())}
       />
       {children}

@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
 import { BannerStrip } from '../../component/base/BannerStrip.js';
-import { countOf, formatNumber, formatTime } from '../../component/base/format.js';
+import { formatTime } from '../../component/base/format.js';
+import { sentences, t } from '../../component/language/language.js';
 import { selectNow, selectOnline } from '../../redux/connection/state.js';
 import { selectAssignment, selectLostSession } from '../../redux/door/selectors.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
@@ -22,18 +23,18 @@ import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js
 import { syncNow } from '../../redux/sync/loop.js';
 import { explainLostSession } from './accountWords.js';
 import { disagreementOf, explainConflict } from './conflictWords.js';
-import { nameOf, NO_NAME } from './scanWords.js';
+import { nameOf, noName } from './scanWords.js';
 
 /** @import {Banner} from '../../component/base/BannerStrip.js' */
 /** @typedef {(tab: 'Sessions' | 'History') => void} Open */
 
-const QUEUE_WORDS = {
+const queueWords = () => ({
   nearly_full: {
-    title: 'The queue is nearly full',
-    detail: `Get online soon: it stops at ${formatNumber(QUEUE_LIMIT)}.`,
+    title: t('banner.queueNearlyFull'),
+    detail: t('banner.getOnlineSoon', { limit: QUEUE_LIMIT }),
   },
-  full: { title: 'The queue is full', detail: 'Get online to go on scanning.' },
-};
+  full: { title: t('banner.queueFull'), detail: t('banner.getOnlineGo') },
+});
 
 /**
  * What needs attention, the most pressing first.
@@ -92,26 +93,32 @@ function useConflictBanner(open) {
   const [scan, other] = [own.at(0), others.at(0)];
   const disagreement = scan && disagreementOf(scan);
   let name = '';
-  let detail = 'Another phone may have turned a valid guest away.';
+  let detail = t('banner.anotherPhoneMay');
   if (scan && disagreement && (disagreement.conflict === 'turned_away' || !other)) {
     name = nameOf(scan);
     detail = explainConflict(disagreement, scan.timezone, now);
   } else if (other) {
-    name = other.holderName || NO_NAME;
+    name = other.holderName || noName();
     detail = explainConflict(other, other.timezone, now);
   }
-  const rest = count > 1 ? ` +${formatNumber(count - 1)}` : '';
   return {
     testID: 'conflict-banner',
     signal: 'conflict',
     icon: 'flag',
-    title: name ? `${countOf(count, 'conflict')}: ${name}${rest}` : countOf(count, 'conflict'),
+    title: conflictTitle(count, name),
     detail,
     onPress() {
       dispatch(conflictsOpened());
       open('History');
     },
   };
+}
+
+/** @type {(count: number, name: string) => string} */
+function conflictTitle(count, name) {
+  if (!name) return t('banner.countConflicts', { count });
+  if (count === 1) return t('banner.oneConflictName', { name });
+  return t('banner.countConflictsName', { count, name, others: count - 1 });
 }
 
 /** @returns {Banner | null} */
@@ -123,7 +130,7 @@ function useQueueBanner() {
     testID: 'queue-banner',
     signal: 'warning',
     icon: 'tray-full',
-    ...QUEUE_WORDS[level],
+    ...queueWords()[level],
     onPress: () => dispatch(syncNow()),
   };
 }
@@ -139,14 +146,14 @@ function useDownloadBanner() {
     icon: 'download',
   });
   if (saved !== null) {
-    const detail = `${Math.round(saved * 100)}%`;
-    return { ...banner, title: 'Saving the ticket list…', detail, progress: saved };
+    const detail = t('banner.percent', { percent: Math.round(saved * 100) });
+    return { ...banner, title: t('banner.savingTicketList'), detail, progress: saved };
   }
   // Android counts no bytes of a compressed reply.
   const detail = bytes
-    ? `${formatNumber(Math.ceil(bytes / 1000))} kB so far`
-    : 'Keep the app open.';
-  return { ...banner, title: 'Downloading the ticket list…', detail };
+    ? t('banner.sizeKbSo', { size: Math.ceil(bytes / 1000) })
+    : t('banner.keepAppOpen');
+  return { ...banner, title: t('banner.downloadingTicketList'), detail };
 }
 
 /** @returns {Banner | null} */
@@ -166,23 +173,26 @@ function useListBanner() {
     icon: 'refresh',
     onPress: () => dispatch(refreshSnapshot()),
   });
-  const retry = problem === 'not_saved' ? 'Free some storage, then tap.' : 'Tap to retry.';
+  const retry = problem === 'not_saved' ? t('banner.freeSomeStorage') : t('banner.tapToRetry');
   if (!takenAt) {
     return {
       ...banner,
       testID: 'no-list-banner',
-      title: 'No ticket list on this phone',
-      detail: `Scanning works only online. ${retry}`,
+      title: t('banner.noTicketList'),
+      detail: sentences(t('banner.scanningWorksOnly'), retry),
     };
   }
   const from = formatTime(takenAt, timezone, now);
   return {
     ...banner,
     testID: stale ? 'stale-banner' : 'download-failed-banner',
-    title: stale ? 'The ticket list is over 30 minutes old' : 'The ticket list did not download',
+    title: stale ? t('banner.ticketListOver') : t('banner.ticketListDid'),
     detail: stale
-      ? `It is from ${from}. ${online ? retry : 'Get online to update it.'}`
-      : `Still using the one from ${from}. ${retry}`,
+      ? sentences(
+          t('banner.fromTime', { time: from }),
+          online ? retry : t('banner.getOnlineUpdate'),
+        )
+      : sentences(t('banner.stillUsingOne', { time: from }), retry),
   };
 }
 
@@ -200,7 +210,7 @@ function usePlatformBanner() {
     testID: 'platform-banner',
     signal: 'progress',
     icon: 'cloud-alert-outline',
-    title: 'No word from the ticket platform',
-    detail: `Sales and refunds made after ${since} are not known here.`,
+    title: t('banner.noWordFrom'),
+    detail: t('banner.salesRefundsMade', { time: since }),
   };
 }

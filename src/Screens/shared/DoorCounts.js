@@ -1,11 +1,11 @@
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
-import { formatNumber } from '../../component/base/format.js';
+import { formatNumber, t } from '../../component/language/language.js';
 import { useAppDispatch } from '../../redux/hooks.js';
 import { conflictsOpened } from '../../redux/scan/history.js';
 
 /** @param {number} count */
-const people = (count) => (count === 1 ? '1 person' : `${formatNumber(count)} people`);
+const people = (count) => t('common.countPeople', { count });
 
 /**
  * For a lead: every phone's scans at one door, and the way to its conflicts.
@@ -19,18 +19,18 @@ export function DoorCounts({ assignment: { session, shown, counts }, navigation 
     <>
       <Facts
         facts={[
-          ['Admitted', (!session.exit || admitted > 0) && people(admitted)],
-          ['Let out', (session.exit || left > 0) && people(left)],
-          ['Duplicates', (!session.exit || duplicate > 0) && formatNumber(duplicate)],
-          ['Rejected', formatNumber(rejected)],
-          ['Conflicts', formatNumber(counts.conflict)],
+          [t('status.admitted'), (!session.exit || admitted > 0) && people(admitted)],
+          [t('status.letOut'), (session.exit || left > 0) && people(left)],
+          [t('status.duplicates'), (!session.exit || duplicate > 0) && formatNumber(duplicate)],
+          [t('status.rejected'), formatNumber(rejected)],
+          [t('status.conflicts'), formatNumber(counts.conflict)],
         ]}
       />
       {counts.conflict > 0 && (
         <Button
           testID="see-conflicts"
           icon="flag"
-          label="See the conflicts"
+          label={t('status.seeTheConflicts')}
           onPress={() => {
             dispatch(conflictsOpened(session.id));
             navigation.navigate('History');

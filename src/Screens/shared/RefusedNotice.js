@@ -1,5 +1,5 @@
-import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
+import { t } from '../../component/language/language.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { selectOwnRefused } from '../../redux/scan/selectors.js';
 
@@ -10,8 +10,8 @@ export function RefusedNotice() {
   return (
     count > 0 && (
       <Notice
-        title={`The server lacks ${countOf(count, 'scan')} from ${doorLabel}`}
-        detail="It has no record that you work at that door. This phone keeps the scans, and sends them once your organizer has assigned you to it again."
+        title={t('status.serverLacksCount', { count, door: doorLabel })}
+        detail={t('status.noRecordWork')}
       />
     )
   );

@@ -1,5 +1,5 @@
-import { countOf } from '../../component/base/format.js';
 import { Notice } from '../../component/base/Notice.js';
+import { t } from '../../component/language/language.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { selectStrandedCount } from '../../redux/scan/selectors.js';
 
@@ -8,10 +8,7 @@ export function StrandedNotice() {
   const count = useAppSelector(selectStrandedCount);
   return (
     count > 0 && (
-      <Notice
-        title={`${countOf(count, 'scan')} from an earlier sign-in ${count === 1 ? 'is' : 'are'} waiting`}
-        detail="This phone will sync once it is online with anyone of that event signed in."
-      />
+      <Notice title={t('status.countScansFrom', { count })} detail={t('status.phoneWillSync')} />
     )
   );
 }

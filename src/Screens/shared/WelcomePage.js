@@ -5,6 +5,7 @@ import { Logo } from '../../component/base/Logo.js';
 import { Text } from '../../component/base/Text.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
+import { Language } from './Language.js';
 
 /**
  * The page of a form that lets someone in. With `showEnd` it keeps its foot, where a problem is
@@ -24,6 +25,9 @@ export function WelcomePage({ title, detail, showEnd, children }) {
         keyboardShouldPersistTaps="handled"
       >
         <OnInk style={styles.head}>
+          <View style={styles.language}>
+            <Language />
+          </View>
           <View style={styles.brand}>
             <Logo />
             <Text role="heading" variant="verdictSmall">
@@ -41,7 +45,8 @@ export function WelcomePage({ title, detail, showEnd, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { flexGrow: 1 },
-  head: { flexGrow: 1, justifyContent: 'flex-end' },
+  head: { flexGrow: 1, justifyContent: 'space-between' },
+  language: { ...COLUMN, alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingTop: 12 },
   brand: { ...COLUMN, gap: 6, paddingHorizontal: GUTTER, paddingVertical: 24 },
   form: { ...COLUMN, flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 24 },
 });

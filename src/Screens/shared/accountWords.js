@@ -1,66 +1,80 @@
-export const INACTIVE_ORGANIZER = {
-  title: 'Organizer account inactive',
-  detail: 'Nobody can scan until it is active again. Tell your organizer.',
-};
+import { sentences, t } from '../../component/language/language.js';
 
-/** @type {Record<import('../../redux/account/signIn.js').SignInProblem, {title: string, detail: string}>} */
-export const SIGN_IN_PROBLEMS = {
+export const inactiveOrganizer = () => ({
+  title: t('signIn.organizerAccountInactive'),
+  detail: t('signIn.nobodyCanScan'),
+});
+
+/** @type {() => Record<import('../../redux/account/signIn.js').SignInProblem, {title: string, detail: string}>} */
+export const signInProblems = () => ({
   wrong_password: {
-    title: 'Wrong e-mail or password',
-    detail: 'Check both and try again. Your organizer can set a new password.',
+    title: t('signIn.wrongEmailPassword'),
+    detail: t('signIn.checkBothTry'),
   },
-  inactive: INACTIVE_ORGANIZER,
-  locked_out: { title: 'Too many tries', detail: 'Wait a few minutes, then try again.' },
-  busy: { title: 'The server is busy', detail: 'Wait a moment, then try again.' },
+  inactive: inactiveOrganizer(),
+  locked_out: { title: t('signIn.tooManyTries'), detail: t('signIn.waitFewMinutes') },
+  busy: { title: t('common.serverBusy'), detail: t('signIn.waitMomentThen') },
   unreachable: {
-    title: 'The server did not answer',
-    detail: 'This needs the network. Check the connection and the address, then try again.',
+    title: t('common.noAnswer'),
+    detail: t('signIn.needsNetworkCheck'),
   },
   insecure: {
-    title: 'This address is not secure',
-    detail: 'Ask your organizer for one that begins with https://.',
+    title: t('signIn.addressNotSecure'),
+    detail: t('signIn.askOrganizerFor'),
   },
   not_saved: {
-    title: 'This phone could not save the sign-in',
-    detail: 'Free some storage, then try again.',
+    title: t('signIn.phoneCouldNot'),
+    detail: t('signIn.freeSomeStorage'),
   },
   invite_invalid: {
-    title: 'This invitation is not valid',
-    detail: 'The link may have been cut short, or withdrawn. Ask your organizer for a new one.',
+    title: t('signIn.invitationNotValid'),
+    detail: t('signIn.linkMayCut'),
   },
   invite_used: {
-    title: 'This invitation has been used',
-    detail: 'Each one works once. Ask your organizer for one of your own.',
+    title: t('signIn.invitationUsed'),
+    detail: t('signIn.eachOneWorks'),
   },
   invite_cancelled: {
-    title: 'This invitation was cancelled',
-    detail: 'Your organizer has withdrawn it. Ask them for a new one.',
+    title: t('signIn.invitationCancelled'),
+    detail: t('signIn.organizerWithdrawnAsk'),
   },
   unsent_scans: {
-    title: 'This phone has unsent scans',
-    detail:
-      'They are for another organizer, and must be synced first. Your invitation still works.',
+    title: t('signIn.phoneUnsentScans'),
+    detail: t('signIn.theyForAnother'),
   },
   invite_ended: {
-    title: 'This invitation has ended',
-    detail: 'Its door has closed. Ask your organizer for a new one.',
+    title: t('signIn.invitationEnded'),
+    detail: t('signIn.doorClosedAsk'),
   },
-};
+});
 
 /**
  * What the user is told on losing a door, by its cause.
  * @param {NonNullable<ReturnType<typeof import('../../redux/door/selectors.js').selectLostSession>>} lost
  */
 export function explainLostSession({ doorLabel, why }) {
-  if (why === 'organizer_inactive') return INACTIVE_ORGANIZER;
+  if (why === 'organizer_inactive') return inactiveOrganizer();
   const cause = {
-    door_closed: 'The door has closed.',
-    access_revoked: 'The organizer took you off it.',
-    signed_out: 'Your sign-in had ended.',
-    unknown: 'It has closed, or you were taken off it.',
+    door_closed: t('signIn.doorClosed'),
+    access_revoked: t('card.organizerTookOff'),
+    signed_out: t('signIn.signinHadEnded'),
+    unknown: t('signIn.closedWereTaken'),
   }[why ?? 'unknown'];
   return {
-    title: `You can no longer scan at ${doorLabel}`,
-    detail: `${cause} Your scans are kept.`,
+    title: t('signIn.canNoLonger', { door: doorLabel }),
+    detail: sentences(cause, t('signIn.scansKept')),
   };
+}
+
+/**
+ * The rules of a form give keys for messages.
+ * @template {string} Name
+ * @param {{touched: Partial<Record<Name, boolean>>, errors: Partial<Record<Name, string>>}} form
+ * @param {Name} name
+ */
+export function fieldError({ touched, errors }, name) {
+  const key = /** @type {import('../../../languages/translator.js').Key | undefined} */ (
+    errors[name]
+  );
+  return touched[name] && key ? t(key) : undefined;
 }

@@ -1,42 +1,25 @@
 import { conflictOf } from '../../../rules/conflict.js';
 import { formatTime } from '../../component/base/format.js';
-import { whereOf } from '../../component/scan/results.js';
+import { sentences, t } from '../../component/language/language.js';
+import { lookOf } from '../../component/scan/results.js';
 
 /**
  * A conflict of this phone or of another, as far as words need it.
  * @typedef {Pick<import('../../../rules/api.js').SessionConflict,
  *   'conflict' | 'scannedAt' | 'verdict' | 'reason' | 'firstScan'> &
- *   {followUp?: keyof typeof FOLLOW_UPS, staff?: string | null, doorLabel?: string}} Disagreement
+ *   {followUp?: keyof ReturnType<typeof followUps>, staff?: string | null, doorLabel?: string}} Disagreement
  */
 
-const FOLLOW_UPS = {
-  scan_again: 'A valid guest may have been turned away. Scan the ticket again to admit them.',
-  unconfirmed:
-    'A valid guest may have been turned away: the app closed mid-scan. If still outside, let them in.',
-};
+const followUps = () => ({
+  scan_again: t('conflict.scanAgain'),
+  unconfirmed: t('conflict.appClosed'),
+});
 
 /**
- * Why the server rejects the ticket: in a word or two, and to follow "but".
- * @type {Record<Exclude<Disagreement['verdict'], 'admitted'> | NonNullable<Disagreement['reason']>, [string, string]>}
+ * Why the server rejects a guest who was let in, in the word that a card has for it.
+ * @param {Disagreement} disagreement
  */
-const REJECTIONS = {
-  duplicate: ['scanned twice', 'the ticket was also scanned elsewhere'],
-  refunded: ['refunded', 'the ticket was refunded'],
-  revoked: ['revoked', 'the ticket was revoked'],
-  void: ['not valid', 'the ticket is unpaid, or was taken off the list'],
-  unknown: ['not on the list', 'the ticket is not on the list'],
-  wrong_event: ['wrong event', 'the ticket is for another event'],
-  other_event: ['wrong event', 'the ticket is for another event'],
-  wrong_door: ['wrong door', 'this door does not take that ticket type'],
-  not_yet_valid: ['not valid yet', 'the ticket was not valid yet'],
-  expired: ['expired', 'the ticket had expired'],
-  session_closed: ['door closed', 'the door was not open'],
-  access_revoked: ['not checked', 'the scanner had been taken off the door'],
-};
-
-/** @param {Disagreement} disagreement */
-const rejectionOf = ({ verdict, reason }) =>
-  (reason && REJECTIONS[reason]) || REJECTIONS[verdict === 'admitted' ? 'unknown' : verdict];
+const rejectionOf = ({ verdict, reason }) => ({ verdict: lookOf(verdict, reason).word() });
 
 /**
  * @param {import('../../redux/scan/row.js').Scan} scan
@@ -55,8 +38,8 @@ export function disagreementOf(scan) {
  * @param {Disagreement} disagreement
  */
 export function summarizeConflict(disagreement) {
-  if (disagreement.conflict === 'let_in') return `Let in, but ${rejectionOf(disagreement)[0]}`;
-  return 'May have been turned away';
+  if (disagreement.conflict === 'let_in') return t('conflict.letIn', rejectionOf(disagreement));
+  return t('conflict.mayTurnedAway');
 }
 
 /**
@@ -66,15 +49,16 @@ export function summarizeConflict(disagreement) {
  * @param {number} now
  */
 export function explainConflict(disagreement, timezone, now) {
-  const { conflict, followUp, verdict, scannedAt, firstScan, staff, doorLabel } = disagreement;
+  const { conflict, followUp, verdict, scannedAt, firstScan, staff, doorLabel = '' } = disagreement;
   if (conflict === 'turned_away') {
-    if (followUp) return FOLLOW_UPS[followUp];
-    return staff
-      ? `A valid guest may have been turned away at ${doorLabel}. Ask ${staff}.`
-      : `A valid guest may have been turned away at ${doorLabel}.`;
+    if (followUp) return followUps()[followUp];
+    return sentences(
+      t('conflict.turnedAwayAt', { door: doorLabel }),
+      staff && t('conflict.askName', { name: staff }),
+    );
   }
   if (verdict !== 'duplicate' || !firstScan) {
-    return `Let in, but ${rejectionOf(disagreement)[1]}.`;
+    return t('conflict.letInDespite', rejectionOf(disagreement));
   }
   // The scan that reached the server first need not be the one that was made first.
   const times = [scannedAt, firstScan.scannedAt];
@@ -82,7 +66,12 @@ export function explainConflict(disagreement, timezone, now) {
   const [here, there] = times.map((at) =>
     formatTime(at, timezone, now, oneMinute ? 'seconds' : 'clock'),
   );
-  return Date.parse(scannedAt) < Date.parse(firstScan.scannedAt)
-    ? `Let in here at ${here}, then scanned again at ${there} ${whereOf(firstScan)}.`
-    : `Already scanned at ${there} ${whereOf(firstScan)}, then let in here at ${here}.`;
+  const values = { here, there, door: firstScan.doorLabel ?? '' };
+  const onPlatform = firstScan.doorLabel === null;
+  if (Date.parse(scannedAt) < Date.parse(firstScan.scannedAt)) {
+    return onPlatform ? t('conflict.letInHere', values) : t('conflict.letInHereAt', values);
+  }
+  return onPlatform
+    ? t('conflict.alreadyScannedAt', values)
+    : t('conflict.alreadyScannedAtThere', values);
 }

@@ -1,17 +1,18 @@
 import { groupOf } from '../../../rules/conflict.js';
+import { t } from '../../component/language/language.js';
 import { lookFor, lookOf, NOT_ADMITTED, UNDONE } from '../../component/scan/results.js';
 
 /** @import {Scan} from '../../redux/scan/row.js' */
 
-/** @satisfies {Record<string, import('../../component/base/Tag.js').TagProps>} */
-export const SYNC_TAGS = {
-  pending: { label: 'Pending', icon: 'cloud-upload-outline', tone: 'warning' },
-  synced: { label: 'Synced', icon: 'cloud-check-outline', tone: 'muted' },
-  conflict: { label: 'Conflict', icon: 'flag', tone: 'conflict' },
-  local: { label: 'On this phone', icon: 'cellphone', tone: 'muted' },
-};
+/** @type {() => Record<'pending' | 'synced' | 'conflict' | 'local', import('../../component/base/Tag.js').TagProps>} */
+export const syncTags = () => ({
+  pending: { label: t('history.pending'), icon: 'cloud-upload-outline', tone: 'warning' },
+  synced: { label: t('history.synced'), icon: 'cloud-check-outline', tone: 'muted' },
+  conflict: { label: t('history.conflict'), icon: 'flag', tone: 'conflict' },
+  local: { label: t('history.onThisPhone'), icon: 'cellphone', tone: 'muted' },
+});
 
-export const NO_NAME = 'Guest with no name';
+export const noName = () => t('history.guestWithNo');
 
 /**
  * A code that came from the search is never shown, since it is a working ticket that the guest did
@@ -19,7 +20,7 @@ export const NO_NAME = 'Guest with no name';
  * @param {Scan} scan
  */
 export const nameOf = ({ holderName, code, source }) =>
-  holderName || (source === 'search' ? NO_NAME : code) || 'Not a ticket code';
+  holderName || (source === 'search' ? noName() : code) || t('history.notTicketCode');
 
 /**
  * What the door showed, with its direction and people.
@@ -47,4 +48,4 @@ export const lookOfOthers = ({ outcome }) =>
  * @param {import('../../../rules/verdict.js').Reason} [reason]
  */
 export const describeVerdict = (verdict, reason) =>
-  verdict === 'admitted' ? 'Valid ticket' : lookOf(verdict, reason).word;
+  verdict === 'admitted' ? t('history.validTicket') : lookOf(verdict, reason).word();

@@ -15,6 +15,8 @@ const LABEL_TONES = /** @type {const} */ ({ main: 'ground', plain: 'text', dange
  * @property {() => void} onPress
  * @property {keyof typeof LABEL_TONES} [kind]
  * @property {IconName} [icon]
+ * @property {string} [language] Of the label, if it is not the app's.
+ * @property {boolean} [expanded] For one that unfolds something.
  * @property {boolean} [busy]
  * @property {boolean} [disabled]
  * @property {string} [testID]
@@ -27,6 +29,8 @@ export function Button({
   onPress,
   kind = 'plain',
   icon,
+  language,
+  expanded,
   busy = false,
   disabled,
   testID,
@@ -38,6 +42,8 @@ export function Button({
       testID={testID}
       aria-label={spoken}
       aria-busy={busy}
+      aria-expanded={expanded}
+      {...(language && { lang: language, accessibilityLanguage: language })}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, kind === 'main' && styles.main, disabled && styles.disabled]}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Chip } from 'react-native-paper';
+import { t } from '../language/language.js';
 import { COLUMN, GUTTER, RADIUS, TYPE, useColors } from '../theme/theme.js';
 import { TAB_ROLE } from './TabBar.js';
 
@@ -27,7 +28,7 @@ export function FilterChips({ labels, selected, onSelect }) {
       ref={row}
       horizontal
       role="tablist"
-      aria-label="Filter"
+      aria-label={t('history.filter')}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={setRowWidth}

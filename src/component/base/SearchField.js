@@ -1,6 +1,7 @@
 import { useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ReaderContext, useBurst } from '../entry/useBurst.js';
+import { t } from '../language/language.js';
 import { BAR_SCALE, COLUMN, GUTTER } from '../theme/theme.js';
 import { IconButton } from './Button.js';
 import { Field } from './Field.js';
@@ -55,7 +56,7 @@ export function SearchField({ onChange, children, ...field }) {
       <View style={styles.field}>
         <Field
           {...field}
-          placeholder="Name or code"
+          placeholder={t('find.nameOrCode')}
           autoComplete="off"
           inputMode="search"
           enterKeyHint="search"
@@ -65,7 +66,7 @@ export function SearchField({ onChange, children, ...field }) {
           onSubmitEditing={() => takeScan() || Keyboard.dismiss()}
         >
           {!!field.value && (
-            <IconButton icon="close" label="Clear the search" onPress={() => change('')} />
+            <IconButton icon="close" label={t('find.clearTheSearch')} onPress={() => change('')} />
           )}
         </Field>
       </View>

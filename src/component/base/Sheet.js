@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../language/language.js';
 import { COLUMN, GUTTER, RADIUS, SCRIM, themedStyles } from '../theme/theme.js';
 import { Button } from './Button.js';
 import { shield, TapShield } from './TapShield.js';
@@ -47,7 +48,7 @@ export function Sheet({ label, onClose, action, prompt, children }) {
             <View style={styles.foot}>
               {action && <View style={styles.button}>{action}</View>}
               <View style={styles.button}>
-                <Button kind="main" label="Close" onPress={onClose} />
+                <Button kind="main" label={t('common.close')} onPress={onClose} />
               </View>
             </View>
           )}

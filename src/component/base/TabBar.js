@@ -1,15 +1,16 @@
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon } from './Icon.js';
-import { Text } from './Text.js';
+import { t } from '../language/language.js';
 import { COLUMN, INK_LINE, RADIUS, WHITE } from '../theme/theme.js';
 import { OnInk } from '../theme/Themed.js';
+import { Icon } from './Icon.js';
+import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** VoiceOver has no trait for a tab. */
 export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-/** @typedef {{name: string, icon: import('./Icon.js').IconName}} Tab */
+/** @typedef {{name: string, label: import('../language/language.js').Key, icon: import('./Icon.js').IconName}} Tab */
 
 /** @param {{tabs: Tab[], current: string, onSelect: (name: string) => void}} props */
 export function TabBar({ tabs, current, onSelect }) {
@@ -17,7 +18,7 @@ export function TabBar({ tabs, current, onSelect }) {
   return (
     <OnInk style={[styles.bar, { paddingBottom: bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, icon }) => {
+        {tabs.map(({ name, label, icon }) => {
           const selected = name === current;
           const tone = selected ? 'text' : 'muted';
           return (
@@ -33,7 +34,7 @@ export function TabBar({ tabs, current, onSelect }) {
                 <Icon name={icon} size={22} tone={selected ? 'ground' : 'muted'} />
               </View>
               <Text variant={selected ? 'label' : 'detail'} tone={tone} maxFontSizeMultiplier={1.2}>
-                {name}
+                {t(label)}
               </Text>
             </Touchable>
           );

@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { currentLocale } from '../language/language.js';
 import { TYPE, useColors } from '../theme/theme.js';
 
 const fonts = StyleSheet.create(
@@ -20,6 +21,7 @@ export function Text({ variant = 'body', tone = 'text', color, style, ...props }
   const colors = useColors();
   return (
     <NativeText
+      accessibilityLanguage={currentLocale()}
       maxFontSizeMultiplier={TYPE[variant].maxScale}
       style={[fonts[variant], { color: color ?? colors[tone] }, style]}
       {...props}

@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import { currentLocale } from '../language/language.js';
 import { shield } from './TapShield.js';
 
 /**
@@ -11,6 +12,7 @@ export function Touchable({ style, onPress, ...props }) {
   return (
     <Pressable
       role="button"
+      accessibilityLanguage={currentLocale()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       onPress={(tap) => {
         shield(tap);

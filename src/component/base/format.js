@@ -1,3 +1,5 @@
+import { currentLocale, t } from '../language/language.js';
+
 /** @type {Record<'clock' | 'seconds' | 'day' | 'exact', Intl.DateTimeFormatOptions>} */
 const STYLES = {
   clock: { hour: 'numeric', minute: '2-digit' },
@@ -18,13 +20,14 @@ const formatters = new Map();
  * @param {string | undefined} timeZone The phone's own stands in for one that it does not know.
  */
 function format(style, time, timeZone) {
-  const key = `${style} ${timeZone}`;
+  const locale = currentLocale();
+  const key = `${locale} ${style} ${timeZone}`;
   let formatter = formatters.get(key);
   if (!formatter) {
     try {
-      formatter = new Intl.DateTimeFormat(undefined, { ...STYLES[style], timeZone });
+      formatter = new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone });
     } catch {
-      formatter = new Intl.DateTimeFormat(undefined, STYLES[style]);
+      formatter = new Intl.DateTimeFormat(locale, STYLES[style]);
     }
     formatters.set(key, formatter);
   }
@@ -43,7 +46,7 @@ function format(style, time, timeZone) {
 export function formatTime(time, timeZone, now, precision = 'clock') {
   const day = format('day', time, timeZone);
   const clock = format(precision, time, timeZone);
-  return day === format('day', now, timeZone) ? clock : `${day}, ${clock}`;
+  return day === format('day', now, timeZone) ? clock : t('time.dayTime', { day, time: clock });
 }
 
 /**
@@ -51,7 +54,7 @@ export function formatTime(time, timeZone, now, precision = 'clock') {
  * @param {string} timeZone
  */
 export const formatExactTime = (time, timeZone) =>
-  `${format('day', time, timeZone)}, ${format('exact', time, timeZone)}`;
+  t('time.dayTime', { day: format('day', time, timeZone), time: format('exact', time, timeZone) });
 
 /**
  * @param {string} from
@@ -61,12 +64,3 @@ export const formatExactTime = (time, timeZone) =>
  */
 export const formatSpan = (from, to, timeZone, now) =>
   `${formatTime(from, timeZone, now)} – ${formatTime(to, timeZone, from)}`;
-
-/** @param {number} number */
-export const formatNumber = (number) => String(number).replace(/\B(?=(\d{3})+$)/g, ',');
-
-/**
- * @param {number} count
- * @param {string} noun
- */
-export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -3,6 +3,7 @@ import { Linking, StyleSheet } from 'react-native';
 import { Camera as VisionCamera, useCameraPermission } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { Button } from '../base/Button.js';
+import { t } from '../language/language.js';
 import { createCameraChoice } from './cameraChoice.js';
 import { CameraHelp } from './CameraHelp.js';
 import { useForeground } from './useForeground.js';
@@ -52,10 +53,10 @@ export function Camera(props) {
       <Button
         testID="camera-settings"
         kind="main"
-        label="Open settings"
+        label={t('camera.openSettings')}
         onPress={() => Linking.openSettings()}
       />
-      {hasPermission && <Button label="Try again" onPress={() => setFailed(false)} />}
+      {hasPermission && <Button label={t('common.tryAgain')} onPress={() => setFailed(false)} />}
     </CameraHelp>
   );
 }

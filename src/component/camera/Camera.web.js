@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Button } from '../base/Button.js';
+import { t } from '../language/language.js';
 import { CameraHelp } from './CameraHelp.js';
 import { Preview } from './Preview.web.js';
 import { useForeground } from './useForeground.js';
 
 /** A page cannot open the browser's settings, so the button says where they are. */
-const SETTINGS_STEPS =
-  'Tap the icon beside the address, open the site’s settings and set Camera to Allow. Close any other app that is using the camera.';
+const settingsSteps = () => t('camera.tapIconBeside');
 
 /** @import {CameraProps} from './Camera.js' */
 
@@ -45,19 +45,19 @@ function CameraInView(props) {
     <CameraHelp
       problem={problem}
       subject={props.subject}
-      steps={showSteps ? SETTINGS_STEPS : undefined}
+      steps={showSteps ? settingsSteps() : undefined}
     >
       {!showSteps && (
         <Button
           testID="camera-settings"
           kind="main"
-          label="Camera settings"
+          label={t('camera.cameraSettings')}
           onPress={() => setShowSteps(true)}
         />
       )}
       <Button
         kind={showSteps ? 'main' : 'plain'}
-        label="Try again"
+        label={t('common.tryAgain')}
         onPress={() => setProblem(null)}
       />
     </CameraHelp>

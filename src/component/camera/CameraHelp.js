@@ -1,25 +1,25 @@
 import { StyleSheet, View } from 'react-native';
 import { Message } from '../base/Message.js';
+import { t } from '../language/language.js';
 import { INK } from '../theme/theme.js';
 
-const TITLES = {
-  denied: 'Allow the camera',
-  failed: 'The camera is not working',
-  paused: 'The camera is paused',
-};
+const titles = () => ({
+  denied: t('camera.allowTheCamera'),
+  failed: t('camera.cameraNotWorking'),
+  paused: t('camera.cameraPaused'),
+});
 
-const FOR_TICKETS =
-  'The camera is needed to read ticket codes. It records nothing. Until it works, type each code below.';
-const NEEDED = {
-  ticket: FOR_TICKETS,
-  exit: FOR_TICKETS,
-  invitation: 'The camera is needed to read your invitation. It records nothing.',
-};
+const forTickets = () => t('camera.cameraNeededRead');
+const whyNeeded = () => ({
+  ticket: forTickets(),
+  exit: forTickets(),
+  invitation: t('camera.cameraNeededReadInvitation'),
+});
 
-const PAUSED = 'A call or another app may have it. End that, and the picture comes back.';
+const pausedHelp = () => t('camera.callAnotherApp');
 
-/** @typedef {keyof typeof TITLES} CameraProblem */
-/** @typedef {keyof typeof NEEDED} Subject */
+/** @typedef {keyof ReturnType<typeof titles>} CameraProblem */
+/** @typedef {keyof ReturnType<typeof whyNeeded>} Subject */
 
 /**
  * Stands in for the picture, and covers one that has frozen. Children are the ways to mend it.
@@ -31,8 +31,8 @@ export function CameraHelp({ problem, subject = 'ticket', steps, children }) {
     <View style={styles.cover}>
       <Message
         icon="camera-off-outline"
-        title={TITLES[problem]}
-        detail={steps ?? (problem === 'paused' ? PAUSED : NEEDED[subject])}
+        title={titles()[problem]}
+        detail={steps ?? (problem === 'paused' ? pausedHelp() : whyNeeded()[subject])}
       >
         {children}
       </Message>

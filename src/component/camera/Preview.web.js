@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Button } from '../base/Button.js';
+import { t } from '../language/language.js';
 import { createCameraChoice } from './cameraChoice.js';
 import { CameraHelp } from './CameraHelp.js';
 import { openCamera, REAR_CAMERA } from './openCamera.web.js';
@@ -69,7 +70,11 @@ export function Preview({ onCodes, onRunning, onProblem, ...words }) {
       <video ref={video} aria-hidden muted playsInline style={FILL} />
       {paused ? (
         <CameraHelp problem="paused">
-          <Button kind="main" label="Try again" onPress={() => setCamera({ ...wanted })} />
+          <Button
+            kind="main"
+            label={t('common.tryAgain')}
+            onPress={() => setCamera({ ...wanted })}
+          />
         </CameraHelp>
       ) : (
         <Viewfinder

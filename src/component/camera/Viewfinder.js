@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../base/Button.js';
 import { Text } from '../base/Text.js';
+import { t } from '../language/language.js';
 import { BAR_SCALE, INK, RADIUS, SCRIM, TOUCH, WHITE } from '../theme/theme.js';
 
 const STROKE = 4;
@@ -11,13 +12,13 @@ const CORNERS = [
   { bottom: 0, right: 0, borderBottomWidth: STROKE, borderRightWidth: STROKE },
 ];
 
-const HINTS = {
-  starting: 'Starting the camera…',
-  needsTap: 'Tap once to keep the screen on',
-  ticket: 'Hold a ticket’s code in view',
-  exit: 'Scan guests who are leaving',
-  invitation: 'Hold your invitation in view',
-};
+const hints = () => ({
+  starting: t('camera.startingTheCamera'),
+  needsTap: t('camera.tapOnceKeep'),
+  ticket: t('camera.holdTicketCode'),
+  exit: t('camera.scanGuestsWho'),
+  invitation: t('camera.holdInvitationIn'),
+});
 
 /**
  * An aid to aiming, set high so that a card leaves it free. Codes are read outside it too.
@@ -38,21 +39,21 @@ export function Viewfinder({ starting, subject = 'ticket', needsTap, torch, onTo
             <IconButton
               testID="camera-switch"
               icon="camera-flip-outline"
-              label="Switch camera"
+              label={t('camera.switchCamera')}
               color={WHITE}
               onPress={onSwitch}
             />
           )}
         </View>
         <Text variant="label" color={WHITE} maxFontSizeMultiplier={BAR_SCALE} style={styles.hint}>
-          {HINTS[starting ? 'starting' : needsTap ? 'needsTap' : subject]}
+          {hints()[starting ? 'starting' : needsTap ? 'needsTap' : subject]}
         </Text>
         <View style={[styles.slot, onTorch && (torch ? styles.lit : styles.control)]}>
           {onTorch && (
             <IconButton
               testID="camera-torch"
               icon="flashlight"
-              label={torch ? 'Turn the torch off' : 'Turn the torch on'}
+              label={torch ? t('camera.turnTorchOff') : t('camera.turnTorchOn')}
               color={torch ? INK : WHITE}
               onPress={() => onTorch(!torch)}
             />

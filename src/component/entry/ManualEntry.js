@@ -1,8 +1,10 @@
 import { useFormik } from 'formik';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { CODE_MAX_LENGTH, CODE_MIN_LENGTH } from '../../../rules/limits.js';
 import { IconButton } from '../base/Button.js';
 import { Field } from '../base/Field.js';
+import { t } from '../language/language.js';
 import { BAR_SCALE, COLUMN } from '../theme/theme.js';
 import { createTypedLine } from './typedLine.js';
 import { useBurst } from './useBurst.js';
@@ -11,8 +13,8 @@ import { useReaderFocus } from './useReaderFocus';
 const QUOTED_LENGTH = 16;
 
 /** @param {string} text */
-const quoted = (text) =>
-  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
+const shortened = (text) =>
+  text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text;
 
 /**
  * The field for a code that will not read. It holds the focus for a keyboard-type reader, and
@@ -59,11 +61,9 @@ export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }
     if (!text) return;
     // Cleared after an error too, or a reader's next code would be added to the bad one.
     form.resetForm();
-    try {
-      schema.validateSync({ code });
-    } catch (error) {
-      const { message } = /** @type {import('yup').ValidationError} */ (error);
-      form.setFieldError('code', `${quoted(code)} was not checked. ${message}`);
+    if (!schema.isValidSync({ code })) {
+      const values = { text: shortened(code), shortest: CODE_MIN_LENGTH, longest: CODE_MAX_LENGTH };
+      form.setFieldError('code', t('codeField.textNotChecked', values));
       return;
     }
     if (byReader) onScan(code, text.trim());
@@ -101,8 +101,8 @@ export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }
       <Field
         ref={input}
         testID="code-input"
-        label="Ticket code"
-        placeholder="Type if it will not scan"
+        label={t('codeField.ticketCode')}
+        placeholder={t('codeField.typeIfWill')}
         value={form.values.code}
         error={form.errors.code}
         autoComplete="off"
@@ -116,11 +116,11 @@ export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }
         onSubmitEditing={submit}
       >
         {!!form.values.code && (
-          <IconButton icon="arrow-right" label="Check code" onPress={submit} />
+          <IconButton icon="arrow-right" label={t('codeField.checkCode')} onPress={submit} />
         )}
         <IconButton
           icon={softKeyboard ? 'keyboard-close' : 'keyboard-outline'}
-          label={softKeyboard ? 'Hide keyboard' : 'Show keyboard'}
+          label={softKeyboard ? t('codeField.hideKeyboard') : t('codeField.showKeyboard')}
           onPress={() => setSoftKeyboard(!softKeyboard)}
         />
       </Field>

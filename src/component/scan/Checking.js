@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Text } from '../base/Text.js';
+import { t } from '../language/language.js';
 import { GUTTER, RADIUS, themedStyles } from '../theme/theme.js';
 
 /** Most answers come sooner, and a flash before every card would tire the eye. */
@@ -19,7 +20,7 @@ export function Checking() {
     slow && (
       <View role="status" style={styles.pill}>
         <ActivityIndicator aria-hidden size={20} />
-        <Text variant="heading">Checking…</Text>
+        <Text variant="heading">{t('common.checking')}</Text>
       </View>
     )
   );

@@ -6,6 +6,7 @@ import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 import { useSettled } from '../base/useSettled.js';
+import { t } from '../language/language.js';
 import {
   BAR_SCALE,
   COLUMN,
@@ -42,11 +43,13 @@ import { lookFor, noteLine } from './results.js';
 const SCALE = { maxFontSizeMultiplier: BAR_SCALE };
 
 /** @param {Option} option */
-const nameOf = ({ holderName, codeEnd }) => holderName || `Ticket …${codeEnd}`;
+const nameOf = ({ holderName, codeEnd }) => holderName || t('choice.ticketEnding', { codeEnd });
 
 /** @param {Option} option */
 const partyLine = ({ inside, partySize }) =>
-  inside > 0 ? `${inside} of ${partySize} in` : `Party of ${partySize}`;
+  inside > 0
+    ? t('common.insideTotalIn', { inside, total: partySize })
+    : t('common.partyOfSize', { size: partySize });
 
 /**
  * @param {object} props
@@ -63,12 +66,12 @@ export function PageChoice({ options, exit, verdict, onChoose, onChooseAll, onUn
   const settled = useSettled(options.map(({ key }) => key).join(), { atFirst: true });
   const open = options.filter(({ status }) => status === 'open');
   const people = open.reduce((sum, { everyone }) => sum + everyone, 0);
-  const who = exit ? 'Who is leaving?' : 'Who is coming in?';
+  const who = exit ? t('choice.whoIsLeaving') : t('choice.whoComingIn');
   return (
     <Frame
       exit={exit}
-      title={people > 0 ? who : 'Nobody left to scan'}
-      detail={`${options.length} tickets were shown together`}
+      title={people > 0 ? who : t('choice.nobodyLeftScan')}
+      detail={t('choice.shownTogether', { tickets: options.length })}
       verdict={verdict}
       onClose={onClose}
       foot={
@@ -81,7 +84,7 @@ export function PageChoice({ options, exit, verdict, onChoose, onChooseAll, onUn
             onPress={onChooseAll}
           />
         ) : (
-          <Key testID="choice-done" size="large" plain label="Done" onPress={onClose} />
+          <Key testID="choice-done" size="large" plain label={t('choice.done')} onPress={onClose} />
         )
       }
     >
@@ -94,9 +97,10 @@ export function PageChoice({ options, exit, verdict, onChoose, onChooseAll, onUn
 
 /** @type {(people: number, isWholePage: boolean, exit: boolean) => string} */
 function allLabel(people, isWholePage, exit) {
-  if (isWholePage) return exit ? `All ${people} out` : `Admit all ${people}`;
-  if (people === 1) return exit ? 'The other one out' : 'Admit the other one';
-  return exit ? `The other ${people} out` : `Admit the other ${people}`;
+  if (isWholePage)
+    return exit ? t('choice.allPeopleOut', { people }) : t('choice.admitAllPeople', { people });
+  if (people === 1) return exit ? t('choice.otherOneOut') : t('choice.admitOtherOne');
+  return exit ? t('choice.otherPeopleOut', { people }) : t('choice.admitOtherPeople', { people });
 }
 
 /**
@@ -107,16 +111,19 @@ function allLabel(people, isWholePage, exit) {
  */
 function stateOf(option, exit) {
   const { status, verdict, partySize, inside } = option;
-  if (status === 'checking') return { words: 'Checking…', icon: 'timer-sand', signal: 'neutral' };
+  if (status === 'checking')
+    return { words: t('common.checking'), icon: 'timer-sand', signal: 'neutral' };
   const party = partySize > 1 && partyLine(option);
   if (!verdict) {
-    const outside = exit ? 'Not known to be inside' : 'Not in yet';
-    const words = option.isKnown ? party || (inside > 0 ? 'Inside' : outside) : 'Not checked yet';
+    const outside = exit ? t('common.notKnownInside') : t('choice.notInYet');
+    const words = option.isKnown
+      ? party || (inside > 0 ? t('choice.inside') : outside)
+      : t('choice.notCheckedYet');
     return { words, icon: party ? 'account-multiple' : 'account', signal: 'neutral' };
   }
   const look = lookFor(verdict);
-  if (verdict.result === 'duplicate') return { ...look, words: party || 'Already in' };
-  return { ...look, words: look.signal === 'admit' ? party || 'In' : look.word };
+  if (verdict.result === 'duplicate') return { ...look, words: party || t('choice.alreadyIn') };
+  return { ...look, words: look.signal === 'admit' ? party || t('choice.in') : look.word() };
 }
 
 /**
@@ -131,7 +138,12 @@ function Row({ option, exit, settled, onChoose, onUndo }) {
   const name = nameOf(option);
   const { words, icon, signal } = stateOf(option, exit);
   const { fill, on } = SIGNALS[signal];
-  const label = status === 'refused' ? 'Check' : exit ? 'Out' : 'Admit';
+  const [label, spoken] =
+    status === 'refused'
+      ? [t('choice.check'), t('common.checkName', { name })]
+      : exit
+        ? [t('choice.out'), t('common.letOutName', { name })]
+        : [t('choice.admit'), t('common.admitName', { name })];
   return (
     <View testID="choice-row" style={styles.row}>
       <View style={[styles.mark, { backgroundColor: fill }]}>
@@ -158,8 +170,8 @@ function Row({ option, exit, settled, onChoose, onUndo }) {
           <Key
             testID="undo"
             plain
-            label="Undo"
-            spoken={`Undo ${name}`}
+            label={t('common.undo')}
+            spoken={t('choice.undoName', { name })}
             disabled={!canUndo}
             onPress={() => onUndo(undoes)}
           />
@@ -169,7 +181,7 @@ function Row({ option, exit, settled, onChoose, onUndo }) {
             testID="choice-admit"
             plain={status === 'refused'}
             label={label}
-            spoken={`${label} ${name}`}
+            spoken={spoken}
             disabled={!settled || status === 'checking'}
             onPress={() => onChoose(key)}
           />
@@ -197,14 +209,16 @@ export function PartyChoice({ option, exit, onChoose, onClose }) {
   return (
     <Frame
       exit={exit}
-      title={exit ? 'How many are leaving?' : 'How many are coming in?'}
+      title={exit ? t('choice.howManyLeaving') : t('choice.howManyComing')}
       detail={[nameOf(option), partyLine(option), ticketType].filter(Boolean).join(' · ')}
       onClose={onClose}
       foot={
         <Key
           {...keyFor(everyone)}
           size="large"
-          label={everyone === 1 ? 'The last one' : `All ${everyone}`}
+          label={
+            everyone === 1 ? t('choice.theLastOne') : t('choice.allPeople', { people: everyone })
+          }
         />
       }
     >
@@ -243,7 +257,12 @@ function Frame({ exit, title, detail, verdict, foot, onClose, children }) {
             </Text>
           </Announced>
         )}
-        <IconButton testID="choice-close" icon="close" label="Close" onPress={onClose} />
+        <IconButton
+          testID="choice-close"
+          icon="close"
+          label={t('common.close')}
+          onPress={onClose}
+        />
       </View>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={frame.scroll}>
         {children}

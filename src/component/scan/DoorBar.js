@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
+import { t } from '../language/language.js';
 import { BAR_SCALE, GUTTER, RADIUS, SIGNALS } from '../theme/theme.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_SCALE };
@@ -14,7 +15,7 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
         <View testID="exit-mark" style={styles.exit}>
           <Icon name="exit-run" size={20} color={SIGNALS.exit.on} />
           <Text variant="label" color={SIGNALS.exit.on} maxFontSizeMultiplier={1}>
-            EXIT
+            {t('doorBar.exit')}
           </Text>
         </View>
       )}
@@ -36,7 +37,7 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
             tone={tone}
             {...ONE_LINE}
           >
-            {online ? 'Online' : 'Offline'}
+            {online ? t('common.online') : t('common.offline')}
           </Text>
         </View>
         <View accessible style={styles.line}>
@@ -44,7 +45,7 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
             {queued}
           </Text>
           <Text variant="detail" tone="muted" {...ONE_LINE}>
-            queued
+            {t('doorBar.queued')}
           </Text>
         </View>
       </View>

@@ -5,6 +5,7 @@ import { Announced } from '../base/Announced';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
+import { t } from '../language/language.js';
 import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
 import { lookFor, noteLine, titleOf } from './results.js';
 
@@ -30,7 +31,7 @@ export function ResultCard({ card, now, compact, onClose }) {
   const look = lookFor(card);
   const { fill, on } = SIGNALS[look.signal];
   // With a reason, the code was read rightly and belongs elsewhere.
-  const typed = card.typedText && !card.reason ? `“${card.typedText}”` : '';
+  const typed = card.typedText && !card.reason ? t('card.typedText', { text: card.typedText }) : '';
   const name = card.holderName || typed;
   const { ticketType } = card;
   const note = noteLine(card.note);
@@ -44,17 +45,17 @@ export function ResultCard({ card, now, compact, onClose }) {
       <Surface mode="flat" elevation={0} style={arrival}>
         <Touchable
           testID="result-card"
-          accessibilityHint="Closes the card"
+          accessibilityHint={t('card.closesTheCard')}
           onPress={onClose}
           style={[compact ? styles.compact : styles.roomy, { backgroundColor: fill }]}
         >
           <View style={styles.verdict}>
             <Icon name={look.icon} size={compact ? 36 : 52} color={on} />
             <Text variant={compact ? 'verdictSmall' : 'verdict'} color={on} style={styles.word}>
-              {look.word}
+              {look.word()}
               {look.aside && (
                 <Text variant="heading" color={on} maxFontSizeMultiplier={1}>
-                  {` ${look.aside}`}
+                  {` ${look.aside()}`}
                 </Text>
               )}
             </Text>
@@ -126,7 +127,7 @@ export function ResultStrip({ card, now, onClose }) {
     <Announced text={`${titleOf(look)}. ${detail}`} style={styles.word}>
       <Touchable
         testID="result-card"
-        accessibilityHint="Closes the card"
+        accessibilityHint={t('card.closesTheCard')}
         onPress={onClose}
         style={[styles.verdict, styles.strip, { backgroundColor: fill }]}
       >

@@ -1,4 +1,5 @@
 import { formatTime } from '../base/format.js';
+import { sentences, t } from '../language/language.js';
 
 /** @import {Outcome} from '../../../rules/verdict.js' */
 /** @typedef {Outcome | 'not_saved' | 'no_list' | 'queue_full'} Result */
@@ -34,8 +35,8 @@ import { formatTime } from '../base/format.js';
  * @typedef {object} Look
  * @property {import('../theme/theme.js').Signal} signal
  * @property {import('../base/Icon.js').IconName} icon
- * @property {string} word
- * @property {string} [aside] Follows the word, smaller.
+ * @property {() => string} word
+ * @property {() => string} [aside] Follows the word, smaller.
  * @property {(card: CardFacts, now: number) => string} [advice]
  */
 
@@ -43,7 +44,7 @@ import { formatTime } from '../base/format.js';
 const ADMIT = {
   signal: 'admit',
   icon: 'check-bold',
-  word: 'Admit',
+  word: () => t('card.admit'),
   advice: (card, now) => [whoIsToCome(card), lastPassage(card, now)].filter(Boolean).join('\n'),
 };
 
@@ -51,10 +52,13 @@ const ADMIT = {
 const EXIT = {
   signal: 'exit',
   icon: 'exit-run',
-  word: 'Out',
+  word: () => t('card.out'),
   advice({ wasOutside, inside }) {
-    if (wasOutside) return 'Scanned out, but not known to be inside.';
-    return inside ? `Scanned out. ${inside} still inside.` : 'Scanned out.';
+    if (wasOutside) return t('card.scannedOutBut');
+    return sentences(
+      t('card.scannedOut'),
+      !!inside && t('card.countStillInside', { count: inside }),
+    );
   },
 };
 
@@ -62,73 +66,77 @@ const EXIT = {
 const NO_TICKET_AT_EXIT = {
   signal: 'neutral',
   icon: 'help-circle-outline',
-  word: 'Not found',
-  advice: ({ eventName }) => `They may leave. The code is not on the list for ${eventName}.`,
+  word: () => t('card.notFound'),
+  advice: ({ eventName }) => t('card.theyMayLeave', { event: eventName }),
 };
 
 const REJECT = /** @type {const} */ ({ signal: 'reject', icon: 'close-octagon' });
 
 /** @type {Look} */
-const NO_VERDICT = { signal: 'neutral', icon: 'help-circle-outline', word: 'Not checked' };
+const NO_VERDICT = {
+  signal: 'neutral',
+  icon: 'help-circle-outline',
+  word: () => t('card.notChecked'),
+};
 
 /** @type {Look} */
-export const UNDONE = { signal: 'neutral', icon: 'undo', word: 'Undone' };
+export const UNDONE = { signal: 'neutral', icon: 'undo', word: () => t('card.undone') };
 
 /** @type {Look} */
-export const NOT_ADMITTED = { ...REJECT, word: 'Not admitted' };
+export const NOT_ADMITTED = { ...REJECT, word: () => t('card.notAdmitted') };
 
 /** @type {Look} */
 const WRONG_EVENT = {
   ...REJECT,
-  word: 'Wrong event',
-  advice: ({ eventName }) => `No entry. This door checks ${eventName}.`,
+  word: () => t('card.wrongEvent'),
+  advice: ({ eventName }) => t('card.doorChecksEvent', { event: eventName }),
 };
 
 /**
- * @param {string} word
- * @param {string} advice
+ * @param {import('../language/language.js').Key} word
+ * @param {import('../language/language.js').Key} advice
  * @returns {Look}
  */
 const closed = (word, advice) => ({
   signal: 'reject',
   icon: 'door-closed-lock',
-  word,
-  advice: () => `This ticket was not checked. ${advice}`,
+  word: () => t(word),
+  advice: () => sentences(t('card.ticketNotChecked'), t(advice)),
 });
 
 /** @type {Record<Result, Look>} */
 const RESULTS = {
   admitted: ADMIT,
-  provisional: { ...ADMIT, aside: '(provisional)' },
+  provisional: { ...ADMIT, aside: () => t('card.provisional') },
   duplicate: {
     signal: 'duplicate',
     icon: 'alert',
-    word: 'Duplicate',
+    word: () => t('card.duplicate'),
     advice: whoIsIn,
   },
-  refunded: { ...REJECT, word: 'Refunded', advice: () => 'No entry. The ticket was paid back.' },
-  revoked: { ...REJECT, word: 'Revoked', advice: () => 'No entry. It was cancelled or blocked.' },
+  refunded: { ...REJECT, word: () => t('card.refunded'), advice: () => t('card.paidBack') },
+  revoked: { ...REJECT, word: () => t('card.revoked'), advice: () => t('card.noEntryCancelled') },
   wrong_event: WRONG_EVENT,
   unknown: {
     ...REJECT,
-    word: 'Unknown ticket',
+    word: () => t('card.unknownTicket'),
     advice: ({ eventName, listTakenAt, timezone }, now) =>
       listTakenAt
-        ? `It is not on this phone’s list from ${formatTime(listTakenAt, timezone, now)} for ${eventName}.`
-        : `No entry. It is not on the list for ${eventName}.`,
+        ? t('card.notOnPhone', { time: formatTime(listTakenAt, timezone, now), event: eventName })
+        : t('card.notOnList', { event: eventName }),
   },
-  session_closed: closed('Session closed', 'You can no longer scan at this door.'),
+  session_closed: closed('card.sessionClosed', 'card.cannotScanHere'),
   not_saved: {
     ...NO_VERDICT,
-    advice: () => 'This phone could not save the scan. Free some storage, then scan again.',
+    advice: () => t('card.notSaved'),
   },
   no_list: {
     ...NO_VERDICT,
-    advice: () => 'Offline, and this phone has no ticket list. Reconnect or use another phone.',
+    advice: () => t('card.noList'),
   },
   queue_full: {
     ...NO_VERDICT,
-    advice: () => 'The queue is full. Reconnect to sync, or use another phone.',
+    advice: () => t('card.queueFullReconnect'),
   },
 };
 
@@ -137,36 +145,40 @@ const REASONS = {
   other_event: WRONG_EVENT,
   void: {
     ...REJECT,
-    word: 'Not valid',
-    advice: () => 'No entry. It is unpaid, or was taken off the list.',
+    word: () => t('card.notValid'),
+    advice: () => t('card.noEntryUnpaid'),
   },
   wrong_door: {
     signal: 'reject',
     icon: 'sign-direction',
-    word: 'Wrong door',
-    advice: () => 'Send the guest to a door for this ticket type.',
+    word: () => t('card.wrongDoor'),
+    advice: () => t('card.sendGuestDoor'),
   },
   not_yet_valid: {
     signal: 'reject',
     icon: 'clock-alert-outline',
-    word: 'Not valid yet',
+    word: () => t('card.notValidYet'),
     advice: ({ validFrom, timezone }, now) =>
-      validFrom ? `It is valid from ${formatTime(validFrom, timezone, now)}.` : 'No entry yet.',
+      validFrom
+        ? t('card.validFromTime', { time: formatTime(validFrom, timezone, now) })
+        : t('card.noEntryYet'),
   },
   expired: {
     signal: 'reject',
     icon: 'clock-alert-outline',
-    word: 'Expired',
+    word: () => t('card.expired'),
     advice: ({ validUntil, timezone }, now) =>
-      validUntil ? `It was valid until ${formatTime(validUntil, timezone, now)}.` : 'No entry.',
+      validUntil
+        ? t('card.validUntilTime', { time: formatTime(validUntil, timezone, now) })
+        : t('card.noEntry'),
   },
-  door_closed: closed('Session closed', 'Send the guest to an open door.'),
-  access_revoked: closed('Session closed', 'The organizer took you off this door.'),
-  signed_out: closed('Sign-in ended', 'Sign in again, then scan it.'),
-  organizer_inactive: closed('Organizer inactive', 'Nobody can scan. Tell your organizer.'),
+  door_closed: closed('card.sessionClosed', 'card.sendGuestOpen'),
+  access_revoked: closed('card.sessionClosed', 'card.organizerTookOff'),
+  signed_out: closed('card.signinEnded', 'card.signInAgain'),
+  organizer_inactive: closed('card.organizerInactive', 'card.nobodyCanScan'),
   door_changed: {
     ...NO_VERDICT,
-    advice: () => 'You left the door before this code’s turn. Scan it again.',
+    advice: () => t('card.leftDoorBefore'),
   },
 };
 
@@ -186,17 +198,21 @@ export function lookFor({ result, reason, direction, people = 1, partySize = 1 }
   const look = lookOf(result, reason);
   const isParty = partySize > 1 || people > 1;
   if (direction !== 'out') {
-    return look.signal === 'admit' && isParty ? { ...look, word: `Admit ${people}` } : look;
+    return look.signal === 'admit' && isParty
+      ? { ...look, word: () => t('card.admitPeople', { people }) }
+      : look;
   }
   if (look.signal === 'admit')
-    return { ...look, ...EXIT, ...(isParty && { word: `${people} out` }) };
+    return { ...look, ...EXIT, ...(isParty && { word: () => t('card.peopleOut', { people }) }) };
   return result === 'unknown' || result === 'wrong_event' ? NO_TICKET_AT_EXIT : look;
 }
 
 /** @param {CardFacts} card */
 function whoIsToCome({ partySize = 1, inside = partySize, reentry }) {
   if (partySize === 1 || reentry) return '';
-  return inside < partySize ? `${partySize - inside} more to come.` : `All ${partySize} are in.`;
+  return inside < partySize
+    ? t('card.countMoreCome', { count: partySize - inside })
+    : t('card.allSizeIn', { size: partySize });
 }
 
 /** @type {(card: CardFacts, now: number) => string} */
@@ -204,8 +220,10 @@ function lastPassage({ previous, reentry, partySize = 1, timezone }, now) {
   const last = previous?.at(-1);
   if (!last) return '';
   const time = formatTime(last.at, timezone, now);
-  if (last.direction === 'in') return reentry ? `Last here at ${time}.` : '';
-  return partySize > 1 ? `${last.people} left at ${time}.` : `Back in. Left at ${time}.`;
+  if (last.direction === 'in') return reentry ? t('card.lastHereAt', { time }) : '';
+  return partySize > 1
+    ? t('card.countLeftAt', { count: last.people, time })
+    : t('card.backInLeft', { time });
 }
 
 /** @type {(card: CardFacts, now: number) => string} */
@@ -214,28 +232,30 @@ function whoIsIn({ firstScan, previous = [], partySize = 1, inside = partySize, 
   if (partySize === 1 || !last) {
     // A guest who has been out is inside since their latest way in, not their first.
     const scan = last?.direction === 'in' ? { ...last, scannedAt: last.at } : firstScan;
-    return `Already scanned ${scan ? describeFirstScan(scan, timezone, now) : 'earlier'}`;
+    if (!scan) return t('card.alreadyScannedEarlier');
+    const time = formatTime(scan.scannedAt, timezone, now);
+    return scan.doorLabel === null
+      ? t('card.scannedOnPlatform', { time })
+      : t('card.scannedAtDoor', { time, door: scan.doorLabel });
   }
   const passages = previous.map(({ direction, people, at }) => {
     const time = formatTime(at, timezone, now);
-    return direction === 'in' ? `${people} came at ${time}.` : `${people} left at ${time}.`;
+    return direction === 'in'
+      ? t('card.countCameAt', { count: people, time })
+      : t('card.countLeftAt', { count: people, time });
   });
   const head =
     inside < partySize
-      ? `Too many: ${inside} of ${partySize} are in. Scan it again.`
-      : `All ${partySize} are in.`;
+      ? t('card.tooManyInside', { inside, size: partySize })
+      : t('card.allSizeIn', { size: partySize });
   return [head, ...passages].join('\n');
 }
 
 /** @param {Look} look */
-export const titleOf = ({ word, aside }) => (aside ? `${word} ${aside}` : word);
+export const titleOf = ({ word, aside }) => (aside ? `${word()} ${aside()}` : word());
 
 /** @param {string} [note] */
 export const noteLine = (note) => note?.replaceAll('\n', ' · ');
-
-/** @param {Pick<import('../../../rules/api.js').FirstScan, 'doorLabel'>} firstScan */
-export const whereOf = ({ doorLabel }) =>
-  doorLabel === null ? 'on the ticketing platform' : `at ${doorLabel}`;
 
 /**
  * When and where a ticket was first let in.
@@ -243,5 +263,9 @@ export const whereOf = ({ doorLabel }) =>
  * @param {string} timezone
  * @param {number} now
  */
-export const describeFirstScan = (firstScan, timezone, now) =>
-  `${formatTime(firstScan.scannedAt, timezone, now)} ${whereOf(firstScan)}`;
+export function describeFirstScan({ scannedAt, doorLabel }, timezone, now) {
+  const time = formatTime(scannedAt, timezone, now);
+  return doorLabel === null
+    ? t('card.timeOnTicketing', { time })
+    : t('card.timeAtDoor', { time, door: doorLabel });
+}

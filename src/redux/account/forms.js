@@ -1,3 +1,4 @@
+/** Each message is a key in the catalogues. */
 import { object, string } from 'yup';
 import { LABEL_MAX_LENGTH } from '../../../rules/limits.js';
 import { serverOrigin } from '../connection/address.js';
@@ -5,19 +6,15 @@ import { serverOrigin } from '../connection/address.js';
 export const signInSchema = object({
   server: string()
     .trim()
-    .required('Enter the server address that your organizer gave you.')
-    .test(
-      'origin',
-      'Enter a secure address, like https://door.example.org',
-      (text) => !text || serverOrigin(text) !== null,
-    ),
-  email: string().trim().required('Enter your e-mail.').email('That is not an e-mail address.'),
-  password: string().required('Enter your password.'),
+    .required('signIn.enterServerAddress')
+    .test('origin', 'signIn.enterSecureAddress', (text) => !text || serverOrigin(text) !== null),
+  email: string().trim().required('signIn.enterYourEmail').email('signIn.notEmailAddress'),
+  password: string().required('signIn.enterYourPassword'),
 });
 
 export const invitationSchema = object({
   displayName: string()
     .trim()
-    .required('Enter your name.')
-    .max(LABEL_MAX_LENGTH, 'That name is too long.'),
+    .required('signIn.enterYourName')
+    .max(LABEL_MAX_LENGTH, 'signIn.nameTooLong'),
 });

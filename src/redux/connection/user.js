@@ -11,6 +11,7 @@ import { createSlice } from '@reduxjs/toolkit';
  * @typedef {object} AccountState
  * @property {'loading' | 'ready' | 'unreadable' | 'too_new'} storage
  * @property {string} deviceId
+ * @property {string | null} language The one that was chosen on this phone. It outlasts any user.
  * @property {string} server The last address that was signed in to.
  * @property {StaffUser | null} user
  * @property {boolean} expired The token is gone, but the user and their queue are kept.
@@ -24,6 +25,7 @@ import { createSlice } from '@reduxjs/toolkit';
 const initialState = {
   storage: 'loading',
   deviceId: '',
+  language: null,
   server: '',
   user: null,
   expired: false,
@@ -62,6 +64,10 @@ export const account = createSlice({
       deleted: false,
       farewell: action.payload,
     }),
+    /** @param {Action<string | null>} action */
+    languageChosen(state, action) {
+      state.language = action.payload;
+    },
     /** @param {Action<AccountState['invitation']>} action */
     invitationHeld(state, action) {
       state.invitation = action.payload;
@@ -81,6 +87,7 @@ export const {
   signedIn,
   tokenExpired,
   signedOut,
+  languageChosen,
   invitationHeld,
   deletionStarted,
   deletionEnded,

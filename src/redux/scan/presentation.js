@@ -1,5 +1,5 @@
 import { object, string } from 'yup';
-import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
+import { namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import { mentionsInvitation } from '../connection/invitation.js';
 import { selectUser } from '../connection/user.js';
 import { selectAssignment } from '../door/selectors.js';
@@ -87,7 +87,7 @@ export const isRecognised =
  */
 export const codeSchema = () => (dispatch) =>
   object({
-    code: string().test('code', CODE_RULE, (text = '') => {
+    code: string().test((text = '') => {
       const presentation = text.trim() ? dispatch(presentationOf(text, 'typed')) : null;
       return !presentation || !!presentation.parsed || !!presentation.isInvitation;
     }),

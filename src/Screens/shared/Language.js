@@ -1,0 +1,11 @@
+import { LanguageChoice } from '../../component/language/LanguageChoice.js';
+import { languageChosen, selectAccount } from '../../redux/connection/user.js';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+
+export function Language() {
+  const dispatch = useAppDispatch();
+  const chosen = useAppSelector((state) => selectAccount(state).language);
+  return (
+    <LanguageChoice chosen={chosen} onChoose={(language) => dispatch(languageChosen(language))} />
+  );
+}
