@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { BackHandler, Linking } from 'react-native';
-import { switchOn, withServer } from './phone.js';
+import { atDoor, switchOn, withServer } from './phone.js';
 
 const addEvent = withServer([{ code: 'VALID-1', holderName: 'Ada Okafor' }]);
 
@@ -20,6 +20,20 @@ test('a pasted link names its organizer and door, and leads there', async () => 
   await phone.fill('display-name', 'Vera Volunteer');
   await phone.press('accept-invitation');
   await phone.ui.findByTestId('code-input');
+});
+
+test('someone who is signed in pastes a further link from Sessions', async () => {
+  const event = await addEvent();
+  const link = await event.server.checkin('invite', event.sideDoor, '--url', event.server.url);
+  const phone = await atDoor(event);
+  await phone.press('tab-sessions');
+  await phone.press('scan-invitation');
+  // A token goes only to the address that it came from, which here is the phone's own relay.
+  await phone.fill('invitation-link', link.replace(/\/\/[^/]+/, `//${phone.link.address}`));
+  await phone.shows('accept-invitation', /Add to my doors/);
+  await phone.press('accept-invitation');
+  await phone.ui.findByTestId('code-input');
+  expect(phone.ui.getAllByText('Side door').length).toBeGreaterThan(0);
 });
 
 test("Android's Back leaves an invitation and not the app", async () => {
