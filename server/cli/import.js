@@ -137,7 +137,7 @@ function addCheckpoint(text, checkpoints) {
  * @param {Record<string, string>} [rows]
  */
 function addRow(text, rows) {
-  if (/^\*=(new|guest)$/.test(text)) return { ...rows, [text]: text };
+  if (/^\*=(new|same|guest)$/.test(text)) return { ...rows, [text]: text };
   const [, number, answer] = /^(\d+)=(skip|guest|new|.{6,})$/.exec(text) ?? [];
   if (number) return { ...rows, [Number(number)]: answer };
   throw new InvalidArgumentError('Write it as 12=skip, 12=guest, 12=new or 12=G-7KQ2M9XB4C.');
@@ -252,7 +252,14 @@ async function tryImport(job, options, isWanted) {
       onProgress: progress('Checked'),
     });
     await checkImportOutput(file, list, options);
-    const plan = await planImport(db, event, list, { now, memory, missing, showsExamples: dryRun });
+    const trustsNames = Boolean(options.row?.['*=same']);
+    const plan = await planImport(db, event, list, {
+      now,
+      memory,
+      missing,
+      trustsNames,
+      showsExamples: dryRun,
+    });
     const { problems } = list;
     const questions = list.hasAllCodes ? questionsOf(plan, options) : [];
     if (!dryRun || !problems.isEmpty) for (const question of questions) problems.ask(question);

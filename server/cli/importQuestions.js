@@ -59,7 +59,7 @@ export function questionsOf(plan, { missing, yes }) {
  * @param {number} _index
  * @param {unknown[]} all
  */
-function guestQuestion({ ticket: { row, holderName = '' }, candidates }, _index, all) {
+function guestQuestion({ ticket: { row, holderName = '' }, candidates, isInPart }, _index, all) {
   return new Problem(`Does ${quote(holderName)} in row ${row} have a ticket already?`, [
     ...candidates.map(({ code, label }) =>
       choice(`Yes, that of ${label ? quote(label) : 'an erased guest'}`, [
@@ -67,6 +67,9 @@ function guestQuestion({ ticket: { row, holderName = '' }, candidates }, _index,
         `${row}=${code}`,
       ]),
     ),
+    ...(isInPart && all.length > 1
+      ? [choice('Yes, as has everyone whose name is on the list', ['--row', '*=same'])]
+      : []),
     choice('No, this is a new guest', ['--row', `${row}=new`]),
     ...(all.length > 1 ? [choice('No, and nor has any other such guest', ['--row', '*=new'])] : []),
   ]);

@@ -147,6 +147,19 @@ export function checkInPlacer({
   /** @type {Map<string, ReturnType<typeof checkpointOf>>} */
   const places = new Map();
 
+  /** @param {string} list */
+  const whichDay = (list) =>
+    new Problem(
+      `The event counts each day apart, and check-ins under ${quote(list)} have no clear day.`,
+      [
+        ...names.map((name) =>
+          choice(`They are today's, at ${quote(name)}`, ['--checkpoint', `${list}=${name}`]),
+        ),
+        choice("They are today's, at the main way in", ['--checkpoint', `${list}=${MAIN}`]),
+        choice("They are an earlier day's", ['--checkpoint', `${list}=${NONE}`]),
+      ],
+    );
+
   /** @param {CheckIn['at']} at */
   function dayOf(at) {
     if (!event.daily) return undefined;
@@ -157,6 +170,9 @@ export function checkInPlacer({
   return (row, readings) => {
     /** @type {CheckIn[]} */
     const checkIns = [];
+    const isDated = readings.some(
+      (marks) => Array.isArray(marks) && marks.some(({ at }) => at !== 'undated'),
+    );
     for (const [index, reading] of readings.entries()) {
       if (reading !== 'checkedIn' && !Array.isArray(reading)) continue;
       const column = columns[index];
@@ -166,7 +182,10 @@ export function checkInPlacer({
         const list = inCell || (mapping.checkInList[0] && textAt(row, mapping.checkInList[0]));
         const name = list || column.header;
         if (!places.has(name)) places.set(name, checkpointOf(name, !list));
-        const checkpoint = places.get(name);
+        const hasNoDay = event.daily && at === 'undated';
+        if (hasNoDay && isDated) continue;
+        const checkpoint =
+          hasNoDay && !given.has(wordKey(name)) ? whichDay(name) : places.get(name);
         if (checkpoint instanceof Problem)
           problems.add(checkpoint, row.number, textAt(row, column));
         else if (typeof checkpoint === 'string')

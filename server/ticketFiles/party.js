@@ -31,7 +31,7 @@ export function partyReader({ mapping: { partySize, companions }, problems }) {
   return (row) => {
     if (columns.length === 0) return undefined;
     // Several columns add up, as adults and children do.
-    const texts = columns.map((column) => textAt(row, column));
+    const texts = columns.map((column) => textAt(row, column).normalize('NFKC'));
     const isBlank = (/** @type {string} */ text) => standingOf(text) === 'unstated';
     const counts = texts.map((text) =>
       isBlank(text) || answerOf(text) === false ? 0 : Number(PEOPLE.exec(text)?.[1]),

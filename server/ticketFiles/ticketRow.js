@@ -172,7 +172,11 @@ export function ticketReader(sheet, list) {
       holderName: labelOf(row, mapping.holderName),
       ticketType: labelOf(row, mapping.ticketType),
       status: statusFrom(readings, mapping.status.length),
-      isCleared: readings.includes('cleared'),
+      isCleared:
+        readings.includes('cleared') &&
+        !mapping.status.some(
+          ({ role }, index) => role === 'status' && readings[index] === 'unstated',
+        ),
       checkIns: checkIns.length > 0 ? checkIns : undefined,
       note: noteOf(row),
       validFrom,

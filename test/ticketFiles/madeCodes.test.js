@@ -69,6 +69,14 @@ describe('a made code', { concurrency: 3 }, () => {
     assert.deepEqual([codes['Table 8'], Object.keys(codes).length], [code, 3]);
   });
 
+  test("is found by name in a partial list, on the organizer's word", async () => {
+    const event = await newEvent();
+    await event.import('Name\nAnn Lee\nBo Ek\nCy Oh', MAKE);
+    const seating = ['Name,Table\nAnn Lee,1\nBo Ek,2', MAKE, '--missing', 'keep'];
+    await assert.rejects(event.import(...seating), /--row "\*=same"/);
+    assert.match(await event.import(...seating, '--row', '*=same'), /Added 0, changed 2/);
+  });
+
   test('is made once for each guest by imports that start together', async () => {
     const event = await newEvent();
     const list = ['Name', ...Array.from({ length: 2500 }, (_, n) => `Guest ${n}`)];

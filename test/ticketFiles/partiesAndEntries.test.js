@@ -81,6 +81,7 @@ describe('a check-in', { concurrency: 3 }, () => {
     const event = await newEvent();
     await checkin('event', 'set', event.eventId, '--daily');
     const rows = ['04 10:00', '04 15:00', '05 10:00'].map((time) => `ABC121,2025-03-${time}`);
+    await assert.rejects(event.import('Code,Checked in\nABC121,yes'), /no clear day/);
     await event.import(['Code,Checked in', rows[0]]);
     await event.import(['Code,Checked in', ...rows]);
     assert.deepEqual(await entriesOf(event), [['in 1', 'in 1']]);

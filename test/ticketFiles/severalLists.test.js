@@ -18,6 +18,13 @@ describe('a refusal', { concurrency: 3 }, () => {
     assert.deepEqual(await event.all('status'), ['void']);
   });
 
+  test('outlasts an emptied status beside "Refunded: no"', async () => {
+    const event = await newEvent();
+    await event.import('Code,Status,Refunded\nABC121,Unpaid,no');
+    await event.import('Code,Status,Refunded\nABC121,,no');
+    assert.deepEqual(await event.all('status'), ['void']);
+  });
+
   test('is taken back by its own list, also once that has another column', async () => {
     const event = await newEvent();
     await event.import('Code,Name,Status\nABC121,Ann,Unpaid');

@@ -45,7 +45,7 @@ export const checkpointsOf = async (db, eventId) => [
  * @param {Database} db
  * @param {import('../../db/events.js').Event} event
  * @param {{tickets: SourceTicket[], known: KnownList}} file
- * @param {{now: number, memory: ImportMemory, missing?: 'keep' | 'void', showsExamples?: boolean}} options
+ * @param {{now: number, memory: ImportMemory, missing?: 'keep' | 'void', showsExamples?: boolean, trustsNames?: boolean}} options
  */
 export async function planImport(db, event, { tickets, known }, options) {
   const { now, memory, showsExamples } = options;
@@ -64,7 +64,10 @@ export async function planImport(db, event, { tickets, known }, options) {
       `Row ${stranger.row} is given a code that the event does not have.`,
     );
   }
-  const { made, doubts } = giveCodes(tickets, unlisted, { hash: memory.hash, keepsMissing });
+  const { made, doubts } = giveCodes(tickets, unlisted, {
+    hash: memory.hash,
+    mayBePart: keepsMissing && !options.trustsNames,
+  });
 
   const codeList = () => /** @type {string[]} */ ([]);
   const [refused, validAgain, stillRefused] = [codeList(), codeList(), codeList()];

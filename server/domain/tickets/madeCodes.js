@@ -12,7 +12,7 @@ import { readWord } from './ticketNews.js';
  */
 /** @typedef {Guest & {code: string, id: string, label: string, erasedName: string, isGone: boolean}} Stored */
 /** @typedef {Guest & {ticket: SourceTicket}} Listed */
-/** @typedef {{ticket: SourceTicket, candidates: {code: string, label: string}[]}} Doubt */
+/** @typedef {{ticket: SourceTicket, candidates: {code: string, label: string}[], isInPart: boolean}} Doubt */
 
 /** No two look alike, and with no vowels they spell nothing. */
 const SYMBOLS = '23456789BCDFGHJKMNPQRSTVWXZ';
@@ -133,10 +133,10 @@ function storedGuests(stored, taken, hash) {
  * Fills in each empty code: with the one that was made for that guest before, else a new one.
  * @param {SourceTicket[]} tickets
  * @param {Map<string, import('../../db/ticketImport.js').FileWord>} stored By code.
- * @param {{hash: KeyedHash, keepsMissing?: boolean}} options
+ * @param {{hash: KeyedHash, mayBePart?: boolean}} options
  * @returns {{made: Set<string>, doubts: Doubt[]}} A doubt is a new guest who may be a stored one.
  */
-export function giveCodes(tickets, stored, { hash, keepsMissing }) {
+export function giveCodes(tickets, stored, { hash, mayBePart }) {
   /** @type {Listed[]} */
   let waiting = tickets
     .filter(({ code }) => !code)
@@ -174,8 +174,7 @@ export function giveCodes(tickets, stored, { hash, keepsMissing }) {
     free = free.filter(({ code }) => !given.has(code));
     waiting = waiting.filter(({ ticket }) => !ticket.code);
     if (index === 2)
-      isPart =
-        Boolean(keepsMissing) && waiting.length === all.length && free.length > waiting.length;
+      isPart = Boolean(mayBePart) && waiting.length === all.length && free.length > waiting.length;
   }
 
   const bySign = indexBy(free, (guest) => [
@@ -188,7 +187,9 @@ export function giveCodes(tickets, stored, { hash, keepsMissing }) {
       .sort((a, b) => a.length - b.length)
       .flatMap((guests) => guests.slice(0, MOST_CANDIDATES));
     const candidates = [...new Set(alike)].slice(0, MOST_CANDIDATES);
-    return candidates.length > 0 && !guest.ticket.isNew ? { ticket: guest.ticket, candidates } : [];
+    return candidates.length > 0 && !guest.ticket.isNew
+      ? { ticket: guest.ticket, candidates, isInPart: isPart }
+      : [];
   });
   const lacking = all.filter(({ ticket }) => !ticket.code);
   return { made: new Set(lacking.map(({ ticket }) => (ticket.code = newCode()))), doubts };
