@@ -39,7 +39,7 @@ function layoutFindings() {
       .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 48)
       .map((node) => `under 48 dp: ${nameOf(node)}`),
     ...shown('[dir="auto"]')
-      .filter((node) => !node.closest('[aria-label="Filter"]'))
+      .filter((node) => !node.closest('[data-testid^="filter-"]'))
       .filter((node) => node.getBoundingClientRect().right > innerWidth)
       .map((node) => `off the screen: ${nameOf(node)}`),
     ...mustStayFree.filter(isCovered).map((node) => `covered: ${nameOf(node)}`),
@@ -48,23 +48,27 @@ function layoutFindings() {
 }
 
 describeInBrowser('every screen and state, at 320 dp', (venue) => {
-  it('has no serious axe finding, light or dark, and keeps its controls in reach', async () => {
-    const findings = [];
-    await tour(venue, async (name, { page }) => {
-      await page.setViewportSize({ width: 320, height: 568 });
-      if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-      for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({ colorScheme });
-        await page.evaluate(
-          () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-        );
-        const found = [
-          ...(await page.evaluate(axeFindings)),
-          ...(await page.evaluate(layoutFindings)),
-        ];
-        findings.push(...found.map((finding) => `${name}, ${colorScheme}: ${finding}`));
-      }
+  const SCHEMES = { 'en-GB': ['dark', 'light'], 'de-DE': ['light'], 'zh-CN': ['light'] };
+  for (const [locale, schemes] of Object.entries(SCHEMES)) {
+    it(`has no serious axe finding in ${locale}, and keeps its controls in reach`, async () => {
+      venue.locale = locale;
+      const findings = [];
+      await tour(venue, async (name, { page }) => {
+        await page.setViewportSize({ width: 320, height: 568 });
+        if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+        for (const colorScheme of schemes) {
+          await page.emulateMedia({ colorScheme });
+          await page.evaluate(
+            () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+          );
+          const found = [
+            ...(await page.evaluate(axeFindings)),
+            ...(await page.evaluate(layoutFindings)),
+          ];
+          findings.push(...found.map((finding) => `${name}, ${colorScheme}: ${finding}`));
+        }
+      });
+      assert.deepEqual(findings, []);
     });
-    assert.deepEqual(findings, []);
-  });
+  }
 });

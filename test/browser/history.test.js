@@ -92,7 +92,7 @@ describeInBrowser('History and conflicts', (venue) => {
     );
     assert.match(
       (await rowsOf(phone)).join('\n'),
-      /^.*Lata Sale.*May have been turned away\n.*Ada Okafor.*Let in, but refunded$/,
+      /^.*Lata Sale.*May have been turned away\n.*Ada Okafor.*Let in, but: Refunded$/,
     );
 
     await phone.id('scan-row').first().click();
@@ -252,6 +252,6 @@ describeInBrowser('History and conflicts', (venue) => {
     await phone.scan('ADA-0001');
     await addScans(phone, 1, { outcome: 'admitted', mode: 'online', verdict: 'unknown' });
     await phone.page.reload();
-    await phone.sees('Let in, but the ticket is not on the list.', 'conflict-banner');
+    await phone.sees('Let in, but the server’s answer is “Unknown ticket”.', 'conflict-banner');
   });
 });

@@ -1,4 +1,5 @@
 import { PASSWORD } from '../support/server.js';
+import { wordsIn } from './words.js';
 
 /** Generous, since it is only ever used up by a test that fails. */
 const PATIENCE = 20_000;
@@ -59,7 +60,9 @@ export async function openPhone(browser, url, { prepare, ...options } = {}) {
   await page.goto(url);
 
   const id = (testId) => page.getByTestId(testId);
+  const words = wordsIn(options.locale ?? 'en');
   const phone = {
+    words,
     context,
     page,
     requests,
@@ -74,10 +77,10 @@ export async function openPhone(browser, url, { prepare, ...options } = {}) {
       const { x, y, width, height } = await control.boundingBox();
       return [x + width / 2, y + height / 2];
     },
-    press: (name) => page.getByRole('button', { name, exact: true }).click(),
+    press: (name) => page.getByRole('button', { name: words(name), exact: true }).click(),
     /** Waits for text to be on screen, anywhere or within a test id. */
     sees: (text, testId) =>
-      (testId ? id(testId).filter({ hasText: text }) : page.getByText(text))
+      (testId ? id(testId).filter({ hasText: words(text) }) : page.getByText(words(text)))
         .filter({ visible: true })
         .first()
         .waitFor(),

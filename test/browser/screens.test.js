@@ -84,7 +84,7 @@ describeInBrowser('the screens in a browser', (venue) => {
     const phone = await venue.door(event, SMALL);
     await venue.server.checkin('revoke', event.scanner.email, event.mainDoor);
     await phone.isOn('sessions');
-    await phone.sees(/no longer scan at Main door.*took you off it/, 'lost-session');
+    await phone.sees(/no longer scan at Main door.*took you off this door/, 'lost-session');
     const refresh = phone.page.getByRole('button', { name: 'Refresh', exact: true });
     await refresh.scrollIntoViewIfNeeded();
     assert.ok((await phone.id('lost-session').boundingBox()).y > 0);

@@ -1,6 +1,6 @@
 /**
  * Photographs every screen and state into screenshots/, one sheet each, and redraws docs/scan.png.
- * Run it with `npm run screenshots`.
+ * Run it with `npm run screenshots`, or with `-- de` for a language.
  */
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -9,7 +9,8 @@ import { tour } from './tour/index.js';
 import { createVenue, TICKETS } from './venue.js';
 import { writeVideo } from './video.js';
 
-const FOLDER = 'screenshots';
+const [language] = process.argv.slice(2);
+const FOLDER = join('screenshots', language ?? 'en');
 const SMALL = { width: 320, height: 568 };
 const USUAL = { width: 390, height: 760 };
 const VARIANTS = [
@@ -54,6 +55,7 @@ async function saveSideBySide(sheet, pictures, path, background) {
 /** Runs `work` with a camera that sees `codes`. */
 async function withCamera(codes, work) {
   const venue = createVenue();
+  venue.locale = language ?? venue.locale;
   await venue.open({ video: writeVideo(join(FOLDER, 'camera.y4m'), [codes]) });
   try {
     await work(venue, await venue.browser.newPage({ viewport: { width: 1900, height: 800 } }));
@@ -100,6 +102,6 @@ async function photographScan(venue, sheet) {
 }
 
 rmSync(FOLDER, { recursive: true, force: true });
-mkdirSync(FOLDER);
-await withCamera([{ format: 'qr', text: TICKETS[0].code }], photographScan);
+mkdirSync(FOLDER, { recursive: true });
+if (!language) await withCamera([{ format: 'qr', text: TICKETS[0].code }], photographScan);
 await withCamera([], photographTour);

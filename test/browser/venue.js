@@ -30,6 +30,8 @@ export const eventTime = (time) =>
 export function createVenue() {
   const phones = [];
   const venue = {
+    /** Of the phones that are opened next. */
+    locale: 'en-GB',
     /** @param {Parameters<typeof launchBrowser>[0]} [camera] */
     async open(camera) {
       venue.browser = await launchBrowser(camera);
@@ -40,7 +42,7 @@ export function createVenue() {
     addEvent: (options) =>
       venue.server.addEvent({ tickets: TICKETS, timezone: TIMEZONE, ...options }),
     async phone({ browser = venue.browser, url = venue.server.url, ...options } = {}) {
-      const phone = await openPhone(browser, url, options);
+      const phone = await openPhone(browser, url, { locale: venue.locale, ...options });
       phones.push(phone);
       return phone;
     },

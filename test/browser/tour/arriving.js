@@ -37,7 +37,7 @@ export async function signingIn(venue, event, stop) {
 
   const second = await phone.context.newPage();
   await second.goto(venue.server.url);
-  await second.getByText('open in another tab').waitFor();
+  await second.getByText(phone.words('open in another tab')).waitFor();
   await stop('second-tab', { page: second });
   await second.close();
 
@@ -82,7 +82,10 @@ export async function joining(venue, event, stop) {
   await at('invitation-signed-in');
   await phone.tap('accept-invitation');
   await phone.tap('tab-sessions');
-  await phone.page.getByText('The ticket list comes from').first().scrollIntoViewIfNeeded();
+  await phone.page
+    .getByText(phone.words('The ticket list comes from'))
+    .first()
+    .scrollIntoViewIfNeeded();
   await at('sessions-not-ready');
 
   await phone.page.goto(await venue.invite((await venue.addEvent()).mainDoor));

@@ -100,7 +100,7 @@ async function conflicts({ venue, event, phone, at, card }) {
   await phone.sees('IDs for the organizer');
   await at('scan-detail');
   await phone.tap('show-ids');
-  await phone.page.getByText('Device ID').scrollIntoViewIfNeeded();
+  await phone.page.getByText(phone.words('Device ID')).scrollIntoViewIfNeeded();
   await at('scan-detail-ids');
   await phone.press('Close');
   await phone.tap('filter-all');
@@ -189,7 +189,7 @@ async function aFestival(venue, stop) {
   await phone.sees('Lata Singh', 'conflict-banner');
   await at('scan-turned-away');
   await phone.tap('tab-status');
-  await phone.page.getByText('Inside at Tent').scrollIntoViewIfNeeded();
+  await phone.page.getByText(phone.words('Inside at Tent')).scrollIntoViewIfNeeded();
   await at('status-people');
   await venue.server.checkin('session', 'set', tent, '--closes', 'now');
   await phone.tap('tab-sessions');
