@@ -118,6 +118,12 @@ describeInBrowser('finding a guest', (venue) => {
     await phone.sees(/Ben Sato.*Last here at \d.*Admit/, 'guest-row');
     await phone.tap('tab-status');
     await phone.sees(/1 of 7 in.*main checkpoint3Inside at Tent1/, 'guest-counts');
+
+    await phone.setOnline(true);
+    await phone.hasQueued(0);
+    const listed = await venue.server.checkin('list');
+    for (const figure of ['3 of 7', '1 of 7'])
+      assert.ok(listed.includes(`${figure} people in`), listed);
   });
 
   it('asks how many of a party, keeps the search open, and has them in History', async () => {

@@ -48,6 +48,7 @@ describeInBrowser('taking a scan back', (venue) => {
       await phone.id('guest-search').fill('ada');
       await phone.sees(/Ada Okafor.*Not arrived/, 'guest-row');
       await phone.tap('guest-admit');
+      await phone.tap('close-search');
     }
     await admitAda();
     await askToUndo(phone);
