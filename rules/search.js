@@ -1,5 +1,5 @@
 /** Which tickets a query finds, and in what order. Find, History and `ticket find` all ask this. */
-import { contract, fold, spellingsOf, stemOf } from './searchText.js';
+import { contract, fold, piecesOf, spellingsOf } from './searchText.js';
 
 /**
  * @typedef {Partial<Record<'code' | 'holderName' | 'otherName' | 'buyerName' | 'order' | 'note'
@@ -191,10 +191,10 @@ export function bestMatches(tickets, query, limit, isWanted) {
   const plain = fold(query);
   if (!plain && query.trim()) return [];
   const rankOf = plain ? rankOfQuery(plain) : () => EXACT;
-  const stems = plain.split(' ').map(stemOf);
-  const [start, phrase, code] = [` ${stems[0]}`, ` ${plain} `, `|${unspaced(plain)}`];
-  const whole = stems[0] === plain ? phrase : start;
-  const [longest, ...others] = stems.sort((a, b) => b.length - a.length);
+  const pieces = piecesOf(plain);
+  const [start, phrase, code] = [` ${pieces[0]}`, ` ${plain} `, `|${unspaced(plain)}`];
+  const whole = pieces[0] === plain ? phrase : start;
+  const [longest, ...others] = pieces.sort((a, b) => b.length - a.length);
   const longestAt = phrase.lastIndexOf(longest);
   const [codeLength, nameLength] = [code.length, lengthOf(plain)];
 

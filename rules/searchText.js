@@ -62,13 +62,14 @@ export const fold = (text) =>
 export const contract = (plain) => plain.replace(DIGRAPH, (pair) => pair[0]);
 
 /**
- * The start that a word shares with its contracted form.
- * @param {string} word Folded.
+ * The pieces that words share with their contracted forms: "mu" and "ller" of "mueller".
+ * @param {string} plain Folded.
  */
-export function stemOf(word) {
-  const at = word.search(DIGRAPH);
-  return at < 0 ? word : word.slice(0, at + 1);
-}
+export const piecesOf = (plain) =>
+  plain
+    .replace(DIGRAPH, (pair) => `${pair[0]} `)
+    .trim()
+    .split(/ +/);
 
 /**
  * The folded ways to write a name, with its own first: Müller is also "mueller", and Mueller "muller".
