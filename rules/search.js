@@ -211,6 +211,7 @@ export function bestMatches(tickets, query, limit, isWanted) {
     const { text } = ticket;
     let at = text.indexOf(longest);
     if (at < 0) continue;
+    const { detailsAt } = ticket;
     const needed = ticket.name <= lastName ? lastRank : lastRank - 1;
     if (needed < EXACT) continue;
     const isCode = text.length - ticket.codeAt === codeLength && text.endsWith(code);
@@ -219,8 +220,8 @@ export function bestMatches(tickets, query, limit, isWanted) {
       needed < IN_DETAIL &&
       plain !== '' &&
       !isCode &&
-      !(needed >= IS_DETAIL && text.includes(phrase, at - longestAt));
-    const end = nameOnly ? ticket.detailsAt : text.length;
+      !(needed >= IS_DETAIL && text.includes(phrase, at < detailsAt ? detailsAt : at - longestAt));
+    const end = nameOnly ? detailsAt : text.length;
     if (at >= end || (nameOnly && needed < AS_WRITTEN && ticket.nameLength !== nameLength))
       continue;
     if (nameOnly && needed < IN_NAME) at = text.indexOf(needed < STARTS_NAME ? whole : start);
