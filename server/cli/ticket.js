@@ -13,7 +13,7 @@ import {
   everyTicket,
   inspectTicket,
   resolveTicket,
-  setTicketStatus,
+  setTicket,
 } from '../domain/tickets/tickets.js';
 import { checkTicket, requireWellFormed } from '../domain/tickets/ticketSource.js';
 import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
@@ -117,7 +117,7 @@ async function set(db, { id: eventId }, { code }, options) {
   if (typeof details === 'string') throw new Error(details);
   const { holderName, ticketType, note, partySize } = details;
   const changes = { status: options.status, holderName, ticketType, note, partySize };
-  await setTicketStatus(db, { eventId, code, ...changes }, Date.now());
+  await setTicket(db, { eventId, code, ...changes }, Date.now());
   if (ticketType !== undefined) warnOfAll(await findShutOutTypes(db, eventId, [ticketType]));
 }
 

@@ -4,7 +4,7 @@ import { parseCursor } from '../../rules/cursor.js';
 import { listChangedTickets } from '../../server/db/tickets.js';
 import { headOf } from '../../server/domain/changes/cursors.js';
 import { setSession } from '../../server/domain/events/sessions.js';
-import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { seedScans } from '../support/server.js';
 import { ADA, BOB, CY, iso, manyTickets, MINUTE, startApp } from './harness.js';
 
@@ -17,12 +17,12 @@ const CHANGES = {
   'its door becomes VIP-only': ({ sideDoor }) =>
     setSession(db, sideDoor, { admits: ['VIP'] }, now()),
   'its ticket is made void': ({ eventId }) =>
-    setTicketStatus(db, { eventId, code: BOB.code, status: 'void' }, now()),
+    setTicket(db, { eventId, code: BOB.code, status: 'void' }, now()),
 };
 const MENDS = {
   'its door becomes VIP-only': ({ sideDoor }) => setSession(db, sideDoor, { admits: [] }, now()),
   'its ticket is made void': ({ eventId }) =>
-    setTicketStatus(db, { eventId, code: BOB.code, status: 'valid' }, now()),
+    setTicket(db, { eventId, code: BOB.code, status: 'valid' }, now()),
 };
 for (const [name, change] of Object.entries(CHANGES)) {
   test(`a green is an entry and no conflict if, before it syncs, ${name}`, async () => {
@@ -58,7 +58,7 @@ test('a rejection that was right when it was made is no conflict', async () => {
   ];
   clock.time += MINUTE;
   await main.undo(mistake);
-  await setTicketStatus(db, { eventId, code: BOB.code, status: 'valid' }, now());
+  await setTicket(db, { eventId, code: BOB.code, status: 'valid' }, now());
   await side.upload(...rejections);
   assert.deepEqual(await conflictsAt(side), []);
 });
@@ -115,7 +115,7 @@ test('a replay takes no version, and gives the ticket as it is now', async () =>
   const { main, eventId } = await night();
   const scan = main.scan(ADA.code);
   const first = (await main.validate(scan)).body;
-  const refund = () => setTicketStatus(db, { eventId, code: ADA.code, status: 'refunded' }, now());
+  const refund = () => setTicket(db, { eventId, code: ADA.code, status: 'refunded' }, now());
   await refund();
   const { version } = await headOf(db, eventId);
   await refund();
@@ -139,7 +139,7 @@ test('changed tickets come once each, in the order of their last changes, over m
   );
   const undone = main.scan(BOB.code);
   for (const scan of [undone, ADA.code, CY.code]) await main.validate(scan);
-  await setTicketStatus(db, { eventId, code: ADA.code, status: 'refunded' }, now());
+  await setTicket(db, { eventId, code: ADA.code, status: 'refunded' }, now());
   await main.undo(undone);
 
   const { version: upTo } = await headOf(db, eventId);

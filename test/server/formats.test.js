@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { openDatabase } from '../../server/db/open.js';
+import { readOverview } from '../../server/domain/events/overview.js';
 import { buildApp } from '../../server/http/app.js';
 import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
 
@@ -25,10 +26,10 @@ async function serveFixture(t, format) {
   const headers = {};
   const call = async (url, payload) =>
     (await app.inject({ method: payload ? 'POST' : 'GET', url, headers, payload })).json();
-  return { headers, call };
+  return { db, headers, call };
 }
 
-for (const format of [1, 2]) {
+for (const format of [1, 2, 3]) {
   test(`a database in format ${format} opens whole`, async (t) => {
     const { headers, call } = await serveFixture(t, format);
     const signIn = { email: 'scanner@example.com', password: PASSWORD };
@@ -89,5 +90,33 @@ test('format 2 keeps its keys, invitations, door rules, undos and cursors', asyn
       ['valid', undefined, undefined, undefined],
       ['revoked', undefined, undefined, undefined],
     ],
+  );
+});
+
+test('format 3 keeps its parties, exits, days, erasures, invitations and platforms', async (t) => {
+  const { db, headers, call } = await serveFixture(t, 3);
+  const invitation = { invite: 'kdnhdB7GxlWxD9koXuv5iNI25pX-pOJ_', displayName: 'Kim' };
+  headers.authorization = `Bearer ${(await call('/auth/invite', invitation)).token}`;
+  const doors = await call('/sessions');
+  assert.deepEqual(
+    doors.map(({ session, event }) => [session.doorLabel, session.exit, event.daily]).sort(),
+    [
+      ['Main door', undefined, true],
+      ['Side door', true, true],
+    ],
+  );
+  const { tickets } = await call(`/sessions/${doors[0].session.id}/snapshot`);
+  const [erased, family] = tickets;
+  assert.deepEqual([erased.holderName, erased.erased], ['', true]);
+  assert.deepEqual([family.partySize, family.buyerName, family.order], [4, 'Ada Okoro', 'A-17']);
+  assert.deepEqual(family.log.map(({ direction, people }) => `${people} ${direction}`).sort(), [
+    '1 out',
+    '3 in',
+  ]);
+
+  const events = (await readOverview(db, { now: STORED_AT })).flatMap((org) => org.events);
+  assert.deepEqual(
+    events.flatMap(({ platform }) => (platform ? [[platform.title, platform.isConnected]] : [])),
+    [['Eventbrite', true]],
   );
 });

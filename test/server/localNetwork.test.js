@@ -53,6 +53,10 @@ describe('certificates', { concurrency: 3 }, () => {
     const first = await spawnListening(args);
     const pastTheWarning = { rejectUnauthorized: false };
     const page = String((await fetchWith(`${first.url}/trust`, pastTheWarning)).body);
+    const headers = { 'accept-language': 'hu,de-AT;q=0.9,en;q=0.8' };
+    const german = String(
+      (await fetchWith(`${first.url}/trust`, { ...pastTheWarning, headers })).body,
+    );
     const download = await fetchWith(first.url + /href="(.*\.crt)"/.exec(page)[1], pastTheWarning);
     const authority = new X509Certificate(download.body);
     const { stdout } = await first.stop();
@@ -64,6 +68,8 @@ describe('certificates', { concurrency: 3 }, () => {
     );
     assert.match(stdout, /The scanner: +\S+ {2}\(.+\)\n/);
     assert.match(page, /iPhone.*Android.*past the warning/s);
+    assert.match(german, /<html lang="de-AT">.*Zertifikat/s);
+    assert.ok(german.includes(authority.fingerprint256));
 
     const second = await spawnListening(args);
     const health = await fetchWith(`${second.url}/health`, { ca: authority.toString() });
@@ -188,7 +194,7 @@ describe('certificates', { concurrency: 3 }, () => {
     assert.equal(later.root, root);
     assert.ok(!readFileSync(file, 'utf8').includes(pair.key.split('\n')[2]));
     assert.match(
-      trustPages(() => later)['/trust'](),
+      trustPages(() => later)['/trust'](['en']),
       RegExp(`remove the older\\s+<b>${nameOf(pair.cert)}`),
     );
   });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { SCAN_PAGE_LIMIT } from '../../server/domain/events/platform.js';
 import { PUSH_LIMIT } from '../../server/domain/tickets/platformTickets.js';
-import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, CY, HOUR, iso, manyTickets, startApp } from './harness.js';
 import { connectPlatform, readEverything } from './platform.js';
 
@@ -57,7 +57,7 @@ test("repeating a status does not overrule the organizer's later word", async ()
   const { push, ticket, eventId } = await night();
   const { code } = ADA;
   await push([{ code, status: 'valid' }]);
-  await setTicketStatus(db, { eventId, code, status: 'revoked' }, now());
+  await setTicket(db, { eventId, code, status: 'revoked' }, now());
   assert.deepEqual((await push([{ code, status: 'valid' }])).body.stillRefused, [code]);
   assert.equal((await ticket(code)).status, 'revoked');
   await push([{ code, status: 'refunded' }]);

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { formatCursor, parseCursor } from '../../rules/cursor.js';
-import { addTickets, setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { addTickets, setTicket } from '../../server/domain/tickets/tickets.js';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { ADA, BOB, CY, iso, MINUTE, startApp } from './harness.js';
 
@@ -139,7 +139,7 @@ for (const [way, sell] of Object.entries({
 test('a guest whom a server admitted stays in, though the backup has their ticket as unpaid', async () => {
   const { main, eventId } = await night([{ ...ADA, status: 'void' }]);
   const [{ verdict }] = await main.upload(online(main.scan(ADA.code), 'admitted'));
-  await setTicketStatus(db, { eventId, code: ADA.code, status: 'valid' }, now());
+  await setTicket(db, { eventId, code: ADA.code, status: 'valid' }, now());
   assert.deepEqual(
     [verdict, (await main.validate(ADA.code)).body.outcome],
     ['admitted', 'duplicate'],

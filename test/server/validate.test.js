@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
 import { revoke } from '../../server/domain/people/assignments.js';
-import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, decision, HOUR, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night, phone } = await startApp();
@@ -101,7 +101,7 @@ for (const [status, outcome] of Object.entries({
 test('a refund outranks an earlier check-in', async () => {
   const { main, eventId } = await night();
   await main.validate(ADA.code);
-  await setTicketStatus(db, { eventId, code: ADA.code, status: 'refunded' }, now());
+  await setTicket(db, { eventId, code: ADA.code, status: 'refunded' }, now());
   assert.equal(await outcomeOf(main, ADA.code), 'refunded');
 });
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { previewTicket } from '../../src/redux/scan/judge.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { STORAGE_FORMAT } from '../../src/redux/services/migrations.js';
 import { start } from '../../src/redux/start.js';
@@ -32,11 +33,18 @@ async function assertOpensWhole(phone) {
   assert.equal(await phone.result('GUEST-4'), 'provisional');
 }
 
-for (const format of [1, 2]) {
+for (const format of [1, 2, 3]) {
   test(`what a phone stored in format ${format} opens whole`, async () => {
     await assertOpensWhole((await phoneWithFixture(format)).phone);
   });
 }
+
+test('format 3 keeps the language, and how many of a party a queued scan was for', async () => {
+  const { phone } = await phoneWithFixture(3);
+  await phone.start();
+  const { partySize, inside } = phone.dispatch(previewTicket('FAMILY-1'));
+  assert.deepEqual([phone.state.account.language, partySize, inside], ['de', 4, 3]);
+});
 
 const MISHAPS = {
   'the app is killed': (phone, isNow) => (phone.onStep = () => isNow() && phone.kill()),

@@ -8,7 +8,7 @@ import { eventToHear } from '../../server/domain/changes/listeners.js';
 import { setSession } from '../../server/domain/events/sessions.js';
 import { assign, revoke } from '../../server/domain/people/assignments.js';
 import { hashToken } from '../../server/domain/people/tokens.js';
-import { setTicketStatus } from '../../server/domain/tickets/tickets.js';
+import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { buildApp } from '../../server/http/app.js';
 import { lastPush } from '../../server/http/feed.js';
 import { createPhone } from './phone.js';
@@ -109,7 +109,7 @@ export async function openVenue({ tickets = guests(10), ...options } = {}) {
     tickets: () => support.readTickets(db, eventId),
     scans: () => support.readScans(db, eventId),
     sell: (...sold) => support.seedTickets(db, eventId, sold, time.now()),
-    setStatus: (code, status) => setTicketStatus(db, { eventId, code, status }, time.now()),
+    setStatus: (code, status) => setTicket(db, { eventId, code, status }, time.now()),
     assign: (user, sessionId) => assign(db, { userId: user.id, sessionId }, time.now()),
     revoke: (user, sessionId) => revoke(db, { userId: user.id, sessionId }, time.now()),
     setDoor: (sessionId, changes) => setSession(db, sessionId, changes, time.now()),

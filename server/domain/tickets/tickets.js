@@ -164,7 +164,7 @@ export function addTickets(db, eventId, tickets, now) {
  * @param {{eventId: string} & NewTicket} change Well formed. A field that is absent stays as it is.
  * @param {number} now
  */
-export function setTicketStatus(db, { eventId, ...changes }, now) {
+export function setTicket(db, { eventId, ...changes }, now) {
   return db.transaction(async (tx) => {
     const before = await requireTicket(tx, eventId, changes.code);
     if (before.erased && Object.keys(NO_GUEST).some((field) => Object(changes)[field])) {
