@@ -32,6 +32,7 @@ export function TabsFrame({ navigation, children }) {
   const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
   const { short, small } = useRoom();
   const makesRoom = useAppSelector((state) => small && !short && selectChoice(state) !== null);
+  const cardNeedsRoom = useAppSelector((state) => small && selectCard(state) !== null);
   const reader = useReader(!!sessionId);
   const followed = useRef(sessionId);
 
@@ -52,7 +53,7 @@ export function TabsFrame({ navigation, children }) {
       <OnInk exit={exit} style={[styles.bar, makesRoom && styles.hidden]}>
         <CurrentDoor />
       </OnInk>
-      <View style={(keyboardUp || makesRoom) && styles.hidden}>
+      <View style={(keyboardUp || makesRoom || cardNeedsRoom) && styles.hidden}>
         <Banners open={(tab) => navigation.navigate(tab)} />
       </View>
       <ReaderContext value={reader}>{children}</ReaderContext>

@@ -162,9 +162,9 @@ function whyNobody({ hasList, ready, query, filter }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  head: { ...COLUMN, flexDirection: 'row', alignItems: 'center', paddingRight: GUTTER },
-  count: { maxWidth: '45%', paddingLeft: 8, paddingBottom: 8 },
+  fill: { flexGrow: 1, maxWidth: '100%' },
+  head: { ...COLUMN, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  count: { marginLeft: 'auto', paddingRight: GUTTER, paddingBottom: 8 },
   right: { textAlign: 'right' },
   list: COLUMN,
   foot: { padding: GUTTER },

@@ -14,7 +14,8 @@ import { useAppSelector } from '../../redux/hooks.js';
 import { selectCard, selectLastScan } from '../../redux/scan/selectors.js';
 import { lookOfScan, nameOf } from '../shared/scanWords.js';
 
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const WRAPPING = { maxFontSizeMultiplier: 1.15 };
+const ONE_LINE = { ...WRAPPING, numberOfLines: 1 };
 const inViewWords = () => ({ still: t('scan.codeStillIn'), again: t('scan.sameCodeAgain') });
 /** @typedef {{icon: import('../../component/base/Icon.js').IconName, words: string}} CueWords */
 
@@ -42,7 +43,7 @@ export function ScanTools({ onOpen, onFind }) {
           {/* A second guest with the same code must not pass on the green that is still up. */}
           {cardIsUp && last.inView !== 'again' ? (
             <View style={styles.hint}>
-              <Text variant="detail" tone="muted" {...ONE_LINE}>
+              <Text variant="detail" tone="muted" {...WRAPPING}>
                 {t('scan.tapCardClose')}
               </Text>
             </View>
@@ -80,7 +81,7 @@ function Cue({ icon, words }) {
       style={[styles.wide, styles.last, { backgroundColor: fill }]}
     >
       <Icon name={icon} color={on} />
-      <Text variant="label" color={on} {...ONE_LINE} numberOfLines={2} style={styles.wide}>
+      <Text variant="label" color={on} {...WRAPPING} style={styles.wide}>
         {words}
       </Text>
     </Announced>

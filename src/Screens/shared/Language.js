@@ -2,10 +2,13 @@ import { LanguageChoice } from '../../component/language/LanguageChoice.js';
 import { languageChosen, selectAccount } from '../../redux/connection/user.js';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
 
-export function Language() {
+/** @param {import('react').PropsWithChildren} props */
+export function Language({ children }) {
   const dispatch = useAppDispatch();
   const chosen = useAppSelector((state) => selectAccount(state).language);
   return (
-    <LanguageChoice chosen={chosen} onChoose={(language) => dispatch(languageChosen(language))} />
+    <LanguageChoice chosen={chosen} onChoose={(language) => dispatch(languageChosen(language))}>
+      {children}
+    </LanguageChoice>
   );
 }

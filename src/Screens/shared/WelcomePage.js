@@ -25,11 +25,10 @@ export function WelcomePage({ title, detail, showEnd, children }) {
         keyboardShouldPersistTaps="handled"
       >
         <OnInk style={styles.head}>
-          <View style={styles.language}>
-            <Language />
-          </View>
           <View style={styles.brand}>
-            <Logo />
+            <Language>
+              <Logo />
+            </Language>
             <Text role="heading" variant="verdictSmall">
               {title}
             </Text>
@@ -45,8 +44,7 @@ export function WelcomePage({ title, detail, showEnd, children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   page: { flexGrow: 1 },
-  head: { flexGrow: 1, justifyContent: 'space-between' },
-  language: { ...COLUMN, alignItems: 'flex-end', paddingHorizontal: GUTTER, paddingTop: 12 },
+  head: { flexGrow: 1, justifyContent: 'flex-end' },
   brand: { ...COLUMN, gap: 6, paddingHorizontal: GUTTER, paddingVertical: 24 },
   form: { ...COLUMN, flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 24 },
 });

@@ -61,10 +61,10 @@ function OpenBanner({ signal, icon, title, detail, testID, progress, onPress, al
       <Body testID={testID} onPress={onPress} style={[styles.body, { backgroundColor: fill }]}>
         {alone && <Icon name={icon} size={22} color={on} />}
         <View style={styles.words}>
-          <Text variant="label" color={on} maxFontSizeMultiplier={SCALE} numberOfLines={1}>
+          <Text variant="label" color={on} maxFontSizeMultiplier={SCALE}>
             {title}
           </Text>
-          <Text variant="detail" color={on} maxFontSizeMultiplier={SCALE} numberOfLines={2}>
+          <Text variant="detail" color={on} maxFontSizeMultiplier={SCALE}>
             {detail}
           </Text>
         </View>

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Announced } from './Announced';
-import { Text } from './Text.js';
 import { RADIUS, themedStyles, TYPE, useColors } from '../theme/theme.js';
+import { Text } from './Text.js';
 
 /**
  * A labelled input for exact text, with its error under it. Children are buttons at its end.
@@ -23,7 +23,6 @@ export function Field({ label, error, children, ...input }) {
             variant="detail"
             tone="muted"
             maxFontSizeMultiplier={scale}
-            numberOfLines={1}
             style={styles.label}
           >
             {label}

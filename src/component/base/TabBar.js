@@ -33,7 +33,11 @@ export function TabBar({ tabs, current, onSelect }) {
               <View style={[styles.mark, selected && styles.selected]}>
                 <Icon name={icon} size={22} tone={selected ? 'ground' : 'muted'} />
               </View>
-              <Text variant={selected ? 'label' : 'detail'} tone={tone} maxFontSizeMultiplier={1.2}>
+              <Text
+                variant={selected ? 'label' : 'detail'}
+                tone={tone}
+                maxFontSizeMultiplier={1.15}
+              >
                 {t(label)}
               </Text>
             </Touchable>
@@ -47,7 +51,8 @@ export function TabBar({ tabs, current, onSelect }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderColor: INK_LINE },
   tabs: { ...COLUMN, flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 4 },
+  // A long name takes room from its neighbours.
+  tab: { flexGrow: 1, minWidth: 64, alignItems: 'center', gap: 2, paddingTop: 7, paddingBottom: 4 },
   mark: { paddingHorizontal: 15, paddingVertical: 3, borderRadius: RADIUS },
   selected: { backgroundColor: WHITE },
 });

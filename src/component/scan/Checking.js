@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Text } from '../base/Text.js';
 import { t } from '../language/language.js';
-import { GUTTER, RADIUS, themedStyles } from '../theme/theme.js';
+import { BAR_SCALE, GUTTER, RADIUS, themedStyles } from '../theme/theme.js';
 
 /** Most answers come sooner, and a flash before every card would tire the eye. */
 const QUIET_FOR = 350;
@@ -20,7 +20,9 @@ export function Checking() {
     slow && (
       <View role="status" style={styles.pill}>
         <ActivityIndicator aria-hidden size={20} />
-        <Text variant="heading">{t('common.checking')}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={BAR_SCALE}>
+          {t('common.checking')}
+        </Text>
       </View>
     )
   );

@@ -290,6 +290,7 @@ function Key({ label, spoken, size = 'row', plain, disabled, ...press }) {
         variant={tall && !small ? 'title' : size === 'row' ? 'strong' : 'heading'}
         color={plain ? INK : WHITE}
         maxFontSizeMultiplier={1.15}
+        style={keys.label}
       >
         {label}
       </Text>
@@ -320,6 +321,7 @@ const keys = StyleSheet.create({
   large: { minHeight: 56, paddingHorizontal: 8 },
   tall: { minHeight: 68 },
   plain: { backgroundColor: WHITE },
+  label: { textAlign: 'center' },
   off: { opacity: 0.5 },
 });
 

@@ -54,11 +54,12 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 12, paddingHorizontal: GUTTER, paddingVertical: 8 },
+  bar: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
   exit: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 4,
+    minWidth: 48,
     borderRadius: RADIUS,
     backgroundColor: SIGNALS.exit.fill,
   },

@@ -6,10 +6,23 @@ import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 import { t } from '../language/language.js';
-import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, WHITE } from '../theme/theme.js';
+import { BAR_SCALE, COLUMN, GUTTER, INK, RADIUS, SIGNALS, TYPE, WHITE } from '../theme/theme.js';
 import { lookFor, noteLine, titleOf } from './results.js';
 
 const COMPACT_SCALE = 1.15;
+
+/** How many letters fit across the narrowest card at full size. */
+const LETTERS_ACROSS = 9.5;
+
+/**
+ * A long word is drawn smaller, since it could otherwise only break in its middle.
+ * @param {string} verdict
+ * @param {'verdict' | 'verdictSmall'} variant
+ */
+function fitted(verdict, variant) {
+  const longest = Math.max(...verdict.split(' ').map((word) => word.length));
+  return { fontSize: TYPE[variant].fontSize * Math.min(1, LETTERS_ACROSS / longest) };
+}
 
 /** A small jump on arrival, so that two equal cards in a row are seen as two. */
 function useArrival() {
@@ -37,6 +50,7 @@ export function ResultCard({ card, now, compact, onClose }) {
   const note = noteLine(card.note);
   const advice = look.advice?.(card, now);
   const spoken = [titleOf(look), name, ticketType, note, advice].filter(Boolean).join('. ');
+  const variant = compact ? 'verdictSmall' : 'verdict';
   const arrival = useArrival();
   const scale = compact ? COMPACT_SCALE : BAR_SCALE;
 
@@ -51,7 +65,7 @@ export function ResultCard({ card, now, compact, onClose }) {
         >
           <View style={styles.verdict}>
             <Icon name={look.icon} size={compact ? 36 : 52} color={on} />
-            <Text variant={compact ? 'verdictSmall' : 'verdict'} color={on} style={styles.word}>
+            <Text variant={variant} color={on} style={[styles.word, fitted(look.word(), variant)]}>
               {look.word()}
               {look.aside && (
                 <Text variant="heading" color={on} maxFontSizeMultiplier={1}>
