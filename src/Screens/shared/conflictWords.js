@@ -57,6 +57,8 @@ export function explainConflict(disagreement, timezone, now) {
       staff && t('conflict.askName', { name: staff }),
     );
   }
+  // The card's words for this are addressed to the scanner, and a lead may be reading.
+  if (disagreement.reason === 'access_revoked') return t('conflict.letInWhileRevoked');
   if (verdict !== 'duplicate' || !firstScan) {
     return t('conflict.letInDespite', rejectionOf(disagreement));
   }
