@@ -23,14 +23,15 @@ import { snakeCase } from './queries.js';
  */
 
 /**
- * An entry with its ticket's id at the platform.
- * @typedef {Omit<import('./entries.js').Entry, 'doorLabel' | 'people'> & {version: number, ref: string | null}} LinkedEntry
+ * An entry with its ticket's code, and its id at the platform.
+ * @typedef {Omit<import('./entries.js').Entry, 'doorLabel' | 'people'> & {version: number, code: string, ref: string | null}} LinkedEntry
  */
 
 /** @typedef {{id: string, kind: 'entry' | 'undo' | 'ticket', reason: string, ref: string | null}} PlatformRefusal */
 
 const JSON_FIELDS = ['place', 'setUp', 'reading'];
-const ENTRY = 'e.id, e.version, e.checkpoint, e.direction, e.at, e.session_id, e.undone_at, t.ref';
+const ENTRY =
+  'e.id, e.version, e.checkpoint, e.direction, e.at, e.session_id, e.undone_at, t.code, t.ref';
 const UNSENT = 'e.event_id = ? AND e.version > ? AND e.session_id IS NOT NULL';
 
 /**
@@ -133,15 +134,15 @@ export async function platformSilentSince(db, eventId) {
 export async function findLinkedTickets(db, eventId, refs) {
   const slices = await inSlices(refs, (slice) =>
     db.all(
-      `SELECT t.code, ${ENTRY} FROM tickets t LEFT JOIN entries e ON e.ticket_id = t.id
+      `SELECT ${ENTRY} FROM tickets t LEFT JOIN entries e ON e.ticket_id = t.id
        WHERE t.event_id = ? AND t.ref IN (${marks(slice.length)})`,
       ...[eventId, ...slice],
     ),
   );
   /** @type {Map<string, {code: string, entries: LinkedEntry[]}>} */
   const tickets = new Map();
-  for (const { code, ...entry } of slices.flat()) {
-    if (!tickets.has(entry.ref)) tickets.set(entry.ref, { code, entries: [] });
+  for (const entry of slices.flat()) {
+    if (!tickets.has(entry.ref)) tickets.set(entry.ref, { code: entry.code, entries: [] });
     if (entry.id !== null) tickets.get(entry.ref)?.entries.push(entry);
   }
   return tickets;

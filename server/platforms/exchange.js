@@ -199,6 +199,7 @@ function exchangeSteps(db, connection, save, options) {
       setUp,
       written,
       now,
+      readSetUpAgain: () => refresh().then(() => connection.setUp),
     });
     done.added += added;
     done.changed += changed;

@@ -35,6 +35,7 @@ const ORDER_FIELDS = [
 /** How far a phone's time for a scan may be from the one that the server first recorded. */
 const ECHO_TOLERANCE = 60_000;
 const RIGHTS = 'Under Orders, give its team "View all and check-in".';
+const MAY_NOT_CHECK_IN = `The token may not check guests in. ${RIGHTS}`;
 
 /** @param {Place} place */
 const eventPath = ({ organizer, event }) => `${organizer}/events/${event}/`;
@@ -142,7 +143,7 @@ async function inspect(client, located, options) {
       allow: [400, 403, 404],
     });
     if (probe.status === 403 || probe.body.lists) {
-      throw new Refusal('forbidden', `The token may not check guests in. ${RIGHTS}`);
+      throw new Refusal('forbidden', MAY_NOT_CHECK_IN);
     }
   }
 
@@ -419,42 +420,75 @@ async function isAnnulled(link, entry, list) {
   );
 }
 
-/** @type {import('./adapters.js').Writing['send']} */
-async function redeem(link, entry, list) {
+/**
+ * Redeems or annuls on one list. pretix faults a list both when it is deleted and when the token has
+ * lost its right to it, and only the first is final.
+ * @param {Link} link
+ * @param {'redeem' | 'annul'} action
+ * @param {string} list
+ * @param {object} fields
+ */
+async function callCheckIn(link, action, list, fields) {
   const { client, place } = link;
-  if (await isAnnulled(link, entry, list)) return { isWithdrawn: true };
-  // By the position's id, since its secret may have been replaced, or erased here.
-  const path = `${eventPath(place)}checkinlists/${list}/positions/${entry.ref}/redeem/`;
-  const { status, body } = await client.call(path, {
-    body: {
-      type: entry.direction === 'out' ? 'exit' : 'entry',
-      datetime: isoTime(entry.at).replace('Z', `${markOf(entry.id)}Z`),
-      nonce: entry.id,
-      // The guest has gone through, whatever pretix would have said.
-      force: true,
-      questions_supported: false,
-    },
+  const { status, body } = await client.call(`${place.organizer}/checkinrpc/${action}/`, {
+    body: { lists: [Number(list)], ...fields },
     allow: [400, 404],
   });
-  // An error page is a proxy's, and no word of pretix on this entry.
-  client.expect(status < 300 ? body.status === 'ok' : Object.keys(body).length > 0);
-  if (status === 404) {
-    const gone = body.reason ? 'the ticket is cancelled or on another date' : 'the list is deleted';
-    return { refusal: `${gone} in pretix` };
+  if (status < 300) client.expect(body.status === 'ok');
+  if (body.lists && list in link.terms().countsExits) {
+    await link.refresh();
+    if (list in link.terms().countsExits) throw new PlatformFailure(MAY_NOT_CHECK_IN);
   }
-  return status === 400 ? { refusal: `pretix answered "${asLabel(body.reason ?? 'error')}"` } : {};
+  return { status, body, refusal: body.lists && 'the list is deleted in pretix' };
+}
+
+/**
+ * @param {Link} link
+ * @param {string | null} ref
+ * @returns {Promise<any>} Undefined if pretix has no such position.
+ */
+async function readPosition({ client, place }, ref) {
+  const { status, body } = await client.call(`${eventPath(place)}orderpositions/${ref}/`, {
+    query: { include_canceled_positions: 'true' },
+    allow: [404],
+  });
+  if (status === 404) return undefined;
+  client.expect(typeof body.secret === 'string' && Array.isArray(body.checkins));
+  return body;
 }
 
 /** @type {import('./adapters.js').Writing['send']} */
-async function annul({ client, place }, entry, list) {
-  const { status, body } = await client.call(`${place.organizer}/checkinrpc/annul/`, {
-    body: { nonce: entry.id, lists: [Number(list)], datetime: isoTime(entry.undoneAt ?? entry.at) },
-    allow: [400, 404],
+async function redeem(link, entry, list) {
+  if (await isAnnulled(link, entry, list)) return { isWithdrawn: true };
+  const { status, body, refusal } = await callCheckIn(link, 'redeem', list, {
+    secret: entry.code,
+    type: entry.direction === 'out' ? 'exit' : 'entry',
+    datetime: isoTime(entry.at).replace('Z', `${markOf(entry.id)}Z`),
+    nonce: entry.id,
+    // The guest has gone through, whatever pretix would have said.
+    force: true,
+    questions_supported: false,
+  });
+  if (status < 300 || refusal) return { refusal };
+  // An error page is a proxy's, and no word of pretix on this entry.
+  link.client.expect(Object.keys(body).length > 0);
+  if (status === 400) return { refusal: `pretix answered "${asLabel(body.reason ?? 'error')}"` };
+
+  // Its secret may have been replaced since the last read.
+  const { secret = entry.code } = (await readPosition(link, entry.ref)) ?? {};
+  if (secret !== entry.code) return redeem(link, { ...entry, code: secret }, list);
+  return { refusal: 'the ticket is cancelled or on another date in pretix' };
+}
+
+/** @type {import('./adapters.js').Writing['send']} */
+async function annul(link, entry, list) {
+  const { status, body, refusal } = await callCheckIn(link, 'annul', list, {
+    nonce: entry.id,
+    datetime: isoTime(entry.undoneAt ?? entry.at),
   });
   const said = JSON.stringify(body);
-  if (status < 300) client.expect(body.status === 'ok');
-  // pretix never had it, or has annulled it already.
-  if (status < 300 || /No check-in found|unsuccessful/.test(said)) return {};
+  // Unless it is annulled now, pretix never had it, has annulled it already, or has deleted its list.
+  if (status < 300 || refusal || /No check-in found|unsuccessful/.test(said)) return {};
   if (status === 404) return { refusal: 'this pretix is too old to take an undo' };
   const isLate = said.includes('15 minutes');
   return {
@@ -484,13 +518,8 @@ export const pretix = {
   writing: {
     send: (link, entry, list) => (entry.undoneAt === null ? redeem : annul)(link, entry, list),
     async readPassages(link, ref) {
-      const { status, body } = await link.client.call(
-        `${eventPath(link.place)}orderpositions/${ref}/`,
-        { query: { include_canceled_positions: 'true' }, allow: [404] },
-      );
-      if (status === 404) return undefined;
-      link.client.expect(Array.isArray(body.checkins));
-      return toPassages(link, body.checkins);
+      const position = await readPosition(link, ref);
+      return position && toPassages(link, position.checkins);
     },
   },
 };

@@ -15,10 +15,13 @@ const UNREADABLE = `its code is not 1 to ${LISTED_CODE_MAX_LENGTH} printable cha
 /**
  * @param {import('../db/connection.js').Database} db
  * @param {PlatformTicket[]} page
- * @param {{eventId: string, adapter: Adapter, setUp: KnownSetUp, written: number, now: () => number}} context
- *   The page was asked for after the doors' entries up to `written` had gone to the platform.
+ * @param {{eventId: string, adapter: Adapter, setUp: KnownSetUp, written: number, now: () => number,
+ *   readSetUpAgain?: () => Promise<KnownSetUp>}} context The page was asked for after the doors'
+ *   entries up to `written` had gone to the platform.
+ * @returns {ReturnType<typeof applyTickets>}
  */
-export async function takeTickets(db, page, { eventId, adapter, setUp, written, now }) {
+export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
+  const { eventId, adapter, setUp, written, now } = context;
   const byRef = new Map(page.map((ticket) => [ticket.ref, ticket]));
   const stored = await findLinkedTickets(db, eventId, [...byRef.keys()]);
   const refused = await findRefused(db, eventId, [
@@ -48,6 +51,12 @@ export async function takeTickets(db, page, { eventId, adapter, setUp, written, 
         tickets.set(known.code, { code: known.code, ref: said.ref, status: 'revoked' });
     }
   }
+
+  // An entry may only be missing because its list has just been deleted.
+  const undoes = [...tickets.values()].some(({ entries }) => entries?.some((one) => one.isUndone));
+  if (undoes && readSetUpAgain)
+    return takeTickets(db, page, { ...context, setUp: await readSetUpAgain() });
+
   const result = await applyTickets(db, eventId, [...tickets.values()], {
     source: 'platform',
     now,

@@ -9,7 +9,7 @@ import { startEventbrite, startLittlePretix, TOKEN } from './standIns.js';
 import { openOffice, skippingClock, startLoopback } from './support.js';
 
 const isOrders = ({ url }) => url.pathname.endsWith('/orders/');
-const isRedeem = ({ url }) => /positions\/\d+\/redeem/.test(url.pathname);
+const isRedeem = ({ body }) => Boolean(body.secret);
 
 async function night(t, size = 2) {
   const clock = skippingClock();

@@ -116,8 +116,9 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
     const body = { count: all.length, next, results: all.slice(end - PAGE_SIZE, end) };
     return { body, headers: { 'x-page-generated': iso(now()) } };
   }
-  function redeem(id, { type, datetime, nonce }) {
-    const order = orders[id - 1];
+  function redeem({ secret, type, datetime, nonce }) {
+    if (!secret) return { status: 400, body: { secret: ['This field is required.'] } };
+    const order = orders.find(({ positions }) => positions[0].secret === secret);
     const { checkins } = order.positions[0];
     if (!checkins.some((checkin) => checkin.nonce === nonce)) {
       checkins.push({ id: server.calls.length, list: 1, type, datetime, nonce });
@@ -140,10 +141,8 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
           orders.filter(({ modified }) => modified >= since),
           query,
         ),
-      'checkinrpc/redeem/': () => ({ status: 400, body: { secret: ['This field is required.'] } }),
+      'checkinrpc/redeem/': () => redeem(body),
     };
-    const [, position] = /positions\/(\d+)\/redeem/.exec(path) ?? [];
-    if (position) return redeem(position, body);
     return routes[path]?.() ?? { status: 404, raw: '<h1>Not found</h1>' };
   });
 
