@@ -195,7 +195,7 @@ describe('certificates', { concurrency: 3 }, () => {
     assert.ok(!readFileSync(file, 'utf8').includes(pair.key.split('\n')[2]));
     assert.match(
       trustPages(() => later)['/trust'](['en']),
-      RegExp(`remove the older\\s+<b>${nameOf(pair.cert)}`),
+      RegExp(`remove the older <b><bdi>${nameOf(pair.cert)}`),
     );
   });
 

@@ -11,11 +11,11 @@ import { selectCard } from '../../src/redux/scan/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
-test('every move leads to a state, and none deletes a pending scan', () => {
+test('every move leads to a state, and only its event’s deletion deletes a pending scan', () => {
   for (const [state, moves] of Object.entries(LIFE)) {
-    for (const next of Object.values(moves)) {
+    for (const [move, next] of Object.entries(moves)) {
       assert.ok(next in LIFE);
-      assert.ok(next !== 'gone' || !isPending({ state }));
+      assert.ok(next !== 'gone' || !isPending({ state }) || move === 'eventDeleted');
     }
   }
 });

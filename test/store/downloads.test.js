@@ -24,7 +24,12 @@ async function download(gaps, signal = new AbortController().signal) {
     return { status: 200, headers: { [SERVER_TIME_HEADER]: takenAt }, data: BODY };
   }
   const services = { clock, serverClock: createServerClock(clock), seenCursors: () => [], adapter };
-  const api = createApi({ server: 'https://door.test', newId: () => 'id', ...services });
+  const api = createApi({
+    server: 'https://door.test',
+    newId: () => 'id',
+    report: () => null,
+    ...services,
+  });
   const onProgress = (bytes) => progress.push(bytes);
   return { reply: await time.finish(api.snapshot('door', { signal, onProgress })), progress };
 }
