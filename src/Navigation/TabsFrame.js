@@ -32,7 +32,10 @@ export function TabsFrame({ navigation, children }) {
   const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
   const { short, small } = useRoom();
   const makesRoom = useAppSelector((state) => small && !short && selectChoice(state) !== null);
-  const cardNeedsRoom = useAppSelector((state) => small && selectCard(state) !== null);
+  // Not in Find, whose rows would move under a finger that is about to admit the next guest.
+  const cardNeedsRoom = useAppSelector(
+    (state) => small && selectCard(state) !== null && state.scanner.current?.source !== 'search',
+  );
   const reader = useReader(!!sessionId);
   const followed = useRef(sessionId);
 
