@@ -1,6 +1,6 @@
 const HOUR = 60 * 60 * 1000;
 /** A daily pass is used up for the night too, so its day turns in the early morning. */
-export const DAY_TURNS_AT = 6;
+const DAY_TURNS_AT = 6;
 
 /** @type {Map<string, {clock: Intl.DateTimeFormat, from: number, to: number}>} The day last asked for. */
 const days = new Map();

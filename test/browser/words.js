@@ -1,5 +1,5 @@
 /** Lets a walk that was written with English texts run on a phone in another language. */
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 
 export const catalogueOf = (language) =>
   JSON.parse(readFileSync(`languages/${language}.json`, 'utf8'));
@@ -19,7 +19,8 @@ const patternOf = (text, fill) =>
  */
 export function wordsIn(locale) {
   const language = locale.split('-')[0];
-  if (language === 'en') return (text) => text;
+  // The app speaks English where it has no catalogue.
+  if (language === 'en' || !existsSync(`languages/${language}.json`)) return (text) => text;
   const texts = catalogueOf(language);
   return (text) => {
     const part = text instanceof RegExp ? text : new RegExp(escaped(text));

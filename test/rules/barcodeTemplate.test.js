@@ -6,7 +6,10 @@ import { parseCode, pickCode, readingsOf } from '../../rules/ticketCode.js';
 
 const codeInside = (template, text) => codesInside(template, text)[0] ?? null;
 
-const codes = (text, template) => readingsOf(text, template).plain.map(({ code }) => code).filter((code) => parseCode(code));
+const codes = (text, template) =>
+  readingsOf(text, template)
+    .plain.map(({ code }) => code)
+    .filter((code) => parseCode(code));
 
 test('a template finds the code in a URL, in JSON and before a suffix', () => {
   const cases = [
