@@ -3,6 +3,7 @@ import { createMemoryDisk } from '../support/memoryDisk.js';
 export const createHardware = () => ({
   disk: createMemoryDisk(),
   keychain: new Map(),
+  languages: ['en-GB'],
   connected: true,
   onRadio: () => {},
   cameraAllowed: true,

@@ -88,5 +88,5 @@ jest.mock('../../src/component/language/bundled.js', () => ({
 
 jest.mock('react-native/Libraries/Settings/Settings', () => ({
   __esModule: true,
-  default: { get: (key) => ({ AppleLanguages: mockHardware.languages ?? ['en-GB'] })[key] },
+  default: { get: (key) => ({ AppleLanguages: mockHardware.current.languages })[key] },
 }));
