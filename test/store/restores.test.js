@@ -205,3 +205,16 @@ test('a push ends the backoff of a list that has no cursor', async () => {
   phone.setRadio(false);
   assert.equal(await phone.result('SOLD-SINCE'), 'provisional');
 });
+
+test('a ticket that a restore has lost does not get in offline for having been scanned out', async () => {
+  const venue = await openVenue({ doors: { side: { exit: true } } });
+  const phone = await venue.openDoor({ door: venue.sideDoor });
+  const backup = await venue.backUp();
+  await venue.sell({ code: 'REFUNDED-1', status: 'refunded' });
+  assert.equal(await phone.result('REFUNDED-1'), 'admitted');
+  await venue.restore(backup);
+  await venue.time.advance(20_000);
+  phone.setRadio(false);
+  await phone.choose(venue.mainDoor);
+  assert.equal(await phone.result('REFUNDED-1'), 'unknown');
+});

@@ -83,8 +83,10 @@ export const lookUp =
     const scans = selectScansOfCode(getState(), eventId, code);
     const listed = newer ?? ticketList.get(eventId, code);
     // Without the list, a ticket is known only for as long as this phone's green has used it up.
+    // An exit lets any ticket out, so its green says nothing of whether the ticket is valid.
     const green = scans.find(
-      (row) => row.ticketId && row.checkpoint === checkpoint && holdsEntry(row),
+      (row) =>
+        row.ticketId && row.direction !== 'out' && row.checkpoint === checkpoint && holdsEntry(row),
     );
     const known = listed ?? green;
     if (!known) return null;
