@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { addSession } from '../../server/domain/events/sessions.js';
 import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
 import { refreshSnapshot } from '../../src/redux/list/opening.js';
@@ -217,4 +218,22 @@ test('a ticket that a restore has lost does not get in offline for having been s
   phone.setRadio(false);
   await phone.choose(venue.mainDoor);
   assert.equal(await phone.result('REFUNDED-1'), 'unknown');
+});
+
+test("an organizer's undo reaches History also when it comes with the list that follows a restore", async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  await phone.scan('GUEST-1');
+  const backup = await venue.backUp();
+  await phone.scan('GUEST-2');
+  await venue.restore(backup);
+  phone.network = ({ url }) => (url.includes('/snapshot') ? FAULTS.noRoute : undefined);
+  await venue.time.advance(20_000);
+  await undoEntries(venue.db, { eventId: venue.eventId, code: 'GUEST-1' }, venue.time.now());
+  await phone.reconnect();
+  await venue.time.advance(60_000);
+  assert.deepEqual(
+    phone.rows.map(({ undoneAt }) => !!undoneAt),
+    [true, false],
+  );
 });

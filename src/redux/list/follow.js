@@ -4,7 +4,7 @@ import { selectOnline } from '../connection/state.js';
 import { whyLostBy } from '../door/lostAccess.js';
 import { accessRefused, assignmentHeard } from '../door/state.js';
 import { onChange, until } from '../listeners.js';
-import { selectDeciding, selectScansOfCode } from '../scan/selectors.js';
+import { selectDeciding, selectAllScans, selectScansOfCode } from '../scan/selectors.js';
 import { noteListNews } from '../scan/writer.js';
 import { versionAt } from '../services/tickets/eventList.js';
 import { selectFollowed, selectKeptEventIds } from './selectors.js';
@@ -26,7 +26,7 @@ const PAGE_GAP = 30;
  */
 const download =
   ({ eventId, sessionId, list, signal }) =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
     /** @param {Partial<import('./state.js').Progress>} progress */
     const report = (progress) =>
       signal.aborted || dispatch(downloadProgressed({ eventId, ...progress }));
@@ -40,6 +40,8 @@ const download =
       return reply;
     }
     await list.takeSnapshot(reply.data, signal);
+    // After a restore the list's news counts only now that all of it is of the new timeline.
+    dispatch(noteListNews(selectAllScans(getState())));
     if (!signal.aborted) await list.saveNow((saved) => report({ saved }));
     dispatch(downloadEnded({ eventId, failed: false }));
     return null;
