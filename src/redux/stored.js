@@ -82,7 +82,8 @@ const loadAll =
     [...ticketList.cursors(), ...selectScanCursors(getState())].forEach(seenCursors.note);
 
     const connection = saved.get(CONNECTION) ?? {};
-    serverClock.load(connection.clockOffset ?? 0);
+    const heard = ticketList.summaries().map(({ takenAt }) => Date.parse(takenAt));
+    serverClock.load(connection.clockOffset ?? 0, heard);
     dispatch(connectionLoaded(connection));
     dispatch(readClock());
 

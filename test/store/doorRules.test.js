@@ -122,3 +122,13 @@ test('an offline green counts at the checkpoint that its door had then', async (
   assert.equal(await phone.result('GUEST-1'), 'admitted');
   assert.equal((await venue.ticket('GUEST-1')).entries.length, 2);
 });
+
+test('a date that is put back while the app is closed gives a daily pass no second entry', async () => {
+  const venue = await openVenue({ daily: true });
+  const phone = await venue.openDoor();
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
+  await venue.time.advance(5000);
+  Object.assign(phone, { radio: false, clockError: -20 * HOUR });
+  await phone.start();
+  assert.equal(await phone.result('GUEST-1'), 'duplicate');
+});

@@ -36,8 +36,12 @@ export function createServerClock(clock) {
     now,
     /** How far the server is ahead of the phone's date. */
     offset,
-    /** @param {number} savedOffset */
-    load: (savedOffset) => set(clock.wall() + savedOffset),
+    /**
+     * @param {number} savedOffset
+     * @param {number[]} heard Times that the server has given. A date that was put back since
+     *   must not lead to an earlier day, on which a daily pass would be unused.
+     */
+    load: (savedOffset, heard) => set(Math.max(clock.wall() + savedOffset, ...heard)),
     /**
      * @param {number} time The time on a reply.
      * @param {number} roundTrip The reply is at most this old, so a reading in that range stands.
