@@ -1,6 +1,6 @@
-/** What the shared loop asks of a platform. A further platform is one file, and its name here. */
+/** What the shared loop asks of a platform. A further platform is one file or folder, and its name here. */
 import { eventbrite } from './eventbrite.js';
-import { pretix } from './pretix.js';
+import { pretix } from './pretix/index.js';
 
 /** @import {LinkedEntry} from '../db/platforms.js' */
 /** @import {Client} from './client.js' */

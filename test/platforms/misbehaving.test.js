@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { createClient } from '../../server/platforms/client.js';
 import { eventbrite } from '../../server/platforms/eventbrite.js';
 import { exchange } from '../../server/platforms/exchange.js';
-import { pretix } from '../../server/platforms/pretix.js';
+import { pretix } from '../../server/platforms/pretix/index.js';
 import { HOUR, MINUTE } from '../server/harness.js';
 import { startEventbrite, startLittlePretix, TOKEN } from './standIns.js';
 import { openOffice, skippingClock, startLoopback } from './support.js';

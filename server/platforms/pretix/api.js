@@ -1,0 +1,43 @@
+/** Where an event is in pretix's API, and how its lists of records are read. */
+
+/** @import {Client, Query} from '../client.js' */
+/** @typedef {import('../adapters.js').Place & {organizer: string, event: string, date: number | null}} Place */
+
+export const RIGHTS = 'Under Orders, give its team "View all and check-in".';
+export const MAY_NOT_CHECK_IN = `The token may not check guests in. ${RIGHTS}`;
+
+/** @param {Place} place */
+export const eventPath = ({ organizer, event }) => `${organizer}/events/${event}/`;
+
+/**
+ * Pages are asked for by number. A `next` link may name any host, so it only says that there is more.
+ * @param {Client} client
+ * @param {string} path
+ * @param {Query} query
+ * @param {{page: number, seen: number} | null} position
+ */
+export async function readResults(client, path, query, position) {
+  const { page, seen: before } = position ?? { page: 1, seen: 0 };
+  const { body, headers } = await client.call(path, { query: { ...query, page } });
+  client.expect(Array.isArray(body.results));
+  const seen = before + body.results.length;
+  client.expect(body.next ? seen > before && seen < body.count : seen >= body.count);
+  return {
+    results: /** @type {any[]} */ (body.results),
+    next: body.next ? { page: page + 1, seen } : null,
+    share: body.next ? seen / body.count : 1,
+    headers,
+  };
+}
+
+/**
+ * @param {Client} client
+ * @param {string} path
+ * @param {Query} [query]
+ */
+export async function readAll(client, path, query = {}) {
+  let page = await readResults(client, path, query, null);
+  const all = page.results;
+  while (page.next) all.push(...(page = await readResults(client, path, query, page.next)).results);
+  return all;
+}

@@ -1,0 +1,127 @@
+/** Finds the event and the date that an address names, and checks the token's rights. */
+import { DateTime } from 'luxon';
+import { formatTime } from '../../domain/times.js';
+import { Refusal } from '../../refusal.js';
+import { listSome } from '../../ticketFiles/wording.js';
+import { PlatformFailure, safeAddress } from '../client.js';
+import { asLabel } from '../setUp.js';
+import { eventPath, MAY_NOT_CHECK_IN, readAll, RIGHTS } from './api.js';
+import { readLists } from './setUp.js';
+
+/** @import {Adapter} from '../adapters.js' */
+/** @import {Client} from '../client.js' */
+/** @import {Place} from './api.js' */
+
+const SLUG = '([a-z0-9][a-z0-9.-]*)';
+/** The back office, the API and the shop. */
+const ADDRESSES = [
+  `^/control/event/${SLUG}/${SLUG}(?:/subevents/(\\d+))?(?:/|$)`,
+  `^/api/v1/organizers/${SLUG}/events/${SLUG}(?:/subevents/(\\d+))?(?:/|$)`,
+  `^/(?!control/|api/)${SLUG}/${SLUG}(?:/(\\d+))?(?:/|$)`,
+].map((pattern) => new RegExp(pattern, 'i'));
+
+/** @type {Adapter['locate']} */
+export function locate(address) {
+  const url = safeAddress(address);
+  const found = ADDRESSES.map((pattern) => pattern.exec(url.pathname)).find(Boolean);
+  if (!found) {
+    throw new Refusal(
+      'invalid',
+      "That address names no event. Open the event in pretix's back office and copy the address, such as https://pretix.eu/control/event/organizer/event/.",
+    );
+  }
+  const [, organizer, event, date] = found;
+  /** @type {Place} */
+  const place = {
+    api: `${url.origin}/api/v1/organizers/`,
+    account: `${url.host}/${organizer}`,
+    isMetered: /(^|\.)pretix\.eu$/.test(url.hostname),
+    organizer,
+    event,
+    date: date ? Number(date) : null,
+  };
+  return place;
+}
+
+/**
+ * @param {Client} client
+ * @param {Place} located
+ * @param {{date?: string}} options
+ */
+export async function inspect(client, located, options) {
+  const path = eventPath(located);
+  const { body: event, status } = await client.call(path, { allow: [403] }).catch((error) => {
+    if (!(error instanceof PlatformFailure) || error.status !== 404) throw error;
+    throw new Refusal(
+      'not_found',
+      "pretix's API is not at that address. For a shop on its own domain, use the event's address in the back office.",
+    );
+  });
+  if (status === 403) {
+    throw new Refusal(
+      'not_found',
+      `pretix has no event "${located.event}" of the organizer "${located.organizer}" that this token may see. Check the address, and the events of the token's team.`,
+    );
+  }
+  if (!event.has_subevents && options.date) {
+    throw new Refusal('invalid', 'That event is not a series, so leave --date out.');
+  }
+
+  const orders = await client.call(`${path}orders/`, {
+    query: { page_size: 1, include: 'code' },
+    allow: [403],
+  });
+  if (orders.status === 403)
+    throw new Refusal('forbidden', `The token may not read orders. ${RIGHTS}`);
+
+  const date = event.has_subevents ? await chooseDate(client, located, event, options.date) : null;
+  const place = { ...located, date };
+  const [list] = await readLists(client, place);
+  if (list) {
+    // With no secret this records nothing, and the answer faults the list only if it is forbidden.
+    const probe = await client.call(`${place.organizer}/checkinrpc/redeem/`, {
+      body: { lists: [list.id] },
+      allow: [400, 403, 404],
+    });
+    if (probe.status === 403 || probe.body.lists) {
+      throw new Refusal('forbidden', MAY_NOT_CHECK_IN);
+    }
+  }
+
+  const organizer = await client.call(`${place.organizer}/`, { allow: [403, 404] });
+  return {
+    place,
+    address: `${new URL(place.api).origin}/${place.organizer}/${place.event}/${date ? `${date}/` : ''}`,
+    orgName: asLabel(organizer.body.name ?? place.organizer),
+    asOf: client.time(orders.headers.get('x-page-generated')),
+  };
+}
+
+/**
+ * @param {Client} client
+ * @param {Place} place
+ * @param {{timezone: string}} event
+ * @param {string} [wanted] A day, a day with its time, or pretix's id.
+ * @returns {Promise<number>}
+ */
+async function chooseDate(client, place, { timezone }, wanted = place.date?.toString()) {
+  const dates = (await readAll(client, `${eventPath(place)}subevents/`)).map((date) => {
+    const at = client.time(date.date_from);
+    return { id: date.id, at, start: formatTime(at, timezone).replace(' ', 'T') };
+  });
+  const typed = wanted?.trim().replace(' ', 'T');
+  const matches = dates.filter(({ id, start }) =>
+    [String(id), start, start.slice(0, 10)].some((name) => name === typed),
+  );
+  if (matches.length === 1) return matches[0].id;
+
+  const today = DateTime.now().setZone(timezone).startOf('day').toMillis();
+  const coming = dates.filter(({ at }) => at >= today);
+  const choices = [matches, coming, dates].find(({ length }) => length > 0) ?? [];
+  const fault = matches.length > 1 ? 'has several dates then' : 'has no such date';
+  const names = listSome(choices, ({ id, start }) => `${start} (id ${id})`);
+  throw new Refusal(
+    'invalid',
+    `${wanted ? `The series ${fault}` : 'That event is a series'}. Choose one with --date: ${names || 'it has none yet'}.`,
+  );
+}
