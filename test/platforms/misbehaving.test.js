@@ -138,6 +138,17 @@ test('a first pull that is cut short says so, and is finished from where it stop
   assert.match(await office.checkin('sync', 'Ball'), /Tickets: 20 new, 0 changed/);
 });
 
+test('an order that is deleted between two pages hides no other', async (t) => {
+  const [platform, office] = [await startLittlePretix(t, { size: 120 }), await openOffice(t)];
+  platform.orders[0].testmode = true;
+  platform.intercept = ({ url }) => {
+    if (url.searchParams.get('page') === '2' && platform.orders[0].testmode)
+      platform.orders.shift();
+  };
+  const event = await office.connect(TOKEN, ...platform.args);
+  assert.equal((await event.tickets()).length, 119);
+});
+
 test('a write with no clear answer is sent again, in its place', async (t) => {
   const { platform, office, sync, phone } = await night(t);
   const scans = ['secret-1', 'secret-0'].map((code) => phone.scan(code));

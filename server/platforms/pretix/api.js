@@ -2,6 +2,7 @@
 
 /** @import {Client, Query} from '../client.js' */
 /** @typedef {import('../adapters.js').Place & {organizer: string, event: string, date: number | null}} Place */
+/** @typedef {{page: number, seen: number, count: number}} Position `count` is how many there were in all. */
 
 export const RIGHTS = 'Under Orders, give its team "View all and check-in".';
 export const MAY_NOT_CHECK_IN = `The token may not check guests in. ${RIGHTS}`;
@@ -14,17 +15,20 @@ export const eventPath = ({ organizer, event }) => `${organizer}/events/${event}
  * @param {Client} client
  * @param {string} path
  * @param {Query} query
- * @param {{page: number, seen: number} | null} position
+ * @param {Position | null} position
+ * @returns {Promise<{results: any[], next: Position | null, share: number, headers: Headers}>}
  */
 export async function readResults(client, path, query, position) {
-  const { page, seen: before } = position ?? { page: 1, seen: 0 };
+  const { page, seen: before, count } = position ?? { page: 1, seen: 0, count: 0 };
   const { body, headers } = await client.call(path, { query: { ...query, page } });
   client.expect(Array.isArray(body.results));
+  // When a record goes, the later ones move up, and one may now be on a page that has been read.
+  if (body.count < count) return readResults(client, path, query, null);
   const seen = before + body.results.length;
   client.expect(body.next ? seen > before && seen < body.count : seen >= body.count);
   return {
-    results: /** @type {any[]} */ (body.results),
-    next: body.next ? { page: page + 1, seen } : null,
+    results: body.results,
+    next: body.next ? { page: page + 1, seen, count: body.count } : null,
     share: body.next ? seen / body.count : 1,
     headers,
   };
@@ -39,5 +43,5 @@ export async function readAll(client, path, query = {}) {
   let page = await readResults(client, path, query, null);
   const all = page.results;
   while (page.next) all.push(...(page = await readResults(client, path, query, page.next)).results);
-  return all;
+  return [...new Map(all.map((record) => [record.id, record])).values()];
 }
