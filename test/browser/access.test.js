@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import axe from 'axe-core';
+import { lostWords, scaleText } from './largeText.js';
 import { tour } from './tour/index.js';
 import { describeInBrowser } from './venue.js';
 
@@ -47,10 +48,28 @@ function layoutFindings() {
   ];
 }
 
+/** The tour's events, guests and addresses that no bar has room for. */
+const LONG_NAMES = /Gala|Festival|Wolfeschlegel|Gold sponsor|Okoro family|@|\p{sc=Arabic}/u;
+
+async function largeTextFindings(page) {
+  await page.evaluate(scaleText, 2);
+  await drawn(page);
+  const lost = await page.evaluate(lostWords);
+  await page.evaluate(scaleText, 1);
+  return lost
+    .filter(({ text }) => !LONG_NAMES.test(text))
+    .map(({ word, how, text }) => `${how} with large text: "${word}" of "${text}"`);
+}
+
+const drawn = (page) =>
+  page.evaluate(
+    () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+  );
+
 describeInBrowser('every screen and state, at 320 dp', (venue) => {
   const SCHEMES = { 'en-GB': ['dark', 'light'], 'de-DE': ['light'], 'zh-CN': ['light'] };
   for (const [locale, schemes] of Object.entries(SCHEMES)) {
-    it(`has no serious axe finding in ${locale}, and keeps its controls in reach`, async () => {
+    it(`has no serious axe finding in ${locale}, and keeps its controls in reach and its words whole`, async () => {
       venue.locale = locale;
       const findings = [];
       await tour(venue, async (name, { page }) => {
@@ -58,15 +77,14 @@ describeInBrowser('every screen and state, at 320 dp', (venue) => {
         if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
         for (const colorScheme of schemes) {
           await page.emulateMedia({ colorScheme });
-          await page.evaluate(
-            () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
-          );
+          await drawn(page);
           const found = [
             ...(await page.evaluate(axeFindings)),
             ...(await page.evaluate(layoutFindings)),
           ];
           findings.push(...found.map((finding) => `${name}, ${colorScheme}: ${finding}`));
         }
+        findings.push(...(await largeTextFindings(page)).map((one) => `${name}: ${one}`));
       });
       assert.deepEqual(findings, []);
     });

@@ -4,6 +4,7 @@
  */
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { scaleText } from './largeText.js';
 import { holdStill } from './tour/holdStill.js';
 import { tour } from './tour/index.js';
 import { createVenue, TICKETS } from './venue.js';
@@ -20,28 +21,6 @@ const VARIANTS = [
   { viewport: SMALL, colorScheme: 'dark', textScale: 1 },
   { viewport: SMALL, colorScheme: 'light', textScale: 2 },
 ];
-
-/** Runs in the page. Grows text as a phone's setting would, up to each text's own limit. */
-function scaleText(scale) {
-  const limitOf = (element) => {
-    let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber'))];
-    for (fiber = fiber?.return; fiber && typeof fiber.type !== 'string'; fiber = fiber.return) {
-      const limit = fiber.memoizedProps?.maxFontSizeMultiplier;
-      if (limit) return limit;
-    }
-    return 1;
-  };
-  for (const undo of window.undoScale?.splice(0) ?? []) undo();
-  if (scale === 1) return;
-  window.undoScale = [...document.querySelectorAll('[dir="auto"]')].map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    const factor = Math.min(scale, limitOf(element));
-    const grown = [fontSize, lineHeight].map((size) => `${parseFloat(size) * factor}px`);
-    const old = { fontSize: element.style.fontSize, lineHeight: element.style.lineHeight };
-    Object.assign(element.style, { fontSize: grown[0], lineHeight: grown[1] });
-    return () => Object.assign(element.style, old);
-  });
-}
 
 async function saveSideBySide(sheet, pictures, path, background) {
   const images = pictures.map(

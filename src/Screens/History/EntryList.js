@@ -1,26 +1,36 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { heightOfRow, ScanRow } from './ScanRow.js';
+import { leastHeightOf, ScanRow } from './ScanRow.js';
 
 /**
- * Draws only the rows in view, but knows where each one lies, so a fling runs to the real end.
+ * Draws only the rows in view, but knows where each one lies, so a fling runs to the real end. A row
+ * that has not been drawn yet is taken to have its least height.
  * @param {{entries: import('./entries.js').Entry[], onOpen: (id: string) => void,
  *   footer?: import('react').ReactElement | null}} props
  */
 export function EntryList({ entries, onOpen, footer }) {
   const now = useAppSelector(selectNow);
   const { fontScale } = useWindowDimensions();
+  const [growths, setGrowths] = useState(() => /** @type {Map<string, number>} */ (new Map()));
+  const noteGrowth = useCallback(
+    /** @type {(id: string, growth: number) => void} */
+    (id, growth) =>
+      setGrowths((known) =>
+        (known.get(id) ?? 0) === growth ? known : new Map(known).set(id, growth),
+      ),
+    [],
+  );
   const layouts = useMemo(() => {
     let end = 0;
-    return entries.map(({ extraLines }, index) => {
-      const length = heightOfRow(extraLines, fontScale);
+    return entries.map(({ id, extraLines }, index) => {
+      const length = leastHeightOf(extraLines, fontScale) + (growths.get(id) ?? 0);
       end += length;
       return { index, length, offset: end - length };
     });
-  }, [entries, fontScale]);
+  }, [entries, growths, fontScale]);
 
   return (
     <FlatList
@@ -28,8 +38,14 @@ export function EntryList({ entries, onOpen, footer }) {
       data={entries}
       extraData={now}
       getItemLayout={(_, index) => layouts[index]}
-      renderItem={({ item, index }) => (
-        <ScanRow id={item.id} {...item.words(now)} height={layouts[index].length} onOpen={onOpen} />
+      renderItem={({ item }) => (
+        <ScanRow
+          id={item.id}
+          {...item.words(now)}
+          minHeight={leastHeightOf(item.extraLines, fontScale)}
+          onOpen={onOpen}
+          onGrown={noteGrowth}
+        />
       )}
       initialNumToRender={12}
       windowSize={3}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon } from '../../component/base/Icon.js';
+import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
 import { Touchable } from '../../component/base/Touchable.js';
 import { ResultMark } from '../../component/scan/ResultMark.js';
@@ -9,16 +9,15 @@ import { GUTTER, themedStyles, TYPE } from '../../component/theme/theme.js';
 import { syncTags } from '../shared/scanWords.js';
 
 const MAX_SCALE = 1.5;
-const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: MAX_SCALE };
+const SCALE = { maxFontSizeMultiplier: MAX_SCALE };
 const PADDING = 12;
 
 /**
- * Every line of a row is one line high, so a list knows its whole length without drawing it. The
- * sheet has whatever is cut short here.
+ * The height of a row in which no text wraps.
  * @param {number} extraLines
  * @param {number} fontScale
  */
-export const heightOfRow = (extraLines, fontScale) =>
+export const leastHeightOf = (extraLines, fontScale) =>
   2 * PADDING +
   Math.ceil(
     (TYPE.strong.lineHeight + (1 + extraLines) * TYPE.detail.lineHeight) *
@@ -36,42 +35,56 @@ export const heightOfRow = (extraLines, fontScale) =>
  */
 
 export const ScanRow = memo(
-  /** @param {RowWords & {id: string, height: number, onOpen: (id: string) => void}} props */
-  function ScanRow({ id, name, look, time, syncState, conflict, aside, height, onOpen }) {
+  /**
+   * @param {RowWords & {id: string, minHeight: number, onOpen: (id: string) => void,
+   *   onGrown: (id: string, growth: number) => void}} props `onGrown` hears how much higher than
+   *   `minHeight` it was drawn.
+   */
+  function ScanRow({
+    id,
+    name,
+    look,
+    time,
+    syncState,
+    conflict,
+    aside,
+    minHeight,
+    onOpen,
+    onGrown,
+  }) {
     const styles = useStyles();
-    const { label, icon, tone } = syncTags()[syncState];
     return (
       <Touchable
         testID="scan-row"
         onPress={() => onOpen(id)}
-        style={[styles.row, { minHeight: height }]}
+        onLayout={({ nativeEvent }) =>
+          onGrown(id, Math.max(0, Math.round(nativeEvent.layout.height - minHeight)))
+        }
+        style={[styles.row, { minHeight }]}
       >
         <ResultMark look={look} />
         <View style={styles.fill}>
           <View style={styles.line}>
-            <Text variant="strong" {...ONE_LINE} style={styles.fill}>
+            <Text variant="strong" {...SCALE} style={styles.lead}>
               {name}
             </Text>
-            <Text variant="detail" tone="muted" {...ONE_LINE} style={styles.time}>
+            <Text variant="detail" tone="muted" {...SCALE}>
               {time}
             </Text>
           </View>
           <View style={styles.line}>
-            <Text variant="detail" tone="muted" {...ONE_LINE} style={styles.fill}>
+            <Text variant="detail" tone="muted" {...SCALE} style={styles.lead}>
               {titleOf(look)}
             </Text>
-            <Icon name={icon} size={16} tone={tone} />
-            <Text variant="label" tone={tone} {...ONE_LINE}>
-              {label}
-            </Text>
+            <Tag {...syncTags()[syncState]} />
           </View>
           {!!conflict && (
-            <Text variant="label" tone="conflict" {...ONE_LINE}>
+            <Text variant="label" tone="conflict" {...SCALE}>
               {conflict}
             </Text>
           )}
           {!!aside && (
-            <Text variant="detail" {...ONE_LINE}>
+            <Text variant="detail" numberOfLines={3} {...SCALE}>
               {aside}
             </Text>
           )}
@@ -87,10 +100,11 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: GUTTER,
+    paddingVertical: PADDING - 1,
     borderTopWidth: 1,
     borderColor: colors.line,
   },
   fill: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  time: { maxWidth: '55%' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  lead: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -107,7 +107,7 @@ function LastScan({ scan, inView, onPress }) {
         <Text variant="label" color={alarm?.on} {...ONE_LINE}>
           {nameOf(scan)}
         </Text>
-        <Text variant="detail" tone={inView ? 'warning' : 'muted'} color={alarm?.on} {...ONE_LINE}>
+        <Text variant="detail" tone={inView ? 'warning' : 'muted'} color={alarm?.on} {...WRAPPING}>
           {inView ? inViewWords()[inView] : `${titleOf(look)} · ${time}`}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Announced } from './Announced';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
-import { RADIUS, themedStyles } from '../theme/theme.js';
+import { RADIUS, themedStyles, TYPE } from '../theme/theme.js';
 
 const ICONS = /** @type {const} */ ({
   good: 'check-circle',
@@ -20,14 +20,19 @@ export function Notice({ title, detail, tone = 'warning', children }) {
   const styles = useStyles();
   return (
     <View style={styles.notice}>
-      <Announced text={`${title}. ${detail}`} style={styles.row}>
-        <Icon name={ICONS[tone]} size={22} tone={tone} />
-        <View style={styles.words}>
-          <Text variant="strong" tone={tone}>
+      <Announced text={`${title}. ${detail}`} style={styles.words}>
+        <View style={styles.head}>
+          <Icon name={ICONS[tone]} size={22} tone={tone} />
+          <Text
+            variant="strong"
+            tone={tone}
+            maxFontSizeMultiplier={TYPE.heading.maxScale}
+            style={styles.title}
+          >
             {title}
           </Text>
-          <Text>{detail}</Text>
         </View>
+        <Text>{detail}</Text>
       </Announced>
       {children}
     </View>
@@ -36,6 +41,7 @@ export function Notice({ title, detail, tone = 'warning', children }) {
 
 const useStyles = themedStyles((colors) => ({
   notice: { gap: 12, padding: 12, borderRadius: RADIUS, backgroundColor: colors.wash },
-  row: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1, gap: 2 },
+  words: { gap: 4 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  title: { flex: 1 },
 }));

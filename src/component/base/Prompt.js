@@ -7,14 +7,17 @@ import { liftNeeded } from './TapShield.js';
 import { Text } from './Text.js';
 import { useSettled } from './useSettled.js';
 
+/** Room for the question and the start of what it says, with large text too. */
+const LEAST_WORDS = 150;
+
 /** @typedef {{label: string, onPress: () => void, testID: string}} Final */
 /** @typedef {import('react').PropsWithChildren<{title: string, detail: string, final?: Final}>} PromptProps */
 
 /**
  * A question docked at the foot of a screen, in thumb reach. Children are its ordinary answers.
  *
- * `final` is the answer that cannot be taken back. It never appears under a finger: it stands clear
- * of the last tap and above every place where an answer has been, and is disabled at first.
+ * `final` is the answer that cannot be taken back. It is disabled at first, and stands clear of the
+ * last tap and above every place where an answer has been, unless that would hide the question.
  * @param {PromptProps} props
  */
 export function Prompt(props) {
@@ -26,6 +29,7 @@ export function Prompt(props) {
 function Dock({ title, detail, final, children }) {
   const styles = useStyles();
   const [tallest, setTallest] = useState(0);
+  const [wordsHeight, setWordsHeight] = useState(0);
   const place = useRef(/** @type {View | null} */ (null));
   const laidOut = tallest > 0;
   useEffect(() => {
@@ -39,7 +43,11 @@ function Dock({ title, detail, final, children }) {
   return (
     <View testID="prompt" style={styles.dock}>
       <View style={styles.content}>
-        <ScrollView tabIndex={0} style={styles.scroll}>
+        <ScrollView
+          tabIndex={0}
+          style={[styles.scroll, { minHeight: Math.min(wordsHeight, LEAST_WORDS) }]}
+          onContentSizeChange={(_, height) => setWordsHeight(height)}
+        >
           <Announced text={`${title}. ${detail}`} style={styles.words}>
             <Text role="heading" variant="heading">
               {title}
@@ -52,14 +60,20 @@ function Dock({ title, detail, final, children }) {
             <FinalAnswer key={title} {...final} />
           </View>
         )}
-        <View
-          style={[styles.answers, { minHeight: tallest }]}
-          onLayout={({ nativeEvent: { layout } }) =>
-            setTallest((now) => Math.max(now, layout.height))
-          }
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.clearance, laidOut && { height: tallest }]}
+          contentContainerStyle={styles.atFoot}
         >
-          {Children.map(children, (child) => child && <View style={styles.answer}>{child}</View>)}
-        </View>
+          <View
+            style={styles.answers}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setTallest((now) => Math.max(now, layout.height))
+            }
+          >
+            {Children.map(children, (child) => child && <View style={styles.answer}>{child}</View>)}
+          </View>
+        </ScrollView>
       </View>
     </View>
   );
@@ -79,10 +93,12 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.text,
     backgroundColor: colors.wash,
   },
-  // Short of room the words scroll, so the answers keep their places.
-  scroll: { flexGrow: 0 },
+  // Short of room the words scroll first, so the answers keep their places.
+  scroll: { flexGrow: 0, flexShrink: 1000 },
+  clearance: { flexGrow: 0, flexShrink: 1 },
+  atFoot: { flexGrow: 1, justifyContent: 'flex-end' },
   content: { ...COLUMN, flexShrink: 1, gap: 8, padding: GUTTER },
   words: { gap: 4, marginBottom: 4 },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-end', gap: 8 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   answer: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

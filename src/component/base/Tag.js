@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { TYPE } from '../theme/theme.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
@@ -12,7 +13,12 @@ export function Tag({ label, icon, tone }) {
   return (
     <View style={styles.tag}>
       <Icon name={icon} size={16} tone={tone} />
-      <Text variant="label" tone={tone} style={styles.label}>
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={TYPE.heading.maxScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -342,7 +342,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: RADIUS,
   },
-  actions: { gap: 4 },
+  actions: { gap: 4, maxWidth: 144 },
   note: { paddingHorizontal: GUTTER, paddingTop: 8 },
   numbers: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, paddingHorizontal: 8, paddingTop: 8 },
 }));

@@ -11,24 +11,11 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
   const tone = online ? 'good' : 'warning';
   return (
     <View style={styles.bar}>
-      {exit && (
-        <View testID="exit-mark" style={styles.exit}>
-          <Icon name="exit-run" size={20} color={SIGNALS.exit.on} />
-          <Text variant="label" color={SIGNALS.exit.on} maxFontSizeMultiplier={1}>
-            {t('doorBar.exit')}
-          </Text>
-        </View>
-      )}
-      <View style={styles.names}>
-        <Text variant="heading" {...ONE_LINE}>
+      <View style={styles.row}>
+        <Text variant="heading" {...ONE_LINE} style={styles.name}>
           {title}
         </Text>
-        <Text variant="detail" tone="muted" {...ONE_LINE}>
-          {subtitle}
-        </Text>
-      </View>
-      <View style={styles.state}>
-        <View style={[styles.line, styles.badge]}>
+        <View style={styles.line}>
           <Icon name={online ? 'cloud-check' : 'cloud-off-outline'} size={18} tone={tone} />
           <Text
             testID="connection-badge"
@@ -40,6 +27,19 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
             {online ? t('common.online') : t('common.offline')}
           </Text>
         </View>
+      </View>
+      <View style={styles.row}>
+        {exit && (
+          <View testID="exit-mark" style={[styles.line, styles.exit]}>
+            <Icon name="exit-run" size={18} color={SIGNALS.exit.on} />
+            <Text variant="label" color={SIGNALS.exit.on} maxFontSizeMultiplier={1}>
+              {t('doorBar.exit')}
+            </Text>
+          </View>
+        )}
+        <Text variant="detail" tone="muted" {...ONE_LINE} style={styles.name}>
+          {subtitle}
+        </Text>
         <View accessible style={styles.line}>
           <Text testID="queue-count" variant="label" tone={queued ? 'text' : 'muted'} {...ONE_LINE}>
             {queued}
@@ -54,17 +54,9 @@ export function DoorBar({ title, subtitle, online, queued, exit }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 8, paddingHorizontal: GUTTER, paddingVertical: 8 },
-  exit: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    minWidth: 48,
-    borderRadius: RADIUS,
-    backgroundColor: SIGNALS.exit.fill,
-  },
-  names: { flex: 1 },
-  state: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  bar: { paddingHorizontal: GUTTER, paddingVertical: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  badge: { minHeight: 24, gap: 6 },
+  exit: { paddingHorizontal: 6, borderRadius: RADIUS / 2, backgroundColor: SIGNALS.exit.fill },
 });
