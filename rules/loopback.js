@@ -7,3 +7,10 @@ const LOOPBACK = /^(localhost|127(\.(25[0-5]|2[0-4]\d|1?\d?\d)){3}|::1|\[::1\])$
 export function isLoopback(host) {
   return LOOPBACK.test(host);
 }
+
+/**
+ * Whether a password, a token or an invitation may be sent to an address.
+ * @param {{protocol: string, hostname: string}} url
+ */
+export const isSecure = ({ protocol, hostname }) =>
+  protocol === 'https:' || (protocol === 'http:' && isLoopback(hostname));

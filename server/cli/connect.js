@@ -6,7 +6,7 @@ import { ADAPTERS } from '../platforms/adapters.js';
 import { connectEvent, disconnectEvent, syncEvent } from '../platforms/connections.js';
 import { wordsFor } from '../platforms/exchange.js';
 import { describeLimits, readPlatformStatus } from '../platforms/status.js';
-import { count } from '../ticketFiles/wording.js';
+import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn } from './terminal.js';
 

@@ -5,30 +5,35 @@ import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
 import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
 import { parseTimezone } from '../domain/events/timezones.js';
 import { parseTime } from '../domain/times.js';
-import { count } from '../ticketFiles/wording.js';
+import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { warnOfAll } from './terminal.js';
 
 const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
 const STARTS = "such as 2027-06-12T19:30, in the event's time zone, or now";
-const BARCODE = 'where a barcode holds the code: one {code}, and * for any other text';
+
+/** @param {import('commander').Command} command */
+const withDetails = (command) =>
+  command
+    .option('--venue <name>', 'where it takes place')
+    .option(
+      '--barcode <template>',
+      'where a barcode holds the code: one {code}, and * for any other text',
+    )
+    .option('--daily', 'a ticket gets in once a day, and the day turns at 06:00')
+    .option('--no-daily', 'a ticket gets in once');
 
 /** @param {import('commander').Command} program */
 export function addEventCommands(program) {
   const group = program.command('event').description('events');
 
-  group
-    .command('add')
+  withDetails(group.command('add'))
     .description('add an event, and print its id')
     .argument('<org>', "the organization's name or id")
     .argument('<name>', "the event's name")
     .requiredOption('--starts <time>', STARTS)
     .requiredOption('--ends <time>', 'likewise')
     .requiredOption('--timezone <zone>', 'such as Europe/Berlin')
-    .option('--venue <name>', 'where it takes place')
-    .option('--barcode <template>', BARCODE)
-    .option('--daily', 'a ticket gets in once a day, and the day turns at 06:00')
-    .option('--no-daily', 'a ticket gets in once')
     .action(
       withDatabase(
         async (db, org, name, { starts, ends, timezone: zone, venue, barcode, daily }) => {
@@ -53,8 +58,7 @@ export function addEventCommands(program) {
       ),
     );
 
-  group
-    .command('set')
+  withDetails(group.command('set'))
     .description(
       'change an event; its doors follow it to another date, and usual hours follow its times',
     )
@@ -63,11 +67,7 @@ export function addEventCommands(program) {
     .option('--starts <time>', STARTS)
     .option('--ends <time>', 'likewise')
     .option('--timezone <zone>', 'the zone that times are shown and read in; it moves none')
-    .option('--venue <name>', 'where it takes place')
     .option('--no-venue', 'name no venue')
-    .option('--barcode <template>', BARCODE)
-    .option('--daily', 'a ticket gets in once a day, and the day turns at 06:00')
-    .option('--no-daily', 'a ticket gets in once')
     .option('--no-barcode', 'a barcode is the code alone')
     .action(withDatabase(changeEvent));
 

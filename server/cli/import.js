@@ -5,11 +5,13 @@ import { checkpointsOf, planImport, runImport } from '../domain/tickets/importPl
 import { asOptions, FIELDS } from '../ticketFiles/answers.js';
 import { MEANINGS } from '../ticketFiles/cellWords.js';
 import { describeImport, describeMapping, warningsOf } from '../ticketFiles/importReport.js';
+import { optionsText, shellWord } from '../ticketFiles/optionText.js';
 import { Unsettled } from '../ticketFiles/problems.js';
 import { tableReader } from '../ticketFiles/readTable.js';
 import { cluesOf, readTicketList } from '../ticketFiles/readTicketFile.js';
 import { knownAsWritten } from '../ticketFiles/rowsWithCodes.js';
-import { count, optionsText, shellWord, wordKey } from '../ticketFiles/wording.js';
+import { wordKey } from '../ticketFiles/vocabulary.js';
+import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { checkImportOutput, makePictureFolder, writeImportOutput } from './importOutput.js';
 import { askOnTerminal, questionsOf } from './importQuestions.js';

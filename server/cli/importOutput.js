@@ -3,7 +3,7 @@ import { mkdir, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { ticketsToHandOut } from '../domain/tickets/ticketReports.js';
 import { asCsv, asWorkbook, pictureName, rowsWithCodes } from '../ticketFiles/rowsWithCodes.js';
-import { count } from '../ticketFiles/wording.js';
+import { count } from '../wording.js';
 import { checkOutput, writeOutput } from './outputFile.js';
 
 /** @import {TicketList} from '../ticketFiles/readTicketFile.js' */

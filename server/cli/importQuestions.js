@@ -1,6 +1,6 @@
 /** The questions that an import asks once it has compared a file with the event, and how a terminal puts any question. */
 import { choice, exampleLines, Problem } from '../ticketFiles/problems.js';
-import { count, listSome, LONGEST_LIST, quote } from '../ticketFiles/wording.js';
+import { count, listSome, LONGEST_LIST, quote } from '../wording.js';
 import { plain, warn } from './terminal.js';
 
 /** @import {Choice, Finding, Option} from '../ticketFiles/problems.js' */

@@ -1,10 +1,10 @@
 import { open, rm } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
-import { isLoopback } from '../../rules/loopback.js';
+import { isSecure } from '../../rules/loopback.js';
 import { trustPageOf } from '../../rules/privateAddress.js';
 import { resolveEvent, resolveSession } from '../domain/events/lookUp.js';
 import { cancelInvitations, invite, openDoorsOf } from '../domain/people/invitations.js';
-import { count as countOf } from '../ticketFiles/wording.js';
+import { count as countOf } from '../wording.js';
 import { dataFolder, withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
 import { warn } from './terminal.js';
@@ -115,7 +115,6 @@ function parseAddress(text) {
       "Give the server's address alone, as in https://doors.example.org:8443.",
     );
   }
-  if (url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url.hostname)))
-    return url.origin;
+  if (isSecure(url)) return url.origin;
   throw new InvalidArgumentError('Phones connect only over https://.');
 }

@@ -2,7 +2,7 @@ import { sessionStatus } from '../../rules/sessionStatus.js';
 import { readOverview } from '../domain/events/overview.js';
 import { formatTime } from '../domain/times.js';
 import { describePlatform } from '../platforms/status.js';
-import { count } from '../ticketFiles/wording.js';
+import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 

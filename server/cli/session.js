@@ -14,30 +14,29 @@ import { warnOfAll } from './terminal.js';
 export const eventOption = () =>
   new Option('--event <event>', "the door's event, where several have a door of that name");
 
-const admitsOption = () =>
-  new Option('--admits <type>', 'let in only this ticket type; may be repeated').argParser(
-    (type, /** @type {Options['admits']} */ earlier) => [...(earlier || []), type],
-  );
+/** @param {import('commander').Command} command */
+const withRules = (command) =>
+  command
+    .option('--admits <type>', 'let in only this ticket type; may be repeated', addType)
+    .option('--checkpoint <name>', 'count entries apart: a ticket gets in once at each checkpoint')
+    .option('--exit', 'scan guests out, so that they can come in again at that checkpoint')
+    .option('--no-exit', 'scan guests in')
+    .option('--reentry', 'admit a valid ticket every time, as at a tent or a lounge')
+    .option('--no-reentry', 'admit a ticket only while it has room');
 
-const CHECKPOINT = 'count entries apart: a ticket gets in once at each checkpoint';
+/** @type {(type: string, earlier: Options['admits']) => string[]} */
+const addType = (type, earlier) => [...(earlier || []), type];
 
 /** @param {import('commander').Command} program */
 export function addSessionCommands(program) {
   const group = program.command('session').description('the doors of an event');
 
-  group
-    .command('add')
+  withRules(group.command('add'))
     .description('add a door, and print its id')
     .argument('<event>', "the event's name or id")
     .argument('<door>', "the door's name")
     .option('--opens <time>', 'by default, two hours before the event starts')
     .option('--closes <time>', 'by default, when the event ends')
-    .addOption(admitsOption())
-    .option('--checkpoint <name>', CHECKPOINT)
-    .option('--exit', 'scan guests out, so that they can come in again at that checkpoint')
-    .option('--no-exit', 'scan guests in')
-    .option('--reentry', 'admit a valid ticket every time, as at a tent or a lounge')
-    .option('--no-reentry', 'admit a ticket only while it has room')
     .action(
       withDatabase(async (db, eventName, doorLabel, options) => {
         const event = await resolveEvent(db, eventName);
@@ -48,21 +47,14 @@ export function addSessionCommands(program) {
       }),
     );
 
-  group
-    .command('set')
+  withRules(group.command('set'))
     .description("change a door's name, times or rules")
     .argument('<session>', "the door's name or id")
     .addOption(eventOption())
     .option('--name <name>', 'a new name')
     .option('--opens <time>', "in the event's time zone, or now")
     .option('--closes <time>', 'likewise; "now" closes the door')
-    .addOption(admitsOption())
     .option('--no-admits', 'let in every ticket type')
-    .option('--checkpoint <name>', CHECKPOINT)
-    .option('--exit', 'scan guests out, so that they can come in again at that checkpoint')
-    .option('--no-exit', 'scan guests in')
-    .option('--reentry', 'admit a valid ticket every time, as at a tent or a lounge')
-    .option('--no-reentry', 'admit a ticket only while it has room')
     .option('--no-checkpoint', "count entries with the event's other doors")
     .action(
       withDatabase(async (db, name, { event: eventName, ...options }) => {

@@ -1,7 +1,7 @@
 import { resolveEvent } from '../domain/events/lookUp.js';
 import { ticketsToHandOut } from '../domain/tickets/ticketReports.js';
 import { resolveTicket } from '../domain/tickets/tickets.js';
-import { count, quote } from '../ticketFiles/wording.js';
+import { count, quote } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { checkOutput, writeOutput } from './outputFile.js';
 import { print } from './terminal.js';

@@ -1,6 +1,6 @@
 /** Every call to a platform goes through here, which guards the token and the allowance. */
 import { setTimeout } from 'node:timers/promises';
-import { isLoopback } from '../../rules/loopback.js';
+import { isSecure } from '../../rules/loopback.js';
 import { findAllowance, saveAllowances } from '../db/platforms.js';
 import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
@@ -35,8 +35,7 @@ export function safeAddress(text) {
   const address = text.includes('://') ? text.trim() : `https://${text.trim()}`;
   if (!URL.canParse(address)) throw new Refusal('invalid', 'That is not a web address.');
   const url = new URL(address);
-  if (url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url.hostname)))
-    return url;
+  if (isSecure(url)) return url;
   throw new Refusal('invalid', 'A token is only sent over https://, or to this machine itself.');
 }
 

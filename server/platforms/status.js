@@ -1,7 +1,7 @@
 /** What the organizer is told of an event's platform. The token is never part of it. */
 import { countUnsentEntries, findConnection, listRefusals } from '../db/platforms.js';
 import { formatTime } from '../domain/times.js';
-import { count, listSome } from '../ticketFiles/wording.js';
+import { count, listSome } from '../wording.js';
 import { ADAPTERS } from './adapters.js';
 import { obstaclesOf } from './setUp.js';
 

@@ -1,5 +1,5 @@
 import { headedBy } from './headers.js';
-import { wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 export const FIELDS = /** @type {const} */ ([
   'code',

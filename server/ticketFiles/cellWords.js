@@ -1,10 +1,12 @@
 /** Gives a meaning to each word in the columns of statuses and check-ins, or asks for one. */
 import { TICKET_STATUSES } from '../../rules/verdict.js';
+import { LONGEST_LIST, quote } from '../wording.js';
 import { checkInReader } from './checkIns.js';
 import { textAt } from './headers.js';
+import { option } from './optionText.js';
 import { choice, Problem } from './problems.js';
 import { answerOf, standingOf, statusReader } from './statuses.js';
-import { LONGEST_LIST, option, quote, wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 /** @import {Column} from './headers.js' */
 /** @import {Value} from './answers.js' */

@@ -1,10 +1,11 @@
 /** Reads the check-ins that a ticketing platform made, and finds the checkpoint of each. */
 import { dayAround } from '../../rules/days.js';
+import { quote } from '../wording.js';
 import { dateReader, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { textAt } from './headers.js';
 import { asColumn, choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
-import { quote, wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Sheet} from './ticketRow.js' */

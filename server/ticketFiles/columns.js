@@ -1,10 +1,10 @@
 import { parseCode } from '../../rules/ticketCode.js';
+import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
 import { FIELDS } from './answers.js';
 import { headedBy, sampleOf } from './headers.js';
 import { asColumn, choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
-import { listSome, quote } from './wording.js';
 
 /** @import {Column, Row} from './headers.js' */
 

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { plainExcept } from '../domain/text.js';
 import { looksDestroyed } from './codes.js';
-import { wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 export const TICKET_COLUMNS = [
   'code',

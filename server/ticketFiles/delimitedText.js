@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { count, quote } from '../wording.js';
 import { findHeader } from './headers.js';
 import {
   HEADER_SEARCH_ROWS,
@@ -16,7 +17,6 @@ import {
   tooManyRows,
   tooWide,
 } from './limits.js';
-import { count, quote } from './wording.js';
 
 /** @import {Row} from './headers.js' */
 

@@ -1,7 +1,8 @@
 /** Chooses the rows that are this event's tickets, and asks about those that may not be. */
+import { listSome, LONGEST_LIST, quote } from '../wording.js';
 import { columnsOf, sampleOf, textAt } from './headers.js';
 import { choice, Problem } from './problems.js';
-import { listSome, LONGEST_LIST, quote, wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Sheet} from './ticketRow.js' */

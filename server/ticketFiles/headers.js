@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { HEADER_SEARCH_ROWS } from './limits.js';
-import { vocabulary, wordKey } from './wording.js';
+import { vocabulary, wordKey } from './vocabulary.js';
 
 /**
  * Numbered as a spreadsheet shows it. `cells` ends with the last filled one, and in a text file

@@ -1,7 +1,8 @@
 import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { formatTime } from '../domain/times.js';
+import { count, listSome, quote } from '../wording.js';
 import { asOptions, FIELDS } from './answers.js';
-import { count, listSome, optionsText, quote } from './wording.js';
+import { optionsText } from './optionText.js';
 
 /** @import {TicketList} from './readTicketFile.js' */
 /** @import {ImportPlan} from '../domain/tickets/importPlan.js' */

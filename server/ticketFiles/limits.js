@@ -1,5 +1,5 @@
 import { getHeapStatistics } from 'node:v8';
-import { count } from './wording.js';
+import { count } from '../wording.js';
 
 export const MAX_ROWS = 1_000_000;
 export const MAX_COLUMNS = 500;

@@ -1,8 +1,8 @@
 import { PARTY_LIMIT } from '../../rules/limits.js';
+import { quote } from '../wording.js';
 import { textAt } from './headers.js';
 import { asColumn, choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
-import { quote } from './wording.js';
 
 /** Such as 4, 4.0, +1 or "4 people". */
 const PEOPLE = /^\+?(\d+)([.,]0+)?( \p{L}+)?$/u;

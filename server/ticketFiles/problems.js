@@ -1,5 +1,6 @@
 import { Refusal } from '../refusal.js';
-import { count, LONGEST_LIST, optionsText, quote } from './wording.js';
+import { count, LONGEST_LIST, quote } from '../wording.js';
+import { optionsText } from './optionText.js';
 
 /** @typedef {[name: string, value?: string]} Option One of the command's. */
 /**

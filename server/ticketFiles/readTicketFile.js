@@ -12,7 +12,7 @@ import { choice, Problem, Problems } from './problems.js';
 import { shapeChecker } from './rowShape.js';
 import { ticketReader } from './ticketRow.js';
 import { askAboutUnread } from './unreadColumns.js';
-import { wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Answers} from './answers.js' */

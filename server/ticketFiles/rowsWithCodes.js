@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { unwrapFormula } from './codes.js';
 import { BYTE_ORDER_MARK, csvLines, FORMULA } from './csvExport.js';
 import { columnsOf, hashOf, textAt } from './headers.js';
-import { wordKey } from './wording.js';
+import { wordKey } from './vocabulary.js';
 
 /** @import {TicketList} from './readTicketFile.js' */
 

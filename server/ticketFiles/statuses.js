@@ -1,5 +1,5 @@
 import { dateReader } from './dates.js';
-import { vocabulary, wordKey } from './wording.js';
+import { vocabulary, wordKey } from './vocabulary.js';
 
 /** @import {TicketStatus} from '../../rules/verdict.js' */
 /** @typedef {TicketStatus | 'checkedIn' | 'cleared' | 'unstated'} Standing What one cell says of a

@@ -1,13 +1,14 @@
 /** Asks about each unread column that may say that a ticket is not valid, used, for another date or for several people. */
 import { createRequire } from 'node:module';
-import { MEANING_HINT, valueOptions } from './cellWords.js';
+import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
+import { MEANING_HINT, valueOptions } from './cellWords.js';
 import { withCells } from './columns.js';
 import { dateReader, isDuring, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { sampleOf, textAt } from './headers.js';
+import { option } from './optionText.js';
 import { asColumn, choice, Problem } from './problems.js';
 import { answerOf, isRefusal, standingOf } from './statuses.js';
-import { listSome, option, quote } from './wording.js';
 
 /** @import {Column} from './headers.js' */
 /** @import {Sheet} from './ticketRow.js' */

@@ -1,8 +1,8 @@
+import { listSome, quote } from '../wording.js';
 import { dateReader, HOUR, isDuring } from './dates.js';
 import { textAt } from './headers.js';
 import { asColumn, choice, Problem } from './problems.js';
 import { standingOf } from './statuses.js';
-import { listSome, quote } from './wording.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Moment} from './dates.js' */

@@ -1,8 +1,8 @@
 import XLSX from '@e965/xlsx';
+import { listSome, quote } from '../wording.js';
 import { findHeader } from './headers.js';
 import { MAX_CELLS, MAX_COLUMNS, needMemory, ROW_COST, tooManyCells } from './limits.js';
 import { choice, Problem, Unsettled } from './problems.js';
-import { listSome, quote } from './wording.js';
 import { onlyValues, throwDamaged, unlessDamaged } from './workbookParts.js';
 
 /** @import {Row} from './headers.js' */

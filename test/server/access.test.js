@@ -48,7 +48,7 @@ const withToken = (makeToken) => async (event) =>
   client(url, { token: await makeToken(event), sessionId: event.mainDoor, now });
 
 async function volunteerAt(sessionId) {
-  const [secret] = await invite(db, { sessionId }, now());
+  const [secret] = await invite(db, { sessionIds: [sessionId] }, now());
   return (await acceptInvitation(db, { invite: secret, displayName: 'Maria' }, now())).token;
 }
 
@@ -66,7 +66,7 @@ const CALLERS = {
   'a deleted user': [asScanner(({ main }) => main.call('DELETE', '/me')), SIGNED_OUT],
   "the organization's key": [withToken(({ orgId }) => addKey(db, { orgId }, now())), SIGNED_OUT],
   "an invitation's secret": [
-    withToken(async ({ mainDoor }) => (await invite(db, { sessionId: mainDoor }, now()))[0]),
+    withToken(async ({ mainDoor }) => (await invite(db, { sessionIds: [mainDoor] }, now()))[0]),
     SIGNED_OUT,
   ],
   'a volunteer invited to another door': [

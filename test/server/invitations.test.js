@@ -12,7 +12,7 @@ const { db, url, now, clock, night, stranger } = await startApp();
 async function invited({ isLead, count, ...options } = {}) {
   const event = await night([ADA], options);
   const sessionId = event.mainDoor;
-  const secrets = await invite(db, { sessionId, isLead, count }, now());
+  const secrets = await invite(db, { sessionIds: [sessionId], isLead, count }, now());
   async function accept(displayName = 'María López', secret = secrets[0]) {
     const { status, body } = await stranger.call('POST', '/auth/invite', {
       invite: secret,
@@ -143,7 +143,7 @@ test('a second invitation adds its door to the account that is signed in, and is
   assert.deepEqual(await doorsOf(phone), both);
   assert.equal((await sunday.accept('Someone else')).code, 'invite_used');
 
-  const [asScanner] = await invite(db, { sessionId: saturday.sessionId }, now());
+  const [asScanner] = await invite(db, { sessionIds: [saturday.sessionId] }, now());
   await join(phone, asScanner);
   assert.deepEqual(await doorsOf(phone), both, 'a lead stays a lead');
 });

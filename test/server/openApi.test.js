@@ -81,7 +81,7 @@ test('real replies have the shapes that are described', async () => {
   const platform = await connectPlatform(server, orgId);
   await setEvent(db, eventId, { daily: true });
   await main.validate(BOB.code);
-  const [secret] = await invite(db, { sessionId: sideDoor }, now());
+  const [secret] = await invite(db, { sessionIds: [sideDoor] }, now());
   const scan = side.scan(ADA.code);
   const event = '/organizer/events/{eventRef}';
   const door = `/events/${eventId}/sessions/${sideDoor}`;

@@ -60,7 +60,7 @@ const CALLERS = {
 async function scannedNight() {
   const event = await night();
   await event.main.validate(ADA.code);
-  await invite(db, { sessionId: event.mainDoor }, now());
+  await invite(db, { sessionIds: [event.mainDoor] }, now());
   return event;
 }
 

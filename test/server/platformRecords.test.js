@@ -5,7 +5,7 @@ import { request as httpRequest } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 import { Settings } from 'luxon';
-import { TICKET_PAGE_LIMIT } from '../../server/domain/events/platformReading.js';
+import { PAGE_LIMIT } from '../../server/domain/events/platformReading.js';
 import { PUSH_ENTRY_LIMIT, PUSH_LIMIT } from '../../server/domain/tickets/platformTickets.js';
 import { parseTime } from '../../server/domain/times.js';
 import { spawnListening } from '../support/server.js';
@@ -87,7 +87,7 @@ test('an event reads back with its doors and staff, as they were put', async () 
 });
 
 test('tickets read back in pages, each once, and then only what has changed', async () => {
-  const tickets = manyTickets(2 * TICKET_PAGE_LIMIT + 5);
+  const tickets = manyTickets(2 * PAGE_LIMIT + 5);
   const { read, main, mainDoor, push } = await night(tickets);
   const scan = main.scan(tickets[0].code);
   await main.validate(scan);
@@ -96,7 +96,7 @@ test('tickets read back in pages, each once, and then only what has changed', as
   const all = pages.flatMap((page) => page.tickets);
   assert.deepEqual(
     pages.map((page) => page.tickets.length),
-    [TICKET_PAGE_LIMIT, TICKET_PAGE_LIMIT, 5],
+    [PAGE_LIMIT, PAGE_LIMIT, 5],
   );
   assert.deepEqual(
     all.map(({ code }) => code).sort(),

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SCAN_PAGE_LIMIT } from '../../server/domain/events/platform.js';
+import { PAGE_LIMIT } from '../../server/domain/events/platformReading.js';
 import { PUSH_LIMIT } from '../../server/domain/tickets/platformTickets.js';
 import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, CY, HOUR, iso, manyTickets, startApp } from './harness.js';
@@ -144,7 +144,7 @@ test('the cursor brings each scan once, then its undo, and a late upload', async
 
 test('pages that end inside a commit miss nothing and repeat nothing', async () => {
   const { feed, main } = await night();
-  const sent = Array.from({ length: SCAN_PAGE_LIMIT + 29 }, () => main.scan('NEVER-SOLD'));
+  const sent = Array.from({ length: PAGE_LIMIT + 29 }, () => main.scan('NEVER-SOLD'));
   for (let start = 0; start < sent.length; start += 49)
     await main.batch(...sent.slice(start, start + 49));
   const first = (await feed()).body;

@@ -105,7 +105,7 @@ test('a copy has the rules and staff, without tickets, the revoked or the invite
     doors: { main: rules },
   });
   await revoke(db, { userId: scanner.id, sessionId: mainDoor }, now());
-  const [secret] = await invite(db, { sessionId: mainDoor }, now());
+  const [secret] = await invite(db, { sessionIds: [mainDoor] }, now());
   await acceptInvitation(db, { invite: secret, displayName: 'Maria' }, now());
 
   const { id } = await copyEvent(db, eventId, { name: 'Next', startsAt: at('2040-01-01') }, now());

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { invite } from '../../server/domain/people/invitations.js';
-import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/account/leave.js';
 import { acceptInvitation } from '../../src/redux/account/invitations.js';
+import { deleteMyData, endSession, signInAgain, signOut } from '../../src/redux/account/leave.js';
 import { signIn } from '../../src/redux/account/signIn.js';
 import { serverOrigin } from '../../src/redux/connection/address.js';
 import { parseInvitation } from '../../src/redux/connection/invitation.js';
@@ -182,7 +182,7 @@ test('an invitation link gives its server and secret, and is HTTPS unless it is 
 
 test('an invitation survives a lost reply, leads straight to its door and works once', async () => {
   const { venue, phone } = await signedOutPhone();
-  const [secret] = await invite(venue.db, { sessionId: venue.sideDoor }, venue.time.now());
+  const [secret] = await invite(venue.db, { sessionIds: [venue.sideDoor] }, venue.time.now());
   const form = { server: SERVER, invite: secret, displayName: ' Val Volunteer ' };
   phone.fail('/invite', FAULTS.replyLost);
   assert.equal(await phone.do(acceptInvitation(form)), 'unreachable');

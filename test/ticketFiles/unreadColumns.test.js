@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { option } from '../../server/ticketFiles/wording.js';
+import { option } from '../../server/ticketFiles/optionText.js';
 import { assertRefused, listWith, read, readList } from './files.js';
 
 const DOUBTFUL = {

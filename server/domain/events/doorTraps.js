@@ -3,7 +3,7 @@ import { dayAround } from '../../../rules/days.js';
 import { admitsType, isSameLabel } from '../../../rules/verdict.js';
 import { findEvent } from '../../db/events.js';
 import { listSessionsOf, listTicketTypes } from '../../db/sessions.js';
-import { listSome, quote } from '../../ticketFiles/wording.js';
+import { listSome, quote } from '../../wording.js';
 import { formatTime } from '../times.js';
 import { overlaps, usualHours } from './sessions.js';
 import { existing } from './setUpChanges.js';

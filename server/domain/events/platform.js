@@ -12,8 +12,6 @@ import { findEvent, findEventByRef } from '../../db/events.js';
 import { findSession, findSessionByRef } from '../../db/sessions.js';
 import { findUser, updatePlatformPassword } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
-import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
-import { scanChanges } from '../checkIn/scanReports.js';
 import { writeAssignment, writeRevocation } from '../people/assignments.js';
 import { afterSignIns } from '../people/hashQueue.js';
 import { hashPassword, verifyPassword } from '../people/passwords.js';
@@ -27,7 +25,6 @@ import { existing, requireEvent, requireSession, saveIfChanged } from './setUpCh
 /** @import {Database} from '../../db/connection.js' */
 
 const REF_MAX_LENGTH = 200;
-export const SCAN_PAGE_LIMIT = 1000;
 
 /**
  * @param {Queries} db
@@ -131,22 +128,6 @@ export function removeAssignment(db, pair, now) {
     await writeRevocation(tx, pair, now);
     await savePlatformIsLead(tx, pair, null);
   });
-}
-
-/**
- * The scans that were made or changed after a cursor, in commit order.
- * @param {Queries} db
- * @param {string} eventId
- * @param {string} [after]
- */
-export async function readScansAfter(db, eventId, after) {
-  const limit = SCAN_PAGE_LIMIT;
-  const from = after ? await versionOf(db, eventId, after) : 0;
-  const upTo = (await headOf(db, eventId)).version;
-  const found = await scanChanges(db, eventId, { after: from, upTo, limit: limit + 1 });
-  const more = found.length > limit;
-  const cursor = await cursorAt(db, eventId, more ? found[limit - 1].version : upTo);
-  return { scans: found.slice(0, limit), cursor, more };
 }
 
 /** @type {(db: Queries, orgId: string, ref: string) => ReturnType<typeof findEvent>} */

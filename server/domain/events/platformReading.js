@@ -5,10 +5,11 @@ import { listEvents } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { listChangedTickets } from '../../db/tickets.js';
 import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
+import { scanChanges } from '../checkIn/scanReports.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 
-export const TICKET_PAGE_LIMIT = 1000;
+export const PAGE_LIMIT = 1000;
 
 /**
  * @param {Queries} db
@@ -34,7 +35,7 @@ export const doorsOf = async (db, eventId) => ({
  * @param {string} [cursor]
  */
 export async function readTicketsAfter(db, eventId, cursor) {
-  const limit = TICKET_PAGE_LIMIT;
+  const limit = PAGE_LIMIT;
   let version = cursor ? await versionOf(db, eventId, cursor) : 0;
   const head = (await headOf(db, eventId)).version;
   const tickets = [];
@@ -47,4 +48,20 @@ export async function readTicketsAfter(db, eventId, cursor) {
   const more = tickets.length > limit;
   const end = await cursorAt(db, eventId, more ? tickets[limit - 1].version : head);
   return { tickets: tickets.slice(0, limit), cursor: end, more };
+}
+
+/**
+ * The scans that were made or changed after a cursor, in commit order.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string} [after]
+ */
+export async function readScansAfter(db, eventId, after) {
+  const limit = PAGE_LIMIT;
+  const from = after ? await versionOf(db, eventId, after) : 0;
+  const upTo = (await headOf(db, eventId)).version;
+  const found = await scanChanges(db, eventId, { after: from, upTo, limit: limit + 1 });
+  const more = found.length > limit;
+  const cursor = await cursorAt(db, eventId, more ? found[limit - 1].version : upTo);
+  return { scans: found.slice(0, limit), cursor, more };
 }

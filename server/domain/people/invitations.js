@@ -59,15 +59,15 @@ export async function openDoorsOf(db, eventId, now) {
 
 /**
  * @param {Database} db
- * @param {({sessionId: string} | {sessionIds: string[]}) & {count?: number, isLead?: boolean}} request
+ * @param {{sessionIds: string[], count?: number, isLead?: boolean}} request
  * @param {number} now
  * @returns {Promise<string[]>} The secrets, each for all the doors. Only their hashes are stored.
  */
-export async function invite(db, { count = 1, isLead = false, ...doors }, now) {
+export async function invite(db, { sessionIds: named, count = 1, isLead = false }, now) {
   if (!Number.isInteger(count) || count < 1 || count > INVITATION_LIMIT) {
     throw new Refusal('invalid', `Make 1 to ${INVITATION_LIMIT} invitations at a time.`);
   }
-  const sessionIds = 'sessionIds' in doors ? [...new Set(doors.sessionIds)] : [doors.sessionId];
+  const sessionIds = [...new Set(named)];
   if (sessionIds.length < 1 || sessionIds.length > DOOR_LIMIT) {
     throw new Refusal('invalid', `An invitation is for 1 to ${DOOR_LIMIT} doors.`);
   }

@@ -18,8 +18,8 @@ const ANY_LIST = '';
 
 /** @param {TicketStatus | 'absent'} said */
 const statusOf = (said) => (said === 'absent' ? 'void' : said);
-/** @param {Refusals} refusals */
-const topOf = (refusals) => refusals.findLast(([, , holds]) => holds)?.[1];
+/** @param {Refusals} refusals Of these, the newest that holds. */
+export const topOf = (refusals) => refusals.findLast(([, , holds]) => holds)?.[1];
 
 /**
  * @param {{status: TicketStatus | 'absent' | null, refusals: Refusals | null}} word

@@ -1,6 +1,6 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
 import { lackingEntries } from './fileCheckIns.js';
-import { afterFile, filesOwnRefusal, refusalsOf } from './fileRefusals.js';
+import { afterFile, filesOwnRefusal, refusalsOf, topOf } from './fileRefusals.js';
 import { BLANK_TICKET, NO_GUEST } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
@@ -121,7 +121,7 @@ function hearFile(current, stored, said) {
   const last = readWord(stored);
   const origin = stored ? last.origin : (said.list ?? null);
   const { status, refusals } = afterFile(current, refusalsOf(last), said, origin);
-  const own = refusals.findLast(([, , holds]) => holds)?.[1] ?? 'valid';
+  const own = topOf(refusals) ?? 'valid';
   return {
     status,
     word: writeWord(said, {

@@ -1,10 +1,8 @@
 /** An event's tickets as the organizer reads them in an export. */
 import { firstWayIn, namedWaysIn } from '../../../rules/entries.js';
 import { partyAt } from '../../../rules/verdict.js';
-import { listTickets } from '../../db/tickets.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
-
-const PAGE_SIZE = 2000;
+import { everyTicket } from './tickets.js';
 
 /**
  * @param {import('../../db/tickets.js').Ticket} ticket
@@ -42,26 +40,12 @@ function reportTicket(ticket, { daily, timezone }, now) {
 }
 
 /**
- * In the order of their codes.
- * @param {import('../../db/queries.js').Queries} db
- * @param {string} eventId
- */
-async function* pagesOf(db, eventId) {
-  for (let afterCode = ''; ;) {
-    const page = await listTickets(db, eventId, { afterCode, limit: PAGE_SIZE });
-    if (page.length === 0) return;
-    yield page;
-    afterCode = page[page.length - 1].code;
-  }
-}
-
-/**
  * @param {import('../../db/queries.js').Queries} db
  * @param {import('../../db/events.js').Event} event
  * @param {number} now
  */
 export async function* ticketPages(db, event, now) {
-  for await (const page of pagesOf(db, event.id)) {
+  for await (const page of everyTicket(db, event.id)) {
     yield page.map((ticket) => reportTicket(ticket, event, now));
   }
 }
@@ -73,7 +57,7 @@ export async function* ticketPages(db, event, now) {
  */
 export async function ticketsToHandOut(db, eventId) {
   const tickets = [];
-  for await (const page of pagesOf(db, eventId)) {
+  for await (const page of everyTicket(db, eventId)) {
     tickets.push(...page.filter(({ status, erased }) => status === 'valid' && !erased));
   }
   return tickets;

@@ -96,9 +96,9 @@ export function requireWellFormed(input, eventId) {
  * @param {import('../../db/connection.js').Database} db
  * @param {string} eventId
  * @param {SourceTicket[]} tickets Checked, and each code once.
- * @param {{source: Source, now: () => number, onProgress?: (done: number, total: number) => void}} options
+ * @param {{source: Source, now: () => number}} options
  */
-export async function applyTickets(db, eventId, tickets, { source, now, onProgress }) {
+export async function applyTickets(db, eventId, tickets, { source, now }) {
   const result = { added: 0, changed: 0, unchanged: 0, stillRefused: /** @type {string[]} */ ([]) };
 
   for (let start = 0; start < tickets.length; start += TICKETS_PER_TRANSACTION) {
@@ -109,7 +109,6 @@ export async function applyTickets(db, eventId, tickets, { source, now, onProgre
       result[effect]++;
       if (isStillRefused) result.stillRefused.push(code);
     }
-    onProgress?.(start + slice.length, tickets.length);
   }
   return result;
 }

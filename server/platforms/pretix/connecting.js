@@ -2,7 +2,7 @@
 import { DateTime } from 'luxon';
 import { formatTime } from '../../domain/times.js';
 import { Refusal } from '../../refusal.js';
-import { listSome } from '../../ticketFiles/wording.js';
+import { listSome } from '../../wording.js';
 import { PlatformFailure, safeAddress } from '../client.js';
 import { asLabel } from '../setUp.js';
 import { eventPath, MAY_NOT_CHECK_IN, readAll, RIGHTS } from './api.js';

@@ -1,4 +1,4 @@
-import { isLoopback } from '../../../rules/loopback.js';
+import { isLoopback, isSecure } from '../../../rules/loopback.js';
 
 // React Native's URL class is partial, so the few parts that matter are matched here.
 const ADDRESS = /^(?:(https?):\/\/)?([a-z\d.-]+|\[[a-f\d:]+\])(:\d{1,5})?\/*$/;
@@ -12,5 +12,5 @@ export function serverOrigin(text) {
   const [, typedScheme, host, port = ''] = ADDRESS.exec(text.trim().toLowerCase()) ?? [];
   if (!host) return null;
   const scheme = typedScheme ?? (isLoopback(host) ? 'http' : 'https');
-  return scheme === 'https' || isLoopback(host) ? `${scheme}://${host}${port}` : null;
+  return isSecure({ protocol: `${scheme}:`, hostname: host }) ? `${scheme}://${host}${port}` : null;
 }

@@ -1,8 +1,7 @@
 import { SCAN_SOURCES } from '../../../../rules/api.js';
 import { PARTY_LIMIT } from '../../../../rules/limits.js';
 import { OUTCOMES, REASONS, TICKET_STATUSES } from '../../../../rules/verdict.js';
-import { SCAN_PAGE_LIMIT } from '../../../domain/events/platform.js';
-import { TICKET_PAGE_LIMIT } from '../../../domain/events/platformReading.js';
+import { PAGE_LIMIT } from '../../../domain/events/platformReading.js';
 import { PUSH_LIMIT } from '../../../domain/tickets/platformTickets.js';
 import {
   BOOLEAN,
@@ -247,7 +246,7 @@ export const TICKET = object({
 
 export const GET_TICKETS = {
   operationId: 'listTickets',
-  summary: `Up to ${TICKET_PAGE_LIMIT} tickets that were added, changed or scanned after a cursor`,
+  summary: `Up to ${PAGE_LIMIT} tickets that were added, changed or scanned after a cursor`,
   params: AT_EVENT,
   querystring: AFTER_CURSOR,
   response: { 200: object({ tickets: listOf(TICKET), cursor: STRING, more: BOOLEAN }) },
@@ -289,7 +288,7 @@ export const SCAN = object({
 
 export const GET_SCANS = {
   operationId: 'listScans',
-  summary: `Up to ${SCAN_PAGE_LIMIT} scans that were made or changed after a cursor, in commit order`,
+  summary: `Up to ${PAGE_LIMIT} scans that were made or changed after a cursor, in commit order`,
   params: AT_EVENT,
   querystring: AFTER_CURSOR,
   response: { 200: object({ scans: listOf(SCAN), cursor: STRING, more: BOOLEAN }) },

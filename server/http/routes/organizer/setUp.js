@@ -156,9 +156,9 @@ export function setUpRoutes(api, { db, now }) {
   api.post(`${EVENT}/invitations`, strictly(schemas.POST_INVITATIONS), async (request) => {
     const { sessions, count, isLead } = /** @type {any} */ (request.body);
     const event = await eventIn(request);
-    const ids = new Set();
-    for (const ref of sessions) ids.add((await sessionOf(db, event.id, ref)).id);
-    const secrets = await invite(db, { sessionIds: [...ids], count, isLead }, now());
+    const sessionIds = [];
+    for (const ref of sessions) sessionIds.push((await sessionOf(db, event.id, ref)).id);
+    const secrets = await invite(db, { sessionIds, count, isLead }, now());
     return {
       invitations: secrets.map((secret) => ({ invite: secret, path: `/#invite=${secret}` })),
     };

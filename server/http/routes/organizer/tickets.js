@@ -1,5 +1,5 @@
-import { eventOf, readScansAfter } from '../../../domain/events/platform.js';
-import { readTicketsAfter } from '../../../domain/events/platformReading.js';
+import { eventOf } from '../../../domain/events/platform.js';
+import { readScansAfter, readTicketsAfter } from '../../../domain/events/platformReading.js';
 import { eraseTicket } from '../../../domain/tickets/erasure.js';
 import {
   PUSH_ENTRY_LIMIT,

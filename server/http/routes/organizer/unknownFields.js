@@ -1,5 +1,5 @@
 import { Refusal } from '../../../refusal.js';
-import { quote } from '../../../ticketFiles/wording.js';
+import { quote } from '../../../wording.js';
 
 /**
  * An absent field stays as it is, so a misspelt `status` would leave a refunded ticket valid, and a
