@@ -137,7 +137,6 @@ async function deleteStaff(db, person, { yes }) {
     );
   }
   await deleteAccount(db, user.id);
-  await db.scrub();
   print(`Deleted ${nameOf(user)}. Their guests stay checked in.`);
 }
 

@@ -99,7 +99,7 @@ export function unguard(text) {
 
 /** @param {unknown} value */
 function toCell(value) {
-  if (value === null || value === undefined) return '';
+  if (value === null || value === undefined || value === '') return '';
   const text = plainExcept(String(value), '\t\n\r');
   return needsGuard(text) ? `'${text}` : text;
 }

@@ -8,6 +8,7 @@ import Sqlite from 'better-sqlite3';
 import { openDatabase } from '../../server/db/open.js';
 import * as support from '../support/server.js';
 import { client, manyTickets } from './harness.js';
+import { connectPlatform } from './platform.js';
 
 const GUESTS = 6000;
 const ERASED = /Erased-\d+/;
@@ -95,6 +96,25 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
       await assertSound(db);
     });
   }
+
+  test("takes a deleted account's name, whoever deletes it", async (t) => {
+    const server = await support.startServer();
+    t.after(() => server.stop());
+    const { orgId } = await server.addEvent();
+    const platform = await connectPlatform({ ...server, now: Date.now }, orgId);
+    for (const remove of [
+      (user) => server.checkin('staff', 'delete', user.id, '--yes'),
+      (user) => platform.remove(`/staff/${user.email}`),
+      async (user) => client(server.url, { token: await server.token(user) }).call('DELETE', '/me'),
+    ]) {
+      const { body: user } = await platform.put('/staff/e@example.org', {
+        displayName: 'Erased-1',
+      });
+      assert.notEqual(filesWithNames(server.dataDir), '');
+      await remove(user);
+      assert.equal(filesWithNames(server.dataDir), '');
+    }
+  });
 
   test('goes on beside a server that is scanning, which loses nothing', async (t) => {
     const server = await support.startServer();

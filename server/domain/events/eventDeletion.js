@@ -7,7 +7,7 @@ import {
 } from '../../db/erasure.js';
 import { deleteDoorAccess, deleteEventRows } from '../../db/events.js';
 import { pauseForDoors } from '../changes/versions.js';
-import { deleteAccount } from '../people/staff.js';
+import { eraseAccountInSteps } from '../people/staff.js';
 import { touchEvents } from './setUpChanges.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -24,7 +24,7 @@ const ROWS_PER_TRANSACTION = 1000;
 export async function deleteEvent(db, id) {
   // An invitation may be accepted at any moment until the doors are shut.
   for (let isShut = false; !isShut;) {
-    for (const userId of await listOwnAccounts(db, id)) await deleteAccount(db, userId);
+    for (const userId of await listOwnAccounts(db, id)) await eraseAccountInSteps(db, userId);
     isShut = await db.transaction(async (tx) => {
       if ((await listOwnAccounts(tx, id)).length > 0) return false;
       await touchEvents(tx, [id]);

@@ -106,10 +106,21 @@ async function replacePassword(tx, id, passwordHash) {
 }
 
 /**
+ * Deletes an account, and clears its name out of the database's files.
  * @param {Database} db
  * @param {string} id
  */
 export async function deleteAccount(db, id) {
+  await eraseAccountInSteps(db, id);
+  await db.scrub();
+}
+
+/**
+ * As `eraseAccount`, but no door waits however many scans it has.
+ * @param {Database} db
+ * @param {string} id
+ */
+export async function eraseAccountInSteps(db, id) {
   await anonymiseAhead(db, id);
   await db.transaction((tx) => eraseAccount(tx, id));
 }

@@ -139,7 +139,8 @@ async function applySlice(tx, eventId, tickets, source, now) {
   const effects = tickets.map((said) => {
     const { code } = said;
     const before = storedByCode.get(code);
-    const { values, word, isStillRefused, ...news } = newsOf(before, said, source, now);
+    const news = newsOf(before, said, source, now);
+    const { values, word, isStillRefused } = news;
     const { added, undone } = entryNews(
       before?.entries ?? [],
       said.entries ?? [],
@@ -151,7 +152,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     if (isChanged)
       changes.push({
         before,
-        after: { ...values, id, code },
+        after: { id, code, ...values },
         entries: [...news.entries, ...added],
       });
     if (word !== before?.said[source]) words.push({ ticketId: id, source, said: word });
