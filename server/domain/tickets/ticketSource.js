@@ -57,11 +57,10 @@ export function checkTicket(input, eventId, codes) {
   if (namesOtherEvent(parsed, eventId)) {
     return "The code's prefix names another event, so every door would refuse it.";
   }
-  const labels = Object.fromEntries(
-    LABELS.map((field) => [field, input[field] && oneLine(input[field])]),
-  );
   const note = input.note && input.note.split('\n').map(oneLine).filter(Boolean).join('\n');
-  if (Object.values(labels).some((label = '') => label.length > LABEL_MAX_LENGTH)) {
+  const ticket = Object.assign({}, input, { code: parsed.code, note });
+  for (const field of LABELS) ticket[field] &&= oneLine(ticket[field]);
+  if (LABELS.some((field) => (ticket[field]?.length ?? 0) > LABEL_MAX_LENGTH)) {
     return `A name or ticket type has at most ${LABEL_MAX_LENGTH} characters, as has an order.`;
   }
   const { partySize = 1 } = input;
@@ -74,7 +73,7 @@ export function checkTicket(input, eventId, codes) {
   if (input.status !== undefined && !TICKET_STATUSES.some((status) => status === input.status)) {
     return `A status is one of ${TICKET_STATUSES.join(', ')}.`;
   }
-  return { ...input, ...labels, code: parsed.code, note };
+  return ticket;
 }
 
 /**

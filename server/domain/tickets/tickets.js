@@ -100,13 +100,14 @@ export const platformEntry = (at, { id = randomUUID(), checkpoint = '', ...field
  */
 export async function writeTickets(tx, eventId, changes, now) {
   const { nextVersion } = await timelineOf(tx, eventId);
-  const rows = changes.map(({ after }) => ({
-    ...after,
-    ...(after.erased && NO_GUEST),
-    eventId,
-    version: nextVersion(),
-    updatedAt: now,
-  }));
+  // A spread with further fields after it is several times slower, which a large import shows.
+  const rows = changes.map(({ after }) =>
+    Object.assign({}, after, after.erased && NO_GUEST, {
+      eventId,
+      version: nextVersion(),
+      updatedAt: now,
+    }),
+  );
   const entries = rows.flatMap(({ id: ticketId, version }, index) =>
     (changes[index].entries ?? []).map((entry) => ({
       ...entry,
