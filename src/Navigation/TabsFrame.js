@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReaderKeys } from '../component/entry/ReaderKeys';
 import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
-import { t, useLanguage } from '../component/language/language.js';
+import { useLanguage } from '../component/language/language.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
 import { EXIT_GROUND, INK, INK_LINE, useRoom } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
@@ -99,7 +99,7 @@ function CurrentDoor() {
   const userName = useAppSelector((state) => selectAccount(state).user?.displayName ?? '');
   return (
     <DoorBar
-      title={assignment?.session.doorLabel ?? t('doorBar.noDoorChosen')}
+      door={assignment?.session.doorLabel}
       subtitle={assignment?.event.name ?? userName}
       exit={!!assignment?.session.exit}
       online={useAppSelector(selectOnline)}

@@ -27,7 +27,7 @@ describeInBrowser('a tap does only what was meant', (venue) => {
     assert.equal(await doubleTap(phone, phone.id('end-session')), 'tap-shield');
     await phone.rests();
     await phone.isOn('sessions');
-    await phone.sees('No door yet');
+    await phone.sees('No door chosen');
   });
 
   it('neither closes a sheet as it opens, nor changes tab as it closes', async () => {

@@ -6,14 +6,14 @@ import { BAR_SCALE, GUTTER, RADIUS, SIGNALS } from '../theme/theme.js';
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: BAR_SCALE };
 
-/** @param {{title: string, subtitle: string, online: boolean, queued: number, exit: boolean}} props */
-export function DoorBar({ title, subtitle, online, queued, exit }) {
+/** @param {{door: string | undefined, subtitle: string, online: boolean, queued: number, exit: boolean}} props */
+export function DoorBar({ door, subtitle, online, queued, exit }) {
   const tone = online ? 'good' : 'warning';
   return (
     <View style={styles.bar}>
       <View style={styles.row}>
-        <Text variant="heading" {...ONE_LINE} style={styles.name}>
-          {title}
+        <Text variant="heading" {...ONE_LINE} numberOfLines={door ? 1 : 2} style={styles.name}>
+          {door ?? t('doorBar.noDoorChosen')}
         </Text>
         <View style={styles.line}>
           <Icon name={online ? 'cloud-check' : 'cloud-off-outline'} size={18} tone={tone} />
