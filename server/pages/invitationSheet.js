@@ -1,27 +1,20 @@
 import { renderSVG } from 'uqr';
 import { escapeHtml } from './html.js';
 import { isolated } from './languages.js';
+import { SHEET_END, sheetStart } from './sheet.js';
 
 /** Six slips fit on A4 and on Letter, or four that also lead to the trust page. */
 const STYLE = `
-  @page { margin: 12mm; }
-  * { box-sizing: border-box; margin: 0; }
-  body { max-width: 186mm; margin: auto; font: 10pt/1.35 system-ui, sans-serif; color: #000;
-    background: #fff; }
-  header { padding: 8mm 0; }
-  main { display: grid; grid-template-columns: repeat(auto-fill, minmax(80mm, 1fr)); }
-  section { min-height: 82mm; padding: 4mm 5mm; border: 1px dashed #888; break-inside: avoid;
-    overflow-wrap: anywhere; }
+  body { font-size: 10pt; line-height: 1.35; }
+  section { min-height: 82mm; padding: 4mm 5mm; }
   h2 { font-size: 16pt; line-height: 1.15; }
   div { display: grid; grid-template-columns: 38mm 1fr; gap: 2mm; align-items: center; margin: 1mm 0; }
   .many { font-size: 12pt; }
   .then { grid-template-columns: 1fr 38mm; }
   .then figure { order: 1; }
-  svg { display: block; shape-rendering: crispEdges; }
   ol { padding-left: 1.2em; }
   li + li { margin-top: .4em; }
   code { display: block; word-break: break-all; font: 7.5pt ui-monospace, monospace; }
-  @media print { header { display: none; } }
 `;
 
 /** @typedef {import('../db/sessions.js').Session & {event: import('../db/events.js').Event}} Door */
@@ -82,19 +75,6 @@ export function invitationSheet(doors, links, { isLead, trust }, words) {
 </section>`,
   );
   const title = plain('slip.invitationsEvent', { event: eventNames[0] });
-  return `<!doctype html>
-<html lang="${locale}">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${title}</title>
-<style>${STYLE}</style>
-<header>
-  <h1>${title}</h1>
-  <p>${t('slip.printPageCut')}</p>
-</header>
-<main>${slips.join('')}
-</main>
-</html>
-`;
+  const advice = t('slip.printPageCut');
+  return sheetStart({ locale, title, advice, style: STYLE }) + slips.join('') + SHEET_END;
 }

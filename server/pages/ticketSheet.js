@@ -1,27 +1,20 @@
 import { encode } from 'uqr';
 import { escapeHtml } from './html.js';
 import { isolated } from './languages.js';
+import { SHEET_END, sheetStart } from './sheet.js';
 
 /** @import {Event} from '../db/events.js' */
 /** @import {Ticket} from '../db/tickets.js' */
 
 /** Eight slips fit on A4 and on Letter. Their codes lie far enough apart to be scanned one by one. */
 const STYLE = `
-  @page { margin: 12mm; }
-  * { box-sizing: border-box; margin: 0; }
-  body { max-width: 186mm; margin: auto; font: 9.5pt/1.3 system-ui, sans-serif; color: #000;
-    background: #fff; }
-  header { padding: 8mm 0; }
-  main { display: grid; grid-template-columns: repeat(auto-fill, minmax(80mm, 1fr)); }
-  section { display: flex; flex-direction: column; min-height: 62mm; padding: 4mm 2mm 2mm 5mm;
-    border: 1px dashed #888; break-inside: avoid; overflow-wrap: anywhere; }
+  body { font-size: 9.5pt; line-height: 1.3; }
+  section { display: flex; flex-direction: column; min-height: 62mm; padding: 4mm 2mm 2mm 5mm; }
   section > div { display: grid; grid-template-columns: 1fr 38mm; gap: 1mm; align-items: center; flex: 1; }
   section > div.dense { grid-template-columns: 1fr 58mm; }
   h2 { font-size: 13pt; line-height: 1.2; margin-bottom: 1mm; }
-  svg { display: block; shape-rendering: crispEdges; }
   code { display: block; text-align: center; word-break: break-all; font: 8pt ui-monospace, monospace; }
   .party { font-size: 12pt; font-weight: bold; }
-  @media print { header { display: none; } }
 `;
 /** With more modules than this, a code is printed larger, so that each stays near half a millimetre. */
 const DENSE = 65;
@@ -51,15 +44,8 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, 
   const timeOf = (/** @type {number} */ time) => words.timeOf(time, timezone);
   const when = [timeOf(startsAt), venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
   const title = plain('ticketSheet.ticketsEvent', { event: name });
-  yield `<!doctype html>
-<html lang="${locale}">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta http-equiv="content-security-policy" content="default-src 'none'; style-src 'unsafe-inline'">
-<title>${title}</title>
-<style>${STYLE}</style>
-<header><h1>${title}</h1><p>${t('ticketSheet.printPageCut')}</p></header>
-<main>`;
+  yield sheetStart({ locale, title, advice: t('ticketSheet.printPageCut'), style: STYLE });
+
   for (const { code, holderName, ticketType, partySize, validFrom, validUntil } of tickets) {
     const { data, size } = encode(code, { ecc: 'M', border: 4 });
     const details = [
@@ -82,5 +68,5 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, 
   </div>
 </section>`;
   }
-  yield '\n</main>\n</html>\n';
+  yield SHEET_END;
 }
