@@ -1,4 +1,4 @@
-import { closeSync, fsync, openSync, statSync } from 'node:fs';
+import { closeSync, fsync, fsyncSync, openSync, statSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
@@ -19,6 +19,7 @@ import { sqliteQueries } from './sqliteQueries.js';
 
 const LOCK_RETRY = 2;
 const TURN_FOR_DOORS = 3 * LOCK_RETRY;
+const PAGES_PER_FLUSH = 8192;
 const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
 
 const SETTINGS = [
@@ -195,6 +196,20 @@ export function sqliteEngine(file) {
     }
   });
 
+  /**
+   * Flushes as it goes, since the doors' commits would wait behind one large flush. Outside a
+   * transaction, such a copy would start over whenever a door writes.
+   * @param {string} target
+   */
+  async function copyToFile(target) {
+    const copy = openSync(target, 'r+');
+    const progress = () => (fsyncSync(copy), PAGES_PER_FLUSH);
+    const holdView = () => sqlite.exec('BEGIN; SELECT 1 FROM sqlite_schema LIMIT 1');
+    await transact(holdView, () => sqlite.backup(target, { progress })).finally(() =>
+      closeSync(copy),
+    );
+  }
+
   return {
     name: 'sqlite',
     get: (sql, ...values) => whenFree(() => alone.get(sql, ...values)),
@@ -218,8 +233,7 @@ export function sqliteEngine(file) {
     },
     scrub: scrubs.run,
     rewrite,
-    // In one step: a copy made in several starts over whenever a door writes.
-    copyToFile: (target) => whenFree(() => sqlite.backup(target, { progress: () => 0x7fffffff })),
+    copyToFile,
     close: () =>
       whenFree(async () => {
         sqlite.close();
