@@ -68,16 +68,13 @@ export async function writeImportOutput(db, eventId, list, { out, images }) {
  * @param {string} folder
  */
 async function writePictures(db, eventId, { tickets }, folder) {
-  const { default: bwip } = await import('bwip-js/node');
+  const { qrPicture } = await import('../pages/qr.js');
   const valid = new Set((await ticketsToHandOut(db, eventId)).map(({ code }) => code));
   /** @type {Map<string, string>} A mail merge needs whole paths. */
   const paths = new Map();
   for (const { code } of tickets.filter((ticket) => valid.has(ticket.code))) {
     const path = resolve(join(folder, pictureName(code)));
-    const look = { scale: 4, padding: 8, backgroundcolor: 'FFFFFF' };
-    await writeFile(path, await bwip.toBuffer({ bcid: 'qrcode', text: code, ...look }), {
-      mode: 0o600,
-    });
+    await writeFile(path, qrPicture(code), { mode: 0o600 });
     paths.set(code, path);
   }
   return paths;

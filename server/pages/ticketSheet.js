@@ -1,6 +1,6 @@
-import { encode } from 'uqr';
 import { escapeHtml } from './html.js';
 import { isolated } from './languages.js';
+import { modulesOf } from './qr.js';
 import { SHEET_END, sheetStart } from './sheet.js';
 
 /** @import {Event} from '../db/events.js' */
@@ -47,7 +47,8 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, 
   yield sheetStart({ locale, title, advice: t('ticketSheet.printPageCut'), style: STYLE });
 
   for (const { code, holderName, ticketType, partySize, validFrom, validUntil } of tickets) {
-    const { data, size } = encode(code, { ecc: 'M', border: 4 });
+    const modules = modulesOf(code);
+    const size = modules.length;
     const details = [
       holderName && `<h2>${isolated(holderName)}</h2>`,
       ticketType && `<p>${isolated(ticketType)}</p>`,
@@ -62,7 +63,7 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, 
   <div${size > DENSE ? ' class="dense"' : ''}>
     <div>${details.filter(Boolean).join('')}</div>
     <figure>
-      <svg role="img" aria-label="${plain('common.qrCode')}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(data)}"/></svg>
+      <svg role="img" aria-label="${plain('common.qrCode')}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(modules)}"/></svg>
       ${code.length <= LONGEST_TYPED_CODE ? `<code>${escapeHtml(code)}</code>` : ''}
     </figure>
   </div>
