@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { defineConfig, transformWithOxc } from 'vite';
 import { iconFont } from './web/iconFont.js';
 import { offline } from './web/offline.js';
@@ -16,11 +16,7 @@ const jsxInJs = {
   },
 };
 
-const COMPRESSORS = {
-  gz: promisify(gzip),
-  br: (data) =>
-    promisify(brotliCompress)(data, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-};
+const COMPRESSORS = { gz: promisify(gzip), br: promisify(brotliCompress) };
 
 /** A whole team loads the app at once over a venue's network, so it is compressed ahead of time. */
 const precompress = {
