@@ -2,11 +2,12 @@ import { sqliteEngine } from './engines/sqlite.js';
 import { records } from './migrations/001-records.js';
 import { liveRecords } from './migrations/002/index.js';
 import { recordOfEntries } from './migrations/003/index.js';
+import { format4 } from './migrations/004/index.js';
 
 /** @typedef {{name: string, columns: string[]}} Table */
 
 /** A migration's number is its place here. Released ones never change. */
-export const MIGRATIONS = [records, liveRecords, recordOfEntries];
+export const MIGRATIONS = [records, liveRecords, recordOfEntries, format4];
 
 /**
  * @param {import('./connection.js').Database} db

@@ -27,7 +27,16 @@ import { snakeCase } from './queries.js';
  * @typedef {Omit<import('./entries.js').Entry, 'doorLabel' | 'people'> & {version: number, code: string, ref: string | null}} LinkedEntry
  */
 
-/** @typedef {{id: string, kind: 'entry' | 'undo' | 'ticket', reason: string, ref: string | null}} PlatformRefusal */
+/**
+ * An entry or an undo that the platform does not have, or a ticket of the platform's that no door can read.
+ * @typedef {object} Problem
+ * @property {string} id
+ * @property {'entry' | 'undo' | 'ticket'} kind
+ * @property {string} reason
+ * @property {string | null} ref
+ * @property {number} [failures] How many times it has been set aside.
+ * @property {number | null} [retryAt] When to send it again. Without it, the platform's no is final.
+ */
 
 const JSON_FIELDS = ['place', 'setUp', 'reading'];
 const ENTRY =
@@ -171,27 +180,53 @@ export const listUnsentEntries = (db, eventId, { after, limit }) =>
 export const countUnsentEntries = async (db, eventId, after) =>
   (await db.get(`SELECT COUNT(*) AS unsent FROM entries e WHERE ${UNSENT}`, eventId, after)).unsent;
 
-/** @type {(tx: Queries, refusals: (PlatformRefusal & {eventId: string})[]) => Promise<number>} */
-export const saveRefusals = inserter(
-  'platform_refusals',
-  ['eventId', 'id', 'kind', 'reason', 'ref'],
-  replacing('event_id, id', ['kind', 'reason']),
+const PROBLEM_NEWS = ['kind', 'reason', 'failures', 'retryAt'];
+const putProblems = inserter(
+  'platform_problems',
+  ['eventId', 'id', 'ref', ...PROBLEM_NEWS],
+  replacing('event_id, id', PROBLEM_NEWS),
 );
+
+/** @type {(tx: Queries, problems: (Problem & {eventId: string})[]) => Promise<number>} */
+export const saveProblems = (tx, problems) =>
+  putProblems(
+    tx,
+    problems.map((problem) => ({ failures: 0, retryAt: null, ...problem })),
+  );
+
+/**
+ * The entries that were set aside, and whose next try is due.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {number} now
+ * @returns {Promise<LinkedEntry[]>}
+ */
+export const listDueEntries = (db, eventId, now) =>
+  db.all(
+    `SELECT ${ENTRY} FROM platform_problems p JOIN scans s ON s.id = p.id
+     JOIN tickets t ON t.id = s.ticket_id JOIN entries e ON e.ticket_id = t.id AND e.id = p.id
+     WHERE p.event_id = ? AND p.retry_at <= ? ORDER BY p.retry_at, e.version`,
+    ...[eventId, now],
+  );
+
+/** @type {(tx: Queries, eventId: string) => Promise<number>} */
+export const makeRetriesDue = (tx, eventId) =>
+  tx.run('UPDATE platform_problems SET retry_at = 0 WHERE event_id = ? AND retry_at > 0', eventId);
 
 /**
  * @param {Queries} db
  * @param {string} eventId
  * @param {string[]} ids
- * @returns {Promise<Set<string>>} Those of the ids that have a refusal.
+ * @returns {Promise<Map<string, Problem>>}
  */
-export async function findRefused(db, eventId, ids) {
+export async function findProblems(db, eventId, ids) {
   const slices = await inSlices(ids, (slice) =>
     db.all(
-      `SELECT id FROM platform_refusals WHERE event_id = ? AND id IN (${marks(slice.length)})`,
+      `SELECT * FROM platform_problems WHERE event_id = ? AND id IN (${marks(slice.length)})`,
       ...[eventId, ...slice],
     ),
   );
-  return new Set(slices.flat().map(({ id }) => id));
+  return new Map(slices.flat().map((problem) => [problem.id, problem]));
 }
 
 /**
@@ -199,17 +234,17 @@ export async function findRefused(db, eventId, ids) {
  * @param {string} eventId
  * @param {string} id
  */
-export const deleteRefusal = (tx, eventId, id) =>
-  tx.run('DELETE FROM platform_refusals WHERE event_id = ? AND id = ?', eventId, id);
+export const deleteProblem = (tx, eventId, id) =>
+  tx.run('DELETE FROM platform_problems WHERE event_id = ? AND id = ?', eventId, id);
 
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<(PlatformRefusal & {order: string | null})[]>}
+ * @returns {Promise<(Problem & {order: string | null})[]>}
  */
-export const listRefusals = (db, eventId) =>
+export const listProblems = (db, eventId) =>
   db.all(
-    `SELECT r.id, r.kind, r.reason, r.ref, t.order_number FROM platform_refusals r
+    `SELECT r.id, r.kind, r.reason, r.ref, t.order_number FROM platform_problems r
      LEFT JOIN tickets t ON t.event_id = r.event_id AND t.ref = r.ref
      WHERE r.event_id = ? ORDER BY r.kind, r.reason, r.ref`,
     eventId,

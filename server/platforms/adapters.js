@@ -68,8 +68,9 @@ import { pretix } from './pretix/index.js';
 /**
  * For a platform that takes check-ins. `send` must be harmless to repeat.
  * @typedef {object} Writing
- * @property {(link: Link, entry: LinkedEntry, list: string) => Promise<{refusal?: string, isWithdrawn?: boolean}>} send
- *   Records the entry, or its undo. `isWithdrawn`: the platform knows it as undone already.
+ * @property {(link: Link, entry: LinkedEntry, list: string) => Promise<{reason?: string, isWithdrawn?: boolean}>} send
+ *   Records the entry, or its undo, or gives the `reason` why the platform will not.
+ * `isWithdrawn`: the platform knows it as undone already.
  * @property {(link: Link, ref: string) => Promise<Passage[] | undefined>} readPassages
  */
 

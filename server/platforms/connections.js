@@ -5,6 +5,8 @@ import {
   findConnection,
   findConnectionAt,
   insertConnection,
+  listDueEntries,
+  makeRetriesDue,
   updateConnection,
 } from '../db/platforms.js';
 import { findHead } from '../db/versions.js';
@@ -93,6 +95,7 @@ export async function syncEvent(db, eventId, { isThorough = true, ...options } =
   const total = { added: 0, changed: 0, sent: 0, refused: 0 };
   const version = (await findHead(db, eventId))?.version ?? 0;
   const memory = options.memory ?? {};
+  if (isThorough) await db.transaction((tx) => makeRetriesDue(tx, eventId));
   for (;;) {
     const done = await exchange(db, eventId, { ...options, isThorough, memory });
     if (!done) {
@@ -103,7 +106,8 @@ export async function syncEvent(db, eventId, { isThorough = true, ...options } =
     for (const name of /** @type {(keyof typeof total)[]} */ (Object.keys(total)))
       total[name] += done[name];
     const { written = version, reading } = (await findConnection(db, eventId)) ?? {};
-    if (written >= version && !reading?.sweep) return total;
+    const due = await listDueEntries(db, eventId, 0);
+    if (written >= version && !reading?.sweep && due.length === 0) return total;
   }
 }
 

@@ -1,26 +1,18 @@
 /** One exchange with an event's platform: read what has changed, send the doors' entries, and go on reading in full. */
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import {
-  deleteRefusal,
-  findConnection,
-  findLinkedTickets,
-  findRefused,
-  listUnsentEntries,
-  saveRefusals,
-  updateConnection,
-} from '../db/platforms.js';
-import { findHead } from '../db/versions.js';
+import { findConnection, updateConnection } from '../db/platforms.js';
 import { touchEvents } from '../domain/events/setUpChanges.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
 import { takeTickets } from './pull.js';
+import { sendEntries } from './sending.js';
 import { followSetUp } from './setUp.js';
 
 /** @import {Database, Transaction} from '../db/connection.js' */
-/** @import {Connection, LinkedEntry} from '../db/platforms.js' */
-/** @import {Link, PlatformTicket, Writing} from './adapters.js' */
+/** @import {Connection} from '../db/platforms.js' */
+/** @import {Link, PlatformTicket} from './adapters.js' */
 
 /**
  * How far an event has been read. The first three are by the platform's clock.
@@ -47,7 +39,6 @@ import { followSetUp } from './setUp.js';
 /** An exchange holds its connection this long at a time, so a killed one is soon taken over. */
 const HOLD = 9000;
 const THOROUGH_EVERY = 60_000;
-const ENTRIES_A_PAGE = 50;
 
 /**
  * A hold that ends too far ahead was taken before the clock was put back.
@@ -122,7 +113,7 @@ export async function exchange(db, eventId, options = {}) {
     await steps.readChanges();
     outcome = { failures: 0, heardAt: clock.now(), silentSince: null };
     // A platform that takes no entries must not keep the rest of its tickets from the doors.
-    await steps.sendEntries().finally(steps.sweep);
+    await steps.send().finally(steps.sweep);
     outcome.failure = null;
     return steps.done;
   } catch (error) {
@@ -164,6 +155,7 @@ function exchangeSteps(db, connection, save, options) {
   const client = createClient(db, adapter, { place, token, signal, clock });
   /** Other work stops here, in time for the next read of changes. */
   let deadline = now() + adapter.pollEvery;
+  const isOutOfTime = () => now() >= deadline;
   const done = { added: 0, changed: 0, sent: 0, refused: 0 };
 
   /** @type {() => Reading} */
@@ -222,74 +214,6 @@ function exchangeSteps(db, connection, save, options) {
     deadline = Math.max(deadline, now() + adapter.pollEvery / 2);
   }
 
-  async function sendEntries() {
-    for (;;) {
-      const head = await findHead(db, eventId);
-      const page = { after: connection.written, limit: ENTRIES_A_PAGE };
-      const entries = adapter.writing ? await listUnsentEntries(db, eventId, page) : [];
-      if (!adapter.writing || entries.length === 0) {
-        if (head && head.version > connection.written) await save({ written: head.version });
-        return;
-      }
-      for (const entry of entries) {
-        await sendEntry(adapter.writing, entry);
-        if (now() >= deadline) return;
-      }
-    }
-  }
-
-  /**
-   * @param {Writing} writing
-   * @param {LinkedEntry} entry
-   */
-  async function sendEntry(writing, entry) {
-    const { id, ref, version } = entry;
-    const isUndo = entry.undoneAt !== null;
-    const list = Object.keys(connection.setUp.places).find(
-      (list) => connection.setUp.places[list].checkpoint === entry.checkpoint,
-    );
-    const wasRefused = (await findRefused(db, eventId, [id])).size > 0;
-    if (isUndo && (wasRefused || !ref || !list)) {
-      return save({ written: version }, async (tx) => void (await deleteRefusal(tx, eventId, id)));
-    }
-
-    /** @type {Awaited<ReturnType<Writing['send']>>} */
-    let answer = {
-      refusal: ref
-        ? 'the checkpoint has no check-in list'
-        : `the ticket is not from ${adapter.title}`,
-    };
-    if (ref && list) {
-      answer = await writing.send(link, entry, list);
-      // Nothing changes at the platform when a restore makes us repeat ourselves, so no read of
-      // changes would put the ticket right.
-      if (answer.isWithdrawn || (await hasStrayEcho(entry, ref))) {
-        const passages = await writing.readPassages(link, ref);
-        await take([{ ref, passages }], answer.refusal ? connection.written : version);
-      }
-    }
-    const { refusal: reason } = answer;
-    done[reason ? 'refused' : 'sent']++;
-    await save({ written: version }, async (tx) => {
-      if (reason)
-        await saveRefusals(tx, [{ eventId, id, ref, reason, kind: isUndo ? 'undo' : 'entry' }]);
-      else if (wasRefused) await deleteRefusal(tx, eventId, id);
-    });
-  }
-
-  /**
-   * Whether an entry's echo was read while the entry itself was lost, and taken for the platform's own.
-   * @param {LinkedEntry} entry
-   * @param {string} ref
-   */
-  async function hasStrayEcho(entry, ref) {
-    const { entries = [] } = (await findLinkedTickets(db, eventId, [ref])).get(ref) ?? {};
-    return entries.some(
-      (other) =>
-        other.sessionId === null && other.undoneAt === null && adapter.isSame(other, entry),
-    );
-  }
-
   async function sweep() {
     if (!reading().sweep && now() - reading().sweptAt >= (adapter.sweepEvery ?? Infinity))
       await save(readingWith({ sweep: { next: null } }));
@@ -301,14 +225,16 @@ function exchangeSteps(db, connection, save, options) {
         throw error;
       });
       await take(page.tickets);
-      // New terms have begun it again otherwise.
+      // Do not save progress if a change of set-up restarted the full read.
       if (reading().sweep === begun) {
         await save(readingWith({ sweep: page.next ? { next: page.next } : null, sweptAt: now() }));
         onProgress?.(page.share);
       }
-      if (now() >= deadline) return;
+      if (isOutOfTime()) return;
     }
   }
 
-  return { readChanges, sendEntries, sweep, done };
+  const send = () =>
+    sendEntries(db, { connection, adapter, link, save, take, done, now, isOutOfTime });
+  return { readChanges, send, sweep, done };
 }

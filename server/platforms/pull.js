@@ -1,6 +1,6 @@
 /** Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. */
 import { LISTED_CODE_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
-import { deleteRefusal, findLinkedTickets, findRefused, saveRefusals } from '../db/platforms.js';
+import { deleteProblem, findLinkedTickets, findProblems, saveProblems } from '../db/platforms.js';
 import { applyTickets, checkTicket } from '../domain/tickets/ticketSource.js';
 import { asLabel, cut } from './setUp.js';
 
@@ -24,13 +24,13 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
   const { eventId, adapter, setUp, written, now } = context;
   const byRef = new Map(page.map((ticket) => [ticket.ref, ticket]));
   const stored = await findLinkedTickets(db, eventId, [...byRef.keys()]);
-  const refused = await findRefused(db, eventId, [
+  const problems = await findProblems(db, eventId, [
     ...[...byRef.keys()].map(ticketKey),
     ...[...stored.values()].flatMap(({ entries }) => entries.map(({ id }) => id)),
   ]);
   /** Whether the platform has had an entry, so that its absence there means that it was taken back. */
   const wasThere = (/** @type {LinkedEntry} */ { id, sessionId, version }) =>
-    sessionId === null || (Boolean(adapter.writing) && version <= written && !refused.has(id));
+    sessionId === null || (Boolean(adapter.writing) && version <= written && !problems.has(id));
 
   /** @type {Map<string, SourceTicket>} */
   const tickets = new Map();
@@ -63,12 +63,12 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
   });
 
   const mended = [...byRef.keys()].filter(
-    (ref) => refused.has(ticketKey(ref)) && !unreadable.includes(ref),
+    (ref) => problems.has(ticketKey(ref)) && !unreadable.includes(ref),
   );
   if (unreadable.length + mended.length > 0) {
     await db.transaction(async (tx) => {
-      for (const ref of mended) await deleteRefusal(tx, eventId, ticketKey(ref));
-      await saveRefusals(
+      for (const ref of mended) await deleteProblem(tx, eventId, ticketKey(ref));
+      await saveProblems(
         tx,
         unreadable.map((ref) => ({
           eventId,

@@ -1,5 +1,5 @@
 /** What the organizer is told of an event's platform. The token is never part of it. */
-import { countUnsentEntries, findConnection, listRefusals } from '../db/platforms.js';
+import { countUnsentEntries, findConnection, listProblems } from '../db/platforms.js';
 import { formatTime } from '../domain/times.js';
 import { count, listSome } from '../wording.js';
 import { ADAPTERS } from './adapters.js';
@@ -7,7 +7,7 @@ import { obstaclesOf } from './setUp.js';
 
 /** @typedef {Awaited<ReturnType<typeof readPlatformStatus>>} PlatformStatus */
 
-const REFUSED = {
+const FATES = {
   entry: ['check-in', 'not recorded there'],
   undo: ['undo', 'not recorded there'],
   ticket: ['ticket', 'left out'],
@@ -34,7 +34,7 @@ export async function readPlatformStatus(db, eventId) {
     isConnected: connection.token !== null,
     isSweeping: connection.reading.sweep !== null,
     unsent: writing ? await countUnsentEntries(db, eventId, connection.written) : null,
-    refusals: await listRefusals(db, eventId),
+    problems: await listProblems(db, eventId),
     lists: lists.map((list) => ({
       name: list.name,
       obstacles: obstaclesOf(list),
@@ -71,7 +71,7 @@ export function describePlatform(status, timezone) {
  * Where the doors and the platform differ.
  * @param {NonNullable<PlatformStatus>} status
  */
-export function describeLimits({ title, lists, leftOut, refusals }) {
+export function describeLimits({ title, lists, leftOut, problems }) {
   const lines = lists
     .filter(({ obstacles }) => obstacles.length > 0)
     .map(({ name, obstacles, hasDoor }) => {
@@ -85,14 +85,14 @@ export function describeLimits({ title, lists, leftOut, refusals }) {
   if (leftOut.length > 0)
     lines.push(`Left out, as they are not for admission: ${listSome(leftOut)}`);
 
-  /** @type {Map<string, typeof refusals>} */
+  /** @type {Map<string, typeof problems>} */
   const groups = new Map();
-  for (const refusal of refusals) {
-    const key = `${refusal.kind} ${refusal.reason}`;
-    (groups.get(key) ?? groups.set(key, []).get(key))?.push(refusal);
+  for (const problem of problems) {
+    const key = `${problem.kind} ${problem.reason}`;
+    (groups.get(key) ?? groups.set(key, []).get(key))?.push(problem);
   }
   for (const group of groups.values()) {
-    const [noun, fate] = REFUSED[group[0].kind];
+    const [noun, fate] = FATES[group[0].kind];
     const names = group.flatMap(({ order, ref }) =>
       order ? `order ${order}` : ref ? `id ${ref}` : [],
     );

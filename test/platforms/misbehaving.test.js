@@ -149,35 +149,63 @@ test('an order that is deleted between two pages hides no other', async (t) => {
   assert.equal((await event.tickets()).length, 119);
 });
 
+async function twoScans(t) {
+  const all = await night(t);
+  const scans = ['secret-1', 'secret-0'].map((code) => all.phone.scan(code));
+  for (const scan of scans) await all.phone.validate(scan);
+  const nonces = () => all.platform.calls.filter(isRedeem).map(({ body }) => body.nonce);
+  return { ...all, nonces, ids: scans.map(({ scanId }) => scanId) };
+}
+
 test('a write with no clear answer is sent again, in its place', async (t) => {
-  const { platform, office, sync, phone } = await night(t);
-  const scans = ['secret-1', 'secret-0'].map((code) => phone.scan(code));
-  for (const scan of scans) await phone.validate(scan);
-  for (const reply of [
-    { status: 502 },
-    { body: {} },
-    { status: 404, raw: 'Not Found' },
-    { status: 403 },
+  for (const misbehave of [
+    () => ({ status: 502 }),
+    () => ({ body: {} }),
+    () => ({ status: 404, raw: 'Not Found' }),
+    async (call, passOn) => ({ ...(await passOn(call)), isCut: true }),
   ]) {
-    platform.intercept = (call) => (isRedeem(call) ? reply : undefined);
-    await assert.rejects(sync());
+    const { platform, sync, nonces, ids } = await twoScans(t);
+    platform.intercept = (call, passOn) =>
+      isRedeem(call) && nonces().length <= 2 ? misbehave(call, passOn) : undefined;
+    await sync();
+    assert.deepEqual(nonces(), [...Array(3).fill(ids[0]), ids[1]]);
+    assert.equal(platform.checkins().length, 2);
   }
+});
+
+test('entries keep their places while the token or the whole platform is failing', async (t) => {
+  const { platform, office, sync, nonces, ids } = await twoScans(t);
+  platform.intercept = () => (nonces().length > 0 ? { status: 500 } : undefined);
+  await assert.rejects(sync(), /status 500/);
+  platform.intercept = (call) => (isRedeem(call) ? { status: 403 } : undefined);
+  await assert.rejects(sync());
   assert.match(
     await office.checkin('list'),
     /The token lacks a right.*\n.*Waiting to be sent: 2 check-ins/,
   );
-  platform.intercept = async (call, passOn) =>
-    isRedeem(call) ? { ...(await passOn(call)), isCut: true } : undefined;
-  await assert.rejects(sync());
-
   platform.intercept = null;
   await sync();
-  const [first, second] = scans.map(({ scanId }) => scanId);
+  assert.deepEqual(nonces(), [...Array(5).fill(ids[0]), ids[1]]);
+});
+
+test('an entry that keeps failing is set aside and named, and is tried again later', async (t) => {
+  const { platform, office, event, clock, sync, nonces, ids } = await twoScans(t);
+  platform.intercept = ({ body }) => (body.nonce === ids[0] ? { status: 500 } : undefined);
+  await sync();
   assert.deepEqual(
-    platform.calls.filter(isRedeem).map(({ body }) => body.nonce),
-    [...Array(6).fill(first), second],
+    platform.checkins().map(({ nonce }) => nonce),
+    [ids[1]],
   );
+  assert.match(await office.checkin('list'), /1 check-in not recorded.*set aside.*order ORDER1/);
+
+  const after = (time) => ((clock.time += time), exchange(office.db, event.id, { clock }));
+  for (const wait of [2000, MINUTE, MINUTE]) await after(wait);
+  assert.equal(nonces().length, 5);
+  assert.equal((await event.ticket('secret-1')).entries.length, 1);
+  platform.intercept = null;
+  await after(MINUTE);
   assert.equal(platform.checkins().length, 2);
+  assert.doesNotMatch(await office.checkin('list'), /set aside/);
 });
 
 test('an undo that an old pretix cannot take is listed', async (t) => {

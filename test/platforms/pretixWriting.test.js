@@ -80,6 +80,22 @@ describeWithPretix('writing back', ({ pretix, night }) => {
     assert.equal((await shop.checkins(next)).length, 1);
   });
 
+  test('an undo for a position that has been cancelled holds no later check-in up', async (t) => {
+    const { shop, office, event, phone, sold } = await night(t, 2);
+    const mistake = phone.scan(sold[0].secret);
+    await phone.validate(mistake);
+    await event.sync();
+    await shop.api('DELETE', `orderpositions/${sold[0].id}/`);
+    await phone.undo(mistake);
+    await phone.show(sold[1].secret);
+    assert.match(await office.checkin('sync', event.id), /1 sent, 1 refused/);
+    assert.equal((await shop.checkins(sold[1])).length, 1);
+    assert.match(
+      await office.checkin('list'),
+      RegExp(`1 undo not recorded.*set aside.*order ${sold[0].order}`),
+    );
+  });
+
   test('an entry reaches pretix although its secret is replaced just as it is sent', async (t) => {
     const { shop, relay, event, phone, sold } = await night(t);
     await phone.show(sold[0].secret);

@@ -82,9 +82,9 @@ async function callCheckIn(link, action, list, fields) {
   if (status < 300) client.expect(body.status === 'ok');
   if (body.lists && list in link.terms().countsExits) {
     await link.refresh();
-    if (list in link.terms().countsExits) throw new PlatformFailure(MAY_NOT_CHECK_IN);
+    if (list in link.terms().countsExits) throw new PlatformFailure(MAY_NOT_CHECK_IN, 403);
   }
-  return { status, body, refusal: body.lists && 'the list is deleted in pretix' };
+  return { status, body, reason: body.lists && 'the list is deleted in pretix' };
 }
 
 /**
@@ -105,7 +105,7 @@ async function readPosition({ client, place }, ref) {
 /** @type {Writing['send']} */
 async function redeem(link, entry, list) {
   if (await isAnnulled(link, entry, list)) return { isWithdrawn: true };
-  const { status, body, refusal } = await callCheckIn(link, 'redeem', list, {
+  const { status, body, reason } = await callCheckIn(link, 'redeem', list, {
     secret: entry.code,
     type: entry.direction === 'out' ? 'exit' : 'entry',
     datetime: isoTime(entry.at).replace('Z', `${markOf(entry.id)}Z`),
@@ -114,30 +114,30 @@ async function redeem(link, entry, list) {
     force: true,
     questions_supported: false,
   });
-  if (status < 300 || refusal) return { refusal };
+  if (status < 300 || reason) return { reason };
   // An error page is a proxy's, and no word of pretix on this entry.
   link.client.expect(Object.keys(body).length > 0);
-  if (status === 400) return { refusal: `pretix answered "${asLabel(body.reason ?? 'error')}"` };
+  if (status === 400) return { reason: `pretix answered "${asLabel(body.reason ?? 'error')}"` };
 
   // Its secret may have been replaced since the last read.
   const { secret = entry.code } = (await readPosition(link, entry.ref)) ?? {};
   if (secret !== entry.code) return redeem(link, { ...entry, code: secret }, list);
-  return { refusal: 'the ticket is cancelled or on another date in pretix' };
+  return { reason: 'the ticket is cancelled or on another date in pretix' };
 }
 
 /** @type {Writing['send']} */
 async function annul(link, entry, list) {
-  const { status, body, refusal } = await callCheckIn(link, 'annul', list, {
+  const { status, body, reason } = await callCheckIn(link, 'annul', list, {
     nonce: entry.id,
     datetime: isoTime(entry.undoneAt ?? entry.at),
   });
   const said = JSON.stringify(body);
   // Unless it is annulled now, pretix never had it, has annulled it already, or has deleted its list.
-  if (status < 300 || refusal || /No check-in found|unsuccessful/.test(said)) return {};
-  if (status === 404) return { refusal: 'this pretix is too old to take an undo' };
+  if (status < 300 || reason || /No check-in found|unsuccessful/.test(said)) return {};
+  if (status === 404) return { reason: 'this pretix is too old to take an undo' };
   const isLate = said.includes('15 minutes');
   return {
-    refusal: isLate ? 'pretix takes an undo only within 15 minutes' : 'pretix cannot annul it',
+    reason: isLate ? 'pretix takes an undo only within 15 minutes' : 'pretix cannot annul it',
   };
 }
 
