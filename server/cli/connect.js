@@ -40,12 +40,14 @@ export function addConnectCommands(program) {
 
   program
     .command('sync')
-    .description("exchange tickets and check-ins with an event's platform now")
+    .description("read all of an event's tickets from its platform, and send it the check-ins")
     .argument(...EVENT)
     .action(
       withDatabase(async (db, name) => {
         const { id } = await resolveEvent(db, name);
-        const { added, changed, sent, refused } = await syncWithProgress(db, id);
+        const { added, changed, sent, refused } = await syncWithProgress(db, id, {
+          readsAll: true,
+        });
         print(`Tickets: ${count(added)} new, ${count(changed)} changed.`);
         if ((await readPlatformStatus(db, id))?.unsent === null) return;
         const remedy = refused > 0 ? ' See "checkin list".' : '';

@@ -91,6 +91,7 @@ import { pretix } from './pretix/index.js';
  *   Checks the event and the token's rights, and refuses with the cause.
  * @property {(client: Client, place: any, terms?: any) => Promise<SetUp>} readSetUp
  * @property {(link: Link, since: number | null, next: any) => Promise<Page>} readPage
+ * @property {(client: Client, place: any, before: number) => Promise<import('./exchange.js').Count>} [countOrders]
  * @property {(passage: Pick<Passage, 'id' | 'at'>, entry: LinkedEntry) => boolean} isSame Whether a
  *   passage is an entry that has another id.
  * @property {Writing} [writing]

@@ -42,6 +42,7 @@ export async function connectEvent(db, { platform, place: located, token }, opti
   const { place, address, orgName, asOf } = await adapter.inspect(client, located, options);
   const terms = (await findConnectionAt(db, address))?.setUp.terms;
   const said = await adapter.readSetUp(client, place, terms);
+  const counted = await adapter.countOrders?.(client, place, asOf - adapter.overlap);
 
   return db.transaction(async (tx) => {
     const [known, now] = [await findConnectionAt(tx, address), clock.now()];
@@ -54,7 +55,9 @@ export async function connectEvent(db, { platform, place: located, token }, opti
 
     const eventId = event.id;
     const setUp = await followSetUp(tx, eventId, { last: known?.setUp ?? null, said, takesAll });
-    const reading = known ? { ...known.reading, sweep: { next: null } } : firstReading(asOf, now);
+    const reading = known
+      ? { ...known.reading, sweep: { next: null } }
+      : firstReading(asOf, now, counted);
     // With no holder, an exchange that is under way with the old token ends at its next step.
     const fields = { token, place, setUp, reading, holder: null };
     if (known) await updateConnection(tx, eventId, fields);
@@ -91,18 +94,18 @@ async function chooseOrg(tx, wanted, platformName) {
  * @param {string} eventId
  * @param {import('./exchange.js').ExchangeOptions} [options]
  */
-export async function syncEvent(db, eventId, { isThorough = true, ...options } = {}) {
+export async function syncEvent(db, eventId, { isThorough = true, readsAll, ...options } = {}) {
   const total = { added: 0, changed: 0, sent: 0, refused: 0 };
   const version = (await findHead(db, eventId))?.version ?? 0;
   const memory = options.memory ?? {};
   if (isThorough) await db.transaction((tx) => makeRetriesDue(tx, eventId));
   for (;;) {
-    const done = await exchange(db, eventId, { ...options, isThorough, memory });
+    const done = await exchange(db, eventId, { ...options, isThorough, readsAll, memory });
     if (!done) {
       await (options.clock ?? REAL_CLOCK).sleep(RETRY_HOLD);
       continue;
     }
-    isThorough = false;
+    isThorough = readsAll = false;
     for (const name of /** @type {(keyof typeof total)[]} */ (Object.keys(total)))
       total[name] += done[name];
     const { written = version, reading } = (await findConnection(db, eventId)) ?? {};

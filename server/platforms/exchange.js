@@ -24,11 +24,15 @@ import { followSetUp } from './setUp.js';
  * @property {number} checkedAt When the last thorough read was, which also reads the set-up.
  * @property {{next: any} | null} sweep Where a read of all tickets has got to.
  * @property {number} sweptAt
+ * @property {Count} [counted] Of the orders that are older than the next thorough read looks back.
  */
+
+/** @typedef {{before: number, count: number}} Count How many orders the platform had from before a time. */
 
 /**
  * @typedef {object} ExchangeOptions
  * @property {boolean} [isThorough] By default, once a minute.
+ * @property {boolean} [readsAll] Begins a read of all tickets.
  * @property {(connection: Connection) => boolean} [isWanted] Asked once nobody else can begin one.
  * @property {Record<string, any>} [memory]
  * @property {(share: number) => void} [onProgress]
@@ -59,9 +63,11 @@ export const wordsFor = (error) =>
 /**
  * @param {number} asOf
  * @param {number} now
+ * @param {Count} [counted]
  * @returns {Reading}
  */
-export const firstReading = (asOf, now) => ({
+export const firstReading = (asOf, now, counted) => ({
+  counted,
   asOf,
   checkedAsOf: asOf,
   checkFrom: asOf,
@@ -197,6 +203,21 @@ function exchangeSteps(db, connection, save, options) {
     done.changed += changed;
   }
 
+  /**
+   * A long transaction at the platform, such as an import, can commit orders that are older than any
+   * read of changes looks back. Their number gives them away, and starts a read of all tickets.
+   * @param {number} before Where the next thorough read will begin.
+   */
+  async function checkCount(before) {
+    // In this order, a commit between the two calls is noticed by the second.
+    const next = await adapter.countOrders?.(client, place, before);
+    const last = reading().counted;
+    const again = last && (await adapter.countOrders?.(client, place, last.before));
+    const isExplained = !next || (again && again.count === last.count);
+    if (!isExplained) await save(readingWith({ sweep: { next: null }, counted: next }));
+    return next;
+  }
+
   async function readChanges() {
     const { checkedAt, checkFrom, checkedAsOf } = reading();
     const isThorough = options.isThorough ?? Math.abs(now() - checkedAt) >= THOROUGH_EVERY;
@@ -204,12 +225,19 @@ function exchangeSteps(db, connection, save, options) {
       for (const name of Object.keys(memory)) delete memory[name];
       await refresh();
     }
+    if (options.readsAll) await save(readingWith({ sweep: { next: null } }));
+    const counted = isThorough ? await checkCount(checkedAsOf - adapter.overlap) : undefined;
     const since = (isThorough ? checkFrom : reading().asOf) - adapter.overlap;
     let page = await adapter.readPage(link, since, null);
     const { asOf } = page;
     await take(page.tickets);
     while (page.next) await take((page = await adapter.readPage(link, since, page.next)).tickets);
-    const checked = isThorough && { checkedAt: now(), checkedAsOf: asOf, checkFrom: checkedAsOf };
+    const checked = isThorough && {
+      checkedAt: now(),
+      checkedAsOf: asOf,
+      checkFrom: checkedAsOf,
+      counted,
+    };
     await save(readingWith({ asOf, ...checked }));
     deadline = Math.max(deadline, now() + adapter.pollEvery / 2);
   }

@@ -213,6 +213,14 @@ describeWithPretix('connecting and reading', ({ pretix, night }) => {
     for (const { secret } of sold) assert.equal(await phone.show(secret), 'admitted');
   });
 
+  test('orders that pretix stamped long before their commit all arrive', async (t) => {
+    const { shop, event } = await night(t);
+    const [late] = await shop.sell();
+    await pretix.backdate(late.order);
+    await event.sync();
+    assert.equal((await event.ticket(late.secret)).status, 'valid');
+  });
+
   test('a check-in that pretix annuls is undone here', async (t) => {
     const { shop, event, phone, sold } = await night(t);
     const nonce = randomUUID();

@@ -102,6 +102,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
   const orders = Array.from({ length: size }, (_, index) => ({
     code: `ORDER${index}`,
     status: 'p',
+    created: now() - HOUR,
     modified: now() - HOUR,
     positions: [
       { id: index + 1, secret: `secret-${index}`, item: 1, subevent: null, checkins: [] },
@@ -130,6 +131,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
   const server = await startLoopback(t, ({ url: { pathname, searchParams: query }, body }) => {
     const path = pathname.replace(/^\/api\/v1\/organizers\/hall\/(events\/ball\/)?/, '');
     const since = Date.parse(query.get('modified_since')) || 0;
+    const before = Date.parse(query.get('created_before')) || Infinity;
     const routes = {
       '': () => ({ body: pathname.includes('events') ? event : { name: 'Town Hall' } }),
       'items/': () => paged([{ id: 1, name: { de: 'Karte' }, admission: true }], query),
@@ -138,7 +140,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
       'checkins/': () => paged([], query),
       'orders/': () =>
         paged(
-          orders.filter(({ modified }) => modified >= since),
+          orders.filter(({ created, modified }) => modified >= since && created < before),
           query,
         ),
       'checkinrpc/redeem/': () => redeem(body),

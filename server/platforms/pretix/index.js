@@ -2,7 +2,7 @@
 import { RIGHTS } from './api.js';
 import { isSame, writing } from './checkIns.js';
 import { inspect, locate } from './connecting.js';
-import { readPage } from './orders.js';
+import { countOrders, readPage } from './orders.js';
 import { readSetUp } from './setUp.js';
 
 /** @type {import('../adapters.js').Adapter} */
@@ -23,6 +23,7 @@ export const pretix = {
   inspect,
   readSetUp,
   readPage,
+  countOrders,
   isSame,
   writing,
 };

@@ -51,6 +51,15 @@ export async function readPage(link, since, next) {
   };
 }
 
+/** @type {NonNullable<Adapter['countOrders']>} */
+export async function countOrders(client, place, before) {
+  const { body } = await client.call(`${eventPath(place)}orders/`, {
+    query: { created_before: isoTime(before), testmode: 'false', page_size: 1, include: 'code' },
+  });
+  client.expect(Number.isInteger(body.count));
+  return { before, count: body.count };
+}
+
 /**
  * @param {Link} link
  * @param {any} order

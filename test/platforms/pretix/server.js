@@ -80,6 +80,13 @@ export async function startPretix({ workers = 2 } = {}) {
     url,
     start,
     kill,
+    /** Makes an order look like one of an import that took an hour to commit. */
+    backdate: (code) =>
+      psql(
+        '-c',
+        `UPDATE pretixbase_order SET datetime = datetime - interval '1 hour',
+          last_modified = last_modified - interval '1 hour' WHERE code = '${code}'`,
+      ),
     async seedOrders(slug, count) {
       await seed('orders', slug, String(count));
       await psql('-c', 'ANALYZE');
