@@ -83,6 +83,7 @@ export const SCAN_SOURCES = /** @type {const} */ (['camera', 'typed', 'search'])
  * @property {string} holderName Empty when the ticket has no name.
  * @property {string} ticketType
  * @property {ListedEntry[]} [log] Its entries, undone ones too. The next four fields follow from it.
+ * @property {string} [foldedUntil]
  * @property {string | null} checkedInAt The first way in at the main checkpoint, as are the next two.
  * @property {string | null} doorLabel Null until a door checks the ticket in.
  * @property {string} [scanId]

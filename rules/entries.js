@@ -10,6 +10,9 @@
  * @property {number} at
  * @property {string | null} doorLabel Null when the ticketing platform made it.
  * @property {number | null} undoneAt An entry stands until it is undone.
+ * @property {{entries: number, waysIn: number}} [folds] Makes it a summary of that many older entries
+ *   at its checkpoint. It has the first way in's id, time and door, and its `people` are those whom
+ *   the entries left inside. So the functions here take it as any other way in.
  */
 
 /**
@@ -38,7 +41,12 @@ export const firstWayIn = (entries, checkpoint) =>
  * @param {readonly T[]} entries
  */
 export const namedWaysIn = (entries) =>
-  entries.filter((entry) => entry.checkpoint && entry === firstWayIn(entries, entry.checkpoint));
+  checkpointsIn(entries).flatMap(
+    (checkpoint) => (checkpoint && firstWayIn(entries, checkpoint)) || [],
+  );
+
+/** @param {readonly Entry[]} entries */
+export const checkpointsIn = (entries) => [...new Set(entries.map(({ checkpoint }) => checkpoint))];
 
 /**
  * Plays a checkpoint's entries back by time, so the order in which they arrived does not matter.

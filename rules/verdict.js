@@ -35,6 +35,7 @@ export const REASONS = /** @type {const} */ ({
  * @typedef {object} JudgedTicket
  * @property {TicketStatus} status
  * @property {readonly import('./entries.js').Entry[]} entries
+ * @property {number | null} [foldedUntil] Entries up to this time may come as summaries.
  * @property {string} [ticketType]
  * @property {number} [partySize] How many people it lets in. One, if absent.
  * @property {number | null} [validFrom]

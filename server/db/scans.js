@@ -100,14 +100,30 @@ const UNSETTLED =
  * @param {Queries} db
  * @param {string} eventId
  * @param {string[]} codes
+ * @param {{onlyTurnedAway?: boolean}} [which]
  * @returns {Promise<Scan[]>}
  */
-export async function findUnsettledScans(db, eventId, codes) {
+export async function findUnsettledScans(db, eventId, codes, { onlyTurnedAway } = {}) {
+  const kind = onlyTurnedAway ? "AND conflict = 'turned_away'" : '';
   const slices = await inSlices([...new Set(codes)], (slice) =>
     db.all(
-      `SELECT * FROM scans WHERE event_id = ? AND code IN (${marks(slice.length)}) AND ${UNSETTLED}`,
+      `SELECT * FROM scans WHERE event_id = ? AND code IN (${marks(slice.length)}) AND ${UNSETTLED} ${kind}`,
       ...[eventId, ...slice],
     ),
   );
-  return slices.flat().sort((a, b) => a.version - b.version);
+  return slices.flat();
 }
+
+/**
+ * The next scans of a code that were turned away as duplicates, and that are no conflict so far.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {{code: string, after: number, limit: number}} which
+ * @returns {Promise<Scan[]>}
+ */
+export const findDuplicates = (db, eventId, { code, after, limit }) =>
+  db.all(
+    `SELECT * FROM scans WHERE event_id = ? AND code = ? AND verdict = 'duplicate' AND scanned_at > ?
+       AND outcome = 'duplicate' AND settled_at IS NULL ORDER BY scanned_at LIMIT ?`,
+    ...[eventId, code, after, limit],
+  );

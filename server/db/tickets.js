@@ -25,7 +25,16 @@ import { snakeCase } from './queries.js';
  * @property {number | null} validUntil
  */
 
-/** @typedef {TicketFields & {entries: import('./entries.js').Entry[]}} Ticket Its standing entries are in commit order. */
+/** @typedef {import('./entries.js').Entry} Entry */
+/** @typedef {TicketFields & {entries: Entry[], foldedUntil: number | null}} Ticket Its standing entries are in commit order. */
+
+/**
+ * Which of a ticket's entries to read.
+ * @typedef {object} Scope
+ * @property {number} since Earlier ones are left out.
+ * @property {number} from The earliest time that will be judged. Entries that are folded come as
+ *   their summaries, unless this lies among them.
+ */
 
 const ID_PREFIX = randomUUID().slice(0, -8);
 let idsMade = 0;
@@ -68,17 +77,21 @@ export const saveTickets = inserter(
 );
 
 /**
- * One statement, so that a ticket's version and its entries are of the same moment. Its first value,
- * after any in `tickets`, is the time from which entries are wanted.
+ * One statement, so that a ticket's version and its entries are of the same moment. Its first values,
+ * after any in `tickets`, are those of `valuesOf`.
  * @param {string} tickets
  */
 const withEntries = (tickets) => `
-  SELECT t.id, ${FIELDS.map((field) => `t.${snakeCase(field)}`)}, e.id AS entry_id,
-    e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at, e.session_id, e.undone_at,
-    s.door_label
+  SELECT t.id, ${FIELDS.map((field) => `t.${snakeCase(field)}`)}, t.folded, t.folded_until,
+    e.id AS entry_id, e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at,
+    e.session_id, e.undone_at, s.door_label
   FROM ${tickets} t
-  LEFT JOIN entries e ON e.ticket_id = t.id AND e.at >= ?
+  LEFT JOIN entries e ON e.ticket_id = t.id AND e.at >=
+    CASE WHEN t.folded_until >= ? AND t.folded_until < ? THEN t.folded_until + 1 ELSE ? END
   LEFT JOIN sessions s ON s.id = e.session_id`;
+
+/** @param {Scope} scope */
+const valuesOf = ({ since, from }) => [since, from, since];
 
 const WHOLE_TICKETS = withEntries('tickets');
 const PAGE_BY_CODE = `${withEntries(
@@ -88,19 +101,27 @@ const IN_SPAN = 'event_id = ? AND version > ? AND version <= ?';
 const TOUCHED_IN_SPAN = `${WHOLE_TICKETS} WHERE t.id IN (
   SELECT id FROM tickets WHERE ${IN_SPAN} UNION ALL SELECT ticket_id FROM entries WHERE ${IN_SPAN})`;
 const VERSIONS_A_SPAN = 1000;
-const EVER = Number.MIN_SAFE_INTEGER;
+/** @type {Scope} */
+export const ALL_ENTRIES = { since: Number.MIN_SAFE_INTEGER, from: Number.MIN_SAFE_INTEGER };
 
 /**
  * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
  * version is the highest of its row's and its entries'.
  * @param {any[]} rows One for each entry, or one for a ticket with none.
+ * @param {Scope} scope
  */
-function toTickets(rows) {
+function toTickets(rows, { since, from }) {
   /** @type {Map<string, Ticket>} */
   const tickets = new Map();
   for (const row of rows) {
     if (tickets.has(row.id)) continue;
-    const ticket = /** @type {any} */ ({ id: row.id, entries: [] });
+    const { id, folded, foldedUntil } = row;
+    /** @type {Entry[]} */
+    const entries =
+      folded && foldedUntil < from
+        ? JSON.parse(folded).filter((/** @type {Entry} */ { at }) => at >= since)
+        : [];
+    const ticket = /** @type {any} */ ({ id, entries, foldedUntil });
     for (const field of FIELDS) ticket[field] = row[field];
     tickets.set(row.id, ticket);
   }
@@ -118,41 +139,45 @@ function toTickets(rows) {
  * @param {Queries} db
  * @param {string} eventId
  * @param {string[]} keys
- * @param {{by?: 'code' | 'ref', since?: number}} [options] Entries before `since` are left out.
+ * @param {{by?: 'code' | 'ref', scope?: Scope}} [options]
  */
-export async function findTickets(db, eventId, keys, { by = 'code', since = EVER } = {}) {
+export async function findTickets(db, eventId, keys, { by = 'code', scope = ALL_ENTRIES } = {}) {
   const slices = await inSlices([...new Set(keys)], (slice) =>
     db.all(
       `${WHOLE_TICKETS} WHERE t.event_id = ? AND t.${by} IS NOT NULL AND t.${by} IN (${marks(slice.length)})`,
-      ...[since, eventId, ...slice],
+      ...[...valuesOf(scope), eventId, ...slice],
     ),
   );
-  return slices.flatMap(toTickets);
+  return toTickets(slices.flat(), scope);
 }
 
 /**
  * The next tickets of an event, in the order of their codes.
  * @param {Queries} db
  * @param {string} eventId
- * @param {{afterCode: string, limit: number, since?: number}} page
+ * @param {{afterCode: string, limit: number, scope?: Scope}} page
  */
-export async function listTickets(db, eventId, { afterCode, limit, since = EVER }) {
-  return toTickets(await db.all(PAGE_BY_CODE, eventId, afterCode, limit, since));
+export async function listTickets(db, eventId, { afterCode, limit, scope = ALL_ENTRIES }) {
+  return toTickets(
+    await db.all(PAGE_BY_CODE, eventId, afterCode, limit, ...valuesOf(scope)),
+    scope,
+  );
 }
 
 /**
  * The tickets whose last change lies between two versions, in the order of those changes.
  * @param {Queries} db
  * @param {string} eventId
- * @param {{after: number, upTo: number, limit: number, since?: number}} page
+ * @param {{after: number, upTo: number, limit: number, scope?: Scope}} page
  */
-export async function listChangedTickets(db, eventId, { after, upTo, limit, since = EVER }) {
+export async function listChangedTickets(db, eventId, { after, upTo, limit, scope = ALL_ENTRIES }) {
   /** @type {Ticket[]} */
   const changed = [];
   for (let from = after; from < upTo && changed.length < limit; from += VERSIONS_A_SPAN) {
     const to = Math.min(from + VERSIONS_A_SPAN, upTo);
     const touched = toTickets(
-      await db.all(TOUCHED_IN_SPAN, since, eventId, from, to, eventId, from, to),
+      await db.all(TOUCHED_IN_SPAN, ...valuesOf(scope), eventId, from, to, eventId, from, to),
+      scope,
     );
     changed.push(...touched.filter(({ version }) => from < version && version <= to));
   }
@@ -184,5 +209,16 @@ export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
  */
 export async function listEnteredTickets(db, eventId) {
   const sql = `${WHOLE_TICKETS} WHERE e.event_id = ?`;
-  return toTickets(await db.all(sql, EVER, eventId));
+  return toTickets(await db.all(sql, ...valuesOf(ALL_ENTRIES), eventId), ALL_ENTRIES);
 }
+
+/**
+ * @param {Queries} tx
+ * @param {Pick<Ticket, 'id' | 'version' | 'foldedUntil'>} ticket Its version covers the entries that are folded.
+ * @param {Entry[]} summaries
+ */
+export const saveFold = (tx, { id, version, foldedUntil }, summaries) =>
+  tx.run(
+    'UPDATE tickets SET folded = ?, folded_until = ?, version = ? WHERE id = ?',
+    ...[foldedUntil === null ? null : JSON.stringify(summaries), foldedUntil, version, id],
+  );

@@ -76,6 +76,7 @@ export function toListedTicket(ticket) {
     scanId: main?.sessionId ? main.id : undefined,
     entries: named.length > 0 ? named.map(toWayIn) : undefined,
     log: ticket.entries.length > 0 ? ticket.entries.map(toListedEntry) : undefined,
+    foldedUntil: optionalTime(ticket.foldedUntil),
     note: ticket.note || undefined,
     partySize: ticket.partySize > 1 ? ticket.partySize : undefined,
     buyerName: ticket.buyerName || undefined,
@@ -99,7 +100,7 @@ function toWayIn({ id, checkpoint, at, doorLabel, sessionId }) {
  * @param {import('../db/entries.js').Entry} entry
  * @returns {import('../../rules/api.js').ListedEntry}
  */
-function toListedEntry({ id, checkpoint, direction, people, at, doorLabel, undoneAt }) {
+function toListedEntry({ id, checkpoint, direction, people, at, doorLabel, undoneAt, folds }) {
   return {
     id,
     checkpoint,
@@ -108,6 +109,7 @@ function toListedEntry({ id, checkpoint, direction, people, at, doorLabel, undon
     at: isoTime(at),
     doorLabel,
     undoneAt: optionalTime(undoneAt),
+    folds,
   };
 }
 

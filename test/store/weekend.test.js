@@ -11,6 +11,8 @@ import { acceptInvitation } from '../../src/redux/account/invitations.js';
 import { signOut } from '../../src/redux/account/leave.js';
 import { offerInvitation } from '../../src/redux/connection/invitation.js';
 import { selectListReadiness } from '../../src/redux/list/selectors.js';
+import { choosePeople } from '../../src/redux/scan/choices.js';
+import { codeTyped } from '../../src/redux/scan/pacing.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { createPhone, SERVER } from '../support/phone.js';
 import { makeTempDir, removeDir, seedDoor, seedEvent, spawnCheckin } from '../support/server.js';
@@ -204,4 +206,26 @@ test('the server hears how many scans a phone holds, and when it holds none', as
   assert.equal(await held(), 2);
   await phone.reconnect();
   assert.equal(await held(), 0);
+});
+
+test('a phone counts its own scans once, also when the server has folded them', async () => {
+  const venue = await openVenue({ tickets: [{ code: 'SCHOOL-CLASS', partySize: 20 }] });
+  const phone = await venue.openDoor();
+  async function admitOne() {
+    phone.dispatch(codeTyped('SCHOOL-CLASS'));
+    phone.dispatch(choosePeople(1));
+    await venue.time.advance(3000);
+  }
+  for (let n = 0; n < 18; n += 1) await admitOne();
+  phone.setRadio(false);
+  for (let n = 0; n < 3; n += 1) await admitOne();
+  assert.deepEqual(
+    phone.cards.slice(-4).map(({ result, inside }) => [result, inside]),
+    [
+      ['admitted', 18],
+      ['provisional', 19],
+      ['provisional', 20],
+      ['duplicate', 20],
+    ],
+  );
 });

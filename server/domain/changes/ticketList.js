@@ -1,7 +1,7 @@
 /** An event's tickets as a phone follows them: whole, and then by what has changed. */
 import { formatCursor } from '../../../rules/cursor.js';
-import { dayAround } from '../../../rules/days.js';
 import { listChangedTickets, listTickets } from '../../db/tickets.js';
+import { presentScope } from '../checkIn/folding.js';
 import { cursorAt, headOf } from './cursors.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -9,14 +9,6 @@ import { cursorAt, headOf } from './cursors.js';
 
 /** Few enough that neither the server nor a phone keeps a scan waiting over one page. */
 const PAGE_SIZE = 1000;
-
-/**
- * The time from which entries count. A pass costs the same however many earlier days it has seen.
- * @param {{daily: boolean | number, timezone: string}} event
- * @param {number} at
- */
-export const countsSince = ({ daily, timezone }, at) =>
-  daily ? dayAround(at, timezone).from : undefined;
 
 /**
  * @param {Queries} db
@@ -27,7 +19,7 @@ export const countsSince = ({ daily, timezone }, at) =>
  */
 export async function readTicketPage(db, eventId, afterCode, now) {
   const head = await headOf(db, eventId);
-  const page = { afterCode, limit: PAGE_SIZE, since: countsSince(head, now) };
+  const page = { afterCode, limit: PAGE_SIZE, scope: presentScope(head, now) };
   return { version: head.version, tickets: await listTickets(db, eventId, page) };
 }
 
@@ -40,7 +32,7 @@ export async function readTicketPage(db, eventId, afterCode, now) {
  */
 export async function readChanges(db, head, after, now) {
   const { eventId, version: upTo } = head;
-  const range = { after, upTo, limit: PAGE_SIZE, since: countsSince(head, now) };
+  const range = { after, upTo, limit: PAGE_SIZE, scope: presentScope(head, now) };
   const tickets = after < upTo ? await listChangedTickets(db, eventId, range) : [];
   const version = tickets.length < PAGE_SIZE ? upTo : tickets[PAGE_SIZE - 1].version;
   const more = version < upTo;

@@ -10,8 +10,9 @@ import {
   rulingFor,
 } from '../../../rules/verdict.js';
 import { findCodesElsewhere } from '../../db/tickets.js';
-import { countsSince } from '../changes/ticketList.js';
+import { scopeAt } from './folding.js';
 import { openLedger } from './ledger.js';
+import { reviewScans } from './review.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Ruling} from '../../../rules/verdict.js' */
@@ -98,8 +99,23 @@ async function recordAtEvent(tx, presentations, now) {
     recordUndo(ledger, presentation, known);
     return true;
   });
+  const scanIds = taken.map(({ scanId }) => scanId);
+  const isRevised = await reviewScans(tx, session.eventId, await ledger.save(), now);
+  const result = isRevised ? await readAgain(tx, session.eventId, scanIds, now) : ledger;
+  return taken.map((presentation) => [presentation, recordedIn(result, presentation.scanId)]);
+}
+
+/**
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {string[]} scanIds
+ * @param {number} now
+ */
+async function readAgain(tx, eventId, scanIds, now) {
+  const ledger = await openLedger(tx, eventId, { scanIds, now });
+  // Saving folds the tickets that had to be read whole.
   await ledger.save();
-  return taken.map((presentation) => [presentation, recordedIn(ledger, presentation.scanId)]);
+  return ledger;
 }
 
 /**
@@ -172,7 +188,8 @@ function liveTimes({ session, scannedAt }, ticket, now) {
   );
   const soonest = Math.max(
     (opposite.at(-1)?.at ?? -Infinity) + 1,
-    countsSince(session, now) ?? -Infinity,
+    (ticket?.foldedUntil ?? -Infinity) + 1,
+    scopeAt(session, now).since,
   );
   return { judgedAt: Math.max(now, soonest), at: Math.max(scannedAt, soonest) };
 }

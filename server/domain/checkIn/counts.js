@@ -1,14 +1,15 @@
+import { checkpointsIn } from '../../../rules/entries.js';
 import { expectedAt, partyAt } from '../../../rules/verdict.js';
 import { platformSilentSince } from '../../db/platforms.js';
 import { listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
-import { findTickets } from '../../db/tickets.js';
+import { ALL_ENTRIES, findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { countsSince } from '../changes/ticketList.js';
 import { mayFetchList, noAccess, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { everyTicket } from '../tickets/tickets.js';
+import { presentScope, scopeAt } from './folding.js';
 import { openLedger } from './ledger.js';
 import { staffOfEntries } from './scanReports.js';
 
@@ -69,13 +70,17 @@ export async function countGuests(db, event, doors, now) {
       { arrived: 0, inside: 0 },
     ]),
   );
-  for await (const page of everyTicket(db, event.id, countsSince(event, Math.min(at, now)))) {
+  for await (const page of everyTicket(
+    db,
+    event.id,
+    at < now ? scopeAt(event, at) : presentScope(event, now),
+  )) {
     for (const ticket of page) {
       const isValid = ticket.status === 'valid';
       totals.tickets += 1;
       totals.valid += Number(isValid);
       totals.expected += isValid ? ticket.partySize : 0;
-      for (const checkpoint of new Set(ticket.entries.map((entry) => entry.checkpoint))) {
+      for (const checkpoint of checkpointsIn(ticket.entries)) {
         const { inside } = partyAt(ticket, { checkpoint, daily, timezone }, at);
         const sums = checkpoints.get(checkpoint) ?? { arrived: 0, inside: 0 };
         checkpoints.set(checkpoint, {
@@ -107,7 +112,10 @@ export async function sessionConflicts(db, userId, sessionId, now) {
   const access = await requireLead(db, userId, sessionId);
   const scans = await listConflicts(db, access.sessionId, CONFLICT_LIMIT);
   const codes = scans.flatMap(({ code }) => code ?? []);
-  const tickets = new Map((await findTickets(db, access.eventId, codes)).map((t) => [t.id, t]));
+  const scope = { ...ALL_ENTRIES, from: now };
+  const tickets = new Map(
+    (await findTickets(db, access.eventId, codes, { scope })).map((t) => [t.id, t]),
+  );
   const staffOf = await staffOfEntries(db, [...tickets.values()]);
   return scans.map((scan) => {
     const door = { ...access, checkpoint: scan.checkpoint };

@@ -6,11 +6,11 @@ import { conflictOf } from '../../../rules/conflict.js';
 import { newEntry } from '../../../rules/entries.js';
 import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { saveEntries } from '../../db/entries.js';
-import { findScans, findUnsettledScans, saveScans } from '../../db/scans.js';
+import { findScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets, saveTickets } from '../../db/tickets.js';
-import { countsSince } from '../changes/ticketList.js';
 import { timelineOf } from '../changes/versions.js';
+import { foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
 import { readPastRules } from './pastRules.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
@@ -40,44 +40,37 @@ function rivalsOf({ entries }, scan) {
  * @param {string[]} [wanted.scanIds] The tickets of those scans are read too.
  * @param {string[]} [wanted.codes]
  * @param {number} [wanted.earliest] The earliest time at which a new scan will be judged.
+ * @param {Scan[]} [wanted.scans] Stored ones that have been read already.
  * @param {boolean} [wanted.isLive] All the new scans have their guests waiting.
  * @param {number} wanted.now
  */
-export async function openLedger(
-  tx,
-  eventId,
-  { scanIds = [], codes = [], isLive = false, ...times },
-) {
-  const { now, earliest = now } = times;
+export async function openLedger(tx, eventId, wanted) {
+  const { scanIds = [], scans = [], codes = [], isLive = false, now, earliest = now } = wanted;
   const timeline = await timelineOf(tx, eventId);
-  const known = await findScans(tx, scanIds);
+  const known = [...scans, ...(await findScans(tx, scanIds))];
   const allCodes = [...codes, ...known.flatMap(({ code }) => code ?? [])];
-  const unsettled = await findUnsettledScans(tx, eventId, allCodes);
-  const first = [...known, ...unsettled].reduce(
-    (at, scan) => Math.min(at, scan.scannedAt),
-    earliest,
-  );
-  const since = countsSince(timeline.days, first);
-  const listed = await findTickets(tx, eventId, allCodes, { since });
+  const first = known.reduce((at, scan) => Math.min(at, scan.scannedAt), earliest);
+  const scope =
+    isLive && known.length === 0 ? presentScope(timeline.days, now) : scopeAt(timeline.days, first);
+  const listed = await findTickets(tx, eventId, allCodes, { scope });
   const reissued = listed.flatMap(({ formerRef }) => formerRef ?? []);
-  const successors = await findTickets(tx, eventId, reissued, { by: 'ref', since });
+  const successors = await findTickets(tx, eventId, reissued, { by: 'ref', scope });
   const tickets = new Map([...successors, ...listed].map((ticket) => [ticket.code, ticket]));
 
-  // Live scans are judged by the present alone, unless they bear on an earlier conflict.
-  const looksBack = !isLive || unsettled.length > 0;
-  const sessions = looksBack ? await listSessionsOf(tx, eventId) : [];
-  const recordIds = looksBack ? [...sessions, ...tickets.values()].map(({ id }) => id) : [];
+  // Live scans are judged by the present alone.
+  const sessions = isLive ? [] : await listSessionsOf(tx, eventId);
+  const recordIds = isLive ? [] : [...sessions, ...tickets.values()].map(({ id }) => id);
   const rulesAt = await readPastRules(tx, eventId, recordIds);
 
-  const stored = new Map([...known, ...unsettled].map((scan) => [scan.id, scan]));
+  const stored = new Map(known.map((scan) => [scan.id, scan]));
   /** @type {Map<string, Scan>} */
   const written = new Map();
   /** @type {Map<Entry, import('../../db/entries.js').EntryRow>} */
   const entryRows = new Map();
   /** @type {Parameters<typeof saveTickets>[1]} */
   const touched = [];
-  /** Those that a later change of this ledger may settle. */
-  const watched = [...unsettled];
+  /** @type {Required<Pick<import('./review.js').Causes, 'entered' | 'freed'>>} */
+  const causes = { entered: [], freed: [] };
 
   /** @param {string} id */
   const scanOf = (id) => written.get(id) ?? stored.get(id);
@@ -94,6 +87,10 @@ export async function openLedger(
   function noteEntry(ticket, entry, undoneBy) {
     const version = (ticket.version = timeline.nextVersion());
     entryRows.set(entry, { ...entry, eventId, version, ticketId: ticket.id, undoneBy });
+    const { code } = ticket;
+    if (entry.direction === 'in' && entry.undoneAt === null) causes.entered.push(code);
+    // A live exit comes after every other scan, and so bears on none.
+    else if (!isLive) causes.freed.push({ code, at: entry.undoneAt ?? entry.at });
   }
 
   /**
@@ -119,6 +116,7 @@ export async function openLedger(
     scan.conflict = conflictOf(scan);
     scan.version = timeline.nextVersion();
     written.set(scan.id, scan);
+    if (ticket && scan.conflict === 'turned_away') causes.entered.push(ticket.code);
   }
 
   /**
@@ -155,28 +153,6 @@ export async function openLedger(
     );
   }
 
-  /**
-   * Looks again at a ticket's conflicts. One is settled once its guest is in or its cause has gone.
-   * A green that came before its ticket, as after a restore has lost the sale, gets its entry now.
-   * @param {Ticket} ticket
-   */
-  function settle(ticket) {
-    const current = () =>
-      watched
-        .filter(({ code }) => code === ticket.code)
-        .map(({ id }) => /** @type {Scan} */ (scanOf(id)));
-    for (const scan of current()) {
-      if (!scan.ticketId && makesEntry(scan.outcome, scan.reason))
-        put({ ...scan, ticketId: ticket.id });
-    }
-    for (const scan of current().filter(({ conflict, ticketId }) => conflict && ticketId)) {
-      const { outcome: verdict, reason = null } = review(scan, ticket);
-      if (conflictOf({ ...scan, verdict }) !== scan.conflict) put({ ...scan, settledAt: now });
-      else if (verdict !== scan.verdict || reason !== scan.reason)
-        put({ ...scan, verdict, reason });
-    }
-  }
-
   return {
     cursor: timeline.cursor,
     scan: scanOf,
@@ -192,15 +168,7 @@ export async function openLedger(
     ticketOf,
     doorOf,
     review,
-    settle,
-
-    /** @type {typeof put} */
-    write(scan, passage) {
-      put(scan, passage);
-      if (scan.conflict && !watched.some(({ id }) => id === scan.id)) watched.push(scan);
-      const ticket = ticketOf(scan);
-      if (ticket && watched.length > 0) settle(ticket);
-    },
+    write: put,
 
     /**
      * The entry's scan, if it has one, must have been read.
@@ -221,54 +189,17 @@ export async function openLedger(
         touched.push({ ...ticket, eventId, version: timeline.nextVersion(), updatedAt: now });
     },
 
+    /** @returns What has happened that may bear on other scans. */
     async save() {
       const replaced = [...written.keys()].flatMap((id) => stored.get(id) ?? []);
+      const long = [...tickets.values()].filter((ticket) => needsFolding(ticket, scope));
       await Promise.all([
         saveTickets(tx, touched),
         saveEntries(tx, [...entryRows.values()]),
         saveScans(tx, [...written.values()], replaced),
+        ...long.map((ticket) => foldEntries(tx, ticket, timeline.days)),
       ]);
+      return causes;
     },
   };
-}
-
-/**
- * Settles what a change to some tickets, or to their door, has put right.
- * @param {Transaction} tx
- * @param {string} eventId
- * @param {string[]} changedCodes
- * @param {number} now
- */
-export async function settleConflicts(tx, eventId, changedCodes, now) {
-  const unsettled = await findUnsettledScans(tx, eventId, changedCodes);
-  const codes = [...new Set(unsettled.flatMap(({ code }) => code ?? []))];
-  if (codes.length === 0) return;
-  const ledger = await openLedger(tx, eventId, { codes, now });
-  codes.flatMap((code) => ledger.ticket(code) ?? []).forEach(ledger.settle);
-  await ledger.save();
-}
-
-/**
- * Undoes entries for the organizer or their platform, who may undo any at any time.
- * @param {Transaction} tx
- * @param {string} eventId
- * @param {{code: string, id: string, at: number}[]} entries Each with its ticket's code.
- * @param {number} now
- */
-export async function undoByOrganizer(tx, eventId, entries, now) {
-  if (entries.length === 0) return;
-  const ledger = await openLedger(tx, eventId, {
-    scanIds: entries.map(({ id }) => id),
-    codes: entries.map(({ code }) => code),
-    earliest: entries.reduce((first, { at }) => Math.min(first, at), now),
-    now,
-  });
-  for (const { code, id } of entries) {
-    const ticket = ledger.ticket(code);
-    const entry = ticket?.entries.find((one) => one.id === id && one.undoneAt === null);
-    if (!ticket || !entry) continue;
-    ledger.undo(ticket, entry);
-    ledger.settle(ticket);
-  }
-  await ledger.save();
 }

@@ -4,13 +4,14 @@ import { isSameLabel, makesEntry } from '../../../rules/verdict.js';
 import { findScans } from '../../db/scans.js';
 import { Refusal } from '../../refusal.js';
 import { requireSameTimeline } from '../changes/cursors.js';
-import { countsSince } from '../changes/ticketList.js';
 import { timelineOf } from '../changes/versions.js';
 import { mayFetchList, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { requireTicket } from '../tickets/tickets.js';
 import { recordedIn } from './checkIn.js';
-import { openLedger, undoByOrganizer } from './ledger.js';
+import { scopeAt } from './folding.js';
+import { openLedger } from './ledger.js';
+import { reviewScans, undoByOrganizer } from './review.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
@@ -41,7 +42,7 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
         throw new Refusal('conflict', message, { code: 'undo_too_late' });
       }
       ledger.write({ ...scan, undoneAt: now, undoneBy: userId });
-      await ledger.save();
+      await reviewScans(tx, scan.eventId, await ledger.save(), now);
     }
     return { ...recordedIn(ledger, scan.id), mayList: mayFetchList(access, now) };
   });
@@ -58,7 +59,7 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
  */
 export function undoEntries(db, { eventId, code, checkpoint, entryId }, now) {
   return db.transaction(async (tx) => {
-    const since = countsSince((await timelineOf(tx, eventId)).days, now) ?? -Infinity;
+    const { since } = scopeAt((await timelineOf(tx, eventId)).days, now);
     const chosen = (await requireTicket(tx, eventId, code)).entries
       .filter(
         ({ id, at, undoneAt }) => undoneAt === null && (entryId ? id === entryId : at >= since),

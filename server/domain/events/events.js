@@ -5,6 +5,7 @@ import { saveEvent } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
+import { timelineOf } from '../changes/versions.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { copyImportAnswers } from '../tickets/importMemory.js';
@@ -57,8 +58,13 @@ export async function changeEvent(tx, id, changes) {
   const before = await requireEvent(tx, id);
   const after = checkEvent(withChanges(before, changes));
   await followEventTimes(tx, before, after);
-  if (before.daily && (!after.daily || before.timezone !== after.timezone)) {
-    // Phones have only the present day's entries, and now others may count.
+  const saved = await saveIfChanged(tx, id, { before, after, save: saveEvent });
+  if (before.daily !== after.daily || (after.daily && before.timezone !== after.timezone)) {
+    Object.assign((await timelineOf(tx, id)).days, {
+      daily: after.daily,
+      timezone: after.timezone,
+    });
+    // Phones have only the entries that counted so far, and now others do.
     const entered = await listEnteredTickets(tx, id);
     await writeTickets(
       tx,
@@ -67,7 +73,7 @@ export async function changeEvent(tx, id, changes) {
       Date.now(),
     );
   }
-  return saveIfChanged(tx, id, { before, after, save: saveEvent });
+  return saved;
 }
 
 /**

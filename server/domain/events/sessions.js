@@ -9,8 +9,8 @@ import {
 } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
 import { CONFLICT_LIMIT } from '../checkIn/counts.js';
-import { settleConflicts } from '../checkIn/ledger.js';
 import { keepPastRules } from '../checkIn/pastRules.js';
+import { reviewScans } from '../checkIn/review.js';
 import { checkLabel } from '../text.js';
 import { formatTime, wallClockShift } from '../times.js';
 import { requireEvent, requireSession, saveIfChanged, withChanges } from './setUpChanges.js';
@@ -77,12 +77,7 @@ export async function writeSession(tx, { event, session: before }, changes, now 
   await saveIfChanged(tx, event.id, { before, after, save: saveSession });
   if (await keepPastRules(tx, event.id, [{ before, after }], now)) {
     const conflicts = await listConflicts(tx, after.id, CONFLICT_LIMIT);
-    await settleConflicts(
-      tx,
-      event.id,
-      conflicts.flatMap(({ code }) => code ?? []),
-      now,
-    );
+    await reviewScans(tx, event.id, { changed: conflicts.flatMap(({ code }) => code ?? []) }, now);
   }
   return after;
 }

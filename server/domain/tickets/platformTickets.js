@@ -63,7 +63,7 @@ export async function pushTickets(db, event, items, now) {
     db,
     event.id,
     timed.map(({ ticket }) => ticket.code),
-    { since: now() },
+    { scope: { since: now(), from: now() } },
   );
   const stored = new Map(found.map((ticket) => [ticket.code, ticket]));
   const tickets = await readEach(read, ({ item, ticket }) => ({

@@ -7,7 +7,7 @@ import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
 import { findTickets, newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { pauseForDoors } from '../changes/versions.js';
-import { undoByOrganizer } from '../checkIn/ledger.js';
+import { undoByOrganizer } from '../checkIn/review.js';
 import { spellCheckpoint } from '../events/sessions.js';
 import { oneLine } from '../text.js';
 import { newsOf } from './ticketNews.js';

@@ -5,18 +5,25 @@ import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findTickets, listTickets, newTicketId, saveTickets } from '../../db/tickets.js';
+import {
+  ALL_ENTRIES,
+  findTickets,
+  listTickets,
+  newTicketId,
+  saveTickets,
+} from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { timelineOf } from '../changes/versions.js';
-import { settleConflicts } from '../checkIn/ledger.js';
+import { foldEntries, needsFolding } from '../checkIn/folding.js';
 import { keepPastRules } from '../checkIn/pastRules.js';
+import { reviewScans } from '../checkIn/review.js';
 import { withChanges } from '../events/setUpChanges.js';
 
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */
 /** @typedef {import('../../db/tickets.js').Ticket} Ticket */
 
-/** @typedef {Omit<Ticket, 'version' | 'entries'>} TicketValues */
+/** @typedef {Omit<Ticket, 'version' | 'entries' | 'foldedUntil'>} TicketValues */
 /** @typedef {{code: string, checkedInAt?: number | null} & Partial<Omit<TicketValues, 'id'>>} NewTicket */
 
 /** All that a ticket says of its guest. An erased ticket keeps none of it, and is given none again. */
@@ -99,7 +106,7 @@ export const platformEntry = (at, { id = randomUUID(), checkpoint = '', ...field
  * @param {number} now
  */
 export async function writeTickets(tx, eventId, changes, now) {
-  const { nextVersion } = await timelineOf(tx, eventId);
+  const { nextVersion, days } = await timelineOf(tx, eventId);
   // A spread with further fields after it is several times slower, which a large import shows.
   const rows = changes.map(({ after }) =>
     Object.assign({}, after, after.erased && NO_GUEST, {
@@ -122,12 +129,23 @@ export async function writeTickets(tx, eventId, changes, now) {
     saveEntries(tx, entries),
     keepPastRules(tx, eventId, changes, now),
   ]);
-  await settleConflicts(
+  // A summary depends on the party's size and on the event's days too, so any change makes it anew.
+  const long = changes.filter(
+    ({ before, entries: added = [] }) =>
+      (before || added.length > 0) &&
+      needsFolding(
+        { foldedUntil: null, ...before, entries: [...(before?.entries ?? []), ...added] },
+        ALL_ENTRIES,
+      ),
+  );
+  for (const ticket of await findTickets(
     tx,
     eventId,
-    rows.map(({ code }) => code),
-    now,
-  );
+    long.map(({ after }) => after.code),
+  )) {
+    await foldEntries(tx, ticket, days);
+  }
+  await reviewScans(tx, eventId, { changed: rows.map(({ code }) => code) }, now);
 }
 
 /**
@@ -184,11 +202,11 @@ export function setTicket(db, { eventId, ...changes }, now) {
  * All of an event's tickets, a page at a time, in the order of their codes.
  * @param {Queries} db
  * @param {string} eventId
- * @param {number} [since] Entries before this time are left out.
+ * @param {import('../../db/tickets.js').Scope} [scope]
  */
-export async function* everyTicket(db, eventId, since) {
+export async function* everyTicket(db, eventId, scope) {
   for (let afterCode = ''; ;) {
-    const page = await listTickets(db, eventId, { afterCode, limit: 2000, since });
+    const page = await listTickets(db, eventId, { afterCode, limit: 2000, scope });
     if (page.length === 0) return;
     yield page;
     afterCode = page[page.length - 1].code;

@@ -59,7 +59,7 @@ const ENTRY = object(
     at: TIME,
     doorLabel: STRING_OR_NULL,
   },
-  { undoneAt: TIME },
+  { undoneAt: TIME, folds: object({ entries: INTEGER, waysIn: INTEGER }) },
 );
 const WAY_IN = object(
   { checkpoint: STRING, checkedInAt: TIME, doorLabel: STRING_OR_NULL },
@@ -77,6 +77,7 @@ export const LISTED_TICKET = object(
     scanId: STRING,
     entries: listOf(WAY_IN),
     log: listOf(ENTRY),
+    foldedUntil: TIME,
     buyerName: STRING,
     order: STRING,
     otherName: STRING,

@@ -33,6 +33,9 @@ export function withOwnScans(ticket, scans) {
   const entries = new Map(ticket.entries.map((entry) => [entry.id || entry, entry]));
   for (const scan of scans) {
     const { id, checkpoint = '', direction, people, doorLabel } = scan;
+    const isOld = Date.parse(scan.scannedAt) <= (ticket.foldedUntil ?? -Infinity);
+    // A summary has counted this scan already.
+    if (entries.has(id) ? entries.get(id)?.folds : isOld && scan.cursor) continue;
     if (makesEntry(scan.outcome, scan.verdictReason)) {
       const entry =
         entries.get(id) ??
@@ -62,10 +65,13 @@ export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
   return {
     inside: partySize > 1 ? Math.min(Math.max(inside + change, 0), partySize) : undefined,
     wasOutside: (door.exit && inside === 0) || undefined,
-    previous: entries.slice(-PASSAGES_TOLD).map(({ direction, people, at, doorLabel }) => ({
-      ...{ direction, people, doorLabel },
-      at: new Date(at).toISOString(),
-    })),
+    previous: entries
+      .filter(({ folds }) => !folds)
+      .slice(-PASSAGES_TOLD)
+      .map(({ direction, people, at, doorLabel }) => ({
+        ...{ direction, people, doorLabel },
+        at: new Date(at).toISOString(),
+      })),
   };
 }
 

@@ -36,4 +36,5 @@ export const asJudged = (listed) => ({
   validFrom: parseTime(listed.validFrom),
   validUntil: parseTime(listed.validUntil),
   entries: entriesOf(listed),
+  foldedUntil: parseTime(listed.foldedUntil),
 });

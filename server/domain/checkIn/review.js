@@ -1,0 +1,127 @@
+/**
+ * Later facts bear on earlier scans. They settle a conflict, show that a guest who was turned away
+ * could have entered, or bring the ticket of a green that came before it.
+ */
+import { conflictOf } from '../../../rules/conflict.js';
+import { standingAt } from '../../../rules/entries.js';
+import { makesEntry } from '../../../rules/verdict.js';
+import { findDuplicates, findUnsettledScans } from '../../db/scans.js';
+import { openLedger } from './ledger.js';
+
+/** @import {Transaction} from '../../db/connection.js' */
+/** @import {Scan} from '../../db/scans.js' */
+/** @import {Ticket} from '../../db/tickets.js' */
+/** @import {Ledger} from './ledger.js' */
+
+/**
+ * What has happened to tickets, by their codes.
+ * @typedef {object} Causes
+ * @property {string[]} [changed] The ticket itself has changed, or its door has.
+ * @property {string[]} [entered] It has a new way in, or a guest who may have been turned away.
+ * @property {{code: string, at: number}[]} [freed] An exit or an undo made room at that time.
+ */
+
+/** Of one ticket at a time, so that a code which is abused holds no other door up. */
+const MOST_REVIEWED = 100;
+
+/**
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {Causes} causes
+ * @param {number} now
+ * @returns {Promise<boolean>} Whether any scan was looked at again.
+ */
+export async function reviewScans(tx, eventId, { changed = [], entered = [], freed = [] }, now) {
+  const earliestFirst = freed.toSorted((a, b) => a.at - b.at);
+  const found = await Promise.all([
+    findUnsettledScans(tx, eventId, [...changed, ...freed.map(({ code }) => code)]),
+    findUnsettledScans(tx, eventId, entered, { onlyTurnedAway: true }),
+    ...earliestFirst
+      .filter(({ code }, place) => earliestFirst.findIndex((one) => one.code === code) === place)
+      .map(({ code, at }) =>
+        findDuplicates(tx, eventId, { code, after: at, limit: MOST_REVIEWED }),
+      ),
+  ]);
+  const scans = newestOfEach([...new Map(found.flat().map((scan) => [scan.id, scan])).values()]);
+  if (scans.length === 0) return false;
+
+  const ledger = await openLedger(tx, eventId, { scans, now });
+  for (const scan of scans) {
+    // As after a restore has lost the sale, and the organizer has repeated it.
+    const ticket = !scan.ticketId && ledger.ticket(scan.code ?? '');
+    if (ticket && makesEntry(scan.outcome, scan.reason))
+      ledger.write({ ...scan, ticketId: ticket.id });
+  }
+  for (const { id } of scans) revise(ledger, /** @type {Scan} */ (ledger.scan(id)), now);
+  await ledger.save();
+  return true;
+}
+
+/**
+ * @param {Scan[]} scans
+ * @returns {Scan[]} In commit order. A green that lacks its entry is never left out.
+ */
+function newestOfEach(scans) {
+  /** @type {Map<string | null, number>} */
+  const counts = new Map();
+  return scans
+    .sort((a, b) => b.version - a.version)
+    .filter(({ code, ticketId }) => {
+      const count = (counts.get(code) ?? 0) + 1;
+      counts.set(code, count);
+      return count <= MOST_REVIEWED || !ticketId;
+    })
+    .reverse();
+}
+
+/**
+ * @param {Ledger} ledger
+ * @param {Scan} scan
+ * @param {number} now
+ */
+function revise(ledger, scan, now) {
+  const ticket = ledger.ticketOf(scan);
+  if (!ticket || !(scan.conflict || scan.outcome === 'duplicate')) return;
+  const { outcome: verdict, reason = null } = ledger.review(scan, ticket);
+  const conflict = conflictOf({ ...scan, verdict });
+  const isOpen =
+    conflict !== null && !(conflict === 'turned_away' && hasSinceEntered(ticket, scan));
+
+  if (scan.conflict && !isOpen) ledger.write({ ...scan, settledAt: now });
+  else if (isOpen && (verdict !== scan.verdict || reason !== scan.reason)) {
+    ledger.write({ ...scan, verdict, reason });
+  }
+}
+
+/**
+ * Whether any of a ticket's party got in after a scan, at its checkpoint.
+ * @param {Ticket} ticket
+ * @param {Scan} scan
+ */
+const hasSinceEntered = ({ entries }, { id, checkpoint, scannedAt }) =>
+  standingAt(entries, checkpoint).some(
+    (entry) => entry.direction === 'in' && entry.id !== id && entry.at > scannedAt,
+  );
+
+/**
+ * Undoes entries for the organizer or their platform, who may undo any at any time.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {{code: string, id: string, at: number}[]} entries Each with its ticket's code.
+ * @param {number} now
+ */
+export async function undoByOrganizer(tx, eventId, entries, now) {
+  if (entries.length === 0) return;
+  const ledger = await openLedger(tx, eventId, {
+    scanIds: entries.map(({ id }) => id),
+    codes: entries.map(({ code }) => code),
+    earliest: entries.reduce((first, { at }) => Math.min(first, at), now),
+    now,
+  });
+  for (const { code, id } of entries) {
+    const ticket = ledger.ticket(code);
+    const entry = ticket?.entries.find((one) => one.id === id && one.undoneAt === null);
+    if (ticket && entry) ledger.undo(ticket, entry);
+  }
+  await reviewScans(tx, eventId, await ledger.save(), now);
+}
