@@ -17,6 +17,25 @@ const forbidImports = (files, ...bans) => ({
 /** The store's subjects. Each may import only those before it. */
 const STORE_LAYERS = ['connection', 'door', 'scan', 'list', 'sync', 'account'];
 
+/** The domain's subjects. Each may import only those before it. */
+const DOMAIN_LAYERS = [
+  'timeline',
+  'ledger',
+  'tickets',
+  'people',
+  'events',
+  'checkIn',
+  'reports',
+  'erasure',
+  'organizerApi',
+];
+
+/** Forbids a subject's imports from those that come after it. */
+const laterThan = (layers, index) => [
+  `^\\.\\./(${layers.slice(index + 1).join('|')})/`,
+  `These folders import in this order: ${layers.join(', ')}.`,
+];
+
 const NO_SERVER = ['(^|/)server/', 'The app and the server share only rules/ and languages/.'];
 const NO_APP = ['(^|/)src/', 'The app and the server share only rules/ and languages/.'];
 const NO_NAVIGATION = ['/Navigation/', 'Imports run Navigation, Screens, then component or redux.'];
@@ -34,6 +53,8 @@ const NO_QUERIES = [
 ];
 const NO_DOMAIN = ['/domain/', 'The domain uses the queries, and never the reverse.'];
 const NO_WAYS_IN = ['/(http|cli)/', 'The domain knows neither way in.'];
+
+const NO_PLATFORMS = ['/platforms/', 'The platforms use the domain, and never the reverse.'];
 
 const TWO_WORDS = '/[a-z]{2}[,.:]? [a-z]{2}/i';
 const SHOWN =
@@ -97,17 +118,31 @@ export default [
   ),
   forbidImports(['server/**'], NO_APP, NO_SQL),
   forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
-  forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN),
+  forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN, NO_PLATFORMS),
+  ...DOMAIN_LAYERS.slice(0, -1).map((layer, index) =>
+    forbidImports(
+      [`server/domain/${layer}/**`],
+      NO_APP,
+      NO_SQL,
+      NO_WAYS_IN,
+      NO_PLATFORMS,
+      laterThan(DOMAIN_LAYERS, index),
+    ),
+  ),
   forbidImports(['server/db/**'], NO_APP, NO_WAYS_IN, NO_DOMAIN),
   forbidImports(['src/**', 'index*.js'], NO_SERVER),
   forbidImports(['src/Screens/**'], NO_SERVER, NO_NAVIGATION),
   forbidImports(['src/component/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_STORE),
   forbidImports(['src/redux/**'], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_COMPONENTS),
   ...STORE_LAYERS.slice(0, -1).map((layer, index) =>
-    forbidImports([`src/redux/${layer}/**`], NO_SERVER, NO_NAVIGATION, NO_SCREENS, NO_COMPONENTS, [
-      `^\\.\\./(${STORE_LAYERS.slice(index + 1).join('|')})/`,
-      `The store's folders import in this order: ${STORE_LAYERS.join(', ')}.`,
-    ]),
+    forbidImports(
+      [`src/redux/${layer}/**`],
+      NO_SERVER,
+      NO_NAVIGATION,
+      NO_SCREENS,
+      NO_COMPONENTS,
+      laterThan(STORE_LAYERS, index),
+    ),
   ),
   forbidImports(
     ['src/redux/services/**'],

@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
-import { countGuests } from '../domain/checkIn/counts.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
+import { countGuests } from '../domain/reports/guestCounts.js';
 import { formatTime } from '../domain/times.js';
 import { ADAPTERS } from '../platforms/adapters.js';
 import { connectEvent, disconnectEvent, syncEvent } from '../platforms/connections.js';

@@ -1,9 +1,9 @@
-import { countGuests } from '../domain/checkIn/counts.js';
+import { deleteEvent } from '../domain/erasure/events.js';
 import { findStrayDoors } from '../domain/events/doorTraps.js';
-import { deleteEvent } from '../domain/events/eventDeletion.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
 import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
 import { parseTimezone } from '../domain/events/timezones.js';
+import { countGuests } from '../domain/reports/guestCounts.js';
 import { parseTime } from '../domain/times.js';
 import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';

@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
-import { scanPages } from '../domain/checkIn/scanReports.js';
+import { scanPages } from '../domain/reports/scans.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
-import { ticketPages } from '../domain/tickets/ticketReports.js';
+import { ticketPages } from '../domain/reports/tickets.js';
 import { csvChunks, SCAN_COLUMNS, TICKET_COLUMNS } from '../ticketFiles/csvExport.js';
 import { withDatabase } from './dataFolder.js';
 import { checkOutput, writeOutput } from './outputFile.js';

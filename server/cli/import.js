@@ -279,7 +279,7 @@ async function tryImport(job, options, isWanted) {
   const { list, report } = await asOnlyImport(
     db,
     event.id,
-    async (stillAlone) => {
+    async (renewImportLock) => {
       const prepared = await prepare();
       const { list, plan } = prepared;
       if (images !== undefined) await makePictureFolder(images);
@@ -288,7 +288,7 @@ async function tryImport(job, options, isWanted) {
         list.known,
         ...written.filter((known) => known.headersHash !== list.known.headersHash),
       ];
-      const pace = { now: Date.now, stillAlone, onProgress: progress('Saved') };
+      const pace = { now: Date.now, renewImportLock, onProgress: progress('Saved') };
       await runImport(db, event.id, plan, lists, pace).catch(stoppedPartWay);
       return prepared;
     },

@@ -1,7 +1,7 @@
 /** What `import --out` and `--images` write. */
 import { mkdir, stat, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import { ticketsToHandOut } from '../domain/tickets/ticketReports.js';
+import { ticketsToHandOut } from '../domain/reports/tickets.js';
 import { asCsv, asWorkbook, pictureName, rowsWithCodes } from '../ticketFiles/rowsWithCodes.js';
 import { count } from '../wording.js';
 import { checkOutput, writeOutput } from './outputFile.js';

@@ -1,12 +1,13 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { readOverview } from '../domain/events/overview.js';
+import { readOverview } from '../domain/reports/overview.js';
 import { formatTime } from '../domain/times.js';
-import { describePlatform } from '../platforms/status.js';
+import { describePlatform, readPlatformStatus } from '../platforms/status.js';
 import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print } from './terminal.js';
 
-/** @import {EventOverview as Event} from '../domain/events/overview.js' */
+/** @import {EventOverview as Event} from '../domain/reports/overview.js' */
+/** @typedef {Map<string, import('../platforms/status.js').PlatformStatus>} Connections By event. */
 
 /** @param {import('commander').Command} program */
 export function addListCommand(program) {
@@ -17,9 +18,13 @@ export function addListCommand(program) {
     .action(
       withDatabase(
         async (db, { all }) => {
-          const lines = (await readOverview(db, { now: Date.now(), withPast: all })).flatMap(
-            describeOrg,
-          );
+          const orgs = await readOverview(db, { now: Date.now(), withPast: all });
+          /** @type {Connections} */
+          const connections = new Map();
+          for (const event of orgs.flatMap(({ events }) => events)) {
+            connections.set(event.id, await readPlatformStatus(db, event.id));
+          }
+          const lines = orgs.flatMap((org) => describeOrg(org, connections));
           print(lines.join('\n') || nothingIn('the database'));
         },
         { otherwise: (dir) => print(nothingIn(dir)) },
@@ -30,11 +35,14 @@ export function addListCommand(program) {
 /** @param {string} place */
 const nothingIn = (place) => `There is nothing in ${place} yet. Begin with "checkin org add".`;
 
-/** @param {Awaited<ReturnType<typeof readOverview>>[number]} org */
-function describeOrg({ id, name, active, events, pastEvents, staff, phones, keys }) {
+/**
+ * @param {Awaited<ReturnType<typeof readOverview>>[number]} org
+ * @param {Connections} connections
+ */
+function describeOrg({ id, name, active, events, pastEvents, staff, phones, keys }, connections) {
   const timezone = events.at(-1)?.timezone ?? 'UTC';
   return section(`Organization  ${name} (${active ? 'active' : 'inactive'})  ${id}`, [
-    ...events.flatMap(describeEvent),
+    ...events.flatMap((event) => describeEvent(event, connections)),
     pastEvents > 0 && `${count(pastEvents, 'earlier event')}: add --all to see the past`,
     ...staff.map(
       (user) =>
@@ -52,15 +60,18 @@ function describeOrg({ id, name, active, events, pastEvents, staff, phones, keys
   ]);
 }
 
-/** @param {Event} event */
-function describeEvent(event) {
+/**
+ * @param {Event} event
+ * @param {Connections} connections
+ */
+function describeEvent(event, connections) {
   const when = `${span(event.startsAt, event.endsAt, event.timezone)} ${event.timezone}`;
   return section(`Event  ${event.name}  ${event.id}`, [
     event.venueLabel ? `${event.venueLabel}, ${when}` : when,
     event.ref && `The platform's id: ${event.ref}`,
     event.barcode && `Barcode: ${event.barcode}`,
     event.daily && 'Daily: a ticket gets in once a day, and the day turns at 06:00',
-    ...describePlatform(event.platform, event.timezone),
+    ...describePlatform(connections.get(event.id) ?? null, event.timezone),
     ...describeGuests(event),
     ...event.sessions.flatMap((session) => describeSession(session, event.timezone)),
   ]);

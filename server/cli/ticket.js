@@ -3,11 +3,11 @@ import { standingAt } from '../../rules/entries.js';
 import { searchTickets } from '../../rules/search.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { partyAt, TICKET_STATUSES } from '../../rules/verdict.js';
-import { undoerOf } from '../domain/checkIn/scanReports.js';
+import { undoerOf } from '../domain/reports/scans.js';
 import { undoEntries } from '../domain/checkIn/undo.js';
 import { findShutOutTypes } from '../domain/events/doorTraps.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
-import { eraseTicket } from '../domain/tickets/erasure.js';
+import { eraseTicket } from '../domain/erasure/guests.js';
 import {
   addTickets,
   everyTicket,

@@ -1,5 +1,5 @@
 import { resolveEvent } from '../domain/events/lookUp.js';
-import { ticketsToHandOut } from '../domain/tickets/ticketReports.js';
+import { ticketsToHandOut } from '../domain/reports/tickets.js';
 import { resolveTicket } from '../domain/tickets/tickets.js';
 import { count, quote } from '../wording.js';
 import { withDatabase } from './dataFolder.js';

@@ -10,8 +10,8 @@
  * @property {(sql: string) => Promise<void>} exec Several statements, with no values.
  */
 
-/** @type {Record<string, string | undefined>} The columns of fields whose names are SQL's own words. */
-const COLUMNS = { order: 'order_number', exit: 'is_exit' };
+/** @type {Record<string, string | undefined>} The columns of fields that are not named after them. */
+const COLUMNS = { order: 'order_number', exit: 'is_exit', mayShowGuestName: 'may_name' };
 
 /** @param {string} name */
 export const camelCase = (name) =>

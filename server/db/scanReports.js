@@ -71,3 +71,6 @@ export function listConflicts(db, sessionId, limit) {
     ...[sessionId, limit],
   );
 }
+
+/** More than a lead can follow up, and few enough that no door waits while they are read. */
+export const CONFLICT_LIMIT = 1000;

@@ -22,7 +22,7 @@ import { moveTallies } from './tallies.js';
  * @property {import('../../rules/api.js').ScanSource | null} source
  * @property {'online' | 'offline'} mode
  * @property {number} isLive 1 if the server decided it while the guest waited.
- * @property {number} mayName 1 if whoever sent it could see the event's names at the time.
+ * @property {number} mayShowGuestName 1 if whoever sent it could see the event's names at the time.
  * @property {Outcome} outcome What the door showed.
  * @property {Verdict} serverOutcome The first verdict, or the echo of a door's rejection.
  * @property {Verdict | null} verdict The server's own.
@@ -44,7 +44,7 @@ const FIXED = /** @type {const} */ ([
   'scannedAt',
   'source',
   'isLive',
-  'mayName',
+  'mayShowGuestName',
 ]);
 const CHANGING = /** @type {const} */ ([
   'version',

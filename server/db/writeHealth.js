@@ -28,13 +28,13 @@ export function watchWrites(engine, transaction) {
   });
 
   /** Waiting for another program's lock is no failure, as long as the database answers. */
-  async function outwait() {
+  async function failIfWriteHangs() {
     await setTimeout(PROBE_PATIENCE, null, { ref: false });
     if (failure) throw failure;
     if (probes.isBusy()) await engine.get('SELECT 1');
   }
 
-  const probe = () => Promise.race([probes.run(), outwait()]);
+  const probe = () => Promise.race([probes.run(), failIfWriteHangs()]);
 
   return {
     /** @param {unknown} error */

@@ -1,12 +1,12 @@
 import { formatCursor } from '../../rules/cursor.js';
 import { oneAtATime } from '../../rules/oneAtATime.js';
-import { headSince, readCheckins } from '../domain/changes/listeners.js';
-import { readChanges } from '../domain/changes/ticketList.js';
+import { headSince, readCheckins } from '../domain/checkIn/listeners.js';
+import { readChanges } from '../domain/checkIn/ticketList.js';
 import { isoTime } from '../domain/times.js';
 import { toCheckinEvent, toListedTicket } from './wire.js';
 
 /** @import {Head} from '../db/versions.js' */
-/** @import {Topic} from '../domain/changes/listeners.js' */
+/** @import {Topic} from '../domain/checkIn/listeners.js' */
 /** @import {ChangesEvent} from '../../rules/api.js' */
 /** @typedef {{topic: Topic, hear: (messages: any[]) => unknown, onBreak?: () => void}} Follower */
 

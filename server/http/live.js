@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { Server } from 'socket.io';
-import { eventToHear } from '../domain/changes/listeners.js';
+import { eventToHear } from '../domain/checkIn/listeners.js';
 import { hashToken, identify } from '../domain/people/tokens.js';
 import { plainText } from '../domain/text.js';
 import { Refusal } from '../refusal.js';
@@ -50,7 +50,7 @@ export function attachLive(httpServer, context, { feed, isAllowed, onError, note
     // What happened before this goes to the room that the socket was in.
     await feed.look();
     const seen = typeof message?.seen === 'string' ? message.seen : undefined;
-    /** @type {import('../domain/changes/listeners.js').Listener} */
+    /** @type {import('../domain/checkIn/listeners.js').Listener} */
     const listener = {
       tokenHash: socket.data.tokenHash,
       sessionId: typeof message?.sessionId === 'string' ? plainText(message.sessionId) : '',

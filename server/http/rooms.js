@@ -1,8 +1,8 @@
-import { whoMayHear } from '../domain/changes/listeners.js';
+import { whoMayHear } from '../domain/checkIn/listeners.js';
 import { lastPush } from './feed.js';
 
 /** @import {Socket} from 'socket.io' */
-/** @import {Listener} from '../domain/changes/listeners.js' */
+/** @import {Listener} from '../domain/checkIn/listeners.js' */
 /** @typedef {{eventId: string, listeners: Map<Socket, Listener>, stop: () => void}} Room */
 
 /**

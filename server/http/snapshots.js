@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { formatCursor } from '../../rules/cursor.js';
-import { headOf } from '../domain/changes/cursors.js';
-import { readTicketPage } from '../domain/changes/ticketList.js';
+import { headOf } from '../domain/timeline/cursors.js';
+import { readTicketPage } from '../domain/checkIn/ticketList.js';
 import { isoTime } from '../domain/times.js';
 import { compressPart, gzipOf } from './gzipParts.js';
 import { toListedTicket } from './wire.js';

@@ -12,7 +12,7 @@ import {
 import { findHead } from '../db/versions.js';
 import { createEvent } from '../domain/events/events.js';
 import { resolveOrg } from '../domain/events/lookUp.js';
-import { requireEvent, touchEvents } from '../domain/events/setUpChanges.js';
+import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
 import { checkLabel } from '../domain/text.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
@@ -125,7 +125,7 @@ export async function disconnectEvent(db, eventId) {
       throw new Refusal('not_found', 'That event is not connected to a platform.');
     const atRest = { silentSince: null, failure: null, failures: 0 };
     await updateConnection(tx, eventId, { token: null, holder: null, ...atRest });
-    await touchEvents(tx, [eventId]);
+    await tellDoors(tx, [eventId]);
   });
   await db.scrub();
 }

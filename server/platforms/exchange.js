@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { findConnection, updateConnection } from '../db/platforms.js';
-import { touchEvents } from '../domain/events/setUpChanges.js';
+import { tellDoors } from '../domain/timeline/setUpChanges.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
@@ -136,7 +136,7 @@ export async function exchange(db, eventId, options = {}) {
       const wasSilent = (await findConnection(tx, eventId))?.silentSince;
       const fields = { ...outcome, holder: null, heldUntil: 0 };
       const isSaved = await updateConnection(tx, eventId, fields, holder);
-      if (isSaved && wasSilent && outcome.heardAt) await touchEvents(tx, [eventId]);
+      if (isSaved && wasSilent && outcome.heardAt) await tellDoors(tx, [eventId]);
     });
   }
 }

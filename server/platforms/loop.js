@@ -1,6 +1,6 @@
 /** Keeps every connected event in step with its platform while a server runs. No door waits for it. */
 import { findConnection, listSchedules, updateConnection } from '../db/platforms.js';
-import { touchEvents } from '../domain/events/setUpChanges.js';
+import { tellDoors } from '../domain/timeline/setUpChanges.js';
 import { ADAPTERS } from './adapters.js';
 import { REAL_CLOCK } from './client.js';
 import { exchange, isHeld, wordsFor } from './exchange.js';
@@ -76,7 +76,7 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
       const connection = await findConnection(tx, eventId);
       if (!connection?.token || !isNewlySilent(connection, clock.now())) return;
       await updateConnection(tx, eventId, { silentSince: connection.heardAt });
-      await touchEvents(tx, [eventId]);
+      await tellDoors(tx, [eventId]);
     });
 
   async function tick() {

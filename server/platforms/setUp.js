@@ -5,9 +5,10 @@ import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
 import { isSameLabel } from '../../rules/verdict.js';
 import { findSession } from '../db/sessions.js';
 import { changeEvent } from '../domain/events/events.js';
-import { spellCheckpoint, usualHours, writeSession } from '../domain/events/sessions.js';
-import { requireEvent } from '../domain/events/setUpChanges.js';
+import { usualHours, writeSession } from '../domain/events/sessions.js';
+import { spellCheckpoint } from '../domain/ledger/checkpoints.js';
 import { oneLine } from '../domain/text.js';
+import { requireEvent } from '../domain/timeline/setUpChanges.js';
 
 /** @import {List, SetUp} from './adapters.js' */
 

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { OWN_EXPORT } from '../domain/tickets/fileRefusals.js';
+import { OWN_EXPORT } from '../domain/tickets/fileBlocks.js';
 import { addressIndex } from './addresses.js';
 import { mergeAnswers, NO_ANSWERS, withHeader } from './answers.js';
 import { oneForEachCheckpoint } from './checkIns.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
-import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { scanChanges } from '../../server/domain/reports/scans.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, CY, HOUR, MINUTE, startApp } from './harness.js';
 

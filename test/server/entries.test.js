@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
 import { listChangedTickets } from '../../server/db/tickets.js';
-import { headOf } from '../../server/domain/changes/cursors.js';
+import { headOf } from '../../server/domain/timeline/cursors.js';
 import { setSession } from '../../server/domain/events/sessions.js';
 import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { seedScans } from '../support/server.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { deleteEvent } from '../../server/domain/events/eventDeletion.js';
-import { readScansAfter } from '../../server/domain/events/platformReading.js';
+import { deleteEvent } from '../../server/domain/erasure/events.js';
+import { readScansAfter } from '../../server/domain/organizerApi/reading.js';
 import { acceptInvitation, invite } from '../../server/domain/people/invitations.js';
 import { deleteAccount } from '../../server/domain/people/staff.js';
 import { ADA, BOB, connectSocket, CY, startApp } from './harness.js';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { openDatabase } from '../../server/db/open.js';
-import { readOverview } from '../../server/domain/events/overview.js';
+import { readOverview } from '../../server/domain/reports/overview.js';
 import { buildApp } from '../../server/http/app.js';
 import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
 

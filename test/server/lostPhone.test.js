@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { PHONE_HEADER } from '../../rules/phoneReport.js';
-import { putStaff } from '../../server/domain/events/platform.js';
+import { putStaff } from '../../server/domain/organizerApi/setUp.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { afterSignIns, inTurn, QUEUE_LIMIT } from '../../server/domain/people/hashQueue.js';
 import { hashPassword } from '../../server/domain/people/passwords.js';

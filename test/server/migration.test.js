@@ -6,10 +6,10 @@ import { test } from 'node:test';
 import Sqlite from 'better-sqlite3';
 import { formatCursor } from '../../rules/cursor.js';
 import { openDatabase } from '../../server/db/open.js';
-import { headOf, versionOf } from '../../server/domain/changes/cursors.js';
-import { readChanges } from '../../server/domain/changes/ticketList.js';
+import { headOf, versionOf } from '../../server/domain/timeline/cursors.js';
+import { readChanges } from '../../server/domain/checkIn/ticketList.js';
 import { countsOf } from '../../server/domain/checkIn/counts.js';
-import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { scanChanges } from '../../server/domain/reports/scans.js';
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { makeTempDir, readScans, readTickets, removeDir } from '../support/server.js';
 

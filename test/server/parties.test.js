@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { partyAt } from '../../rules/verdict.js';
 import { findTickets } from '../../server/db/tickets.js';
-import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { scanChanges } from '../../server/domain/reports/scans.js';
 import { setEvent } from '../../server/domain/events/events.js';
 import { setSession } from '../../server/domain/events/sessions.js';
 import { addTickets } from '../../server/domain/tickets/tickets.js';

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { firstWayIn } from '../../rules/entries.js';
 import { partyAt } from '../../rules/verdict.js';
 import { findTickets } from '../../server/db/tickets.js';
-import { presentScope } from '../../server/domain/checkIn/folding.js';
+import { presentScope } from '../../server/domain/ledger/folding.js';
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
 import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, iso, MINUTE, startApp } from './harness.js';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PAGE_LIMIT } from '../../server/domain/events/platformReading.js';
-import { PUSH_LIMIT } from '../../server/domain/tickets/platformTickets.js';
+import { PAGE_LIMIT } from '../../server/domain/organizerApi/reading.js';
+import { PUSH_LIMIT } from '../../server/domain/organizerApi/pushedTickets.js';
 import { setTicket } from '../../server/domain/tickets/tickets.js';
 import { ADA, BOB, CY, HOUR, iso, manyTickets, startApp } from './harness.js';
 import { connectPlatform, readEverything } from './platform.js';

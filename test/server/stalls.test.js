@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { get } from 'node:http';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { timelineOf } from '../../server/domain/changes/versions.js';
+import { timelineOf } from '../../server/domain/timeline/versions.js';
 import { startServer } from '../support/server.js';
 import { connectSocket, startApp } from './harness.js';
 

@@ -1,7 +1,7 @@
 /** Scans that one user made on a phone, and another uploads from it. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scanChanges } from '../../server/domain/checkIn/scanReports.js';
+import { scanChanges } from '../../server/domain/reports/scans.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { deleteAccount } from '../../server/domain/people/staff.js';
 import { seedStaff } from '../support/server.js';

@@ -48,7 +48,7 @@ test('a valid ticket is admitted with its holder, and the scan is recorded', asy
       source: 'search',
       mode: 'online',
       isLive: 1,
-      mayName: 1,
+      mayShowGuestName: 1,
       unconfirmed: 0,
       direction: 'in',
       people: 1,

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { after } from 'node:test';
 import { backUp } from '../../server/db/backup.js';
 import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
-import { eventToHear } from '../../server/domain/changes/listeners.js';
+import { eventToHear } from '../../server/domain/checkIn/listeners.js';
 import { setSession } from '../../server/domain/events/sessions.js';
 import { assign, revoke } from '../../server/domain/people/assignments.js';
 import { hashToken } from '../../server/domain/people/tokens.js';

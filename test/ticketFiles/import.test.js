@@ -159,7 +159,10 @@ test('a check-in or a revocation made while an import runs outlasts it', async (
 
   const { ticket } = await scan(event, 'ABC121');
   await server.checkin('ticket', 'set', event.eventId, 'ABC122', '--status', 'revoked');
-  await runImport(server.db, event.eventId, plan, [list.known], { now: Date.now, stillAlone() {} });
+  await runImport(server.db, event.eventId, plan, [list.known], {
+    now: Date.now,
+    renewImportLock() {},
+  });
 
   const [ann, bo] = await server.tickets(event.eventId);
   assert.deepEqual(

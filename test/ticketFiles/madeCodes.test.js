@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { eraseTicket } from '../../server/domain/tickets/erasure.js';
+import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { asOnlyImport } from '../../server/domain/tickets/importMemory.js';
 import { db, newEvent } from './command.js';
 import { assertRefused, readField } from './files.js';
@@ -128,11 +128,11 @@ describe('a made code', { concurrency: 3 }, () => {
 
 test('an import that has lost its turn writes no more', async () => {
   const { eventId } = await newEvent();
-  await asOnlyImport(db, eventId, async (stillAlone) => {
-    await stillAlone();
+  await asOnlyImport(db, eventId, async (renewImportLock) => {
+    await renewImportLock();
     await db.run('UPDATE imports SET held_until = 0 WHERE event_id = ?', eventId);
     await asOnlyImport(db, eventId, async () => {});
-    await assert.rejects(stillAlone(), /Another import/);
+    await assert.rejects(renewImportLock(), /Another import/);
   });
 });
 

@@ -10,15 +10,15 @@ import {
   rulingFor,
 } from '../../../rules/verdict.js';
 import { findCodesElsewhere } from '../../db/tickets.js';
-import { scopeAt } from './folding.js';
-import { openLedger } from './ledger.js';
-import { reviewScans } from './review.js';
+import { scopeAt } from '../ledger/folding.js';
+import { openLedger } from '../ledger/ledger.js';
+import { reviewScans } from '../ledger/review.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Ruling} from '../../../rules/verdict.js' */
 /** @import {Scan} from '../../db/scans.js' */
 /** @import {Ticket} from '../../db/tickets.js' */
-/** @import {Ledger} from './ledger.js' */
+/** @import {Ledger} from '../ledger/ledger.js' */
 
 /**
  * What the door showed for a scan that it uploads.
@@ -225,7 +225,7 @@ function recordNew(ledger, presentation, found, now) {
     source: presentation.source,
     mode: shown?.mode ?? 'online',
     isLive: Number(!shown),
-    mayName: Number(presentation.mayList),
+    mayShowGuestName: Number(presentation.mayList),
     outcome: shown?.outcome ?? 'unknown',
     serverOutcome: 'unknown',
     verdict: null,

@@ -1,21 +1,15 @@
-import { checkpointsIn } from '../../../rules/entries.js';
-import { expectedAt, partyAt } from '../../../rules/verdict.js';
 import { platformSilentSince } from '../../db/platforms.js';
-import { listConflicts } from '../../db/scanReports.js';
+import { CONFLICT_LIMIT, listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
 import { ALL_ENTRIES, findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
+import { openLedger } from '../ledger/ledger.js';
 import { mayFetchList, noAccess, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
-import { everyTicket } from '../tickets/tickets.js';
-import { presentScope, scopeAt } from './folding.js';
-import { openLedger } from './ledger.js';
-import { staffOfEntries } from './scanReports.js';
+import { staffOfEntries } from './liveScans.js';
 
 /** @import {Queries} from '../../db/queries.js' */
-
-const DAY = 24 * 60 * 60 * 1000;
 
 /**
  * A session's scans from all phones, at a cost that does not grow with their number. In `counts`
@@ -51,56 +45,6 @@ export const newsFor = async (db, { eventId, sessionId, isLead }) => ({
 });
 
 /**
- * An event's people, as its doors count them. Before and after the event, its first and last days count.
- * @template {import('../../../rules/verdict.js').DoorRules} Door
- * @param {Queries} db
- * @param {import('../../db/events.js').Event} event
- * @param {Door[]} doors
- * @param {number} now
- * @returns `arrived` is the people of valid tickets who are in, and `inside` those of any ticket.
- */
-export async function countGuests(db, event, doors, now) {
-  const { daily, timezone, startsAt, endsAt } = event;
-  const at = now < startsAt - DAY ? startsAt : now > endsAt + DAY ? endsAt - 1 : now;
-  const totals = { tickets: 0, valid: 0, expected: 0 };
-  const atDoors = doors.map((door) => ({ ...door, daily, timezone, expected: 0, arrived: 0 }));
-  const checkpoints = new Map(
-    ['', ...doors.map(({ checkpoint = '' }) => checkpoint)].map((name) => [
-      name,
-      { arrived: 0, inside: 0 },
-    ]),
-  );
-  for await (const page of everyTicket(
-    db,
-    event.id,
-    at < now ? scopeAt(event, at) : presentScope(event, now),
-  )) {
-    for (const ticket of page) {
-      const isValid = ticket.status === 'valid';
-      totals.tickets += 1;
-      totals.valid += Number(isValid);
-      totals.expected += isValid ? ticket.partySize : 0;
-      for (const checkpoint of checkpointsIn(ticket.entries)) {
-        const { inside } = partyAt(ticket, { checkpoint, daily, timezone }, at);
-        const sums = checkpoints.get(checkpoint) ?? { arrived: 0, inside: 0 };
-        checkpoints.set(checkpoint, {
-          inside: sums.inside + inside,
-          arrived: sums.arrived + (isValid ? inside : 0),
-        });
-      }
-      for (const door of atDoors.filter((rules) => expectedAt(ticket, rules, at))) {
-        door.expected += ticket.partySize;
-        door.arrived += partyAt(ticket, door, at).inside;
-      }
-    }
-  }
-  return { ...totals, checkpoints, doors: atDoors };
-}
-
-/** More than a lead can follow up, and few enough that no door waits while they are read. */
-export const CONFLICT_LIMIT = 1000;
-
-/**
  * A session's conflicts from all phones, for a lead, also once the door has closed. Guests who may
  * have been turned away come first, and then the newest.
  * @param {Queries} db
@@ -121,7 +65,7 @@ export async function sessionConflicts(db, userId, sessionId, now) {
     const door = { ...access, checkpoint: scan.checkpoint };
     const ticket = tickets.get(scan.ticketId ?? '');
     // Or a lead could upload any code with an earlier time, to learn whose it is.
-    const isNamed = scan.mayName === 1 || mayFetchList(access, now);
+    const isNamed = scan.mayShowGuestName === 1 || mayFetchList(access, now);
     return {
       scan: isNamed ? scan : { ...scan, holderName: null, ticketType: null },
       ticket,

@@ -1,13 +1,13 @@
 /** Scans whose guests are waiting at the door. Those that arrive together are decided together. */
 import { findAccess } from '../../db/access.js';
+import { findNamedScans } from '../../db/scanReports.js';
 import { Refusal } from '../../refusal.js';
-import { checkSeen, withLostEvents } from '../changes/cursors.js';
 import { mayFetchList, mayScan, noAccess } from '../people/access.js';
 import { identify } from '../people/tokens.js';
 import { plainText } from '../text.js';
+import { checkSeen, withLostEvents } from '../timeline/cursors.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
-import { nameFirstScanners } from './scanReports.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
@@ -113,4 +113,28 @@ function present({ scanId, rawCode, deviceId, scannedAt, source, people }, acces
     mayList: mayFetchList(access, now),
     shown: null,
   };
+}
+
+/**
+ * A lead is also told who made the first scan of a duplicate.
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {Answered[]} answers For leads.
+ */
+export async function nameFirstScanners(db, answers) {
+  const duplicates = answers.filter(({ scan, mayList }) => mayList && scan.verdict === 'duplicate');
+  const staffOf = await staffOfEntries(
+    db,
+    duplicates.map(({ ticket }) => ticket),
+  );
+  for (const answer of duplicates) answer.staffOf = staffOf;
+}
+
+/**
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {({entries: {id: string}[]} | null | undefined)[]} tickets
+ * @returns {Promise<Map<string, string | null>>} The name of whoever scanned each of their entries.
+ */
+export async function staffOfEntries(db, tickets) {
+  const ids = tickets.flatMap((ticket) => ticket?.entries.map(({ id }) => id) ?? []);
+  return new Map((await findNamedScans(db, ids)).map(({ id, staff }) => [id, staff]));
 }

@@ -3,15 +3,15 @@ import { isInUndoWindow } from '../../../rules/limits.js';
 import { isSameLabel, makesEntry } from '../../../rules/verdict.js';
 import { findScans } from '../../db/scans.js';
 import { Refusal } from '../../refusal.js';
-import { requireSameTimeline } from '../changes/cursors.js';
-import { timelineOf } from '../changes/versions.js';
+import { requireSameTimeline } from '../timeline/cursors.js';
+import { timelineOf } from '../timeline/versions.js';
 import { mayFetchList, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { requireTicket } from '../tickets/tickets.js';
 import { recordedIn } from './checkIn.js';
-import { scopeAt } from './folding.js';
-import { openLedger } from './ledger.js';
-import { reviewScans, undoByOrganizer } from './review.js';
+import { scopeAt } from '../ledger/folding.js';
+import { openLedger } from '../ledger/ledger.js';
+import { reviewScans, undoByOrganizer } from '../ledger/review.js';
 
 /** @import {Database} from '../../db/connection.js' */
 

@@ -7,13 +7,13 @@ import {
   listPastRevocations,
 } from '../../db/access.js';
 import { findSession, listCheckpoints } from '../../db/sessions.js';
-import { requireSameTimeline } from '../changes/cursors.js';
+import { wasEverExit } from '../ledger/pastRules.js';
 import { mayFetchList, mayScan } from '../people/access.js';
 import { plainText } from '../text.js';
+import { requireSameTimeline } from '../timeline/cursors.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
-import { wasEverExit } from './pastRules.js';
-import { nameFirstScanners } from './scanReports.js';
+import { nameFirstScanners } from './liveScans.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
@@ -90,7 +90,7 @@ function originsOf(tx, items, uploader) {
       if (!found.has(key)) {
         const origin = sessionIdOf(tx, item, uploader)
           .then((sessionId) => findOrigin(tx, makerId, sessionId, uploader))
-          .then((known) => known && asItCounted(tx, known, item));
+          .then((known) => known && doorAtScanTime(tx, known, item));
         found.set(key, origin);
       }
       return found.get(key) ?? null;
@@ -144,7 +144,7 @@ async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
  * @param {BatchItem} claimed
  * @returns {Promise<Origin | null>} Null for a way out at a door that never was an exit.
  */
-async function asItCounted(tx, origin, claimed) {
+async function doorAtScanTime(tx, origin, claimed) {
   const { session } = origin;
   const exit = claimed.direction ? claimed.direction === 'out' : session.exit;
   if (exit && !session.exit && !(await wasEverExit(tx, session))) return null;

@@ -6,7 +6,7 @@ import { listSessionsOf, listTicketTypes } from '../../db/sessions.js';
 import { listSome, quote } from '../../wording.js';
 import { formatTime } from '../times.js';
 import { overlaps, usualHours } from './sessions.js';
-import { existing } from './setUpChanges.js';
+import { existing } from '../timeline/setUpChanges.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Event} from '../../db/events.js' */

@@ -5,14 +5,14 @@ import { saveEvent } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { timelineOf } from '../changes/versions.js';
+import { timelineOf } from '../timeline/versions.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { copyImportAnswers } from '../tickets/importMemory.js';
 import { writeTickets } from '../tickets/tickets.js';
 import { wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
-import { requireEvent, saveIfChanged, withChanges } from './setUpChanges.js';
+import { requireEvent, saveIfChanged, withChanges } from '../timeline/setUpChanges.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 /** @typedef {import('../../db/events.js').Event} Event */

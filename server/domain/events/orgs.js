@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listEventIdsOfOrg } from '../../db/events.js';
 import { insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
-import { touchEvents } from './setUpChanges.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
@@ -24,8 +24,7 @@ export async function addOrg(db, name) {
  */
 export function setOrgActive(db, id, active) {
   return db.transaction(async (tx) => {
-    if (await updateOrgActive(tx, id, active))
-      await touchEvents(tx, await listEventIdsOfOrg(tx, id));
+    if (await updateOrgActive(tx, id, active)) await tellDoors(tx, await listEventIdsOfOrg(tx, id));
   });
 }
 

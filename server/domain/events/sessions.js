@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { isSameLabel } from '../../../rules/verdict.js';
-import { listConflicts } from '../../db/scanReports.js';
-import {
-  insertCheckpoint,
-  listCheckpoints,
-  listSessionsOf,
-  saveSession,
-} from '../../db/sessions.js';
+import { CONFLICT_LIMIT, listConflicts } from '../../db/scanReports.js';
+import { listSessionsOf, saveSession } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
-import { CONFLICT_LIMIT } from '../checkIn/counts.js';
-import { keepPastRules } from '../checkIn/pastRules.js';
-import { reviewScans } from '../checkIn/review.js';
+import { spellCheckpoint } from '../ledger/checkpoints.js';
+import { keepPastRules } from '../ledger/pastRules.js';
+import { reviewScans } from '../ledger/review.js';
 import { checkLabel } from '../text.js';
+import {
+  requireEvent,
+  requireSession,
+  saveIfChanged,
+  withChanges,
+} from '../timeline/setUpChanges.js';
 import { formatTime, wallClockShift } from '../times.js';
-import { requireEvent, requireSession, saveIfChanged, withChanges } from './setUpChanges.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 /** @import {Event} from '../../db/events.js' */
@@ -151,18 +151,4 @@ function checkTypes(admits) {
   return admits
     .map((type) => checkLabel(type, 'A ticket type'))
     .filter((type, index, all) => all.findIndex((other) => isSameLabel(type, other)) === index);
-}
-
-/**
- * Entries are counted by a checkpoint's exact name, so each keeps the spelling that it first had.
- * @param {Transaction} tx
- * @param {string} eventId
- * @param {string} text
- */
-export async function spellCheckpoint(tx, eventId, text) {
-  if (text === '') return text;
-  const name = checkLabel(text, "A checkpoint's name");
-  const known = (await listCheckpoints(tx, eventId)).find((other) => isSameLabel(name, other));
-  if (!known) await insertCheckpoint(tx, eventId, name);
-  return known ?? name;
 }

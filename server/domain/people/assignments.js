@@ -6,7 +6,7 @@ import {
   saveAssignment,
 } from '../../db/assignments.js';
 import { findUserById } from '../../db/users.js';
-import { existing, requireSession, saveIfChanged, touchEvents } from '../events/setUpChanges.js';
+import { existing, requireSession, saveIfChanged, tellDoors } from '../timeline/setUpChanges.js';
 import { endTokens } from './tokens.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -87,7 +87,7 @@ export const shutOut = (db, userId, now) =>
   db.transaction(async (tx) => {
     const posts = (await listPostsOf(tx, userId)).filter(({ revokedAt }) => revokedAt === null);
     await Promise.all(posts.map((post) => saveAssignment(tx, { ...post, revokedAt: now })));
-    await touchEvents(tx, [...new Set(posts.map(({ eventId }) => eventId))]);
+    await tellDoors(tx, [...new Set(posts.map(({ eventId }) => eventId))]);
     await endTokens(tx, userId);
   });
 

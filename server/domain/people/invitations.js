@@ -16,7 +16,7 @@ import { findOrg } from '../../db/orgs.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findUserById, insertUser } from '../../db/users.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
-import { existing, requireSession } from '../events/setUpChanges.js';
+import { existing, requireSession } from '../timeline/setUpChanges.js';
 import { grant } from './assignments.js';
 import { checkDisplayName, eraseAccount } from './staff.js';
 import { endTokens, hashToken, identify, issueToken } from './tokens.js';

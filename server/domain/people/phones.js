@@ -12,7 +12,7 @@ export const HEARD_PRECISION = 60_000;
  * @param {import('../../../rules/phoneReport.js').PhoneReport} report
  * @param {number} now
  */
-export async function hearPhone(db, { userId, orgId }, { deviceId: id, unsent }, now) {
+export async function recordPhoneReport(db, { userId, orgId }, { deviceId: id, unsent }, now) {
   const known = await findPhone(db, orgId, id);
   const isSame = known?.userId === userId && known.unsent === unsent;
   if (isSame && Math.abs(now - known.heardAt) < HEARD_PRECISION) return;

@@ -9,8 +9,8 @@ import {
   updatePassword,
 } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
-import { anonymiseAhead, anonymiseScans } from '../checkIn/anonymise.js';
-import { touchEvents } from '../events/setUpChanges.js';
+import { anonymiseAhead, anonymiseScans } from './anonymise.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
 import { endTokens } from './tokens.js';
@@ -100,7 +100,7 @@ export const setPassword = (db, id, passwordHash) =>
  * @param {string} passwordHash
  */
 async function replacePassword(tx, id, passwordHash) {
-  await touchEvents(tx, await listEventIdsOfUser(tx, id));
+  await tellDoors(tx, await listEventIdsOfUser(tx, id));
   await updatePassword(tx, id, passwordHash);
   await endTokens(tx, id);
 }
@@ -131,7 +131,7 @@ export async function eraseAccountInSteps(db, id) {
  * @param {string} id
  */
 export async function eraseAccount(tx, id) {
-  await touchEvents(tx, await listEventIdsOfUser(tx, id));
+  await tellDoors(tx, await listEventIdsOfUser(tx, id));
   // So that the holders of its tokens can be told why they have ended.
   await addBuriedTokens(tx, id);
   await anonymiseScans(tx, id);

@@ -14,7 +14,7 @@ import {
 } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
 import { erasedGuest } from './madeCodes.js';
-import { erasedWord, readWord } from './ticketNews.js';
+import { erasedWord, lastImportedValues } from './ticketNews.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -111,7 +111,7 @@ export async function eraseSourceWords(tx, eventId, ticketId) {
   const hash = await keyedHash(tx, eventId);
   const words = (await listSourceWords(tx, [ticketId])).map(({ source, said }) => ({
     ...{ ticketId, source },
-    said: erasedWord(said, erasedGuest(readWord(said), hash)),
+    said: erasedWord(said, erasedGuest(lastImportedValues(said), hash)),
   }));
   await saveSourceWords(tx, words);
 }
@@ -121,7 +121,7 @@ export async function eraseSourceWords(tx, eventId, ticketId) {
  * @template T
  * @param {Database} db
  * @param {string} eventId
- * @param {(stillAlone: () => Promise<void>) => Promise<T>} work It calls `stillAlone` before each write.
+ * @param {(renewImportLock: () => Promise<void>) => Promise<T>} work It calls `renewImportLock` before each write.
  * @param {() => void} [onWait]
  */
 export async function asOnlyImport(db, eventId, work, onWait) {

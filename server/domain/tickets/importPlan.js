@@ -2,11 +2,11 @@ import { judgeTicket } from '../../../rules/verdict.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { fileWordPages, findSourcedTickets } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
-import { pauseForDoors } from '../changes/versions.js';
-import { refusalsOf, wasMissing } from './fileRefusals.js';
+import { pauseForDoors } from '../timeline/versions.js';
+import { blocksOf, wasMissing } from './fileBlocks.js';
 import { rememberLists } from './importMemory.js';
 import { giveCodes } from './madeCodes.js';
-import { isRepeated, newsOf, readWord, staysRefused } from './ticketNews.js';
+import { isRepeated, newsOf, lastImportedValues, staysRefused } from './ticketNews.js';
 import { applyTickets, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 
 /** @import {Database} from '../../db/connection.js' */
@@ -134,7 +134,9 @@ export async function planImport(db, event, { tickets, known }, options) {
 
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
-    .filter((t) => t.status === 'valid' && t.said && !wasMissing(refusalsOf(readWord(t.said))))
+    .filter(
+      (t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(lastImportedValues(t.said))),
+    )
     .map(({ code }) => code);
   /** @type {SourceTicket[]} */
   const absent =
@@ -196,15 +198,15 @@ function undoneImport({ lists }, moves, voided, added) {
  * @param {string} eventId
  * @param {ImportPlan} plan
  * @param {KnownList[]} lists The file's own, and that of any file which is written from it.
- * @param {{now: () => number, stillAlone: () => Promise<void>, onProgress?: (done: number, total: number) => void}} options
+ * @param {{now: () => number, renewImportLock: () => Promise<void>, onProgress?: (done: number, total: number) => void}} options
  */
 export async function runImport(db, eventId, { writes, changes }, [own, ...others], options) {
-  const { now, stillAlone, onProgress } = options;
-  await stillAlone();
+  const { now, renewImportLock, onProgress } = options;
+  await renewImportLock();
   await db.transaction((tx) => rememberLists(tx, eventId, [{ ...own, changes }, ...others]));
   for (let start = 0; start < writes.length; start += TICKETS_PER_TRANSACTION) {
     const slice = writes.slice(start, start + TICKETS_PER_TRANSACTION);
-    await stillAlone();
+    await renewImportLock();
     await applyTickets(db, eventId, slice, { now, source: 'file' });
     onProgress?.(start + slice.length, writes.length);
     await pauseForDoors();

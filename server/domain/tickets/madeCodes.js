@@ -1,7 +1,7 @@
 /** Keeps each made code with its guest from one import to the next, and asks where it cannot tell. */
 import { randomInt } from 'node:crypto';
-import { refusalsOf, wasMissing } from './fileRefusals.js';
-import { readWord } from './ticketNews.js';
+import { blocksOf, wasMissing } from './fileBlocks.js';
+import { lastImportedValues } from './ticketNews.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
 /** @import {KeyedHash} from './importMemory.js' */
@@ -40,7 +40,7 @@ function hashesOf(guest, hash) {
 }
 
 /**
- * @param {ReturnType<typeof readWord>} word
+ * @param {ReturnType<typeof lastImportedValues>} word
  * @param {KeyedHash} hash
  */
 export function erasedGuest(word, hash) {
@@ -118,11 +118,11 @@ function faintSigns({ name }) {
  */
 function storedGuests(stored, taken, hash) {
   const guests = [...stored.values()].flatMap(({ code, id, said }) => {
-    const word = readWord(said);
+    const word = lastImportedValues(said);
     if (word.guest === null || taken.has(code)) return [];
     const hashes = hashesOf(word.guest, hash);
     const label = [word.holderName, word.ticketType, word.note].filter(Boolean).join(', ');
-    const isGone = wasMissing(refusalsOf(word));
+    const isGone = wasMissing(blocksOf(word));
     return { ...guestOf(word, hashes), code, id, label, erasedName: hashes.name, isGone };
   });
   // Ids count up, so namesakes who are otherwise alike keep their order.
@@ -142,7 +142,7 @@ export function giveCodes(tickets, stored, { hash, mayBePart }) {
     .filter(({ code }) => !code)
     .map((ticket) => ({ ...guestOf(ticket, hashesOf(ticket.guest ?? '', hash)), ticket }));
   for (const ticket of tickets.filter(({ code, guest }) => code && guest)) {
-    const { name } = hashesOf(readWord(stored.get(ticket.code)?.said).guest ?? '', hash);
+    const { name } = hashesOf(lastImportedValues(stored.get(ticket.code)?.said).guest ?? '', hash);
     if (name) ticket.guest += `.${hash(nameOf(ticket))}`;
   }
   if (waiting.length === 0) return { made: new Set(), doubts: [] };

@@ -1,6 +1,6 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
 import { lackingEntries } from './fileCheckIns.js';
-import { afterFile, filesOwnRefusal, refusalsOf, topOf } from './fileRefusals.js';
+import { afterFile, filesOwnBlock, blocksOf, topOf } from './fileBlocks.js';
 import { BLANK_TICKET, NO_GUEST } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
@@ -57,9 +57,9 @@ const DETAILS = /** @type {const} */ ([
 /**
  * @param {string | null} [stored] A source's last word on a ticket.
  * @returns {Record<(typeof DETAILS)[number] | 'status' | 'checkedInAt' | 'guest' | 'origin'
- *   | 'refusals' | 'checkIns', any>} Null for what it has not said.
+ *   | 'blocks' | 'checkIns', any>} Null for what it has not said.
  */
-export function readWord(stored) {
+export function lastImportedValues(stored) {
   const said = stored ? JSON.parse(stored) : [];
   return {
     status: said[0] ?? null,
@@ -75,17 +75,17 @@ export function readWord(stored) {
     order: said[10] ?? null,
     otherName: said[11] ?? null,
     origin: said[12] ?? null,
-    refusals: said[13] ?? null,
+    blocks: said[13] ?? null,
     checkIns: said[14] ?? null,
   };
 }
 
 /**
- * The reverse of `readWord`. The order is stored, so it may only grow.
+ * The reverse of `lastImportedValues`. The order is stored, so it may only grow.
  * @param {SourceTicket} said
- * @param {ReturnType<typeof readWord>} last With its `status`, `origin` and `refusals` as they are now.
+ * @param {ReturnType<typeof lastImportedValues>} last With its `status`, `origin` and `blocks` as they are now.
  */
-function writeWord(said, last) {
+function encodeImportedValues(said, last) {
   const words = [
     last.status,
     said.holderName ?? last.holderName,
@@ -100,7 +100,7 @@ function writeWord(said, last) {
     said.order ?? last.order,
     said.otherName ?? last.otherName,
     last.origin,
-    last.refusals,
+    last.blocks,
     said.checkIns ? checkInsText(said) : last.checkIns,
   ];
   while (words.at(-1) === null) words.pop();
@@ -112,23 +112,23 @@ const checkInsText = ({ checkIns = [] }) =>
   checkIns.map(({ checkpoint, at, people }) => [checkpoint, at, people]).join();
 
 /**
- * A ticket's status once a file has spoken, and the word that keeps who refuses it.
+ * A ticket's status once a file has spoken, and the word that keeps who blocks it.
  * @param {TicketStatus | undefined} current
  * @param {string | null | undefined} stored
  * @param {SourceTicket} said
  */
-function hearFile(current, stored, said) {
-  const last = readWord(stored);
+function mergeFileStatus(current, stored, said) {
+  const last = lastImportedValues(stored);
   const origin = stored ? last.origin : (said.list ?? null);
-  const { status, refusals } = afterFile(current, refusalsOf(last), said, origin);
-  const own = topOf(refusals) ?? 'valid';
+  const { status, blocks } = afterFile(current, blocksOf(last), said, origin);
+  const own = topOf(blocks) ?? 'valid';
   return {
     status,
-    word: writeWord(said, {
+    word: encodeImportedValues(said, {
       ...last,
       origin,
       status: own,
-      refusals: refusals.length ? refusals : null,
+      blocks: blocks.length ? blocks : null,
     }),
   };
 }
@@ -139,15 +139,15 @@ function hearFile(current, stored, said) {
  * @param {SourcedTicket | undefined} stored
  * @param {SourceTicket} said
  */
-function hearPlatform(stored, said) {
-  const last = readWord(stored?.said.platform);
+function mergePlatformStatus(stored, said) {
+  const last = lastImportedValues(stored?.said.platform);
   const current = stored?.status ?? 'valid';
   const told = said.status ?? (stored ? last.status : 'valid');
-  const word = writeWord(said, { ...last, status: told });
+  const word = encodeImportedValues(said, { ...last, status: told });
   if (!told || told === last.status) return { status: current, word };
   if (told === 'absent') return { status: current === 'valid' ? 'void' : current, word };
   if (told !== 'valid') return { status: told, word };
-  const liftable = [last.status, filesOwnRefusal(refusalsOf(readWord(stored?.said.file)))];
+  const liftable = [last.status, filesOwnBlock(blocksOf(lastImportedValues(stored?.said.file)))];
   const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
   return { status: isOwn ? 'valid' : current, word };
 }
@@ -158,7 +158,7 @@ function hearPlatform(stored, said) {
  * @param {SourceTicket} said
  */
 export const isRepeated = (stored, said) =>
-  hearFile(stored.status, stored.said, said).word === stored.said;
+  mergeFileStatus(stored.status, stored.said, said).word === stored.said;
 
 /**
  * A source's word with nothing of the guest left in it.
@@ -166,7 +166,7 @@ export const isRepeated = (stored, said) =>
  * @param {string} [guest] What a made code still knows them by.
  */
 export const erasedWord = (stored, guest) =>
-  writeWord({ code: '', ...NO_GUEST, guest }, readWord(stored));
+  encodeImportedValues({ code: '', ...NO_GUEST, guest }, lastImportedValues(stored));
 
 /**
  * @param {TicketStatus} status
@@ -185,11 +185,11 @@ export const staysRefused = (status, said) =>
 export function newsOf(stored, given, source, now) {
   const said = stored?.erased ? { ...given, ...NO_GUEST } : given;
   const before = stored ?? BLANK_TICKET;
-  const last = readWord(stored?.said[source]);
+  const last = lastImportedValues(stored?.said[source]);
   const isFile = source === 'file';
   const { status, word } = isFile
-    ? hearFile(stored?.status, stored?.said.file, said)
-    : hearPlatform(stored, said);
+    ? mergeFileStatus(stored?.status, stored?.said.file, said)
+    : mergePlatformStatus(stored, said);
 
   const values = { ...before, status, ...(said.ref && { ref: said.ref, formerRef: null }) };
   let isChanged = !stored || values.status !== before.status || values.ref !== before.ref;

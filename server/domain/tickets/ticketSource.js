@@ -6,10 +6,10 @@ import { moveEntries } from '../../db/entries.js';
 import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
 import { findTickets, newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { pauseForDoors } from '../changes/versions.js';
-import { undoByOrganizer } from '../checkIn/review.js';
-import { spellCheckpoint } from '../events/sessions.js';
+import { spellCheckpoint } from '../ledger/checkpoints.js';
+import { undoByOrganizer } from '../ledger/review.js';
 import { oneLine } from '../text.js';
+import { pauseForDoors } from '../timeline/versions.js';
 import { newsOf } from './ticketNews.js';
 import { platformEntry, writeTickets } from './tickets.js';
 

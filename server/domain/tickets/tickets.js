@@ -13,11 +13,11 @@ import {
   saveTickets,
 } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { timelineOf } from '../changes/versions.js';
-import { foldEntries, needsFolding } from '../checkIn/folding.js';
-import { keepPastRules } from '../checkIn/pastRules.js';
-import { reviewScans } from '../checkIn/review.js';
-import { withChanges } from '../events/setUpChanges.js';
+import { timelineOf } from '../timeline/versions.js';
+import { foldEntries, needsFolding } from '../ledger/folding.js';
+import { keepPastRules } from '../ledger/pastRules.js';
+import { reviewScans } from '../ledger/review.js';
+import { withChanges } from '../timeline/setUpChanges.js';
 
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */

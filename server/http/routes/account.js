@@ -1,4 +1,4 @@
-import { requireSameTimeline } from '../../domain/changes/cursors.js';
+import { requireSameTimeline } from '../../domain/timeline/cursors.js';
 import { acceptInvitation, lookAtInvitation } from '../../domain/people/invitations.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
 import { deleteAccount } from '../../domain/people/staff.js';

@@ -1,7 +1,7 @@
 import { SEEN_HEADER } from '../../../rules/api.js';
 import { parsePhoneReport, PHONE_HEADER } from '../../../rules/phoneReport.js';
-import { withLostEvents } from '../../domain/changes/cursors.js';
-import { hearPhone } from '../../domain/people/phones.js';
+import { withLostEvents } from '../../domain/timeline/cursors.js';
+import { recordPhoneReport } from '../../domain/people/phones.js';
 import { hashToken, identify } from '../../domain/people/tokens.js';
 import { Refusal } from '../../refusal.js';
 
@@ -31,7 +31,7 @@ export function requireSignIn({ db, now }, leniency) {
     request.setDecorator('caller', caller);
     const report = parsePhoneReport(request.headers[PHONE_HEADER]);
     // No call waits or fails for this, and the phone's next one says it again.
-    if (report) hearPhone(db, caller, report, now()).catch(() => {});
+    if (report) recordPhoneReport(db, caller, report, now()).catch(() => {});
   };
 }
 

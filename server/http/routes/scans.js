@@ -2,7 +2,7 @@ import { markSettled, sessionConflicts } from '../../domain/checkIn/counts.js';
 import { createValidator } from '../../domain/checkIn/liveScans.js';
 import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
-import { findErasures } from '../../domain/tickets/erasure.js';
+import { findErasures } from '../../domain/erasure/guests.js';
 import { toAnswer, toBatchResult, toSessionConflict, toValidateReply } from '../scanReplies.js';
 import { callerOf, requireSignIn, seenBy, tokenHashOf } from './caller.js';
 import { BATCH, BATCH_ITEM, CONFLICTS, ERASURES, SETTLE, UNDO, VALIDATE } from './scanSchemas.js';

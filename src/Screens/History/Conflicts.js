@@ -13,10 +13,10 @@ import {
   selectListedOthers,
 } from '../../redux/scan/history.js';
 import { refreshOthersConflicts, selectOthersProgress } from '../../redux/scan/othersConflicts.js';
-import { othersEntry, ownEntry } from './entries.js';
-import { EntryList } from './EntryList.js';
+import { othersRow, ownRow } from './rows.js';
+import { RowList } from './RowList.js';
 
-/** @param {import('./entries.js').Entry} entry */
+/** @param {import('./rows.js').Row} row */
 const urgencyOf = ({ conflict }) => (conflict === 'turned_away' ? 1 : 0);
 
 const othersMissing = () => t('history.otherPhonesConflicts');
@@ -32,11 +32,11 @@ export function Conflicts({ navigation }) {
   useEffect(() => dispatch(followCounts()), [dispatch]);
   useEffect(() => void dispatch(refreshOthersConflicts()), [dispatch, sessionId]);
 
-  const entries = useMemo(
+  const rows = useMemo(
     () =>
       [
-        ...own.map((scan) => ownEntry(scan, withDoors)),
-        ...others.map((other) => othersEntry(other, withDoors)),
+        ...own.map((scan) => ownRow(scan, withDoors)),
+        ...others.map((other) => othersRow(other, withDoors)),
       ].sort((a, b) => urgencyOf(b) - urgencyOf(a)),
     [own, others, withDoors],
   );
@@ -48,7 +48,7 @@ export function Conflicts({ navigation }) {
     else navigation.navigate('ScanDetail', { id });
   }
 
-  if (entries.length === 0) {
+  if (rows.length === 0) {
     if (progress === 'loading') return <Message title={t('history.askingTheServer')} />;
     if (progress === 'failed') {
       return (
@@ -82,5 +82,5 @@ export function Conflicts({ navigation }) {
       )}
     </>
   );
-  return <EntryList entries={entries} onOpen={open} footer={footer} />;
+  return <RowList rows={rows} onOpen={open} footer={footer} />;
 }

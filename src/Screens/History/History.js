@@ -14,8 +14,8 @@ import {
 } from '../../redux/scan/history.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { Conflicts } from './Conflicts.js';
-import { ownEntry } from './entries.js';
-import { EntryList } from './EntryList.js';
+import { ownRow } from './rows.js';
+import { RowList } from './RowList.js';
 
 const filterNames = () => ({
   all: t('history.all'),
@@ -75,13 +75,13 @@ function Scans({ navigation }) {
   const { filter, query } = useAppSelector(selectHistoryView);
   const scans = useAppSelector(selectListedHistory);
   const withDoors = useAppSelector(selectHistoryMixesDoors);
-  const entries = useMemo(() => scans.map((scan) => ownEntry(scan, withDoors)), [scans, withDoors]);
+  const rows = useMemo(() => scans.map((scan) => ownRow(scan, withDoors)), [scans, withDoors]);
   const open = useCallback(
     /** @param {string} id */
     (id) => navigation.navigate('ScanDetail', { id }),
     [navigation],
   );
-  if (entries.length > 0) return <EntryList key={query} entries={entries} onOpen={open} />;
+  if (rows.length > 0) return <RowList key={query} rows={rows} onOpen={open} />;
 
   return query.trim() ? (
     <Message

@@ -1,8 +1,8 @@
 import { SCAN_SOURCES } from '../../../../rules/api.js';
 import { PARTY_LIMIT } from '../../../../rules/limits.js';
 import { OUTCOMES, REASONS, TICKET_STATUSES } from '../../../../rules/verdict.js';
-import { PAGE_LIMIT } from '../../../domain/events/platformReading.js';
-import { PUSH_LIMIT } from '../../../domain/tickets/platformTickets.js';
+import { PAGE_LIMIT } from '../../../domain/organizerApi/reading.js';
+import { PUSH_LIMIT } from '../../../domain/organizerApi/pushedTickets.js';
 import {
   BOOLEAN,
   INTEGER,

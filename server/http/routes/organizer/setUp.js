@@ -1,5 +1,5 @@
 import { sessionStatus } from '../../../../rules/sessionStatus.js';
-import { deleteEvent } from '../../../domain/events/eventDeletion.js';
+import { deleteEvent } from '../../../domain/erasure/events.js';
 import {
   eventOf,
   putAssignment,
@@ -9,8 +9,8 @@ import {
   removeAssignment,
   sessionOf,
   staffOf,
-} from '../../../domain/events/platform.js';
-import { doorsOf, eventsOf } from '../../../domain/events/platformReading.js';
+} from '../../../domain/organizerApi/setUp.js';
+import { doorsOf, eventsOf } from '../../../domain/organizerApi/reading.js';
 import { parseTimezone } from '../../../domain/events/timezones.js';
 import { cancelInvitations, invite } from '../../../domain/people/invitations.js';
 import { deleteAccount } from '../../../domain/people/staff.js';

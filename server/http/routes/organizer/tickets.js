@@ -1,11 +1,11 @@
-import { eventOf } from '../../../domain/events/platform.js';
-import { readScansAfter, readTicketsAfter } from '../../../domain/events/platformReading.js';
-import { eraseTicket } from '../../../domain/tickets/erasure.js';
+import { eventOf } from '../../../domain/organizerApi/setUp.js';
+import { readScansAfter, readTicketsAfter } from '../../../domain/organizerApi/reading.js';
+import { eraseTicket } from '../../../domain/erasure/guests.js';
 import {
   PUSH_ENTRY_LIMIT,
   PUSH_LIMIT,
   pushTickets,
-} from '../../../domain/tickets/platformTickets.js';
+} from '../../../domain/organizerApi/pushedTickets.js';
 import { resolveTicket } from '../../../domain/tickets/tickets.js';
 import { isoTime, isoTimeOrNull } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';

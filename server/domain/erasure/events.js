@@ -6,9 +6,9 @@ import {
   RECORD_TABLES,
 } from '../../db/erasure.js';
 import { deleteDoorAccess, deleteEventRows } from '../../db/events.js';
-import { pauseForDoors } from '../changes/versions.js';
+import { pauseForDoors } from '../timeline/versions.js';
 import { eraseAccountInSteps } from '../people/staff.js';
-import { touchEvents } from './setUpChanges.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 
@@ -27,7 +27,7 @@ export async function deleteEvent(db, id) {
     for (const userId of await listOwnAccounts(db, id)) await eraseAccountInSteps(db, userId);
     isShut = await db.transaction(async (tx) => {
       if ((await listOwnAccounts(tx, id)).length > 0) return false;
-      await touchEvents(tx, [id]);
+      await tellDoors(tx, [id]);
       await deleteDoorAccess(tx, id);
       await noteDeletion(tx, id);
       return true;

@@ -1,8 +1,8 @@
 /** An event's tickets as a phone follows them: whole, and then by what has changed. */
 import { formatCursor } from '../../../rules/cursor.js';
 import { listChangedTickets, listTickets } from '../../db/tickets.js';
-import { presentScope } from '../checkIn/folding.js';
-import { cursorAt, headOf } from './cursors.js';
+import { presentScope } from '../ledger/folding.js';
+import { cursorAt, headOf } from '../timeline/cursors.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Head} from '../../db/versions.js' */

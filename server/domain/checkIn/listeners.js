@@ -5,7 +5,7 @@ import { findHead } from '../../db/versions.js';
 import { Refusal } from '../../refusal.js';
 import { mayFetchList, mayScan } from '../people/access.js';
 import { identify } from '../people/tokens.js';
-import { checkSeen, isInTimeline } from './cursors.js';
+import { checkSeen, isInTimeline } from '../timeline/cursors.js';
 
 export { listCheckins as readCheckins } from '../../db/entries.js';
 

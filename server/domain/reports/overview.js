@@ -6,9 +6,8 @@ import { listKeys } from '../../db/keys.js';
 import { listOrgs } from '../../db/orgs.js';
 import { listSessions, listSessionsOf } from '../../db/sessions.js';
 import { listUsers } from '../../db/users.js';
-import { readPlatformStatus } from '../../platforms/status.js';
-import { countGuests } from '../checkIn/counts.js';
 import { recentPhones } from '../people/phones.js';
+import { countGuests } from './guestCounts.js';
 
 /** @import {Event} from '../../db/events.js' */
 /** @import {Queries} from '../../db/queries.js' */
@@ -75,6 +74,6 @@ async function readEvent(db, event, now) {
     assignments: assignments.filter(({ sessionId }) => sessionId === session.id),
     invitations: await countUnspentInvitations(db, session.id),
   }));
-  const platform = await readPlatformStatus(db, event.id);
-  return { ...event, sessions: await Promise.all(sessions), guests, platform };
+
+  return { ...event, sessions: await Promise.all(sessions), guests };
 }

@@ -1,10 +1,10 @@
 import { findErased, listCodesOfRef, listScansOfTicket, reversionScans } from '../../db/erasure.js';
 import { findSourcedTickets } from '../../db/ticketImport.js';
 import { findTickets } from '../../db/tickets.js';
-import { timelineOf } from '../changes/versions.js';
+import { timelineOf } from '../timeline/versions.js';
 import { plainText } from '../text.js';
-import { eraseSourceWords } from './importMemory.js';
-import { requireTicket, writeTickets } from './tickets.js';
+import { eraseSourceWords } from '../tickets/importMemory.js';
+import { requireTicket, writeTickets } from '../tickets/tickets.js';
 
 /** @import {Database} from '../../db/connection.js' */
 

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { findEvent } from '../../db/events.js';
 import { findSession } from '../../db/sessions.js';
 import { Refusal } from '../../refusal.js';
-import { timelineOf } from '../changes/versions.js';
+import { timelineOf } from './versions.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */
@@ -49,7 +49,7 @@ export async function saveIfChanged(tx, eventId, { before, after, save }) {
  * @param {Transaction} tx
  * @param {string[]} eventIds
  */
-export async function touchEvents(tx, eventIds) {
+export async function tellDoors(tx, eventIds) {
   for (const eventId of eventIds) (await timelineOf(tx, eventId)).setupChanged();
 }
 

@@ -4,7 +4,7 @@ import {
   listScansNaming,
   noteDeletion,
 } from '../../db/erasure.js';
-import { pauseForDoors, timelineOf } from '../changes/versions.js';
+import { pauseForDoors, timelineOf } from '../timeline/versions.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 

@@ -3,9 +3,13 @@ import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { checkLabel } from '../text.js';
 import { isNow, parseDeadline, parseTime } from '../times.js';
-import { applyTickets, requireWellFormed, TICKETS_PER_TRANSACTION } from './ticketSource.js';
+import {
+  applyTickets,
+  requireWellFormed,
+  TICKETS_PER_TRANSACTION,
+} from '../tickets/ticketSource.js';
 
-/** @import {SourceTicket} from './ticketNews.js' */
+/** @import {SourceTicket} from '../tickets/ticketNews.js' */
 /** @import {Event} from '../../db/events.js' */
 /** @import {Ticket} from '../../db/tickets.js' */
 /**
@@ -90,7 +94,7 @@ function ticketReader({ id: eventId, timezone }, now) {
 
   /**
    * @param {PushedEntry} entry
-   * @returns {import('./ticketSource.js').SourceEntry}
+   * @returns {import('../tickets/ticketSource.js').SourceEntry}
    */
   const readEntry = ({ id, at, checkpoint, direction = 'in', people, isUndone }) => ({
     id: checkLabel(id, "An entry's id"),

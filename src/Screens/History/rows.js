@@ -8,7 +8,7 @@ import { lookOfOthers, lookOfScan, nameOf, noName } from '../shared/scanWords.js
 
 /**
  * A row of History. Its words are made only when it is drawn.
- * @typedef {object} Entry
+ * @typedef {object} Row
  * @property {string} id
  * @property {import('../../../rules/conflict.js').Conflict | null} conflict
  * @property {number} extraLines
@@ -18,9 +18,9 @@ import { lookOfOthers, lookOfScan, nameOf, noName } from '../shared/scanWords.js
 /**
  * @param {import('../../redux/scan/row.js').Scan} scan
  * @param {boolean} withDoor
- * @returns {Entry}
+ * @returns {Row}
  */
-export function ownEntry(scan, withDoor) {
+export function ownRow(scan, withDoor) {
   const conflict = conflictOf(scan);
   return {
     id: scan.id,
@@ -44,9 +44,9 @@ export function ownEntry(scan, withDoor) {
  * A conflict that a lead has from another phone.
  * @param {import('../../redux/scan/othersConflicts.js').OthersConflict} conflict
  * @param {boolean} withDoor
- * @returns {Entry}
+ * @returns {Row}
  */
-export const othersEntry = (conflict, withDoor) => ({
+export const othersRow = (conflict, withDoor) => ({
   id: conflict.scanId,
   conflict: conflict.conflict,
   extraLines: 2,

@@ -8,10 +8,10 @@ import { leastHeightOf, ScanRow } from './ScanRow.js';
 /**
  * Draws only the rows in view, but knows where each one lies, so a fling runs to the real end. A row
  * that has not been drawn yet is taken to have its least height.
- * @param {{entries: import('./entries.js').Entry[], onOpen: (id: string) => void,
+ * @param {{rows: import('./rows.js').Row[], onOpen: (id: string) => void,
  *   footer?: import('react').ReactElement | null}} props
  */
-export function EntryList({ entries, onOpen, footer }) {
+export function RowList({ rows, onOpen, footer }) {
   const now = useAppSelector(selectNow);
   const { fontScale } = useWindowDimensions();
   const [growths, setGrowths] = useState(() => /** @type {Map<string, number>} */ (new Map()));
@@ -25,17 +25,17 @@ export function EntryList({ entries, onOpen, footer }) {
   );
   const layouts = useMemo(() => {
     let end = 0;
-    return entries.map(({ id, extraLines }, index) => {
+    return rows.map(({ id, extraLines }, index) => {
       const length = leastHeightOf(extraLines, fontScale) + (growths.get(id) ?? 0);
       end += length;
       return { index, length, offset: end - length };
     });
-  }, [entries, growths, fontScale]);
+  }, [rows, growths, fontScale]);
 
   return (
     <FlatList
       testID="scan-list"
-      data={entries}
+      data={rows}
       extraData={now}
       getItemLayout={(_, index) => layouts[index]}
       renderItem={({ item }) => (

@@ -65,27 +65,3 @@ export async function* scanPages(db, eventId) {
     yield (await findNamedScans(db, ids.slice(start, start + PAGE_SIZE))).map(reportScan);
   }
 }
-
-/**
- * @param {import('../../db/queries.js').Queries} db
- * @param {({entries: {id: string}[]} | null | undefined)[]} tickets
- * @returns {Promise<Map<string, string | null>>} The name of whoever scanned each of their entries.
- */
-export async function staffOfEntries(db, tickets) {
-  const ids = tickets.flatMap((ticket) => ticket?.entries.map(({ id }) => id) ?? []);
-  return new Map((await findNamedScans(db, ids)).map(({ id, staff }) => [id, staff]));
-}
-
-/**
- * A lead is also told who made the first scan of a duplicate.
- * @param {import('../../db/queries.js').Queries} db
- * @param {import('./liveScans.js').Answered[]} answers For leads.
- */
-export async function nameFirstScanners(db, answers) {
-  const duplicates = answers.filter(({ scan, mayList }) => mayList && scan.verdict === 'duplicate');
-  const staffOf = await staffOfEntries(
-    db,
-    duplicates.map(({ ticket }) => ticket),
-  );
-  for (const answer of duplicates) answer.staffOf = staffOf;
-}

@@ -2,7 +2,7 @@
 import { firstWayIn, namedWaysIn } from '../../../rules/entries.js';
 import { partyAt } from '../../../rules/verdict.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
-import { everyTicket } from './tickets.js';
+import { everyTicket } from '../tickets/tickets.js';
 
 /**
  * @param {import('../../db/tickets.js').Ticket} ticket

@@ -4,8 +4,8 @@ import { listAssignmentsAt } from '../../db/assignments.js';
 import { listEvents } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { listChangedTickets } from '../../db/tickets.js';
-import { cursorAt, headOf, versionOf } from '../changes/cursors.js';
-import { scanChanges } from '../checkIn/scanReports.js';
+import { cursorAt, headOf, versionOf } from '../timeline/cursors.js';
+import { scanChanges } from '../reports/scans.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 

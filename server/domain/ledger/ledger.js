@@ -9,7 +9,7 @@ import { saveEntries } from '../../db/entries.js';
 import { findScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets, saveTickets } from '../../db/tickets.js';
-import { timelineOf } from '../changes/versions.js';
+import { timelineOf } from '../timeline/versions.js';
 import { foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
 import { readPastRules } from './pastRules.js';
 

@@ -17,9 +17,9 @@ import { afterSignIns } from '../people/hashQueue.js';
 import { hashPassword, verifyPassword } from '../people/passwords.js';
 import { checkEmail, checkPassword, writeStaff } from '../people/staff.js';
 import { isPrintable } from '../text.js';
-import { changeEvent, createEvent } from './events.js';
-import { writeSession } from './sessions.js';
-import { existing, requireEvent, requireSession, saveIfChanged } from './setUpChanges.js';
+import { changeEvent, createEvent } from '../events/events.js';
+import { writeSession } from '../events/sessions.js';
+import { existing, requireEvent, requireSession, saveIfChanged } from '../timeline/setUpChanges.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Database} from '../../db/connection.js' */
@@ -53,7 +53,7 @@ export const staffOf = async (db, orgId, email) =>
 /**
  * @param {Database} db
  * @param {{orgId: string, ref: string}} name
- * @param {Omit<import('./events.js').NewEvent, 'id' | 'orgId' | 'ref'>} fields
+ * @param {Omit<import('../events/events.js').NewEvent, 'id' | 'orgId' | 'ref'>} fields
  */
 export function putEvent(db, { orgId, ref }, fields) {
   return db.transaction(async (tx) => {
@@ -65,7 +65,7 @@ export function putEvent(db, { orgId, ref }, fields) {
 /**
  * @param {Database} db
  * @param {{eventId: string, ref: string}} name
- * @param {import('./sessions.js').SessionChanges} changes
+ * @param {import('../events/sessions.js').SessionChanges} changes
  * @param {number} now
  */
 export function putSession(db, { eventId, ref }, changes, now) {
