@@ -1,6 +1,8 @@
 import { resolve } from 'node:path';
 import { Option } from 'commander';
 import { hasDatabase, openDatabase, openExisting, openPostgres } from '../db/open.js';
+import { finishErasures } from '../domain/erasure/erasures.js';
+import { Refusal } from '../refusal.js';
 import { warn } from './terminal.js';
 
 /** @import {Command} from 'commander' */
@@ -71,11 +73,13 @@ export async function openAddress(url, options) {
  * Makes a command's action that has the database open while it runs.
  * @param {(db: import('../db/connection.js').Database, ...args: any[]) => Promise<void>} action
  *   After the database, it gets the command's arguments and then its options.
- * @param {{create?: boolean, otherwise?: (dir: string) => void, asItIs?: boolean}} [options] Where
+ * @param {{create?: boolean, otherwise?: (dir: string) => void, asItIs?: boolean,
+ *   erases?: 'event' | 'account'}} [options] Where
  *   the data folder has no database, `create` makes one, and `otherwise` runs in place of the action.
- *   With `asItIs`, an older database is not migrated.
+ *   With `asItIs`, an older database is not migrated. With `erases`, it is no error that the record
+ *   is gone if an interrupted erasure of that kind has only now been finished.
  */
-export function withDatabase(action, { create, otherwise, asItIs } = {}) {
+export function withDatabase(action, { create, otherwise, asItIs, erases } = {}) {
   return async (/** @type {any[]} */ ...args) => {
     const { database: url } = args.at(-1).optsWithGlobals();
     const dir = dataFolder(args.at(-1));
@@ -85,6 +89,12 @@ export function withDatabase(action, { create, otherwise, asItIs } = {}) {
       : openFolder(dir, { create, asItIs }));
     try {
       await action(db, ...args);
+      // What fails here, as in a read-only folder, stays recorded for the next command or server.
+      if (!asItIs && !create) await finishErasures(db).catch(() => {});
+    } catch (error) {
+      const isGone = erases && error instanceof Refusal && error.kind === 'not_found';
+      if (!isGone || !(await finishErasures(db)).includes(erases)) throw error;
+      warn(`The erasure of an ${erases} had been interrupted, and is now finished.`);
     } finally {
       await db.close();
     }

@@ -1,4 +1,4 @@
-import { deleteEvent } from '../domain/erasure/events.js';
+import { deleteEvent } from '../domain/erasure/erasures.js';
 import { findStrayDoors } from '../domain/events/doorTraps.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
 import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
@@ -91,14 +91,17 @@ export function addEventCommands(program) {
     .argument(...EVENT)
     .option('--yes', 'it cannot be undone')
     .action(
-      withDatabase(async (db, eventName, { yes }) => {
-        const event = await resolveEvent(db, eventName);
-        if (yes) return deleteEvent(db, event.id);
-        const tickets = count((await countGuests(db, event, [], Date.now())).tickets, 'ticket');
-        throw new Error(
-          `This erases ${event.name}, its ${tickets} and its scans for good. Export what you need, then add --yes.`,
-        );
-      }),
+      withDatabase(
+        async (db, eventName, { yes }) => {
+          const event = await resolveEvent(db, eventName);
+          if (yes) return deleteEvent(db, event.id);
+          const tickets = count((await countGuests(db, event, [], Date.now())).tickets, 'ticket');
+          throw new Error(
+            `This erases ${event.name}, its ${tickets} and its scans for good. Export what you need, then add --yes.`,
+          );
+        },
+        { erases: 'event' },
+      ),
     );
 }
 

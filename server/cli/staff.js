@@ -1,14 +1,9 @@
 import { text } from 'node:stream/consumers';
+import { deleteAccount } from '../domain/erasure/erasures.js';
 import { resolveNewPost, resolveOrg, resolvePost, resolveUser } from '../domain/events/lookUp.js';
 import { assign, doorsLeftTo, revoke, shutOut } from '../domain/people/assignments.js';
 import { hashPassword } from '../domain/people/passwords.js';
-import {
-  addStaff,
-  checkNewStaff,
-  checkPassword,
-  deleteAccount,
-  setPassword,
-} from '../domain/people/staff.js';
+import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/people/staff.js';
 import { withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
 import { print } from './terminal.js';
@@ -55,7 +50,7 @@ export function addStaffCommands(program) {
     .description('delete an account, and take its name off its scans')
     .argument('<person>', PERSON)
     .option('--yes', 'confirm it, since it cannot be undone')
-    .action(withDatabase(deleteStaff));
+    .action(withDatabase(deleteStaff, { erases: 'account' }));
 
   program
     .command('assign')

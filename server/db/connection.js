@@ -26,11 +26,10 @@ import { watchWrites } from './writeHealth.js';
 
 /**
  * @typedef {object} Upkeep
- * @property {import('./engines/engine.js').Engine} engine For migrating and copying.
+ * @property {import('./engines/engine.js').Engine} engine For migrating, copying and vacuuming.
  * @property {() => Promise<void>} checkWritable Free until a write fails. From then on it tries one
  *   of its own, and throws until that works.
  * @property {() => Promise<void>} probeWrite Throws unless a write works now, or has just worked.
- * @property {() => Promise<void>} scrub Clears what was deleted out of the database's files.
  * @property {() => Promise<void>} close
  */
 
@@ -103,7 +102,6 @@ export function connect(engine) {
     readTransaction: outside(around(engine.read)),
     checkWritable: health.checkWritable,
     probeWrite: health.probeWrite,
-    scrub: outside(engine.scrub),
     close: outside(() => (closed ??= commits.finished().then(engine.close))),
   };
 }

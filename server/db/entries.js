@@ -4,7 +4,7 @@ import { inserter, replacing } from './placeholders.js';
 /**
  * @typedef {import('../../rules/entries.js').Entry & {sessionId: string | null}} Entry
  */
-/** @typedef {Entry & {eventId: string, version: number, ticketId: string, undoneBy: string | null}} EntryRow */
+/** @typedef {Entry & {eventId: string, version: number, ticketId: string, undoneBy: string | null, recordedAt: number}} EntryRow */
 
 /**
  * Adds entries. Of one that is stored already, only its undo is taken.
@@ -24,6 +24,7 @@ export const saveEntries = inserter(
     'sessionId',
     'undoneAt',
     'undoneBy',
+    'recordedAt',
   ],
   replacing('ticket_id, at, id', ['version', 'undoneAt', 'undoneBy']),
 );

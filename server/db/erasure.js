@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { inSlices, marks } from './placeholders.js';
 
 /** @import {Queries} from './queries.js' */
@@ -120,8 +121,62 @@ export const reversionScans = (tx, scans) =>
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @param {string} ticketId
+ * @param {string[]} ticketIds
  * @returns {Promise<{id: string}[]>} It reads all of the event's scans.
  */
-export const listScansOfTicket = (db, eventId, ticketId) =>
-  db.all('SELECT id FROM scans WHERE event_id = ? AND ticket_id = ?', eventId, ticketId);
+export async function listScansOfTickets(db, eventId, ticketIds) {
+  const slices = await inSlices(ticketIds, (slice) =>
+    db.all(
+      `SELECT id FROM scans WHERE event_id = ? AND ticket_id IN (${marks(slice.length)})`,
+      eventId,
+      ...slice,
+    ),
+  );
+  return slices.flat();
+}
+
+/** @typedef {{id: string, kind: 'event' | 'account' | 'vacuum'}} Erasure */
+
+/** @type {(tx: Queries, erasure: Erasure) => Promise<number>} */
+export const addUnfinished = (tx, { id, kind }) =>
+  tx.run(
+    'INSERT INTO unfinished_erasures (id, kind) VALUES (?, ?) ON CONFLICT DO NOTHING',
+    id,
+    kind,
+  );
+
+/** @param {Queries} tx The one that deletes the text, so that no interruption comes between. */
+export const oweVacuum = (tx) => addUnfinished(tx, { id: randomUUID(), kind: 'vacuum' });
+
+/** @type {(db: Queries) => Promise<Erasure[]>} */
+export const listUnfinished = (db) => db.all('SELECT id, kind FROM unfinished_erasures');
+
+/** @type {(tx: Queries, ids: string[]) => Promise<unknown>} */
+export const deleteUnfinished = (tx, ids) =>
+  inSlices(ids, (slice) =>
+    tx.run(`DELETE FROM unfinished_erasures WHERE id IN (${marks(slice.length)})`, ...slice),
+  );
+
+/**
+ * Whether a guest has lately gone through a door. An undo also takes a new version, so the last few
+ * entries of each open event are looked at.
+ * @param {Queries} db
+ * @param {{since: number, now: number}} span
+ */
+export async function hasRecentEntries(db, { since, now }) {
+  const sql = `SELECT 1 AS found FROM sessions s WHERE s.opens_at <= ? AND s.closes_at > ? AND ? < (
+    SELECT MAX(recorded_at) FROM
+      (SELECT recorded_at FROM entries WHERE event_id = s.event_id ORDER BY version DESC LIMIT 20) newest) LIMIT 1`;
+  return (await db.get(sql, now, since, since)) !== null;
+}
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {string} order
+ * @returns {Promise<string[]>} It reads all of the event's tickets.
+ */
+export async function listCodesOfOrder(db, eventId, order) {
+  const sql = 'SELECT code FROM tickets WHERE event_id = ? AND order_number = ?';
+  return (await db.all(sql, eventId, order)).map(({ code }) => code);
+}

@@ -44,8 +44,6 @@ async function openEngine(engine, { asItIs, onMigrated, dir } = {}) {
     if (copy) {
       mkdirSync(dir, { recursive: true, mode: 0o700 });
       await keepOldFormat(db, copy, format);
-      // Older versions left deleted rows in free pages, which `scrub` does not look at.
-      await engine.rewrite?.();
     }
     await migrate(db);
     if (copy) onMigrated?.(copy);

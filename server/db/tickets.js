@@ -21,6 +21,7 @@ import { snakeCase } from './queries.js';
  * @property {string} order
  * @property {string} otherName The holder's name in another script, for the search.
  * @property {number} erased 1 once its guest's details have been erased.
+ * @property {number} buyerErased 1 once its buyer's name has been, with another ticket of the order.
  * @property {number | null} validFrom
  * @property {number | null} validUntil
  */
@@ -62,6 +63,7 @@ const FIELDS = /** @type {const} */ ([
   'order',
   'otherName',
   'erased',
+  'buyerErased',
   'validFrom',
   'validUntil',
 ]);

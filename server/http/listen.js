@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { isIPv6 } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { keepFinishingErasures } from '../domain/erasure/erasures.js';
 import { keepRenewed } from '../tls/renewal.js';
 import { buildApp } from './app.js';
 import { createSparseLog } from './log.js';
@@ -41,7 +42,8 @@ export async function serveUntilStopped(settings) {
   const tls = await certificate?.();
   const isBuilt = existsSync(join(WEB_ROOT, 'index.html'));
   const site = { root: isBuilt ? WEB_ROOT : undefined, pages };
-  const app = buildApp({ ...createSparseLog(), ...options, tls, site });
+  const log = createSparseLog();
+  const app = buildApp({ ...log, ...options, tls, site });
   const stopped = new Promise((stop) => STOP_SIGNALS.forEach((name) => process.on(name, stop)));
 
   /** @type {Set<import('node:net').Socket>} */
@@ -65,7 +67,9 @@ export async function serveUntilStopped(settings) {
     keepRenewed(/** @type {import('node:https').Server} */ (app.server), tls, certificate);
   }
 
+  const stopErasing = keepFinishingErasures(options.db, log.onError);
   const signal = await stopped;
+  stopErasing();
   // A phone that has lost its network never finishes its request or its goodbye.
   setTimeout(() => connections.forEach((socket) => socket.destroy()), STOP_PATIENCE).unref();
   // Node closes only the connections that are idle when it stops, not those that become so.

@@ -83,6 +83,7 @@ export function toListedTicket(ticket) {
     order: ticket.order || undefined,
     otherName: ticket.otherName || undefined,
     erased: ticket.erased ? true : undefined,
+    buyerErased: ticket.buyerErased ? true : undefined,
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
   };

@@ -1,5 +1,6 @@
 /** Connecting an event to a platform, one exchange on request, and disconnecting. */
 import { randomUUID } from 'node:crypto';
+import { oweVacuum } from '../db/erasure.js';
 import { insertOrg, listOrgs } from '../db/orgs.js';
 import {
   findConnection,
@@ -10,10 +11,11 @@ import {
   updateConnection,
 } from '../db/platforms.js';
 import { findHead } from '../db/versions.js';
+import { clearFiles } from '../domain/erasure/files.js';
 import { createEvent } from '../domain/events/events.js';
 import { resolveOrg } from '../domain/events/lookUp.js';
-import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
 import { checkLabel } from '../domain/text.js';
+import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, REAL_CLOCK } from './client.js';
@@ -126,6 +128,7 @@ export async function disconnectEvent(db, eventId) {
     const atRest = { silentSince: null, failure: null, failures: 0 };
     await updateConnection(tx, eventId, { token: null, holder: null, ...atRest });
     await tellDoors(tx, [eventId]);
+    await oweVacuum(tx);
   });
-  await db.scrub();
+  await clearFiles(db);
 }

@@ -101,7 +101,7 @@ test('what is deleted and scrubbed is in no file, though a server has the folder
     );
   await command.run('DELETE FROM tickets');
   assert.equal(holdsSecret(), true);
-  await command.scrub();
+  await command.engine.vacuum();
   assert.equal(holdsSecret(), false);
   await addOrg(server, 'Choir');
 });

@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { test } from 'node:test';
-import { deleteEvent } from '../../server/domain/erasure/events.js';
+import { deleteAccount, deleteEvent } from '../../server/domain/erasure/erasures.js';
 import { readScansAfter } from '../../server/domain/organizerApi/reading.js';
 import { acceptInvitation, invite } from '../../server/domain/people/invitations.js';
-import { deleteAccount } from '../../server/domain/people/staff.js';
 import { ADA, BOB, connectSocket, CY, startApp } from './harness.js';
 
 const { db, url, now, night } = await startApp();

@@ -6,6 +6,7 @@ import Sqlite from 'better-sqlite3';
 import { openDatabase } from '../../server/db/open.js';
 import { readOverview } from '../../server/domain/reports/overview.js';
 import { buildApp } from '../../server/http/app.js';
+import { readPlatformStatus } from '../../server/platforms/status.js';
 import { makeTempDir, PASSWORD, removeDir } from '../support/server.js';
 
 const STORED_AT = Date.parse('2027-01-02T18:00:00Z');
@@ -115,8 +116,9 @@ test('format 3 keeps its parties, exits, days, erasures, invitations and platfor
   ]);
 
   const events = (await readOverview(db, { now: STORED_AT })).flatMap((org) => org.events);
+  const platforms = await Promise.all(events.map(({ id }) => readPlatformStatus(db, id)));
   assert.deepEqual(
-    events.flatMap(({ platform }) => (platform ? [[platform.title, platform.isConnected]] : [])),
+    platforms.filter(Boolean).map(({ title, isConnected }) => [title, isConnected]),
     [['Eventbrite', true]],
   );
 });

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 import { PHONE_HEADER } from '../../rules/phoneReport.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { putStaff } from '../../server/domain/organizerApi/setUp.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { afterSignIns, inTurn, QUEUE_LIMIT } from '../../server/domain/people/hashQueue.js';
 import { hashPassword } from '../../server/domain/people/passwords.js';
 import { HEARD_PRECISION, recentPhones } from '../../server/domain/people/phones.js';
-import { deleteAccount, setPassword } from '../../server/domain/people/staff.js';
+import { setPassword } from '../../server/domain/people/staff.js';
 import { startServer } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
 import { connectPlatform } from './platform.js';

@@ -4,11 +4,21 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
+import { listUnfinished, oweVacuum } from '../../server/db/erasure.js';
 import { openDatabase } from '../../server/db/open.js';
-import * as support from '../support/server.js';
+import {
+  deleteAccount,
+  deleteEvent,
+  finishErasures,
+} from '../../server/domain/erasure/erasures.js';
+import { clearFiles } from '../../server/domain/erasure/files.js';
+import { eraseTicket } from '../../server/domain/erasure/guests.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { client, manyTickets } from './harness.js';
 import { connectPlatform } from './platform.js';
+import * as support from '../support/server.js';
 
 const GUESTS = 6000;
 const ERASED = /Erased-\d+/;
@@ -37,6 +47,11 @@ function newFolder(t) {
   return { dir, open: async () => (opened.push(await openDatabase(dir)), opened.at(-1)) };
 }
 
+async function scrub(db, now) {
+  await db.transaction(oweVacuum);
+  await clearFiles(db, now);
+}
+
 async function assertSound(db) {
   assert.deepEqual(await db.get('PRAGMA integrity_check'), { integrityCheck: 'ok' });
 }
@@ -54,7 +69,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
       assert.notEqual(filesWithNames(dir), '');
       assert.doesNotMatch(JSON.stringify(await writer.all('SELECT * FROM tickets')), ERASED);
 
-      await db.scrub();
+      await scrub(db);
       await writer.exec('UPDATE tickets SET updated_at = updated_at + 1');
       assert.equal(filesWithNames(dir), '');
       await assertSound(writer);
@@ -66,7 +81,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
     await support.seedEvent(db, { tickets: manyTickets(GUESTS) });
     await db.exec(churn());
     const before = await db.all('SELECT * FROM tickets');
-    await db.scrub();
+    await scrub(db);
     assert.deepEqual(await db.all('SELECT * FROM tickets'), before);
     await assertSound(db);
   });
@@ -91,7 +106,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
       const db = await open();
       assert.equal(statSync(join(dir, 'checkin.db-wal')).size, 0);
       await db.exec(ERASE);
-      await db.scrub();
+      await scrub(db);
       assert.equal(filesWithNames(dir), '');
       await assertSound(db);
     });
@@ -116,12 +131,91 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
     }
   });
 
+  test('a large file is vacuumed only once no door is busy', async (t) => {
+    const { dir, open } = newFolder(t);
+    const db = await open();
+    const tickets = manyTickets(GUESTS);
+    const event = await support.seedEvent(db, { tickets });
+    await db.exec(`${churn()} ${ERASE}; INSERT INTO write_probe VALUES (zeroblob(20000000))`);
+    const now = Date.now();
+    await support.seedScans(db, event, [{ rawCode: tickets[0].code }], now);
+
+    await scrub(db, now);
+    await finishErasures(db, now + 20_000);
+    assert.notEqual(filesWithNames(dir), '');
+    await finishErasures(db, now + 40_000);
+    assert.deepEqual([filesWithNames(dir), await listUnfinished(db)], ['', []]);
+  });
+
+  for (const [command, erase, idOf] of [
+    ['staff', deleteAccount, ({ scanner }) => scanner.id],
+    ['event', deleteEvent, ({ eventId }) => eventId],
+  ]) {
+    test(`${command} delete, cut off after any commit, is finished by a retry or by a server`, async (t) => {
+      const { dir, open } = newFolder(t);
+      const db = await open();
+      const run = (...args) => support.spawnCheckin(['--data', dir, ...args]).exited;
+      for (let commits = 1; ; commits++) {
+        const holderName = command === 'event' ? 'Erased-1' : 'Kept';
+        const event = await support.seedEvent(db, { tickets: [{ code: 'TICKET', holderName }] });
+        await support.seedScans(db, event, [{ rawCode: 'TICKET' }]);
+        if (command === 'staff')
+          await db.run("UPDATE users SET display_name = 'Erased-1' WHERE id = ?", idOf(event));
+        let left = commits;
+        const transaction = (work) =>
+          left-- > 0 ? db.transaction(work) : Promise.reject(new Error('Killed.'));
+        if (
+          await erase({ ...db, transaction }, idOf(event)).then(
+            () => true,
+            () => false,
+          )
+        )
+          break;
+
+        if (commits % 2 === 0)
+          assert.equal((await run(command, 'delete', idOf(event), '--yes')).status, 0);
+        else {
+          const server = await support.spawnListening(['serve', '--port', '0', '--data', dir]);
+          while ((await listUnfinished(db)).length > 0) await setTimeout(20);
+          await server.stop();
+        }
+        assert.deepEqual(
+          [filesWithNames(dir), await listUnfinished(db)],
+          ['', []],
+          `after ${commits}`,
+        );
+      }
+    });
+  }
+
+  test("a buyer's name leaves the order's other tickets, and no import brings it back", async (t) => {
+    const { dir, open } = newFolder(t);
+    const db = await open();
+    const { eventId } = await support.seedEvent(db);
+    const file = [
+      ['BUYER-1', 'Erased-1', 'Erased-1', 'A'],
+      ['CHILD-1', 'Kept Child', 'Erased-1', 'A'],
+      ['SPARE-1', 'Erased-1', 'Erased-1', 'A'],
+      ['OTHER-1', 'Kept Guest', 'Kept Buyer', 'B'],
+    ].map(([code, holderName, buyerName, order]) => ({ code, holderName, buyerName, order }));
+    const importFile = () => applyTickets(db, eventId, file, { source: 'file', now: Date.now });
+    await importFile();
+    await eraseTicket(db, { eventId, code: 'BUYER-1' }, Date.now());
+    await importFile();
+    assert.equal(filesWithNames(dir), '');
+    assert.deepEqual(
+      (await support.readTickets(db, eventId)).map(
+        ({ holderName, buyerName }) => holderName + buyerName,
+      ),
+      ['', 'Kept Child', 'Kept GuestKept Buyer', ''],
+    );
+  });
+
   test('goes on beside a server that is scanning, which loses nothing', async (t) => {
     const server = await support.startServer();
     t.after(() => server.stop());
     const { db, dataDir } = server;
-    // Large enough for several slices.
-    const tickets = manyTickets(8 * GUESTS);
+    const tickets = manyTickets(GUESTS);
     const event = await server.addEvent({ tickets });
     await db.exec(churn(3));
     await db.exec(ERASE);
@@ -136,7 +230,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
         admitted++;
       }
     });
-    for (let round = 0; round < 5 || admitted < 50; round++) await db.scrub();
+    for (let round = 0; round < 5 || admitted < 50; round++) await scrub(db);
     isScrubbed = true;
     await Promise.all(scanning);
     assert.equal(filesWithNames(dataDir), '');

@@ -1,9 +1,9 @@
 /** Scans that one user made on a phone, and another uploads from it. */
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { scanChanges } from '../../server/domain/reports/scans.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { revoke } from '../../server/domain/people/assignments.js';
-import { deleteAccount } from '../../server/domain/people/staff.js';
+import { scanChanges } from '../../server/domain/reports/scans.js';
 import { seedStaff } from '../support/server.js';
 import { ADA, BOB, MINUTE, startApp } from './harness.js';
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { deleteAccount, setPassword } from '../../server/domain/people/staff.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
+import { setPassword } from '../../server/domain/people/staff.js';
 import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
 import { selectAccount } from '../../src/redux/connection/user.js';
 import { selectHistory } from '../../src/redux/scan/history.js';

@@ -6,7 +6,7 @@ import Papa from 'papaparse';
 import { parseCode } from '../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../rules/verdict.js';
 import { undoEntries, undoScan } from '../../server/domain/checkIn/undo.js';
-import { deleteAccount } from '../../server/domain/people/staff.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { TICKET_COLUMNS } from '../../server/ticketFiles/csvExport.js';
 import {
   makeTempDir,

@@ -18,8 +18,9 @@ import { Refusal } from '../../refusal.js';
  * @property {Transact} write One writer at a time, among all processes. It resolves once on disk.
  * @property {Transact} load A write that fills tables in any order: references are checked last.
  * @property {Transact} alter A write whose `exec` takes migrations.
- * @property {() => Promise<void>} scrub Clears what was deleted, and holds no door up.
- * @property {() => Promise<void>} [rewrite] Builds the files anew, with the write lock held.
+ * @property {() => Promise<void>} emptyLog Clears deleted rows out of the log, and holds no door up.
+ * @property {() => Promise<void>} vacuum Clears the last traces of deleted rows out of the files.
+ * @property {() => Promise<number>} vacuumBytes How much a vacuum rewrites while writes have to wait.
  * @property {(file: string) => Promise<unknown>} [copyToFile] Faster than copying row by row.
  * @property {() => Promise<void>} close
  */

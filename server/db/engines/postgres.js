@@ -75,7 +75,9 @@ export async function postgresEngine(url) {
       }).catch((error) => {
         throw error.code === NAME_TAKEN ? notOurs(error.message) : error;
       }),
-    scrub: () => borrow(readers, async (tx) => tx.exec(`VACUUM ${await ownNames(tx)}`)),
+    emptyLog: async () => {},
+    vacuumBytes: async () => 0,
+    vacuum: () => borrow(readers, async (tx) => tx.exec(`VACUUM ${await ownNames(tx)}`)),
     close,
   };
 }

@@ -1,6 +1,5 @@
-import { closeSync, fsync, fsyncSync, openSync, statSync } from 'node:fs';
+import { closeSync, fsyncSync, openSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
-import { promisify } from 'node:util';
 import Sqlite from 'better-sqlite3';
 import { oneAtATime } from '../../../rules/oneAtATime.js';
 import {
@@ -12,13 +11,12 @@ import {
   READ_ONLY,
   transactionOver,
 } from './engine.js';
-import { hasPlainPages, zeroLeftovers } from './sqliteLeftovers.js';
 import { sqliteQueries } from './sqliteQueries.js';
 
 /** @import {EngineQueries} from './engine.js' */
 
 const LOCK_RETRY = 2;
-const TURN_FOR_DOORS = 3 * LOCK_RETRY;
+const FILE_SIZE = 'SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size';
 const PAGES_PER_FLUSH = 8192;
 const WAIT_WHEN_BUSY = 'PRAGMA busy_timeout = 5000';
 
@@ -130,16 +128,21 @@ export function sqliteEngine(file) {
       return done;
     });
 
-  /** @param {string} sql SQLite's own wait for a lock would stop the event loop, so it fails at once. */
-  function withoutWaiting(sql) {
+  /**
+   * SQLite's own wait for a lock would stop the event loop, so the work fails at once instead.
+   * @template T
+   * @param {() => T} work
+   */
+  function withoutWaiting(work) {
+    sqlite.exec('PRAGMA busy_timeout = 0');
     try {
-      sqlite.exec(`PRAGMA busy_timeout = 0; ${sql}`);
+      return work();
     } finally {
       sqlite.exec(WAIT_WHEN_BUSY);
     }
   }
 
-  const takeWriteLock = () => withoutWaiting('BEGIN IMMEDIATE');
+  const takeWriteLock = () => withoutWaiting(() => sqlite.exec('BEGIN IMMEDIATE'));
 
   /** @type {import('./engine.js').Transact} */
   const write = (work) => whenUnlocked(() => transact(takeWriteLock, work));
@@ -154,46 +157,25 @@ export function sqliteEngine(file) {
     return work().finally(() => whenFree(() => alone.exec('PRAGMA temp_store = MEMORY')));
   }
 
-  /** @type {number | undefined} It closes last: closing a file drops all of a process's locks on it. */
-  let fd;
-
   /** Unless it is in use. Only the second step holds the write lock, with little left to copy. */
-  const emptyLog = () =>
-    withoutWaiting('PRAGMA wal_checkpoint(PASSIVE); PRAGMA wal_checkpoint(TRUNCATE)');
-
-  /** With the lock taken and the log empty, the file has every page and nobody can write to it. */
-  function takeFile() {
-    emptyLog();
-    takeWriteLock();
-    const [{ file: path }] = /** @type {{file: string}[]} */ (sqlite.pragma('database_list'));
-    if (statSync(`${path}-wal`).size === 0) return void (fd ??= openSync(path, 'r+'));
-    sqlite.exec('ROLLBACK');
-    throw new DatabaseBusyError();
-  }
-
-  /** @param {number} slice */
-  const scrubSlice = (slice) =>
-    transact(takeFile, async (tx) => {
-      const pageSize = Number(sqlite.pragma('page_size', { simple: true }));
-      const hasMore = zeroLeftovers(/** @type {number} */ (fd), pageSize, slice);
-      // Or a cached page would be written back as it was. Any commit empties the others' caches.
-      await tx.exec('PRAGMA shrink_memory; PRAGMA user_version = 0');
-      return hasMore;
+  const tryEmptyingLog = () =>
+    withoutWaiting(() => {
+      sqlite.pragma('wal_checkpoint(PASSIVE)');
+      return sqlite.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
     });
 
-  const rewrite = () =>
-    withScratchOnDisk(() => whenUnlocked(() => whenFree(() => alone.exec('VACUUM'))));
+  const emptyLog = () =>
+    whenUnlocked(() =>
+      whenFree(async () => {
+        if (!tryEmptyingLog()) throw new DatabaseBusyError();
+      }),
+    );
 
-  // Erasures that come together share one pass over the file.
-  const scrubs = oneAtATime(async () => {
-    if (!(await whenFree(async () => hasPlainPages(sqlite)))) {
-      await rewrite();
-      return whenUnlocked(() => transact(takeFile, async () => {}));
-    }
-    for (let slice = 0, hasMore = true; hasMore; slice++) {
-      hasMore = await whenUnlocked(() => scrubSlice(slice));
-      await Promise.all([promisify(fsync)(/** @type {number} */ (fd)), setTimeout(TURN_FOR_DOORS)]);
-    }
+  /** `secure_delete` misses the copies that stay in a page when SQLite moves rows between pages. */
+  const vacuums = oneAtATime(async () => {
+    const rewrite = () => whenFree(async () => withoutWaiting(() => sqlite.exec('VACUUM')));
+    await withScratchOnDisk(() => whenUnlocked(rewrite));
+    await emptyLog();
   });
 
   /**
@@ -228,16 +210,13 @@ export function sqliteEngine(file) {
     async alter(work) {
       const result = await withScratchOnDisk(() => write(work));
       // The log may now be as large as the database, and cutting it later would hold a door up.
-      await whenFree(async () => emptyLog());
+      await whenFree(async () => tryEmptyingLog());
       return result;
     },
-    scrub: scrubs.run,
-    rewrite,
+    emptyLog,
+    vacuum: vacuums.run,
+    vacuumBytes: async () => (await whenFree(() => alone.get(FILE_SIZE))).bytes,
     copyToFile,
-    close: () =>
-      whenFree(async () => {
-        sqlite.close();
-        if (fd !== undefined) closeSync(fd);
-      }),
+    close: () => whenFree(async () => void sqlite.close()),
   };
 }

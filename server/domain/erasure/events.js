@@ -3,38 +3,35 @@ import {
   deleteRecords,
   eraseCodesElsewhere,
   noteDeletion,
+  oweVacuum,
   RECORD_TABLES,
 } from '../../db/erasure.js';
-import { deleteDoorAccess, deleteEventRows } from '../../db/events.js';
-import { pauseForDoors } from '../timeline/versions.js';
+import { deleteDoorAccess, deleteEventRows, findEvent } from '../../db/events.js';
 import { eraseAccountInSteps } from '../people/staff.js';
 import { tellDoors } from '../timeline/setUpChanges.js';
+import { pauseForDoors } from '../timeline/versions.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 
 const ROWS_PER_TRANSACTION = 1000;
 
 /**
- * Erases an event with its doors, tickets and scans, and the accounts that were invited only to it.
- * It goes in short transactions, so other events' doors are answered meanwhile. If that is
- * interrupted, deleting again finishes it.
  * @param {Database} db
  * @param {string} id
  */
-export async function deleteEvent(db, id) {
+export async function eraseEventInSteps(db, id) {
   // An invitation may be accepted at any moment until the doors are shut.
   for (let isShut = false; !isShut;) {
     for (const userId of await listOwnAccounts(db, id)) await eraseAccountInSteps(db, userId);
     isShut = await db.transaction(async (tx) => {
       if ((await listOwnAccounts(tx, id)).length > 0) return false;
-      await tellDoors(tx, [id]);
+      if (await findEvent(tx, id)) await tellDoors(tx, [id]);
       await deleteDoorAccess(tx, id);
       await noteDeletion(tx, id);
       return true;
     });
   }
   while (await db.transaction((tx) => eraseSome(tx, id))) await pauseForDoors();
-  await db.scrub();
 }
 
 /**
@@ -60,5 +57,6 @@ async function eraseSome(tx, id) {
     if ((await deleteRecords(tx, table, id, ROWS_PER_TRANSACTION)) > 0) return true;
   }
   await deleteEventRows(tx, id);
+  await oweVacuum(tx);
   return false;
 }

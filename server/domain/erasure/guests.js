@@ -1,38 +1,77 @@
-import { findErased, listCodesOfRef, listScansOfTicket, reversionScans } from '../../db/erasure.js';
+import { isSameLabel } from '../../../rules/verdict.js';
+import {
+  findErased,
+  listCodesOfOrder,
+  listCodesOfRef,
+  listScansOfTickets,
+  oweVacuum,
+  reversionScans,
+} from '../../db/erasure.js';
 import { findSourcedTickets } from '../../db/ticketImport.js';
 import { findTickets } from '../../db/tickets.js';
-import { timelineOf } from '../timeline/versions.js';
 import { plainText } from '../text.js';
 import { eraseSourceWords } from '../tickets/importMemory.js';
 import { requireTicket, writeTickets } from '../tickets/tickets.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
+import { timelineOf } from '../timeline/versions.js';
+import { clearFiles } from './files.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
 /**
  * Erases one guest's name, notes, buyer and order for good, also from codes that their ticket had
- * before. The ticket itself stays, with its status and its entries, and so do all counts.
+ * before. If they bought the order, their name leaves its other tickets too. The tickets themselves
+ * stay, with their status and their entries, and so do all counts.
  * @param {Database} db
  * @param {{eventId: string, code: string}} which
  * @param {number} now
  */
 export async function eraseTicket(db, { eventId, code }, now) {
-  const { ref, formerRef } = await requireTicket(db, eventId, code);
+  const { ref, formerRef, order, holderName } = await requireTicket(db, eventId, code);
   const platformId = ref ?? formerRef;
-  const codes = platformId === null ? [code] : await listCodesOfRef(db, eventId, platformId);
-  for (const { id, code: each } of await findTickets(db, eventId, codes)) {
-    const scans = await listScansOfTicket(db, eventId, id);
-    await db.transaction(async (tx) => {
-      const [before] = await findSourcedTickets(tx, eventId, [each]);
-      await writeTickets(tx, eventId, [{ before, after: { ...before, erased: 1 } }], now);
-      await eraseSourceWords(tx, eventId, id);
-      const { nextVersion } = await timelineOf(tx, eventId);
-      await reversionScans(
-        tx,
-        scans.map((scan) => ({ ...scan, version: nextVersion() })),
-      );
-    });
-  }
-  await db.scrub();
+  const own = platformId === null ? [code] : await listCodesOfRef(db, eventId, platformId);
+  const ofOrder = order && holderName ? await listCodesOfOrder(db, eventId, order) : [];
+  const tickets = await findTickets(db, eventId, [...own, ...ofOrder]);
+  const bought = tickets.filter(
+    ({ buyerName }) => holderName && isSameLabel(buyerName, holderName),
+  );
+  // A ticket with no guest of its own bears its buyer's name.
+  const erased = tickets.filter(
+    (ticket) =>
+      own.includes(ticket.code) ||
+      (bought.includes(ticket) && isSameLabel(ticket.holderName, holderName)),
+  );
+  const scans = await listScansOfTickets(
+    db,
+    eventId,
+    erased.map(({ id }) => id),
+  );
+
+  await db.transaction(async (tx) => {
+    const codes = [...erased, ...bought].map((ticket) => ticket.code);
+    const changes = (await findSourcedTickets(tx, eventId, codes)).map((before) => ({
+      before,
+      after: {
+        ...before,
+        ...(erased.some(({ id }) => id === before.id) ? { erased: 1 } : { buyerErased: 1 }),
+      },
+    }));
+    await writeTickets(tx, eventId, changes, now);
+    await eraseSourceWords(
+      tx,
+      eventId,
+      changes.map(({ after }) => after),
+    );
+    const { nextVersion } = await timelineOf(tx, eventId);
+    await reversionScans(
+      tx,
+      scans.map((scan) => ({ ...scan, version: nextVersion() })),
+    );
+    // A lead's phone has the name on any conflict.
+    await tellDoors(tx, [eventId]);
+    await oweVacuum(tx);
+  });
+  await clearFiles(db, now);
 }
 
 /**

@@ -86,7 +86,14 @@ export async function openLedger(tx, eventId, wanted) {
    */
   function noteEntry(ticket, entry, undoneBy) {
     const version = (ticket.version = timeline.nextVersion());
-    entryRows.set(entry, { ...entry, eventId, version, ticketId: ticket.id, undoneBy });
+    entryRows.set(entry, {
+      recordedAt: now,
+      ...entry,
+      eventId,
+      version,
+      ticketId: ticket.id,
+      undoneBy,
+    });
     const { code } = ticket;
     if (entry.direction === 'in' && entry.undoneAt === null) causes.entered.push(code);
     // A live exit comes after every other scan, and so bears on none.

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfUser } from '../../db/assignments.js';
+import { oweVacuum } from '../../db/erasure.js';
 import { addBuriedTokens } from '../../db/tokens.js';
 import {
   deleteUserRow,
@@ -9,9 +10,9 @@ import {
   updatePassword,
 } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
-import { anonymiseAhead, anonymiseScans } from './anonymise.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
 import { checkLabel, isPrintable } from '../text.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
+import { anonymiseAhead, anonymiseScans } from './anonymise.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
 import { endTokens } from './tokens.js';
 
@@ -106,16 +107,6 @@ async function replacePassword(tx, id, passwordHash) {
 }
 
 /**
- * Deletes an account, and clears its name out of the database's files.
- * @param {Database} db
- * @param {string} id
- */
-export async function deleteAccount(db, id) {
-  await eraseAccountInSteps(db, id);
-  await db.scrub();
-}
-
-/**
  * As `eraseAccount`, but no door waits however many scans it has.
  * @param {Database} db
  * @param {string} id
@@ -136,4 +127,5 @@ export async function eraseAccount(tx, id) {
   await addBuriedTokens(tx, id);
   await anonymiseScans(tx, id);
   await deleteUserRow(tx, id);
+  await oweVacuum(tx);
 }

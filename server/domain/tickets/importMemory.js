@@ -15,6 +15,7 @@ import {
 import { Refusal } from '../../refusal.js';
 import { erasedGuest } from './madeCodes.js';
 import { erasedWord, lastImportedValues } from './ticketNews.js';
+import { erasedFields } from './tickets.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -100,19 +101,21 @@ export async function copyImportAnswers(tx, fromEventId, toEventId) {
 }
 
 /**
- * Removes a guest from what the sources said of their ticket. For a made code a keyed hash of the
- * name stays, without which the next import would give that guest a new ticket.
+ * Removes guests or buyers from what the sources said of their tickets. For a made code a keyed hash
+ * of the name stays, without which the next import would give that guest a new ticket.
  * @param {Transaction} tx
  * @param {string} eventId
- * @param {string} ticketId
+ * @param {import('./tickets.js').TicketValues[]} tickets
  */
-export async function eraseSourceWords(tx, eventId, ticketId) {
+export async function eraseSourceWords(tx, eventId, tickets) {
   await addHashKey(tx, eventId, newKey());
   const hash = await keyedHash(tx, eventId);
-  const words = (await listSourceWords(tx, [ticketId])).map(({ source, said }) => ({
-    ...{ ticketId, source },
-    said: erasedWord(said, erasedGuest(lastImportedValues(said), hash)),
-  }));
+  const byId = new Map(tickets.map((ticket) => [ticket.id, ticket]));
+  const words = (await listSourceWords(tx, [...byId.keys()])).map(({ ticketId, source, said }) => {
+    const ticket = byId.get(ticketId);
+    const guest = ticket?.erased ? erasedGuest(lastImportedValues(said), hash) : undefined;
+    return { ticketId, source, said: erasedWord(said, { ...erasedFields(ticket), guest }) };
+  });
   await saveSourceWords(tx, words);
 }
 

@@ -1,7 +1,7 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
+import { afterFile, blocksOf, filesOwnBlock, topOf } from './fileBlocks.js';
 import { lackingEntries } from './fileCheckIns.js';
-import { afterFile, filesOwnBlock, blocksOf, topOf } from './fileBlocks.js';
-import { BLANK_TICKET, NO_GUEST } from './tickets.js';
+import { BLANK_TICKET, erasedFields } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
 /** @import {SourcedTicket} from '../../db/ticketImport.js' */
@@ -161,12 +161,12 @@ export const isRepeated = (stored, said) =>
   mergeFileStatus(stored.status, stored.said, said).word === stored.said;
 
 /**
- * A source's word with nothing of the guest left in it.
+ * What a source last said, with some of it blanked.
  * @param {string} stored
- * @param {string} [guest] What a made code still knows them by.
+ * @param {Partial<SourceTicket>} blanks With the `guest` that a made code still knows them by.
  */
-export const erasedWord = (stored, guest) =>
-  encodeImportedValues({ code: '', ...NO_GUEST, guest }, lastImportedValues(stored));
+export const erasedWord = (stored, blanks) =>
+  encodeImportedValues({ code: '', ...blanks }, lastImportedValues(stored));
 
 /**
  * @param {TicketStatus} status
@@ -183,7 +183,8 @@ export const staysRefused = (status, said) =>
  * @returns {News}
  */
 export function newsOf(stored, given, source, now) {
-  const said = stored?.erased ? { ...given, ...NO_GUEST } : given;
+  const blanks = erasedFields(stored);
+  const said = blanks ? { ...given, ...blanks } : given;
   const before = stored ?? BLANK_TICKET;
   const last = lastImportedValues(stored?.said[source]);
   const isFile = source === 'file';

@@ -27,7 +27,11 @@ import { withChanges } from '../timeline/setUpChanges.js';
 /** @typedef {{code: string, checkedInAt?: number | null} & Partial<Omit<TicketValues, 'id'>>} NewTicket */
 
 /** All that a ticket says of its guest. An erased ticket keeps none of it, and is given none again. */
-export const NO_GUEST = { holderName: '', note: '', buyerName: '', order: '', otherName: '' };
+const NO_GUEST = { holderName: '', note: '', buyerName: '', order: '', otherName: '' };
+
+/** @param {Pick<Ticket, 'erased' | 'buyerErased'>} [ticket] */
+export const erasedFields = (ticket) =>
+  ticket?.erased ? NO_GUEST : ticket?.buyerErased ? { buyerName: '' } : null;
 
 /** @type {Omit<TicketValues, 'id' | 'code'>} */
 export const BLANK_TICKET = {
@@ -38,6 +42,7 @@ export const BLANK_TICKET = {
   ticketType: '',
   partySize: 1,
   erased: 0,
+  buyerErased: 0,
   validFrom: null,
   validUntil: null,
 };
@@ -109,7 +114,7 @@ export async function writeTickets(tx, eventId, changes, now) {
   const { nextVersion, days } = await timelineOf(tx, eventId);
   // A spread with further fields after it is several times slower, which a large import shows.
   const rows = changes.map(({ after }) =>
-    Object.assign({}, after, after.erased && NO_GUEST, {
+    Object.assign({}, after, erasedFields(after), {
       eventId,
       version: nextVersion(),
       updatedAt: now,
@@ -122,6 +127,7 @@ export async function writeTickets(tx, eventId, changes, now) {
       version,
       ticketId,
       undoneBy: null,
+      recordedAt: now,
     })),
   );
   await Promise.all([

@@ -1,7 +1,7 @@
-import { requireSameTimeline } from '../../domain/timeline/cursors.js';
+import { deleteAccount } from '../../domain/erasure/erasures.js';
 import { acceptInvitation, lookAtInvitation } from '../../domain/people/invitations.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
-import { deleteAccount } from '../../domain/people/staff.js';
+import { requireSameTimeline } from '../../domain/timeline/cursors.js';
 import { isoTime } from '../../domain/times.js';
 import { toStaffUser } from '../wire.js';
 import { callerOf, requireSignIn, seenBy, tokenOf } from './caller.js';

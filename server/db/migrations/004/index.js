@@ -1,4 +1,5 @@
+import { erasure } from './erasure.js';
 import { folding } from './folding.js';
 import { platforms } from './platforms.js';
 
-export const format4 = [platforms, folding].join('\n');
+export const format4 = [platforms, folding, erasure].join('\n');

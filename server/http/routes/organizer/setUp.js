@@ -1,5 +1,7 @@
 import { sessionStatus } from '../../../../rules/sessionStatus.js';
-import { deleteEvent } from '../../../domain/erasure/events.js';
+import { deleteAccount, deleteEvent } from '../../../domain/erasure/erasures.js';
+import { parseTimezone } from '../../../domain/events/timezones.js';
+import { doorsOf, eventsOf } from '../../../domain/organizerApi/reading.js';
 import {
   eventOf,
   putAssignment,
@@ -10,16 +12,13 @@ import {
   sessionOf,
   staffOf,
 } from '../../../domain/organizerApi/setUp.js';
-import { doorsOf, eventsOf } from '../../../domain/organizerApi/reading.js';
-import { parseTimezone } from '../../../domain/events/timezones.js';
 import { cancelInvitations, invite } from '../../../domain/people/invitations.js';
-import { deleteAccount } from '../../../domain/people/staff.js';
 import { isoTime, parseTime } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
 import { addressOf } from '../caller.js';
 import { ignoreBodies } from '../noBody.js';
-import * as schemas from './schemas.js';
 import { unknownField } from './unknownFields.js';
+import * as schemas from './schemas.js';
 
 /** @import {FastifyRequest as Request} from 'fastify' */
 

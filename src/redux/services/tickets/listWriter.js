@@ -14,6 +14,9 @@ const SWEEP_SIZE = 2000;
 /** A list that has only been found to be still current is not saved more often than this. */
 const QUIET_INTERVAL = 30_000;
 
+/** @param {ListedTicket} [ticket] The result grows with how much of it has been erased. */
+const erasureOf = (ticket) => (ticket?.erased ? 2 : Number(ticket?.buyerErased ?? 0));
+
 /**
  * Keeps one event's pages in step with the list in memory, one save at a time. It compacts as it
  * goes: the tickets of the oldest pages that are still current are appended again.
@@ -34,9 +37,8 @@ export function createListWriter(
   let storedRestores = list.restores;
   let failures = 0;
   let erased = false;
-  /** Whether a page may hold an earlier copy of a ticket whose guest has since been erased. */
-  let mustScrub =
-    pages.some((page) => page.some((one) => one.erased)) || head.tail.some((one) => one.erased);
+  /** Whether a page may hold an earlier copy of a ticket whose guest or buyer has since been erased. */
+  let mustScrub = [...pages, head.tail].some((page) => page.some(erasureOf));
   /** @type {(() => void) | null} */
   let cancelRetry = null;
   /** @type {((share: number) => void) | undefined} */
@@ -71,7 +73,7 @@ export function createListWriter(
     let isClean = true;
     for (const [index, page] of pages.entries()) {
       const isStale = (/** @type {ListedTicket} */ old) =>
-        !old.erased && list.tickets.get(old.code)?.erased;
+        erasureOf(old) < erasureOf(list.tickets.get(old.code));
       if (!page.some(isStale) || erased) continue;
       const clean = page.map((old) => (isStale(old) && list.tickets.get(old.code)) || old);
       const [key] = pageKeys(eventId, head.from + index, head.from + index + 1);
@@ -143,7 +145,7 @@ export function createListWriter(
     /** @param {ListedTicket} ticket */
     noteChange(ticket) {
       unsaved.add(ticket.code);
-      mustScrub ||= ticket.erased === true;
+      mustScrub ||= erasureOf(ticket) > 0;
     },
     /** After a failed save this waits for the retry, so that a full disk is left to the scans. */
     saveSoon: () => void (cancelRetry ?? save()),
