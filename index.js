@@ -7,6 +7,6 @@ import { start } from './src/redux/start.js';
 import { createStore } from './src/redux/store.js';
 
 const store = createStore(createServices(createDevice()));
-store.dispatch(start());
+start(store);
 
 AppRegistry.registerComponent(name, () => () => <App store={store} />);

@@ -24,7 +24,7 @@ const onlyTab = new Promise((resolve) => {
 
 const started = onlyTab.then(() => {
   const store = createStore(createServices(createDevice()));
-  store.dispatch(start());
+  start(store);
   return store;
 });
 

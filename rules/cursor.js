@@ -17,3 +17,6 @@ export function parseCursor(cursor) {
   const match = CURSOR.exec(cursor);
   return match && { eventId: match[1], version: Number(match[2]), stamp: match[3] };
 }
+
+/** @param {string | null} [cursor] With none, the result is below every version. */
+export const versionAt = (cursor) => parseCursor(cursor ?? '')?.version ?? -1;

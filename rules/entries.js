@@ -35,16 +35,6 @@ export const standingAt = (entries, checkpoint) =>
 export const firstWayIn = (entries, checkpoint) =>
   standingAt(entries, checkpoint).find(({ direction }) => direction === 'in');
 
-/**
- * The first way in at each checkpoint but the main one.
- * @template {Entry} T
- * @param {readonly T[]} entries
- */
-export const namedWaysIn = (entries) =>
-  checkpointsIn(entries).flatMap(
-    (checkpoint) => (checkpoint && firstWayIn(entries, checkpoint)) || [],
-  );
-
 /** @param {readonly Entry[]} entries */
 export const checkpointsIn = (entries) => [...new Set(entries.map(({ checkpoint }) => checkpoint))];
 

@@ -19,6 +19,8 @@ export const CARD_DURATION = 2 * SECOND;
 export const GREEN_CARD_HOLD = 400;
 
 export const BATCH_SIZE = 50;
+/** How many events and accounts a phone may ask about at once, to learn what has been erased. */
+export const ERASURE_LIMIT = 500;
 export const BACKOFF_FIRST = 2 * SECOND;
 export const BACKOFF_LONGEST = MINUTE;
 export const QUEUE_WARNING = 4500;

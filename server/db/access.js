@@ -36,15 +36,23 @@ const SESSION_COLUMNS = `s.id AS session_id, s.door_label, s.opens_at, s.closes_
   e.ends_at, e.timezone, e.barcode`;
 const SESSIONS = 'sessions s JOIN events e ON e.id = s.event_id JOIN orgs o ON o.id = e.org_id';
 
-const ACCESS = `
-  SELECT a.id, a.user_id, a.is_lead, a.revoked_at, ${SESSION_COLUMNS}
+/** @param {string} [more] Further columns. */
+const selectAccess = (more = '') => `
+  SELECT a.id, a.user_id, a.is_lead, a.revoked_at, ${more} ${SESSION_COLUMNS}
   FROM ${SESSIONS}
   JOIN assignments a ON a.session_id = s.id
   JOIN users u ON u.id = a.user_id AND u.org_id = e.org_id
   WHERE a.user_id = ?`;
-const ACCESS_TO_SESSION = `${ACCESS} AND a.session_id = ?`;
-const STANDING_ACCESS = `${ACCESS} AND a.revoked_at IS NULL AND s.closes_at > ?
+const ACCESS_TO_SESSION = `${selectAccess()} AND a.session_id = ?`;
+const STANDING_ACCESS = `${selectAccess(`u.email, u.display_name, u.invited,
+  (SELECT MAX(restored_at) FROM past_revocations WHERE assignment_id = a.id) AS granted_at,`)}
+  AND a.revoked_at IS NULL AND s.closes_at > ? AND e.id = COALESCE(?, e.id)
   ORDER BY s.opens_at, e.name, s.door_label, s.id`;
+
+/**
+ * An assignment that is not revoked, with its holder. `grantedAt` is when it was last given back.
+ * @typedef {Access & {email: string, displayName: string, invited: number, grantedAt: number | null}} StandingAccess
+ */
 
 /** @type {(row: any) => any} */
 const withRules = (row) => row && Object.assign(toSession(row), { daily: row.daily === 1 });
@@ -62,27 +70,25 @@ export async function findAccess(db, userId, sessionId) {
 /**
  * @param {Queries} db
  * @param {string} userId
- * @param {number} [closedAfter] Doors that closed by then are left out.
- * @returns {Promise<Access[]>} Of the assignments that are not revoked.
+ * @param {{closedAfter?: number, eventId?: string}} [which] Doors that closed by then are left out.
+ * @returns {Promise<StandingAccess[]>}
  */
-export async function listAccess(db, userId, closedAfter = Number.MIN_SAFE_INTEGER) {
-  return (await db.all(STANDING_ACCESS, userId, closedAfter)).map(withRules);
+export async function listAccess(
+  db,
+  userId,
+  { closedAfter = Number.MIN_SAFE_INTEGER, eventId } = {},
+) {
+  return (await db.all(STANDING_ACCESS, userId, closedAfter, eventId ?? null)).map(withRules);
 }
 
 /**
- * A session as it is for a user whose account is gone.
  * @param {Queries} db
- * @param {string} userId
  * @param {string} sessionId
- * @returns {Promise<SessionRules | null>} Null if there is such a user, or no such session.
+ * @returns {Promise<SessionRules | null>}
  */
-export async function findSessionOfDeleted(db, userId, sessionId) {
+export async function findSessionRules(db, sessionId) {
   return withRules(
-    await db.get(
-      `SELECT ${SESSION_COLUMNS} FROM ${SESSIONS}
-       WHERE s.id = ? AND NOT EXISTS (SELECT 1 FROM users WHERE id = ?)`,
-      ...[sessionId, userId],
-    ),
+    await db.get(`SELECT ${SESSION_COLUMNS} FROM ${SESSIONS} WHERE s.id = ?`, sessionId),
   );
 }
 

@@ -2,7 +2,7 @@ import { inserter, replacing } from './placeholders.js';
 
 /** @import {Queries} from './queries.js' */
 /**
- * @typedef {import('../../rules/entries.js').Entry & {sessionId: string | null}} Entry
+ * @typedef {import('../../rules/entries.js').Entry & {sessionId: string | null, recordedAt?: number}} Entry
  */
 /** @typedef {Entry & {eventId: string, version: number, ticketId: string, undoneBy: string | null, recordedAt: number}} EntryRow */
 

@@ -180,3 +180,7 @@ export async function listCodesOfOrder(db, eventId, order) {
   const sql = 'SELECT code FROM tickets WHERE event_id = ? AND order_number = ?';
   return (await db.all(sql, eventId, order)).map(({ code }) => code);
 }
+
+/** @type {(db: Queries, id: string) => Promise<boolean>} Of an event or an account. */
+export const isDeleted = async (db, id) =>
+  (await db.get('SELECT id FROM deletions WHERE id = ?', id)) !== null;

@@ -45,3 +45,7 @@ export function listKeys(db) {
     'SELECT id, org_id, label, created_at, revoked_at FROM api_keys ORDER BY created_at, id',
   );
 }
+
+/** @type {(db: Queries) => Promise<string>} */
+export const findReceiptKey = async (db) =>
+  (await db.get('SELECT secret FROM receipt_keys')).secret;

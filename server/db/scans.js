@@ -19,6 +19,8 @@ import { moveTallies } from './tallies.js';
  * @property {string | null} code
  * @property {string | null} ticketId
  * @property {number} scannedAt
+ * @property {number} recordedAt When a server first recorded it. A restore does not change that.
+ * @property {number | null} entriesKnown How many entries its checkpoint had when it made its own.
  * @property {import('../../rules/api.js').ScanSource | null} source
  * @property {'online' | 'offline'} mode
  * @property {number} isLive 1 if the server decided it while the guest waited.
@@ -63,6 +65,8 @@ const CHANGING = /** @type {const} */ ([
   'settledAt',
   'undoneAt',
   'undoneBy',
+  'recordedAt',
+  'entriesKnown',
 ]);
 
 /** @type {(tx: Queries, scans: Scan[]) => Promise<number>} */
@@ -126,4 +130,19 @@ export const findDuplicates = (db, eventId, { code, after, limit }) =>
     `SELECT * FROM scans WHERE event_id = ? AND code = ? AND verdict = 'duplicate' AND scanned_at > ?
        AND outcome = 'duplicate' AND settled_at IS NULL ORDER BY scanned_at LIMIT ?`,
     ...[eventId, code, after, limit],
+  );
+
+/**
+ * One phone's scans that have been disputed, settled or undone between two versions, in that order.
+ * @param {Queries} db
+ * @param {string} eventId
+ * @param {{deviceId: string, after: number, upTo: number, limit: number}} page
+ * @returns {Promise<Scan[]>}
+ */
+export const listRevisedScans = (db, eventId, { deviceId, after, upTo, limit }) =>
+  db.all(
+    `SELECT * FROM scans WHERE event_id = ? AND version > ? AND version <= ? AND device_id = ?
+       AND (conflict IS NOT NULL OR settled_at IS NOT NULL OR undone_at IS NOT NULL)
+     ORDER BY version LIMIT ?`,
+    ...[eventId, after, upTo, deviceId, limit],
   );

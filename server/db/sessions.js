@@ -43,6 +43,16 @@ export async function saveSession(tx, { admits, exit, reentry, ...session }) {
 }
 
 /**
+ * Adds a door that no list shows and nobody can be given, for its scans to name.
+ * @param {Queries} tx
+ * @param {Session} session
+ */
+export async function insertRecoveredSession(tx, session) {
+  await saveSession(tx, session);
+  await tx.run('UPDATE sessions SET is_recovered = 1 WHERE id = ?', session.id);
+}
+
+/**
  * @param {Queries} db
  * @param {string} id
  */
@@ -64,16 +74,19 @@ export async function findSessionByRef(db, eventId, ref) {
 
 /** @param {Queries} db */
 export async function listSessions(db) {
-  return (await db.all(`SELECT ${COLUMNS} FROM sessions ${IN_ORDER}`)).map(toSession);
+  return (await db.all(`SELECT ${COLUMNS} FROM sessions WHERE is_recovered = 0 ${IN_ORDER}`)).map(
+    toSession,
+  );
 }
 
 /**
  * @param {Queries} db
  * @param {string} eventId
+ * @param {{withRecovered?: boolean}} [which]
  */
-export async function listSessionsOf(db, eventId) {
-  const sql = `SELECT ${COLUMNS} FROM sessions WHERE event_id = ? ${IN_ORDER}`;
-  return (await db.all(sql, eventId)).map(toSession);
+export async function listSessionsOf(db, eventId, { withRecovered = false } = {}) {
+  const sql = `SELECT ${COLUMNS} FROM sessions WHERE event_id = ? AND is_recovered <= ? ${IN_ORDER}`;
+  return (await db.all(sql, eventId, Number(withRecovered))).map(toSession);
 }
 
 /**

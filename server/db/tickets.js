@@ -27,7 +27,8 @@ import { snakeCase } from './queries.js';
  */
 
 /** @typedef {import('./entries.js').Entry} Entry */
-/** @typedef {TicketFields & {entries: Entry[], foldedUntil: number | null}} Ticket Its standing entries are in commit order. */
+/** @typedef {TicketFields & {entries: Entry[], foldedUntil: number | null}} Ticket Its standing entries are in the
+ *   order in which they were first recorded. */
 
 /**
  * Which of a ticket's entries to read.
@@ -86,7 +87,7 @@ export const saveTickets = inserter(
 const withEntries = (tickets) => `
   SELECT t.id, ${FIELDS.map((field) => `t.${snakeCase(field)}`)}, t.folded, t.folded_until,
     e.id AS entry_id, e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at,
-    e.session_id, e.undone_at, s.door_label
+    e.session_id, e.undone_at, e.recorded_at, s.door_label
   FROM ${tickets} t
   LEFT JOIN entries e ON e.ticket_id = t.id AND e.at >=
     CASE WHEN t.folded_until >= ? AND t.folded_until < ? THEN t.folded_until + 1 ELSE ? END
@@ -128,11 +129,33 @@ function toTickets(rows, { since, from }) {
     tickets.set(row.id, ticket);
   }
   const entered = rows.filter(({ entryId }) => entryId !== null);
-  for (const row of entered.sort((a, b) => a.entryVersion - b.entryVersion)) {
+  for (const row of entered.sort(
+    (a, b) => a.recordedAt - b.recordedAt || a.entryVersion - b.entryVersion,
+  )) {
     const ticket = /** @type {Ticket} */ (tickets.get(row.id));
-    const { entryId: id, checkpoint, direction, people, at, sessionId, doorLabel, undoneAt } = row;
+    const {
+      entryId: id,
+      checkpoint,
+      direction,
+      people,
+      at,
+      sessionId,
+      doorLabel,
+      undoneAt,
+      recordedAt,
+    } = row;
     ticket.version = Math.max(ticket.version, row.entryVersion);
-    ticket.entries.push({ id, checkpoint, direction, people, at, sessionId, doorLabel, undoneAt });
+    ticket.entries.push({
+      id,
+      checkpoint,
+      direction,
+      people,
+      at,
+      sessionId,
+      doorLabel,
+      undoneAt,
+      recordedAt,
+    });
   }
   return [...tickets.values()];
 }

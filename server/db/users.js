@@ -2,11 +2,11 @@
 /** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
 /**
  * @typedef {Staff & {passwordHash?: string, platformPasswordHash: string | null, orgActive: number,
- *   isPending: number}} User
+ *   isPending: number, isRecovered: number}} User
  */
 
 const SELECT_USER = `
-  SELECT u.id, u.org_id, u.email, u.display_name, u.password_hash, u.invited, u.is_pending,
+  SELECT u.id, u.org_id, u.email, u.display_name, u.password_hash, u.invited, u.is_pending, u.is_recovered,
     u.platform_password_hash, o.active AS org_active
   FROM users u JOIN orgs o ON o.id = u.org_id`;
 
@@ -76,7 +76,8 @@ export async function updateDisplayName(tx, id, displayName) {
  * @param {string} passwordHash
  */
 export async function updatePassword(tx, id, passwordHash) {
-  const sql = 'UPDATE users SET password_hash = ?, invited = 0, is_pending = 0 WHERE id = ?';
+  const sql =
+    'UPDATE users SET password_hash = ?, invited = 0, is_pending = 0, is_recovered = 0 WHERE id = ?';
   await tx.run(sql, passwordHash, id);
 }
 
@@ -96,4 +97,34 @@ export async function updatePlatformPassword(tx, id, passwordHash) {
  */
 export async function deleteUserRow(tx, id) {
   await tx.run('DELETE FROM users WHERE id = ?', id);
+}
+
+/**
+ * Adds an account that nobody can sign in to, for its scans to name.
+ * @param {Queries} tx
+ * @param {Staff} user
+ * @returns {Promise<boolean>} False when the e-mail address has an account.
+ */
+export async function insertRecoveredUser(tx, user) {
+  if (!(await insertUser(tx, user))) return false;
+  await tx.run('UPDATE users SET is_recovered = 1, is_pending = 0 WHERE id = ?', user.id);
+  return true;
+}
+
+/**
+ * Gives a recovered account to whoever has accepted an invitation, as pending as a new one.
+ * @type {(tx: Queries, id: string) => Promise<number>}
+ */
+export const reopenRecoveredUser = (tx, id) =>
+  tx.run('UPDATE users SET is_recovered = 0, is_pending = 1 WHERE id = ?', id);
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<string[]>} The recovered accounts that were invited, and have scans at that event.
+ */
+export async function listRecoveredUserIds(db, eventId) {
+  const sql = `SELECT id FROM users u WHERE is_recovered = 1 AND invited = 1
+    AND EXISTS (SELECT 1 FROM scans WHERE user_id = u.id AND event_id = ?)`;
+  return (await db.all(sql, eventId)).map(({ id }) => id);
 }

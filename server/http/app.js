@@ -1,16 +1,15 @@
 import Fastify from 'fastify';
-import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
 import { createSparseLog } from './log.js';
-import { describeRoutes } from './openApi/index.js';
+import { describeRoutes } from './openApi.js';
 import { accountRoutes } from './routes/account.js';
 import { organizerRoutes } from './routes/organizer/index.js';
 import { scanRoutes } from './routes/scans.js';
-import { FORMATS } from './routes/schemas.js';
 import { sessionRoutes } from './routes/sessions.js';
 import { webRoutes } from './routes/web.js';
 
@@ -41,7 +40,12 @@ const REQUEST_PATIENCE = 30_000;
 /** Longer than a request may wait for the database. */
 const STALL_LIMIT = 40_000;
 
-const HEALTH = { summary: 'Whether the server can record a scan' };
+const HEALTH = { operationId: 'getHealth', summary: 'Whether the server can record a scan' };
+
+const FORMATS = {
+  'iso-8601': (/** @type {string} */ time) =>
+    /^[+-]?\d{4,6}-\d\d-\d\d/.test(time) && !Number.isNaN(Date.parse(time)),
+};
 
 const API_HEADERS = {
   'cache-control': 'no-store',

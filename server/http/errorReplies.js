@@ -1,5 +1,5 @@
 import { STATUS_CODES } from 'node:http';
-import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { isoTime } from '../domain/times.js';
 import { Refusal } from '../refusal.js';
 

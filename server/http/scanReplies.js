@@ -7,6 +7,7 @@ import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
 /** @import {Answered} from '../domain/checkIn/liveScans.js' */
+/** @import {Receipts} from '../domain/checkIn/receipts.js' */
 /** @typedef {Pick<Answered, 'scan' | 'ticket' | 'door' | 'staffOf'>} ScannedTicket */
 
 /**
@@ -21,7 +22,7 @@ const timeOf = (scan, { entries }) =>
  * Without access to the list, a caller gets only a name that the server has already given them.
  * Otherwise they could upload codes with earlier times to learn whose they are.
  * @param {Answered} answered
- * @returns {import('../../rules/api.js').TicketDetails | undefined}
+ * @returns {import('../../rules/api.js').Answer['ticket']}
  */
 function toTicketDetails({ scan, ticket, door, mayList }) {
   if (!ticket || !(mayList || scan.isLive)) return;
@@ -55,52 +56,68 @@ function toFirstScan({ scan, ticket, door, staffOf }) {
 }
 
 /**
- * @param {Answered} answered
- * @returns {import('../../rules/api.js').Answer}
+ * @param {Pick<Answered, 'scan' | 'ticket' | 'cursor'>} recorded
+ * @param {Receipts} receipts
  */
-export function toAnswer(answered) {
-  const { scan, ticket, mayList, cursor } = answered;
+const toStanding = ({ scan, ticket, cursor }, receipts) => ({
+  reason: scan.reason ?? undefined,
+  undoneAt: optionalTime(scan.undoneAt),
+  settledAt: optionalTime(scan.settledAt),
+  cursor,
+  receipt: receipts.sealScan(scan, ticket?.entries.find(({ id }) => id === scan.id)?.at),
+});
+
+/** @type {(...args: Parameters<typeof toStanding>) => import('../../rules/api.js').ScanResult} */
+export function toScanResult(recorded, receipts) {
+  const { id: scanId, serverOutcome, verdict } = recorded.scan;
   return {
-    reason: scan.reason ?? undefined,
-    direction: scan.direction === 'out' ? 'out' : undefined,
-    people: isGreen(scan.outcome) && (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
-    ticket: toTicketDetails(answered),
-    firstScan: toFirstScan(answered),
-    listed: ticket && mayList ? toListedTicket(ticket) : undefined,
-    undoneAt: optionalTime(scan.undoneAt),
-    settledAt: optionalTime(scan.settledAt),
-    cursor,
+    scanId,
+    serverOutcome,
+    verdict: verdict ?? undefined,
+    ...toStanding(recorded, receipts),
   };
 }
 
 /**
  * @param {Answered} answered
- * @returns {import('../../rules/api.js').ValidateReply}
+ * @param {Receipts} receipts
+ * @returns {import('../../rules/api.js').Answer}
  */
-export function toValidateReply(answered) {
+export function toAnswer(answered, receipts) {
+  const { scan, ticket, mayList } = answered;
+  return Object.assign(toStanding(answered, receipts), {
+    direction: scan.direction === 'out' ? scan.direction : undefined,
+    people: isGreen(scan.outcome) && (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
+    ticket: toTicketDetails(answered),
+    firstScan: toFirstScan(answered),
+    listed: ticket && mayList ? toListedTicket(ticket) : undefined,
+  });
+}
+
+/** @type {(...args: Parameters<typeof toAnswer>) => import('../../rules/api.js').ValidateReply} */
+export function toValidateReply(answered, receipts) {
   const { serverOutcome: outcome, verdict } = answered.scan;
-  const answer = toAnswer(answered);
-  return { outcome, ...answer, reason: outcome === verdict ? answer.reason : undefined };
+  const answer = toAnswer(answered, receipts);
+  return Object.assign(answer, {
+    outcome,
+    reason: outcome === verdict ? answer.reason : undefined,
+  });
 }
 
 /**
  * @param {any} sentId
  * @param {Answered | null} answered
- * @returns {import('../../rules/api.js').BatchResult}
+ * @param {Receipts} receipts
+ * @returns {import('../../rules/api.js').ScanResult}
  */
-export function toBatchResult(sentId, answered) {
+export function toBatchResult(sentId, answered, receipts) {
   // An object could be nested too deeply to write back.
   const scanId = sentId === undefined || typeof sentId === 'object' ? null : sentId;
   if (!answered) return { scanId, serverOutcome: 'unknown', refused: true };
-  const { scan } = answered;
-  const answer = toAnswer(answered);
-  return {
-    scanId,
-    serverOutcome: scan.serverOutcome,
-    verdict: scan.verdict ?? undefined,
-    ...answer,
-    ticket: scan.conflict === 'turned_away' ? answer.ticket : undefined,
-  };
+  const { serverOutcome, verdict, conflict } = answered.scan;
+  const answer = toAnswer(answered, receipts);
+  const ticket = conflict === 'turned_away' ? answer.ticket : undefined;
+  return { scanId, serverOutcome, verdict: verdict ?? undefined, ...answer, ticket };
 }
 
 /**
@@ -110,6 +127,7 @@ export function toBatchResult(sentId, answered) {
 export function toSessionConflict({ scan, ticket, door, staffOf }) {
   return {
     scanId: scan.id,
+    sessionId: scan.sessionId,
     conflict: /** @type {NonNullable<typeof scan.conflict>} */ (scan.conflict),
     scannedAt: isoTime(scan.scannedAt),
     staff: scan.staff,

@@ -1,6 +1,6 @@
 /** Turns stored records into the shapes of rules/api.js. A field that is undefined is left out. */
 
-import { firstWayIn, namedWaysIn } from '../../rules/entries.js';
+import { firstWayIn } from '../../rules/entries.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { isoTime } from '../domain/times.js';
 
@@ -23,11 +23,12 @@ export function toStaffUser({ id, email, displayName, orgId, orgActive, invited 
 }
 
 /**
- * @param {import('../db/access.js').Access} access
+ * @param {import('../domain/checkIn/news.js').HeldDoor} door
+ * @param {import('../domain/checkIn/receipts.js').Receipts} receipts
  * @param {number} now
  * @returns {import('../../rules/api.js').Assignment}
  */
-export function toAssignment(access, now) {
+export function toAssignment({ access, tallies, platformSilentSince }, receipts, now) {
   return {
     id: access.id,
     isLead: access.isLead === 1,
@@ -54,6 +55,9 @@ export function toAssignment(access, now) {
       barcode: access.barcode ?? undefined,
       daily: access.daily || undefined,
     },
+    doorReceipt: receipts.sealDoor(access),
+    ...tallies,
+    platformSilentSince: optionalTime(platformSilentSince),
   };
 }
 
@@ -63,7 +67,6 @@ export function toAssignment(access, now) {
  */
 export function toListedTicket(ticket) {
   const main = firstWayIn(ticket.entries, '');
-  const named = namedWaysIn(ticket.entries);
   return {
     code: ticket.code,
     ticketId: ticket.id,
@@ -73,8 +76,6 @@ export function toListedTicket(ticket) {
     ticketType: ticket.ticketType,
     checkedInAt: main ? isoTime(main.at) : null,
     doorLabel: main?.doorLabel ?? null,
-    scanId: main?.sessionId ? main.id : undefined,
-    entries: named.length > 0 ? named.map(toWayIn) : undefined,
     log: ticket.entries.length > 0 ? ticket.entries.map(toListedEntry) : undefined,
     foldedUntil: optionalTime(ticket.foldedUntil),
     note: ticket.note || undefined,
@@ -87,14 +88,6 @@ export function toListedTicket(ticket) {
     validFrom: optionalTime(ticket.validFrom),
     validUntil: optionalTime(ticket.validUntil),
   };
-}
-
-/**
- * @param {import('../db/entries.js').Entry} entry
- * @returns {import('../../rules/api.js').WayIn}
- */
-function toWayIn({ id, checkpoint, at, doorLabel, sessionId }) {
-  return { checkpoint, checkedInAt: isoTime(at), doorLabel, scanId: sessionId ? id : undefined };
 }
 
 /**

@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useColors } from '../component/theme/theme.js';
 import { selectAccount } from '../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../redux/hooks.js';
 import { start } from '../redux/start.js';
 import { Invitation } from '../Screens/Invitation/Invitation.js';
 import { InvitationCamera } from '../Screens/Invitation/InvitationCamera.js';
@@ -20,9 +20,9 @@ const Stack =
   );
 
 export function RootStack() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { storage } = useAppSelector(selectAccount);
-  if (storage !== 'ready') return <Starting stage={storage} onRetry={() => dispatch(start())} />;
+  if (storage !== 'ready') return <Starting stage={storage} onRetry={() => start(store)} />;
   return <Screens />;
 }
 

@@ -12,7 +12,7 @@ import { OnInk } from '../component/theme/Themed.js';
 import { selectOnline } from '../redux/connection/state.js';
 import { selectAccount } from '../redux/connection/user.js';
 import { selectAssignment } from '../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../redux/hooks.js';
 import { selectChoice } from '../redux/scan/choices.js';
 import { readerScanned } from '../redux/scan/pacing.js';
 import { isRecognised } from '../redux/scan/presentation.js';
@@ -72,14 +72,14 @@ export function TabsFrame({ navigation, children }) {
  * @returns {import('../component/entry/useBurst.js').Reader | null}
  */
 function useReader(atDoor) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const reader = useMemo(
     () => ({
       /** @type {(text: string, line: string) => void} */
-      scan: (text, line) => dispatch(readerScanned(text, line)),
-      isRecognised: (/** @type {string} */ text) => dispatch(isRecognised(text)),
+      scan: (text, line) => readerScanned(store, text, line),
+      isRecognised: (/** @type {string} */ text) => isRecognised(store, text),
     }),
-    [dispatch],
+    [store],
   );
   return atDoor ? reader : null;
 }

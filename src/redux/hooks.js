@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { selectNow } from './connection/state.js';
 import { countGuests, findGuests, selectSearchRevision } from './list/guests.js';
 
-/** @type {() => import('./store.js').Dispatch} */
-export const useAppDispatch = useDispatch;
+export const useAppStore = () => /** @type {import('./store.js').Store} */ (useStore());
 
 /** @type {import('react-redux').TypedUseSelectorHook<import('./store.js').State>} */
 export const useAppSelector = useSelector;
@@ -14,20 +13,20 @@ export const useAppSelector = useSelector;
  * @param {import('./list/guests.js').GuestQuery} request
  */
 export function useGuests({ query, filter, limit }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const revision = useAppSelector(selectSearchRevision);
   const now = useAppSelector(selectNow);
   return useMemo(
-    () => dispatch(findGuests({ query, filter, limit })),
+    () => findGuests(store, { query, filter, limit }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.
-    [dispatch, query, filter, limit, revision, now],
+    [store, query, filter, limit, revision, now],
   );
 }
 
 /** How many people the active door expects and how many are in, or null while that is unknown. */
 export function useGuestCount() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const revision = useAppSelector(selectSearchRevision);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- The counts are outside Redux, and change with the revision.
-  return useMemo(() => dispatch(countGuests()), [dispatch, revision]);
+  return useMemo(() => countGuests(store), [store, revision]);
 }

@@ -1,47 +1,32 @@
-import { addListener as addAnyListener } from '@reduxjs/toolkit';
+import { addListener } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-/** @import {State} from './store.js' */
-/** @typedef {{dispatch: import('./store.js').Dispatch, getState: () => State, extra: import('./store.js').Extra}} Context */
-
-export const addListener =
-  /** @type {import('@reduxjs/toolkit').TypedAddListener<State, Context['dispatch'], Context['extra']>} */ (
-    addAnyListener
-  );
+/** @import {State, Store} from './store.js' */
 
 /**
- * Runs `effect` now, and whenever the selected value changes by a shallow comparison.
+ * Runs `effect` now, and whenever the selected value changes by a shallow comparison. If either
+ * throws, the action that caused it goes on all the same.
  * @template T
+ * @param {Store} store
  * @param {(state: State) => T} select
- * @param {(value: T, context: Context) => unknown} effect
- * @returns {import('./store.js').Thunk}
+ * @param {(value: T) => unknown} effect
  */
-export const onChange = (select, effect) => (dispatch, getState, extra) => {
+export function onChange({ dispatch, getState }, select, effect) {
   let last = select(getState());
-  function run() {
-    last = select(getState());
-    effect(last, { dispatch, getState, extra });
-  }
+  const run = () => void effect((last = select(getState())));
   // Against the last value seen: an effect that dispatches makes the previous state out of date.
   dispatch(addListener({ predicate: () => !shallowEqual(select(getState()), last), effect: run }));
   run();
-};
+}
 
 /**
  * Resolves as soon as the state is as wanted.
+ * @param {Store} store
  * @param {(state: State) => boolean} isWanted
- * @returns {import('./store.js').Thunk<Promise<void>>}
+ * @returns {Promise<void>}
  */
-export const until = (isWanted) => (dispatch, getState) =>
+export const until = ({ getState, subscribe }, isWanted) =>
   new Promise((resolve) => {
     if (isWanted(getState())) return resolve();
-    dispatch(
-      addListener({
-        predicate: (_, state) => isWanted(state),
-        effect(_, listener) {
-          listener.unsubscribe();
-          resolve();
-        },
-      }),
-    );
+    const stop = subscribe(() => isWanted(getState()) && resolve(stop()));
   });

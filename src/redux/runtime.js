@@ -8,7 +8,7 @@ import { createLoop } from './services/loop.js';
  * @param {import('./services/clock.js').Clock} clock
  */
 export function createRuntime(clock) {
-  /** @type {Map<string, Loop>} The sync's, and each ticket list's under its event's id. */
+  /** @type {Map<string, Loop>} The sync's, and each event's under its id. */
   const loops = new Map();
   return {
     started: false,
@@ -26,6 +26,15 @@ export function createRuntime(clock) {
     serverHeard: () => loops.forEach((loop) => loop.endBackoff()),
     /** @type {Set<string>} The events whose whole list is to be fetched again. */
     downloadsWanted: new Set(),
+    /** @type {Map<string, number>} By event: the version up to which scans and conflicts have been heard of. */
+    known: new Map(),
+    restore: {
+      /** Goes up when a restore is noticed, and again once it is dealt with. */
+      steps: 0,
+      isUnderWay: false,
+      /** @type {(eventIds: string[]) => void} */
+      recover: () => {},
+    },
     scanner: {
       view: createView(clock),
       /** @type {(() => void)[]} */

@@ -1,4 +1,4 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { combineSlices, configureStore, createListenerMiddleware, Tuple } from '@reduxjs/toolkit';
 import { connection } from './connection/state.js';
 import { account } from './connection/user.js';
 import { sessions } from './door/state.js';
@@ -11,32 +11,26 @@ import { scanner } from './scan/scannerState.js';
 const reducer = combineSlices(account, connection, history, lists, scanner, scans, sessions);
 
 /** @typedef {ReturnType<typeof reducer>} State */
-/** @typedef {import('./services/index.js').Services & {runtime: import('./runtime.js').Runtime}} Extra */
-/** @typedef {import('@reduxjs/toolkit').ThunkDispatch<State, Extra, import('@reduxjs/toolkit').UnknownAction>} Dispatch */
 /**
- * @template [T=void]
- * @typedef {(dispatch: Dispatch, getState: () => State, extra: Extra) => T} Thunk
+ * One phone: the state that its screens show, and beside it the device and the work in progress. The
+ * scanner and the sync are plain functions, which take this first.
+ * @typedef {import('@reduxjs/toolkit').Store<State, import('@reduxjs/toolkit').UnknownAction, unknown>
+ *   & import('./services/index.js').Services
+ *   & {runtime: import('./runtime.js').Runtime}} Store
  */
 
 /**
- * One phone. Dispatch `start` from start.js to load what is stored and begin syncing.
+ * Give it to `start` from start.js to load what is stored and begin syncing.
  * @param {import('./services/index.js').Services} services
+ * @returns {Store}
  */
 export function createStore(services) {
-  /** @type {Extra} */
-  const extra = { ...services, runtime: createRuntime(services.clock) };
-  return configureStore({
+  const store = configureStore({
     reducer,
     devTools: false,
-    middleware: (defaults) =>
-      defaults({
-        thunk: { extraArgument: extra },
-        // Both checks walk every scan row on every action.
-        immutableCheck: false,
-        serializableCheck: false,
-      }).concat(createListenerMiddleware({ extra }).middleware),
+    // The default checks would walk every scan row on every action.
+    middleware: () => new Tuple(createListenerMiddleware().middleware),
     enhancers: (defaults) => defaults({ autoBatch: false }),
   });
+  return { ...store, ...services, runtime: createRuntime(services.clock) };
 }
-
-/** @typedef {ReturnType<typeof createStore>} Store */

@@ -68,7 +68,7 @@ function launch() {
       },
     }),
   );
-  store.dispatch(start());
+  start(store);
   const ui = render(<App store={store} />);
   function quit() {
     if (running) ui.unmount();

@@ -1,5 +1,5 @@
 import { it } from 'node:test';
-import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { describeInBrowser } from './venue.js';
 
 /** A reply that passes for the server's own. */

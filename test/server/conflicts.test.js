@@ -149,6 +149,7 @@ test('a lead sees who, why and both times, turned-away guests first, also after 
   );
   assert.deepEqual(conflicts[2], {
     scanId: earlier.scanId,
+    sessionId: mainDoor,
     conflict: 'let_in',
     scannedAt: earlier.scannedAt,
     staff: 'Sam Scanner',

@@ -80,11 +80,11 @@ test('format 2 keeps its keys, invitations, door rules, undos and cursors', asyn
   );
   const { tickets } = await call(`/sessions/${session.id}/snapshot`);
   assert.deepEqual(
-    tickets.map(({ status, note, validUntil, entries }) => [
+    tickets.map(({ status, note, validUntil, log }) => [
       status,
       note,
       validUntil,
-      entries?.[0].scanId,
+      log?.find(({ checkpoint, undoneAt }) => checkpoint && !undoneAt)?.id,
     ]),
     [
       ['valid', 'Table 14', '2027-01-09T22:00:00.000Z', 'fest-1'],

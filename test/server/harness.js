@@ -13,8 +13,8 @@ export const ADA = { code: 'TICKET-ADA', holderName: 'Ada Lovelace', ticketType:
 export const BOB = { code: 'TICKET-BOB', holderName: 'Bob Marley', ticketType: 'Guest' };
 export const CY = { code: 'TICKET-CY', holderName: 'Cy Young', ticketType: 'Guest' };
 
-/** A reply without its cursor and its listed ticket, which have tests of their own. */
-export const decision = ({ cursor, listed, ...rest }) => rest;
+/** A reply without its cursor, its receipt and its listed ticket, which have tests of their own. */
+export const decision = ({ cursor, listed, receipt, ...rest }) => rest;
 
 export const manyTickets = (count) =>
   Array.from({ length: count }, (_, index) => ({ code: `MANY-${1_000_000 + index}` }));

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
-import { PHONE_HEADER } from '../../rules/phoneReport.js';
+import { PHONE_HEADER } from '../../rules/headers.js';
 import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { putStaff } from '../../server/domain/organizerApi/setUp.js';
 import { revoke } from '../../server/domain/people/assignments.js';

@@ -39,7 +39,7 @@ test('each call says what it does and which credential it takes', () => {
     }
   }
   assert.deepEqual(credentials, {
-    none: new Set(['health', 'auth', 'erasures']),
+    none: new Set(['health', 'auth', 'erasures', 'scans']),
     token: new Set(['auth', 'me', 'sessions', 'scans']),
     key: new Set(['organizer']),
   });
@@ -80,7 +80,7 @@ test('real replies have the shapes that are described', async () => {
   });
   const platform = await connectPlatform(server, orgId);
   await setEvent(db, eventId, { daily: true });
-  await main.validate(BOB.code);
+  const { receipt } = (await main.validate(BOB.code)).body;
   const [secret] = await invite(db, { sessionIds: [sideDoor] }, now());
   const scan = side.scan(ADA.code);
   const event = '/organizer/events/{eventRef}';
@@ -94,12 +94,15 @@ test('real replies have the shapes that are described', async () => {
     }),
     'post /scans/validate': await side.validate(scan),
     'post /scans/batch': await side.batch(side.scan(ADA.code, { scannedAt: iso(now() - 1) })),
+    'post /scans/receipts': await stranger.call('POST', '/scans/receipts', {
+      scans: [{ receipt }],
+    }),
     'post /erasures': await stranger.call('POST', '/erasures', { ids: [eventId] }),
     'get /sessions': await side.sessions(),
     'get /sessions/{id}/snapshot': await side.snapshot(),
     'get /sessions/{id}/changes': await side.call(
       'GET',
-      `/sessions/${sideDoor}/changes?after=${eventId}.0.0`,
+      `/sessions/${sideDoor}/changes?after=${eventId}.0.0&known=0`,
     ),
     'get /sessions/{id}/conflicts': await side.call('GET', `/sessions/${sideDoor}/conflicts`),
     'post /scans/{id}/undo': await side.call('POST', `/scans/${scan.scanId}/undo`, {}),

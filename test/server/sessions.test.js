@@ -19,6 +19,7 @@ test('a scanner sees their sessions with each event, and no counts', async () =>
   assert.equal(body.length, 2);
   assert.deepEqual(body[0], {
     id: body[0].id,
+    doorReceipt: body[0].doorReceipt,
     isLead: false,
     session: {
       id: mainDoor,
@@ -58,7 +59,6 @@ test("a snapshot has the event's tickets, with their state, holder and door", as
         status: 'valid',
         checkedInAt: iso(now()),
         doorLabel: 'Side door',
-        scanId: scan.scanId,
         log: [
           {
             id: scan.scanId,

@@ -3,8 +3,9 @@ import { test } from 'node:test';
 import { parseCursor } from '../../rules/cursor.js';
 import { UNDO_WINDOW } from '../../rules/limits.js';
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { revoke } from '../../server/domain/people/assignments.js';
-import { ADA, BOB, iso, MINUTE, startApp } from './harness.js';
+import { ADA, BOB, CY, iso, MINUTE, startApp } from './harness.js';
 
 const { db, clock, now, night } = await startApp();
 const refusal = ({ status, body }) => [status, body.code];
@@ -104,17 +105,31 @@ test('a revoked scanner cannot undo, and an upload does not stretch the ten minu
   );
 });
 
-test('an undo is uploaded like a scan, however late it arrives, and only by its maker', async () => {
-  const { main, side, scanner, tickets } = await night([ADA, BOB]);
-  const [own, delivered] = [await admit(main, ADA.code), await admit(main, BOB.code)];
+test('an undo is uploaded like a scan, however late it arrives, by its maker or from its phone', async () => {
+  const { main, side, scanner, tickets } = await night();
+  const [own, delivered, forged] = [
+    await admit(main, ADA.code),
+    await admit(main, BOB.code),
+    await admit(main, CY.code),
+  ];
   const undo = { outcome: 'admitted', resent: { mode: 'online' }, undoneAt: iso(now()) };
+  const asColleague = { ...undo, madeBy: scanner.id };
   clock.time += 2 * UNDO_WINDOW;
   await main.upload({ ...own, ...undo });
-  await side.upload({ ...delivered, ...undo, madeBy: scanner.id });
-  assert.deepEqual(
-    (await tickets()).map(({ checkedInScanId }) => checkedInScanId),
-    [null, delivered.scanId],
+  await side.upload(
+    { ...delivered, ...asColleague },
+    { ...forged, ...asColleague, deviceId: 'another' },
   );
+  const standing = async () => (await tickets()).map(({ checkedInScanId }) => checkedInScanId);
+  assert.deepEqual(await standing(), [null, null, forged.scanId]);
+
+  // A deleted account's scan names no phone, and only its door's receipt stands for that.
+  await deleteAccount(db, scanner.id);
+  await side.upload(
+    { ...forged, ...asColleague },
+    { ...forged, madeBy: scanner.id, outcome: 'unknown' },
+  );
+  assert.deepEqual(await standing(), [null, null, forged.scanId]);
 });
 
 test('the organizer undoes one entry by its id, or all at a checkpoint', async () => {
@@ -134,5 +149,8 @@ test('an undo leaves the entries at other checkpoints', async () => {
   const { main, side } = await night([ADA], { doors: { side: { checkpoint: 'Sunday' } } });
   const saturday = await admit(main, ADA.code);
   const { listed } = (await side.undo(await admit(side, ADA.code))).body;
-  assert.deepEqual([listed.scanId, listed.entries], [saturday.scanId, undefined]);
+  assert.deepEqual(
+    listed.log.flatMap(({ id, undoneAt }) => (undoneAt ? [] : id)),
+    [saturday.scanId],
+  );
 });

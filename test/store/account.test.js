@@ -43,10 +43,10 @@ test('a token stays in the keychain and goes only to the server that issued it',
   const phone = await venue.openDoor();
   const { token } = phone.credentials;
   assert.ok(![...phone.disk.values.values()].join().includes(token));
-  await phone.do(signOut());
+  await phone.do(signOut);
   const form = { email: venue.lead.email, password: venue.password };
-  assert.equal(await phone.do(signIn({ ...form, server: 'http://other.test' })), 'insecure');
-  await phone.do(signIn({ ...form, server: 'other.test' }));
+  assert.equal(await phone.do(signIn, { ...form, server: 'http://other.test' }), 'insecure');
+  await phone.do(signIn, { ...form, server: 'other.test' });
   const carrying = phone.requests.filter(({ authorization }) => authorization?.includes(token));
   assert.deepEqual(new Set(carrying.map(({ server }) => server)), new Set([SERVER]));
   const headers = { authorization: `Bearer ${token}` };
@@ -56,10 +56,10 @@ test('a token stays in the keychain and goes only to the server that issued it',
 test('unsent scans keep a scanner from leaving, even one who confirms', async () => {
   const { phone } = await withQueuedScan('scanner');
   for (const leave of [endSession, signOut, deleteMyData]) {
-    assert.equal(await phone.do(leave({ confirmed: true })), 'blocked');
+    assert.equal(await phone.do(leave, { confirmed: true }), 'blocked');
   }
   await phone.reconnect();
-  assert.equal(await phone.do(endSession()), 'done');
+  assert.equal(await phone.do(endSession), 'done');
   assert.equal(phone.state.sessions.active, null);
 });
 
@@ -72,7 +72,7 @@ test('an expired token leaves the door and keeps the queue for the next sign-in'
     const { account, sessions: door } = phone.state;
     assert.deepEqual([account.expired, door.active, phone.queueSize], [true, null, 1]);
   }
-  await phone.do(signInAgain());
+  await phone.do(signInAgain);
   await phone.signIn(venue.scanner);
   assert.ok((await venue.ticket('GUEST-99')).checkedInAt);
 });
@@ -82,7 +82,7 @@ test('scans go 7 days after their session closes, unless they are unsent', async
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
   await venue.closeAt(venue.mainDoor, venue.time.now() + 1000);
-  await phone.do(syncNow());
+  await phone.do(syncNow);
   phone.setRadio(false);
   await phone.scan('GUEST-2');
   const storedAfter = async (duration) => {
@@ -100,9 +100,9 @@ for (const [name, leave] of Object.entries({ endSession, signOut, deleteMyData }
     const venue = await openVenue();
     const phone = await venue.openDoor();
     phone.network = () => FAULTS.replyLost;
-    phone.dispatch(codeTyped('GUEST-1'));
+    phone.call(codeTyped, 'GUEST-1');
     await venue.time.advance(1500);
-    assert.equal(await phone.do(leave()), 'blocked');
+    assert.equal(await phone.do(leave), 'blocked');
     assert.equal(phone.cards[0].result, 'provisional');
   });
 }
@@ -126,7 +126,7 @@ test('a token signed out with no network ends once the phone reconnects, after a
   const phone = await venue.openDoor();
   const { token } = phone.credentials;
   phone.setRadio(false);
-  assert.equal(await phone.do(signOut()), 'done');
+  assert.equal(await phone.do(signOut), 'done');
   await phone.start();
   assert.deepEqual([phone.state.account.user, await statusFor(venue, token)], [null, 200]);
   phone.setRadio(true);
@@ -139,7 +139,7 @@ test("a logout that the network swallows is tried again, and spares the next use
   const phone = await venue.openDoor();
   const { token } = phone.credentials;
   phone.fail('/logout', FAULTS.portal);
-  await phone.do(signOut());
+  await phone.do(signOut);
   await phone.signIn(venue.lead);
   phone.network = () => undefined;
   await venue.time.advance(60_000);
@@ -165,7 +165,7 @@ test('a busy server is asked again, and a lock-out is told apart from it', async
 
   const guess = { server: SERVER, email: venue.lead.email, password: 'a wrong guess' };
   const problems = new Set();
-  for (let n = 0; n < 12; n += 1) problems.add(await phone.do(signIn(guess)));
+  for (let n = 0; n < 12; n += 1) problems.add(await phone.do(signIn, guess));
   assert.deepEqual([...problems], ['wrong_password', 'locked_out']);
 });
 
@@ -185,16 +185,16 @@ test('an invitation survives a lost reply, leads straight to its door and works 
   const [secret] = await invite(venue.db, { sessionIds: [venue.sideDoor] }, venue.time.now());
   const form = { server: SERVER, invite: secret, displayName: ' Val Volunteer ' };
   phone.fail('/invite', FAULTS.replyLost);
-  assert.equal(await phone.do(acceptInvitation(form)), 'unreachable');
+  assert.equal(await phone.do(acceptInvitation, form), 'unreachable');
   phone.fail('/invite', undefined);
-  assert.equal(await phone.do(acceptInvitation(form)), null);
+  assert.equal(await phone.do(acceptInvitation, form), null);
   await venue.time.until(() => phone.state.sessions.active);
   assert.equal((await phone.scan('GUEST-1')).scan.doorLabel, 'Side door');
   assert.equal(phone.state.account.user.displayName, 'Val Volunteer');
 
   const other = await venue.openDoor();
-  assert.equal(await other.do(acceptInvitation(form)), 'invite_used');
-  assert.equal(await other.do(acceptInvitation({ ...form, invite: 'nope' })), 'invite_invalid');
+  assert.equal(await other.do(acceptInvitation, form), 'invite_used');
+  assert.equal(await other.do(acceptInvitation, { ...form, invite: 'nope' }), 'invite_invalid');
   assert.equal(await other.result('GUEST-2'), 'admitted');
 });
 
@@ -202,10 +202,10 @@ test("the last user's late 401 does not sign the next one out", async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
   phone.fail('/sessions', { requestDelay: 2000 });
-  phone.dispatch(refreshSessions());
+  phone.call(refreshSessions);
   await venue.time.advance(0);
   phone.network = () => undefined;
-  await phone.do(signOut());
+  await phone.do(signOut);
   await phone.signIn(venue.lead);
   const statuses = [];
   phone.onHeard = ({ status }) => statuses.push(status);

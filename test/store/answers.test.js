@@ -80,7 +80,7 @@ test('after a restore, answered scans count at this door until they have been se
   const backup = await venue.backUp();
   for (const code of ['GUEST-1', 'GUEST-1', 'NO-SUCH']) await phone.scan(code);
   await venue.restore(backup);
-  phone.fail('/batch', FAULTS.serverError);
+  phone.fail('/receipts', FAULTS.serverError);
   await venue.time.advance(10_000);
   await phone.start();
   await venue.time.advance(10_000);
@@ -106,7 +106,7 @@ for (const [reason, shutOut] of Object.entries(SHUT_OUTS)) {
     const venue = await openVenue();
     const phone = await venue.openDoor({ hears: () => false });
     await shutOut(venue);
-    for (const code of ['GUEST-1', 'GUEST-2']) phone.dispatch(codeTyped(code));
+    for (const code of ['GUEST-1', 'GUEST-2']) phone.call(codeTyped, code);
     await venue.time.advance(10_000);
     assert.deepEqual(
       phone.cards.map((card) => `${card.result} ${card.reason}`),
@@ -122,16 +122,16 @@ for (const [reason, shutOut] of Object.entries(SHUT_OUTS)) {
 test('a typed code left waiting over a change of door says so, and the new door goes on', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
-  for (const code of ['NO-SUCH', 'GUEST-1']) phone.dispatch(codeTyped(code));
+  for (const code of ['NO-SUCH', 'GUEST-1']) phone.call(codeTyped, code);
   await venue.time.advance(100);
   await phone.choose(venue.sideDoor);
   await venue.time.advance(2000);
   assert.deepEqual([phone.cards[1].reason, phone.rows.length], ['door_changed', 1]);
-  phone.dispatch(closeCard());
+  phone.call(closeCard);
   assert.equal(await phone.result('GUEST-1'), 'admitted');
 });
 
-test('a green for a sale that a restore lost is no conflict once the sale is back', async () => {
+test('a green for a sale that a restore lost is no conflict, and counts once the sale is back', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
   const backup = await venue.backUp();
@@ -144,7 +144,7 @@ test('a green for a sale that a restore lost is no conflict once the sale is bac
   await phone.scan('SOLD-LATE');
   await venue.restore(backup);
   await venue.time.advance(10_000);
-  assert.deepEqual(phone.rows.map(conflictOf), ['let_in']);
+  assert.deepEqual(phone.rows.map(conflictOf), [null]);
   await push();
   await venue.time.advance(5000);
   assert.deepEqual(phone.rows.map(conflictOf), [null]);

@@ -40,7 +40,7 @@ inEveryState(
       ),
       ['Guest 1 General open', 'Guest 2 General open', 'Guest 3 General open'],
     );
-    for (const place of [0, 0, 2]) phone.dispatch(chooseTicket(options()[place].key));
+    for (const place of [0, 0, 2]) phone.call(chooseTicket, options()[place].key);
     await show([], 5000);
     assert.deepEqual(names(), ['Guest 1', 'Guest 3']);
     assert.deepEqual(statuses(options()), ['passed', 'open', 'passed']);
@@ -53,8 +53,8 @@ inEveryState(
   async (door) => {
     const { show, phone, results, choice } = door;
     await show(PAGE, 300);
-    phone.dispatch(chooseAll());
-    phone.dispatch(chooseAll());
+    phone.call(chooseAll);
+    phone.call(chooseAll);
     await show(PAGE, 8000);
     assert.deepEqual([results(), choice()], [['green', 'green', 'green'], null]);
   },
@@ -65,7 +65,7 @@ inEveryState('a page leaves its refused tickets out of all, and stays to say why
   await phone.scan('GUEST-2');
   await show([], 3000);
   await show(['GUEST-1', 'GUEST-2', 'REFUNDED', 'ORDER-1234567'], 300);
-  phone.dispatch(chooseAll());
+  phone.call(chooseAll);
   await show([], 5000);
   assert.deepEqual(results(), ['green', 'green']);
   assert.deepEqual(
@@ -84,7 +84,7 @@ for (const others of [['GUEST-2'], ['GUEST-2', 'GUEST-3']]) {
       await show(['GUEST-1'], 100);
       await show(['GUEST-1', ...others], 1500);
       assert.deepEqual(statuses(options()), ['passed', ...others.map(() => 'open')]);
-      await phone.do(undoScan(options()[0].undoes));
+      await phone.do(undoScan, options()[0].undoes);
       await show(['GUEST-1'], 5000);
       assert.equal(options()[0].status, 'open');
       assert.deepEqual(await passages(door), []);
@@ -99,7 +99,7 @@ test('however a decoder misses the codes of a page in view, nothing more is spen
       const { show, phone, options } = await atDoor();
       await show(PAGE.slice(0, 2), 100);
       await show(PAGE, 100);
-      phone.dispatch(chooseTicket(options()[0].key));
+      phone.call(chooseTicket, options()[0].key);
       for (const frame of seen) await show(frame, 100);
       assert.deepEqual(
         phone.rows.map(({ code }) => code),
@@ -122,7 +122,7 @@ test('a page that is moved gains the codes that come into view, and spends none 
 test('a page that is closed spends nothing, and stays closed while it is in view', async () => {
   const { show, phone, choice } = await atDoor();
   await show(PAGE, 500);
-  phone.dispatch(closeChoice());
+  phone.call(closeChoice);
   await show(PAGE, 5000);
   assert.deepEqual([choice(), phone.rows], [null, []]);
 });
@@ -133,7 +133,7 @@ test('the next guest needs no tap: a page comes back after their card, unless it
   await show(['GUEST-7'], 100);
   assert.deepEqual([names(), choice()], [['Guest 7'], null]);
   await show([], 2000);
-  phone.dispatch(chooseTicket(options()[1].key));
+  phone.call(chooseTicket, options()[1].key);
   await show([], 1000);
   await show(['GUEST-8'], 3000);
   assert.deepEqual([names(), choice()], [['Guest 7', 'Guest 2', 'Guest 8'], null]);
@@ -144,7 +144,7 @@ test('with no list, two codes in view are a page too', async () => {
   const { show, phone, results } = await atDoor({ network });
   await show(['GUEST-1', 'GUEST-2'], 1000);
   assert.deepEqual(results(), []);
-  phone.dispatch(chooseAll());
+  phone.call(chooseAll);
   await show([], 1000);
   assert.deepEqual(results(), ['admitted', 'admitted']);
 });
@@ -159,7 +159,11 @@ test('a choice is left behind with its door, and by a restart', async () => {
   assert.deepEqual([choice(), phone.rows], [null, []]);
 });
 
-const WAYS = { seen: (code) => codesRead([code]), typed: codeTyped, found: admitGuest };
+const WAYS = {
+  seen: (store, code) => codesRead(store, [code]),
+  typed: codeTyped,
+  found: admitGuest,
+};
 for (const [way, present] of Object.entries(WAYS)) {
   inEveryState(
     `a party that is ${way} comes in by the numbers chosen, and then is amber`,
@@ -171,14 +175,14 @@ for (const [way, present] of Object.entries(WAYS)) {
         [1, 1],
       ]) {
         const rows = phone.rows.length;
-        phone.dispatch(present('FAMILY-4'));
+        phone.call(present, 'FAMILY-4');
         await show([], 10_000);
         assert.deepEqual([options()[0].everyone, phone.rows.length], [everyone, rows]);
-        phone.dispatch(choosePeople(people));
-        phone.dispatch(choosePeople(people));
+        phone.call(choosePeople, people);
+        phone.call(choosePeople, people);
         await show([], 4000);
       }
-      phone.dispatch(present('FAMILY-4'));
+      phone.call(present, 'FAMILY-4');
       await show([], 500);
       assert.deepEqual(results(), ['green', 'green', 'green', 'duplicate']);
       assert.deepEqual(
@@ -192,12 +196,12 @@ for (const [way, present] of Object.entries(WAYS)) {
 
 test('a party’s question waits out the next guest’s card, and is asked once', async () => {
   const { show, phone, choice, names } = await atDoor();
-  for (const code of ['FAMILY-4', 'FAMILY-4', 'GUEST-1']) phone.dispatch(codeTyped(code));
+  for (const code of ['FAMILY-4', 'FAMILY-4', 'GUEST-1']) phone.call(codeTyped, code);
   await show([], 100);
-  phone.dispatch(choosePeople(4));
+  phone.call(choosePeople, 4);
   assert.deepEqual([names(), choice()], [['Guest 1'], null]);
-  phone.dispatch(closeCard());
-  phone.dispatch(choosePeople(3));
+  phone.call(closeCard);
+  phone.call(choosePeople, 3);
   await show([], 3000);
   assert.deepEqual([phone.cards[1].people, choice()], [3, null]);
 });
@@ -207,12 +211,12 @@ test('a party on a page is asked how many, and the page then comes back', async 
   const { show, phone, options, choice } = door;
   await show(['FAMILY-4'], 200);
   await show(['FAMILY-4', 'GUEST-1'], 1000);
-  phone.dispatch(chooseTicket(options()[0].key));
+  phone.call(chooseTicket, options()[0].key);
   assert.equal(choice().kind, 'party');
-  phone.dispatch(choosePeople(3));
+  phone.call(choosePeople, 3);
   await show([], 3000);
   assert.deepEqual(statuses(options()), ['passed', 'open']);
-  phone.dispatch(chooseAll());
+  phone.call(chooseAll);
   await show([], 3000);
   assert.deepEqual([await passages(door), choice()], [['FAMILY-4 in 3', 'GUEST-1 in 1'], null]);
 });
@@ -221,10 +225,10 @@ test('a number for which another door has left no room spends nothing', async ()
   const door = await atDoor();
   const { show, phone, venue, results } = door;
   const side = await venue.openDoor({ user: venue.lead, door: venue.sideDoor });
-  for (const each of [phone, side]) each.dispatch(codeTyped('FAMILY-4'));
-  side.dispatch(choosePeople(2));
+  for (const each of [phone, side]) each.call(codeTyped, 'FAMILY-4');
+  side.call(choosePeople, 2);
   await show([], 500);
-  phone.dispatch(choosePeople(4));
+  phone.call(choosePeople, 4);
   await show([], 500);
   assert.deepEqual([results(), await passages(door)], [['duplicate'], ['FAMILY-4 in 2']]);
 });
@@ -237,7 +241,7 @@ inEveryState(
       await phone.choose(sessionId);
       await show(['FAMILY-4'], 100);
       const [{ everyone }] = options();
-      phone.dispatch(choosePeople(people));
+      phone.call(choosePeople, people);
       await show([], 3000);
       return everyone;
     }

@@ -43,7 +43,7 @@ test("a read that is no ticket, or another event's, makes no call and goes up la
   assert.equal(await phone.result('EV:another|GUEST-1'), 'wrong_event');
   assert.deepEqual(phone.rows.map(syncStateOf), ['local', 'local']);
   assert.deepEqual([phone.sent('/validate'), phone.queueSize], [[], 0]);
-  assert.equal(await phone.do(endSession()), 'done');
+  assert.equal(await phone.do(endSession), 'done');
   await phone.reconnect();
   assert.deepEqual(phone.rows.map(syncStateOf), ['synced', 'synced']);
   const recorded = (await venue.scans()).map(({ outcome }) => outcome);
@@ -81,7 +81,7 @@ test("this phone's unsent admission is a duplicate, whoever made it", async () =
   const phone = await venue.openDoor({ user: venue.lead });
   phone.setRadio(false);
   await phone.scan('GUEST-1');
-  await phone.do(signOut({ confirmed: true }));
+  await phone.do(signOut, { confirmed: true });
   phone.setRadio(true);
   phone.fail('/batch', FAULTS.serverError);
   await phone.signIn(venue.scanner);
@@ -137,7 +137,7 @@ test('doors that admit 3 and 2 and see one duplicate have admitted 5', async () 
   for (const code of ['GUEST-1', 'GUEST-2', 'GUEST-3']) await main.scan(code);
   for (const code of ['GUEST-4', 'GUEST-5', 'GUEST-1']) await side.scan(code);
   await side.reconnect();
-  await main.do(refreshSessions());
+  await main.do(refreshSessions);
   assert.deepEqual(
     main.state.sessions.assignments.map(({ counts }) => counts),
     [

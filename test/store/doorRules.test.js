@@ -90,7 +90,7 @@ bothWays(
       [...results, await say(wrapped('NO-SUCH'))],
       ['green', 'duplicate', 'unknown'],
     );
-    const isValid = (code) => phone.dispatch(codeSchema()).isValidSync({ code });
+    const isValid = (code) => phone.call(codeSchema).isValidSync({ code });
     assert.deepEqual([wrapped('GUEST-2'), 'x'.repeat(200)].map(isValid), [true, false]);
   },
 );
@@ -100,7 +100,7 @@ bothWays(
   { tickets: [{ code: 'GUEST-1', holderName: 'Ada', note: 'Table 14' }] },
   async ({ venue, phone, say, begin }) => {
     begin();
-    phone.dispatch(admitGuest('GUEST-1'));
+    phone.call(admitGuest, 'GUEST-1');
     await venue.time.advance(2000);
     assert.deepEqual([phone.cards[0].note, phone.rows[0].note], ['Table 14', 'Table 14']);
     assert.equal(await say('GUEST-1'), 'duplicate');

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { createApi } from '../../src/redux/services/api.js';
 import { createServerClock } from '../../src/redux/services/clock.js';
 import { createVirtualTime } from '../support/virtualTime.js';

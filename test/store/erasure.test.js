@@ -68,7 +68,7 @@ test('a phone that is killed at any step of an erasure finishes it', async () =>
 
 test('a phone that has signed out, and has no list, erases the guest from History too', async () => {
   const { venue, phone, erase } = await withGuest();
-  await phone.do(signOut());
+  await phone.do(signOut);
   await erase();
   await venue.time.advance(60_000);
   assert.deepEqual([onPhone(phone), phone.rows.length], [false, 1]);
@@ -90,7 +90,7 @@ test("a deleted account's scans leave a phone that it had signed out of, once th
   await phone.scan('GUEST-1');
   phone.setRadio(false);
   await phone.scan('GUEST-2');
-  await phone.do(signOut({ confirmed: true }));
+  await phone.do(signOut, { confirmed: true });
   await deleteAccount(venue.db, venue.lead.id);
   phone.setRadio(true);
   await venue.time.advance(100);

@@ -8,7 +8,7 @@ import { guests, openVenue } from '../support/venue.js';
 
 async function search(venue, phone, query, options) {
   await venue.time.advance(0);
-  return phone.dispatch(findGuests({ query, limit: 50, ...options }));
+  return phone.call(findGuests, { query, limit: 50, ...options });
 }
 const namesOf = (found) => found.guests.map(({ holderName }) => holderName);
 
@@ -70,7 +70,7 @@ test('rows come by name, with what a scan would give and only the end of the cod
       ['', '0002', undefined, 'admitted'],
     ],
   );
-  assert.deepEqual([phone.dispatch(countGuests()).expected, found.more], [2, false]);
+  assert.deepEqual([phone.call(countGuests).expected, found.more], [2, false]);
   assert.equal((await search(venue, phone, '', { limit: 3 })).more, true);
 });
 
@@ -80,7 +80,7 @@ test("who is in follows the list, this phone's unsent scans and the door's check
   const phone = await venue.openDoor();
   async function awaited() {
     const found = await search(venue, phone, '', { filter: 'not-arrived' });
-    const { inside, expected } = phone.dispatch(countGuests());
+    const { inside, expected } = phone.call(countGuests);
     return [`${inside} of ${expected}`, ...namesOf(found)];
   }
   assert.deepEqual(await awaited(), ['0 of 4', 'Guest 0', 'Guest 1', 'Guest 2', 'Guest 3']);
@@ -105,7 +105,7 @@ test("who is in follows the list, this phone's unsent scans and the door's check
 /** What Find says above its rows, and whom it lists under a filter. */
 async function figures(venue, phone, filter = 'not-arrived') {
   const names = namesOf(await search(venue, phone, '', { filter }));
-  const { inside, expected } = phone.dispatch(countGuests());
+  const { inside, expected } = phone.call(countGuests);
   return [`${inside} of ${expected}`, ...names];
 }
 
@@ -156,7 +156,7 @@ test('only tickets that the door could admit today are expected, and midnight ch
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
   await pass(venue, 'PARKING-1', venue.sideDoor);
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
-  assert.equal(phone.dispatch(countGuests()).insideAt.get(''), 1);
+  assert.equal(phone.call(countGuests).insideAt.get(''), 1);
   phone.setRadio(false);
   await venue.time.advance(midnight + 60_000 - venue.time.now());
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Tomorrow', 'Tonight']);
@@ -183,7 +183,7 @@ test('a party is counted in people, and whoever has left has still arrived', asy
   await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
   await pass(venue, 'FAMILY-1', tent, 1);
   assert.deepEqual(await figures(venue, phone), ['2 of 5', 'Family']);
-  assert.deepEqual([...phone.dispatch(countGuests()).insideAt].sort(), [
+  assert.deepEqual([...phone.call(countGuests).insideAt].sort(), [
     ['', 2],
     ['Tent', 1],
   ]);

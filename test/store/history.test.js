@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupOf } from '../../rules/conflict.js';
+import { deleteAccount } from '../../server/domain/erasure/erasures.js';
+import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
 import {
   conflictsOpened,
@@ -12,8 +14,7 @@ import {
   selectListedOthers,
 } from '../../src/redux/scan/history.js';
 import {
-  followOthersConflicts,
-  refreshOthersConflicts,
+  selectOthersConflicts,
   selectOthersProgress,
   selectTurnedAwayElsewhere,
   selectTurnedAwayUnnamed,
@@ -71,7 +72,7 @@ test('the banner opens the conflicts, turned-away guests first, to be dismissed 
   phone.dispatch(conflictsOpened());
   assert.deepEqual(shown(phone), ['SOLD-LATE', 'GUEST-1']);
 
-  await phone.do(dismissConflicts([selectConflicts(phone.state)[0].id]));
+  await phone.do(dismissConflicts, [selectConflicts(phone.state)[0].id]);
   assert.deepEqual(shown(phone), ['SOLD-LATE', 'GUEST-1']);
   await phone.start();
   assert.deepEqual(
@@ -86,7 +87,7 @@ test("a lead's counts equal the phones' History, reads that needed no call inclu
   for (const phone of phones) {
     await scanAll(venue, phone, ['GUEST-1', 'NO-SUCH', 'EV:other|GUEST-2', '12']);
   }
-  await phones[0].do(refreshSessions());
+  await phones[0].do(refreshSessions);
   const groups = phones.flatMap(({ rows }) => rows.map(groupOf));
   const count = (name) => groups.filter((group) => group === name).length;
   assert.deepEqual(['admitted', 'duplicate', 'rejected'].map(count), [1, 1, 6]);
@@ -117,7 +118,6 @@ test("a search covers all of the user's doors, and exits have a filter of their 
 async function withTurnedAwayGuest() {
   const venue = await openVenue({ tickets: guests(20) });
   const lead = await venue.openDoor({ user: venue.lead });
-  lead.dispatch(followOthersConflicts());
   const phone = await venue.openDoor({ door: venue.sideDoor });
   phone.setRadio(false);
   await venue.sell({ code: 'LATE-SALE-X9K2', holderName: 'Lata Sale' });
@@ -154,7 +154,7 @@ test('a lead finds that guest by the ending or the whole of the code, and settle
     assert.deepEqual(under(query), [id]);
   assert.deepEqual(under('x9k3'), []);
 
-  assert.equal(await lead.do(settleConflict(id)), true);
+  assert.equal(await lead.do(settleConflict, id), true);
   await venue.time.advance(4000);
   assert.deepEqual([under(''), selectConflicts(phone.state)], [[], []]);
 });
@@ -172,22 +172,35 @@ test('after a restart offline a lead still knows that a guest was turned away', 
   );
 });
 
-test("a closed door's conflicts leave a lead's banner, and are listed when asked for", async () => {
+test("a closed door's conflicts leave a lead's banner, and stay in History", async () => {
   const { venue, lead } = await withTurnedAwayGuest();
   await venue.time.advance(1000);
   await venue.closeAt(venue.sideDoor);
   await venue.time.advance(7000);
   assert.deepEqual(heardBy(lead), []);
-  lead.dispatch(conflictsOpened(venue.sideDoor));
-  await lead.do(refreshOthersConflicts());
+  lead.dispatch(conflictsOpened());
   const listed = selectListedOthers(lead.state).map((one) => [one.holderName, one.doorLabel]);
   assert.deepEqual(listed, [['Lata Sale', 'Side door']]);
 });
 
-test('a scanner asks for no counts or conflicts of others', async () => {
+test('a scanner hears of no conflicts of others, and uploads no conflict again', async () => {
   const { venue, phone } = await withTurnedAwayGuest();
-  phone.dispatch(followOthersConflicts());
+  const other = await venue.openDoor({ door: venue.sideDoor });
   phone.requests.length = 0;
-  await venue.time.advance(10_000);
-  assert.deepEqual([...phone.sent('/sessions'), ...phone.sent('/conflicts')], []);
+  await venue.time.advance(120_000);
+  assert.deepEqual([selectOthersConflicts(other.state), phone.sent('/batch')], [[], []]);
+});
+
+test("an erased guest and a deleted volunteer leave a lead's banner", async () => {
+  const { venue, lead } = await withTurnedAwayGuest();
+  const names = () =>
+    selectTurnedAwayElsewhere(lead.state).map((one) => [one.holderName, one.staff]);
+  await venue.time.advance(3000);
+  assert.deepEqual(names(), [['Lata Sale', 'Sam Scanner']]);
+  await eraseTicket(venue.db, { eventId: venue.eventId, code: 'LATE-SALE-X9K2' }, venue.time.now());
+  await venue.time.advance(3000);
+  assert.deepEqual(names(), [['', 'Sam Scanner']]);
+  await deleteAccount(venue.db, venue.scanner.id);
+  await venue.time.advance(3000);
+  assert.deepEqual(names(), [['', null]]);
 });

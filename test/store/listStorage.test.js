@@ -106,10 +106,10 @@ test('after many changes, one at a time, a list takes under twice its first room
 
 test('the longest names and notes, at many checkpoints, fit the size of a stored value', async () => {
   const label = '𠮷'.repeat(LABEL_MAX_LENGTH);
-  const entries = times(12, () => ({ checkpoint: label, doorLabel: label, checkedInAt: takenAt }));
+  const log = times(12, () => ({ checkpoint: label, doorLabel: label, at: takenAt }));
   const longest = { holderName: label, ticketType: label, note: '𠮷'.repeat(NOTE_MAX_LENGTH) };
   const tickets = times(600, (n) => ({
-    ...ticket(n, 1, n < 300 ? longest : { ...longest, entries }),
+    ...ticket(n, 1, n < 300 ? longest : { ...longest, log }),
     code: `${n}${'𠮷'.repeat(CODE_MAX_LENGTH - 3)}`,
   }));
   const { disk, list } = await open();

@@ -221,7 +221,7 @@ test('a server that cannot write means Offline, steadily, until it can', async (
     assert.equal(await phone.result('GUEST-1'), 'provisional');
     phone.onStep = () => assert.equal(phone.state.connection.online, false);
     await venue.time.advance(3 * MINUTE);
-    await phone.do(retryNow());
+    await phone.do(retryNow);
     assert.equal(selectConnection(phone.state).failure, 'cannot_write');
     assert.equal(await phone.result('GUEST-2'), 'provisional');
     assert.equal(phone.sent('/validate').length, 1);
@@ -230,7 +230,7 @@ test('a server that cannot write means Offline, steadily, until it can', async (
     await mend();
     venue.serverErrors.length = 0;
   }
-  await phone.do(syncNow());
+  await phone.do(syncNow);
   assert.deepEqual([phone.state.connection.online, phone.queueSize], [true, 0]);
 });
 

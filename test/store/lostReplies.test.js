@@ -39,9 +39,9 @@ test('a list that arrives during a slow request does not turn its guest away', a
   const venue = await openVenue();
   const phone = await venue.openDoor({ hears: () => false });
   phone.fail('/validate', FAULTS.replyLate);
-  phone.dispatch(codeTyped('GUEST-1'));
+  phone.call(codeTyped, 'GUEST-1');
   await venue.time.advance(1000);
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   await venue.time.advance(2000);
   assert.equal(phone.cards[0].result, 'provisional');
 });
@@ -56,7 +56,7 @@ for (const radio of [true, false]) {
     const [conflict] = selectConflicts(phone.state);
     assert.deepEqual([conflict.outcome, conflict.holderName], ['unknown', 'Late Buyer']);
     await venue.time.advance(0);
-    const [found] = phone.dispatch(findGuests({ query: 'late', limit: 1 })).guests;
+    const [found] = phone.call(findGuests, { query: 'late', limit: 1 }).guests;
     assert.deepEqual([found.entry, found.ruling.outcome], [null, 'admitted']);
 
     phone.setRadio(radio);
@@ -112,12 +112,12 @@ for (const [result, change] of Object.entries(CHANGES)) {
 
 test('the one green stays spent when the user who gave it deletes their data', async () => {
   const { venue, phone } = await afterTurningAway();
-  await phone.do(signOut());
+  await phone.do(signOut);
   await phone.signIn(venue.lead);
   await phone.choose(venue.mainDoor);
   assert.equal(await phone.result(LATE.code), 'admitted');
   await phone.reconnect();
-  assert.equal(await phone.do(deleteMyData()), 'done');
+  assert.equal(await phone.do(deleteMyData), 'done');
   await phone.start();
   await phone.signIn(venue.scanner);
   await phone.choose(venue.mainDoor);
@@ -127,7 +127,7 @@ test('the one green stays spent when the user who gave it deletes their data', a
 /** Types a code and restarts the app, which dies at the given call to the device. */
 async function dieAt(step, phone, venue) {
   phone.onStep = (name) => name === step && phone.kill();
-  phone.dispatch(codeTyped('GUEST-1'));
+  phone.call(codeTyped, 'GUEST-1');
   await venue.time.until(() => !phone.alive);
   phone.onStep = () => {};
   await phone.start();
@@ -148,7 +148,7 @@ test('a guest rescanned offline after such a death is not accused of a duplicate
   const venue = await openVenue();
   const phone = await venue.openDoor({ hears: () => false });
   phone.onStep = (name) => name === '/scans/validate done' && phone.kill();
-  phone.dispatch(codeTyped('GUEST-1'));
+  phone.call(codeTyped, 'GUEST-1');
   await venue.time.advance(100);
   phone.radio = false;
   await phone.start();
@@ -206,7 +206,7 @@ test('a replayed answer does not hide a refund that the list has heard of', asyn
   phone.network = ({ url }) => (url.startsWith('/scans') ? FAULTS.replyLost : undefined);
   await phone.scan('GUEST-1');
   await venue.setStatus('GUEST-1', 'refunded');
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   await phone.reconnect();
   phone.setRadio(false);
   assert.equal(await phone.result('GUEST-1'), 'refunded');
@@ -223,7 +223,7 @@ const MISHAPS = {
     const venue = await openVenue();
     const phone = await venue.openDoor({ hears: () => false });
     phone.onStep = (name) => name === '/scans/validate done' && phone.kill();
-    phone.dispatch(codeTyped('GUEST-1'));
+    phone.call(codeTyped, 'GUEST-1');
     await venue.time.advance(100);
     phone.radio = false;
     await phone.start();
@@ -235,7 +235,7 @@ const MISHAPS = {
     const phone = await venue.openDoor();
     const isGreenSaved = () => [...phone.disk.values.values()].join().includes('showingAnswered');
     phone.onStep = () => isGreenSaved() && phone.kill();
-    phone.dispatch(codeTyped('GUEST-1'));
+    phone.call(codeTyped, 'GUEST-1');
     await venue.time.until(() => !phone.alive);
     phone.onStep = () => {};
     await phone.start();

@@ -84,6 +84,8 @@ async function setUp(seed) {
     oracle,
     doors: [...doors, unstaffed],
     staff,
+    /** Those who joined since the backup. */
+    newcomers: [],
     outside,
     phones: [],
   };
@@ -98,23 +100,27 @@ async function setUp(seed) {
 }
 
 /** The step that brings a phone nearer to scanning, if it needs one. */
-function nextStepOf(phone, { pick, staff, venue }) {
+function nextStepOf(phone, { pick, staff, newcomers, venue }) {
   const { account, sessions } = phone.state;
   if (!phone.alive || account.storage === 'unreadable') return () => phone.launch();
   if (account.storage !== 'ready') return null;
-  if (account.expired) return () => phone.dispatch(signInAgain());
+  if (account.expired) return () => phone.call(signInAgain);
   if (!account.user) {
     if (phone.signingIn === phone.run) return null;
     return async () => {
       phone.signingIn = phone.run;
-      const form = { server: SERVER, email: pick(staff).email, password: venue.password };
-      await phone.dispatch(signIn(form));
+      const form = {
+        server: SERVER,
+        email: pick([...staff, ...newcomers, ...newcomers]).email,
+        password: venue.password,
+      };
+      await phone.call(signIn, form);
       phone.signingIn = null;
     };
   }
   const open = sessions.assignments?.filter(({ session }) => session.status === 'open') ?? [];
   if (sessions.active || sessions.opening || open.length === 0) return null;
-  return () => phone.dispatch(chooseSession(pick(open)));
+  return () => phone.call(chooseSession, pick(open));
 }
 
 /**
@@ -138,7 +144,8 @@ export async function simulateNight(seed) {
 
   phones.forEach(heal);
   await time.advance(20_000);
-  for (const door of doors) {
+  // The last door is not staffed again: its scans must arrive all the same.
+  for (const door of doors.slice(0, -1)) {
     await venue.closeAt(door, time.now() + 12 * HOUR);
     for (const user of staff) await venue.assign(user, door);
   }

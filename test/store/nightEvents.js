@@ -1,5 +1,6 @@
 /** What can happen in a simulated night. */
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
+import { addSession } from '../../server/domain/events/sessions.js';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { endSession, signOut } from '../../src/redux/account/leave.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
@@ -9,6 +10,7 @@ import { codesRead } from '../../src/redux/scan/frames.js';
 import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { undoScan } from '../../src/redux/scan/writer.js';
 import { FAULTS } from '../support/fakeDevice.js';
+import { seedStaff } from '../support/seed.js';
 
 const HOUR = 3_600_000;
 /** Longer than any request can hang. */
@@ -23,7 +25,7 @@ export function heal(phone) {
 }
 
 /** @returns The events, each as many times as its weight. An event takes the phone that it befalls. */
-export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...dice }) {
+export function nightEvents({ venue, oracle, phones, doors, staff, newcomers, outside, ...dice }) {
   const { chance, pick, random } = dice;
   const { time, eventId } = venue;
   const presented = ['NO-SUCH-TICKET', '12', 'EV:another|GUEST-1'];
@@ -32,15 +34,20 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
   let sold = 0;
 
   const FORMS = [(code) => `EV:${eventId}|${code}`, (code) => `https://t.test/?code=${code}&n=1`];
-  const WAYS = [codeTyped, codeTyped, admitGuest, ...Array(3).fill((text) => codesRead([text]))];
+  const WAYS = [
+    codeTyped,
+    codeTyped,
+    admitGuest,
+    ...Array(3).fill((store, text) => codesRead(store, [text])),
+  ];
   function sayHowMany(phone) {
-    const [party] = phone.dispatch(listOptions()) || [];
-    if (party?.most > 0) phone.dispatch(choosePeople(Math.ceil(random() * party.most)));
+    const [party] = phone.call(listOptions) || [];
+    if (party?.most > 0) phone.call(choosePeople, Math.ceil(random() * party.most));
   }
   function present(phone, code) {
     presented.push(code);
     const way = pick(WAYS);
-    phone.dispatch(way(way !== admitGuest && chance(0.2) ? pick(FORMS)(code) : code));
+    phone.call(way, way !== admitGuest && chance(0.2) ? pick(FORMS)(code) : code);
     if (chance(0.9)) sayHowMany(phone);
   }
 
@@ -96,7 +103,7 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     if (!atDoor() || phone.state.sessions.lost) return;
     oracle.mustKnow(phone, changed);
     phone.setRadio(false);
-    phone.dispatch(codeTyped(code));
+    phone.call(codeTyped, code);
   }
 
   /** A phone with no network is shown a ticket that has just been refunded, maybe by mistake. */
@@ -110,23 +117,62 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     present(phone, code);
   }
 
-  async function moveToLastDoor(phone) {
-    await phone.dispatch(refreshSessions());
-    const held = phone.state.sessions.assignments?.find(
-      ({ session }) => session.id === doors.at(-1),
-    );
-    if (held?.session.status === 'open') phone.dispatch(chooseSession(held));
+  async function moveToDoor(phone, door) {
+    await phone.call(refreshSessions);
+    const held = phone.state.sessions.assignments?.find(({ session }) => session.id === door);
+    if (held?.session.status === 'open') phone.call(chooseSession, held);
+  }
+
+  /** Backs up, and then changes the set-up in ways that the restore will lose. */
+  async function backUp() {
+    const [returning, at] = [pick(staff), pick(doors.slice(0, -1))];
+    await venue.revoke(returning, at);
+    await oracle.readServer();
+    await time.advance(10);
+    backup = await venue.backUp();
+    await venue.assign(returning, at);
+
+    const { db, orgId, opensAt, closesAt } = venue;
+    const added = {
+      eventId,
+      doorLabel: 'Added door',
+      opensAt,
+      closesAt,
+      checkpoint: pick(['', 'Garden']),
+    };
+    const door = chance(0.5) ? await addSession(db, added) : doors.at(-1);
+    if (
+      door === doors.at(-1) &&
+      !phones.some(({ state }) =>
+        state.sessions.assignments?.some(({ session }) => session.id === door),
+      )
+    ) {
+      await venue.setDoor(door, { checkpoint: 'Annex' });
+    }
+    for (const user of staff) if (chance(0.7)) await venue.assign(user, door);
+    newcomers.push(await seedStaff(db, { orgId, sessionIds: [door, doors[0]], now: time.now() }));
+    await oracle.readServer();
+    for (const phone of phones) {
+      if (chance(0.6)) moveToDoor(phone, door);
+      else if (chance(0.5)) phone.call(signOut, { confirmed: true });
+    }
+  }
+
+  async function serveEmptyFolder() {
+    const back = await venue.serveEmptyFolder();
+    const ended = () => phones.filter(({ alive, state }) => alive && state.account.expired).length;
+    await time.advance(6000);
+    const before = ended();
+    for (const phone of phones) present(phone, pick(presented));
+    await time.advance(5000);
+    if (ended() > before) oracle.faults.push('an empty server ended a sign-in');
+    oracle.kinds.add('empty server');
+    back();
   }
 
   async function backUpOrRestore() {
-    if (!backup) {
-      backup = await venue.backUp();
-      // The restore will lose these, and with them the server's leave to take the scans made there.
-      for (const user of staff) if (chance(0.7)) await venue.assign(user, doors.at(-1));
-      await oracle.readServer();
-      for (const phone of phones) if (chance(0.7)) moveToLastDoor(phone);
-      return;
-    }
+    if (!backup) return backUp();
+    newcomers.length = 0;
     // The server is down for longer than a reply can take.
     const networks = phones.map(({ network }) => network);
     for (const phone of phones) phone.network = () => FAULTS.noRoute;
@@ -140,13 +186,13 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     [52, (phone) => present(phone, outside.pop()?.code ?? pick(presented))],
     [20, (phone) => present(phone, pick(presented))],
     [24, (phone) => present(phone, pick(presented.slice(-3)))],
-    [8, (phone) => phone.dispatch(closeCard())],
+    [8, (phone) => phone.call(closeCard)],
     [8, sayHowMany],
-    [1, (phone) => phone.dispatch(closeChoice())],
-    [5, (phone) => void phone.dispatch(undoScan(pick(phone.cards.slice(-3))?.scanId))],
-    [3, (phone) => void phone.dispatch(refreshSnapshot())],
-    [2, (phone) => void phone.dispatch(endSession({ confirmed: true }))],
-    [2, (phone) => void phone.dispatch(signOut({ confirmed: true }))],
+    [1, (phone) => phone.call(closeChoice)],
+    [5, (phone) => void phone.call(undoScan, pick(phone.cards.slice(-3))?.scanId)],
+    [3, (phone) => void phone.call(refreshSnapshot)],
+    [2, (phone) => void phone.call(endSession, { confirmed: true })],
+    [2, (phone) => void phone.call(signOut, { confirmed: true })],
     [10, (phone) => phone.setRadio(chance(0.6))],
     [5, (phone) => (phone.hears = pick([() => true, () => false, () => chance(0.6)]))],
     [2, (phone) => (phone.clockError += pick([-20, 3]) * HOUR)],
@@ -155,6 +201,7 @@ export function nightEvents({ venue, oracle, phones, doors, staff, outside, ...d
     [2, refundUnheard],
     [hasRestore ? 4 : 0, backUpOrRestore],
     [chance(0.3) ? 1 : 0, () => venue.restartServer()],
+    [chance(0.3) ? 1 : 0, serveEmptyFolder],
     [
       16,
       (phone) => {

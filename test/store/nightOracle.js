@@ -63,7 +63,8 @@ export async function createOracle(venue, dayTurnsAt) {
   const { inject } = venue;
   venue.inject = async (request) => {
     const reply = await inject(request);
-    if (reply.body.includes('"refused":true')) kinds.add('waited for an assignment');
+    if (request.url === '/scans/receipts')
+      kinds.add(request.headers.Authorization ? 'handed back' : 'handed back with no sign-in');
     if (request.url.startsWith('/scans')) await venue.time.hold(readServer());
     return reply;
   };

@@ -52,16 +52,16 @@ test('each card has its own 2 s', async () => {
 test('a tap on a red card lets the next code through', async () => {
   const { show, phone, results } = await atDoor();
   await show(['REFUNDED'], 100);
-  phone.dispatch(closeCard());
+  phone.call(closeCard);
   await show(['GUEST-1'], 100);
   assert.deepEqual(results(), ['refunded', 'admitted']);
 });
 
 test('typed codes skip the repeat window and wait their turn', async () => {
   const { venue, phone, results } = await atDoor();
-  phone.dispatch(codeTyped('GUEST-1'));
+  phone.call(codeTyped, 'GUEST-1');
   await venue.time.advance(100);
-  for (const text of ['GUEST-1', 'NO-SUCH', 'GUEST-2']) phone.dispatch(codeTyped(text));
+  for (const text of ['GUEST-1', 'NO-SUCH', 'GUEST-2']) phone.call(codeTyped, text);
   await venue.time.advance(7000);
   assert.deepEqual(results(), ['admitted', 'duplicate', 'unknown', 'admitted']);
   assert.deepEqual(phone.tones, ['admit', 'duplicate', 'reject', 'admit']);
@@ -131,13 +131,16 @@ test('a listed ticket replaces an Unknown card at once', async () => {
   assert.equal(phone.cards[1].at - phone.cards[0].at, 100);
 });
 
-for (const [name, read] of Object.entries({ typed: codeTyped, seen: (t) => codesRead([t]) })) {
+for (const [name, read] of Object.entries({
+  typed: codeTyped,
+  seen: (store, text) => codesRead(store, [text]),
+})) {
   test(`the same code ${name} again during a hanging check is that one scan`, async () => {
     const { venue, phone, results } = await atDoor();
     phone.network = () => FAULTS.requestLost;
-    phone.dispatch(read('GUEST-1'));
+    phone.call(read, 'GUEST-1');
     await venue.time.advance(1500);
-    phone.dispatch(read('GUEST-1'));
+    phone.call(read, 'GUEST-1');
     await venue.time.advance(8000);
     assert.deepEqual(results(), ['provisional']);
   });
@@ -145,9 +148,9 @@ for (const [name, read] of Object.entries({ typed: codeTyped, seen: (t) => codes
   test(`the same code ${name} just after a slow green leaves it its 2 s`, async () => {
     const { venue, phone } = await atDoor();
     phone.network = () => FAULTS.requestLost;
-    phone.dispatch(read('GUEST-1'));
+    phone.call(read, 'GUEST-1');
     await venue.time.advance(3500);
-    phone.dispatch(read('GUEST-1'));
+    phone.call(read, 'GUEST-1');
     await venue.time.advance(1400);
     assert.equal(selectCard(phone.state).result, 'provisional');
   });
@@ -182,11 +185,11 @@ inEveryState(
   async (door) => {
     const { show, phone, results, venue } = door;
     await show(['GUEST-1'], 2500);
-    phone.dispatch(cameraRuns(false));
+    phone.call(cameraRuns, false);
     await venue.time.advance(4000);
-    await phone.do(undoScan(phone.cards[0].scanId));
+    await phone.do(undoScan, phone.cards[0].scanId);
     await venue.time.advance(60_000);
-    phone.dispatch(cameraRuns(true));
+    phone.call(cameraRuns, true);
     await show([], 800);
     await show(['GUEST-1'], 5000);
     assert.deepEqual(results(), ['green']);
@@ -199,9 +202,9 @@ inEveryState(
 test('a repeat window runs on once the camera is back, also with no code in view', async () => {
   const { show, phone, results, venue } = await atDoor();
   await show(['GUEST-1'], 100);
-  phone.dispatch(cameraRuns(false));
+  phone.call(cameraRuns, false);
   await venue.time.advance(4000);
-  phone.dispatch(cameraRuns(true));
+  phone.call(cameraRuns, true);
   await venue.time.advance(3000);
   await show(['GUEST-1'], 100);
   assert.deepEqual(results(), ['admitted', 'duplicate']);
@@ -263,7 +266,7 @@ inEveryState('a ticket’s order barcode never cuts its green short', async (doo
 test('after a card is tapped away, a false ticket is not taken for its order barcode', async () => {
   const { show, phone, results } = await atDoor();
   await show(['GUEST-1'], 300);
-  phone.dispatch(closeCard());
+  phone.call(closeCard);
   await show(['FORGED-1'], 600);
   assert.deepEqual(results(), ['admitted', 'unknown']);
 });
@@ -316,7 +319,7 @@ inEveryState(
   async (door) => {
     const { show, phone, results } = door;
     async function pull(code, pause) {
-      phone.dispatch(readerScanned(code));
+      phone.call(readerScanned, code);
       await show([], pause);
     }
     await pull('GUEST-1', 600);
@@ -335,8 +338,8 @@ inEveryState(
   'a reader’s keys are not joined to half a typed code, unless they complete it',
   async (door) => {
     const { show, phone, names } = door;
-    phone.dispatch(readerScanned('GUEST-2', 'GUESGUEST-2'));
-    phone.dispatch(readerScanned('UEST-13', 'GUEST-13'));
+    phone.call(readerScanned, 'GUEST-2', 'GUESGUEST-2');
+    phone.call(readerScanned, 'UEST-13', 'GUEST-13');
     await show([], 1000);
     assert.deepEqual(names(), ['Guest 2', 'Guest 13']);
   },
@@ -367,13 +370,13 @@ inEveryState(
 );
 
 for (const [way, read] of Object.entries({
-  camera: (text) => codesRead([text]),
+  camera: (store, text) => codesRead(store, [text]),
   reader: readerScanned,
   keyboard: codeTyped,
 })) {
   test(`an invitation that comes by ${way} is offered, and its secret is stored nowhere`, async () => {
     const { show, phone } = await atDoor();
-    phone.dispatch(read('https://door.test/#invite=SECRET-OF-A-SLIP'));
+    phone.call(read, 'https://door.test/#invite=SECRET-OF-A-SLIP');
     await show([], 2000);
     assert.equal(phone.state.account.invitation.invite, 'SECRET-OF-A-SLIP');
     assert.deepEqual([phone.cards, phone.rows], [[], []]);

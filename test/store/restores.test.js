@@ -1,13 +1,20 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { acceptInvitation } from '../../src/redux/account/invitations.js';
+import { listSessionsOf } from '../../server/db/sessions.js';
 import { undoEntries } from '../../server/domain/checkIn/undo.js';
-import { addSession } from '../../server/domain/events/sessions.js';
-import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
+import { invite } from '../../server/domain/people/invitations.js';
+import { scanPages } from '../../server/domain/reports/scans.js';
+import { deleteMyData, signOut } from '../../src/redux/account/leave.js';
+import { selectIsOtherDatabase } from '../../src/redux/connection/state.js';
 import { refreshSnapshot } from '../../src/redux/list/opening.js';
 import { selectList } from '../../src/redux/list/selectors.js';
+import { selectHistory } from '../../src/redux/scan/history.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
-import { selectConflicts, selectOwnRefused } from '../../src/redux/scan/selectors.js';
+import { selectConflicts } from '../../src/redux/scan/selectors.js';
 import { FAULTS } from '../support/fakeDevice.js';
+import { createPhone, SERVER } from '../support/phone.js';
+import { seedDoor } from '../support/seed.js';
 import { openVenue } from '../support/venue.js';
 
 const THREE = ['GUEST-1', 'GUEST-2', 'GUEST-3'];
@@ -68,7 +75,7 @@ test('the first scan after a restore gives no second green, also while the new l
 
 test('a colleague who signs in later delivers the lost scans', async () => {
   const { venue, phone, backup } = await afterBackup();
-  await phone.do(signOut());
+  await phone.do(signOut);
   await venue.restore(backup);
   await phone.start();
   await phone.signIn(venue.lead);
@@ -114,7 +121,7 @@ test('a slow list from before the restore is not taken for one of the new histor
   await venue.setStatus('GUEST-1', 'refunded');
   await venue.time.advance(0);
   phone.fail('/snapshot', { replyDelay: 15_000 });
-  phone.dispatch(refreshSnapshot());
+  phone.call(refreshSnapshot);
   await venue.restore(backup);
   await phone.reconnect();
   await venue.time.advance(20_000);
@@ -122,58 +129,154 @@ test('a slow list from before the restore is not taken for one of the new histor
   assert.equal(await phone.result('GUEST-1'), 'provisional');
 });
 
-for (const lost of ['assignment', 'door']) {
-  test(`scans whose ${lost} a restore has lost wait, and arrive when the set-up is repeated`, async () => {
-    const venue = await openVenue();
-    const { eventId, opensAt, closesAt, scanner } = venue;
-    const addDoor = () => addSession(venue.db, { eventId, doorLabel: 'Garden', opensAt, closesAt });
-    let door = lost === 'assignment' && (await addDoor());
-    const phone = await venue.openDoor();
+/** What the organizer reads of each scan, which a restore must not change. */
+async function recordOf({ db, eventId }) {
+  const rows = [];
+  for await (const page of scanPages(db, eventId)) rows.push(...page);
+  return rows.map(({ version, ...row }) => row).sort((a, b) => a.scanId.localeCompare(b.scanId));
+}
+
+/** Each backs up, makes a change that the restore will lose, and gives the backup and the door to work. */
+const LOST_SET_UP = {
+  async 'a return from revocation'(venue) {
+    await venue.revoke(venue.scanner, venue.sideDoor);
+    await venue.time.advance(1000);
     const backup = await venue.backUp();
-    door ||= await addDoor();
-    await venue.assign(scanner, door);
-    await phone.reconnect();
-    await phone.choose(door);
-    for (const code of THREE) await phone.scan(code);
+    await venue.assign(venue.scanner, venue.sideDoor);
+    return { backup, door: venue.sideDoor };
+  },
+  async 'a checkpoint'(venue) {
+    const backup = await venue.backUp();
+    await venue.setDoor(venue.sideDoor, { checkpoint: 'Lounge' });
+    return { backup, door: venue.sideDoor };
+  },
+  async 'an exit'(venue) {
+    const backup = await venue.backUp();
+    await venue.setDoor(venue.sideDoor, { exit: true });
+    return { backup, door: venue.sideDoor };
+  },
+  async 'a door'(venue) {
+    const backup = await venue.backUp();
+    return {
+      backup,
+      door: await seedDoor(venue.db, venue, { doorLabel: 'Garden', checkpoint: 'Lawn' }),
+    };
+  },
+};
 
+for (const [lost, change] of Object.entries(LOST_SET_UP)) {
+  for (const isAnswered of [true, false]) {
+    test(`${isAnswered ? 'answered' : 'queued'} scans arrive where they were made, though a restore has lost ${lost}`, async () => {
+      const venue = await openVenue();
+      const phone = await venue.openDoor();
+      const { backup, door } = await change(venue);
+      await phone.reconnect();
+      await phone.choose(door);
+      phone.setRadio(isAnswered);
+      for (const code of THREE) await phone.scan(code);
+      const before = await recordOf(venue);
+      await venue.restore(backup);
+      phone.setRadio(true);
+      await venue.time.advance(10_000);
+
+      const { checkpoint = '', direction = 'in' } = phone.rows[0];
+      const entries = (await venue.tickets()).flatMap((ticket) => ticket.entries);
+      assert.deepEqual(
+        entries.map((one) => [one.sessionId, one.checkpoint, one.direction]),
+        Array(3).fill([door, checkpoint, direction]),
+      );
+      assert.deepEqual(phone.rows.map(syncStateOf), ['synced', 'synced', 'synced']);
+      if (isAnswered) assert.deepEqual(await recordOf(venue), before);
+      assert.equal((await listSessionsOf(venue.db, venue.eventId)).length, 2);
+    });
+  }
+}
+
+const AFTERWARDS = {
+  'closing time': async (venue) => {
+    venue.time.skip(13 * 3_600_000);
+  },
+  'a sign-out': (_, phone) => phone.do(signOut),
+};
+
+for (const [when, wait] of Object.entries(AFTERWARDS)) {
+  test(`after ${when}, scans come back whole and by themselves`, async () => {
+    const { venue, phone, backup } = await afterBackup();
+    const before = await recordOf(venue);
+    phone.setRadio(false);
+    await wait(venue, phone);
+    phone.setRadio(true);
+    await venue.time.advance(5000);
     await venue.restore(backup);
-    await venue.time.advance(120_000);
-    await phone.start();
-    await venue.time.advance(0);
-    assert.deepEqual(phone.rows.map(syncStateOf), ['pending', 'pending', 'pending']);
-    assert.deepEqual(
-      [selectOwnRefused(phone.state).length, phone.state.connection.online],
-      [3, true],
-    );
-    await phone.choose(venue.mainDoor);
-    assert.equal(await phone.result('GUEST-1'), 'duplicate');
-
-    await venue.assign(scanner, lost === 'door' ? await addDoor() : door);
-    await venue.time.advance(60_000);
-    assert.deepEqual([await checkedIn(venue), phone.queueSize], [THREE, 0]);
-    assert.deepEqual(selectConflicts(phone.state), []);
+    await venue.time.advance(61_000);
+    assert.deepEqual(await recordOf(venue), before);
+    assert.deepEqual(phone.rows.map(syncStateOf), ['synced', 'synced', 'synced']);
   });
 }
 
-test('a phone whose sign-in is newer than the backup keeps the only copy of its scans', async () => {
+test('a volunteer who joined since the backup gets their name, History and banner back', async () => {
   const venue = await openVenue();
+  const { time } = venue;
+  const [secret] = await invite(venue.db, { sessionIds: [venue.mainDoor] }, time.now());
   const backup = await venue.backUp();
-  const phone = await venue.openDoor();
-  for (const code of THREE) await phone.scan(code);
-  await venue.restore(backup);
-  await venue.time.advance(5000);
-  assert.deepEqual([phone.state.account.expired, phone.queueSize], [true, 3]);
-  await phone.do(removeMyData());
+  const phone = createPhone(venue);
   await phone.start();
-  await phone.signIn(venue.lead);
-  await venue.time.advance(3000);
-  assert.deepEqual(await checkedIn(venue), THREE);
+  const join = () =>
+    phone.do(acceptInvitation, { server: SERVER, invite: secret, displayName: 'Kim' });
+  await join();
+  await time.advance(1000);
+  await phone.scan('GUEST-1');
+  phone.setRadio(false);
+  await venue.setStatus('GUEST-2', 'refunded');
+  await time.advance(1000);
+  await phone.scan('GUEST-2');
+  await phone.reconnect();
+  const before = await recordOf(venue);
+
+  await venue.restore(backup);
+  await time.advance(5000);
+  assert.deepEqual([phone.state.account.expired, phone.queueSize], [true, 0]);
+  assert.deepEqual(await recordOf(venue), before);
+  assert.equal(await join(), null);
+  await time.advance(5000);
+  assert.deepEqual(
+    [selectHistory(phone.state).length, selectConflicts(phone.state).length],
+    [2, 1],
+  );
+});
+
+test('another database ends no sign-in, and the door works offline meanwhile', async () => {
+  const { venue, phone } = await afterBackup();
+  const back = await venue.serveEmptyFolder();
+  assert.equal(await phone.result('GUEST-4'), 'provisional');
+  await venue.time.advance(20_000);
+  assert.deepEqual(
+    [phone.state.account.expired, selectIsOtherDatabase(phone.state)],
+    [false, true],
+  );
+  assert.equal(await phone.result('GUEST-1'), 'duplicate');
+
+  back();
+  await venue.time.advance(60_000);
+  assert.deepEqual(
+    [await checkedIn(venue), phone.state.connection.failure],
+    [[...THREE, 'GUEST-4'], null],
+  );
+});
+
+test('where the other database is meant, anyone can sign out, and their scans are kept', async () => {
+  const { venue, phone } = await afterBackup();
+  const back = await venue.serveEmptyFolder();
+  await phone.scan('GUEST-4');
+  assert.equal(await phone.do(signOut), 'done');
+  back();
+  assert.equal(phone.stored('scan:').length, 4);
 });
 
 test('Delete my data wipes no scan that a restored server has yet to ask for', async () => {
   const { venue, phone, backup } = await afterBackup();
   await venue.restore(backup);
-  await phone.do(deleteMyData());
+  await phone.do(deleteMyData);
   await venue.time.advance(3000);
   assert.deepEqual(await checkedIn(venue), THREE);
 });

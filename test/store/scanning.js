@@ -23,11 +23,11 @@ export async function atDoor({ tickets = TICKETS, barcode, doors, network } = {}
     gaps: () => phone.cards.slice(1).map(({ at }, index) => at - phone.cards[index].at),
     cue: () => phone.state.scanner.cue,
     choice: () => selectChoice(phone.state),
-    options: () => phone.dispatch(listOptions()),
+    options: () => phone.call(listOptions),
     /** Holds codes in front of the camera, at ten frames a second. */
     async show(texts, duration) {
       for (let held = 0; held < duration; held += 100) {
-        if (texts.length > 0) phone.dispatch(codesRead(texts));
+        if (texts.length > 0) phone.call(codesRead, texts);
         await venue.time.advance(100);
       }
     },

@@ -42,7 +42,7 @@ for (const format of [1, 2, 3]) {
 test('format 3 keeps the language, and how many of a party a queued scan was for', async () => {
   const { phone } = await phoneWithFixture(3);
   await phone.start();
-  const { partySize, inside } = phone.dispatch(previewTicket('FAMILY-1'));
+  const { partySize, inside } = phone.call(previewTicket, 'FAMILY-1');
   assert.deepEqual([phone.state.account.language, partySize, inside], ['de', 4, 3]);
 });
 
@@ -125,7 +125,7 @@ test('storage that cannot be read is reported, and opens whole on the next try',
   await phone.start();
   assert.equal(phone.state.account.storage, 'unreadable');
   phone.diskFails = () => false;
-  await phone.do(start());
+  await phone.do(start);
   assert.equal(phone.queueSize, 1);
   assert.equal(await phone.result('GUEST-2'), 'provisional');
 });
@@ -136,12 +136,12 @@ test('a keychain that fails once costs nothing, and one that keeps failing asks 
   await phone.start();
   assert.equal(phone.state.account.storage, 'unreadable');
   phone.keychainFails = false;
-  await phone.do(start());
+  await phone.do(start);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
 
   phone.keychainFails = true;
   await phone.start();
-  await phone.do(start());
+  await phone.do(start);
   assert.deepEqual([phone.state.account.expired, phone.queueSize], [true, 1]);
 });
 

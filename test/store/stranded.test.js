@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { undoScan } from '../../src/redux/scan/writer.js';
 import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { setPassword } from '../../server/domain/people/staff.js';
 import { deleteMyData, removeMyData, signOut } from '../../src/redux/account/leave.js';
@@ -25,9 +26,9 @@ async function withQueuedScan() {
 
 test('scans that a lead leaves behind are counted, then delivered by a colleague as theirs', async () => {
   const { venue, phone } = await withQueuedScan();
-  assert.equal(await phone.do(signOut()), 'blocked');
-  assert.equal(await phone.do(deleteMyData()), 'blocked');
-  assert.equal(await phone.do(signOut({ confirmed: true })), 'done');
+  assert.equal(await phone.do(signOut), 'blocked');
+  assert.equal(await phone.do(deleteMyData), 'blocked');
+  assert.equal(await phone.do(signOut, { confirmed: true }), 'done');
   await phone.start();
   assert.deepEqual([selectStrandedCount(phone.state), phone.stored('list:')], [1, []]);
 
@@ -38,19 +39,32 @@ test('scans that a lead leaves behind are counted, then delivered by a colleague
   assert.deepEqual([userId, deliveredBy, checkedIn], [venue.lead.id, venue.scanner.id, 1]);
 });
 
+for (const isDeleted of [false, true]) {
+  test(`an undo that a lead leaves behind arrives with a colleague${isDeleted ? ', though the lead is deleted' : ''}`, async () => {
+    const { venue, phone } = await withQueuedScan();
+    await phone.do(undoScan, phone.cards[0].scanId);
+    await phone.do(signOut, { confirmed: true });
+    if (isDeleted) await deleteAccount(venue.db, venue.lead.id);
+    phone.setRadio(true);
+    await phone.signIn(venue.scanner);
+    await phone.choose(venue.mainDoor);
+    assert.equal(await phone.result('GUEST-98'), 'admitted');
+  });
+}
+
 test("someone of another event does not send a colleague's scans, which go on waiting", async () => {
   const { venue, phone } = await withQueuedScan();
-  await phone.do(signOut({ confirmed: true }));
+  await phone.do(signOut, { confirmed: true });
   phone.setRadio(true);
   const before = phone.sent('/batch').length;
   await phone.signIn((await seedEvent(venue.db, { now: venue.time.now() })).scanner);
   assert.deepEqual([selectStrandedCount(phone.state), phone.sent('/batch').length], [1, before]);
-  assert.equal(await phone.do(signOut()), 'done');
+  assert.equal(await phone.do(signOut), 'done');
 });
 
 test('a delivery that the server refuses stays pending, and is tried again with new access', async () => {
   const { venue, phone } = await withQueuedScan();
-  await phone.do(signOut({ confirmed: true }));
+  await phone.do(signOut, { confirmed: true });
   phone.setRadio(true);
   phone.fail('/batch', { requestDelay: 1000 });
   const doors = [venue.mainDoor, venue.sideDoor];
@@ -74,7 +88,7 @@ test("an upload under way never passes its scans off as the next user's", async 
   await phone.start();
   phone.fail('/batch', { replyDelay: 2000 });
   phone.setRadio(true);
-  await phone.do(signOut({ confirmed: true }));
+  await phone.do(signOut, { confirmed: true });
   await phone.signIn(venue.scanner);
   await venue.time.advance(70_000);
   const makers = (await venue.scans()).map(({ userId }) => userId);
@@ -90,7 +104,7 @@ const WAYS_TO_WIPE = {
     await setPassword(venue.db, venue.lead.id, 'another hash');
     await phone.reconnect();
     await deleteAccount(venue.db, venue.lead.id);
-    await phone.do(removeMyData());
+    await phone.do(removeMyData);
   },
 };
 for (const [farewell, wipe] of Object.entries(WAYS_TO_WIPE)) {
@@ -112,10 +126,10 @@ test('Delete my data wipes the phone only once the server has agreed', async () 
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
   phone.fail('/me', FAULTS.portal);
-  assert.equal(await phone.do(deleteMyData()), 'unreachable');
+  assert.equal(await phone.do(deleteMyData), 'unreachable');
   assert.equal(phone.stored('scan:').length, 1);
   await phone.reconnect();
-  assert.equal(await phone.do(deleteMyData()), 'done');
+  assert.equal(await phone.do(deleteMyData), 'done');
   assert.doesNotMatch([...phone.disk.values.values()].join(), /GUEST|Guest|example\.com|Scanner/);
   assert.equal(phone.credentials, null);
   assert.equal(await phone.signIn(venue.scanner), 'wrong_password');
@@ -127,7 +141,7 @@ test('a deletion whose reply is lost wipes the phone once the token is refused',
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
   phone.network = ({ url }) => (url === '/me' ? FAULTS.replyLost : FAULTS.requestLost);
-  assert.equal(await phone.do(deleteMyData()), 'unreachable');
+  assert.equal(await phone.do(deleteMyData), 'unreachable');
   phone.network = () => undefined;
   await phone.start();
   await venue.time.advance(1000);
@@ -139,7 +153,7 @@ test('a deletion that never arrived wipes nothing when the token runs out later'
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
   phone.fail('/me', FAULTS.noRoute);
-  await phone.do(deleteMyData());
+  await phone.do(deleteMyData);
   await phone.reconnect();
   venue.time.skip(15 * DAY);
   await phone.reconnect();
@@ -151,7 +165,7 @@ test('a password reset after a failed deletion wipes nothing', async () => {
   const phone = await venue.openDoor();
   await phone.scan('GUEST-1');
   phone.setRadio(false);
-  assert.equal(await phone.do(deleteMyData()), 'unreachable');
+  assert.equal(await phone.do(deleteMyData), 'unreachable');
   await setPassword(venue.db, venue.scanner.id, 'another hash');
   await phone.reconnect();
   const { expired, farewell } = selectAccount(phone.state);
@@ -162,11 +176,11 @@ test('a deletion is under way from its confirmation, and a second try confirms a
   const venue = await openVenue();
   const phone = await venue.openDoor({ hears: () => false });
   phone.network = ({ url }) => (url === '/me' ? FAULTS.replyLost : FAULTS.requestLost);
-  const first = phone.dispatch(deleteMyData());
+  const first = phone.call(deleteMyData);
   assert.equal(selectAccount(phone.state).deleting, true);
   assert.equal(await venue.time.finish(first), 'unreachable');
   assert.equal(selectAccount(phone.state).deleting, false);
   phone.network = () => undefined;
-  assert.equal(await phone.do(deleteMyData()), 'done');
+  assert.equal(await phone.do(deleteMyData), 'done');
   assert.equal(selectAccount(phone.state).farewell, 'account_deleted');
 });

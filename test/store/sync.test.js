@@ -41,20 +41,20 @@ test('an idle phone probes after 2, 4, 8 … 60 s, and a forced retry starts ove
   };
   phone.setRadio(false);
   assert.deepEqual(await gapsOver(200_000), [2, 4, 8, 16, 32, 60, 60]);
-  await phone.do(retryNow());
+  await phone.do(retryNow);
   assert.deepEqual(await gapsOver(7000), [2, 4]);
 });
 
 const WAKE_UPS = {
   'the radio coming back': (phone) => phone.setRadio(true),
   'returning to the foreground': (phone) => phone.setForeground(true),
-  'Sync now': (phone) => phone.dispatch(syncNow()),
+  'Sync now': (phone) => phone.call(syncNow),
 };
 test('the queue uploads as soon as any call finds the server again', async () => {
   const { venue, phone } = await offlineWith(['GUEST-1']);
   await venue.time.advance(125_000);
   phone.radio = true;
-  await phone.do(refreshSessions());
+  await phone.do(refreshSessions);
   await venue.time.advance(0);
   assert.equal(phone.queueSize, 0);
 });
@@ -90,7 +90,7 @@ test('a network that always takes 5 s drains the queue, and keeps no guest waiti
   await venue.time.until(() => phone.queueSize < 151);
   assert.equal(await phone.result('GUEST-198'), 'provisional');
   assert.deepEqual(phone.sent('/validate'), []);
-  await phone.do(retryNow());
+  await phone.do(retryNow);
   assert.equal(phone.queueSize, 0);
   assert.equal(phone.state.connection.lastSyncAt, venue.time.now());
   assert.equal((await checkedIn(venue)).length, 152);
@@ -122,7 +122,7 @@ test('answers are matched by scan id, and a scan with none is sent again', async
   const edit = ({ results: [one, , three], ...rest }) => ({ ...rest, results: [three, null, one] });
   phone.fail('/batch', { edit });
   phone.radio = true;
-  await phone.do(syncNow());
+  await phone.do(syncNow);
   assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'pending', 'synced']);
   phone.network = () => undefined;
   await venue.time.advance(60_000);
@@ -163,7 +163,10 @@ test('the first commit wins, and the conflict stays up until dismissed, across r
     ],
   );
   assert.equal(phone.queueSize, 0);
-  await phone.do(dismissConflicts(phone.rows.map(({ id }) => id)));
+  await phone.do(
+    dismissConflicts,
+    phone.rows.map(({ id }) => id),
+  );
   await phone.start();
   assert.deepEqual(selectConflicts(phone.state), []);
   assert.deepEqual(phone.rows.map(syncStateOf), ['conflict', 'conflict']);
@@ -211,7 +214,7 @@ test('100,000 tickets and a full queue save, reload and sync', async () => {
 
   phone.fail('/batch', FAULTS.serverError);
   phone.radio = true;
-  await phone.do(syncNow());
+  await phone.do(syncNow);
   assert.equal(await phone.result('GUEST-99996'), 'admitted');
 
   phone.requests.length = 0;

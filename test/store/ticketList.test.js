@@ -23,7 +23,7 @@ test('a refresh keeps unsent admissions and what was heard while it downloaded',
   await venue.setStatus('GUEST-3', 'refunded');
   phone.network = ({ url }) => (url.endsWith('/snapshot') ? { replyDelay: 9000 } : FAULTS.noRoute);
   await phone.scan('GUEST-1');
-  const refresh = phone.dispatch(refreshSnapshot());
+  const refresh = phone.call(refreshSnapshot);
   await venue.time.advance(1000);
   await side.scan('GUEST-2');
   await venue.time.finish(refresh);
@@ -39,7 +39,7 @@ test('a refresh replaces older answers, so a refund that was taken back admits',
   await venue.setStatus('GUEST-1', 'refunded');
   await phone.scan('GUEST-1');
   await venue.setStatus('GUEST-1', 'valid');
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   phone.setRadio(false);
   assert.equal(await phone.result('GUEST-1'), 'provisional');
 });
@@ -51,7 +51,7 @@ test('a refresh works while uploads fail', async () => {
   await phone.scan('GUEST-1');
   await venue.sell({ code: 'SOLD-LATE' });
   await venue.time.advance(10_000);
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   assert.deepEqual([selectList(phone.state).count, phone.queueSize], [11, 1]);
 });
 
@@ -85,7 +85,7 @@ test('another door of the event opens at once, however the network hangs', async
   const venue = await openVenue();
   const phone = await venue.openDoor();
   phone.network = () => FAULTS.requestLost;
-  phone.dispatch(chooseSession(assignmentAt(phone, venue.sideDoor)));
+  phone.call(chooseSession, assignmentAt(phone, venue.sideDoor));
   assert.equal(phone.state.sessions.active.session.doorLabel, 'Side door');
 });
 
@@ -97,8 +97,8 @@ async function tapOtherEvent(snapshotFault) {
   const fair = await seedEvent(venue.db, { orgId: venue.orgId, tickets: guests(3), now });
   await venue.assign(venue.scanner, fair.mainDoor);
   phone.fail('/snapshot', snapshotFault);
-  await phone.do(syncNow());
-  const chosen = phone.dispatch(chooseSession(assignmentAt(phone, fair.mainDoor)));
+  await phone.do(syncNow);
+  const chosen = phone.call(chooseSession, assignmentAt(phone, fair.mainDoor));
   return { venue, phone, fair, chosen };
 }
 
@@ -139,7 +139,7 @@ test('a choice that is taken back at any write of its download leaves the old li
     let left = writes;
     phone.onStep = (name) => {
       if (name !== 'setMany' || --left !== 0) return;
-      phone.dispatch(chooseSession(assignmentAt(phone, venue.mainDoor)));
+      phone.call(chooseSession, assignmentAt(phone, venue.mainDoor));
     };
     await venue.time.advance(200);
     phone.onStep = () => {};
@@ -156,7 +156,7 @@ test('an old answer that an upload replays does not hide a later refund', async 
   phone.network = ({ url }) => (url.startsWith('/scans') ? FAULTS.replyLost : undefined);
   await phone.scan('GUEST-1');
   await venue.setStatus('GUEST-1', 'refunded');
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   await phone.reconnect();
   phone.setRadio(false);
   assert.equal(await phone.result('GUEST-1'), 'refunded');
@@ -167,7 +167,7 @@ test('a slow refresh that lacks a check-in heard meanwhile does not drop it', as
   const side = await venue.openDoor({ door: venue.sideDoor });
   const phone = await venue.openDoor();
   phone.fail('/snapshot', { replyDelay: 2000 });
-  const refresh = phone.dispatch(refreshSnapshot());
+  const refresh = phone.call(refreshSnapshot);
   await venue.time.advance(1000);
   await side.scan('GUEST-1');
   phone.setRadio(false);
@@ -184,7 +184,7 @@ test('a refresh cut off at any write leaves the old or the new list, and no stra
     await venue.sell(...guests(900).slice(300));
     let left = steps;
     phone.onStep = (name) => name.includes('Many') && --left === 0 && phone.kill();
-    phone.dispatch(refreshSnapshot());
+    phone.call(refreshSnapshot);
     await venue.time.advance(100);
     finished = phone.alive;
     phone.onStep = () => {};
@@ -206,7 +206,7 @@ test('a list that arrives or is being saved as the user signs out is not kept', 
     phone.latency = () => 5;
     await phone.signIn(venue.scanner);
     await venue.time.advance(wait);
-    await phone.do(signOut());
+    await phone.do(signOut);
     await venue.time.advance(1000);
     assert.deepEqual(phone.stored('list:'), []);
   }
@@ -232,7 +232,7 @@ test('a list that does not fit on the disk serves from memory, and is saved when
 test('a refresh that brings nothing new ends, and the list is still followed after it', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();
-  await phone.do(refreshSnapshot());
+  await phone.do(refreshSnapshot);
   await phone.scan('GUEST-1');
   assert.equal(selectDownload(phone.state), null);
   phone.setRadio(false);

@@ -24,7 +24,7 @@ const DAY = 24 * HOUR;
 const secretFor = async ({ db, time }, ...sessionIds) =>
   (await invite(db, { sessionIds }, time.now()))[0];
 const accept = (phone, secret) =>
-  phone.do(acceptInvitation({ server: SERVER, invite: secret, displayName: 'Val Volunteer' }));
+  phone.do(acceptInvitation, { server: SERVER, invite: secret, displayName: 'Val Volunteer' });
 const evening = ({ time }, days) => ({
   opensAt: time.now() + days * DAY,
   closesAt: time.now() + days * DAY + 4 * HOUR,
@@ -162,11 +162,11 @@ test("one's own link is not offered again, after a restart with no network too, 
   phone.setRadio(false);
   await phone.start();
   const offered = () => (
-    phone.dispatch(offerInvitation(`${SERVER}/#invite=${secret}.`)),
+    phone.call(offerInvitation, `${SERVER}/#invite=${secret}.`),
     phone.state.account.invitation
   );
   assert.equal(offered(), null);
-  await phone.do(signOut());
+  await phone.do(signOut);
   assert.deepEqual(offered(), { server: SERVER, invite: secret });
 });
 
@@ -212,8 +212,8 @@ test('a phone counts its own scans once, also when the server has folded them', 
   const venue = await openVenue({ tickets: [{ code: 'SCHOOL-CLASS', partySize: 20 }] });
   const phone = await venue.openDoor();
   async function admitOne() {
-    phone.dispatch(codeTyped('SCHOOL-CLASS'));
-    phone.dispatch(choosePeople(1));
+    phone.call(codeTyped, 'SCHOOL-CLASS');
+    phone.call(choosePeople, 1);
     await venue.time.advance(3000);
   }
   for (let n = 0; n < 18; n += 1) await admitOne();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SERVER_TIME_HEADER } from '../../rules/api.js';
+import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { createFakeSocket } from './fakeSocket.js';
 
 const never = new Promise(() => {});

@@ -60,9 +60,13 @@ export function createPhone(venue) {
     get rows() {
       return selectAllScans(phone.state).sort(oldestFirst);
     },
-    dispatch: (action) => run.store.dispatch(action),
-    /** Dispatches a flow and lets time pass until it has finished. */
-    do: (flow) => time.finish(phone.dispatch(flow)),
+    dispatch: (action) => run.alive && run.store.dispatch(action),
+
+    /** Calls one of the app's functions on its store, unless the app has been killed. */
+    call: (flow, ...args) => run.alive && flow(run.store, ...args),
+
+    /** The same, and lets time pass until it has finished. */
+    do: (flow, ...args) => time.finish(phone.call(flow, ...args)),
 
     kill() {
       run.alive = false;
@@ -72,10 +76,7 @@ export function createPhone(venue) {
       phone.kill();
       const thisRun = (run = { alive: true });
       const store = createStore(createServices(createFakeDevice(phone, venue, thisRun)));
-      thisRun.store = {
-        getState: store.getState,
-        dispatch: (action) => thisRun.alive && store.dispatch(action),
-      };
+      thisRun.store = store;
       let shown = null;
       let undecided;
       store.subscribe(() => {
@@ -89,7 +90,7 @@ export function createPhone(venue) {
         phone.cards.push({ ...card, scan, at: time.now() });
         phone.onCard(phone.cards.at(-1), undecided);
       });
-      return store.dispatch(start());
+      return start(store);
     },
     start: () => time.finish(phone.launch()),
 
@@ -101,27 +102,26 @@ export function createPhone(venue) {
     async reconnect() {
       phone.network = () => undefined;
       phone.setRadio(true);
-      await phone.do(syncNow());
+      await phone.do(syncNow);
     },
 
     async signIn({ email }) {
-      const problem = await phone.do(signIn({ server: SERVER, email, password: venue.password }));
+      const problem = await phone.do(signIn, { server: SERVER, email, password: venue.password });
       await time.until(() => !phone.state.connection.syncing);
       return problem;
     },
     choose: (sessionId) =>
       phone.do(
-        chooseSession(
-          phone.state.sessions.assignments.find(({ session }) => session.id === sessionId),
-        ),
+        chooseSession,
+        phone.state.sessions.assignments.find(({ session }) => session.id === sessionId),
       ),
 
     /** Types a code, waits for its card and taps it away. */
     async scan(text) {
       const shown = phone.cards.length;
-      phone.dispatch(codeTyped(text));
+      phone.call(codeTyped, text);
       await time.until(() => phone.cards.length > shown);
-      phone.dispatch(closeCard());
+      phone.call(closeCard);
       return phone.cards[shown];
     },
     result: async (text) => (await phone.scan(text)).result,

@@ -2,7 +2,10 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { migrate } from '../../server/db/migrate.js';
 import { backUp } from '../../server/db/backup.js';
+import { connect as connectDatabase } from '../../server/db/connection.js';
+import { sqliteEngine } from '../../server/db/engines/sqlite.js';
 import { DATABASE_FILE, openDatabase } from '../../server/db/open.js';
 import { eventToHear } from '../../server/domain/checkIn/listeners.js';
 import { setSession } from '../../server/domain/events/sessions.js';
@@ -20,6 +23,9 @@ const sockets = new Set();
 const serverErrors = [];
 /** The folders of the present event's backups. */
 const backups = [];
+/** The server that answers in its place, on an empty database. */
+let stranger = null;
+
 const serve = () => buildApp({ db, now: time.now, onError: (error) => serverErrors.push(error) });
 
 let dataDir = support.makeTempDir();
@@ -35,8 +41,15 @@ after(async () => {
   if (serverErrors.length > 0) throw serverErrors[0];
 });
 
+let empty;
+async function openEmptyServer() {
+  const emptyDb = connectDatabase(sqliteEngine(':memory:'));
+  await migrate(emptyDb);
+  return buildApp({ db: emptyDb, now: time.now, onError() {} });
+}
+
 async function inject(request) {
-  const reply = await app.inject(request);
+  const reply = await (stranger ?? app).inject(request);
   if (request.method !== 'get') await look();
   return reply;
 }
@@ -54,7 +67,7 @@ function connect({ onPush, onDrop }) {
     await look();
     const eventId = await eventToHear(db, { ...listener, seen }, time.now());
     leave();
-    if (!eventId || !sockets.has(socket)) return;
+    if (!eventId || stranger || !sockets.has(socket)) return;
     leave = app.feed.follow(eventId, {
       topic: 'changes',
       async hear(pushes) {
@@ -89,6 +102,7 @@ export const guests = (count) =>
 /** A new event, which also switches off every phone of the one before. */
 export async function openVenue({ tickets = guests(10), ...options } = {}) {
   time.dropTimers();
+  stranger = null;
   backups.splice(0).forEach(support.removeDir);
   for (const socket of sockets) socket.close();
   const event = await support.seedEvent(db, { tickets, now: time.now(), ...options });
@@ -115,6 +129,13 @@ export async function openVenue({ tickets = guests(10), ...options } = {}) {
     setDoor: (sessionId, changes) => setSession(db, sessionId, changes, time.now()),
     closeAt: (sessionId, closesAt = time.now()) => venue.setDoor(sessionId, { closesAt }),
     restartServer: () => restartServer(),
+    /** Resolves to a function that brings the right server back. */
+    async serveEmptyFolder() {
+      stranger = await (empty ??= openEmptyServer());
+      for (const socket of [...sockets]) socket.close() && socket.onDrop();
+      return () => void (stranger = null);
+    },
+
     async backUp() {
       backups.push(support.makeTempDir());
       const file = join(backups.at(-1), 'backup.db');

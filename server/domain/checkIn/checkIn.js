@@ -24,10 +24,8 @@ import { reviewScans } from '../ledger/review.js';
  * What the door showed for a scan that it uploads.
  * @typedef {object} Shown
  * @property {import('../../../rules/verdict.js').Outcome} outcome
- * @property {import('../../../rules/verdict.js').Reason} [reason]
  * @property {'online' | 'offline'} mode
  * @property {boolean} unconfirmed
- * @property {boolean} isResent A server has answered it before.
  * @property {number | null} undoneAt
  */
 
@@ -43,6 +41,7 @@ import { reviewScans } from '../ledger/review.js';
  * @property {import('../../db/access.js').SessionRules} session
  * @property {string | null} userId Who scanned. Null when their account is gone.
  * @property {string | null} deliveredBy
+ * @property {boolean} [hasDoorReceipt] It comes with proof that its maker worked that door on this phone.
  * @property {'granted' | 'door_closed' | 'access_revoked'} access As it was for this scan.
  * @property {boolean} mayList Whoever sends it may fetch the event's ticket list now.
  * @property {Shown | null} shown Null while the guest waits for the server.
@@ -100,22 +99,24 @@ async function recordAtEvent(tx, presentations, now) {
     return true;
   });
   const scanIds = taken.map(({ scanId }) => scanId);
-  const isRevised = await reviewScans(tx, session.eventId, await ledger.save(), now);
-  const result = isRevised ? await readAgain(tx, session.eventId, scanIds, now) : ledger;
-  return taken.map((presentation) => [presentation, recordedIn(result, presentation.scanId)]);
+  const records = await closeLedger(tx, session.eventId, ledger, { scanIds, now });
+  return taken.map((presentation, place) => [presentation, records[place]]);
 }
 
 /**
+ * Saves a ledger, reviews the scans that it bears on, and gives some of its own as they then are.
  * @param {Transaction} tx
  * @param {string} eventId
- * @param {string[]} scanIds
- * @param {number} now
+ * @param {Ledger} ledger
+ * @param {{scanIds: string[], now: number}} wanted
  */
-async function readAgain(tx, eventId, scanIds, now) {
-  const ledger = await openLedger(tx, eventId, { scanIds, now });
-  // Saving folds the tickets that had to be read whole.
-  await ledger.save();
-  return ledger;
+export async function closeLedger(tx, eventId, ledger, wanted) {
+  if (await reviewScans(tx, eventId, await ledger.save(), wanted.now)) {
+    ledger = await openLedger(tx, eventId, wanted);
+    // Saving folds the tickets that had to be read whole.
+    await ledger.save();
+  }
+  return wanted.scanIds.map((scanId) => recordedIn(ledger, scanId));
 }
 
 /**
@@ -123,7 +124,7 @@ async function readAgain(tx, eventId, scanIds, now) {
  * @param {string} scanId One that it has.
  * @returns {Recorded}
  */
-export function recordedIn(ledger, scanId) {
+function recordedIn(ledger, scanId) {
   const scan = /** @type {Scan} */ (ledger.scan(scanId));
   return {
     scan,
@@ -134,15 +135,24 @@ export function recordedIn(ledger, scanId) {
 }
 
 /**
- * A colleague speaks for a stored scan only from the phone that made it.
+ * A colleague speaks for a stored scan only from the phone that made it. A deleted account's scan no
+ * longer says which that was, so `isFromItsPhone` guards it instead.
  * @param {Scan} scan
  * @param {Presentation} presentation
  */
 function isMakerOf(scan, { userId, deliveredBy, deviceId, session }) {
   if (scan.userId !== userId) return false;
-  const isFromPhone = scan.userId === null || scan.deviceId === deviceId;
-  return !deliveredBy || (scan.sessionId === session.sessionId && isFromPhone);
+  const mayBePhone = scan.userId === null || scan.deviceId === deviceId;
+  return !deliveredBy || (scan.sessionId === session.sessionId && mayBePhone);
 }
+
+/**
+ * Whether a caller whom `isMakerOf` has let through may also take the scan's entry back.
+ * @param {Scan} scan
+ * @param {Presentation} presentation
+ */
+const isFromItsPhone = (scan, { session, hasDoorReceipt }) =>
+  scan.sessionId === session.sessionId && (scan.userId !== null || Boolean(hasDoorReceipt));
 
 /** @typedef {{code: string | null} & ({ticket: Ticket, ruling?: undefined} | {ticket?: undefined, ruling: Ruling})} Found */
 
@@ -222,6 +232,8 @@ function recordNew(ledger, presentation, found, now) {
     code: found.code,
     ticketId: found.ticket?.id ?? null,
     scannedAt,
+    recordedAt: 0,
+    entriesKnown: null,
     source: presentation.source,
     mode: shown?.mode ?? 'online',
     isLive: Number(!shown),
@@ -236,10 +248,11 @@ function recordNew(ledger, presentation, found, now) {
     undoneAt: null,
     undoneBy: null,
   };
-  let ruling;
-  if (!shown) ruling = found.ruling ?? judgeTicket(found.ticket, session, judgedAt, people);
-  else if (access === 'granted') ruling = reviewUpload(ledger, scan, shown, found);
-  else ruling = /** @type {Ruling} */ (found.ruling);
+  const ruling =
+    found.ruling ??
+    (shown
+      ? ledger.review(scan, found.ticket)
+      : judgeTicket(found.ticket, session, judgedAt, people));
 
   const isEcho = shown && access === 'granted' && !isGreen(shown.outcome);
   const serverOutcome = isEcho ? shown.outcome : ruling.outcome;
@@ -251,32 +264,6 @@ function recordNew(ledger, presentation, found, now) {
 }
 
 /**
- * A restore may have lost what an earlier answer rested on, such as a late payment, a refund or
- * another phone's scan. So that answer is believed, except that a green still needs room.
- * @param {Ledger} ledger
- * @param {Scan} scan
- * @param {Shown} shown
- * @param {Found} found
- * @returns {Ruling}
- */
-function reviewUpload(ledger, scan, { outcome, reason, mode, isResent }, { ticket, ruling }) {
-  const isBelieved = isResent && (mode === 'online' || outcome === 'duplicate');
-  if (isBelieved && outcome !== 'admitted' && outcome !== 'provisional') return { outcome, reason };
-  if (!ticket) return ruling;
-  if (!isBelieved) return ledger.review(scan, ticket);
-  return judgeTicket(
-    {
-      status: 'valid',
-      partySize: Math.max(ticket.partySize, scan.people),
-      entries: ticket.entries,
-    },
-    { ...ledger.doorOf(scan), admits: [] },
-    scan.scannedAt,
-    scan.people,
-  );
-}
-
-/**
  * A scan that the server decided is taken to have shown that answer, until its door reports that
  * it decided alone because the answer was lost. Its entry then follows what the door showed.
  * @param {Ledger} ledger
@@ -284,8 +271,10 @@ function reviewUpload(ledger, scan, { outcome, reason, mode, isResent }, { ticke
  * @param {Presentation} presentation
  * @param {Found} found
  */
-function recordAgain(ledger, known, { session, shown, deliveredBy, people }, found) {
+function recordAgain(ledger, known, presentation, found) {
+  const { session, shown, deliveredBy, people } = presentation;
   if (!shown || known.sessionId !== session.sessionId) return;
+  if (!isGreen(shown.outcome) && !isFromItsPhone(known, presentation)) return;
   const isReport = known.mode === 'online' && shown.mode === 'offline';
   const unconfirmed = known.unconfirmed || Number(shown.unconfirmed);
   if (!isReport && unconfirmed === known.unconfirmed) return;
@@ -296,6 +285,7 @@ function recordAgain(ledger, known, { session, shown, deliveredBy, people }, fou
   const ticket = found.ticket ?? ledger.ticketOf(known);
   if (isNewGreen && ticket) {
     scan.people = people ?? known.people;
+    scan.recordedAt = 0;
     Object.assign(
       scan,
       { code: ticket.code, ticketId: ticket.id },
@@ -306,17 +296,19 @@ function recordAgain(ledger, known, { session, shown, deliveredBy, people }, fou
 }
 
 /**
- * Only its maker undoes a scan that the server has, and only in time. With a scan that is new, any
+ * A scan that the server has is undone only by its maker or from its phone, and only in time.
+ * With a scan that is new, any
  * undo is taken: its sender could as well have left the scan out.
  * @param {Ledger} ledger
  * @param {Presentation} presentation
  * @param {Scan} [known]
  */
-function recordUndo(ledger, { scanId, session, shown, userId, deliveredBy }, known) {
+function recordUndo(ledger, presentation, known) {
+  const { scanId, shown, userId } = presentation;
   const undoneAt = shown?.undoneAt;
   const scan = /** @type {Scan} */ (ledger.scan(scanId));
   if (!undoneAt || scan.undoneAt !== null || !isGreen(scan.outcome)) return;
-  const mayUndo = !deliveredBy && scan.sessionId === session.sessionId;
-  if (known && !(mayUndo && isInUndoWindow(scan.scannedAt, undoneAt))) return;
+  if (known && !(isFromItsPhone(known, presentation) && isInUndoWindow(scan.scannedAt, undoneAt)))
+    return;
   ledger.write({ ...scan, undoneAt, undoneBy: userId ?? '' });
 }

@@ -1,4 +1,3 @@
-import { platformSilentSince } from '../../db/platforms.js';
 import { CONFLICT_LIMIT, listConflicts } from '../../db/scanReports.js';
 import { findScans } from '../../db/scans.js';
 import { listTallies } from '../../db/tallies.js';
@@ -10,6 +9,7 @@ import { plainText } from '../text.js';
 import { staffOfEntries } from './liveScans.js';
 
 /** @import {Queries} from '../../db/queries.js' */
+/** @typedef {NonNullable<import('../../../rules/api.js').Assignment['shown']>} Tally */
 
 /**
  * A session's scans from all phones, at a cost that does not grow with their number. In `counts`
@@ -18,9 +18,9 @@ import { staffOfEntries } from './liveScans.js';
  * @param {string} sessionId
  */
 export async function countsOf(db, sessionId) {
-  /** @type {import('../../../rules/api.js').Tally & {conflict: number}} */
+  /** @type {Tally & {conflict: number}} */
   const counts = { admitted: 0, duplicate: 0, rejected: 0, conflict: 0 };
-  /** @type {import('../../../rules/api.js').Tally} */
+  /** @type {Tally} */
   const shown = { admitted: 0, duplicate: 0, rejected: 0 };
   let turnedAway = 0;
   for (const { kind, conflict, scans, people } of await listTallies(db, sessionId)) {
@@ -35,25 +35,21 @@ export async function countsOf(db, sessionId) {
 }
 
 /**
- * What a door is told each time it asks, beside its tickets. Counts are for leads.
- * @param {Queries} db
- * @param {import('../../db/access.js').Access} access
- */
-export const newsFor = async (db, { eventId, sessionId, isLead }) => ({
-  ...(isLead && (await countsOf(db, sessionId))),
-  platformSilentSince: await platformSilentSince(db, eventId),
-});
-
-/**
  * A session's conflicts from all phones, for a lead, also once the door has closed. Guests who may
  * have been turned away come first, and then the newest.
  * @param {Queries} db
- * @param {string} userId
- * @param {string} sessionId
+ * @param {{userId: string, sessionId: string}} lead
  * @param {number} now
  */
-export async function sessionConflicts(db, userId, sessionId, now) {
-  const access = await requireLead(db, userId, sessionId);
+export const sessionConflicts = async (db, { userId, sessionId }, now) =>
+  conflictsAt(db, await requireLead(db, userId, sessionId), now);
+
+/**
+ * @param {Queries} db
+ * @param {import('../../db/access.js').Access} access A lead's.
+ * @param {number} now
+ */
+export async function conflictsAt(db, access, now) {
   const scans = await listConflicts(db, access.sessionId, CONFLICT_LIMIT);
   const codes = scans.flatMap(({ code }) => code ?? []);
   const scope = { ...ALL_ENTRIES, from: now };
@@ -89,7 +85,7 @@ export const markSettled = (db, userId, scanId, now) =>
     await requireLead(tx, userId, scan.sessionId);
     if (!scan.conflict) return;
     const ledger = await openLedger(tx, scan.eventId, { scanIds: [scan.id], now });
-    ledger.markSettled(scan);
+    ledger.write({ ...scan, settledAt: now });
     await ledger.save();
   });
 

@@ -5,7 +5,7 @@ import { Refusal } from '../../refusal.js';
 import { mayFetchList, mayScan, noAccess } from '../people/access.js';
 import { identify } from '../people/tokens.js';
 import { plainText } from '../text.js';
-import { checkSeen, withLostEvents } from '../timeline/cursors.js';
+import { checkSeen } from '../timeline/cursors.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
 
@@ -83,7 +83,7 @@ function accessesOf(tx, scans, now) {
  */
 async function accessOf(tx, { tokenHash, seen, request }, now) {
   const caller = await identify(tx, tokenHash, now);
-  if (caller instanceof Refusal) return withLostEvents(tx, caller, seen);
+  if (caller instanceof Refusal) return caller;
   const [otherTimeline, access] = await Promise.all([
     checkSeen(tx, caller.orgId, seen),
     findAccess(tx, caller.userId, plainText(request.sessionId)),

@@ -3,15 +3,15 @@ import { isInUndoWindow } from '../../../rules/limits.js';
 import { isSameLabel, makesEntry } from '../../../rules/verdict.js';
 import { findScans } from '../../db/scans.js';
 import { Refusal } from '../../refusal.js';
-import { requireSameTimeline } from '../timeline/cursors.js';
-import { timelineOf } from '../timeline/versions.js';
+import { scopeAt } from '../ledger/folding.js';
+import { openLedger } from '../ledger/ledger.js';
+import { undoByOrganizer } from '../ledger/review.js';
 import { mayFetchList, requireAssignment } from '../people/access.js';
 import { plainText } from '../text.js';
 import { requireTicket } from '../tickets/tickets.js';
-import { recordedIn } from './checkIn.js';
-import { scopeAt } from '../ledger/folding.js';
-import { openLedger } from '../ledger/ledger.js';
-import { reviewScans, undoByOrganizer } from '../ledger/review.js';
+import { requireSameTimeline } from '../timeline/cursors.js';
+import { timelineOf } from '../timeline/versions.js';
+import { closeLedger } from './checkIn.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
@@ -42,9 +42,9 @@ export function undoScan(db, { userId, orgId }, scanId, { now: clock, seen }) {
         throw new Refusal('conflict', message, { code: 'undo_too_late' });
       }
       ledger.write({ ...scan, undoneAt: now, undoneBy: userId });
-      await reviewScans(tx, scan.eventId, await ledger.save(), now);
     }
-    return { ...recordedIn(ledger, scan.id), mayList: mayFetchList(access, now) };
+    const [recorded] = await closeLedger(tx, scan.eventId, ledger, { scanIds: [scan.id], now });
+    return { ...recorded, mayList: mayFetchList(access, now) };
   });
 }
 

@@ -1,12 +1,8 @@
 /** Scans that a door decided alone. Their guests are inside, so the door need not be open now. */
-import { isSameLabel, REASONS } from '../../../rules/verdict.js';
-import {
-  findAccess,
-  findSessionOfDeleted,
-  listAccess,
-  listPastRevocations,
-} from '../../db/access.js';
-import { findSession, listCheckpoints } from '../../db/sessions.js';
+import { isSameLabel } from '../../../rules/verdict.js';
+import { findAccess, findSessionRules, listAccess, listPastRevocations } from '../../db/access.js';
+import { listCheckpoints } from '../../db/sessions.js';
+import { findUserById } from '../../db/users.js';
 import { wasEverExit } from '../ledger/pastRules.js';
 import { mayFetchList, mayScan } from '../people/access.js';
 import { plainText } from '../text.js';
@@ -14,6 +10,8 @@ import { requireSameTimeline } from '../timeline/cursors.js';
 import { believableTime } from '../times.js';
 import { recordScans } from './checkIn.js';
 import { nameFirstScanners } from './liveScans.js';
+import { receiptsOf } from './receipts.js';
+import { findLiveEvent, recoverDoor } from './recovery.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
@@ -28,6 +26,7 @@ import { nameFirstScanners } from './liveScans.js';
  * @property {string | null} userId
  * @property {string | null} deliveredBy
  * @property {{revokedAt: number, restoredAt: number}[]} revocations
+ * @property {boolean} hasDoorReceipt
  * @property {boolean} isClosed The session is the caller's own, and they can no longer scan there.
  */
 
@@ -39,13 +38,14 @@ import { nameFirstScanners } from './liveScans.js';
  * @returns {Promise<{answers: (Answered | null)[], closedSessionIds: string[]}>} An answer is null
  *   where nothing was stored.
  */
-export function uploadScans(db, caller, items, { now: clock, seen }) {
+export async function uploadScans(db, caller, items, { now: clock, seen }) {
+  const receipts = await receiptsOf(db);
   return db.transaction(async (tx) => {
     const now = clock();
     await requireSameTimeline(tx, caller.orgId, seen);
 
     const held = await listAccess(tx, caller.userId);
-    const origins = await originsOf(tx, items, { userId: caller.userId, held, now });
+    const origins = await originsOf(tx, items, { ...caller, held, receipts, now });
     const listable = held.filter((own) => mayFetchList(own, now)).map(({ eventId }) => eventId);
     const presentations = items.map((item, place) => {
       const origin = origins[place];
@@ -72,87 +72,94 @@ export function uploadScans(db, caller, items, { now: clock, seen }) {
   });
 }
 
-/** @typedef {{userId: string, held: Access[], now: number}} Uploader */
+/** @typedef {{userId: string, orgId: string, held: Access[], receipts: import('./receipts.js').Receipts, now: number}} Uploader */
 
 /**
  * @param {Transaction} tx
  * @param {(BatchItem | null)[]} items
  * @param {Uploader} uploader
  */
-function originsOf(tx, items, uploader) {
-  /** @type {Map<string, Promise<Origin | null>>} */
+async function originsOf(tx, items, uploader) {
+  /** @type {Map<string, Origin | null>} */
   const found = new Map();
-  return Promise.all(
-    items.map((item) => {
-      if (!item) return null;
-      const makerId = plainText(item.madeBy ?? uploader.userId);
-      const key = JSON.stringify([makerId, item.sessionId, item.checkpoint, item.direction]);
-      if (!found.has(key)) {
-        const origin = sessionIdOf(tx, item, uploader)
-          .then((sessionId) => findOrigin(tx, makerId, sessionId, uploader))
-          .then((known) => known && doorAtScanTime(tx, known, item));
-        found.set(key, origin);
-      }
-      return found.get(key) ?? null;
-    }),
-  );
+  const origins = [];
+  for (const item of items) {
+    const { madeBy, sessionId, checkpoint, direction, doorReceipt } = item ?? {};
+    const key = JSON.stringify([madeBy, sessionId, checkpoint, direction, doorReceipt]);
+    if (!found.has(key)) found.set(key, item && (await findOrigin(tx, item, uploader)));
+    origins.push(found.get(key) ?? null);
+  }
+  return origins;
 }
 
 /**
- * A door that a restore has lost comes back under another id when the organizer adds it again.
+ * Anyone may deliver their own scans, and whoever now works at an event those of a colleague. Where a
+ * restore has lost the door, the account or the assignment, the door's receipt stands in for them.
  * @param {Transaction} tx
  * @param {BatchItem} item
  * @param {Uploader} uploader
+ * @returns {Promise<Origin | null>}
  */
-async function sessionIdOf(tx, { sessionId, eventId, doorLabel = '' }, { held }) {
-  const id = plainText(sessionId);
-  if (held.some((door) => door.sessionId === id) || (await findSession(tx, id))) return id;
-  const again = held.find(
-    (door) => door.eventId === eventId && isSameLabel(door.doorLabel, doorLabel),
+async function findOrigin(tx, item, { userId: callerId, orgId, held, receipts, now }) {
+  const [claimedId, sessionId] = [item.madeBy ?? callerId, item.sessionId].map(plainText);
+  const opened = receipts.openDoor(item.doorReceipt);
+  const isItsDoor = opened?.session.id === sessionId && opened.staff.orgId === orgId;
+  const door = isItsDoor && (await findLiveEvent(tx, opened.session.eventId)) ? opened : null;
+
+  const userId = door
+    ? await recoverDoor(tx, door)
+    : ((await findUserById(tx, claimedId))?.id ?? null);
+  const access = userId ? await findAccess(tx, userId, sessionId) : null;
+  const session = access ?? ((door || !userId) && (await findSessionRules(tx, sessionId)));
+  const deliveredBy = userId === callerId ? null : callerId;
+  if (!session || (deliveredBy && !held.some(({ eventId }) => eventId === session.eventId)))
+    return null;
+
+  const atScanTime = await doorAtScanTime(tx, session, item, door?.session.exit);
+  return (
+    atScanTime && {
+      session: atScanTime,
+      userId,
+      deliveredBy,
+      revocations: access ? await revocationsOf(tx, access, door?.grantedAt) : [],
+      hasDoorReceipt: door !== null,
+      isClosed: !deliveredBy && !(access && mayScan(access, now)),
+    }
   );
-  return again?.sessionId ?? id;
 }
 
 /**
- * Anyone may deliver their own scans, and whoever now works at an event those of a colleague.
  * @param {Transaction} tx
- * @param {string} makerId
- * @param {string} sessionId
- * @param {Uploader} uploader
- * @returns {Promise<Origin | null>}
+ * @param {Access} access
+ * @param {number | null} [grantedAt] By a receipt, which may know of a return that a restore has lost.
  */
-async function findOrigin(tx, makerId, sessionId, { userId, held, now }) {
-  const deliveredBy = makerId === userId ? null : userId;
-  const access = await findAccess(tx, makerId, sessionId);
-  const session = access ?? (deliveredBy && (await findSessionOfDeleted(tx, makerId, sessionId)));
-  if (!session) return null;
-  if (deliveredBy && !held.some(({ eventId }) => eventId === session.eventId)) return null;
-  if (!access) return { session, userId: null, deliveredBy, revocations: [], isClosed: false };
-
-  const revocations = await listPastRevocations(tx, access.id);
-  const { revokedAt } = access;
-  if (revokedAt !== null) revocations.push({ revokedAt, restoredAt: Infinity });
-  const isClosed = !deliveredBy && !mayScan(access, now);
-  return { session, userId: makerId, deliveredBy, revocations, isClosed };
+async function revocationsOf(tx, { id, revokedAt }, grantedAt) {
+  const past = await listPastRevocations(tx, id);
+  const all = revokedAt === null ? past : [...past, { revokedAt, restoredAt: Infinity }];
+  return all.map((spell) =>
+    grantedAt && spell.revokedAt < grantedAt && grantedAt < spell.restoredAt
+      ? { ...spell, restoredAt: grantedAt }
+      : spell,
+  );
 }
 
 /**
  * A door may have moved on to the next day's checkpoint, or have turned from an exit into an
  * entrance, before its scans arrive. A checkpoint counts only if a door of the event has had it.
  * @param {Transaction} tx
- * @param {Origin} origin
+ * @param {Origin['session']} session
  * @param {BatchItem} claimed
- * @returns {Promise<Origin | null>} Null for a way out at a door that never was an exit.
+ * @param {boolean} [wasExit] By its receipt.
+ * @returns {Promise<Origin['session'] | null>} Null for a way out at a door that never was an exit.
  */
-async function doorAtScanTime(tx, origin, claimed) {
-  const { session } = origin;
+async function doorAtScanTime(tx, session, claimed, wasExit) {
   const exit = claimed.direction ? claimed.direction === 'out' : session.exit;
-  if (exit && !session.exit && !(await wasEverExit(tx, session))) return null;
+  if (exit && !session.exit && !wasExit && !(await wasEverExit(tx, session))) return null;
   const { checkpoint: name = session.checkpoint } = claimed;
   const known =
     name === session.checkpoint ? [] : ['', ...(await listCheckpoints(tx, session.eventId))];
   const checkpoint = known.find((other) => isSameLabel(other, name)) ?? session.checkpoint;
-  return { ...origin, session: { ...session, checkpoint, exit } };
+  return { ...session, checkpoint, exit };
 }
 
 /**
@@ -162,10 +169,9 @@ async function doorAtScanTime(tx, origin, claimed) {
  * @returns {Omit<Presentation, 'mayList'>}
  */
 function present(item, origin, now) {
-  const { outcome = 'provisional', reason, resent } = item;
-  const { session, userId, deliveredBy } = origin;
-  const claimedUndo = item.undoneAt ?? resent?.undoneAt;
-  const undoneAt = claimedUndo ? believableTime(claimedUndo, now) : null;
+  const { outcome = 'provisional', resent } = item;
+  const { session, userId, deliveredBy, hasDoorReceipt } = origin;
+  const undoneAt = item.undoneAt ? believableTime(item.undoneAt, now) : null;
   return {
     scanId: plainText(item.scanId),
     rawCode: item.rawCode,
@@ -176,13 +182,12 @@ function present(item, origin, now) {
     session,
     userId,
     deliveredBy,
+    hasDoorReceipt,
     access: accessWhenScanned(item, origin, now),
     shown: {
       outcome,
-      reason: reason && REASONS[reason] === outcome ? reason : undefined,
       mode: resent?.mode ?? 'offline',
       unconfirmed: item.unconfirmed ?? false,
-      isResent: resent !== undefined,
       undoneAt: undoneAt !== null && wasRevoked(origin, undoneAt) ? null : undoneAt,
     },
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfOrg } from '../../db/events.js';
-import { insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
+import { findOrg, insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
 import { tellDoors } from '../timeline/setUpChanges.js';
 
@@ -30,3 +30,6 @@ export function setOrgActive(db, id, active) {
 
 /** @param {Database} db */
 export const hasOrgs = async (db) => (await listOrgs(db)).length > 0;
+
+/** @type {(db: Database, id: string) => Promise<boolean>} */
+export const hasOrg = async (db, id) => (await findOrg(db, id)) !== null;

@@ -8,9 +8,9 @@ import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { saveEntries } from '../../db/entries.js';
 import { findScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findTickets, saveTickets } from '../../db/tickets.js';
+import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
-import { foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
+import { countEntries, foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
 import { readPastRules } from './pastRules.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
@@ -26,7 +26,7 @@ import { readPastRules } from './pastRules.js';
  * @param {Ticket} ticket
  * @param {Scan} scan
  */
-function rivalsOf({ entries }, scan) {
+export function rivalsOf({ entries }, scan) {
   const own = entries.findIndex(({ id, undoneAt }) => id === scan.id && undoneAt === null);
   return entries.filter(
     ({ id, direction }, place) => id !== scan.id && (own < 0 || place < own || direction === 'out'),
@@ -58,7 +58,7 @@ export async function openLedger(tx, eventId, wanted) {
   const tickets = new Map([...successors, ...listed].map((ticket) => [ticket.code, ticket]));
 
   // Live scans are judged by the present alone.
-  const sessions = isLive ? [] : await listSessionsOf(tx, eventId);
+  const sessions = isLive ? [] : await listSessionsOf(tx, eventId, { withRecovered: true });
   const recordIds = isLive ? [] : [...sessions, ...tickets.values()].map(({ id }) => id);
   const rulesAt = await readPastRules(tx, eventId, recordIds);
 
@@ -67,10 +67,8 @@ export async function openLedger(tx, eventId, wanted) {
   const written = new Map();
   /** @type {Map<Entry, import('../../db/entries.js').EntryRow>} */
   const entryRows = new Map();
-  /** @type {Parameters<typeof saveTickets>[1]} */
-  const touched = [];
-  /** @type {Required<Pick<import('./review.js').Causes, 'entered' | 'freed'>>} */
-  const causes = { entered: [], freed: [] };
+  /** @type {Required<Pick<import('./review.js').Causes, 'entered' | 'freed' | 'recovered'>>} */
+  const causes = { entered: [], freed: [], recovered: [] };
 
   /** @param {string} id */
   const scanOf = (id) => written.get(id) ?? stored.get(id);
@@ -109,9 +107,23 @@ export async function openLedger(tx, eventId, wanted) {
     const ticket = ticketOf(scan);
     const wentIn = makesEntry(scan.outcome, scan.reason);
     let entry = ticket?.entries.find(({ id }) => id === scan.id);
+    // Servers' clocks differ a little, and the order of commits must hold all the same.
+    scan.recordedAt ||= (ticket?.entries ?? []).reduce(
+      (at, one) => Math.max(at, one.recordedAt ?? 0),
+      now,
+    );
     if (ticket && !entry && wentIn) {
-      const { id, checkpoint, direction, people, sessionId } = scan;
-      entry = { ...newEntry({ id, checkpoint, direction, people, ...passage }), sessionId };
+      const { id, checkpoint, direction, people, sessionId, recordedAt } = scan;
+      scan.entriesKnown ??= countEntries(
+        ticket.entries,
+        { ...timeline.days, checkpoint },
+        passage.at,
+      );
+      entry = {
+        ...newEntry({ id, checkpoint, direction, people, ...passage }),
+        sessionId,
+        recordedAt,
+      };
       ticket.entries.push(entry);
       noteEntry(ticket, entry, null);
     }
@@ -122,6 +134,7 @@ export async function openLedger(tx, eventId, wanted) {
     }
     scan.conflict = conflictOf(scan);
     scan.version = timeline.nextVersion();
+    if (scan.conflict || scan.settledAt || scan.undoneAt) timeline.announce();
     written.set(scan.id, scan);
     if (ticket && scan.conflict === 'turned_away') causes.entered.push(ticket.code);
   }
@@ -178,6 +191,18 @@ export async function openLedger(tx, eventId, wanted) {
     write: put,
 
     /**
+     * Stores a scan that a restore had lost, with the verdict that it had.
+     * @param {Scan} scan
+     * @param {number} at The time of its entry.
+     */
+    writeRecovered(scan, at) {
+      put(scan, { doorLabel: doorOf(scan).doorLabel, at });
+      const ticket = ticketOf(scan);
+      if (ticket && ticket.entries.length > 1 && isGreen(scan.outcome))
+        causes.recovered.push({ code: ticket.code, at });
+    },
+
+    /**
      * The entry's scan, if it has one, must have been read.
      * @param {Ticket} ticket
      * @param {Entry} entry
@@ -188,20 +213,11 @@ export async function openLedger(tx, eventId, wanted) {
       else noteEntry(ticket, Object.assign(entry, { undoneAt: now }), null);
     },
 
-    /** @param {Scan} scan Its ticket takes a new version too, by which its phone hears of this. */
-    markSettled(scan) {
-      put({ ...scan, settledAt: now });
-      const ticket = ticketOf(scan);
-      if (ticket)
-        touched.push({ ...ticket, eventId, version: timeline.nextVersion(), updatedAt: now });
-    },
-
     /** @returns What has happened that may bear on other scans. */
     async save() {
       const replaced = [...written.keys()].flatMap((id) => stored.get(id) ?? []);
       const long = [...tickets.values()].filter((ticket) => needsFolding(ticket, scope));
       await Promise.all([
-        saveTickets(tx, touched),
         saveEntries(tx, [...entryRows.values()]),
         saveScans(tx, [...written.values()], replaced),
         ...long.map((ticket) => foldEntries(tx, ticket, timeline.days)),

@@ -3,10 +3,13 @@
  * could have entered, or bring the ticket of a green that came before it.
  */
 import { conflictOf } from '../../../rules/conflict.js';
-import { standingAt } from '../../../rules/entries.js';
-import { makesEntry } from '../../../rules/verdict.js';
+import { hasRoom, standingAt } from '../../../rules/entries.js';
+import { entriesAt, makesEntry } from '../../../rules/verdict.js';
 import { findDuplicates, findUnsettledScans } from '../../db/scans.js';
-import { openLedger } from './ledger.js';
+import { findTickets } from '../../db/tickets.js';
+import { timelineOf } from '../timeline/versions.js';
+import { countEntries, scopeAt } from './folding.js';
+import { openLedger, rivalsOf } from './ledger.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Scan} from '../../db/scans.js' */
@@ -19,6 +22,7 @@ import { openLedger } from './ledger.js';
  * @property {string[]} [changed] The ticket itself has changed, or its door has.
  * @property {string[]} [entered] It has a new way in, or a guest who may have been turned away.
  * @property {{code: string, at: number}[]} [freed] An exit or an undo made room at that time.
+ * @property {{code: string, at: number}[]} [recovered] An entry of that time is back after a restore.
  */
 
 /** Of one ticket at a time, so that a code which is abused holds no other door up. */
@@ -31,7 +35,9 @@ const MOST_REVIEWED = 100;
  * @param {number} now
  * @returns {Promise<boolean>} Whether any scan was looked at again.
  */
-export async function reviewScans(tx, eventId, { changed = [], entered = [], freed = [] }, now) {
+export async function reviewScans(tx, eventId, causes, now) {
+  const { changed = [], entered = [], freed = [], recovered = [] } = causes;
+  const isDoubled = await disputeSecondGreens(tx, eventId, recovered, now);
   const earliestFirst = freed.toSorted((a, b) => a.at - b.at);
   const found = await Promise.all([
     findUnsettledScans(tx, eventId, [...changed, ...freed.map(({ code }) => code)]),
@@ -43,10 +49,10 @@ export async function reviewScans(tx, eventId, { changed = [], entered = [], fre
       ),
   ]);
   const scans = newestOfEach([...new Map(found.flat().map((scan) => [scan.id, scan])).values()]);
-  if (scans.length === 0) return false;
+  if (scans.length === 0) return isDoubled;
 
   const ledger = await openLedger(tx, eventId, { scans, now });
-  for (const scan of scans) {
+  for (const scan of scans.toSorted((a, b) => a.recordedAt - b.recordedAt)) {
     // As after a restore has lost the sale, and the organizer has repeated it.
     const ticket = !scan.ticketId && ledger.ticket(scan.code ?? '');
     if (ticket && makesEntry(scan.outcome, scan.reason))
@@ -54,7 +60,55 @@ export async function reviewScans(tx, eventId, { changed = [], entered = [], fre
   }
   for (const { id } of scans) revise(ledger, /** @type {Scan} */ (ledger.scan(id)), now);
   await ledger.save();
+  const attached = scans.flatMap(({ code, ticketId, scannedAt: at }) =>
+    code && !ticketId ? { code, at } : [],
+  );
+  await disputeSecondGreens(tx, eventId, attached, now);
   return true;
+}
+
+/**
+ * A restored server may have admitted a ticket that it had admitted before. The green that was recorded
+ * later is then the conflict. One whose server knew of all the earlier entries is left as it is.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {{code: string, at: number}[]} recovered
+ * @param {number} now
+ * @returns {Promise<boolean>} Whether it found any.
+ */
+async function disputeSecondGreens(tx, eventId, recovered, now) {
+  if (recovered.length === 0) return false;
+  const codes = recovered.map(({ code }) => code);
+  const earliest = recovered.reduce((first, { at }) => Math.min(first, at), now);
+  const scope = scopeAt((await timelineOf(tx, eventId)).days, earliest);
+  const waysIn = (await findTickets(tx, eventId, codes, { scope })).flatMap(({ entries }) =>
+    entries
+      .filter(
+        ({ direction, sessionId, undoneAt, folds }) =>
+          direction === 'in' && sessionId && !undoneAt && !folds,
+      )
+      .slice(-MOST_REVIEWED),
+  );
+
+  const ledger = await openLedger(tx, eventId, { scanIds: waysIn.map(({ id }) => id), now });
+  const doubles = waysIn.flatMap((entry) => {
+    const scan = ledger.scan(entry.id);
+    const ticket = scan?.verdict === 'admitted' && !scan.settledAt && ledger.ticketOf(scan);
+    if (!scan || !ticket) return [];
+    const door = ledger.doorOf(scan);
+    const earlier = ticket.entries.slice(
+      0,
+      ticket.entries.findIndex(({ id }) => id === scan.id),
+    );
+    if (door.reentry || countEntries(earlier, door, entry.at) <= (scan.entriesKnown ?? Infinity))
+      return [];
+    return hasRoom(entriesAt(rivalsOf(ticket, scan), door, entry.at), ticket.partySize, entry)
+      ? []
+      : scan;
+  });
+  for (const scan of doubles) ledger.write({ ...scan, verdict: 'duplicate' });
+  await ledger.save();
+  return doubles.length > 0;
 }
 
 /**

@@ -55,5 +55,3 @@ export async function requireListAccess(db, userId, sessionId, now) {
   if (mayFetchList(access, now)) return access;
   throw new Refusal('forbidden', 'This session is not open.', { code: 'door_closed' });
 }
-
-export { listAccess as assignmentsOf } from '../../db/access.js';

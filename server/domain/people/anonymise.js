@@ -4,6 +4,7 @@ import {
   listScansNaming,
   noteDeletion,
 } from '../../db/erasure.js';
+import { tellDoors } from '../timeline/setUpChanges.js';
 import { pauseForDoors, timelineOf } from '../timeline/versions.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -22,6 +23,8 @@ async function anonymiseSome(tx, userId) {
   for (const { id, eventId } of scans) {
     changes.push({ id, version: (await timelineOf(tx, eventId)).nextVersion() });
   }
+  // A lead's phone has the name on any conflict.
+  await tellDoors(tx, [...new Set(scans.map(({ eventId }) => eventId))]);
   await Promise.all(changes.map((scan) => anonymiseScan(tx, scan, userId)));
   return scans.length === SCANS_PER_TRANSACTION;
 }

@@ -4,6 +4,7 @@
  * so a lost reply spends nothing.
  */
 import { randomBytes, randomUUID } from 'node:crypto';
+import { isSameLabel } from '../../../rules/verdict.js';
 import { findAssignment } from '../../db/assignments.js';
 import {
   cancelUnspentInvitations,
@@ -14,7 +15,7 @@ import {
 } from '../../db/invitations.js';
 import { findOrg } from '../../db/orgs.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findUserById, insertUser } from '../../db/users.js';
+import { findUserById, insertUser, reopenRecoveredUser } from '../../db/users.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 import { existing, requireSession } from '../timeline/setUpChanges.js';
 import { grant } from './assignments.js';
@@ -23,6 +24,7 @@ import { endTokens, hashToken, identify, issueToken } from './tokens.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */
+/** @import {Staff} from '../../db/users.js' */
 /** @import {Caller} from './tokens.js' */
 
 const INVITATION_LIMIT = 500;
@@ -189,10 +191,11 @@ export async function lookAtInvitation(db, { invite: secret, token }, now) {
 /**
  * Gives the doors to the token's account if that is of the same organization, and else to a new one.
  * @param {Database} db
- * @param {{invite: string, displayName?: string, token?: string}} request
+ * @param {{invite: string, displayName?: string, token?: string, former?: Staff}} request `former` is
+ *   whoever has been proved to have scanned on this phone before.
  * @param {number} now
  */
-export async function acceptInvitation(db, { invite: secret, displayName, token }, now) {
+export async function acceptInvitation(db, { invite: secret, displayName, token, former }, now) {
   const hash = hashToken(secret);
   const holder = await holderOf(db, token, now);
   if (holder instanceof Refusal && displayName === undefined) throw holder;
@@ -205,7 +208,7 @@ export async function acceptInvitation(db, { invite: secret, displayName, token 
     if (found.state !== 'open' && found.state !== 'yours') return refusal(found.state);
     const isNew = found.state === 'open' && caller?.orgId !== found.org.id;
     const userId = isNew
-      ? await openAccount(tx, found, checkDisplayName(displayName ?? ''))
+      ? await openAccount(tx, found, checkDisplayName(displayName ?? ''), former)
       : existing(caller, 'account').userId;
     const user = existing(await findUserById(tx, userId), 'account');
     if (found.state === 'open') await handOver(tx, { ...found, hash }, userId, now);
@@ -218,12 +221,20 @@ export async function acceptInvitation(db, { invite: secret, displayName, token 
 /** @typedef {Extract<Awaited<ReturnType<typeof readInvitation>>, {state: 'open'}>} OpenInvitation */
 
 /**
- * Makes the invitation's account, or takes over the one whose token nobody has used.
+ * Makes the invitation's account, or takes over the one whose token nobody has used. A volunteer whose
+ * account a restore has lost gets that one back, and with it their History.
  * @param {Transaction} tx
  * @param {OpenInvitation} invitation
  * @param {string} displayName
+ * @param {Staff} [former]
  */
-async function openAccount(tx, { org, holderId }, displayName) {
+async function openAccount(tx, { org, holderId }, displayName, former) {
+  const isFormer =
+    former?.invited && former.orgId === org.id && isSameLabel(former.displayName, displayName);
+  if (isFormer && (await findUserById(tx, former.id))?.isRecovered) {
+    await reopenRecoveredUser(tx, former.id);
+    return former.id;
+  }
   const id = holderId ?? randomUUID();
   const account = { id, email: madeUpAddress(id, displayName), displayName };
   if (holderId === null) await insertUser(tx, { ...account, orgId: org.id, invited: 1 });

@@ -9,7 +9,7 @@ export const HEARD_PRECISION = 60_000;
 /**
  * @param {import('../../db/connection.js').Database} db
  * @param {import('./tokens.js').Caller} caller
- * @param {import('../../../rules/phoneReport.js').PhoneReport} report
+ * @param {import('../../../rules/headers.js').PhoneReport} report
  * @param {number} now
  */
 export async function recordPhoneReport(db, { userId, orgId }, { deviceId: id, unsent }, now) {

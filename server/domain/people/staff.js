@@ -48,10 +48,13 @@ export function checkPassword(password) {
  * Refuses what `addStaff` would, so that nobody types a password in vain.
  * @param {import('../../db/queries.js').Queries} db
  * @param {NewStaff} staff
+ * @returns The account of that address that a restore had lost, and that has come back with its scans.
  */
-export async function checkNewStaff(db, { email, displayName }) {
+export async function checkNewStaff(db, { orgId, email, displayName }) {
   checkDisplayName(displayName);
-  if (await findUser(db, checkEmail(email))) throw taken(email);
+  const user = await findUser(db, checkEmail(email));
+  if (user && !(user.isRecovered && user.orgId === orgId)) throw taken(email);
+  return user;
 }
 
 /**
@@ -59,7 +62,8 @@ export async function checkNewStaff(db, { email, displayName }) {
  * @param {NewStaff} staff With no password, they cannot sign in until they get one.
  * @returns {Promise<string>} The account's id.
  */
-export const addStaff = (db, staff) => db.transaction((tx) => writeStaff(tx, null, staff));
+export const addStaff = (db, staff) =>
+  db.transaction(async (tx) => writeStaff(tx, await checkNewStaff(tx, staff), staff));
 
 /**
  * Adds an account, or changes its name and perhaps its password.

@@ -1,8 +1,8 @@
 /** An event's tickets as the organizer reads them in an export. */
-import { firstWayIn, namedWaysIn } from '../../../rules/entries.js';
+import { checkpointsIn, firstWayIn } from '../../../rules/entries.js';
 import { partyAt } from '../../../rules/verdict.js';
-import { isoTime, isoTimeOrNull } from '../times.js';
 import { everyTicket } from '../tickets/tickets.js';
+import { isoTime, isoTimeOrNull } from '../times.js';
 
 /**
  * @param {import('../../db/tickets.js').Ticket} ticket
@@ -62,3 +62,9 @@ export async function ticketsToHandOut(db, eventId) {
   }
   return tickets;
 }
+
+/** @param {import('../../db/tickets.js').Entry[]} entries The result has the first way in at each checkpoint but the main one. */
+const namedWaysIn = (entries) =>
+  checkpointsIn(entries).flatMap(
+    (checkpoint) => (checkpoint && firstWayIn(entries, checkpoint)) || [],
+  );

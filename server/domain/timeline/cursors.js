@@ -1,6 +1,6 @@
 /** Cursors: places in an event's timeline, and whether they are of this database's. */
-import { SEEN_LIMIT } from '../../../rules/api.js';
 import { formatCursor, parseCursor } from '../../../rules/cursor.js';
+import { SEEN_LIMIT } from '../../../rules/headers.js';
 import { findHead, findStamp } from '../../db/versions.js';
 import { eventGone, Refusal } from '../../refusal.js';
 
@@ -68,7 +68,7 @@ export async function cursorAt(db, eventId, version) {
  * @param {string | string[] | undefined} seen Cursors, with commas between.
  * @param {string} [orgId] With it, cursors of other organizations' events are passed over.
  */
-async function findLostEvents(db, seen, orgId) {
+export async function findLostEvents(db, seen, orgId) {
   const lost = [];
   for (const cursor of seen ? String(seen).split(',', SEEN_LIMIT) : []) {
     const place = parseCursor(cursor.trim());
@@ -89,19 +89,6 @@ async function findLostEvents(db, seen, orgId) {
 export async function checkSeen(db, orgId, seen) {
   const lost = await findLostEvents(db, seen, orgId);
   return lost.length > 0 ? otherTimeline(lost) : null;
-}
-
-/**
- * A restore also loses sign-ins. Their phones must still learn that they hold the only copy of
- * their scans, and are told no more than that a cursor of their own is unknown here.
- * @param {Queries} db
- * @param {Refusal} refusal Of a token.
- * @param {string | string[]} [seen]
- */
-export async function withLostEvents(db, refusal, seen) {
-  const eventIds = refusal.kind === 'unauthorized' ? await findLostEvents(db, seen) : [];
-  if (eventIds.length > 0) refusal.details.eventIds = eventIds;
-  return refusal;
 }
 
 /** @type {(...args: Parameters<typeof checkSeen>) => Promise<void>} */

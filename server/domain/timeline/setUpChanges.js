@@ -40,7 +40,7 @@ export const withChanges = (record, changes) => ({
 export async function saveIfChanged(tx, eventId, { before, after, save }) {
   if (isDeepStrictEqual(before, after)) return after;
   await save(tx, after);
-  (await timelineOf(tx, eventId)).setupChanged();
+  (await timelineOf(tx, eventId)).announce();
   return after;
 }
 
@@ -50,7 +50,7 @@ export async function saveIfChanged(tx, eventId, { before, after, save }) {
  * @param {string[]} eventIds
  */
 export async function tellDoors(tx, eventIds) {
-  for (const eventId of eventIds) (await timelineOf(tx, eventId)).setupChanged();
+  for (const eventId of eventIds) (await timelineOf(tx, eventId)).announce();
 }
 
 /**

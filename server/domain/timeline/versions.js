@@ -14,7 +14,8 @@ import { headOf } from './cursors.js';
  * @typedef {object} Timeline
  * @property {{daily: boolean, timezone: string}} days How the event counts its entries.
  * @property {() => number} nextVersion For one change to a ticket or a scan.
- * @property {() => void} setupChanged For a change to the event, its sessions or their staff.
+ * @property {() => void} announce For news that no push carries, so that phones ask for it: a
+ *   change to the event, its doors or their staff, or a scan that is disputed, settled or undone.
  * @property {() => string} cursor A place in the timeline that has all that was written so far.
  */
 
@@ -33,7 +34,7 @@ export const timelineOf = (tx, eventId) =>
     return {
       days: { daily: head.daily === 1, timezone: head.timezone },
       nextVersion: () => ++next.version,
-      setupChanged: () => void (next.setupVersion = ++next.version),
+      announce: () => void (next.setupVersion = ++next.version),
       cursor: () => formatCursor(isChanged() ? next : head),
     };
   });

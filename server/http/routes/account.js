@@ -1,43 +1,36 @@
+import { ACCEPTANCE, INVITE_SECRET, OFFER, SIGNED_IN } from '../../../rules/api.js';
+import { object, text } from '../../../rules/schema.js';
+import { receiptsOf } from '../../domain/checkIn/receipts.js';
 import { deleteAccount } from '../../domain/erasure/erasures.js';
 import { acceptInvitation, lookAtInvitation } from '../../domain/people/invitations.js';
+import { PASSWORD_MAX_LENGTH } from '../../domain/people/passwords.js';
 import { signIn, signOut } from '../../domain/people/signIn.js';
 import { requireSameTimeline } from '../../domain/timeline/cursors.js';
 import { isoTime } from '../../domain/times.js';
 import { toStaffUser } from '../wire.js';
 import { callerOf, requireSignIn, seenBy, tokenOf } from './caller.js';
 import { ignoreBodies } from './noBody.js';
-import { BOOLEAN, listOf, LOGIN, object, STRING, TIME } from './schemas.js';
 
-const SECRET = { invite: { ...STRING, description: 'What follows #invite= in the link.' } };
-
+const LOGIN = {
+  operationId: 'signIn',
+  summary: 'Sign in with an e-mail address and password',
+  body: object({ email: text(320), password: text(PASSWORD_MAX_LENGTH) }),
+  response: { 200: SIGNED_IN },
+};
 const INVITE = {
+  operationId: 'acceptInvitation',
   summary: 'Accept an invitation, for the account that is signed in or for a new one',
-  body: object(SECRET, { displayName: { ...STRING, description: 'Needed for a new account.' } }),
+  body: ACCEPTANCE,
+  response: { 200: SIGNED_IN },
 };
-
-const DOOR = object({
-  sessionId: STRING,
-  doorLabel: STRING,
-  eventName: STRING,
-  opensAt: TIME,
-  closesAt: TIME,
-  timezone: STRING,
-});
 const LOOK = {
+  operationId: 'lookAtInvitation',
   summary: 'What an invitation offers, without spending it',
-  body: object(SECRET),
-  response: {
-    200: object(
-      {
-        state: {
-          ...STRING,
-          enum: ['open', 'yours', 'used', 'cancelled', 'ended', 'inactive', 'invalid'],
-        },
-      },
-      { organizer: STRING, isLead: BOOLEAN, joins: BOOLEAN, doors: listOf(DOOR) },
-    ),
-  },
+  body: object(INVITE_SECRET),
+  response: { 200: OFFER },
 };
+const LOGOUT = { operationId: 'signOut', summary: 'End this token' };
+const DELETION = { operationId: 'deleteOwnAccount', summary: "Delete the caller's account" };
 
 /** @param {Awaited<ReturnType<typeof lookAtInvitation>>} found */
 function toOffer(found) {
@@ -58,8 +51,7 @@ function toOffer(found) {
 export function accountRoutes(api, context) {
   const { db, now } = context;
 
-  const login = { schema: { summary: 'Sign in with an e-mail address and password', body: LOGIN } };
-  api.post('/auth/login', login, async (request, reply) => {
+  api.post('/auth/login', { schema: LOGIN }, async (request, reply) => {
     const { email, password } = /** @type {{email: string, password: string}} */ (request.body);
     const connection = new AbortController();
     reply.raw.once('close', () => connection.abort());
@@ -68,8 +60,15 @@ export function accountRoutes(api, context) {
   });
 
   api.post('/auth/invite', { schema: INVITE }, async (request) => {
-    const body = /** @type {{invite: string, displayName?: string}} */ (request.body);
-    const { token, user } = await acceptInvitation(db, { ...body, token: tokenOf(request) }, now());
+    const { doorReceipt, ...body } = /** @type {import('../../../rules/api.js').Acceptance} */ (
+      request.body
+    );
+    const former = (await receiptsOf(db)).openDoor(doorReceipt)?.staff;
+    const { token, user } = await acceptInvitation(
+      db,
+      { ...body, former, token: tokenOf(request) },
+      now(),
+    );
     return { token, user: toStaffUser(user) };
   });
 
@@ -82,14 +81,12 @@ export function accountRoutes(api, context) {
     ignoreBodies(leaving);
     leaving.addHook('onRequest', requireSignIn(context, { evenIfInactive: true }));
 
-    const logout = { schema: { summary: 'End this token' } };
-    leaving.post('/auth/logout', logout, async (request, reply) => {
+    leaving.post('/auth/logout', { schema: LOGOUT }, async (request, reply) => {
       await signOut(db, callerOf(request).tokenHash);
       return reply.code(204).send();
     });
 
-    const deletion = { schema: { summary: "Delete the caller's account" } };
-    leaving.delete('/me', deletion, async (request, reply) => {
+    leaving.delete('/me', { schema: DELETION }, async (request, reply) => {
       const { userId, orgId } = callerOf(request);
       // The phone is about to wipe its scans, which a restored server may lack.
       await requireSameTimeline(db, orgId, seenBy(request));

@@ -1,16 +1,18 @@
 import { pipeline } from 'node:stream';
 import { promisify } from 'node:util';
 import { createGunzip, gzip } from 'node:zlib';
-import { PAST_AFTER } from '../../../rules/limits.js';
-import { headOf, requireSameTimeline, versionOf } from '../../domain/timeline/cursors.js';
-import { readChanges } from '../../domain/checkIn/ticketList.js';
-import { newsFor } from '../../domain/checkIn/counts.js';
-import { assignmentsOf, requireListAccess } from '../../domain/people/access.js';
+import { ASSIGNMENT, CHANGES, ID, SESSION_CONFLICT, SNAPSHOT } from '../../../rules/api.js';
+import { listOf, object, STRING } from '../../../rules/schema.js';
+import { sessionConflicts } from '../../domain/checkIn/counts.js';
+import { readDoors, readNews } from '../../domain/checkIn/news.js';
+import { receiptsOf } from '../../domain/checkIn/receipts.js';
+import { requireListAccess } from '../../domain/people/access.js';
+import { requireSameTimeline } from '../../domain/timeline/cursors.js';
 import { isoTime } from '../../domain/times.js';
+import { toScanResult, toSessionConflict } from '../scanReplies.js';
 import { createSnapshots } from '../snapshots.js';
-import { optionalTime, toAssignment, toListedTicket } from '../wire.js';
-import { callerOf, requireSignIn, seenBy } from './caller.js';
-import { object, SESSION_PARAMS, STRING } from './schemas.js';
+import { toAssignment, toListedTicket } from '../wire.js';
+import { callerOf, phoneOf, requireSignIn, seenBy } from './caller.js';
 
 /** @import {FastifyRequest as Request} from 'fastify' */
 
@@ -20,13 +22,38 @@ const ACCEPTS_GZIP = /(^|,)\s*gzip\s*(?!\s*;\s*q=0(\.0*)?\s*(,|$))(;|,|$)/i;
 const WORTH_COMPRESSING = 4096;
 const compress = promisify(gzip);
 
-const SESSIONS = { summary: "The caller's sessions, with a lead's counts" };
-const SNAPSHOT = { summary: "All of the event's tickets, and a cursor", params: SESSION_PARAMS };
-const CHANGES = {
-  summary: 'The tickets that changed after a cursor, and the session as it is now',
-  params: SESSION_PARAMS,
-  querystring: object({ after: STRING }),
+const BY_ID = object({ id: ID });
+
+const GET_SESSIONS = {
+  operationId: 'listOwnSessions',
+  summary: "The caller's sessions, with a lead's counts",
+  response: { 200: listOf(ASSIGNMENT) },
 };
+const GET_SNAPSHOT = {
+  operationId: 'getSnapshot',
+  summary: "All of the event's tickets, and a cursor",
+  params: BY_ID,
+  response: { 200: SNAPSHOT },
+};
+const GET_CHANGES = {
+  operationId: 'getChanges',
+  summary: "What is new at the session's event: tickets, doors, counts, scans and conflicts",
+  params: BY_ID,
+  querystring: object({}, { after: STRING, known: { ...STRING, pattern: '^\\d{1,15}$' } }),
+  response: { 200: CHANGES },
+};
+const GET_CONFLICTS = {
+  operationId: 'listConflicts',
+  summary: "List a session's conflicts from all phones, for a lead",
+  params: BY_ID,
+  response: { 200: object({ conflicts: listOf(SESSION_CONFLICT) }) },
+};
+
+/** @param {Request} request */
+const postIn = (request) => ({
+  userId: callerOf(request).userId,
+  sessionId: /** @type {{id: string}} */ (request.params).id,
+});
 
 /** @param {Request} request */
 const acceptsGzip = ({ headers }) => ACCEPTS_GZIP.test(headers['accept-encoding'] ?? '');
@@ -42,53 +69,51 @@ export function sessionRoutes(api, context) {
   // Phones poll these, and must not be told Online by a server that cannot record a scan.
   const onRequest = [requireSignIn(context), sameTimeline, async () => db.checkWritable()];
 
-  /** @param {Request} request */
-  function accessOf(request) {
-    const { id } = /** @type {{id: string}} */ (request.params);
-    return requireListAccess(db, callerOf(request).userId, id, now());
-  }
+  api.get('/sessions', { onRequest, schema: GET_SESSIONS }, async (request) => {
+    const receipts = await receiptsOf(db);
+    const doors = await readDoors(db, { userId: callerOf(request).userId }, now());
+    return doors.map((door) => toAssignment(door, receipts, now()));
+  });
 
-  /** @param {import('../../db/access.js').Access} access */
-  async function withNews(access) {
-    const { platformSilentSince, ...counts } = await newsFor(db, access);
-    return {
-      ...toAssignment(access, now()),
-      ...counts,
-      platformSilentSince: optionalTime(platformSilentSince),
-    };
-  }
-
-  api.get('/sessions', { onRequest, schema: SESSIONS }, async (request) =>
-    Promise.all(
-      (await assignmentsOf(db, callerOf(request).userId, now() - PAST_AFTER)).map(withNews),
-    ),
+  api.get(
+    '/sessions/:id/conflicts',
+    { onRequest: requireSignIn(context), schema: GET_CONFLICTS },
+    async (request) => ({
+      conflicts: (await sessionConflicts(db, postIn(request), now())).map(toSessionConflict),
+    }),
   );
 
-  api.get('/sessions/:id/snapshot', { onRequest, schema: SNAPSHOT }, async (request, reply) => {
-    const gzipped = await snapshotOf((await accessOf(request)).eventId);
+  api.get('/sessions/:id/snapshot', { onRequest, schema: GET_SNAPSHOT }, async (request, reply) => {
+    const { userId, sessionId } = postIn(request);
+    const gzipped = await snapshotOf(
+      (await requireListAccess(db, userId, sessionId, now())).eventId,
+    );
     reply.type(JSON_TYPE).header('vary', 'accept-encoding');
     if (!acceptsGzip(request)) return reply.send(pipeline(gzipped, createGunzip(), () => {}));
     return reply.header('content-encoding', 'gzip').send(gzipped);
   });
 
-  api.get('/sessions/:id/changes', { onRequest, schema: CHANGES }, async (request, reply) => {
+  api.get('/sessions/:id/changes', { onRequest, schema: GET_CHANGES }, async (request, reply) => {
     const takenAt = isoTime(now());
-    const { eventId } = await accessOf(request);
-    const after = await versionOf(
-      db,
-      eventId,
-      /** @type {{after: string}} */ (request.query).after,
-    );
-    const { tickets, cursor, more } = await readChanges(
-      db,
-      await headOf(db, eventId),
+    const { after, known } = /** @type {{after?: string, known?: string}} */ (request.query);
+    const asked = {
+      ...postIn(request),
       after,
-      now(),
-    );
-    // Read again, so that the session is at least as new as the cursor.
-    const assignment = await withNews(await accessOf(request));
+      known: known === undefined ? known : Number(known),
+      deviceId: phoneOf(request)?.deviceId,
+    };
+    const receipts = await receiptsOf(db);
+    const { door, doors, tickets, scans, conflicts, ...news } = await readNews(db, asked, now());
     /** @type {import('../../../rules/api.js').Changes} */
-    const changes = { cursor, takenAt, tickets: tickets.map(toListedTicket), more, assignment };
+    const changes = {
+      ...news,
+      takenAt,
+      tickets: tickets.map(toListedTicket),
+      assignment: toAssignment(door, receipts, now()),
+      assignments: doors.map((one) => toAssignment(one, receipts, now())),
+      scans: scans?.map((scan) => toScanResult(scan, receipts)),
+      conflicts: conflicts?.map(toSessionConflict),
+    };
     const json = JSON.stringify(changes);
     reply.type(JSON_TYPE).header('vary', 'accept-encoding');
     if (json.length < WORTH_COMPRESSING || !acceptsGzip(request)) return reply.send(json);

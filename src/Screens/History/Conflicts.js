@@ -3,8 +3,8 @@ import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
 import { Text } from '../../component/base/Text.js';
 import { t } from '../../component/language/language.js';
-import { followCounts } from '../../redux/door/sessions.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppSelector, useAppStore } from '../../redux/hooks.js';
+import { catchUpAll } from '../../redux/list/follow.js';
 import {
   dismissConflicts,
   selectHistoryMixesDoors,
@@ -12,9 +12,9 @@ import {
   selectListedHistory,
   selectListedOthers,
 } from '../../redux/scan/history.js';
-import { refreshOthersConflicts, selectOthersProgress } from '../../redux/scan/othersConflicts.js';
-import { othersRow, ownRow } from './rows.js';
+import { selectOthersProgress } from '../../redux/scan/othersConflicts.js';
 import { RowList } from './RowList.js';
+import { othersRow, ownRow } from './rows.js';
 
 /** @param {import('./rows.js').Row} row */
 const urgencyOf = ({ conflict }) => (conflict === 'turned_away' ? 1 : 0);
@@ -23,14 +23,13 @@ const othersMissing = () => t('history.otherPhonesConflicts');
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Conflicts({ navigation }) {
-  const dispatch = useAppDispatch();
-  const { query, sessionId } = useAppSelector(selectHistoryView);
+  const store = useAppStore();
+  const { query } = useAppSelector(selectHistoryView);
   const own = useAppSelector(selectListedHistory);
   const others = useAppSelector(selectListedOthers);
   const progress = useAppSelector(selectOthersProgress);
   const withDoors = useAppSelector(selectHistoryMixesDoors);
-  useEffect(() => dispatch(followCounts()), [dispatch]);
-  useEffect(() => void dispatch(refreshOthersConflicts()), [dispatch, sessionId]);
+  useEffect(() => void catchUpAll(store), [store]);
 
   const rows = useMemo(
     () =>
@@ -77,7 +76,7 @@ export function Conflicts({ navigation }) {
           testID="dismiss-conflicts"
           icon="check-bold"
           label={t('history.markCountConflicts', { count: onBanner.length })}
-          onPress={() => dispatch(dismissConflicts(onBanner))}
+          onPress={() => dismissConflicts(store, onBanner)}
         />
       )}
     </>

@@ -3,7 +3,7 @@ import { FilterChips } from '../../component/base/FilterChips.js';
 import { Message } from '../../component/base/Message.js';
 import { SearchField } from '../../component/base/SearchField.js';
 import { t } from '../../component/language/language.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import {
   historyFiltered,
   historySearched,
@@ -44,7 +44,7 @@ export function History({ navigation }) {
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 function HistoryPage({ navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { filter, query } = useAppSelector(selectHistoryView);
   const hasExits = useAppSelector(selectHistoryHasExits);
   const List = filter === 'conflicts' ? Conflicts : Scans;
@@ -54,7 +54,7 @@ function HistoryPage({ navigation }) {
         testID="history-search"
         label={t('history.searchYourScans')}
         value={query}
-        onChange={(text) => dispatch(historySearched(text))}
+        onChange={(text) => store.dispatch(historySearched(text))}
       />
       <FilterChips
         labels={
@@ -63,7 +63,7 @@ function HistoryPage({ navigation }) {
           )
         }
         selected={filter}
-        onSelect={(chosen) => dispatch(historyFiltered(chosen))}
+        onSelect={(chosen) => store.dispatch(historyFiltered(chosen))}
       />
       <List key={filter} navigation={navigation} />
     </>

@@ -7,7 +7,7 @@ import { t, useLanguage } from '../../component/language/language.js';
 import { invitationSchema } from '../../redux/account/forms.js';
 import { acceptInvitation, lookAtInvitation } from '../../redux/account/invitations.js';
 import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { fieldError } from '../shared/accountWords.js';
 import { SignInProblem } from '../shared/SignInProblem.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
@@ -15,7 +15,7 @@ import { OfferedDoors } from './OfferedDoors.js';
 import { OWN_SERVER } from '../shared/ownServer';
 
 /** @import {Invitation as Link} from '../../redux/connection/invitation.js' */
-/** @import {Offer} from '../../redux/services/api.js' */
+/** @import {Offer} from '../../../rules/api.js' */
 /** @typedef {import('../../redux/account/signIn.js').SignInProblem} Problem */
 
 /** How soon a server that did not answer is asked again what the invitation offers. */
@@ -41,7 +41,7 @@ export function Invitation({ invitation }) {
  * @param {unknown} round
  */
 function useOffer({ server, invite }, round) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { expired } = useAppSelector(selectAccount);
   const [found, setFound] = useState(
     /** @type {Extract<Offer, {state: 'open'}> | Problem | null} */ (null),
@@ -51,7 +51,7 @@ function useOffer({ server, invite }, round) {
     /** @type {ReturnType<typeof setTimeout> | undefined} */
     let timer;
     async function look() {
-      const answer = await dispatch(lookAtInvitation({ server, invite }));
+      const answer = await lookAtInvitation(store, { server, invite });
       if (!isShown) return;
       setFound(answer);
       if (answer === 'unreachable') timer = setTimeout(look, LOOK_AGAIN_AFTER);
@@ -61,7 +61,7 @@ function useOffer({ server, invite }, round) {
       isShown = false;
       clearTimeout(timer);
     };
-  }, [dispatch, server, invite, expired, round]);
+  }, [store, server, invite, expired, round]);
   return typeof found === 'string'
     ? { offer: null, refusal: found }
     : { offer: found, refusal: null };
@@ -69,7 +69,7 @@ function useOffer({ server, invite }, round) {
 
 /** @param {{invitation: Link}} props */
 function Acceptance({ invitation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const account = useAppSelector(selectAccount);
   // Whoever was here when it opened: a new account's own sign-in must not change the page.
   const [{ user }] = useState(account);
@@ -82,7 +82,7 @@ function Acceptance({ invitation }) {
     validationSchema: invitationSchema,
     async onSubmit({ displayName }) {
       setFailure(null);
-      setFailure(await dispatch(acceptInvitation({ ...invitation, displayName })));
+      setFailure(await acceptInvitation(store, { ...invitation, displayName }));
     },
   });
   const submit = () => form.isSubmitting || form.submitForm();
@@ -140,7 +140,7 @@ function Acceptance({ invitation }) {
 
 /** @param {{kind: 'main' | 'plain', disabled?: boolean}} props */
 function Leave({ kind, disabled }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { user } = useAppSelector(selectAccount);
   const back = kind === 'main' ? t('invitation.backMyDoors') : t('invitation.notNow');
   return (
@@ -149,7 +149,7 @@ function Leave({ kind, disabled }) {
       kind={kind}
       label={user ? back : t('invitation.signInWith')}
       disabled={disabled}
-      onPress={() => dispatch(invitationHeld(null))}
+      onPress={() => store.dispatch(invitationHeld(null))}
     />
   );
 }

@@ -8,12 +8,12 @@ import { t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
-import { useAppDispatch } from '../../redux/hooks.js';
+import { useAppStore } from '../../redux/hooks.js';
 import { Camera } from '../../component/camera/Camera';
 
 /** @param {{onBack: () => void}} props */
 export function InvitationCamera({ onBack }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { top, bottom } = useSafeAreaInsets();
   const [link, setLink] = useState('');
   const [isOther, setIsOther] = useState(false);
@@ -23,7 +23,7 @@ export function InvitationCamera({ onBack }) {
     const found = texts.find(mentionsInvitation);
     if (!found) return setIsOther(true);
     onBack();
-    dispatch(offerInvitation(found));
+    offerInvitation(store, found);
   }
 
   /** @param {string} text A paste brings many characters at once, and needs no Enter. */

@@ -9,7 +9,7 @@ import { useAppSelector } from '../../redux/hooks.js';
 
 /**
  * @param {object} props
- * @param {{doors: import('../../redux/services/api.js').OfferedDoor[], isLead: boolean} | null} props.offer
+ * @param {{doors: import('../../../rules/api.js').OfferedDoor[], isLead: boolean} | null} props.offer
  * @param {string | null} props.server Named where no address bar shows it.
  */
 export function OfferedDoors({ offer, server }) {

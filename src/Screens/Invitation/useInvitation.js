@@ -1,19 +1,19 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 import { invitationHeld, selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 
 /** The invitation on offer. Its screen is the only one, so Android's Back would leave the app. */
 export function useInvitation() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { invitation } = useAppSelector(selectAccount);
   useEffect(() => {
     if (!invitation) return;
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      dispatch(invitationHeld(null));
+      store.dispatch(invitationHeld(null));
       return true;
     });
     return () => back.remove();
-  }, [dispatch, invitation]);
+  }, [store, invitation]);
   return invitation;
 }

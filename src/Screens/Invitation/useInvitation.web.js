@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
 import { selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 
 /**
  * Keeps a link with this tab's history entry, where it outlasts a reload.
@@ -23,18 +23,18 @@ linkInHand();
 
 /** The invitation on offer: the link that opened this page, or one opened or read in it since. */
 export function useInvitation() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { invitation } = useAppSelector(selectAccount);
   useLayoutEffect(() => {
     function take() {
       const link = linkInHand();
       keep(null);
-      dispatch(offerInvitation(link));
+      offerInvitation(store, link);
     }
     take();
     addEventListener('hashchange', take);
     return () => removeEventListener('hashchange', take);
-  }, [dispatch]);
+  }, [store]);
   useLayoutEffect(() => {
     keep(invitation && `${invitation.server}/#invite=${invitation.invite}`);
   }, [invitation]);

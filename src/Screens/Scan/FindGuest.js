@@ -8,7 +8,7 @@ import { Text } from '../../component/base/Text.js';
 import { t } from '../../component/language/language.js';
 import { BAR_SCALE, COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector, useGuestCount, useGuests } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector, useGuestCount, useGuests } from '../../redux/hooks.js';
 import { selectList } from '../../redux/list/selectors.js';
 import { admitGuest } from '../../redux/scan/pacing.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
@@ -28,7 +28,7 @@ const filterNames = () => ({
  * @param {{onClose: () => void}} props
  */
 export function FindGuest({ onClose }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const hasList = useAppSelector((state) => selectList(state) !== null);
   const isExit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
   const [search, setSearch] = useState({
@@ -48,7 +48,7 @@ export function FindGuest({ onClose }) {
   function admit(code) {
     // The search stays open for the rest of a family, and the card needs the keyboard's room.
     Keyboard.dismiss();
-    dispatch(admitGuest(code));
+    admitGuest(store, code);
   }
 
   return (

@@ -8,7 +8,7 @@ import { t } from '../../component/language/language.js';
 import { SIGNALS, useRoom } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { cameraRuns, codesRead } from '../../redux/scan/frames.js';
 import { codeTyped, readerScanned } from '../../redux/scan/pacing.js';
 import { codeSchema } from '../../redux/scan/presentation.js';
@@ -25,7 +25,7 @@ const ROOMY = { width: 360, height: 380 };
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Scan({ navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const current = useIsCurrentTab();
   // Under a sheet nothing is scanned, since its card could not be read.
   const uncovered = useIsFocused();
@@ -50,8 +50,8 @@ export function Scan({ navigation }) {
             <Camera
               subject={exit ? 'exit' : 'ticket'}
               needsTap={needsTap}
-              onCodes={(texts) => dispatch(codesRead(texts))}
-              onRunning={(running) => dispatch(cameraRuns(running))}
+              onCodes={(texts) => codesRead(store, texts)}
+              onRunning={(running) => cameraRuns(store, running)}
             />
           )
         ) : (
@@ -84,17 +84,17 @@ export function Scan({ navigation }) {
 
 /** @param {{active: boolean}} props */
 function CodeField({ active }) {
-  const dispatch = useAppDispatch();
-  const [schema] = useState(() => dispatch(codeSchema()));
+  const store = useAppStore();
+  const [schema] = useState(() => codeSchema(store));
   const turn = useAppSelector((state) => state.scanner.current);
   return (
     <ManualEntry
       schema={schema}
       cardId={useAppSelector((state) => selectCard(state)?.id)}
       cardCode={turn?.source === 'camera' ? turn.text : undefined}
-      onScan={(text, line) => dispatch(readerScanned(text, line))}
+      onScan={(text, line) => readerScanned(store, text, line)}
       active={active}
-      onCode={(text) => dispatch(codeTyped(text))}
+      onCode={(text) => codeTyped(store, text)}
     />
   );
 }

@@ -6,7 +6,7 @@ import { Sheet } from '../../component/base/Sheet.js';
 import { t } from '../../component/language/language.js';
 import { titleOf } from '../../component/scan/results.js';
 import { useAppSelector } from '../../redux/hooks.js';
-import { selectIsSettled } from '../../redux/scan/othersConflicts.js';
+import { selectIsSettled, selectOthersConflicts } from '../../redux/scan/othersConflicts.js';
 import { describeVerdict, lookOfOthers, noName } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
@@ -16,7 +16,12 @@ import { SettlePrompt } from './SettlePrompt.js';
  * @param {import('@react-navigation/native-stack').NativeStackScreenProps<import('../shared/routes.js').StackRoutes, 'ConflictDetail'>} props
  */
 export function ConflictDetail({ navigation, route }) {
-  const { conflict } = route.params;
+  const opened = route.params.conflict;
+  // While it is open, a name on it may be erased.
+  const conflict =
+    useAppSelector((state) =>
+      selectOthersConflicts(state).find((one) => one.scanId === opened.scanId),
+    ) ?? opened;
   const { scanId, timezone, codeEnd } = conflict;
   const isSettled = useAppSelector((state) => selectIsSettled(state, conflict));
   const [settling, setSettling] = useState(false);

@@ -2,18 +2,16 @@ import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
 import { t } from '../../component/language/language.js';
-import { useAppDispatch } from '../../redux/hooks.js';
-import { refreshOthersConflicts } from '../../redux/scan/othersConflicts.js';
+import { useAppStore } from '../../redux/hooks.js';
 import { settleConflict } from '../../redux/sync/loop.js';
 
 /** @param {{scanId: string, onDone: () => void}} props */
 export function SettlePrompt({ scanId, onDone }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [failed, setFailed] = useState(false);
 
   async function settle() {
-    if (!(await dispatch(settleConflict(scanId)))) return setFailed(true);
-    await dispatch(refreshOthersConflicts());
+    if (!(await settleConflict(store, scanId))) return setFailed(true);
     onDone();
   }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
 import { t } from '../../component/language/language.js';
-import { useAppDispatch } from '../../redux/hooks.js';
+import { useAppStore } from '../../redux/hooks.js';
 import { undoScan } from '../../redux/scan/writer.js';
 
 const failures = () => ({
@@ -18,13 +18,13 @@ const failures = () => ({
 
 /** @param {{scanId: string, onDone: () => void}} props */
 export function UndoPrompt({ scanId, onDone }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const [step, setStep] = useState(
     /** @type {'asking' | keyof ReturnType<typeof failures>} */ ('asking'),
   );
 
   async function undo() {
-    const result = await dispatch(undoScan(scanId));
+    const result = await undoScan(store, scanId);
     if (result === 'done') onDone();
     else setStep(result);
   }

@@ -18,7 +18,7 @@ import {
   statusOf,
 } from '../../redux/door/selectors.js';
 import { refreshSessions } from '../../redux/door/sessions.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { chooseSession } from '../../redux/list/opening.js';
 import { selectDownload } from '../../redux/list/selectors.js';
 import { selectCard } from '../../redux/scan/selectors.js';
@@ -49,7 +49,7 @@ const noRowsMessages = () => ({
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Sessions({ navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const assignments = useAppSelector(selectAssignments);
   const problem = useAppSelector(selectSessionsProblem);
   const { expired } = useAppSelector(selectAccount);
@@ -58,13 +58,13 @@ export function Sessions({ navigation }) {
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(refreshSessions());
-    }, [dispatch]),
+      refreshSessions(store);
+    }, [store]),
   );
 
   async function refresh() {
     setRefreshing(true);
-    await dispatch(refreshSessions());
+    await refreshSessions(store);
     setRefreshing(false);
   }
 
@@ -129,7 +129,7 @@ function LostSession() {
 
 /** @param {import('../shared/routes.js').ScreenProps & {assignment: Assignment}} props */
 function Choice({ assignment, navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { session } = assignment;
   const now = useAppSelector(selectNow);
   const active = useAppSelector((state) => selectAssignment(state)?.session.id === session.id);
@@ -143,7 +143,7 @@ function Choice({ assignment, navigation }) {
         active={active}
         opening={useAppSelector((state) => selectDownload(state)?.sessionId === session.id)}
         onPress={() => {
-          dispatch(chooseSession(assignment));
+          chooseSession(store, assignment);
           if (active) navigation.navigate('Scan');
         }}
       />

@@ -5,13 +5,13 @@ import { Prompt } from '../../component/base/Prompt.js';
 import { sentences, t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { removeMyData } from '../../redux/account/leave.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
 import { AccountNotice } from '../shared/AccountNotice.js';
 
 /** Stands in for the sessions. Someone who cannot sign in again can still clear this phone. */
 export function SignInEnded() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const queued = useAppSelector(selectQueueSize);
   const [removing, setRemoving] = useState(false);
   const unsent = queued > 0 && t('leave.unsentScansStay');
@@ -33,7 +33,7 @@ export function SignInEnded() {
           final={{
             testID: 'confirm-remove',
             label: t('leave.yesRemoveMy'),
-            onPress: () => dispatch(removeMyData()),
+            onPress: () => removeMyData(store),
           }}
         >
           <Button label={t('common.cancel')} onPress={() => setRemoving(false)} />

@@ -8,7 +8,7 @@ import { signInSchema } from '../../redux/account/forms.js';
 import { signIn } from '../../redux/account/signIn.js';
 import { serverOrigin } from '../../redux/connection/address.js';
 import { selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { fieldError } from '../shared/accountWords.js';
 import { SignInProblem } from '../shared/SignInProblem.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
@@ -33,7 +33,7 @@ const SCHEMA = OWN_SERVER ? signInSchema.omit(['server']) : signInSchema;
 /** @param {import('../shared/routes.js').ScreenProps & {lastEmail: string}} props */
 export function SignIn({ navigation, lastEmail }) {
   useLanguage();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { server: lastServer, farewell } = useAppSelector(selectAccount);
   const [problem, setProblem] = useState(
     /** @type {import('../../redux/account/signIn.js').SignInProblem | null} */ (null),
@@ -51,7 +51,7 @@ export function SignIn({ navigation, lastEmail }) {
     validationSchema: SCHEMA,
     async onSubmit(values) {
       setProblem(null);
-      setProblem(await dispatch(signIn(values)));
+      setProblem(await signIn(store, values));
     },
   });
   const submit = () => form.isSubmitting || form.submitForm();

@@ -4,7 +4,7 @@ import { sentences, t } from '../../component/language/language.js';
 import { signInAgain } from '../../redux/account/leave.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectIsLead } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { selectConnection } from '../../redux/list/selectors.js';
 import { selectSyncableCount } from '../../redux/scan/selectors.js';
 import { syncNow } from '../../redux/sync/loop.js';
@@ -43,7 +43,7 @@ const failures = () => ({
  * @param {{leaving: ReturnType<typeof import('./useLeaving.js').useLeaving>}} props
  */
 export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost } }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const queued = useAppSelector(selectSyncableCount);
   const isLead = useAppSelector(selectIsLead);
   const { online, syncing } = useAppSelector(selectConnection);
@@ -93,7 +93,7 @@ export function LeavePrompt({ leaving: { attempt, setAttempt, leave, signOutCost
           kind="main"
           label={expired ? t('leave.signInAgain') : t('common.syncNow')}
           busy={syncing}
-          onPress={() => dispatch(expired ? signInAgain() : syncNow())}
+          onPress={() => (expired ? signInAgain : syncNow)(store)}
         />
         {isLead && words && (
           <Button

@@ -6,24 +6,24 @@ import { t } from '../../component/language/language.js';
 import { COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
-import { followCounts } from '../../redux/door/sessions.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppSelector, useAppStore } from '../../redux/hooks.js';
+import { catchUpAll } from '../../redux/list/follow.js';
 import { AccountNotice } from '../shared/AccountNotice.js';
+import { Language } from '../shared/Language.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { LeavePrompt } from './LeavePrompt.js';
 import { Section } from './Section.js';
 import { GuestCounts, SessionCounts } from './SessionCounts.js';
 import { ThisPhone } from './ThisPhone.js';
 import { useLeaving } from './useLeaving.js';
-import { Language } from '../shared/Language.js';
 
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Status({ navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { user, deleting } = useAppSelector(selectAccount);
   const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
   const leaving = useLeaving();
-  useFocusEffect(useCallback(() => dispatch(followCounts()), [dispatch]));
+  useFocusEffect(useCallback(() => void catchUpAll(store), [store]));
   if (!useIsCurrentTab() || !user) return null;
 
   return (

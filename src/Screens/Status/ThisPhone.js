@@ -7,7 +7,7 @@ import { formatNumber, sentences, t } from '../../component/language/language.js
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
 import { selectAssignment, selectIsLead } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { refreshSnapshot } from '../../redux/list/opening.js';
 import { selectConnection, selectDownload, selectList } from '../../redux/list/selectors.js';
 import { selectQueueSize, selectStrandedCount } from '../../redux/scan/selectors.js';
@@ -21,6 +21,7 @@ const failures = () => ({
   no_network: [t('status.serverCannotReached'), t('status.checkWifiMobile')],
   timeout: [t('status.serverNotAnswering'), t('status.signalMayWeak')],
   not_our_server: [t('status.somethingElseAnswers'), t('status.wifiMayWant')],
+  other_database: [t('status.serverHasOtherData'), t('status.tellOrganizerOrSignOut')],
   cannot_write: [t('status.serverCannotSave'), t('status.diskMayFull')],
   busy: [t('common.serverBusy'), t('status.giveMoment')],
   server_error: [t('status.serverFault'), t('status.tellOrganizerIf')],
@@ -28,7 +29,7 @@ const failures = () => ({
 });
 
 export function ThisPhone() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const assignment = useAppSelector(selectAssignment);
   const list = useAppSelector(selectList);
   const queued = useAppSelector(selectQueueSize);
@@ -68,7 +69,7 @@ export function ThisPhone() {
         icon="sync"
         label={t('common.syncNow')}
         busy={syncing}
-        onPress={() => dispatch(syncNow())}
+        onPress={() => syncNow(store)}
       />
       {trouble && <Notice title={trouble[0]} detail={sentences(trouble[1], outlook)} />}
       <RefusedNotice />
@@ -78,7 +79,7 @@ export function ThisPhone() {
           testID="force-retry"
           icon="restart"
           label={t('status.forceRetry')}
-          onPress={() => dispatch(retryNow())}
+          onPress={() => retryNow(store)}
         />
       )}
       {assignment && (
@@ -87,7 +88,7 @@ export function ThisPhone() {
           icon="download"
           label={t('status.refreshSnapshot')}
           busy={downloading}
-          onPress={() => dispatch(refreshSnapshot())}
+          onPress={() => refreshSnapshot(store)}
         />
       )}
     </Section>

@@ -4,7 +4,7 @@ import { t } from '../../component/language/language.js';
 import { deleteMyData, endSession, signOut } from '../../redux/account/leave.js';
 import { selectOnline } from '../../redux/connection/state.js';
 import { selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 
 const FLOWS = { end: endSession, signOut, delete: deleteMyData };
 
@@ -19,7 +19,7 @@ const signOutCosts = () => ({
 
 /** An attempt to end the session, sign out or delete, as far as it has come. */
 export function useLeaving() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { user, expired } = useAppSelector(selectAccount);
   const online = useAppSelector(selectOnline);
   const [attempt, setAttempt] = useState(/** @type {Attempt | null} */ (null));
@@ -40,9 +40,7 @@ export function useLeaving() {
    * @param {{confirmed?: boolean}} [options]
    */
   async function leave(way, options) {
-    /** @type {import('../../redux/store.js').Thunk<unknown>} */
-    const flow = FLOWS[way](options);
-    const result = /** @type {'done' | 'blocked' | Failure} */ (await dispatch(flow));
+    const result = await FLOWS[way](store, options);
     setAttempt(result === 'done' ? null : { way, step: result === 'blocked' ? 'asking' : result });
   }
 

@@ -3,7 +3,7 @@ import { Notice } from '../../component/base/Notice.js';
 import { sentences, t } from '../../component/language/language.js';
 import { signInAgain } from '../../redux/account/leave.js';
 import { selectAccount } from '../../redux/connection/user.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import { selectQueueSize } from '../../redux/scan/selectors.js';
 
 /**
@@ -11,7 +11,7 @@ import { selectQueueSize } from '../../redux/scan/selectors.js';
  * @param {import('react').PropsWithChildren} props
  */
 export function AccountNotice({ children }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { expired, user } = useAppSelector(selectAccount);
   const queued = useAppSelector(selectQueueSize);
   if (!expired) return null;
@@ -26,7 +26,7 @@ export function AccountNotice({ children }) {
         testID="sign-in-again"
         kind="main"
         label={t('signIn.signInAgain')}
-        onPress={() => dispatch(signInAgain())}
+        onPress={() => signInAgain(store)}
       />
       {children}
     </Notice>

@@ -1,11 +1,10 @@
-import { useEffect } from 'react';
 import { QUEUE_LIMIT } from '../../../rules/limits.js';
 import { BannerStrip } from '../../component/base/BannerStrip.js';
 import { formatTime } from '../../component/base/format.js';
 import { sentences, t } from '../../component/language/language.js';
-import { selectNow, selectOnline } from '../../redux/connection/state.js';
+import { selectIsOtherDatabase, selectNow, selectOnline } from '../../redux/connection/state.js';
 import { selectAssignment, selectLostSession } from '../../redux/door/selectors.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppSelector, useAppStore } from '../../redux/hooks.js';
 import { refreshSnapshot } from '../../redux/list/opening.js';
 import {
   selectDownload,
@@ -15,7 +14,6 @@ import {
 } from '../../redux/list/selectors.js';
 import { conflictsOpened } from '../../redux/scan/history.js';
 import {
-  followOthersConflicts,
   selectTurnedAwayElsewhere,
   selectTurnedAwayUnnamed,
 } from '../../redux/scan/othersConflicts.js';
@@ -26,7 +24,7 @@ import { disagreementOf, explainConflict } from './conflictWords.js';
 import { nameOf, noName } from './scanWords.js';
 
 /** @import {Banner} from '../../component/base/BannerStrip.js' */
-/** @typedef {(tab: 'Sessions' | 'History') => void} Open */
+/** @typedef {(tab: 'Sessions' | 'History' | 'Status') => void} Open */
 
 const queueWords = () => ({
   nearly_full: {
@@ -45,6 +43,7 @@ export function Banners({ open }) {
   const list = useListBanner();
   const banners = [
     lost,
+    useDatabaseBanner(open),
     useDownloadBanner(),
     useConflictBanner(open),
     useQueueBanner(),
@@ -78,15 +77,11 @@ function useLostSessionBanner(open) {
  * @returns {Banner | null}
  */
 function useConflictBanner(open) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const own = useAppSelector(selectConflicts);
   const others = useAppSelector(selectTurnedAwayElsewhere);
   const unnamed = useAppSelector(selectTurnedAwayUnnamed);
   const now = useAppSelector(selectNow);
-  const online = useAppSelector(selectOnline);
-  const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
-  // It starts afresh at a new door and once online again, so a lead does not wait for a round.
-  useEffect(() => dispatch(followOthersConflicts()), [dispatch, sessionId, online]);
   const count = own.length + others.length + unnamed;
   if (count === 0) return null;
 
@@ -108,7 +103,7 @@ function useConflictBanner(open) {
     title: conflictTitle(count, name),
     detail,
     onPress() {
-      dispatch(conflictsOpened());
+      store.dispatch(conflictsOpened());
       open('History');
     },
   };
@@ -123,7 +118,7 @@ function conflictTitle(count, name) {
 
 /** @returns {Banner | null} */
 function useQueueBanner() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const level = useAppSelector(selectQueueLevel);
   if (level === 'ok') return null;
   return {
@@ -131,7 +126,7 @@ function useQueueBanner() {
     signal: 'warning',
     icon: 'tray-full',
     ...queueWords()[level],
-    onPress: () => dispatch(syncNow()),
+    onPress: () => syncNow(store),
   };
 }
 
@@ -158,7 +153,7 @@ function useDownloadBanner() {
 
 /** @returns {Banner | null} */
 function useListBanner() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const timezone = useAppSelector((state) => selectAssignment(state)?.event.timezone);
   const downloading = useAppSelector((state) => selectDownload(state) !== null);
   const problem = useAppSelector(selectDownloadProblem);
@@ -171,7 +166,7 @@ function useListBanner() {
   const banner = /** @type {const} */ ({
     signal: 'warning',
     icon: 'refresh',
-    onPress: () => dispatch(refreshSnapshot()),
+    onPress: () => refreshSnapshot(store),
   });
   const retry = problem === 'not_saved' ? t('banner.freeSomeStorage') : t('banner.tapToRetry');
   if (!takenAt) {
@@ -212,5 +207,21 @@ function usePlatformBanner() {
     icon: 'cloud-alert-outline',
     title: t('banner.noWordFrom'),
     detail: t('banner.salesRefundsMade', { time: since }),
+  };
+}
+
+/**
+ * @param {Open} open
+ * @returns {Banner | null}
+ */
+function useDatabaseBanner(open) {
+  if (!useAppSelector(selectIsOtherDatabase)) return null;
+  return {
+    testID: 'other-database-banner',
+    signal: 'warning',
+    icon: 'database-alert-outline',
+    title: t('status.serverHasOtherData'),
+    detail: t('banner.phoneChecksAlone'),
+    onPress: () => open('Status'),
   };
 }

@@ -5,7 +5,7 @@ import { PageChoice, PartyChoice } from '../../component/scan/ChoiceCard.js';
 import { ResultCard, ResultStrip } from '../../component/scan/ResultCard.js';
 import { useRoom } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks.js';
+import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import {
   chooseAll,
   choosePeople,
@@ -42,12 +42,12 @@ export function ResultOverBars() {
 
 /** @param {{compact: boolean}} props */
 function Result({ compact }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const card = useAppSelector(selectCard);
   const choice = useAppSelector(selectChoice);
   const checking = useAppSelector(selectChecking);
   const now = useAppSelector(selectNow);
-  const close = () => dispatch(closeCard());
+  const close = () => closeCard(store);
   if (choice) {
     const strip = card && <ResultStrip key={card.id} card={card} now={now} onClose={close} />;
     return <CurrentChoice choice={choice} verdict={strip} />;
@@ -58,25 +58,25 @@ function Result({ compact }) {
 
 /** @param {{choice: import('../../redux/scan/scannerState.js').Choice, verdict: import('react').ReactNode}} props */
 function CurrentChoice({ choice, verdict }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   // The tickets are outside Redux, but whatever changes them also changes the state.
   useAppSelector((state) => state.scanner);
   useAppSelector((state) => state.scans);
   useAppSelector((state) => state.lists);
-  const options = dispatch(listOptions());
+  const options = listOptions(store);
   const exit = !!choice.offers[0].presentation.assignment.session.exit;
-  const shared = { exit, onClose: () => dispatch(closeChoice()) };
+  const shared = { exit, onClose: () => closeChoice(store) };
   if (options.length === 0) return null;
   return choice.kind === 'party' ? (
-    <PartyChoice {...shared} option={options[0]} onChoose={(n) => dispatch(choosePeople(n))} />
+    <PartyChoice {...shared} option={options[0]} onChoose={(n) => choosePeople(store, n)} />
   ) : (
     <PageChoice
       {...shared}
       options={options}
       verdict={verdict}
-      onChoose={(key) => dispatch(chooseTicket(key))}
-      onChooseAll={() => dispatch(chooseAll())}
-      onUndo={(id) => dispatch(undoScan(id))}
+      onChoose={(key) => chooseTicket(store, key)}
+      onChooseAll={() => chooseAll(store)}
+      onUndo={(id) => undoScan(store, id)}
     />
   );
 }

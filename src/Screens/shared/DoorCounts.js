@@ -1,7 +1,7 @@
 import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { formatNumber, t } from '../../component/language/language.js';
-import { useAppDispatch } from '../../redux/hooks.js';
+import { useAppStore } from '../../redux/hooks.js';
 import { conflictsOpened } from '../../redux/scan/history.js';
 
 /** @param {number} count */
@@ -12,7 +12,7 @@ const people = (count) => t('common.countPeople', { count });
  * @param {import('./routes.js').ScreenProps & {assignment: import('../../../rules/api.js').Assignment}} props
  */
 export function DoorCounts({ assignment: { session, shown, counts }, navigation }) {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   if (!shown || !counts) return null;
   const { admitted, left = 0, duplicate, rejected } = shown;
   return (
@@ -32,7 +32,7 @@ export function DoorCounts({ assignment: { session, shown, counts }, navigation 
           icon="flag"
           label={t('status.seeTheConflicts')}
           onPress={() => {
-            dispatch(conflictsOpened(session.id));
+            store.dispatch(conflictsOpened());
             navigation.navigate('History');
           }}
         />

@@ -1,154 +1,153 @@
+import { addListener } from '@reduxjs/toolkit';
 import { TOKEN_LIFETIME } from '../../../rules/limits.js';
 import { ask } from '../connection/ask.js';
 import { deletionEnded, deletionStarted, signedOut, tokenExpired } from '../connection/user.js';
 import { selectIsLead } from '../door/selectors.js';
 import { sessionEnded } from '../door/state.js';
-import { addListener, until } from '../listeners.js';
+import { until } from '../listeners.js';
 import { isPending } from '../scan/life.js';
 import { selectOwnScans, selectScannerBusy, selectSyncableCount } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
 
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
-/** Codes that still await their card are decided first, since they may join the queue. */
-export const scannerIdle = () => until((state) => !selectScannerBusy(state));
+/**
+ * Codes that still await their card are decided first, since they may join the queue.
+ * @param {Store} store
+ */
+export const scannerIdle = (store) => until(store, (state) => !selectScannerBusy(state));
 
 /**
  * Whether the user may leave. Scans that a sync can deliver hold everyone back but a lead who has
  * confirmed.
+ * @param {Store} store
  * @param {boolean} confirmed
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Promise<boolean>}
  */
-const mayLeave = (confirmed) => async (dispatch, getState) => {
-  await dispatch(scannerIdle());
-  return selectSyncableCount(getState()) === 0 || (confirmed && selectIsLead(getState()));
-};
+async function mayLeave(store, confirmed) {
+  await scannerIdle(store);
+  return (
+    selectSyncableCount(store.getState()) === 0 || (confirmed && selectIsLead(store.getState()))
+  );
+}
 
 /**
  * Leaves the session on this phone only. Unsent scans go on syncing.
+ * @param {Store} store
  * @param {{confirmed?: boolean}} [options]
- * @returns {Thunk<Promise<'done' | 'blocked'>>}
+ * @returns {Promise<'done' | 'blocked'>}
  */
-export const endSession =
-  ({ confirmed = false } = {}) =>
-  async (dispatch) => {
-    if (!(await dispatch(mayLeave(confirmed)))) return 'blocked';
-    dispatch(sessionEnded());
-    return 'done';
-  };
+export async function endSession(store, { confirmed = false } = {}) {
+  if (!(await mayLeave(store, confirmed))) return 'blocked';
+  store.dispatch(sessionEnded());
+  return 'done';
+}
 
 /**
  * Ends, at their servers, the tokens of users who have signed out.
- * @returns {Thunk<Promise<void>>}
+ * @param {Store} store
  */
-export const endRetiredTokens =
-  () =>
-  async (_dispatch, _getState, { link, serverClock, tokens }) => {
-    for (const retired of tokens.retired()) {
-      const reply = await link.to(retired).logout();
-      const ranOut = serverClock.now() - retired.at > TOKEN_LIFETIME;
-      if (reply.ok || reply.failure === 'unauthorized' || ranOut) await tokens.forget(retired);
-    }
-  };
+export async function endRetiredTokens({ link, serverClock, tokens }) {
+  for (const retired of tokens.retired()) {
+    const reply = await link.to(retired).logout();
+    const ranOut = serverClock.now() - retired.at > TOKEN_LIFETIME;
+    if (reply.ok || reply.failure === 'unauthorized' || ranOut) await tokens.forget(retired);
+  }
+}
 
 /**
  * It works with no network. The user's scans stay, and go up with the next user of their event.
+ * @param {Store} store
  * @param {{confirmed?: boolean}} [options]
- * @returns {Thunk<Promise<'done' | 'blocked'>>}
+ * @returns {Promise<'done' | 'blocked'>}
  */
-export const signOut =
-  ({ confirmed = false } = {}) =>
-  async (dispatch, _, { link, serverClock, storage, tokens }) => {
-    if (!(await dispatch(mayLeave(confirmed)))) return 'blocked';
-    link.close();
-    const retired = tokens.retire(serverClock.now());
-    dispatch(signedOut(null));
-    await Promise.all([retired, storage.settled()]);
-    dispatch(endRetiredTokens());
-    return 'done';
-  };
+export async function signOut(store, { confirmed = false } = {}) {
+  const { dispatch, link, serverClock, storage, tokens } = store;
+  if (!(await mayLeave(store, confirmed))) return 'blocked';
+  link.close();
+  const retired = tokens.retire(serverClock.now());
+  dispatch(signedOut(null));
+  await Promise.all([retired, storage.settled()]);
+  endRetiredTokens(store);
+  return 'done';
+}
 
 /**
  * Offered once the token has expired. Unlike signing out, unsent scans do not block it.
- * @returns {Thunk<Promise<void>>}
+ * @param {Store} store
  */
-export const signInAgain =
-  () =>
-  async (dispatch, getState, { storage }) => {
-    await dispatch(scannerIdle());
-    const { expired, deleted } = getState().account;
-    if (expired && !deleted) dispatch(signedOut(null));
-    await storage.settled();
-  };
+export async function signInAgain(store) {
+  const { dispatch, getState, storage } = store;
+  await scannerIdle(store);
+  const { expired, deleted } = getState().account;
+  if (expired && !deleted) dispatch(signedOut(null));
+  await storage.settled();
+}
 
 /**
  * Removes the user and their scans from this phone. Pending scans stay until a colleague has
  * delivered them: those guests are inside. The token goes last, so that an app which dies halfway
  * is told of the deletion again.
+ * @param {Store} store
  * @param {import('../connection/user.js').Farewell} farewell
- * @returns {Thunk<Promise<void>>}
  */
-const wipeUser =
-  (farewell) =>
-  async (dispatch, getState, { storage, tokens }) => {
-    await dispatch(scannerIdle());
-    await dispatch(
-      writeScans(
-        selectOwnScans(getState()).map((scan) =>
-          isPending(scan) ? { scan, facts: { disowned: true } } : { scan, move: 'removed' },
-        ),
-      ),
-    );
-    const dropped = tokens.drop();
-    dispatch(signedOut(farewell));
-    await Promise.all([dropped, storage.settled()]);
-  };
+async function wipeUser(store, farewell) {
+  const { dispatch, getState, storage, tokens } = store;
+  await scannerIdle(store);
+  await writeScans(
+    store,
+    selectOwnScans(getState()).map((scan) =>
+      isPending(scan) ? { scan, facts: { disowned: true } } : { scan, move: 'removed' },
+    ),
+  );
+  const dropped = tokens.drop();
+  dispatch(signedOut(farewell));
+  await Promise.all([dropped, storage.settled()]);
+}
 
 /**
  * Only the server's own word that the account is deleted wipes the phone, never a plain 401.
- * @returns {Thunk}
+ * @param {Store} store
  */
-export const followToken =
-  () =>
-  (dispatch, _, { tokens }) => {
-    dispatch(
-      addListener({
-        actionCreator: tokenExpired,
-        async effect({ payload }) {
-          await (payload === 'account_deleted' ? dispatch(wipeUser(payload)) : tokens.drop());
-        },
-      }),
-    );
-  };
+export function followToken(store) {
+  store.dispatch(
+    addListener({
+      actionCreator: tokenExpired,
+      async effect({ payload }) {
+        await (payload === 'account_deleted' ? wipeUser(store, payload) : store.tokens.drop());
+      },
+    }),
+  );
+}
 
 /**
  * For a user whose token has expired, and who therefore cannot ask the server for anything.
- * @returns {Thunk<Promise<void>>}
+ * @param {Store} store
  */
-export const removeMyData = () => async (dispatch, getState) => {
-  if (getState().account.expired) await dispatch(wipeUser('data_removed'));
-};
+export async function removeMyData(store) {
+  if (store.getState().account.expired) await wipeUser(store, 'data_removed');
+}
 
 /**
  * Not even a lead may do this with unsent scans. After `unreachable` the account may be gone all
  * the same, and the next reply of the server then wipes the phone.
- * @returns {Thunk<Promise<'done' | 'blocked' | 'unreachable' | 'expired'>>}
+ * @param {Store} store
+ * @returns {Promise<'done' | 'blocked' | 'unreachable' | 'expired'>}
  */
-export const deleteMyData =
-  () =>
-  async (dispatch, getState, { link, storage }) => {
-    dispatch(deletionStarted());
-    const allowed = await dispatch(mayLeave(false));
-    const reply = allowed ? await dispatch(ask((api) => api.deleteAccount())) : null;
-    if (reply?.ok) {
-      link.close();
-      dispatch(tokenExpired('account_deleted'));
-    }
-    await dispatch(until(({ account }) => !account.deleted));
-    dispatch(deletionEnded());
-    await storage.settled();
-    const { expired, farewell } = getState().account;
-    if (farewell === 'account_deleted') return 'done';
-    if (!allowed) return 'blocked';
-    return expired ? 'expired' : 'unreachable';
-  };
+export async function deleteMyData(store) {
+  const { dispatch, getState, link, storage } = store;
+  dispatch(deletionStarted());
+  const allowed = await mayLeave(store, false);
+  const reply = allowed ? await ask(store, (api) => api.deleteAccount()) : null;
+  if (reply?.ok) {
+    link.close();
+    dispatch(tokenExpired('account_deleted'));
+  }
+  await until(store, ({ account }) => !account.deleted);
+  dispatch(deletionEnded());
+  await storage.settled();
+  const { expired, farewell } = getState().account;
+  if (farewell === 'account_deleted') return 'done';
+  if (!allowed) return 'blocked';
+  return expired ? 'expired' : 'unreachable';
+}

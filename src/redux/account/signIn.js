@@ -7,7 +7,7 @@ import { retryNow } from '../sync/loop.js';
 import { endRetiredTokens } from './leave.js';
 
 /** @import {Api} from '../services/api.js' */
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
 /**
  * @typedef {'wrong_password' | 'inactive' | 'locked_out' | 'busy' | 'unreachable' | 'insecure'
@@ -39,36 +39,43 @@ const LONGEST_BUSY_WAIT = 10;
 
 /**
  * Signs in as whoever the call answers with, in place of anyone who is signed in.
+ * @param {Store} store
  * @param {string} address
  * @param {(api: Api) => ReturnType<Api['login']>} call
- * @returns {Thunk<Promise<SignInProblem | null>>}
+ * @returns {Promise<SignInProblem | null>}
  */
-export const enter =
-  (address, call) =>
-  async (dispatch, _, { clock, link, serverClock, tokens }) => {
-    const server = serverOrigin(address);
-    if (!server) return 'insecure';
-    let reply = await call(link.to({ server }));
-    for (let tries = 0; tries < BUSY_RETRIES && !reply.ok && reply.code === 'busy'; tries += 1) {
-      const seconds = Math.min(reply.retryAfter ?? 1, LONGEST_BUSY_WAIT);
-      await new Promise((resolve) => clock.after(seconds * 1000, () => resolve(null)));
-      reply = await call(link.to({ server }));
-    }
-    if (!reply.ok) return problemOf(reply);
-    const { token, user } = reply.data;
-    if (!token) return 'inactive';
+export async function enter(store, address, call) {
+  const { dispatch, clock, link, serverClock, tokens } = store;
+  const server = serverOrigin(address);
+  if (!server) return 'insecure';
+  let reply = await call(link.to({ server }));
+  for (let tries = 0; tries < BUSY_RETRIES && !reply.ok && reply.code === 'busy'; tries += 1) {
+    const seconds = Math.min(reply.retryAfter ?? 1, LONGEST_BUSY_WAIT);
+    await new Promise((resolve) => clock.after(seconds * 1000, () => resolve(null)));
+    reply = await call(link.to({ server }));
+  }
+  if (!reply.ok) return problemOf(reply);
+  const { token, user } = reply.data;
+  if (!token) return 'inactive';
 
-    await dispatch(until((state) => !selectScannerBusy(state) && !state.account.deleted));
-    const kept = await tokens.keep({ server, token, userId: user.id }, serverClock.now());
-    if (!kept) return 'not_saved';
-    link.open({ server, token });
-    dispatch(readClock());
-    dispatch(signedIn({ server, user }));
-    dispatch(retryNow());
-    dispatch(endRetiredTokens());
-    return null;
-  };
+  await until(store, (state) => !selectScannerBusy(state) && !state.account.deleted);
+  const kept = await tokens.keep(
+    { server, token, userId: user.id, orgId: user.orgId },
+    serverClock.now(),
+  );
+  if (!kept) return 'not_saved';
+  link.open({ server, token, orgId: user.orgId });
+  store.runtime.known.clear();
+  readClock(store);
+  dispatch(signedIn({ server, user }));
+  retryNow(store);
+  endRetiredTokens(store);
+  return null;
+}
 
-/** @param {{server: string, email: string, password: string}} form */
-export const signIn = ({ server, email, password }) =>
-  enter(server, (api) => api.login({ email: email.trim(), password }));
+/**
+ * @param {Store} store
+ * @param {{server: string, email: string, password: string}} form
+ */
+export const signIn = (store, { server, email, password }) =>
+  enter(store, server, (api) => api.login({ email: email.trim(), password }));

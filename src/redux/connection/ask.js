@@ -1,16 +1,16 @@
 import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
-import { clockRead, connectionLost, restoreNoticed, serverAnswered } from './state.js';
+import { clockRead, connectionLost, serverAnswered } from './state.js';
 import { tokenExpired } from './user.js';
 
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 /** @import {Reply} from '../services/api.js' */
 
-/** @returns {Thunk} */
-export const readClock =
-  () =>
-  (dispatch, _, { serverClock }) => {
-    dispatch(clockRead({ now: serverClock.now(), clockOffset: serverClock.offset() }));
-  };
+const STOPS_EVERY_CALL = ['cannot_write', 'other_database'];
+
+/** @param {Store} store */
+export function readClock({ dispatch, serverClock }) {
+  dispatch(clockRead({ now: serverClock.now(), clockOffset: serverClock.offset() }));
+}
 
 /**
  * @param {any} data Any good reply's.
@@ -22,38 +22,40 @@ const cursorsIn = (data) => [data, ...(data?.results ?? [])].map((answer) => ans
  * Makes one call as the signed-in user, and notes what it shows about the connection, the token
  * and the server's timeline.
  * @template T
+ * @param {Store} store
  * @param {(api: import('../services/api.js').Api) => Promise<Reply<T>>} call
- * @param {{isProbe?: boolean}} [options] Whether the call settles if the phone is online.
- * @returns {Thunk<Promise<Reply<T>>>}
+ * @param {{isProbe?: boolean, needsSignIn?: boolean}} [options] `isProbe`: the call settles whether the
+ *   phone is online.
+ * @returns {Promise<Reply<T>>}
  */
-export const ask =
-  (call, { isProbe = true } = {}) =>
-  async (dispatch, getState, { clock, link, runtime, seenCursors }) => {
-    const { api } = link;
-    const { restoreSteps } = getState().connection;
-    const sentAt = clock.monotonic();
-    const reply = api && (await call(api));
-    // A reply that outlives its sign-in, or the timeline that it is of, says nothing of the present.
-    if (!reply || api !== link.api || restoreSteps !== getState().connection.restoreSteps) {
-      return { ok: false, failure: 'unreachable' };
-    }
-    const failed = reply.ok ? null : reply;
-    if (reply.ok) {
-      cursorsIn(reply.data).forEach(seenCursors.note);
-      seenCursors.save();
-      runtime.serverHeard();
-    }
-    if (failed?.eventIds) dispatch(restoreNoticed(failed.eventIds));
-    if (failed?.cause && (isProbe || failed.cause === 'cannot_write')) {
-      dispatch(connectionLost(failed.cause));
-    } else if (isProbe && failed?.failure !== 'unreachable') {
-      // A network too slow for a guest's answer is no reason to go online.
-      const inTime = clock.monotonic() - sentAt <= REQUEST_TIMEOUT;
-      dispatch(inTime ? serverAnswered() : connectionLost('timeout'));
-    }
-    if (failed?.failure === 'unauthorized') {
-      link.close();
-      dispatch(tokenExpired(failed.code === 'account_deleted' ? failed.code : 'signed_out'));
-    }
-    return reply;
-  };
+export async function ask(store, call, { isProbe = true, needsSignIn = true } = {}) {
+  const { dispatch, clock, link, runtime, seenCursors } = store;
+  const { server } = store.getState().account;
+  const [signedIn, restoreSteps, sentAt] = [link.api, runtime.restore.steps, clock.monotonic()];
+  const api = signedIn ?? (needsSignIn || !server ? null : link.to({ server }));
+  const reply = api && (await call(api));
+  // A reply that outlives its sign-in, or the timeline that it is of, says nothing of the present.
+  if (!reply || signedIn !== link.api || restoreSteps !== runtime.restore.steps) {
+    return { ok: false, failure: 'unreachable' };
+  }
+
+  const failed = reply.ok ? null : reply;
+  if (reply.ok) {
+    cursorsIn(reply.data).forEach(seenCursors.note);
+    seenCursors.save();
+    runtime.serverHeard();
+  }
+  if (failed?.cause && (isProbe || STOPS_EVERY_CALL.includes(failed.cause))) {
+    dispatch(connectionLost(failed.cause));
+  } else if (isProbe && failed?.failure !== 'unreachable') {
+    // A network too slow for a guest's answer is no reason to go online.
+    const inTime = clock.monotonic() - sentAt <= REQUEST_TIMEOUT;
+    dispatch(inTime ? serverAnswered() : connectionLost('timeout'));
+  }
+  if (failed?.eventIds) runtime.restore.recover(failed.eventIds);
+  if (failed?.failure === 'unauthorized') {
+    link.close();
+    dispatch(tokenExpired(failed.code === 'account_deleted' ? failed.code : 'signed_out'));
+  }
+  return reply;
+}

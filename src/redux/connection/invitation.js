@@ -1,7 +1,7 @@
 import { serverOrigin } from './address.js';
 import { invitationHeld } from './user.js';
 
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 /** @typedef {{server: string, invite: string}} Invitation Both are empty if its link is damaged. */
 
 const MARK = '#invite=';
@@ -28,14 +28,13 @@ export function parseInvitation(text) {
 /**
  * Shows the Invitation screen for a link that was opened, read or pasted. One that this sign-in has
  * already taken changes nothing.
+ * @param {Store} store
  * @param {string} text
- * @returns {Thunk<boolean>} Whether the text mentions an invitation.
+ * @returns {boolean} Whether the text mentions an invitation.
  */
-export const offerInvitation =
-  (text) =>
-  (dispatch, _, { tokens }) => {
-    if (!mentionsInvitation(text)) return false;
-    const invitation = parseInvitation(text) ?? { server: '', invite: '' };
-    if (!tokens.hasTaken(invitation.invite)) dispatch(invitationHeld(invitation));
-    return true;
-  };
+export function offerInvitation({ dispatch, tokens }, text) {
+  if (!mentionsInvitation(text)) return false;
+  const invitation = parseInvitation(text) ?? { server: '', invite: '' };
+  if (!tokens.hasTaken(invitation.invite)) dispatch(invitationHeld(invitation));
+  return true;
+}

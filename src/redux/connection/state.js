@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createSlice, lruMemoize } from '@reduxjs/toolkit';
 import { signedIn } from './user.js';
 
 /** @import {Cause} from '../services/http.js' */
@@ -14,7 +14,6 @@ import { signedIn } from './user.js';
  * @property {boolean} patient Calls wait longer, or a network that is always slow would never drain.
  * @property {Cause | 'unanswered' | null} failure What went wrong since the last good sync.
  * @property {number | null} lastSyncAt When the server last had every scan.
- * @property {number} restoreSteps Goes up when a restore is noticed, and again once it is dealt with.
  * @property {number} now The server's time, a few seconds old at most.
  * @property {number} clockOffset How far the server is ahead of the phone's date.
  */
@@ -30,13 +29,9 @@ const initialState = {
   patient: false,
   failure: null,
   lastSyncAt: null,
-  restoreSteps: 0,
   now: 0,
   clockOffset: 0,
 };
-
-/** @type {import('@reduxjs/toolkit').ActionCreatorWithPayload<string[]>} With the ids of the events. */
-export const restoreNoticed = createAction('connection/restoreNoticed');
 
 export const connection = createSlice({
   name: 'connection',
@@ -59,9 +54,6 @@ export const connection = createSlice({
     },
     serverRecovered(state) {
       state.serverCannotWrite = false;
-    },
-    restoreHandled(state) {
-      state.restoreSteps += 1;
     },
     syncStarted(state) {
       state.syncing = true;
@@ -92,15 +84,13 @@ export const connection = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder
-      .addCase(restoreNoticed, (state) => void (state.restoreSteps += 1))
-      .addCase(signedIn, (state) => ({
-        ...state,
-        online: true,
-        serverCannotWrite: false,
-        failure: null,
-        lastSyncAt: null,
-      })),
+    builder.addCase(signedIn, (state) => ({
+      ...state,
+      online: true,
+      serverCannotWrite: false,
+      failure: null,
+      lastSyncAt: null,
+    })),
 });
 
 export const {
@@ -109,7 +99,6 @@ export const {
   serverAnswered,
   connectionLost,
   serverRecovered,
-  restoreHandled,
   syncStarted,
   syncEnded,
   backedOff,
@@ -121,3 +110,12 @@ export const {
 export const selectOnline = (state) => state.connection.online;
 /** @param {{connection: ConnectionState}} state */
 export const selectNow = (state) => state.connection.now;
+
+/**
+ * The server is running on another database, which knows nothing of this phone.
+ * @param {{connection: ConnectionState}} state
+ */
+export const selectIsOtherDatabase = (state) => state.connection.failure === 'other_database';
+
+/** For a selector that takes the time. By default it would keep a result for every tick of the clock. */
+export const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };

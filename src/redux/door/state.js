@@ -92,6 +92,33 @@ function newer(state, heard, askedAt) {
   return held && JSON.stringify(held) === JSON.stringify(heard) ? held : heard;
 }
 
+/** @typedef {{assignments: Assignment[], eventId?: string, askedAt: number, now: number}} Heard All of the user's, or of one event. */
+
+/** @param {Assignment} assignment */
+const sortKey = ({ session, event }) =>
+  [session.opensAt, event.name, session.doorLabel, session.id].join('\n');
+
+/**
+ * @param {SessionsState} state
+ * @param {Heard} heard
+ */
+function takeAssignments(state, { assignments, eventId, askedAt, now }) {
+  const next = assignments.flatMap((heard) => newer(state, heard, askedAt) ?? []);
+  const heardIds = new Set(assignments.map(({ session }) => session.id));
+  for (const held of state.assignments ?? []) {
+    const { id } = held.session;
+    if (heardIds.has(id)) continue;
+    if ((eventId && held.event.id !== eventId) || askedAt < state.askedAt[id]) next.push(held);
+    else state.askedAt[id] = askedAt;
+  }
+  next.sort((a, b) => (sortKey(a) < sortKey(b) ? -1 : 1));
+  const before = state.assignments;
+  if (before?.length !== next.length || next.some((one, index) => one !== before[index])) {
+    state.assignments = next;
+  }
+  reconcile(state, now);
+}
+
 /**
  * @param {SessionsState} state
  * @param {WhyLost} why
@@ -109,27 +136,14 @@ export const sessions = createSlice({
   reducers: {
     /** @param {Action<Partial<SessionsState>>} action */
     doorLoaded: (state, action) => ({ ...state, ...action.payload }),
-    /** @param {Action<{assignments: Assignment[], askedAt: number, now: number}>} action */
+    /** @param {Action<Heard>} action */
     sessionsLoaded(state, action) {
-      const { assignments, askedAt, now } = action.payload;
-      const next = assignments.flatMap((heard) => newer(state, heard, askedAt) ?? []);
-      const held = state.assignments;
-      if (held?.length !== next.length || next.some((one, index) => one !== held[index])) {
-        state.assignments = next;
-      }
+      takeAssignments(state, action.payload);
       state.sessionsProblem = null;
-      reconcile(state, now);
       leaveIfLost(state);
     },
-    /** @param {Action<{assignment: Assignment, askedAt: number, now: number}>} action */
-    assignmentHeard(state, action) {
-      const { assignment, askedAt, now } = action.payload;
-      const assignments = state.assignments ?? [];
-      const index = assignments.findIndex(({ session }) => session.id === assignment.session.id);
-      if (index < 0) return;
-      assignments[index] = newer(state, assignment, askedAt) ?? assignment;
-      reconcile(state, now);
-    },
+    /** @param {Action<Heard>} action */
+    eventDoorsHeard: (state, action) => takeAssignments(state, action.payload),
     sessionsUnreachable(state) {
       state.sessionsProblem = 'unreachable';
     },
@@ -178,7 +192,7 @@ export const sessions = createSlice({
 export const {
   doorLoaded,
   sessionsLoaded,
-  assignmentHeard,
+  eventDoorsHeard,
   sessionsUnreachable,
   organizerWentInactive,
   downloadStarted,

@@ -4,18 +4,17 @@ import { dayAround } from '../../../rules/days.js';
 import { occupancy } from '../../../rules/entries.js';
 import { codeEndOf } from '../../../rules/ticketCode.js';
 import { doorRulesOf, expectedAt, judgeTicket, partyAt } from '../../../rules/verdict.js';
-import { selectNow } from '../connection/state.js';
+import { LAST_RESULT_ONLY, selectNow } from '../connection/state.js';
 import { selectAssignment } from '../door/selectors.js';
-import { addListener, onChange } from '../listeners.js';
+import { onChange } from '../listeners.js';
 import { withOwnScans } from '../scan/judge.js';
-import { scansWritten } from '../scan/rowsState.js';
 import { selectScansOfCode } from '../scan/selectors.js';
 import { createGuestSearch } from '../services/tickets/guestSearch.js';
 import { asJudged } from '../services/tickets/listedTicket.js';
 import { selectList } from './selectors.js';
 import { searchDropped, searchUpdated } from './state.js';
 
-/** @import {State, Thunk} from '../store.js' */
+/** @import {State, Store} from '../store.js' */
 /** @import {Assignment, ListedTicket} from '../../../rules/api.js' */
 /** @import {DoorRules, JudgedTicket} from '../../../rules/verdict.js' */
 /** @import {GuestFilter, GuestSearch, Standing} from '../services/tickets/guestSearch.js' */
@@ -55,11 +54,15 @@ const selectSearchScope = createSelector(
 );
 
 /** Changes at midnight, which changes who is expected, and when a daily event's day turns. */
-const selectDay = createSelector([selectAssignment, selectNow], (assignment, now) => {
-  if (!assignment) return '';
-  const { daily, timezone } = assignment.event;
-  return `${dayAround(now, timezone, 0).from} ${daily && dayAround(now, timezone).from}`;
-});
+const selectDay = createSelector(
+  [selectAssignment, selectNow],
+  (assignment, now) => {
+    if (!assignment) return '';
+    const { daily, timezone } = assignment.event;
+    return `${dayAround(now, timezone, 0).from} ${daily && dayAround(now, timezone).from}`;
+  },
+  LAST_RESULT_ONLY,
+);
 
 /**
  * A listed ticket with this phone's scans laid over it, just as a scan would find it.
@@ -100,86 +103,78 @@ function standingOf(ticket, door, now) {
 }
 
 /**
+ * @param {Store} store
  * @param {Assignment} assignment
- * @returns {Thunk<GuestSearch>}
+ * @returns {GuestSearch}
  */
-const openSearch = (assignment) => (dispatch, getState, extra) => {
+function openSearch(store, assignment) {
+  const { dispatch, getState } = store;
   const [eventId, door] = [assignment.event.id, doorRulesOf(assignment)];
   return createGuestSearch(
-    extra,
+    store,
     eventId,
     (listed) =>
-      standingOf(ticketAsKnown(getState(), eventId, listed), door, extra.serverClock.now()),
+      standingOf(ticketAsKnown(getState(), eventId, listed), door, store.serverClock.now()),
     () => dispatch(searchUpdated()),
   );
-};
+}
 
 /**
  * Gives the active door its search, and a new one whenever the door or its rules change.
- * @returns {Thunk}
+ * @param {Store} store
  */
-export const followGuests =
-  () =>
-  (dispatch, getState, { runtime }) => {
-    dispatch(onChange(selectDay, () => runtime.search?.reviewAll()));
-    dispatch(
-      onChange(selectSearchScope, (scope) => {
-        const assignment = scope && selectAssignment(getState());
-        runtime.search?.close();
-        runtime.search = assignment ? dispatch(openSearch(assignment)) : null;
-        dispatch(searchDropped());
-      }),
-    );
-    dispatch(
-      addListener({
-        actionCreator: scansWritten,
-        effect: ({ payload }) => runtime.search?.review(payload.map(({ code }) => code)),
-      }),
-    );
-  };
+export function followGuests(store) {
+  const { dispatch, getState, runtime } = store;
+  onChange(store, selectDay, () => runtime.search?.reviewAll());
+  onChange(store, selectSearchScope, (scope) => {
+    const assignment = scope && selectAssignment(getState());
+    runtime.search?.close();
+    runtime.search = assignment ? openSearch(store, assignment) : null;
+    dispatch(searchDropped());
+  });
+}
 
 /**
- * How many people the active door expects today, and how many are in. It only reads, so it may be
- * dispatched while a screen is drawn.
- * @returns {Thunk<ReturnType<GuestSearch['count']> | null>} Null until the whole list has been read.
+ * How many people the active door expects today, and how many are in.
+ * @param {Store} store
+ * @returns {ReturnType<GuestSearch['count']> | null} Null until the whole list has been read.
  */
-export const countGuests =
-  () =>
-  (_, getState, { runtime: { search } }) =>
-    search && selectSearchRevision(getState()) > 0 ? search.count() : null;
+export const countGuests = ({ getState, runtime: { search } }) =>
+  search && selectSearchRevision(getState()) > 0 ? search.count() : null;
 
 /**
- * It only reads, so it may be dispatched while a screen is drawn.
+ * @param {Store} store
  * @param {GuestQuery} request
- * @returns {Thunk<Found>}
+ * @returns {Found}
  */
-export const findGuests =
-  ({ query, filter = 'everyone', limit }) =>
-  (_, getState, { runtime: { search }, serverClock, ticketList }) => {
-    const assignment = selectAssignment(getState());
-    if (!search || !assignment || selectSearchRevision(getState()) === 0) return NOT_READY;
-    const [eventId, door, now] = [assignment.event.id, doorRulesOf(assignment), serverClock.now()];
-    const codes = search.find({ query, filter, limit: limit + 1 });
-    const guests = codes.slice(0, limit).flatMap((code) => {
-      const listed = ticketList.get(eventId, code);
-      if (!listed) return [];
-      const { holderName, ticketType, buyerName, order, note, erased = false } = listed;
-      const ticket = ticketAsKnown(getState(), eventId, listed);
-      const { partySize, inside, entries } = partyAt(ticket, door, now);
-      return {
-        code,
-        codeEnd: codeEndOf(code),
-        holderName,
-        ticketType,
-        buyerName,
-        order,
-        note,
-        erased,
-        partySize,
-        inside,
-        entry: entries.at(-1) ?? null,
-        ruling: judgeTicket(ticket, door, now),
-      };
-    });
-    return { ready: true, guests, more: codes.length > limit };
-  };
+export function findGuests(
+  { getState, runtime: { search }, serverClock, ticketList },
+  { query, filter = 'everyone', limit },
+) {
+  const assignment = selectAssignment(getState());
+  if (!search || !assignment || selectSearchRevision(getState()) === 0) return NOT_READY;
+  const [eventId, door, now] = [assignment.event.id, doorRulesOf(assignment), serverClock.now()];
+  const codes = search.find({ query, filter, limit: limit + 1 });
+  const guests = codes.slice(0, limit).flatMap((code) => {
+    const listed = ticketList.get(eventId, code);
+    if (!listed) return [];
+    const { holderName, ticketType, buyerName, order, note, erased = false } = listed;
+    const ticket = ticketAsKnown(getState(), eventId, listed);
+    const { partySize, inside, entries } = partyAt(ticket, door, now);
+    return {
+      code,
+      codeEnd: codeEndOf(code),
+      holderName,
+      ticketType,
+      buyerName,
+      order,
+      note,
+      erased,
+      partySize,
+      inside,
+      entry: entries.at(-1) ?? null,
+      ruling: judgeTicket(ticket, door, now),
+    };
+  });
+  return { ready: true, guests, more: codes.length > limit };
+}

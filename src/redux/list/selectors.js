@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { LIST_LEAD_TIME, LIST_RETENTION, SNAPSHOT_STALE_AFTER } from '../../../rules/limits.js';
-import { selectNow, selectOnline } from '../connection/state.js';
+import { LAST_RESULT_ONLY, selectNow, selectOnline } from '../connection/state.js';
 import { selectAssignment, selectAssignments, statusOf } from '../door/selectors.js';
 
 /** @import {State} from '../store.js' */
@@ -9,38 +9,65 @@ import { selectAssignment, selectAssignments, statusOf } from '../door/selectors
 const selectChosen = ({ sessions }) => sessions.opening ?? sessions.active;
 
 /** The events whose tickets the phone may hold. With no word from the server, closing is by the clock. */
-export const selectKeptEventIds = createSelector([selectAssignments, selectNow], (held, now) => [
-  ...new Set(
-    (held ?? [])
-      .filter(({ session }) => session.status !== 'closed')
-      .filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION)
-      .map(({ event }) => event.id),
-  ),
-]);
+export const selectKeptEventIds = createSelector(
+  [selectAssignments, selectNow],
+  (held, now) => [
+    ...new Set(
+      (held ?? [])
+        .filter(({ session }) => session.status !== 'closed')
+        .filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION)
+        .map(({ event }) => event.id),
+    ),
+  ],
+  LAST_RESULT_ONLY,
+);
+
+/** For this long after closing time, hours may well be extended, and late uploads still come in. */
+const JUST_CLOSED = 60 * 60_000;
 
 /**
- * For each event whose tickets can be fetched now, the assignment to ask through. The active one
- * comes first, then the others by opening time.
+ * The events of which the phone takes news, each with the door to ask through. The one at hand comes
+ * first, then the others by opening time. `hasList`: its tickets can be fetched. `isLive`: it is polled.
  */
 export const selectFollowed = createSelector(
   [selectAssignments, ({ sessions }) => sessions.active ?? sessions.opening, selectNow],
-  (held, chosen, now) =>
-    (held ?? [])
-      .filter(
-        (assignment) => statusOf(assignment, now) !== 'closed' || assignment.id === chosen?.id,
-      )
-      .filter(({ session }) => session.status !== 'closed')
+  (held, chosen, now) => {
+    const doors = (held ?? [])
       .filter(({ session }) => now >= Date.parse(session.opensAt) - LIST_LEAD_TIME)
-      .map((assignment) => ({
-        eventId: assignment.event.id,
-        sessionId: assignment.session.id,
-        rank: assignment.id === chosen?.id ? 0 : Date.parse(assignment.session.opensAt),
-      }))
-      .sort((a, b) => a.rank - b.rank)
-      .filter(
-        ({ eventId }, index, all) => all.findIndex((one) => one.eventId === eventId) === index,
-      ),
+      .map((assignment) => {
+        const { id, isLead, session, event } = assignment;
+        const [opensAt, closesAt] = [session.opensAt, session.closesAt].map(Date.parse);
+        const isChosen = id === chosen?.id;
+        const hasList =
+          session.status !== 'closed' && (isChosen || statusOf(assignment, now) !== 'closed');
+        const rank = !hasList ? Number.MAX_SAFE_INTEGER : isChosen ? 0 : opensAt;
+        const isLive = opensAt <= now && now < closesAt + JUST_CLOSED;
+        return { eventId: event.id, sessionId: session.id, hasList, isLive, isLead, rank };
+      })
+      .sort((a, b) => a.rank - b.rank);
+
+    /** @type {Map<string, (typeof doors)[number]>} */
+    const events = new Map();
+    for (const door of doors) {
+      const first = events.get(door.eventId) ?? {
+        ...door,
+        isLive: events.size === 0 && door.hasList,
+      };
+      first.isLive ||= door.isLive;
+      first.isLead ||= door.isLead;
+      events.set(door.eventId, first);
+    }
+    return [...events.values()];
+  },
+  LAST_RESULT_ONLY,
 );
+
+/**
+ * @param {State} state
+ * @param {string} eventId
+ */
+export const selectFollowedEvent = (state, eventId) =>
+  selectFollowed(state).find((one) => one.eventId === eventId);
 
 /**
  * @param {State} state

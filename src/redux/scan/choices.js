@@ -10,7 +10,7 @@ import { choiceClosed, choiceMade, offerOf } from './scannerState.js';
 import { selectCanUndo, selectDeciding } from './selectors.js';
 
 /** @import {Presentation} from './presentation.js' */
-/** @import {State, Thunk} from '../store.js' */
+/** @import {State, Store} from '../store.js' */
 
 /**
  * A ticket on a choice, as it stands now.
@@ -45,55 +45,58 @@ export function selectChoice(state) {
 }
 
 /**
+ * @param {Store} store
  * @param {import('./scannerState.js').Offer} offer
- * @returns {Thunk<Option>}
+ * @returns {Option}
  */
-const optionOf =
-  ({ presentation, card }) =>
-  (dispatch, getState) => {
-    const state = getState();
-    const { exit, reentry } = presentation.assignment.session;
-    const code = presentation.parsed?.code ?? '';
-    const ticket = dispatch(previewTicket(code));
-    const { holderName, ticketType, note, partySize = 1 } = ticket ?? card ?? {};
-    const { inside = 0, most = partySize } = ticket ?? {};
-    const facts = {
-      ...{
-        key: presentation.key,
-        codeEnd: codeEndOf(code),
-        isKnown: !!ticket,
-        holderName,
-        ticketType,
-        note,
-      },
-      // An exit may not have heard of every way in.
-      ...{ partySize, inside, everyone: most, most: exit ? partySize : most, isSpent: false },
-    };
-    if (isAwaited(state, presentation)) return { ...facts, status: 'checking' };
-
-    const scan = card?.scanId ? findRow(state.scans, { id: card.scanId, code }) : undefined;
-    if (scan && holdsEntry(scan)) {
-      const undoes = selectCanUndo(state, scan.id) ? scan.id : undefined;
-      const isSpent = partySize === 1 || most === 0 || !!exit || !!reentry;
-      return { ...facts, status: 'passed', verdict: card, undoes, isSpent };
-    }
-    if (card && !isGreenCard(card)) return { ...facts, status: 'refused', verdict: card };
-    if (!ticket || ticket.ruling.outcome === 'admitted') return { ...facts, status: 'open' };
-    const { outcome: result, reason } = ticket.ruling;
-    return { ...facts, status: 'refused', verdict: { result, reason } };
+function optionOf(store, { presentation, card }) {
+  const state = store.getState();
+  const { exit, reentry } = presentation.assignment.session;
+  const code = presentation.parsed?.code ?? '';
+  const ticket = previewTicket(store, code);
+  const { holderName, ticketType, note, partySize = 1 } = ticket ?? card ?? {};
+  const { inside = 0, most = partySize } = ticket ?? {};
+  const facts = {
+    ...{
+      key: presentation.key,
+      codeEnd: codeEndOf(code),
+      isKnown: !!ticket,
+      holderName,
+      ticketType,
+      note,
+    },
+    // An exit may not have heard of every way in.
+    ...{ partySize, inside, everyone: most, most: exit ? partySize : most, isSpent: false },
   };
+  if (isAwaited(state, presentation)) return { ...facts, status: 'checking' };
 
-/** @returns {Thunk<Option[]>} Of the choice on screen. */
-export const listOptions = () => (dispatch, getState) =>
-  selectChoice(getState())?.offers.map((offer) => dispatch(optionOf(offer))) ?? [];
+  const scan = card?.scanId ? findRow(state.scans, { id: card.scanId, code }) : undefined;
+  if (scan && holdsEntry(scan)) {
+    const undoes = selectCanUndo(state, scan.id) ? scan.id : undefined;
+    const isSpent = partySize === 1 || most === 0 || !!exit || !!reentry;
+    return { ...facts, status: 'passed', verdict: card, undoes, isSpent };
+  }
+  if (card && !isGreenCard(card)) return { ...facts, status: 'refused', verdict: card };
+  if (!ticket || ticket.ruling.outcome === 'admitted') return { ...facts, status: 'open' };
+  const { outcome: result, reason } = ticket.ruling;
+  return { ...facts, status: 'refused', verdict: { result, reason } };
+}
 
 /**
- * @param {(option: Option, presentation: Presentation) => Presentation | false} pick
- * @returns {Thunk}
+ * @param {Store} store
+ * @returns {Option[]} Of the choice on screen.
  */
-const choose = (pick) => (dispatch, getState) => {
+export const listOptions = (store) =>
+  selectChoice(store.getState())?.offers.map((offer) => optionOf(store, offer)) ?? [];
+
+/**
+ * @param {Store} store
+ * @param {(option: Option, presentation: Presentation) => Presentation | false} pick
+ */
+function choose(store, pick) {
+  const { dispatch, getState } = store;
   const chosen = selectChoice(getState())?.offers.flatMap((offer) => {
-    const option = dispatch(optionOf(offer));
+    const option = optionOf(store, offer);
     return (
       (option.status !== 'checking' && !option.isSpent && pick(option, offer.presentation)) || []
     );
@@ -104,39 +107,45 @@ const choose = (pick) => (dispatch, getState) => {
   // The door's rules may have changed while the choice was up.
   dispatch(choiceMade(chosen.map((presentation) => ({ ...presentation, assignment }))));
   // Whoever taps has seen the last card, so it need not have the rest of its time.
-  dispatch(isIdle ? closeCard() : advance());
-};
+  (isIdle ? closeCard : advance)(store);
+}
 
 /**
  * Scans one ticket of the page. A party's then asks how many.
+ * @param {Store} store
  * @param {string} key
  */
-export const chooseTicket = (key) =>
-  choose((option, presentation) => option.key === key && presentation);
+export const chooseTicket = (store, key) =>
+  choose(store, (option, presentation) => option.key === key && presentation);
 
-/** Scans every ticket of the page that can pass, each for all of its party. */
-export const chooseAll = () =>
+/**
+ * Scans every ticket of the page that can pass, each for all of its party.
+ * @param {Store} store
+ */
+export const chooseAll = (store) =>
   choose(
+    store,
     ({ status, everyone }, presentation) =>
       status === 'open' && { ...presentation, people: everyone },
   );
 
 /**
  * Answers a party's "how many?".
+ * @param {Store} store
  * @param {number} people
- * @returns {Thunk}
  */
-export const choosePeople = (people) => (dispatch, getState) => {
-  if (selectChoice(getState())?.kind !== 'party') return;
-  dispatch(choose((_, presentation) => ({ ...presentation, people })));
-};
+export function choosePeople(store, people) {
+  if (selectChoice(store.getState())?.kind !== 'party') return;
+  choose(store, (_, presentation) => ({ ...presentation, people }));
+}
 
 /**
  * Puts the choice away. What was not chosen stays unspent.
- * @returns {Thunk}
+ * @param {Store} store
  */
-export const closeChoice = () => (dispatch, getState) => {
+export function closeChoice(store) {
+  const { dispatch, getState } = store;
   if (!selectChoice(getState())) return;
   dispatch(choiceClosed());
-  dispatch(advance());
-};
+  advance(store);
+}

@@ -13,7 +13,7 @@ import { writeScans } from './writer.js';
 
 /** @import {Scan} from './row.js' */
 /** @import {Presentation} from './presentation.js' */
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 /**
  * What the card will say. With a problem there is a row only if the server may have one.
  * @typedef {{result: import('./card.js').Card['result'], reason?: Scan['reason'], scan?: Scan}} Decision
@@ -28,160 +28,165 @@ const NO_VERDICT = {
 };
 
 /**
+ * @param {Store} store
  * @param {Presentation & {people?: number}} presentation
- * @returns {Thunk<Scan>}
+ * @returns {Scan}
  */
-const newScan =
-  ({ text, parsed, source, people, assignment: { session, event }, userId }) =>
-  (_, getState, { newId, serverClock, ticketList }) => ({
-    state: 'new',
-    id: newId(),
-    userId,
-    deviceId: getState().account.deviceId,
-    sessionId: session.id,
-    eventId: event.id,
-    doorLabel: session.doorLabel,
-    checkpoint: session.checkpoint,
-    direction: session.exit ? 'out' : undefined,
-    people: people === 1 ? undefined : people,
-    timezone: event.timezone,
-    closesAt: session.closesAt,
-    rawCode: parsed ? text : '',
-    code: parsed?.code ?? '',
-    ticketId:
-      parsed && !namesOtherEvent(parsed, event.id)
-        ? ticketList.get(event.id, parsed.code)?.ticketId
-        : undefined,
-    scannedAt: new Date(serverClock.now()).toISOString(),
-    source,
-    mode: selectOnline(getState()) ? 'online' : 'offline',
-    outcome: null,
-  });
+const newScan = (
+  { getState, newId, serverClock, ticketList },
+  { text, parsed, source, people, assignment: { session, event, doorReceipt }, userId },
+) => ({
+  state: 'new',
+  id: newId(),
+  userId,
+  deviceId: getState().account.deviceId,
+  sessionId: session.id,
+  eventId: event.id,
+  doorLabel: session.doorLabel,
+  checkpoint: session.checkpoint,
+  direction: session.exit ? 'out' : undefined,
+  people: people === 1 ? undefined : people,
+  timezone: event.timezone,
+  closesAt: session.closesAt,
+  doorReceipt,
+  rawCode: parsed ? text : '',
+  code: parsed?.code ?? '',
+  ticketId:
+    parsed && !namesOtherEvent(parsed, event.id)
+      ? ticketList.get(event.id, parsed.code)?.ticketId
+      : undefined,
+  scannedAt: new Date(serverClock.now()).toISOString(),
+  source,
+  mode: selectOnline(getState()) ? 'online' : 'offline',
+  outcome: null,
+});
 
 /**
  * Ends with no verdict. A scan that the server was asked about is queued, to learn what it did.
+ * @param {Store} store
  * @param {Scan} scan
  * @param {import('./card.js').Problem} problem
- * @returns {Thunk<Decision>}
+ * @returns {Decision}
  */
-const giveUp = (scan, problem) => (dispatch) => {
+function giveUp(store, scan, problem) {
   if (scan.state === 'new') return { result: problem };
-  dispatch(writeScans([{ scan, move: 'decided', facts: NO_VERDICT }]));
+  writeScans(store, [{ scan, move: 'decided', facts: NO_VERDICT }]);
   return { result: problem, scan };
-};
+}
 
 /**
  * Writes the verdict down. A green that cannot be saved is not given.
+ * @param {Store} store
  * @param {Scan} scan
  * @param {import('./life.js').Move} move
  * @param {Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}} facts
- * @returns {Thunk<Promise<Decision>>}
+ * @returns {Promise<Decision>}
  */
-const conclude = (scan, move, facts) => async (dispatch) => {
-  const saved = await dispatch(writeScans([{ scan, move, facts }]));
+async function conclude(store, scan, move, facts) {
+  const saved = await writeScans(store, [{ scan, move, facts }]);
   const written = { ...scan, ...facts, state: /** @type {const} */ ('showing') };
   if (saved || !isGreen(facts.outcome)) {
     return { result: facts.outcome, reason: facts.reason, scan: written };
   }
   const asked = scan.state !== 'new';
-  dispatch(
-    writeScans([{ scan: written, move: asked ? 'notSaved' : 'withdrawn', facts: NO_VERDICT }]),
-  );
+  writeScans(store, [{ scan: written, move: asked ? 'notSaved' : 'withdrawn', facts: NO_VERDICT }]);
   return { result: 'not_saved', scan: asked ? scan : undefined };
-};
+}
 
 /**
+ * @param {Store} store
  * @param {Scan} scan New, or `asking` when the server has not answered.
- * @returns {Thunk<Promise<Decision> | Decision>}
+ * @returns {Promise<Decision> | Decision}
  */
-const decideOnPhone =
-  (scan) =>
-  (dispatch, getState, { serverClock, ticketList }) => {
-    const state = getState();
-    const asked = scan.state !== 'new';
-    if (!selectMayScan(state, scan.sessionId, Date.parse(scan.scannedAt))) {
-      const reason = whyNotChecked(state, scan, serverClock.now());
-      if (!asked && reason === 'door_changed') return { result: 'session_closed', reason };
-      const move = asked ? 'decided' : 'turnedDown';
-      return dispatch(conclude(scan, move, { mode: 'offline', outcome: 'session_closed', reason }));
-    }
-    const judged = dispatch(judge(scan));
-    if (judged.outcome === 'unknown') {
-      judged.listTakenAt = ticketList.takenAt(scan.eventId);
-      if (!judged.listTakenAt) return dispatch(giveUp(scan, 'no_list'));
-    }
-    if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
-      return dispatch(giveUp(scan, 'queue_full'));
-    }
-    const move = isGreen(judged.outcome) ? 'greenSaved' : 'decided';
-    return dispatch(conclude(scan, move, { ...judged, mode: 'offline' }));
-  };
+function decideOnPhone(store, scan) {
+  const { getState, serverClock, ticketList } = store;
+  const state = getState();
+  const asked = scan.state !== 'new';
+  if (!selectMayScan(state, scan.sessionId, Date.parse(scan.scannedAt))) {
+    const reason = whyNotChecked(state, scan, serverClock.now());
+    if (!asked && reason === 'door_changed') return { result: 'session_closed', reason };
+    const move = asked ? 'decided' : 'turnedDown';
+    return conclude(store, scan, move, { mode: 'offline', outcome: 'session_closed', reason });
+  }
+  const judged = judge(store, scan);
+  if (judged.outcome === 'unknown') {
+    judged.listTakenAt = ticketList.takenAt(scan.eventId);
+    if (!judged.listTakenAt) return giveUp(store, scan, 'no_list');
+  }
+  if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
+    return giveUp(store, scan, 'queue_full');
+  }
+  const move = isGreen(judged.outcome) ? 'greenSaved' : 'decided';
+  return conclude(store, scan, move, { ...judged, mode: 'offline' });
+}
 
 /**
+ * @param {Store} store
  * @param {Scan} scan
- * @returns {Thunk<Promise<Decision>>}
+ * @returns {Promise<Decision>}
  */
-const decideOnServer =
-  (scan) =>
-  async (dispatch, _, { ticketList }) => {
-    const reply = await dispatch(ask((api) => api.validate(toRequest(scan))));
-    if (!reply.ok) {
-      const reason = whyLostBy(reply);
-      if (!reason) return dispatch(decideOnPhone(scan));
-      return dispatch(conclude(scan, 'turnedDown', { outcome: 'session_closed', reason }));
-    }
-    const { outcome, reason, listed } = reply.data;
-    ticketList.learn(scan.eventId, listed);
-    // The entry in the way may be this phone's own, for a guest whom a lost reply turned away.
-    const own = outcome === 'duplicate' && listed && dispatch(judge(scan, listed));
-    if (own && isGreen(own.outcome)) {
-      return dispatch(conclude(scan, 'greenSaved', { ...own, mode: 'offline' }));
-    }
-    const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
-    const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
-    const move = isGreen(outcome) ? 'admitted' : 'answered';
-    const known = listed && dispatch(lookUp(scan, listed));
-    const party = known && partyFacts(known.ticket, known.door, scan, isGreen(outcome));
-    // The door may have turned into an exit, or back, since this phone last heard.
-    const { direction } = reply.data;
-    return dispatch(conclude(scan, move, { ...answer, ...party, direction, outcome, reason: why }));
-  };
+async function decideOnServer(store, scan) {
+  const { ticketList } = store;
+  const reply = await ask(store, (api) => api.validate(toRequest(scan)));
+  if (!reply.ok) {
+    const reason = whyLostBy(reply);
+    if (!reason) return decideOnPhone(store, scan);
+    return conclude(store, scan, 'turnedDown', { outcome: 'session_closed', reason });
+  }
+  const { outcome, reason, listed } = reply.data;
+  ticketList.learn(scan.eventId, listed);
+  // The entry in the way may be this phone's own, for a guest whom a lost reply turned away.
+  const own = outcome === 'duplicate' && listed && judge(store, scan, listed);
+  if (own && isGreen(own.outcome)) {
+    return conclude(store, scan, 'greenSaved', { ...own, mode: 'offline' });
+  }
+  const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
+  const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
+  const move = isGreen(outcome) ? 'admitted' : 'answered';
+  const known = listed && lookUp(store, scan, listed);
+  const party = known && partyFacts(known.ticket, known.door, scan, isGreen(outcome));
+  // The door may have turned into an exit, or back, since this phone last heard.
+  const { direction } = reply.data;
+  return conclude(store, scan, move, { ...answer, ...party, direction, outcome, reason: why });
+}
 
 /**
  * The server would misjudge a ticket whose entries it has not all heard of: this phone's unsent
  * greens and undos or, just after a restore, entries that only the old list has.
+ * @param {Store} store
  * @param {Scan} scan
- * @returns {Thunk<boolean>}
+ * @returns {boolean}
  */
-const phoneKnowsBetter =
-  (scan) =>
-  (dispatch, getState, { ticketList }) => {
-    const isAhead = selectScansOfTicket(getState(), scan).some(isUnsentEntry);
-    if (!isAhead && !ticketList.isOutdated(scan.eventId)) return false;
-    const { outcome } = dispatch(judge(scan));
-    return outcome !== 'unknown' && (isAhead || outcome !== 'provisional');
-  };
+function phoneKnowsBetter(store, scan) {
+  const { getState, ticketList } = store;
+  const isAhead = selectScansOfTicket(getState(), scan).some(isUnsentEntry);
+  if (!isAhead && !ticketList.isOutdated(scan.eventId)) return false;
+  const { outcome } = judge(store, scan);
+  return outcome !== 'unknown' && (isAhead || outcome !== 'provisional');
+}
 
 /**
  * Decides one presented code. The scan is on disk before its request, and again before any green.
+ * @param {Store} store
  * @param {Presentation} presentation
- * @returns {Thunk<Promise<Decision>>}
+ * @returns {Promise<Decision>}
  */
-export const decide = (presentation) => async (dispatch, getState) => {
+export async function decide(store, presentation) {
+  const { dispatch, getState } = store;
   const { parsed } = presentation;
-  const scan = dispatch(newScan(presentation));
+  const scan = newScan(store, presentation);
   if (!parsed || namesOtherEvent(parsed, scan.eventId)) {
-    return dispatch(conclude(scan, 'turnedDown', { outcome: parsed ? 'wrong_event' : 'unknown' }));
+    return conclude(store, scan, 'turnedDown', { outcome: parsed ? 'wrong_event' : 'unknown' });
   }
   const atDoor = selectAssignment(getState())?.session.id === scan.sessionId;
-  if (!atDoor || scan.mode === 'offline' || dispatch(phoneKnowsBetter(scan))) {
-    return dispatch(decideOnPhone(scan));
+  if (!atDoor || scan.mode === 'offline' || phoneKnowsBetter(store, scan)) {
+    return decideOnPhone(store, scan);
   }
   dispatch(checkStarted());
-  const saved = await dispatch(writeScans([{ scan, move: 'asked' }]));
+  const saved = await writeScans(store, [{ scan, move: 'asked' }]);
   /** @type {Scan} */
   const asking = { ...scan, state: 'asking' };
-  if (saved) return dispatch(decideOnServer(asking));
-  dispatch(writeScans([{ scan: asking, move: 'withdrawn' }]));
+  if (saved) return decideOnServer(store, asking);
+  writeScans(store, [{ scan: asking, move: 'withdrawn' }]);
   return { result: 'not_saved' };
-};
+}

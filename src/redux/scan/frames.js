@@ -2,27 +2,24 @@
 import { advance } from './pacing.js';
 import { presentationOf } from './presentation.js';
 
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
 /**
  * Takes every code that the camera sees in one frame.
+ * @param {Store} store
  * @param {string[]} texts
- * @returns {Thunk}
  */
-export const codesRead =
-  (texts) =>
-  (dispatch, _, { runtime }) => {
-    const frame = texts.flatMap((text) => dispatch(presentationOf(text, 'camera')) ?? []);
-    runtime.scanner.view.see(frame);
-    dispatch(advance());
-  };
+export function codesRead(store, texts) {
+  const { runtime } = store;
+  const frame = texts.flatMap((text) => presentationOf(store, text, 'camera') ?? []);
+  runtime.scanner.view.see(frame);
+  advance(store);
+}
 
 /**
  * While the camera is off nobody knows whether a ticket has left, so repeat windows stand still.
+ * @param {Store} store
  * @param {boolean} running
- * @returns {Thunk}
  */
-export const cameraRuns =
-  (running) =>
-  (_dispatch, _getState, { runtime: { scanner } }) =>
-    running ? scanner.view.start() : scanner.view.stop();
+export const cameraRuns = ({ runtime: { scanner } }, running) =>
+  running ? scanner.view.start() : scanner.view.stop();

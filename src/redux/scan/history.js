@@ -17,7 +17,7 @@ import { writeScans } from './writer.js';
 
 export { conflictsOpened, historyFiltered, historySearched } from './historyState.js';
 
-/** @import {State, Thunk} from '../store.js' */
+/** @import {State, Store} from '../store.js' */
 
 /** @param {State} state */
 export const selectHistoryView = (state) => state.history;
@@ -54,22 +54,15 @@ export const selectHistoryHasExits = (state) =>
 const prepared = weakMapMemoize(prepareForSearch);
 
 const selectFiltered = createSelector(
-  [
-    selectHistory,
-    selectOwnScans,
-    (/** @type {State} */ state) => state.history.filter,
-    (/** @type {State} */ state) => state.history.sessionId,
-  ],
-  (history, scans, filter, sessionId) => {
+  [selectHistory, selectOwnScans, (/** @type {State} */ state) => state.history.filter],
+  (history, scans, filter) => {
     if (filter === 'all') return history;
     if (filter !== 'conflicts') return history.filter((scan) => groupOf(scan) === filter);
-    return scans
-      .filter((scan) => conflictOf(scan) && (!sessionId || scan.sessionId === sessionId))
-      .sort(urgentFirst);
+    return scans.filter((scan) => conflictOf(scan)).sort(urgentFirst);
   },
 );
 
-/** History under its filter and search. Conflicts are those of all the user's doors, unless one was asked for. */
+/** History under its filter and search. Conflicts are those of all the user's doors. */
 export const selectListedHistory = createSelector([selectFiltered, selectQuery], (scans, query) => {
   if (!query.trim()) return scans;
   const matches = matcherFor(query);
@@ -79,16 +72,15 @@ export const selectListedHistory = createSelector([selectFiltered, selectQuery],
 /** Other phones' conflicts that History lists. Of their codes a lead has only the endings. */
 export const selectListedOthers = createSelector(
   [selectOthersConflicts, selectHistoryView],
-  (conflicts, { filter, query, sessionId }) => {
+  (conflicts, { filter, query }) => {
     if (filter !== 'conflicts') return [];
     const matches = matcherFor(query);
     const typed = query.trim().toLowerCase();
     return conflicts.filter(
       (one) =>
-        (!sessionId || one.sessionId === sessionId) &&
-        (!typed ||
-          (!!one.codeEnd && typed.endsWith(one.codeEnd.toLowerCase())) ||
-          matches(prepareForSearch({ ...one, code: one.codeEnd }))),
+        !typed ||
+        (!!one.codeEnd && typed.endsWith(one.codeEnd.toLowerCase())) ||
+        matches(prepareForSearch({ ...one, code: one.codeEnd })),
     );
   },
 );
@@ -99,7 +91,7 @@ export const selectHistoryMixesDoors = createSelector(
     selectListedHistory,
     selectListedOthers,
     selectSessionId,
-    (/** @type {State} */ state) => !!state.history.sessionId || !!selectQuery(state).trim(),
+    (/** @type {State} */ state) => !!selectQuery(state).trim(),
   ],
   (own, others, activeId, isNarrowed) => {
     const rows = [...own, ...others];
@@ -110,34 +102,37 @@ export const selectHistoryMixesDoors = createSelector(
 
 /**
  * Takes conflicts off the banner. They stay conflicts in History.
+ * @param {Store} store
  * @param {string[]} ids
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Promise<boolean>}
  */
-export const dismissConflicts = (ids) => (dispatch, getState) =>
-  dispatch(
-    writeScans(
-      selectConflicts(getState())
-        .filter(({ id }) => ids.includes(id))
-        .map((scan) => ({ scan, facts: { dismissed: true } })),
-    ),
+export const dismissConflicts = (store, ids) =>
+  writeScans(
+    store,
+    selectConflicts(store.getState())
+      .filter(({ id }) => ids.includes(id))
+      .map((scan) => ({ scan, facts: { dismissed: true } })),
   );
 
 /**
  * Deletes every user's scans 7 days after their session closed, except those that the conflict
  * banner is showing. A pending scan has no move that removes it.
- * @returns {Thunk<Promise<boolean>>}
+ * @param {Store} store
+ * @returns {Promise<boolean>}
  */
-export const purgeOldScans =
-  () =>
-  (dispatch, getState, { serverClock }) => {
-    const assignments = selectAssignments(getState()) ?? [];
-    const closings = new Map(assignments.map(({ session }) => [session.id, session.closesAt]));
-    const cutoff = new Date(serverClock.now() - SCAN_RETENTION).toISOString();
-    const onBanner = new Set(selectConflicts(getState()));
-    const old = selectAllScans(getState()).filter(
-      (scan) =>
-        scan.disowned ||
-        (!onBanner.has(scan) && (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff),
-    );
-    return dispatch(writeScans(old.map((scan) => ({ scan, move: 'removed' }))));
-  };
+export function purgeOldScans(store) {
+  const { getState, serverClock } = store;
+  const assignments = selectAssignments(getState()) ?? [];
+  const closings = new Map(assignments.map(({ session }) => [session.id, session.closesAt]));
+  const cutoff = new Date(serverClock.now() - SCAN_RETENTION).toISOString();
+  const onBanner = new Set(selectConflicts(getState()));
+  const old = selectAllScans(getState()).filter(
+    (scan) =>
+      scan.disowned ||
+      (!onBanner.has(scan) && (closings.get(scan.sessionId) ?? scan.closesAt) < cutoff),
+  );
+  return writeScans(
+    store,
+    old.map((scan) => ({ scan, move: 'removed' })),
+  );
+}

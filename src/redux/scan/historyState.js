@@ -10,13 +10,12 @@ import { sessionEntered } from '../door/state.js';
  * @typedef {object} HistoryState
  * @property {HistoryFilter} filter
  * @property {string} query
- * @property {string | null} sessionId The one door whose conflicts a lead has asked for.
- * @property {Record<string, {conflicts: SessionConflict[] | null, failed: boolean}>} others For a
- *   lead: other phones' conflicts by session, as last fetched. They are never stored on the phone.
+ * @property {Record<string, SessionConflict[] | undefined>} others For a lead: other phones' conflicts, by
+ *   event. They are never stored on the phone.
  */
 
 /** @type {Omit<HistoryState, 'others'>} */
-const WHOLE_VIEW = { filter: 'all', query: '', sessionId: null };
+const WHOLE_VIEW = { filter: 'all', query: '' };
 /** @type {HistoryState} */
 const initialState = { ...WHOLE_VIEW, others: {} };
 
@@ -28,21 +27,19 @@ export const history = createSlice({
     /** @param {Action<HistoryFilter>} action */
     historyFiltered(state, action) {
       state.filter = action.payload;
-      state.sessionId = null;
     },
     /** @param {Action<string>} action */
     historySearched(state, action) {
       state.query = action.payload;
     },
-    /** @param {Action<string | undefined>} action A session's id, for its conflicts alone. */
-    conflictsOpened(state, action) {
-      Object.assign(state, { filter: 'conflicts', query: '', sessionId: action.payload ?? null });
-    },
-    /** @param {Action<{sessionId: string, conflicts: SessionConflict[] | null}>} action Null if the call failed. */
-    othersConflictsFetched(state, action) {
-      const { sessionId, conflicts } = action.payload;
-      const before = state.others[sessionId]?.conflicts ?? null;
-      state.others[sessionId] = { conflicts: conflicts ?? before, failed: !conflicts };
+    conflictsOpened: (state) => ({
+      ...state,
+      filter: /** @type {const} */ ('conflicts'),
+      query: '',
+    }),
+    /** @param {Action<{eventId: string, conflicts: SessionConflict[]}>} action */
+    othersConflictsHeard(state, action) {
+      state.others[action.payload.eventId] = action.payload.conflicts;
     },
   },
   extraReducers: (builder) =>
@@ -52,5 +49,5 @@ export const history = createSlice({
       .addCase(sessionEntered, (state) => ({ ...state, ...WHOLE_VIEW })),
 });
 
-export const { historyFiltered, historySearched, conflictsOpened, othersConflictsFetched } =
+export const { historyFiltered, historySearched, conflictsOpened, othersConflictsHeard } =
   history.actions;

@@ -13,6 +13,8 @@ import { isPending } from './life.js';
 import { factsOf, holdsEntry } from './row.js';
 import { selectScansOfCode } from './selectors.js';
 
+/** @import {Store} from '../store.js' */
+
 /** @import {Scan} from './row.js' */
 /** @import {ListedTicket} from '../../../rules/api.js' */
 /** @import {JudgedTicket} from '../../../rules/verdict.js' */
@@ -30,7 +32,7 @@ const PASSAGES_TOLD = 4;
  * @returns {JudgedTicket}
  */
 export function withOwnScans(ticket, scans) {
-  const entries = new Map(ticket.entries.map((entry) => [entry.id || entry, entry]));
+  const entries = new Map(ticket.entries.map((entry) => [entry.id, entry]));
   for (const scan of scans) {
     const { id, checkpoint = '', direction, people, doorLabel } = scan;
     const isOld = Date.parse(scan.scannedAt) <= (ticket.foldedUntil ?? -Infinity);
@@ -77,44 +79,44 @@ export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
 
 /**
  * A ticket as this phone knows it, with the rules of the active door.
+ * @param {Store} store
  * @param {Pick<Scan, 'eventId' | 'code' | 'checkpoint'> & {id?: string}} scan Its own entry is left out.
  * @param {ListedTicket} [newer] In place of the list's.
- * @returns {import('../store.js').Thunk<{ticket: JudgedTicket, door: DoorRules, facts: import('./row.js').TicketFacts} | null>}
+ * @returns {{ticket: JudgedTicket, door: DoorRules, facts: import('./row.js').TicketFacts} | null}
  */
-export const lookUp =
-  ({ id, eventId, code, checkpoint }, newer) =>
-  (_, getState, { ticketList }) => {
-    const assignment = selectAssignment(getState());
-    const door = { ...(assignment && doorRulesOf(assignment)), checkpoint };
-    const scans = selectScansOfCode(getState(), eventId, code);
-    const listed = newer ?? ticketList.get(eventId, code);
-    // Without the list, a ticket is known only for as long as this phone's green has used it up.
-    // An exit lets any ticket out, so its green says nothing of whether the ticket is valid.
-    const green = scans.find(
-      (row) =>
-        row.ticketId && row.direction !== 'out' && row.checkpoint === checkpoint && holdsEntry(row),
-    );
-    const known = listed ?? green;
-    if (!known) return null;
-    const { ticketType, partySize } = known;
-    const { entries, ...ticket } = withOwnScans(
-      listed ? asJudged(listed) : { status: 'valid', ticketType, partySize, entries: [] },
-      scans,
-    );
-    return {
-      ticket: { ...ticket, entries: entries.filter((entry) => entry.id !== id) },
-      door,
-      facts: factsOf(known),
-    };
+export function lookUp({ getState, ticketList }, { id, eventId, code, checkpoint }, newer) {
+  const assignment = selectAssignment(getState());
+  const door = { ...(assignment && doorRulesOf(assignment)), checkpoint };
+  const scans = selectScansOfCode(getState(), eventId, code);
+  const listed = newer ?? ticketList.get(eventId, code);
+  // Without the list, a ticket is known only for as long as this phone's green has used it up.
+  // An exit lets any ticket out, so its green says nothing of whether the ticket is valid.
+  const green = scans.find(
+    (row) =>
+      row.ticketId && row.direction !== 'out' && row.checkpoint === checkpoint && holdsEntry(row),
+  );
+  const known = listed ?? green;
+  if (!known) return null;
+  const { ticketType, partySize } = known;
+  const { entries, ...ticket } = withOwnScans(
+    listed ? asJudged(listed) : { status: 'valid', ticketType, partySize, entries: [] },
+    scans,
+  );
+  return {
+    ticket: { ...ticket, entries: entries.filter((entry) => entry.id !== id) },
+    door,
+    facts: factsOf(known),
   };
+}
 
 /**
- * @param {Parameters<typeof lookUp>[0] & Pick<Scan, 'scannedAt' | 'people'>} scan At the active door.
+ * @param {Store} store
+ * @param {Parameters<typeof lookUp>[1] & Pick<Scan, 'scannedAt' | 'people'>} scan At the active door.
  * @param {ListedTicket} [newer]
- * @returns {import('../store.js').Thunk<Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}>}
+ * @returns {Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}}
  */
-export const judge = (scan, newer) => (dispatch) => {
-  const known = dispatch(lookUp(scan, newer));
+export function judge(store, scan, newer) {
+  const known = lookUp(store, scan, newer);
   if (!known) return { outcome: 'unknown' };
   const { ticket, door } = known;
   const at = Date.parse(scan.scannedAt);
@@ -125,20 +127,20 @@ export const judge = (scan, newer) => (dispatch) => {
     outcome === 'duplicate' &&
     firstWayIn(entriesAt(ticket.entries, door, at), door.checkpoint ?? '');
   return { ...facts, outcome, reason, firstScan: first ? asFirstScan(first) : undefined };
-};
+}
 
 /**
  * What a scan of a code would give at the active door, by this phone's knowledge. Nothing is spent.
+ * @param {Store} store
  * @param {string} code
- * @returns {import('../store.js').Thunk<Preview | null>} Null when the phone knows no such ticket.
+ * @returns {Preview | null} Null when the phone knows no such ticket.
  */
-export const previewTicket =
-  (code) =>
-  (dispatch, getState, { serverClock }) => {
-    const session = selectAssignment(getState())?.session;
-    const known = session && dispatch(lookUp({ ...session, id: undefined, code }));
-    if (!known) return null;
-    const { ticket, door, facts } = known;
-    const now = serverClock.now();
-    return { ...facts, ...partyAt(ticket, door, now), ruling: judgeTicket(ticket, door, now) };
-  };
+export function previewTicket(store, code) {
+  const { getState, serverClock } = store;
+  const session = selectAssignment(getState())?.session;
+  const known = session && lookUp(store, { ...session, id: undefined, code });
+  if (!known) return null;
+  const { ticket, door, facts } = known;
+  const now = serverClock.now();
+  return { ...facts, ...partyAt(ticket, door, now), ruling: judgeTicket(ticket, door, now) };
+}

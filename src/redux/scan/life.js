@@ -26,23 +26,18 @@ export const LIFE = /** @type {const} */ ({
   },
   // Pending: the server does not know what the door showed.
   queued: { answered: 'answered', undone: 'queued', eventDeleted: 'gone' },
-  // Pending again: it has been undone, or the server that answered it has been restored.
+  // Pending again, since it has been undone.
   resending: {
     answered: 'answered',
     undone: 'resending',
-    serverRestored: 'resending',
     eventDeleted: 'gone',
   },
+  // Pending again, since a restore may have lost it. Its receipt is all that the server needs.
+  lost: { answered: 'answered', undone: 'resending', eventDeleted: 'gone' },
   // It goes up with a later sync. No ticket depends on it, so it holds nobody back.
   noted: { answered: 'answered', removed: 'gone', eventDeleted: 'gone' },
-  // The server has it. While it is a conflict, each sync asks whether that has been settled.
-  answered: {
-    answered: 'answered',
-    undone: 'resending',
-    serverRestored: 'resending',
-    removed: 'gone',
-    eventDeleted: 'gone',
-  },
+  // The server has it.
+  answered: { undone: 'resending', serverRestored: 'lost', removed: 'gone', eventDeleted: 'gone' },
   gone: {},
 });
 
@@ -68,7 +63,8 @@ export const isUnderWay = ({ state }) => 'interrupted' in LIFE[state];
  * It counts as queued, and blocks leaving.
  * @param {Living} scan
  */
-export const isPending = ({ state }) => state === 'queued' || state === 'resending';
+export const isPending = ({ state }) =>
+  state === 'queued' || state === 'resending' || state === 'lost';
 
 /**
  * The next upload takes it.

@@ -4,7 +4,7 @@ import { mentionsInvitation } from '../connection/invitation.js';
 import { selectUser } from '../connection/user.js';
 import { selectAssignment } from '../door/selectors.js';
 
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
 /**
  * A code as it was shown to one user at one door.
@@ -40,55 +40,55 @@ function inOtherCase(text, template, codes) {
 }
 
 /**
+ * @param {Store} store
  * @param {string} read
  * @param {Presentation['source']} source
- * @returns {Thunk<Presentation | null>} Null with no door to scan at.
+ * @returns {Presentation | null} Null with no door to scan at.
  */
-export const presentationOf =
-  (read, source) =>
-  (_, getState, { ticketList }) => {
-    const assignment = selectAssignment(getState());
-    const user = selectUser(getState());
-    if (!assignment || !user) return null;
-    const { event, session } = assignment;
-    const text = read.trim();
-    const shown = { text, source, assignment, userId: user.id };
-    if (mentionsInvitation(text)) {
-      return { ...shown, parsed: null, isListed: false, isInvitation: true, key: text };
-    }
-    const list = ticketList.of(event.id)?.contents;
-    let picked = pickCode(text, event.barcode, (code) => list?.tickets.has(code));
-    if (list && source === 'typed' && !picked?.isListed) {
-      picked = inOtherCase(text, event.barcode, list.tickets.keys()) ?? picked;
-    }
-    const parsed = picked && { code: picked.code, eventId: picked.eventId };
-    const ours = picked && !namesOtherEvent(picked, event.id) ? picked : null;
-    const key = `${session.id}|${ours?.code ?? text}`;
-    const isListed = !!ours && (ours.isListed || !list?.takenAt);
-    return { ...shown, parsed, isListed, key };
-  };
+export function presentationOf({ getState, ticketList }, read, source) {
+  const assignment = selectAssignment(getState());
+  const user = selectUser(getState());
+  if (!assignment || !user) return null;
+  const { event, session } = assignment;
+  const text = read.trim();
+  const shown = { text, source, assignment, userId: user.id };
+  if (mentionsInvitation(text)) {
+    return { ...shown, parsed: null, isListed: false, isInvitation: true, key: text };
+  }
+  const list = ticketList.of(event.id)?.contents;
+  let picked = pickCode(text, event.barcode, (code) => list?.tickets.has(code));
+  if (list && source === 'typed' && !picked?.isListed) {
+    picked = inOtherCase(text, event.barcode, list.tickets.keys()) ?? picked;
+  }
+  const parsed = picked && { code: picked.code, eventId: picked.eventId };
+  const ours = picked && !namesOtherEvent(picked, event.id) ? picked : null;
+  const key = `${session.id}|${ours?.code ?? text}`;
+  const isListed = !!ours && (ours.isListed || !list?.takenAt);
+  return { ...shown, parsed, isListed, key };
+}
 
 /**
  * Whether typed text is for certain a whole barcode: a ticket on this phone's list, or an invitation.
+ * @param {Store} store
  * @param {string} text
- * @returns {Thunk<boolean>}
+ * @returns {boolean}
  */
-export const isRecognised =
-  (text) =>
-  (dispatch, _, { ticketList }) => {
-    const presentation = dispatch(presentationOf(text, 'typed'));
-    if (!presentation?.isListed) return !!presentation?.isInvitation;
-    return !!ticketList.get(presentation.assignment.event.id, presentation.parsed?.code ?? '');
-  };
+export function isRecognised(store, text) {
+  const { ticketList } = store;
+  const presentation = presentationOf(store, text, 'typed');
+  if (!presentation?.isListed) return !!presentation?.isInvitation;
+  return !!ticketList.get(presentation.assignment.event.id, presentation.parsed?.code ?? '');
+}
 
 /**
  * The rule for the code field, by the door's list and barcode template. An empty field is no error.
- * @returns {Thunk<import('yup').AnyObjectSchema>}
+ * @param {Store} store
+ * @returns {import('yup').AnyObjectSchema}
  */
-export const codeSchema = () => (dispatch) =>
+export const codeSchema = (store) =>
   object({
     code: string().test((text = '') => {
-      const presentation = text.trim() ? dispatch(presentationOf(text, 'typed')) : null;
+      const presentation = text.trim() ? presentationOf(store, text, 'typed') : null;
       return !presentation || !!presentation.parsed || !!presentation.isInvitation;
     }),
   });

@@ -32,6 +32,7 @@ import { isPending } from './life.js';
  * @property {number} [people] How many of the party it was for. Absent for one.
  * @property {string} timezone The event's.
  * @property {string} closesAt The session's, which starts the row's 7 days.
+ * @property {string} [doorReceipt] The assignment's.
  * @property {string} rawCode Empty for a read that is no ticket code.
  * @property {string} code The ticket code within `rawCode`.
  * @property {string} scannedAt
@@ -62,7 +63,8 @@ import { isPending } from './life.js';
  * @property {Verdict} [serverOutcome] It echoes a door's rejection, so it is not for showing.
  * @property {Verdict} [verdict] The server's own decision.
  * @property {Reason} [verdictReason]
- * @property {string} [cursor] A place in the event's timeline that has the scan.
+ * @property {string} [cursor] A place in the event's timeline that has the scan. A restore clears it.
+ * @property {string} [receipt]
  */
 
 /**
@@ -138,3 +140,9 @@ export const NO_NAMES = { holderName: undefined, note: undefined };
 
 /** @param {Scan} scan */
 export const namesGuest = ({ holderName, note }) => Boolean(holderName || note);
+
+/**
+ * A restore may have lost it, and the server is yet to be handed its receipt.
+ * @param {Scan} scan
+ */
+export const awaitsHandBack = ({ receipt, cursor }) => receipt !== undefined && !cursor;

@@ -2,7 +2,7 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import { conflictOf } from '../../../rules/conflict.js';
 import { parseCursor } from '../../../rules/cursor.js';
 import { isInUndoWindow, QUEUE_LIMIT, QUEUE_WARNING } from '../../../rules/limits.js';
-import { selectNow } from '../connection/state.js';
+import { selectIsOtherDatabase, selectNow } from '../connection/state.js';
 import { selectAssignment, selectAssignments } from '../door/selectors.js';
 import { isPending, isUnderWay, isUnsent } from './life.js';
 import { holdsEntry, oldestFirst } from './row.js';
@@ -47,7 +47,7 @@ const summarise = weakMapMemoize(
         if (isUnsent(scan)) rows.unsent.push(scan);
         if (conflictOf(scan)) rows.conflicts.push(scan);
         if (scan.state === 'queued') queued += 1;
-        else if (scan.state === 'resending') resending += 1;
+        else if (isPending(scan)) resending += 1;
       }
     }
     return { ...rows, queued, resending };
@@ -146,13 +146,12 @@ const selectDeliverable = createSelector(
 );
 
 /**
- * All that an upload would send now, oldest first, and then the conflicts to ask about again.
+ * All that an upload would send now, oldest first.
  * @param {State} state
  */
 export function selectUploads(state) {
   const own = selectSummaries(state).flatMap(({ unsent }) => unsent);
-  const conflicts = selectTotals(state).conflicts.filter((scan) => !isUnsent(scan));
-  return [...[...selectDeliverable(state), ...own].sort(oldestFirst), ...conflicts];
+  return [...selectDeliverable(state), ...own].sort(oldestFirst);
 }
 
 /** The unsent scans that the server would not take from this user, when it was last asked. */
@@ -166,11 +165,11 @@ export const selectOwnRefused = createSelector([selectRefused, selectUserId], (s
 );
 
 /**
- * How many scans hold the user back from leaving.
+ * How many scans hold the user back from leaving. Those that no sync can deliver do not.
  * @param {State} state
  */
 export const selectSyncableCount = (state) =>
-  selectQueueSize(state) - selectOwnRefused(state).length;
+  selectIsOtherDatabase(state) ? 0 : selectQueueSize(state) - selectOwnRefused(state).length;
 
 /**
  * Whether a sync has anything new to send.

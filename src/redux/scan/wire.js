@@ -40,8 +40,7 @@ export const toUpload = (scan, senderId) => ({
   madeBy: scan.userId === senderId ? undefined : scan.userId,
   checkpoint: scan.checkpoint ?? '',
   direction: scan.direction ?? 'in',
-  eventId: scan.eventId,
-  doorLabel: scan.doorLabel,
+  doorReceipt: scan.doorReceipt,
   undoneAt: scan.undoneAt,
   unconfirmed: scan.unconfirmed,
   resent: scan.serverOutcome && { mode: scan.mode },
@@ -49,12 +48,12 @@ export const toUpload = (scan, senderId) => ({
 
 /**
  * What a row keeps of an answer. What the door was shown is left alone.
- * @param {Omit<import('../../../rules/api.js').BatchResult, 'scanId'>} answer
+ * @param {Omit<import('../../../rules/api.js').ScanResult, 'scanId'>} answer
  * @returns {Partial<Scan>}
  */
 export function fromAnswer(answer) {
-  const { serverOutcome, verdict, reason, ticket, listed, firstScan, undoneAt, settledAt, cursor } =
-    answer;
+  const { serverOutcome, verdict, reason, undoneAt, settledAt, cursor, receipt } = answer;
+  const { ticket, listed, firstScan } = answer;
   const facts = ticket ? { ...ticket, ticketId: ticket.id } : listed;
   return {
     serverOutcome,
@@ -63,6 +62,7 @@ export function fromAnswer(answer) {
     undoneAt,
     settledAt,
     cursor,
+    receipt,
     ...(facts && factsOf(facts)),
     ...(firstScan && { firstScan }),
   };

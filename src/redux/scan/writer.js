@@ -2,13 +2,14 @@
 import { conflictOf } from '../../../rules/conflict.js';
 import { isInUndoWindow } from '../../../rules/limits.js';
 import { isGreen } from '../../../rules/verdict.js';
+import { SAVE_RETRY } from '../services/storage.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
 import { holdsEntry, namesGuest, NO_NAMES } from './row.js';
 import { findRow, scansWritten } from './rowsState.js';
 import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js';
 
 /** @import {Scan} from './row.js' */
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
 /**
  * @typedef {object} Change
@@ -18,21 +19,22 @@ import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js'
  * @property {Partial<Scan>} [facts]
  */
 
-const SAVE_RETRY = 2000;
-
 /**
+ * @param {Store} store
  * @param {Scan[]} scans
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Promise<boolean>}
  */
-const save =
-  (scans) =>
-  async (dispatch, getState, { clock, scanLog }) => {
-    if (await scanLog.write(scans)) return true;
-    clock.after(SAVE_RETRY, () =>
-      dispatch(save(scans.map((old) => findRow(getState().scans, old) ?? gone(old)))),
-    );
-    return false;
-  };
+async function save(store, scans) {
+  const { getState, clock, scanLog } = store;
+  if (await scanLog.write(scans)) return true;
+  clock.after(SAVE_RETRY, () =>
+    save(
+      store,
+      scans.map((old) => findRow(getState().scans, old) ?? gone(old)),
+    ),
+  );
+  return false;
+}
 
 /**
  * @param {Scan} scan
@@ -41,64 +43,60 @@ const save =
 const gone = (scan) => ({ ...scan, state: 'gone' });
 
 /**
- * What the list says of a scan that its row lacks: that its guest has been erased, or that the entry
- * which the server has of it was undone, as by the organizer.
+ * Whether a row still names a guest whom the list has as erased.
  * @param {Scan} scan
  * @param {import('../services/tickets/ticketList.js').TicketList} ticketList
- * @returns {Partial<Scan> | null}
  */
-function listNews(scan, ticketList) {
-  const listed = ticketList.get(scan.eventId, scan.code);
-  const isErased = listed?.erased && namesGuest(scan);
-  const mayBeUndone =
-    scan.state === 'answered' && holdsEntry(scan) && !ticketList.isOutdated(scan.eventId);
-  const undoneAt = mayBeUndone && listed?.log?.find(({ id }) => id === scan.id)?.undoneAt;
-  return isErased || undoneAt ? { ...(isErased && NO_NAMES), ...(undoneAt && { undoneAt }) } : null;
+const namesErased = (scan, ticketList) =>
+  namesGuest(scan) && ticketList.get(scan.eventId, scan.code)?.erased;
+
+/**
+ * @param {Store} store
+ * @param {Change[]} changes At most one for each row.
+ * @returns {Promise<boolean>} Whether they are on disk. If not, it keeps trying.
+ */
+export async function writeScans(store, changes) {
+  const { dispatch, getState, ticketList } = store;
+  const changed = changes.flatMap(({ scan, move, facts }) => {
+    const row = scan.state === 'new' ? scan : findRow(getState().scans, scan);
+    const state = row && (move ? stateAfter(row.state, move) : row.state);
+    if (!row || !state) return [];
+    const next = { ...row, ...facts, state };
+    // The list may have heard of an erasure while the scan's own answer was on its way.
+    return namesErased(next, ticketList) ? { ...next, ...NO_NAMES } : next;
+  });
+  if (changed.length === 0) return true;
+  dispatch(scansWritten(changed));
+  store.runtime.search?.review(changed.map(({ code }) => code));
+  return save(store, changed);
 }
 
 /**
- * @param {Change[]} changes At most one for each row.
- * @returns {Thunk<Promise<boolean>>} Whether they are on disk. If not, it keeps trying.
- */
-export const writeScans =
-  (changes) =>
-  async (dispatch, getState, { ticketList }) => {
-    const changed = changes.flatMap(({ scan, move, facts }) => {
-      const row = scan.state === 'new' ? scan : findRow(getState().scans, scan);
-      const state = row && (move ? stateAfter(row.state, move) : row.state);
-      if (!row || !state) return [];
-      const next = { ...row, ...facts, state };
-      // The list may have heard its news while the scan's own answer was on its way.
-      return { ...next, ...listNews(next, ticketList) };
-    });
-    if (changed.length === 0) return true;
-    dispatch(scansWritten(changed));
-    return dispatch(save(changed));
-  };
-
-/**
- * Copies the list's news to these scans' rows, which outlive the list.
+ * Takes erased guests' names off these scans' rows, which outlive the list.
+ * @param {Store} store
  * @param {Scan[]} scans
- * @returns {Thunk}
  */
-export const noteListNews =
-  (scans) =>
-  (dispatch, _, { ticketList }) => {
-    const changed = scans.filter((scan) => listNews(scan, ticketList));
-    dispatch(writeScans(changed.map((scan) => ({ scan }))));
-  };
+export function forgetErasedNames(store, scans) {
+  const { ticketList } = store;
+  const changed = scans.filter((scan) => namesErased(scan, ticketList));
+  writeScans(
+    store,
+    changed.map((scan) => ({ scan })),
+  );
+}
 
 /**
  * Also settles the ticket's earlier rejections at once, since their guest is now in.
+ * @param {Store} store
  * @param {Scan} scan A green whose card is up.
- * @returns {Thunk<Promise<boolean>>}
+ * @returns {Promise<boolean>}
  */
-export const noteShown = (scan) => (dispatch, getState) => {
-  const settled = selectScansOfTicket(getState(), scan)
+export function noteShown(store, scan) {
+  const settled = selectScansOfTicket(store.getState(), scan)
     .filter((row) => !isGreen(row.outcome) && conflictOf(row))
     .map((row) => ({ scan: row, facts: { settledAt: scan.scannedAt } }));
-  return dispatch(writeScans([{ scan, move: 'shown' }, ...settled]));
-};
+  return writeScans(store, [{ scan, move: 'shown' }, ...settled]);
+}
 
 /**
  * A damaged row must not keep the others from loading.
@@ -109,34 +107,33 @@ const isWhole = (scan) =>
 
 /**
  * Loads the stored rows, and queues those that the app was deciding when it died.
- * @returns {Thunk<Promise<void>>}
+ * @param {Store} store
  */
-export const loadScans =
-  () =>
-  async (dispatch, getState, { scanLog }) => {
-    dispatch(scansWritten((await scanLog.load()).filter(isWhole)));
-    for (const scan of selectAllScans(getState()).filter(isUnderWay)) {
-      const facts = isGreen(scan.outcome)
-        ? { unconfirmed: true }
-        : { mode: /** @type {const} */ ('offline') };
-      dispatch(writeScans([{ scan, move: 'interrupted', facts }]));
-    }
-  };
+export async function loadScans(store) {
+  const { dispatch, getState, scanLog } = store;
+  dispatch(scansWritten((await scanLog.load()).filter(isWhole)));
+  for (const scan of selectAllScans(getState()).filter(isUnderWay)) {
+    const facts = isGreen(scan.outcome)
+      ? { unconfirmed: true }
+      : { mode: /** @type {const} */ ('offline') };
+    writeScans(store, [{ scan, move: 'interrupted', facts }]);
+  }
+}
 
 /**
  * Takes back a green that the user gave. The undo is queued like a scan, so it needs no network.
+ * @param {Store} store
  * @param {string} id
- * @returns {Thunk<Promise<'done' | 'too_late' | 'refused'>>}
+ * @returns {Promise<'done' | 'too_late' | 'refused'>}
  */
-export const undoScan =
-  (id) =>
-  async (dispatch, getState, { serverClock }) => {
-    const scan = selectScan(getState(), id);
-    if (scan?.undoneAt) return 'done';
-    if (!scan || !holdsEntry(scan)) return 'refused';
-    const now = serverClock.now();
-    if (!isInUndoWindow(Date.parse(scan.scannedAt), now)) return 'too_late';
-    const facts = { undoneAt: new Date(now).toISOString() };
-    await dispatch(writeScans([{ scan, move: 'undone', facts }]));
-    return 'done';
-  };
+export async function undoScan(store, id) {
+  const { getState, serverClock } = store;
+  const scan = selectScan(getState(), id);
+  if (scan?.undoneAt) return 'done';
+  if (!scan || !holdsEntry(scan)) return 'refused';
+  const now = serverClock.now();
+  if (!isInUndoWindow(Date.parse(scan.scannedAt), now)) return 'too_late';
+  const facts = { undoneAt: new Date(now).toISOString() };
+  await writeScans(store, [{ scan, move: 'undone', facts }]);
+  return 'done';
+}

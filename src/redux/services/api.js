@@ -1,22 +1,13 @@
-import { SEEN_HEADER } from '../../../rules/api.js';
-import { formatPhoneReport, PHONE_HEADER } from '../../../rules/phoneReport.js';
+import { formatPhoneReport, PHONE_HEADER, SEEN_HEADER } from '../../../rules/headers.js';
 import { OUTCOMES } from '../../../rules/verdict.js';
 import { createCaller } from './http.js';
 
 /** @typedef {import('./http.js').CallOptions} CallOptions */
-/** @import {Failure} from './http.js' */
+/** @import * as Wire from '../../../rules/api.js' */
 /** @import {AxiosResponse as Response} from 'axios' */
 /**
  * @template T
  * @typedef {import('./http.js').Reply<T>} Reply
- */
-
-/**
- * What an invitation offers. `joins` says that its doors go to the account that is signed in.
- * @typedef {{state: 'yours' | 'used' | 'cancelled' | 'ended' | 'inactive' | 'invalid'}
- *   | {state: 'open', organizer: string, isLead: boolean, joins: boolean, doors: OfferedDoor[]}} Offer
- * @typedef {{sessionId: string, doorLabel: string, eventName: string, opensAt: string,
- *   closesAt: string, timezone: string}} OfferedDoor
  */
 
 /** @param {any} value */
@@ -34,7 +25,7 @@ const hasTickets = ({ data }) => data?.takenAt && data.cursor && Array.isArray(d
 /**
  * The calls of docs/api.md.
  * @param {Parameters<typeof createCaller>[0] & {seenCursors: () => string[],
- *   report: () => import('../../../rules/phoneReport.js').PhoneReport | null}} options
+ *   report: () => import('../../../rules/headers.js').PhoneReport | null}} options
  */
 export function createApi({ seenCursors, report, ...options }) {
   const call = createCaller(options);
@@ -58,18 +49,18 @@ export function createApi({ seenCursors, report, ...options }) {
     token: options.token,
     /**
      * @param {{email: string, password: string}} data
-     * @returns {Promise<Reply<import('../../../rules/api.js').LoginReply>>}
+     * @returns {Promise<Reply<Wire.LoginReply>>}
      */
     login: (data) => call({ method: 'post', url: '/auth/login', data }, hasUser, { patient: true }),
     /**
-     * @param {{invite: string, displayName?: string}} data
-     * @returns {Promise<Reply<import('../../../rules/api.js').LoginReply>>}
+     * @param {Wire.Acceptance} data
+     * @returns {Promise<Reply<Wire.LoginReply>>}
      */
     invite: (data) =>
       call({ method: 'post', url: '/auth/invite', data }, hasUser, { patient: true }),
     /**
      * @param {string} invite
-     * @returns {Promise<Reply<Offer>>}
+     * @returns {Promise<Reply<Wire.Offer>>}
      */
     lookAtInvite: (invite) =>
       call(
@@ -83,7 +74,7 @@ export function createApi({ seenCursors, report, ...options }) {
     health: (options) => call({ url: '/health' }, () => true, options),
     /**
      * @param {CallOptions} options
-     * @returns {Promise<Reply<import('../../../rules/api.js').Assignment[]>>}
+     * @returns {Promise<Reply<Wire.Assignment[]>>}
      */
     sessions: (options) =>
       doorCall(
@@ -94,44 +85,35 @@ export function createApi({ seenCursors, report, ...options }) {
     /**
      * @param {string} sessionId
      * @param {CallOptions} options
-     * @returns {Promise<Reply<import('../../../rules/api.js').Snapshot>>}
+     * @returns {Promise<Reply<Wire.Snapshot>>}
      */
     snapshot: (sessionId, options) =>
       doorCall({ url: `/sessions/${sessionId}/snapshot` }, hasTickets, options),
     /**
      * @param {string} sessionId
-     * @param {string} after A cursor.
+     * @param {{after?: string, known: number}} params
      * @param {CallOptions} options
-     * @returns {Promise<Reply<import('../../../rules/api.js').Changes>>}
+     * @returns {Promise<Reply<Wire.Changes>>}
      */
-    changes: (sessionId, after, options) =>
+    changes: (sessionId, { after, known }, options) =>
       doorCall(
-        { url: `/sessions/${sessionId}/changes?after=${after}` },
-        (reply) => hasTickets(reply) && isAssignment(reply.data.assignment),
+        { url: `/sessions/${sessionId}/changes?known=${known}${after ? `&after=${after}` : ''}` },
+        (reply) => hasTickets(reply) && reply.data.assignments?.every(isAssignment),
         options,
       ),
+
     /**
-     * @param {string} sessionId
-     * @returns {Promise<Reply<import('../../../rules/api.js').ConflictsReply>>}
-     */
-    conflicts: (sessionId) =>
-      doorCall(
-        { url: `/sessions/${sessionId}/conflicts` },
-        ({ data }) => Array.isArray(data?.conflicts),
-        { patient: true },
-      ),
-    /**
-     * @param {import('../../../rules/api.js').ScanRequest} data
-     * @returns {Promise<Reply<import('../../../rules/api.js').ValidateReply>>}
+     * @param {Wire.ScanRequest} data
+     * @returns {Promise<Reply<Wire.ValidateReply>>}
      */
     validate: (data) =>
       doorCall({ method: 'post', url: '/scans/validate', data }, (reply) =>
         isOutcome(reply.data?.outcome),
       ),
     /**
-     * @param {import('../../../rules/api.js').BatchItem[]} scans
+     * @param {Wire.BatchItem[]} scans
      * @param {CallOptions} options
-     * @returns {Promise<Reply<import('../../../rules/api.js').BatchReply>>}
+     * @returns {Promise<Reply<Wire.BatchReply>>}
      */
     batch: (scans, options) =>
       doorCall(
@@ -140,11 +122,23 @@ export function createApi({ seenCursors, report, ...options }) {
         options,
       ),
     /**
+     * @param {Wire.HandedBack[]} scans
+     * @param {CallOptions} options
+     * @returns {Promise<Reply<Wire.HandBackReply>>}
+     */
+    handBack: (scans, options) =>
+      call(
+        { method: 'post', url: '/scans/receipts', data: { scans } },
+        ({ data }) => data?.results?.length === scans.length,
+        options,
+      ),
+
+    /**
      * @param {string[]} ids
-     * @returns {Promise<Reply<{erased: string[]}>>}
+     * @returns {Promise<Reply<Wire.ErasuresReply>>}
      */
     erasures: (ids) =>
-      call(
+      doorCall(
         { method: 'post', url: '/erasures', data: { ids } },
         ({ data }) => Array.isArray(data?.erased),
         { patient: true },

@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { SERVER_TIME_HEADER } from '../../../rules/api.js';
+import { ORG_HEADER, SERVER_TIME_HEADER } from '../../../rules/headers.js';
 import { REQUEST_TIMEOUT } from '../../../rules/limits.js';
 
 /** A download may take as long as it needs, but not stall for longer than this. */
@@ -14,7 +14,8 @@ const LONG_TIMEOUT = 10_000;
  * @property {(bytes: number) => void} [onProgress] Makes the call a download.
  */
 /** @typedef {'unreachable' | 'unauthorized' | 'forbidden' | 'throttled' | 'refused'} Failure */
-/** @typedef {'no_network' | 'timeout' | 'not_our_server' | 'cannot_write' | 'busy' | 'server_error'} Cause */
+/** @typedef {'no_network' | 'timeout' | 'not_our_server' | 'other_database' | 'cannot_write'
+ *   | 'busy' | 'server_error'} Cause */
 /**
  * @typedef {object} Failed
  * @property {false} ok
@@ -47,7 +48,8 @@ function failureOf({ status, headers, data }) {
   const { code, eventIds } = data ?? {};
   const retryAfter = Number(headers['retry-after']) || undefined;
   const known = { ok: /** @type {const} */ (false), code, eventIds, retryAfter };
-  if (code === 'cannot_write') return { ...known, failure: 'unreachable', cause: code };
+  if (code === 'cannot_write' || code === 'other_database')
+    return { ...known, failure: 'unreachable', cause: code };
   if (FAILURES[status]) return { ...known, ...FAILURES[status] };
   if (status >= 400 && status < 500) return { ...known, failure: 'refused' };
   return { ...known, failure: 'unreachable', cause: 'server_error' };
@@ -66,15 +68,17 @@ const bytesOf = ({ loaded, event }) => Math.max(loaded, event?.target?.responseT
  * @param {object} options
  * @param {string} options.server
  * @param {string} [options.token]
+ * @param {string} [options.orgId] The token's.
  * @param {import('./clock.js').Clock} options.clock
  * @param {import('./clock.js').ServerClock} options.serverClock
  * @param {() => string} options.newId
  * @param {import('axios').AxiosAdapter} [options.adapter]
  */
-export function createCaller({ server, token, clock, serverClock, newId, adapter }) {
+export function createCaller({ server, token, orgId, clock, serverClock, newId, adapter }) {
   const http = axios.create({ baseURL: server, adapter, maxRedirects: 0, validateStatus: null });
   http.interceptors.request.use((config) => {
     if (token) config.headers.Authorization = `Bearer ${token}`;
+    if (orgId) config.headers[ORG_HEADER] = orgId;
     // A Wi-Fi portal can answer any address with a page that may be cached for a year. No cache,
     // in a phone, a browser or a proxy, has a page for an address that is used only once.
     if (config.method === 'get') config.params = { once: newId() };

@@ -1,6 +1,6 @@
 import { createApi } from './api.js';
 
-/** @typedef {{server: string, token?: string}} Target */
+/** @typedef {{server: string, token?: string, orgId?: string}} Target */
 
 /**
  * The one owner of the connection to the server. `api` is a new object for each sign-in, by which
@@ -16,8 +16,8 @@ export function createLink(services) {
    * For calls outside a sign-in.
    * @param {Target} target
    */
-  const to = ({ server, token }) =>
-    createApi({ ...services, server, token, report: () => report() });
+  const to = ({ server, token, orgId }) =>
+    createApi({ ...services, server, token, orgId, report: () => report() });
 
   return {
     to,

@@ -1,6 +1,6 @@
 import { isGreen } from '../../../rules/verdict.js';
 import { SCAN_PREFIX } from './scanLog.js';
-import { migrateLists } from './tickets/migrate.js';
+import { addLogs, migrateLists } from './tickets/migrate.js';
 
 /** @import {Storage} from './storage.js' */
 
@@ -92,7 +92,7 @@ async function migrateFrom1(storage) {
  * killed in the middle of a step, so each must be safe to run again over its own work.
  * @type {((storage: Storage) => Promise<void>)[]}
  */
-const STEPS = [migrateFrom1, migrateFrom2];
+const STEPS = [migrateFrom1, migrateFrom2, addLogs];
 
 export const STORAGE_FORMAT = STEPS.length + 1;
 

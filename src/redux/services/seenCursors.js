@@ -1,5 +1,5 @@
-import { SEEN_LIMIT } from '../../../rules/api.js';
 import { parseCursor } from '../../../rules/cursor.js';
+import { SEEN_LIMIT } from '../../../rules/headers.js';
 
 const KEY = 'seen';
 

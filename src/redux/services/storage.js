@@ -1,5 +1,8 @@
 const KEYS_PER_CALL = 500;
 
+/** How soon a write that failed is tried again. */
+export const SAVE_RETRY = 2000;
+
 /**
  * @typedef {Pick<import('@react-native-async-storage/async-storage').AsyncStorage,
  *   'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'>} Disk

@@ -2,11 +2,11 @@ import { oneAtATime } from '../../../rules/oneAtATime.js';
 
 /**
  * `invitations` has the secrets of those that this sign-in has taken.
- * @typedef {{server: string, token: string, userId: string, invitations?: string[]}} Credentials
+ * @typedef {{server: string, token: string, userId: string, orgId?: string, invitations?: string[]}} Credentials
  */
 /**
  * The token of a user who has signed out, kept only to end it at its server.
- * @typedef {{server: string, token: string, at: number}} Retired
+ * @typedef {{server: string, token: string, orgId?: string, at: number}} Retired
  */
 /** @typedef {Partial<Credentials> & {retired?: Retired[]}} KeychainEntry */
 
@@ -36,7 +36,11 @@ export function createTokens(keychain) {
 
   /** @param {number} at */
   function retireCurrent(at) {
-    if (current) retired = [...retired, { server: current.server, token: current.token, at }];
+    if (current)
+      retired = [
+        ...retired,
+        { server: current.server, token: current.token, orgId: current.orgId, at },
+      ];
     current = null;
   }
 

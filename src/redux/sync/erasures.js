@@ -1,5 +1,9 @@
-/** What the server has erased must leave the phone too, whoever is signed in, or nobody. */
-import { ERASURE_LIMIT } from '../../../rules/api.js';
+/**
+ * What the server has erased must leave the phone too, whoever is signed in, or nobody. The same call
+ * tells a phone with nobody signed in of a restore.
+ */
+import { ERASURE_LIMIT } from '../../../rules/limits.js';
+import { ask } from '../connection/ask.js';
 import { isPending } from '../scan/life.js';
 import { namesGuest, NO_NAMES } from '../scan/row.js';
 import { selectAllScans } from '../scan/selectors.js';
@@ -7,7 +11,7 @@ import { writeScans } from '../scan/writer.js';
 import { inChunks } from '../services/storage.js';
 
 /** @import {Scan} from '../scan/row.js' */
-/** @import {Thunk} from '../store.js' */
+/** @import {Store} from '../store.js' */
 
 /**
  * A deleted event's scans all go, since no server can take them any more. A deleted account's unsent
@@ -27,20 +31,23 @@ function erasureOf(scan, erased) {
   return Object.keys(facts).length > 0 ? [{ scan, facts }] : [];
 }
 
-/** @returns {Thunk<Promise<void>>} */
-export const askForErasures =
-  () =>
-  async (dispatch, getState, { link }) => {
-    const { server } = getState().account;
-    const ids = new Set(
-      selectAllScans(getState()).flatMap(({ eventId, userId }) => [eventId, userId]),
+/** @param {Store} store */
+export async function askForErasures(store) {
+  const { getState, runtime } = store;
+  const ids = new Set(
+    selectAllScans(getState()).flatMap(({ eventId, userId }) => [eventId, userId]),
+  );
+  for (const some of inChunks([...ids], ERASURE_LIMIT)) {
+    const reply = await ask(store, (api) => api.erasures(some), {
+      isProbe: false,
+      needsSignIn: false,
+    });
+    if (!reply.ok) continue;
+    if (reply.data.restored) runtime.restore.recover(reply.data.restored);
+    const erased = new Set(reply.data.erased);
+    await writeScans(
+      store,
+      selectAllScans(getState()).flatMap((scan) => erasureOf(scan, erased)),
     );
-    for (const some of server ? inChunks([...ids], ERASURE_LIMIT) : []) {
-      const reply = await link.to({ server }).erasures(some);
-      if (!reply.ok || reply.data.erased.length === 0) continue;
-      const erased = new Set(reply.data.erased);
-      await dispatch(
-        writeScans(selectAllScans(getState()).flatMap((scan) => erasureOf(scan, erased))),
-      );
-    }
-  };
+  }
+}

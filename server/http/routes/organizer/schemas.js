@@ -1,21 +1,30 @@
-import { SCAN_SOURCES } from '../../../../rules/api.js';
-import { PARTY_LIMIT } from '../../../../rules/limits.js';
-import { OUTCOMES, REASONS, TICKET_STATUSES } from '../../../../rules/verdict.js';
-import { PAGE_LIMIT } from '../../../domain/organizerApi/reading.js';
-import { PUSH_LIMIT } from '../../../domain/organizerApi/pushedTickets.js';
+import {
+  CONFLICT,
+  DIRECTION,
+  MODE,
+  OUTCOME,
+  PEOPLE,
+  REASON,
+  SCAN_SOURCE,
+  SESSION_STATUS,
+} from '../../../../rules/api.js';
 import {
   BOOLEAN,
   INTEGER,
   listOf,
+  named,
   object,
   oneOf,
-  SESSION_STATUS,
+  orNull,
   STRING,
   STRING_OR_NULL,
   text,
   TIME,
   TIME_OR_NULL,
-} from '../schemas.js';
+} from '../../../../rules/schema.js';
+import { TICKET_STATUSES } from '../../../../rules/verdict.js';
+import { PUSH_LIMIT } from '../../../domain/organizerApi/pushedTickets.js';
+import { PAGE_LIMIT } from '../../../domain/organizerApi/reading.js';
 
 const REF = { ...STRING, description: "The platform's own id, or ours." };
 const GIVEN_TIME = {
@@ -24,48 +33,53 @@ const GIVEN_TIME = {
 };
 const GIVEN_TIME_OR_NULL = { ...GIVEN_TIME, nullable: true };
 
-/** @param {readonly string[]} words */
-const oneOfOrNull = (words) => ({ ...STRING_OR_NULL, enum: [...words, null] });
-
 const AT_EVENT = object({ eventRef: REF });
 const AT_SESSION = object({ eventRef: REF, sessionRef: REF });
 const AT_ASSIGNMENT = object({ eventRef: REF, sessionRef: REF, email: STRING });
 const IDS = { id: STRING, ref: STRING_OR_NULL };
 const AT_STAFF = object({ email: STRING });
 const AFTER_CURSOR = object({}, { after: STRING });
-const DIRECTION = oneOf(['in', 'out']);
 const EVENT_OPTIONS = { venueLabel: STRING_OR_NULL, barcode: STRING_OR_NULL, daily: BOOLEAN };
 const SESSION_RULES = { checkpoint: STRING_OR_NULL, exit: BOOLEAN, reentry: BOOLEAN };
 
-export const EVENT = object({
-  ...IDS,
-  orgId: STRING,
-  name: STRING,
-  startsAt: TIME,
-  endsAt: TIME,
-  timezone: STRING,
-  ...EVENT_OPTIONS,
-});
+const EVENT = named(
+  'Event',
+  object({
+    ...IDS,
+    orgId: STRING,
+    name: STRING,
+    startsAt: TIME,
+    endsAt: TIME,
+    timezone: STRING,
+    ...EVENT_OPTIONS,
+  }),
+);
 
-export const SESSION = object({
-  ...IDS,
-  eventId: STRING,
-  doorLabel: STRING,
-  opensAt: TIME,
-  closesAt: TIME,
-  status: SESSION_STATUS,
-  admits: listOf(STRING),
-  ...SESSION_RULES,
-});
+const SESSION = named(
+  'Session',
+  object({
+    ...IDS,
+    eventId: STRING,
+    doorLabel: STRING,
+    opensAt: TIME,
+    closesAt: TIME,
+    status: SESSION_STATUS,
+    admits: listOf(STRING),
+    ...SESSION_RULES,
+  }),
+);
 
-export const ASSIGNMENT = object({
-  id: STRING,
-  sessionId: STRING,
-  userId: STRING,
-  email: STRING,
-  isLead: BOOLEAN,
-  revoked: BOOLEAN,
-});
+const ASSIGNMENT = named(
+  'Assignment',
+  object({
+    id: STRING,
+    sessionId: STRING,
+    userId: STRING,
+    email: STRING,
+    isLead: BOOLEAN,
+    revoked: BOOLEAN,
+  }),
+);
 
 export const GET_EVENTS = {
   operationId: 'listEvents',
@@ -169,36 +183,40 @@ export const DELETE_ASSIGNMENT = {
   params: AT_ASSIGNMENT,
 };
 
-const PEOPLE = { ...INTEGER, minimum: 1, maximum: PARTY_LIMIT };
-
-export const PUSHED_ENTRY = object(
-  { id: { ...STRING, description: "The platform's own, or with isUndone a door's." } },
-  {
-    at: GIVEN_TIME,
-    checkpoint: STRING_OR_NULL,
-    direction: DIRECTION,
-    people: { ...PEOPLE, description: 'By default, the whole party.' },
-    isUndone: BOOLEAN,
-  },
+export const PUSHED_ENTRY = named(
+  'PushedEntry',
+  object(
+    { id: { ...STRING, description: "The platform's own, or with isUndone a door's." } },
+    {
+      at: GIVEN_TIME,
+      checkpoint: STRING_OR_NULL,
+      direction: DIRECTION,
+      people: { ...PEOPLE, description: 'By default, the whole party.' },
+      isUndone: BOOLEAN,
+    },
+  ),
 );
 
 /** Far above any field's own limit, which applies once its white space has been tidied. */
 const PUSHED_TEXT = { ...STRING_OR_NULL, maxLength: 2000 };
 
-export const PUSHED_TICKET = object(
-  { code: STRING },
-  {
-    holderName: PUSHED_TEXT,
-    ticketType: PUSHED_TEXT,
-    status: oneOf(TICKET_STATUSES),
-    note: PUSHED_TEXT,
-    validFrom: GIVEN_TIME_OR_NULL,
-    validUntil: GIVEN_TIME_OR_NULL,
-    partySize: { ...PEOPLE, nullable: true },
-    buyerName: PUSHED_TEXT,
-    order: PUSHED_TEXT,
-    entries: listOf(PUSHED_ENTRY),
-  },
+export const PUSHED_TICKET = named(
+  'PushedTicket',
+  object(
+    { code: STRING },
+    {
+      holderName: PUSHED_TEXT,
+      ticketType: PUSHED_TEXT,
+      status: oneOf(TICKET_STATUSES),
+      note: PUSHED_TEXT,
+      validFrom: GIVEN_TIME_OR_NULL,
+      validUntil: GIVEN_TIME_OR_NULL,
+      partySize: { ...PEOPLE, nullable: true },
+      buyerName: PUSHED_TEXT,
+      order: PUSHED_TEXT,
+      entries: listOf(PUSHED_ENTRY),
+    },
+  ),
 );
 
 export const PUSH_TICKETS = {
@@ -216,33 +234,39 @@ export const PUSH_TICKETS = {
   },
 };
 
-export const ENTRY = object({
-  id: STRING,
-  at: TIME,
-  checkpoint: STRING_OR_NULL,
-  direction: DIRECTION,
-  people: INTEGER,
-  isUndone: BOOLEAN,
-  sessionId: STRING_OR_NULL,
-  doorLabel: STRING_OR_NULL,
-});
+export const ENTRY = named(
+  'Entry',
+  object({
+    id: STRING,
+    at: TIME,
+    checkpoint: STRING_OR_NULL,
+    direction: DIRECTION,
+    people: INTEGER,
+    isUndone: BOOLEAN,
+    sessionId: STRING_OR_NULL,
+    doorLabel: STRING_OR_NULL,
+  }),
+);
 
-export const TICKET = object({
-  id: STRING,
-  version: INTEGER,
-  code: STRING,
-  status: oneOf(TICKET_STATUSES),
-  holderName: STRING,
-  ticketType: STRING,
-  note: STRING,
-  validFrom: TIME_OR_NULL,
-  validUntil: TIME_OR_NULL,
-  partySize: INTEGER,
-  buyerName: STRING,
-  order: STRING,
-  erased: BOOLEAN,
-  entries: listOf(ENTRY),
-});
+export const TICKET = named(
+  'Ticket',
+  object({
+    id: STRING,
+    version: INTEGER,
+    code: STRING,
+    status: oneOf(TICKET_STATUSES),
+    holderName: STRING,
+    ticketType: STRING,
+    note: STRING,
+    validFrom: TIME_OR_NULL,
+    validUntil: TIME_OR_NULL,
+    partySize: INTEGER,
+    buyerName: STRING,
+    order: STRING,
+    erased: BOOLEAN,
+    entries: listOf(ENTRY),
+  }),
+);
 
 export const GET_TICKETS = {
   operationId: 'listTickets',
@@ -259,32 +283,35 @@ export const ERASE_GUEST = {
   body: object({ code: STRING }),
 };
 
-export const SCAN = object({
-  version: INTEGER,
-  scanId: STRING,
-  sessionId: STRING,
-  scannedAt: TIME,
-  doorLabel: STRING,
-  checkpoint: STRING_OR_NULL,
-  staff: STRING_OR_NULL,
-  staffEmail: STRING_OR_NULL,
-  deliveredBy: STRING_OR_NULL,
-  code: STRING_OR_NULL,
-  holderName: STRING_OR_NULL,
-  outcome: oneOf(OUTCOMES),
-  serverOutcome: oneOf(OUTCOMES),
-  verdict: oneOfOrNull(OUTCOMES),
-  reason: oneOfOrNull(Object.keys(REASONS)),
-  conflict: oneOfOrNull(['turned_away', 'let_in']),
-  mode: oneOf(['online', 'offline']),
-  source: oneOfOrNull(SCAN_SOURCES),
-  undoneAt: TIME_OR_NULL,
-  undoneBy: STRING_OR_NULL,
-  settledAt: TIME_OR_NULL,
-  direction: DIRECTION,
-  people: INTEGER,
-  letIn: BOOLEAN,
-});
+const SCAN = named(
+  'Scan',
+  object({
+    version: INTEGER,
+    scanId: STRING,
+    sessionId: STRING,
+    scannedAt: TIME,
+    doorLabel: STRING,
+    checkpoint: STRING_OR_NULL,
+    staff: STRING_OR_NULL,
+    staffEmail: STRING_OR_NULL,
+    deliveredBy: STRING_OR_NULL,
+    code: STRING_OR_NULL,
+    holderName: STRING_OR_NULL,
+    outcome: OUTCOME,
+    serverOutcome: OUTCOME,
+    verdict: orNull(OUTCOME),
+    reason: orNull(REASON),
+    conflict: orNull(CONFLICT),
+    mode: MODE,
+    source: orNull(SCAN_SOURCE),
+    undoneAt: TIME_OR_NULL,
+    undoneBy: STRING_OR_NULL,
+    settledAt: TIME_OR_NULL,
+    direction: DIRECTION,
+    people: INTEGER,
+    letIn: BOOLEAN,
+  }),
+);
 
 export const GET_SCANS = {
   operationId: 'listScans',

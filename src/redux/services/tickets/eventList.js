@@ -1,4 +1,4 @@
-import { parseCursor } from '../../../../rules/cursor.js';
+import { versionAt } from '../../../../rules/cursor.js';
 import { createListWriter } from './listWriter.js';
 import { NO_VERSION } from './pages.js';
 
@@ -15,9 +15,6 @@ import { NO_VERSION } from './pages.js';
 
 /** How many tickets are taken in before a scan gets its turn. */
 const SLICE = 2000;
-
-/** @param {string | null} cursor */
-export const versionAt = (cursor) => parseCursor(cursor ?? '')?.version ?? NO_VERSION;
 
 /**
  * What the phone knows of one event's tickets. A fact is taken only if it is newer than the one in

@@ -33,3 +33,36 @@ export async function migrateLists(storage) {
   }
   await storage.remove([...stored.keys()].filter((key) => OLD_KEY.test(key)));
 }
+
+/**
+ * A list that formats 1 and 2 downloaded has no `log`, only each checkpoint's first way in.
+ * @param {any} old
+ */
+function withLog({ scanId, entries = [], ...ticket }) {
+  const { checkedInAt, doorLabel } = ticket;
+  const waysIn = [
+    ...(checkedInAt ? [{ checkpoint: '', checkedInAt, doorLabel, scanId }] : []),
+    ...entries,
+  ];
+  const log = waysIn.map(({ scanId: id, checkedInAt: at, ...place }) => ({
+    ...{ id: id ?? `imported ${place.checkpoint}`, direction: 'in', people: 1, at },
+    ...place,
+  }));
+  return ticket.log || log.length === 0 ? ticket : { ...ticket, log };
+}
+
+/**
+ * Gives every stored ticket its `log`, a page at a time. This can be cut off and run again.
+ * @param {import('../storage.js').Storage} storage
+ */
+export async function addLogs(storage) {
+  for (const [key, stored] of await storage.readAll(LIST_PREFIX)) {
+    const tickets = stored?.tail ?? stored;
+    const lacksLog = (/** @type {any} */ ticket) =>
+      !ticket?.log && (ticket?.checkedInAt || ticket?.entries);
+    if (!Array.isArray(tickets) || !tickets.some(lacksLog)) continue;
+    const value = stored.tail ? { ...stored, tail: tickets.map(withLog) } : tickets.map(withLog);
+    if (!(await storage.write([[key, value]])))
+      throw new Error('The ticket list could not be saved.');
+  }
+}

@@ -56,7 +56,7 @@ export function inPages(tickets) {
       room = PAGE_SIZE;
     }
     pages[pages.length - 1].push(ticket);
-    room -= 1 + ((ticket.log?.length ?? 0) + (ticket.entries?.length ?? 0)) / ENTRIES_PER_TICKET;
+    room -= 1 + (ticket.log?.length ?? 0) / ENTRIES_PER_TICKET;
   }
   return pages;
 }

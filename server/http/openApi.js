@@ -1,9 +1,9 @@
 import swagger from '@fastify/swagger';
-import { ORGANIZER_PREFIX } from '../routes/organizer/index.js';
-import { DOOR_REPLIES } from './doorReplies.js';
-import { DOOR_OPERATIONS, gatherNamed, REFUSAL, withNames } from './names.js';
+import { REFUSAL } from '../../rules/api.js';
+import { named } from '../../rules/schema.js';
+import { ORGANIZER_PREFIX } from './routes/organizer/index.js';
 
-const OPEN_TO_ALL = ['/health', '/auth/login', '/erasures'];
+const OPEN_TO_ALL = ['/health', '/auth/login', '/erasures', '/scans/receipts'];
 const WITH_OPTIONAL_TOKEN = ['/auth/invite', '/auth/invite/look'];
 
 const NO_CONTENT = { description: 'Done', type: 'null' };
@@ -45,23 +45,25 @@ export async function describeRoutes(api) {
  */
 function describe(schema, url) {
   const isOrganizer = url.startsWith(ORGANIZER_PREFIX);
-  const reply =
-    /** @type {{200?: object} | undefined} */ (schema.response)?.[200] ?? DOOR_REPLIES[url];
-  const operationId = schema.operationId ?? DOOR_OPERATIONS[url];
+  const reply = /** @type {{200?: object} | undefined} */ (schema.response)?.[200];
+  /** @type {(part: object, suffix: string) => object} A part that has a name of its own keeps it. */
+  const withName = (part, suffix) =>
+    named(
+      `${schema.operationId}${suffix}`.replace(/^./, (first) => first.toUpperCase()),
+      part,
+    );
   const success = reply
-    ? { 200: { description: 'Done', ...withNames(reply, `${operationId}Reply`) } }
+    ? { 200: { description: 'Done', ...withName(reply, 'Reply') } }
     : { 204: NO_CONTENT };
-  const refusal = withNames(REFUSAL);
   return {
     ...schema,
-    operationId,
     tags: [isOrganizer ? 'organizer' : 'doors'],
     security: isOrganizer ? [{ key: [] }] : doorSecurity(url),
-    body: schema.body && withNames(schema.body, `${operationId}Request`),
+    body: schema.body && withName(schema.body, 'Request'),
     response: {
       ...success,
-      '4xx': { ...refusal, description: 'Refused, in words for whoever asked' },
-      '5xx': { ...refusal, description: 'The server is busy or cannot write. Repeat the call' },
+      '4xx': { ...REFUSAL, description: 'Refused, in words for whoever asked' },
+      '5xx': { ...REFUSAL, description: 'The server is busy or cannot write. Repeat the call' },
     },
   };
 }
@@ -73,4 +75,23 @@ function describe(schema, url) {
 function doorSecurity(url) {
   if (WITH_OPTIONAL_TOKEN.includes(url)) return [{}, { token: [] }];
   return OPEN_TO_ALL.includes(url) ? [] : [{ token: [] }];
+}
+
+/**
+ * Moves each schema that has a `title` to the components, and leaves a reference to it.
+ * @param {{paths: object, components: object}} document
+ */
+function gatherNamed(document) {
+  /** @type {Record<string, object>} */
+  const schemas = {};
+  const paths = JSON.parse(JSON.stringify(document.paths), (_key, value) => {
+    if (typeof value?.title !== 'string') return value;
+    schemas[value.title] = { ...value, description: undefined };
+    return { $ref: `#/components/schemas/${value.title}` };
+  });
+  return /** @type {any} */ ({
+    ...document,
+    paths,
+    components: { ...document.components, schemas },
+  });
 }
