@@ -171,6 +171,10 @@ const TICKET_FIELDS = {
 };
 
 const TICKET_OPTIONS = {
+  /** Says more of a status that is not valid. */
+  reason: oneOf(['unpaid', 'replaced']),
+  /** Its green stays until it is tapped. The note says why. */
+  attention: BOOLEAN,
   partySize: INTEGER,
   /** Lines such as "Table 14", with a line feed between them. */
   note: STRING,
@@ -289,6 +293,8 @@ export const ANSWER = object(
     ...STANDING,
     /** The scan was made at an exit. */
     direction: oneOf(['out']),
+    /** As the ticket's. */
+    attention: BOOLEAN,
     /** For a party's green: how many it was for. */
     people: INTEGER,
     ticket: object({ id: STRING, ...TICKET_FIELDS, inside: INTEGER }, TICKET_OPTIONS),

@@ -3,6 +3,9 @@ import { hasRoom, occupancy, standingAt } from './entries.js';
 
 export const TICKET_STATUSES = /** @type {const} */ (['valid', 'refunded', 'revoked', 'void']);
 
+/** A ticket's own status may also be one of these. Outside, each is one of the spec's, with itself as the reason. */
+const FINER_STATUSES = /** @type {const} */ ({ unpaid: 'void', replaced: 'revoked' });
+
 export const OUTCOMES = /** @type {const} */ ([
   'admitted',
   'duplicate',
@@ -21,10 +24,12 @@ export const REASONS = /** @type {const} */ ({
   expired: 'wrong_event',
   other_event: 'unknown',
   void: 'revoked',
+  unpaid: 'revoked',
+  replaced: 'revoked',
   access_revoked: 'session_closed',
 });
 
-/** @typedef {(typeof TICKET_STATUSES)[number]} TicketStatus */
+/** @typedef {(typeof TICKET_STATUSES)[number] | keyof typeof FINER_STATUSES} TicketStatus */
 /** @typedef {(typeof OUTCOMES)[number]} Outcome */
 /** @typedef {Exclude<Outcome, 'provisional'>} Verdict */
 /** @typedef {keyof typeof REASONS} Reason */
@@ -57,6 +62,16 @@ export const REASONS = /** @type {const} */ ({
  * @returns {Ruling}
  */
 export const rulingFor = (reason) => ({ outcome: REASONS[reason], reason });
+
+/**
+ * A status as the spec, the APIs and the exports have it.
+ * @param {TicketStatus} status
+ * @returns {{status: (typeof TICKET_STATUSES)[number], reason?: keyof typeof FINER_STATUSES}}
+ */
+export const publicStatus = (status) =>
+  status === 'unpaid' || status === 'replaced'
+    ? { status: FINER_STATUSES[status], reason: status }
+    : { status };
 
 /**
  * Ticket types, like checkpoint names, compare without case or outer spaces.
@@ -112,8 +127,8 @@ export function judgeTicket(ticket, door, at, people = 1) {
   const { status, validFrom, validUntil, partySize = 1 } = ticket;
   const { checkpoint = '' } = door;
   if (door.exit) return { outcome: 'admitted' };
-  if (status === 'void') return rulingFor('void');
-  if (status !== 'valid') return { outcome: status };
+  if (status === 'refunded' || status === 'revoked') return { outcome: status };
+  if (status !== 'valid') return rulingFor(status);
   if (at < (validFrom ?? -Infinity)) return rulingFor('not_yet_valid');
   if (at > (validUntil ?? Infinity)) return rulingFor('expired');
   if (!admitsType(door.admits ?? [], ticket.ticketType ?? '')) return rulingFor('wrong_door');

@@ -17,6 +17,7 @@ import { snakeCase } from './queries.js';
  * @property {string} ticketType
  * @property {string} note
  * @property {number} partySize
+ * @property {number} attention 1 if its green is to stop the volunteer.
  * @property {string} buyerName
  * @property {string} order
  * @property {string} otherName The holder's name in another script, for the search.
@@ -60,6 +61,7 @@ const FIELDS = /** @type {const} */ ([
   'ticketType',
   'note',
   'partySize',
+  'attention',
   'buyerName',
   'order',
   'otherName',

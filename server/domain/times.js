@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { dayAround } from '../../rules/days.js';
 import { Refusal } from '../refusal.js';
 
 const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
@@ -7,6 +8,9 @@ const LONGEST_TIME = 64;
 /** @param {string} text */
 const notATime = (text) =>
   new Refusal('invalid', `"${text}" is not a time. Write it as 2027-06-12T19:30, or as now.`);
+
+/** @param {string} text */
+const isBareDate = (text) => /^[\d-]+$/.test(text.trim());
 
 /** @param {string} text */
 export const isNow = (text) => text.toLowerCase() === 'now';
@@ -41,7 +45,7 @@ export function parseTime(text, timezone, now = Date.now(), stored = null) {
  */
 export function parseDeadline(text, timezone, now, stored) {
   const time = parseTime(text, timezone, now, stored);
-  if (!/^[\d-]+$/.test(text.trim())) return time;
+  if (!isBareDate(text)) return time;
   return DateTime.fromMillis(time, { zone: timezone }).endOf('day').toMillis();
 }
 
@@ -84,4 +88,30 @@ const OLDEST_BELIEVABLE = 365 * 24 * 60 * 60 * 1000;
 export function believableTime(claimed, now) {
   const time = Date.parse(claimed);
   return time <= now && time > now - OLDEST_BELIEVABLE ? time : now;
+}
+
+/**
+ * The day of a calendar date, which runs from 06:00 to 06:00.
+ * @param {number} time Any time on that date.
+ * @param {string} timezone
+ */
+export const dayOfDate = (time, timezone) =>
+  dayAround(DateTime.fromMillis(time, { zone: timezone }).set({ hour: 12 }).toMillis(), timezone);
+
+/**
+ * Reads the start of a ticket's validity. In a daily event a date alone means when that day begins.
+ * @type {(text: string, event: {timezone: string, daily: boolean}, now?: number, stored?: number | null) => number}
+ */
+export function parseValidFrom(text, { timezone, daily }, now, stored) {
+  const time = parseTime(text, timezone, now, stored);
+  return daily && isBareDate(text) ? dayOfDate(time, timezone).from : time;
+}
+
+/**
+ * Reads the end of a ticket's validity. In a daily event a date alone lasts until the next day begins.
+ * @type {typeof parseValidFrom}
+ */
+export function parseValidUntil(text, { timezone, daily }, now, stored) {
+  const time = parseDeadline(text, timezone, now, stored);
+  return daily && isBareDate(text) ? dayOfDate(time, timezone).to - 1 : time;
 }

@@ -2,7 +2,7 @@
 
 import { asFirstScan, firstWayIn } from '../../rules/entries.js';
 import { codeEndOf } from '../../rules/ticketCode.js';
-import { entriesAt, isGreen, partyAt } from '../../rules/verdict.js';
+import { entriesAt, isGreen, partyAt, publicStatus } from '../../rules/verdict.js';
 import { isoTime, isoTimeOrNull } from '../domain/times.js';
 import { optionalTime, toListedTicket } from './wire.js';
 
@@ -31,7 +31,8 @@ function toTicketDetails({ scan, ticket, door, mayList }) {
     id: ticket.id,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
-    status: ticket.status,
+    ...publicStatus(ticket.status),
+    attention: ticket.attention ? true : undefined,
     checkedInAt: isoTimeOrNull(firstWayIn(entries, scan.checkpoint)?.at ?? null),
     partySize,
     inside,
@@ -88,6 +89,7 @@ export function toAnswer(answered, receipts) {
   return Object.assign(toStanding(answered, receipts), {
     direction: scan.direction === 'out' ? scan.direction : undefined,
     people: isGreen(scan.outcome) && (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
+    attention: ticket?.attention && (mayList || scan.isLive) ? true : undefined,
     ticket: toTicketDetails(answered),
     firstScan: toFirstScan(answered),
     listed: ticket && mayList ? toListedTicket(ticket) : undefined,

@@ -2,6 +2,7 @@
 
 import { firstWayIn } from '../../rules/entries.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
+import { publicStatus } from '../../rules/verdict.js';
 import { isoTime } from '../domain/times.js';
 
 /** @param {number | null} time */
@@ -66,12 +67,15 @@ export function toAssignment({ access, tallies, platformSilentSince }, receipts,
  * @returns {import('../../rules/api.js').ListedTicket}
  */
 export function toListedTicket(ticket) {
+  const { status, reason } = publicStatus(ticket.status);
   const main = firstWayIn(ticket.entries, '');
   return {
     code: ticket.code,
     ticketId: ticket.id,
     version: ticket.version,
-    status: ticket.status,
+    status,
+    reason,
+    attention: ticket.attention ? true : undefined,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
     checkedInAt: main ? isoTime(main.at) : null,

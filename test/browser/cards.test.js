@@ -33,7 +33,7 @@ describeInBrowser('what a card says', (venue) => {
         'PARKING-1': '^red: Wrong door Pat Parking ',
         'SUNDAY-1': `^red: Not valid yet Sun VIP It is valid from .*${eventTime(from)}`,
         'MATINEE-1': `^red: Expired Mat VIP It was valid until .*${eventTime(until)}`,
-        'UNPAID-1': '^red: Not valid Una VIP No entry. It is unpaid',
+        'UNPAID-1': '^red: Cancelled Una VIP No entry. It was cancelled',
         'SEATED-1': '^green: Admit .*Sia VIP Table 14 · Seat 2$',
       };
       for (const [code, words] of Object.entries(expected)) {

@@ -2,12 +2,12 @@ import { setImmediate } from 'node:timers/promises';
 import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { checkLabel } from '../text.js';
-import { isNow, parseDeadline, parseTime } from '../times.js';
 import {
   applyTickets,
   requireWellFormed,
   TICKETS_PER_TRANSACTION,
 } from '../tickets/ticketSource.js';
+import { isNow, parseTime, parseValidFrom, parseValidUntil } from '../times.js';
 
 /** @import {SourceTicket} from '../tickets/ticketNews.js' */
 /** @import {Event} from '../../db/events.js' */
@@ -18,7 +18,7 @@ import {
  */
 /**
  * @typedef {{code: string, status?: SourceTicket['status'], partySize?: number | null,
- *   entries?: PushedEntry[]} & Partial<Record<'holderName' | 'ticketType' | 'note' | 'buyerName'
+ *   reason?: string | null, attention?: boolean, entries?: PushedEntry[]} & Partial<Record<'holderName' | 'ticketType' | 'note' | 'buyerName'
  *   | 'order' | 'validFrom' | 'validUntil', string | null>>} PushedTicket
  */
 
@@ -86,9 +86,11 @@ export async function pushTickets(db, event, items, now) {
  * @param {Event} event
  * @param {number} now
  */
-function ticketReader({ id: eventId, timezone }, now) {
+function ticketReader(event, now) {
+  const { id: eventId, timezone } = event;
   const readTime = timeReader((text, stored) => parseTime(text, timezone, now, stored));
-  const readDeadline = timeReader((text, stored) => parseDeadline(text, timezone, now, stored));
+  const readFrom = timeReader((text, stored) => parseValidFrom(text, event, now, stored));
+  const readUntil = timeReader((text, stored) => parseValidUntil(text, event, now, stored));
   /** @type {Map<string, number>} */
   const places = new Map();
 
@@ -111,7 +113,9 @@ function ticketReader({ id: eventId, timezone }, now) {
       if (item instanceof Refusal) throw item;
       const said = {
         code: item.code,
-        status: item.status,
+        // A ticket that was read from here may be sent back as it is.
+        status: item.status === 'void' && item.reason === 'unpaid' ? item.reason : item.status,
+        attention: item.attention === undefined ? undefined : Number(item.attention),
         holderName: emptyIfNull(item.holderName),
         ticketType: emptyIfNull(item.ticketType),
         note: emptyIfNull(item.note),
@@ -134,8 +138,8 @@ function ticketReader({ id: eventId, timezone }, now) {
      * @param {Ticket} [stored]
      */
     readValidity(item, stored) {
-      const validFrom = readTime(item.validFrom, stored?.validFrom);
-      const validUntil = readDeadline(item.validUntil, stored?.validUntil);
+      const validFrom = readFrom(item.validFrom, stored?.validFrom);
+      const validUntil = readUntil(item.validUntil, stored?.validUntil);
       const from = validFrom === undefined ? stored?.validFrom : validFrom;
       const until = validUntil === undefined ? stored?.validUntil : validUntil;
       if ((from ?? -Infinity) <= (until ?? Infinity)) return { validFrom, validUntil };

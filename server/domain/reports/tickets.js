@@ -1,6 +1,6 @@
 /** An event's tickets as the organizer reads them in an export. */
 import { checkpointsIn, firstWayIn } from '../../../rules/entries.js';
-import { partyAt } from '../../../rules/verdict.js';
+import { partyAt, publicStatus } from '../../../rules/verdict.js';
 import { everyTicket } from '../tickets/tickets.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
 
@@ -15,7 +15,7 @@ function reportTicket(ticket, { daily, timezone }, now) {
     code: ticket.code,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
-    status: ticket.status,
+    status: publicStatus(ticket.status).status,
     checkedInAt: isoTimeOrNull(main?.at ?? null),
     doorLabel: main?.doorLabel ?? null,
     note: ticket.note,

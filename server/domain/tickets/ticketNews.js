@@ -16,6 +16,7 @@ import { BLANK_TICKET, erasedFields } from './tickets.js';
  * @property {string} [ticketType]
  * @property {string} [note]
  * @property {number} [partySize]
+ * @property {number} [attention] 1 or 0.
  * @property {string} [buyerName]
  * @property {string} [order]
  * @property {string} [otherName]
@@ -52,6 +53,7 @@ const DETAILS = /** @type {const} */ ([
   'buyerName',
   'order',
   'otherName',
+  'attention',
 ]);
 
 /**
@@ -77,6 +79,7 @@ export function lastImportedValues(stored) {
     origin: said[12] ?? null,
     blocks: said[13] ?? null,
     checkIns: said[14] ?? null,
+    attention: said[15] ?? null,
   };
 }
 
@@ -102,6 +105,7 @@ function encodeImportedValues(said, last) {
     last.origin,
     last.blocks,
     said.checkIns ? checkInsText(said) : last.checkIns,
+    said.attention ?? last.attention,
   ];
   while (words.at(-1) === null) words.pop();
   return JSON.stringify(words);

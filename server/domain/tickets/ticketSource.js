@@ -28,6 +28,9 @@ import { platformEntry, writeTickets } from './tickets.js';
 
 export const TICKETS_PER_TRANSACTION = 1000;
 
+/** The statuses that an organizer, a file or a platform can give a ticket. */
+export const GIVEN_STATUSES = /** @type {const} */ ([...TICKET_STATUSES, 'unpaid']);
+
 const LABELS = /** @type {const} */ ([
   'holderName',
   'ticketType',
@@ -70,8 +73,8 @@ export function checkTicket(input, eventId, codes) {
   if (note && note.length > NOTE_MAX_LENGTH) {
     return `A ticket's notes have at most ${NOTE_MAX_LENGTH} characters in all.`;
   }
-  if (input.status !== undefined && !TICKET_STATUSES.some((status) => status === input.status)) {
-    return `A status is one of ${TICKET_STATUSES.join(', ')}.`;
+  if (input.status !== undefined && !GIVEN_STATUSES.some((status) => status === input.status)) {
+    return `A status is one of ${GIVEN_STATUSES.join(', ')}.`;
   }
   return ticket;
 }
@@ -194,7 +197,7 @@ function entryNews(stored, said, partySize, now) {
 
 /**
  * Where a platform has given a ticket a new code, that code takes the ticket over, with its entries.
- * The old code stays on the list as revoked, so that doors can say why it is no good.
+ * The old code stays on the list as replaced, so that doors can say why it is no good.
  * @param {import('../../db/connection.js').Transaction} tx
  * @param {string} eventId
  * @param {SourceTicket[]} tickets
@@ -211,7 +214,12 @@ async function reissue(tx, eventId, tickets, now) {
     const [old, before] = [oldCode, code].map((key) => both.find((ticket) => ticket.code === key));
     if (old?.ref !== ref) continue;
     const after = { ...old, id: before?.id ?? newTicketId(), code };
-    const revoked = { ...old, status: /** @type {const} */ ('revoked'), ref: null, formerRef: ref };
+    const revoked = {
+      ...old,
+      status: /** @type {const} */ ('replaced'),
+      ref: null,
+      formerRef: ref,
+    };
     await moveEntries(tx, old.id, after);
     await writeTickets(tx, eventId, [{ before: old, after: revoked }], now);
     await writeTickets(tx, eventId, [{ before, after }], now);

@@ -41,6 +41,7 @@ export const BLANK_TICKET = {
   status: 'valid',
   ticketType: '',
   partySize: 1,
+  attention: 0,
   erased: 0,
   buyerErased: 0,
   validFrom: null,

@@ -115,7 +115,7 @@ const RESULTS = {
     advice: whoIsIn,
   },
   refunded: { ...REJECT, word: () => t('card.refunded'), advice: () => t('card.paidBack') },
-  revoked: { ...REJECT, word: () => t('card.revoked'), advice: () => t('card.noEntryCancelled') },
+  revoked: { ...REJECT, word: () => t('card.revoked'), advice: () => t('card.noEntryBlocked') },
   wrong_event: WRONG_EVENT,
   unknown: {
     ...REJECT,
@@ -145,9 +145,16 @@ const REASONS = {
   other_event: WRONG_EVENT,
   void: {
     ...REJECT,
-    word: () => t('card.notValid'),
-    advice: () => t('card.noEntryUnpaid'),
+    word: () => t('card.cancelled'),
+    advice: () => t('card.takenOffList'),
   },
+  unpaid: {
+    ...REJECT,
+    icon: 'cash-remove',
+    word: () => t('card.unpaid'),
+    advice: () => t('card.sendGuestToPay'),
+  },
+  replaced: { ...REJECT, word: () => t('card.replaced'), advice: () => t('card.askForNewTicket') },
   wrong_door: {
     signal: 'reject',
     icon: 'sign-direction',

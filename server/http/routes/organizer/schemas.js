@@ -25,6 +25,7 @@ import {
 import { TICKET_STATUSES } from '../../../../rules/verdict.js';
 import { PUSH_LIMIT } from '../../../domain/organizerApi/pushedTickets.js';
 import { PAGE_LIMIT } from '../../../domain/organizerApi/reading.js';
+import { GIVEN_STATUSES } from '../../../domain/tickets/ticketSource.js';
 
 const REF = { ...STRING, description: "The platform's own id, or ours." };
 const GIVEN_TIME = {
@@ -207,7 +208,8 @@ export const PUSHED_TICKET = named(
     {
       holderName: PUSHED_TEXT,
       ticketType: PUSHED_TEXT,
-      status: oneOf(TICKET_STATUSES),
+      status: oneOf(GIVEN_STATUSES),
+      attention: BOOLEAN,
       note: PUSHED_TEXT,
       validFrom: GIVEN_TIME_OR_NULL,
       validUntil: GIVEN_TIME_OR_NULL,
@@ -255,6 +257,8 @@ export const TICKET = named(
     version: INTEGER,
     code: STRING,
     status: oneOf(TICKET_STATUSES),
+    reason: orNull(oneOf(['unpaid', 'replaced'])),
+    attention: BOOLEAN,
     holderName: STRING,
     ticketType: STRING,
     note: STRING,

@@ -1,11 +1,12 @@
-import { eventOf } from '../../../domain/organizerApi/setUp.js';
-import { readScansAfter, readTicketsAfter } from '../../../domain/organizerApi/reading.js';
+import { publicStatus } from '../../../../rules/verdict.js';
 import { eraseTicket } from '../../../domain/erasure/guests.js';
 import {
   PUSH_ENTRY_LIMIT,
   PUSH_LIMIT,
   pushTickets,
 } from '../../../domain/organizerApi/pushedTickets.js';
+import { readScansAfter, readTicketsAfter } from '../../../domain/organizerApi/reading.js';
+import { eventOf } from '../../../domain/organizerApi/setUp.js';
 import { resolveTicket } from '../../../domain/tickets/tickets.js';
 import { isoTime, isoTimeOrNull } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
@@ -87,6 +88,9 @@ export function ticketRoutes(api, { db, now }) {
 /** @param {import('../../../db/tickets.js').Ticket} ticket */
 const toTicket = (ticket) => ({
   ...ticket,
+  reason: null,
+  ...publicStatus(ticket.status),
+  attention: ticket.attention === 1,
   validFrom: isoTimeOrNull(ticket.validFrom),
   validUntil: isoTimeOrNull(ticket.validUntil),
   erased: ticket.erased === 1,

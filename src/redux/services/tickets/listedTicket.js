@@ -9,7 +9,7 @@ export const parseTime = (time) => (time ? Date.parse(time) : null);
  * @returns {import('../../../../rules/verdict.js').JudgedTicket}
  */
 export const asJudged = (listed) => ({
-  status: listed.status,
+  status: listed.reason ?? listed.status,
   ticketType: listed.ticketType,
   partySize: listed.partySize,
   validFrom: parseTime(listed.validFrom),
