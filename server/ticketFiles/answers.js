@@ -20,7 +20,7 @@ export const FIELDS = /** @type {const} */ ([
 
 /** @typedef {(typeof FIELDS)[number]} Field */
 /** @typedef {Partial<Record<Field, string[]>>} NamedColumns An empty header stands for none. */
-/** @typedef {import('../../rules/verdict.js').TicketStatus | 'checkedIn'} Meaning */
+/** @typedef {Exclude<import('../../rules/verdict.js').TicketStatus, 'unpaid' | 'replaced'> | 'checkedIn'} Meaning */
 /** @typedef {{header?: string, word: string, meaning: Meaning}} Value With no header, for any column. */
 /** @typedef {{header: string, word: string}} Only */
 
