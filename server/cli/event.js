@@ -1,5 +1,5 @@
 import { deleteEvent } from '../domain/erasure/erasures.js';
-import { findStrayDoors } from '../domain/events/doorTraps.js';
+import { findEventTraps } from '../domain/events/doorTraps.js';
 import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
 import { resolveEvent, resolveOrg } from '../domain/events/lookUp.js';
 import { parseTimezone } from '../domain/events/timezones.js';
@@ -119,7 +119,7 @@ async function changeEvent(db, eventName, options) {
   const { name, starts, ends, venue, barcode, daily } = options;
   const timezone =
     options.timezone === undefined ? event.timezone : parseTimezone(options.timezone);
-  await setEvent(db, event.id, {
+  const changed = await setEvent(db, event.id, {
     name,
     timezone,
     startsAt: starts === undefined ? undefined : parseTime(starts, timezone),
@@ -128,5 +128,5 @@ async function changeEvent(db, eventName, options) {
     barcode: barcode === false ? null : barcode,
     daily,
   });
-  if (starts !== undefined || ends !== undefined) warnOfAll(await findStrayDoors(db, event.id));
+  warnOfAll(await findEventTraps(db, event, changed, Date.now()));
 }

@@ -2,12 +2,20 @@ import { open, rm } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
 import { isSecure } from '../../rules/loopback.js';
 import { trustPageOf } from '../../rules/privateAddress.js';
-import { resolveEvent, resolveSession } from '../domain/events/lookUp.js';
-import { cancelInvitations, invite, openDoorsOf } from '../domain/people/invitations.js';
+import { resolveEvent, resolveOrg, resolveSession } from '../domain/events/lookUp.js';
+import {
+  cancelInvitations,
+  invite,
+  inviteToAllEvents,
+  openDoorsOf,
+} from '../domain/people/invitations.js';
 import { count as countOf } from '../wording.js';
 import { dataFolder, withDatabase } from './dataFolder.js';
 import { eventOption } from './session.js';
 import { warn } from './terminal.js';
+
+const EITHER =
+  'Either name one or more doors, or give --event with --all-doors, or give --all-events.';
 
 /** @param {import('commander').Command} program */
 export function addInviteCommand(program) {
@@ -17,6 +25,13 @@ export function addInviteCommand(program) {
     .argument('[session...]', "each door's name or id")
     .addOption(eventOption())
     .option('--all-doors', 'every door of that event that has not closed')
+    .addOption(
+      new Option('--all-events', 'every present and future door of the organization').conflicts([
+        'event',
+        'allDoors',
+      ]),
+    )
+    .option('--org <org>', "that organization's name or id, where there are several")
     .option('--url <address>', 'where phones reach the server', parseAddress)
     .option('--count <number>', 'how many; by default, one', Number)
     .option('--lead', "they also see the door's totals")
@@ -30,7 +45,7 @@ export function addInviteCommand(program) {
     .action(withDatabase(inviteVolunteers));
 }
 
-/** @typedef {{event?: string, allDoors?: boolean}} Scope */
+/** @typedef {{event?: string, allDoors?: boolean, allEvents?: boolean, org?: string}} Scope */
 
 /**
  * @param {import('../db/connection.js').Database} db
@@ -42,7 +57,7 @@ async function resolveDoors(db, names, { event: eventName, allDoors }) {
     return Promise.all(names.map((name) => resolveSession(db, name, { event: eventName })));
   }
   if (!allDoors || names.length > 0 || eventName === undefined) {
-    throw new Error('Either name one or more doors, or give --event with --all-doors.');
+    throw new Error(EITHER);
   }
   const event = await resolveEvent(db, eventName);
   return (await openDoorsOf(db, event.id, Date.now())).map((session) => ({ ...session, event }));
@@ -56,18 +71,23 @@ async function resolveDoors(db, names, { event: eventName, allDoors }) {
  */
 async function inviteVolunteers(db, names, options, command) {
   const { url, count, lead: isLead, sheet, language, cancel } = options;
-  const doors = await resolveDoors(db, names, options);
+  if (options.allEvents ? names.length > 0 : options.org !== undefined) throw new Error(EITHER);
+  const org = options.allEvents ? await resolveOrg(db, options.org) : null;
+  const doors = org ? [] : await resolveDoors(db, names, options);
   const sessionIds = doors.map(({ id }) => id);
   if (cancel) {
     let ended = 0;
-    for (const id of sessionIds) ended += await cancelInvitations(db, id);
+    for (const to of org ? [{ orgId: org.id }] : sessionIds)
+      ended += await cancelInvitations(db, to);
     return console.log(`Ended ${countOf(ended, 'invitation')}.`);
   }
   if (!url) throw new Error('Give --url, the address at which phones reach the server.');
 
   const trustPage = trustPageOf(url);
   async function printLinks() {
-    const secrets = await invite(db, { sessionIds, count, isLead }, Date.now());
+    const secrets = await (org
+      ? inviteToAllEvents(db, { orgId: org.id, count, isLead }, Date.now())
+      : invite(db, { sessionIds, count, isLead }, Date.now()));
     const links = secrets.map((secret) => `${url}/#invite=${secret}`);
     console.log(links.join('\n'));
     if (trustPage) warn(`Before its invitation, each phone opens ${trustPage} once.`);
@@ -81,7 +101,7 @@ async function inviteVolunteers(db, names, options, command) {
     ? { url: trustPage, fingerprint: storedFingerprint(dataFolder(command)) }
     : null;
   await writeNewFile(sheet, async () =>
-    invitationSheet(doors, await printLinks(), { isLead, trust }, words),
+    invitationSheet(org ?? doors, await printLinks(), { isLead, trust }, words),
   );
 }
 

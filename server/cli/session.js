@@ -36,7 +36,7 @@ export function addSessionCommands(program) {
     .argument('<event>', "the event's name or id")
     .argument('<door>', "the door's name")
     .option('--opens <time>', 'by default, two hours before the event starts')
-    .option('--closes <time>', 'by default, when the event ends')
+    .option('--closes <time>', 'by default, when the event ends, or for an exit two hours later')
     .action(
       withDatabase(async (db, eventName, doorLabel, options) => {
         const event = await resolveEvent(db, eventName);

@@ -1,7 +1,13 @@
 import { text } from 'node:stream/consumers';
 import { deleteAccount } from '../domain/erasure/erasures.js';
 import { resolveNewPost, resolveOrg, resolvePost, resolveUser } from '../domain/events/lookUp.js';
-import { assign, doorsLeftTo, revoke, shutOut } from '../domain/people/assignments.js';
+import {
+  assign,
+  assignAllEvents,
+  doorsLeftTo,
+  revoke,
+  shutOut,
+} from '../domain/people/assignments.js';
 import { hashPassword } from '../domain/people/passwords.js';
 import { addStaff, checkNewStaff, checkPassword, setPassword } from '../domain/people/staff.js';
 import { withDatabase } from './dataFolder.js';
@@ -56,11 +62,19 @@ export function addStaffCommands(program) {
     .command('assign')
     .description('let someone scan at a door, or change their role there')
     .argument('<person>', PERSON)
-    .argument('<session>', "the door's name or id")
+    .argument('[session]', "the door's name or id")
     .addOption(eventOption())
+    .option('--all-events', 'instead, every present and future door of their organization')
     .option('--lead', "they also see the door's totals")
     .action(
-      withDatabase(async (db, person, door, { event, lead }) => {
+      withDatabase(async (db, person, door, { event, lead, allEvents }) => {
+        if (allEvents ? (door ?? event) !== undefined : door === undefined) {
+          throw new Error('Either name a door, or give --all-events.');
+        }
+        if (allEvents) {
+          const { id } = await resolveUser(db, person, Date.now());
+          return assignAllEvents(db, { userId: id, isLead: lead }, Date.now());
+        }
         const { user, sessionId } = await resolveNewPost(db, { person, door, event }, Date.now());
         await assign(db, { userId: user.id, sessionId, isLead: lead }, Date.now());
       }),
@@ -68,7 +82,7 @@ export function addStaffCommands(program) {
 
   program
     .command('revoke')
-    .description("end someone's access to one door, or every door and sign-in of theirs")
+    .description("end someone's access to one door, or all their access and every sign-in")
     .argument('<person>', PERSON)
     .argument('[session]', "the door's name or id")
     .addOption(eventOption())

@@ -120,3 +120,18 @@ export async function savePlatformIsLead(tx, { userId, sessionId }, isLead) {
   const sql = 'UPDATE assignments SET platform_is_lead = ? WHERE user_id = ? AND session_id = ?';
   await tx.run(sql, isLead, userId, sessionId);
 }
+
+/**
+ * @param {Queries} db
+ * @param {string} orgId
+ * @param {number} now
+ * @returns {Promise<string[]>} The organization's doors that have not closed, in the order of their opening.
+ */
+export async function listOpenSessionIds(db, orgId, now) {
+  const rows = await db.all(
+    `SELECT s.id FROM sessions s JOIN events e ON e.id = s.event_id
+     WHERE e.org_id = ? AND s.closes_at > ? AND s.is_recovered = 0 ORDER BY s.opens_at, s.door_label`,
+    ...[orgId, now],
+  );
+  return rows.map(({ id }) => id);
+}

@@ -96,3 +96,14 @@ export async function deleteEventRows(tx, id) {
   await tx.run('DELETE FROM sessions WHERE event_id = ?', id);
   await tx.run('DELETE FROM events WHERE id = ?', id);
 }
+
+/**
+ * @param {Queries} db
+ * @param {string} id
+ * @returns {Promise<string[]>} Of the tickets with a validity that no platform has given them.
+ */
+export async function listDatedCodes(db, id) {
+  const sql = `SELECT code FROM tickets
+    WHERE event_id = ? AND ref IS NULL AND (valid_from IS NOT NULL OR valid_until IS NOT NULL)`;
+  return (await db.all(sql, id)).map(({ code }) => code);
+}

@@ -2,28 +2,39 @@ import { inserter } from './placeholders.js';
 
 /** @import {Queries} from './queries.js' */
 /**
- * One door of an invitation. All but the door is the same in each of its rows.
- * @typedef {{sessionId: string, isLead: number, isCancelled: number, userId: string | null}} InvitedDoor
+ * An invitation is to some doors, or to all events of an organization until it expires.
+ * @typedef {{isLead: number, isCancelled: number, userId: string | null} &
+ *   ({sessionIds: string[]} | {orgId: string, expiresAt: number})} Invitation
  */
 
 const UNSPENT = `is_cancelled = 0 AND (user_id IS NULL
-  OR EXISTS (SELECT 1 FROM users u WHERE u.id = invitations.user_id AND u.is_pending = 1))`;
+  OR EXISTS (SELECT 1 FROM users u WHERE u.id = user_id AND u.is_pending = 1))`;
 
 /** @type {ReturnType<typeof inserter<{hash: string, sessionId: string, isLead: number}>>} */
 export const insertInvitations = inserter('invitations', ['hash', 'sessionId', 'isLead']);
 
+/** @type {ReturnType<typeof inserter<{hash: string, orgId: string, expiresAt: number, isLead: number}>>} */
+export const insertOrgInvitations = inserter('org_invitations', [
+  'hash',
+  'orgId',
+  'expiresAt',
+  'isLead',
+]);
+
 /**
  * @param {Queries} db
  * @param {string} hash
- * @returns {Promise<InvitedDoor[]>} In the order of their opening.
+ * @returns {Promise<Invitation | null>} Its doors are in the order of their opening.
  */
-export function listInvitedDoors(db, hash) {
-  return db.all(
+export async function findInvitation(db, hash) {
+  const rows = await db.all(
     `SELECT i.session_id, i.is_lead, i.is_cancelled, i.user_id
      FROM invitations i JOIN sessions s ON s.id = i.session_id
      WHERE i.hash = ? ORDER BY s.opens_at, s.door_label`,
     hash,
   );
+  if (rows.length > 0) return { ...rows[0], sessionIds: rows.map(({ sessionId }) => sessionId) };
+  return db.get('SELECT * FROM org_invitations WHERE hash = ?', hash);
 }
 
 /**
@@ -32,7 +43,9 @@ export function listInvitedDoors(db, hash) {
  * @param {string} userId
  */
 export async function linkInvitation(tx, hash, userId) {
-  await tx.run('UPDATE invitations SET user_id = ? WHERE hash = ?', userId, hash);
+  for (const table of ['invitations', 'org_invitations']) {
+    await tx.run(`UPDATE ${table} SET user_id = ? WHERE hash = ?`, userId, hash);
+  }
 }
 
 /**
@@ -58,15 +71,16 @@ export async function spendInvitation(db, tokenHash) {
 
 /**
  * @param {Queries} tx
- * @param {string} sessionId
+ * @param {{sessionId: string} | {orgId: string}} to A door, or all events.
  * @returns {Promise<(string | null)[]>} For each, its account if it has been accepted.
  */
-export async function cancelUnspentInvitations(tx, sessionId) {
+export async function cancelUnspentInvitations(tx, to) {
+  const [table, column, id] = placeOf(to);
   const rows = await tx.all(
-    `UPDATE invitations SET is_cancelled = 1
-     WHERE hash IN (SELECT hash FROM invitations WHERE session_id = ? AND ${UNSPENT})
+    `UPDATE ${table} SET is_cancelled = 1
+     WHERE hash IN (SELECT hash FROM ${table} WHERE ${column} = ? AND ${UNSPENT})
      RETURNING hash, user_id`,
-    sessionId,
+    id,
   );
   return [...new Map(rows.map(({ hash, userId }) => [hash, userId])).values()];
 }
@@ -80,3 +94,9 @@ export async function countUnspentInvitations(db, sessionId) {
   const sql = `SELECT COUNT(*) AS unspent FROM invitations WHERE session_id = ? AND ${UNSPENT}`;
   return (await db.get(sql, sessionId)).unspent;
 }
+
+/** @param {{sessionId: string} | {orgId: string}} to */
+const placeOf = (to) =>
+  'orgId' in to
+    ? ['org_invitations', 'org_id', to.orgId]
+    : ['invitations', 'session_id', to.sessionId];

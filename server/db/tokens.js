@@ -4,9 +4,13 @@ import { TOKEN_LIFETIME } from '../../rules/limits.js';
 
 /**
  * Whether token `t` works at a time, which it takes twice. An invited volunteer has no password to
- * sign in again with, so their token's days also count from each of their doors' openings.
+ * sign in again with, so their token's days also count from each of their doors' openings, and it
+ * lasts for as long as they have all events.
  */
 export const IS_LIVE = `(t.expires_at > ? OR EXISTS (
+  SELECT 1 FROM users regular
+  WHERE regular.id = t.user_id AND regular.invited = 1 AND regular.leads_all_events IS NOT NULL
+) OR EXISTS (
   SELECT 1 FROM users holder
   JOIN assignments held ON held.user_id = holder.id JOIN sessions door ON door.id = held.session_id
   WHERE holder.id = t.user_id AND holder.invited = 1 AND held.revoked_at IS NULL
@@ -20,6 +24,10 @@ export async function insertToken(tx, { hash, userId, expiresAt }) {
   const sql = 'INSERT INTO tokens (hash, user_id, expires_at) VALUES (?, ?, ?)';
   await tx.run(sql, hash, userId, expiresAt);
 }
+
+/** @type {(tx: Queries, hash: string, now: number) => Promise<number>} */
+export const renewToken = (tx, hash, now) =>
+  tx.run('UPDATE tokens SET expires_at = ? WHERE hash = ?', now + TOKEN_LIFETIME, hash);
 
 /**
  * @param {Queries} db

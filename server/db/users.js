@@ -2,12 +2,12 @@
 /** @typedef {{id: string, orgId: string, email: string, displayName: string, invited: number}} Staff */
 /**
  * @typedef {Staff & {passwordHash?: string, platformPasswordHash: string | null, orgActive: number,
- *   isPending: number, isRecovered: number}} User
+ *   isPending: number, isRecovered: number, isOrganizer: number, leadsAllEvents: number | null}} User
  */
 
 const SELECT_USER = `
   SELECT u.id, u.org_id, u.email, u.display_name, u.password_hash, u.invited, u.is_pending, u.is_recovered,
-    u.platform_password_hash, o.active AS org_active
+    u.platform_password_hash, u.is_organizer, u.leads_all_events, o.active AS org_active
   FROM users u JOIN orgs o ON o.id = u.org_id`;
 
 /** @param {string} email */
@@ -127,4 +127,30 @@ export async function listRecoveredUserIds(db, eventId) {
   const sql = `SELECT id FROM users u WHERE is_recovered = 1 AND invited = 1
     AND EXISTS (SELECT 1 FROM scans WHERE user_id = u.id AND event_id = ?)`;
   return (await db.all(sql, eventId)).map(({ id }) => id);
+}
+
+/**
+ * @param {Queries} tx
+ * @param {string} id
+ * @param {number | null} isLead Null ends it.
+ */
+export const updateAllEvents = (tx, id, isLead) =>
+  tx.run('UPDATE users SET leads_all_events = ? WHERE id = ?', isLead, id);
+
+/** @type {(tx: Queries, id: string, isOrganizer: boolean) => Promise<number>} */
+export const updateIsOrganizer = (tx, id, isOrganizer) =>
+  tx.run('UPDATE users SET is_organizer = ? WHERE id = ?', Number(isOrganizer), id);
+
+/**
+ * @param {Queries} db
+ * @param {string} orgId
+ * @returns {Promise<(Staff & Pick<User, 'isOrganizer' | 'leadsAllEvents'>)[]>} Its organizers, and
+ *   whoever has all its events.
+ */
+export function listRegulars(db, orgId) {
+  return db.all(
+    `SELECT id, org_id, email, display_name, invited, is_organizer, leads_all_events FROM users
+     WHERE org_id = ? AND (leads_all_events IS NOT NULL OR is_organizer = 1) ORDER BY display_name`,
+    orgId,
+  );
 }

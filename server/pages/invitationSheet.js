@@ -49,20 +49,27 @@ const trustStep = ({ url, fingerprint }, words) => `
 
 /**
  * A page to print and cut up: one slip for each volunteer.
- * @param {Door[]} doors
+ * @param {Door[] | {name: string}} to Some doors, or an organization for all its events.
  * @param {string[]} links
  * @param {{isLead?: boolean, trust: Trust | null}} terms
  * @param {Words} words
  */
-export function invitationSheet(doors, links, { isLead, trust }, words) {
+export function invitationSheet(to, links, { isLead, trust }, words) {
   const { locale, t, plain } = words;
-  const eventNames = doors.map(({ event }) => event.name);
+  const doors = Array.isArray(to) ? to : [];
+  const [subject, where, when] = Array.isArray(to)
+    ? [
+        to[0].event.name,
+        listed(to.map(({ doorLabel }) => doorLabel)),
+        `<strong>${listed(to.map(({ event }) => event.name))}</strong><br>${hoursOf(to, words)}`,
+      ]
+    : [to.name, t('slip.allEvents'), `<strong>${isolated(to.name)}</strong>`];
   const scanIt = trust ? t('slip.thenScanWith') : t('slip.scanWithPhone');
   const slips = links.map(
     (link, index) => `
 <section>
-  <h2${doors.length > 2 ? ' class="many"' : ''}>${listed(doors.map(({ doorLabel }) => doorLabel))}${isLead ? ` · ${t('common.lead')}` : ''}</h2>
-  <p><strong>${listed(eventNames)}</strong><br>${hoursOf(doors, words)}</p>${trust ? trustStep(trust, words) : ''}
+  <h2${doors.length > 2 ? ' class="many"' : ''}>${where}${isLead ? ` · ${t('common.lead')}` : ''}</h2>
+  <p>${when}</p>${trust ? trustStep(trust, words) : ''}
   <div${trust ? ' class="then"' : ''}>
     ${qrCode(link, words)}
     <ol start="${trust ? 2 : 1}">
@@ -74,7 +81,7 @@ export function invitationSheet(doors, links, { isLead, trust }, words) {
   <code>${escapeHtml(link)}</code>
 </section>`,
   );
-  const title = plain('slip.invitationsEvent', { event: eventNames[0] });
+  const title = plain('slip.invitationsEvent', { event: subject });
   const advice = t('slip.printPageCut');
   return sheetStart({ locale, title, advice, style: STYLE }) + slips.join('') + SHEET_END;
 }

@@ -7,7 +7,7 @@ import {
   RECORD_TABLES,
 } from '../../db/erasure.js';
 import { deleteDoorAccess, deleteEventRows, findEvent } from '../../db/events.js';
-import { listRecoveredUserIds } from '../../db/users.js';
+import { findUserById, listRecoveredUserIds } from '../../db/users.js';
 import { eraseAccountInSteps } from '../people/staff.js';
 import { tellDoors } from '../timeline/setUpChanges.js';
 import { pauseForDoors } from '../timeline/versions.js';
@@ -42,7 +42,8 @@ export async function eraseEventInSteps(db, id) {
 async function listOwnAccounts(db, eventId) {
   const own = new Set(await listRecoveredUserIds(db, eventId));
   for (const { userId, invited } of await listAssignmentsAt(db, eventId)) {
-    if (invited && (await listEventIdsOfUser(db, userId)).length === 1) own.add(userId);
+    if (!invited || (await findUserById(db, userId))?.leadsAllEvents !== null) continue;
+    if ((await listEventIdsOfUser(db, userId)).length === 1) own.add(userId);
   }
   return [...own];
 }

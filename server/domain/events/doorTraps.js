@@ -28,8 +28,8 @@ export async function findDoorTraps(db, event, sessionId) {
     (other) => other !== door && !other.exit && other.checkpoint === door.checkpoint,
   );
   if (door.exit) {
-    const advice = 'Give it the --checkpoint of the doors that its guests come back through.';
-    return door.checkpoint && entrances.length === 0
+    const advice = 'Give it the checkpoint of the doors that its guests come back through.';
+    return entrances.length === 0
       ? [`No entrance counts at this exit's checkpoint. ${advice}`]
       : [];
   }
@@ -53,7 +53,7 @@ export async function findDoorTraps(db, event, sessionId) {
   if (door.checkpoint && !door.reentry && !event.daily && hasUsualHours && isOvernight) {
     traps.push(
       `${door.doorLabel} is open on several days, from ${formatTime(door.opensAt, event.timezone)}, and a ticket gets in at ${door.checkpoint} only once. ` +
-        'If it is for one day, give --opens and --closes. For one entry every day, use "event set --daily".',
+        'If it is for one day, give it that day’s hours. For one entry every day, make the event daily.',
     );
   }
 
@@ -63,7 +63,7 @@ export async function findDoorTraps(db, event, sessionId) {
   if (gate && !door.checkpoint && !door.reentry) {
     traps.push(
       `A guest who came in at ${gate.doorLabel} is a Duplicate at ${door.doorLabel}. That is right for a second entrance. ` +
-        'For a lounge behind it, add --checkpoint and perhaps --reentry.',
+        'For a lounge behind it, give it a checkpoint and perhaps re-entry.',
     );
   }
   return [...traps, ...(await findShutOutTypes(db, event.id, sold))];
@@ -96,6 +96,26 @@ export async function findStrayDoors(db, eventId) {
     .filter((door) => !overlaps(door, usualHours(event)))
     .map(
       ({ doorLabel, opensAt, closesAt }) =>
-        `${doorLabel} is not open during the event: its hours are ${at(opensAt)} to ${at(closesAt)}. Change them with "session set".`,
+        `${doorLabel} is not open during the event: its hours are ${at(opensAt)} to ${at(closesAt)}. Change the door's hours.`,
     );
+}
+
+/**
+ * @param {Queries} db
+ * @param {Event} before
+ * @param {Event} after The event that has just been changed.
+ * @param {number} now
+ */
+export async function findEventTraps(db, before, after, now) {
+  const isMoved = before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
+  const traps = isMoved ? await findStrayDoors(db, after.id) : [];
+  const isUnderWay = overlaps(usualHours(after), { opensAt: now, closesAt: now + 1 });
+  if (before.timezone === after.timezone || !isUnderWay) return traps;
+  const turn = after.daily
+    ? ` Its day now turns at 06:00 in ${after.timezone}, so some guests may get in twice today, and others be turned away.`
+    : '';
+  return [
+    ...traps,
+    `${after.name} is under way, and its time zone has changed. Its doors open and close at the same moments as before: it now ends at ${formatTime(after.endsAt, after.timezone)}.${turn}`,
+  ];
 }

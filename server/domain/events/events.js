@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { DateTime } from 'luxon';
 import { templateProblem } from '../../../rules/barcodeTemplate.js';
 import { listAssignmentsAt } from '../../db/assignments.js';
-import { saveEvent } from '../../db/events.js';
+import { listDatedCodes, saveEvent } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { listEnteredTickets } from '../../db/tickets.js';
+import { findTickets, listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { timelineOf } from '../timeline/versions.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { copyImportAnswers } from '../tickets/importMemory.js';
 import { writeTickets } from '../tickets/tickets.js';
-import { wallClockShift } from '../times.js';
+import { dayOfDate, wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
 import { requireEvent, saveIfChanged, withChanges } from '../timeline/setUpChanges.js';
 
@@ -73,7 +74,50 @@ export async function changeEvent(tx, id, changes) {
       Date.now(),
     );
   }
+  if (before.daily !== after.daily) await moveWholeDays(tx, before, after);
   return saved;
+}
+
+/**
+ * A validity that was given as dates runs from midnight to midnight, or in a daily event from 06:00
+ * to 06:00. It goes on meaning those dates when the event becomes daily, or stops being so.
+ * @param {Transaction} tx
+ * @param {Event} before
+ * @param {Event} after
+ */
+async function moveWholeDays(tx, before, after) {
+  /** @type {(date: DateTime, daily: boolean) => {validFrom: number, validUntil: number}} */
+  const boundsOf = (date, daily) => {
+    const { from, to } = daily
+      ? dayOfDate(date.toMillis(), before.timezone)
+      : { from: date.startOf('day').toMillis(), to: date.endOf('day').toMillis() + 1 };
+    return { validFrom: from, validUntil: to - 1 };
+  };
+  /** @type {Map<string, number>} Most tickets share a few days, and zones are slow to work in. */
+  const known = new Map();
+  /** @type {(bound: 'validFrom' | 'validUntil', time: number | null) => number | null} */
+  const move = (bound, time) => {
+    if (time === null) return null;
+    const key = `${bound} ${time}`;
+    if (!known.has(key)) {
+      const day = DateTime.fromMillis(time, { zone: before.timezone });
+      const date = [day, day.minus({ days: 1 })].find(
+        (one) => boundsOf(one, before.daily)[bound] === time,
+      );
+      known.set(key, date ? boundsOf(date, after.daily)[bound] : time);
+    }
+    return known.get(key) ?? time;
+  };
+
+  const tickets = await findTickets(tx, after.id, await listDatedCodes(tx, after.id));
+  const changes = tickets.flatMap((ticket) => {
+    const validUntil = move('validUntil', ticket.validUntil);
+    // A slot such as 06:00 to 08:00 only happens to start when a day does.
+    if (validUntil !== null && validUntil === ticket.validUntil) return [];
+    const validFrom = move('validFrom', ticket.validFrom);
+    return { before: ticket, after: { ...ticket, validFrom, validUntil } };
+  });
+  await writeTickets(tx, after.id, changes, Date.now());
 }
 
 /**
@@ -99,7 +143,7 @@ export function copyEvent(db, id, { name, startsAt }, now) {
       const { doorLabel, admits, checkpoint, exit, reentry } = old;
       const [opensAt, closesAt] = [shift(old.opensAt), shift(old.closesAt)];
       // A door that was called off has no hours to copy.
-      const hours = opensAt < closesAt ? { opensAt, closesAt } : usualHours(event);
+      const hours = opensAt < closesAt ? { opensAt, closesAt } : usualHours(event, old);
       const fields = { doorLabel, admits, checkpoint, exit, reentry, ...hours };
       const session = await writeSession(tx, { event, session: null }, fields);
       for (const { userId, isLead } of staff.filter(({ sessionId }) => sessionId === old.id)) {

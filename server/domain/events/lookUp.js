@@ -5,6 +5,7 @@ import { listOrgs } from '../../db/orgs.js';
 import { listSessions } from '../../db/sessions.js';
 import { listUsers } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
+import { listSome } from '../../wording.js';
 import { formatTime } from '../times.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -13,10 +14,16 @@ import { formatTime } from '../times.js';
 
 /**
  * @param {Queries} db
- * @param {string} nameOrId
+ * @param {string} [nameOrId] With none, the only one is meant.
  */
 export async function resolveOrg(db, nameOrId) {
-  return pickOne(nameOrId, await listOrgs(db), { kind: 'organization', nameOf: (org) => org.name });
+  const orgs = await listOrgs(db);
+  if (nameOrId === undefined) {
+    if (orgs.length === 1) return orgs[0];
+    const names = listSome(orgs, ({ name }) => name) || 'there is none yet';
+    throw new Refusal('invalid', `Name the organization with --org: ${names}.`);
+  }
+  return pickOne(db, nameOrId, orgs, { kind: 'organization', nameOf: (org) => org.name });
 }
 
 /**
@@ -24,7 +31,7 @@ export async function resolveOrg(db, nameOrId) {
  * @param {string} nameOrId
  */
 export async function resolveEvent(db, nameOrId) {
-  return pickEvent(nameOrId, await listEvents(db));
+  return pickEvent(db, nameOrId, await listEvents(db));
 }
 
 /**
@@ -35,17 +42,18 @@ export async function resolveEvent(db, nameOrId) {
  */
 export async function resolveSession(db, nameOrId, { orgId, event: eventName } = {}) {
   const ofOrg = (await listEvents(db)).filter((event) => !orgId || event.orgId === orgId);
-  const events = eventName === undefined ? ofOrg : [pickEvent(eventName, ofOrg)];
+  const events = eventName === undefined ? ofOrg : [await pickEvent(db, eventName, ofOrg)];
   const eventById = new Map(events.map((event) => [event.id, event]));
   const sessions = (await listSessions(db)).flatMap((session) => {
     const event = eventById.get(session.eventId);
     return event ? [{ ...session, event }] : [];
   });
   const owner = eventName === undefined ? orgId && "this person's organization" : events[0].name;
-  return pickOne(nameOrId, sessions, {
+  return pickOne(db, nameOrId, sessions, {
     kind: owner ? `session of ${owner}` : 'session',
     nameOf: (session) => session.doorLabel,
     hint: (session) => session.event.name,
+    orgIdOf: (session) => session.event.orgId,
     remedy: eventName === undefined ? 'Add --event, or use its id' : undefined,
   });
 }
@@ -67,7 +75,10 @@ export const resolveUser = async (db, person, now) =>
  */
 async function pickUser(db, person, users, now) {
   const onDuty = new Set(now === undefined ? [] : await listUserIdsOnDuty(db, now));
-  return pickOne(person, users, { ...personWords(person), prefer: (user) => onDuty.has(user.id) });
+  return pickOne(db, person, users, {
+    ...personWords(person),
+    prefer: (user) => onDuty.has(user.id),
+  });
 }
 
 /**
@@ -103,7 +114,8 @@ export async function resolvePost(db, { person, door, event }, now) {
   );
   if (!best) return resolveNewPost(db, { person, door, event }, now);
 
-  const user = pickOne(
+  const user = await pickOne(
+    db,
     person,
     users.filter(({ id }) => best.some(({ userId }) => userId === id)),
     words,
@@ -113,7 +125,7 @@ export async function resolvePost(db, { person, door, event }, now) {
     doorLabel,
     eventName,
   }));
-  const { id } = pickOne(door, doors, {
+  const { id } = await pickOne(db, door, doors, {
     kind: 'session of this person',
     nameOf: (one) => one.doorLabel,
     hint: (one) => one.eventName,
@@ -145,28 +157,33 @@ const personWords = (person) => ({
   kind: 'staff account',
   nameOf: (/** @type {Staff} */ user) => (person.includes('@') ? user.email : user.displayName),
   hint: (/** @type {Staff} */ user) => user.email,
+  orgIdOf: (/** @type {Staff} */ user) => user.orgId,
 });
 
 /**
+ * @param {Queries} db
  * @param {string} nameOrId
  * @param {Event[]} events
  */
-function pickEvent(nameOrId, events) {
-  return pickOne(nameOrId, events, {
+function pickEvent(db, nameOrId, events) {
+  return pickOne(db, nameOrId, events, {
     kind: 'event',
     nameOf: (event) => event.name,
     hint: (event) => formatTime(event.startsAt, event.timezone),
+    orgIdOf: (event) => event.orgId,
   });
 }
 
 /**
  * @template {{id: string}} T
+ * @param {Queries} db
  * @param {string} nameOrId
  * @param {T[]} records
  * @param {{kind: string, nameOf: (record: T) => string, hint?: (record: T) => string,
- *   prefer?: (record: T) => boolean, remedy?: string}} words
+ *   orgIdOf?: (record: T) => string, prefer?: (record: T) => boolean, remedy?: string}} words
  */
-function pickOne(nameOrId, records, { kind, nameOf, hint, prefer, remedy = 'Use its id' }) {
+async function pickOne(db, nameOrId, records, words) {
+  const { kind, nameOf, hint, orgIdOf, prefer, remedy = 'Use its id' } = words;
   const wanted = nameOrId.trim();
   const matches = matching(wanted, records, nameOf);
   if (matches.length === 0) {
@@ -175,7 +192,12 @@ function pickOne(nameOrId, records, { kind, nameOf, hint, prefer, remedy = 'Use 
   const preferred = prefer ? matches.filter(prefer) : [];
   if (preferred.length === 1) return preferred[0];
   if (matches.length > 1) {
-    const ids = matches.map((record) => (hint ? `${record.id} (${hint(record)})` : record.id));
+    const orgs =
+      new Set(matches.map((record) => orgIdOf?.(record))).size > 1 ? await listOrgs(db) : [];
+    const ids = matches.map((record) => {
+      const org = orgs.find(({ id }) => id === orgIdOf?.(record));
+      return hint ? `${record.id} (${hint(record)}${org ? `, of ${org.name}` : ''})` : record.id;
+    });
     const message = `More than one ${kind} is named "${wanted}". ${remedy}: ${ids.join(', ')}.`;
     throw new Refusal('conflict', message);
   }

@@ -6,6 +6,7 @@ import { Refusal } from '../../refusal.js';
 import { spellCheckpoint } from '../ledger/checkpoints.js';
 import { keepPastRules } from '../ledger/pastRules.js';
 import { reviewScans } from '../ledger/review.js';
+import { grantToRegulars } from '../people/assignments.js';
 import { checkLabel } from '../text.js';
 import {
   requireEvent,
@@ -21,12 +22,16 @@ import { formatTime, wallClockShift } from '../times.js';
 /** @typedef {Partial<Omit<Session, 'id' | 'eventId'>>} SessionChanges */
 
 const OPENS_BEFORE_START = 2 * 60 * 60 * 1000;
+const EXIT_OPEN_AFTER_END = 2 * 60 * 60 * 1000;
 const ADMITS_LIMIT = 100;
 
-/** @param {Event} event */
-export const usualHours = ({ startsAt, endsAt }) => ({
+/**
+ * @param {Pick<Event, 'startsAt' | 'endsAt'>} event
+ * @param {{exit?: boolean}} [door] Guests leave after the end, so an exit stays open longer.
+ */
+export const usualHours = ({ startsAt, endsAt }, { exit } = {}) => ({
   opensAt: startsAt - OPENS_BEFORE_START,
-  closesAt: endsAt,
+  closesAt: endsAt + (exit ? EXIT_OPEN_AFTER_END : 0),
 });
 
 /**
@@ -60,7 +65,11 @@ export function setSession(db, id, changes, now) {
  * @returns {Promise<Session>}
  */
 export async function writeSession(tx, { event, session: before }, changes, now = Date.now()) {
-  const session = withChanges(before ?? newSession(event), changes);
+  const stored = before ?? newSession(event);
+  const session = withChanges(stored, changes);
+  if (changes.closesAt === undefined && stored.closesAt === usualHours(event, stored).closesAt) {
+    session.closesAt = usualHours(event, session).closesAt;
+  }
   const keepsOpening = session.opensAt === before?.opensAt;
   const isCalledOff = keepsOpening && [now, before.closesAt].includes(session.closesAt);
   if (!isCalledOff) requireOrder(session, event.timezone);
@@ -75,6 +84,10 @@ export async function writeSession(tx, { event, session: before }, changes, now 
     checkpoint: await spellCheckpoint(tx, event.id, session.checkpoint),
   };
   await saveIfChanged(tx, event.id, { before, after, save: saveSession });
+  // A door that had closed when someone was given all events may open again.
+  if (!before || after.closesAt > before.closesAt) {
+    await grantToRegulars(tx, event.orgId, after, now);
+  }
   if (await keepPastRules(tx, event.id, [{ before, after }], now)) {
     const conflicts = await listConflicts(tx, after.id, CONFLICT_LIMIT);
     await reviewScans(tx, event.id, { changed: conflicts.flatMap(({ code }) => code ?? []) }, now);
@@ -100,12 +113,11 @@ export async function followEventTimes(tx, before, event) {
   for (const session of await listSessionsOf(tx, event.id)) {
     // A door that the organizer has already given the new date stays there.
     const isAhead = overlaps(session, usual) && !overlaps(session, old);
-    const follow = (/** @type {'opensAt' | 'closesAt'} */ time) =>
-      session[time] === old[time]
-        ? usual[time]
-        : isMoved && !isAhead
-          ? shift(session[time])
-          : session[time];
+    const follow = (/** @type {'opensAt' | 'closesAt'} */ time) => {
+      const kind = [session, {}].find((door) => usualHours(before, door)[time] === session[time]);
+      if (kind) return usualHours(event, kind)[time];
+      return isMoved && !isAhead ? shift(session[time]) : session[time];
+    };
     const [opensAt, closesAt] = [follow('opensAt'), follow('closesAt')];
     if (opensAt < closesAt) await writeSession(tx, { event, session }, { opensAt, closesAt });
   }

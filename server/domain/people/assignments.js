@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 import {
   findAssignment,
   insertPastRevocation,
+  listOpenSessionIds,
   listPostsOf,
   saveAssignment,
 } from '../../db/assignments.js';
-import { findUserById } from '../../db/users.js';
+import { findUserById, listRegulars, updateAllEvents, updateIsOrganizer } from '../../db/users.js';
 import { existing, requireSession, saveIfChanged, tellDoors } from '../timeline/setUpChanges.js';
 import { endTokens } from './tokens.js';
 
@@ -55,6 +56,43 @@ export async function grant(tx, session, { userId, isLead }, now) {
 }
 
 /**
+ * Gives a user every door of their organization that has not closed, and each one that is added.
+ * @param {Database} db
+ * @param {{userId: string, isLead?: boolean}} regular
+ * @param {number} now
+ */
+export const assignAllEvents = (db, regular, now) =>
+  db.transaction((tx) => writeAllEvents(tx, regular, now));
+
+/**
+ * @param {Transaction} tx
+ * @param {{userId: string, isLead?: boolean}} regular
+ * @param {number} now
+ */
+export async function writeAllEvents(tx, { userId, isLead = false }, now) {
+  const { orgId } = existing(await findUserById(tx, userId), 'account');
+  await updateAllEvents(tx, userId, Number(isLead));
+  for (const sessionId of await listOpenSessionIds(tx, orgId, now)) {
+    await writeAssignment(tx, { userId, sessionId, isLead }, now);
+  }
+}
+
+/**
+ * Gives a door to whoever has all events and has never had it, so a revocation there stands.
+ * @param {Transaction} tx
+ * @param {string} orgId
+ * @param {import('../../db/sessions.js').Session} session
+ * @param {number} now
+ */
+export async function grantToRegulars(tx, orgId, session, now) {
+  for (const { id: userId, leadsAllEvents } of await listRegulars(tx, orgId)) {
+    if (leadsAllEvents === null || (await findAssignment(tx, { userId, sessionId: session.id })))
+      continue;
+    await grant(tx, session, { userId, isLead: leadsAllEvents === 1 }, now);
+  }
+}
+
+/**
  * @param {Database} db
  * @param {{userId: string, sessionId: string}} pair
  * @param {number} now
@@ -78,7 +116,7 @@ export async function writeRevocation(tx, pair, now) {
 }
 
 /**
- * Ends every door and every sign-in of a user.
+ * Ends every door and every sign-in of a user, with all events and the organizer's page.
  * @param {Database} db
  * @param {string} userId
  * @param {number} now
@@ -88,6 +126,8 @@ export const shutOut = (db, userId, now) =>
     const posts = (await listPostsOf(tx, userId)).filter(({ revokedAt }) => revokedAt === null);
     await Promise.all(posts.map((post) => saveAssignment(tx, { ...post, revokedAt: now })));
     await tellDoors(tx, [...new Set(posts.map(({ eventId }) => eventId))]);
+    await updateAllEvents(tx, userId, null);
+    await updateIsOrganizer(tx, userId, false);
     await endTokens(tx, userId);
   });
 

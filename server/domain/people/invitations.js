@@ -1,21 +1,23 @@
 /**
- * An invitation is a secret that gives some doors to one account: the one that is signed in, or a
+ * An invitation is a secret that gives some doors, or all events, to one account: the one that is signed in, or a
  * new one. Until a new account's token is first used, accepting again hands the same account over,
  * so a lost reply spends nothing.
  */
 import { randomBytes, randomUUID } from 'node:crypto';
 import { isSameLabel } from '../../../rules/verdict.js';
-import { findAssignment } from '../../db/assignments.js';
+import { findAssignment, listOpenSessionIds } from '../../db/assignments.js';
 import {
   cancelUnspentInvitations,
+  findInvitation,
   insertInvitations,
+  insertOrgInvitations,
   linkInvitation,
-  listInvitedDoors,
   retakePendingUser,
 } from '../../db/invitations.js';
 import { findOrg } from '../../db/orgs.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { findUserById, insertUser, reopenRecoveredUser } from '../../db/users.js';
+import { renewToken } from '../../db/tokens.js';
+import { findUserById, insertUser, reopenRecoveredUser, updateAllEvents } from '../../db/users.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 import { existing, requireSession } from '../timeline/setUpChanges.js';
 import { grant } from './assignments.js';
@@ -31,6 +33,8 @@ const INVITATION_LIMIT = 500;
 const DOOR_LIMIT = 100;
 /** Invitations times doors. It keeps the write short, since doors wait for it. */
 const PLACE_LIMIT = 10_000;
+/** Other invitations end with their doors. A slip for all events must not work for ever. */
+const ALL_EVENTS_LIFETIME = 90 * 24 * 60 * 60 * 1000;
 
 /** By the state that the invitation is in. */
 const REFUSALS = /** @type {const} */ ({
@@ -66,9 +70,7 @@ export async function openDoorsOf(db, eventId, now) {
  * @returns {Promise<string[]>} The secrets, each for all the doors. Only their hashes are stored.
  */
 export async function invite(db, { sessionIds: named, count = 1, isLead = false }, now) {
-  if (!Number.isInteger(count) || count < 1 || count > INVITATION_LIMIT) {
-    throw new Refusal('invalid', `Make 1 to ${INVITATION_LIMIT} invitations at a time.`);
-  }
+  const secrets = makeSecrets(count);
   const sessionIds = [...new Set(named)];
   if (sessionIds.length < 1 || sessionIds.length > DOOR_LIMIT) {
     throw new Refusal('invalid', `An invitation is for 1 to ${DOOR_LIMIT} doors.`);
@@ -80,7 +82,6 @@ export async function invite(db, { sessionIds: named, count = 1, isLead = false 
       `For ${sessionIds.length} doors, make up to ${most} invitations at a time.`,
     );
   }
-  const secrets = Array.from({ length: count }, () => randomBytes(24).toString('base64url'));
   const rows = secrets
     .map(hashToken)
     .flatMap((hash) =>
@@ -91,6 +92,28 @@ export async function invite(db, { sessionIds: named, count = 1, isLead = false 
     await insertInvitations(tx, rows);
   });
   return secrets;
+}
+
+/**
+ * @param {Database} db
+ * @param {{orgId: string, count?: number, isLead?: boolean}} request
+ * @param {number} now
+ * @returns {Promise<string[]>} The secrets, each for every present and future door.
+ */
+export async function inviteToAllEvents(db, { orgId, count = 1, isLead = false }, now) {
+  const secrets = makeSecrets(count);
+  const terms = { orgId, isLead: Number(isLead), expiresAt: now + ALL_EVENTS_LIFETIME };
+  const rows = secrets.map((secret) => ({ ...terms, hash: hashToken(secret) }));
+  await db.transaction((tx) => insertOrgInvitations(tx, rows));
+  return secrets;
+}
+
+/** @param {number} count */
+export function makeSecrets(count) {
+  if (!Number.isInteger(count) || count < 1 || count > INVITATION_LIMIT) {
+    throw new Refusal('invalid', `Make 1 to ${INVITATION_LIMIT} invitations at a time.`);
+  }
+  return Array.from({ length: count }, () => randomBytes(24).toString('base64url'));
 }
 
 /**
@@ -116,12 +139,15 @@ async function checkDoors(tx, sessionIds, now) {
  * Ends, at all their doors, the unused invitations that include this one, and any token that one has
  * given and that nobody has used yet. Accounts in use stay.
  * @param {Database} db
- * @param {string} sessionId
+ * @param {string | {orgId: string}} to A door's id, or an organization for its invitations to all events.
  * @returns {Promise<number>} How many it ended.
  */
-export const cancelInvitations = (db, sessionId) =>
+export const cancelInvitations = (db, to) =>
   db.transaction(async (tx) => {
-    const holders = await cancelUnspentInvitations(tx, sessionId);
+    const holders = await cancelUnspentInvitations(
+      tx,
+      typeof to === 'string' ? { sessionId: to } : to,
+    );
     for (const userId of holders) if (userId) await eraseAccount(tx, userId);
     return holders.length;
   });
@@ -136,22 +162,29 @@ export const cancelInvitations = (db, sessionId) =>
 async function readInvitation(tx, hash, caller, now) {
   /** @param {keyof typeof REFUSALS | 'inactive' | 'yours'} state */
   const only = (state) => ({ state });
-  const rows = await listInvitedDoors(tx, hash);
-  if (rows.length === 0) return only('invalid');
-  const [{ userId, isLead, isCancelled }] = rows;
+  const invitation = await findInvitation(tx, hash);
+  if (!invitation) return only('invalid');
+  const { userId, isLead, isCancelled } = invitation;
   if (isCancelled) return only('cancelled');
   if (userId !== null && userId === caller?.userId) return only('yours');
 
-  const all = await Promise.all(rows.map(({ sessionId }) => requireSession(tx, sessionId)));
+  const isForAll = 'orgId' in invitation;
+  const sessionIds = isForAll
+    ? await listOpenSessionIds(tx, invitation.orgId, now)
+    : invitation.sessionIds;
+  const all = await Promise.all(sessionIds.map((id) => requireSession(tx, id)));
   const doors = all.filter(({ session }) => now < session.closesAt);
-  if (doors.length === 0) return only('ended');
-  const org = existing(await findOrg(tx, doors[0].event.orgId), 'organization');
+  if (isForAll ? now >= invitation.expiresAt : doors.length === 0) return only('ended');
+  const orgId = isForAll ? invitation.orgId : doors[0].event.orgId;
+  const org = existing(await findOrg(tx, orgId), 'organization');
   if (!org.active) return only('inactive');
   if (userId !== null) {
     const held = await Promise.all(
-      rows.map(({ sessionId }) => findAssignment(tx, { userId, sessionId })),
+      sessionIds.map((sessionId) => findAssignment(tx, { userId, sessionId })),
     );
-    if (!(await findUserById(tx, userId))?.isPending) return only('used');
+    const holder = await findUserById(tx, userId);
+    if (!holder?.isPending) return only('used');
+    if (isForAll && holder.leadsAllEvents === null) return only('cancelled');
     if (held.some((assignment) => assignment && assignment.revokedAt !== null))
       return only('cancelled');
   }
@@ -159,6 +192,7 @@ async function readInvitation(tx, hash, caller, now) {
     state: /** @type {const} */ ('open'),
     org,
     doors,
+    isForAll,
     isLead: isLead === 1,
     holderId: userId,
   };
@@ -201,7 +235,7 @@ export async function acceptInvitation(db, { invite: secret, displayName, token,
   if (holder instanceof Refusal && displayName === undefined) throw holder;
   const caller = holder instanceof Refusal ? null : holder;
   // Anyone can send a made-up secret, and that must not cost the doors a write.
-  if ((await listInvitedDoors(db, hash)).length === 0) throw refusal('invalid');
+  if (!(await findInvitation(db, hash))) throw refusal('invalid');
 
   const accepted = await db.transaction(async (tx) => {
     const found = await readInvitation(tx, hash, caller, now);
@@ -211,7 +245,8 @@ export async function acceptInvitation(db, { invite: secret, displayName, token,
       ? await openAccount(tx, found, checkDisplayName(displayName ?? ''), former)
       : existing(caller, 'account').userId;
     const user = existing(await findUserById(tx, userId), 'account');
-    if (found.state === 'open') await handOver(tx, { ...found, hash }, userId, now);
+    if (found.state === 'open') await handOver(tx, { ...found, hash }, user, now);
+    if (found.state === 'open' && caller && !isNew) await renewToken(tx, caller.tokenHash, now);
     return { token: isNew ? await issueToken(tx, userId, now) : token, user };
   });
   if (accepted instanceof Refusal) throw accepted;
@@ -245,10 +280,12 @@ async function openAccount(tx, { org, holderId }, displayName, former) {
 /**
  * @param {Transaction} tx
  * @param {OpenInvitation & {hash: string}} invitation
- * @param {string} userId
+ * @param {import('../../db/users.js').User} user
  * @param {number} now
  */
-async function handOver(tx, { hash, doors, isLead, holderId }, userId, now) {
+async function handOver(tx, { hash, doors, isForAll, isLead, holderId }, user, now) {
+  const { id: userId, leadsAllEvents } = user;
+  if (isForAll) await updateAllEvents(tx, userId, Number(isLead || leadsAllEvents === 1));
   if (holderId !== null && holderId !== userId) await eraseAccount(tx, holderId);
   await linkInvitation(tx, hash, userId);
   for (const { session } of doors) {
