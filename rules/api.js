@@ -138,7 +138,14 @@ const EVENT = object(
     endsAt: TIME,
     timezone: STRING,
   },
-  { barcode: STRING, daily: BOOLEAN },
+  {
+    barcode: STRING,
+    daily: BOOLEAN,
+    /** When a day begins, and each later one that follows a change of the clocks. */
+    dayTurns: listOf(TIME),
+    /** The checkpoints at which nobody can know who is inside. */
+    cameOnly: listOf(STRING),
+  },
 );
 
 /** @typedef {Static<typeof ASSIGNMENT>} Assignment */
@@ -192,7 +199,11 @@ const LISTED_ENTRY = object(
     at: TIME,
     doorLabel: STRING_OR_NULL,
   },
-  { undoneAt: TIME, folds: object({ entries: INTEGER, waysIn: INTEGER }) },
+  {
+    reentry: BOOLEAN,
+    undoneAt: TIME,
+    folds: object({ entries: INTEGER, waysIn: INTEGER, came: INTEGER }),
+  },
 );
 
 /** @typedef {Static<typeof LISTED_TICKET>} ListedTicket All that is known of a ticket at one version. */

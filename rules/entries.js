@@ -7,10 +7,11 @@
  * @property {string} checkpoint Empty for the event's main one.
  * @property {'in' | 'out'} direction
  * @property {number} people
+ * @property {boolean} [reentry] It is a way in at a door that admits again and again.
  * @property {number} at
  * @property {string | null} doorLabel Null when the ticketing platform made it.
  * @property {number | null} undoneAt An entry stands until it is undone.
- * @property {{entries: number, waysIn: number}} [folds] Makes it a summary of that many older entries
+ * @property {{entries: number, waysIn: number, came: number}} [folds] Makes it a summary of that many older entries
  *   at its checkpoint. It has the first way in's id, time and door, and its `people` are those whom
  *   the entries left inside. So the functions here take it as any other way in.
  */
@@ -43,18 +44,27 @@ export const checkpointsIn = (entries) => [...new Set(entries.map(({ checkpoint 
  * @param {readonly Entry[]} entries
  * @param {string} checkpoint
  * @param {number} partySize
- * @returns {{inside: number, excess: number}} `excess` is how many were let in with no room left.
+ * @returns {{inside: number, came: number, excess: number}} `came` is the most who were inside at once,
+ *   since a later way in may be a return. `excess` is how many were let in with no room left.
  */
 export function occupancy(entries, checkpoint, partySize) {
-  let inside = 0;
-  let excess = 0;
-  for (const { direction, people } of standingAt(entries, checkpoint)) {
-    const next = direction === 'in' ? inside + people : inside - people;
+  let [inside, came, excess] = [0, 0, 0];
+  for (const entry of standingAt(entries, checkpoint)) {
+    const next = insideAfter(inside, entry);
     excess += Math.max(0, next - partySize);
     inside = Math.min(Math.max(next, 0), partySize);
+    came = Math.max(came, inside, entry.folds?.came ?? 0);
   }
-  return { inside, excess };
+  return { inside, came, excess };
 }
+
+/**
+ * Whoever passes a re-entry door may be inside already, so it raises the number and does not add to it.
+ * @param {number} inside
+ * @param {Pick<Entry, 'direction' | 'people' | 'reentry'>} entry
+ */
+export const insideAfter = (inside, { direction, people, reentry }) =>
+  direction === 'out' ? inside - people : reentry ? Math.max(inside, people) : inside + people;
 
 /**
  * Whether a way in can be added with nobody, then or later, finding the ticket's places taken.
@@ -73,8 +83,17 @@ export function hasRoom(entries, partySize, { checkpoint, people, at }) {
  *   one person's way in.
  * @returns {Entry}
  */
-export function newEntry({ id, checkpoint, direction = 'in', people = 1, at, doorLabel }) {
-  return { id, checkpoint, direction, people, at, doorLabel, undoneAt: null };
+export function newEntry({ id, checkpoint, direction = 'in', people = 1, reentry, at, doorLabel }) {
+  return {
+    id,
+    checkpoint,
+    direction,
+    people,
+    ...(reentry && { reentry }),
+    at,
+    doorLabel,
+    undoneAt: null,
+  };
 }
 
 /**

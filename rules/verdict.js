@@ -55,6 +55,7 @@ export const REASONS = /** @type {const} */ ({
  * @property {boolean} [reentry] It admits a valid ticket again and again.
  * @property {boolean} [daily] The event's entries count for each day apart.
  * @property {string} [timezone] The event's.
+ * @property {readonly number[]} [dayTurns] On a phone, they stand in for the time zone.
  */
 
 /**
@@ -83,6 +84,9 @@ export const isSameLabel = (a, b) => labelKey(a) === labelKey(b);
 /** @param {string} label */
 const labelKey = (label) => label.trim().normalize().toLowerCase();
 
+/** @type {(door: DoorRules, at: number) => import('./days.js').Day} */
+export const dayAt = ({ dayTurns, timezone = 'UTC' }, at) => dayAround(at, dayTurns ?? timezone);
+
 /**
  * The entries that count at a door at some time: in a daily event, only that day's.
  * @template {import('./entries.js').Entry} T
@@ -90,8 +94,9 @@ const labelKey = (label) => label.trim().normalize().toLowerCase();
  * @param {DoorRules} door
  * @param {number} at
  */
-export function entriesAt(entries, { checkpoint = '', daily, timezone = 'UTC' }, at) {
-  const day = daily ? dayAround(at, timezone) : { from: -Infinity, to: Infinity };
+export function entriesAt(entries, door, at) {
+  const { checkpoint = '', daily } = door;
+  const day = daily ? dayAt(door, at) : { from: -Infinity, to: Infinity };
   return standingAt(
     entries.filter((entry) => day.from <= entry.at && entry.at < day.to),
     checkpoint,
@@ -109,9 +114,9 @@ export function entriesAt(entries, { checkpoint = '', daily, timezone = 'UTC' },
 export function partyAt(ticket, door, at) {
   const { partySize = 1 } = ticket;
   const entries = entriesAt(ticket.entries, door, at);
-  const { inside } = occupancy(entries, door.checkpoint ?? '', partySize);
+  const { inside, came } = occupancy(entries, door.checkpoint ?? '', partySize);
   const most = door.exit ? inside || partySize : door.reentry ? partySize : partySize - inside;
-  return { partySize, inside, entries, most };
+  return { partySize, inside, came, entries, most };
 }
 
 /**
@@ -139,19 +144,6 @@ export function judgeTicket(ticket, door, at, people = 1) {
 }
 
 /**
- * Whether a door could admit a ticket at some time of this calendar day. Only such tickets count in
- * "N of M in".
- * @param {Omit<JudgedTicket, 'entries'>} ticket
- * @param {DoorRules} door
- * @param {number} at
- */
-export function expectedAt({ status, ticketType = '', validFrom, validUntil }, door, at) {
-  if (status !== 'valid' || !admitsType(door.admits ?? [], ticketType)) return false;
-  const { from, to } = dayAround(at, door.timezone ?? 'UTC', 0);
-  return (validFrom ?? -Infinity) < to && (validUntil ?? Infinity) >= from;
-}
-
-/**
  * @param {readonly string[]} admits
  * @param {string} ticketType
  */
@@ -164,8 +156,8 @@ export const admitsType = (admits, ticketType) =>
  */
 export const doorRulesOf = ({
   session: { admits, checkpoint, exit, reentry },
-  event: { daily, timezone },
-}) => ({ admits, checkpoint, exit, reentry, daily, timezone });
+  event: { daily, timezone, dayTurns },
+}) => ({ admits, checkpoint, exit, reentry, daily, timezone, dayTurns: dayTurns?.map(Date.parse) });
 
 /**
  * Whether an outcome lets the guest in.

@@ -24,6 +24,8 @@ const TONES = {
   admit: { hertz: 2500, harmonics: [1], beeps: 1, beepMs: 150, gapMs: 0 },
   duplicate: { hertz: 1400, harmonics: [1, 0, 0.25], beeps: 3, beepMs: 80, gapMs: 60 },
   reject: { hertz: 560, harmonics: [1, 0, 0.6, 0, 0.4], beeps: 2, beepMs: 280, gapMs: 80 },
+  // High like an admission, but a long trill, so that the volunteer looks at the card.
+  attention: { hertz: 2000, harmonics: [1, 0.2], beeps: 5, beepMs: 90, gapMs: 30 },
   // An exit falls and a question rises, as a voice would. No verdict changes its pitch.
   exit: { hertz: 1700, harmonics: [1, 0.3], beeps: 1, beepMs: 340, gapMs: 0, glide: -900 },
   ask: { hertz: 800, harmonics: [1, 0.3], beeps: 2, beepMs: 110, gapMs: 50, glide: 700 },

@@ -78,16 +78,18 @@ function describeEvent(event, connections) {
 }
 
 /** @param {Event} event */
-function describeGuests({ guests: { tickets, valid, expected, checkpoints } }) {
-  const ofValid = expected === valid ? `${valid} valid` : `${expected} people on ${valid} valid`;
-  return [...checkpoints]
-    .sort()
-    .flatMap(([name, { arrived, inside }]) => [
-      name
-        ? `  At ${name}: ${arrived} of ${ofValid}`
-        : `Tickets: ${tickets}, checked in: ${arrived} of ${ofValid}`,
-      `${name ? '    ' : '  '}People inside: ${inside}`,
-    ]);
+function describeGuests({ daily, guests: { tickets, valid, expected, checkpoints } }) {
+  const ofAll = daily
+    ? `${expected} expected that day`
+    : expected === valid
+      ? `${valid} valid`
+      : `${expected} people on ${valid} valid`;
+  return checkpoints.flatMap(({ checkpoint, came, inside }, place) => [
+    place === 0
+      ? `Tickets: ${tickets}, checked in${checkpoint && ` at ${checkpoint}`}: ${came} of ${ofAll}`
+      : `  At ${checkpoint || 'the main checkpoint'}: ${came} of ${ofAll}`,
+    inside !== null && `${place === 0 ? '  ' : '    '}People inside: ${inside}`,
+  ]);
 }
 
 /**
@@ -105,7 +107,7 @@ function describeSession(session, timezone) {
     checkpoint && `Checkpoint: ${checkpoint}`,
     exit && 'An exit: it scans guests out',
     reentry && 'Re-entry: it admits a valid ticket every time',
-    `Today: ${session.arrived} of ${session.expected} people in`,
+    !exit && `Today: ${session.came} of ${session.expected} people checked in`,
     status !== 'closed' && invitations > 0 && `Unused invitations: ${invitations}`,
     ...session.assignments.map(({ email, isLead, revokedAt }) => {
       const role = isLead ? 'lead' : 'scanner';

@@ -4,7 +4,7 @@ import { inserter, replacing } from './placeholders.js';
 /**
  * @typedef {import('../../rules/entries.js').Entry & {sessionId: string | null, recordedAt?: number}} Entry
  */
-/** @typedef {Entry & {eventId: string, version: number, ticketId: string, undoneBy: string | null, recordedAt: number}} EntryRow */
+/** @typedef {Omit<Entry, 'reentry'> & {reentry: number, eventId: string, version: number, ticketId: string, undoneBy: string | null, recordedAt: number}} EntryRow */
 
 /**
  * Adds entries. Of one that is stored already, only its undo is taken.
@@ -20,6 +20,7 @@ export const saveEntries = inserter(
     'checkpoint',
     'direction',
     'people',
+    'reentry',
     'at',
     'sessionId',
     'undoneAt',

@@ -12,6 +12,7 @@ import { moveTallies } from './tallies.js';
  * @property {string} sessionId
  * @property {string} checkpoint
  * @property {'in' | 'out'} direction
+ * @property {number} reentry 1 if its door admitted again and again.
  * @property {number} people How many of the party it was for.
  * @property {string | null} userId Who made it.
  * @property {string | null} deviceId
@@ -41,6 +42,7 @@ const FIXED = /** @type {const} */ ([
   'eventId',
   'sessionId',
   'checkpoint',
+  'reentry',
   'userId',
   'deviceId',
   'scannedAt',

@@ -88,7 +88,7 @@ export const saveTickets = inserter(
  */
 const withEntries = (tickets) => `
   SELECT t.id, ${FIELDS.map((field) => `t.${snakeCase(field)}`)}, t.folded, t.folded_until,
-    e.id AS entry_id, e.version AS entry_version, e.checkpoint, e.direction, e.people, e.at,
+    e.id AS entry_id, e.version AS entry_version, e.checkpoint, e.direction, e.people, e.reentry, e.at,
     e.session_id, e.undone_at, e.recorded_at, s.door_label
   FROM ${tickets} t
   LEFT JOIN entries e ON e.ticket_id = t.id AND e.at >=
@@ -147,8 +147,10 @@ function toTickets(rows, { since, from }) {
       recordedAt,
     } = row;
     ticket.version = Math.max(ticket.version, row.entryVersion);
+    const reentry = row.reentry ? true : undefined;
     ticket.entries.push({
       id,
+      reentry,
       checkpoint,
       direction,
       people,

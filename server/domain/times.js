@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { dayAround } from '../../rules/days.js';
+import { dayAround, dayTurnsIn } from '../../rules/days.js';
 import { Refusal } from '../refusal.js';
 
 const CALENDAR_DATE = /^\d{4}-?\d\d-?\d\d(T|$)/i;
@@ -115,3 +115,34 @@ export function parseValidUntil(text, { timezone, daily }, now, stored) {
   const time = parseDeadline(text, timezone, now, stored);
   return daily && isBareDate(text) ? dayOfDate(time, timezone).to - 1 : time;
 }
+
+const DAY = 24 * 60 * 60 * 1000;
+const MONTH = 30 * DAY;
+
+/** @type {Map<string, {month: number, turns: string[]}>} By time zone. */
+const dayTurns = new Map();
+
+/**
+ * When a zone's days turn, from a month ago until over a year on.
+ * @param {number} now
+ * @param {string} timezone
+ */
+export function dayTurnsAround(now, timezone) {
+  const month = Math.floor(now / MONTH);
+  const known = dayTurns.get(timezone);
+  if (known?.month === month) return known.turns;
+  const turns = dayTurnsIn(timezone, { from: (month - 1) * MONTH, to: (month + 14) * MONTH }).map(
+    isoTime,
+  );
+  dayTurns.set(timezone, { month, turns });
+  return turns;
+}
+
+/**
+ * The time whose day an event's figures are of. Long before the event that is its first day, and
+ * after its end it is its last.
+ * @param {{startsAt: number, endsAt: number}} event
+ * @param {number} now
+ */
+export const countingTime = ({ startsAt, endsAt }, now) =>
+  now < startsAt - DAY ? startsAt : Math.min(now, endsAt - 1);

@@ -3,7 +3,7 @@
 import { firstWayIn } from '../../rules/entries.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { publicStatus } from '../../rules/verdict.js';
-import { isoTime } from '../domain/times.js';
+import { dayTurnsAround, isoTime } from '../domain/times.js';
 
 /** @param {number | null} time */
 export const optionalTime = (time) => (time === null ? undefined : isoTime(time));
@@ -29,7 +29,7 @@ export function toStaffUser({ id, email, displayName, orgId, orgActive, invited 
  * @param {number} now
  * @returns {import('../../rules/api.js').Assignment}
  */
-export function toAssignment({ access, tallies, platformSilentSince }, receipts, now) {
+export function toAssignment({ access, tallies, platformSilentSince, cameOnly }, receipts, now) {
   return {
     id: access.id,
     isLead: access.isLead === 1,
@@ -55,6 +55,8 @@ export function toAssignment({ access, tallies, platformSilentSince }, receipts,
       timezone: access.timezone,
       barcode: access.barcode ?? undefined,
       daily: access.daily || undefined,
+      dayTurns: dayTurnsAround(now, access.timezone),
+      cameOnly: cameOnly.length > 0 ? cameOnly : undefined,
     },
     doorReceipt: receipts.sealDoor(access),
     ...tallies,
@@ -98,12 +100,23 @@ export function toListedTicket(ticket) {
  * @param {import('../db/entries.js').Entry} entry
  * @returns {import('../../rules/api.js').ListedEntry}
  */
-function toListedEntry({ id, checkpoint, direction, people, at, doorLabel, undoneAt, folds }) {
+function toListedEntry({
+  id,
+  checkpoint,
+  direction,
+  people,
+  reentry,
+  at,
+  doorLabel,
+  undoneAt,
+  folds,
+}) {
   return {
     id,
     checkpoint,
     direction,
     people,
+    reentry,
     at: isoTime(at),
     doorLabel,
     undoneAt: optionalTime(undoneAt),

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 
-export const KINDS = ['admit', 'duplicate', 'reject', 'exit', 'ask'];
+export const KINDS = ['admit', 'attention', 'duplicate', 'reject', 'exit', 'ask'];
 
 const inProject = (path) => new URL(`../../${path}`, import.meta.url);
 

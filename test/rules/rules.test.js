@@ -66,8 +66,8 @@ test('how many are inside stays between none and the party, so two exits buy one
     entry('out', 2),
     entry('in', 4),
   ];
-  assert.deepEqual(occupancy(entries, '', 1), { inside: 1, excess: 1 });
-  assert.deepEqual(occupancy(entries, '', 4), { inside: 2, excess: 0 });
+  assert.deepEqual(occupancy(entries, '', 1), { came: 1, inside: 1, excess: 1 });
+  assert.deepEqual(occupancy(entries, '', 4), { came: 2, inside: 2, excess: 0 });
 });
 
 test('a conflict is a disagreement on whether the guest may enter, in either direction', () => {

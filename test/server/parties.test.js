@@ -225,7 +225,7 @@ test('the reports say how many passed, which way, and whether anyone was let in'
   );
 });
 
-test('list counts the people who are inside at each checkpoint, and those that each door expects', async () => {
+test('list counts the people who came and who are inside at each checkpoint, and those that each door expects', async () => {
   clock.time = Date.now();
   const tomorrow = { ...BOB, validFrom: now() + 25 * HOUR };
   const event = await night([FAMILY, ADA, tomorrow], { name: 'Counted', ...WITH_EXIT });
@@ -240,7 +240,10 @@ test('list counts the people who are inside at each checkpoint, and those that e
   const [text] = /Event {2}Counted[^]*?Staff/.exec(stdout);
   assert.match(
     text,
-    /checked in: 2 of 6 people on 3 valid\s+People inside: 2\s+At Tent: 1 of 6.*\s+People inside: 1/,
+    /checked in: 3 of 6 people on 3 valid\s+People inside: 2\s+At Tent: 1 of 6.*\s+People inside: 1/,
   );
-  assert.match(text, /Main door[^]*?Today: 2 of 5 people in[^]*Tent[^]*Today: 1 of 1 people in/);
+  assert.match(
+    text,
+    /Main door[^]*?Today: 3 of 5 people checked in[^]*Tent[^]*Today: 1 of 1 people checked in/,
+  );
 });

@@ -37,6 +37,7 @@ test('a scanner sees their sessions with each event, and no counts', async () =>
       startsAt: from,
       endsAt: to,
       timezone: 'Asia/Tokyo',
+      dayTurns: ['2031-04-10T21:00:00.000Z'],
     },
   });
 });

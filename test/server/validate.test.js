@@ -35,6 +35,7 @@ test('a valid ticket is admitted with its holder, and the scan is recorded', asy
       version: parseCursor(body.cursor).version,
       recordedAt: now(),
       entriesKnown: 0,
+      reentry: 0,
       sessionId: mainDoor,
       checkpoint: '',
       deliveredBy: null,

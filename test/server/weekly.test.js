@@ -40,7 +40,10 @@ describe('from week to week', { concurrency: 3 }, () => {
     assert.match(stderr, /has the type "Sponser"\. Its types are "Guest", "VIP"/);
     assert.equal((await main.validate(BOB.code)).body.reason, 'wrong_door');
     assert.equal((await main.validate(ADA.code)).body.outcome, 'admitted');
-    assert.match(await checkin('list'), /At Lounge: 1 of 3 valid[^]*Admits: vip, Sponser/);
+    assert.match(
+      await checkin('list'),
+      /checked in at Lounge: 1 of 3 valid[^]*Admits: vip, Sponser/,
+    );
 
     await checkin('session', 'set', mainDoor, '--no-admits', '--no-checkpoint');
     for (const { code } of [ADA, BOB])
@@ -79,13 +82,13 @@ describe('from week to week', { concurrency: 3 }, () => {
     );
   });
 
-  test('the list counts the valid guests who are in', async () => {
+  test('a guest who came still counts in the list after a refund', async () => {
     const { main, eventId } = await openDoor();
     for (const { code } of [ADA, BOB]) await main.validate(code);
     await checkin('ticket', 'set', eventId, BOB.code, '--status', 'refunded');
     assert.match(
       await checkin('list'),
-      new RegExp(`${eventId}\n.*\n +Tickets: 3, checked in: 1 of 2 valid`),
+      new RegExp(`${eventId}\n.*\n +Tickets: 3, checked in: 2 of 3 people on 2 valid`),
     );
   });
 

@@ -80,8 +80,8 @@ test("who is in follows the list, this phone's unsent scans and the door's check
   const phone = await venue.openDoor();
   async function awaited() {
     const found = await search(venue, phone, '', { filter: 'not-arrived' });
-    const { inside, expected } = phone.call(countGuests);
-    return [`${inside} of ${expected}`, ...namesOf(found)];
+    const { came, expected } = phone.call(countGuests);
+    return [`${came} of ${expected}`, ...namesOf(found)];
   }
   assert.deepEqual(await awaited(), ['0 of 4', 'Guest 0', 'Guest 1', 'Guest 2', 'Guest 3']);
   await other.scan('GUEST-0');
@@ -105,8 +105,8 @@ test("who is in follows the list, this phone's unsent scans and the door's check
 /** What Find says above its rows, and whom it lists under a filter. */
 async function figures(venue, phone, filter = 'not-arrived') {
   const names = namesOf(await search(venue, phone, '', { filter }));
-  const { inside, expected } = phone.call(countGuests);
-  return [`${inside} of ${expected}`, ...names];
+  const { came, expected } = phone.call(countGuests);
+  return [`${came} of ${expected}`, ...names];
 }
 
 /** Another phone's scan, which this one then hears of. */
@@ -137,16 +137,16 @@ test('namesakes are told apart by buyer and order, offline and after a restart',
   assert.deepEqual(await found('wangxiao'), [['WANG-03', undefined, undefined]]);
 });
 
-test('only tickets that the door could admit today are expected, and midnight changes them', async () => {
+test('only tickets that the door could admit today are expected, and the day turns at 06:00', async () => {
   const now = (await openVenue()).time.now();
-  const midnight = new Date(now).setUTCHours(24, 0, 0, 0);
+  const midnight = new Date(now - 6 * HOUR).setUTCHours(24, 0, 0, 0);
   const venue = await openVenue({
-    closesAt: midnight + 2 * HOUR,
+    closesAt: midnight + 8 * HOUR,
     doors: { main: { admits: ['General'] } },
     tickets: [
       { code: 'TODAY-1', holderName: 'Today', validUntil: midnight - 1 },
       { code: 'LATER-1', holderName: 'Tonight', validFrom: midnight - 1000, partySize: 3 },
-      { code: 'MORROW-1', holderName: 'Tomorrow', validFrom: midnight },
+      { code: 'MORROW-1', holderName: 'Tomorrow', validFrom: midnight + 6 * HOUR },
       { code: 'PAST-001', holderName: 'Yesterday', validUntil: midnight - 25 * HOUR },
       { code: 'REFUND-1', holderName: 'Refunded', status: 'refunded' },
       { code: 'PARKING-1', holderName: 'Parking', ticketType: 'Parking' },
@@ -156,9 +156,11 @@ test('only tickets that the door could admit today are expected, and midnight ch
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
   await pass(venue, 'PARKING-1', venue.sideDoor);
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
-  assert.equal(phone.call(countGuests).insideAt.get(''), 1);
+  assert.equal(phone.call(countGuests).checkpoints.get('').inside, 1);
   phone.setRadio(false);
-  await venue.time.advance(midnight + 60_000 - venue.time.now());
+  await venue.time.advance(Math.max(0, midnight + HOUR - venue.time.now()));
+  assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Today', 'Tonight']);
+  await venue.time.advance(midnight + 6 * HOUR + 60_000 - venue.time.now());
   assert.deepEqual(await figures(venue, phone), ['0 of 4', 'Tomorrow', 'Tonight']);
 });
 
@@ -182,11 +184,14 @@ test('a party is counted in people, and whoever has left has still arrived', asy
   await pass(venue, 'FAMILY-1', venue.sideDoor, 2);
   await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
   await pass(venue, 'FAMILY-1', tent, 1);
-  assert.deepEqual(await figures(venue, phone), ['2 of 5', 'Family']);
-  assert.deepEqual([...phone.call(countGuests).insideAt].sort(), [
-    ['', 2],
-    ['Tent', 1],
-  ]);
+  assert.deepEqual(await figures(venue, phone), ['3 of 5', 'Family']);
+  assert.deepEqual(
+    [...phone.call(countGuests).checkpoints.values()],
+    [
+      { checkpoint: '', came: 3, inside: 2 },
+      { checkpoint: 'Tent', came: 1, inside: 1 },
+    ],
+  );
   const rows = async () =>
     (await search(venue, phone, '')).guests.map(({ partySize, inside, entry, ruling }) => [
       `${inside} of ${partySize}`,
@@ -199,10 +204,10 @@ test('a party is counted in people, and whoever has left has still arrived', asy
   ]);
 
   await pass(venue, 'FAMILY-1', venue.mainDoor, 2);
-  assert.deepEqual(await figures(venue, phone), ['4 of 5']);
+  assert.deepEqual(await figures(venue, phone), ['5 of 5']);
   assert.deepEqual((await rows())[0], ['4 of 4', 'in', 'duplicate']);
   await phone.choose(venue.sideDoor);
-  assert.deepEqual(await figures(venue, phone, 'inside'), ['4 of 5', 'Family']);
+  assert.deepEqual(await figures(venue, phone, 'inside'), ['5 of 5', 'Family']);
   await phone.choose(tent);
   assert.deepEqual(await rows(), [
     ['1 of 4', 'in', 'admitted'],
@@ -253,7 +258,7 @@ test('the names are prepared in slices of a few milliseconds, with turns between
   const prepared = createGuestSearch(
     { ticketList, clock },
     'gala',
-    () => ({ expected: 1, inside: 0, isAwaited: true, checkpoints: [] }),
+    () => ({ expected: 1, came: 0, inside: 0, headcounts: [] }),
     () => (isReady = true),
   );
   assert.equal(now, 0);
@@ -262,5 +267,5 @@ test('the names are prepared in slices of a few milliseconds, with turns between
     turns.shift()();
     assert.ok(now - start <= 4);
   }
-  assert.deepEqual(prepared.count(), { inside: 0, expected: 1000, insideAt: new Map() });
+  assert.deepEqual(prepared.count(), { came: 0, expected: 1000, checkpoints: new Map() });
 });

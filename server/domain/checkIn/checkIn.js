@@ -225,6 +225,7 @@ function recordNew(ledger, presentation, found, now) {
     sessionId: session.sessionId,
     checkpoint: session.checkpoint,
     direction: session.exit ? 'out' : 'in',
+    reentry: Number(session.reentry && !session.exit),
     people,
     userId,
     deviceId: userId === null ? null : presentation.deviceId,

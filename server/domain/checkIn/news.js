@@ -1,9 +1,11 @@
 /** All that a phone has to hear of an event, in one call. */
 import { formatCursor } from '../../../rules/cursor.js';
+import { cameOnlyOf } from '../../../rules/headcount.js';
 import { PAST_AFTER } from '../../../rules/limits.js';
 import { listAccess } from '../../db/access.js';
 import { platformSilentSince } from '../../db/platforms.js';
 import { listRevisedScans } from '../../db/scans.js';
+import { listSessionsOf } from '../../db/sessions.js';
 import { noAccess, requireAssignment, requireListAccess } from '../people/access.js';
 import { headOf, versionOf } from '../timeline/cursors.js';
 import { conflictsAt, countsOf } from './counts.js';
@@ -25,6 +27,7 @@ export async function readDoors(db, { userId, eventId }, now) {
   return Promise.all(
     held.map(async (access) => ({
       access,
+      cameOnly: cameOnlyOf(await listSessionsOf(db, access.eventId)),
       tallies: access.isLead ? await countsOf(db, access.sessionId) : null,
       platformSilentSince: await platformSilentSince(db, access.eventId),
     })),

@@ -48,6 +48,7 @@ const SCAN_FIELDS = /** @type {const} */ ([
   'settledAt',
   'undoneAt',
   'undoneBy',
+  'reentry',
 ]);
 
 /** @type {WeakMap<object, Receipts>} */

@@ -56,9 +56,10 @@ export function foldEntries(tx, ticket, days) {
 
   const summaries = checkpointsIn(older).flatMap((checkpoint) => {
     const door = { ...days, checkpoint };
-    const { inside, entries } = partyAt({ ...ticket, entries: older }, door, until);
+    const { inside, came, entries } = partyAt({ ...ticket, entries: older }, door, until);
     const waysIn = entries.filter(({ direction }) => direction === 'in');
     const folds = {
+      came,
       entries: countEntries(older, door, until),
       waysIn: waysIn.reduce((sum, entry) => sum + (entry.folds?.waysIn ?? 1), 0),
     };

@@ -87,6 +87,7 @@ export async function openLedger(tx, eventId, wanted) {
     entryRows.set(entry, {
       recordedAt: now,
       ...entry,
+      reentry: Number(entry.reentry ?? 0),
       eventId,
       version,
       ticketId: ticket.id,
@@ -120,7 +121,7 @@ export async function openLedger(tx, eventId, wanted) {
         passage.at,
       );
       entry = {
-        ...newEntry({ id, checkpoint, direction, people, ...passage }),
+        ...newEntry({ id, checkpoint, direction, people, reentry: scan.reentry === 1, ...passage }),
         sessionId,
         recordedAt,
       };

@@ -100,7 +100,7 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
       0,
       ticket.entries.findIndex(({ id }) => id === scan.id),
     );
-    if (door.reentry || countEntries(earlier, door, entry.at) <= (scan.entriesKnown ?? Infinity))
+    if (entry.reentry || countEntries(earlier, door, entry.at) <= (scan.entriesKnown ?? Infinity))
       return [];
     return hasRoom(entriesAt(rivalsOf(ticket, scan), door, entry.at), ticket.partySize, entry)
       ? []

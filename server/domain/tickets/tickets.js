@@ -127,6 +127,7 @@ export async function writeTickets(tx, eventId, changes, now) {
       eventId,
       version,
       ticketId,
+      reentry: 0,
       undoneBy: null,
       recordedAt: now,
     })),

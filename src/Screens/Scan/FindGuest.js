@@ -7,7 +7,7 @@ import { SearchField } from '../../component/base/SearchField.js';
 import { Text } from '../../component/base/Text.js';
 import { t } from '../../component/language/language.js';
 import { BAR_SCALE, COLUMN, GUTTER } from '../../component/theme/theme.js';
-import { selectAssignment } from '../../redux/door/selectors.js';
+import { selectAssignment, selectIsCameOnly } from '../../redux/door/selectors.js';
 import { useAppStore, useAppSelector, useGuestCount, useGuests } from '../../redux/hooks.js';
 import { selectList } from '../../redux/list/selectors.js';
 import { admitGuest } from '../../redux/scan/pacing.js';
@@ -17,10 +17,14 @@ import { GuestRow } from './GuestRow.js';
 /** @import {GuestFilter} from '../../redux/services/tickets/guestSearch.js' */
 
 const PAGE = 30;
-/** @type {() => Record<'entrance' | 'exit', Record<string, string>>} */
-const filterNames = () => ({
-  entrance: { everyone: t('find.all'), 'not-arrived': t('find.notArrived') },
-  exit: { everyone: t('find.all'), inside: t('find.inside') },
+/**
+ * @param {{exit?: boolean, isCameOnly: boolean}} door
+ * @returns {Record<string, string>}
+ */
+const filterNames = ({ exit, isCameOnly }) => ({
+  everyone: t('find.all'),
+  ...(!exit && { 'not-arrived': t('find.notArrived') }),
+  ...(!isCameOnly && { inside: t('find.inside') }),
 });
 
 /**
@@ -30,7 +34,8 @@ const filterNames = () => ({
 export function FindGuest({ onClose }) {
   const store = useAppStore();
   const hasList = useAppSelector((state) => selectList(state) !== null);
-  const isExit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
+  const exit = useAppSelector((state) => selectAssignment(state)?.session.exit);
+  const isCameOnly = useAppSelector(selectIsCameOnly);
   const [search, setSearch] = useState({
     query: '',
     filter: /** @type {GuestFilter} */ ('everyone'),
@@ -70,7 +75,7 @@ export function FindGuest({ onClose }) {
       <View style={styles.head}>
         <View style={styles.fill}>
           <FilterChips
-            labels={filterNames()[isExit ? 'exit' : 'entrance']}
+            labels={filterNames({ exit, isCameOnly })}
             selected={filter}
             onSelect={(chosen) =>
               setSearch({ query, filter: /** @type {GuestFilter} */ (chosen), limit: PAGE })
@@ -110,16 +115,17 @@ export function FindGuest({ onClose }) {
   );
 }
 
-/** Guests whom this door does not expect may be inside too, so the two numbers can differ. */
+/** Who came of those expected, and who is inside once that is another number. */
 function Count() {
   const session = useAppSelector((state) => selectAssignment(state)?.session);
+  const isCameOnly = useAppSelector(selectIsCameOnly);
   const count = useGuestCount();
   if (!session || !count) return null;
-  const { inside, expected, insideAt } = count;
-  const everyone = insideAt.get(session.checkpoint ?? '') ?? 0;
+  const { came, expected, checkpoints } = count;
+  const inside = checkpoints.get(session.checkpoint ?? '')?.inside ?? 0;
   const figure = session.exit
-    ? t('find.peopleInside', { people: everyone })
-    : t('common.insideTotalIn', { inside, total: expected });
+    ? t('find.peopleInside', { people: inside })
+    : t('common.cameOfExpected', { came, total: expected });
   const text = { maxFontSizeMultiplier: BAR_SCALE, style: styles.right };
   return (
     <View accessible style={styles.count}>
@@ -129,9 +135,9 @@ function Count() {
       <Text testID="guest-count" variant="label" {...text}>
         {figure}
       </Text>
-      {!session.exit && everyone !== inside && (
+      {!session.exit && !isCameOnly && inside !== came && (
         <Text variant="detail" {...text}>
-          {t('find.peopleInsideIn', { people: everyone })}
+          {t('find.peopleInsideNow', { people: inside })}
         </Text>
       )}
     </View>

@@ -1,22 +1,29 @@
 import { Facts } from '../../component/base/Facts.js';
 import { formatNumber, t } from '../../component/language/language.js';
 import { selectOnline } from '../../redux/connection/state.js';
-import { selectAssignment, selectCountedAssignment } from '../../redux/door/selectors.js';
+import {
+  selectAssignment,
+  selectCountedAssignment,
+  selectIsCameOnly,
+} from '../../redux/door/selectors.js';
 import { useAppSelector, useGuestCount } from '../../redux/hooks.js';
 import { DoorCounts } from '../shared/DoorCounts.js';
 import { Section } from './Section.js';
 
-/** The figure that Find shows, and for a lead how many are inside at each checkpoint. */
+/** The figures that Find shows, and for a lead those of the other checkpoints that anyone came to. */
 export function GuestCounts() {
   const assignment = useAppSelector(selectAssignment);
   const online = useAppSelector(selectOnline);
+  const isCameOnly = useAppSelector(selectIsCameOnly);
   const count = useGuestCount();
   if (!assignment || !count) return null;
   const { checkpoint: own = '', exit } = assignment.session;
-  const { inside, expected, insideAt } = count;
-  const checkpoints = assignment.isLead ? [own, ...insideAt.keys()] : exit ? [own] : [];
-  const names = [...new Set(checkpoints)].sort();
-  const main = names.length > 1 ? t('status.insideAtMain') : t('status.insideNow');
+  const { came, expected, checkpoints } = count;
+  const inside = checkpoints.get(own)?.inside ?? 0;
+  const showsInside = exit || (!isCameOnly && (assignment.isLead || inside !== came));
+  const others = [...(assignment.isLead ? checkpoints.values() : [])]
+    .filter(({ checkpoint }) => checkpoint !== own)
+    .sort((a, b) => a.checkpoint.localeCompare(b.checkpoint));
   return (
     <Section
       testID="guest-counts"
@@ -27,13 +34,16 @@ export function GuestCounts() {
         facts={[
           [
             t('status.expectedToday'),
-            !exit && t('common.insideTotalIn', { inside, total: expected }),
+            !exit && t('common.cameOfExpected', { came, total: expected }),
           ],
-          ...names.map(
+          [t('status.insideNow'), showsInside && formatNumber(inside)],
+          ...others.map(
             /** @returns {[string, string]} */
-            (name) => [
-              name ? t('status.insideAtCheckpoint', { checkpoint: name }) : main,
-              formatNumber(insideAt.get(name) ?? 0),
+            ({ checkpoint, ...people }) => [
+              checkpoint || t('status.mainCheckpoint'),
+              assignment.event.cameOnly?.includes(checkpoint)
+                ? t('status.came', people)
+                : t('status.cameAndInside', people),
             ],
           ),
         ]}

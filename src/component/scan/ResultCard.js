@@ -61,7 +61,11 @@ export function ResultCard({ card, now, compact, onClose }) {
           testID="result-card"
           accessibilityHint={t('card.closesTheCard')}
           onPress={onClose}
-          style={[compact ? styles.compact : styles.roomy, { backgroundColor: fill }]}
+          style={[
+            compact ? styles.compact : styles.roomy,
+            look.isFlagged && styles.flagged,
+            { backgroundColor: fill },
+          ]}
         >
           <View style={styles.verdict}>
             <Icon name={look.icon} size={compact ? 36 : 52} color={on} />
@@ -99,12 +103,12 @@ export function ResultCard({ card, now, compact, onClose }) {
             </View>
           )}
           {!!note && (
-            <View style={styles.note}>
+            <View style={[styles.note, look.isFlagged && styles.flaggedNote]}>
               <Text
                 variant={compact ? 'strong' : 'heading'}
                 color={INK}
                 maxFontSizeMultiplier={scale}
-                numberOfLines={compact && advice ? 1 : 3}
+                numberOfLines={look.isFlagged ? 5 : compact && advice ? 1 : 3}
               >
                 {note}
               </Text>
@@ -135,7 +139,9 @@ export function ResultCard({ card, now, compact, onClose }) {
 export function ResultStrip({ card, now, onClose }) {
   const look = lookFor(card);
   const { fill, on } = SIGNALS[look.signal];
-  const detail = [card.holderName, look.advice?.(card, now)].filter(Boolean).join(' · ');
+  const detail = [card.holderName, look.isFlagged && noteLine(card.note), look.advice?.(card, now)]
+    .filter(Boolean)
+    .join(' · ');
   const text = { color: on, maxFontSizeMultiplier: COMPACT_SCALE };
   return (
     <Announced text={`${titleOf(look)}. ${detail}`} style={styles.word}>
@@ -143,7 +149,12 @@ export function ResultStrip({ card, now, onClose }) {
         testID="result-card"
         accessibilityHint={t('card.closesTheCard')}
         onPress={onClose}
-        style={[styles.verdict, styles.strip, { backgroundColor: fill }]}
+        style={[
+          styles.verdict,
+          styles.strip,
+          look.isFlagged && styles.flagged,
+          { backgroundColor: fill },
+        ]}
       >
         <Icon name={look.icon} size={32} color={on} />
         <View style={styles.word}>
@@ -181,5 +192,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     backgroundColor: WHITE,
   },
+  flagged: { borderWidth: 8, borderColor: SIGNALS.duplicate.fill },
+  flaggedNote: { backgroundColor: SIGNALS.duplicate.fill },
   stub: { borderTopWidth: 1, paddingTop: 12 },
 });

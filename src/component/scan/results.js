@@ -17,6 +17,7 @@ import { sentences, t } from '../language/language.js';
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
+ * @property {boolean} [attention] The guest may enter, once the volunteer has seen to what the note says.
  * @property {string} [validFrom]
  * @property {string} [validUntil]
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
@@ -35,6 +36,7 @@ import { sentences, t } from '../language/language.js';
  * @typedef {object} Look
  * @property {import('../theme/theme.js').Signal} signal
  * @property {import('../base/Icon.js').IconName} icon
+ * @property {boolean} [isFlagged] It has a frame in the warning colour.
  * @property {() => string} word
  * @property {() => string} [aside] Follows the word, smaller.
  * @property {(card: CardFacts, now: number) => string} [advice]
@@ -46,6 +48,15 @@ const ADMIT = {
   icon: 'check-bold',
   word: () => t('card.admit'),
   advice: (card, now) => [whoIsToCome(card), lastPassage(card, now)].filter(Boolean).join('\n'),
+};
+
+/** @type {Partial<Look>} */
+const ATTENTION = {
+  icon: 'account-alert',
+  isFlagged: true,
+  aside: () => t('card.checkFirst'),
+  advice: (card, now) =>
+    [ADMIT.advice?.(card, now), t('card.tapWhenChecked')].filter(Boolean).join('\n'),
 };
 
 /** @type {Look} */
@@ -198,11 +209,13 @@ export const lookOf = (result, reason) =>
 
 /**
  * The look of one scan, which also shows its direction and how many of a party it was for.
- * @param {Pick<CardFacts, 'reason' | 'direction' | 'people' | 'partySize'> & {result: Result | null}} scan
+ * @param {Pick<CardFacts, 'reason' | 'direction' | 'people' | 'partySize' | 'attention'> & {result: Result | null}} scan
  * @returns {Look}
  */
-export function lookFor({ result, reason, direction, people = 1, partySize = 1 }) {
-  const look = lookOf(result, reason);
+export function lookFor({ result, reason, direction, people = 1, partySize = 1, attention }) {
+  const plain = lookOf(result, reason);
+  const look =
+    attention && plain.signal === 'admit' && !direction ? { ...plain, ...ATTENTION } : plain;
   const isParty = partySize > 1 || people > 1;
   if (direction !== 'out') {
     return look.signal === 'admit' && isParty

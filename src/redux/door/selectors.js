@@ -65,3 +65,12 @@ export function selectCountedAssignment({ sessions: { active, assignments, lastS
   const held = active ?? assignments?.find(({ session }) => session.id === lastSessionId);
   return held?.isLead ? held : null;
 }
+
+/**
+ * Whether guests leave the active door's checkpoint unseen, so that nobody knows who is inside.
+ * @param {State} state
+ */
+export function selectIsCameOnly(state) {
+  const assignment = selectAssignment(state);
+  return !!assignment?.event.cameOnly?.includes(assignment.session.checkpoint ?? '');
+}

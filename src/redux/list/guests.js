@@ -1,9 +1,9 @@
 /** Finding and counting guests in the active door's ticket list. */
 import { createSelector } from '@reduxjs/toolkit';
-import { dayAround } from '../../../rules/days.js';
-import { occupancy } from '../../../rules/entries.js';
+import { DAY_TURNS_AFTER } from '../../../rules/days.js';
+import { arrivalsAt, headcountsOf } from '../../../rules/headcount.js';
 import { codeEndOf } from '../../../rules/ticketCode.js';
-import { doorRulesOf, expectedAt, judgeTicket, partyAt } from '../../../rules/verdict.js';
+import { dayAt, doorRulesOf, judgeTicket, partyAt } from '../../../rules/verdict.js';
 import { LAST_RESULT_ONLY, selectNow } from '../connection/state.js';
 import { selectAssignment } from '../door/selectors.js';
 import { onChange } from '../listeners.js';
@@ -53,13 +53,12 @@ const selectSearchScope = createSelector(
   },
 );
 
-/** Changes at midnight, which changes who is expected, and when a daily event's day turns. */
+/** Changes when the day turns, and at midnight, from when the next day's tickets may be valid. */
 const selectDay = createSelector(
   [selectAssignment, selectNow],
   (assignment, now) => {
-    if (!assignment) return '';
-    const { daily, timezone } = assignment.event;
-    return `${dayAround(now, timezone, 0).from} ${daily && dayAround(now, timezone).from}`;
+    const day = assignment && dayAt(doorRulesOf(assignment), now);
+    return day && `${day.from} ${now >= day.to - DAY_TURNS_AFTER}`;
   },
   LAST_RESULT_ONLY,
 );
@@ -80,26 +79,10 @@ const ticketAsKnown = (state, eventId, listed) =>
  * @returns {Standing}
  */
 function standingOf(ticket, door, now) {
-  const expected = expectedAt(ticket, door, now) ? (ticket.partySize ?? 1) : 0;
-  if (ticket.entries.length === 0) {
-    return { expected, inside: 0, isAwaited: expected > 0, checkpoints: [] };
-  }
-  const { partySize, inside, entries } = partyAt(ticket, door, now);
-  // A guest who has gone out again has still arrived.
-  const allHaveArrived = entries.some(
-    ({ checkpoint }, n) =>
-      occupancy(entries.slice(0, n + 1), checkpoint, partySize).inside === partySize,
-  );
-  const names = [...new Set(ticket.entries.map(({ checkpoint }) => checkpoint))];
-  return {
-    expected,
-    inside,
-    isAwaited: expected > 0 && !allHaveArrived,
-    checkpoints: names.map((name) => [
-      name,
-      partyAt(ticket, { ...door, checkpoint: name }, now).inside,
-    ]),
-  };
+  const headcounts = headcountsOf(ticket, door, now);
+  const inside =
+    headcounts.find(({ checkpoint }) => checkpoint === (door.checkpoint ?? ''))?.inside ?? 0;
+  return { ...arrivalsAt(ticket, door, now), inside, headcounts };
 }
 
 /**

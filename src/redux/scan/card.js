@@ -36,7 +36,18 @@ export function cardFor(id, { assignment, source, text }, { scan, result, reason
   const typedText = result === 'unknown' && source === 'typed' ? text : undefined;
   const direction = scan.direction ?? (session.exit && !isGreen(scan.outcome) ? 'out' : undefined);
   const passage = { direction, reentry: session.reentry, people, inside, previous, wasOutside };
-  return { ...card, ...factsOf(scan), ...passage, firstScan, listTakenAt, timezone, typedText };
+  // Only a way in stops the volunteer.
+  const attention = (scan.attention && isGreen(scan.outcome) && !direction) || undefined;
+  return {
+    ...card,
+    ...factsOf(scan),
+    attention,
+    ...passage,
+    firstScan,
+    listTakenAt,
+    timezone,
+    typedText,
+  };
 }
 
 /** @param {Card | null} card */
@@ -47,6 +58,7 @@ export const isGreenCard = (card) => card?.result === 'admitted' || card?.result
  * @returns {import('../services/vibrations.js').FeedbackKind}
  */
 export function toneOf(card) {
-  if (isGreenCard(card)) return card.direction === 'out' ? 'exit' : 'admit';
+  if (isGreenCard(card))
+    return card.direction === 'out' ? 'exit' : card.attention ? 'attention' : 'admit';
   return card.result === 'duplicate' ? 'duplicate' : 'reject';
 }

@@ -45,6 +45,7 @@ const newScan = (
   doorLabel: session.doorLabel,
   checkpoint: session.checkpoint,
   direction: session.exit ? 'out' : undefined,
+  reentry: session.reentry,
   people: people === 1 ? undefined : people,
   timezone: event.timezone,
   closesAt: session.closesAt,

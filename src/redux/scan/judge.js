@@ -1,5 +1,5 @@
 /** The verdict that the phone reaches alone: the ticket list, with its own scans laid over it. */
-import { asFirstScan, firstWayIn, newEntry } from '../../../rules/entries.js';
+import { asFirstScan, firstWayIn, insideAfter, newEntry } from '../../../rules/entries.js';
 import {
   doorRulesOf,
   entriesAt,
@@ -34,14 +34,22 @@ const PASSAGES_TOLD = 4;
 export function withOwnScans(ticket, scans) {
   const entries = new Map(ticket.entries.map((entry) => [entry.id, entry]));
   for (const scan of scans) {
-    const { id, checkpoint = '', direction, people, doorLabel } = scan;
+    const { id, checkpoint = '', direction, people, reentry, doorLabel } = scan;
     const isOld = Date.parse(scan.scannedAt) <= (ticket.foldedUntil ?? -Infinity);
     // A summary has counted this scan already.
     if (entries.has(id) ? entries.get(id)?.folds : isOld && scan.cursor) continue;
     if (makesEntry(scan.outcome, scan.verdictReason)) {
       const entry =
         entries.get(id) ??
-        newEntry({ id, checkpoint, direction, people, doorLabel, at: Date.parse(scan.scannedAt) });
+        newEntry({
+          id,
+          checkpoint,
+          direction,
+          people,
+          reentry,
+          doorLabel,
+          at: Date.parse(scan.scannedAt),
+        });
       entries.set(id, { ...entry, undoneAt: entry.undoneAt ?? parseTime(scan.undoneAt) });
     } else if (isPending(scan) || !scan.settledAt) {
       // An older list may know of a guest's later green only as the entry of their first scan.
@@ -63,9 +71,11 @@ export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
   const { partySize, inside, entries } = partyAt(ticket, door, Date.parse(scannedAt));
   const hasBeenOut = entries.some(({ direction }) => direction === 'out');
   if (partySize === 1 && !door.exit && !door.reentry && !hasBeenOut) return {};
-  const change = passes ? (door.exit ? -people : people) : 0;
+  const after = passes
+    ? insideAfter(inside, { direction: door.exit ? 'out' : 'in', people, reentry: door.reentry })
+    : inside;
   return {
-    inside: partySize > 1 ? Math.min(Math.max(inside + change, 0), partySize) : undefined,
+    inside: partySize > 1 ? Math.min(Math.max(after, 0), partySize) : undefined,
     wasOutside: (door.exit && inside === 0) || undefined,
     previous: entries
       .filter(({ folds }) => !folds)

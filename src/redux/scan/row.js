@@ -13,6 +13,7 @@ import { isPending } from './life.js';
  * @property {string} [holderName]
  * @property {string} [ticketType]
  * @property {string} [note]
+ * @property {boolean} [attention]
  * @property {string} [validFrom]
  * @property {string} [validUntil]
  * @property {number} [partySize] Absent for one person.
@@ -28,6 +29,7 @@ import { isPending } from './life.js';
  * @property {string} eventId
  * @property {string} doorLabel
  * @property {string} [checkpoint] The session's. Absent for the event's main one.
+ * @property {boolean} [reentry] The door admitted again and again.
  * @property {'out'} [direction] Absent for a way in.
  * @property {number} [people] How many of the party it was for. Absent for one.
  * @property {string} timezone The event's.
@@ -115,6 +117,7 @@ export const factsOf = ({
   holderName,
   ticketType,
   note,
+  attention,
   validFrom,
   validUntil,
   partySize = 1,
@@ -123,6 +126,7 @@ export const factsOf = ({
   holderName,
   ticketType,
   note,
+  attention,
   validFrom,
   validUntil,
   partySize: partySize > 1 ? partySize : undefined,

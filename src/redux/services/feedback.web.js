@@ -1,5 +1,6 @@
 import admit from '../../../assets/tones/raw/admit.wav';
 import ask from '../../../assets/tones/raw/ask.wav';
+import attention from '../../../assets/tones/raw/attention.wav';
 import duplicate from '../../../assets/tones/raw/duplicate.wav';
 import exit from '../../../assets/tones/raw/exit.wav';
 import reject from '../../../assets/tones/raw/reject.wav';
@@ -7,7 +8,7 @@ import { VIBRATIONS } from './vibrations.js';
 
 /** @import {FeedbackKind} from './vibrations.js' */
 
-const FILES = { admit, duplicate, reject, exit, ask };
+const FILES = { admit, attention, duplicate, reject, exit, ask };
 const GESTURES = ['click', 'keydown', 'touchend'];
 const LATEST_TONE = 1000;
 

@@ -1,4 +1,4 @@
-/** @typedef {'admit' | 'reject' | 'duplicate' | 'exit' | 'ask'} FeedbackKind */
+/** @typedef {'admit' | 'attention' | 'reject' | 'duplicate' | 'exit' | 'ask'} FeedbackKind */
 
 /**
  * The rhythm of each tone, for the hand: milliseconds on, off, on and so on.
@@ -6,6 +6,7 @@
  */
 export const VIBRATIONS = {
   admit: [80],
+  attention: [80, 120, 400],
   duplicate: [70, 70, 70, 70, 70],
   reject: [260, 100, 260],
   exit: [300],

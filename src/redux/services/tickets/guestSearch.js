@@ -1,3 +1,4 @@
+import { addHeadcounts } from '../../../../rules/headcount.js';
 import { bestMatches, prepareForSearch } from '../../../../rules/search.js';
 
 /** @import {ListedTicket} from '../../../../rules/api.js' */
@@ -6,9 +7,9 @@ import { bestMatches, prepareForSearch } from '../../../../rules/search.js';
  * How a ticket stands at a door. The numbers are people.
  * @typedef {object} Standing
  * @property {number} expected None if the door could not admit the ticket today.
+ * @property {number} came Of those.
  * @property {number} inside At the door's checkpoint, expected or not.
- * @property {boolean} isAwaited Some who are expected have yet to arrive.
- * @property {[checkpoint: string, inside: number][]} checkpoints Each one at which it has entries.
+ * @property {import('../../../../rules/headcount.js').Headcount[]} headcounts
  */
 /** @typedef {import('../../../../rules/search.js').Prepared & {code: string, standing: Standing}} Guest */
 /** @typedef {keyof typeof FILTERS} GuestFilter */
@@ -18,7 +19,7 @@ const SLICE = 4;
 
 const FILTERS = {
   everyone: undefined,
-  'not-arrived': (/** @type {Guest} */ { standing }) => standing.isAwaited,
+  'not-arrived': (/** @type {Guest} */ { standing }) => standing.came < standing.expected,
   inside: (/** @type {Guest} */ { standing }) => standing.inside > 0,
 };
 
@@ -38,20 +39,18 @@ export function createGuestSearch({ ticketList, clock }, eventId, standingOf, on
   const waiting = [];
   /** @type {(() => void) | null} */
   let cancelWork = null;
-  const totals = { inside: 0, expected: 0 };
-  /** @type {Map<string, number>} */
-  const insideAt = new Map();
+  const totals = { came: 0, expected: 0 };
+  /** @type {Map<string, import('../../../../rules/headcount.js').Headcount>} */
+  const checkpoints = new Map();
 
   /**
    * @param {Standing} standing
    * @param {1 | -1} sign
    */
-  function tally({ expected, inside, checkpoints }, sign) {
+  function tally({ expected, came, headcounts }, sign) {
     totals.expected += sign * expected;
-    totals.inside += sign * Math.min(inside, expected);
-    for (const [checkpoint, people] of checkpoints) {
-      insideAt.set(checkpoint, (insideAt.get(checkpoint) ?? 0) + sign * people);
-    }
+    totals.came += sign * came;
+    addHeadcounts(checkpoints, headcounts, sign);
   }
 
   /** @param {string} code */
@@ -101,8 +100,8 @@ export function createGuestSearch({ ticketList, clock }, eventId, standingOf, on
   return {
     review,
     reviewAll,
-    /** In people. `inside` is of those expected, and `insideAt` has everyone at each checkpoint. */
-    count: () => ({ ...totals, insideAt: new Map(insideAt) }),
+    /** In people. `came` is of those expected, and `checkpoints` has everyone at each one. */
+    count: () => ({ ...totals, checkpoints: new Map(checkpoints) }),
 
     /**
      * @param {{query: string, filter: GuestFilter, limit: number}} request
