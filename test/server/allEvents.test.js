@@ -75,6 +75,7 @@ test('a further invitation renews the sign-in', async () => {
 });
 
 test('the command gives all events, and names the organizations that share a name', async () => {
+  clock.time = Date.now();
   const run = (...args) => spawnCheckin(['--data', dir, ...args]).exited;
   const { orgId } = await night([], { name: 'Shared' });
   await night([], { name: 'Shared' });
