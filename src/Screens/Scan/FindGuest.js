@@ -10,7 +10,8 @@ import { BAR_SCALE, COLUMN, GUTTER } from '../../component/theme/theme.js';
 import { selectAssignment, selectIsCameOnly } from '../../redux/door/selectors.js';
 import { useAppStore, useAppSelector, useGuestCount, useGuests } from '../../redux/hooks.js';
 import { selectList } from '../../redux/list/selectors.js';
-import { admitGuest } from '../../redux/scan/pacing.js';
+import { searchChanged } from '../../redux/scan/scannerState.js';
+import { admitGuest, searchOpened } from '../../redux/scan/pacing.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
 import { GuestRow } from './GuestRow.js';
 
@@ -44,6 +45,14 @@ export function FindGuest({ onClose }) {
   const { query, filter, limit } = search;
   const { ready, guests, more } = useGuests(search);
 
+  useEffect(() => searchOpened(store), [store]);
+
+  /** @param {Partial<typeof search>} change */
+  function changeSearch(change) {
+    setSearch({ ...search, ...change, limit: PAGE });
+    store.dispatch(searchChanged());
+  }
+
   useEffect(() => {
     if (Platform.OS !== 'android') return;
     return BackHandler.addEventListener('hardwareBackPress', () => (onClose(), true)).remove;
@@ -63,7 +72,7 @@ export function FindGuest({ onClose }) {
         label={t('common.findAGuest')}
         autoFocus
         value={query}
-        onChange={(text) => setSearch({ ...search, query: text, limit: PAGE })}
+        onChange={(text) => changeSearch({ query: text })}
       >
         <IconButton
           testID="close-search"
@@ -77,9 +86,7 @@ export function FindGuest({ onClose }) {
           <FilterChips
             labels={filterNames({ exit, isCameOnly })}
             selected={filter}
-            onSelect={(chosen) =>
-              setSearch({ query, filter: /** @type {GuestFilter} */ (chosen), limit: PAGE })
-            }
+            onSelect={(chosen) => changeSearch({ filter: /** @type {GuestFilter} */ (chosen) })}
           />
         </View>
         <Count />

@@ -9,7 +9,9 @@ import { lookOf, noteLine } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
-import { useAppSelector } from '../../redux/hooks.js';
+import { useAppSelector, useAppStore } from '../../redux/hooks.js';
+import { selectSearchUndo } from '../../redux/scan/choices.js';
+import { undoScan } from '../../redux/scan/writer.js';
 import { noName } from '../shared/scanWords.js';
 
 /** @import {Guest} from '../../redux/list/guests.js' */
@@ -19,12 +21,14 @@ import { noName } from '../shared/scanWords.js';
 /** @param {{guest: Guest, onAdmit: (code: string) => void}} props */
 export function GuestRow({ guest, onAdmit }) {
   const styles = useStyles();
+  const store = useAppStore();
   const now = useAppSelector(selectNow);
   const timezone = useAppSelector((state) => selectAssignment(state)?.event.timezone);
   const door = useAppSelector((state) => selectAssignment(state)?.session) ?? {};
   const { code, codeEnd, holderName, ticketType, buyerName, order, note, erased } = guest;
-  // Another door's check-in or a late sale can move a different guest under the finger.
-  const settled = useSettled(code, { atFirst: true });
+  const undoes = useAppSelector((state) => selectSearchUndo(state, code));
+  // Another door's check-in can move a different guest under the finger, and Undo takes Admit's place.
+  const settled = useSettled(`${code} ${undoes}`, { atFirst: true });
   const name = erased ? t('find.erasedGuest') : holderName || noName();
   const action = actionFor(guest, door, name);
 
@@ -50,6 +54,15 @@ export function GuestRow({ guest, onAdmit }) {
           <Tag key={tag.label} {...tag} />
         ))}
       </View>
+      {undoes && (
+        <Button
+          testID="guest-undo"
+          label={t('common.undo')}
+          spoken={t('choice.undoName', { name })}
+          disabled={!settled}
+          onPress={() => undoScan(store, undoes)}
+        />
+      )}
       {action && (
         <Button
           testID="guest-admit"
@@ -63,7 +76,7 @@ export function GuestRow({ guest, onAdmit }) {
 }
 
 /**
- * A guest who is in has no button: the row says all that a Duplicate would. A rejected one can be
+ * A guest who is in cannot be scanned again: the row says all that a Duplicate would. A rejected one can be
  * checked, since the server may know better than this phone's list.
  * @param {Guest} guest
  * @param {Door} door

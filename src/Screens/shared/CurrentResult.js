@@ -1,5 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettled } from '../../component/base/useSettled.js';
 import { Checking } from '../../component/scan/Checking.js';
 import { PageChoice, PartyChoice } from '../../component/scan/ChoiceCard.js';
 import { ResultCard, ResultStrip } from '../../component/scan/ResultCard.js';
@@ -48,12 +50,41 @@ function Result({ compact }) {
   const checking = useAppSelector(selectChecking);
   const now = useAppSelector(selectNow);
   const close = () => closeCard(store);
-  if (choice) {
-    const strip = card && <ResultStrip key={card.id} card={card} now={now} onClose={close} />;
-    return <CurrentChoice choice={choice} verdict={strip} />;
+  const whole = choice ? null : card;
+  const strip = card && <ResultStrip key={card.id} card={card} now={now} onClose={close} />;
+  return (
+    <>
+      {choice ? <CurrentChoice choice={choice} verdict={strip} /> : checking && <Checking />}
+      <CardPlace>
+        {whole && (
+          <ResultCard key={whole.id} card={whole} now={now} compact={compact} onClose={close} />
+        )}
+      </CardPlace>
+    </>
+  );
+}
+
+/**
+ * Keeps a card's place covered for a moment after it has gone, so that a tap that was meant to close
+ * it does not land on an Admit beneath.
+ * @param {import('react').PropsWithChildren} props
+ */
+function CardPlace({ children }) {
+  const [height, setHeight] = useState(0);
+  const settled = useSettled(children ? 'card' : '', { atFirst: true });
+  const edge = useRoom().short ? { top: 0 } : { bottom: 0 };
+  if (children) {
+    return (
+      <View
+        style={styles.place}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+    );
   }
-  if (!card) return checking && <Checking />;
-  return <ResultCard key={card.id} card={card} now={now} compact={compact} onClose={close} />;
+  const style = [styles.shield, edge, { height }];
+  return !settled && <Pressable testID="card-shield" aria-hidden tabIndex={-1} style={style} />;
 }
 
 /** @param {{choice: import('../../redux/scan/scannerState.js').Choice, verdict: import('react').ReactNode}} props */
@@ -83,5 +114,7 @@ function CurrentChoice({ choice, verdict }) {
 
 const styles = StyleSheet.create({
   over: { position: 'absolute', pointerEvents: 'box-none' },
+  place: { flexShrink: 1 },
+  shield: { position: 'absolute', left: 0, right: 0, outlineWidth: 0 },
   left: { right: '50%' },
 });

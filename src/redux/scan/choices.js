@@ -4,10 +4,10 @@ import { selectAssignment } from '../door/selectors.js';
 import { isGreenCard } from './card.js';
 import { previewTicket } from './judge.js';
 import { advance, closeCard, isAtDoor, isAwaited } from './pacing.js';
-import { holdsEntry } from './row.js';
+import { holdsEntry, oldestFirst } from './row.js';
 import { findRow } from './rowsState.js';
 import { choiceClosed, choiceMade, offerOf } from './scannerState.js';
-import { selectCanUndo, selectDeciding } from './selectors.js';
+import { selectCanUndo, selectDeciding, selectScansOfCode } from './selectors.js';
 
 /** @import {Presentation} from './presentation.js' */
 /** @import {State, Store} from '../store.js' */
@@ -42,6 +42,20 @@ export function selectChoice(state) {
   if (!choice || !isAtDoor(state, choice.offers[0].presentation)) return null;
   const isCovered = (card || selectDeciding(state)) && !offerOf(choice, current);
   return isCovered ? null : choice;
+}
+
+/**
+ * The id of a guest's latest scan from the search at this door, while it can be taken back.
+ * @param {State} state
+ * @param {string} code
+ */
+export function selectSearchUndo(state, code) {
+  const session = selectAssignment(state)?.session;
+  return selectScansOfCode(state, session?.eventId ?? '', code)
+    .filter((scan) => scan.source === 'search' && scan.sessionId === session?.id)
+    .filter((scan) => selectCanUndo(state, scan.id))
+    .sort(oldestFirst)
+    .at(-1)?.id;
 }
 
 /**

@@ -31,6 +31,8 @@ import { noteShown } from './writer.js';
 
 /** How often the view is read again while time alone can change it. */
 const LOOK_EVERY = 100;
+/** A volunteer who has been in the search this long is serving another guest. */
+const MOVED_ON_AFTER = 10_000;
 
 /**
  * Starts the next turn if one is due, and keeps the screen's signs true. Every frame, typed code,
@@ -285,6 +287,14 @@ export function readerScanned(store, text, line = text) {
   const presentation = presentationOf(store, code, 'typed');
   lineUp(store, presentation && !scanner.view.absorbs(presentation) ? presentation : null);
 }
+
+/**
+ * The camera is off in the search, but a code that it sees after a long one may be a copy.
+ * @param {Store} store
+ * @returns {() => void} To be called when the search is left.
+ */
+export const searchOpened = ({ clock, runtime }) =>
+  clock.after(MOVED_ON_AFTER, runtime.scanner.view.noteNewGuest);
 
 /**
  * Scans a guest who was found in the list.

@@ -147,6 +147,12 @@ export const scanner = createSlice({
       }
       state.waiting.push(...action.payload);
     },
+    /** "How many?" must not stay under another family's rows. A reader's keys change the search too. */
+    searchChanged(state) {
+      state.choices = state.choices.filter(
+        ({ kind, offers }) => kind === 'page' || offers[0].presentation.source === 'typed',
+      );
+    },
     choiceClosed(state) {
       state.choices.pop();
     },
@@ -175,6 +181,7 @@ export const {
   pageOffered,
   partyAsked,
   choiceMade,
+  searchChanged,
   choiceClosed,
   signsChanged,
 } = scanner.actions;
