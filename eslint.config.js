@@ -114,7 +114,10 @@ export default [
 
   forbidImports(
     ['rules/**'],
-    ['^(?!\\./|@sindresorhus/transliterate$)', 'rules/ imports nothing but its table of letters.'],
+    [
+      '^(?!\\./|(@sindresorhus/transliterate|json-logic-js)$)',
+      'rules/ imports only its table of letters and JSON logic.',
+    ],
   ),
   forbidImports(['server/**'], NO_APP, NO_SQL),
   forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
