@@ -310,6 +310,8 @@ export const ANSWER = object(
     people: INTEGER,
     ticket: object({ id: STRING, ...TICKET_FIELDS, inside: INTEGER }, TICKET_OPTIONS),
     firstScan: FIRST_SCAN,
+    /** With the reason `other_event`: the one that the ticket is for. */
+    otherEvent: object({ name: STRING, startsAt: TIME, timezone: STRING }),
     /** The ticket as it is now, for a caller who may fetch the list. */
     listed: LISTED_TICKET,
   },
@@ -369,7 +371,14 @@ export const SESSION_CONFLICT = named(
       /** The last few characters of the code. */
       codeEnd: STRING,
     },
-    { reason: REASON, firstScan: FIRST_SCAN },
+    {
+      reason: REASON,
+      firstScan: FIRST_SCAN,
+      /** For a party: how many the scan was for. */
+      people: INTEGER,
+      /** The guest has been erased. */
+      erased: BOOLEAN,
+    },
   ),
 );
 

@@ -15,12 +15,46 @@ const HAN = /[\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
  * Letters that the library lacks, and those that Arabic, Persian and Urdu keyboards type differently.
  * The first of each group stands for the others.
  */
-const SAME_LETTERS = ['bɓ', 'dɗɖ', 'eɛǝ', 'kƙ', 'nŋɲ', 'oɔ', 'اٱ', 'كکڪ', 'هةہۃھە', 'يیىےېۍ'];
+const SAME_LETTERS = [
+  'bɓ',
+  'cћ',
+  'dɗɖ',
+  'eɛǝ',
+  'jј',
+  'kƙ',
+  'nŋɲ',
+  'oɔ',
+  'اٱ',
+  'كکڪ',
+  'هةہۃھە',
+  'يیىےېۍ',
+];
 
 /** @type {Record<string, string>} How a letter is written on a keyboard that lacks it. */
 const SPELLED_OUT = { ä: 'ae', ö: 'oe', ü: 'ue', ø: 'oe', å: 'aa', đ: 'dj' };
-const SPELLABLE = new RegExp(Object.keys(SPELLED_OUT).join('|'), 'g');
+
 const DIGRAPH = new RegExp(Object.values(SPELLED_OUT).join('|'), 'g');
+
+/** @param {Record<string, string>} table Longer keys first. */
+function respelling(table) {
+  const keys = new RegExp(Object.keys(table).join('|'), 'g');
+  return (/** @type {string} */ name) => name.replace(keys, (found) => table[found]);
+}
+
+const spellOut = respelling(SPELLED_OUT);
+
+/**
+ * The library goes letter by letter, and people spell their names by ear, or as their passports do. These
+ * are the differences, for Greek, for Russian and its neighbours in two styles, and for Serbian.
+ */
+// prettier-ignore
+const USUAL_SPELLINGS = /** @type {Record<string, string>[]} */ ([
+  { ου: 'ou', ού: 'ou', αυ: 'av', αύ: 'av', ευ: 'ev', εύ: 'ev', γγ: 'ng', χ: 'ch', ξ: 'x' },
+  { ий: 'y', ый: 'y', ія: 'ia', ия: 'ia', ья: 'ia', кс: 'x', й: 'y', щ: 'shch' },
+  { ий: 'iy', ія: 'iya', ей: 'ey', й: 'y', ю: 'iu', я: 'ia', х: 'h', ё: 'yo' },
+  { ц: 'c', ч: 'c', ш: 's', ж: 'z', х: 'h', ђ: 'dj', љ: 'lj', њ: 'nj', џ: 'dz' },
+]).map(respelling);
+const GREEK_OR_CYRILLIC = /[\u0370-\u04ff]/;
 
 /** @param {string} letter In lower case, and split from its accents. */
 function plainLetter(letter) {
@@ -79,10 +113,11 @@ export function spellingsOf(name) {
   if (!name) return [];
   const plain = fold(name);
   const lower = name.toLowerCase().normalize();
-  const spelledOut = lower.replace(SPELLABLE, (letter) => SPELLED_OUT[letter]);
+  const spelledOut = spellOut(lower);
   const contracted = contract(plain);
   const spellings = [plain];
   if (spelledOut !== lower) spellings.push(fold(spelledOut));
   if (contracted !== plain) spellings.push(contracted);
-  return spellings;
+  if (!GREEK_OR_CYRILLIC.test(lower)) return spellings;
+  return [...new Set([...spellings, ...USUAL_SPELLINGS.map((respell) => fold(respell(lower)))])];
 }

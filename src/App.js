@@ -7,6 +7,8 @@ import { Themed } from './component/theme/Themed.js';
 import { RootStack } from './Navigation/RootStack.js';
 import { selectAccount } from './redux/connection/user.js';
 import { useAppSelector } from './redux/hooks.js';
+import { ErrorBoundary } from './component/base/ErrorBoundary.js';
+import { Starting } from './Screens/Starting/Starting.js';
 
 /** @param {{store: import('./redux/store.js').Store}} props */
 export function App({ store }) {
@@ -16,7 +18,9 @@ export function App({ store }) {
         <Themed>
           {/* Drawn edge to edge, Android no longer shrinks the window for the keyboard either. */}
           <KeyboardAvoidingView behavior="padding" style={styles.app}>
-            <RootStack />
+            <ErrorBoundary fallback={(goOn) => <Starting stage="failed" onRetry={goOn} />}>
+              <RootStack />
+            </ErrorBoundary>
           </KeyboardAvoidingView>
           <TapShield />
         </Themed>

@@ -218,17 +218,17 @@ export async function listChangedTickets(db, eventId, { after, upTo, limit, scop
  * @param {Queries} db
  * @param {{orgId: string, eventId: string}} event
  * @param {string[]} codes
- * @returns {Promise<string[]>}
+ * @returns {Promise<{code: string, name: string, startsAt: number, timezone: string}[]>} With each such event.
  */
 export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
   const slices = await inSlices(codes, (slice) =>
     db.all(
-      `SELECT code FROM tickets WHERE code IN (${marks(slice.length)})
-       AND event_id IN (SELECT id FROM events WHERE org_id = ? AND id <> ?)`,
+      `SELECT t.code, e.name, e.starts_at, e.timezone FROM tickets t JOIN events e ON e.id = t.event_id
+       WHERE t.code IN (${marks(slice.length)}) AND e.org_id = ? AND e.id <> ?`,
       ...[...slice, orgId, eventId],
     ),
   );
-  return slices.flat().map(({ code }) => code);
+  return slices.flat();
 }
 
 /**

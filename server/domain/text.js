@@ -8,6 +8,9 @@ import { Refusal } from '../refusal.js';
 const UNPRINTABLE = /[\p{Cc}\p{Cs}]/gu;
 const UNPRINTABLE_OR_BREAKS = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]+/gu;
 
+/** Also the marks with which a name could turn round the rest of a row. */
+const UNSAFE_TO_PRINT = /[\p{Cc}\p{Cs}\u202a-\u202e\u2066\u2067]/gu;
+
 /** @param {string} character */
 const spelledOut = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
@@ -25,7 +28,7 @@ export const plainText = (text) => text.replace(UNPRINTABLE, spelledOut);
  * @param {string} kept Those that stay as they are, such as the line feed.
  */
 export const plainExcept = (text, kept) =>
-  text.replace(UNPRINTABLE, (found) => (kept.includes(found) ? found : spelledOut(found)));
+  text.replace(UNSAFE_TO_PRINT, (found) => (kept.includes(found) ? found : spelledOut(found)));
 
 /** @param {string} text */
 export const oneLine = (text) => text.replace(UNPRINTABLE_OR_BREAKS, ' ').trim();

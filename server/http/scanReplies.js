@@ -85,13 +85,21 @@ export function toScanResult(recorded, receipts) {
  * @returns {import('../../rules/api.js').Answer}
  */
 export function toAnswer(answered, receipts) {
-  const { scan, ticket, mayList } = answered;
+  const { scan, ticket, mayList, otherEvent } = answered;
   return Object.assign(toStanding(answered, receipts), {
     direction: scan.direction === 'out' ? scan.direction : undefined,
     people: isGreen(scan.outcome) && (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
     attention: ticket?.attention && (mayList || scan.isLive) ? true : undefined,
     ticket: toTicketDetails(answered),
     firstScan: toFirstScan(answered),
+    otherEvent:
+      otherEvent && mayList
+        ? {
+            name: otherEvent.name,
+            startsAt: isoTime(otherEvent.startsAt),
+            timezone: otherEvent.timezone,
+          }
+        : undefined,
     listed: ticket && mayList ? toListedTicket(ticket) : undefined,
   });
 }
@@ -139,6 +147,8 @@ export function toSessionConflict({ scan, ticket, door, staffOf }) {
     holderName: scan.holderName ?? '',
     ticketType: scan.ticketType ?? '',
     codeEnd: codeEndOf(scan.code ?? ''),
+    people: (ticket?.partySize ?? 1) > 1 ? scan.people : undefined,
+    erased: ticket?.erased ? true : undefined,
     firstScan: toFirstScan({ scan, ticket, door, staffOf }),
   };
 }

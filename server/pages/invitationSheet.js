@@ -65,13 +65,16 @@ export function invitationSheet(to, links, { isLead, trust }, words) {
       ]
     : [to.name, t('slip.allEvents'), `<strong>${isolated(to.name)}</strong>`];
   const scanIt = trust ? t('slip.thenScanWith') : t('slip.scanWithPhone');
+  const [language] = words.locale.split('-');
+  // English is the default, so only another language was a choice that the app should follow.
+  const opensIn = language === 'en' ? '' : `&lang=${language}`;
   const slips = links.map(
     (link, index) => `
 <section>
   <h2${doors.length > 2 ? ' class="many"' : ''}>${where}${isLead ? ` · ${t('common.lead')}` : ''}</h2>
   <p>${when}</p>${trust ? trustStep(trust, words) : ''}
   <div${trust ? ' class="then"' : ''}>
-    ${qrCode(link, words)}
+    ${qrCode(link + opensIn, words)}
     <ol start="${trust ? 2 : 1}">
       <li>${scanIt}</li>
       <li>${t('slip.typeYourName')}</li>

@@ -75,6 +75,7 @@ async function loadAll(store) {
     loadCredentials(store),
     seenCursors.load(),
     ticketList.load(),
+    store.rolls.load(),
   ]);
   await loadScans(store);
   // The app can die with an erasure saved in the list, but not yet in its row.

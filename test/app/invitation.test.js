@@ -32,6 +32,7 @@ test('someone who is signed in pastes a further link from Sessions', async () =>
   await phone.fill('invitation-link', link.replace(/\/\/[^/]+/, `//${phone.link.address}`));
   await phone.shows('accept-invitation', /Add to my doors/);
   await phone.press('accept-invitation');
+  await phone.press('move-to-door');
   await phone.ui.findByTestId('code-input');
   expect(phone.ui.getAllByText('Side door').length).toBeGreaterThan(0);
 });

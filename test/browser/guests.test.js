@@ -113,17 +113,18 @@ describeInBrowser('finding a guest', (venue) => {
     await goTo(event.mainDoor);
     await phone.sees(/Ada Okafor.*Left at \d.*Admit/, 'guest-row');
     await phone.sees(/Okoro family.*2 of 4 in.*Admit/, 'guest-row');
-    await phone.sees('3 of 7 in', 'guest-count');
+    await phone.sees('4 of 7 in', 'guest-count');
+    await phone.sees('3 inside now');
     await goTo(tent);
     await phone.sees(/Ben Sato.*Last here at \d.*Admit/, 'guest-row');
     await phone.tap('tab-status');
-    await phone.sees(/1 of 7 in.*main checkpoint3Inside at Tent1/, 'guest-counts');
+    await phone.sees(/1 of 7 inMain checkpoint4 came, 3 inside/, 'guest-counts');
 
     await phone.setOnline(true);
     await phone.hasQueued(0);
     const listed = await venue.server.checkin('list');
-    for (const figure of ['3 of 7', '1 of 7'])
-      assert.ok(listed.includes(`${figure} people in`), listed);
+    for (const figure of ['4 of 7', '1 of 7'])
+      assert.ok(listed.includes(`${figure} people checked in`), listed);
   });
 
   it('asks how many of a party, keeps the search open, and has them in History', async () => {

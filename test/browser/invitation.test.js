@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { seedDoor } from '../support/server.js';
 import { describeInBrowser } from './venue.js';
 
 describeInBrowser('an invitation in a browser', (venue) => {
@@ -42,10 +43,35 @@ describeInBrowser('an invitation in a browser', (venue) => {
 
     await phone.page.goto(`${link}.`);
     await phone.press('Add to my doors');
+    await phone.sees('You are still scanning at Main door.');
+    await phone.press('Move to Side door');
     await phone.isOn('scan');
     await phone.sees('Side door');
     await phone.tap('tab-sessions');
     await phone.id(`session-${event.mainDoor}`).waitFor();
+  });
+
+  it('is offered again after a sign-in with a password', async () => {
+    const event = await venue.addEvent();
+    const next = await venue.addEvent({ orgId: event.orgId, name: 'Sunday Matinee' });
+    const phone = await venue.phone({ url: await venue.invite(next.sideDoor) });
+    await phone.press('Sign in with a password');
+    await phone.signIn(event.scanner);
+    await phone.press('Add to my doors');
+    await phone.isOn('scan');
+    await phone.sees('Sunday Matinee');
+  });
+
+  it('opens in the language of its slip, with the name field in sight of eight doors', async () => {
+    const event = await venue.addEvent();
+    const doors = [];
+    for (let n = 0; n < 8; n += 1)
+      doors.push(await seedDoor(venue.server.db, event, { doorLabel: `Gate ${n}` }));
+    const link = await venue.server.checkin('invite', ...doors, '--url', venue.server.url);
+    const phone = await venue.phone({ url: `${link}&lang=es` });
+    await phone.sees('Más puertas (6)');
+    const { y, height } = await phone.id('display-name').boundingBox();
+    assert.ok(y + height <= phone.page.viewportSize().height);
   });
 
   it('is offered when a reader scans its slip at the door, and leaves no scan', async () => {
@@ -54,7 +80,9 @@ describeInBrowser('an invitation in a browser', (venue) => {
     await phone.id('code-input').fill(await venue.invite(event.sideDoor));
     await phone.id('code-input').press('Enter');
     await phone.press('Add to my doors');
-    await phone.sees('Side door');
+    await phone.sees('Added to your doors');
+    await phone.press('Back to my doors');
+    await phone.sees('Main door');
     assert.equal((await phone.scan('ADA-0001')).colour, 'green');
     await phone.tap('tab-history');
     await phone.sees('Ada Okafor', 'scan-row');

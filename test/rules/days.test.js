@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { DateTime } from 'luxon';
-import { dayAround } from '../../rules/days.js';
+import { dayAround, dayTurnsIn } from '../../rules/days.js';
 
 test('a day runs from 06:00 to 06:00 on the wall clock, also when the clocks change', () => {
   const zones = [
@@ -39,4 +39,21 @@ test('a day runs from 06:00 to 06:00 on the wall clock, also when the clocks cha
     ),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+const ZONES = ['UTC', 'Europe/Kyiv', 'America/Santiago', 'Australia/Lord_Howe', 'Asia/Kathmandu'];
+
+test('the turns that the server sends give each day of a year as its zone does', () => {
+  const span = { from: Date.parse('2027-01-01'), to: Date.parse('2028-01-01') };
+  for (const zone of ZONES) {
+    const turns = dayTurnsIn(zone, span);
+    assert.ok(turns.length <= 3);
+    let start = DateTime.fromISO('2027-01-02T06:00', { zone });
+    for (let days = 0; days < 360; days += 1) {
+      const end = start.plus({ days: 1 });
+      const [from, to] = [start.toMillis(), end.toMillis()];
+      for (const at of [from, to - 1]) assert.deepEqual(dayAround(at, turns), { from, to }, zone);
+      start = end;
+    }
+  }
 });

@@ -118,7 +118,7 @@ for (const [why, lose] of Object.entries(LOSSES)) {
     await lose(venue, venue.mainDoor);
     await venue.time.advance(8000);
     assert.equal(selectAssignment(phone.state), null);
-    const lost = { sessionId: venue.mainDoor, doorLabel: 'Main door', why };
+    const lost = { sessionId: venue.mainDoor, eventId: venue.eventId, doorLabel: 'Main door', why };
     assert.deepEqual(selectLostSession(phone.state), lost);
     assert.equal(hasList(phone), why === 'door_closed' || why === 'access_revoked');
     await lose(venue, venue.sideDoor);

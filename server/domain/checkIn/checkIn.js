@@ -53,6 +53,7 @@ import { reviewScans } from '../ledger/review.js';
  * @property {Ticket} [ticket] As it is now.
  * @property {import('../../../rules/verdict.js').DoorRules} door Where the scan counted.
  * @property {string} cursor
+ * @property {{name: string, startsAt: number, timezone: string}} [otherEvent] The one whose ticket it is.
  */
 
 /**
@@ -87,7 +88,13 @@ async function recordAtEvent(tx, presentations, now) {
     now,
   });
   const missing = codes.filter((code) => !ledger.ticket(code));
-  const elsewhere = new Set(await findCodesElsewhere(tx, session, missing));
+  const distance = (/** @type {{startsAt: number}} */ event) => Math.abs(event.startsAt - now);
+  // Of several events with one code, the map keeps the last, which is the nearest.
+  const elsewhere = new Map(
+    (await findCodesElsewhere(tx, session, missing))
+      .sort((a, b) => distance(b) - distance(a))
+      .map((found) => [found.code, found]),
+  );
 
   const taken = presentations.filter((presentation) => {
     const known = ledger.scan(presentation.scanId);
@@ -100,6 +107,10 @@ async function recordAtEvent(tx, presentations, now) {
   });
   const scanIds = taken.map(({ scanId }) => scanId);
   const records = await closeLedger(tx, session.eventId, ledger, { scanIds, now });
+  for (const record of records) {
+    if (record.scan.reason === 'other_event')
+      record.otherEvent = elsewhere.get(record.scan.code ?? '');
+  }
   return taken.map((presentation, place) => [presentation, records[place]]);
 }
 
@@ -160,7 +171,7 @@ const isFromItsPhone = (scan, { session, hasDoorReceipt }) =>
  * The steps of a decision that come before the ticket is judged: parse, prefix, access, look-up.
  * @param {Ledger} ledger
  * @param {Presentation} presentation
- * @param {Set<string>} elsewhere Codes of the organizer's other events.
+ * @param {Map<string, unknown>} elsewhere Codes of the organizer's other events.
  * @returns {Found} The ticket, or the ruling that there is none to judge.
  */
 function lookUp(ledger, { session, access, rawCode, shown }, elsewhere) {

@@ -4,7 +4,7 @@ import { t } from '../../component/language/language.js';
 import { noteLine } from '../../component/scan/results.js';
 import { syncStateOf } from '../../redux/scan/row.js';
 import { disagreementOf, summarizeConflict } from '../shared/conflictWords.js';
-import { lookOfOthers, lookOfScan, nameOf, noName } from '../shared/scanWords.js';
+import { guestName, lookOfOthers, lookOfScan, nameOf } from '../shared/scanWords.js';
 
 /**
  * A row of History. Its words are made only when it is drawn.
@@ -51,7 +51,7 @@ export const othersRow = (conflict, withDoor) => ({
   conflict: conflict.conflict,
   extraLines: 2,
   words: (now) => ({
-    name: conflict.holderName || noName(),
+    name: guestName(conflict),
     look: lookOfOthers(conflict),
     time: formatTime(conflict.scannedAt, conflict.timezone, now),
     syncState: 'conflict',

@@ -13,6 +13,8 @@ import { SignInProblem } from '../shared/SignInProblem.js';
 import { WelcomePage } from '../shared/WelcomePage.js';
 import { OfferedDoors } from './OfferedDoors.js';
 import { OWN_SERVER } from '../shared/ownServer';
+import { selectAssignment, selectAssignments } from '../../redux/door/selectors.js';
+import { chooseSession } from '../../redux/list/opening.js';
 
 /** @import {Invitation as Link} from '../../redux/connection/invitation.js' */
 /** @import {Offer} from '../../../rules/api.js' */
@@ -24,7 +26,8 @@ const LOOK_AGAIN_AFTER = 3000;
 /** @param {{invitation: Link}} props */
 export function Invitation({ invitation }) {
   useLanguage();
-  const { server, invite } = invitation;
+  const { server, invite, added } = invitation;
+  if (added) return <Added {...added} />;
   if (!OWN_SERVER || !invite || server === OWN_SERVER)
     return <Acceptance invitation={invitation} />;
   return (
@@ -133,13 +136,54 @@ function Acceptance({ invitation }) {
           onPress={submit}
         />
       )}
-      <Leave kind="plain" disabled={form.isSubmitting} />
+      <Leave kind="plain" disabled={form.isSubmitting} keeps={invitation} />
     </WelcomePage>
   );
 }
 
-/** @param {{kind: 'main' | 'plain', disabled?: boolean}} props */
-function Leave({ kind, disabled }) {
+/** @param {NonNullable<Link['added']>} props */
+function Added({ openSessionId }) {
+  const store = useAppStore();
+  const active = useAppSelector(selectAssignment);
+  const door = useAppSelector(selectAssignments)?.find(
+    ({ session }) => session.id === openSessionId,
+  );
+  const [isMoving, setMoving] = useState(false);
+  /** @param {NonNullable<typeof door>} assignment */
+  async function moveTo(assignment) {
+    setMoving(true);
+    // Or the next guest would be scanned at the door that the user is leaving.
+    await chooseSession(store, assignment);
+    store.dispatch(invitationHeld(null));
+  }
+  return (
+    <WelcomePage
+      title={t('invitation.added')}
+      detail={
+        active
+          ? t('invitation.stillScanningAt', { door: active.session.doorLabel })
+          : t('invitation.chooseUnderSessions')
+      }
+      showEnd
+    >
+      <Leave kind="main" disabled={isMoving} />
+      {door && door.id !== active?.id && (
+        <Button
+          testID="move-to-door"
+          label={t('invitation.moveToDoor', { door: door.session.doorLabel })}
+          busy={isMoving}
+          onPress={() => moveTo(door)}
+        />
+      )}
+    </WelcomePage>
+  );
+}
+
+/**
+ * @param {{kind: 'main' | 'plain', disabled?: boolean, keeps?: Link}} props `keeps` is the invitation to
+ *   come back to after a sign-in.
+ */
+function Leave({ kind, disabled, keeps }) {
   const store = useAppStore();
   const { user } = useAppSelector(selectAccount);
   const back = kind === 'main' ? t('invitation.backMyDoors') : t('invitation.notNow');
@@ -149,7 +193,9 @@ function Leave({ kind, disabled }) {
       kind={kind}
       label={user ? back : t('invitation.signInWith')}
       disabled={disabled}
-      onPress={() => store.dispatch(invitationHeld(null))}
+      onPress={() =>
+        store.dispatch(invitationHeld(keeps && !user ? { ...keeps, awaitsSignIn: true } : null))
+      }
     />
   );
 }

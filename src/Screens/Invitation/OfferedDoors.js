@@ -6,6 +6,10 @@ import { t } from '../../component/language/language.js';
 import { themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
+import { Fold } from '../../component/base/Fold.js';
+
+/** More would push the name field off a small screen. */
+const DOORS_SHOWN = 2;
 
 /**
  * @param {object} props
@@ -15,18 +19,28 @@ import { useAppSelector } from '../../redux/hooks.js';
 export function OfferedDoors({ offer, server }) {
   const styles = useStyles();
   const now = useAppSelector(selectNow);
+  const doors =
+    offer?.doors.map(({ sessionId, doorLabel, eventName, opensAt, closesAt, timezone }) => (
+      <View key={sessionId} testID="invited-door" style={styles.door}>
+        <Text variant="title">{doorLabel}</Text>
+        <Text>{eventName}</Text>
+        <Text variant="detail" tone="muted">
+          {formatSpan(opensAt, closesAt, timezone, now)}
+        </Text>
+        {offer.isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
+      </View>
+    )) ?? [];
   return (
     <>
-      {offer?.doors.map(({ sessionId, doorLabel, eventName, opensAt, closesAt, timezone }) => (
-        <View key={sessionId} testID="invited-door" style={styles.door}>
-          <Text variant="title">{doorLabel}</Text>
-          <Text>{eventName}</Text>
-          <Text variant="detail" tone="muted">
-            {formatSpan(opensAt, closesAt, timezone, now)}
-          </Text>
-          {offer.isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
-        </View>
-      ))}
+      {doors.slice(0, DOORS_SHOWN)}
+      {doors.length > DOORS_SHOWN && (
+        <Fold
+          testID="more-doors"
+          label={t('invitation.moreDoors', { doors: doors.length - DOORS_SHOWN })}
+        >
+          {doors.slice(DOORS_SHOWN)}
+        </Fold>
+      )}
       {server && (
         <Text variant="detail" tone="muted">
           {t('invitation.serverAddress', { address: server.replace(/^\w+:\/\//, '') })}

@@ -1,6 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { mentionsInvitation, offerInvitation } from '../../redux/connection/invitation.js';
-import { selectAccount } from '../../redux/connection/user.js';
+import { selectAccount, selectInvitation } from '../../redux/connection/user.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 
 /**
@@ -36,7 +36,9 @@ export function useInvitation() {
     return () => removeEventListener('hashchange', take);
   }, [store]);
   useLayoutEffect(() => {
-    keep(invitation && `${invitation.server}/#invite=${invitation.invite}`);
+    keep(
+      invitation && !invitation.added ? `${invitation.server}/#invite=${invitation.invite}` : null,
+    );
   }, [invitation]);
-  return invitation;
+  return useAppSelector(selectInvitation);
 }

@@ -12,7 +12,7 @@ import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector, useAppStore } from '../../redux/hooks.js';
 import { selectSearchUndo } from '../../redux/scan/choices.js';
 import { undoScan } from '../../redux/scan/writer.js';
-import { noName } from '../shared/scanWords.js';
+import { guestName } from '../shared/scanWords.js';
 
 /** @import {Guest} from '../../redux/list/guests.js' */
 /** @import {TagProps} from '../../component/base/Tag.js' */
@@ -29,7 +29,7 @@ export function GuestRow({ guest, onAdmit }) {
   const undoes = useAppSelector((state) => selectSearchUndo(state, code));
   // Another door's check-in can move a different guest under the finger, and Undo takes Admit's place.
   const settled = useSettled(`${code} ${undoes}`, { atFirst: true });
-  const name = erased ? t('find.erasedGuest') : holderName || noName();
+  const name = guestName({ holderName, erased });
   const action = actionFor(guest, door, name);
 
   return (

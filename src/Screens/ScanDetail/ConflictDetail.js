@@ -7,7 +7,7 @@ import { t } from '../../component/language/language.js';
 import { titleOf } from '../../component/scan/results.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { selectIsSettled, selectOthersConflicts } from '../../redux/scan/othersConflicts.js';
-import { describeVerdict, lookOfOthers, noName } from '../shared/scanWords.js';
+import { describeVerdict, guestName, lookOfOthers } from '../shared/scanWords.js';
 import { DetailHead } from './DetailHead.js';
 import { SettlePrompt } from './SettlePrompt.js';
 
@@ -33,7 +33,7 @@ export function ConflictDetail({ navigation, route }) {
       prompt={settling && <SettlePrompt scanId={scanId} onDone={() => setSettling(false)} />}
     >
       <DetailHead
-        name={conflict.holderName || noName()}
+        name={guestName(conflict)}
         look={look}
         disagreement={isSettled ? null : conflict}
         isSettled={isSettled}

@@ -8,16 +8,23 @@ import { settleConflict } from '../../redux/sync/loop.js';
 /** @param {{scanId: string, onDone: () => void}} props */
 export function SettlePrompt({ scanId, onDone }) {
   const store = useAppStore();
-  const [failed, setFailed] = useState(false);
+  const [failure, setFailure] = useState(
+    /** @type {Awaited<ReturnType<typeof settleConflict>>} */ (null),
+  );
 
   async function settle() {
-    if (!(await settleConflict(store, scanId))) return setFailed(true);
-    onDone();
+    const failed = await settleConflict(store, scanId);
+    if (failed) setFailure(failed);
+    else onDone();
   }
 
-  if (failed) {
+  if (failure) {
+    const isRefusal = failure === 'refused' || failure === 'forbidden';
     return (
-      <Prompt title={t('detail.notSettledYet')} detail={t('detail.needsServerTry')}>
+      <Prompt
+        title={t('detail.notSettledYet')}
+        detail={isRefusal ? t('common.notTheNetwork') : t('detail.needsServerTry')}
+      >
         <Button label={t('common.back')} onPress={onDone} />
       </Prompt>
     );

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { Button } from '../../component/base/Button.js';
 import { Prompt } from '../../component/base/Prompt.js';
 import { t } from '../../component/language/language.js';
-import { useAppStore } from '../../redux/hooks.js';
+import { useAppSelector, useAppStore } from '../../redux/hooks.js';
 import { undoScan } from '../../redux/scan/writer.js';
+import { selectScan } from '../../redux/scan/selectors.js';
 
 const failures = () => ({
   too_late: {
@@ -19,6 +20,7 @@ const failures = () => ({
 /** @param {{scanId: string, onDone: () => void}} props */
 export function UndoPrompt({ scanId, onDone }) {
   const store = useAppStore();
+  const isExit = useAppSelector((state) => selectScan(state, scanId)?.direction === 'out');
   const [step, setStep] = useState(
     /** @type {'asking' | keyof ReturnType<typeof failures>} */ ('asking'),
   );
@@ -38,8 +40,8 @@ export function UndoPrompt({ scanId, onDone }) {
   }
   return (
     <Prompt
-      title={t('detail.undoThisCheckin')}
-      detail={t('detail.ticketCanThen')}
+      title={isExit ? t('detail.undoThisExit') : t('detail.undoThisCheckin')}
+      detail={isExit ? t('detail.countsAsInside') : t('detail.ticketCanThen')}
       final={{ testID: 'confirm-undo', label: t('detail.yesUndo'), onPress: undo }}
     >
       <Button label={t('common.cancel')} onPress={onDone} />

@@ -23,7 +23,7 @@ const appMissing = () =>
     : t('sessions.browserNotStoredApp');
 
 /**
- * Whether a door that has yet to open could start with no network, and if not, what is missing.
+ * Whether a door could start with no network, and if not, what is missing.
  * @param {{assignment: import('../../../rules/api.js').Assignment, now: number}} props
  */
 export function Readiness({ assignment, now }) {

@@ -62,7 +62,7 @@ export function SessionRow({ assignment, status, now, active, opening, onPress }
           {isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
           {active && <Tag label={t('sessions.scanningHere')} icon="line-scan" tone="text" />}
         </View>
-        {status === 'scheduled' && <Readiness assignment={assignment} now={now} />}
+        {status !== 'closed' && <Readiness assignment={assignment} now={now} />}
       </View>
       {opening ? <ActivityIndicator aria-hidden /> : open && <Icon name="arrow-right" />}
     </Touchable>

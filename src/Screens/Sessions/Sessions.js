@@ -27,18 +27,24 @@ import { DoorCounts } from '../shared/DoorCounts.js';
 import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { SessionRow } from './SessionRow.js';
 import { SignInEnded } from './SignInEnded.js';
+import { StillInside } from './StillInside.js';
 
 /** @import {Assignment} from '../../../rules/api.js' */
 
 const STATUS_ORDER = { open: 0, scheduled: 1, closed: 2 };
 
-/** @type {() => Record<'inactive' | 'unreachable' | 'none', Parameters<typeof Message>[0]>} */
+/** @type {() => Record<'inactive' | 'unreachable' | 'refused' | 'none', Parameters<typeof Message>[0]>} */
 const noRowsMessages = () => ({
   inactive: { icon: 'account-cancel-outline', ...inactiveOrganizer() },
   unreachable: {
     icon: 'cloud-off-outline',
     title: t('sessions.sessionsCouldNot'),
     detail: t('sessions.checkConnectionThen'),
+  },
+  refused: {
+    icon: 'alert',
+    title: t('sessions.sessionsCouldNot'),
+    detail: t('common.notTheNetwork'),
   },
   none: {
     icon: 'door-closed',
@@ -147,6 +153,7 @@ function Choice({ assignment, navigation }) {
           if (active) navigation.navigate('Scan');
         }}
       />
+      {status === 'closed' && <StillInside assignment={assignment} />}
       {status === 'closed' && assignment.counts && (
         <View testID={`closed-${session.id}`} style={styles.counts}>
           <Fold

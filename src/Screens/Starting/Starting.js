@@ -4,7 +4,7 @@ import { Message } from '../../component/base/Message.js';
 import { t } from '../../component/language/language.js';
 import { OnInk } from '../../component/theme/Themed.js';
 
-/** @type {() => Record<'loading' | 'unreadable' | 'too_new' | 'other_tab', Parameters<typeof Message>[0]>} */
+/** @type {() => Record<'loading' | 'unreadable' | 'too_new' | 'other_tab' | 'failed', Parameters<typeof Message>[0]>} */
 const stages = () => ({
   loading: { title: t('starting.starting') },
   unreadable: {
@@ -17,6 +17,7 @@ const stages = () => ({
     title: t('starting.updateTheApp'),
     detail: t('starting.newerVersionSaved'),
   },
+  failed: { icon: 'alert', title: t('starting.screenFailed'), detail: t('starting.scansAreSafe') },
   other_tab: {
     icon: 'tab',
     title: t('starting.scannerOpenIn'),
@@ -25,7 +26,7 @@ const stages = () => ({
 });
 
 /**
- * What shows until the stored data is in hand.
+ * What shows until the stored data is in hand, and in place of a screen that failed.
  * @param {{stage: keyof ReturnType<typeof stages>, onRetry?: () => void}} props
  */
 export function Starting({ stage, onRetry }) {
@@ -34,6 +35,9 @@ export function Starting({ stage, onRetry }) {
       <Message {...stages()[stage]}>
         {stage === 'unreadable' && onRetry && (
           <Button kind="main" label={t('common.tryAgain')} onPress={onRetry} />
+        )}
+        {stage === 'failed' && onRetry && (
+          <Button testID="go-on" kind="main" label={t('starting.goOn')} onPress={onRetry} />
         )}
       </Message>
     </OnInk>

@@ -15,9 +15,11 @@ import { retryNow, syncNow } from '../../redux/sync/loop.js';
 import { RefusedNotice } from '../shared/RefusedNotice.js';
 import { StrandedNotice } from '../shared/StrandedNotice.js';
 import { Section } from './Section.js';
+import { Readiness } from '../Sessions/Readiness.js';
 
 /** @type {() => Record<NonNullable<ReturnType<typeof selectConnection>['failure']>, [string, string]>} */
 const failures = () => ({
+  unsteady: [t('status.connectionUnsteady'), t('status.signalMayWeak')],
   no_network: [t('status.serverCannotReached'), t('status.checkWifiMobile')],
   timeout: [t('status.serverNotAnswering'), t('status.signalMayWeak')],
   not_our_server: [t('status.somethingElseAnswers'), t('status.wifiMayWant')],
@@ -58,6 +60,7 @@ export function ThisPhone() {
           [t('status.ticketsInIt'), list && formatNumber(list.count)],
         ]}
       />
+      {assignment && <Readiness assignment={assignment} now={now} />}
       {assignment && (
         <Text variant="detail" tone="muted">
           {t('status.snapshotPhoneCopy')}

@@ -21,7 +21,7 @@ import { selectConflicts, selectQueueLevel } from '../../redux/scan/selectors.js
 import { syncNow } from '../../redux/sync/loop.js';
 import { explainLostSession } from './accountWords.js';
 import { disagreementOf, explainConflict } from './conflictWords.js';
-import { nameOf, noName } from './scanWords.js';
+import { guestName, nameOf } from './scanWords.js';
 
 /** @import {Banner} from '../../component/base/BannerStrip.js' */
 /** @typedef {(tab: 'Sessions' | 'History' | 'Status') => void} Open */
@@ -41,12 +41,14 @@ const queueWords = () => ({
 export function Banners({ open }) {
   const lost = useLostSessionBanner(open);
   const list = useListBanner();
+  const [conflict, queue] = [useConflictBanner(open), useQueueBanner()];
+  const isFull = useAppSelector(selectQueueLevel) === 'full';
   const banners = [
     lost,
     useDatabaseBanner(open),
     useDownloadBanner(),
-    useConflictBanner(open),
-    useQueueBanner(),
+    // A full queue stops the door, and a conflict can wait.
+    ...(isFull ? [queue, conflict] : [conflict, queue]),
     // A lost door takes its list with it, and no retry brings that back.
     lost ? null : list,
     usePlatformBanner(),
@@ -93,7 +95,7 @@ function useConflictBanner(open) {
     name = nameOf(scan);
     detail = explainConflict(disagreement, scan.timezone, now);
   } else if (other) {
-    name = other.holderName || noName();
+    name = guestName(other);
     detail = explainConflict(other, other.timezone, now);
   }
   return {

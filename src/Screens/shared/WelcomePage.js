@@ -20,7 +20,7 @@ export function WelcomePage({ title, detail, showEnd, children }) {
       <OnInk style={{ height: insets.top }} />
       <ScrollView
         ref={page}
-        onContentSizeChange={() => showEnd && page.current?.scrollToEnd()}
+
         contentContainerStyle={styles.page}
         keyboardShouldPersistTaps="handled"
       >
@@ -35,7 +35,12 @@ export function WelcomePage({ title, detail, showEnd, children }) {
             <Text tone="muted">{detail}</Text>
           </View>
         </OnInk>
-        <View style={[styles.form, { paddingBottom: insets.bottom + 24 }]}>{children}</View>
+        <View style={[styles.form, { paddingBottom: insets.bottom + 24 }]}>
+          {/* Only the form's own growth scrolls, so the list of languages stays in view. */}
+          <View style={styles.fields} onLayout={() => showEnd && page.current?.scrollToEnd()}>
+            {children}
+          </View>
+        </View>
       </ScrollView>
     </View>
   );
@@ -46,5 +51,6 @@ const styles = StyleSheet.create({
   page: { flexGrow: 1 },
   head: { flexGrow: 1, justifyContent: 'flex-end' },
   brand: { ...COLUMN, gap: 6, paddingHorizontal: GUTTER, paddingVertical: 24 },
-  form: { ...COLUMN, flexGrow: 1, gap: 12, paddingHorizontal: GUTTER, paddingTop: 24 },
+  form: { ...COLUMN, flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: 24 },
+  fields: { gap: 12 },
 });

@@ -18,6 +18,8 @@ export const signInProblems = () => ({
     title: t('common.noAnswer'),
     detail: t('signIn.needsNetworkCheck'),
   },
+  refused: { title: t('common.serverRefused'), detail: t('common.notTheNetwork') },
+  server_error: { title: t('status.serverFault'), detail: t('status.tellOrganizerIf') },
   insecure: {
     title: t('signIn.addressNotSecure'),
     detail: t('signIn.askOrganizerFor'),
@@ -52,7 +54,7 @@ export const signInProblems = () => ({
  * What the user is told on losing a door, by its cause.
  * @param {NonNullable<ReturnType<typeof import('../../redux/door/selectors.js').selectLostSession>>} lost
  */
-export function explainLostSession({ doorLabel, why }) {
+export function explainLostSession({ doorLabel, why, isDeleted }) {
   if (why === 'organizer_inactive') return inactiveOrganizer();
   const cause = {
     door_closed: t('signIn.doorClosed'),
@@ -62,7 +64,7 @@ export function explainLostSession({ doorLabel, why }) {
   }[why ?? 'unknown'];
   return {
     title: t('signIn.canNoLonger', { door: doorLabel }),
-    detail: sentences(cause, t('signIn.scansKept')),
+    detail: isDeleted ? t('signIn.eventDeleted') : sentences(cause, t('signIn.scansKept')),
   };
 }
 

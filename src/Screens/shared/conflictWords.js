@@ -6,7 +6,7 @@ import { lookOf } from '../../component/scan/results.js';
 /**
  * A conflict of this phone or of another, as far as words need it.
  * @typedef {Pick<import('../../../rules/api.js').SessionConflict,
- *   'conflict' | 'scannedAt' | 'verdict' | 'reason' | 'firstScan'> &
+ *   'conflict' | 'scannedAt' | 'verdict' | 'reason' | 'firstScan' | 'people'> &
  *   {followUp?: keyof ReturnType<typeof followUps>, staff?: string | null, doorLabel?: string}} Disagreement
  */
 
@@ -30,7 +30,8 @@ export function disagreementOf(scan) {
   const { scannedAt, verdict, verdictReason: reason, firstScan } = scan;
   if (!conflict || !verdict) return null;
   const followUp = scan.unconfirmed ? 'unconfirmed' : 'scan_again';
-  return { conflict, scannedAt, verdict, reason, firstScan, followUp };
+  const people = scan.partySize && (scan.people ?? 1);
+  return { conflict, scannedAt, verdict, reason, firstScan, followUp, people };
 }
 
 /**
@@ -47,8 +48,18 @@ export function summarizeConflict(disagreement) {
  * @param {Disagreement} disagreement
  * @param {string} timezone
  * @param {number} now
+ * @returns {string}
  */
 export function explainConflict(disagreement, timezone, now) {
+  const { people } = disagreement;
+  return sentences(
+    whatHappened(disagreement, timezone, now),
+    !!people && t('conflict.forCountPeople', { count: people }),
+  );
+}
+
+/** @type {(...args: Parameters<typeof explainConflict>) => string} */
+function whatHappened(disagreement, timezone, now) {
   const { conflict, followUp, verdict, scannedAt, firstScan, staff, doorLabel = '' } = disagreement;
   if (conflict === 'turned_away') {
     if (followUp) return followUps()[followUp];

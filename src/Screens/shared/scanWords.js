@@ -12,15 +12,19 @@ export const syncTags = () => ({
   local: { label: t('history.onThisPhone'), icon: 'cellphone', tone: 'muted' },
 });
 
-export const noName = () => t('history.guestWithNo');
+/** @param {{holderName?: string, erased?: boolean}} guest */
+export const guestName = ({ holderName, erased }) =>
+  erased ? t('find.erasedGuest') : holderName || t('history.guestWithNo');
 
 /**
  * A code that came from the search is never shown, since it is a working ticket that the guest did
  * not present.
  * @param {Scan} scan
  */
-export const nameOf = ({ holderName, code, source }) =>
-  holderName || (source === 'search' ? noName() : code) || t('history.notTicketCode');
+export const nameOf = (scan) =>
+  scan.holderName || scan.erased || scan.source === 'search'
+    ? guestName(scan)
+    : scan.code || t('history.notTicketCode');
 
 /**
  * What the door showed, with its direction and people.

@@ -1,6 +1,13 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { currentLocale } from '../language/language.js';
 import { TYPE, useColors } from '../theme/theme.js';
+
+/** With one of these, a name could turn round the words that follow it. */
+const TURNS_TEXT = /[\u202a-\u202e\u2066\u2067]/g;
+
+/** @param {import('react').ReactNode} child */
+const straight = (child) => (typeof child === 'string' ? child.replace(TURNS_TEXT, '') : child);
 
 const fonts = StyleSheet.create(
   Object.fromEntries(
@@ -17,7 +24,7 @@ const fonts = StyleSheet.create(
  *   variant?: keyof typeof TYPE, tone?: keyof import('../theme/theme.js').Colors, color?: string}} props
  *   `color` is for text on a signal's fill.
  */
-export function Text({ variant = 'body', tone = 'text', color, style, ...props }) {
+export function Text({ variant = 'body', tone = 'text', color, style, children, ...props }) {
   const colors = useColors();
   return (
     <NativeText
@@ -25,6 +32,8 @@ export function Text({ variant = 'body', tone = 'text', color, style, ...props }
       maxFontSizeMultiplier={TYPE[variant].maxScale}
       style={[fonts[variant], { color: color ?? colors[tone] }, style]}
       {...props}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, straight) : straight(children)}
+    </NativeText>
   );
 }

@@ -1,10 +1,11 @@
 import { currentLocale, t } from '../language/language.js';
 
-/** @type {Record<'clock' | 'seconds' | 'day' | 'exact', Intl.DateTimeFormatOptions>} */
+/** @type {Record<'clock' | 'seconds' | 'day' | 'weekday' | 'exact', Intl.DateTimeFormatOptions>} */
 const STYLES = {
   clock: { hour: 'numeric', minute: '2-digit' },
   seconds: { hour: 'numeric', minute: '2-digit', second: '2-digit' },
   day: { year: 'numeric', month: 'short', day: 'numeric' },
+  weekday: { weekday: 'long', month: 'long', day: 'numeric' },
   exact: { hour: 'numeric', minute: '2-digit', second: '2-digit', timeZoneName: 'short' },
 };
 
@@ -64,3 +65,10 @@ export const formatExactTime = (time, timeZone) =>
  */
 export const formatSpan = (from, to, timeZone, now) =>
   `${formatTime(from, timeZone, now)} – ${formatTime(to, timeZone, from)}`;
+
+/**
+ * As in "Saturday, June 5".
+ * @param {string} time
+ * @param {string} timeZone
+ */
+export const formatDay = (time, timeZone) => format('weekday', time, timeZone);

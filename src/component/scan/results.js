@@ -1,4 +1,4 @@
-import { formatTime } from '../base/format.js';
+import { formatDay, formatTime } from '../base/format.js';
 import { sentences, t } from '../language/language.js';
 
 /** @import {Outcome} from '../../../rules/verdict.js' */
@@ -21,6 +21,7 @@ import { sentences, t } from '../language/language.js';
  * @property {string} [validFrom]
  * @property {string} [validUntil]
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
+ * @property {import('../../../rules/api.js').Answer['otherEvent']} [otherEvent]
  * @property {'out'} [direction]
  * @property {boolean} [reentry] The door admits a ticket again and again.
  * @property {number} [partySize]
@@ -100,7 +101,12 @@ export const NOT_ADMITTED = { ...REJECT, word: () => t('card.notAdmitted') };
 const WRONG_EVENT = {
   ...REJECT,
   word: () => t('card.wrongEvent'),
-  advice: ({ eventName }) => t('card.doorChecksEvent', { event: eventName }),
+  advice({ eventName, otherEvent }) {
+    if (!otherEvent) return t('card.doorChecksEvent', { event: eventName });
+    const { name: event, startsAt, timezone } = otherEvent;
+    const time = formatTime(startsAt, timezone, startsAt);
+    return t('card.ticketIsForEvent', { event, day: formatDay(startsAt, timezone), time });
+  },
 };
 
 /**
@@ -176,19 +182,25 @@ const REASONS = {
     signal: 'reject',
     icon: 'clock-alert-outline',
     word: () => t('card.notValidYet'),
-    advice: ({ validFrom, timezone }, now) =>
-      validFrom
-        ? t('card.validFromTime', { time: formatTime(validFrom, timezone, now) })
-        : t('card.noEntryYet'),
+    advice: (card, now) =>
+      sentences(
+        whichDay(card),
+        card.validFrom
+          ? t('card.validFromTime', { time: formatTime(card.validFrom, card.timezone, now) })
+          : t('card.noEntryYet'),
+      ),
   },
   expired: {
     signal: 'reject',
     icon: 'clock-alert-outline',
     word: () => t('card.expired'),
-    advice: ({ validUntil, timezone }, now) =>
-      validUntil
-        ? t('card.validUntilTime', { time: formatTime(validUntil, timezone, now) })
-        : t('card.noEntry'),
+    advice: (card, now) =>
+      sentences(
+        whichDay(card),
+        card.validUntil
+          ? t('card.validUntilTime', { time: formatTime(card.validUntil, card.timezone, now) })
+          : t('card.noEntry'),
+      ),
   },
   door_closed: closed('card.sessionClosed', 'card.sendGuestOpen'),
   access_revoked: closed('card.sessionClosed', 'card.organizerTookOff'),
@@ -225,6 +237,15 @@ export function lookFor({ result, reason, direction, people = 1, partySize = 1, 
   if (look.signal === 'admit')
     return { ...look, ...EXIT, ...(isParty && { word: () => t('card.peopleOut', { people }) }) };
   return result === 'unknown' || result === 'wrong_event' ? NO_TICKET_AT_EXIT : look;
+}
+
+/** A day on which the clocks go back has 25 hours. */
+const LONGEST_DAY = 25 * 60 * 60_000;
+
+/** @param {CardFacts} card */
+function whichDay({ validFrom = '', validUntil = '', timezone }) {
+  const isOneDay = Date.parse(validUntil) - Date.parse(validFrom) <= LONGEST_DAY;
+  return isOneDay && t('card.ticketIsForDay', { day: formatDay(validFrom, timezone) });
 }
 
 /** @param {CardFacts} card */

@@ -39,7 +39,7 @@ export async function lookAtInvitation(store, { server, invite }) {
   const offer = reply.data;
   if (offer.state === 'open') return offer;
   if (offer.state !== 'yours') return PROBLEMS[offer.state];
-  await arrive(store, invite, []);
+  await arrive(store, invite, { sessionIds: [] });
   return null;
 }
 
@@ -57,12 +57,8 @@ export async function acceptInvitation(store, { server, invite, displayName = ''
   const problem = await (offer?.joins
     ? join(store, invite)
     : enterAsNew(store, { server, invite }, displayName.trim()));
-  if (!problem)
-    await arrive(
-      store,
-      invite,
-      offer?.doors.map(({ sessionId }) => sessionId),
-    );
+  const sessionIds = offer?.doors.map(({ sessionId }) => sessionId);
+  if (!problem) await arrive(store, invite, { sessionIds, hasJoined: offer?.joins });
   return problem;
 }
 
@@ -95,20 +91,24 @@ async function enterAsNew(store, { server, invite }, displayName) {
 }
 
 /**
- * Fetches the new doors and their lists. If just one of them is open, that is where the user goes.
+ * Fetches the new doors and their lists. If just one of them is open, that is where the user goes, unless
+ * they are scanning at another. Whoever has added doors and goes nowhere is told that it worked.
  * @param {Store} store
  * @param {string} invite
- * @param {string[]} [sessionIds] By default, all of the account's.
+ * @param {{sessionIds?: string[], hasJoined?: boolean}} taken With no ids, all of the account's doors.
  */
-async function arrive(store, invite, sessionIds) {
+async function arrive(store, invite, { sessionIds, hasJoined }) {
   const { dispatch, getState, tokens } = store;
   await Promise.all([tokens.noteTaken(invite), refreshSessions(store)]);
   const open = (selectAssignments(getState()) ?? []).filter(
     ({ session }) => session.status === 'open' && (sessionIds?.includes(session.id) ?? true),
   );
-  const chosen = open.length === 1 ? chooseSession(store, open[0]) : null;
+  const only = open.length === 1 ? open[0] : undefined;
+  const goes = only && !selectAssignment(getState());
+  if (goes) chooseSession(store, only);
   catchUpAll(store);
-  // Or the next guest would be scanned at the door that the user is leaving.
-  if (selectAssignment(getState())) await chosen;
-  if (getState().account.invitation?.invite === invite) dispatch(invitationHeld(null));
+  const { invitation } = getState().account;
+  if (invitation?.invite !== invite) return;
+  const added = { openSessionId: only?.session.id };
+  dispatch(invitationHeld(hasJoined && !goes ? { ...invitation, added } : null));
 }

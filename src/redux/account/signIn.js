@@ -12,16 +12,20 @@ import { endRetiredTokens } from './leave.js';
 /**
  * @typedef {'wrong_password' | 'inactive' | 'locked_out' | 'busy' | 'unreachable' | 'insecure'
  *   | 'not_saved' | 'invite_invalid' | 'invite_used' | 'invite_ended' | 'invite_cancelled'
- *   | 'unsent_scans'} SignInProblem
+ *   | 'unsent_scans' | 'refused' | 'server_error'} SignInProblem
  */
 
 /**
- * By the reply's code or, with none, by its kind of failure.
+ * By the reply's code or, with none, by its kind of failure or its cause.
  * @type {Record<string, SignInProblem | undefined>}
  */
 const PROBLEMS = {
   unauthorized: 'wrong_password',
   throttled: 'locked_out',
+  refused: 'refused',
+  forbidden: 'refused',
+  server_error: 'server_error',
+  cannot_write: 'server_error',
   busy: 'busy',
   organizer_inactive: 'inactive',
   invite_invalid: 'invite_invalid',
@@ -30,8 +34,8 @@ const PROBLEMS = {
 };
 
 /** @param {import('../services/http.js').Failed} reply */
-export const problemOf = ({ code, failure }) =>
-  PROBLEMS[code ?? ''] ?? PROBLEMS[failure] ?? 'unreachable';
+export const problemOf = ({ code, failure, cause }) =>
+  PROBLEMS[code ?? ''] ?? PROBLEMS[failure] ?? PROBLEMS[cause ?? ''] ?? 'unreachable';
 
 /** A whole team signs in at once, so a busy server is asked again before the user is told. */
 const BUSY_RETRIES = 3;

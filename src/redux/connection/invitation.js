@@ -1,12 +1,22 @@
 import { serverOrigin } from './address.js';
-import { invitationHeld } from './user.js';
+import { invitationHeld, languageChosen } from './user.js';
 
 /** @import {Store} from '../store.js' */
-/** @typedef {{server: string, invite: string}} Invitation Both are empty if its link is damaged. */
+/**
+ * @typedef {object} Invitation
+ * @property {string} server
+ * @property {string} invite Both are empty if its link is damaged.
+ * @property {boolean} [awaitsSignIn] It is offered again once the user has signed in with a password.
+ * @property {{openSessionId?: string}} [added] It has been taken, which the user is yet to confirm. The id is
+ *   that of its only open door.
+ */
 
 const MARK = '#invite=';
 // Messengers add a query to the links that they pass on, and people put them in sentences.
 const LINK = /(https?:\/\/[^/?#\s]+|^[^/?#\s]+)\/*(?:\?[^#\s]*)?#invite=([\w-]+)/i;
+
+/** A slip that was printed in another language than English names it. */
+const LANGUAGE = /#invite=[\w-]+&lang=([a-z]{2})\b/;
 
 /**
  * Whether a text may hold an invitation's secret, which must never be stored as a scan.
@@ -32,8 +42,10 @@ export function parseInvitation(text) {
  * @param {string} text
  * @returns {boolean} Whether the text mentions an invitation.
  */
-export function offerInvitation({ dispatch, tokens }, text) {
+export function offerInvitation({ dispatch, getState, tokens }, text) {
   if (!mentionsInvitation(text)) return false;
+  const [, language] = LANGUAGE.exec(text) ?? [];
+  if (language && !getState().account.language) dispatch(languageChosen(language));
   const invitation = parseInvitation(text) ?? { server: '', invite: '' };
   if (!tokens.hasTaken(invitation.invite)) dispatch(invitationHeld(invitation));
   return true;

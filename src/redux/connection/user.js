@@ -97,3 +97,10 @@ export const {
 export const selectAccount = (state) => state.account;
 /** @param {{account: AccountState}} state */
 export const selectUser = (state) => state.account.user;
+
+/**
+ * The invitation whose screen shows.
+ * @param {{account: AccountState}} state
+ */
+export const selectInvitation = ({ account: { invitation, user } }) =>
+  invitation?.awaitsSignIn && !user ? null : invitation;

@@ -7,7 +7,7 @@ import {
   lostSessionLeft,
   organizerWentInactive,
   sessionsLoaded,
-  sessionsUnreachable,
+  sessionsFailed,
 } from './state.js';
 
 /** @import {Store} from '../store.js' */
@@ -31,7 +31,10 @@ export async function refreshSessions(store, { signal, patient = false } = {}) {
   readClock(store);
   const now = serverClock.now();
   if (reply.ok) dispatch(sessionsLoaded({ assignments: reply.data, askedAt, now }));
-  else dispatch(reply.failure === 'forbidden' ? organizerWentInactive() : sessionsUnreachable());
+  else
+    dispatch(
+      reply.failure === 'forbidden' ? organizerWentInactive() : sessionsFailed(reply.failure),
+    );
   return reply.ok || reply.failure === 'forbidden';
 }
 

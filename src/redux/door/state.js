@@ -9,12 +9,12 @@ import { statusOf } from './selectors.js';
  */
 
 /** @typedef {import('./lostAccess.js').WhyLost | null} WhyLost */
-/** @typedef {{sessionId: string, doorLabel: string, why: WhyLost}} LostSession */
+/** @typedef {{sessionId: string, eventId?: string, doorLabel: string, why: WhyLost, isDeleted?: boolean}} LostSession */
 
 /**
  * @typedef {object} SessionsState
  * @property {Assignment[] | null} assignments Null until the server has been asked.
- * @property {'unreachable' | 'inactive' | null} sessionsProblem
+ * @property {'unreachable' | 'refused' | 'inactive' | null} sessionsProblem
  * @property {Assignment | null} active
  * @property {Assignment | null} opening Chosen, and waiting for its event's ticket list.
  * @property {LostSession | null} lost The session at which the user can no longer scan. It may
@@ -50,9 +50,10 @@ const find = (state, sessionId) =>
 function noteLoss(state, sessionId, why) {
   const chosen = [state.active, state.opening].find((held) => held?.session.id === sessionId);
   const known = state.lost?.sessionId === sessionId ? state.lost : null;
-  const doorLabel = chosen?.session.doorLabel ?? known?.doorLabel;
-  if (doorLabel !== undefined)
-    state.lost = { sessionId, doorLabel, why: why ?? known?.why ?? null };
+  const door = chosen
+    ? { ...known, eventId: chosen.event.id, doorLabel: chosen.session.doorLabel }
+    : known;
+  if (door) state.lost = { ...door, sessionId, why: why ?? known?.why ?? null };
   if (state.opening?.session.id === sessionId) state.opening = null;
 }
 
@@ -144,8 +145,9 @@ export const sessions = createSlice({
     },
     /** @param {Action<Heard>} action */
     eventDoorsHeard: (state, action) => takeAssignments(state, action.payload),
-    sessionsUnreachable(state) {
-      state.sessionsProblem = 'unreachable';
+    /** @param {Action<import('../services/http.js').Failure>} action */
+    sessionsFailed(state, action) {
+      state.sessionsProblem = action.payload === 'refused' ? 'refused' : 'unreachable';
     },
     organizerWentInactive(state) {
       loseAll(state, 'organizer_inactive');
@@ -179,6 +181,9 @@ export const sessions = createSlice({
     closingTimePassed(state, action) {
       noteLoss(state, action.payload, 'door_closed');
     },
+    lostEventDeleted(state) {
+      if (state.lost) state.lost.isDeleted = true;
+    },
     lostSessionLeft: leaveIfLost,
     sessionEnded: (state) => ({ ...state, active: null, opening: null }),
   },
@@ -193,13 +198,14 @@ export const {
   doorLoaded,
   sessionsLoaded,
   eventDoorsHeard,
-  sessionsUnreachable,
+  sessionsFailed,
   organizerWentInactive,
   downloadStarted,
   choiceTakenBack,
   sessionEntered,
   accessRefused,
   closingTimePassed,
+  lostEventDeleted,
   lostSessionLeft,
   sessionEnded,
 } = sessions.actions;

@@ -16,6 +16,7 @@ import { selectDeciding, selectScansOfCode } from '../scan/selectors.js';
 import { forgetErasedNames } from '../scan/writer.js';
 import { selectFollowed, selectFollowedEvent, selectKeptEventIds } from './selectors.js';
 import { catchUpEnded, downloadEnded, downloadProgressed, listsChanged } from './state.js';
+import { keepRoll, selectRecentDoors } from './roll.js';
 
 /** @import {Failed} from '../services/http.js' */
 /** @import {EventList} from '../services/tickets/eventList.js' */
@@ -209,7 +210,14 @@ export function followLists(store) {
       codes.flatMap((code) => selectScansOfCode(getState(), eventId, code)),
     );
   });
+  onChange(
+    store,
+    (state) => selectRecentDoors(state).map(({ event }) => event.id),
+    store.rolls.keepOnly,
+  );
   onChange(store, selectKeptEventIds, (eventIds) => {
+    for (const { eventId } of ticketList.summaries())
+      if (!eventIds.includes(eventId)) keepRoll(store, eventId);
     for (const erased of ticketList.keepOnly(eventIds)) runtime.loops.get(erased)?.abort();
     tellStore();
   });

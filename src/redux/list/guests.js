@@ -69,7 +69,7 @@ const selectDay = createSelector(
  * @param {string} eventId
  * @param {ListedTicket} listed
  */
-const ticketAsKnown = (state, eventId, listed) =>
+export const ticketAsKnown = (state, eventId, listed) =>
   withOwnScans(asJudged(listed), selectScansOfCode(state, eventId, listed.code));
 
 /**

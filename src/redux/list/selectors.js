@@ -113,6 +113,8 @@ export function selectDownloadProblem(state) {
   return hasFailed ? 'unreachable' : null;
 }
 
+const OUT_OF_REACH = ['no_network', 'timeout', 'not_our_server'];
+
 export const selectConnection = createSelector(
   [
     selectOnline,
@@ -123,5 +125,14 @@ export const selectConnection = createSelector(
       state.lists.failures[selectChosen(state)?.event.id ?? '']?.cause ??
       null,
   ],
-  (online, syncing, lastSyncAt, failure) => ({ online, syncing, lastSyncAt, failure }),
+  (online, syncing, lastSyncAt, failure) => {
+    // Some calls get through and others do not.
+    const isUnsteady = online && OUT_OF_REACH.includes(failure ?? '');
+    return {
+      online,
+      syncing,
+      lastSyncAt,
+      failure: isUnsteady ? /** @type {const} */ ('unsteady') : failure,
+    };
+  },
 );

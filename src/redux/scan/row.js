@@ -28,6 +28,8 @@ import { isPending } from './life.js';
  * @property {string} sessionId
  * @property {string} eventId
  * @property {string} doorLabel
+ * @property {import('../../../rules/api.js').Answer['otherEvent']} [otherEvent]
+ * @property {boolean} [erased] Its guest has been erased.
  * @property {string} [checkpoint] The session's. Absent for the event's main one.
  * @property {boolean} [reentry] The door admitted again and again.
  * @property {'out'} [direction] Absent for a way in.
@@ -140,10 +142,10 @@ export const oldestFirst = (a, b) =>
   a.scannedAt < b.scannedAt ? -1 : +(a.scannedAt > b.scannedAt);
 
 /** What is left of an erased guest in a row. */
-export const NO_NAMES = { holderName: undefined, note: undefined };
+export const NO_NAMES = { holderName: undefined, note: undefined, erased: true };
 
 /** @param {Scan} scan */
-export const namesGuest = ({ holderName, note }) => Boolean(holderName || note);
+export const isBlanked = ({ holderName, note, erased }) => !!erased && !holderName && !note;
 
 /**
  * A restore may have lost it, and the server is yet to be handed its receipt.

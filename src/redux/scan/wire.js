@@ -53,7 +53,7 @@ export const toUpload = (scan, senderId) => ({
  */
 export function fromAnswer(answer) {
   const { serverOutcome, verdict, reason, undoneAt, settledAt, cursor, receipt } = answer;
-  const { ticket, listed, firstScan } = answer;
+  const { ticket, listed, firstScan, otherEvent } = answer;
   const facts = ticket ? { ...ticket, ticketId: ticket.id } : listed;
   return {
     serverOutcome,
@@ -65,5 +65,6 @@ export function fromAnswer(answer) {
     receipt,
     ...(facts && factsOf(facts)),
     ...(firstScan && { firstScan }),
+    ...(otherEvent && { otherEvent }),
   };
 }

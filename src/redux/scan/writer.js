@@ -4,7 +4,7 @@ import { isInUndoWindow } from '../../../rules/limits.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { SAVE_RETRY } from '../services/storage.js';
 import { isUnderWay, LIFE, stateAfter } from './life.js';
-import { holdsEntry, namesGuest, NO_NAMES } from './row.js';
+import { holdsEntry, isBlanked, NO_NAMES } from './row.js';
 import { findRow, scansWritten } from './rowsState.js';
 import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js';
 
@@ -48,7 +48,7 @@ const gone = (scan) => ({ ...scan, state: 'gone' });
  * @param {import('../services/tickets/ticketList.js').TicketList} ticketList
  */
 const namesErased = (scan, ticketList) =>
-  namesGuest(scan) && ticketList.get(scan.eventId, scan.code)?.erased;
+  !isBlanked(scan) && ticketList.get(scan.eventId, scan.code)?.erased;
 
 /**
  * @param {Store} store

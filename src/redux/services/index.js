@@ -5,6 +5,7 @@ import { createSeenCursors } from './seenCursors.js';
 import { createStorage } from './storage.js';
 import { createTicketList } from './tickets/ticketList.js';
 import { createTokens } from './tokens.js';
+import { createRolls } from './tickets/rolls.js';
 
 /**
  * Everything outside the JavaScript engine.
@@ -34,6 +35,7 @@ export function createServices({ disk, adapter, keychain, ...device }) {
     link: createLink({ clock, serverClock, newId, adapter, seenCursors: seenCursors.all }),
     tokens: createTokens(keychain),
     scanLog: createScanLog(storage),
+    rolls: createRolls(storage),
     ticketList: createTicketList({ storage, clock }),
   };
 }

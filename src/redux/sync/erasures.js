@@ -5,10 +5,11 @@
 import { ERASURE_LIMIT } from '../../../rules/limits.js';
 import { ask } from '../connection/ask.js';
 import { isPending } from '../scan/life.js';
-import { namesGuest, NO_NAMES } from '../scan/row.js';
+import { isBlanked, NO_NAMES } from '../scan/row.js';
 import { selectAllScans } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
 import { inChunks } from '../services/storage.js';
+import { lostEventDeleted } from '../door/state.js';
 
 /** @import {Scan} from '../scan/row.js' */
 /** @import {Store} from '../store.js' */
@@ -26,16 +27,18 @@ function erasureOf(scan, erased) {
   if (disowns && !isPending(scan)) return [{ scan, move: 'removed' }];
   const facts = {
     ...(disowns && { disowned: true }),
-    ...(erased.has(scan.ticketId ?? '') && namesGuest(scan) && NO_NAMES),
+    ...(erased.has(scan.ticketId ?? '') && !isBlanked(scan) && NO_NAMES),
   };
   return Object.keys(facts).length > 0 ? [{ scan, facts }] : [];
 }
 
 /** @param {Store} store */
 export async function askForErasures(store) {
-  const { getState, runtime } = store;
+  const { dispatch, getState, rolls, runtime } = store;
   const ids = new Set(
-    selectAllScans(getState()).flatMap(({ eventId, userId }) => [eventId, userId]),
+    selectAllScans(getState())
+      .flatMap(({ eventId, userId }) => [eventId, userId])
+      .concat(rolls.eventIds(), getState().sessions.lost?.eventId ?? []),
   );
   for (const some of inChunks([...ids], ERASURE_LIMIT)) {
     const reply = await ask(store, (api) => api.erasures(some), {
@@ -45,6 +48,8 @@ export async function askForErasures(store) {
     if (!reply.ok) continue;
     if (reply.data.restored) runtime.restore.recover(reply.data.restored);
     const erased = new Set(reply.data.erased);
+    rolls.forgetNames(erased);
+    if (erased.has(getState().sessions.lost?.eventId ?? '')) dispatch(lostEventDeleted());
     await writeScans(
       store,
       selectAllScans(getState()).flatMap((scan) => erasureOf(scan, erased)),

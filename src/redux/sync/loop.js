@@ -140,6 +140,12 @@ export function followSync(store) {
     () => store.dispatch(accessChanged()),
   );
   onChange(store, selectHasUnsent, wake);
+  // A door that has gone may have gone with its event.
+  onChange(
+    store,
+    ({ sessions }) => sessions.lost?.why === 'access_revoked',
+    (isGone) => isGone && askForErasures(store),
+  );
   // When a list cannot be fetched, it is for the sync to find out whether the phone is offline.
   onChange(
     store,
@@ -154,10 +160,11 @@ export function followSync(store) {
  * A lead marks a conflict of their door as followed up, for every phone.
  * @param {Store} store
  * @param {string} scanId
- * @returns {Promise<boolean>} Whether the server took that.
+ * @returns {Promise<import('../services/http.js').Failure | null>} Null if the server took that.
  */
 export async function settleConflict(store, scanId) {
   const reply = await ask(store, (api) => api.settle(scanId), { isProbe: false });
-  if (reply.ok) await catchUpAll(store);
-  return reply.ok;
+  if (!reply.ok) return reply.failure;
+  await catchUpAll(store);
+  return null;
 }
