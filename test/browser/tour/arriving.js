@@ -81,6 +81,9 @@ export async function joining(venue, event, stop) {
   await phone.sees('is signed in here');
   await at('invitation-signed-in');
   await phone.tap('accept-invitation');
+  await phone.sees('Added to your doors');
+  await at('invitation-added');
+  await phone.tap('leave-invitation');
   await phone.tap('tab-sessions');
   await phone.page
     .getByText(phone.words('The ticket list comes from'))

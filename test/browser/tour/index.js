@@ -28,9 +28,24 @@ const GUESTS = [
   },
   { code: 'NO-NAME-1', ...PATRON },
   { code: 'PARKING-1', holderName: 'Omar Kaya', ticketType: 'Parking' },
-  { code: 'SUNDAY-1', holderName: 'Ines Okada', ...PATRON, validFrom: Date.now() + 24 * HOUR },
+  {
+    code: 'SUNDAY-1',
+    holderName: 'Ines Okada',
+    ...PATRON,
+    validFrom: Date.now() + 24 * HOUR,
+    validUntil: Date.now() + 48 * HOUR,
+  },
   { code: 'MATINEE-1', holderName: 'Tom Stokes', ...PATRON, validUntil: Date.now() - HOUR },
-  { code: 'UNPAID-1', holderName: 'Una Price', ...PATRON, status: 'void' },
+  { code: 'UNPAID-1', holderName: 'Una Price', ...PATRON, status: 'unpaid' },
+  { code: 'CANCELLED-1', holderName: 'Cal Reyes', ...PATRON, status: 'void' },
+  { code: 'REPLACED-1', holderName: 'Rhea Novak', ...PATRON, status: 'replaced' },
+  {
+    code: 'STUDENT-1',
+    holderName: 'Stu Adeyemi',
+    ...PATRON,
+    attention: true,
+    note: 'Check the student card',
+  },
 ];
 
 /**

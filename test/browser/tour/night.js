@@ -28,7 +28,10 @@ async function cards({ event, phone, at, card }) {
   await card('admit', 'ADA-0001');
   await card('duplicate', 'ADA-0001');
   await card('refunded', 'REFUNDED-4');
-  await card('void', 'UNPAID-1');
+  await card('unpaid', 'UNPAID-1');
+  await card('cancelled', 'CANCELLED-1');
+  await card('replaced', 'REPLACED-1');
+  await card('attention', 'STUDENT-1');
   await card('unknown', 'NO-SUCH-1');
   await card('wrong-event', `EV:${randomUUID()}|ADA-0001`);
   await card('wrong-door', 'PARKING-1');
@@ -189,7 +192,7 @@ async function aFestival(venue, stop) {
   await phone.sees('Lata Singh', 'conflict-banner');
   await at('scan-turned-away');
   await phone.tap('tab-status');
-  await phone.page.getByText(phone.words('Inside at Tent')).scrollIntoViewIfNeeded();
+  await phone.id('guest-counts').scrollIntoViewIfNeeded();
   await at('status-people');
   await venue.server.checkin('session', 'set', tent, '--closes', 'now');
   await phone.tap('tab-sessions');
