@@ -19,7 +19,7 @@ const STATUS_BY_REFUSAL = {
 };
 
 /** @param {Error & {statusCode?: number}} error */
-const statusOf = (error) =>
+export const statusOf = (error) =>
   error instanceof Refusal ? STATUS_BY_REFUSAL[error.kind] : (error.statusCode ?? 500);
 
 /**

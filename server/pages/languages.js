@@ -16,6 +16,8 @@ const CATALOGUES = Object.fromEntries(
     ]),
 );
 
+export const LANGUAGES = Object.keys(CATALOGUES);
+
 /** @typedef {ReturnType<typeof wordsIn>} Words */
 
 /** @param {string} text It may be written from right to left. */
@@ -44,7 +46,5 @@ export function wordsIn(wanted) {
 /** @param {string} [tag] As given with `--language`. */
 export function wordsToPrint(tag = 'en-GB') {
   if (pickLanguage(CATALOGUES, [tag]).isWanted) return wordsIn([tag]);
-  throw new Error(
-    `--language takes ${Object.keys(CATALOGUES).join(', ')}, or a form such as pt-BR.`,
-  );
+  throw new Error(`--language takes ${LANGUAGES.join(', ')}, or a form such as pt-BR.`);
 }

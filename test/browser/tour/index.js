@@ -43,7 +43,7 @@ const GUESTS = [
     code: 'STUDENT-1',
     holderName: 'Stu Adeyemi',
     ...PATRON,
-    attention: true,
+    attention: 1,
     note: 'Check the student card',
   },
 ];
