@@ -3,6 +3,16 @@
 const LONGEST_QUOTE = 60;
 export const LONGEST_LIST = 10;
 
+/** @type {Record<import('../rules/verdict.js').TicketStatus, string>} */
+export const STATUS_LABELS = {
+  valid: 'Valid',
+  unpaid: 'Unpaid',
+  void: 'Cancelled',
+  refunded: 'Refunded',
+  revoked: 'Revoked',
+  replaced: 'Replaced',
+};
+
 /**
  * A file's text for a message: short, and with nothing that a terminal would act on or hide.
  * @param {string} text

@@ -1,22 +1,16 @@
 import { Option } from 'commander';
 import { standingAt } from '../../rules/entries.js';
-import { searchTickets } from '../../rules/search.js';
 import { sessionStatus } from '../../rules/sessionStatus.js';
-import { partyAt, TICKET_STATUSES } from '../../rules/verdict.js';
+import { partyAt } from '../../rules/verdict.js';
 import { undoerOf } from '../domain/reports/scans.js';
 import { undoEntries } from '../domain/checkIn/undo.js';
 import { findShutOutTypes } from '../domain/events/doorTraps.js';
 import { resolveEvent } from '../domain/events/lookUp.js';
 import { eraseTicket } from '../domain/erasure/guests.js';
-import {
-  addTickets,
-  everyTicket,
-  inspectTicket,
-  resolveTicket,
-  setTicket,
-} from '../domain/tickets/tickets.js';
-import { checkTicket, requireWellFormed } from '../domain/tickets/ticketSource.js';
-import { formatTime, parseDeadline, parseTime } from '../domain/times.js';
+import { addGuest, changeGuest, findGuests, reissueTicket } from '../domain/tickets/guests.js';
+import { inspectTicket, resolveTicket } from '../domain/tickets/tickets.js';
+import { GIVEN_STATUSES } from '../domain/tickets/ticketSource.js';
+import { formatTime } from '../domain/times.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn, warnOfAll } from './terminal.js';
 import { addTicketSheetCommand } from './ticketSheet.js';
@@ -30,30 +24,48 @@ const MOST_FOUND = 50;
 /** @param {import('commander').Command} program */
 export function addTicketCommands(program) {
   const group = program.command('ticket').description('single tickets');
-  const command = (/** @type {string} */ name, /** @type {string} */ description) =>
+  const command = (
+    /** @type {string} */ name,
+    /** @type {string} */ description,
+    code = '<code>',
+  ) =>
     group
       .command(name)
       .description(description)
       .argument('<event>', "the event's name or id")
-      .argument('<code>', "the ticket's code");
+      .argument(code, "the ticket's code");
 
   const withDetails = (/** @type {import('commander').Command} */ each) =>
     each
       .option('--name <name>', "the holder's name")
       .option('--type <type>', 'the ticket type')
-      .option('--note <text>', 'shown on the card, such as "Table 14"')
-      .option('--party <people>', 'how many people it lets in', Number);
+      .option('--note <text>', 'shown on the card after what a list says, such as "Paid cash"')
+      .option('--party <people>', 'how many people it lets in', Number)
+      .option('--day <date>', 'the one day of the event that it is for, or "" for every day')
+      .option('--attention', 'its green stops the volunteer, and shows the note')
+      .option('--no-attention', 'its green is an ordinary one')
+      .addOption(new Option('--status <status>').choices(GIVEN_STATUSES));
 
-  withDetails(command('add', 'add a ticket, such as a late sale, and print its id'))
+  withDetails(
+    command(
+      'add',
+      'add a ticket and print its id, or with no code, make one and print that',
+      '[code]',
+    ),
+  )
     .option('--valid-from <time>', 'refuse it before this time')
     .option('--valid-until <time>', 'refuse it after this time, or after this day')
     .action(withDatabase(add));
 
   addTicketSheetCommand(group);
 
-  withDetails(command('set', 'change a ticket; its entries stay'))
-    .addOption(new Option('--status <status>').choices(TICKET_STATUSES))
-    .action(withTicket(set));
+  withDetails(command('set', 'change a ticket; its entries stay')).action(withTicket(set));
+
+  command('reissue', 'replace a lost ticket, and print its new code').action(
+    withTicket(async (db, event, { code }) =>
+      print(await reissueTicket(db, event, code, Date.now())),
+    ),
+  );
 
   group
     .command('find')
@@ -84,41 +96,32 @@ const withTicket = (action) =>
   });
 
 /** @param {Record<string, any>} options */
-const detailsOf = ({ name, type, note, party }) => ({
+const detailsOf = ({ name, type, party, ...others }) => ({
+  ...others,
   holderName: name,
   ticketType: type,
-  note,
   partySize: party,
 });
 
 /**
  * @param {Database} db
  * @param {string} eventName
- * @param {string} code
+ * @param {string | undefined} code
  * @param {Record<string, any>} options
  */
-async function add(db, eventName, code, { validFrom, validUntil, ...options }) {
-  const { id: eventId, timezone } = await resolveEvent(db, eventName);
-  const times = {
-    validFrom: validFrom === undefined ? null : parseTime(validFrom, timezone),
-    validUntil: validUntil === undefined ? null : parseDeadline(validUntil, timezone),
-  };
-  const ticket = requireWellFormed({ code, ...detailsOf(options), ...times }, eventId);
-  const added = { ...ticket, status: /** @type {const} */ ('valid'), checkedInAt: null };
-  print((await addTickets(db, eventId, [added], Date.now()))[0]);
-  warnOfAll(await findShutOutTypes(db, eventId, [ticket.ticketType ?? '']));
+async function add(db, eventName, code, options) {
+  const event = await resolveEvent(db, eventName);
+  const added = await addGuest(db, event, { code, ...detailsOf(options) }, Date.now());
+  print(code === undefined ? added.code : added.id);
+  warnOfAll(await findShutOutTypes(db, event.id, [options.type ?? '']));
 }
 
 /** @type {Parameters<typeof withTicket>[0]} */
-async function set(db, { id: eventId }, { code }, options) {
+async function set(db, event, { code }, options) {
   if (Object.keys(options).length === 0)
-    throw new Error('Give --status, --name, --type, --note or --party.');
-  const details = checkTicket({ code, ...detailsOf(options) }, eventId, { anyLength: true });
-  if (typeof details === 'string') throw new Error(details);
-  const { holderName, ticketType, note, partySize } = details;
-  const changes = { status: options.status, holderName, ticketType, note, partySize };
-  await setTicket(db, { eventId, code, ...changes }, Date.now());
-  if (ticketType !== undefined) warnOfAll(await findShutOutTypes(db, eventId, [ticketType]));
+    throw new Error('Give --status, --name, --type, --note, --party, --day or --attention.');
+  await changeGuest(db, event, code, detailsOf(options), Date.now());
+  if (options.type !== undefined) warnOfAll(await findShutOutTypes(db, event.id, [options.type]));
 }
 
 /**
@@ -128,13 +131,14 @@ async function set(db, { id: eventId }, { code }, options) {
  */
 async function find(db, eventName, words) {
   const event = await resolveEvent(db, eventName);
-  const tickets = [];
-  for await (const page of everyTicket(db, event.id)) tickets.push(...page);
-  const found = searchTickets(tickets, words.join(' '), MOST_FOUND + 1);
+  const found = await findGuests(db, event, words.join(' '), {
+    now: Date.now(),
+    limit: MOST_FOUND + 1,
+  });
   if (found.length === 0)
     throw new Error(`No ticket of ${event.name} matches "${words.join(' ')}".`);
   for (const ticket of found.slice(0, MOST_FOUND)) {
-    const { partySize, inside } = partyAt(ticket, event, Date.now());
+    const { partySize, inside } = ticket;
     const facts = [
       ...[ticket.code, ticket.holderName, ticket.ticketType, ticket.status],
       partySize > 1 ? `${inside} of ${partySize} in` : inside > 0 && 'in',
@@ -197,6 +201,8 @@ async function show(db, event, ticket) {
     ],
     ['Type', ticket.ticketType],
     ['Status', ticket.status],
+    ['Replaced by', ticket.replacedBy],
+    ['Needs attention', ticket.attention && 'yes'],
     ...ticket.note.split('\n').map((line) => ['Note', line]),
     ['Valid from', at(ticket.validFrom)],
     ['Valid until', at(ticket.validUntil)],

@@ -1,19 +1,26 @@
+import { existsSync } from 'node:fs';
+import { Option } from 'commander';
 import { resolveEvent } from '../domain/events/lookUp.js';
-import { ticketsToHandOut } from '../domain/reports/tickets.js';
-import { resolveTicket } from '../domain/tickets/tickets.js';
-import { count, quote } from '../wording.js';
+import { printSlips } from '../domain/reports/slips.js';
+import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { checkOutput, writeOutput } from './outputFile.js';
 import { print } from './terminal.js';
 
 /** @param {import('commander').Command} group */
 export function addTicketSheetCommand(group) {
+  const changed = new Option(
+    '--changed',
+    'only those that are new or changed since they were printed',
+  );
   group
     .command('sheet')
     .description('write a page to print, with a slip for each valid ticket')
     .argument('<event>', "the event's name or id")
     .argument('<file>', 'the HTML file to write')
     .option('--code <code>', 'only this ticket; may be repeated', addCode)
+    .addOption(changed.conflicts('code'))
+    .option('--yes', 'let some of the slips replace a file that exists')
     .option('--language <tag>', 'of the slips, such as de or pt-BR')
     .action(withDatabase(writeSheet));
 }
@@ -28,9 +35,9 @@ const addCode = (code, codes = []) => [...codes, code];
  * @param {import('../db/connection.js').Database} db
  * @param {string} eventName
  * @param {string} file
- * @param {{code?: string[], language?: string}} options
+ * @param {{code?: string[], changed?: boolean, yes?: boolean, language?: string}} options
  */
-async function writeSheet(db, eventName, file, { code: codes, language }) {
+async function writeSheet(db, eventName, file, { code: codes, changed, yes, language }) {
   const event = await resolveEvent(db, eventName);
   if (/\.pdf$/i.test(file)) {
     throw new Error(
@@ -38,28 +45,10 @@ async function writeSheet(db, eventName, file, { code: codes, language }) {
     );
   }
   await checkOutput(file, /\.html?$/i);
-  const tickets = await (codes ? namedTickets(db, event, codes) : ticketsToHandOut(db, event.id));
-  if (tickets.length === 0) throw new Error(`${event.name} has no valid ticket to print.`);
-  const { compare } = new Intl.Collator(undefined, { numeric: true });
-  if (!codes) tickets.sort((a, b) => compare(a.holderName, b.holderName));
-  const { wordsToPrint } = await import('../pages/languages.js');
-  const { ticketSheet } = await import('../pages/ticketSheet.js');
-  await writeOutput(file, ticketSheet(event, tickets, wordsToPrint(language)));
-  print(`Wrote ${count(tickets.length, 'ticket')} to ${file}. Open it in a browser and print it.`);
-}
-
-/**
- * @param {import('../db/connection.js').Database} db
- * @param {import('../db/events.js').Event} event
- * @param {string[]} codes
- */
-async function namedTickets(db, event, codes) {
-  const tickets = await Promise.all(codes.map((code) => resolveTicket(db, event, code)));
-  const refused = tickets.find(({ status }) => status !== 'valid');
-  if (refused) {
-    throw new Error(
-      `The ticket ${quote(refused.code)} is ${refused.status}, so no door would admit it.`,
-    );
+  const slips = await printSlips(db, event, { codes, changed, language });
+  if ((codes || changed) && !yes && existsSync(file)) {
+    throw new Error(`${file} exists, and may have other slips. Give another name, or add --yes.`);
   }
-  return [...new Map(tickets.map((ticket) => [ticket.code, ticket])).values()];
+  await writeOutput(file, slips.html);
+  print(`Wrote ${count(slips.count, 'ticket')} to ${file}. Open it in a browser and print it.`);
 }

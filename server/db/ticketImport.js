@@ -4,7 +4,7 @@ import { findTickets } from './tickets.js';
 /** @import {Queries} from './queries.js' */
 /** @typedef {'file' | 'platform'} Source */
 /** @typedef {import('./tickets.js').Ticket & {said: Partial<Record<Source, string>>}} SourcedTicket */
-/** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status'> & {said: string | null}} FileWord */
+/** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status' | 'replacedBy'> & {said: string | null}} FileWord */
 
 /**
  * @typedef {{eventId: string, headersHash: string, list: string, answers: string,
@@ -50,12 +50,19 @@ export const saveSourceWords = inserter(
 );
 
 /**
+ * @param {Queries} tx
+ * @param {string} ticketId
+ */
+export const removeSourceWords = (tx, ticketId) =>
+  tx.run('DELETE FROM ticket_sources WHERE ticket_id = ?', ticketId);
+
+/**
  * @param {Queries} db
  * @param {string} eventId
  * @returns {AsyncGenerator<FileWord[]>}
  */
 export async function* fileWordPages(db, eventId) {
-  const sql = `SELECT t.id, t.code, t.status, w.said FROM tickets t
+  const sql = `SELECT t.id, t.code, t.status, t.replaced_by, w.said FROM tickets t
     LEFT JOIN ticket_sources w ON w.ticket_id = t.id AND w.source = 'file'
     WHERE t.event_id = ? AND t.code > ? ORDER BY t.code LIMIT ${PAGE_SIZE}`;
   for (let page = await db.all(sql, eventId, ''); page.length > 0;) {

@@ -21,6 +21,10 @@ import { snakeCase } from './queries.js';
  * @property {string} buyerName
  * @property {string} order
  * @property {string} otherName The holder's name in another script, for the search.
+ * @property {string} slipGroup What printed slips are sorted by, such as a class.
+ * @property {number} printed 1 while its last printed slip says what the ticket does.
+ * @property {string | null} replacedBy The code that the organizer has given it instead.
+ * @property {string | null} platformFacts JSON: what a connected platform's rules read of it.
  * @property {number} erased 1 once its guest's details have been erased.
  * @property {number} buyerErased 1 once its buyer's name has been, with another ticket of the order.
  * @property {number | null} validFrom
@@ -65,6 +69,10 @@ const FIELDS = /** @type {const} */ ([
   'buyerName',
   'order',
   'otherName',
+  'slipGroup',
+  'printed',
+  'replacedBy',
+  'platformFacts',
   'erased',
   'buyerErased',
   'validFrom',
@@ -108,6 +116,8 @@ const TOUCHED_IN_SPAN = `${WHOLE_TICKETS} WHERE t.id IN (
 const VERSIONS_A_SPAN = 1000;
 /** @type {Scope} */
 export const ALL_ENTRIES = { since: Number.MIN_SAFE_INTEGER, from: Number.MIN_SAFE_INTEGER };
+/** @type {Scope} */
+export const NO_ENTRIES = { since: Number.MAX_SAFE_INTEGER, from: Number.MAX_SAFE_INTEGER };
 
 /**
  * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
@@ -230,6 +240,31 @@ export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
   );
   return slices.flat();
 }
+
+/**
+ * @param {Queries} tx
+ * @param {string[]} ids
+ * @param {number} version A ticket that has changed since this stays unprinted.
+ */
+export const markPrinted = (tx, ids, version) =>
+  inSlices(ids, (slice) =>
+    tx.run(
+      `UPDATE tickets SET printed = 1 WHERE version <= ? AND id IN (${marks(slice.length)})`,
+      ...[version, ...slice],
+    ),
+  );
+
+/**
+ * @param {Queries} db
+ * @param {string} eventId
+ * @returns {Promise<{valid: number, unprinted: number}>} Of the tickets that can be handed out.
+ */
+export const countPrintable = (db, eventId) =>
+  db.get(
+    `SELECT COUNT(*) AS valid, COUNT(CASE WHEN printed = 0 THEN 1 END) AS unprinted
+     FROM tickets WHERE event_id = ? AND status = 'valid' AND erased = 0`,
+    eventId,
+  );
 
 /**
  * The tickets that have any entry.

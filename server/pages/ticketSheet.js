@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+import { dayOfTicket } from '../domain/tickets/days.js';
 import { escapeHtml } from './html.js';
 import { isolated } from './languages.js';
 import { modulesOf } from './qr.js';
@@ -36,28 +38,37 @@ function pathOf(rows) {
 /**
  * A page to print and cut up, in pieces. Notes are for the door, and are not printed.
  * @param {Event} event
- * @param {Ticket[]} tickets
+ * @param {import('../domain/tickets/days.js').Day[]} days The event's.
  * @param {import('./languages.js').Words} words
  */
-export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, words) {
+export function ticketSheet({ name, venueLabel, startsAt, timezone }, days, words) {
   const { locale, t, plain } = words;
   const timeOf = (/** @type {number} */ time) => words.timeOf(time, timezone);
-  const when = [timeOf(startsAt), venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
+  const dateOf = (/** @type {number} */ time) =>
+    DateTime.fromMillis(time, { zone: timezone, locale }).toLocaleString(DateTime.DATE_HUGE);
+  const start = timeOf(startsAt);
   const title = plain('ticketSheet.ticketsEvent', { event: name });
-  yield sheetStart({ locale, title, advice: t('ticketSheet.printPageCut'), style: STYLE });
 
-  for (const { code, holderName, ticketType, partySize, validFrom, validUntil } of tickets) {
+  /** @param {Ticket} ticket */
+  function slipOf(ticket) {
+    const { code, holderName, ticketType, slipGroup, partySize, validFrom, validUntil } = ticket;
+    const day = days.length > 1 ? dayOfTicket(ticket, days) : undefined;
+    const when = [day ? '' : start, venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
     const modules = modulesOf(code);
     const size = modules.length;
     const details = [
       holderName && `<h2>${isolated(holderName)}</h2>`,
-      ticketType && `<p>${isolated(ticketType)}</p>`,
+      ...[slipGroup, ticketType].map((text) => text && `<p>${isolated(text)}</p>`),
       `<p class="party">${t('ticketSheet.admitsCount', { count: partySize })}</p>`,
-      validFrom !== null && `<p>${t('ticketSheet.validFromTime', { time: timeOf(validFrom) })}</p>`,
-      validUntil !== null &&
+      day && `<p class="party">${isolated(dateOf(day.validFrom))}</p>`,
+      !day &&
+        validFrom !== null &&
+        `<p>${t('ticketSheet.validFromTime', { time: timeOf(validFrom) })}</p>`,
+      !day &&
+        validUntil !== null &&
         `<p>${t('ticketSheet.validUntilTime', { time: timeOf(validUntil) })}</p>`,
     ];
-    yield `
+    return `
 <section>
   <p><strong>${isolated(name)}</strong><br>${when}</p>
   <div${size > DENSE ? ' class="dense"' : ''}>
@@ -69,5 +80,6 @@ export function* ticketSheet({ name, venueLabel, startsAt, timezone }, tickets, 
   </div>
 </section>`;
   }
-  yield SHEET_END;
+  const advice = t('ticketSheet.printPageCut');
+  return { start: sheetStart({ locale, title, advice, style: STYLE }), slipOf, end: SHEET_END };
 }

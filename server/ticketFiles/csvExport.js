@@ -20,6 +20,9 @@ export const TICKET_COLUMNS = [
   'otherName',
   'inside',
   'entries',
+  'reason',
+  'attention',
+  'came',
 ];
 export const SCAN_COLUMNS = [
   'scanId',
@@ -107,9 +110,10 @@ function toCell(value) {
 /**
  * @param {string[]} columns
  * @param {AsyncIterable<Record<string, unknown>[]>} pages
+ * @param {string[]} [headers]
  */
-export async function* csvChunks(columns, pages) {
-  yield BYTE_ORDER_MARK + columns.join(',') + NEWLINE;
+export async function* csvChunks(columns, pages, headers = columns) {
+  yield BYTE_ORDER_MARK + headers.join(',') + NEWLINE;
   for await (const page of pages) {
     const rows = page.map((record) => columns.map((column) => toCell(record[column])));
     yield csvLines(rows);

@@ -32,7 +32,7 @@ const REPEATED = new Problem(
 );
 /** @type {Record<string, string>} The columns of this command's export that other files do not have. */
 const OWN_ROLES = { note: 'note', othername: 'otherName', entries: 'entries' };
-const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside'];
+const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came', 'reason', 'attention'];
 
 /**
  * What helps to find a file's header.

@@ -49,9 +49,9 @@ test('tickets come out as CSV that Excel reads as UTF-8', async () => {
   assert.equal(
     await checkin('export', 'tickets', event.eventId),
     csv(
-      'code,holderName,ticketType,status,checkedInAt,doorLabel,note,validFrom,validUntil,checkpoints,partySize,buyerName,order,otherName,inside,entries',
-      `ABC121,李明,VIP,valid,${after7(0)},Side door,"Table 1\nVegan",,,Sunday ${after7(60)},1,,,,1,"${after7(0)} in 1\n${after7(60)} in 1 Sunday"`,
-      `ABC122,"Lee, ""Ann""",,refunded,,,,${after7(0)},,,1,,,,0,`,
+      'code,holderName,ticketType,status,checkedInAt,doorLabel,note,validFrom,validUntil,checkpoints,partySize,buyerName,order,otherName,inside,entries,reason,attention,came',
+      `ABC121,李明,VIP,valid,${after7(0)},Side door,"Table 1\nVegan",,,Sunday ${after7(60)},1,,,,1,"${after7(0)} in 1\n${after7(60)} in 1 Sunday",,false,1`,
+      `ABC122,"Lee, ""Ann""",,refunded,,,,${after7(0)},,,1,,,,0,,,false,0`,
     ),
   );
 });

@@ -108,7 +108,7 @@ describe('a made code', { concurrency: 3 }, () => {
       const report = await event.import('Name,E-mail\nAnn Lee,a@example.org', MAKE);
       assert.match(report, /kept +a keyed hash of each row and of "E-mail"/);
       assert.doesNotMatch(report, /not read/);
-      hashes.push(...JSON.parse((await wordsOf(event))[0])[7].split('.'));
+      hashes.push(...JSON.parse((await wordsOf(event))[0]).guest.split('.'));
     }
     assert.equal(new Set([...hashes, unkeyed]).size, 5);
   });

@@ -2,6 +2,7 @@
 import { makesEntry } from '../../../rules/verdict.js';
 import { findNamedScans, listChangedScans, listScanIds } from '../../db/scanReports.js';
 import { isoTime, isoTimeOrNull } from '../times.js';
+import { inPages } from './sorting.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 
@@ -60,8 +61,7 @@ export async function scanChanges(db, eventId, page) {
  * @param {string} eventId
  */
 export async function* scanPages(db, eventId) {
-  const ids = await listScanIds(db, eventId);
-  for (let start = 0; start < ids.length; start += PAGE_SIZE) {
-    yield (await findNamedScans(db, ids.slice(start, start + PAGE_SIZE))).map(reportScan);
+  for await (const ids of inPages(await listScanIds(db, eventId), PAGE_SIZE)) {
+    yield (await findNamedScans(db, ids)).map(reportScan);
   }
 }

@@ -2,20 +2,21 @@
 import { checkpointsIn, firstWayIn } from '../../../rules/entries.js';
 import { partyAt, publicStatus } from '../../../rules/verdict.js';
 import { everyTicket } from '../tickets/tickets.js';
-import { isoTime, isoTimeOrNull } from '../times.js';
+import { countingTime, isoTime, isoTimeOrNull } from '../times.js';
 
 /**
  * @param {import('../../db/tickets.js').Ticket} ticket
  * @param {import('../../db/events.js').Event} event
- * @param {number} now
+ * @param {number} at Its day is the one that a daily event counts.
  */
-function reportTicket(ticket, { daily, timezone }, now) {
+function reportTicket(ticket, { daily, timezone }, at) {
+  const { inside, came } = partyAt(ticket, { daily, timezone }, at);
   const main = firstWayIn(ticket.entries, '');
   return {
     code: ticket.code,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
-    status: publicStatus(ticket.status).status,
+    ...publicStatus(ticket.status),
     checkedInAt: isoTimeOrNull(main?.at ?? null),
     doorLabel: main?.doorLabel ?? null,
     note: ticket.note,
@@ -28,7 +29,9 @@ function reportTicket(ticket, { daily, timezone }, now) {
     buyerName: ticket.buyerName,
     order: ticket.order,
     otherName: ticket.otherName,
-    inside: partyAt(ticket, { daily, timezone }, now).inside,
+    inside,
+    came,
+    attention: ticket.attention === 1,
     entries: ticket.entries
       .filter(({ undoneAt }) => undoneAt === null)
       .sort((a, b) => a.at - b.at)
@@ -46,7 +49,7 @@ function reportTicket(ticket, { daily, timezone }, now) {
  */
 export async function* ticketPages(db, event, now) {
   for await (const page of everyTicket(db, event.id)) {
-    yield page.map((ticket) => reportTicket(ticket, event, now));
+    yield page.map((ticket) => reportTicket(ticket, event, countingTime(event, now)));
   }
 }
 

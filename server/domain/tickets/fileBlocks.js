@@ -3,6 +3,8 @@
  * a seating list and this program's own export, and each takes back only its own block.
  */
 
+import { publicStatus } from '../../../rules/verdict.js';
+
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
 /**
  * What each list last said against a ticket, oldest first. One that does not hold was overruled,
@@ -18,11 +20,16 @@ const ANY_LIST = '';
 
 /** @param {TicketStatus | 'absent'} said */
 const statusOf = (said) => (said === 'absent' ? 'void' : said);
+/**
+ * Earlier versions read an unpaid ticket as void, so that this change is no news.
+ * @type {(before: unknown, now: unknown) => boolean}
+ */
+export const isFiner = (before, now) => before === 'void' && now === 'unpaid';
 /** @param {Blocks} blocks Of these, the newest that holds. */
 export const topOf = (blocks) => blocks.findLast(([, , holds]) => holds)?.[1];
 
 /**
- * @param {{status: TicketStatus | 'absent' | null, blocks: Blocks | null}} word
+ * @param {{status?: TicketStatus | 'absent', blocks?: Blocks}} word
  * @returns {Blocks}
  */
 export const blocksOf = ({ status, blocks }) =>
@@ -42,7 +49,7 @@ export const wasMissing = (blocks) => blocks.some(([, said]) => said === 'absent
  * @param {TicketStatus | undefined} current Undefined for a new ticket.
  * @param {Blocks} blocks
  * @param {import('./ticketNews.js').SourceTicket} said
- * @param {string | null} origin The list that first had the ticket.
+ * @param {string | undefined} origin The list that first had the ticket.
  * @returns {{status: TicketStatus, blocks: Blocks}}
  */
 export function afterFile(current, blocks, { status, isCleared, list = ANY_LIST }, origin) {
@@ -52,15 +59,24 @@ export function afterFile(current, blocks, { status, isCleared, list = ANY_LIST 
   const unchanged = { status: before, blocks };
 
   if (status && status !== 'valid') {
-    const isSame = (/** @type {Blocks[0]} */ [by, said]) =>
-      said === status && (by === list || by === ANY_LIST);
-    if (blocks.some(isSame)) return unchanged;
+    const same = blocks.find(
+      ([by, said]) =>
+        (said === status || isFiner(said, status)) && (by === list || by === ANY_LIST),
+    );
+    if (same?.[1] === status) return unchanged;
+    if (same) {
+      /** @type {Blocks} */
+      const finer = blocks.map((block) => (block === same ? [same[0], status, same[2]] : block));
+      return { status: isFilesDoing ? statusOf(topOf(finer) ?? before) : before, blocks: finer };
+    }
     /** @type {Blocks} */
     const others = blocks
       .filter(([by]) => by !== list && (isFilesDoing || by !== NO_FILE))
       .map(([by, said, holds]) => [by, said, holds && isFilesDoing]);
     const isEcho =
-      status === 'absent' ? before !== 'valid' : list === OWN_EXPORT && status === before;
+      status === 'absent'
+        ? before !== 'valid'
+        : list === OWN_EXPORT && [before, publicStatus(before).status].includes(status);
     if (isEcho) {
       return {
         status: before,

@@ -14,7 +14,7 @@ import {
 } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
 import { erasedGuest } from './madeCodes.js';
-import { erasedWord, lastImportedValues } from './ticketNews.js';
+import { readWord, writeWord } from './sourceWords.js';
 import { erasedFields } from './tickets.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -113,8 +113,12 @@ export async function eraseSourceWords(tx, eventId, tickets) {
   const byId = new Map(tickets.map((ticket) => [ticket.id, ticket]));
   const words = (await listSourceWords(tx, [...byId.keys()])).map(({ ticketId, source, said }) => {
     const ticket = byId.get(ticketId);
-    const guest = ticket?.erased ? erasedGuest(lastImportedValues(said), hash) : undefined;
-    return { ticketId, source, said: erasedWord(said, { ...erasedFields(ticket), guest }) };
+    const guest = ticket?.erased ? erasedGuest(readWord(said), hash) : undefined;
+    return {
+      ticketId,
+      source,
+      said: writeWord({ ...erasedFields(ticket), guest }, readWord(said)),
+    };
   });
   await saveSourceWords(tx, words);
 }

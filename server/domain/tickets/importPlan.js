@@ -6,7 +6,8 @@ import { pauseForDoors } from '../timeline/versions.js';
 import { blocksOf, wasMissing } from './fileBlocks.js';
 import { rememberLists } from './importMemory.js';
 import { giveCodes } from './madeCodes.js';
-import { isRepeated, newsOf, lastImportedValues, staysRefused } from './ticketNews.js';
+import { readWord } from './sourceWords.js';
+import { isRepeated, newsOf, staysRefused } from './ticketNews.js';
 import { applyTickets, TICKETS_PER_TRANSACTION } from './ticketSource.js';
 
 /** @import {Database} from '../../db/connection.js' */
@@ -134,9 +135,7 @@ export async function planImport(db, event, { tickets, known }, options) {
 
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
-    .filter(
-      (t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(lastImportedValues(t.said))),
-    )
+    .filter((t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(readWord(t.said))))
     .map(({ code }) => code);
   /** @type {SourceTicket[]} */
   const absent =

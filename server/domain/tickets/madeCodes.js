@@ -1,7 +1,7 @@
 /** Keeps each made code with its guest from one import to the next, and asks where it cannot tell. */
 import { randomInt } from 'node:crypto';
 import { blocksOf, wasMissing } from './fileBlocks.js';
-import { lastImportedValues } from './ticketNews.js';
+import { readWord } from './sourceWords.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
 /** @import {KeyedHash} from './importMemory.js' */
@@ -19,7 +19,7 @@ const SYMBOLS = '23456789BCDFGHJKMNPQRSTVWXZ';
 const LENGTH = 10;
 const MOST_CANDIDATES = 5;
 
-const newCode = () =>
+export const newCode = () =>
   `G-${Array.from({ length: LENGTH }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join('')}`;
 
 /** @param {{holderName?: string | null}} ticket */
@@ -40,11 +40,11 @@ function hashesOf(guest, hash) {
 }
 
 /**
- * @param {ReturnType<typeof lastImportedValues>} word
+ * @param {import('./sourceWords.js').Word} word
  * @param {KeyedHash} hash
  */
 export function erasedGuest(word, hash) {
-  if (word.guest === null) return undefined;
+  if (word.guest === undefined) return undefined;
   const { address, row, name } = hashesOf(word.guest, hash);
   return [address, row, name || hash(nameOf(word))].join('.');
 }
@@ -118,8 +118,8 @@ function faintSigns({ name }) {
  */
 function storedGuests(stored, taken, hash) {
   const guests = [...stored.values()].flatMap(({ code, id, said }) => {
-    const word = lastImportedValues(said);
-    if (word.guest === null || taken.has(code)) return [];
+    const word = readWord(said);
+    if (word.guest === undefined || taken.has(code)) return [];
     const hashes = hashesOf(word.guest, hash);
     const label = [word.holderName, word.ticketType, word.note].filter(Boolean).join(', ');
     const isGone = wasMissing(blocksOf(word));
@@ -142,7 +142,7 @@ export function giveCodes(tickets, stored, { hash, mayBePart }) {
     .filter(({ code }) => !code)
     .map((ticket) => ({ ...guestOf(ticket, hashesOf(ticket.guest ?? '', hash)), ticket }));
   for (const ticket of tickets.filter(({ code, guest }) => code && guest)) {
-    const { name } = hashesOf(lastImportedValues(stored.get(ticket.code)?.said).guest ?? '', hash);
+    const { name } = hashesOf(readWord(stored.get(ticket.code)?.said).guest ?? '', hash);
     if (name) ticket.guest += `.${hash(nameOf(ticket))}`;
   }
   if (waiting.length === 0) return { made: new Set(), doubts: [] };

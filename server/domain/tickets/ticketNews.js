@@ -1,6 +1,8 @@
 /** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
-import { afterFile, blocksOf, filesOwnBlock, topOf } from './fileBlocks.js';
+import { NOTE_MAX_LENGTH } from '../../../rules/limits.js';
+import { afterFile, blocksOf, filesOwnBlock, isFiner, OWN_EXPORT, topOf } from './fileBlocks.js';
 import { lackingEntries } from './fileCheckIns.js';
+import { checkInsText, DETAILS, joinNotes, notesOf, readWord, writeWord } from './sourceWords.js';
 import { BLANK_TICKET, erasedFields } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
@@ -20,6 +22,8 @@ import { BLANK_TICKET, erasedFields } from './tickets.js';
  * @property {string} [buyerName]
  * @property {string} [order]
  * @property {string} [otherName]
+ * @property {string} [slipGroup]
+ * @property {string} [platformFacts]
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil]
  * @property {TicketStatus | 'absent'} [status] `absent`: a whole list no longer has it.
@@ -43,78 +47,6 @@ import { BLANK_TICKET, erasedFields } from './tickets.js';
  * @property {SourcedTicket['entries']} entries The check-ins to record.
  */
 
-const DETAILS = /** @type {const} */ ([
-  'holderName',
-  'ticketType',
-  'note',
-  'validFrom',
-  'validUntil',
-  'partySize',
-  'buyerName',
-  'order',
-  'otherName',
-  'attention',
-]);
-
-/**
- * @param {string | null} [stored] A source's last word on a ticket.
- * @returns {Record<(typeof DETAILS)[number] | 'status' | 'checkedInAt' | 'guest' | 'origin'
- *   | 'blocks' | 'checkIns', any>} Null for what it has not said.
- */
-export function lastImportedValues(stored) {
-  const said = stored ? JSON.parse(stored) : [];
-  return {
-    status: said[0] ?? null,
-    holderName: said[1] ?? null,
-    ticketType: said[2] ?? null,
-    note: said[3] ?? null,
-    validFrom: said[4] ?? null,
-    validUntil: said[5] ?? null,
-    checkedInAt: said[6] ?? null,
-    guest: said[7] ?? null,
-    partySize: said[8] ?? null,
-    buyerName: said[9] ?? null,
-    order: said[10] ?? null,
-    otherName: said[11] ?? null,
-    origin: said[12] ?? null,
-    blocks: said[13] ?? null,
-    checkIns: said[14] ?? null,
-    attention: said[15] ?? null,
-  };
-}
-
-/**
- * The reverse of `lastImportedValues`. The order is stored, so it may only grow.
- * @param {SourceTicket} said
- * @param {ReturnType<typeof lastImportedValues>} last With its `status`, `origin` and `blocks` as they are now.
- */
-function encodeImportedValues(said, last) {
-  const words = [
-    last.status,
-    said.holderName ?? last.holderName,
-    said.ticketType ?? last.ticketType,
-    said.note ?? last.note,
-    said.validFrom === undefined ? last.validFrom : said.validFrom,
-    said.validUntil === undefined ? last.validUntil : said.validUntil,
-    said.checkedInAt ?? last.checkedInAt,
-    said.guest ?? last.guest,
-    said.partySize ?? last.partySize,
-    said.buyerName ?? last.buyerName,
-    said.order ?? last.order,
-    said.otherName ?? last.otherName,
-    last.origin,
-    last.blocks,
-    said.checkIns ? checkInsText(said) : last.checkIns,
-    said.attention ?? last.attention,
-  ];
-  while (words.at(-1) === null) words.pop();
-  return JSON.stringify(words);
-}
-
-/** @param {SourceTicket} said */
-const checkInsText = ({ checkIns = [] }) =>
-  checkIns.map(({ checkpoint, at, people }) => [checkpoint, at, people]).join();
-
 /**
  * A ticket's status once a file has spoken, and the word that keeps who blocks it.
  * @param {TicketStatus | undefined} current
@@ -122,17 +54,17 @@ const checkInsText = ({ checkIns = [] }) =>
  * @param {SourceTicket} said
  */
 function mergeFileStatus(current, stored, said) {
-  const last = lastImportedValues(stored);
-  const origin = stored ? last.origin : (said.list ?? null);
+  const last = readWord(stored);
+  const origin = stored ? last.origin : said.list;
   const { status, blocks } = afterFile(current, blocksOf(last), said, origin);
   const own = topOf(blocks) ?? 'valid';
   return {
     status,
-    word: encodeImportedValues(said, {
+    word: writeWord(said, {
       ...last,
       origin,
       status: own,
-      blocks: blocks.length ? blocks : null,
+      blocks: blocks.length ? blocks : undefined,
     }),
   };
 }
@@ -144,14 +76,15 @@ function mergeFileStatus(current, stored, said) {
  * @param {SourceTicket} said
  */
 function mergePlatformStatus(stored, said) {
-  const last = lastImportedValues(stored?.said.platform);
+  const last = readWord(stored?.said.platform);
   const current = stored?.status ?? 'valid';
   const told = said.status ?? (stored ? last.status : 'valid');
-  const word = encodeImportedValues(said, { ...last, status: told });
+  const word = writeWord(said, { ...last, status: told });
   if (!told || told === last.status) return { status: current, word };
+  if (isFiner(last.status, told)) return { status: current === 'void' ? 'unpaid' : current, word };
   if (told === 'absent') return { status: current === 'valid' ? 'void' : current, word };
   if (told !== 'valid') return { status: told, word };
-  const liftable = [last.status, filesOwnBlock(blocksOf(lastImportedValues(stored?.said.file)))];
+  const liftable = [last.status, filesOwnBlock(blocksOf(readWord(stored?.said.file)))];
   const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
   return { status: isOwn ? 'valid' : current, word };
 }
@@ -163,14 +96,6 @@ function mergePlatformStatus(stored, said) {
  */
 export const isRepeated = (stored, said) =>
   mergeFileStatus(stored.status, stored.said, said).word === stored.said;
-
-/**
- * What a source last said, with some of it blanked.
- * @param {string} stored
- * @param {Partial<SourceTicket>} blanks With the `guest` that a made code still knows them by.
- */
-export const erasedWord = (stored, blanks) =>
-  encodeImportedValues({ code: '', ...blanks }, lastImportedValues(stored));
 
 /**
  * @param {TicketStatus} status
@@ -188,20 +113,37 @@ export const staysRefused = (status, said) =>
  */
 export function newsOf(stored, given, source, now) {
   const blanks = erasedFields(stored);
-  const said = blanks ? { ...given, ...blanks } : given;
+  // The program's own export has the organizer's lines too, which must not become a file's.
+  const isEcho = given.list === OWN_EXPORT && given.note === stored?.note;
+  const said =
+    blanks || isEcho ? { ...given, ...(isEcho && { note: undefined }), ...blanks } : given;
   const before = stored ?? BLANK_TICKET;
-  const last = lastImportedValues(stored?.said[source]);
+  const last = readWord(stored?.said[source]);
   const isFile = source === 'file';
   const { status, word } = isFile
     ? mergeFileStatus(stored?.status, stored?.said.file, said)
     : mergePlatformStatus(stored, said);
 
-  const values = { ...before, status, ...(said.ref && { ref: said.ref, formerRef: null }) };
-  let isChanged = !stored || values.status !== before.status || values.ref !== before.ref;
+  const { platformFacts = before.platformFacts } = said;
+  const values = {
+    ...before,
+    status,
+    platformFacts,
+    ...(said.ref && { ref: said.ref, formerRef: null }),
+  };
+  let isChanged =
+    !stored ||
+    values.status !== before.status ||
+    values.ref !== before.ref ||
+    platformFacts !== before.platformFacts;
   for (const field of DETAILS) {
-    const value = said[field];
-    if (value === undefined || value === before[field]) continue;
-    if (isFile && value === (last[field] ?? BLANK_TICKET[field])) continue;
+    let value = said[field];
+    if (value === undefined || (isFile && value === (last[field] ?? BLANK_TICKET[field]))) continue;
+    if (field === 'note' && before.note) {
+      const { ownNote } = notesOf(before.note, [stored?.said[source]]);
+      if (ownNote) value = joinNotes(String(value), ownNote).slice(0, NOTE_MAX_LENGTH);
+    }
+    if (value === before[field]) continue;
     /** @type {Record<string, unknown>} */ (values)[field] = value;
     isChanged = true;
   }

@@ -11,8 +11,9 @@ import { undoByOrganizer } from '../ledger/review.js';
 import { oneLine } from '../text.js';
 import { pauseForDoors } from '../timeline/versions.js';
 import { newsOf } from './ticketNews.js';
-import { platformEntry, writeTickets } from './tickets.js';
+import { NOTE_RULE, platformEntry, writeTickets } from './tickets.js';
 
+/** @import {SourcedTicket} from '../../db/ticketImport.js' */
 /** @import {Source, SourceTicket} from './ticketNews.js' */
 
 /**
@@ -37,6 +38,7 @@ const LABELS = /** @type {const} */ ([
   'buyerName',
   'order',
   'otherName',
+  'slipGroup',
 ]);
 const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
@@ -70,9 +72,7 @@ export function checkTicket(input, eventId, codes) {
   if (!Number.isInteger(partySize) || partySize < 1 || partySize > PARTY_LIMIT) {
     return `A party is 1 to ${PARTY_LIMIT} people.`;
   }
-  if (note && note.length > NOTE_MAX_LENGTH) {
-    return `A ticket's notes have at most ${NOTE_MAX_LENGTH} characters in all.`;
-  }
+  if (note && note.length > NOTE_MAX_LENGTH) return NOTE_RULE;
   if (input.status !== undefined && !GIVEN_STATUSES.some((status) => status === input.status)) {
     return `A status is one of ${GIVEN_STATUSES.join(', ')}.`;
   }
@@ -196,8 +196,7 @@ function entryNews(stored, said, partySize, now) {
 }
 
 /**
- * Where a platform has given a ticket a new code, that code takes the ticket over, with its entries.
- * The old code stays on the list as replaced, so that doors can say why it is no good.
+ * Where a platform has given a ticket a new code, that code takes the ticket over.
  * @param {import('../../db/connection.js').Transaction} tx
  * @param {string} eventId
  * @param {SourceTicket[]} tickets
@@ -213,20 +212,32 @@ async function reissue(tx, eventId, tickets, now) {
     const both = await findSourcedTickets(tx, eventId, [oldCode, code]);
     const [old, before] = [oldCode, code].map((key) => both.find((ticket) => ticket.code === key));
     if (old?.ref !== ref) continue;
-    const after = { ...old, id: before?.id ?? newTicketId(), code };
-    const revoked = {
-      ...old,
-      status: /** @type {const} */ ('replaced'),
-      ref: null,
-      formerRef: ref,
-    };
-    await moveEntries(tx, old.id, after);
-    await writeTickets(tx, eventId, [{ before: old, after: revoked }], now);
-    await writeTickets(tx, eventId, [{ before, after }], now);
-    const sources = /** @type {[Source, string][]} */ (Object.entries(old.said));
-    await saveSourceWords(
-      tx,
-      sources.map(([source, said]) => ({ ticketId: after.id, source, said })),
-    );
+    await handOver(tx, eventId, { old, code, before, left: { ref: null, formerRef: ref } }, now);
   }
+}
+
+/**
+ * A new code takes a ticket over, with its entries and what its sources have said. The old code
+ * stays on the list as replaced, so that doors can say why it is no good.
+ * @param {import('../../db/connection.js').Transaction} tx
+ * @param {string} eventId
+ * @param {{old: SourcedTicket, code: string, before?: SourcedTicket, left: Partial<SourcedTicket>}} change
+ *   `before` is what has the new code already, and `left` what else changes about the old one.
+ * @param {number} now
+ */
+export async function handOver(tx, eventId, { old, code, before, left }, now) {
+  const after = { ...old, id: before?.id ?? newTicketId(), code };
+  await moveEntries(tx, old.id, after);
+  await writeTickets(
+    tx,
+    eventId,
+    [{ before: old, after: { ...old, ...left, status: 'replaced' } }],
+    now,
+  );
+  await writeTickets(tx, eventId, [{ before, after }], now);
+  const sources = /** @type {[Source, string][]} */ (Object.entries(old.said));
+  await saveSourceWords(
+    tx,
+    sources.map(([source, said]) => ({ ticketId: after.id, source, said })),
+  );
 }

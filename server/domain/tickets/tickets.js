@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { newEntry } from '../../../rules/entries.js';
+import { NOTE_MAX_LENGTH } from '../../../rules/limits.js';
 import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
+import { listSourceWords } from '../../db/ticketImport.js';
 import {
   ALL_ENTRIES,
   findTickets,
@@ -13,11 +15,12 @@ import {
   saveTickets,
 } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { timelineOf } from '../timeline/versions.js';
+import { pauseForDoors, timelineOf } from '../timeline/versions.js';
 import { foldEntries, needsFolding } from '../ledger/folding.js';
 import { keepPastRules } from '../ledger/pastRules.js';
 import { reviewScans } from '../ledger/review.js';
 import { withChanges } from '../timeline/setUpChanges.js';
+import { joinNotes, notesOf } from './sourceWords.js';
 
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */
@@ -26,8 +29,29 @@ import { withChanges } from '../timeline/setUpChanges.js';
 /** @typedef {Omit<Ticket, 'version' | 'entries' | 'foldedUntil'>} TicketValues */
 /** @typedef {{code: string, checkedInAt?: number | null} & Partial<Omit<TicketValues, 'id'>>} NewTicket */
 
+export const NOTE_RULE = `A ticket's notes have at most ${NOTE_MAX_LENGTH} characters in all.`;
+
 /** All that a ticket says of its guest. An erased ticket keeps none of it, and is given none again. */
-const NO_GUEST = { holderName: '', note: '', buyerName: '', order: '', otherName: '' };
+export const NO_GUEST = {
+  holderName: '',
+  note: '',
+  buyerName: '',
+  order: '',
+  otherName: '',
+  slipGroup: '',
+};
+
+const ON_SLIP = /** @type {const} */ ([
+  'holderName',
+  'ticketType',
+  'partySize',
+  'validFrom',
+  'validUntil',
+]);
+
+/** @typedef {Pick<Ticket, (typeof ON_SLIP)[number]>} Slip */
+/** @type {(a: Slip, b: Slip) => boolean} */
+export const isSameSlip = (a, b) => ON_SLIP.every((field) => a[field] === b[field]);
 
 /** @param {Pick<Ticket, 'erased' | 'buyerErased'>} [ticket] */
 export const erasedFields = (ticket) =>
@@ -38,6 +62,9 @@ export const BLANK_TICKET = {
   ...NO_GUEST,
   ref: null,
   formerRef: null,
+  replacedBy: null,
+  printed: 0,
+  platformFacts: null,
   status: 'valid',
   ticketType: '',
   partySize: 1,
@@ -114,9 +141,10 @@ export const platformEntry = (at, { id = randomUUID(), checkpoint = '', ...field
 export async function writeTickets(tx, eventId, changes, now) {
   const { nextVersion, days } = await timelineOf(tx, eventId);
   // A spread with further fields after it is several times slower, which a large import shows.
-  const rows = changes.map(({ after }) =>
+  const rows = changes.map(({ before, after }) =>
     Object.assign({}, after, erasedFields(after), {
       eventId,
+      printed: before && isSameSlip(before, after) ? before.printed : 0,
       version: nextVersion(),
       updatedAt: now,
     }),
@@ -188,7 +216,8 @@ export function addTickets(db, eventId, tickets, now) {
 /**
  * The organizer's own change to a ticket. Its entries stay.
  * @param {Database} db
- * @param {{eventId: string} & NewTicket} change Well formed. A field that is absent stays as it is.
+ * @param {{eventId: string} & NewTicket} change Well formed. A field that is absent stays as it is,
+ *   and `note` is the organizer's own, which follows what the ticket's sources say.
  * @param {number} now
  */
 export function setTicket(db, { eventId, ...changes }, now) {
@@ -201,13 +230,18 @@ export function setTicket(db, { eventId, ...changes }, now) {
       );
     }
     const after = withChanges(before, changes);
+    if (changes.note !== undefined) {
+      const words = (await listSourceWords(tx, [before.id])).map(({ said }) => said);
+      after.note = joinNotes(notesOf(before.note, words).listNote, changes.note);
+      if (after.note.length > NOTE_MAX_LENGTH) throw new Refusal('invalid', NOTE_RULE);
+    }
     if (!isDeepStrictEqual(before, after))
       await writeTickets(tx, eventId, [{ before, after }], now);
   });
 }
 
 /**
- * All of an event's tickets, a page at a time, in the order of their codes.
+ * All of an event's tickets, a page at a time, in the order of their codes. Doors get a turn after each.
  * @param {Queries} db
  * @param {string} eventId
  * @param {import('../../db/tickets.js').Scope} [scope]
@@ -218,5 +252,6 @@ export async function* everyTicket(db, eventId, scope) {
     if (page.length === 0) return;
     yield page;
     afterCode = page[page.length - 1].code;
+    await pauseForDoors();
   }
 }
