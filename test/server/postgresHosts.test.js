@@ -106,6 +106,7 @@ describe('behind PgBouncer', { ...WITH_POOLER, concurrency: 3 }, () => {
   for (const lines of [
     'pool_mode = transaction',
     'pool_mode = transaction\nserver_round_robin = 1\nmin_pool_size = 5',
+    'pool_mode = transaction\nserver_round_robin = 1\nmin_pool_size = 2\ndefault_pool_size = 2',
     'pool_mode = statement',
   ]) {
     test(`${lines.replaceAll('\n', ', ')} is refused, and changes no setting`, async (t) => {

@@ -109,8 +109,9 @@ export async function requireOwnSessions(url) {
 
   try {
     const [first, second] = await Promise.all([open(), open()]);
-    const [before, other, after] = [await first(), await second(), await first()];
-    if (before === other || before !== after) throw new Error(NEEDS_SESSIONS);
+    // A pooler that takes its connections in turn fails the repeat, and one that reuses the last fails the other.
+    const [own, again, other] = [await first(), await first(), await second()];
+    if (own !== again || own === other) throw new Error(NEEDS_SESSIONS);
   } catch (error) {
     throw connectionFailure(error);
   } finally {

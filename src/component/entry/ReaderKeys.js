@@ -47,5 +47,6 @@ export function ReaderKeys({ onScan }) {
 }
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0, pointerEvents: 'none' },
+  // No `pointerEvents: 'none'`: on iOS that turns the view's interaction off, and its focus with it.
+  unseen: { position: 'absolute', width: 1, height: 1, opacity: 0 },
 });
