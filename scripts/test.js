@@ -1,46 +1,66 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
+import { text } from 'node:stream/consumers';
 import { setUp } from './setUp.js';
 
-/** @param {string} suite */
-const nodeTests = (suite) => [
-  '--test',
-  '--test-reporter=spec',
-  ...readdirSync(`test/${suite}`)
-    .filter((file) => file.endsWith('.test.js'))
-    .map((file) => `test/${suite}/${file}`),
+/** The folders of test/ that run unless others are named. */
+const USUAL = [
+  'app',
+  'browser',
+  'engines',
+  'native',
+  'platforms',
+  'rules',
+  'server',
+  'store',
+  'ticketFiles',
 ];
+const SUITES = [...USUAL, 'sweeps'];
 
-/** Node's arguments for each folder of test/. Only the phone's screens need Jest's transforms. */
-const SUITES = {
-  rules: nodeTests,
-  server: nodeTests,
-  ticketFiles: nodeTests,
-  platforms: nodeTests,
-  store: nodeTests,
-  native: nodeTests,
-  app: () => ['node_modules/jest/bin/jest.js'],
-  browser: nodeTests,
-  engines: nodeTests,
-};
+/**
+ * Their files share one queue, so that no suite waits for another's last file.
+ * @param {string[]} suites
+ * @returns {Promise<boolean>} Whether they passed.
+ */
+async function runInNode(suites) {
+  const files = suites.flatMap((suite) =>
+    readdirSync(`test/${suite}`)
+      .filter((file) => file.endsWith('.test.js'))
+      .map((file) => `test/${suite}/${file}`),
+  );
+  if (files.length === 0) return true;
+  const options = ['--test-reporter=spec', `--test-concurrency=${availableParallelism()}`];
+  const child = spawn(process.execPath, ['--test', ...options, ...files], { stdio: 'inherit' });
+  return (await once(child, 'close'))[0] === 0;
+}
 
-const wanted = process.argv.slice(2);
-const unknown = wanted.filter((name) => !(name in SUITES));
+/** Only the phone's screens need Jest's transforms. Its report is held back, so that two do not mix. */
+async function runInJest() {
+  const child = spawn(process.execPath, ['node_modules/jest/bin/jest.js', '--runInBand']);
+  const [[status], ...report] = await Promise.all([
+    once(child, 'close'),
+    text(child.stdout),
+    text(child.stderr),
+  ]);
+  return { hasPassed: status === 0, report: report.join('') };
+}
+
+const wanted = process.argv.length > 2 ? process.argv.slice(2) : USUAL;
+const unknown = wanted.filter((name) => !SUITES.includes(name));
 if (unknown.length > 0) {
-  console.error(`No suite named ${unknown.join(', ')}. Try: ${Object.keys(SUITES).join(', ')}.`);
+  console.error(`No suite named ${unknown.join(', ')}. Try: ${SUITES.join(', ')}.`);
   process.exit(1);
 }
 
 setUp();
-const failed = Object.entries(SUITES)
-  .filter(([name]) => wanted.length === 0 || wanted.includes(name))
-  .filter(([name, args]) => {
-    console.log(`\n── ${name} ──`);
-    return spawnSync(process.execPath, args(name), { stdio: 'inherit' }).status !== 0;
-  })
-  .map(([name]) => name);
-
-if (failed.length > 0) {
-  console.error(`\nFailed: ${failed.join(', ')}.`);
+const [hasNodePassed, jest] = await Promise.all([
+  runInNode(wanted.filter((suite) => suite !== 'app')),
+  wanted.includes('app') ? runInJest() : null,
+]);
+if (jest) console.log(`\n── app ──\n${jest.report}`);
+if (!hasNodePassed || jest?.hasPassed === false) {
+  console.error(`\nTests failed. See ${hasNodePassed ? 'the app’s' : '“failing tests”'} above.`);
   process.exit(1);
 }

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import axe from 'axe-core';
-import { lostWords, scaleText } from './largeText.js';
-import { tour } from './tour/index.js';
-import { describeInBrowser } from './venue.js';
+import { lostWords, scaleText } from '../browser/largeText.js';
+import { tour } from '../browser/tour/index.js';
+import { describeInBrowser } from '../browser/venue.js';
 
 /** Runs in the page. */
 async function axeFindings() {
@@ -66,9 +66,8 @@ const drawn = (page) =>
     () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
   );
 
-describeInBrowser('every screen and state, at 320 dp', (venue) => {
-  const SCHEMES = { 'en-GB': ['dark', 'light'], 'de-DE': ['light'], 'zh-CN': ['light'] };
-  for (const [locale, schemes] of Object.entries(SCHEMES)) {
+export function sweepScreens(locale, schemes) {
+  describeInBrowser('every screen and state, at 320 dp', (venue) => {
     it(`has no serious axe finding in ${locale}, and keeps its controls in reach and its words whole`, async () => {
       venue.locale = locale;
       const findings = [];
@@ -88,5 +87,5 @@ describeInBrowser('every screen and state, at 320 dp', (venue) => {
       });
       assert.deepEqual(findings, []);
     });
-  }
-});
+  });
+}

@@ -1,0 +1,3 @@
+import { sweepScreens } from './sweep.js';
+
+sweepScreens('zh-CN', ['light']);

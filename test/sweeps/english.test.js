@@ -1,0 +1,3 @@
+import { sweepScreens } from './sweep.js';
+
+sweepScreens('en-GB', ['dark', 'light']);
