@@ -80,7 +80,7 @@ export default [
   { ignores: ['src/**', 'rules/**', 'index*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.web.js', 'test/{browser,engines}/**', 'bench/**'],
+    files: ['**/*.web.js', 'test/{browser,engines,sweeps}/**', 'bench/**'],
     languageOptions: { globals: globals.browser },
   },
   {

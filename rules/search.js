@@ -247,16 +247,3 @@ function byName(a, b) {
   if (a.name !== b.name) return a.name < b.name ? -1 : 1;
   return a.text < b.text ? -1 : Number(a.text > b.text);
 }
-
-/**
- * For a single search. A caller who searches often keeps the prepared tickets.
- * @template {Searchable} T
- * @param {readonly T[]} tickets
- * @param {string} query
- * @param {number} [limit]
- * @returns {T[]} The best match first.
- */
-export function searchTickets(tickets, query, limit = Infinity) {
-  const prepared = tickets.map((ticket) => Object.assign(prepareForSearch(ticket), { ticket }));
-  return bestMatches(prepared, query, limit).map(({ ticket }) => ticket);
-}

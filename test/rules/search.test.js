@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { matcherFor, prepareForSearch, searchTickets } from '../../rules/search.js';
+import { bestMatches, matcherFor, prepareForSearch } from '../../rules/search.js';
+
+function searchTickets(tickets, query, limit = Infinity) {
+  const prepared = tickets.map((ticket) => ({ ...prepareForSearch(ticket), ticket }));
+  return bestMatches(prepared, query, limit).map(({ ticket }) => ticket);
+}
 
 const named = (names) => names.map((holderName, n) => ({ holderName, code: `00000-${n}` }));
 const namesFor = (tickets, query, limit) =>
