@@ -13,7 +13,7 @@ import { selectOnline } from '../redux/connection/state.js';
 import { selectAccount } from '../redux/connection/user.js';
 import { selectAssignment } from '../redux/door/selectors.js';
 import { useAppStore, useAppSelector } from '../redux/hooks.js';
-import { selectChoice } from '../redux/scan/choices.js';
+import { selectChoice } from '../redux/scan/options.js';
 import { readerScanned } from '../redux/scan/pacing.js';
 import { isRecognised } from '../redux/scan/presentation.js';
 import { selectCard, selectQueueSize } from '../redux/scan/selectors.js';

@@ -7,8 +7,7 @@ import {
   chooseTicket,
   closeChoice,
 } from '../../src/redux/scan/choices.js';
-import { codesRead } from '../../src/redux/scan/frames.js';
-import { admitGuest, closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
+import { admitGuest, closeCard, codesRead, codeTyped } from '../../src/redux/scan/pacing.js';
 import { undoScan } from '../../src/redux/scan/writer.js';
 import { FAULTS } from '../support/fakeDevice.js';
 import { atDoor, inEveryState } from './scanning.js';
@@ -127,16 +126,23 @@ test('a page that is closed spends nothing, and stays closed while it is in view
   assert.deepEqual([choice(), phone.rows], [null, []]);
 });
 
-test('the next guest needs no tap: a page comes back after their card, unless it was dealt with', async () => {
+test('the next guest needs no tap, and a page comes back until nobody on it is left', async () => {
   const { show, phone, choice, options, names } = await atDoor();
-  await show(PAGE, 500);
-  await show(['GUEST-7'], 100);
+  await show(['GUEST-1', 'GUEST-2', 'REFUNDED'], 500);
+  await show(['GUEST-7'], 300);
   assert.deepEqual([names(), choice()], [['Guest 7'], null]);
   await show([], 2000);
   phone.call(chooseTicket, options()[1].key);
   await show([], 1000);
   await show(['GUEST-8'], 3000);
-  assert.deepEqual([names(), choice()], [['Guest 7', 'Guest 2', 'Guest 8'], null]);
+  assert.deepEqual(statuses(options()), ['open', 'passed', 'refused']);
+  phone.call(chooseAll);
+  await show([], 500);
+  await show(['GUEST-9'], 3000);
+  assert.deepEqual(
+    [names().slice(1), choice()],
+    [['Guest 2', 'Guest 8', 'Guest 1', 'Guest 9'], null],
+  );
 });
 
 test('with no list, two codes in view are a page too', async () => {

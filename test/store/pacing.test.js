@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { cameraRuns, codesRead } from '../../src/redux/scan/frames.js';
-import { closeCard, codeTyped, readerScanned } from '../../src/redux/scan/pacing.js';
+import {
+  admitGuest,
+  cameraRuns,
+  closeCard,
+  codesRead,
+  codeTyped,
+  readerScanned,
+  searchOpened,
+} from '../../src/redux/scan/pacing.js';
 import { selectCard, selectChecking, selectLastScan } from '../../src/redux/scan/selectors.js';
 import { undoScan } from '../../src/redux/scan/writer.js';
 import { FAULTS } from '../support/fakeDevice.js';
@@ -221,25 +228,22 @@ inEveryState('a false ticket that overlaps the last guest’s gets its card', as
 });
 
 inEveryState(
-  'a ticket that overlaps the last guest’s is decided once that has left',
-  async (door) => {
-    const { show, names, phone } = door;
+  'a ticket that overlaps one of another order gets its own card',
+  async ({ show, names, choice }) => {
     await show(['GUEST-1'], 500);
-    await show(['GUEST-1', 'GUEST-2'], 500);
-    assert.deepEqual(names(), ['Guest 1']);
+    await show(['GUEST-1', 'GUEST-2'], 1500);
     await show(['GUEST-2'], 500);
-    assert.deepEqual([names(), phone.state.scanner.choices], [['Guest 1', 'Guest 2'], []]);
+    assert.deepEqual([names(), choice()], [['Guest 1', 'Guest 2'], null]);
   },
+  { tickets: guests(3).map((guest) => ({ ...guest, order: guest.code })) },
 );
 
-test('a ticket that is only glimpsed beside the last guest’s is asked for again, unspent', async () => {
-  const { show, names, cue } = await atDoor();
+test('a ticket that is only glimpsed beside the last guest’s is listed, unspent', async () => {
+  const { show, names, options } = await atDoor();
   await show(['GUEST-1'], 500);
-  await show(['GUEST-1', 'GUEST-2'], 300);
-  await show([], 4000);
-  assert.deepEqual([names(), cue()], [['Guest 1'], 'missed']);
-  await show(['GUEST-2'], 100);
-  assert.deepEqual([names(), cue()], [['Guest 1', 'Guest 2'], null]);
+  await show(['GUEST-1', 'GUEST-2'], 100);
+  await show([], 10_000);
+  assert.deepEqual([names(), options()[1].status], [['Guest 1'], 'open']);
 });
 
 inEveryState('a copy that is held up after the next guest is a duplicate', async (door) => {
@@ -255,6 +259,7 @@ inEveryState('a copy that is held up after the next guest is a duplicate', async
 inEveryState('a ticket’s order barcode never cuts its green short', async (door) => {
   const { show, results, gaps } = door;
   await show(['GUEST-1'], 300);
+  await show(['GUEST-1', 'ORDER-1234567'], 100);
   await show(['ORDER-1234567'], 700);
   await show([], 4000);
   assert.deepEqual(results(), ['green']);
@@ -271,9 +276,9 @@ test('after a card is tapped away, a false ticket is not taken for its order bar
   assert.deepEqual(results(), ['admitted', 'unknown']);
 });
 
-test('a false ticket that is shown for a second under a green is asked for again', async () => {
+test('a false ticket that is alone for a second after sharing a frame is asked for again', async () => {
   const { show, cue } = await atDoor();
-  await show(['GUEST-1'], 300);
+  await show(['GUEST-1', 'FORGED-1'], 300);
   await show(['FORGED-1'], 1000);
   await show([], 1000);
   assert.equal(cue(), 'missed');
@@ -308,11 +313,52 @@ test('a ticket that is shown for a second during a slow answer waits its turn', 
 test('a ticket that was lowered long before its turn is asked for again, unspent', async () => {
   const { show, phone, results, cue } = await atDoor();
   phone.network = () => FAULTS.requestLost;
-  await show(['REFUNDED'], 300);
+  phone.call(codeTyped, 'REFUNDED');
+  phone.call(codeTyped, 'NO-SUCH');
   await show(['GUEST-2'], 1000);
-  await show([], 4500);
-  assert.deepEqual([results(), cue()], [['refunded'], 'missed']);
+  await show([], 7000);
+  assert.deepEqual([results(), cue()], [['refunded', 'unknown'], 'missed']);
+  await show(['GUEST-2'], 100);
+  assert.deepEqual([results()[2], cue()], ['provisional', null]);
 });
+
+inEveryState('twenty guests of 1.4 s each get twenty cards, also the false', async (door) => {
+  const { show, results, phone } = door;
+  const isFalse = (n) => [3, 8, 9, 15].includes(n);
+  for (const [n, { code }] of guests(20).entries())
+    await show([isFalse(n) ? `FORGED-${n}` : code], 1400);
+  await show([], 3000);
+  assert.deepEqual(
+    results(),
+    guests(20).map((_, n) => (isFalse(n) ? 'unknown' : 'green')),
+  );
+  assert.equal(phone.rows.length, 20);
+});
+
+test('an Unknown card keeps its time before a ticket that shares no frame with it', async () => {
+  const { show, results, gaps } = await atDoor();
+  await show(['FORGED-1'], 800);
+  await show(['GUEST-1'], 3000);
+  assert.deepEqual([results(), gaps()], [['unknown', 'admitted'], [2000]]);
+});
+
+for (const [name, meanwhile] of Object.entries({
+  'the ticket had been lowered': { lowered: 1000 },
+  'another guest was admitted': { act: (phone) => phone.call(admitGuest, 'GUEST-2') },
+  'the volunteer was in Find': { act: (phone) => phone.call(searchOpened) },
+})) {
+  test(`a copy is a duplicate after 20 s with no camera, if ${name}`, async () => {
+    const { show, phone, venue, results } = await atDoor();
+    await show(['GUEST-1'], 500);
+    await show([], meanwhile.lowered ?? 0);
+    phone.call(cameraRuns, false);
+    meanwhile.act?.(phone);
+    await venue.time.advance(20_000);
+    phone.call(cameraRuns, true);
+    await show(['GUEST-1'], 100);
+    assert.equal(results().at(-1), 'duplicate');
+  });
+}
 
 inEveryState(
   'a reader that is pulled twice, or follows the camera, gives one card',

@@ -1,8 +1,9 @@
 /** A phone at a door, with a camera that a test holds codes in front of. */
 import { test } from 'node:test';
 import { isGreen } from '../../rules/verdict.js';
-import { listOptions, selectChoice } from '../../src/redux/scan/choices.js';
-import { codesRead } from '../../src/redux/scan/frames.js';
+import { listOptions } from '../../src/redux/scan/choices.js';
+import { selectChoice } from '../../src/redux/scan/options.js';
+import { codesRead } from '../../src/redux/scan/pacing.js';
 import { guests, openVenue } from '../support/venue.js';
 
 export const TICKETS = [
@@ -27,7 +28,7 @@ export async function atDoor({ tickets = TICKETS, barcode, doors, network } = {}
     /** Holds codes in front of the camera, at ten frames a second. */
     async show(texts, duration) {
       for (let held = 0; held < duration; held += 100) {
-        if (texts.length > 0) phone.call(codesRead, texts);
+        phone.call(codesRead, texts);
         await venue.time.advance(100);
       }
     },

@@ -10,7 +10,7 @@ import { GUTTER, themedStyles } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppSelector, useAppStore } from '../../redux/hooks.js';
-import { selectSearchUndo } from '../../redux/scan/choices.js';
+import { selectSearchUndo } from '../../redux/scan/options.js';
 import { undoScan } from '../../redux/scan/writer.js';
 import { guestName } from '../shared/scanWords.js';
 

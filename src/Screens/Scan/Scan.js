@@ -9,8 +9,7 @@ import { SIGNALS, useRoom } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
-import { cameraRuns, codesRead } from '../../redux/scan/frames.js';
-import { codeTyped, readerScanned } from '../../redux/scan/pacing.js';
+import { cameraRuns, codesRead, codeTyped, readerScanned } from '../../redux/scan/pacing.js';
 import { codeSchema } from '../../redux/scan/presentation.js';
 import { selectCard } from '../../redux/scan/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
@@ -51,6 +50,7 @@ export function Scan({ navigation }) {
               subject={exit ? 'exit' : 'ticket'}
               needsTap={needsTap}
               onCodes={(texts) => codesRead(store, texts)}
+              onNothing={() => codesRead(store, [])}
               onRunning={(running) => cameraRuns(store, running)}
             />
           )

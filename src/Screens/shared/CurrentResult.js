@@ -13,9 +13,10 @@ import {
   choosePeople,
   chooseTicket,
   closeChoice,
+  keepTicket,
   listOptions,
-  selectChoice,
 } from '../../redux/scan/choices.js';
+import { selectChoice } from '../../redux/scan/options.js';
 import { closeCard } from '../../redux/scan/pacing.js';
 import { selectCard, selectChecking } from '../../redux/scan/selectors.js';
 import { undoScan } from '../../redux/scan/writer.js';
@@ -107,6 +108,7 @@ function CurrentChoice({ choice, verdict }) {
       verdict={verdict}
       onChoose={(key) => chooseTicket(store, key)}
       onChooseAll={() => chooseAll(store)}
+      onKeep={(key) => keepTicket(store, key)}
       onUndo={(id) => undoScan(store, id)}
     />
   );

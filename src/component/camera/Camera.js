@@ -27,6 +27,7 @@ const useCameraChoice = createCameraChoice(/** @type {'back' | 'front'} */ ('bac
 /**
  * @typedef {object} CameraProps
  * @property {(texts: string[]) => void} onCodes Takes all the codes of a frame that has any.
+ * @property {() => void} [onNothing] Hears of each frame that has none.
  * @property {(running: boolean) => void} [onRunning] Hears when frames start and stop coming.
  * @property {import('./CameraHelp.js').Subject} [subject] What the user should hold up.
  * @property {boolean} [needsTap] Asks for the tap that a browser wants: see `useAwake`.
@@ -62,7 +63,7 @@ export function Camera(props) {
 }
 
 /** @param {CameraProps & {active: boolean, onFailed: (failed: true) => void}} props */
-function Preview({ active, onCodes, onRunning, onFailed, ...words }) {
+function Preview({ active, onCodes, onNothing, onRunning, onFailed, ...words }) {
   const { camera: side, torch, setCamera, setTorch } = useCameraChoice();
   const { device, zoom, canSwitch } = useLens(side);
   const camera = useRef(
@@ -80,6 +81,7 @@ function Preview({ active, onCodes, onRunning, onFailed, ...words }) {
       if (paused) setPaused(false);
       // A code that holds no text is still answered, as an unknown ticket.
       if (codes.length > 0) onCodes(codes.map((code) => code.rawValue ?? ''));
+      else onNothing?.();
     },
     onError() {
       badFrames.current += 1;

@@ -27,7 +27,7 @@ const useCameraChoice = createCameraChoice(REAR_CAMERA);
  * @param {import('./Camera.js').CameraProps & {
  *   onProblem: (problem: import('./CameraHelp.js').CameraProblem) => void}} props
  */
-export function Preview({ onCodes, onRunning, onProblem, ...words }) {
+export function Preview({ onCodes, onNothing, onRunning, onProblem, ...words }) {
   const video = useRef(/** @type {HTMLVideoElement | null} */ (null));
   const { camera: wanted, torch, setCamera, setTorch } = useCameraChoice();
   const [camera, setOpened] = useState(
@@ -35,7 +35,9 @@ export function Preview({ onCodes, onRunning, onProblem, ...words }) {
   );
   const [paused, setPaused] = useState(false);
   useRunning(!!camera && !paused, onRunning);
-  const report = useEffectEvent(onCodes);
+  const report = useEffectEvent((/** @type {string[]} */ texts) =>
+    texts.length > 0 ? onCodes(texts) : onNothing?.(),
+  );
 
   useEffect(() => {
     const screen = video.current;

@@ -5,7 +5,7 @@ import { decode } from './decoder.web.js';
  * the newest, so a slow phone never falls behind the picture.
  * @param {HTMLVideoElement} video
  * @param {MediaStreamTrack} track
- * @param {(texts: string[]) => void} onCodes
+ * @param {(texts: string[]) => void} onCodes Takes each frame's codes, even if it has none.
  * @param {AbortSignal} signal
  * @returns {Promise<void>} Rejects when the decoder fails or the camera is taken away.
  */
@@ -26,7 +26,7 @@ export async function readFrames(video, track, onCodes, signal) {
     // Between two sizes, as when the phone turns, there is briefly no picture to take.
     const frame = await createImageBitmap(video).catch(() => null);
     const texts = frame ? await decode(frame) : [];
-    if (texts.length > 0 && !signal.aborted) onCodes(texts);
+    if (frame && !signal.aborted) onCodes(texts);
     await newer;
   }
   if (!signal.aborted) throw new Error('The camera stopped.');

@@ -38,6 +38,7 @@ import { lookFor, noteLine } from './results.js';
  * @property {boolean} isSpent
  * @property {Parameters<typeof lookFor>[0]} [verdict]
  * @property {string} [undoes] The id of the scan that can be taken back.
+ * @property {boolean} asks It was scanned before its page came into view, and awaits Keep or Undo.
  */
 
 const SCALE = { maxFontSizeMultiplier: BAR_SCALE };
@@ -58,22 +59,26 @@ const partyLine = ({ inside, partySize }) =>
  * @param {import('react').ReactNode} props.verdict The card of one of them, in the heading's place.
  * @param {(key: string) => void} props.onChoose
  * @param {() => void} props.onChooseAll
+ * @param {(key: string) => void} props.onKeep
  * @param {(scanId: string) => void} props.onUndo
  * @param {() => void} props.onClose
  */
-export function PageChoice({ options, exit, verdict, onChoose, onChooseAll, onUndo, onClose }) {
-  // A code that is read late adds a row, which moves the others.
-  const settled = useSettled(options.map(({ key }) => key).join(), { atFirst: true });
+export function PageChoice({ options, exit, verdict, onChooseAll, onClose, ...answers }) {
+  // A code that is read late adds a row, and an answered question shrinks one. Both move the others.
+  const settled = useSettled(options.map(({ key, asks }) => key + asks).join(), { atFirst: true });
   const open = options.filter(({ status }) => status === 'open');
   const people = open.reduce((sum, { everyone }) => sum + everyone, 0);
   const who = exit ? t('choice.whoIsLeaving') : t('choice.whoComingIn');
+  const asks = options.some((option) => option.asks);
+  const hasNamesake = (/** @type {Option} */ { key, holderName }) =>
+    !!holderName && options.some((other) => other.key !== key && other.holderName === holderName);
   return (
     <Frame
       exit={exit}
-      title={people > 0 ? who : t('choice.nobodyLeftScan')}
+      title={people > 0 ? who : asks ? t('choice.isGuestHere') : t('choice.nobodyLeftScan')}
       detail={t('choice.shownTogether', { tickets: options.length })}
       verdict={verdict}
-      onClose={onClose}
+      onClose={asks ? undefined : onClose}
       foot={
         people > 0 ? (
           <Key
@@ -84,12 +89,24 @@ export function PageChoice({ options, exit, verdict, onChoose, onChooseAll, onUn
             onPress={onChooseAll}
           />
         ) : (
-          <Key testID="choice-done" size="large" plain label={t('choice.done')} onPress={onClose} />
+          <Key
+            testID="choice-done"
+            size="large"
+            plain
+            label={t('choice.done')}
+            disabled={asks}
+            onPress={onClose}
+          />
         )
       }
     >
       {options.map((option) => (
-        <Row key={option.key} option={option} {...{ exit, settled, onChoose, onUndo }} />
+        <Row
+          key={option.key}
+          hasNamesake={hasNamesake(option)}
+          {...{ option, exit, settled }}
+          {...answers}
+        />
       ))}
     </Frame>
   );
@@ -127,15 +144,17 @@ function stateOf(option, exit) {
 }
 
 /**
- * @param {{option: Option, exit: boolean, settled: boolean, onChoose: (key: string) => void,
- *   onUndo: (scanId: string) => void}} props
+ * @param {{option: Option, exit: boolean, settled: boolean, hasNamesake: boolean} &
+ *   Pick<Parameters<typeof PageChoice>[0], 'onChoose' | 'onKeep' | 'onUndo'>} props
  */
-function Row({ option, exit, settled, onChoose, onUndo }) {
+function Row({ option, exit, settled, hasNamesake, onChoose, onKeep, onUndo }) {
   const styles = useStyles();
-  const { key, status, ticketType, note, undoes, isSpent } = option;
+  const { key, status, ticketType, note, undoes, isSpent, codeEnd } = option;
   // Undo takes the place of Admit.
   const canUndo = useSettled(undoes ?? '', { atFirst: true }) && settled;
-  const name = nameOf(option);
+  const asks = option.asks && !!undoes;
+  const end = hasNamesake ? `…${codeEnd}` : '';
+  const name = `${nameOf(option)} ${end}`.trim();
   const { words, icon, signal } = stateOf(option, exit);
   const { fill, on } = SIGNALS[signal];
   const [label, spoken] =
@@ -145,20 +164,25 @@ function Row({ option, exit, settled, onChoose, onUndo }) {
         ? [t('choice.out'), t('common.letOutName', { name })]
         : [t('choice.admit'), t('common.admitName', { name })];
   return (
-    <View testID="choice-row" style={styles.row}>
+    <View testID="choice-row" style={[styles.row, asks && styles.asking]}>
       <View style={[styles.mark, { backgroundColor: fill }]}>
         <Icon name={icon} size={22} color={on} />
       </View>
       <View style={styles.fill}>
         <Text variant="strong" numberOfLines={2} {...SCALE}>
-          {name}
+          {nameOf(option)}
         </Text>
         <Text variant="detail" tone="muted" {...SCALE}>
           <Text variant="label" {...SCALE}>
             {words}
           </Text>
-          {!!ticketType && ` · ${ticketType}`}
+          {[ticketType, end].map((fact) => fact && ` · ${fact}`)}
         </Text>
+        {asks && (
+          <Text variant="label" {...SCALE}>
+            {t('choice.scannedFirst')}
+          </Text>
+        )}
         {!!note && (
           <Text variant="label" numberOfLines={2} {...SCALE}>
             {noteLine(note)}
@@ -166,6 +190,15 @@ function Row({ option, exit, settled, onChoose, onUndo }) {
         )}
       </View>
       <View style={styles.actions}>
+        {asks && (
+          <Key
+            testID="choice-keep"
+            label={t('choice.keep')}
+            spoken={t('choice.keepName', { name })}
+            disabled={!canUndo}
+            onPress={() => onKeep(key)}
+          />
+        )}
         {!!undoes && (
           <Key
             testID="undo"
@@ -239,7 +272,7 @@ export function PartyChoice({ option, exit, onChoose, onClose }) {
 /**
  * White in both modes, so that it is taken for no verdict. Short of room, its middle scrolls.
  * @param {import('react').PropsWithChildren<{exit: boolean, title: string, detail: string,
- *   verdict?: import('react').ReactNode, foot: import('react').ReactNode, onClose: () => void}>} props
+ *   verdict?: import('react').ReactNode, foot: import('react').ReactNode, onClose?: () => void}>} props
  */
 function Frame({ exit, title, detail, verdict, foot, onClose, children }) {
   const { height } = useRoom();
@@ -257,12 +290,14 @@ function Frame({ exit, title, detail, verdict, foot, onClose, children }) {
             </Text>
           </Announced>
         )}
-        <IconButton
-          testID="choice-close"
-          icon="close"
-          label={t('common.close')}
-          onPress={onClose}
-        />
+        {onClose && (
+          <IconButton
+            testID="choice-close"
+            icon="close"
+            label={t('common.close')}
+            onPress={onClose}
+          />
+        )}
       </View>
       <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={frame.scroll}>
         {children}
@@ -335,6 +370,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.line,
   },
+  asking: { borderLeftWidth: 6, borderLeftColor: SIGNALS.warning.fill, paddingLeft: 2 },
   mark: {
     width: 36,
     height: 36,

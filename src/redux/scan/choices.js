@@ -1,100 +1,13 @@
-/** What a choice offers, and the volunteer's answers to it. pacing.js says when one comes up. */
-import { codeEndOf } from '../../../rules/ticketCode.js';
+/** The volunteer's answers to a choice. pacing.js says when one comes up. */
 import { selectAssignment } from '../door/selectors.js';
-import { isGreenCard } from './card.js';
-import { previewTicket } from './judge.js';
-import { advance, closeCard, isAtDoor, isAwaited } from './pacing.js';
-import { holdsEntry, oldestFirst } from './row.js';
-import { findRow } from './rowsState.js';
-import { choiceClosed, choiceMade, offerOf } from './scannerState.js';
-import { selectCanUndo, selectDeciding, selectScansOfCode } from './selectors.js';
+import { optionOf, selectChoice } from './options.js';
+import { advance, closeCard, closePages } from './pacing.js';
+import { choiceClosed, choiceMade, offerKept } from './scannerState.js';
+import { selectDeciding } from './selectors.js';
 
+/** @import {Option} from './options.js' */
 /** @import {Presentation} from './presentation.js' */
-/** @import {State, Store} from '../store.js' */
-
-/**
- * A ticket on a choice, as it stands now.
- * @typedef {object} Option
- * @property {string} key
- * @property {'open' | 'checking' | 'passed' | 'refused'} status
- * @property {string} codeEnd
- * @property {boolean} isKnown With no list, only a scan can tell how it stands.
- * @property {string} [holderName]
- * @property {string} [ticketType]
- * @property {string} [note]
- * @property {number} partySize
- * @property {number} inside
- * @property {number} everyone How many people "all" means.
- * @property {number} most How many people can be chosen.
- * @property {boolean} isSpent Choosing it again could add nothing to this phone's green.
- * @property {Pick<import('./card.js').Card, 'result' | 'reason' | 'direction' | 'people' | 'partySize'>} [verdict]
- *   What its card said, or would say if it is refused.
- * @property {string} [undoes] The id of the scan that can be taken back.
- */
-
-/**
- * The choice on screen. Another guest's card takes its place for as long as that is up.
- * @param {State} state
- */
-export function selectChoice(state) {
-  const { choices, card, current } = state.scanner;
-  const choice = choices.at(-1);
-  if (!choice || !isAtDoor(state, choice.offers[0].presentation)) return null;
-  const isCovered = (card || selectDeciding(state)) && !offerOf(choice, current);
-  return isCovered ? null : choice;
-}
-
-/**
- * The id of a guest's latest scan from the search at this door, while it can be taken back.
- * @param {State} state
- * @param {string} code
- */
-export function selectSearchUndo(state, code) {
-  const session = selectAssignment(state)?.session;
-  return selectScansOfCode(state, session?.eventId ?? '', code)
-    .filter((scan) => scan.source === 'search' && scan.sessionId === session?.id)
-    .filter((scan) => selectCanUndo(state, scan.id))
-    .sort(oldestFirst)
-    .at(-1)?.id;
-}
-
-/**
- * @param {Store} store
- * @param {import('./scannerState.js').Offer} offer
- * @returns {Option}
- */
-function optionOf(store, { presentation, card }) {
-  const state = store.getState();
-  const { exit, reentry } = presentation.assignment.session;
-  const code = presentation.parsed?.code ?? '';
-  const ticket = previewTicket(store, code);
-  const { holderName, ticketType, note, partySize = 1 } = ticket ?? card ?? {};
-  const { inside = 0, most = partySize } = ticket ?? {};
-  const facts = {
-    ...{
-      key: presentation.key,
-      codeEnd: codeEndOf(code),
-      isKnown: !!ticket,
-      holderName,
-      ticketType,
-      note,
-    },
-    // An exit may not have heard of every way in.
-    ...{ partySize, inside, everyone: most, most: exit ? partySize : most, isSpent: false },
-  };
-  if (isAwaited(state, presentation)) return { ...facts, status: 'checking' };
-
-  const scan = card?.scanId ? findRow(state.scans, { id: card.scanId, code }) : undefined;
-  if (scan && holdsEntry(scan)) {
-    const undoes = selectCanUndo(state, scan.id) ? scan.id : undefined;
-    const isSpent = partySize === 1 || most === 0 || !!exit || !!reentry;
-    return { ...facts, status: 'passed', verdict: card, undoes, isSpent };
-  }
-  if (card && !isGreenCard(card)) return { ...facts, status: 'refused', verdict: card };
-  if (!ticket || ticket.ruling.outcome === 'admitted') return { ...facts, status: 'open' };
-  const { outcome: result, reason } = ticket.ruling;
-  return { ...facts, status: 'refused', verdict: { result, reason } };
-}
+/** @import {Store} from '../store.js' */
 
 /**
  * @param {Store} store
@@ -154,12 +67,22 @@ export function choosePeople(store, people) {
 }
 
 /**
- * Puts the choice away. What was not chosen stays unspent.
+ * Says that the guest of a ticket that was scanned before its page is here.
+ * @param {Store} store
+ * @param {string} key
+ */
+export function keepTicket(store, key) {
+  store.dispatch(offerKept(key));
+  if (!store.getState().scanner.card) closePages(store, ['passed']);
+}
+
+/**
+ * Puts the choice away, unless a ticket of it awaits Keep or Undo. What was not chosen stays unspent.
  * @param {Store} store
  */
 export function closeChoice(store) {
-  const { dispatch, getState } = store;
-  if (!selectChoice(getState())) return;
-  dispatch(choiceClosed());
+  const choice = selectChoice(store.getState());
+  if (!choice || listOptions(store).some(({ asks }) => asks)) return;
+  store.dispatch(choiceClosed(choice.id));
   advance(store);
 }

@@ -4,16 +4,16 @@
  */
 import { CARD_DURATION, GREEN_CARD_HOLD } from '../../../rules/limits.js';
 import { offerInvitation } from '../connection/invitation.js';
-import { selectAssignment } from '../door/selectors.js';
 import { loseAccess } from '../door/sessions.js';
 import { cardFor, isGreenCard, toneOf } from './card.js';
 import { decide } from './decide.js';
 import { previewTicket } from './judge.js';
-import { isRecognised, presentationOf } from './presentation.js';
+import { isAwaited, optionOf } from './options.js';
+import { isAtDoor, isRecognised, presentationOf } from './presentation.js';
 import {
   cardClosed,
   cardShown,
-  cardTimedOut,
+  choiceClosed,
   codeLinedUp,
   decisionStarted,
   holdEnded,
@@ -25,9 +25,10 @@ import {
 import { selectDeciding } from './selectors.js';
 import { noteShown } from './writer.js';
 
+/** @import {Option} from './options.js' */
 /** @import {Presentation} from './presentation.js' */
-/** @import {Offer} from './scannerState.js' */
-/** @import {State, Store} from '../store.js' */
+/** @import {Sighting} from './view.js' */
+/** @import {Store} from '../store.js' */
 
 /** How often the view is read again while time alone can change it. */
 const LOOK_EVERY = 100;
@@ -40,65 +41,91 @@ const MOVED_ON_AFTER = 10_000;
  * @param {Store} store
  */
 export function advance(store) {
-  const {
-    dispatch,
-    getState,
-    clock,
-    runtime: { scanner },
-  } = store;
-  const { view } = scanner;
-  view.keepOnly((presentation) => isAtDoor(getState(), presentation));
-  if (!selectDeciding(getState())) startNextTurn(store);
+  const { dispatch, getState, clock } = store;
+  const { scanner } = store.runtime;
+  forgetOldCodes(store);
+  startNextTurn(store);
 
   const { current, inView, cue } = getState().scanner;
-  const signs = view.signs(selectDeciding(getState()) ? undefined : current?.key);
+  const signs = scanner.view.signs(selectDeciding(getState()) ? undefined : current?.key);
   if (signs.inView !== inView || signs.cue !== cue) dispatch(signsChanged(signs));
   scanner.cancelNextLook();
-  if (view.hasOwed() || signs.inView || signs.cue) {
+  if (scanner.view.hasOwed() || signs.inView || signs.cue) {
     scanner.cancelNextLook = clock.after(LOOK_EVERY, () => advance(store));
   }
 }
 
+/** @param {Store} store */
+function forgetOldCodes({ getState, runtime }) {
+  const { phase, current } = getState().scanner;
+  const busyKey = phase === 'ready' ? undefined : current?.key;
+  runtime.scanner.view.forget((presentation) => isAtDoor(getState(), presentation), busyKey);
+}
+
 /**
- * @param {State} state
+ * The page on whose list a code is.
+ * @param {Store} store
  * @param {Presentation} presentation
  */
-export const isAtDoor = (state, { assignment, userId }) =>
-  selectAssignment(state)?.session.id === assignment.session.id &&
-  state.account.user?.id === userId;
+const listWith = ({ getState }, presentation) =>
+  getState().scanner.choices.find((one) => one.kind === 'page' && offerOf(one, presentation));
 
 /** @param {Store} store */
 function startNextTurn(store) {
-  const { getState, runtime } = store;
-  const { view } = runtime.scanner;
-  const { phase, waiting, current, card, choices } = getState().scanner;
-  const [next] = waiting;
-  if (next) {
+  const { view } = store.runtime.scanner;
+  const { phase, waiting, current, card } = store.getState().scanner;
+  if (waiting.length > 0 && phase === 'ready') {
     // A green never gives way to a duplicate of its own.
-    const isOwn = next.key === current?.key && isGreenCard(card);
-    if (phase === 'ready' && !isOwn) giveTurn(store, next);
-    return;
+    const isOwn = waiting[0].key === current?.key && isGreenCard(card);
+    if (!isOwn) return giveTurn(store, waiting[0]);
   }
-  // An Unknown card may be for the order barcode beside a ticket, so the ticket need not wait.
-  if (phase !== 'ready' && card?.result !== 'unknown') return;
+  const isBusy = phase !== 'ready' || waiting.length > 0;
+  const next = view.next(isBusy ? current?.key : undefined);
+  // An Unknown card may be for the order barcode beside a ticket, so that ticket need not wait.
+  const isFree = !isBusy || (phase === 'holding' && card?.result === 'unknown');
+  // A ticket's own page comes up at once, since the page may be gone by the time its card is.
+  const hasCurrent = next.some(({ presentation }) => presentation.key === current?.key);
+  if (next.length > 1 && (isFree || hasCurrent)) return offerPage(store, next);
+  if (next.length !== 1 || !isFree) return;
 
-  const choice = choices.at(-1);
-  const open = choice?.kind === 'page' && !choice.answered ? choice.offers : [];
-  const more = view.ticketsWith(open.map(({ presentation }) => presentation.key));
-  const tickets = more.length > 0 ? more : view.nextTickets();
-  const offers = tickets.map(({ presentation, turn }) => ({ presentation, card: turn?.card }));
-  if (more.length > 0) return offerPage(store, [...open, ...offers]);
-  if (offers.length === 0) {
-    const unlisted = !card && view.nextUnlisted();
-    if (!unlisted) return;
-    const { presentation } = unlisted;
-    return (presentation.isInvitation ? offerSlip : giveTurn)(store, presentation);
+  const [{ presentation, isOffered }] = next;
+  if (!presentation.isListed) {
+    // It never cuts a green short.
+    if (!card) (presentation.isInvitation ? offerSlip : giveTurn)(store, presentation);
+  } else if (!isOffered && !listWith(store, presentation)) {
+    giveTurn(store, presentation, { unasked: true });
+  } else if (optionOf(store, { presentation }).status === 'refused') {
+    giveTurn(store, presentation);
+  } else {
+    // A page that is moved shows its tickets one by one, and that is no choice.
+    view.noteTurn(presentation);
+    offerPage(store, view.pageOf(next[0]));
   }
-  // A page that is lowered or moved shows its codes one by one, and none of them is a choice.
-  const { presentation } = offers[0];
-  const isOnPage = choices.some((one) => one.kind === 'page' && offerOf(one, presentation));
-  if (offers.length > 1 || isOnPage) offerPage(store, offers);
-  else giveTurn(store, presentation);
+}
+
+/**
+ * Closes the lists on which every row has one of these statuses, and none awaits Keep or Undo.
+ * @param {Store} store
+ * @param {Option['status'][]} statuses
+ * @param {Presentation[]} [spared] Any list with one of these stays.
+ */
+export function closePages(store, statuses, spared = []) {
+  for (const choice of store.getState().scanner.choices) {
+    if (choice.kind !== 'page' || spared.some((one) => offerOf(choice, one))) continue;
+    const options = choice.offers.map((offer) => optionOf(store, offer));
+    const isOver = options.every(({ status, asks }) => statuses.includes(status) && !asks);
+    if (isOver) store.dispatch(choiceClosed(choice.id));
+  }
+}
+
+/**
+ * The next guests have come. A list that has nobody left to decide on makes way for them.
+ * @param {Store} store
+ * @param {Presentation[]} tickets
+ */
+function noteNewGuests(store, tickets) {
+  store.runtime.scanner.view.noteNewGuest(tickets[0].key);
+  closePages(store, ['passed', 'refused'], tickets);
 }
 
 /**
@@ -107,49 +134,43 @@ function startNextTurn(store) {
  * @param {Presentation} presentation
  */
 function offerSlip(store, presentation) {
-  const {
-    runtime: { scanner },
-  } = store;
-  scanner.view.noteTurn(presentation);
+  store.runtime.scanner.view.noteTurn(presentation);
   offerInvitation(store, presentation.text);
 }
 
 /**
  * @param {Store} store
- * @param {Offer[]} offers
+ * @param {Sighting[]} page
  */
-function offerPage(store, offers) {
-  const {
-    dispatch,
-    getState,
-    newId,
-    runtime: { scanner },
-  } = store;
-  const before = getState().scanner.choices.at(-1);
-  const isSame = before?.kind === 'page' && offers.some((o) => offerOf(before, o.presentation));
-  stopCardTimers(store);
-  if (!isSame) scanner.view.noteNewGuest();
-  for (const { presentation } of offers) scanner.view.noteTurn(presentation);
+function offerPage(store, page) {
+  const { dispatch, getState, newId, runtime } = store;
+  const { choices, current } = getState().scanner;
+  const offers = page.map(({ presentation, card, unasked }) => ({ presentation, card, unasked }));
+  const shown = page.map(({ presentation }) => presentation);
+  const before = choices.at(-1);
+  const isSame = before?.kind === 'page' && shown.some((one) => offerOf(before, one));
+  runtime.scanner.view.noteOffered(page);
+  if (!isSame) noteNewGuests(store, shown);
   dispatch(pageOffered({ id: isSame ? before.id : newId(), offers }));
+  if (!offerOf(getState().scanner.choices.at(-1), current)) {
+    stopCardTimers(store);
+    dispatch(cardClosed());
+  }
   if (!isSame) sound(store, 'ask');
 }
 
 /**
  * @param {Store} store
  * @param {Presentation} presentation
+ * @param {{unasked?: boolean}} [how] Whether the camera alone has chosen this ticket.
  */
-function giveTurn(store, presentation) {
-  const {
-    dispatch,
-    getState,
-    newId,
-    runtime: { scanner },
-  } = store;
-  const isOffered = getState().scanner.choices.some((choice) => offerOf(choice, presentation));
+function giveTurn(store, presentation, { unasked = false } = {}) {
+  const { dispatch, newId, runtime } = store;
+  const asksNumber = needsNumber(store, presentation);
   stopCardTimers(store);
-  if (presentation.isListed && !isOffered) scanner.view.noteNewGuest();
-  scanner.view.noteTurn(presentation);
-  if (!needsNumber(store, presentation)) return void showVerdict(store, presentation);
+  if (presentation.isListed) noteNewGuests(store, [presentation]);
+  runtime.scanner.view.noteTurn(presentation, { unasked: unasked && !asksNumber });
+  if (!asksNumber) return void showVerdict(store, presentation);
   dispatch(partyAsked({ id: newId(), presentation }));
   sound(store, 'ask');
   startNextTurn(store);
@@ -185,10 +206,13 @@ async function showVerdict(store, presentation) {
   const green = isGreenCard(card);
   const shutOut = result === 'session_closed' && reason !== 'door_changed';
   // The repeat window runs from the card, however long the answer took.
-  view.noteTurn(presentation, card);
+  view.noteTurn(presentation, { card });
   // A closed door's card has no timer, so that it can be read on Sessions.
-  if (!shutOut) cardTimers.push(clock.after(CARD_DURATION, () => timeCardOut(store)));
-  if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => endHold(store)));
+  // One that needs attention has none either, and holds up the next guest until it is tapped.
+  if (!shutOut && !card.attention) {
+    cardTimers.push(clock.after(CARD_DURATION, () => timeCardOut(store)));
+    if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => endHold(store)));
+  }
 
   if (green && scan) noteShown(store, scan);
   store.dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
@@ -223,9 +247,12 @@ function stopCardTimers({ runtime: { scanner } }) {
   for (const cancel of scanner.cardTimers.splice(0)) cancel();
 }
 
-/** @param {Store} store */
+/**
+ * A page whose tickets have all had their green goes with the last card.
+ * @param {Store} store
+ */
 function timeCardOut(store) {
-  store.dispatch(cardTimedOut());
+  closePages(store, ['passed']);
   store.dispatch(cardClosed());
   advance(store);
 }
@@ -235,22 +262,30 @@ function timeCardOut(store) {
  * @param {Store} store
  */
 export function closeCard(store) {
-  const { dispatch, runtime } = store;
-  runtime.scanner.view.noteDismissal();
   stopCardTimers(store);
-  dispatch(cardClosed());
+  store.dispatch(cardClosed());
   advance(store);
 }
 
 /**
- * Whether a code's answer is still to come.
- * @param {State} state
- * @param {Presentation} presentation
+ * Takes every code that the camera has read in one frame.
+ * @param {Store} store
+ * @param {string[]} texts
  */
-export function isAwaited(state, { key }) {
-  const { current, waiting } = state.scanner;
-  return (selectDeciding(state) && current?.key === key) || waiting.some((one) => one.key === key);
+export function codesRead(store, texts) {
+  const frame = texts.flatMap((text) => presentationOf(store, text, 'camera') ?? []);
+  forgetOldCodes(store);
+  store.runtime.scanner.view.see(frame, (presentation) => !!listWith(store, presentation));
+  advance(store);
 }
+
+/**
+ * While the camera is off nobody knows whether a ticket has left, so repeat windows stand still.
+ * @param {Store} store
+ * @param {boolean} running
+ */
+export const cameraRuns = ({ runtime: { scanner } }, running) =>
+  running ? scanner.view.start() : scanner.view.stop();
 
 /**
  * Takes a code that someone gave on purpose, which waits its turn. While its own answer is awaited,
@@ -280,9 +315,7 @@ export const codeTyped = (store, text) => lineUp(store, presentationOf(store, te
  *   that someone gave up typing, but a reader may also have stalled.
  */
 export function readerScanned(store, text, line = text) {
-  const {
-    runtime: { scanner },
-  } = store;
+  const { scanner } = store.runtime;
   const code = line !== text && isRecognised(store, line) ? line : text;
   const presentation = presentationOf(store, code, 'typed');
   lineUp(store, presentation && !scanner.view.absorbs(presentation) ? presentation : null);

@@ -16,9 +16,17 @@ import { selectAssignment } from '../door/selectors.js';
  * @property {import('../../../rules/ticketCode.js').ParsedCode | null} parsed
  * @property {boolean} isListed With no list to tell, any ticket code of this event counts.
  * @property {string} key The same for every form of one ticket's code at one door.
+ * @property {string} [order] The ticket's order, if the list tells it.
  * @property {boolean} [isInvitation] A volunteer's slip, whose secret must reach no row.
  * @property {number} [people] How many of a party, once the volunteer has said.
  */
+
+/**
+ * @param {import('../store.js').State} state
+ * @param {Presentation} presentation
+ */
+export const isAtDoor = (state, { assignment, userId }) =>
+  selectAssignment(state)?.session.id === assignment.session.id && selectUser(state)?.id === userId;
 
 /**
  * The only listed code that typed text stands for if case is ignored. It takes a pass over the list,
@@ -64,7 +72,8 @@ export function presentationOf({ getState, ticketList }, read, source) {
   const ours = picked && !namesOtherEvent(picked, event.id) ? picked : null;
   const key = `${session.id}|${ours?.code ?? text}`;
   const isListed = !!ours && (ours.isListed || !list?.takenAt);
-  return { ...shown, parsed, isListed, key };
+  const order = ours ? ticketList.get(event.id, ours.code)?.order : undefined;
+  return { ...shown, parsed, isListed, key, order };
 }
 
 /**

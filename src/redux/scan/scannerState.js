@@ -11,8 +11,11 @@ import { isGreenCard } from './card.js';
  */
 
 /**
- * A ticket on a choice, with its latest card if it has had one.
- * @typedef {{presentation: Presentation, card?: Card}} Offer
+ * A ticket on a choice.
+ * @typedef {object} Offer
+ * @property {Presentation} presentation
+ * @property {Card} [card] Its latest green, or else its latest card.
+ * @property {boolean} [unasked] It was scanned as a lone ticket, before its page came into view.
  */
 
 /**
@@ -22,7 +25,6 @@ import { isGreenCard } from './card.js';
  * @property {string} id
  * @property {'page' | 'party'} kind
  * @property {Offer[]} offers
- * @property {boolean} [answered] Some of the page has been chosen, so the next guest may replace it.
  */
 
 /**
@@ -62,16 +64,14 @@ function dropClosedCard(state) {
 }
 
 /**
- * A ticket's turn has come. Pages that the volunteer has dealt with make way, unless it is theirs.
+ * A ticket's turn has come. It leaves the waiting line, and any earlier "how many?" of it goes.
  * @param {ScannerState} state
  * @param {Presentation} presentation
  */
 function beginTurn(state, presentation) {
   if (state.waiting[0]?.key === presentation.key) state.waiting.shift();
-  state.choices = state.choices.filter((choice) =>
-    offerOf(choice, presentation)
-      ? choice.kind === 'page'
-      : !(choice.answered && presentation.isListed),
+  state.choices = state.choices.filter(
+    (choice) => choice.kind === 'page' || !offerOf(choice, presentation),
   );
 }
 
@@ -100,7 +100,10 @@ export const scanner = createSlice({
       Object.assign(state, action.payload, { phase: 'holding' });
       for (const choice of state.choices) {
         const offer = offerOf(choice, state.current);
-        if (offer) offer.card = action.payload.card;
+        // A Duplicate must not take the row's Undo away.
+        if (!offer || (isGreenCard(offer.card ?? null) && !isGreenCard(state.card))) continue;
+        if (offer.card) offer.unasked = false;
+        offer.card = action.payload.card;
       }
     },
     holdEnded(state) {
@@ -109,12 +112,6 @@ export const scanner = createSlice({
     cardClosed(state) {
       state.card = null;
       if (state.phase === 'holding') state.phase = 'ready';
-    },
-    /** A page whose tickets have all had their green goes with the last card. */
-    cardTimedOut(state) {
-      const page = state.choices.at(-1);
-      const isDone = page?.offers.every(({ card }) => isGreenCard(card ?? null));
-      if (isDone && page?.kind === 'page' && offerOf(page, state.current)) state.choices.pop();
     },
     /** @param {Action<{id: string, offers: Offer[]}>} action It takes in the choices that it overlaps. */
     pageOffered(state, action) {
@@ -127,9 +124,13 @@ export const scanner = createSlice({
         ({ presentation }, place, all) =>
           all.findIndex((offer) => offer.presentation.key === presentation.key) === place,
       );
-      const others = state.choices.filter((choice) => !overlaps(choice) && !choice.answered);
-      Object.assign(state, { choices: [...others, { ...page, offers }], card: null });
-      state.phase = 'ready';
+      state.choices = [...state.choices.filter((choice) => !overlaps(choice)), { ...page, offers }];
+    },
+    /** @param {Action<string>} action The offer's key. */
+    offerKept(state, action) {
+      for (const offer of state.choices.flatMap(({ offers }) => offers)) {
+        if (offer.presentation.key === action.payload) offer.unasked = false;
+      }
     },
     /** @param {Action<{id: string, presentation: Presentation}>} action */
     partyAsked(state, action) {
@@ -142,9 +143,6 @@ export const scanner = createSlice({
     /** @param {Action<Presentation[]>} action */
     choiceMade(state, action) {
       if (state.choices.at(-1)?.kind === 'party') state.choices.pop();
-      for (const choice of state.choices) {
-        if (action.payload.some((chosen) => offerOf(choice, chosen))) choice.answered = true;
-      }
       state.waiting.push(...action.payload);
     },
     /** "How many?" must not stay under another family's rows. A reader's keys change the search too. */
@@ -153,8 +151,9 @@ export const scanner = createSlice({
         ({ kind, offers }) => kind === 'page' || offers[0].presentation.source === 'typed',
       );
     },
-    choiceClosed(state) {
-      state.choices.pop();
+    /** @param {Action<string>} action The choice's id. */
+    choiceClosed(state, action) {
+      state.choices = state.choices.filter(({ id }) => id !== action.payload);
     },
     /** @param {Action<import('./view.js').Signs>} action */
     signsChanged: (state, action) => ({ ...state, ...action.payload }),
@@ -177,8 +176,8 @@ export const {
   cardShown,
   holdEnded,
   cardClosed,
-  cardTimedOut,
   pageOffered,
+  offerKept,
   partyAsked,
   choiceMade,
   searchChanged,

@@ -1,28 +1,22 @@
 /**
- * What the camera has seen lately, as one sighting for each code. A frame only updates the
- * sightings. Whose turn is next, and what the screen says of the others, are read from them.
+ * What the camera has seen lately, as one sighting for each code. Codes that have shared a frame
+ * belong together, also through a chain of frames, and tickets that belong together are a page.
  */
 import { REPEAT_WINDOW } from '../../../rules/limits.js';
 
 /** @import {Card} from './card.js' */
 /** @import {Presentation} from './presentation.js' */
 
-/** Decoders miss one of two codes at times, so a code has left only after this long. */
-const LEFT_AFTER = 400;
-/** A code that comes back after this long is being shown anew. */
-const SHOWN_ANEW_AFTER = 1000;
-/** A ticket that stays beside the last guest's for this long is on one page with it. */
-const PAGE_AFTER = 800;
-/** How long an unlisted code waits for a ticket to show up beside it. */
-const UNLISTED_GRACE = 500;
-/** An unlisted code near a ticket is most often its order barcode, so it must be alone this long. */
+/** Decoders miss a code at times. One that is read again within this time never left. */
+const LEFT_AFTER = 300;
+/** How long an unlisted code waits for a ticket to show up beside it, and any code for its sign. */
+const GRACE = 500;
+/** A code that is alone this long is held up on purpose, and one that is away this long is lowered. */
+const ON_PURPOSE = 800;
+/** An unlisted code beside a ticket is most often its order barcode, so it must be alone this long. */
 const UNLISTED_ALONE = 1500;
-/** An unlisted code that was alone this long was held up on purpose. */
-const UNLISTED_MEANT = 800;
-/** A code that was lowered keeps its turn this long. After that its holder may have moved on. */
-const KEEPS_TURN = 3000;
-/** Until when the screen asks for a code that lost its turn. */
-const MISSED_FOR = 7000;
+/** A lowered code keeps its turn through a slow answer and its card. Then its holder may have gone. */
+const KEEPS_TURN = 5000;
 
 const NEVER = -Infinity;
 
@@ -30,22 +24,29 @@ const NEVER = -Infinity;
  * Times are monotonic.
  * @typedef {object} Sighting
  * @property {Presentation} presentation
+ * @property {symbol} group The same for all codes that belong together.
  * @property {number} since When it came into view.
  * @property {number} seenAt
- * @property {number} besideAt When another listed ticket was last in view with it.
- * @property {number} alone Its longest time in view since then.
- * @property {Turn} [turn] Set once it has had its card, or been offered on a choice.
+ * @property {number} frame The number of the frame that it was last read in.
+ * @property {boolean} [isFaint] The decoder has missed it while it was in view.
+ * @property {number} aloneSince When another ticket was last in view with it, or it came into view.
+ * @property {number} alone Its longest time in view with no other ticket.
+ * @property {number} needsAlone How long that must be before it gets a card.
+ * @property {number} windowFrom The start of its repeat window, after which it is forgotten.
+ * @property {boolean} [isPaused] It was in view when the camera stopped, so its window stands still.
+ * @property {number} [notBefore] The end of the window of an earlier sighting, of which it may be a copy.
+ * @property {boolean} [isOffered] It has been put on a page's list.
+ * @property {boolean} [lostTurn]
+ * @property {Turn} [turn]
+ * @property {Card} [card] Its latest.
+ * @property {boolean} [unasked] It was scanned because it seemed to be a lone ticket.
  */
 
 /**
  * @typedef {object} Turn
  * @property {number} at
- * @property {number} windowFrom The start of its repeat window.
- * @property {Card} [card]
  * @property {number} [againAt] When it was last shown, having been away.
- * @property {boolean} [dismissed] The volunteer has tapped its card away, and so has moved on.
- * @property {boolean} [overtaken] Another guest's turn came while it was away, so whatever shows
- *   this code now may be a copy. Its window slides no more.
+ * @property {boolean} [overtaken] Another guest has come, so whatever shows this code next may be a copy.
  */
 
 /**
@@ -55,65 +56,49 @@ const NEVER = -Infinity;
  * @property {'waiting' | 'missed' | null} cue Another code awaits its turn, or left without one.
  */
 
-/** @type {(a: Sighting, b: Sighting) => boolean} */
-const areTogether = (a, b) =>
-  a !== b && a.seenAt !== NEVER && a.since <= b.seenAt && b.since <= a.seenAt;
-
-/** @type {(a: Sighting, b: Sighting) => number} */
-const timeTogether = (a, b) => Math.min(a.seenAt, b.seenAt) - Math.max(a.since, b.since);
-
 /** @param {Sighting} sighting */
 const isTicket = ({ presentation }) => presentation.isListed;
 
+/** @param {Sighting} sighting */
+const isDue = ({ turn, lostTurn, alone, needsAlone }) => !turn && !lostTurn && alone >= needsAlone;
+
 /**
- * Whether a code is the only ticket that its holder is showing.
- * @param {Sighting} sighting
- * @param {number} now
+ * Whether a code that belongs with a ticket is a row of that ticket's page. An unlisted one is if it
+ * is another event's ticket or a false one, as far as its prefix or its length tell.
+ * @type {(other: Sighting, ticket: Sighting) => boolean}
  */
-function standsAlone(sighting, now) {
-  const { since, seenAt, besideAt, alone } = sighting;
-  if (isTicket(sighting)) return seenAt - besideAt >= LEFT_AFTER;
-  return besideAt === NEVER ? now - since >= UNLISTED_GRACE : alone >= UNLISTED_ALONE;
+function fitsPage({ presentation: other }, { presentation: ticket }) {
+  if (other.isListed) return !other.order || !ticket.order || other.order === ticket.order;
+  return !!other.parsed?.eventId || other.parsed?.code.length === ticket.parsed?.code.length;
 }
 
 /** @param {import('../services/clock.js').Clock} clock */
 export function createView(clock) {
-  /** @type {Map<string, Sighting>} */
+  /** @type {Map<string, Sighting>} In the order of their coming. */
   const sightings = new Map();
-  /** @type {number | null} */
-  let stoppedAt = null;
+  let frames = 0;
 
-  /** @param {Sighting} sighting Its repeat window stands still while the camera is off. */
-  const isHeldStill = ({ turn, seenAt }) => stoppedAt !== null && !!turn && seenAt !== NEVER;
+  const all = () => [...sightings.values()];
+  const ago = (time = NEVER) => clock.monotonic() - time;
 
-  function recent() {
-    const now = clock.monotonic();
-    for (const [key, sighting] of sightings) {
-      const { turn, seenAt } = sighting;
-      const isOver = turn ? now - turn.windowFrom >= REPEAT_WINDOW : now - seenAt >= MISSED_FOR;
-      if (isOver && !isHeldStill(sighting)) sightings.delete(key);
-    }
-    return [...sightings.values()];
-  }
-
-  /** The codes that have a turn to come, in the order of their coming. */
-  const inLine = () =>
-    recent().filter(({ turn, seenAt }) => !turn && clock.monotonic() - seenAt < KEEPS_TURN);
-
-  /** @param {Sighting[]} some */
-  const ticketsBeside = (some) =>
-    recent().filter(
-      (other) =>
-        isTicket(other) && !some.includes(other) && some.some((one) => areTogether(one, other)),
-    );
+  /**
+   * @param {Sighting} ticket
+   * @param {symbol} [group]
+   */
+  const pageOf = (ticket, group = ticket.group) =>
+    all().filter((other) => other.group === group && fitsPage(other, ticket));
 
   /**
    * @param {Presentation} presentation
-   * @param {number} seenAt
+   * @param {Partial<Sighting>} [facts]
    */
-  function add(presentation, seenAt) {
+  function add(presentation, facts) {
+    const now = clock.monotonic();
     /** @type {Sighting} */
-    const sighting = { presentation, since: seenAt, seenAt, besideAt: NEVER, alone: 0 };
+    const sighting = {
+      ...{ presentation, group: Symbol(), since: now, seenAt: NEVER, frame: 0, windowFrom: now },
+      ...{ aloneSince: now, alone: 0, needsAlone: 0, ...facts },
+    };
     sightings.delete(presentation.key);
     sightings.set(presentation.key, sighting);
     return sighting;
@@ -121,93 +106,134 @@ export function createView(clock) {
 
   /**
    * @param {Presentation} presentation
-   * @param {number} now
+   * @param {boolean} isOnList
    */
-  function sight(presentation, now) {
+  function sightingOf(presentation, isOnList) {
     const known = sightings.get(presentation.key);
-    const anew = !known || now - known.seenAt >= SHOWN_ANEW_AFTER;
-    if (!known?.turn && anew) return void add(presentation, now);
-    const sighting = /** @type {Sighting} */ (known);
-    const { turn } = sighting;
-    if (turn) {
-      const away = now - turn.windowFrom;
-      if (away < LEFT_AFTER) turn.overtaken = false;
-      if (turn.againAt !== undefined || away >= SHOWN_ANEW_AFTER) turn.againAt = now;
-      if (!turn.overtaken) turn.windowFrom = now;
-    }
-    Object.assign(sighting, { presentation, seenAt: now, since: anew ? now : sighting.since });
+    if (!known || known.lostTurn)
+      return add(presentation, { needsAlone: isOnList ? ON_PURPOSE : 0 });
+    if (!known.turn?.overtaken || ago(known.seenAt) < LEFT_AFTER) return known;
+    const { card, unasked, windowFrom } = known;
+    const notBefore = windowFrom + REPEAT_WINDOW;
+    return add(presentation, { card, unasked, notBefore, needsAlone: ON_PURPOSE });
   }
 
   /**
-   * @param {Sighting} sighting One that has had no turn.
-   * @param {Sighting[]} tickets
+   * Notes that a code is in this frame, with all that were read since the decoder last found it.
+   * @param {Sighting} sighting
+   * @param {Presentation} presentation
    */
-  function noteCompany(sighting, tickets) {
-    for (const ticket of tickets) {
-      const together = areTogether(sighting, ticket);
-      // A phone that moves over one printed ticket sees its two codes one after the other.
-      const gap = Math.max(sighting.since - ticket.seenAt, ticket.since - sighting.seenAt);
-      const near = !isTicket(sighting) && gap < SHOWN_ANEW_AFTER && !ticket.turn?.dismissed;
-      if (together || near) {
-        sighting.besideAt = Math.max(sighting.besideAt, ticket.seenAt);
-      }
-      if (together) sighting.alone = 0;
+  function sight(sighting, presentation) {
+    const now = clock.monotonic();
+    const { turn, seenAt, frame, windowFrom } = sighting;
+    const hasStayed = ago(seenAt) < LEFT_AFTER;
+    if (hasStayed && frame < frames - 1) sighting.isFaint = true;
+    if (ago(seenAt) >= ON_PURPOSE) sighting.aloneSince = now;
+    if (turn) turn.overtaken = false;
+    if (turn && (turn.againAt !== undefined || ago(windowFrom) >= ON_PURPOSE)) turn.againAt = now;
+    // An unlisted code whose sale has just been heard of is a ticket like any other.
+    if (presentation.isListed && !isTicket(sighting)) sighting.needsAlone = 0;
+    Object.assign(sighting, { presentation, seenAt: now, windowFrom: now, frame: frames });
+
+    for (const other of all()) {
+      if (other === sighting || other.frame <= (hasStayed ? frame : frames - 1)) continue;
+      const { group } = other;
+      for (const member of all()) if (member.group === group) member.group = sighting.group;
+      if (isTicket(other)) noteCompany(sighting);
+      if (isTicket(sighting)) noteCompany(other);
     }
-    const { seenAt, since, besideAt, alone } = sighting;
-    sighting.alone = Math.max(alone, seenAt - Math.max(since, besideAt));
+  }
+
+  /** @param {Sighting} sighting One that is in view with another code, which is a ticket. */
+  function noteCompany(sighting) {
+    sighting.aloneSince = clock.monotonic();
+    if (!isTicket(sighting)) sighting.needsAlone = UNLISTED_ALONE;
+  }
+
+  /**
+   * Whether a code that was read a moment ago may still be in view, and make a page with this ticket.
+   * One that was read in every frame has gone, unless it is known to be from a page or the same order.
+   * @param {Sighting} ticket
+   */
+  function mayHaveCompany(ticket) {
+    const { order } = ticket.presentation;
+    return all().some(
+      ({ group, seenAt, isFaint }) =>
+        group !== ticket.group &&
+        ago(seenAt) < LEFT_AFTER &&
+        pageOf(ticket, group)
+          .filter(isTicket)
+          .some((other) => isFaint || other.isOffered || (order && other.presentation.order)),
+    );
   }
 
   function start() {
-    const now = clock.monotonic();
-    const off = now - (stoppedAt ?? now);
-    for (const { turn } of recent().filter(isHeldStill)) {
-      if (turn) turn.windowFrom = Math.min(now, turn.windowFrom + off);
+    for (const sighting of all().filter(({ isPaused }) => isPaused)) {
+      Object.assign(sighting, { isPaused: false, windowFrom: clock.monotonic() });
     }
-    stoppedAt = null;
   }
 
   return {
     start,
     stop() {
-      recent();
-      stoppedAt ??= clock.monotonic();
+      for (const one of all()) if (one.turn && ago(one.seenAt) < ON_PURPOSE) one.isPaused = true;
     },
 
-    /** @param {Presentation[]} frame */
-    see(frame) {
+    /**
+     * @param {Presentation[]} frame
+     * @param {(presentation: Presentation) => boolean} isOnList
+     */
+    see(frame, isOnList) {
       start();
-      const now = clock.monotonic();
-      for (const presentation of frame) sight(presentation, now);
-      const all = recent();
-      const tickets = all.filter(isTicket);
-      for (const sighting of all) if (!sighting.turn) noteCompany(sighting, tickets);
+      frames += 1;
+      for (const shown of frame) sight(sightingOf(shown, isOnList(shown)), shown);
+      for (const one of all()) one.alone = Math.max(one.alone, one.seenAt - one.aloneSince);
     },
 
-    /** @param {(presentation: Presentation) => boolean} isWanted */
-    keepOnly(isWanted) {
-      for (const [key, { presentation }] of sightings) {
-        if (!isWanted(presentation)) sightings.delete(key);
+    /**
+     * Forgets the codes whose repeat window is over, and those of another door.
+     * @param {(presentation: Presentation) => boolean} isAtDoor
+     * @param {string} [busyKey] The code whose card is awaited or must stay, however long that takes.
+     */
+    forget(isAtDoor, busyKey) {
+      for (const [key, one] of sightings) {
+        const isKept = ago(one.windowFrom) < REPEAT_WINDOW || one.isPaused || isDue(one);
+        if (!isAtDoor(one.presentation) || !(isKept || key === busyKey)) sightings.delete(key);
       }
     },
 
     /**
      * Starts a code's repeat window afresh, however the code came.
      * @param {Presentation} presentation
-     * @param {Card} [card]
+     * @param {Pick<Sighting, 'card' | 'unasked'>} [facts]
      */
-    noteTurn(presentation, card) {
-      const now = clock.monotonic();
-      const sighting = sightings.get(presentation.key) ?? add(presentation, NEVER);
-      sighting.turn = { at: now, windowFrom: now, card: card ?? sighting.turn?.card };
+    noteTurn(presentation, facts) {
+      const at = clock.monotonic();
+      const sighting = sightings.get(presentation.key) ?? add(presentation);
+      Object.assign(sighting, facts, { turn: { at }, windowFrom: at, lostTurn: false });
     },
 
-    /** Another guest's turn has come. A ticket that is still in view says so in the next frames. */
-    noteNewGuest() {
-      for (const { turn } of sightings.values()) if (turn) turn.overtaken = true;
+    /** @param {Sighting[]} page From now on none of it gets a card for being glimpsed alone. */
+    noteOffered(page) {
+      for (const one of page.filter(({ isOffered }) => !isOffered)) {
+        const needsAlone = isTicket(one) ? ON_PURPOSE : UNLISTED_ALONE;
+        const aloneSince = clock.monotonic();
+        Object.assign(one, { isOffered: true, needsAlone, aloneSince, alone: 0 });
+        Object.assign(one, { unasked: false, lostTurn: false, windowFrom: aloneSince });
+      }
     },
 
-    noteDismissal() {
-      for (const { turn } of sightings.values()) if (turn) turn.dismissed = true;
+    /**
+     * Another guest has come. A ticket that is still in view says so in the next frames.
+     * @param {string} [key] Their code, if it is known.
+     */
+    noteNewGuest(key = '') {
+      const group = sightings.get(key)?.group;
+      for (const one of all()) {
+        if (!one.turn || (one.group === group && ago(one.seenAt) < ON_PURPOSE)) continue;
+        one.turn.overtaken = true;
+        one.isPaused = false;
+      }
     },
 
     /**
@@ -215,71 +241,59 @@ export function createView(clock) {
      * @param {Presentation} presentation
      */
     absorbs({ key }) {
-      const now = clock.monotonic();
-      const turn = sightings.get(key)?.turn;
-      if (!turn || turn.overtaken || now - turn.windowFrom >= REPEAT_WINDOW) return false;
-      turn.againAt = now;
+      const { turn, windowFrom, isOffered, card } = sightings.get(key) ?? {};
+      if (!turn || turn.overtaken || ago(windowFrom) >= REPEAT_WINDOW) return false;
+      if (isOffered && !card) return false;
+      turn.againAt = clock.monotonic();
       return true;
     },
 
+    pageOf,
+
     /**
-     * The next guest: one ticket alone, or the several of a page.
+     * The next guest: a page that has a row still to be offered, or one code.
+     * @param {string} [busyKey] Only those count that belong with this code, which has the screen.
      * @returns {Sighting[]}
      */
-    nextTickets() {
-      for (const sighting of inLine().filter(isTicket)) {
-        const beside = ticketsBeside([sighting]);
-        if (beside.some((other) => !other.turn || timeTogether(sighting, other) >= PAGE_AFTER)) {
-          const page = [sighting, ...beside];
-          page.push(...ticketsBeside(page));
-          return recent().filter((one) => page.includes(one));
-        }
-        if (standsAlone(sighting, clock.monotonic())) return [sighting];
+    next(busyKey) {
+      for (const one of all()) {
+        if (one.lostTurn || (busyKey && one.group !== sightings.get(busyKey)?.group)) continue;
+        const page = isTicket(one) ? pageOf(one) : [];
+        if (page.filter(isTicket).length > 1 && page.some((row) => !row.isOffered)) return page;
+        if (!isDue(one) || ago(one.notBefore) < 0) continue;
+        if (!isTicket(one) && (busyKey || ago(one.since) < GRACE)) continue;
+        if (ago(one.seenAt) < KEEPS_TURN) return isTicket(one) && mayHaveCompany(one) ? [] : [one];
+        if (!busyKey) Object.assign(one, { lostTurn: true, windowFrom: clock.monotonic() });
       }
       return [];
     },
 
-    /** The next code that is not on the list. */
-    nextUnlisted: () =>
-      inLine().find((sighting) => !isTicket(sighting) && standsAlone(sighting, clock.monotonic())),
-
     /**
-     * The other tickets that have been in view with any of these.
-     * @param {string[]} keys
-     */
-    ticketsWith: (keys) => ticketsBeside(keys.flatMap((key) => sightings.get(key) ?? [])),
-
-    /**
-     * @param {string | undefined} lastKey The last card's code.
+     * @param {string} [lastKey] The last card's code.
      * @returns {Signs}
      */
-    signs(lastKey) {
-      const now = clock.monotonic();
-      const isFresh = (time = NEVER) => now - time < SHOWN_ANEW_AFTER;
-      const all = recent();
-      const last = all.find(({ presentation }) => presentation.key === lastKey);
-      const isStill = last?.turn && isFresh(last.seenAt) && last.seenAt > last.turn.at;
+    signs(lastKey = '') {
+      const isFresh = (time = NEVER) => ago(time) < ON_PURPOSE;
+      const { turn, seenAt = NEVER } = sightings.get(lastKey) ?? {};
+      const isStill = turn && isFresh(seenAt) && seenAt > turn.at;
 
-      const line = inLine();
-      const owed = all.filter((one) => !one.turn);
+      const owed = all().filter((one) => !one.turn && (!one.isOffered || isDue(one)));
       const isWaiting = (/** @type {Sighting} */ one) =>
-        (isTicket(one) || one.alone >= LEFT_AFTER) &&
-        (isFresh(one.seenAt) || (line.includes(one) && standsAlone(one, now)));
-      const copyWaits = all.some(
-        ({ turn, seenAt }) => turn?.overtaken && isFresh(seenAt) && seenAt > turn.windowFrom,
-      );
+        isDue(one) || (isFresh(one.seenAt) && (isTicket(one) || one.alone >= GRACE));
       // Most tickets wait a moment for the last green, and a flash before each would tire the eye.
-      const waits = owed.some((one) => isWaiting(one) && now - one.since >= LEFT_AFTER);
+      const waits = owed.some(
+        (one) => isWaiting(one) && (ago(one.since) >= GRACE || one.notBefore),
+      );
       const missed = owed.some(
-        (one) => !isWaiting(one) && (isTicket(one) || one.alone >= UNLISTED_MEANT),
+        (one) => !isWaiting(one) && (one.lostTurn || one.alone >= ON_PURPOSE),
       );
       return {
-        inView: isFresh(last?.turn?.againAt) ? 'again' : isStill ? 'still' : null,
-        cue: copyWaits || waits ? 'waiting' : missed ? 'missed' : null,
+        inView: isFresh(turn?.againAt) ? 'again' : isStill ? 'still' : null,
+        cue: missed ? 'missed' : waits ? 'waiting' : null,
       };
     },
 
     /** Whether time alone can change whose turn it is. */
-    hasOwed: () => recent().some(({ turn }) => !turn),
+    hasOwed: () => all().some(({ turn }) => !turn),
   };
 }
