@@ -1,3 +1,5 @@
+/** SQL is plain, on cached statements, since a query builder would be most of a check-in's cost. */
+
 /** @typedef {string | number | null} Value */
 
 /**

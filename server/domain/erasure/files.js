@@ -1,4 +1,7 @@
-/** Gets deleted text out of the database's files. */
+/**
+ * Gets deleted text out of the database's files. SQLite's `secure_delete` misses the copies that moving rows
+ * leave in a page, and only a vacuum clears those.
+ */
 import { deleteUnfinished, hasRecentEntries, listUnfinished } from '../../db/erasure.js';
 
 /** @import {Database} from '../../db/connection.js' */

@@ -1,6 +1,7 @@
 /**
- * An event's timeline. Whatever changes its tickets, scans or doors takes the next version. There is
- * one writer at a time, so versions are in commit order in every process.
+ * An event's timeline. Whatever changes its tickets, scans or doors takes the next version. There is one
+ * writer at a time, so versions are in commit order in every process. Each event has a counter of its own,
+ * since a database's sequence is not in commit order, and so cannot be a cursor.
  */
 import { randomBytes } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';

@@ -1,6 +1,7 @@
 /**
- * Follows each of the user's events. Its list is downloaded once, and from then on one call brings all
- * that is new: tickets, the user's doors with their counts, this phone's scans, and a lead's conflicts.
+ * Follows each of the user's events. Its list is downloaded once, and from then on one call brings all that is
+ * new: tickets, the user's doors with their counts, this phone's scans, and a lead's conflicts. Each push puts
+ * off the next poll, so a dead socket costs seconds and never a verdict.
  */
 import { versionAt } from '../../../rules/cursor.js';
 import { ask } from '../connection/ask.js';

@@ -1,4 +1,9 @@
 /**
+ * Phone dates are wrong, and jump. A date that is moved far forward while the app sleeps still closes an
+ * offline door, until it reconnects.
+ */
+
+/**
  * @typedef {object} Clock
  * @property {() => number} wall The phone's date and time, which may be wrong or jump.
  * @property {() => number} monotonic For intervals. It may stand still while the phone sleeps.

@@ -1,3 +1,7 @@
+/**
+ * Any sign of the server cuts a backoff to its first step. That step stays, so that a stream of pushes cannot
+ * make a phone repeat a failing download without pause.
+ */
 import { BACKOFF_FIRST, BACKOFF_LONGEST } from '../../../rules/limits.js';
 import { oneAtATime } from '../../../rules/oneAtATime.js';
 
