@@ -1,109 +1,64 @@
-/** The questions that an import asks once it has compared a file with the event, and how a terminal puts any question. */
-import { choice, exampleLines, Problem } from '../ticketFiles/problems.js';
-import { count, listSome, LONGEST_LIST, quote } from '../wording.js';
+/** How a terminal puts an import's table of columns and its questions. */
+import { columnAnswers, TABLE_ADVICE, USES } from '../ticketFiles/answers.js';
+import { quote } from '../wording.js';
 import { plain, warn } from './terminal.js';
 
-/** @import {Choice, Finding, Option} from '../ticketFiles/problems.js' */
+/** @import {Answer, TableColumn, Use} from '../ticketFiles/answers.js' */
+/** @typedef {Answer[] | 'back' | 'stop'} Reply */
 
-const CELLS_SHOWN = 3;
-
-/**
- * @param {import('../domain/tickets/importPlan.js').ImportPlan} plan
- * @param {{missing?: string, yes?: boolean}} options
- */
-export function questionsOf(plan, { missing, yes }) {
-  const questions = plan.doubts.slice(0, 5 * LONGEST_LIST).map(guestQuestion);
-  const { undoes } = plan;
-  /** @type {Option} */
-  const anyway = ['--yes'];
-  if (plan.missing.length > 0 && !missing) {
-    const text =
-      `The event has ${count(plan.missing.length, 'valid ticket')} that the file lacks: ` +
-      `${listSome(plan.missing, quote)}.`;
-    questions.push(
-      new Problem(text, [
-        {
-          ...choice('The file is the whole list, so they were cancelled or reissued', [
-            '--missing',
-            'void',
-          ]),
-          more: plan.isManyMissing && !yes ? '--yes' : '',
-        },
-        choice('It is only a part, such as late sales', ['--missing', 'keep']),
-      ]),
-    );
-  }
-  if (undoes && !yes) {
-    const effects = [
-      ['void the late sales', undoes.sales],
-      ['take back the new status of', undoes.statuses],
-    ].flatMap(([effect, codes]) =>
-      codes.length > 0 ? `${effect} ${listSome([...codes], quote, 5)}` : [],
-    );
-    const text =
-      'This file may be older than the last import, and would undo it. ' +
-      `It would ${effects.join(', and ')}.`;
-    questions.push(new Problem(text, [choice('Only if this is the newest export', anyway)]));
-  }
-  if (plan.isMassVoid && !yes) {
-    const text =
-      `This would void ${count(plan.voided)} of the event's ${count(plan.total, 'ticket')}. ` +
-      'Check that the download is whole, and is for this event.';
-    questions.push(new Problem(text, [choice('They really were cancelled', anyway)]));
-  }
-  return questions;
-}
+const EXAMPLES_SHOWN = 3;
+const STOP = { name: 'Stop, and import nothing', value: 'stop' };
+const BACK = { name: 'Go back to the last question', value: 'back' };
 
 /**
- * @param {import('../domain/tickets/madeCodes.js').Doubt} doubt
- * @param {number} _index
- * @param {unknown[]} all
+ * @param {{name: string, value: unknown}[]} choices
+ * @returns {Promise<any>}
  */
-function guestQuestion({ ticket: { row, holderName = '' }, candidates, isInPart }, _index, all) {
-  return new Problem(`Does ${quote(holderName)} in row ${row} have a ticket already?`, [
-    ...candidates.map(({ code, label }) =>
-      choice(`Yes, that of ${label ? quote(label) : 'an erased guest'}`, [
-        '--row',
-        `${row}=${code}`,
-      ]),
-    ),
-    ...(isInPart && all.length > 1
-      ? [choice('Yes, as has everyone whose name is on the list', ['--row', '*=same'])]
-      : []),
-    choice('No, this is a new guest', ['--row', `${row}=new`]),
-    ...(all.length > 1 ? [choice('No, and nor has any other such guest', ['--row', '*=new'])] : []),
-  ]);
-}
-
-/**
- * Asks the first of a file's questions. Where an answer has led to a fault, it offers to go back.
- * @param {Finding[]} findings
- * @param {boolean} canGoBack
- * @returns {Promise<{problem: Problem, options: Option[]} | 'back' | 'stop' | 'refuse'>} A
- *   file that has a fault of its own is refused with no question.
- */
-export async function askOnTerminal(findings, canGoBack) {
-  const fault = findings.find(({ problem }) => problem.choices.length === 0);
-  if (fault && !canGoBack) return 'refuse';
-  const finding = fault ?? findings[0];
-  const { problem } = finding;
-  const examples = exampleLines({ ...finding, examples: finding.examples.slice(0, CELLS_SHOWN) });
-  warn(['', problem.text, ...examples].join('\n'));
-
-  const answers = problem.choices.map(({ label, options }) => ({
-    name: plain(label),
-    value: { problem, options },
-  }));
-  const stop = { name: 'Stop, and import nothing', value: 'stop' };
-  const back = canGoBack ? [{ name: 'Go back to the last question', value: 'back' }] : [];
-  // Enter alone must not agree to the only answer there is, which is always the risky one.
-  const choices = answers.length === 1 ? [stop, ...answers, ...back] : [...answers, ...back, stop];
+async function pick(choices, message = 'Answer:') {
   const { default: select } = await import('@inquirer/select');
+  const shown = choices.map(({ name, value }) => ({ name: plain(name), value }));
   return select(
-    { message: 'Answer:', choices: /** @type {any[]} */ (choices), pageSize: 15, loop: false },
+    { message, choices: shown, pageSize: 20, loop: false },
     { output: process.stderr },
   ).catch((error) => {
     if (error.name === 'ExitPromptError') return 'stop';
     throw error;
   });
+}
+
+/**
+ * @param {TableColumn[]} columns
+ * @returns {Promise<Reply>}
+ */
+export async function askColumns(columns) {
+  const uses = columns.map(({ use }) => use);
+  const width = Math.max(...columns.map(({ header }) => quote(header).length));
+  warn(`\n${TABLE_ADVICE} Choose a column to change it.`);
+  for (;;) {
+    const rows = columns.map(({ header, cells }, index) => ({
+      name: `${quote(header).padEnd(width)}  ${USES[uses[index]].padEnd(30)} ${cells.map(quote).join(', ').slice(0, 45)}`,
+      value: index,
+    }));
+    const index = await pick([{ name: 'All of these are right', value: 'right' }, ...rows, STOP]);
+    if (index === 'stop') return index;
+    if (index === 'right') return columnAnswers(columns, uses);
+    const offered = Object.entries(USES).map(([value, name]) => ({ name, value }));
+    /** @type {Use | 'stop'} */
+    const use = await pick(offered, `${quote(columns[index].header)} gives:`);
+    if (use === 'stop') return use;
+    uses[index] = use;
+  }
+}
+
+/**
+ * @param {import('../ticketFiles/problems.js').Question} question Of a fault, it offers only to go back.
+ * @param {boolean} canGoBack
+ * @returns {Promise<Reply>}
+ */
+export function askQuestion({ text, examples, choices }, canGoBack) {
+  warn(`\n${[text, ...examples.slice(0, EXAMPLES_SHOWN)].join('\n  ')}`);
+  const answers = choices.map(({ label, answers: value }) => ({ name: label, value }));
+  const back = canGoBack ? [BACK] : [];
+  // Enter alone must not agree to the only answer there is, which is always the risky one.
+  return pick(answers.length === 1 ? [STOP, ...answers, ...back] : [...answers, ...back, STOP]);
 }

@@ -33,7 +33,7 @@ export async function checkOutput(path, replaceable) {
 /**
  * Only its owner can read the file, since it holds tickets. An older one stays until it is whole.
  * @param {string} path
- * @param {string | Buffer | AsyncIterable<string> | Iterable<string>} content
+ * @param {string | Uint8Array | AsyncIterable<string> | Iterable<string>} content
  */
 export async function writeOutput(path, content) {
   const draft = draftOf(path);

@@ -1,119 +1,150 @@
-import { headedBy } from './headers.js';
+/** What the organizer says of a file. Options, choices and the event's memory all have this one shape. */
 import { wordKey } from './vocabulary.js';
 
-export const FIELDS = /** @type {const} */ ([
-  'code',
-  'holderName',
-  'ticketType',
-  'status',
-  'checkedInAt',
-  'note',
-  'validFrom',
-  'validUntil',
-  'date',
-  'partySize',
-  'companions',
-  'buyerName',
-  'order',
-  'otherName',
-]);
-
-/** @typedef {(typeof FIELDS)[number]} Field */
-/** @typedef {Partial<Record<Field, string[]>>} NamedColumns An empty header stands for none. */
-/** @typedef {Exclude<import('../../rules/verdict.js').TicketStatus, 'unpaid' | 'replaced'> | 'checkedIn'} Meaning */
-/** @typedef {{header?: string, word: string, meaning: Meaning}} Value With no header, for any column. */
-/** @typedef {{header: string, word: string}} Only */
-
 /**
- * What the organizer has said of a kind of file.
- * @typedef {object} Answers
- * @property {NamedColumns} named
- * @property {string[]} ignored
- * @property {Value[]} values
- * @property {boolean} [makeCodes]
- * @property {'dmy' | 'mdy'} [dateOrder]
- * @property {Record<string, string>} [checkpoints] By the check-in list or the column's header.
- * @property {Only[]} [only] The rows of other events are left out.
- * @property {Record<string, 'guest' | 'skip'>} [rows] By the row's keyed hash.
+ * @typedef {object} Answer
+ * @property {'column' | 'value' | 'only' | 'checkpoint' | 'row' | 'knownRow' | 'makeCodes'
+ *   | 'dateOrder' | 'missing' | 'yes' | 'sheet' | 'encoding'} about
+ * @property {string} [of] A header, a check-in list, a row's number, or a known row's keyed hash.
+ * @property {string} [word] The text of a cell.
+ * @property {string} is
  */
+/** @typedef {keyof typeof USES} Use */
+/** @typedef {Exclude<Use, 'nothing'>} Field */
+/** @typedef {{header: string, cells: string[], use: Use, isOpen: boolean}} TableColumn An open one's use is only proposed. */
 
-/** @type {Answers} */
-export const NO_ANSWERS = { named: {}, ignored: [], values: [] };
+export const USES = {
+  code: 'Ticket code',
+  holderName: 'Name, or a part of it',
+  partySize: 'Seats, in all',
+  companions: 'Companions, besides the guest',
+  status: 'Paid or attending',
+  date: 'The day',
+  note: 'A note for the card',
+  slipGroup: 'What slips are sorted by',
+  ticketType: 'Ticket type',
+  checkedInAt: 'Already checked in',
+  validFrom: 'Valid from',
+  validUntil: 'Valid until',
+  buyerName: "Buyer's name",
+  order: 'Order number',
+  otherName: 'The name in another script',
+  nothing: 'Nothing',
+};
+export const FIELDS = /** @type {Field[]} */ (Object.keys(USES).filter((use) => use !== 'nothing'));
+export const TABLE_ADVICE =
+  'Check how each column will be read. If none is the ticket code, each guest gets a new one.';
 
-/** Forgetting one of these columns because another was named could admit a cancelled ticket. */
-const CUMULATIVE = ['status', 'checkedInAt'];
+/** As a header or a word, it stands for all that have no answer of their own. */
+export const ANY = '*';
+/** As a word, it stands for each cell that is a date. */
+export const ANY_DATE = '<date>';
+/** As a word, it stands for each cell that has a digit. */
+export const ANY_NUMBER = '<number>';
+/** The meaning of a word whose rows are left out. */
+export const OTHER_EVENT = 'otherEvent';
 
-/**
- * Finds the header in "Header:word". Both may have colons of their own.
- * @param {Value} value
- * @param {import('./headers.js').Column[]} columns
- * @returns {Value}
- */
-export function withHeader(value, columns) {
-  for (const { index } of value.word.matchAll(/:/g)) {
-    const [column] = headedBy(columns, value.word.slice(0, index));
-    if (column) return { ...value, header: column.header, word: value.word.slice(index + 1) };
+/** Forgetting one of these columns because another was named could admit a cancelled ticket, or lose a note. */
+const CUMULATIVE = ['status', 'checkedInAt', 'note', 'nothing'];
+
+/** @type {(use: Use, header: string) => Answer} An empty header says that no column has that use. */
+export const asColumn = (is, of) => ({ about: 'column', of, is });
+/** @type {(header: string, word: string, meaning: string) => Answer} */
+export const asValue = (of, word, is) => ({ about: 'value', of, word, is });
+/** @type {(header: string, word: string) => Answer} */
+export const asOnly = (of, word) => ({ about: 'only', of, word, is: 'yes' });
+/** @type {(row: number | string, answer: string) => Answer} */
+export const asRow = (row, is) => ({ about: 'row', of: String(row), is });
+/** @type {Answer} */
+export const MAKE_CODES = { about: 'makeCodes', is: 'yes' };
+
+/** @type {(answers: Answer[], about: Answer['about']) => Required<Answer>[]} */
+export const allAbout = (answers, about) =>
+  answers.filter((answer) => answer.about === about).map((one) => ({ of: '', word: '', ...one }));
+
+/** @type {(answers: Answer[], about: Answer['about']) => string | undefined} */
+export const settingOf = (answers, about) => allAbout(answers, about).at(-1)?.is;
+
+/** @type {(answers: Answer[], use: Use) => string[] | undefined} Undefined if nothing was said of it. */
+export function headersFor(answers, use) {
+  const headers = allAbout(answers, 'column').flatMap(({ of, is }) => (is === use ? [of] : []));
+  return headers.length > 0 ? [...new Set(headers)] : undefined;
+}
+
+/** @param {string} word */
+export const keyOfWord = (word) => ([ANY_DATE, ANY_NUMBER].includes(word) ? word : wordKey(word));
+
+/** @type {(later: Answer, earlier: Answer) => boolean} */
+function replaces(later, earlier) {
+  const { about, of = '', word = '', is } = earlier;
+  const isSameSubject = wordKey(of) === wordKey(later.of ?? '');
+  if (later.about === 'column' && about === 'column') {
+    return (
+      (isSameSubject && of !== '') || (later.is === is && (!later.of || !CUMULATIVE.includes(is)))
+    );
   }
-  return value;
+  if (later.about === 'column')
+    return later.is === 'nothing' && isSameSubject && ['value', 'only'].includes(about);
+  if (about === 'column') return is === 'nothing' && isSameSubject && later.about === 'value';
+  if (later.about !== about) return false;
+  const isSameWord = keyOfWord(word) === keyOfWord(later.word ?? '');
+  return about === 'only' || (isSameSubject && isSameWord && (of !== ANY || later.is === is));
 }
 
 /**
- * What is said now replaces what was said before of the same field, column or word.
- * @param {Answers} earlier
- * @param {Answers} given
- * @returns {Answers}
+ * What is said now replaces what was said before of the same use, column, word or row.
+ * @type {(earlier: Answer[], later: Answer[]) => Answer[]}
  */
-export function mergeAnswers(earlier, given) {
-  const lackedBy = (/** @type {(string | undefined)[]} */ headers) => {
-    const keys = new Set(headers.flatMap((header) => (header ? [wordKey(header)] : [])));
-    return (/** @type {string} */ header) => !keys.has(wordKey(header));
-  };
-  const nowNamed = Object.values(given.named).flat();
-  const isNotRestated = lackedBy([...nowNamed, ...given.ignored]);
-  const named = { ...given.named };
-  for (const field of FIELDS) {
-    const kept = earlier.named[field]?.filter(isNotRestated) ?? [];
-    if (kept.length > 0 && (!named[field] || CUMULATIVE.includes(field))) {
-      named[field] = [...kept, ...(named[field] ?? [])];
-    }
-  }
-  const isNotIgnored = lackedBy(given.ignored);
-  const isNotRead = lackedBy([...nowNamed, ...given.values.map(({ header }) => header)]);
-  return {
-    named,
-    ignored: [...earlier.ignored.filter(isNotRead).filter(isNotIgnored), ...given.ignored],
-    values: [...earlier.values.filter(({ header = '' }) => isNotIgnored(header)), ...given.values],
-    makeCodes: given.makeCodes ?? earlier.makeCodes,
-    dateOrder: given.dateOrder ?? earlier.dateOrder,
-    checkpoints: { ...earlier.checkpoints, ...given.checkpoints },
-    only: given.only ?? earlier.only?.filter(({ header }) => isNotIgnored(header)),
-    rows: { ...earlier.rows },
-  };
+export const withAnswers = (earlier, later) => [
+  ...earlier.filter(
+    (answer) => answer.about === 'knownRow' || !later.some((other) => replaces(other, answer)),
+  ),
+  ...later,
+];
+
+/**
+ * The answers that a confirmed table gives. A column that is read as before needs none, unless
+ * another column joins or leaves its use.
+ * @param {TableColumn[]} columns
+ * @param {Use[]} uses One for each column.
+ * @returns {Answer[]}
+ */
+export function columnAnswers(columns, uses) {
+  const restated = columns.flatMap(({ use, isOpen }, index) =>
+    isOpen || use !== uses[index] ? [use, uses[index]] : [],
+  );
+  const answers = columns.flatMap(({ header, use: before, isOpen }, index) => {
+    const use = uses[index];
+    if (!isOpen && use === before && (use === 'nothing' || !restated.includes(use))) return [];
+    const isTurned = !isOpen && use !== before && ![use, before].includes('nothing');
+    return [...(isTurned ? [asColumn('nothing', header)] : []), asColumn(use, header)];
+  });
+  return uses.includes('code') ? answers : [MAKE_CODES, ...answers];
 }
 
 /**
- * The options that give these answers.
- * @param {Answers} answers
- * @returns {import('./problems.js').Option[]}
+ * Formats 2 and 3 stored an object with a field for each option.
+ * @param {any} stored
+ * @returns {Answer[]}
  */
-export function asOptions({ named, ignored, values, makeCodes, dateOrder, checkpoints, only }) {
-  /** @type {Record<string, string[]>} */
-  const valuesByOption = {
-    '--column': Object.entries(named).flatMap(([field, headers]) =>
-      headers.map((header) => `${field}=${header}`),
+export function storedAnswers(stored) {
+  if (Array.isArray(stored)) return stored;
+  const { named, ignored, values, only = [], checkpoints = {}, rows = {}, dateOrder } = stored;
+  return [
+    ...(stored.makeCodes ? [MAKE_CODES] : []),
+    ...Object.entries({ ...named, nothing: ignored }).flatMap(([is, headers]) =>
+      headers.map((/** @type {string} */ of) => ({ about: 'column', of, is })),
     ),
-    '--ignore': ignored,
-    '--value': values.map(({ header, word, meaning }) =>
-      header ? `${header}:${word}=${meaning}` : `${word}=${meaning}`,
+    // They kept an answer about "Paid 5/1" as a star, which would also let "not yet" in.
+    ...values.map((/** @type {any} */ { header, word, meaning }) =>
+      asValue(header, word === ANY && meaning === 'valid' ? ANY_NUMBER : word, meaning),
     ),
-    '--only': (only ?? []).map(({ header, word }) => `${header}=${word}`),
-    '--checkpoint': Object.entries(checkpoints ?? {}).map((pair) => pair.join('=')),
-    '--date-order': dateOrder ? [dateOrder] : [],
-  };
-  /** @type {import('./problems.js').Option[]} */
-  const options = makeCodes ? [['--make-codes']] : [];
-  for (const [name, texts] of Object.entries(valuesByOption)) {
-    for (const text of texts) options.push([name, text]);
-  }
-  return options;
+    ...only.flatMap((/** @type {any} */ { header, word }) => [
+      asOnly(header, word),
+      asValue(header, ANY, OTHER_EVENT),
+    ]),
+    ...Object.entries(checkpoints).map(([of, is]) => ({ about: 'checkpoint', of, is })),
+    ...Object.entries(rows).map(([of, is]) => ({ about: 'knownRow', of, is })),
+    ...(dateOrder ? [{ about: 'dateOrder', is: dateOrder }] : []),
+  ];
 }

@@ -1,9 +1,10 @@
 /** Reads the check-ins that a ticketing platform made, and finds the checkpoint of each. */
 import { dayAround } from '../../rules/days.js';
 import { quote } from '../wording.js';
+import { allAbout, asColumn } from './answers.js';
 import { dateReader, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { textAt } from './headers.js';
-import { asColumn, choice, Problem } from './problems.js';
+import { choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
 import { wordKey } from './vocabulary.js';
 
@@ -38,7 +39,7 @@ export function checkInReader(column, { rows, event, now }) {
   const inUtc = dateReader('utc');
   const inZone = /\bUTC\b/i.test(header) ? inUtc : dateReader(event.timezone);
   const maybeSlot = role === 'checkInOrSlot';
-  const slots = choice('They are entry slots', ['--ignore', header]);
+  const slots = choice('They are entry slots', asColumn('nothing', header));
   const future = new Problem(
     `Column ${quote(header)} has times that are still to come, so they are no check-ins.`,
     [slots],
@@ -117,9 +118,9 @@ export function checkInPlacer({
     ['', ''],
   ]);
   for (const name of names) known.set(wordKey(name), name);
-  const given = new Map(
-    Object.entries(answers.checkpoints ?? {}).map(([list, name]) => [wordKey(list), name]),
-  );
+  const given = new Map(allAbout(answers, 'checkpoint').map(({ of, is }) => [wordKey(of), is]));
+  /** @type {(label: string, list: string, name: string) => import('./problems.js').Choice} */
+  const madeAt = (label, of, is) => choice(label, { about: 'checkpoint', of, is });
 
   /**
    * @param {string} list
@@ -133,15 +134,13 @@ export function checkInPlacer({
     const isMain = isHeader ? isOwnExport || names.length === 0 : hasMain && MAIN_LIST.test(key);
     if (isMain && answer === undefined) return '';
 
-    const at = (/** @type {string} */ label, /** @type {string} */ name) =>
-      choice(label, ['--checkpoint', `${list}=${name}`]);
     const fault = answer === undefined ? '' : `The event has no checkpoint ${quote(answer)}. `;
     return new Problem(
       `${fault}Where were the check-ins ${isHeader ? 'under' : 'of the list'} ${quote(list)} made?`,
       [
-        at("At the event's main way in", MAIN),
-        ...names.map((name) => at(`At the checkpoint ${quote(name)}`, name)),
-        at('Somewhere else, such as a wristband desk, so the tickets are unused', NONE),
+        madeAt("At the event's main way in", list, MAIN),
+        ...names.map((name) => madeAt(`At the checkpoint ${quote(name)}`, list, name)),
+        madeAt('Somewhere else, such as a wristband desk, so the tickets are unused', list, NONE),
       ],
     );
   }
@@ -153,11 +152,9 @@ export function checkInPlacer({
     new Problem(
       `The event counts each day apart, and check-ins under ${quote(list)} have no clear day.`,
       [
-        ...names.map((name) =>
-          choice(`They are today's, at ${quote(name)}`, ['--checkpoint', `${list}=${name}`]),
-        ),
-        choice("They are today's, at the main way in", ['--checkpoint', `${list}=${MAIN}`]),
-        choice("They are an earlier day's", ['--checkpoint', `${list}=${NONE}`]),
+        ...names.map((name) => madeAt(`They are today's, at ${quote(name)}`, list, name)),
+        madeAt("They are today's, at the main way in", list, MAIN),
+        madeAt("They are an earlier day's", list, NONE),
       ],
     );
 

@@ -1,9 +1,10 @@
 import { parseCode } from '../../rules/ticketCode.js';
 import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
-import { FIELDS } from './answers.js';
+import { allAbout, ANY, asColumn, FIELDS, headersFor, MAKE_CODES } from './answers.js';
+import { isStatusMeaning } from './cellWords.js';
 import { headedBy, sampleOf } from './headers.js';
-import { asColumn, choice, Problem } from './problems.js';
+import { choice, Problem } from './problems.js';
 import { answerOf, standingOf } from './statuses.js';
 
 /** @import {Column, Row} from './headers.js' */
@@ -24,8 +25,11 @@ import { answerOf, standingOf } from './statuses.js';
  * @property {Column[][]} buyerName
  * @property {Column[]} order
  * @property {Column[]} otherName
+ * @property {Column[]} slipGroup
+ * @property {Column[]} attention
  * @property {Column[]} checkInList Where a row's check-in was made.
  * @property {Column[]} entries Those of this command's own export.
+ * @property {Column[]} reason That export's finer status.
  * @property {Column[]} ignored
  * @property {Column[]} unread
  */
@@ -42,11 +46,11 @@ const TYPE_CHOICES = ['ticketType', 'tier', 'product', 'type', 'ticket'];
 
 /**
  * @param {Column[]} all
- * @param {import('./answers.js').Answers} answers
+ * @param {import('./answers.js').Answer[]} answers
  * @param {import('./problems.js').Problems} problems
  * @returns {Mapping}
  */
-export function mapColumns(all, { named, ignored: ignoredNames, values, only = [] }, problems) {
+export function mapColumns(all, answers, problems) {
   /**
    * @param {string} name
    * @param {boolean} mayRepeat
@@ -61,17 +65,16 @@ export function mapColumns(all, { named, ignored: ignoredNames, values, only = [
   /** @type {Partial<Record<import('./answers.js').Field, Column[]>>} */
   const chosen = {};
   for (const field of FIELDS) {
-    const mayRepeat = field === 'status' || field === 'checkedInAt';
-    const columns = named[field]?.filter(Boolean).flatMap((name) => find(name, mayRepeat));
+    const columns = headersFor(answers, field)
+      ?.filter(Boolean)
+      .flatMap((name) => find(name, field !== 'code'));
     chosen[field] = columns?.map((column) => ({ ...column, named: true }));
   }
 
   const taken = Object.values(chosen).flatMap((columns) => columns ?? []);
-  const ignored = without(
-    ignoredNames.flatMap((name) => find(name, true)),
-    taken,
-  );
-  const free = without(all, ignored);
+  const ignoredNames = headersFor(answers, 'nothing') ?? [];
+  const dropped = ignoredNames.flatMap((name) => (name === ANY ? [] : find(name, true)));
+  const free = without(all, dropped);
   // Showing a column on the card does not stop it from saying "cancelled".
   const alsoKnown = [chosen.note, chosen.order, chosen.buyerName].flatMap((some) => some ?? []);
   const untaken = without(free, without(taken, alsoKnown));
@@ -88,13 +91,14 @@ export function mapColumns(all, { named, ignored: ignoredNames, values, only = [
       );
   /** @type {(field: import('./answers.js').Field, roles: string[]) => Column[]} */
   const namedAndKnown = (field, roles) => {
-    const known = named[field]?.includes('') ? [] : withRole(...roles);
+    const known = headersFor(answers, field)?.includes('') ? [] : withRole(...roles);
     return [...without(known, chosen[field] ?? []), ...(chosen[field] ?? [])];
   };
 
   const checkedInAt = namedAndKnown('checkedInAt', ['checkedIn', 'checkInOrSlot']);
   const status = namedAndKnown('status', STATUS_ROLES);
-  const valued = free.filter((column) => values.some(({ header }) => header === column.header));
+  const values = allAbout(answers, 'value').filter(({ is }) => isStatusMeaning(is));
+  const valued = free.filter((column) => values.some(({ of }) => of === column.header));
   const hasSeats = withRole('seat').length > 0;
   const [start] = withRole('startDate');
   const read = {
@@ -112,12 +116,19 @@ export function mapColumns(all, { named, ignored: ignoredNames, values, only = [
     buyerName: chosen.buyerName ? [chosen.buyerName] : choices(BUYER_CHOICES),
     order: chosen.order ?? withRole('order').slice(0, 1),
     otherName: chosen.otherName ?? withRole('otherName'),
+    slipGroup: chosen.slipGroup ?? [],
+    attention: withRole('attention', 'flag'),
     entries: withRole('entries'),
+    reason: withRole('reason'),
     checkInList: checkedInAt.length > 0 ? withRole('checkInList').slice(0, 1) : [],
   };
   if (read.date.length === 1) read.date.push(...withRole('endDate').slice(0, 1));
-  const sorting = only.flatMap(({ header }) => find(header, false));
-  return { ...read, ignored, unread: without(free, [...Object.values(read).flat(2), ...sorting]) };
+  const sorting = allAbout(answers, 'only').flatMap(({ of }) => find(of, false));
+  const rest = without(free, [...Object.values(read).flat(2), ...sorting]);
+  const ignored = without(dropped, taken);
+  return ignoredNames.includes(ANY)
+    ? { ...read, ignored: [...ignored, ...rest], unread: [] }
+    : { ...read, ignored, unread: rest };
 }
 
 /** @param {Column[]} columns */
@@ -129,16 +140,17 @@ const headersText = (columns) =>
  * @param {Row[]} rows
  * @param {Column} column
  */
-export const withCells = (rows, column) =>
+const withCells = (rows, column) =>
   `${quote(column.header)}, which holds ${sampleOf(rows, column, 3).map(quote).join(', ')}`;
 
 /**
  * Asks which column has the codes, unless there is exactly one or all codes are to be made.
  * @param {import('./ticketRow.js').Sheet} sheet Its mapping is left with one such column at most.
  */
-export function settleCode({ rows, columns, mapping, answers, problems, memory }) {
+export function settleCode({ rows, columns, mapping, answers, makesCodes, problems, memory }) {
   const { code } = mapping;
-  if (answers.named.code || code.length === 1 || (code.length === 0 && answers.makeCodes)) return;
+  if (code.length === 1 || (code.length === 0 && (makesCodes || headersFor(answers, 'code'))))
+    return;
   const doubt = code.length
     ? `The ticket code could be in ${code.map(({ header }) => quote(header)).join(' or ')}.`
     : 'Cannot tell which column is the ticket code.';
@@ -155,41 +167,43 @@ export function settleCode({ rows, columns, mapping, answers, problems, memory }
     .filter((column) => sampleOf(rows, column, 3).some((text) => parseCode(withoutAddresses(text))))
     .map((column) => choice(withCells(rows, column), asColumn('code', column.header)));
   if (code.length === 0) {
-    choices.unshift(choice('None: make a code for each guest', ['--make-codes']));
+    choices.unshift(choice('None: make a code for each guest', MAKE_CODES));
   }
   problems.ask(new Problem('Which column has what the barcodes hold?', choices, { listed }));
   mapping.code = [];
 }
 
 /**
- * Asks which columns have the names. Guests who are to be given codes cannot do without.
+ * Asks which column has the names, if none was found. Only tickets with their own codes can do without.
  * @param {import('./ticketRow.js').Sheet} sheet
+ * @returns {Column[]} Those that could.
  */
-export function askForNames({ rows, mapping, answers, problems, earlier }) {
+export function askForNames({ rows, mapping, answers, makesCodes, isGuestList, problems }) {
   const isWordy = (/** @type {string} */ text) =>
-    /^\p{L}[^@]*$/u.test(text) && answerOf(text) === undefined && !standingOf(text);
-  const candidates = mapping.unread.filter((column) => sampleOf(rows, column, 5).some(isWordy));
+    /^(?=\p{L})[^@\d]{2,}$/u.test(text) && answerOf(text) === undefined && !standingOf(text);
+  const hasNames = mapping.holderName.flat().some((column) => sampleOf(rows, column, 1)[0]);
+  if (hasNames || rows.length === 0 || (!isGuestList && headersFor(answers, 'holderName')))
+    return [];
+  const candidates = [...mapping.unread, ...(isGuestList ? mapping.ignored : [])].filter(
+    (column) => !column.role && sampleOf(rows, column, 5).some(isWordy),
+  );
   const choices = candidates.map((column) =>
     choice(withCells(rows, column), asColumn('holderName', column.header)),
   );
-  const which = "Which column has the guests' names, or their first part?";
-
-  if (mapping.holderName.flat().length > 0) {
-    if (earlier || !answers.named.holderName || choices.length === 0) return;
-    const more = 'Is more of the name, such as the surname, in another column?';
-    problems.ask(new Problem(more, [...choices, choice('No')], { only: 'followUp' }));
-  } else if (answers.makeCodes || (mapping.code.length === 0 && !answers.named.code)) {
+  const which = "Which column has the guests' names?";
+  if (isGuestList) {
     const listed = [
-      `${answers.makeCodes ? 'A' : 'With --make-codes, a'} guest needs a name. Name its column, ` +
+      `${makesCodes ? 'A' : 'With --make-codes, a'} guest needs a name. Name its column, ` +
         'or one for each part of it, with --column "holderName=Header".',
       ...choices.map(({ label }) => label),
     ].join('\n  ');
-    if (mapping.code.length === 0) problems.ask(new Problem(which, choices, { listed }));
-    else if (choices.length > 0) problems.ask(new Problem(which, choices, { only: 'terminal' }));
-  } else if (!answers.named.holderName && choices.length > 0) {
-    const none = choice('None', asColumn('holderName', ''));
-    problems.ask(new Problem(which, [...choices, none], { only: 'terminal' }));
+    problems.ask(
+      new Problem(choices[0] ? which : 'No column has the names of guests.', choices, { listed }),
+    );
+  } else if (choices.length > 0) {
+    problems.ask(new Problem(which, [...choices, choice('None', asColumn('holderName', ''))]));
   }
+  return candidates;
 }
 
 /**

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { plainExcept } from '../domain/text.js';
+import { Refusal } from '../refusal.js';
 import { looksDestroyed } from './codes.js';
 import { wordKey } from './vocabulary.js';
 
@@ -86,7 +87,8 @@ export function refuseGarbledExport({ rows, source }) {
   const isGarbled = (/** @type {{cells: string[]}} */ { cells }) => GARBLED.test(cells.join());
   const hasMark = /^[^ -~]+c?ode$/.test(rows[0].cells[0]);
   if (!hasMark && !(/^utf-16/i.test(source) && rows.some(isGarbled))) return;
-  throw new Error(
+  throw new Refusal(
+    'invalid',
     'This export was garbled as it was saved, as by > in Windows PowerShell. ' +
       'Export it again with --output tickets.csv.',
   );

@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { Refusal } from '../refusal.js';
 import { count, quote } from '../wording.js';
 import { findHeader } from './headers.js';
 import {
@@ -52,7 +53,10 @@ export async function readDelimitedText(bytes, { encoding: namedEncoding, ...clu
     namedEncoding ?? chardet.detect(tellingPart(bytes), { includeEncodings: ENCODINGS }).encoding;
   if (!encoding) return null;
   if (!iconv.encodingExists(encoding)) {
-    throw new Error(`${quote(encoding)} is no known encoding. Try one such as windows-1250.`);
+    throw new Refusal(
+      'invalid',
+      `${quote(encoding)} is no known encoding. Try one such as windows-1250.`,
+    );
   }
   const [sample = ''] = piecesOf(bytes, encoding);
   const delimiter = chooseDelimiter(sample.slice(0, SAMPLE_LENGTH), clues);
@@ -145,7 +149,8 @@ function parseRows(pieces, delimiter) {
     unparsed = 0;
     const row = rowOf(data, ++number);
     if (errors.length > 0) {
-      throw new Error(
+      throw new Refusal(
+        'invalid',
         `Row ${number} has a quotation mark (") that is not closed at the end of its cell. ` +
           'Close or remove it. Inside a quoted cell, write it twice ("").',
       );
@@ -162,7 +167,8 @@ function parseRows(pieces, delimiter) {
   function* bounded() {
     for (const piece of pieces) {
       if ((unparsed += piece.length) > MAX_ROW_LENGTH + PIECE) {
-        throw new Error(
+        throw new Refusal(
+          'invalid',
           `Row ${number + 1} is longer than ${count(MAX_ROW_LENGTH, 'character')}. ` +
             'It may have a quotation mark (") that is never closed.',
         );

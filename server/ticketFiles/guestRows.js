@@ -1,5 +1,17 @@
 /** Chooses the rows that are this event's tickets, and asks about those that may not be. */
 import { listSome, LONGEST_LIST, quote } from '../wording.js';
+import { addressIndex } from './addresses.js';
+import {
+  allAbout,
+  ANY,
+  asColumn,
+  asOnly,
+  asRow,
+  asValue,
+  headersFor,
+  OTHER_EVENT,
+} from './answers.js';
+import { meaningsUnder } from './cellWords.js';
 import { columnsOf, sampleOf, textAt } from './headers.js';
 import { choice, Problem } from './problems.js';
 import { wordKey } from './vocabulary.js';
@@ -16,7 +28,7 @@ const LONGEST_FOOTNOTE = 3;
  * @param {Row[]} rows
  * @param {Row} header
  * @param {Column | undefined} codeColumn
- * @param {boolean | undefined} makeCodes
+ * @param {boolean} makeCodes
  */
 export function withoutRemarks(rows, header, codeColumn, makeCodes) {
   const key = codeColumn ?? columnsOf(header)[0];
@@ -35,10 +47,11 @@ export function withoutRemarks(rows, header, codeColumn, makeCodes) {
  * The rows of this event, where a file may have several.
  * @param {Sheet} sheet
  */
-export function ofThisEvent({ rows, columns, mapping, answers, problems }) {
-  const { only = [] } = answers;
-  const sorting = columns.filter((column) => only.some(({ header }) => header === column.header));
-  const wanted = new Set(only.map(({ header, word }) => `${header}\n${wordKey(word)}`));
+export function ofThisEvent(sheet) {
+  const { rows, columns, mapping, answers, problems } = sheet;
+  const only = allAbout(answers, 'only');
+  const sorting = columns.filter((column) => only.some(({ of }) => of === column.header));
+  const wanted = new Set(only.map(({ of, word }) => `${of}\n${wordKey(word)}`));
   const own = rows.filter((row) =>
     sorting.every((column) => wanted.has(`${column.header}\n${wordKey(textAt(row, column))}`)),
   );
@@ -47,19 +60,50 @@ export function ofThisEvent({ rows, columns, mapping, answers, problems }) {
     (column) => column.role === 'event' && new Set(eventsUnder(column).map(wordKey)).size > 1,
   );
   const [open] = own.length === 0 && rows.length > 0 ? sorting : only.length === 0 ? mixed : [];
+  if (!open && sheet.isGuestList) for (const column of sorting) askAboutNewWords(column, sheet);
   if (!open) return own;
 
   const { header } = open;
   const events = eventsUnder(open);
-  /** @type {import('./problems.js').Option[]} */
-  const ignored = [...new Set([open, ...mixed])].map((column) => ['--ignore', column.header]);
+  const ignored = [...new Set([open, ...mixed])].map((column) =>
+    asColumn('nothing', column.header),
+  );
   problems.ask(
     new Problem(`Column ${quote(header)} has ${listSome(events, quote, 4)}. Which is this event?`, [
-      ...events.map((name) => choice(`Only ${quote(name)}`, ['--only', `${header}=${name}`])),
+      ...events.map((name) => choice(`Only ${quote(name)}`, asOnly(header, name))),
       choice('Every ticket is for this event', ...ignored),
     ]),
   );
   return rows;
+}
+
+/**
+ * Choosing this event's rows gives the words of that file to other events. A word that turns up
+ * later may be this event's in another spelling, and its guest would then be in none.
+ * @param {Column} column
+ * @param {Sheet} sheet
+ */
+function askAboutNewWords(column, { rows, answers, earlier = [], learnt, problems }) {
+  const { header } = column;
+  const only = allAbout(answers, 'only');
+  const before = allAbout(earlier, 'only').filter(({ of }) => of === header);
+  const others = meaningsUnder(answers, column, (is) => is === OTHER_EVENT);
+  const isChosenNow = before.length === 0 || others.has(ANY);
+  const texts = new Map(rows.map((row) => [wordKey(textAt(row, column)), row]));
+  for (const [key, row] of texts) {
+    const text = textAt(row, column);
+    if (others.has(key) || only.some(({ word }) => wordKey(word) === key)) continue;
+    const elsewhere = asValue(header, text, OTHER_EVENT);
+    if (isChosenNow || before.some(({ word }) => wordKey(word) === key)) learnt.push(elsewhere);
+    else {
+      const choices = [
+        choice('Yes', ...only, asOnly(header, text)),
+        choice('No, leave them out', elsewhere),
+      ];
+      const question = `Are the rows with ${text ? quote(text) : 'nothing'} under ${quote(header)} for this event?`;
+      problems.add(new Problem(question, choices), row.number, filledCells(row).join(', '));
+    }
+  }
 }
 
 /** @param {Row} row */
@@ -93,32 +137,112 @@ function oddRows(rows) {
 
 /**
  * Leaves out the rows that the organizer has said are no guests, and asks about other odd ones.
- * @param {Sheet} sheet Its answers gain what is said of its rows now, by their hashes.
+ * @param {Sheet} sheet
  */
-export function withoutFootnotes({ rows, mapping, answers, problems, rowAnswers, rowHash }) {
+export function withoutFootnotes(sheet) {
+  const { rows, mapping, answers, makesCodes, problems, rowAnswers, saidOfRow } = sheet;
   const [codeColumn] = mapping.code;
-  const { rows: known = {} } = answers;
-  const mayMakeCodes = answers.makeCodes || (!codeColumn && !answers.named.code);
+  const mayMakeCodes = makesCodes || (!codeColumn && !headersFor(answers, 'code'));
   const odd = new Set(mayMakeCodes ? oddRows(rows) : []);
-  const hasKnown = Object.values(known).includes('skip');
   return rows.filter((row) => {
-    const said = rowAnswers[row.number];
     const isOdd = odd.has(row) && !(codeColumn && textAt(row, codeColumn));
-    if (said === 'skip') known[rowHash(row)] = 'skip';
-    else if (said && (isOdd || hasKnown)) known[rowHash(row)] = 'guest';
-    if (!said && !isOdd && !hasKnown) return true;
-
-    if (isOdd && rowAnswers['*=guest']) known[rowHash(row)] ??= 'guest';
-    const answer = known[rowHash(row)];
+    const answer = saidOfRow(row, isOdd && Boolean(rowAnswers['*=guest']));
     if (answer || !isOdd) return answer !== 'skip';
     const text = `Is row ${row.number} a guest? It has only ${listSome(filledCells(row), quote, 3)}.`;
     problems.ask(
       new Problem(text, [
-        choice('No, leave it out', ['--row', `${row.number}=skip`]),
-        choice('Yes', ['--row', `${row.number}=guest`]),
-        ...(odd.size > 1 ? [choice('Yes, as is every such row', ['--row', '*=guest'])] : []),
+        choice('No, leave it out', asRow(row.number, 'skip')),
+        choice('Yes', asRow(row.number, 'guest')),
+        ...(odd.size > 1 ? [choice('Yes, as is every such row', asRow(ANY, 'guest'))] : []),
       ]),
     );
     return false;
   });
+}
+
+/**
+ * Asks about rows that may be one family's, sent twice. A list with neither times of sending nor
+ * seats has a row for each person, so namesakes are usual there.
+ * @param {Sheet} sheet
+ * @param {boolean} isForm It has the time at which each row was sent.
+ */
+export function askAboutRepeats({ rows, mapping, problems, rowAnswers, saidOfRow }, isForm) {
+  const hasSeats = mapping.partySize.length + mapping.companions.length > 0;
+  if (!isForm && !hasSeats) return;
+  const nameOf = (/** @type {Row} */ row) =>
+    mapping.holderName
+      .flat()
+      .map((column) => textAt(row, column))
+      .join(' ')
+      .trim();
+  /** @type {Map<string, Row[]>} */
+  const bySender = new Map();
+  for (const row of rows) {
+    const address = row.cells[addressIndex(row)]?.trim().toLowerCase() ?? '';
+    const name = wordKey(nameOf(row));
+    const sender = isForm && hasSeats && address ? address : `${name}\n${address}`;
+    if (name && (isForm || address) && !bySender.get(sender)?.push(row))
+      bySender.set(sender, [row]);
+  }
+  const needsCode = (/** @type {Row} */ row) => !mapping.code.some((column) => textAt(row, column));
+  const repeats = [...bySender.values()].filter(
+    (same) =>
+      same.length > 1 &&
+      same.filter((row) => needsCode(row) && !saidOfRow(row, Boolean(rowAnswers['*=guest'])))
+        .length > 0,
+  );
+  const shown = [
+    mapping.partySize,
+    mapping.companions,
+    mapping.date,
+    mapping.status,
+    mapping.note,
+  ].flat();
+  for (const same of repeats.slice(0, 5 * LONGEST_LIST)) {
+    const keep = (/** @type {Row} */ kept) =>
+      choice(
+        `Keep only row ${kept.number}: ${listSome([nameOf(kept), ...shown.map((column) => textAt(kept, column))].filter(Boolean), quote)}`,
+        ...same.filter((row) => row !== kept).map((row) => asRow(row.number, 'skip')),
+      );
+    const text = `Rows ${listSome(same, ({ number }) => String(number))} may all be from ${quote(nameOf(same[0]))}. Which count?`;
+    problems.ask(
+      new Problem(text, [
+        ...same.slice(-LONGEST_LIST).reverse().map(keep),
+        choice('Each gets its own ticket', ...same.map((row) => asRow(row.number, 'guest'))),
+        ...(repeats.length > 1 ? [choice('So does every such row', asRow(ANY, 'guest'))] : []),
+      ]),
+    );
+  }
+}
+
+/**
+ * Makes the function that gives the organizer's word on a row. It is remembered by the row's hash,
+ * so it holds when the row moves.
+ * @param {Pick<Sheet, 'rows' | 'answers' | 'rowAnswers' | 'rowHash' | 'learnt'>} sheet
+ * @returns {Sheet['saidOfRow']}
+ */
+export function rowMemory({ rows, answers, rowAnswers, rowHash, learnt }) {
+  const known = new Map(allAbout(answers, 'knownRow').map(({ of, is }) => [of, is]));
+  if (known.size + Object.keys(rowAnswers).length === 0) return () => undefined;
+  // Rows that are alike in every cell are told apart by their order.
+  const seen = new Map();
+  const keys = new Map(
+    rows.map((row) => {
+      const hash = rowHash(row);
+      const before = seen.get(hash) ?? 0;
+      seen.set(hash, before + 1);
+      return [row, before ? `${hash}.${before}` : hash];
+    }),
+  );
+  return (row, isGuestUnlessKnown) => {
+    const [of = '', given] = [keys.get(row), rowAnswers[row.number]];
+    const is = given
+      ? given === 'skip'
+        ? given
+        : 'guest'
+      : (known.get(of) ?? (isGuestUnlessKnown ? 'guest' : undefined));
+    if (is && is !== known.get(of)) learnt.push({ about: 'knownRow', of, is });
+    if (is) known.set(of, is);
+    return is;
+  };
 }

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { headersFor } from './answers.js';
 import { HEADER_SEARCH_ROWS } from './limits.js';
 import { vocabulary, wordKey } from './vocabulary.js';
 
@@ -8,7 +9,7 @@ import { vocabulary, wordKey } from './vocabulary.js';
  * @typedef {{number: number, cells: string[], width: number}} Row
  */
 /** @typedef {{index: number, header: string, role?: string, named?: boolean}} Column */
-/** @typedef {{named: import('./answers.js').NamedColumns, knownHashes: Set<string>}} Clues */
+/** @typedef {{given: import('./answers.js').Answer[], knownHashes: Set<string>}} Clues */
 
 /**
  * English only: under other headers the import asks. An order's number or a row's id is never
@@ -65,7 +66,9 @@ const ROLE_BY_HEADER = vocabulary([
   ['companions', 'Plus ones, Additional guests, Extra guests, Companions'],
   ['doorText', 'Check-in text'],
   ['attention', 'Requires special attention'],
-  ['other', 'Checked out, Automatically checked in, Email, Notes, QR image'],
+  ['other', 'Checked out, Automatically checked in, Notes'],
+  ['contact', 'Email, Email address, QR image'],
+  ['timestamp', 'Timestamp, Completion time, Last modified time, Submitted at, Submission date'],
 ]);
 
 /**
@@ -124,13 +127,14 @@ export function headedBy(columns, name) {
  * @param {Clues} clues
  * @returns {{row: Row, hasCode: boolean, score: number} | undefined}
  */
-export function findHeader(rows, { named, knownHashes }) {
-  const wanted = named.code ?? named.holderName ?? [];
+export function findHeader(rows, { given, knownHashes }) {
+  const code = headersFor(given, 'code');
+  const wanted = code ?? headersFor(given, 'holderName') ?? [];
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => {
     const columns = columnsOf(row);
     const isSettled =
       knownHashes.has(hashOf(columns)) || wanted.some((name) => headedBy(columns, name).length > 0);
-    const hasCode = isSettled || (!named.code && columns.some(({ role }) => role === 'code'));
+    const hasCode = isSettled || (!code && columns.some(({ role }) => role === 'code'));
     const known = new Set(columns.filter(({ role }) => role).map(({ header }) => header)).size;
     // Headers in an unread language have only this to show: many cells, and none with a digit.
     const wordy = columns.some(({ header }) => /[\d@]/.test(header)) ? 0 : columns.length;

@@ -1,4 +1,5 @@
 import { getHeapStatistics } from 'node:v8';
+import { Refusal } from '../refusal.js';
 import { count } from '../wording.js';
 
 export const MAX_ROWS = 1_000_000;
@@ -15,13 +16,16 @@ export const HEADER_SEARCH_ROWS = 50;
 const SPLIT = 'Split it, and import each part with --missing keep.';
 
 export const tooManyRows = () =>
-  new Error(`The file has more than ${count(MAX_ROWS, 'row')}. ${SPLIT}`);
+  new Refusal('invalid', `The file has more than ${count(MAX_ROWS, 'row')}. ${SPLIT}`);
 
 export const tooLarge = () =>
-  new Error(`The file holds more than ${MAX_BYTES / 1024 / 1024} MB of data. ${SPLIT}`);
+  new Refusal(
+    'invalid',
+    `The file holds more than ${MAX_BYTES / 1024 / 1024} MB of data. ${SPLIT}`,
+  );
 
 export const tooManyCells = () =>
-  new Error(`The file has more than ${count(MAX_CELLS, 'cell')}. ${SPLIT}`);
+  new Refusal('invalid', `The file has more than ${count(MAX_CELLS, 'cell')}. ${SPLIT}`);
 
 /** The bytes of memory that a whole import takes for a row, besides its cells. */
 export const ROW_COST = 1200;
@@ -33,7 +37,8 @@ const HEAP_LIMIT = getHeapStatistics().heap_size_limit;
  */
 export function needMemory(bytes) {
   if (bytes <= HEAP_LIMIT * 0.75) return;
-  throw new Error(
+  throw new Refusal(
+    'invalid',
     `The file is too large for the ${count(Math.round(HEAP_LIMIT / 2 ** 20))} MB of memory that Node has here. ` +
       `${SPLIT} Or give Node more, as with NODE_OPTIONS=--max-old-space-size=4096.`,
   );
@@ -41,7 +46,8 @@ export function needMemory(bytes) {
 
 /** @param {string} place */
 export const tooWide = (place) =>
-  new Error(
+  new Refusal(
+    'invalid',
     `The file has more than ${count(MAX_COLUMNS, 'column')}: ${place} is filled beyond them. ` +
       'Delete the columns that the import does not need.',
   );

@@ -43,8 +43,8 @@ export function noteReader(columns, cellOf) {
  * @param {Column} column
  * @param {string} text
  */
-function lineOf({ header, role, named }, text) {
-  if (!text || (!named && standingOf(text) === 'unstated')) return '';
+function lineOf({ header, role }, text) {
+  if (standingOf(text) === 'unstated') return '';
   if (role === 'attention') return answerOf(text) === false ? '' : header;
   const label = header.replace(/\s+/g, ' ').replace(HEADER_TAIL, '');
   if (BARE_HEADER.test(label) || ` ${text} `.toLowerCase().includes(` ${label.toLowerCase()} `)) {

@@ -1,4 +1,4 @@
-/** The import's options, written so that they can be pasted into a shell. */
+/** Answers as the command's options, written so that they can be pasted into a shell. */
 
 /**
  * A word as it can be pasted into a shell.
@@ -9,19 +9,19 @@ export function shellWord(value) {
   return /["$`!]|\\(\\|$)/.test(text) ? `'${text.replaceAll("'", `'\\''`)}'` : `"${text}"`;
 }
 
-/**
- * @param {string} name
- * @param {string} value
- */
-export const option = (name, value) => `${name} ${shellWord(value)}`;
+/** @param {import('./answers.js').Answer} answer */
+export function optionOf({ about, of, word, is }) {
+  if (about === 'makeCodes') return '--make-codes';
+  if (about === 'yes') return '--yes';
+  if (about === 'missing') return `--missing ${is}`;
+  if (about === 'dateOrder') return `--date-order ${is}`;
+  if (about === 'column' && is === 'nothing') return `--ignore ${shellWord(of ?? '')}`;
+  if (about === 'column') return `--column ${shellWord(`${is}=${of}`)}`;
+  if (about === 'only') return `--only ${shellWord(`${of}=${word}`)}`;
+  const subject = [of, word].filter((part) => part !== undefined).join(':');
+  return `--${about} ${shellWord(subject ? `${subject}=${is}` : is)}`;
+}
 
-/** @param {import('./problems.js').Option[]} options */
-export const optionsText = (options) =>
-  options
-    .map(([name, value]) => {
-      if (value === undefined) return name;
-      return ['--missing', '--date-order'].includes(name)
-        ? `${name} ${value}`
-        : option(name, value);
-    })
-    .join(' ');
+/** @param {import('./answers.js').Answer[]} answers */
+export const optionsText = (answers) =>
+  answers.flatMap((answer) => (answer.about === 'knownRow' ? [] : optionOf(answer))).join(' ');

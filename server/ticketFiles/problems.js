@@ -1,63 +1,37 @@
-import { Refusal } from '../refusal.js';
 import { count, LONGEST_LIST, quote } from '../wording.js';
 import { optionsText } from './optionText.js';
 
-/** @typedef {[name: string, value?: string]} Option One of the command's. */
-/**
- * One answer to a question, as the options that give it.
- * @typedef {object} Choice
- * @property {string} label
- * @property {Option[]} options
- * @property {string} [more] Further options that it needs, which a terminal asks for in turn.
- */
-/** @typedef {{problem: Problem, total: number, examples: string[]}} Finding */
+/** @import {Answer} from './answers.js' */
+/** @typedef {{label: string, answers: Answer[], more?: string}} Choice `more` has further options that it needs. */
+/** @typedef {{text: string, examples: string[], choices: Choice[]}} Question With no choices, it is a fault. */
+
+/** @type {(label: string, ...answers: Answer[]) => Choice} */
+export const choice = (label, ...answers) => ({ label, answers });
+
+/** @param {Choice} choice */
+const describeChoice = ({ label, answers, more }) =>
+  `  ${label}: ${optionsText(answers)}${more ? ` ${more}` : ''}`;
 
 /** What is wrong with a file, or with `choices`, a question about it. */
 export class Problem {
   /**
    * @param {string} text
    * @param {Choice[]} [choices]
-   * @param {{listed?: string, only?: 'terminal' | 'followUp'}} [form] `listed` stands for the text
-   *   and the choices in a refusal. With `only`, the import can do without an answer, and asks only
-   *   on a terminal, or only there after another question.
+   * @param {{listed?: string, isInTable?: boolean}} [form] `listed` stands for the text and the
+   *   choices in the command's refusal, where several problems may share it.
    */
-  constructor(text, choices = [], { listed, only } = {}) {
+  constructor(text, choices = [], { listed, isInTable = false } = {}) {
     this.text = text;
     this.choices = choices;
-    this.only = only;
+    this.isInTable = isInTable;
     this.advice = listed ?? [text, ...choices.map(describeChoice)].join('\n');
-  }
-}
-
-/** @param {Choice} choice */
-const describeChoice = ({ label, options, more }) =>
-  `  ${label}: ${optionsText(options)}${more ? ` ${more}` : ''}`;
-
-/** @param {Finding} finding */
-export function exampleLines({ total, examples }) {
-  const more = total - examples.length;
-  return [...examples, ...(more ? [`  and ${count(more)} more`] : [])];
-}
-
-/** Lists every fault and question at once, for a caller that cannot ask them. */
-export class Unsettled extends Refusal {
-  /**
-   * @param {Finding[]} findings
-   * @param {string[]} [preface]
-   */
-  constructor(findings, preface = []) {
-    const sections = findings
-      .filter(({ problem }) => !problem.only)
-      .map((finding) => [finding.problem.advice, ...exampleLines(finding)].join('\n'));
-    super('invalid', ['Nothing was imported.', ...preface, ...sections].join('\n\n'));
-    this.findings = findings;
   }
 }
 
 /** Gathers every problem of a file, with its rows, so that one round of mending is enough. */
 export class Problems {
-  /** @type {Map<string, Finding>} */
-  #byAdvice = new Map();
+  /** @type {Map<string, {problem: Problem, total: number, examples: string[]}>} */
+  #byText = new Map();
 
   /**
    * @param {Problem} problem
@@ -68,42 +42,46 @@ export class Problems {
   add(problem, rowNumber, text, remark) {
     const found = this.ask(problem);
     if (++found.total > LONGEST_LIST) return;
-    found.examples.push(`  row ${rowNumber}: ${quote(text)}${remark ? `, ${remark}` : ''}`);
+    found.examples.push(`row ${rowNumber}: ${quote(text)}${remark ? `, ${remark}` : ''}`);
   }
 
   /** @param {Problem} problem One that is about no single row. */
   ask(problem) {
-    const found = this.#byAdvice.get(problem.advice) ?? { problem, total: 0, examples: [] };
-    this.#byAdvice.set(problem.advice, found);
+    const found = this.#byText.get(problem.text) ?? { problem, total: 0, examples: [] };
+    this.#byText.set(problem.text, found);
     return found;
   }
 
   get isEmpty() {
-    return [...this.#byAdvice.values()].every(({ problem }) => problem.only);
+    return this.#byText.size === 0;
+  }
+
+  /** @returns {Question[]} All that the table of columns does not ask. */
+  get questions() {
+    return [...this.#byText.values()]
+      .filter(({ problem }) => !problem.isInTable)
+      .map(({ problem: { text, choices }, ...rows }) => ({ text, choices, examples: shown(rows) }));
   }
 
   /**
+   * Every fault and question with the options that settle it, for a caller that cannot ask.
    * @param {string[]} [preface]
-   * @param {(problem: Problem) => boolean} [isWanted] Of the questions that need no answer.
    */
-  throwIfAny(preface, isWanted = () => false) {
-    const open = [...this.#byAdvice.values()].filter(
-      ({ problem }) => !problem.only || isWanted(problem),
-    );
-    if (open.length > 0) throw new Unsettled(open, preface);
+  refusal(preface = []) {
+    /** @type {Map<string, {total: number, examples: string[]}>} */
+    const byAdvice = new Map();
+    for (const { problem, total, examples } of this.#byText.values()) {
+      const rows = byAdvice.get(problem.advice) ?? { total: 0, examples: [] };
+      byAdvice.set(problem.advice, {
+        total: rows.total + total,
+        examples: [...rows.examples, ...examples].slice(0, LONGEST_LIST),
+      });
+    }
+    const sections = [...byAdvice].map(([advice, rows]) => [advice, ...shown(rows)].join('\n  '));
+    return ['Nothing was imported.', ...preface, ...sections].join('\n\n');
   }
 }
 
-/**
- * @param {string} label
- * @param {Option[]} options
- * @returns {Choice}
- */
-export const choice = (label, ...options) => ({ label, options });
-
-/**
- * @param {import('./answers.js').Field} field
- * @param {string} header
- * @returns {Option}
- */
-export const asColumn = (field, header) => ['--column', `${field}=${header}`];
+/** @param {{total: number, examples: string[]}} rows */
+const shown = ({ total, examples }) =>
+  total > examples.length ? [...examples, `and ${count(total - examples.length)} more`] : examples;

@@ -1,38 +1,64 @@
 import { isDeepStrictEqual } from 'node:util';
 import { OWN_EXPORT } from '../domain/tickets/fileBlocks.js';
+import { Refusal } from '../refusal.js';
+import { isMadeCode } from '../domain/tickets/madeCodes.js';
 import { addressIndex } from './addresses.js';
-import { mergeAnswers, NO_ANSWERS, withHeader } from './answers.js';
+import {
+  allAbout,
+  ANY,
+  asColumn,
+  headersFor,
+  MAKE_CODES,
+  OTHER_EVENT,
+  settingOf,
+  withAnswers,
+} from './answers.js';
+import { isStatusMeaning } from './cellWords.js';
 import { oneForEachCheckpoint } from './checkIns.js';
+import { columnTable, isTimestamp } from './columnTable.js';
 import { askForNames, mapColumns, settleCode } from './columns.js';
 import { isTicketExport, refuseGarbledExport } from './csvExport.js';
-import { ofThisEvent, withoutFootnotes, withoutRemarks } from './guestRows.js';
+import {
+  askAboutRepeats,
+  ofThisEvent,
+  rowMemory,
+  withoutFootnotes,
+  withoutRemarks,
+} from './guestRows.js';
 import { columnsOf, findHeader, hashOf, headedBy, textAt } from './headers.js';
 import { MAX_ROWS, tooManyRows } from './limits.js';
-import { choice, Problem, Problems } from './problems.js';
+import { choice, Problem } from './problems.js';
 import { shapeChecker } from './rowShape.js';
 import { ticketReader } from './ticketRow.js';
-import { askAboutUnread } from './unreadColumns.js';
 import { wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
-/** @import {Answers} from './answers.js' */
+/** @import {Answer} from './answers.js' */
 /** @import {Sheet} from './ticketRow.js' */
 /** @import {ImportMemory, KnownList} from '../domain/tickets/importMemory.js' */
 /** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
 /**
- * @typedef {Pick<Sheet, 'event' | 'checkpoints' | 'now' | 'memory' | 'rowAnswers'>
- *   & {given: Answers, onProgress?: (checked: number, total: number) => void}} ReadOptions
+ * @typedef {Pick<Sheet, 'event' | 'checkpoints' | 'now' | 'memory' | 'problems'>
+ *   & {given: Answer[], onProgress?: (checked: number, total: number) => void}} ReadOptions
  */
 /** @typedef {ReturnType<typeof readTicketList>} TicketList */
 
 const REPEATED = new Problem(
   'These codes are given more than once. Keep one row for each ticket or, if this is not the ' +
-    'column of ticket codes, name the right one with --column.',
+    'column of ticket codes, choose the right one.',
 );
 /** @type {Record<string, string>} The columns of this command's export that other files do not have. */
-const OWN_ROLES = { note: 'note', othername: 'otherName', entries: 'entries' };
-const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came', 'reason', 'attention'];
+const OWN_ROLES = {
+  note: 'note',
+  othername: 'otherName',
+  entries: 'entries',
+  reason: 'reason',
+  attention: 'flag',
+};
+const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came'];
+/** Answers about these hold for one import. */
+const NOT_REMEMBERED = ['row', 'missing', 'yes', 'sheet', 'encoding'];
 
 /**
  * What helps to find a file's header.
@@ -40,7 +66,7 @@ const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came', 'reason',
  * @returns {import('./headers.js').Clues}
  */
 export const cluesOf = ({ given, memory }) => ({
-  named: given.named,
+  given,
   knownHashes: new Set(memory.lists.keys()),
 });
 
@@ -50,47 +76,49 @@ export const cluesOf = ({ given, memory }) => ({
  * @param {ReadOptions} options
  */
 export function readTicketList(table, options) {
-  const { given, memory, onProgress, ...setting } = options;
+  const { given, onProgress, ...setting } = options;
+  const { memory, problems } = setting;
   const { rows, source, delimiter } = table;
   const header = findHeader(rows, cluesOf(options))?.row;
-  if (!header) throw new Error('The file is empty. Export the ticket list again.');
+  if (!header) throw new Refusal('invalid', 'The file is empty. Export the ticket list again.');
   const body = rows.slice(rows.indexOf(header) + 1);
   if (body.length > MAX_ROWS) throw tooManyRows();
 
   const headed = columnsOf(header);
   const headersHash = hashOf(headed);
-  const earlier = /** @type {Answers | undefined} */ (memory.lists.get(headersHash)?.answers);
+  const earlier = memory.lists.get(headersHash)?.answers;
   const isOwnExport = isTicketExport(header.cells);
   if (isOwnExport) refuseGarbledExport(table);
   const columns = isOwnExport ? ownColumns(headed) : [...headed, ...unheaded(header, body)];
-  const answers = mergeAnswers(earlier ?? NO_ANSWERS, {
-    ...given,
-    values: given.values.map((value) => withHeader(value, columns)),
-    only: given.only?.map((only) => ({
-      ...only,
-      header: headedBy(columns, only.header)[0]?.header ?? only.header,
-    })),
-  });
-  const problems = new Problems();
+  const answers = withAnswers(
+    earlier ?? [],
+    given.map((answer) => underHeader(answer, columns)),
+  );
   const mapping = mapColumns(columns, answers, problems);
   if (isOwnExport) mapping.holderName.length = Math.min(mapping.holderName.length, 1);
 
+  const makesCodes = Boolean(settingOf(answers, 'makeCodes'));
+  const rowAnswers = Object.fromEntries(
+    allAbout(answers, 'row').map(({ of, is }) => [of === ANY ? `${of}=${is}` : of, is]),
+  );
+  /** @type {Answer[]} */
+  const learnt = [];
+  const rowsSaid = { rows: body, answers, rowAnswers, learnt, rowHash: rowHasher(headed, memory) };
   /** @type {Sheet} */
   const sheet = {
-    ...{ ...setting, memory, columns, mapping, answers, earlier, isOwnExport, problems },
-    rows: body,
-    rowHash: rowHasher(headed, memory),
+    ...{ ...setting, ...rowsSaid, columns, mapping, earlier, isOwnExport, makesCodes },
+    isGuestList: lacksOwnCodes(body, mapping, answers, makesCodes),
+    saidOfRow: rowMemory(rowsSaid),
   };
   settleCode(sheet);
-  askForNames(sheet);
+  const mayHaveNames = askForNames(sheet);
   const [codeColumn] = mapping.code;
-  const { makeCodes } = answers;
   const hasCode = (/** @type {Row} */ row) => Boolean(codeColumn && textAt(row, codeColumn));
 
-  if (!isOwnExport) sheet.rows = withoutRemarks(body, header, codeColumn, makeCodes);
+  if (!isOwnExport) sheet.rows = withoutRemarks(body, header, codeColumn, makesCodes);
   const entries = (sheet.rows = withoutFootnotes(sheet));
   const ownRows = (sheet.rows = ofThisEvent(sheet));
-  if (codeColumn && !makeCodes) sheet.rows = ownRows.filter(hasCode);
+  if (codeColumn && !makesCodes) sheet.rows = ownRows.filter(hasCode);
   const known = knownList(sheet, headed);
   const { width } = header;
   const checkShape = delimiter ? shapeChecker(entries, { width, delimiter, mapping }) : undefined;
@@ -102,21 +130,25 @@ export function readTicketList(table, options) {
   /** @type {Map<number, SourceTicket>} */
   const ticketByRow = new Map();
   const narrowRows = [];
-  let hasAllCodes = Boolean(codeColumn || makeCodes);
+  let hasAllCodes = Boolean(codeColumn || makesCodes);
   for (const [index, row] of entries.entries()) {
     onProgress?.(index + 1, entries.length);
     const misshapen = checkShape?.(row);
     if (misshapen) problems.add(misshapen, row.number, row.cells.join(delimiter));
-    else if (!isOwn[row.number] || (codeColumn && !makeCodes && !hasCode(row))) continue;
+    else if (!isOwn[row.number] || (codeColumn && !makesCodes && !hasCode(row))) continue;
     const ticket = misshapen ? null : ticketOf(row);
     hasAllCodes &&= ticket !== null;
-    if (!ticket || !(ticket.code || (makeCodes && ticket.guest))) continue;
+    if (!ticket || !(ticket.code || (makesCodes && ticket.guest))) continue;
     ticketByRow.set(row.number, gathered.add(ticket));
     if (delimiter && row.width < width) narrowRows.push(row.number);
   }
   const tickets = gathered.finish();
-  askAboutUnread(sheet);
-  if (tickets.length === 0 && problems.isEmpty) problems.ask(noTickets(answers, body));
+  const tableColumns = columnTable(sheet, mayHaveNames);
+  const isForm =
+    sheet.isGuestList &&
+    [...mapping.unread, ...mapping.ignored].some((column) => isTimestamp(column, ownRows));
+  if (sheet.isGuestList) askAboutRepeats(sheet, isForm);
+  if (tickets.length === 0 && problems.isEmpty) problems.ask(noTickets(makesCodes, body));
 
   const otherEventRows = new Set(entries.filter((row) => !isOwn[row.number]));
   const kept = otherEventRows.size > 0 ? body.filter((row) => !otherEventRows.has(row)) : body;
@@ -124,8 +156,9 @@ export function readTicketList(table, options) {
     tickets.some(({ guest }) => guest) && ownRows.find((row) => addressIndex(row) >= 0);
   return {
     ...{ source, mapping, earlier, problems, tickets, narrowRows, ticketByRow },
-    ...{ table, header, rows: kept, isOwnExport },
-    known: { ...known, answers: { ...answers, values } },
+    ...{ table, header, rows: kept, isOwnExport, makesCodes, tableColumns },
+    isGuestList: sheet.isGuestList,
+    known: { ...known, answers: toRemember(sheet, values) },
     hasAllCodes: hasAllCodes && tickets.length > 0,
     skippedRows: kept.filter((row) => !ticketByRow.has(row.number)).map((row) => row.number),
     otherEventRows: otherEventRows.size,
@@ -133,6 +166,56 @@ export function readTicketList(table, options) {
       ? columns.find(({ index }) => index === addressIndex(addressed))
       : undefined,
   };
+}
+
+/**
+ * Gives an answer its header as the file spells it. In "Header:word", both may have colons of their own.
+ * @param {Answer} answer
+ * @param {Column[]} columns
+ * @returns {Answer}
+ */
+function underHeader(answer, columns) {
+  const { about, of, word = '' } = answer;
+  if (about === 'only') return { ...answer, of: headedBy(columns, of ?? '')[0]?.header ?? of };
+  for (const { index } of about === 'value' && !of ? word.matchAll(/:/g) : []) {
+    const [column] = headedBy(columns, word.slice(0, index));
+    if (column) return { ...answer, of: column.header, word: word.slice(index + 1) };
+  }
+  return answer;
+}
+
+/**
+ * @param {Row[]} rows
+ * @param {import('./columns.js').Mapping} mapping
+ * @param {Answer[]} answers
+ * @param {boolean} makesCodes
+ */
+function lacksOwnCodes(rows, { code: [column] }, answers, makesCodes) {
+  if (!column) return !headersFor(answers, 'code');
+  const isOwn = (/** @type {string} */ code) => code && !isMadeCode(code);
+  return makesCodes && rows.filter((row) => isOwn(textAt(row, column))).length * 2 <= rows.length;
+}
+
+/**
+ * A star for "all other columns" or "all other events" is kept as those that this file has. One
+ * that is filled only later is then still asked about.
+ * @param {Sheet} sheet
+ * @param {Answer[]} statuses Its words' meanings, each with its header.
+ */
+function toRemember({ answers, learnt, mapping, rows }, statuses) {
+  const filled = () => mapping.ignored.filter((column) => rows.some((row) => textAt(row, column)));
+  const kept = answers.flatMap((answer) => {
+    const { about, of, word, is } = answer;
+    if (about === 'column' && of === ANY)
+      return filled().map(({ header }) => asColumn('nothing', header));
+    const isReplaced =
+      about === 'value' && (isStatusMeaning(is) || (word === ANY && is === OTHER_EVENT));
+    return isReplaced || NOT_REMEMBERED.includes(about) ? [] : answer;
+  });
+  const subjectOf = (/** @type {Answer} */ { about, of, word, is }) =>
+    [about, of, word, about === 'column' ? is : ''].join('\n');
+  const all = [...kept, ...statuses, ...learnt];
+  return [...new Map(all.map((answer) => [subjectOf(answer), answer])).values()];
 }
 
 /**
@@ -222,18 +305,15 @@ function rowHasher(headed, { hash }) {
 }
 
 /**
- * @param {Answers} answers
+ * @param {boolean} makesCodes
  * @param {Row[]} body
  */
-function noTickets({ makeCodes }, body) {
+function noTickets(makesCodes, body) {
   if (body.length === 0) return new Problem('The file has no tickets below its header.');
-  return makeCodes
-    ? new Problem(
-        'The file has no tickets: a guest needs a name. Name its column with --column "holderName=Header".',
-      )
-    : new Problem('The file has no tickets: no row has a code.', [
-        choice('Give each guest one', ['--make-codes']),
-      ]);
+  if (makesCodes) return new Problem('The file has no tickets: a guest needs a name.');
+  return new Problem('The file has no tickets: no row has a code.', [
+    choice('Give each guest one', MAKE_CODES),
+  ]);
 }
 
 /** @param {Column[]} columns */

@@ -14,8 +14,9 @@ const STANDING_BY_WORD = vocabulary([
   ['refunded', 'refunded, refund, fully refunded, chargeback, charged back'],
   ['revoked', 'revoked, blocked, banned'],
   ['void', 'void, voided, cancelled, canceled, deleted, expired, invalid, inactive, abandoned'],
-  ['void', 'unpaid, not paid, pending, pending payment, payment pending, failed, payment failed'],
-  ['void', 'awaiting payment, awaiting offline payment, pending approval, rejected'],
+  ['unpaid', 'unpaid, not paid, pending, pending payment, payment pending, failed, payment failed'],
+  ['unpaid', 'awaiting payment, awaiting offline payment'],
+  ['void', 'pending approval, rejected'],
   ['void', 'not attending, not going, declined, waitlist, waitlisted, waiting list'],
   ['unstated', ', n/a, null, none, not checked in, not scanned, not used, unused, not arrived'],
 ]);
@@ -28,14 +29,14 @@ const ANSWER_BY_WORD = vocabulary([
 /** @type {Record<string, {yes: Standing, no?: Standing}>} Only a header gives a yes its meaning. */
 const ANSWERS = {
   validIf: { yes: 'valid', no: 'void' },
-  paidIf: { yes: 'valid', no: 'void' },
+  paidIf: { yes: 'valid', no: 'unpaid' },
   voidIf: { yes: 'void' },
   refundedIf: { yes: 'refunded' },
   revokedIf: { yes: 'revoked' },
 };
 
 /** @type {TicketStatus[]} */
-const REFUSALS = ['refunded', 'revoked', 'void'];
+const REFUSALS = ['refunded', 'revoked', 'void', 'unpaid'];
 const ONLY_ZEROS = /^[^\p{L}\d]*0[^\p{L}1-9]*$/u;
 const DATE = /\d[-/.]\d+[-/.]\d|\p{L}{3}.{1,6}\d{4}/u;
 const AMOUNT = /^(\p{Sc}|[A-Z]{3})? ?\d[\d.,' ]* ?(\p{Sc}|[A-Z]{3})?$/u;

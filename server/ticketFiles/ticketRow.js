@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { PARTY_LIMIT } from '../../rules/limits.js';
+import { publicStatus } from '../../rules/verdict.js';
 import { checkTicket, withoutInvisible } from '../domain/tickets/ticketSource.js';
 import { addressIndex, withoutAddresses } from './addresses.js';
 import { readWords } from './cellWords.js';
@@ -10,9 +11,10 @@ import { textAt } from './headers.js';
 import { noteReader, WHOLE_NUMBER_TAIL } from './notes.js';
 import { partyReader } from './party.js';
 import { Problem } from './problems.js';
-import { statusFrom } from './statuses.js';
+import { answerOf, isRefusal, standingOf, statusFrom } from './statuses.js';
 import { validityReader } from './validity.js';
 
+/** @import {Answer} from './answers.js' */
 /** @import {Column, Row} from './headers.js' */
 /** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
@@ -21,8 +23,12 @@ import { validityReader } from './validity.js';
  * @property {Row[]} rows All that may be tickets: some cells are judged by their column.
  * @property {Column[]} columns
  * @property {import('./columns.js').Mapping} mapping
- * @property {import('./answers.js').Answers} answers
- * @property {import('./answers.js').Answers} [earlier] Those of the last file with these headers.
+ * @property {Answer[]} answers
+ * @property {Answer[]} [earlier] Those of the last file with these headers.
+ * @property {Answer[]} learnt What follows from the answers and this file, to be remembered with them.
+ * @property {boolean} makesCodes
+ * @property {boolean} isGuestList It has no codes of its own.
+ * @property {(row: Row, isGuestUnlessKnown: boolean) => string | undefined} saidOfRow `guest` or `skip`.
  * @property {Record<string, string>} rowAnswers What `--row` says, by the row's number, or whole if it has a star.
  * @property {(row: Row) => string} rowHash
  * @property {import('../domain/tickets/importMemory.js').ImportMemory} memory
@@ -38,10 +44,12 @@ const CODE_TO_COME = 'to-come';
 const ROW_WORDS = ['guest', 'new', 'skip'];
 const OWN_ENTRY = /^(\S+Z) (in|out) ([1-9]\d*) ?(.*)$/;
 
-const ADDRESS_AS_CODE = new Problem(
-  'These codes are e-mail addresses, which must not go to phones. Name another column with ' +
-    '--column "code=Header", or leave this one out with --ignore and add --make-codes.',
-);
+const NO_ADDRESSES = 'These codes are e-mail addresses, which must not go to phones.';
+const ADDRESS_AS_CODE = new Problem(NO_ADDRESSES, [], {
+  listed: `${NO_ADDRESSES} Name another column with --column "code=Header", or leave this one out with --ignore and add --make-codes.`,
+});
+/** @param {string} text */
+const isTicked = (text) => standingOf(text) !== 'unstated' && answerOf(text) !== false;
 const NO_ENTRY = new Problem(
   'Under "entries", write each on a line of its own, as in 2027-06-12T19:30:00Z in 2.',
 );
@@ -63,7 +71,7 @@ function unescaped(text) {
  * @param {string} list Which of the event's lists the file is.
  */
 export function ticketReader(sheet, list) {
-  const { rows, mapping, event, isOwnExport, problems, answers, rowAnswers } = sheet;
+  const { rows, mapping, event, isOwnExport, problems, makesCodes, rowAnswers } = sheet;
   const [codeColumn] = mapping.code;
   const rounded = findRounded(codeColumn ? rows.map((row) => textAt(row, codeColumn)) : []);
   const exactText = isOwnExport ? unguard : unescaped;
@@ -141,7 +149,7 @@ export function ticketReader(sheet, list) {
    */
   function guestOf(row) {
     const isNamed = mapping.holderName.flat().some((column) => textAt(row, column));
-    if (!isNamed || !answers.makeCodes) return { code: '' };
+    if (!isNamed || !makesCodes) return { code: '' };
     const address = row.cells[addressIndex(row)];
     const said = rowAnswers[row.number];
     return {
@@ -164,6 +172,12 @@ export function ticketReader(sheet, list) {
       : [...entries, ...checkInsOf(row, readings)];
     const places = readings.flatMap((marks) => (Array.isArray(marks) && marks[0].places) || [])[0];
     const { validFrom, validUntil } = validityOf(row);
+    const status = statusFrom(readings, mapping.status.length);
+    const isRefused = isRefusal(status);
+    const people = partyOf(
+      row,
+      isRefused || readings.some((reading) => reading instanceof Problem),
+    );
     /** @type {SourceTicket} */
     const said = {
       code: code || CODE_TO_COME,
@@ -171,7 +185,7 @@ export function ticketReader(sheet, list) {
       row: row.number,
       holderName: labelOf(row, mapping.holderName),
       ticketType: labelOf(row, mapping.ticketType),
-      status: statusFrom(readings, mapping.status.length),
+      status: people === 0 && !isRefused ? 'void' : status,
       isCleared:
         readings.includes('cleared') &&
         !mapping.status.some(
@@ -181,16 +195,21 @@ export function ticketReader(sheet, list) {
       note: noteOf(row),
       validFrom,
       validUntil,
-      partySize: partyOf(row) ?? places,
+      partySize: people || places,
       buyerName: labelOf(row, mapping.buyerName),
       order: orderOf(row),
       otherName: labelOf(row, [mapping.otherName]),
+      slipGroup: labelOf(row, [mapping.slipGroup]),
+      attention: mapping.attention[0] && Number(isTicked(textAt(row, mapping.attention[0]))),
     };
     const ticket = checkTicket(said, event.id);
     if (typeof ticket === 'string') {
       problems.add(new Problem(ticket), row.number, code || (said.holderName ?? ''));
       return null;
     }
+    const reason = mapping.reason[0] && textAt(row, mapping.reason[0]);
+    if ((reason === 'unpaid' || reason === 'replaced') && publicStatus(reason).status === status)
+      ticket.status = reason;
     if (code === '') return Object.assign(ticket, guestOf(row));
     return code === null ? null : ticket;
   }

@@ -1,8 +1,9 @@
 import XLSX from '@e965/xlsx';
+import { Refusal } from '../refusal.js';
 import { listSome, quote } from '../wording.js';
 import { findHeader } from './headers.js';
 import { MAX_CELLS, MAX_COLUMNS, needMemory, ROW_COST, tooManyCells } from './limits.js';
-import { choice, Problem, Unsettled } from './problems.js';
+import { choice, Problem } from './problems.js';
 import { onlyValues, throwDamaged, unlessDamaged } from './workbookParts.js';
 
 /** @import {Row} from './headers.js' */
@@ -37,21 +38,23 @@ export function readWorkbook(bytes, options) {
  * @param {{name: string, hidden: boolean, rows: Row[]}[]} sheets
  * @param {import('./readTable.js').ReadOptions} options
  */
-function chooseSheet(sheets, { sheet: wanted, ...clues }) {
+function chooseSheet(sheets, { sheet: wanted, problems, ...clues }) {
   const names = (/** @type {typeof sheets} */ some) => listSome(some, ({ name }) => quote(name));
   if (wanted !== undefined) {
     const sheet = sheets.find(({ name }) => name.toLowerCase() === wanted.toLowerCase());
     if (sheet) return sheet;
-    throw new Error(`No sheet is named ${quote(wanted)}. The sheets are ${names(sheets)}.`);
+    throw new Refusal(
+      'invalid',
+      `No sheet is named ${quote(wanted)}. The sheets are ${names(sheets)}.`,
+    );
   }
   const filled = sheets.filter(({ hidden, rows }) => !hidden && rows.length > 0);
   const withCodes = filled.filter(({ rows }) => findHeader(rows, clues)?.hasCode);
   const candidates = withCodes.length > 0 ? withCodes : filled;
   if (candidates.length > 1) {
     const text = `The tickets could be on any of the sheets ${names(candidates)}.`;
-    const choices = candidates.map(({ name }) => choice(quote(name), ['--sheet', name]));
-    const problem = new Problem(text, choices, { listed: `${text} Name one with --sheet.` });
-    throw new Unsettled([{ problem, total: 0, examples: [] }]);
+    const choices = candidates.map(({ name }) => choice(quote(name), { about: 'sheet', is: name }));
+    problems.ask(new Problem(text, choices, { listed: `${text} Name one with --sheet.` }));
   }
   return candidates[0] ?? sheets[0];
 }

@@ -11,6 +11,7 @@ import {
   tooManyRows,
   tooWide,
 } from './limits.js';
+import { Refusal } from '../refusal.js';
 
 const WORKSHEET = /^xl\/worksheets\/[^/]+\.xml$/;
 /** Pictures, comments and the like are neither read nor counted. */
@@ -38,7 +39,7 @@ const ROW_OR_CELL = tags(
 
 /** @returns {never} */
 export function throwDamaged() {
-  throw new Error('The workbook is damaged or cut short. Download or save it again.');
+  throw new Refusal('invalid', 'The workbook is damaged or cut short. Download or save it again.');
 }
 
 /**

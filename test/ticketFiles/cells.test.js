@@ -71,13 +71,16 @@ describe('codes', () => {
 describe('statuses', () => {
   const COLUMNS = [
     ['Status', { Valid: 'valid', PAID: 'valid', 'Checked in': 'valid', '': null, '–': null }],
-    ['Status', { Refunded: 'refunded', revoked: 'revoked', Canceled: 'void', Pending: 'void' }],
-    ['Status', { not_attending: 'void', 'Unpaid.': 'void', 'Not checked in': null }],
+    ['Status', { Refunded: 'refunded', revoked: 'revoked', Canceled: 'void', Pending: 'unpaid' }],
+    ['Status', { not_attending: 'void', 'Unpaid.': 'unpaid', 'Not checked in': null }],
     ['Attending', { Yes: 'valid', No: 'void', '✔️': 'valid', '❌': 'void' }],
     ['Cancelled', { TRUE: 'void', FALSE: null, '2025-03-01 10:00': 'void', '': null }],
     ['Refunded', { yes: 'refunded', no: null, '0.00': null }],
-    ['Paid', { Yes: 'valid', No: 'void' }],
-    ['Paid', { 1: 'valid', 25: 'valid', '$9.50': 'valid', '2025-03-01': 'valid', unpaid: 'void' }],
+    ['Paid', { Yes: 'valid', No: 'unpaid' }],
+    [
+      'Paid',
+      { 1: 'valid', 25: 'valid', '$9.50': 'valid', '2025-03-01': 'valid', unpaid: 'unpaid' },
+    ],
   ];
   for (const [header, expected] of COLUMNS) {
     test(`${header}: ${Object.keys(expected).join(' | ')}`, async () => {

@@ -16,7 +16,7 @@ test('a Hi.Events export is read by its Public ID', async () => {
   assert.deepEqual(await rowsOf('hi-events'), [
     ['A-3FJ8RQ2', 'Inês Duarte', 'Day pass', 'valid', null],
     ['A-N5Y2K7W', 'Tom Baird', 'Day pass', 'void', null],
-    ['A-G9D4X6M', 'Mei Tan', 'Weekend', 'void', null],
+    ['A-G9D4X6M', 'Mei Tan', 'Weekend', 'unpaid', null],
     ['A-U2E7S5B', 'Raj Nair', 'Weekend', 'valid', Date.parse('2025-03-04T19:15:30Z')],
   ]);
 });

@@ -11,10 +11,10 @@ const spansOf = async (list, options) =>
 
 describe('notes', () => {
   const guests = [
-    'Code,Table number,Seat,Party size,Diet,Requires special attention',
-    'ABC121,14.0,B12,3,Nut allergy,Yes',
-    'ABC122,Top table,,1,,No',
-    'ABC123,-,,,Vegan,',
+    'Name,Code,Table number,Seat,Party size,Diet,Requires special attention',
+    'Ann,ABC121,14.0,B12,3,Nut allergy,Yes',
+    'Bo,ABC122,Top table,,1,,No',
+    'Cy,ABC123,-,,,Vegan,',
   ].join('\n');
 
   test('seat, table and special attention are read unasked, and nothing else', async () => {
@@ -50,6 +50,13 @@ describe('validity', () => {
     assert.deepEqual(await spansOf(list), [
       [berlin('2026-06-12T00:00'), berlin('2026-06-13T23:59:59.999')],
       [null, berlin('2026-06-12T21:00')],
+    ]);
+  });
+
+  test('in a daily event, a date with no time runs from 06:00 to 06:00', async () => {
+    const list = 'Code,Valid from,Valid until\nABC121,2026-06-12,2026-06-13';
+    assert.deepEqual(await spansOf(list, { event: { ...EVENT, daily: true } }), [
+      [berlin('2026-06-12T06:00'), berlin('2026-06-14T06:00') - 1],
     ]);
   });
 
@@ -134,8 +141,8 @@ describe('validity', () => {
     const list = listWith('Start date', ['2026-06-12 19:30', '2026-06-13 19:30']);
     await assertRefused(list, /several days/, { event });
     assert.deepEqual(await spansOf(list, { event, named: { date: ['Start date'] } }), [
-      [berlin('2026-06-12T00:00'), berlin('2026-06-13T06:00')],
-      [berlin('2026-06-13T00:00'), berlin('2026-06-14T06:00')],
+      [berlin('2026-06-12T06:00'), berlin('2026-06-13T06:00') - 1],
+      [berlin('2026-06-13T06:00'), berlin('2026-06-14T06:00') - 1],
     ]);
   });
 });

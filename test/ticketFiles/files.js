@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { tableReader } from '../../server/ticketFiles/readTable.js';
+import { asColumn, asOnly, asRow, MAKE_CODES } from '../../server/ticketFiles/answers.js';
+import { Problems } from '../../server/ticketFiles/problems.js';
+import { readTable } from '../../server/ticketFiles/readTable.js';
 import { cluesOf, readTicketList } from '../../server/ticketFiles/readTicketFile.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
@@ -31,24 +33,24 @@ export function save(content) {
 export async function readList(content, options = {}) {
   const { named = {}, ignored = [], values = {}, makeCodes, dateOrder, only, places } = options;
   const { event = EVENT, checkpoints = [''], rowAnswers = {}, sheet, encoding } = options;
-  const meanings = Object.entries(values).map(([word, meaning]) => ({ word, meaning }));
-  const given = {
-    named,
-    ignored,
-    values: meanings,
-    makeCodes,
-    dateOrder,
-    only,
-    checkpoints: places,
-  };
-  const memory = { lists: new Map(), hash: (text) => text };
-  const table = await tableReader(save(content))({
-    ...cluesOf({ given, memory }),
-    sheet,
-    encoding,
-  });
-  const list = readTicketList(table, { event, now: NOW, memory, given, checkpoints, rowAnswers });
-  list.problems.throwIfAny();
+  const given = [
+    ...Object.entries({ ...named, nothing: ignored }).flatMap(([use, headers]) =>
+      headers.map((header) => asColumn(use, header)),
+    ),
+    ...Object.entries(values).map(([word, is]) => ({ about: 'value', word, is })),
+    ...(only ?? []).map(({ header, word }) => asOnly(header, word)),
+    ...Object.entries(places ?? {}).map(([of, is]) => ({ about: 'checkpoint', of, is })),
+    ...Object.entries(rowAnswers).map(([row, is]) => asRow(row, is)),
+    ...(makeCodes ? [MAKE_CODES] : []),
+    ...(dateOrder ? [{ about: 'dateOrder', is: dateOrder }] : []),
+  ];
+  const [memory, problems] = [{ lists: new Map(), hash: (text) => text }, new Problems()];
+  const clues = { ...cluesOf({ given, memory }), sheet, encoding, problems };
+  const table = await readTable(Buffer.from(content), clues);
+  const list =
+    problems.isEmpty &&
+    readTicketList(table, { event, now: NOW, memory, given, checkpoints, problems });
+  if (!problems.isEmpty) throw new Error(problems.refusal());
   return list;
 }
 

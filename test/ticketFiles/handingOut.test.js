@@ -18,7 +18,7 @@ const rowsOf = (file) => Papa.parse(readFileSync(file, 'utf8').trim(), { delimit
 test("--out has the organizer's rows whole with their codes, and --images the valid ones' pictures", async () => {
   const event = await newEvent();
   const [out, images] = [newPath('out.csv'), newPath('codes')];
-  await event.import(LIST, '--make-codes', '--out', out, '--images', images);
+  await event.import(LIST, '--make-codes', '--ignore', '*', '--out', out, '--images', images);
   const codes = await event.by('holderName', 'code');
   const [header, zoe, ...others] = rowsOf(out);
   assert.deepEqual(
@@ -63,9 +63,18 @@ test('the written file is the next import, with no options, and may be written o
 test("a workbook is written for .xlsx, and a platform's odd codes keep their text and get safe names", async () => {
   const event = await newEvent();
   const [out, images] = [newPath('out.xlsx'), newPath('codes')];
-  const codes = ['../../up', '000123', '=Qk9+u3/Z', 'ñandú-李-1', 'abcdef', 'ABCDEF'];
+  const codes = [
+    '../../up',
+    '000123',
+    '=Qk9+u3/Z',
+    'ñandú-李-1',
+    'abcdef',
+    'ABCDEF',
+    'a&amp;b<c>',
+    'x_x0041_y',
+  ];
   await event.import(['Code', ...codes], '--out', out, '--images', images);
-  assert.match(await checkin('import', event.eventId, out), /Added 0, changed 0, unchanged 6/);
+  assert.match(await checkin('import', event.eventId, out), /Added 0, changed 0, unchanged 8/);
   const read = await Promise.all(
     readdirSync(images).map((name) => decode(readFileSync(`${images}/${name}`))),
   );
@@ -76,7 +85,8 @@ test('an --out that cannot be written, or would lose rows, stops the import firs
   const event = await newEvent();
   const [own, out] = [newPath('own.csv'), newPath('out.csv')];
   writeFileSync(own, LIST.join('\n'));
-  const importOwn = (...args) => checkin('import', event.eventId, own, '--make-codes', ...args);
+  const importOwn = (...args) =>
+    checkin('import', event.eventId, own, '--make-codes', '--ignore', '*', ...args);
   await assert.rejects(importOwn('--out', newPath('none/out.csv')), /folder is missing/);
   await assert.rejects(importOwn('--out', own), /would lose/);
   await assert.rejects(importOwn('--images', newPath('codes')), /needs --out/);

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { recallImports } from '../../server/domain/tickets/importMemory.js';
-import { planImport, runImport } from '../../server/domain/tickets/importPlan.js';
+import { planImport } from '../../server/domain/tickets/importPlan.js';
+import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { spawnCheckin, startServer } from '../support/server.js';
 import { readList, save } from './files.js';
 
@@ -50,6 +51,7 @@ test("a platform's export reaches the door, and the import says what it did", as
       '  order        "Order #"',
       '  not read     "Order Date", "Email", "Quantity", "Attendee #", "Order Type"',
       'Added 3, changed 0, unchanged 0, skipped 0.',
+      `New (3): "Niamh O'Dea" (0770041223388104001), "Sean O'Dea" (0770041223388104002), "Lena Vogt" (0770041229088104001).`,
       'Check-ins given the time of import, for want of a clear one: 1.',
     ].join('\n'),
   );
@@ -81,7 +83,7 @@ test('a dry run shows the columns, the cards and the changes, and changes nothin
   const list = 'Code,Name,Table,Status,Diet\nABC121,Ann,14,paid,Vegan\nABC122,Bo,,refunded,';
   const report = await importInto(event, list, '--dry-run');
   assert.match(report, /note +"Table"\n +not read +"Diet"/);
-  assert.match(report, /Admit +"ABC121", "Ann", "Table 14"\n +Refunded +"ABC122", "Bo"/);
+  assert.match(report, /"Ann" \(ABC121\): Valid, 1 seat, "Table 14".*"Bo" \(ABC122\): Refunded/s);
   assert.match(report, /Would add 1, change 1.*would ask.*lacks: "ABC120"/s);
   assert.deepEqual(await server.tickets(event.eventId), stored);
 });
@@ -159,10 +161,7 @@ test('a check-in or a revocation made while an import runs outlasts it', async (
 
   const { ticket } = await scan(event, 'ABC121');
   await server.checkin('ticket', 'set', event.eventId, 'ABC122', '--status', 'revoked');
-  await runImport(server.db, event.eventId, plan, [list.known], {
-    now: Date.now,
-    renewImportLock() {},
-  });
+  await applyTickets(server.db, event.eventId, plan.writes, { now: Date.now, source: 'file' });
 
   const [ann, bo] = await server.tickets(event.eventId);
   assert.deepEqual(

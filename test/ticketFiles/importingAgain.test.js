@@ -22,7 +22,7 @@ test('the same file, or one with blanks, writes nothing', async () => {
   await event.import(list);
   const report = await event.import('Code,Name,Status,Checked in\nABC121,,,no\nABC122,,,\n,Di,,');
   assert.deepEqual(await event.tickets(), stored);
-  assert.match(report, /Added 0, changed 0, unchanged 2, skipped 1\.\nSkipped .*: row 4\./);
+  assert.match(report, /Added 0, changed 0, unchanged 2, skipped 1\..*\nSkipped .*: row 4\./s);
   assert.match(report, /Still not valid.*"ABC122"/);
 });
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { eraseTicket } from '../../server/domain/erasure/guests.js';
-import { asOnlyImport } from '../../server/domain/tickets/importMemory.js';
+import { importLock } from '../../server/domain/tickets/importMemory.js';
 import { db, newEvent } from './command.js';
 import { assertRefused, readField } from './files.js';
 
@@ -50,7 +50,7 @@ describe('a made code', { concurrency: 3 }, () => {
 
   test('does not pass to a late namesake, who differs only in an unread column', async () => {
     const event = await newEvent();
-    await event.import('Name,Class,Party size\nAnn Lee,3A,2', MAKE);
+    await event.import('Name,Class,Party size\nAnn Lee,3A,2', MAKE, '--ignore', 'Class');
     const [code] = await event.all('code');
     await event.import('Name,Class,Party size\nAnn Lee,5B,4\nAnn Lee,3A,2');
     assert.equal((await event.by('partySize', 'code'))[2], code);
@@ -128,12 +128,12 @@ describe('a made code', { concurrency: 3 }, () => {
 
 test('an import that has lost its turn writes no more', async () => {
   const { eventId } = await newEvent();
-  await asOnlyImport(db, eventId, async (renewImportLock) => {
-    await renewImportLock();
-    await db.run('UPDATE imports SET held_until = 0 WHERE event_id = ?', eventId);
-    await asOnlyImport(db, eventId, async () => {});
-    await assert.rejects(renewImportLock(), /Another import/);
-  });
+  const [first, second] = [importLock(db, eventId), importLock(db, eventId)];
+  await first.take();
+  await first.renew();
+  await db.run('UPDATE imports SET held_until = 0 WHERE event_id = ?', eventId);
+  await second.take();
+  await assert.rejects(first.renew(), /Another import/);
 });
 
 describe('a row that may be no guest', () => {

@@ -20,7 +20,10 @@ describe('a party', () => {
     );
     assert.deepEqual(sizes, [4, 2, 1, 3]);
     for (const cell of ['0', '2.5', '2 adults, 1 child', '501']) {
-      await assertRefused(listWith('Party size', [cell]), /no party of 1 to 500.*row 2/s);
+      await assertRefused(
+        listWith('Party size', [cell]),
+        /(no known number of people|1 to 500 people).*row 2/s,
+      );
     }
   });
 

@@ -15,14 +15,14 @@ describe('a refusal', { concurrency: 3 }, () => {
       assert.match(await event.import(list), /Still not valid.*"ABC121"/);
       assert.deepEqual(await event.tickets(), stored);
     }
-    assert.deepEqual(await event.all('status'), ['void']);
+    assert.deepEqual(await event.all('status'), ['unpaid']);
   });
 
   test('outlasts an emptied status beside "Refunded: no"', async () => {
     const event = await newEvent();
     await event.import('Code,Status,Refunded\nABC121,Unpaid,no');
     await event.import('Code,Status,Refunded\nABC121,,no');
-    assert.deepEqual(await event.all('status'), ['void']);
+    assert.deepEqual(await event.all('status'), ['unpaid']);
   });
 
   test('is taken back by its own list, also once that has another column', async () => {
@@ -39,7 +39,7 @@ describe('a refusal', { concurrency: 3 }, () => {
     await event.import('Code,Refunded\nABC121,yes\nABC122,yes');
     assert.deepEqual(await event.all('status'), ['refunded', 'refunded']);
     await event.import('Code,Refunded\nABC121,no\nABC122,no', '--yes');
-    assert.deepEqual(await event.all('status'), ['void', 'revoked']);
+    assert.deepEqual(await event.all('status'), ['unpaid', 'revoked']);
   });
 
   test('for being missing outlasts a seating list, but not a return to its own', async () => {

@@ -30,16 +30,19 @@ async function converse({ eventId }, file, dialogue) {
   try {
     let start = 0;
     for (const [question, answer] of dialogue) {
-      await waitFor(start, /\? Answer:.*Stop, and import nothing/s);
+      await waitFor(start, /\? (Answer:.*Stop, and import nothing|[^\n]* gives:.*Nothing)/s);
       const shown = since(start);
       assert.match(shown, question);
-      const choices = shown.slice(shown.lastIndexOf('? Answer:')).split('\n').slice(1);
+      const choices = shown
+        .slice(Math.max(shown.lastIndexOf('? Answer:'), shown.lastIndexOf('gives:\r')))
+        .split('\n')
+        .slice(1);
       const place = choices.findIndex((line) => line.includes(answer));
       assert.ok(place >= 0 || answer === CTRL_C, shown);
       start = screen.length;
       child.stdin.write(answer === CTRL_C ? answer : DOWN.repeat(place) + ENTER);
       if (answer === CTRL_C) break;
-      await waitFor(start, /✔ Answer:/);
+      await waitFor(start, /✔ /);
       start = screen.lastIndexOf('✔');
     }
     const [status] = await closed;
@@ -63,31 +66,31 @@ const guestsOf = async (event) =>
     .map(({ holderName, partySize, status, note }) => [holderName, partySize, status, note]);
 
 test(
-  'a terminal asks one question at a time, and prints the same import as options',
+  'a terminal shows one table, asks about each word, and prints the same import as options',
   ON_LINUX,
   async () => {
     const [event, other] = [await newEvent(), await newEvent()];
     const file = save(FAMILIES);
     const { status, output } = await converse(event, file, [
-      [/what the barcodes hold/, 'make a code'],
-      [/guests' names.*"Zoéaa", "Zoéba"/s, '"Prénom"'],
-      [/more of the name/, '"Nom de famille"'],
-      [/more of the name/, ' No\r'],
-      [/"Régime" holds "Végane"/, 'show on the card'],
-      [/"Personnes" holds "1", "2"/, 'Nothing that the door needs'],
-      [/"Payé" holds/, 'Go back'],
-      [/"Personnes" holds/, 'How many people'],
-      [/"Payé" holds "Oui", "Non", or nothing/, 'paid, valid or cancelled'],
-      [/"Oui" mean under "Payé".*row 2/s, 'is valid'],
+      [
+        /"Prénom" +Name.*"Zoéaa".*"Nom de famille" +Name.*"Personnes" +Seats.*"Payé" +Paid/s,
+        '"Régime"',
+      ],
+      [/"Régime" gives/, 'A note'],
+      [/"Régime" +A note/, '"Teacher"'],
+      [/"Teacher" gives/, 'A note'],
+      [/"Teacher" +A note/, 'All of these are right'],
+      [/"Oui" mean under "Payé".*row 2/s, 'It is unpaid'],
+      [/"Non" mean/, 'Go back'],
+      [/"Oui" mean/, 'is valid'],
       [/"Non" mean/, 'unpaid'],
-      [/an empty cell mean/, 'unpaid'],
-      [/show any other column/, '"Teacher"'],
+      [/an empty cell mean/, 'cancelled'],
     ]);
     assert.equal(status, 0, output);
     const guests = await guestsOf(event);
     assert.deepEqual(guests.slice(0, 3), [
       ['Zoéaa Lefèvreaa', 1, 'valid', 'Régime: Végane\nTeacher: Ms aa'],
-      ['Zoéba Lefèvreba', 2, 'void', 'Teacher: Ms ba'],
+      ['Zoéba Lefèvreba', 2, 'unpaid', 'Teacher: Ms ba'],
       ['Zoéca Lefèvreca', 3, 'void', 'Teacher: Ms ca'],
     ]);
 
@@ -102,8 +105,8 @@ test('stopping at a question imports nothing, and keeps the answers so far', ON_
   const event = await newEvent();
   for (const way of [CTRL_C, 'Stop, and']) {
     const { status, output } = await converse(event, save(FAMILIES), [
-      [/barcodes/, 'make a code'],
-      [/names/, way],
+      [/each column/, 'All of these'],
+      [/"Végane" mean/, way],
     ]);
     assert.equal(status, 1);
     assert.match(output, /Nothing was imported\. The answers so far: --make-codes/);
@@ -139,6 +142,8 @@ test('with no terminal, the one refusal has the options for every question', asy
     'holderName=Prénom',
     '--column',
     'holderName=Nom de famille',
+    '--ignore',
+    '*',
   ];
   assert.match(
     await event.import(`${FAMILIES}\n\nMis à jour le 3 mai`, ...names, ...answers),

@@ -3,10 +3,10 @@ import { truncateSync } from 'node:fs';
 import { test } from 'node:test';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import { tableReader } from '../../server/ticketFiles/readTable.js';
+import { checkin, newEvent } from './command.js';
 import { assertRefused, fixture, read, readField, readList, save } from './files.js';
 
-const readTable = (path, options) => tableReader(path)(options);
+const importPath = async (path) => checkin('import', (await newEvent()).eventId, path);
 const parse = (text) => Papa.parse(text.trim()).data;
 const resave = (text, options) => Papa.unparse(parse(text), options);
 const eachLine = (text, change) =>
@@ -101,8 +101,8 @@ test('a file that holds no ticket list is refused, with the cause', async () => 
   await assertRefused('Code,Name\n', /has no tickets/);
   await assertRefused('%PDF-1.7\n', /not CSV, TSV or \.xlsx/);
   await assertRefused(oldExcel, /not CSV, TSV or \.xlsx/);
-  await assert.rejects(readTable('no-such.csv', { named: {} }), /no-such\.csv: there is no such/);
-  await assert.rejects(readTable('test', { named: {} }), /it is a folder/);
+  await assert.rejects(importPath('no-such.csv'), /no-such\.csv: there is no such/);
+  await assert.rejects(importPath('test'), /it is a folder/);
 });
 
 test('a file past the limits is refused', async () => {
@@ -114,7 +114,7 @@ test('a file past the limits is refused', async () => {
   );
   const large = save('Code\n');
   truncateSync(large, 200 * 1024 * 1024 + 1);
-  await assert.rejects(readTable(large, { named: {} }), /more than 200 MB/);
+  await assert.rejects(importPath(large), /more than 200 MB/);
 });
 
 test('a file is read alike wherever its pieces are cut', async () => {

@@ -53,19 +53,6 @@ export async function* ticketPages(db, event, now) {
   }
 }
 
-/**
- * The tickets that may be handed to a guest: the valid ones whose guest is not erased.
- * @param {import('../../db/queries.js').Queries} db
- * @param {string} eventId
- */
-export async function ticketsToHandOut(db, eventId) {
-  const tickets = [];
-  for await (const page of everyTicket(db, eventId)) {
-    tickets.push(...page.filter(({ status, erased }) => status === 'valid' && !erased));
-  }
-  return tickets;
-}
-
 /** @param {import('../../db/tickets.js').Entry[]} entries The result has the first way in at each checkpoint but the main one. */
 const namedWaysIn = (entries) =>
   checkpointsIn(entries).flatMap(

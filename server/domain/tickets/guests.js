@@ -8,7 +8,7 @@ import { dayOfTicket, daysOf } from './days.js';
 import { searchCodes } from './guestSearch.js';
 import { newCode } from './madeCodes.js';
 import { notesOf } from './sourceWords.js';
-import { addTickets, NO_GUEST, requireTicket, setTicket } from './tickets.js';
+import { addTickets, requireTicket, setTicket } from './tickets.js';
 import { checkTicket, handOver, requireWellFormed } from './ticketSource.js';
 
 /** @import {Database} from '../../db/connection.js' */
@@ -156,7 +156,7 @@ export async function reissueTicket(db, { id: eventId }, oldCode, now) {
         'This ticket comes from a ticketing platform. Reissue it there.',
       );
     }
-    await handOver(tx, eventId, { old, code, left: { ...NO_GUEST, replacedBy: code } }, now);
+    await handOver(tx, eventId, { old, code, left: { replacedBy: code } }, now);
     await removeSourceWords(tx, old.id);
   });
   return code;

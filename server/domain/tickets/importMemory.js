@@ -13,6 +13,7 @@ import {
   takeImport,
 } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
+import { OTHER_EVENT, storedAnswers } from '../../ticketFiles/answers.js';
 import { erasedGuest } from './madeCodes.js';
 import { readWord, writeWord } from './sourceWords.js';
 import { erasedFields } from './tickets.js';
@@ -31,7 +32,7 @@ import { erasedFields } from './tickets.js';
  * @typedef {object} KnownList
  * @property {string} headersHash
  * @property {string} list The source that they are. Only it takes its own refusals back.
- * @property {any} answers
+ * @property {import('../../ticketFiles/answers.js').Answer[]} answers
  * @property {{all: string[], status: string[]} | null} headers
  * @property {Changes | null} changes Those of the last import that made any.
  */
@@ -62,7 +63,7 @@ async function keyedHash(db, eventId) {
 export async function recallImports(db, eventId) {
   const lists = (await listImportAnswers(db, eventId)).map((row) => ({
     ...row,
-    answers: JSON.parse(row.answers),
+    answers: storedAnswers(JSON.parse(row.answers)),
     headers: JSON.parse(row.headers ?? 'null'),
     changes: JSON.parse(row.changes ?? 'null'),
   }));
@@ -94,7 +95,9 @@ export function rememberLists(tx, eventId, lists) {
 export async function copyImportAnswers(tx, fromEventId, toEventId) {
   const copies = [...(await recallImports(tx, fromEventId)).lists.values()].map((known) => ({
     ...known,
-    answers: { ...known.answers, only: undefined, rows: undefined },
+    answers: known.answers.filter(
+      ({ about, is }) => !['only', 'knownRow'].includes(about) && is !== OTHER_EVENT,
+    ),
     changes: null,
   }));
   await rememberLists(tx, toEventId, copies);
@@ -124,32 +127,36 @@ export async function eraseSourceWords(tx, eventId, tickets) {
 }
 
 /**
- * Runs an import once no other is running for the event, in any process.
- * @template T
+ * Lets one import of an event run at a time, in all processes.
  * @param {Database} db
  * @param {string} eventId
- * @param {(renewImportLock: () => Promise<void>) => Promise<T>} work It calls `renewImportLock` before each write.
- * @param {() => void} [onWait]
  */
-export async function asOnlyImport(db, eventId, work, onWait) {
+export function importLock(db, eventId) {
   const holder = randomUUID();
   const lease = () => ({ eventId, holder, now: Date.now(), until: Date.now() + LEASE });
-  const take = () =>
+  const tryToTake = () =>
     db.transaction(async (tx) => {
       await addHashKey(tx, eventId, newKey());
       return takeImport(tx, lease());
     });
-  for (let tries = 0; !(await take()); tries++) {
-    if (tries === 0) onWait?.();
-    await setTimeout(RETRY);
-  }
-  try {
-    return await work(async () => {
+  let isTaken = false;
+  return {
+    /** @param {() => void} [onWait] */
+    async take(onWait) {
+      for (let tries = 0; !(await tryToTake()); tries++) {
+        if (tries === 0) onWait?.();
+        await setTimeout(RETRY);
+      }
+      isTaken = true;
+    },
+    /** Comes before each write. */
+    async renew() {
       if (await db.transaction((tx) => renewImport(tx, lease()))) return;
       throw new Refusal('conflict', 'Another import of this event has begun.');
-    });
-  } finally {
-    // If the database has failed, the lease runs out by itself.
-    await db.transaction((tx) => releaseImport(tx, eventId, holder)).catch(() => {});
-  }
+    },
+    /** If the database has failed, the lease runs out by itself. */
+    async release() {
+      if (isTaken) await db.transaction((tx) => releaseImport(tx, eventId, holder)).catch(() => {});
+    },
+  };
 }

@@ -1,56 +1,53 @@
-import { judgeTicket } from '../../../rules/verdict.js';
-import { listSessionsOf } from '../../db/sessions.js';
 import { fileWordPages, findSourcedTickets } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
-import { pauseForDoors } from '../timeline/versions.js';
-import { blocksOf, wasMissing } from './fileBlocks.js';
-import { rememberLists } from './importMemory.js';
-import { giveCodes } from './madeCodes.js';
+import { blocksOf, OWN_EXPORT, wasMissing } from './fileBlocks.js';
+import { giveCodes, isMadeCode } from './madeCodes.js';
 import { readWord } from './sourceWords.js';
 import { isRepeated, newsOf, staysRefused } from './ticketNews.js';
-import { applyTickets, TICKETS_PER_TRANSACTION } from './ticketSource.js';
+import { isSameSlip } from './tickets.js';
 
-/** @import {Database} from '../../db/connection.js' */
+/** @import {FileWord} from '../../db/ticketImport.js' */
 /** @import {Changes, ImportMemory, KnownList} from './importMemory.js' */
 /** @import {SourceTicket} from './ticketNews.js' */
 
-/** @typedef {{code: string, card: string, values: import('./ticketNews.js').News['values']}} Example */
+/** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'status' | 'partySize' | 'note' | 'validFrom' | 'validUntil' | 'checkedInAt'>} Shown */
+/** @typedef {{code: string, is: Shown, was?: Shown}} Affected A guest whom the report names. */
 /** @typedef {Awaited<ReturnType<typeof planImport>>} ImportPlan */
 
 const MASS_VOID_SHARE = 0.1;
 const MASS_VOID_TICKETS = 20;
-const FIRST_EXAMPLES = 3;
-
-/** @type {Record<string, string>} By reason, else outcome. */
-const CARDS = {
-  admitted: 'Admit',
-  duplicate: 'Duplicate',
-  refunded: 'Refunded',
-  revoked: 'Revoked',
-  void: 'Void',
-  not_yet_valid: 'Not valid yet',
-  expired: 'Expired',
-};
 
 /**
- * Where an event's doors count their entries.
- * @param {Database} db
- * @param {string} eventId
+ * A list that still has a lost ticket's code speaks of the one that replaced it.
+ * @param {SourceTicket[]} tickets
+ * @param {Map<string, FileWord>} stored
+ * @returns {Set<string>} The codes that it has put in.
  */
-export const checkpointsOf = async (db, eventId) => [
-  ...new Set((await listSessionsOf(db, eventId)).map(({ checkpoint }) => checkpoint)),
-];
+function followReissues(tickets, stored) {
+  const replaced = tickets.filter(
+    ({ code, list }) => list !== OWN_EXPORT && stored.get(code)?.replacedBy,
+  );
+  const listed = new Set(replaced.length > 0 ? tickets.map(({ code }) => code) : []);
+  const followed = new Set();
+  for (const ticket of replaced) {
+    let { code } = ticket;
+    for (let next; (next = stored.get(code)?.replacedBy);) code = next;
+    if (listed.has(code) || followed.has(code)) continue;
+    followed.add((ticket.code = code));
+  }
+  return followed;
+}
 
 /**
  * Works out what a file would change, and writes nothing. It fills in the tickets' empty codes.
- * @param {Database} db
- * @param {import('../../db/events.js').Event} event
+ * @param {import('../../db/queries.js').Queries} db
+ * @param {{id: string}} event
  * @param {{tickets: SourceTicket[], known: KnownList}} file
- * @param {{now: number, memory: ImportMemory, missing?: 'keep' | 'void', showsExamples?: boolean, trustsNames?: boolean}} options
+ * @param {{now: number, memory: ImportMemory, missing?: string, trustsNames?: boolean}} options
  */
 export async function planImport(db, event, { tickets, known }, options) {
-  const { now, memory, showsExamples } = options;
-  /** @type {Map<string, import('../../db/ticketImport.js').FileWord>} */
+  const { now, memory } = options;
+  /** @type {Map<string, FileWord>} */
   const unlisted = new Map();
   for await (const page of fileWordPages(db, event.id)) {
     for (const ticket of page) unlisted.set(ticket.code, ticket);
@@ -65,18 +62,24 @@ export async function planImport(db, event, { tickets, known }, options) {
       `Row ${stranger.row} is given a code that the event does not have.`,
     );
   }
+  const reissued = followReissues(tickets, unlisted);
   const { made, doubts } = giveCodes(tickets, unlisted, {
     hash: memory.hash,
     mayBePart: keepsMissing && !options.trustsNames,
   });
 
-  const codeList = () => /** @type {string[]} */ ([]);
-  const [refused, validAgain, stillRefused] = [codeList(), codeList(), codeList()];
+  /** @type {Record<'added' | 'changed' | 'refused' | 'validAgain' | 'stillRefused' | 'needTicket', Affected[]>} */
+  const guests = {
+    added: [],
+    changed: [],
+    refused: [],
+    validAgain: [],
+    stillRefused: [],
+    needTicket: [],
+  };
   const counts = { added: 0, changed: 0, undated: 0 };
   /** @type {Record<'refusals' | 'others', SourceTicket[]>} */
   const writes = { refusals: [], others: [] };
-  /** @type {Example[]} The first few, and the first with each other card. */
-  const examples = [];
   let voided = 0;
   /** @type {Map<string, {from: string, to: string}>} The statuses that change, by code. */
   const moves = new Map();
@@ -88,8 +91,9 @@ export async function planImport(db, event, { tickets, known }, options) {
     const word = unlisted.get(said.code);
     if (!word) return true;
     unlisted.delete(said.code);
-    if (showsExamples || !isRepeated(word, said)) return toFetch.push(said.code) > 0;
-    if (staysRefused(word.status, said)) stillRefused.push(said.code);
+    if (!isRepeated(word, said)) return toFetch.push(said.code) > 0;
+    if (staysRefused(word.status, said))
+      guests.stillRefused.push({ code: said.code, is: { ...said, status: word.status } });
     return false;
   });
   const fetched = await findSourcedTickets(db, event.id, toFetch);
@@ -100,7 +104,12 @@ export async function planImport(db, event, { tickets, known }, options) {
     const stored = storedByCode.get(code);
     if (!stored && !isFirst) moves.set(code, { from: 'new', to: said.status ?? 'valid' });
     if (isFirst && said.status === 'refunded') moves.set(code, { from: 'valid', to: said.status });
-    if (!stored && said.checkedInAt === undefined && !said.checkIns && !showsExamples) {
+    if (!stored) {
+      const guest = { code, is: said };
+      guests.added.push(guest);
+      if (made.has(code) && (said.status ?? 'valid') === 'valid') guests.needTicket.push(guest);
+    }
+    if (!stored && said.checkedInAt === undefined && !said.checkIns) {
       counts.added++;
       writes.others.push(said);
       continue;
@@ -114,33 +123,29 @@ export async function planImport(db, event, { tickets, known }, options) {
     if (stored && stored.status !== values.status) {
       moves.set(code, { from: stored.status, to: values.status });
     }
-    if (isRefused) refused.push(code);
-    if (isRefused && values.status === 'void') voided++;
-    if (stored && stored.status !== 'valid' && values.status === 'valid') validAgain.push(code);
-    if (news.isStillRefused) stillRefused.push(code);
+    if (isRefused && ['void', 'unpaid'].includes(values.status)) voided++;
+    if (!stored) continue;
 
-    if (!showsExamples) continue;
-    const ticket = { ...values, entries: [...(stored?.entries ?? []), ...news.entries] };
-    // What the main door would show once the event has begun.
-    const { outcome, reason } = judgeTicket(
-      ticket,
-      { daily: event.daily, timezone: event.timezone },
-      Math.max(now, event.startsAt),
-    );
-    const card = CARDS[reason ?? outcome];
-    if (examples.length < FIRST_EXAMPLES || !examples.some((example) => example.card === card)) {
-      examples.push({ code, card, values });
-    }
+    const guest = { code, is: { ...values, checkedInAt: news.entries[0]?.at }, was: stored };
+    const isValidAgain = stored.status !== 'valid' && values.status === 'valid';
+    if (news.isChanged)
+      guests[isRefused ? 'refused' : isValidAgain ? 'validAgain' : 'changed'].push(guest);
+    if (news.isStillRefused) guests.stillRefused.push(guest);
+    const isOutdated = !isSameSlip(stored, values) || (isValidAgain && !stored.printed);
+    if (isOutdated && values.status === 'valid' && isMadeCode(code))
+      guests.needTicket.push({ code, is: values });
   }
 
+  /** @type {Shown['status']} */
+  const missingStatus = options.missing === 'void' ? 'void' : 'valid';
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
     .filter((t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(readWord(t.said))))
-    .map(({ code }) => code);
+    .map(({ code, said }) => ({ code, is: { ...readWord(said), status: missingStatus } }));
   /** @type {SourceTicket[]} */
   const absent =
     options.missing === 'void'
-      ? missing.map((code) => ({ code, status: 'absent', list: known.list }))
+      ? missing.map(({ code }) => ({ code, status: 'absent', list: known.list }))
       : [];
   voided += absent.length;
   const isMany = (/** @type {number} */ tickets) =>
@@ -151,8 +156,14 @@ export async function planImport(db, event, { tickets, known }, options) {
 
   return {
     ...counts,
-    ...{ total, made, doubts, missing, refused, validAgain, stillRefused, examples, voided },
-    undoes: undoneImport(memory, moves, keepsMissing ? [] : missing, counts.added),
+    ...{ total, made, reissued, doubts, voided },
+    guests: { ...guests, missing },
+    undoes: undoneImport(
+      memory,
+      moves,
+      keepsMissing ? [] : missing.map(({ code }) => code),
+      counts.added,
+    ),
     /** @type {Changes | null} */
     changes:
       moves.size > 0
@@ -188,26 +199,5 @@ function undoneImport({ lists }, moves, voided, added) {
     const undone = sales.length + statuses.length;
     const isMuch = undone > MASS_VOID_TICKETS || undone * 2 > Object.keys(before).length;
     if (isMuch && undone > Math.max(added, 1)) return { sales, statuses };
-  }
-}
-
-/**
- * Each ticket is judged afresh as it is written, so a scan or a `ticket set` since the plan stays.
- * @param {Database} db
- * @param {string} eventId
- * @param {ImportPlan} plan
- * @param {KnownList[]} lists The file's own, and that of any file which is written from it.
- * @param {{now: () => number, renewImportLock: () => Promise<void>, onProgress?: (done: number, total: number) => void}} options
- */
-export async function runImport(db, eventId, { writes, changes }, [own, ...others], options) {
-  const { now, renewImportLock, onProgress } = options;
-  await renewImportLock();
-  await db.transaction((tx) => rememberLists(tx, eventId, [{ ...own, changes }, ...others]));
-  for (let start = 0; start < writes.length; start += TICKETS_PER_TRANSACTION) {
-    const slice = writes.slice(start, start + TICKETS_PER_TRANSACTION);
-    await renewImportLock();
-    await applyTickets(db, eventId, slice, { now, source: 'file' });
-    onProgress?.(start + slice.length, writes.length);
-    await pauseForDoors();
   }
 }

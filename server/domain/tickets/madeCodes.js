@@ -22,6 +22,10 @@ const MOST_CANDIDATES = 5;
 export const newCode = () =>
   `G-${Array.from({ length: LENGTH }, () => SYMBOLS[randomInt(SYMBOLS.length)]).join('')}`;
 
+const MADE_CODE = new RegExp(`^G-[${SYMBOLS}]{${LENGTH}}$`);
+/** @param {string} code */
+export const isMadeCode = (code) => MADE_CODE.test(code);
+
 /** @param {{holderName?: string | null}} ticket */
 const nameOf = ({ holderName }) =>
   (holderName ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');

@@ -31,8 +31,8 @@ import { joinNotes, notesOf } from './sourceWords.js';
 
 export const NOTE_RULE = `A ticket's notes have at most ${NOTE_MAX_LENGTH} characters in all.`;
 
-/** All that a ticket says of its guest. An erased ticket keeps none of it, and is given none again. */
-export const NO_GUEST = {
+/** All that a ticket says of its guest. An erased or reissued ticket keeps none of it, and is given none again. */
+const NO_GUEST = {
   holderName: '',
   note: '',
   buyerName: '',
@@ -53,9 +53,9 @@ const ON_SLIP = /** @type {const} */ ([
 /** @type {(a: Slip, b: Slip) => boolean} */
 export const isSameSlip = (a, b) => ON_SLIP.every((field) => a[field] === b[field]);
 
-/** @param {Pick<Ticket, 'erased' | 'buyerErased'>} [ticket] */
+/** @param {Pick<Ticket, 'erased' | 'buyerErased' | 'replacedBy'>} [ticket] */
 export const erasedFields = (ticket) =>
-  ticket?.erased ? NO_GUEST : ticket?.buyerErased ? { buyerName: '' } : null;
+  ticket?.erased || ticket?.replacedBy ? NO_GUEST : ticket?.buyerErased ? { buyerName: '' } : null;
 
 /** @type {Omit<TicketValues, 'id' | 'code'>} */
 export const BLANK_TICKET = {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { option } from '../../server/ticketFiles/optionText.js';
+import { shellWord } from '../../server/ticketFiles/optionText.js';
 import { assertRefused, listWith, read, readList } from './files.js';
 
 const DOUBTFUL = {
@@ -57,7 +57,8 @@ const ORDINARY = {
 };
 for (const [header, cells] of Object.entries(ORDINARY)) {
   test(`"${header}" with ${cells.join(' | ')} needs no question`, async () => {
-    assert.equal((await read(listWith(header, cells))).length, cells.length);
+    const tickets = await read(listWith(header, cells), { named: { holderName: [''] } });
+    assert.equal(tickets.length, cells.length);
   });
 }
 
@@ -88,10 +89,10 @@ test('with no known header at all, the one refusal still has every question', as
   ]);
 });
 
-test('a star gives a meaning to every date of a column', async () => {
+test('one answer gives a meaning to every date of a column', async () => {
   const list = listWith('Storniert am', ['', '03.12.2025']);
-  await assertRefused(list, /--value "Storniert am:\*=MEANING"/);
-  const tickets = await read(list, { values: { 'Storniert am:*': 'void' } });
+  await assertRefused(list, /--value "Storniert am:<date>=MEANING"/);
+  const tickets = await read(list, { values: { 'Storniert am:<date>': 'void' } });
   assert.deepEqual(
     tickets.map(({ status }) => status),
     [null, 'void'],
@@ -103,7 +104,7 @@ test(
   { skip: process.platform === 'win32' },
   () => {
     for (const header of ['Paid $5?', 'Guest\'s "state"', 'a`b` \\ !']) {
-      const script = `printf '%s|' ${option('--ignore', header)}`;
+      const script = `printf '%s|' --ignore ${shellWord(header)}`;
       assert.equal(execFileSync('sh', ['-c', script], { encoding: 'utf8' }), `--ignore|${header}|`);
     }
   },

@@ -1,15 +1,20 @@
-/** Asks about each unread column that may say that a ticket is not valid, used, for another date or for several people. */
+/**
+ * The table of columns, and which of them need an answer. In a list with no codes of its own, each
+ * unread one does. Elsewhere it is those that may say that a ticket is not valid, is used, is for
+ * another date or is for several people.
+ */
 import { createRequire } from 'node:module';
 import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
-import { MEANING_HINT, valueOptions } from './cellWords.js';
-import { withCells } from './columns.js';
+import { asColumn, asOnly, FIELDS, USES } from './answers.js';
+import { MEANING_HINT, statusOptions } from './cellWords.js';
 import { dateReader, isDuring, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { sampleOf, textAt } from './headers.js';
-import { option } from './optionText.js';
-import { asColumn, choice, Problem } from './problems.js';
+import { optionOf } from './optionText.js';
+import { choice, Problem } from './problems.js';
 import { answerOf, isRefusal, standingOf } from './statuses.js';
 
+/** @import {Use} from './answers.js' */
 /** @import {Column} from './headers.js' */
 /** @import {Sheet} from './ticketRow.js' */
 
@@ -31,6 +36,20 @@ const REFUSING_TEXT =
 /** An address, or a long run with a digit in it. */
 const IDENTIFIER = /@|:\/\/|^(?=.*\d)[\w+=/-]{5,}$|^\d{5,}[.,]0+$|^\d[.,]\d+E\+\d+$/;
 const SMALL_NUMBER = /^\d\d?(\.0)?$/;
+const TO_THE_SECOND = /\d[-/.]\w+[-/.]\d.*\d:\d\d:(?!00)\d\d/;
+const PHONE_HEADER = /phone|mobil|\b(t[eé]l|cell|handy|m[oó]vil|whatsapp)/i;
+const PHONE_NUMBER = /^'?[+(0](\d[\s()-]*){9,}$/;
+
+// These only choose what the table proposes, which the organizer then confirms or changes.
+const NAME_HEADER = /name|naam|\bnom|prénom|apellido/i;
+const NAME_PART_HEADER =
+  /(first|last|sur|vor|nach|family) ?name|naam|prénom|famille|^nom$|apellido|cognome/i;
+const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/i;
+const GROUP_HEADER = /\b(class|grade|tutor|teacher|year group|klasse?|classe|clase|turma)\b/i;
+const NO_HEADCOUNT = /\b(id|age|year|row|room|paid|price|amount|fee)\b|^(#|no\.?)$/i;
+const COMPANIONS_HEADER = /guest|plus|extra|additional|bring/i;
+const ATTENDING_HEADER = /\b(attend|com(e|ing)\b|join|make it)/i;
+const NOTE_HEADER = /access|needs|diet|allerg|wheelchair|note|comment/i;
 
 /** @type {Set<string> | undefined} */
 let englishWords;
@@ -65,9 +84,34 @@ function isForeign({ header, role }) {
   return words.filter((word) => englishWords?.has(word)).length < words.length / 2;
 }
 
-/** @param {Sheet} sheet */
-export function askAboutUnread(sheet) {
-  const { rows, mapping, problems, columns, event } = sheet;
+/**
+ * Whether a column has the time at which a form was sent. No entry slot is exact to the second.
+ * @param {Column} column
+ * @param {import('./headers.js').Row[]} rows
+ */
+export const isTimestamp = (column, rows) =>
+  column.role === 'timestamp' ||
+  (sampleOf(rows, column, FEW).some((text) => TO_THE_SECOND.test(text)) &&
+    rows.every((row) => /\d:\d\d/.test(textAt(row, column))));
+
+/** @type {(column: Column, texts: string[]) => boolean} */
+function isContact({ role, header }, texts) {
+  const areMost = (/** @type {(text: string) => boolean} */ fits) =>
+    texts.filter(fits).length * 2 > texts.length;
+  return (
+    role === 'contact' ||
+    areMost((text) => !withoutAddresses(text) || PHONE_NUMBER.test(text)) ||
+    (PHONE_HEADER.test(header) && areMost((text) => /(\d\D{0,2}){3}/.test(text)))
+  );
+}
+
+/**
+ * @param {Sheet} sheet
+ * @param {Column[]} mayHaveNames If no names were found.
+ * @returns {import('./answers.js').TableColumn[]} The columns that have any cell.
+ */
+export function columnTable(sheet, mayHaveNames) {
+  const { rows, mapping, problems, columns, event, isGuestList } = sheet;
   const readDate = dateReader(event.timezone);
   /** @type {boolean | undefined} */
   let isForeignSheet;
@@ -77,28 +121,57 @@ export function askAboutUnread(sheet) {
     (isForeign(column) ||
       (isForeignSheet ??= columns.filter(isForeign).length > columns.length / 2));
 
-  /** @type {import('./problems.js').Choice[]} */
-  const notes = [];
-  for (const column of mapping.unread) {
+  const [first = mayHaveNames[0], ...others] = mayHaveNames.filter(({ header }) =>
+    NAME_HEADER.test(header),
+  );
+  const names = [first, ...others.filter(({ header }) => NAME_PART_HEADER.test(header))];
+
+  /**
+   * @param {Column} column An unread one.
+   * @returns {Use | undefined} Undefined if it needs no answer.
+   */
+  function proposalFor(column) {
     const cells = survey(rows, column);
-    if (cells.texts.length === 0) continue;
-    const dates = cells.texts
+    const { texts, refusing } = cells;
+    if (texts.length === 0) return undefined;
+    const dates = texts
       .map((text) => mentionedDates(text, readDate))
       .filter((moments) => moments.length > 0);
-    if (
-      cells.refusing.length > 0 ||
-      mayGiveStatus(column, cells, dates.length > 0, cannotRead) ||
-      mayGiveDate(column, cells, dates, sheet, cannotRead) ||
-      mayGiveParty(column, cells, sheet, cannotRead)
-    ) {
-      problems.ask(question(column, cells, dates, sheet));
-    } else if (sampleOf(rows, column, 3).some(withoutAddresses)) {
-      notes.push(choice(withCells(rows, column), asColumn('note', column.header)));
+    const isDate = mayGiveDate(column, cells, dates, sheet, cannotRead);
+    const isStatus =
+      refusing.length > 0 || mayGiveStatus(column, cells, dates.length > 0, cannotRead);
+    const isParty = mayGiveParty(column, cells, sheet, cannotRead);
+    const isAsked = isGuestList
+      ? refusing.length > 0 || !(isContact(column, texts) || isTimestamp(column, rows))
+      : isDate || isStatus || isParty;
+    if (isAsked) problems.ask(question(column, cells, dates, sheet));
+    if (names.includes(column)) return 'holderName';
+    if (!isAsked) return mayHaveNames.includes(column) ? 'nothing' : undefined;
+
+    const { header, role } = column;
+    const areNumbers = texts.filter((text) => SMALL_NUMBER.test(text)).length * 2 > texts.length;
+    const isDay = (/** @type {string} */ text) =>
+      WEEKDAY.test(text) ||
+      mentionedDates(text, readDate).some((moment) => isDuring(moment, event));
+    if (GROUP_HEADER.test(header)) return 'slipGroup';
+    if (isParty || (areNumbers && !NO_HEADCOUNT.test(header))) {
+      return role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header))
+        ? 'companions'
+        : 'partySize';
     }
+    if (isDate || (cells.isFew && texts.every(isDay))) return 'date';
+    if (NOTE_HEADER.test(header) && refusing.length === 0) return 'note';
+    return isStatus || ATTENDING_HEADER.test(header) ? 'status' : 'nothing';
   }
-  if (sheet.earlier || notes.length === 0) return;
-  const text = "Should the guest's card show any other column?";
-  problems.ask(new Problem(text, [choice('No'), ...notes], { only: 'followUp' }));
+
+  return columns.flatMap((column) => {
+    const cells = sampleOf(rows, column, 3);
+    const isIn = (/** @type {(Column | Column[])[]} */ some) =>
+      some.flat().some(({ index }) => index === column.index);
+    const proposal = isIn(mapping.unread) ? proposalFor(column) : undefined;
+    const use = proposal ?? FIELDS.find((field) => isIn(mapping[field])) ?? 'nothing';
+    return cells.length > 0 ? { header: column.header, cells, use, isOpen: Boolean(proposal) } : [];
+  });
 }
 
 /**
@@ -157,7 +230,11 @@ function survey(rows, column) {
  */
 function mayGiveStatus(column, { texts, hasBlanks, isFew }, hasDates, cannotRead) {
   const areValid = texts.every((text) => standingOf(text) === 'valid');
-  if (column.role === 'other' || column.role === 'event' || (areValid && !hasBlanks)) return false;
+  if (
+    ['other', 'contact', 'timestamp', 'event'].includes(column.role ?? '') ||
+    (areValid && !hasBlanks)
+  )
+    return false;
   const header = wordsOf(column.header).join(' ');
   const areNumbers = texts.every((text) => /\d/.test(text) && !/^[01]$/.test(text));
   if (STATUS_HEADER.test(header) && !NOT_ABOUT_STATUS.test(header)) {
@@ -190,63 +267,54 @@ function mayGiveDate(column, { isFew }, dates, { event, now }, cannotRead) {
 }
 
 /**
- * Offers each use that the column's cells allow.
+ * For the command's refusal, offers each use that the column's cells allow.
  * @param {Column} column
  * @param {Survey} cells
  * @param {import('./dates.js').Moment[][]} dates
  * @param {Sheet} sheet
  */
 function question(column, { texts, refusing, hasBlanks, isFew }, dates, sheet) {
-  const { mapping, answers, checkpoints } = sheet;
+  const { mapping, checkpoints, isGuestList } = sheet;
   const { header, role } = column;
   const hasDates = dates.length > 0;
   const shown = [...new Set([...refusing, ...texts])];
   const unknown = shown.filter((text) => !standingOf(text));
-  const words =
-    isFew || hasDates ? unknown : [...refusing.filter((text) => !standingOf(text)), '*'];
+  const words = isFew || hasDates ? unknown : refusing.filter((text) => !standingOf(text));
   if (hasBlanks) words.push('');
   const isCount = role === 'quantity' || role === 'companions';
-  const areCounts = isCount || areHeadcounts(texts);
+  const areCounts = isCount || texts.some((text) => SMALL_NUMBER.test(text));
   const areLabels =
     !refusing.length && texts.every((text) => /\p{L}/u.test(text) && answerOf(text) === undefined);
   const areMarks = hasDates || texts.some((text) => answerOf(text) || /\d:\d\d/.test(text));
   const order = dates.some(({ length }) => length > 1) ? '--date-order dmy|mdy' : '';
   const checkpoint = checkpoints.some(Boolean)
-    ? option('--checkpoint', `${header}=CHECKPOINT`)
+    ? optionOf({ about: 'checkpoint', of: header, is: 'CHECKPOINT' })
     : '';
-  const meanings = words.length > 0 ? `${valueOptions(column, words)}\n    ${MEANING_HINT}` : '';
-  const lacksName = mapping.holderName.length === 0 || Boolean(answers.named.holderName);
+  const meanings = words.length > 0 ? `${statusOptions(column, words)}\n    ${MEANING_HINT}` : '';
 
-  /** @type {[isOffered: boolean, field: import('./answers.js').Field, label: string, more?: string][]} */
+  /** @type {[isOffered: boolean, use: Use, more?: string][]} */
   const uses = [
-    [areCounts, 'partySize', 'How many people the ticket admits'],
-    [areCounts, 'companions', 'How many come with the guest'],
-    [!isCount, 'status', 'Whether the ticket is paid, valid or cancelled', meanings],
-    [areMarks && !isCount, 'checkedInAt', 'Check-ins', checkpoint],
-    [hasDates, 'date', "The ticket's date in a series", order],
-    [hasDates, 'validFrom', 'When it becomes valid', order],
-    [hasDates, 'validUntil', 'When it expires', order],
-    [areLabels && lacksName, 'holderName', 'The name, or a part of it'],
-    [areLabels && mapping.ticketType.length === 0, 'ticketType', 'The ticket type'],
-    [areLabels && mapping.buyerName.length === 0, 'buyerName', "The buyer's name"],
+    [areCounts, 'partySize'],
+    [areCounts, 'companions'],
+    [!isCount, 'status', meanings],
+    [areMarks && !isCount, 'checkedInAt', checkpoint],
+    [hasDates || (isGuestList && isFew && !areCounts), 'date', order],
+    [hasDates, 'validFrom', order],
+    [hasDates, 'validUntil', order],
+    [areLabels, 'holderName'],
+    [areLabels && mapping.ticketType.length === 0, 'ticketType'],
+    [areLabels && mapping.buyerName.length === 0, 'buyerName'],
+    [isGuestList && !isCount, 'slipGroup'],
+    [true, 'note'],
+    [true, 'nothing'],
   ];
-  const notes = [...(sheet.earlier?.named.note ?? []), header];
-  const choices = [
-    ...uses
-      .filter(([isOffered]) => isOffered)
-      .map(([, field, label, more]) => ({ ...choice(label, asColumn(field, header)), more })),
-    choice('Something to show on the card', ...notes.map((note) => asColumn('note', note))),
-    choice('Nothing that the door needs', ['--ignore', header]),
-  ];
-  const holds = `${quote(header)} holds ${listSome(shown, quote, 4)}${hasBlanks ? ', or nothing' : ''}.`;
-  const text = `${holds} What does it give?`;
-  if (!areLabels || !isFew || texts.length < 2) return new Problem(text, choices);
-
-  // A refusal names this answer once, where a terminal offers it for each value.
-  const isEvent = 'Which event the ticket is for';
-  const listed = `${new Problem(text, choices).advice}\n  ${isEvent}: ${option('--only', `${header}=EVENT`)}`;
-  const events = texts.map((word) =>
-    choice(`${isEvent}, and this one is ${quote(word)}`, ['--only', `${header}=${word}`]),
+  /** @type {import('./problems.js').Choice[]} */
+  const choices = uses.flatMap(([isOffered, use, more]) =>
+    isOffered ? { ...choice(USES[use], asColumn(use, header)), more } : [],
   );
-  return new Problem(text, [...choices, ...events], { listed });
+  if (areLabels && isFew && texts.length > 1) {
+    choices.push(choice('Which event the ticket is for', asOnly(header, 'EVENT')));
+  }
+  const holds = `${quote(header)} holds ${listSome(shown, quote, 4)}${hasBlanks ? ', or nothing' : ''}.`;
+  return new Problem(`${holds} What does it give?`, choices, { isInTable: true });
 }
