@@ -76,9 +76,13 @@ async function assertNothingLost(db, { eventId, doors, answered }) {
     await door.catchUp();
     assert.deepEqual(
       [...door.list.values()]
-        .map(({ code, version, scanId = null }) => [code, version, scanId])
+        .map(({ code, version, log = [] }) => [code, version, log.map(({ id }) => id).sort()])
         .sort(),
-      stored.map(({ code, version, checkedInScanId }) => [code, version, checkedInScanId]),
+      stored.map(({ code, version, entries }) => [
+        code,
+        version,
+        entries.map(({ id }) => id).sort(),
+      ]),
     );
   }
 }
