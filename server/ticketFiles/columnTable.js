@@ -6,11 +6,10 @@
 import { createRequire } from 'node:module';
 import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
-import { asColumn, asOnly, FIELDS, USES } from './answers.js';
+import { asColumn, FIELDS, USES } from './answers.js';
 import { MEANING_HINT, statusOptions } from './cellWords.js';
 import { dateReader, isDuring, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { sampleOf, textAt } from './headers.js';
-import { optionOf } from './optionText.js';
 import { choice, Problem } from './problems.js';
 import { answerOf, isRefusal, standingOf } from './statuses.js';
 
@@ -44,6 +43,7 @@ const PHONE_NUMBER = /^'?[+(0](\d[\s()-]*){9,}$/;
 const NAME_HEADER = /name|naam|\bnom|prénom|apellido/i;
 const NAME_PART_HEADER =
   /(first|last|sur|vor|nach|family) ?name|naam|prénom|famille|^nom$|apellido|cognome/i;
+const BUYER_HEADER = /book|buyer|order|billing/i;
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/i;
 const GROUP_HEADER = /\b(class|grade|tutor|teacher|year group|klasse?|classe|clase|turma)\b/i;
 const NO_HEADCOUNT = /\b(id|age|year|row|room|paid|price|amount|fee)\b|^(#|no\.?)$/i;
@@ -121,10 +121,13 @@ export function columnTable(sheet, mayHaveNames) {
     (isForeign(column) ||
       (isForeignSheet ??= columns.filter(isForeign).length > columns.length / 2));
 
-  const [first = mayHaveNames[0], ...others] = mayHaveNames.filter(({ header }) =>
-    NAME_HEADER.test(header),
-  );
-  const names = [first, ...others.filter(({ header }) => NAME_PART_HEADER.test(header))];
+  const named = mayHaveNames.filter(({ header }) => NAME_HEADER.test(header));
+  const first =
+    named.find(({ header }) => !BUYER_HEADER.test(header)) ?? named[0] ?? mayHaveNames[0];
+  const names = [
+    first,
+    named.find(({ index, header }) => index === first.index + 1 && NAME_PART_HEADER.test(header)),
+  ];
 
   /**
    * @param {Column} column An unread one.
@@ -144,24 +147,29 @@ export function columnTable(sheet, mayHaveNames) {
     const isAsked = isGuestList
       ? refusing.length > 0 || !(isContact(column, texts) || isTimestamp(column, rows))
       : isDate || isStatus || isParty;
-    if (isAsked) problems.ask(question(column, cells, dates, sheet));
-    if (names.includes(column)) return 'holderName';
-    if (!isAsked) return mayHaveNames.includes(column) ? 'nothing' : undefined;
+    if (!isAsked && !mayHaveNames.includes(column)) return undefined;
 
     const { header, role } = column;
     const areNumbers = texts.filter((text) => SMALL_NUMBER.test(text)).length * 2 > texts.length;
+    const areSeats = (isParty && role) || (isGuestList && areNumbers && !NO_HEADCOUNT.test(header));
+    const areOthers =
+      role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header));
     const isDay = (/** @type {string} */ text) =>
-      WEEKDAY.test(text) ||
-      mentionedDates(text, readDate).some((moment) => isDuring(moment, event));
-    if (GROUP_HEADER.test(header)) return 'slipGroup';
-    if (isParty || (areNumbers && !NO_HEADCOUNT.test(header))) {
-      return role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header))
-        ? 'companions'
-        : 'partySize';
-    }
-    if (isDate || (cells.isFew && texts.every(isDay))) return 'date';
-    if (NOTE_HEADER.test(header) && refusing.length === 0) return 'note';
-    return isStatus || ATTENDING_HEADER.test(header) ? 'status' : 'nothing';
+      WEEKDAY.test(text) || mentionedDates(text, readDate).some((at) => isDuring(at, event));
+    /** @type {[fits: unknown, use: Use][]} */
+    const guesses = [
+      [names.includes(column), 'holderName'],
+      [!isAsked, 'nothing'],
+      [GROUP_HEADER.test(header), 'slipGroup'],
+      [areSeats, areOthers ? 'companions' : 'partySize'],
+      [isDate || (cells.isFew && texts.every(isDay)), 'date'],
+      [isParty || (dates.length > 0 && !cells.hasBlanks), 'nothing'],
+      [NOTE_HEADER.test(header) && refusing.length === 0, 'note'],
+      [isStatus || ATTENDING_HEADER.test(header), 'status'],
+    ];
+    const use = guesses.find(([fits]) => fits)?.[1] ?? 'nothing';
+    if (isAsked) problems.ask(question(column, cells, dates.length > 0, use));
+    return use;
   }
 
   return columns.flatMap((column) => {
@@ -267,54 +275,36 @@ function mayGiveDate(column, { isFew }, dates, { event, now }, cannotRead) {
 }
 
 /**
- * For the command's refusal, offers each use that the column's cells allow.
+ * For the command's refusal: the proposal, and each other use that the column's cells allow.
  * @param {Column} column
  * @param {Survey} cells
- * @param {import('./dates.js').Moment[][]} dates
- * @param {Sheet} sheet
+ * @param {boolean} hasDates
+ * @param {Use} proposal
  */
-function question(column, { texts, refusing, hasBlanks, isFew }, dates, sheet) {
-  const { mapping, checkpoints, isGuestList } = sheet;
-  const { header, role } = column;
-  const hasDates = dates.length > 0;
+function question(column, { texts, refusing, hasBlanks, isFew }, hasDates, proposal) {
+  const { header } = column;
   const shown = [...new Set([...refusing, ...texts])];
-  const unknown = shown.filter((text) => !standingOf(text));
-  const words = isFew || hasDates ? unknown : refusing.filter((text) => !standingOf(text));
-  if (hasBlanks) words.push('');
-  const isCount = role === 'quantity' || role === 'companions';
-  const areCounts = isCount || texts.some((text) => SMALL_NUMBER.test(text));
-  const areLabels =
-    !refusing.length && texts.every((text) => /\p{L}/u.test(text) && answerOf(text) === undefined);
+  const areCounts = texts.some((text) => SMALL_NUMBER.test(text));
   const areMarks = hasDates || texts.some((text) => answerOf(text) || /\d:\d\d/.test(text));
-  const order = dates.some(({ length }) => length > 1) ? '--date-order dmy|mdy' : '';
-  const checkpoint = checkpoints.some(Boolean)
-    ? optionOf({ about: 'checkpoint', of: header, is: 'CHECKPOINT' })
-    : '';
-  const meanings = words.length > 0 ? `${statusOptions(column, words)}\n    ${MEANING_HINT}` : '';
-
-  /** @type {[isOffered: boolean, use: Use, more?: string][]} */
-  const uses = [
-    [areCounts, 'partySize'],
-    [areCounts, 'companions'],
-    [!isCount, 'status', meanings],
-    [areMarks && !isCount, 'checkedInAt', checkpoint],
-    [hasDates || (isGuestList && isFew && !areCounts), 'date', order],
-    [hasDates, 'validFrom', order],
-    [hasDates, 'validUntil', order],
-    [areLabels, 'holderName'],
-    [areLabels && mapping.ticketType.length === 0, 'ticketType'],
-    [areLabels && mapping.buyerName.length === 0, 'buyerName'],
-    [isGuestList && !isCount, 'slipGroup'],
-    [true, 'note'],
-    [true, 'nothing'],
+  /** @type {Use[]} */
+  const others = [
+    ...(areCounts ? /** @type {const} */ (['partySize', 'companions']) : []),
+    ...(hasDates ? /** @type {const} */ (['date', 'validFrom', 'validUntil']) : []),
+    ...(areMarks ? /** @type {const} */ (['checkedInAt']) : []),
   ];
-  /** @type {import('./problems.js').Choice[]} */
-  const choices = uses.flatMap(([isOffered, use, more]) =>
-    isOffered ? { ...choice(USES[use], asColumn(use, header)), more } : [],
-  );
-  if (areLabels && isFew && texts.length > 1) {
-    choices.push(choice('Which event the ticket is for', asOnly(header, 'EVENT')));
-  }
+  const uses = new Set([proposal, ...others]).add('status').add('note').add('nothing');
+  const words = [
+    ...(isFew || hasDates ? shown : refusing).filter((text) => !standingOf(text)),
+    ...(hasBlanks ? [''] : []),
+  ];
+  const more =
+    words.length > 0 && (proposal === 'status' || hasDates)
+      ? `${statusOptions(column, words)}\n    ${MEANING_HINT}`
+      : '';
+  const choices = [...uses].map((use) => ({
+    ...choice(USES[use], asColumn(use, header)),
+    more: use === 'status' ? more : '',
+  }));
   const holds = `${quote(header)} holds ${listSome(shown, quote, 4)}${hasBlanks ? ', or nothing' : ''}.`;
   return new Problem(`${holds} What does it give?`, choices, { isInTable: true });
 }

@@ -1,6 +1,5 @@
 import { parseCode } from '../../rules/ticketCode.js';
 import { listSome, quote } from '../wording.js';
-import { withoutAddresses } from './addresses.js';
 import { allAbout, ANY, asColumn, FIELDS, headersFor, MAKE_CODES } from './answers.js';
 import { isStatusMeaning } from './cellWords.js';
 import { headedBy, sampleOf } from './headers.js';
@@ -34,6 +33,8 @@ import { answerOf, standingOf } from './statuses.js';
  * @property {Column[]} unread
  */
 
+export const WHICH_CODE = 'Which column has what the barcodes hold?';
+
 const STATUS_ROLES = ['status', 'validIf', 'paidIf', 'voidIf', 'refundedIf', 'revokedIf'];
 const NOTE_ROLES = ['note', 'table', 'seatName', 'seat', 'seating', 'attention', 'doorText'];
 const BUYER_CHOICES = ['buyer', 'buyerFirst buyerLast'];
@@ -42,6 +43,8 @@ const NAME_CHOICES = [
   ...['holder', 'holderFirst holderLast', 'first last', 'name last', 'first name', 'name'],
   ...['person', 'last', 'first', ...BUYER_CHOICES],
 ];
+/** A date, an amount or a phone number. */
+const NO_CODE = /^\d{1,4}[-/.]\d\d?[-/.]\d{1,4}(T|$)|^\d+[.,]\d\d$|^\+\d+$/;
 const TYPE_CHOICES = ['ticketType', 'tier', 'product', 'type', 'ticket'];
 
 /**
@@ -146,11 +149,12 @@ const withCells = (rows, column) =>
 /**
  * Asks which column has the codes, unless there is exactly one or all codes are to be made.
  * @param {import('./ticketRow.js').Sheet} sheet Its mapping is left with one such column at most.
+ * @returns {boolean} Whether that is open although a column looks like codes. It must then be answered first.
  */
 export function settleCode({ rows, columns, mapping, answers, makesCodes, problems, memory }) {
   const { code } = mapping;
   if (code.length === 1 || (code.length === 0 && (makesCodes || headersFor(answers, 'code'))))
-    return;
+    return false;
   const doubt = code.length
     ? `The ticket code could be in ${code.map(({ header }) => quote(header)).join(' or ')}.`
     : 'Cannot tell which column is the ticket code.';
@@ -162,15 +166,17 @@ export function settleCode({ rows, columns, mapping, answers, makesCodes, proble
       ? ['If the file lacks tickets of an earlier import, add --missing void or --missing keep.']
       : []),
   ].join('\n  ');
-  const candidates = code.length ? code : [...mapping.unread, ...mapping.order];
-  const choices = candidates
-    .filter((column) => sampleOf(rows, column, 3).some((text) => parseCode(withoutAddresses(text))))
-    .map((column) => choice(withCells(rows, column), asColumn('code', column.header)));
-  if (code.length === 0) {
-    choices.unshift(choice('None: make a code for each guest', MAKE_CODES));
-  }
-  problems.ask(new Problem('Which column has what the barcodes hold?', choices, { listed }));
+  const isCode = (/** @type {string} */ text) =>
+    parseCode(text) !== null && /^(?=.*\d)[^\s@]+$|^[a-z]{12,}$/.test(text) && !NO_CODE.test(text);
+  const hasCodes = (/** @type {Column} */ column) => sampleOf(rows, column, 3).some(isCode);
+  const candidates = code.length ? code : [...mapping.unread, ...mapping.order].filter(hasCodes);
+  const choices = candidates.map((column) =>
+    choice(withCells(rows, column), asColumn('code', column.header)),
+  );
+  if (code.length === 0) choices.push(choice('None: make a code for each guest', MAKE_CODES));
+  problems.ask(new Problem(WHICH_CODE, choices, { listed }));
   mapping.code = [];
+  return candidates.length > 0;
 }
 
 /**

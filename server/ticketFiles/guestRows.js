@@ -127,6 +127,7 @@ function oddRows(rows) {
   const footer = lastGap > 0 && rows.length - lastGap <= LONGEST_FOOTNOTE ? lastGap : rows.length;
 
   return rows.filter((row, index) => {
+    if (sizes[index] > 2 && sizes[index] * 2 > usualSize && addressIndex(row) >= 0) return false;
     const isWordy = areNamesPlain && isProse(row);
     if (index >= footer) return isWordy || sizes[index] === 1 || sizes[index] < usualSize;
     const isLast = index >= rows.length - LONGEST_FOOTNOTE;

@@ -110,7 +110,7 @@ export function readTicketList(table, options) {
     isGuestList: lacksOwnCodes(body, mapping, answers, makesCodes),
     saidOfRow: rowMemory(rowsSaid),
   };
-  settleCode(sheet);
+  const mayHaveCodes = settleCode(sheet);
   const mayHaveNames = askForNames(sheet);
   const [codeColumn] = mapping.code;
   const hasCode = (/** @type {Row} */ row) => Boolean(codeColumn && textAt(row, codeColumn));
@@ -156,7 +156,7 @@ export function readTicketList(table, options) {
     tickets.some(({ guest }) => guest) && ownRows.find((row) => addressIndex(row) >= 0);
   return {
     ...{ source, mapping, earlier, problems, tickets, narrowRows, ticketByRow },
-    ...{ table, header, rows: kept, isOwnExport, makesCodes, tableColumns },
+    ...{ table, header, rows: kept, isOwnExport, makesCodes, tableColumns, mayHaveCodes },
     isGuestList: sheet.isGuestList,
     known: { ...known, answers: toRemember(sheet, values) },
     hasAllCodes: hasAllCodes && tickets.length > 0,

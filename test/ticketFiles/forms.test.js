@@ -123,6 +123,21 @@ test('a list whose columns are all known is still confirmed once, where someone 
   assert.equal((await attempt(list, { confirms: true })).isImported, true);
 });
 
+test('a column that looks like codes is asked about before any table can make new ones', async () => {
+  const { upload, attempt, rows } = await concert();
+  const list = ['Réf,Nom', 'A-10021,Ann Lee'];
+  const { asksColumns, questions } = await attempt(list, { confirms: true });
+  assert.deepEqual([asksColumns, questions.length], [false, 1]);
+  await upload(list, [[/barcodes/, /"Réf"/]]);
+  assert.deepEqual(await rows('code'), [['Ann Lee', 'A-10021']]);
+});
+
+test('a response below an emptied row is no footnote', async () => {
+  const { upload, rows } = await concert();
+  await upload([HEADER, ANN, CY, ',,,,,,,,', BO], WORDS);
+  assert.equal((await rows()).length, 3);
+});
+
 test('a column that the table turns to another use is no longer read as before', async () => {
   const { attempt, rows } = await concert();
   const list = ['First name,Sippe,Paid', 'Ann,Lee,No'];

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets, NO_ENTRIES } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
-import { allAbout, settingOf } from '../../ticketFiles/answers.js';
+import { allAbout, FIELDS, settingOf } from '../../ticketFiles/answers.js';
+import { WHICH_CODE } from '../../ticketFiles/columns.js';
 import {
   describeMapping,
   questionsOf,
@@ -22,6 +23,9 @@ import { TICKETS_PER_TRANSACTION } from './ticketSource.js';
 /** @import {ImportResult, Job, Store} from './importing.js' */
 
 const ARCHIVE_FOLDER = 'codes';
+const OTHER_USES =
+  `--column takes any of ${FIELDS.join(', ')}.\nIf a column says which event a row is for: ` +
+  '--only "Header=text"\nTo leave every other column unread: --ignore "*"';
 
 /**
  * @param {Store} store
@@ -68,18 +72,19 @@ export async function runImport(store, { event, bytes, answers = [], dryRun, ...
     trustsNames: allAbout(answers, 'row').some(({ is }) => is === 'same'),
   });
 
-  const columns = list.tableColumns;
+  const { tableColumns: columns, mayHaveCodes } = list;
+  const isOpen = columns.some((column) => column.isOpen);
   const isUnconfirmed = Boolean(job.confirms) && list.isGuestList && !list.earlier;
-  const asksColumns = isUnconfirmed || columns.some(({ isOpen }) => isOpen);
+  const asksColumns = !mayHaveCodes && (isOpen || isUnconfirmed);
   const isRead = problems.isEmpty && !asksColumns;
   const doubts = list.hasAllCodes ? questionsOf(plan, answers) : [];
   for (const doubt of doubts) problems.ask(doubt);
-  const result = { isImported: false, asksColumns, columns, questions: problems.questions };
+  // Whether the file has codes of its own decides what else is asked.
+  const questions = problems.questions.filter(({ text }) => !mayHaveCodes || text === WHICH_CODE);
+  const result = { isImported: false, asksColumns, columns, questions };
   if (!isRead || (!dryRun && doubts.length > 0)) {
     const mapping = dryRun || list.earlier ? [describeMapping(list).join('\n')] : [];
-    const rest = columns.some(({ isOpen }) => isOpen)
-      ? '\n\nTo leave every other column unread: --ignore "*"'
-      : '';
+    const rest = isOpen ? `\n\n${OTHER_USES}` : '';
     return { ...result, text: problems.refusal([...warningsOf(list), ...mapping]) + rest };
   }
   const report = reportOf(list, plan, { event, answers, dryRun });
