@@ -106,6 +106,12 @@ export const OFFER = object(
 /** `admitted` and `left` are people, and the others are scans. `left` is absent while it is none. */
 const TALLY = { admitted: INTEGER, duplicate: INTEGER, rejected: INTEGER };
 
+/** @type {import('./schema.js').Schema<import('./policy.js').Policy> & {additionalProperties: true}} */
+const POLICY = { type: 'object', additionalProperties: true };
+const SPAN = /** @type {import('./schema.js').Schema<import('./policy.js').Span>} */ (
+  /** @type {unknown} */ (listOf(INTEGER))
+);
+
 /** @typedef {Static<typeof SESSION>} Session */
 const SESSION = object(
   {
@@ -125,6 +131,8 @@ const SESSION = object(
     exit: BOOLEAN,
     /** It admits a valid ticket again and again. */
     reentry: BOOLEAN,
+    /** What the platform's check-in list at its checkpoint asks besides. */
+    policy: POLICY,
   },
 );
 
@@ -202,7 +210,7 @@ const LISTED_ENTRY = object(
   {
     reentry: BOOLEAN,
     undoneAt: TIME,
-    folds: object({ entries: INTEGER, waysIn: INTEGER, came: INTEGER }),
+    folds: object({ entries: INTEGER, waysIn: INTEGER, came: INTEGER }, { spans: listOf(SPAN) }),
   },
 );
 
@@ -223,6 +231,8 @@ const LISTED_TICKET = named(
       log: listOf(LISTED_ENTRY),
       /** Entries up to this time are in the log only as summaries. */
       foldedUntil: TIME,
+      /** JSON: what a session's `policy` reads of it. */
+      platformFacts: STRING,
       buyerName: STRING,
       /** The order's number. */
       order: STRING,

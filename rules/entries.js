@@ -11,7 +11,7 @@
  * @property {number} at
  * @property {string | null} doorLabel Null when the ticketing platform made it.
  * @property {number | null} undoneAt An entry stands until it is undone.
- * @property {{entries: number, waysIn: number, came: number}} [folds] Makes it a summary of that many older entries
+ * @property {{entries: number, waysIn: number, came: number, spans?: import('./policy.js').Span[]}} [folds] Makes it a summary of that many older entries
  *   at its checkpoint. It has the first way in's id, time and door, and its `people` are those whom
  *   the entries left inside. So the functions here take it as any other way in.
  */

@@ -1,5 +1,6 @@
 import { dayAround } from './days.js';
 import { hasRoom, occupancy, standingAt } from './entries.js';
+import { failureOf, platformFactsOf } from './policy.js';
 
 export const TICKET_STATUSES = /** @type {const} */ (['valid', 'refunded', 'revoked', 'void']);
 
@@ -22,6 +23,7 @@ export const REASONS = /** @type {const} */ ({
   wrong_door: 'wrong_event',
   not_yet_valid: 'wrong_event',
   expired: 'wrong_event',
+  rule: 'wrong_event',
   other_event: 'unknown',
   void: 'revoked',
   unpaid: 'revoked',
@@ -33,7 +35,7 @@ export const REASONS = /** @type {const} */ ({
 /** @typedef {(typeof OUTCOMES)[number]} Outcome */
 /** @typedef {Exclude<Outcome, 'provisional'>} Verdict */
 /** @typedef {keyof typeof REASONS} Reason */
-/** @typedef {{outcome: Verdict, reason?: Reason}} Ruling */
+/** @typedef {{outcome: Verdict, reason?: Reason, failure?: import('./policy.js').Failure}} Ruling */
 
 /**
  * All that a verdict reads of a ticket. Times are epoch milliseconds.
@@ -43,6 +45,7 @@ export const REASONS = /** @type {const} */ ({
  * @property {number | null} [foldedUntil] Entries up to this time may come as summaries.
  * @property {string} [ticketType]
  * @property {number} [partySize] How many people it lets in. One, if absent.
+ * @property {string | null} [platformFacts] JSON, for a door's `policy`.
  * @property {number | null} [validFrom]
  * @property {number | null} [validUntil] It is valid up to, and at, this time.
  */
@@ -53,6 +56,7 @@ export const REASONS = /** @type {const} */ ({
  * @property {string} [checkpoint] Where it counts entries. Empty for the event's main one.
  * @property {boolean} [exit] It scans guests out.
  * @property {boolean} [reentry] It admits a valid ticket again and again.
+ * @property {import('./policy.js').Policy} [policy] What the platform's list at its checkpoint asks besides.
  * @property {boolean} [daily] The event's entries count for each day apart.
  * @property {string} [timezone] The event's.
  * @property {readonly number[]} [dayTurns] On a phone, they stand in for the time zone.
@@ -130,17 +134,25 @@ export function partyAt(ticket, door, at) {
  */
 export function judgeTicket(ticket, door, at, people = 1) {
   const { status, validFrom, validUntil, partySize = 1 } = ticket;
-  const { checkpoint = '' } = door;
+  const { checkpoint = '', policy } = door;
   if (door.exit) return { outcome: 'admitted' };
   if (status === 'refunded' || status === 'revoked') return { outcome: status };
   if (status !== 'valid') return rulingFor(status);
+  if (policy?.date && (platformFactsOf(ticket).date ?? policy.date) !== policy.date)
+    return { outcome: 'wrong_event' };
   if (at < (validFrom ?? -Infinity)) return rulingFor('not_yet_valid');
   if (at > (validUntil ?? Infinity)) return rulingFor('expired');
-  if (!admitsType(door.admits ?? [], ticket.ticketType ?? '')) return rulingFor('wrong_door');
-  const entries = door.reentry ? [] : entriesAt(ticket.entries, door, at);
-  return {
-    outcome: hasRoom(entries, partySize, { checkpoint, people, at }) ? 'admitted' : 'duplicate',
-  };
+  const entries = entriesAt(ticket.entries, door, at);
+  const failure = policy && failureOf(ticket, policy, entries, at);
+  // A ticket whose add-ons are for this door is at the right one.
+  const isRightDoor =
+    failure?.kind === 'add_ons' || admitsType(door.admits ?? [], ticket.ticketType ?? '');
+  if (!isRightDoor) return rulingFor('wrong_door');
+  if (failure) return { ...rulingFor('rule'), failure };
+  const isUsed = policy?.noReturn
+    ? entries.some(({ direction }) => direction === 'in')
+    : !hasRoom(entries, partySize, { checkpoint, people, at });
+  return { outcome: isUsed && !door.reentry ? 'duplicate' : 'admitted' };
 }
 
 /**
@@ -155,9 +167,18 @@ export const admitsType = (admits, ticketType) =>
  * @returns {DoorRules}
  */
 export const doorRulesOf = ({
-  session: { admits, checkpoint, exit, reentry },
+  session: { admits, checkpoint, exit, reentry, policy },
   event: { daily, timezone, dayTurns },
-}) => ({ admits, checkpoint, exit, reentry, daily, timezone, dayTurns: dayTurns?.map(Date.parse) });
+}) => ({
+  admits,
+  checkpoint,
+  exit,
+  reentry,
+  policy,
+  daily,
+  timezone,
+  dayTurns: dayTurns?.map(Date.parse),
+});
 
 /**
  * Whether an outcome lets the guest in.

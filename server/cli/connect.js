@@ -3,29 +3,34 @@ import { resolveEvent } from '../domain/events/lookUp.js';
 import { countGuests } from '../domain/reports/guestCounts.js';
 import { formatTime } from '../domain/times.js';
 import { ADAPTERS } from '../platforms/adapters.js';
-import { connectEvent, disconnectEvent, syncEvent } from '../platforms/connections.js';
+import { disconnect, eventsOf, resolveConnection, sync } from '../platforms/connections.js';
 import { wordsFor } from '../platforms/exchange.js';
+import { connect } from '../platforms/following.js';
 import { describeLimits, readPlatformStatus } from '../platforms/status.js';
-import { count } from '../wording.js';
+import { count, listSome } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn } from './terminal.js';
 
 /** @import {Database} from '../db/connection.js' */
 
-const EVENT = /** @type {const} */ (['<event>', "the event's name or id"]);
+const EVENT = /** @type {const} */ ([
+  '<event>',
+  "the event's name or id, or the address that was connected",
+]);
 const BAR_WIDTH = 30;
+const DOORS_NAMED = 20;
 
 /** @param {import('commander').Command} program */
 export function addConnectCommands(program) {
   const group = program
     .command('connect')
-    .description("make an event and its doors from a ticketing platform's, and print its id");
+    .description("make events and their doors from a ticketing platform's, and print their ids");
 
   for (const [platform, adapter] of Object.entries(ADAPTERS)) {
     const command = group
       .command(platform)
       .description(adapter.summary)
-      .argument('<address>', "the event's address, as it stands in your browser")
+      .argument('<address>', 'the address, as it stands in your browser')
       .option('--token-stdin', 'read the token from standard input instead of asking')
       .option('--org <org>', "the organization's name or id, if there are several");
     for (const [flags, description] of adapter.options) command.option(flags, description);
@@ -33,7 +38,7 @@ export function addConnectCommands(program) {
       const place = adapter.locate(address, options);
       const token = await readToken(options, adapter.tokenAdvice(place));
       const action = (/** @type {Database} */ db) =>
-        connect(db, { platform, place, token }, options);
+        connectAndReport(db, { platform, place, token }, options);
       await withDatabase(action, { create: true })(command);
     });
   }
@@ -44,12 +49,12 @@ export function addConnectCommands(program) {
     .argument(...EVENT)
     .action(
       withDatabase(async (db, name) => {
-        const { id } = await resolveEvent(db, name);
+        const { id, platform } = await resolveConnection(db, name);
         const { added, changed, sent, refused } = await syncWithProgress(db, id, {
           readsAll: true,
         });
         print(`Tickets: ${count(added)} new, ${count(changed)} changed.`);
-        if ((await readPlatformStatus(db, id))?.unsent === null) return;
+        if (!ADAPTERS[platform].writing) return;
         const remedy = refused > 0 ? ' See "checkin list".' : '';
         print(`Check-ins and undos: ${count(sent)} sent, ${count(refused)} refused.${remedy}`);
       }),
@@ -61,9 +66,11 @@ export function addConnectCommands(program) {
     .argument(...EVENT)
     .action(
       withDatabase(async (db, name) => {
-        const { id } = await resolveEvent(db, name);
-        await disconnectEvent(db, id);
-        const { unsent, title } = (await readPlatformStatus(db, id)) ?? {};
+        const { id, platform, address, eventId } = await resolveConnection(db, name);
+        const { title } = ADAPTERS[platform];
+        const { unsent, parent } = await disconnect(db, id);
+        if (!eventId) warn(`Disconnected all of ${address}`);
+        if (parent) warn(`${parent.address} is still connected, and keeps its token.`);
         if (unsent)
           warn(`${title} lacks ${count(unsent, 'check-in')}. Connect again to send them.`);
       }),
@@ -72,33 +79,49 @@ export function addConnectCommands(program) {
 
 /**
  * @param {Database} db
- * @param {Parameters<typeof connectEvent>[1]} wanted
- * @param {Parameters<typeof connectEvent>[2]} options
+ * @param {Parameters<typeof connect>[1]} wanted
+ * @param {Parameters<typeof connect>[2]} options
  */
-async function connect(db, wanted, options) {
-  const id = await connectEvent(db, wanted, options);
+async function connectAndReport(db, wanted, options) {
+  const { id, place } = await connect(db, wanted, options);
   await syncWithProgress(db, id, { isThorough: false }).catch((error) => {
     throw new Error(
-      `The event is connected, but its first exchange stopped part-way. ${wordsFor(error)} Run this again to finish, or leave it to "checkin serve".`,
+      `It is connected, but its first exchange stopped part-way. ${wordsFor(error)} Run this again to finish, or leave it to "checkin serve".`,
       { cause: error },
     );
   });
 
-  const event = await resolveEvent(db, id);
-  const { name, startsAt, timezone } = event;
-  const { tickets, valid } = await countGuests(db, event, [], Date.now());
-  const status = await readPlatformStatus(db, id);
-  const doors = status?.lists.filter(({ hasDoor }) => hasDoor).map((list) => `"${list.name}"`);
+  const ids = (await eventsOf(db, id)).map(({ eventId }) => eventId);
+  /** @type {string[]} */
+  const names = [];
+  const [doors, limits] = [new Set(), new Set()];
+  const guests = { tickets: 0, valid: 0 };
+  for (const eventId of ids) {
+    const event = await resolveEvent(db, eventId);
+    const { name, startsAt, timezone } = event;
+    names.push(
+      place.whole ? `"${name}"` : `${name}, ${formatTime(startsAt, timezone)} ${timezone}`,
+    );
+    const { tickets, valid } = await countGuests(db, event, [], Date.now());
+    guests.tickets += tickets;
+    guests.valid += valid;
+    const status = await readPlatformStatus(db, eventId);
+    for (const list of status?.lists ?? []) doors.add(`"${list.name}"`);
+    for (const line of status ? describeLimits(status) : []) limits.add(line);
+  }
+  const { title, writing } = ADAPTERS[wanted.platform];
   const lines = [
-    `${name}, ${formatTime(startsAt, timezone)} ${timezone}`,
-    `Tickets: ${count(tickets)}, of which ${count(valid)} valid`,
-    `Doors: ${doors?.join(', ') || 'none'}`,
-    ...(status ? describeLimits(status) : []),
+    place.whole
+      ? `Events: ${listSome(names) || 'none yet'}. Further ones come by themselves`
+      : names[0],
+    `Tickets: ${count(guests.tickets)}, of which ${count(guests.valid)} valid`,
+    `Doors: ${listSome([...doors], String, DOORS_NAMED) || 'none'}`,
+    ...limits,
+    ...(writing ? [] : [`Check-ins do not go back to ${title}`]),
   ];
-  if (status?.unsent === null) lines.push(`Check-ins do not go back to ${status.title}`);
-  // On stderr, since stdout is for the id alone.
+  // On stderr, since stdout is for the ids alone.
   warn(lines.map((line) => `${line}.`).join('\n'));
-  console.log(id);
+  for (const eventId of ids) console.log(eventId);
 }
 
 /**
@@ -119,7 +142,7 @@ async function syncWithProgress(db, id, options) {
     tenths = Math.floor(share * 10);
   }
   try {
-    return await syncEvent(db, id, { ...options, onProgress });
+    return await sync(db, id, { ...options, onProgress });
   } finally {
     if (isTTY) process.stderr.write('\r\x1b[K');
   }

@@ -1,4 +1,4 @@
-import { toSession } from './sessions.js';
+import { POLICY, toSession } from './sessions.js';
 import { IS_LIVE } from './tokens.js';
 
 /** @import {Queries} from './queries.js' */
@@ -14,6 +14,7 @@ import { IS_LIVE } from './tokens.js';
  * @property {string} checkpoint
  * @property {boolean} exit
  * @property {boolean} reentry
+ * @property {import('../../rules/policy.js').Policy} [policy]
  * @property {boolean} daily
  * @property {string} eventId
  * @property {string} orgId
@@ -27,13 +28,14 @@ import { IS_LIVE } from './tokens.js';
  */
 
 /**
- * What decides whether a user may scan at a session. `id` is the assignment's.
- * @typedef {SessionRules & {id: string, userId: string, isLead: number, revokedAt: number | null}} Access
+ * What decides whether a user may scan at a session. `id` is the assignment's, and `connectionId` that of
+ * the event's platform while it answers.
+ * @typedef {SessionRules & {id: string, userId: string, isLead: number, revokedAt: number | null, connectionId?: string | null}} Access
  */
 
 const SESSION_COLUMNS = `s.id AS session_id, s.door_label, s.opens_at, s.closes_at, s.admits,
   s.checkpoint, s.is_exit, s.reentry, e.daily, s.event_id, e.org_id, o.active AS org_active, e.name, e.venue_label, e.starts_at,
-  e.ends_at, e.timezone, e.barcode`;
+  e.ends_at, e.timezone, e.barcode, ${POLICY}`;
 const SESSIONS = 'sessions s JOIN events e ON e.id = s.event_id JOIN orgs o ON o.id = e.org_id';
 
 /** @param {string} [more] Further columns. */
@@ -43,15 +45,21 @@ const selectAccess = (more = '') => `
   JOIN assignments a ON a.session_id = s.id
   JOIN users u ON u.id = a.user_id AND u.org_id = e.org_id
   WHERE a.user_id = ?`;
-const ACCESS_TO_SESSION = `${selectAccess()} AND a.session_id = ?`;
+const PLATFORM = `FROM platform_events l JOIN platform_connections c ON c.id = l.connection_id
+  WHERE l.event_id = e.id`;
+const ACCESS_TO_SESSION = `${selectAccess(
+  `(SELECT c.id ${PLATFORM} AND c.token IS NOT NULL AND c.failures = 0) AS connection_id,`,
+)} AND a.session_id = ?`;
 const STANDING_ACCESS = `${selectAccess(`u.email, u.display_name, u.invited,
-  (SELECT MAX(restored_at) FROM past_revocations WHERE assignment_id = a.id) AS granted_at,`)}
+  (SELECT MAX(restored_at) FROM past_revocations WHERE assignment_id = a.id) AS granted_at,
+  (SELECT 1 ${PLATFORM} AND (c.event_id IS NULL OR c.parent_id IS NOT NULL)) AS is_one_of_many,`)}
   AND a.revoked_at IS NULL AND s.closes_at > ? AND e.id = COALESCE(?, e.id)
   ORDER BY s.opens_at, e.name, s.door_label, s.id`;
 
 /**
  * An assignment that is not revoked, with its holder. `grantedAt` is when it was last given back.
- * @typedef {Access & {email: string, displayName: string, invited: number, grantedAt: number | null}} StandingAccess
+ * With `isOneOfMany`, its event came with a platform's whole series or organizer.
+ * @typedef {Access & {email: string, displayName: string, invited: number, grantedAt: number | null, isOneOfMany: 1 | null}} StandingAccess
  */
 
 /** @type {(row: any) => any} */

@@ -1,18 +1,23 @@
-import { inserter, inSlices, marks, replacing } from './placeholders.js';
+/** Connections to ticketing platforms, the events that they serve, and their allowances of calls. */
+import { inserter, marks, replacing } from './placeholders.js';
 import { snakeCase } from './queries.js';
 
 /** @import {Queries} from './queries.js' */
 
 /**
+ * To one event, to a whole series, or to an organizer, which gets a further connection for each of its events.
  * @typedef {object} Connection
- * @property {string} eventId
+ * @property {string} id Its event's, if it has only the one.
+ * @property {string} orgId
+ * @property {string | null} eventId Null for a series or an organizer, which outlive their events.
+ * @property {string | null} parentId The organizer's connection that made this one.
  * @property {string} platform
- * @property {string} address Names the platform's event, so that connecting again finds this one.
+ * @property {string} address Names what is connected, so that connecting again finds this one.
  * @property {string | null} token Null once it is disconnected.
- * @property {any} place Where the platform's event is. This and the next two are stored as JSON.
- * @property {any} setUp What the platform last said of the event and its lists.
+ * @property {any} place Where that is at the platform. This and the next three are stored as JSON.
+ * @property {any} shop What the platform last said that holds for all the connection's events.
  * @property {any} reading How far the platform's tickets have been read.
- * @property {number} written The doors' entries have gone to the platform up to this version.
+ * @property {string[]} made The dates or events that it has made here. One that is deleted here stays so.
  * @property {number} triedAt When the last exchange began.
  * @property {number} heardAt When the platform's changes were last read to their end.
  * @property {number | null} silentSince What doors are told.
@@ -23,105 +28,121 @@ import { snakeCase } from './queries.js';
  */
 
 /**
- * An entry with its ticket's code, and its id at the platform.
- * @typedef {Omit<import('./entries.js').Entry, 'doorLabel' | 'people'> & {version: number, code: string, ref: string | null}} LinkedEntry
+ * @typedef {object} LinkedEvent
+ * @property {string} eventId
+ * @property {string} connectionId
+ * @property {string} dateId Which date of a connected series it is. Empty for any other event.
+ * @property {any} setUp What the platform last said of it and its lists.
+ * @property {number} written The doors' entries have gone to the platform up to this version.
+ * @property {number} version The event's.
+ * @property {number} endsAt The event's.
  */
 
-/**
- * An entry or an undo that the platform does not have, or a ticket of the platform's that no door can read.
- * @typedef {object} Problem
- * @property {string} id
- * @property {'entry' | 'undo' | 'ticket'} kind
- * @property {string} reason
- * @property {string | null} ref
- * @property {number} [failures] How many times it has been set aside.
- * @property {number | null} [retryAt] When to send it again. Without it, the platform's no is final.
- */
+const JSON_FIELDS = ['place', 'shop', 'reading', 'made', 'setUp'];
+const LINKED = `SELECT l.*, e.version, e.ends_at FROM platform_events l JOIN events e ON e.id = l.event_id`;
 
-const JSON_FIELDS = ['place', 'setUp', 'reading'];
-const ENTRY =
-  'e.id, e.version, e.checkpoint, e.direction, e.at, e.session_id, e.undone_at, t.code, t.ref';
-const UNSENT = 'e.event_id = ? AND e.version > ? AND e.session_id IS NOT NULL';
-
-/**
- * @param {any} row
- * @returns {Connection | null}
- */
-function toConnection(row) {
-  if (row) for (const field of JSON_FIELDS) row[field] = JSON.parse(row[field]);
+/** @type {(row: any) => any} */
+function fromRow(row) {
+  for (const field of JSON_FIELDS) if (row?.[field]) row[field] = JSON.parse(row[field]);
   return row;
 }
 
-/** @param {Partial<Connection>} fields */
+/** @param {object} fields */
 const toValues = (fields) =>
   Object.entries(fields).map(([name, value]) =>
     JSON_FIELDS.includes(name) ? JSON.stringify(value) : value,
   );
 
-/**
- * @param {Queries} db
- * @param {string} eventId
- */
-export const findConnection = async (db, eventId) =>
-  toConnection(await db.get('SELECT * FROM platform_connections WHERE event_id = ?', eventId));
-
-/**
- * @param {Queries} db
- * @param {string} address
- */
-export const findConnectionAt = async (db, address) =>
-  toConnection(await db.get('SELECT * FROM platform_connections WHERE address = ?', address));
-
-/**
- * @param {Queries} tx
- * @param {Partial<Connection>} fields
- */
-export function insertConnection(tx, fields) {
+/** @type {(tx: Queries, table: string, fields: object) => Promise<number>} */
+function insert(tx, table, fields) {
   const columns = Object.keys(fields).map(snakeCase);
-  return tx.run(
-    `INSERT INTO platform_connections (${columns}) VALUES (${marks(columns.length)})`,
-    ...toValues(fields),
-  );
+  const sql = `INSERT INTO ${table} (${columns}) VALUES (${marks(columns.length)})`;
+  return tx.run(sql, ...toValues(fields));
 }
 
+/** @type {(tx: Queries, table: string, fields: object, where: object) => Promise<boolean>} */
+async function update(tx, table, fields, where) {
+  const pairs = (/** @type {object} */ some) =>
+    Object.keys(some).map((name) => `${snakeCase(name)} = ?`);
+  const sql = `UPDATE ${table} SET ${pairs(fields)} WHERE ${pairs(where).join(' AND ')}`;
+  return (await tx.run(sql, ...toValues(fields), ...Object.values(where))) > 0;
+}
+
+/** @type {(db: Queries, id: string) => Promise<Connection | null>} */
+export const findConnection = async (db, id) =>
+  fromRow(await db.get('SELECT * FROM platform_connections WHERE id = ?', id));
+
+/** @type {(db: Queries, address: string) => Promise<Connection | null>} */
+export const findConnectionAt = async (db, address) =>
+  fromRow(await db.get('SELECT * FROM platform_connections WHERE address = ?', address));
+
+/** @type {(db: Queries) => Promise<Connection[]>} */
+export const listConnections = async (db) =>
+  (await db.all('SELECT * FROM platform_connections ORDER BY address')).map(fromRow);
+
+/** @type {(tx: Queries, fields: Partial<Connection>) => Promise<number>} */
+export const insertConnection = (tx, fields) => insert(tx, 'platform_connections', fields);
+
 /**
  * @param {Queries} tx
- * @param {string} eventId
+ * @param {string} id
  * @param {Partial<Connection>} fields
  * @param {string} [holder] Changes nothing unless this exchange still holds the connection.
  * @returns {Promise<boolean>} Whether it was changed.
  */
-export async function updateConnection(tx, eventId, fields, holder) {
-  const changes = Object.keys(fields).map((name) => `${snakeCase(name)} = ?`);
-  const sql = `UPDATE platform_connections SET ${changes} WHERE event_id = ?`;
-  const values = [...toValues(fields), eventId];
-  return (
-    (await (holder ? tx.run(`${sql} AND holder = ?`, ...values, holder) : tx.run(sql, ...values))) >
-    0
+export const updateConnection = (tx, id, fields, holder) =>
+  update(tx, 'platform_connections', fields, { id, ...(holder && { holder }) });
+
+/** @type {(tx: Queries, id: string) => Promise<number>} */
+export const deleteConnection = (tx, id) =>
+  tx.run('DELETE FROM platform_connections WHERE id = ?', id);
+
+/** @type {(db: Queries, eventId: string) => Promise<LinkedEvent | null>} */
+export const findLinkedEvent = async (db, eventId) =>
+  fromRow(await db.get(`${LINKED} WHERE l.event_id = ?`, eventId));
+
+/** @type {(db: Queries, connectionId: string) => Promise<LinkedEvent[]>} */
+export const listLinkedEvents = async (db, connectionId) =>
+  (await db.all(`${LINKED} WHERE connection_id = ? ORDER BY e.starts_at, e.id`, connectionId)).map(
+    fromRow,
   );
-}
+
+/** @type {(tx: Queries, fields: Partial<LinkedEvent>) => Promise<number>} */
+export const insertLinkedEvent = (tx, fields) => insert(tx, 'platform_events', fields);
+
+/** @type {(tx: Queries, eventId: string, fields: Partial<LinkedEvent>) => Promise<boolean>} */
+export const updateLinkedEvent = (tx, eventId, fields) =>
+  update(tx, 'platform_events', fields, { eventId });
 
 /**
- * @typedef {Pick<Connection, 'eventId' | 'platform' | 'triedAt' | 'heardAt' | 'silentSince' | 'failures'
- *   | 'failure' | 'heldUntil' | 'reading' | 'written'> & {version: number, opensAt: number | null}} Schedule
- *   `version` is the event's, and `opensAt` that of its first door that has not closed.
+ * @typedef {Omit<Connection, 'orgId' | 'parentId' | 'shop' | 'made' | 'holder'>
+ *   & {ahead: number | null, endsAt: number | null, opensAt: number | null, closesAt: number | null}} Schedule
+ *   `ahead` is how far one of its events' versions is past what has been sent. `opensAt` is of its first
+ *   door that has not closed, and the other two are the latest.
  */
 
 /**
- * What decides when each connected event has its next exchange.
+ * What decides when each connection has its next exchange.
  * @param {Queries} db
  * @param {number} now
- * @returns {Promise<Schedule[]>}
+ * @returns {Promise<Schedule[]>} Those that have waited longest come first.
  */
 export async function listSchedules(db, now) {
+  /** @type {(table: string, key: string) => string} */
+  const joined = (table, key) =>
+    `FROM platform_events l JOIN ${table} ON ${key} = l.event_id WHERE l.connection_id = c.id`;
+  const [events, doors] = [joined('events e', 'e.id'), joined('sessions s', 's.event_id')];
   const rows = await db.all(
-    `SELECT c.event_id, platform, tried_at, heard_at, silent_since, failures, failure, held_until,
-       reading, written, v.version,
-       (SELECT MIN(opens_at) FROM sessions s WHERE s.event_id = c.event_id AND closes_at > ?) AS opens_at
-     FROM platform_connections c JOIN events v ON v.id = c.event_id WHERE token IS NOT NULL`,
+    `SELECT id, event_id, address, platform, token, place, tried_at, heard_at, silent_since, failures, failure,
+       held_until, reading,
+       (SELECT MAX(e.version - l.written) ${events}) AS ahead,
+       (SELECT MAX(ends_at) ${events}) AS ends_at,
+       (SELECT MIN(opens_at) ${doors} AND closes_at > ?) AS opens_at,
+       (SELECT MAX(closes_at) ${doors}) AS closes_at
+     FROM platform_connections c WHERE token IS NOT NULL ORDER BY tried_at`,
     now,
   );
-  return rows.map((row) => ({ ...row, reading: JSON.parse(row.reading) }));
+  return rows.map(fromRow);
 }
 
 /**
@@ -130,125 +151,10 @@ export async function listSchedules(db, now) {
  * @returns {Promise<number | null>} Since when the event has had no word from its platform.
  */
 export async function platformSilentSince(db, eventId) {
-  const sql = 'SELECT silent_since FROM platform_connections WHERE event_id = ?';
+  const sql = `SELECT silent_since FROM platform_events l
+    JOIN platform_connections c ON c.id = l.connection_id WHERE l.event_id = ?`;
   return (await db.get(sql, eventId))?.silentSince ?? null;
 }
-
-/**
- * Tickets by the platform's ids, each with all its entries.
- * @param {Queries} db
- * @param {string} eventId
- * @param {string[]} refs
- */
-export async function findLinkedTickets(db, eventId, refs) {
-  const slices = await inSlices(refs, (slice) =>
-    db.all(
-      `SELECT ${ENTRY} FROM tickets t LEFT JOIN entries e ON e.ticket_id = t.id
-       WHERE t.event_id = ? AND t.ref IN (${marks(slice.length)})`,
-      ...[eventId, ...slice],
-    ),
-  );
-  /** @type {Map<string, {code: string, entries: LinkedEntry[]}>} */
-  const tickets = new Map();
-  for (const entry of slices.flat()) {
-    if (!tickets.has(entry.ref)) tickets.set(entry.ref, { code: entry.code, entries: [] });
-    if (entry.id !== null) tickets.get(entry.ref)?.entries.push(entry);
-  }
-  return tickets;
-}
-
-/**
- * The doors' entries that were made or undone after a version, in that order.
- * @param {Queries} db
- * @param {string} eventId
- * @param {{after: number, limit: number}} page
- * @returns {Promise<LinkedEntry[]>}
- */
-export const listUnsentEntries = (db, eventId, { after, limit }) =>
-  db.all(
-    `SELECT ${ENTRY} FROM entries e JOIN tickets t ON t.id = e.ticket_id
-     WHERE ${UNSENT} ORDER BY e.version LIMIT ?`,
-    ...[eventId, after, limit],
-  );
-
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @param {number} after
- * @returns {Promise<number>}
- */
-export const countUnsentEntries = async (db, eventId, after) =>
-  (await db.get(`SELECT COUNT(*) AS unsent FROM entries e WHERE ${UNSENT}`, eventId, after)).unsent;
-
-const PROBLEM_NEWS = ['kind', 'reason', 'failures', 'retryAt'];
-const putProblems = inserter(
-  'platform_problems',
-  ['eventId', 'id', 'ref', ...PROBLEM_NEWS],
-  replacing('event_id, id', PROBLEM_NEWS),
-);
-
-/** @type {(tx: Queries, problems: (Problem & {eventId: string})[]) => Promise<number>} */
-export const saveProblems = (tx, problems) =>
-  putProblems(
-    tx,
-    problems.map((problem) => ({ failures: 0, retryAt: null, ...problem })),
-  );
-
-/**
- * The entries that were set aside, and whose next try is due.
- * @param {Queries} db
- * @param {string} eventId
- * @param {number} now
- * @returns {Promise<LinkedEntry[]>}
- */
-export const listDueEntries = (db, eventId, now) =>
-  db.all(
-    `SELECT ${ENTRY} FROM platform_problems p JOIN scans s ON s.id = p.id
-     JOIN tickets t ON t.id = s.ticket_id JOIN entries e ON e.ticket_id = t.id AND e.id = p.id
-     WHERE p.event_id = ? AND p.retry_at <= ? ORDER BY p.retry_at, e.version`,
-    ...[eventId, now],
-  );
-
-/** @type {(tx: Queries, eventId: string) => Promise<number>} */
-export const makeRetriesDue = (tx, eventId) =>
-  tx.run('UPDATE platform_problems SET retry_at = 0 WHERE event_id = ? AND retry_at > 0', eventId);
-
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @param {string[]} ids
- * @returns {Promise<Map<string, Problem>>}
- */
-export async function findProblems(db, eventId, ids) {
-  const slices = await inSlices(ids, (slice) =>
-    db.all(
-      `SELECT * FROM platform_problems WHERE event_id = ? AND id IN (${marks(slice.length)})`,
-      ...[eventId, ...slice],
-    ),
-  );
-  return new Map(slices.flat().map((problem) => [problem.id, problem]));
-}
-
-/**
- * @param {Queries} tx
- * @param {string} eventId
- * @param {string} id
- */
-export const deleteProblem = (tx, eventId, id) =>
-  tx.run('DELETE FROM platform_problems WHERE event_id = ? AND id = ?', eventId, id);
-
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @returns {Promise<(Problem & {order: string | null})[]>}
- */
-export const listProblems = (db, eventId) =>
-  db.all(
-    `SELECT r.id, r.kind, r.reason, r.ref, t.order_number FROM platform_problems r
-     LEFT JOIN tickets t ON t.event_id = r.event_id AND t.ref = r.ref
-     WHERE r.event_id = ? ORDER BY r.kind, r.reason, r.ref`,
-    eventId,
-  );
 
 /** @typedef {{account: string, spentUntil: number, pausedUntil: number}} Allowance */
 

@@ -2,15 +2,15 @@
 import { eventbrite } from './eventbrite.js';
 import { pretix } from './pretix/index.js';
 
-/** @import {LinkedEntry} from '../db/platforms.js' */
+/** @import {LinkedEntry} from '../db/platformRecords.js' */
 /** @import {Client} from './client.js' */
 
 /**
- * Where an event is. An adapter adds fields of its own.
+ * Where an event, a series or an organizer is. An adapter adds fields of its own.
  * @typedef {object} Place
  * @property {string} api Every call goes to a path under this address.
- * @property {string} account Whose allowance the calls count against.
  * @property {boolean} isMetered Otherwise calls are only paced once it has answered 429.
+ * @property {'series' | 'organizer'} [whole] Absent for one event, or one date of a series.
  */
 
 /**
@@ -20,16 +20,27 @@ import { pretix } from './pretix/index.js';
  * @property {string} name
  * @property {string[]} admits Ticket types. None means all.
  * @property {boolean} reentry
- * @property {string[]} obstacles What it has that a door cannot follow, as in "custom rules".
+ * @property {import('../../rules/policy.js').Policy} [policy]
+ * @property {string[]} [differences] Where its door is not as the platform's scanner, each as "has …".
  */
 
 /**
+ * One of our events, as the platform has it.
  * @typedef {object} SetUp
+ * @property {string} [dateId] For a date of a whole series. The series' own event has its lists for all dates.
+ * @property {string} [address] At which that date would be connected alone.
  * @property {{name: string, venueLabel: string | null, startsAt: number, endsAt: number | null, timezone: string}} event
  * @property {number | null} admissionAt
  * @property {List[]} lists
- * @property {string[]} leftOut The names of products that are no tickets.
+ */
+
+/**
+ * What holds for all of a connection's events. An adapter adds fields of its own.
+ * @typedef {object} Shop
  * @property {any} terms What the adapter reads tickets by. When it changes, all are read again.
+ * @property {string[]} leftOut The names of products that are no tickets.
+ * @property {string[]} [dateIds] All dates of a series, the past ones too.
+ * @property {boolean} [isTestMode]
  */
 
 /**
@@ -39,13 +50,13 @@ import { pretix } from './pretix/index.js';
  * @property {string} list
  * @property {'in' | 'out'} direction
  * @property {number} at
- * @property {boolean} [isIgnored] The platform keeps it, but lets it change no verdict.
  */
 
 /**
- * A field that is undefined stays as it is, and a ticket with no `code` is never added.
+ * A field that is undefined stays as it is, and a ticket with no `code` is never added. `dateIds` are
+ * the events that it belongs to, if not just the connection's own. In any other that has it, it is void.
  * @typedef {Partial<Omit<import('../domain/tickets/ticketNews.js').SourceTicket, 'entries'>>
- *   & {ref: string, passages?: Passage[]}} PlatformTicket
+ *   & {ref: string, passages?: Passage[], dateIds?: string[]}} PlatformTicket
  */
 
 /**
@@ -60,8 +71,8 @@ import { pretix } from './pretix/index.js';
  * @typedef {object} Link
  * @property {Client} client
  * @property {any} place
- * @property {() => any} terms
- * @property {() => Promise<void>} refresh Reads the set-up again, for a product or list that is new.
+ * @property {() => any} shop
+ * @property {() => Promise<void>} refresh Reads the set-up again, for a product, date or list that is new.
  * @property {Record<string, any>} memory Kept between exchanges for about a minute.
  */
 
@@ -83,13 +94,16 @@ import { pretix } from './pretix/index.js';
  * @property {(address: string, options: any) => Place} locate
  * @property {(place: any) => string} tokenAdvice
  * @property {string} tokenScheme
+ * @property {(place: any, token: string) => string} accountOf Whose allowance the calls count against.
  * @property {{calls: number, per: number, burst: number}} allowance Our half of the platform's.
  * @property {number} pollEvery While a door is near.
  * @property {number} overlap How far before the last answer each read of changes begins.
  * @property {number} [sweepEvery] How often all tickets are read, where changes may be incomplete.
  * @property {(client: Client, place: any, options: any) => Promise<{place: Place, address: string, orgName: string, asOf: number}>} inspect
  *   Checks the event and the token's rights, and refuses with the cause.
- * @property {(client: Client, place: any, terms?: any) => Promise<SetUp>} readSetUp
+ * @property {(client: Client, place: any, terms?: any) => Promise<{shop: Shop, events: SetUp[]}>} readSetUp
+ * @property {(client: Client, place: any) => Promise<{place: Place, address: string, endsAt: number | null}[]>} [listEvents]
+ *   Of an organizer. A series has no end.
  * @property {(link: Link, since: number | null, next: any) => Promise<Page>} readPage
  * @property {(client: Client, place: any, before: number) => Promise<import('./exchange.js').Count>} [countOrders]
  * @property {(passage: Pick<Passage, 'id' | 'at'>, entry: LinkedEntry) => boolean} isSame Whether a

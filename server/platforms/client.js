@@ -51,16 +51,38 @@ function pauseOf(header, now) {
 }
 
 /**
+ * The burst and this steady pace together stay within the allowance, in any window.
+ * @param {Adapter} adapter
+ */
+const spacingOf = ({ allowance: { per, calls, burst } }) => Math.ceil(per / (calls - burst));
+
+/**
+ * Whether an account has calls that its live events do not need: half of its burst is left.
+ * @param {import('../db/queries.js').Queries} db
+ * @param {Adapter} adapter
+ * @param {string} account
+ * @param {number} now
+ */
+export async function hasCallsToSpare(db, adapter, account, now) {
+  const spent = ((await findAllowance(db, account))?.spentUntil ?? 0) - now;
+  // More than a whole window was spent before the clock was put back.
+  return (
+    spent <= (adapter.allowance.burst * spacingOf(adapter)) / 2 || spent > 2 * adapter.allowance.per
+  );
+}
+
+/**
  * @param {import('../db/connection.js').Database} db
  * @param {Adapter} adapter
- * @param {{place: Place, token: string, signal?: AbortSignal, clock?: Clock}} options
+ * @param {{place: Place, token: string, signal?: AbortSignal, clock?: Clock, patience?: number}} options A
+ *   call that would wait longer than `patience` for its turn is not made.
  */
-export function createClient(db, adapter, { place, token, signal, clock = REAL_CLOCK }) {
+export function createClient(db, adapter, options) {
+  const { place, token, signal, clock = REAL_CLOCK, patience = Infinity } = options;
   const { title, tokenScheme, allowance } = adapter;
-  const { account } = place;
+  const account = adapter.accountOf(place, token);
   const { host } = new URL(place.api);
-  // The burst and the steady pace together stay within the allowance, in any window.
-  const spacing = Math.ceil(allowance.per / (allowance.calls - allowance.burst));
+  const spacing = spacingOf(adapter);
 
   /** @param {(stored: import('../db/platforms.js').Allowance) => object} change */
   const changeAllowance = (change) =>
@@ -83,6 +105,8 @@ export function createClient(db, adapter, { place, token, signal, clock = REAL_C
         `${title} asked for no calls until ${isoTime(stored.pausedUntil)}.`,
       );
     }
+    const turn = (stored?.spentUntil ?? 0) - (allowance.burst - 1) * spacing - clock.now();
+    if (Math.max(pause, turn) > patience) throw new PlatformFailure(explain(429));
     if (pause > 0) await clock.sleep(pause, signal);
     if (!stored && !place.isMetered) return;
 

@@ -1,21 +1,21 @@
-/** One exchange with an event's platform: read what has changed, send the doors' entries, and go on reading in full. */
+/** One exchange with a connection's platform: read what has changed, send the doors' entries, and go on reading in full. */
 import { randomUUID } from 'node:crypto';
-import { isDeepStrictEqual } from 'node:util';
-import { findConnection, updateConnection } from '../db/platforms.js';
+import { listDueEvents } from '../db/platformRecords.js';
+import { findConnection, listLinkedEvents, updateConnection } from '../db/platforms.js';
 import { tellDoors } from '../domain/timeline/setUpChanges.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
-import { takeTickets } from './pull.js';
+import { dropDeletedDates, followOrganizer, followShop, isAsKnown } from './following.js';
+import { dealOut, takeTickets } from './pull.js';
 import { sendEntries } from './sending.js';
-import { followSetUp } from './setUp.js';
 
 /** @import {Database, Transaction} from '../db/connection.js' */
-/** @import {Connection} from '../db/platforms.js' */
+/** @import {Connection, LinkedEvent} from '../db/platforms.js' */
 /** @import {Link, PlatformTicket} from './adapters.js' */
 
 /**
- * How far an event has been read. The first three are by the platform's clock.
+ * How far a connection's tickets have been read. The first three are by the platform's clock.
  * @typedef {object} Reading
  * @property {number} asOf Changes are known up to here.
  * @property {number} checkedAsOf What `asOf` was after the last thorough read.
@@ -61,35 +61,19 @@ export const wordsFor = (error) =>
     : `The exchange failed on this server (${error.code ?? error.name}).`;
 
 /**
- * @param {number} asOf
- * @param {number} now
- * @param {Count} [counted]
- * @returns {Reading}
- */
-export const firstReading = (asOf, now, counted) => ({
-  counted,
-  asOf,
-  checkedAsOf: asOf,
-  checkFrom: asOf,
-  checkedAt: now,
-  sweep: { next: null },
-  sweptAt: now,
-});
-
-/**
  * @param {Database} db
- * @param {string} eventId
+ * @param {string} id The connection's.
  * @param {ExchangeOptions} [options]
  * @returns What it did, or null if another exchange is under way. A failure is stored, and thrown.
  */
-export async function exchange(db, eventId, options = {}) {
+export async function exchange(db, id, options = {}) {
   const { clock = REAL_CLOCK, isWanted = () => true, signal } = options;
   const holder = randomUUID();
   const connection = await db.transaction(async (tx) => {
-    const [found, now] = [await findConnection(tx, eventId), clock.now()];
+    const [found, now] = [await findConnection(tx, id), clock.now()];
     if (!found?.token) throw new Refusal('not_found', 'That event is not connected to a platform.');
     if (isHeld(found, now) || !isWanted(found)) return null;
-    await updateConnection(tx, eventId, { holder, heldUntil: now + HOLD, triedAt: now });
+    await updateConnection(tx, id, { holder, heldUntil: now + HOLD, triedAt: now });
     return found;
   });
   if (!connection) return null;
@@ -102,10 +86,10 @@ export async function exchange(db, eventId, options = {}) {
   /** @type {Save} */
   async function save(fields, alongside) {
     const saved = await db.transaction(async (tx) => {
-      if (!(await updateConnection(tx, eventId, { heldUntil: clock.now() + HOLD }, holder)))
+      if (!(await updateConnection(tx, id, { heldUntil: clock.now() + HOLD }, holder)))
         throw new Refusal('conflict', 'The event was connected or disconnected meanwhile.');
       const all = { ...fields, ...(await alongside?.(tx)) };
-      if (Object.keys(all).length > 0) await updateConnection(tx, eventId, all);
+      if (Object.keys(all).length > 0) await updateConnection(tx, id, all);
       return all;
     });
     Object.assign(/** @type {Connection} */ (connection), saved);
@@ -133,13 +117,20 @@ export async function exchange(db, eventId, options = {}) {
     clearInterval(renewal);
     signal?.removeEventListener('abort', end);
     await db.transaction(async (tx) => {
-      const wasSilent = (await findConnection(tx, eventId))?.silentSince;
+      const wasSilent = (await findConnection(tx, id))?.silentSince;
       const fields = { ...outcome, holder: null, heldUntil: 0 };
-      const isSaved = await updateConnection(tx, eventId, fields, holder);
-      if (isSaved && wasSilent && outcome.heardAt) await tellDoors(tx, [eventId]);
+      const isSaved = await updateConnection(tx, id, fields, holder);
+      if (isSaved && wasSilent && outcome.heardAt) await tellAllDoors(tx, id);
     });
   }
 }
+
+/** @type {(tx: Transaction, connectionId: string) => Promise<void>} */
+export const tellAllDoors = async (tx, connectionId) =>
+  tellDoors(
+    tx,
+    (await listLinkedEvents(tx, connectionId)).map(({ eventId }) => eventId),
+  );
 
 /**
  * Stores progress, with any other work in the same commit. It fails if the hold has been lost.
@@ -154,7 +145,7 @@ export async function exchange(db, eventId, options = {}) {
  */
 function exchangeSteps(db, connection, save, options) {
   const { clock, signal, onProgress, memory = {} } = options;
-  const { eventId, place } = connection;
+  const { place } = connection;
   const adapter = ADAPTERS[connection.platform];
   const { now } = clock;
   const token = /** @type {string} */ (connection.token);
@@ -169,38 +160,57 @@ function exchangeSteps(db, connection, save, options) {
   /** @param {Partial<Reading>} changes */
   const readingWith = (changes) => ({ reading: { ...reading(), ...changes } });
 
+  if (place.whole === 'organizer') {
+    const nothing = async () => {};
+    const readChanges = () =>
+      followOrganizer(db, connection, {
+        client,
+        clock,
+        signal,
+        saveMade: (made) => save({ made }),
+      });
+    return { readChanges, send: nothing, sweep: nothing, done };
+  }
+
+  /** @type {LinkedEvent[]} */
+  let events = [];
   /** @type {Link} */
-  const link = { client, place, memory, terms: () => connection.setUp.terms, refresh };
+  const link = { client, place, memory, shop: () => connection.shop, refresh };
 
   async function refresh() {
-    const last = connection.setUp;
-    const said = await adapter.readSetUp(client, place, last.terms);
-    if (isDeepStrictEqual({ ...said, places: last.places }, last)) return;
-    const sweep = isDeepStrictEqual(said.terms, last.terms) ? reading().sweep : { next: null };
-    await save(readingWith({ sweep }), async (tx) => ({
-      setUp: await followSetUp(tx, eventId, { last, said }),
-    }));
+    const said = await adapter.readSetUp(client, place, connection.shop.terms);
+    if (await isAsKnown(db, connection, events, said, now())) return;
+    await save({}, (tx) => followShop(tx, connection, said, now()));
+    // A step that is under way keeps its own event, so that must see the news too.
+    events = (await listLinkedEvents(db, connection.id)).map((event) =>
+      Object.assign(events.find(({ eventId }) => eventId === event.eventId) ?? {}, event),
+    );
   }
 
   /**
+   * @param {LinkedEvent} event
    * @param {PlatformTicket[]} tickets
    * @param {number} [written]
    */
-  async function take(tickets, written = connection.written) {
-    if (tickets.length === 0) return;
+  async function takeFor(event, tickets, written = event.written) {
     // An answer that is older than another exchange's must not be applied.
     await save({});
-    const { setUp } = connection;
+    const { eventId, setUp } = event;
     const { added, changed } = await takeTickets(db, tickets, {
       eventId,
       adapter,
       setUp,
       written,
       now,
-      readSetUpAgain: () => refresh().then(() => connection.setUp),
+      readSetUpAgain: () => refresh().then(() => event.setUp),
     });
     done.added += added;
     done.changed += changed;
+  }
+
+  /** @param {PlatformTicket[]} page */
+  async function take(page) {
+    for (const { event, tickets } of await dealOut(db, events, page)) await takeFor(event, tickets);
   }
 
   /**
@@ -219,6 +229,7 @@ function exchangeSteps(db, connection, save, options) {
   }
 
   async function readChanges() {
+    events = await listLinkedEvents(db, connection.id);
     const { checkedAt, checkFrom, checkedAsOf } = reading();
     const isThorough = options.isThorough ?? Math.abs(now() - checkedAt) >= THOROUGH_EVERY;
     if (isThorough) {
@@ -239,6 +250,8 @@ function exchangeSteps(db, connection, save, options) {
       counted,
     };
     await save(readingWith({ asOf, ...checked }));
+    if (isThorough && place.whole)
+      await save({ made: await dropDeletedDates(db, connection, events) });
     deadline = Math.max(deadline, now() + adapter.pollEvery / 2);
   }
 
@@ -262,7 +275,18 @@ function exchangeSteps(db, connection, save, options) {
     }
   }
 
-  const send = () =>
-    sendEntries(db, { connection, adapter, link, save, take, done, now, isOutOfTime });
+  async function send() {
+    const due = await listDueEvents(db, connection.id, now());
+    events = await listLinkedEvents(db, connection.id);
+    const waiting = events.filter(
+      ({ eventId, version, written }) => version > written || due.includes(eventId),
+    );
+    for (const event of waiting) {
+      const take = takeFor.bind(null, event);
+      await sendEntries(db, { event, adapter, link, save, take, done, now, isOutOfTime });
+      if (isOutOfTime()) return;
+    }
+  }
+
   return { readChanges, send, sweep, done };
 }

@@ -1,9 +1,9 @@
 /** Keeps every connected event in step with its platform while a server runs. No door waits for it. */
 import { findConnection, listSchedules, updateConnection } from '../db/platforms.js';
-import { tellDoors } from '../domain/timeline/setUpChanges.js';
 import { ADAPTERS } from './adapters.js';
-import { REAL_CLOCK } from './client.js';
-import { exchange, isHeld, wordsFor } from './exchange.js';
+import { hasCallsToSpare, REAL_CLOCK } from './client.js';
+import { exchange, isHeld, tellAllDoors, wordsFor } from './exchange.js';
+import { isLongPast } from './following.js';
 
 /** @import {Database} from '../db/connection.js' */
 /** @import {Schedule} from '../db/platforms.js' */
@@ -18,20 +18,27 @@ const POLL_AFTER_DOORS = 60 * MINUTE;
 const LONGEST_BACKOFF = 15_000;
 const SILENT_AFTER = 2 * MINUTE;
 
+/** @type {(schedule: Schedule, now: number) => boolean} */
+const isLive = ({ opensAt }, now) => opensAt !== null && opensAt - NEAR <= now;
+
 /**
  * How long after one exchange began the next is due.
  * @param {Schedule} schedule
  * @param {number} now
  */
-function intervalOf({ platform, opensAt, failures, failure, reading, written, version }, now) {
+function intervalOf(schedule, now) {
+  const { platform, place, opensAt, closesAt, endsAt, failures, failure, reading, ahead } =
+    schedule;
   const { pollEvery, writing } = ADAPTERS[platform];
-  const isNear = opensAt !== null && opensAt - NEAR <= now;
-  const isBusy = reading.sweep || (writing && version > written);
-  if (isNear || (isBusy && !failure)) {
+  if (place.whole === 'organizer') return MINUTE;
+  const isBusy = reading.sweep || (writing && ahead);
+  if (isLive(schedule, now) || (isBusy && !failure)) {
     return Math.max(pollEvery, Math.min(pollEvery * 2 ** failures, LONGEST_BACKOFF));
   }
-  if (isBusy) return MINUTE;
-  return opensAt === null ? POLL_AFTER_DOORS : POLL_BEFORE_DOORS;
+  // A series can get a further date at any time.
+  const isAhead = opensAt !== null || place.whole === 'series';
+  if (!isAhead && isLongPast(Math.max(endsAt ?? 0, closesAt ?? 0), now)) return Infinity;
+  return isBusy ? MINUTE : isAhead ? POLL_BEFORE_DOORS : POLL_AFTER_DOORS;
 }
 
 /**
@@ -44,21 +51,24 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
   const stopping = new AbortController();
   const { signal } = stopping;
   /** @type {Map<string, {running: Promise<void> | null, memory: object, logged: string | null}>} */
-  const events = new Map();
+  const connections = new Map();
+  /** @type {Set<string>} The accounts that have an exchange under way for which no door is waiting. */
+  const inBackground = new Set();
 
   /** @param {Schedule} schedule */
-  function begin({ eventId, platform, triedAt }) {
-    const event = events.get(eventId) ?? { running: null, memory: {}, logged: null };
-    events.set(eventId, event);
+  function begin({ id, eventId, address, platform, triedAt }) {
+    const state = connections.get(id) ?? { running: null, memory: {}, logged: null };
+    connections.set(id, state);
     /** @param {string | null} failure */
     function report(failure) {
-      if (signal.aborted || failure === event.logged) return;
-      event.logged = failure;
-      log(`${ADAPTERS[platform].title}, event ${eventId}: ${failure ?? 'It answers again.'}`);
+      if (signal.aborted || failure === state.logged) return;
+      state.logged = failure;
+      const subject = eventId ? `event ${eventId}` : address;
+      log(`${ADAPTERS[platform].title}, ${subject}: ${failure ?? 'It answers again.'}`);
     }
     // Another server may have had this turn since the schedule was read.
     const isWanted = (/** @type {{triedAt: number}} */ stored) => stored.triedAt === triedAt;
-    event.running ??= exchange(db, eventId, { memory: event.memory, isWanted, signal, clock })
+    return (state.running ??= exchange(db, id, { memory: state.memory, isWanted, signal, clock })
       .then(
         (done) => void (done && report(null)),
         async (error) => {
@@ -67,16 +77,29 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
           await clock.sleep(TICK_WITH_NO_PLATFORM, signal).catch(() => {});
         },
       )
-      .finally(() => (event.running = null));
+      .finally(() => (state.running = null)));
   }
 
-  /** @param {string} eventId */
-  const tellDoorsOfSilence = (eventId) =>
+  /**
+   * Live events go first. An account's others take turns at what calls those leave.
+   * @param {Schedule} schedule
+   * @param {number} now
+   */
+  async function beginInBackground(schedule, now) {
+    const adapter = ADAPTERS[schedule.platform];
+    const account = adapter.accountOf(schedule.place, /** @type {string} */ (schedule.token));
+    if (inBackground.has(account) || !(await hasCallsToSpare(db, adapter, account, now))) return;
+    inBackground.add(account);
+    begin(schedule).finally(() => inBackground.delete(account));
+  }
+
+  /** @param {string} id */
+  const tellDoorsOfSilence = (id) =>
     db.transaction(async (tx) => {
-      const connection = await findConnection(tx, eventId);
+      const connection = await findConnection(tx, id);
       if (!connection?.token || !isNewlySilent(connection, clock.now())) return;
-      await updateConnection(tx, eventId, { silentSince: connection.heardAt });
-      await tellDoors(tx, [eventId]);
+      await updateConnection(tx, id, { silentSince: connection.heardAt });
+      await tellAllDoors(tx, id);
     });
 
   async function tick() {
@@ -84,8 +107,11 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
     const schedules = await listSchedules(db, now);
     for (const schedule of schedules) {
       const isDue = Math.abs(now - schedule.triedAt) >= intervalOf(schedule, now);
-      if (isDue && !isHeld(schedule, now)) begin(schedule);
-      if (isNewlySilent(schedule, now)) await tellDoorsOfSilence(schedule.eventId);
+      if (isDue && !isHeld(schedule, now)) {
+        if (isLive(schedule, now)) begin(schedule);
+        else await beginInBackground(schedule, now);
+      }
+      if (isNewlySilent(schedule, now)) await tellDoorsOfSilence(schedule.id);
     }
     return schedules.length > 0 ? TICK : TICK_WITH_NO_PLATFORM;
   }
@@ -96,7 +122,7 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
       const pause = await tick().catch(() => TICK_WITH_NO_PLATFORM);
       await clock.sleep(pause, signal).catch(() => {});
     }
-    await Promise.all([...events.values()].map(({ running }) => running));
+    await Promise.all([...connections.values()].map(({ running }) => running));
   }
 
   const running = run();

@@ -1,16 +1,49 @@
 /** Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. */
 import { LISTED_CODE_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
-import { deleteProblem, findLinkedTickets, findProblems, saveProblems } from '../db/platforms.js';
+import {
+  deleteProblem,
+  findHolders,
+  findLinkedTickets,
+  findProblems,
+  saveProblems,
+} from '../db/platformRecords.js';
+import { disputeDoubles } from '../domain/ledger/review.js';
 import { applyTickets, checkTicket } from '../domain/tickets/ticketSource.js';
 import { asLabel, cut } from './setUp.js';
 
 /** @import {Adapter, Passage, PlatformTicket} from './adapters.js' */
 /** @import {KnownSetUp} from './setUp.js' */
-/** @import {LinkedEntry} from '../db/platforms.js' */
+/** @import {LinkedEvent} from '../db/platforms.js' */
+/** @import {LinkedEntry} from '../db/platformRecords.js' */
 /** @import {SourceEntry} from '../domain/tickets/ticketSource.js' */
 /** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
 const UNREADABLE = `its code is not 1 to ${LISTED_CODE_MAX_LENGTH} printable characters, or is another ticket's`;
+
+/**
+ * Deals a page out to a connection's events.
+ * @param {import('../db/queries.js').Queries} db
+ * @param {LinkedEvent[]} events
+ * @param {PlatformTicket[]} page
+ * @returns Each event that it bears on, with its `tickets` and the codes that it `has` for them.
+ */
+export async function dealOut(db, events, page) {
+  if (events.length === 0 || page.length === 0) return [];
+  const holders = await findHolders(
+    db,
+    events[0].connectionId,
+    page.map(({ ref }) => ref),
+  );
+  return events.flatMap((event) => {
+    const held = holders.filter(({ eventId }) => eventId === event.eventId);
+    /** @type {PlatformTicket[]} */
+    const tickets = page.flatMap(({ dateIds = [''], ...ticket }) => {
+      if (dateIds.includes(event.dateId)) return ticket;
+      return held.some(({ ref }) => ref === ticket.ref) ? { ref: ticket.ref, status: 'void' } : [];
+    });
+    return tickets.length > 0 ? { event, tickets, has: held.map(({ code }) => code) } : [];
+  });
+}
 
 /**
  * @param {import('../db/connection.js').Database} db
@@ -61,6 +94,18 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
     source: 'platform',
     now,
   });
+
+  // Where check-ins do not go back, organizers tick guests off by hand, and that doubles nothing.
+  const doubled = [...tickets.values()].filter(
+    ({ ref, entries }) =>
+      adapter.writing &&
+      entries?.some(({ direction }) => direction === 'in') &&
+      stored.get(ref ?? '')?.entries.some(({ sessionId }) => sessionId !== null),
+  );
+  if (doubled.length > 0) {
+    const codes = doubled.map(({ code }) => code);
+    await db.transaction((tx) => disputeDoubles(tx, eventId, codes, now()));
+  }
 
   const mended = [...byRef.keys()].filter(
     (ref) => problems.has(ticketKey(ref)) && !unreadable.includes(ref),
@@ -139,14 +184,12 @@ function entryNews(passages, entries, { adapter, setUp, wasThere }) {
   // Deleting a list deletes its check-ins, but those guests are still inside.
   const followed = new Set(checkpoints.values());
   return [
-    ...[...unpaired]
-      .filter(({ isIgnored }) => !isIgnored)
-      .map(({ id, at, direction, list }) => ({
-        id,
-        at,
-        direction,
-        checkpoint: checkpoints.get(list),
-      })),
+    ...[...unpaired].map(({ id, at, direction, list }) => ({
+      id,
+      at,
+      direction,
+      checkpoint: checkpoints.get(list),
+    })),
     ...[...absent]
       .filter(
         (entry) => entry.undoneAt === null && followed.has(entry.checkpoint) && wasThere(entry),

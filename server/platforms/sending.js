@@ -6,11 +6,12 @@ import {
   listDueEntries,
   listUnsentEntries,
   saveProblems,
-} from '../db/platforms.js';
+} from '../db/platformRecords.js';
+import { updateLinkedEvent } from '../db/platforms.js';
 import { findHead } from '../db/versions.js';
 import { PlatformFailure } from './client.js';
 
-/** @import {Connection, LinkedEntry, Problem} from '../db/platforms.js' */
+/** @import {LinkedEntry, Problem} from '../db/platformRecords.js' */
 /** @import {Link, PlatformTicket, Writing} from './adapters.js' */
 
 const ENTRIES_A_PAGE = 50;
@@ -23,7 +24,7 @@ const NOT_THE_ENTRY = [401, 403, 429];
 /**
  * @param {import('../db/connection.js').Database} db
  * @param {object} exchange
- * @param {Connection} exchange.connection
+ * @param {import('../db/platforms.js').LinkedEvent} exchange.event
  * @param {import('./adapters.js').Adapter} exchange.adapter
  * @param {Link} exchange.link
  * @param {import('./exchange.js').Save} exchange.save
@@ -33,16 +34,16 @@ const NOT_THE_ENTRY = [401, 403, 429];
  * @param {() => boolean} exchange.isOutOfTime
  */
 export async function sendEntries(db, exchange) {
-  const { connection, adapter, link, save, take, done, now, isOutOfTime } = exchange;
-  const { eventId } = connection;
+  const { event, adapter, link, save, take, done, now, isOutOfTime } = exchange;
+  const { eventId } = event;
   const { writing } = adapter;
 
   for (;;) {
     const head = await findHead(db, eventId);
-    const page = { after: connection.written, limit: ENTRIES_A_PAGE };
+    const page = { after: event.written, limit: ENTRIES_A_PAGE };
     const entries = writing ? await listUnsentEntries(db, eventId, page) : [];
     if (entries.length === 0) {
-      if (head && head.version > connection.written) await save({ written: head.version });
+      if (head && head.version > event.written) await saveWritten(head.version);
       break;
     }
     for (const entry of entries) {
@@ -51,8 +52,20 @@ export async function sendEntries(db, exchange) {
     }
   }
   for (const entry of await listDueEntries(db, eventId, now())) {
-    await sendEntry(entry, connection.written);
+    await sendEntry(entry, event.written);
     if (isOutOfTime()) return;
+  }
+
+  /**
+   * @param {number} written
+   * @param {(tx: import('../db/connection.js').Transaction) => Promise<void>} [alongside]
+   */
+  async function saveWritten(written, alongside) {
+    await save({}, async (tx) => {
+      await updateLinkedEvent(tx, eventId, { written });
+      await alongside?.(tx);
+    });
+    event.written = written;
   }
 
   /**
@@ -62,7 +75,7 @@ export async function sendEntries(db, exchange) {
   async function sendEntry(entry, written) {
     const { id, ref } = entry;
     const kind = entry.undoneAt === null ? 'entry' : 'undo';
-    const { places } = connection.setUp;
+    const { places } = event.setUp;
     const list = Object.keys(places).find((one) => places[one].checkpoint === entry.checkpoint);
     const earlier = (await findProblems(db, eventId, [id])).get(id);
     // An entry that was set aside may have arrived all the same.
@@ -71,13 +84,15 @@ export async function sendEntries(db, exchange) {
     /** @type {Pick<Problem, 'reason' | 'failures' | 'retryAt'> | null} */
     let problem = null;
     if (kind === 'entry' || !neverArrived) {
-      if (!ref) problem = { reason: `the ticket is not from ${adapter.title}` };
+      if (entry.formerRef) problem = { reason: 'its code had been replaced' };
+      else if (!ref) problem = { reason: `the ticket is not from ${adapter.title}` };
       else if (!list) problem = { reason: 'the checkpoint has no check-in list' };
       else problem = await deliver({ ...entry, ref }, list, written, earlier?.failures);
       done[problem ? 'refused' : 'sent']++;
     }
-    await save({ written }, async (tx) => {
-      if (problem) await saveProblems(tx, [{ eventId, id, ref, kind, ...problem }]);
+    await saveWritten(written, async (tx) => {
+      if (problem)
+        await saveProblems(tx, [{ eventId, id, ref: ref ?? entry.formerRef, kind, ...problem }]);
       else if (earlier) await deleteProblem(tx, eventId, id);
     });
   }
@@ -114,7 +129,7 @@ export async function sendEntries(db, exchange) {
     // changes would put the ticket right.
     if (answer.isWithdrawn || (await hasStrayEcho(entry))) {
       const passages = await readPassages(link, ref);
-      await take([{ ref, passages }], answer.reason ? connection.written : written);
+      await take([{ ref, passages }], answer.reason ? event.written : written);
     }
     return answer.reason ? { reason: answer.reason } : null;
   }

@@ -3,22 +3,27 @@ import { isDeepStrictEqual } from 'node:util';
 import { DateTime, IANAZone } from 'luxon';
 import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
 import { isSameLabel } from '../../rules/verdict.js';
-import { findSession } from '../db/sessions.js';
+import { addPastRules } from '../db/pastRules.js';
+import { listFoldedCodes } from '../db/platformRecords.js';
+import { findSession, savePolicies } from '../db/sessions.js';
+import { findTickets } from '../db/tickets.js';
 import { changeEvent } from '../domain/events/events.js';
 import { usualHours, writeSession } from '../domain/events/sessions.js';
 import { spellCheckpoint } from '../domain/ledger/checkpoints.js';
+import { policyId } from '../domain/ledger/pastRules.js';
 import { oneLine } from '../domain/text.js';
-import { requireEvent } from '../domain/timeline/setUpChanges.js';
+import { writeTickets } from '../domain/tickets/tickets.js';
+import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
 
+/** @import {Transaction} from '../db/connection.js' */
+/** @import {Policy} from '../../rules/policy.js' */
 /** @import {List, SetUp} from './adapters.js' */
 
 /**
  * What the platform last said, and what each list became. A list that goes keeps its place.
- * @typedef {SetUp & {places: Record<string, {checkpoint: string, sessionId: string | null}>}} KnownSetUp
+ * @typedef {SetUp & {places: Record<string, {checkpoint: string, sessionId: string | null, policy?: Policy}>}} KnownSetUp
  */
 
-/** As many as a door can name. */
-const TYPES_LIMIT = 100;
 /** An event that names no end lasts until this hour of the next morning. */
 const CLOSING_HOUR = 6;
 
@@ -37,7 +42,7 @@ export const cut = (text, length) =>
 export const asLabel = (text, suffix = '') =>
   `${cut(oneLine(text), LABEL_MAX_LENGTH - ((suffix && suffix.length + 1) || 0))} ${suffix}`.trim();
 
-/** @param {SetUp} setUp */
+/** @param {Pick<SetUp, 'event'>} setUp */
 export function eventFields({ event }) {
   const timezone = IANAZone.isValidZone(event.timezone) ? event.timezone : 'UTC';
   const morning = DateTime.fromMillis(event.startsAt, { zone: timezone })
@@ -48,10 +53,6 @@ export function eventFields({ event }) {
   return { ...event, name: event.name || 'Event', endsAt, timezone };
 }
 
-/** @param {List} list */
-export const obstaclesOf = ({ obstacles, admits }) =>
-  admits.length > TYPES_LIMIT ? [...obstacles, `over ${TYPES_LIMIT} products`] : obstacles;
-
 /**
  * @param {SetUp} setUp
  * @param {List} list
@@ -59,7 +60,7 @@ export const obstaclesOf = ({ obstacles, admits }) =>
  */
 const doorFields = ({ admissionAt }, { name, admits, reentry }, event) => ({
   doorLabel: name || 'Door',
-  admits: admits.length > TYPES_LIMIT ? [] : admits,
+  admits,
   reentry,
   opensAt: Math.min(admissionAt ?? Infinity, usualHours(event).opensAt),
 });
@@ -77,23 +78,36 @@ const newsIn = (before, after) =>
   );
 
 /**
- * The list that the event's own counts follow: the first that becomes a door for every ticket.
- * @param {List[]} lists
- * @param {(list: List) => boolean} getsDoor
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {{checkpoint: string, policy?: Policy}} before
+ * @param {Policy} policy
  */
-function mainList(lists, getsDoor) {
-  const doors = lists.some(getsDoor) ? lists.filter(getsDoor) : lists;
-  return doors.find(({ admits }) => admits.length === 0) ?? doors[0];
+async function changePolicy(tx, eventId, before, policy) {
+  const [{ checkpoint }, now] = [before, Date.now()];
+  if (before.policy) {
+    const rules = JSON.stringify({ policy: before.policy });
+    await addPastRules(tx, [{ eventId, recordId: policyId(checkpoint), until: now, rules }]);
+  }
+  await savePolicies(tx, [{ eventId, checkpoint, policy: JSON.stringify(policy) }]);
+  await tellDoors(tx, [eventId]);
+  // A summary keeps only what the rules count, so writing its ticket makes it anew.
+  const folded = await findTickets(tx, eventId, await listFoldedCodes(tx, eventId));
+  await writeTickets(
+    tx,
+    eventId,
+    folded.map((ticket) => ({ before: ticket, after: ticket })),
+    now,
+  );
 }
 
 /**
- * @param {import('../db/connection.js').Transaction} tx
+ * @param {Transaction} tx
  * @param {string} eventId
- * @param {{last: KnownSetUp | null, said: SetUp, takesAll?: boolean}} setUps With `takesAll`, lists
- *   that a door cannot follow get one too.
+ * @param {{last: KnownSetUp | null, said: SetUp}} setUps
  * @returns {Promise<KnownSetUp>}
  */
-export async function followSetUp(tx, eventId, { last, said, takesAll = false }) {
+export async function followSetUp(tx, eventId, { last, said }) {
   let event = await requireEvent(tx, eventId);
   const news = last ? newsIn(eventFields(last), eventFields(said)) : {};
   if (Object.keys(news).length > 0) {
@@ -103,8 +117,10 @@ export async function followSetUp(tx, eventId, { last, said, takesAll = false })
   }
 
   const places = structuredClone(last?.places ?? {});
-  const getsDoor = (/** @type {List} */ list) => takesAll || obstaclesOf(list).length === 0;
-  const main = Object.keys(places).length === 0 ? mainList(said.lists, getsDoor) : undefined;
+  // The event's own counts follow its first list for every ticket.
+  const main =
+    Object.keys(places).length === 0 &&
+    (said.lists.find(({ admits }) => admits.length === 0) ?? said.lists[0]);
   for (const list of said.lists) {
     if (!places[list.id]) {
       const isTaken = Object.values(places).some(({ checkpoint }) =>
@@ -117,13 +133,21 @@ export async function followSetUp(tx, eventId, { last, said, takesAll = false })
     const place = places[list.id];
     const fields = doorFields(said, list, event);
     const session = place.sessionId ? await findSession(tx, place.sessionId) : null;
+    const lastList = last?.lists.find(({ id }) => id === list.id);
+    const policy = list.policy && {
+      ...list.policy,
+      ...(place.checkpoint === '' && said.lists.length > 1 && { exitsFollow: true }),
+    };
+    if (!isDeepStrictEqual(policy, place.policy)) {
+      await changePolicy(tx, eventId, place, policy ?? {});
+      place.policy = policy;
+    }
     if (session) {
-      const lastList = last?.lists.find(({ id }) => id === list.id);
       const changes = last && lastList ? newsIn(doorFields(last, lastList, event), fields) : fields;
       if (session.exit) delete changes.reentry;
       if ((changes.opensAt ?? -Infinity) >= session.closesAt) delete changes.opensAt;
       if (Object.keys(changes).length > 0) await writeSession(tx, { event, session }, changes);
-    } else if (getsDoor(list)) {
+    } else {
       const door = { ...fields, checkpoint: place.checkpoint };
       place.sessionId = (await writeSession(tx, { event, session: null }, door)).id;
     }

@@ -1,9 +1,9 @@
 /** What the organizer is told of an event's platform. The token is never part of it. */
-import { countUnsentEntries, findConnection, listProblems } from '../db/platforms.js';
+import { countUnsentEntries, listProblems } from '../db/platformRecords.js';
+import { findConnection, findLinkedEvent } from '../db/platforms.js';
 import { formatTime } from '../domain/times.js';
 import { count, listSome } from '../wording.js';
 import { ADAPTERS } from './adapters.js';
-import { obstaclesOf } from './setUp.js';
 
 /** @typedef {Awaited<ReturnType<typeof readPlatformStatus>>} PlatformStatus */
 
@@ -18,12 +18,15 @@ const FATES = {
  * @param {string} eventId
  */
 export async function readPlatformStatus(db, eventId) {
-  const connection = await findConnection(db, eventId);
-  if (!connection) return null;
+  const event = await findLinkedEvent(db, eventId);
+  const connection = event && (await findConnection(db, event.connectionId));
+  if (!event || !connection) return null;
   const { address, heardAt, silentSince, failure } = connection;
   const { title, writing } = ADAPTERS[connection.platform];
   /** @type {import('./setUp.js').KnownSetUp} */
-  const { lists, places, leftOut } = connection.setUp;
+  const { lists } = event.setUp;
+  /** @type {import('./adapters.js').Shop} */
+  const { leftOut, isTestMode } = connection.shop;
   return {
     title,
     address,
@@ -31,15 +34,13 @@ export async function readPlatformStatus(db, eventId) {
     silentSince,
     failure,
     leftOut,
+    isTestMode,
+    isDate: event.dateId !== '',
     isConnected: connection.token !== null,
     isSweeping: connection.reading.sweep !== null,
-    unsent: writing ? await countUnsentEntries(db, eventId, connection.written) : null,
+    unsent: writing ? await countUnsentEntries(db, eventId, event.written) : null,
     problems: await listProblems(db, eventId),
-    lists: lists.map((list) => ({
-      name: list.name,
-      obstacles: obstaclesOf(list),
-      hasDoor: places[list.id].sessionId !== null,
-    })),
+    lists: lists.map(({ name, differences = [] }) => ({ name, differences })),
   };
 }
 
@@ -71,17 +72,18 @@ export function describePlatform(status, timezone) {
  * Where the doors and the platform differ.
  * @param {NonNullable<PlatformStatus>} status
  */
-export function describeLimits({ title, lists, leftOut, problems }) {
-  const lines = lists
-    .filter(({ obstacles }) => obstacles.length > 0)
-    .map(({ name, obstacles, hasDoor }) => {
-      const list = `The list "${name}" has ${obstacles.join(' and ')}`;
-      return hasDoor
-        ? `${list}, which its door ignores`
-        : `${list}, which a door cannot follow. It has no door: connect again with --yes for one that ignores them`;
-    });
-  if (lists.length === 0)
-    lines.push(`${title} has no check-in list. Make one there, and it becomes a door`);
+export function describeLimits({ title, lists, leftOut, isTestMode, isDate, problems }) {
+  const lines = lists.flatMap(({ name, differences }) =>
+    differences.map((difference) => `The list "${name}" ${difference}`),
+  );
+  if (isTestMode)
+    lines.push(
+      `The shop is in test mode, and test orders are no tickets. Turn test mode off in ${title}, and then make an order`,
+    );
+  if (lists.length === 0) {
+    const lack = isDate ? 'no check-in list for this date alone' : 'no check-in list';
+    lines.push(`${title} has ${lack}. Make one there, and it becomes a door`);
+  }
   if (leftOut.length > 0)
     lines.push(`Left out, as they are not for admission: ${listSome(leftOut)}`);
 

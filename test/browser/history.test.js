@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { insertConnection } from '../../server/db/platforms.js';
+import { findEvent } from '../../server/db/events.js';
+import { insertConnection, insertLinkedEvent } from '../../server/db/platforms.js';
 import { seedTickets } from '../support/server.js';
 import { addScans } from './storage.js';
 import { describeInBrowser, eventTime, SMALL } from './venue.js';
@@ -197,10 +198,19 @@ describeInBrowser('History and conflicts', (venue) => {
     const phone = await venue.door(event);
     const { eventId } = event;
     const silentSince = Date.now();
-    const connection = { eventId, platform: 'pretix', address: eventId, heardAt: silentSince };
-    await venue.server.db.transaction((tx) =>
-      insertConnection(tx, { ...connection, place: {}, setUp: {}, reading: {}, silentSince }),
-    );
+    const connection = { id: eventId, platform: 'pretix', address: eventId, heardAt: silentSince };
+    await venue.server.db.transaction(async (tx) => {
+      const { orgId } = await findEvent(tx, eventId);
+      await insertConnection(tx, {
+        ...connection,
+        orgId,
+        place: {},
+        shop: {},
+        reading: {},
+        silentSince,
+      });
+      await insertLinkedEvent(tx, { eventId, connectionId: eventId, dateId: '', setUp: {} });
+    });
     await phone.sees(`made after ${eventTime(silentSince)} are not known`, 'platform-banner');
     await phone.setOnline(false);
     await phone.id('platform-banner').waitFor({ state: 'detached' });

@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
-import { findConnection } from '../../server/db/platforms.js';
+import { findConnection, saveAllowances } from '../../server/db/platforms.js';
+import { resolveConnection } from '../../server/platforms/connections.js';
+import { eventbrite } from '../../server/platforms/eventbrite.js';
 import { followPlatforms } from '../../server/platforms/loop.js';
 import { HOUR, iso, MINUTE } from '../server/harness.js';
 import { startEventbrite, startLittlePretix, TOKEN } from './standIns.js';
@@ -97,6 +99,103 @@ test('the platform is asked seldom until a door is near, and again once all have
   assert.equal(await readsIn(12, 5000), 6);
   await pass(10 * HOUR);
   assert.equal(await readsIn(12, 10 * MINUTE), 2);
+});
+
+test("a past event waits while the account's calls are needed, and is left alone after a week", async (t) => {
+  const office = await openOffice(t);
+  const platform = await startEventbrite(t, { startsAt: Date.now() - 48 * HOUR });
+  const event = await office.connect(TOKEN, ...platform.args);
+  const account = eventbrite.accountOf({ api: platform.url }, TOKEN);
+  const spent = { account, spentUntil: Date.now() + 2 * HOUR + 20 * MINUTE, pausedUntil: 0 };
+  await office.db.transaction((tx) => saveAllowances(tx, [spent]));
+  let before = platform.calls.length;
+  const { pass } = await follow(t, office, event);
+  await pass(2 * HOUR);
+  assert.equal(platform.calls.length, before);
+  await pass(10 * MINUTE);
+  assert.ok(platform.calls.length > before);
+  before = platform.calls.length;
+  await pass(6 * 24 * HOUR);
+  assert.equal(platform.calls.length, before);
+});
+
+test("one Eventbrite account's 429 does not stop another's", async (t) => {
+  const [office, platform] = [await openOffice(t), await startEventbrite(t)];
+  const event = await office.connect(TOKEN, ...platform.args);
+  platform.intercept = () => ({ status: 429, headers: { 'retry-after': '3600' } });
+  await assert.rejects(event.sync(), /no calls until/);
+  platform.intercept = (call, answer) =>
+    answer({ ...call, headers: { authorization: `Bearer ${TOKEN}` } });
+  assert.equal((await office.tryConnect(TOKEN, ...platform.args)).status, 1);
+  assert.equal((await office.tryConnect('ANOTHERTOKEN', ...platform.args)).status, 0);
+});
+
+test('an Eventbrite change that appears five minutes late arrives, beside attendees that lack fields', async (t) => {
+  const [office, platform] = [await openOffice(t), await startEventbrite(t)];
+  const event = await office.connect(TOKEN, ...platform.args);
+  platform.sell({ barcodes: undefined, profile: undefined, ticket_class_id: undefined });
+  platform.sell({ id: undefined });
+  const late = platform.sell({ status: 'Unpaid', changed: iso(Date.now() - 5 * MINUTE) });
+  await event.sync({ isThorough: false });
+  assert.deepEqual(
+    (await event.tickets()).map(({ code }) => code),
+    [late.code],
+  );
+  assert.equal(await (await event.phone('Main door')).show(late.code), 'unpaid');
+});
+
+test('with nothing changing, a series of 150 dates costs at most twice the calls of one event', async (t) => {
+  const calls = [];
+  for (const dates of [0, 150]) {
+    const [platform, office] = [await startLittlePretix(t, { size: 0 }), await openOffice(t)];
+    platform.event.has_subevents = dates > 0;
+    for (let id = 1; id <= dates; id++) {
+      platform.dates.push({ id, name: 'Ball', date_from: iso(Date.now() + (id - 1) * 24 * HOUR) });
+      platform.lists[id - 1] = { id, name: 'Entrance', all_products: true, subevent: id };
+    }
+    const event = await office.connect(TOKEN, ...platform.args);
+    assert.equal(event.events.length, dates || 1);
+    const before = platform.calls.length;
+    const { pass, stop } = await follow(t, office, await resolveConnection(office.db, event.id));
+    for (let turn = 0; turn < 31; turn++) await pass(2000);
+    await stop();
+    calls.push(platform.calls.length - before);
+  }
+  assert.deepEqual(calls, [37, 42]);
+});
+
+test('an unknown code reads the sales at once, and no other scan waits for that', async (t) => {
+  const { platform, event, phone } = await night(t);
+  const sell = (id) =>
+    platform.orders.push({
+      code: `BOX${id}`,
+      status: 'p',
+      created: Date.now(),
+      modified: Date.now(),
+      positions: [{ id, secret: `box-office-${id}`, item: 1, checkins: [] }],
+    });
+  sell(10);
+  assert.equal(await phone.show('box-office-10'), 'admitted');
+
+  sell(11);
+  const asked = new Promise((done) => (platform.intercept = () => (done(), new Promise(() => {}))));
+  const answers = [];
+  const waiting = phone.show('box-office-11').then((answer) => answers.push(answer));
+  await asked;
+  answers.push(await phone.show('secret-0'));
+  await waiting;
+  assert.deepEqual(answers, ['admitted', 'unknown']);
+  assert.equal((await event.scans()).length, 3);
+});
+
+test('unknown codes make no call that the allowance has no room for', async (t) => {
+  const { platform, office, phone } = await night(t);
+  const account = `${new URL(platform.url).host}/hall`;
+  const spent = { account, spentUntil: Date.now() + MINUTE, pausedUntil: 0 };
+  await office.db.transaction((tx) => saveAllowances(tx, [spent]));
+  const before = platform.calls.length;
+  assert.equal(await phone.show('no-such-code'), 'unknown');
+  assert.equal(platform.calls.length, before);
 });
 
 test('scans that come after closing time are still sent at once', async (t) => {

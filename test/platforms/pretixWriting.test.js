@@ -39,16 +39,17 @@ describeWithPretix('writing back', ({ pretix, night }) => {
 
   test('a green from before a new secret reaches pretix, and spends the new code', async (t) => {
     const { shop, event, phone, sold } = await night(t);
+    const offline = phone.scan(sold[0].secret, { outcome: 'provisional' });
     const { secret } = await shop.api('POST', `orderpositions/${sold[0].id}/regenerate_secrets/`);
     await event.sync();
-    await phone.upload(phone.scan(sold[0].secret, { outcome: 'provisional' }));
+    await phone.upload(offline);
     await event.sync();
     await event.sync();
     assert.equal((await shop.checkins(sold[0])).length, 1);
     assert.equal((await event.ticket(secret)).log.length, 1);
     assert.deepEqual(
       [await phone.show(sold[0].secret), await phone.show(secret)],
-      ['revoked', 'duplicate'],
+      ['replaced', 'duplicate'],
     );
   });
 

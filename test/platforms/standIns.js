@@ -110,6 +110,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
   }));
   const event = { name: { de: 'Ball' }, timezone: 'Europe/Berlin', date_from: iso(now()) };
   const lists = [{ id: 1, name: 'Entrance', all_products: true }];
+  const dates = [];
 
   function paged(all, query) {
     const end = Number(query.get('page') ?? 1) * PAGE_SIZE;
@@ -136,6 +137,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
       '': () => ({ body: pathname.includes('events') ? event : { name: 'Town Hall' } }),
       'items/': () => paged([{ id: 1, name: { de: 'Karte' }, admission: true }], query),
       'checkinlists/': () => paged(lists, query),
+      'subevents/': () => paged(dates, query),
       'questions/': () => paged([], query),
       'checkins/': () => paged([], query),
       'orders/': () =>
@@ -151,6 +153,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
   return Object.assign(server, {
     event,
     lists,
+    dates,
     orders,
     args: ['pretix', `${server.url}/hall/ball/`],
     checkins: () => orders.flatMap(({ positions }) => positions[0].checkins),

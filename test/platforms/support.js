@@ -6,7 +6,7 @@ import { setTimeout } from 'node:timers/promises';
 import { listSessionsOf } from '../../server/db/sessions.js';
 import { findEvent } from '../../server/db/events.js';
 import { buildApp } from '../../server/http/app.js';
-import { syncEvent } from '../../server/platforms/connections.js';
+import { resolveConnection, sync } from '../../server/platforms/connections.js';
 import { client } from '../server/harness.js';
 import * as support from '../support/server.js';
 
@@ -47,7 +47,7 @@ export async function openOffice(t, dir = support.makeTempDir()) {
     return {
       id,
       doors,
-      sync: (options) => syncEvent(db, id, options),
+      sync: async (options) => sync(db, (await resolveConnection(db, id)).id, options),
       ticket: (code) => support.readTicket(db, id, code),
       tickets: () => support.readTickets(db, id),
       scans: () => support.readScans(db, id),
@@ -77,7 +77,8 @@ export async function openOffice(t, dir = support.makeTempDir()) {
     async connect(token, ...args) {
       const { status, stdout, stderr } = await tryConnect(token, ...args);
       if (status !== 0) throw new Error(stderr.trim());
-      return { ...eventOf(stdout.trim()), report: stderr };
+      const events = stdout.split('\n').filter(Boolean).map(eventOf);
+      return { ...events[0], events, report: stderr };
     },
     /** `checkin serve` as a process of its own, which ends with the test. */
     async serve() {

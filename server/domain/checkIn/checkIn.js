@@ -1,5 +1,6 @@
 /** The one check-in, for a guest who is waiting and for an upload alike. */
 import { isInUndoWindow } from '../../../rules/limits.js';
+import { addOnFor, checkpointFor } from '../../../rules/policy.js';
 import { namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import {
   entriesAt,
@@ -44,6 +45,7 @@ import { reviewScans } from '../ledger/review.js';
  * @property {boolean} [hasDoorReceipt] It comes with proof that its maker worked that door on this phone.
  * @property {'granted' | 'door_closed' | 'access_revoked'} access As it was for this scan.
  * @property {boolean} mayList Whoever sends it may fetch the event's ticket list now.
+ * @property {boolean} [mayWait] If its code is unknown it is left unrecorded, to be presented again.
  * @property {Shown | null} shown Null while the guest waits for the server.
  */
 
@@ -60,7 +62,7 @@ import { reviewScans } from '../ledger/review.js';
  * @param {Transaction} tx
  * @param {Presentation[]} presentations Those of one event are decided in this order.
  * @param {number} now
- * @returns {Promise<Map<Presentation, Recorded>>} It lacks any whose scan id is another user's.
+ * @returns {Promise<Map<Presentation, Recorded>>} It lacks any whose scan id is another user's, and any that waits.
  */
 export async function recordScans(tx, presentations, now) {
   const records = [];
@@ -99,7 +101,9 @@ async function recordAtEvent(tx, presentations, now) {
   const taken = presentations.filter((presentation) => {
     const known = ledger.scan(presentation.scanId);
     if (known && !isMakerOf(known, presentation)) return false;
-    const found = lookUp(ledger, presentation, elsewhere);
+    const found = lookUp(ledger, presentation, elsewhere, now);
+    if (!known && presentation.mayWait && found.code && found.ruling?.outcome === 'unknown')
+      return false;
     if (known) recordAgain(ledger, known, presentation, found);
     else recordNew(ledger, presentation, found, now);
     recordUndo(ledger, presentation, known);
@@ -172,9 +176,10 @@ const isFromItsPhone = (scan, { session, hasDoorReceipt }) =>
  * @param {Ledger} ledger
  * @param {Presentation} presentation
  * @param {Map<string, unknown>} elsewhere Codes of the organizer's other events.
+ * @param {number} now
  * @returns {Found} The ticket, or the ruling that there is none to judge.
  */
-function lookUp(ledger, { session, access, rawCode, shown }, elsewhere) {
+function lookUp(ledger, { session, access, rawCode, shown, scannedAt }, elsewhere, now) {
   const parsed = pickCode(
     rawCode,
     session.barcode,
@@ -186,9 +191,15 @@ function lookUp(ledger, { session, access, rawCode, shown }, elsewhere) {
   if (access === 'access_revoked') return { code, ruling: rulingFor(access) };
   if (access === 'door_closed') return { code, ruling: { outcome: 'session_closed' } };
   const listed = ledger.ticket(code);
-  // Whoever was let in on a code that has since been replaced has used the new one's place.
-  const ticket = listed && shown && isGreen(shown.outcome) ? ledger.successorOf(listed) : listed;
-  if (ticket) return { code: ticket.code, ticket };
+  if (listed) {
+    // Whoever was let in before their code was replaced has used the new one's place. A code that was
+    // shown afterwards is the seller's copy, and must not cost the buyer theirs.
+    const isTakenOver = shown && isGreen(shown.outcome) && !ledger.wasReplaced(listed, scannedAt);
+    const main = isTakenOver ? ledger.successorOf(listed) : listed;
+    const ticket =
+      ledger.ticket(addOnFor(main, session.policy, shown ? scannedAt : now) ?? '') ?? main;
+    return { code: ticket.code, ticket };
+  }
   const isElsewhere = pickCode(rawCode, session.barcode, (read) => elsewhere.has(read))?.isListed;
   return { code, ruling: isElsewhere ? rulingFor('other_event') : { outcome: 'unknown' } };
 }
@@ -199,7 +210,7 @@ const asVerdict = ({ outcome, reason }) => ({ verdict: outcome, reason: reason ?
 /**
  * A live scan comes after all that the record has, whatever its phone's clock says. Its entry keeps
  * the phone's time only where that changes nothing.
- * @param {Presentation} presentation
+ * @param {Pick<Presentation, 'session' | 'scannedAt'>} presentation
  * @param {Ticket | undefined} ticket
  * @param {number} now
  */
@@ -222,11 +233,14 @@ function liveTimes({ session, scannedAt }, ticket, now) {
  * @param {number} now
  */
 function recordNew(ledger, presentation, found, now) {
-  const { scanId, session, userId, shown, access, scannedAt } = presentation;
+  const { scanId, userId, shown, access, scannedAt } = presentation;
   const { ticket } = found;
+  const door = presentation.session;
+  const checkpoint = checkpointFor(ticket?.entries ?? [], door, shown ? scannedAt : Infinity);
+  const session = checkpoint === door.checkpoint ? door : { ...door, checkpoint };
   const { judgedAt, at } = shown
     ? { judgedAt: scannedAt, at: scannedAt }
-    : liveTimes(presentation, ticket, now);
+    : liveTimes({ session, scannedAt }, ticket, now);
   const people = presentation.people ?? ((ticket && partyAt(ticket, session, judgedAt).most) || 1);
   /** @type {Scan} */
   const scan = {

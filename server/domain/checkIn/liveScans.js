@@ -12,20 +12,23 @@ import { recordScans } from './checkIn.js';
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Access} from '../../db/access.js' */
 /** @import {ScanRequest} from '../../../rules/api.js' */
-/** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest}} LiveScan */
+/** @typedef {{tokenHash: string, seen?: string | string[], request: ScanRequest, hasWaited?: boolean}} LiveScan */
 /** @typedef {import('./checkIn.js').Recorded & {mayList: boolean, staffOf?: Map<string, string | null>}} Answered */
 
 /**
  * @param {{db: import('../../db/connection.js').Database, now: () => number}} context
+ * @param {(connectionId: string) => Promise<void>} awaitSales Gives a platform a moment to tell of new tickets.
  * @returns {(scan: LiveScan) => Promise<Answered>} It resolves once the scan is on disk.
  */
-export function createValidator({ db, now }) {
+export function createValidator({ db, now }, awaitSales) {
   /** @type {(tx: Transaction, scans: LiveScan[]) => ReturnType<typeof decide>} */
   const decideNow = (tx, scans) => decide(tx, scans, now());
-  return async (scan) => {
+  return async function validate(scan) {
     const result = await db.together(decideNow, scan);
     if (result instanceof Refusal) throw result;
-    return result;
+    if (!('waitsFor' in result)) return result;
+    await awaitSales(result.waitsFor);
+    return validate({ ...scan, hasWaited: true });
   };
 }
 
@@ -34,12 +37,12 @@ export function createValidator({ db, now }) {
  * @param {Transaction} tx
  * @param {LiveScan[]} scans
  * @param {number} now
- * @returns {Promise<(Answered | Refusal)[]>}
+ * @returns {Promise<(Answered | Refusal | {waitsFor: string})[]>}
  */
 async function decide(tx, scans, now) {
   const accesses = await accessesOf(tx, scans, now);
   const presented = accesses.flatMap((access, place) =>
-    access instanceof Refusal ? [] : present(scans[place].request, access, now),
+    access instanceof Refusal ? [] : present(scans[place], access, now),
   );
   const records = await recordScans(tx, presented, now);
   let next = 0;
@@ -47,7 +50,9 @@ async function decide(tx, scans, now) {
   const forLeads = [];
   const answers = accesses.map((access) => {
     if (access instanceof Refusal) return access;
-    const recorded = records.get(presented[next++]);
+    const presentation = presented[next++];
+    const recorded = records.get(presentation);
+    if (!recorded && presentation.mayWait) return { waitsFor: String(access.connectionId) };
     if (!recorded) return new Refusal('conflict', 'This scan id is already in use.');
     const answered = Object.assign(recorded, { mayList: mayFetchList(access, now) });
     if (access.isLead) forLeads.push(answered);
@@ -92,12 +97,13 @@ async function accessOf(tx, { tokenHash, seen, request }, now) {
 }
 
 /**
- * @param {ScanRequest} request
+ * @param {LiveScan} scan
  * @param {Access} access
  * @param {number} now
  * @returns {import('./checkIn.js').Presentation}
  */
-function present({ scanId, rawCode, deviceId, scannedAt, source, people }, access, now) {
+function present({ request, hasWaited }, access, now) {
+  const { scanId, rawCode, deviceId, scannedAt, source, people } = request;
   const whyNot = access.revokedAt === null ? 'door_closed' : 'access_revoked';
   return {
     scanId: plainText(scanId),
@@ -111,6 +117,7 @@ function present({ scanId, rawCode, deviceId, scannedAt, source, people }, acces
     deliveredBy: null,
     access: mayScan(access, now) ? 'granted' : whyNot,
     mayList: mayFetchList(access, now),
+    mayWait: Boolean(access.connectionId) && !hasWaited,
     shown: null,
   };
 }

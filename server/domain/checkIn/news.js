@@ -1,7 +1,7 @@
 /** All that a phone has to hear of an event, in one call. */
 import { formatCursor } from '../../../rules/cursor.js';
 import { cameOnlyOf } from '../../../rules/headcount.js';
-import { PAST_AFTER } from '../../../rules/limits.js';
+import { LIST_LEAD_TIME, PAST_AFTER } from '../../../rules/limits.js';
 import { listAccess } from '../../db/access.js';
 import { platformSilentSince } from '../../db/platforms.js';
 import { listRevisedScans } from '../../db/scans.js';
@@ -17,15 +17,21 @@ import { readChanges } from './ticketList.js';
 const SCANS_A_PAGE = 200;
 
 /**
- * A user's doors, but for those that are long past. Counts are for leads.
+ * A user's doors, but for those that are long past. Of a whole season they are those of the next few
+ * days, or else of the next event. Counts are for leads.
  * @param {Queries} db
  * @param {{userId: string, eventId?: string}} whose
  * @param {number} now
  */
 export async function readDoors(db, { userId, eventId }, now) {
   const held = await listAccess(db, userId, { closedAfter: now - PAST_AFTER, eventId });
+  const next = held.find(({ isOneOfMany, closesAt }) => isOneOfMany && closesAt > now);
+  const shown = held.filter(
+    (door) =>
+      !door.isOneOfMany || door.opensAt <= now + LIST_LEAD_TIME || door.eventId === next?.eventId,
+  );
   return Promise.all(
-    held.map(async (access) => ({
+    shown.map(async (access) => ({
       access,
       cameOnly: cameOnlyOf(await listSessionsOf(db, access.eventId)),
       tallies: access.isLead ? await countsOf(db, access.sessionId) : null,

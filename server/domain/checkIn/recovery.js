@@ -88,7 +88,8 @@ function recordFact(ledger, { scan, at }) {
 
   const listed = ledger.ticket(scan.code ?? '');
   const wasLookedUp = scan.verdict !== 'session_closed' || makesEntry(scan.outcome, scan.reason);
-  const ticket = listed && isGreen(scan.outcome) ? ledger.successorOf(listed) : listed;
+  const isTakenOver = isGreen(scan.outcome) && scan.reason !== 'replaced';
+  const ticket = listed && isTakenOver ? ledger.successorOf(listed) : listed;
   const place =
     ticket && wasLookedUp ? { ticketId: ticket.id, code: ticket.code } : { ticketId: null };
   /** @type {Scan} */

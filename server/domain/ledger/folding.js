@@ -4,7 +4,9 @@
  */
 import { dayAround } from '../../../rules/days.js';
 import { checkpointsIn } from '../../../rules/entries.js';
+import { summarise } from '../../../rules/policy.js';
 import { entriesAt, partyAt } from '../../../rules/verdict.js';
+import { findPoliciesFor } from '../../db/sessions.js';
 import { ALL_ENTRIES, saveFold } from '../../db/tickets.js';
 
 /** @import {Entry, Scope, Ticket} from '../../db/tickets.js' */
@@ -49,7 +51,8 @@ export const needsFolding = ({ entries, foldedUntil }, { from }) =>
  * @param {Ticket} ticket
  * @param {{daily: boolean, timezone: string}} days
  */
-export function foldEntries(tx, ticket, days) {
+export async function foldEntries(tx, ticket, days) {
+  const policies = await findPoliciesFor(tx, ticket.id);
   const times = ticket.entries.map(({ at }) => at).sort((a, b) => b - a);
   const until = times[KEPT_UNFOLDED] ?? -Infinity;
   const older = ticket.entries.filter(({ at }) => at <= until);
@@ -58,12 +61,15 @@ export function foldEntries(tx, ticket, days) {
     const door = { ...days, checkpoint };
     const { inside, came, entries } = partyAt({ ...ticket, entries: older }, door, until);
     const waysIn = entries.filter(({ direction }) => direction === 'in');
+    if (waysIn.length === 0) return [];
+    const policy = policies.get(checkpoint);
     const folds = {
+      ...(policy?.logic && { spans: summarise(ticket, policy, entries) }),
       came,
       entries: countEntries(older, door, until),
       waysIn: waysIn.reduce((sum, entry) => sum + (entry.folds?.waysIn ?? 1), 0),
     };
-    return waysIn.length > 0 ? { .../** @type {Entry} */ (waysIn[0]), people: inside, folds } : [];
+    return { .../** @type {Entry} */ (waysIn[0]), people: inside, folds };
   });
   ticket.entries = [...summaries, ...ticket.entries.filter(({ at }) => at > until)];
   ticket.foldedUntil = older.length > 0 ? until : null;

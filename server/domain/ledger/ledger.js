@@ -4,6 +4,7 @@
  */
 import { conflictOf } from '../../../rules/conflict.js';
 import { newEntry } from '../../../rules/entries.js';
+import { platformFactsOf } from '../../../rules/policy.js';
 import { isGreen, judgeTicket, makesEntry } from '../../../rules/verdict.js';
 import { saveEntries } from '../../db/entries.js';
 import { findScans, saveScans } from '../../db/scans.js';
@@ -11,7 +12,7 @@ import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
 import { countEntries, foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
-import { readPastRules } from './pastRules.js';
+import { policyId, readPastRules } from './pastRules.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Entry} from '../../db/entries.js' */
@@ -22,15 +23,41 @@ import { readPastRules } from './pastRules.js';
 
 /**
  * The entries that can leave a scan with no room. Of two greens for one place the later commit is
- * the conflict, so ways in that were committed after the scan's own are left out.
+ * the conflict, so doors' ways in that were committed after the scan's own are left out. A platform's
+ * has no scan that could be the conflict, so it counts whenever it arrives.
  * @param {Ticket} ticket
  * @param {Scan} scan
  */
 export function rivalsOf({ entries }, scan) {
   const own = entries.findIndex(({ id, undoneAt }) => id === scan.id && undoneAt === null);
   return entries.filter(
-    ({ id, direction }, place) => id !== scan.id && (own < 0 || place < own || direction === 'out'),
+    ({ id, direction, sessionId }, place) =>
+      id !== scan.id && (own < 0 || place < own || direction === 'out' || sessionId === null),
   );
+}
+
+/**
+ * A platform's replaced code keeps the ticket's id there. One that the organizer has reissued names the next
+ * code, which may have been reissued in turn.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {Ticket[]} tickets
+ * @param {import('../../db/tickets.js').Scope} scope
+ * @returns {Promise<Map<string, Ticket>>} The newest ticket for each code that has been replaced.
+ */
+async function findSuccessors(tx, eventId, tickets, scope) {
+  const successors = new Map();
+  for (const old of tickets) {
+    let newest = old;
+    for (const seen = new Set(); !seen.has(newest.code);) {
+      seen.add(newest.code);
+      const key = newest.formerRef ?? newest.replacedBy;
+      const by = newest.formerRef ? 'ref' : 'code';
+      if (key) newest = (await findTickets(tx, eventId, [key], { by, scope }))[0] ?? newest;
+    }
+    if (newest !== old) successors.set(old.code, newest);
+  }
+  return successors;
 }
 
 /**
@@ -53,14 +80,22 @@ export async function openLedger(tx, eventId, wanted) {
   const scope =
     isLive && known.length === 0 ? presentScope(timeline.days, now) : scopeAt(timeline.days, first);
   const listed = await findTickets(tx, eventId, allCodes, { scope });
-  const reissued = listed.flatMap(({ formerRef }) => formerRef ?? []);
-  const successors = await findTickets(tx, eventId, reissued, { by: 'ref', scope });
-  const tickets = new Map([...successors, ...listed].map((ticket) => [ticket.code, ticket]));
+  const successors = await findSuccessors(tx, eventId, listed, scope);
+  const addOnCodes = [...listed, ...successors.values()].flatMap(
+    (one) => platformFactsOf(one).addOns?.map(({ code }) => code) ?? [],
+  );
+  const addOns = await findTickets(tx, eventId, addOnCodes, { scope });
+  const tickets = new Map(
+    [...successors.values(), ...addOns, ...listed].map((ticket) => [ticket.code, ticket]),
+  );
 
   // Live scans are judged by the present alone.
   const sessions = isLive ? [] : await listSessionsOf(tx, eventId, { withRecovered: true });
   const recordIds = isLive ? [] : [...sessions, ...tickets.values()].map(({ id }) => id);
-  const rulesAt = await readPastRules(tx, eventId, recordIds);
+  const policyIds = sessions.flatMap(({ checkpoint, policy }) =>
+    policy ? policyId(checkpoint) : [],
+  );
+  const rulesAt = await readPastRules(tx, eventId, [...recordIds, ...policyIds]);
 
   const stored = new Map(known.map((scan) => [scan.id, scan]));
   /** @type {Map<string, Scan>} */
@@ -146,7 +181,15 @@ export async function openLedger(tx, eventId, wanted) {
    */
   function doorOf({ sessionId, checkpoint, direction }) {
     const session = sessions.find(({ id }) => id === sessionId);
-    return { doorLabel: '', ...session, ...timeline.days, checkpoint, exit: direction === 'out' };
+    const policy = sessions.find((other) => other.checkpoint === checkpoint)?.policy;
+    return {
+      doorLabel: '',
+      ...session,
+      ...timeline.days,
+      checkpoint,
+      policy,
+      exit: direction === 'out',
+    };
   }
 
   /**
@@ -168,7 +211,12 @@ export async function openLedger(tx, eventId, wanted) {
         ...rulesAt(ticket.id, at),
         entries: isGreen(outcome) ? entries : entries.map(stoodThen),
       },
-      { ...door, ...rulesAt(scan.sessionId, at), exit: door.exit },
+      {
+        ...door,
+        ...rulesAt(scan.sessionId, at),
+        ...rulesAt(policyId(scan.checkpoint), at),
+        exit: door.exit,
+      },
       at,
       people,
     );
@@ -183,9 +231,9 @@ export async function openLedger(tx, eventId, wanted) {
      * The ticket that has taken this one's place, if its code has been replaced.
      * @param {Ticket} ticket
      */
-    successorOf: (ticket) =>
-      tickets.get(successors.find(({ ref }) => ref === ticket.formerRef)?.code ?? ticket.code) ??
-      ticket,
+    successorOf: (ticket) => tickets.get(successors.get(ticket.code)?.code ?? '') ?? ticket,
+    /** @type {(ticket: Ticket, at: number) => boolean} */
+    wasReplaced: (ticket, at) => ({ ...ticket, ...rulesAt(ticket.id, at) }).status === 'replaced',
     ticketOf,
     doorOf,
     review,

@@ -13,6 +13,7 @@ const JUDGED_FIELDS = [
   'validFrom',
   'validUntil',
   'partySize',
+  'platformFacts',
   'admits',
   'exit',
   'reentry',
@@ -33,6 +34,9 @@ export function keepPastRules(tx, eventId, changes, now) {
   });
   return addPastRules(tx, rows);
 }
+
+/** @param {string} checkpoint Its past policies are kept under this id. */
+export const policyId = (checkpoint) => `policy ${checkpoint}`;
 
 /**
  * @param {Queries} tx

@@ -82,12 +82,7 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
   const earliest = recovered.reduce((first, { at }) => Math.min(first, at), now);
   const scope = scopeAt((await timelineOf(tx, eventId)).days, earliest);
   const waysIn = (await findTickets(tx, eventId, codes, { scope })).flatMap(({ entries }) =>
-    entries
-      .filter(
-        ({ direction, sessionId, undoneAt, folds }) =>
-          direction === 'in' && sessionId && !undoneAt && !folds,
-      )
-      .slice(-MOST_REVIEWED),
+    newestGreens(entries),
   );
 
   const ledger = await openLedger(tx, eventId, { scanIds: waysIn.map(({ id }) => id), now });
@@ -110,6 +105,43 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
   await ledger.save();
   return doubles.length > 0;
 }
+
+/**
+ * A platform's own scanner may have admitted a ticket that a door admitted too, before either heard of
+ * the other. The door's green is then the conflict.
+ * @param {Transaction} tx
+ * @param {string} eventId
+ * @param {string[]} codes Of tickets that have a new way in from the platform.
+ * @param {number} now
+ */
+export async function disputeDoubles(tx, eventId, codes, now) {
+  const scanIds = (await findTickets(tx, eventId, codes)).flatMap(({ entries }) =>
+    newestGreens(entries).map(({ id }) => id),
+  );
+  const ledger = await openLedger(tx, eventId, { scanIds, now });
+  for (const id of scanIds) {
+    const scan = ledger.scan(id);
+    const ticket = scan?.verdict === 'admitted' && !scan.settledAt && ledger.ticketOf(scan);
+    if (!scan || !ticket) continue;
+    const { outcome: verdict, reason = null } = ledger.review(scan, ticket);
+    const entries = ticket.entries.filter(({ sessionId }) => sessionId !== null);
+    if (
+      verdict !== 'admitted' &&
+      ledger.review(scan, { ...ticket, entries }).outcome === 'admitted'
+    )
+      ledger.write({ ...scan, verdict, reason });
+  }
+  await ledger.save();
+}
+
+/** @param {Ticket['entries']} entries */
+const newestGreens = (entries) =>
+  entries
+    .filter(
+      ({ direction, sessionId, undoneAt, folds }) =>
+        direction === 'in' && sessionId && !undoneAt && !folds,
+    )
+    .slice(-MOST_REVIEWED);
 
 /**
  * @param {Scan[]} scans

@@ -19,6 +19,7 @@ import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
 import { findErasures } from '../../domain/erasure/guests.js';
 import { findLostEvents } from '../../domain/timeline/cursors.js';
+import { createBoxOffice } from '../../platforms/boxOffice.js';
 import { toAnswer, toBatchResult, toScanResult, toValidateReply } from '../scanReplies.js';
 import { callerOf, explainRefusal, requireSignIn, seenBy, tokenHashOf } from './caller.js';
 
@@ -73,7 +74,7 @@ const idIn = (request) => /** @type {{id: string}} */ (request.params).id;
 /** @type {import('../app.js').Routes} */
 export function scanRoutes(api, context) {
   const { db, now } = context;
-  const validate = createValidator(context);
+  const validate = createValidator(context, createBoxOffice(db));
   const onRequest = requireSignIn(context);
 
   // The token is checked inside the shared transaction: a read of its own costs a tenth of the rate.

@@ -6,7 +6,7 @@ import { asLabel } from '../setUp.js';
 import { eventPath, MAY_NOT_CHECK_IN, readAll } from './api.js';
 
 /** @import {Adapter, Link, Passage, Writing} from '../adapters.js' */
-/** @import {LinkedEntry} from '../../db/platforms.js' */
+/** @import {LinkedEntry} from '../../db/platformRecords.js' */
 
 /** How far a phone's time for a scan may be from the one that the server first recorded. */
 const ECHO_TOLERANCE = 60_000;
@@ -42,7 +42,6 @@ export const toPassages = (link, checkins) =>
     list: String(checkin.list),
     direction: checkin.type === 'exit' ? 'out' : 'in',
     at: link.client.time(checkin.datetime),
-    isIgnored: checkin.type === 'exit' && !link.terms().countsExits[checkin.list],
   }));
 
 /**
@@ -80,9 +79,10 @@ async function callCheckIn(link, action, list, fields) {
     allow: [400, 404],
   });
   if (status < 300) client.expect(body.status === 'ok');
-  if (body.lists && list in link.terms().countsExits) {
+  const isKnown = () => link.shop().listIds.includes(list);
+  if (body.lists && isKnown()) {
     await link.refresh();
-    if (list in link.terms().countsExits) throw new PlatformFailure(MAY_NOT_CHECK_IN, 403);
+    if (isKnown()) throw new PlatformFailure(MAY_NOT_CHECK_IN, 403);
   }
   return { status, body, reason: body.lists && 'the list is deleted in pretix' };
 }

@@ -4,14 +4,16 @@ import { eventPath, readResults } from './api.js';
 import { toPassages } from './checkIns.js';
 
 /** @import {Adapter, Link, PlatformTicket} from '../adapters.js' */
-/** @import {Product} from './setUp.js' */
+/** @import {Product, Shop} from './setUp.js' */
 
 const POSITION_FIELDS =
-  'id secret item variation subevent attendee_name addon_to seat canceled blocked valid_from valid_until checkins';
+  'id secret item variation subevent attendee_name addon_to seat canceled blocked valid_from valid_until checkins answers';
 const ORDER_FIELDS = [
-  ...'code status testmode require_approval valid_if_pending checkin_text invoice_address.name'.split(
+  ...'code status testmode require_approval valid_if_pending checkin_attention checkin_text'.split(
     ' ',
   ),
+  'invoice_address.name',
+  'invoice_address.company',
   ...POSITION_FIELDS.split(' ').map((field) => `positions.${field}`),
 ];
 
@@ -21,7 +23,7 @@ export async function readPage(link, since, next) {
   const query = {
     modified_since: since === null ? null : isoTime(since),
     // Among changes this filter would hide an order that has just moved to another date.
-    subevent: since === null ? place.date : null,
+    subevent: since === null && link.shop().terms.forAllDates.length === 0 ? place.date : null,
     // An order that changes meanwhile moves to the front, so none slips between two pages.
     ordering: '-last_modified',
     include_canceled_positions: 'true',
@@ -35,10 +37,15 @@ export async function readPage(link, since, next) {
       client.expect(id && typeof secret === 'string' && Array.isArray(checkins));
   }
 
-  const isNew = (/** @type {any} */ { item, subevent, checkins }) =>
-    (subevent ?? null) === place.date &&
-    (!link.terms().products[item] ||
-      checkins.some((/** @type {any} */ { list }) => !(list in link.terms().countsExits)));
+  /** @type {Shop} */
+  const { terms, dateIds, listIds } = link.shop();
+  /** A date that is connected alone does not know the other dates' lists. */
+  const isOurs = (/** @type {any} */ { subevent }) => !place.date || subevent === place.date;
+  const isNew = (/** @type {any} */ position) =>
+    !terms.products[position.item] ||
+    (position.subevent && !dateIds.includes(String(position.subevent))) ||
+    (isOurs(position) &&
+      position.checkins.some((/** @type {any} */ { list }) => !listIds.includes(String(list))));
   if (orders.some(({ positions }) => positions.some(isNew))) await link.refresh();
 
   return {
@@ -69,32 +76,95 @@ export async function countOrders(client, place, before) {
 function toTicket(link, order, position) {
   const { client, place } = link;
   const ref = String(position.id);
-  if ((position.subevent ?? null) !== place.date) return { ref, status: 'void' };
-  /** @type {Product | undefined} */
-  const product = link.terms().products[position.item];
+  /** @type {Shop} */
+  const { terms } = link.shop();
+  const product = terms.products[position.item];
   client.expect(product);
-  if (!product?.isTicket) return { ref, status: 'void' };
+  const date = position.subevent ?? null;
+  const isOnOwnEvent = terms.forAllDates.includes(position.item) || date === place.date;
+  const dateIds = [...(place.whole && date ? [String(date)] : []), ...(isOnOwnEvent ? [''] : [])];
+  if (!product.isTicket || dateIds.length === 0) return { ref, status: 'void', dateIds: [] };
 
-  const main = order.positions.find((/** @type {any} */ { id }) => id === position.addon_to);
-  const buyerName = order.invoice_address?.name ?? '';
+  /** @type {any[]} */
+  const positions = order.positions;
+  const main = positions.find(({ id }) => id === position.addon_to);
+  const addOns = positions.filter((other) => other.addon_to === position.id && !other.canceled);
+  const { name = '', company = '' } = order.invoice_address ?? {};
+  const holderName = position.attendee_name || main?.attendee_name || name || company || '';
+  const variation = product.variations[position.variation];
+  const { answered, open } = answersOf(terms, position);
+  // A long note is cut, so what calls for attention comes first.
   const notes = [
-    product.variations[position.variation],
+    ...open,
+    variation?.name,
     position.seat?.name,
     order.checkin_text,
+    variation?.note,
     product.note,
+    ...answered,
+    ...addOns.map((addOn) => `+ ${nameOf(terms.products[addOn.item], addOn.variation)}`),
+    company !== holderName && company,
   ];
+  const isFlagged = order.checkin_attention || product.attention || variation?.attention;
+  /** @type {import('../../../rules/policy.js').PlatformFacts} */
+  const facts = {
+    product: position.item,
+    variation: position.variation ?? undefined,
+    date: date ?? undefined,
+    addOns:
+      terms.matchesAddOns && addOns.length > 0
+        ? addOns.map((one) => ({ code: one.secret, product: one.item, ...validityOf(client, one) }))
+        : undefined,
+  };
   return {
     ref,
+    dateIds,
     code: position.secret,
     status: statusOf(order, position),
-    holderName: position.attendee_name || main?.attendee_name || buyerName,
-    buyerName,
+    holderName,
+    buyerName: [name, company].filter(Boolean).join(', '),
     order: order.code,
     ticketType: product.type,
     note: notes.filter(Boolean).join('\n'),
-    validFrom: position.valid_from ? client.time(position.valid_from) : null,
-    validUntil: position.valid_until ? client.time(position.valid_until) : null,
+    attention: isFlagged || open.length > 0 ? 1 : 0,
+    platformFacts: JSON.stringify(facts),
+    ...validityOf(client, position),
     passages: toPassages(link, position.checkins),
+  };
+}
+
+/** @type {(product: Product | undefined, variation: number | null) => string} */
+const nameOf = (product, variation) =>
+  [product?.type, product?.variations[variation ?? '']?.name].filter(Boolean).join(', ');
+
+/**
+ * @param {Link['client']} client
+ * @param {any} position
+ */
+const validityOf = (client, { valid_from: from, valid_until: until }) => ({
+  validFrom: from ? client.time(from) : null,
+  validUntil: until ? client.time(until) : null,
+});
+
+/**
+ * @param {Shop['terms']} terms
+ * @param {any} position
+ * @returns The answers that pretix's scanner shows, and the questions that it would ask.
+ */
+function answersOf({ questions }, { item, answers }) {
+  /** @type {Map<number, string>} */
+  const given = new Map(answers?.map((/** @type {any} */ one) => [one.question, one.answer]));
+  return {
+    answered: questions
+      .filter(({ id, isShown }) => isShown && given.has(id))
+      .map(({ id, text, isYesNo }) => {
+        // pretix writes these as True and False, and a door may speak any language.
+        const answer = isYesNo ? (given.get(id) === 'True' ? '✓' : '✗') : given.get(id);
+        return `${text}${/[?:]$/.test(text) ? '' : ':'} ${answer}`;
+      }),
+    open: questions
+      .filter(({ id, askedOf }) => askedOf.includes(item) && !given.has(id))
+      .map(({ text }) => text),
   };
 }
 
@@ -106,5 +176,5 @@ function statusOf(order, position) {
   const isPending = order.status === 'n';
   if (position.canceled || !(isPending || order.status === 'p')) return 'void';
   if (position.blocked?.length > 0) return 'revoked';
-  return isPending && (order.require_approval || !order.valid_if_pending) ? 'void' : 'valid';
+  return isPending && (order.require_approval || !order.valid_if_pending) ? 'unpaid' : 'valid';
 }

@@ -52,6 +52,7 @@ export function Banners({ open }) {
     // A lost door takes its list with it, and no retry brings that back.
     lost ? null : list,
     usePlatformBanner(),
+    useLimitsBanner(),
   ];
   return <BannerStrip banners={banners.filter((banner) => banner !== null)} />;
 }
@@ -209,6 +210,30 @@ function usePlatformBanner() {
     icon: 'cloud-alert-outline',
     title: t('banner.noWordFrom'),
     detail: t('banner.salesRefundsMade', { time: since }),
+  };
+}
+
+/**
+ * Tells a lead what the platform's list asks that this door cannot follow.
+ * @returns {Banner | null}
+ */
+function useLimitsBanner() {
+  const assignment = useAppSelector(selectAssignment);
+  const limits =
+    assignment?.isLead && !assignment.session.exit && assignment.session.policy?.limits;
+  if (!limits) return null;
+  const words = {
+    wristbands: t('banner.wristbandsRefused'),
+    wristbands_ignored: t('banner.wristbandsIgnored'),
+    gates: t('banner.rulesNameGates'),
+    unknown_rule: t('banner.ruleNotKnown'),
+  };
+  return {
+    testID: 'limits-banner',
+    signal: 'warning',
+    icon: 'alert',
+    title: t('banner.doorDiffers'),
+    detail: sentences(...limits.map((limit) => words[limit])),
   };
 }
 

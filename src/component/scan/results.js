@@ -12,6 +12,7 @@ import { sentences, t } from '../language/language.js';
  * @typedef {object} CardFacts
  * @property {Result} result
  * @property {Reason} [reason]
+ * @property {import('../../../rules/policy.js').Failure} [failure]
  * @property {string} eventName
  * @property {string} timezone
  * @property {string} [holderName]
@@ -157,6 +158,22 @@ const RESULTS = {
   },
 };
 
+/** @type {Record<import('../../../rules/policy.js').Failure['kind'], () => string>} */
+const FAILURES = {
+  inside: () => t('card.notScannedOut'),
+  too_soon: () => t('card.tooSoonAgain'),
+  time_up: () => t('card.timeIsUp'),
+  days: () => t('card.noDaysLeft'),
+  entries: () => t('card.noEntriesLeft'),
+  today: () => t('card.noMoreToday'),
+  time: () => t('card.noEntryYet'),
+  weekday: () => t('card.notThisWeekday'),
+  other: () => t('card.rulesRefuse'),
+  product: () => t('card.sendGuestDoor'),
+  wristband: () => t('card.needsWristband'),
+  add_ons: () => t('card.scanAddOn'),
+};
+
 /** @type {Record<Reason, Look>} */
 const REASONS = {
   other_event: WRONG_EVENT,
@@ -201,6 +218,18 @@ const REASONS = {
           ? t('card.validUntilTime', { time: formatTime(card.validUntil, card.timezone, now) })
           : t('card.noEntry'),
       ),
+  },
+  rule: {
+    signal: 'reject',
+    icon: 'hand-back-left',
+    word: () => t('card.notAllowed'),
+    advice({ failure, timezone }, now) {
+      if (failure?.at === undefined) return FAILURES[failure?.kind ?? 'other']();
+      const time = formatTime(new Date(failure.at).toISOString(), timezone, now);
+      return failure.at > now
+        ? t('card.entryFromTime', { time })
+        : t('card.entryWasUntil', { time });
+    },
   },
   door_closed: closed('card.sessionClosed', 'card.sendGuestOpen'),
   access_revoked: closed('card.sessionClosed', 'card.organizerTookOff'),

@@ -19,7 +19,7 @@ import { factsOf } from './row.js';
  * @property {boolean} [reentry] The door admits a ticket again and again.
  * @property {string} [typedText] On an Unknown, so that Caps Lock or a keyboard layout shows.
  */
-/** @typedef {'reason' | 'otherEvent' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} Told */
+/** @typedef {'reason' | 'failure' | 'otherEvent' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} Told */
 /** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, Told>} Card */
 
 /**
@@ -42,6 +42,7 @@ export function cardFor(id, { assignment, source, text }, { scan, result, reason
     ...card,
     ...factsOf(scan),
     attention,
+    ...(scan.failure && { failure: scan.failure }),
     ...passage,
     otherEvent: scan.otherEvent,
     firstScan,

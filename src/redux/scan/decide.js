@@ -4,7 +4,7 @@ import { ask } from '../connection/ask.js';
 import { selectOnline } from '../connection/state.js';
 import { whyLostBy, whyNotChecked } from '../door/lostAccess.js';
 import { selectAssignment, selectMayScan } from '../door/selectors.js';
-import { judge, lookUp, partyFacts } from './judge.js';
+import { judge, lookUp, partyFacts, placeOf } from './judge.js';
 import { isUnsentEntry } from './row.js';
 import { checkStarted } from './scannerState.js';
 import { selectQueueLevel, selectScansOfTicket } from './selectors.js';
@@ -32,35 +32,37 @@ const NO_VERDICT = {
  * @param {Presentation & {people?: number}} presentation
  * @returns {Scan}
  */
-const newScan = (
-  { getState, newId, serverClock, ticketList },
-  { text, parsed, source, people, assignment: { session, event, doorReceipt }, userId },
-) => ({
-  state: 'new',
-  id: newId(),
-  userId,
-  deviceId: getState().account.deviceId,
-  sessionId: session.id,
-  eventId: event.id,
-  doorLabel: session.doorLabel,
-  checkpoint: session.checkpoint,
-  direction: session.exit ? 'out' : undefined,
-  reentry: session.reentry,
-  people: people === 1 ? undefined : people,
-  timezone: event.timezone,
-  closesAt: session.closesAt,
-  doorReceipt,
-  rawCode: parsed ? text : '',
-  code: parsed?.code ?? '',
-  ticketId:
-    parsed && !namesOtherEvent(parsed, event.id)
-      ? ticketList.get(event.id, parsed.code)?.ticketId
-      : undefined,
-  scannedAt: new Date(serverClock.now()).toISOString(),
-  source,
-  mode: selectOnline(getState()) ? 'online' : 'offline',
-  outcome: null,
-});
+function newScan(store, { text, parsed, source, people, assignment, userId }) {
+  const { getState, newId, serverClock, ticketList } = store;
+  const { session, event, doorReceipt } = assignment;
+  const { code, checkpoint } = placeOf(store, session, parsed?.code ?? '');
+  return {
+    state: 'new',
+    id: newId(),
+    userId,
+    deviceId: getState().account.deviceId,
+    sessionId: session.id,
+    eventId: event.id,
+    doorLabel: session.doorLabel,
+    checkpoint,
+    direction: session.exit ? 'out' : undefined,
+    reentry: session.reentry,
+    people: people === 1 ? undefined : people,
+    timezone: event.timezone,
+    closesAt: session.closesAt,
+    doorReceipt,
+    rawCode: parsed ? text : '',
+    code,
+    ticketId:
+      parsed && !namesOtherEvent(parsed, event.id)
+        ? ticketList.get(event.id, code)?.ticketId
+        : undefined,
+    scannedAt: new Date(serverClock.now()).toISOString(),
+    source,
+    mode: selectOnline(getState()) ? 'online' : 'offline',
+    outcome: null,
+  };
+}
 
 /**
  * Ends with no verdict. A scan that the server was asked about is queued, to learn what it did.
@@ -144,11 +146,23 @@ async function decideOnServer(store, scan) {
   const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
   const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
   const move = isGreen(outcome) ? 'admitted' : 'answered';
-  const known = listed && lookUp(store, scan, listed);
+  // The server may have known of an add-on, or of a way in, that this phone had not heard of.
+  const entry = listed?.log?.find(({ id }) => id === scan.id);
+  const place = entry && { code: listed?.code ?? '', checkpoint: entry.checkpoint || undefined };
+  const known = listed && lookUp(store, { ...scan, ...place }, listed);
+  const failure = reason === 'rule' && listed && judge(store, scan, listed).failure;
   const party = known && partyFacts(known.ticket, known.door, scan, isGreen(outcome));
   // The door may have turned into an exit, or back, since this phone last heard.
   const { direction } = reply.data;
-  return conclude(store, scan, move, { ...answer, ...party, direction, outcome, reason: why });
+  return conclude(store, scan, move, {
+    ...answer,
+    ...place,
+    ...party,
+    ...(failure && { failure }),
+    direction,
+    outcome,
+    reason: why,
+  });
 }
 
 /**

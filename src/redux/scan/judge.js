@@ -1,5 +1,6 @@
 /** The verdict that the phone reaches alone: the ticket list, with its own scans laid over it. */
 import { asFirstScan, firstWayIn, insideAfter, newEntry } from '../../../rules/entries.js';
+import { addOnFor, checkpointFor } from '../../../rules/policy.js';
 import {
   doorRulesOf,
   entriesAt,
@@ -120,6 +121,27 @@ export function lookUp({ getState, ticketList }, { id, eventId, code, checkpoint
 }
 
 /**
+ * The ticket and the checkpoint that a code counts for at the active door. By a platform's list these
+ * may be one of its add-ons, or where the guest came in.
+ * @param {Store} store
+ * @param {Pick<Scan, 'eventId' | 'checkpoint'>} session
+ * @param {string} code
+ * @returns {Pick<Scan, 'eventId' | 'code' | 'checkpoint'>}
+ */
+export function placeOf(store, { eventId, checkpoint }, code) {
+  const shown = { eventId, code, checkpoint };
+  const known = selectAssignment(store.getState())?.session.policy && lookUp(store, shown);
+  if (!known) return shown;
+  const now = store.serverClock.now();
+  const addOn = addOnFor(known.ticket, known.door.policy, now);
+  if (addOn && store.ticketList.get(eventId, addOn)) return placeOf(store, shown, addOn);
+  return {
+    ...shown,
+    checkpoint: checkpointFor(known.ticket.entries, known.door, now) || undefined,
+  };
+}
+
+/**
  * @param {Store} store
  * @param {Parameters<typeof lookUp>[1] & Pick<Scan, 'scannedAt' | 'people'>} scan At the active door.
  * @param {ListedTicket} [newer]
@@ -130,13 +152,19 @@ export function judge(store, scan, newer) {
   if (!known) return { outcome: 'unknown' };
   const { ticket, door } = known;
   const at = Date.parse(scan.scannedAt);
-  const { outcome, reason } = judgeTicket(ticket, door, at, scan.people);
+  const { outcome, reason, failure } = judgeTicket(ticket, door, at, scan.people);
   const facts = { ...known.facts, ...partyFacts(ticket, door, scan, outcome === 'admitted') };
   if (outcome === 'admitted') return { ...facts, outcome: 'provisional' };
   const first =
     outcome === 'duplicate' &&
     firstWayIn(entriesAt(ticket.entries, door, at), door.checkpoint ?? '');
-  return { ...facts, outcome, reason, firstScan: first ? asFirstScan(first) : undefined };
+  return {
+    ...facts,
+    outcome,
+    reason,
+    ...(failure && { failure }),
+    firstScan: first ? asFirstScan(first) : undefined,
+  };
 }
 
 /**
@@ -148,7 +176,7 @@ export function judge(store, scan, newer) {
 export function previewTicket(store, code) {
   const { getState, serverClock } = store;
   const session = selectAssignment(getState())?.session;
-  const known = session && lookUp(store, { ...session, id: undefined, code });
+  const known = session && lookUp(store, placeOf(store, session, code));
   if (!known) return null;
   const { ticket, door, facts } = known;
   const now = serverClock.now();

@@ -20,7 +20,7 @@ import { isPending } from './life.js';
  */
 
 /**
- * Who read what, where and when. It never changes.
+ * Who read what, where and when. Only the server's first answer can correct its code and checkpoint.
  * @typedef {object} Reading
  * @property {string} id
  * @property {string} userId
@@ -30,7 +30,7 @@ import { isPending } from './life.js';
  * @property {string} doorLabel
  * @property {import('../../../rules/api.js').Answer['otherEvent']} [otherEvent]
  * @property {boolean} [erased] Its guest has been erased.
- * @property {string} [checkpoint] The session's. Absent for the event's main one.
+ * @property {string} [checkpoint] Where it counts. Absent for the event's main one.
  * @property {boolean} [reentry] The door admitted again and again.
  * @property {'out'} [direction] Absent for a way in.
  * @property {number} [people] How many of the party it was for. Absent for one.
@@ -51,6 +51,7 @@ import { isPending } from './life.js';
  * @property {import('../../../rules/verdict.js').Outcome | null} outcome Null for no verdict, say
  *   because the app died while it asked the server.
  * @property {Reason | Unchecked} [reason]
+ * @property {import('../../../rules/policy.js').Failure} [failure] With the reason `rule`.
  * @property {'online' | 'offline'} mode
  * @property {import('../../../rules/api.js').FirstScan} [firstScan]
  * @property {number} [inside] For a party: how many were inside after this scan.

@@ -18,6 +18,8 @@ TEAMS = {"door": ["read", "checkin"], "reader": ["read"], "scanner": ["checkin"]
 def organizer():
     GlobalSettingsObject().settings.update_check_perform = False
     hall = Organizer.objects.create(name="Town Hall", slug="hall")
+    hall.settings.reusable_media_active = True
+    hall.settings.reusable_media_type_barcode = True
     admins = hall.teams.create(
         name="admin", all_events=True, all_event_permissions=True, all_organizer_permissions=True
     )

@@ -65,6 +65,11 @@ export async function openShop(url, fields) {
     addProduct,
     addList,
     addQuota,
+    /** Adds a date to a series. */
+    async addDate(at, more) {
+      const date = { name: { en: 'Hamlet' }, date_from: iso(at), active: true, meta_data: {} };
+      return (await api('POST', 'subevents/', { ...date, ...more })).id;
+    },
     regular,
     vip,
     shirt: await addProduct('T-shirt', { admission: false }),

@@ -12,6 +12,7 @@ export const asJudged = (listed) => ({
   status: listed.reason ?? listed.status,
   ticketType: listed.ticketType,
   partySize: listed.partySize,
+  platformFacts: listed.platformFacts,
   validFrom: parseTime(listed.validFrom),
   validUntil: parseTime(listed.validUntil),
   entries: (listed.log ?? []).map((one) => ({
