@@ -26,20 +26,25 @@ function modulesOf({ format, text }) {
   return format === 'pdf417' ? rows.flatMap((row) => [row, row, row]) : rows;
 }
 
-/** The brightness of each pixel: printed codes side by side, with a sensor's grain. */
+/**
+ * The brightness of each pixel: printed codes side by side, with a sensor's grain. A code may have a
+ * `tilt` in degrees, a `scale` in pixels for each module, and be `inverted`, as on a dark screen.
+ */
 export function picture(codes) {
   const luma = Buffer.alloc(WIDTH * HEIGHT, TABLE);
   for (const [place, code] of codes.entries()) {
+    const { tilt = 0, scale = ENCODINGS[code.format][1], inverted = false } = code;
     const modules = modulesOf(code);
-    const scale = ENCODINGS[code.format][1];
     const [width, height] = [modules[0].length * scale, modules.length * scale];
-    const left = Math.round((WIDTH * (place + 0.5)) / codes.length - width / 2);
-    const top = Math.round((HEIGHT - height) / 2);
-    for (let y = -MARGIN; y < height + MARGIN; y += 1) {
-      for (let x = -MARGIN; x < width + MARGIN; x += 1) {
-        const dark = modules[Math.floor(y / scale)]?.[Math.floor(x / scale)];
-        luma[(top + y) * WIDTH + left + x] = dark ? INK : PAPER;
-      }
+    const centre = Math.round((WIDTH * (place + 0.5)) / codes.length);
+    const [sin, cos] = [Math.sin, Math.cos].map((of) => of((tilt * Math.PI) / 180));
+    for (let pixel = 0; pixel < luma.length; pixel += 1) {
+      const [right, down] = [(pixel % WIDTH) - centre, Math.floor(pixel / WIDTH) - HEIGHT / 2];
+      const x = right * cos + down * sin + width / 2;
+      const y = down * cos - right * sin + height / 2;
+      if (x < -MARGIN || x >= width + MARGIN || y < -MARGIN || y >= height + MARGIN) continue;
+      const dark = !!modules[Math.floor(y / scale)]?.[Math.floor(x / scale)];
+      luma[pixel] = dark === inverted ? PAPER : INK;
     }
   }
   for (let pixel = 0, seed = 1; pixel < luma.length; pixel += 1) {

@@ -1,5 +1,6 @@
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+import { barTilt } from './barTilt.js';
 
 /** @type {import('zxing-wasm/reader').ReaderOptions} */
 const OPTIONS = {
@@ -9,6 +10,14 @@ const OPTIONS = {
   textMode: 'Plain',
 };
 
+/**
+ * The library reads these only within a few degrees of level, and only dark on light.
+ * @type {import('zxing-wasm/reader').ReaderOptions}
+ */
+const BARS = { ...OPTIONS, formats: ['Code128', 'PDF417'], tryInvert: false, tryRotate: false };
+/** Turning blurs thin bars, unless they are drawn wider. Their height can spare some. */
+const STRETCH = { x: 1.5, y: 0.8 };
+
 const reportFailure = () => postMessage(null);
 
 // Without `locateFile` the library would fetch its wasm from a CDN.
@@ -16,20 +25,57 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: 
   reportFailure,
 );
 
-/** @type {OffscreenCanvasRenderingContext2D | null} */
-let context = null;
+const canvases = { plain: new OffscreenCanvas(1, 1), levelled: new OffscreenCanvas(1, 1) };
+/** @type {string[]} */
+let lastTexts = [];
+
+/**
+ * A frame's pixels, turned back by `tilt` radians with none of it cut off.
+ * @param {OffscreenCanvas} canvas
+ * @param {ImageBitmap} frame
+ */
+function pixelsOf(canvas, frame, tilt = 0, stretch = { x: 1, y: 1 }) {
+  const [sin, cos] = [Math.abs(Math.sin(tilt)), Math.abs(Math.cos(tilt))];
+  const width = Math.round(stretch.x * (frame.width * cos + frame.height * sin));
+  const height = Math.round(stretch.y * (frame.width * sin + frame.height * cos));
+  // Setting the size also clears what the last frame left in the corners.
+  Object.assign(canvas, { width, height });
+  const context = canvas.getContext('2d', { willReadFrequently: true });
+  if (!context) throw new Error('No canvas.');
+  context.translate(width / 2, height / 2);
+  context.scale(stretch.x, stretch.y);
+  context.rotate(-tilt);
+  context.drawImage(frame, -frame.width / 2, -frame.height / 2);
+  return context.getImageData(0, 0, width, height);
+}
+
+/** @type {(image: ImageData, options: typeof OPTIONS) => Promise<string[]>} */
+const textsIn = async (image, options) =>
+  (await readBarcodes(image, options)).map(({ text }) => text);
+
+/**
+ * Reads bars that are tilted, or light on dark.
+ * @param {ImageBitmap} frame
+ * @param {number} tilt
+ */
+async function readLevelled(frame, tilt) {
+  const image = pixelsOf(canvases.levelled, frame, tilt, STRETCH);
+  const texts = await textsIn(image, BARS);
+  if (texts.length > 0) return texts;
+  const pixels = new Uint32Array(image.data.buffer);
+  for (let at = 0; at < pixels.length; at += 1) pixels[at] ^= 0xffffff;
+  return textsIn(image, BARS);
+}
 
 /** @param {ImageBitmap} frame */
 async function read(frame) {
-  const { width, height } = frame;
-  if (context?.canvas.width !== width || context.canvas.height !== height) {
-    context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-  }
-  if (!context) throw new Error('No canvas.');
-  context.drawImage(frame, 0, 0);
+  const image = pixelsOf(canvases.plain, frame);
+  const texts = await textsIn(image, OPTIONS);
+  // A code that has just come into view does not wait for a second look at the frame.
+  const tilt = texts.every((text) => lastTexts.includes(text)) ? barTilt(image) : null;
+  const more = tilt === null ? [] : await readLevelled(frame, tilt);
   frame.close();
-  const codes = await readBarcodes(context.getImageData(0, 0, width, height), OPTIONS);
-  return codes.map(({ text }) => text);
+  return (lastTexts = [...new Set([...texts, ...more])]);
 }
 
 addEventListener('message', ({ data }) =>
