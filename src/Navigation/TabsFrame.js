@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spelledByKeys } from '../component/entry/physicalKeys';
 import { ReaderKeys } from '../component/entry/ReaderKeys';
 import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
@@ -76,8 +77,9 @@ function useReader(atDoor) {
   const reader = useMemo(
     () => ({
       /** @type {(text: string, line: string) => void} */
-      scan: (text, line) => readerScanned(store, text, line),
-      isRecognised: (/** @type {string} */ text) => isRecognised(store, text),
+      scan: (text, line) => readerScanned(store, text, line, spelledByKeys()),
+      isRecognised: (/** @type {string} */ text) =>
+        [text, spelledByKeys()].some((one) => one && isRecognised(store, one)),
     }),
     [store],
   );

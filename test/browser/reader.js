@@ -3,10 +3,13 @@ const KEYS = {
   '\t': { key: 'Tab', windowsVirtualKeyCode: 9 },
 };
 
-/** Types as a reader does, which never waits for the page between keys. */
+/**
+ * Types as a reader does, which never waits for the page between keys.
+ * @param {string | (string | object)[]} text An object is a key press as the DevTools protocol has it.
+ */
 export async function read({ context, page }, text) {
   const session = await context.newCDPSession(page);
-  const presses = [...text].map((key) => KEYS[key] ?? { key, text: key });
+  const presses = [...text].map((key) => (key.code ? key : (KEYS[key] ?? { key, text: key })));
   await Promise.all(
     presses.flatMap((press) =>
       ['keyDown', 'keyUp'].map((type) =>

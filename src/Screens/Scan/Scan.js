@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../component/base/Button.js';
 import { Message } from '../../component/base/Message.js';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
+import { ReaderContext } from '../../component/entry/useBurst.js';
 import { t } from '../../component/language/language.js';
 import { SIGNALS, useRoom } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
-import { cameraRuns, codesRead, codeTyped, readerScanned } from '../../redux/scan/pacing.js';
+import { cameraRuns, codesRead, codeTyped } from '../../redux/scan/pacing.js';
 import { codeSchema } from '../../redux/scan/presentation.js';
 import { selectCard } from '../../redux/scan/selectors.js';
 import { CurrentResult } from '../shared/CurrentResult.js';
@@ -85,6 +86,7 @@ export function Scan({ navigation }) {
 /** @param {{active: boolean}} props */
 function CodeField({ active }) {
   const store = useAppStore();
+  const reader = useContext(ReaderContext);
   const [schema] = useState(() => codeSchema(store));
   const turn = useAppSelector((state) => state.scanner.current);
   return (
@@ -92,7 +94,7 @@ function CodeField({ active }) {
       schema={schema}
       cardId={useAppSelector((state) => selectCard(state)?.id)}
       cardCode={turn?.source === 'camera' ? turn.text : undefined}
-      onScan={(text, line) => readerScanned(store, text, line)}
+      onScan={(text, line) => reader?.scan(text, line)}
       active={active}
       onCode={(text) => codeTyped(store, text)}
     />

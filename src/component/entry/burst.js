@@ -3,7 +3,7 @@ import { CODE_MIN_LENGTH } from '../../../rules/limits.js';
 /** Milliseconds a key. A reader takes up to about 30, and no person keeps under 50 for a code. */
 const SLOWEST_READER = 50;
 /** Longer than a Bluetooth reader's hiccups, and shorter than aiming it at the next ticket. */
-const PAUSE = 160;
+export const PAUSE = 160;
 /** When a busy app runs the timer late, keys that waited with it get this long to arrive first. */
 const GRACE = 40;
 

@@ -313,12 +313,13 @@ export const codeTyped = (store, text) => lineUp(store, presentationOf(store, te
  * @param {string} text The keys that came at a reader's pace.
  * @param {string} [line] With all that the field held before them. That is most often half a code
  *   that someone gave up typing, but a reader may also have stalled.
+ * @param {string} [spelled] What those keys give on a US keyboard, if the device tells that.
  */
-export function readerScanned(store, text, line = text) {
-  const { scanner } = store.runtime;
-  const code = line !== text && isRecognised(store, line) ? line : text;
+export function readerScanned(store, text, line = text, spelled) {
+  const code = [line, text, spelled].find((one) => one && isRecognised(store, one)) ?? text;
   const presentation = presentationOf(store, code, 'typed');
-  lineUp(store, presentation && !scanner.view.absorbs(presentation) ? presentation : null);
+  const isNew = presentation && !store.runtime.scanner.view.absorbs(presentation);
+  lineUp(store, isNew ? { ...presentation, mayBeLayout: !spelled } : null);
 }
 
 /**

@@ -18,6 +18,7 @@ import { selectAssignment } from '../door/selectors.js';
  * @property {string} key The same for every form of one ticket's code at one door.
  * @property {string} [order] The ticket's order, if the list tells it.
  * @property {boolean} [isInvitation] A volunteer's slip, whose secret must reach no row.
+ * @property {boolean} [mayBeLayout] A reader typed it, and the device has not told which keys it pressed.
  * @property {number} [people] How many of a party, once the volunteer has said.
  */
 
