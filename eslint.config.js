@@ -49,10 +49,10 @@ const NO_REDUX = [
 const NO_SQL = ['^(better-sqlite3|pg)$', 'All SQL lives in server/db/.'];
 const NO_QUERIES = [
   '/db/(?!(open|backup|copy)\\.js)',
-  'HTTP and the command reach the data through the domain.',
+  'HTTP, the page and the command reach the data through the domain.',
 ];
 const NO_DOMAIN = ['/domain/', 'The domain uses the queries, and never the reverse.'];
-const NO_WAYS_IN = ['/(http|cli)/', 'The domain knows neither way in.'];
+const NO_WAYS_IN = ['/(http|cli|organize)/', 'The domain knows no way in.'];
 
 const NO_PLATFORMS = ['/platforms/', 'The platforms use the domain, and never the reverse.'];
 
@@ -80,7 +80,12 @@ export default [
   { ignores: ['src/**', 'rules/**', 'index*.js'], languageOptions: { globals: globals.node } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.web.js', 'test/{browser,engines,sweeps}/**', 'bench/**'],
+    files: [
+      '**/*.web.js',
+      'test/{browser,engines,sweeps}/**',
+      'bench/**',
+      'server/organize/assets/**',
+    ],
     languageOptions: { globals: globals.browser },
   },
   {
@@ -120,7 +125,7 @@ export default [
     ],
   ),
   forbidImports(['server/**'], NO_APP, NO_SQL),
-  forbidImports(['server/{http,cli}/**'], NO_APP, NO_SQL, NO_QUERIES),
+  forbidImports(['server/{http,cli,organize}/**'], NO_APP, NO_SQL, NO_QUERIES),
   forbidImports(['server/domain/**'], NO_APP, NO_SQL, NO_WAYS_IN, NO_PLATFORMS),
   ...DOMAIN_LAYERS.slice(0, -1).map((layer, index) =>
     forbidImports(

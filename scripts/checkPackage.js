@@ -94,7 +94,7 @@ async function fetchApp(url) {
   const page = await (await fetch(url)).text();
   const script = /<script[^>]* src="([^"]+)"/.exec(page)?.[1];
   assert.ok(script, 'The package has no browser app.');
-  for (const path of [script, '/sw.js', '/barcodes']) {
+  for (const path of [script, '/sw.js', '/barcodes', '/organize', '/organize/assets/page.css']) {
     const response = await fetch(new URL(path, url));
     assert.ok(response.ok && (await response.text()), `${path} is missing.`);
   }

@@ -3,8 +3,10 @@ import { InvalidArgumentError, Option } from 'commander';
 import { isSecure } from '../../rules/loopback.js';
 import { trustPageOf } from '../../rules/privateAddress.js';
 import { resolveEvent, resolveOrg, resolveSession } from '../domain/events/lookUp.js';
+import { inviteOrganizer } from '../domain/events/organizers.js';
 import {
   cancelInvitations,
+  invitationLink,
   invite,
   inviteToAllEvents,
   openDoorsOf,
@@ -31,7 +33,22 @@ export function addInviteCommand(program) {
         'allDoors',
       ]),
     )
-    .option('--org <org>', "that organization's name or id, where there are several")
+    .addOption(
+      new Option(
+        '--organizer',
+        "instead, one link to the organizer's page; it also replaces a forgotten password",
+      ).conflicts([
+        'event',
+        'allDoors',
+        'allEvents',
+        'count',
+        'lead',
+        'sheet',
+        'language',
+        'cancel',
+      ]),
+    )
+    .option('--org <org>', "the organization's name or id, where there are several")
     .option('--url <address>', 'where phones reach the server', parseAddress)
     .option('--count <number>', 'how many; by default, one', Number)
     .option('--lead', "they also see the door's totals")
@@ -42,7 +59,25 @@ export function addInviteCommand(program) {
         ['url', 'count', 'lead', 'sheet', 'language'],
       ),
     )
-    .action(withDatabase(inviteVolunteers));
+    .action(
+      withDatabase((db, names, options, command) =>
+        options.organizer
+          ? printOrganizerLink(db, names, options)
+          : inviteVolunteers(db, names, options, command),
+      ),
+    );
+}
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {string[]} names
+ * @param {{org?: string, url?: string}} options
+ */
+async function printOrganizerLink(db, names, { org, url }) {
+  if (names.length > 0) throw new Error('An organizer has every door, so name none.');
+  if (!url) throw new Error('Give --url, the address at which the organizer reaches the server.');
+  const { id } = await resolveOrg(db, org);
+  console.log(url + (await inviteOrganizer(db, { orgId: id }, Date.now())));
 }
 
 /** @typedef {{event?: string, allDoors?: boolean, allEvents?: boolean, org?: string}} Scope */
@@ -83,12 +118,12 @@ async function inviteVolunteers(db, names, options, command) {
   }
   if (!url) throw new Error('Give --url, the address at which phones reach the server.');
 
-  const trustPage = trustPageOf(url);
+  const [address, trustPage] = [url, trustPageOf(url)];
   async function printLinks() {
     const secrets = await (org
       ? inviteToAllEvents(db, { orgId: org.id, count, isLead }, Date.now())
       : invite(db, { sessionIds, count, isLead }, Date.now()));
-    const links = secrets.map((secret) => `${url}/#invite=${secret}`);
+    const links = secrets.map((secret) => invitationLink(address, secret));
     console.log(links.join('\n'));
     if (trustPage) warn(`Before its invitation, each phone opens ${trustPage} once.`);
     return links;
@@ -127,7 +162,7 @@ async function writeNewFile(name, makeText) {
 }
 
 /** @param {string} text */
-function parseAddress(text) {
+export function parseAddress(text) {
   const address = text.includes('://') ? text : `https://${text}`;
   const url = URL.canParse(address) ? new URL(address) : null;
   if (!url || url.href !== `${url.origin}/`) {

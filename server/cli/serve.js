@@ -1,9 +1,12 @@
+import { X509Certificate } from 'node:crypto';
 import { InvalidArgumentError, Option } from 'commander';
 import { isLoopback } from '../../rules/loopback.js';
+import { inviteOrganizer, PAGE_PATH } from '../domain/events/organizers.js';
 import { hasOrgs } from '../domain/events/orgs.js';
 import { log } from '../http/log.js';
 import { readCertificate } from '../tls/certificateFiles.js';
 import { dataFolder, withDatabase } from './dataFolder.js';
+import { parseAddress } from './invite.js';
 
 export const portOption = () =>
   new Option('--port <port>', '0 picks a free one').default(8080).argParser((text) => {
@@ -15,13 +18,18 @@ export const portOption = () =>
 export function addServeCommand(program) {
   program
     .command('serve')
-    .description('serve the API, the live check-ins and the browser app')
+    .description("serve the organizer's page, the API, the live check-ins and the browser app")
     .option(
       '--host <host>',
       'the address to listen on; any but loopback needs TLS or --behind-proxy',
       '127.0.0.1',
     )
     .addOption(portOption().env('PORT'))
+    .addOption(
+      new Option('--url <address>', "where phones reach the server, such as a proxy's address")
+        .env('CHECKIN_URL')
+        .argParser(parseAddress),
+    )
     .option('--tls-cert <file>', 'the certificate and its chain, in PEM')
     .option('--tls-key <file>', "the certificate's private key, in PEM")
     .addOption(
@@ -45,11 +53,15 @@ export function addServeCommand(program) {
       async function serve(/** @type {import('../db/connection.js').Database} */ db) {
         const start = await describeStart(db, command);
         const onListening = () => start.forEach(log);
+        const firstLink = (await hasOrgs(db))
+          ? null
+          : await inviteOrganizer(db, { orgId: null }, Date.now());
         const stopFollowing = followPlatforms(db, { log });
         const signal = await serveUntilStopped({
           db,
           port: options.port,
           ...network,
+          ...addresses(network, options.url, firstLink),
           onListening,
         }).finally(stopFollowing);
         log(`Stopped by ${signal}.`);
@@ -70,15 +82,57 @@ async function describeStart(db, command) {
   if (await hasOrgs(db)) return [started];
   return [
     started,
-    `There is no data there yet, so nobody can sign in. If yours is elsewhere, stop and name it with ${option}. Otherwise begin with "checkin org add".`,
+    `There is no data there yet, so nobody can sign in. If yours is elsewhere, stop and name it with ${option}. Otherwise begin with the link that is printed below.`,
   ];
 }
 
-/** @param {import('commander').Command} command */
+/**
+ * Where phones reach the server, for the page's invitations and for what is printed at the start.
+ * @param {Network} network
+ * @param {string | undefined} given
+ * @param {string | null} firstLink
+ */
+function addresses({ publicHost, fingerprint, greeting }, given, firstLink) {
+  let port = '';
+  function known() {
+    const host = publicHost();
+    return host && new URL(`https://${host}:${port || 443}`).origin;
+  }
+  return {
+    doors: { given, known, fingerprint },
+    /** @param {string} url */
+    greeting(url) {
+      port = new URL(url).port;
+      const address = given ?? known() ?? url.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//localhost');
+      return [
+        greeting?.(url) ?? `The doors:         ${address}`,
+        `Organizer's page:  ${address}${PAGE_PATH}`,
+        ...(firstLink ? ['', 'To begin, open this link. It works once:', address + firstLink] : []),
+      ].join('\n');
+    },
+  };
+}
+
+/**
+ * @typedef {Omit<import('../http/listen.js').Listening, 'port'> &
+ *   {publicHost: () => string | undefined, fingerprint?: () => string | null}} Network
+ */
+
+/**
+ * @param {import('commander').Command} command
+ * @returns {Promise<Network>}
+ */
 async function onLocalNetwork(command) {
   const { localNetwork } = await import('./localNetwork.js');
-  const isHostGiven = command.getOptionValueSource('host') !== 'default';
-  return localNetwork(dataFolder(command), isHostGiven ? command.opts().host : undefined);
+  const { storedFingerprint } = await import('../tls/localCertificate.js');
+  const { privateAddresses } = await import('../tls/privateAddresses.js');
+  const dir = dataFolder(command);
+  const host = command.getOptionValueSource('host') === 'default' ? undefined : command.opts().host;
+  return {
+    ...(await localNetwork(dir, host)),
+    publicHost: () => host ?? privateAddresses()[0]?.address,
+    fingerprint: () => storedFingerprint(dir),
+  };
 }
 
 /** @param {{host: string, tlsCert?: string, tlsKey?: string, behindProxy?: boolean}} options */
@@ -87,7 +141,15 @@ function onGivenAddress({ host, tlsCert, tlsKey, behindProxy }) {
   const certificate = tlsCert && tlsKey ? () => readCertificate(tlsCert, tlsKey) : undefined;
   requireEncryption({ host, hasTls: Boolean(certificate?.()), behindProxy });
   const isProxyRemote = behindProxy && !isLoopback(host);
-  return { host: host.replace(/^\[(.*)\]$/, '$1'), certificate, behindProxy, isProxyRemote };
+  const names = certificate && new X509Certificate(certificate().cert).subjectAltName;
+  const publicHost = () => (isLoopback(host) ? undefined : /DNS:([\w.-]+)/.exec(names ?? '')?.[1]);
+  return {
+    host: host.replace(/^\[(.*)\]$/, '$1'),
+    certificate,
+    behindProxy,
+    isProxyRemote,
+    publicHost,
+  };
 }
 
 /** @param {{host: string, hasTls: boolean, behindProxy?: boolean}} options */

@@ -7,6 +7,8 @@ import { inserter } from './placeholders.js';
  *   ({sessionIds: string[]} | {orgId: string, expiresAt: number})} Invitation
  */
 
+/** @typedef {string | {orgId: string}} Place A door's id, or an organization for all its events. */
+
 const UNSPENT = `is_cancelled = 0 AND (user_id IS NULL
   OR EXISTS (SELECT 1 FROM users u WHERE u.id = user_id AND u.is_pending = 1))`;
 
@@ -71,11 +73,11 @@ export async function spendInvitation(db, tokenHash) {
 
 /**
  * @param {Queries} tx
- * @param {{sessionId: string} | {orgId: string}} to A door, or all events.
+ * @param {Place} to
  * @returns {Promise<(string | null)[]>} For each, its account if it has been accepted.
  */
 export async function cancelUnspentInvitations(tx, to) {
-  const [table, column, id] = placeOf(to);
+  const [table, column, id] = whereIs(to);
   const rows = await tx.all(
     `UPDATE ${table} SET is_cancelled = 1
      WHERE hash IN (SELECT hash FROM ${table} WHERE ${column} = ? AND ${UNSPENT})
@@ -87,16 +89,17 @@ export async function cancelUnspentInvitations(tx, to) {
 
 /**
  * @param {Queries} db
- * @param {string} sessionId
+ * @param {Place} to
  * @returns {Promise<number>}
  */
-export async function countUnspentInvitations(db, sessionId) {
-  const sql = `SELECT COUNT(*) AS unspent FROM invitations WHERE session_id = ? AND ${UNSPENT}`;
-  return (await db.get(sql, sessionId)).unspent;
+export async function countUnspentInvitations(db, to) {
+  const [table, column, id] = whereIs(to);
+  const sql = `SELECT COUNT(*) AS unspent FROM ${table} WHERE ${column} = ? AND ${UNSPENT}`;
+  return (await db.get(sql, id)).unspent;
 }
 
-/** @param {{sessionId: string} | {orgId: string}} to */
-const placeOf = (to) =>
-  'orgId' in to
-    ? ['org_invitations', 'org_id', to.orgId]
-    : ['invitations', 'session_id', to.sessionId];
+/** @param {Place} to */
+const whereIs = (to) =>
+  typeof to === 'string'
+    ? ['invitations', 'session_id', to]
+    : ['org_invitations', 'org_id', to.orgId];

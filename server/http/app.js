@@ -1,6 +1,8 @@
 import Fastify from 'fastify';
 import { SERVER_TIME_HEADER } from '../../rules/headers.js';
+import { PAGE_PATH } from '../domain/events/organizers.js';
 import { isoTime } from '../domain/times.js';
+import { organizePage } from '../organize/index.js';
 import { Refusal } from '../refusal.js';
 import { errorReplies } from './errorReplies.js';
 import { createFeed } from './feed.js';
@@ -29,6 +31,7 @@ import { webRoutes } from './routes/web.js';
  * @property {boolean} [isProxyRemote] Others than the proxy may reach the port, so each request must
  *   be marked as HTTPS.
  * @property {Parameters<typeof webRoutes>[1]} [site]
+ * @property {import('../organize/volunteers.js').Doors} [doors]
  * @property {number} [stallLimit] How long a connection may move no bytes before it is closed.
  * @property {(error: unknown) => void} [onError]
  * @property {(text: string) => void} [note] Told what the operator should know, but for failures.
@@ -54,7 +57,7 @@ const API_HEADERS = {
 };
 
 /**
- * Builds the API, the live check-ins and the browser build into one server, not yet listening.
+ * Builds the API, the live check-ins, the organizer's page and the browser build into one server, not yet listening.
  * @param {AppOptions} options
  */
 export function buildApp(options) {
@@ -122,6 +125,7 @@ export function buildApp(options) {
     });
     for (const routes of API_ROUTES) routes(api, context);
   });
+  app.register(organizePage, { prefix: PAGE_PATH, context, onError, doors: options.doors });
   if (site) app.register(webRoutes, site);
   return Object.assign(app, { feed });
 }

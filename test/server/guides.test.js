@@ -19,11 +19,11 @@ const shellBlocks = (page) =>
   [...readFileSync(page, 'utf8').matchAll(/```sh\n(.*?)```/gs)].map(([, code]) => code);
 
 /**
- * Runs the recipe under a heading of the organizer's guide, with the test's own server for its last line.
+ * Runs the recipe under a heading of the command's guide, with the test's own server for its last line.
  * @returns Each volunteer's doors by name, and a reader of the files that were written.
  */
 async function follow(heading, { files = {}, platform } = {}) {
-  const section = readFileSync('docs/organizer.md', 'utf8').split(`## ${heading}\n`)[1];
+  const section = readFileSync('docs/commands.md', 'utf8').split(`## ${heading}\n`)[1];
   const lines = /```sh\n(.*?)\n```/s
     .exec(section)[1]
     .replaceAll('\\\n', '')
@@ -129,7 +129,7 @@ test('a script with only a key runs an event from its creation to its scans', as
 });
 
 test('the table of commands has every command', async () => {
-  const guide = readFileSync('docs/organizer.md', 'utf8');
+  const guide = readFileSync('docs/commands.md', 'utf8');
   const table = guide.slice(guide.indexOf('## Commands'));
   async function commandsUnder(...words) {
     const listing = (await checkin(...words, '--help')).split('Commands:')[1] ?? '';

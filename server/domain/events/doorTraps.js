@@ -109,13 +109,15 @@ export async function findStrayDoors(db, eventId) {
 export async function findEventTraps(db, before, after, now) {
   const isMoved = before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
   const traps = isMoved ? await findStrayDoors(db, after.id) : [];
-  const isUnderWay = overlaps(usualHours(after), { opensAt: now, closesAt: now + 1 });
+  const isUnderWay = [before, after].some((event) =>
+    overlaps(usualHours(event), { opensAt: now, closesAt: now + 1 }),
+  );
   if (before.timezone === after.timezone || !isUnderWay) return traps;
   const turn = after.daily
-    ? ` Its day now turns at 06:00 in ${after.timezone}, so some guests may get in twice today, and others be turned away.`
+    ? ` Its day now turns at 06:00 there, so some guests may get in twice today, and others be turned away.`
     : '';
   return [
     ...traps,
-    `${after.name} is under way, and its time zone has changed. Its doors open and close at the same moments as before: it now ends at ${formatTime(after.endsAt, after.timezone)}.${turn}`,
+    `${after.name} is under way, and its time zone has changed. It now ends at ${formatTime(after.endsAt, after.timezone)} in ${after.timezone}.${turn}`,
   ];
 }

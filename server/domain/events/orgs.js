@@ -11,9 +11,18 @@ import { tellDoors } from '../timeline/setUpChanges.js';
  * @param {string} name
  * @returns {Promise<string>} Its id.
  */
-export async function addOrg(db, name) {
-  const org = { id: randomUUID(), name: checkLabel(name, "An organization's name") };
-  await db.transaction((tx) => insertOrg(tx, org));
+export const addOrg = (db, name) => db.transaction((tx) => createOrg(tx, name));
+
+/** @param {string} name */
+export const checkOrgName = (name) => checkLabel(name, "An organization's name");
+
+/**
+ * @param {import('../../db/connection.js').Transaction} tx
+ * @param {string} name
+ */
+export async function createOrg(tx, name) {
+  const org = { id: randomUUID(), name: checkOrgName(name) };
+  await insertOrg(tx, org);
   return org.id;
 }
 

@@ -108,6 +108,9 @@ export async function inviteToAllEvents(db, { orgId, count = 1, isLead = false }
   return secrets;
 }
 
+/** @type {(address: string, secret: string) => string} */
+export const invitationLink = (address, secret) => `${address}/#invite=${secret}`;
+
 /** @param {number} count */
 export function makeSecrets(count) {
   if (!Number.isInteger(count) || count < 1 || count > INVITATION_LIMIT) {
@@ -139,15 +142,12 @@ async function checkDoors(tx, sessionIds, now) {
  * Ends, at all their doors, the unused invitations that include this one, and any token that one has
  * given and that nobody has used yet. Accounts in use stay.
  * @param {Database} db
- * @param {string | {orgId: string}} to A door's id, or an organization for its invitations to all events.
+ * @param {import('../../db/invitations.js').Place} to
  * @returns {Promise<number>} How many it ended.
  */
 export const cancelInvitations = (db, to) =>
   db.transaction(async (tx) => {
-    const holders = await cancelUnspentInvitations(
-      tx,
-      typeof to === 'string' ? { sessionId: to } : to,
-    );
+    const holders = await cancelUnspentInvitations(tx, to);
     for (const userId of holders) if (userId) await eraseAccount(tx, userId);
     return holders.length;
   });

@@ -17,9 +17,10 @@ export const TOKENS_SPARED = 1000;
  * @param {Database} db
  * @param {{email: string, password: string, left?: AbortSignal}} attempt
  * @param {() => number} now Read again after the wait for the password's turn.
+ * @param {(tx: import('../../db/connection.js').Transaction, userId: string, now: number) => Promise<string>} [issue]
  * @returns {Promise<SignedIn>} An inactive organizer's staff get no token.
  */
-export async function signIn(db, { email, password, left }, now) {
+export async function signIn(db, { email, password, left }, now, issue = issueToken) {
   const passwordHash = (await findUser(db, email))?.passwordHash;
   // With the password's hash in it, an organizer can end a lock-out by setting a new password.
   const account = hash('sha256', `${normalEmail(email)} ${passwordHash}`, 'base64url');
@@ -36,7 +37,7 @@ export async function signIn(db, { email, password, left }, now) {
     }
     if (!user.orgActive) return { token: null, user };
     await deleteExpiredTokens(tx, user.id, { before: now(), spared: TOKENS_SPARED });
-    return { token: await issueToken(tx, user.id, now()), user };
+    return { token: await issue(tx, user.id, now()), user };
   });
   if (result instanceof Refusal) throw result;
   return result;

@@ -16,10 +16,11 @@ export const hashToken = (token) => hash('sha256', token, 'base64url');
  * @param {Queries} tx
  * @param {string} userId
  * @param {number} from When its lifetime starts.
+ * @param {typeof hashToken} [hashOf]
  */
-export async function issueToken(tx, userId, from) {
+export async function issueToken(tx, userId, from, hashOf = hashToken) {
   const token = randomBytes(32).toString('base64url');
-  await insertToken(tx, { hash: hashToken(token), userId, expiresAt: from + TOKEN_LIFETIME });
+  await insertToken(tx, { hash: hashOf(token), userId, expiresAt: from + TOKEN_LIFETIME });
   return token;
 }
 

@@ -1,0 +1,53 @@
+/** Who is inside and who came, what the doors disagree on, and the exports. */
+import { attendanceOf } from '../domain/reports/attendance.js';
+import { exportCsv, EXPORTS } from '../domain/reports/exports.js';
+import { openConflictsOf } from '../domain/reports/organization.js';
+import { STATUS_LABELS } from '../wording.js';
+import { sendFile } from './pages.js';
+
+/** @typedef {Awaited<ReturnType<typeof attendanceOf>>[number]} Row */
+
+/** Few enough that no door waits while they are drawn. */
+const ROWS_A_PAGE = 2000;
+
+/** @type {Record<string, {label: string, people: (row: Row) => number, none: string}>} */
+const LISTS = {
+  came: { label: 'Came', people: ({ came }) => came, none: 'Nobody has come yet.' },
+  inside: { label: 'Inside', people: ({ inside }) => inside, none: 'Nobody is inside.' },
+  missing: {
+    label: 'Not arrived',
+    people: ({ seats, came, status }) =>
+      status === STATUS_LABELS.valid ? Math.max(seats - came, 0) : 0,
+    none: 'Nobody else is expected.',
+  },
+};
+
+/** @param {import('./pages.js').Pages} pages */
+export function attendancePages({ get, page }) {
+  page('/attendance', 'attendance', async ({ db, event, query, now }) => {
+    const all = await attendanceOf(db, event, now);
+    const lists = Object.entries(LISTS).map(([key, list]) => ({
+      ...list,
+      key,
+      total: all.reduce((sum, row) => sum + list.people(row), 0),
+    }));
+    const list = lists.find(({ key }) => key === query.get('list')) ?? lists[0];
+    const rows = all.filter((row) => list.people(row) > 0);
+    const from = Math.max(Math.floor(Number(query.get('from'))) || 0, 0);
+    return {
+      lists,
+      list,
+      rows: rows.slice(from, from + ROWS_A_PAGE),
+      next: from + ROWS_A_PAGE < rows.length ? from + ROWS_A_PAGE : null,
+      conflicts: await openConflictsOf(db, event.id),
+      exports: Object.entries(EXPORTS),
+    };
+  });
+
+  for (const name of /** @type {(keyof typeof EXPORTS)[]} */ (Object.keys(EXPORTS))) {
+    get(`/exports/${name}.csv`, async (visit) => {
+      const body = exportCsv(visit.db, visit.event, name, visit.now);
+      return sendFile(visit, { name: `${name}.csv`, type: 'text/csv; charset=utf-8', body });
+    });
+  }
+}
