@@ -70,4 +70,12 @@ describeInBrowser('a reader that is set to US', (venue) => {
     await read(phone, [...[...'YZ-1234'].map((sign) => pressOf(sign, { Y: 'Z', Z: 'Y' })), '\n']);
     assert.match((await phone.cards(1))[0].text, /Admit\s+ZY-1234/);
   });
+
+  it('names the layout on an Unknown card only where the keys are not told', async () => {
+    const phone = await venue.door(await venue.addEvent({ tickets }));
+    await read(phone, 'Gß7KQY-MAZ2\n');
+    assert.match((await phone.cards(1))[0].text, /Unknown ticket.*keyboard layout/s);
+    await read(phone, [...[...'G-FORGED'].map((sign) => pressOf(sign, {})), '\n']);
+    assert.doesNotMatch((await phone.cards(2))[1].text, /keyboard layout/);
+  });
 });

@@ -101,7 +101,7 @@ for (const sundayIs of ['the same event', 'another event']) {
   });
 }
 
-test('an invitation of the same organizer keeps the sign-in and its queue, and leads to its open door', async () => {
+test('an invitation of the same organizer keeps the sign-in and its queue, and moves nobody who is scanning', async () => {
   const venue = await openVenue();
   const other = await seedEvent(venue.db, { orgId: venue.orgId, now: venue.time.now() });
   const phone = await venue.openDoor();
@@ -112,7 +112,8 @@ test('an invitation of the same organizer keeps the sign-in and its queue, and l
   phone.setRadio(true);
   assert.equal(await accept(phone, await secretFor(venue, other.sideDoor)), null);
   assert.deepEqual([phone.credentials.token, phone.queueSize], [token, 1]);
-  assert.equal(phone.state.sessions.active.session.id, other.sideDoor);
+  assert.equal(phone.state.sessions.active.session.id, venue.mainDoor);
+  assert.ok(phone.state.sessions.assignments.some(({ session }) => session.id === other.sideDoor));
   await phone.reconnect();
   assert.equal((await venue.scans())[0].userId, venue.scanner.id);
 });

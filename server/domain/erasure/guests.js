@@ -7,6 +7,8 @@ import {
   oweVacuum,
   reversionScans,
 } from '../../db/erasure.js';
+import { findHolders } from '../../db/platformRecords.js';
+import { findLinkedEvent } from '../../db/platforms.js';
 import { findSourcedTickets } from '../../db/ticketImport.js';
 import { findTickets } from '../../db/tickets.js';
 import { plainText } from '../text.js';
@@ -26,7 +28,7 @@ import { clearFiles } from './files.js';
  * @param {{eventId: string, code: string}} which
  * @param {number} now
  */
-export async function eraseTicket(db, { eventId, code }, now) {
+async function eraseInEvent(db, { eventId, code }, now) {
   const { ref, formerRef, order, holderName } = await requireTicket(db, eventId, code);
   const platformId = ref ?? formerRef;
   const own = platformId === null ? [code] : await listCodesOfRef(db, eventId, platformId);
@@ -72,6 +74,19 @@ export async function eraseTicket(db, { eventId, code }, now) {
     await oweVacuum(tx);
   });
   await clearFiles(db, now);
+}
+
+/**
+ * Erases a guest. A ticket of a connected series may be in several of its events, and goes from all.
+ * @type {typeof eraseInEvent}
+ */
+export async function eraseTicket(db, which, now) {
+  const { ref, formerRef } = await requireTicket(db, which.eventId, which.code);
+  const [linked, platformId] = [await findLinkedEvent(db, which.eventId), ref ?? formerRef];
+  const holders =
+    linked && platformId ? await findHolders(db, linked.connectionId, [platformId]) : [];
+  for (const one of [...holders.filter(({ eventId }) => eventId !== which.eventId), which])
+    await eraseInEvent(db, one, now);
 }
 
 /**

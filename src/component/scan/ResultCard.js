@@ -73,7 +73,7 @@ export function ResultCard({ card, now, compact, onClose }) {
               {look.word()}
               {look.aside && (
                 <Text variant="heading" color={on} maxFontSizeMultiplier={1}>
-                  {` ${look.aside()}`}
+                  {` ${look.aside().replaceAll(' ', '\u00a0')}`}
                 </Text>
               )}
             </Text>

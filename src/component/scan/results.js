@@ -31,6 +31,7 @@ import { sentences, t } from '../language/language.js';
  * @property {Passage[]} [previous] The ticket's last few entries before it, oldest first.
  * @property {boolean} [wasOutside] At an exit: nobody was known to be inside.
  * @property {string} [typedText] What was typed, when no ticket has that code.
+ * @property {boolean} [mayBeLayout] A reader typed that, perhaps with another keyboard layout.
  * @property {string} [listTakenAt] When this phone's list was current, if the list decided.
  */
 
@@ -138,10 +139,13 @@ const RESULTS = {
   unknown: {
     ...REJECT,
     word: () => t('card.unknownTicket'),
-    advice: ({ eventName, listTakenAt, timezone }, now) =>
-      listTakenAt
-        ? t('card.notOnPhone', { time: formatTime(listTakenAt, timezone, now), event: eventName })
-        : t('card.notOnList', { event: eventName }),
+    advice: ({ eventName, listTakenAt, timezone, mayBeLayout }, now) =>
+      sentences(
+        listTakenAt
+          ? t('card.notOnPhone', { time: formatTime(listTakenAt, timezone, now), event: eventName })
+          : t('card.notOnList', { event: eventName }),
+        mayBeLayout && t('card.readerLayout'),
+      ),
   },
   session_closed: closed('card.sessionClosed', 'card.cannotScanHere'),
   not_saved: {

@@ -18,6 +18,7 @@ import { factsOf } from './row.js';
  * @property {'out'} [direction]
  * @property {boolean} [reentry] The door admits a ticket again and again.
  * @property {string} [typedText] On an Unknown, so that Caps Lock or a keyboard layout shows.
+ * @property {boolean} [mayBeLayout] That text came from a reader whose keys are not known.
  */
 /** @typedef {'reason' | 'failure' | 'otherEvent' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} Told */
 /** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, Told>} Card */
@@ -28,7 +29,7 @@ import { factsOf } from './row.js';
  * @param {import('./decide.js').Decision} decision
  * @returns {Card}
  */
-export function cardFor(id, { assignment, source, text }, { scan, result, reason }) {
+export function cardFor(id, { assignment, source, text, mayBeLayout }, { scan, result, reason }) {
   const { event, session } = assignment;
   const card = { id, scanId: scan?.id, result, reason, eventName: event.name };
   if (scan?.outcome !== result) return { ...card, timezone: event.timezone };
@@ -49,6 +50,7 @@ export function cardFor(id, { assignment, source, text }, { scan, result, reason
     listTakenAt,
     timezone,
     typedText,
+    mayBeLayout: (!!typedText && mayBeLayout) || undefined,
   };
 }
 
