@@ -13,6 +13,7 @@ const HAN = /[\u3400-\u9fff\u{20000}-\u{3ffff}]/u;
 
 /**
  * Letters that the library lacks, and those that Arabic, Persian and Urdu keyboards type differently.
+ * The library's Latin letters for Arabic would merge different names.
  * The first of each group stands for the others.
  */
 const SAME_LETTERS = [

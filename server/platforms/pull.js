@@ -1,4 +1,8 @@
-/** Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. */
+/**
+ * Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. A ticket's
+ * absence means nothing, since no platform deletes a real one. A check-in's does, since pretix deletes one
+ * that is taken back.
+ */
 import { LISTED_CODE_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
 import {
   deleteProblem,

@@ -1,4 +1,8 @@
-/** Sends the doors' entries and undos to the platform, in the order of their versions. */
+/**
+ * Sends the doors' entries and undos to the platform, in the order of their versions. The entries are the
+ * outbox, so a restore sets their cursor back with them. An entry's id is the platform's nonce, so sending it
+ * twice is harmless.
+ */
 import {
   deleteProblem,
   findLinkedTickets,

@@ -1,3 +1,7 @@
+/**
+ * Reads a workbook with SheetJS, which tells an error or a number from text. It comes as `@e965/xlsx`, since
+ * its own npm package is no longer updated.
+ */
 import XLSX from '@e965/xlsx';
 import { Refusal } from '../refusal.js';
 import { listSome, quote } from '../wording.js';
