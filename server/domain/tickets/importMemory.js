@@ -15,7 +15,7 @@ import {
 import { Refusal } from '../../refusal.js';
 import { OTHER_EVENT, storedAnswers } from '../../ticketFiles/answers.js';
 import { erasedGuest } from './madeCodes.js';
-import { readWord, writeWord } from './sourceWords.js';
+import { nextWord, readWord } from './sourceWords.js';
 import { erasedFields } from './tickets.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -120,7 +120,7 @@ export async function eraseSourceWords(tx, eventId, tickets) {
     return {
       ticketId,
       source,
-      said: writeWord({ ...erasedFields(ticket), guest }, readWord(said)),
+      said: JSON.stringify(nextWord({ ...erasedFields(ticket), guest }, readWord(said))),
     };
   });
   await saveSourceWords(tx, words);

@@ -2,8 +2,8 @@
 import { NOTE_MAX_LENGTH } from '../../../rules/limits.js';
 import { afterFile, blocksOf, filesOwnBlock, isFiner, OWN_EXPORT, topOf } from './fileBlocks.js';
 import { lackingEntries } from './fileCheckIns.js';
-import { checkInsText, DETAILS, joinNotes, notesOf, readWord, writeWord } from './sourceWords.js';
-import { BLANK_TICKET, erasedFields } from './tickets.js';
+import { checkInsText, DETAILS, joinNotes, nextWord, notesOf, readWord } from './sourceWords.js';
+import { BLANK_ROW, BLANK_TICKET, erasedFields } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
 /** @import {SourcedTicket} from '../../db/ticketImport.js' */
@@ -50,18 +50,17 @@ import { BLANK_TICKET, erasedFields } from './tickets.js';
 /**
  * A ticket's status once a file has spoken, and the word that keeps who blocks it.
  * @param {TicketStatus | undefined} current
- * @param {string | null | undefined} stored
+ * @param {import('./sourceWords.js').Word | undefined} stored
  * @param {SourceTicket} said
  */
 function mergeFileStatus(current, stored, said) {
-  const last = readWord(stored);
+  const last = stored ?? {};
   const origin = stored ? last.origin : said.list;
   const { status, blocks } = afterFile(current, blocksOf(last), said, origin);
   const own = topOf(blocks) ?? 'valid';
   return {
     status,
-    word: writeWord(said, {
-      ...last,
+    word: nextWord(said, last, {
       origin,
       status: own,
       blocks: blocks.length ? blocks : undefined,
@@ -79,7 +78,7 @@ function mergePlatformStatus(stored, said) {
   const last = readWord(stored?.said.platform);
   const current = stored?.status ?? 'valid';
   const told = said.status ?? (stored ? last.status : 'valid');
-  const word = writeWord(said, { ...last, status: told });
+  const word = nextWord(said, last, { status: told });
   if (!told || told === last.status) return { status: current, word };
   if (isFiner(last.status, told)) return { status: current === 'void' ? 'unpaid' : current, word };
   if (told === 'absent') return { status: current === 'valid' ? 'void' : current, word };
@@ -94,8 +93,13 @@ function mergePlatformStatus(stored, said) {
  * @param {import('../../db/ticketImport.js').FileWord} stored
  * @param {SourceTicket} said
  */
-export const isRepeated = (stored, said) =>
-  mergeFileStatus(stored.status, stored.said, said).word === stored.said;
+export function isRepeated(stored, said) {
+  if (!stored.said) return false;
+  const last = readWord(stored.said);
+  const { word } = mergeFileStatus(stored.status, last, said);
+  for (const key in word) if (Object(word)[key] !== Object(last)[key]) return false;
+  return true;
+}
 
 /**
  * @param {TicketStatus} status
@@ -117,20 +121,20 @@ export function newsOf(stored, given, source, now) {
   const isEcho = given.list === OWN_EXPORT && given.note === stored?.note;
   const said =
     blanks || isEcho ? { ...given, ...(isEcho && { note: undefined }), ...blanks } : given;
-  const before = stored ?? BLANK_TICKET;
+  const before = stored ?? BLANK_ROW;
   const last = readWord(stored?.said[source]);
   const isFile = source === 'file';
-  const { status, word } = isFile
-    ? mergeFileStatus(stored?.status, stored?.said.file, said)
+  const { status, word: next } = isFile
+    ? mergeFileStatus(stored?.status, stored?.said.file ? last : undefined, said)
     : mergePlatformStatus(stored, said);
+  const word = JSON.stringify(next);
 
   const { platformFacts = before.platformFacts } = said;
-  const values = {
-    ...before,
-    status,
-    platformFacts,
-    ...(said.ref && { ref: said.ref, formerRef: null }),
-  };
+  const values = Object.assign(
+    { ...before },
+    { status, platformFacts },
+    said.ref ? { ref: said.ref, formerRef: null } : {},
+  );
   let isChanged =
     !stored ||
     values.status !== before.status ||

@@ -63,7 +63,7 @@ export function checkTicket(input, eventId, codes) {
     return "The code's prefix names another event, so every door would refuse it.";
   }
   const note = input.note && input.note.split('\n').map(oneLine).filter(Boolean).join('\n');
-  const ticket = Object.assign({}, input, { code: parsed.code, note });
+  const ticket = Object.assign({ ...input }, { code: parsed.code, note });
   for (const field of LABELS) ticket[field] &&= oneLine(ticket[field]);
   if (LABELS.some((field) => (ticket[field]?.length ?? 0) > LABEL_MAX_LENGTH)) {
     return `A name or ticket type has at most ${LABEL_MAX_LENGTH} characters, as has an order.`;
@@ -154,7 +154,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
     if (isChanged)
       changes.push({
         before,
-        after: { id, code, ...values },
+        after: Object.assign(values, { id, code }),
         entries: [...news.entries, ...added],
       });
     if (word !== before?.said[source]) words.push({ ticketId: id, source, said: word });

@@ -76,6 +76,15 @@ export const BLANK_TICKET = {
 };
 
 /**
+ * V8 copies a parsed object quickly. Adding this many fields one by one, or after a spread, is
+ * several times slower, which a large import shows.
+ * @type {typeof BLANK_TICKET}
+ */
+export const BLANK_ROW = JSON.parse(
+  JSON.stringify({ ...BLANK_TICKET, id: '', code: '', eventId: '', version: 0, updatedAt: 0 }),
+);
+
+/**
  * @param {Queries} db
  * @param {string} eventId
  * @param {string} code
@@ -140,9 +149,8 @@ export const platformEntry = (at, { id = randomUUID(), checkpoint = '', ...field
  */
 export async function writeTickets(tx, eventId, changes, now) {
   const { nextVersion, days } = await timelineOf(tx, eventId);
-  // A spread with further fields after it is several times slower, which a large import shows.
   const rows = changes.map(({ before, after }) =>
-    Object.assign({}, after, erasedFields(after), {
+    Object.assign({ ...BLANK_ROW }, after, erasedFields(after), {
       eventId,
       printed: before && isSameSlip(before, after) ? before.printed : 0,
       version: nextVersion(),
