@@ -211,14 +211,16 @@ async function show(db, event, ticket) {
       'Undone',
       `${describeEntry(entry, timezone)}, by ${undoerOf(entry)} at ${at(entry.undoneAt)}`,
     ]),
-    ...sessions.map(({ doorLabel, opensAt, closesAt, exit, ruling: { outcome, reason } }) => [
-      `${doorLabel} (${sessionStatus(opensAt, closesAt, now)})`,
-      outcome === 'admitted'
-        ? exit
-          ? 'would let out'
-          : 'would admit'
-        : `would refuse (${reason ?? outcome})`,
-    ]),
+    ...sessions.map(
+      ({ doorLabel, opensAt, closesAt, exit, ruling: { outcome, reason, failure } }) => [
+        `${doorLabel} (${sessionStatus(opensAt, closesAt, now)})`,
+        outcome === 'admitted'
+          ? exit
+            ? 'would let out'
+            : 'would admit'
+          : `would refuse (${reason ?? outcome}${failure ? `: ${failure.kind}` : ''})`,
+      ],
+    ),
   ];
   for (const [label, value] of facts) if (value) print(`${label}: ${value}`);
 }

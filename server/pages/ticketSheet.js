@@ -53,14 +53,14 @@ export function ticketSheet({ name, venueLabel, startsAt, timezone }, days, word
   function slipOf(ticket) {
     const { code, holderName, ticketType, slipGroup, partySize, validFrom, validUntil } = ticket;
     const day = days.length > 1 ? dayOfTicket(ticket, days) : undefined;
-    const when = [day ? '' : start, venueLabel ?? ''].filter(Boolean).map(isolated).join(' · ');
+    const date = day ? `<strong>${isolated(dateOf(day.validFrom))}</strong>` : isolated(start);
+    const when = venueLabel ? `${date} · ${isolated(venueLabel)}` : date;
     const modules = modulesOf(code);
     const size = modules.length;
     const details = [
       holderName && `<h2>${isolated(holderName)}</h2>`,
       ...[slipGroup, ticketType].map((text) => text && `<p>${isolated(text)}</p>`),
       `<p class="party">${t('ticketSheet.admitsCount', { count: partySize })}</p>`,
-      day && `<p class="party">${isolated(dateOf(day.validFrom))}</p>`,
       !day &&
         validFrom !== null &&
         `<p>${t('ticketSheet.validFromTime', { time: timeOf(validFrom) })}</p>`,

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { newEntry } from '../../../rules/entries.js';
 import { NOTE_MAX_LENGTH } from '../../../rules/limits.js';
+import { addOnFor } from '../../../rules/policy.js';
 import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
@@ -121,10 +122,13 @@ export async function resolveTicket(db, event, text) {
  * @param {number} at
  */
 export async function inspectTicket(db, { id, daily, timezone }, ticket, at) {
-  const sessions = (await listSessionsOf(db, id)).map((session) => ({
-    ...session,
-    ruling: judgeTicket(ticket, { ...session, daily, timezone }, at),
-  }));
+  const sessions = [];
+  for (const session of await listSessionsOf(db, id)) {
+    // A platform's list may take the ticket's code for one of its add-ons.
+    const code = addOnFor(ticket, session.policy, at);
+    const [judged = ticket] = code ? await findTickets(db, id, [code]) : [];
+    sessions.push({ ...session, ruling: judgeTicket(judged, { ...session, daily, timezone }, at) });
+  }
   return { sessions, undoers: await listUndoers(db, ticket.id) };
 }
 
