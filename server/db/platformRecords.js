@@ -181,6 +181,39 @@ export async function listFoldedCodes(db, eventId) {
 }
 
 /**
+ * Dates a ticket's last change back to when its platform made it.
+ * @param {Queries} tx
+ * @param {string} eventId
+ * @param {string} ticketId
+ * @param {number} at
+ */
+export function backdateChange(tx, eventId, ticketId, at) {
+  const own = 'event_id = ? AND record_id = ?';
+  return tx.run(
+    `UPDATE past_rules SET until = ? WHERE ${own} AND until > ?
+       AND until = (SELECT MAX(until) FROM past_rules WHERE ${own})
+       AND NOT EXISTS (SELECT 1 FROM past_rules WHERE ${own} AND until = ?)`,
+    ...[at, eventId, ticketId, at, eventId, ticketId, eventId, ticketId, at],
+  );
+}
+
+/**
+ * Hands one of a ticket's entries, and its scan, to another ticket.
+ * @param {Queries} tx
+ * @param {{id: string, ticketId: string}} entry
+ * @param {{id: string, code: string}} to
+ */
+export async function moveEntry(tx, { id, ticketId }, to) {
+  await tx.run('UPDATE scans SET ticket_id = ?, code = ? WHERE id = ?', to.id, to.code, id);
+  await tx.run(
+    'UPDATE entries SET ticket_id = ? WHERE ticket_id = ? AND id = ?',
+    to.id,
+    ticketId,
+    id,
+  );
+}
+
+/**
  * Whether an event has a scan or a valid ticket.
  * @param {Queries} db
  * @param {string} eventId

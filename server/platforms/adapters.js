@@ -55,8 +55,9 @@ import { pretix } from './pretix/index.js';
 /**
  * A field that is undefined stays as it is, and a ticket with no `code` is never added. `dateIds` are
  * the events that it belongs to, if not just the connection's own. In any other that has it, it is void.
+ * `changedAt` is no earlier than its last change.
  * @typedef {Partial<Omit<import('../domain/tickets/ticketNews.js').SourceTicket, 'entries'>>
- *   & {ref: string, passages?: Passage[], dateIds?: string[]}} PlatformTicket
+ *   & {ref: string, passages?: Passage[], dateIds?: string[], changedAt?: number}} PlatformTicket
  */
 
 /**

@@ -43,12 +43,11 @@ async function readNewTickets(db, id) {
   const page = await adapter.readPage(link, reading.asOf - adapter.overlap, null);
   for (const { event, tickets, has } of await dealOut(db, events, page.tickets)) {
     const unknown = tickets.filter(({ code }) => code && !has.includes(code));
-    // With nothing written, an entry of ours that the platform lacks is not taken for undone.
     const context = {
       eventId: event.eventId,
       adapter,
       setUp: event.setUp,
-      written: 0,
+      written: event.written,
       now: Date.now,
     };
     if (unknown.length > 0) await takeTickets(db, unknown, context);

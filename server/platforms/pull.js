@@ -13,6 +13,7 @@ import {
 } from '../db/platformRecords.js';
 import { disputeDoubles } from '../domain/ledger/review.js';
 import { applyTickets, checkTicket } from '../domain/tickets/ticketSource.js';
+import { keepLateScans } from './replacedCodes.js';
 import { asLabel, cut } from './setUp.js';
 
 /** @import {Adapter, Passage, PlatformTicket} from './adapters.js' */
@@ -73,7 +74,7 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
   const tickets = new Map();
   /** @type {string[]} */
   const unreadable = [];
-  for (const { passages, ...said } of byRef.values()) {
+  for (const { passages, changedAt, ...said } of byRef.values()) {
     const known = stored.get(said.ref);
     const code = said.code ?? known?.code;
     if (code === undefined) continue;
@@ -98,6 +99,16 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
     source: 'platform',
     now,
   });
+
+  for (const { ref = '', code } of tickets.values()) {
+    const [known, at] = [stored.get(ref), byRef.get(ref)?.changedAt];
+    if (!known || known.code === code || at === undefined) continue;
+    const lateIds = known.entries
+      .filter((entry) => entry.sessionId !== null && entry.at > at && entry.version > written)
+      .map(({ id }) => id);
+    const replacement = { oldCode: known.code, code, at, lateIds };
+    await db.transaction((tx) => keepLateScans(tx, eventId, replacement, now()));
+  }
 
   // Where check-ins do not go back, organizers tick guests off by hand, and that doubles nothing.
   const doubled = [...tickets.values()].filter(

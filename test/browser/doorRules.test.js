@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { savePolicies } from '../../server/db/sessions.js';
 import { describeInBrowser } from './venue.js';
 
 describeInBrowser('an organizer’s rules at the door', (venue) => {
@@ -19,6 +20,27 @@ describeInBrowser('an organizer’s rules at the door', (venue) => {
     await phone.setOnline(true);
     await phone.hasQueued(0);
     assert.equal(await phone.id('conflict-banner').count(), 0);
+  });
+
+  it('names the rule that a ticket fails, and tells a lead what the door cannot follow', async () => {
+    const event = await venue.addEvent({ doors: { main: { reentry: true } } });
+    const policy = JSON.stringify({
+      logic: { '<': [{ var: 'entries_number' }, 1] },
+      limits: ['wristbands'],
+    });
+    await venue.server.db.transaction((tx) =>
+      savePolicies(tx, [{ eventId: event.eventId, checkpoint: '', policy }]),
+    );
+    const phone = await venue.door(event, { staff: event.lead });
+    await phone.sees('refuses tickets that need a wristband', 'limits-banner');
+
+    assert.equal((await phone.scan('ADA-0001')).colour, 'green');
+    for (const isOnline of [true, false]) {
+      await phone.setOnline(isOnline);
+      const { colour, text } = await phone.scan('ADA-0001');
+      assert.equal(colour, 'red');
+      assert.match(text, /Not allowed.*no entries left/s);
+    }
   });
 
   it('takes a typed barcode of any length, and its bare code, as one ticket', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout } from 'node:timers/promises';
 import { client, HOUR, iso } from '../server/harness.js';
 import { openShop } from './pretix/shop.js';
 import { describeWithPretix, TOKEN } from './pretix/suite.js';
@@ -130,6 +131,29 @@ describeWithPretix('lists, series and organizers', ({ pretix, night }) => {
     await shop.annul('first', shop.list);
     await event.sync();
     assert.deepEqual(await conflicts(), [sold[1].secret]);
+  });
+
+  test("the seller's copy is a conflict, also when it is shown before we hear of the resale", async (t) => {
+    const { shop, office, event, phone, sold } = await night(t, 2);
+    const fresh = [];
+    for (const { id } of sold)
+      fresh.push(await shop.api('POST', `orderpositions/${id}/regenerate_secrets/`));
+    await setTimeout(5);
+    assert.equal(await phone.show(sold[0].secret), 'admitted');
+    const offline = phone.scan(sold[1].secret, { outcome: 'provisional' });
+    await event.sync();
+    await phone.upload(offline);
+    await event.sync();
+
+    assert.deepEqual(
+      (await event.scans()).map(({ code, reason, conflict }) => [code, reason, conflict]).sort(),
+      sold.map(({ secret }) => [secret, 'replaced', 'let_in']).sort(),
+    );
+    assert.match(
+      await office.checkin('list'),
+      /2 check-ins not recorded there, as its code had been replaced/,
+    );
+    for (const { secret } of fresh) assert.equal(await phone.show(secret), 'admitted');
   });
 
   test('a whole series follows its dates as they are added, moved and deleted', async (t) => {

@@ -9,7 +9,7 @@ import { toPassages } from './checkIns.js';
 const POSITION_FIELDS =
   'id secret item variation subevent attendee_name addon_to seat canceled blocked valid_from valid_until checkins answers';
 const ORDER_FIELDS = [
-  ...'code status testmode require_approval valid_if_pending checkin_attention checkin_text'.split(
+  ...'code status last_modified testmode require_approval valid_if_pending checkin_attention checkin_text'.split(
     ' ',
   ),
   'invoice_address.name',
@@ -122,13 +122,14 @@ function toTicket(link, order, position) {
     code: position.secret,
     status: statusOf(order, position),
     holderName,
-    buyerName: [name, company].filter(Boolean).join(', '),
+    buyerName: name || company || '',
     order: order.code,
     ticketType: product.type,
     note: notes.filter(Boolean).join('\n'),
     attention: isFlagged || open.length > 0 ? 1 : 0,
     platformFacts: JSON.stringify(facts),
     ...validityOf(client, position),
+    changedAt: Date.parse(order.last_modified) || undefined,
     passages: toPassages(link, position.checkins),
   };
 }
