@@ -256,7 +256,10 @@ export async function followOrganizer(db, organizer, { client, saveMade, ...opti
         await connect(db, { platform, place, token, parentId }, { ...options, org: orgId });
       await saveMade([...made.add(address)]);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      const isItsOwn =
+        error instanceof Refusal ||
+        (error instanceof PlatformFailure && [403, 404].includes(error.status ?? 0));
+      if (!isItsOwn) throw error;
       failure ??= `${address} is not connected. ${error.message}`;
     }
   }

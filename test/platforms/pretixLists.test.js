@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
+import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { client, HOUR, iso } from '../server/harness.js';
 import { openShop } from './pretix/shop.js';
 import { describeWithPretix, TOKEN } from './pretix/suite.js';
@@ -213,6 +214,22 @@ describeWithPretix('lists, series and organizers', ({ pretix, night }) => {
     assert.equal((await shop.checkins(ada)).length, 1);
     const alone = await office.tryConnect(TOKEN, 'pretix', shop.address, '--date', '2099-07-01');
     assert.match(alone.stderr, /comes with its series/);
+  });
+
+  test("a guest of a series is erased from their date's event and from the season's", async (t) => {
+    const [shop, office] = [
+      await openShop(pretix.url, { has_subevents: true }),
+      await openOffice(t),
+    ];
+    const subevent = await shop.addDate(Date.now());
+    const [{ secret }] = await shop.sell([{ subevent, attendee_name: 'Ada' }]);
+    const { events } = await office.connect(TOKEN, 'pretix', shop.address);
+    const names = () =>
+      Promise.all(events.map(async (one) => (await one.ticket(secret)).holderName));
+    assert.deepEqual(await names(), ['Ada', 'Ada']);
+    await eraseTicket(office.db, { eventId: events[0].id, code: secret }, Date.now());
+    await events[0].sync({ readsAll: true });
+    assert.deepEqual(await names(), ['', '']);
   });
 
   test("an organizer's address follows its events as they are added and deleted", async (t) => {
