@@ -57,12 +57,17 @@ function checkRows({ rows }, onServer, seen) {
 }
 
 /** No ticket lets more people in than it is for, but by a conflict. */
-function checkPlaces(tickets, onServer, { isSameDay }, seen) {
+function checkPlaces(tickets, onServer, { isSameDay, everUndone }, seen) {
+  // A green that followed an organizer's undo was right, and a restore that loses the undo does not judge it again.
+  const undone = everUndone();
   for (const { code, log, partySize } of tickets) {
     // A way in was right if a way out made room for it, even one that was later undone.
     const undisputed = log.filter(({ id, direction, undoneAt }) => {
       const scan = onServer.get(id);
-      return direction === 'out' || (undoneAt === null && scan && scan.conflict !== 'let_in');
+      return (
+        direction === 'out' ||
+        (undoneAt === null && !undone.has(id) && scan && scan.conflict !== 'let_in')
+      );
     });
     for (const entry of undisputed.filter(({ id }) => !onServer.get(id)?.isReentry)) {
       const rivals = undisputed.filter(

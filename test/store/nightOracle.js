@@ -150,6 +150,15 @@ export async function createOracle(venue, dayTurnsAt) {
     readServer,
     checkCard,
     tickets: () => moments.at(-1).tickets,
+    /** The entries that were undone at some moment, even if a restore has since lost that. */
+    everUndone: () =>
+      new Set(
+        moments.flatMap(({ tickets }) =>
+          tickets.flatMap(({ log }) =>
+            log.flatMap(({ id, undoneAt }) => (undoneAt === null ? [] : id)),
+          ),
+        ),
+      ),
     mustKnow: (phone, reached) =>
       floors.set(phone.run, { reached, sessionId: phone.state.sessions.active.session.id }),
   };
