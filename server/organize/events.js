@@ -2,7 +2,7 @@
 import { sessionStatus } from '../../rules/sessionStatus.js';
 import { deleteEvent } from '../domain/erasure/erasures.js';
 import { findEventTraps } from '../domain/events/doorTraps.js';
-import { addEvent, copyEvent, setEvent } from '../domain/events/events.js';
+import { addEvent, checkEnd, copyEvent, setEvent } from '../domain/events/events.js';
 import { PAGE_PATH } from '../domain/events/organizers.js';
 import { addSession } from '../domain/events/sessions.js';
 import { parseTimezone } from '../domain/events/timezones.js';
@@ -39,12 +39,15 @@ const zonesWith = (timezone = 'UTC') =>
 /** @param {Visit} visit */
 function readEvent(visit) {
   const timezone = readField(visit, 'timezone', parseTimezone);
+  const startsAt = readTime(visit, 'starts', timezone, visit.event?.startsAt);
+  const endsAt = readTime(visit, 'ends', timezone, visit.event?.endsAt);
+  readField(visit, 'ends', () => checkEnd({ startsAt, endsAt }));
   return {
     name: visit.text('name'),
     venueLabel: visit.text('venue').trim(),
     timezone,
-    startsAt: readTime(visit, 'starts', timezone, visit.event?.startsAt),
-    endsAt: readTime(visit, 'ends', timezone, visit.event?.endsAt),
+    startsAt,
+    endsAt,
     daily: visit.form.has('daily'),
     barcode: visit.text('barcode').trim(),
   };

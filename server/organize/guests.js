@@ -1,5 +1,6 @@
 /** One guest at a time, at a table by the door. */
 import { DateTime } from 'luxon';
+import { PARTY_LIMIT } from '../../rules/limits.js';
 import { undoEntries } from '../domain/checkIn/undo.js';
 import { eraseTicket } from '../domain/erasure/guests.js';
 import { findShutOutTypes } from '../domain/events/doorTraps.js';
@@ -62,6 +63,7 @@ async function choicesFor({ db, event }, guest) {
   const own = guest && !isListed ? [[guest.day ?? OTHER_TIMES, 'As it is now']] : [];
   return {
     days: days.length + own.length > 1 ? [...own, ['', 'Every day'], ...days] : null,
+    mostSeats: PARTY_LIMIT,
     types: [...new Set((await doorsOf(db, event.id)).flatMap(({ admits }) => admits))],
   };
 }
@@ -93,7 +95,9 @@ export function guestPages({ get, page, button, question }, uploads) {
     'walkIn',
     async (visit) => {
       requireOwnTickets(visit);
-      const values = { name: visit.query.get('name'), seats: 1, paid: true };
+      const { event, query, now } = visit;
+      const today = daysOf(event).find((day) => day.validFrom <= now && now <= day.validUntil);
+      const values = { name: query.get('name'), seats: 1, paid: true, day: today?.date };
       return { ...(await choicesFor(visit)), values };
     },
     async (visit) => {

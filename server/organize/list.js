@@ -16,6 +16,9 @@ const TOO_LARGE = `The file is larger than ${MAX_BYTES / 2 ** 20} MB. Split it, 
 const back = ({ base }) => `${base}/list`;
 
 /** @param {Visit} visit */
+const archiveOf = ({ base }) => `${base}/list/mail-merge.zip`;
+
+/** @param {Visit} visit */
 async function readFile({ request, reply }) {
   const tooLarge = new Refusal('invalid', TOO_LARGE);
   if (Number(request.headers['content-length']) > MAX_BYTES + FORM_BYTES) {
@@ -57,6 +60,7 @@ export async function listPages(site, { uploads }) {
     const upload = uploads.find(visit.event.id);
     const stage = stageOf(visit, upload);
     if (stage === 'progress') visit.reply.header('refresh', '1');
+    else if (upload?.result?.output) visit.reply.header('refresh', `0; url=${archiveOf(visit)}`);
     if (upload?.failure) uploads.drop(visit.event.id);
     return show(visit, `list/${stage}`, {
       ...upload?.result,
@@ -111,14 +115,17 @@ export async function listPages(site, { uploads }) {
 
   step('apply', ({ event }, upload) => uploads.run(event, upload, {}));
 
-  step('mail-merge', async ({ event, base }, upload) => {
-    if (!upload.result?.output) await uploads.run(event, upload, { output: 'zip' });
-    return upload.result?.output ? `${base}/list/mail-merge.zip` : undefined;
+  step('mail-merge', async (visit, upload) => {
+    await uploads.run(visit.event, upload, { output: 'zip' });
+    return !upload.progress && upload.result?.output ? archiveOf(visit) : undefined;
   });
 
   get('/list/mail-merge.zip', async (visit) => {
-    const body = uploads.find(visit.event.id)?.result?.output?.bytes;
-    if (!body) return visit.reply.redirect(back(visit), 303);
+    const result = uploads.find(visit.event.id)?.result;
+    if (!result?.output) return visit.reply.redirect(back(visit), 303);
+    const body = result.output.bytes;
+    // The next download is made anew, since a guest may have another code by then.
+    delete result.output;
     return sendFile(visit, { name: 'mail-merge.zip', type: 'application/zip', body });
   });
 

@@ -6,6 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { importTickets } from '../domain/tickets/importing.js';
 import { Refusal } from '../refusal.js';
+import { withAnswers } from '../ticketFiles/answers.js';
 import { MAX_BYTES } from '../ticketFiles/limits.js';
 
 /** @typedef {NonNullable<Parameters<typeof importTickets>[3]>} Options */
@@ -26,6 +27,29 @@ const KEPT_FOR = 30 * 60 * 1000;
 const ALL_BYTES = 2 * MAX_BYTES;
 /** Work that takes longer goes on behind a page that shows its progress. */
 const PATIENCE = 2000;
+
+/**
+ * @param {import('../db/connection.js').Database} db
+ * @param {import('../db/events.js').Event} event
+ * @param {Upload} upload
+ * @param {Pick<Options, 'dryRun' | 'output'>} options
+ */
+async function importUpload(db, event, upload, options) {
+  const attempt = (/** @type {Options} */ more) =>
+    importTickets(db, event, upload.bytes, {
+      answers: upload.answers,
+      confirms: !upload.isConfirmed,
+      onProgress: (progress) => (upload.progress &&= progress),
+      ...more,
+    });
+  if (!options.output) return attempt(options);
+  // The archive comes from importing the list again, and a download must change nothing unseen.
+  const answers = withAnswers(upload.answers, [{ about: 'missing', is: 'keep' }]);
+  const { report } = await attempt({ answers, dryRun: true });
+  return report?.added === 0 && report.changed === 0
+    ? attempt({ ...options, answers })
+    : attempt({ dryRun: true });
+}
 
 /**
  * @param {import('../db/connection.js').Database} db
@@ -75,12 +99,7 @@ export function createUploads(db, onError) {
         step: randomUUID(),
         progress: { step: 'Reading', done: 0, total: 0 },
       });
-      const work = importTickets(db, event, upload.bytes, {
-        ...options,
-        answers: upload.answers,
-        confirms: !upload.isConfirmed,
-        onProgress: (progress) => (upload.progress &&= progress),
-      }).then(
+      const work = importUpload(db, event, upload, options).then(
         (result) => ({ result, failure: undefined }),
         (error) => {
           if (error instanceof Refusal) return { failure: error.message };

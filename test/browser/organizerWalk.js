@@ -104,7 +104,7 @@ async function organize(page, look, openInvitation) {
   ]);
   assert.equal(download.suggestedFilename(), 'Winter-Concert-mail-merge.zip');
 
-  await press('Print the tickets');
+  await open('Tickets');
   await sees('2 valid tickets', 'tickets');
   await press('Print all tickets');
   const printed = async (name) =>

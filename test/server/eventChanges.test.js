@@ -47,18 +47,20 @@ test('a change of time zone warns in mid-event, and not before it', async () => 
 test("a ticket's dates keep their meaning when the event becomes daily, and again after", async () => {
   const at = (time) => Date.parse(`2031-05-${time}+02:00`);
   const tickets = [
-    { code: 'A-SUNDAY', validFrom: at('18T00:00'), validUntil: at('19T00:00') - 1 },
+    { code: 'A-DATES', validFrom: at('17T00:00'), validUntil: at('19T00:00') - 1 },
     { code: 'B-SLOT', validFrom: at('18T00:00'), validUntil: at('18T02:00') },
     { code: 'C-FROM', validFrom: at('18T00:00') },
+    { code: 'D-SATURDAY', validFrom: at('17T06:00'), validUntil: at('18T06:00') - 1 },
   ];
   const event = await night(tickets, { timezone: 'Europe/Berlin' });
   const validity = async () => (await event.tickets()).map((t) => [t.validFrom, t.validUntil]);
   const before = await validity();
   await setEvent(db, event.eventId, { daily: true });
   assert.deepEqual(await validity(), [
-    [at('18T06:00'), at('19T06:00') - 1],
+    [at('17T06:00'), at('19T06:00') - 1],
     before[1],
     [at('18T06:00'), null],
+    before[3],
   ]);
   await setEvent(db, event.eventId, { daily: false });
   assert.deepEqual(await validity(), before);

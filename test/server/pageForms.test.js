@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { unzipSync } from 'fflate';
 import { formatPhoneReport, PHONE_HEADER } from '../../rules/headers.js';
+import { findEvent } from '../../server/db/events.js';
 import { findSession } from '../../server/db/sessions.js';
+import { importTickets } from '../../server/domain/tickets/importing.js';
+import { startLittlePretix, TOKEN } from '../platforms/standIns.js';
 import {
   makeTempDir,
   PASSWORD,
@@ -91,6 +94,23 @@ test('a list changes nothing until it is applied, and only as its preview said',
   assert.ok(Object.keys(archive).some((name) => name.endsWith('.png')));
   assert.match((await upload(base, '')).html, /role="alert">guests.csv: /);
   assert.match((await get(`${base}/list`)).text, /Upload the list/);
+});
+
+test('a mail merge has the codes of now, and undoes no later import', async () => {
+  const { upload, step, get, post, at, base, eventId, tickets } = await night([]);
+  const preview = await step(await upload(base, 'Name,Seats\nAnn Ash,2\n'), 'columns');
+  const applied = await step(preview, 'apply');
+  const [{ code: lost }] = await tickets();
+  const merge = async () => step(await get(`${base}/list`), 'mail-merge');
+  const paths = ({ bytes }) => Object.keys(unzipSync(bytes)).join();
+  assert.ok(paths(await step(applied, 'mail-merge')).includes(lost));
+  await post(at('/reissue', lost));
+  const { code } = (await tickets()).find(({ status }) => status === 'valid');
+  assert.ok(paths(await merge()).includes(code));
+
+  await importTickets(db, await findEvent(db, eventId), Buffer.from('Name,Seats\nAnn Ash,5\n'));
+  assert.match((await merge()).text, /What will change/);
+  assert.equal((await tickets()).find((ticket) => ticket.code === code).partySize, 5);
 });
 
 test('only what has changed is printed again', async () => {
@@ -183,4 +203,28 @@ test("serve's first link makes the organization, and invitations use the given a
   const invited = await spawnCheckin(['--data', dir, 'invite', '--organizer', '--url', served.url])
     .exited;
   assert.match((await visitor(served.url).get(invited.stdout.trim())).text, /Organize for Choir/);
+});
+
+test('a connected event shows its connection, and leaves its tickets to the platform', async (t) => {
+  const platform = await startLittlePretix(t, { size: 2 });
+  const { orgId, get, post } = await night([]);
+  const connecting = ['connect', ...platform.args.slice(0, 2), '--org', orgId, '--token-stdin'];
+  const { stdout, stderr } = await spawnCheckin(['--data', server.dir, ...connecting], {
+    input: TOKEN,
+  }).exited;
+  const base = `/organize/events/${stdout.trim()}`;
+  const { text } = await get(base);
+  assert.match(text, /Connected to pretix/, stderr);
+  assert.doesNotMatch(text, /Upload|Tickets/);
+  assert.doesNotMatch((await get(`${base}/guest?code=secret-0`)).text, /Save guest|Reissue/);
+  for (const path of [
+    '/guest/cancel',
+    '/guest/reissue',
+    '/guest',
+    '/walk-in',
+    '/list',
+    '/tickets',
+  ]) {
+    assert.match((await post(`${base}${path}?code=secret-0`)).text, /kept in pretix/, path);
+  }
 });

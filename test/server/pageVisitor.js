@@ -38,7 +38,7 @@ export function visitor(url, cookies = new Map()) {
   async function settled(page) {
     if (!page.headers.has('refresh')) return page;
     await new Promise((done) => setTimeout(done, 200));
-    return settled(await send(page.path));
+    return settled(await send(page.headers.get('refresh').split('url=')[1] ?? page.path));
   }
 
   return {

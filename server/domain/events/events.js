@@ -9,6 +9,7 @@ import { Refusal } from '../../refusal.js';
 import { timelineOf } from '../timeline/versions.js';
 import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
+import { dayOfTicket, daysOf } from '../tickets/days.js';
 import { copyImportAnswers } from '../tickets/importMemory.js';
 import { writeTickets } from '../tickets/tickets.js';
 import { dayOfDate, wallClockShift } from '../times.js';
@@ -110,7 +111,10 @@ async function moveWholeDays(tx, before, after) {
   };
 
   const tickets = await findTickets(tx, after.id, await listDatedCodes(tx, after.id));
+  const days = daysOf(before);
   const changes = tickets.flatMap((ticket) => {
+    // A ticket for one of the event's days runs from 06:00 to 06:00 in any event.
+    if (dayOfTicket(ticket, days)) return [];
     const validUntil = move('validUntil', ticket.validUntil);
     // A slot such as 06:00 to 08:00 only happens to start when a day does.
     if (validUntil !== null && validUntil === ticket.validUntil) return [];
@@ -159,15 +163,18 @@ export function copyEvent(db, id, { name, startsAt }, now) {
  * @returns {Event}
  */
 function checkEvent(event) {
-  if (event.endsAt <= event.startsAt) {
-    throw new Refusal('invalid', 'An event must end after it starts.');
-  }
+  checkEnd(event);
   return {
     ...event,
     name: checkLabel(event.name, "An event's name"),
     venueLabel: event.venueLabel ? checkLabel(event.venueLabel, "A venue's name") : null,
     barcode: event.barcode ? checkTemplate(event.barcode) : null,
   };
+}
+
+/** @param {Pick<Event, 'startsAt' | 'endsAt'>} event */
+export function checkEnd({ startsAt, endsAt }) {
+  if (endsAt <= startsAt) throw new Refusal('invalid', 'An event must end after it starts.');
 }
 
 /** @param {string} text */

@@ -134,7 +134,7 @@ header :focus-visible {
   min-height: 3rem;
 }
 .bar .place {
-  flex: 1 1 8rem;
+  flex: 1 1 4rem;
   font-size: 1.125rem;
   font-weight: 700;
   line-height: 1.2;
@@ -316,7 +316,7 @@ fieldset {
   min-height: 1.5rem;
 }
 .choice + .hint {
-  margin: -0.5rem 0 0 2.25rem;
+  margin: -0.25rem 0 0 2.25rem;
 }
 input,
 progress {
@@ -388,12 +388,11 @@ details > summary + * {
   position: absolute;
   inset: -0.75rem 0;
 }
-:is(.guests, .steps) > li {
+.steps > li {
   flex-wrap: nowrap;
 }
-.guests form {
-  flex: none;
-  max-width: 45%;
+.whole + form {
+  position: relative;
 }
 .names > li {
   gap: 0 0.75rem;
@@ -496,6 +495,9 @@ td:nth-child(2) {
 
 /* On a phone the buttons fill the width, and a page's main one stays in thumb reach. */
 @media screen and (max-width: 36rem) {
+  .whole + form {
+    flex-basis: 100%;
+  }
   header nav a {
     flex-basis: 33%;
     padding-inline: 0.25rem;
@@ -506,7 +508,9 @@ td:nth-child(2) {
   .actions button {
     flex-grow: 1;
   }
-  .actions > * {
+  .actions > *,
+  .whole + form,
+  .whole + form button {
     display: inline-flex;
     flex-grow: 1;
   }

@@ -23,12 +23,25 @@ if (zones && !zones.value) {
   zones.value = timeZone;
 }
 
+// What cannot be undone never appears under a finger.
+for (const button of all('.danger')) {
+  button.toggleAttribute('disabled', true);
+  setTimeout(() => button.removeAttribute('disabled'), 500);
+}
+
+// Typed text is not lost without a question.
+let isTyped = false;
+for (const field of all('.fields :is([type=text], textarea)'))
+  field.oninput = () => (isTyped = true);
+addEventListener('beforeunload', (event) => isTyped && event.preventDefault());
+
 // A double tap is one tap. A download leaves the page where it is, so the form is soon free again.
 const DOUBLE_TAP = 3000;
 addEventListener('submit', (event) => {
   const form = /** @type {HTMLFormElement} */ (event.target);
   if (form.method !== 'post') return;
   if (form.ariaBusy) return event.preventDefault();
+  if (form.matches('.fields')) isTyped = false;
   form.ariaBusy = 'true';
   setTimeout(() => (form.ariaBusy = null), DOUBLE_TAP);
 });
