@@ -30,7 +30,7 @@ async function serveFixture(t, format) {
   return { db, headers, call };
 }
 
-for (const format of [1, 2, 3]) {
+for (const format of [1, 2, 3, 4]) {
   test(`a database in format ${format} opens whole`, async (t) => {
     const { headers, call } = await serveFixture(t, format);
     const signIn = { email: 'scanner@example.com', password: PASSWORD };
@@ -120,5 +120,26 @@ test('format 3 keeps its parties, exits, days, erasures, invitations and platfor
   assert.deepEqual(
     platforms.filter(Boolean).map(({ title, isConnected }) => [title, isConnected]),
     [['Eventbrite', true]],
+  );
+});
+
+test('format 4 keeps its organizers, finer statuses, summaries and the key to its receipts', async (t) => {
+  const { headers, call } = await serveFixture(t, 4);
+  const receipt = readFileSync('test/fixtures/server-format-4.receipt.txt', 'utf8').trim();
+  const { results } = await call('/scans/receipts', { scans: [{ receipt }] });
+  assert.deepEqual([results[0].scanId, results[0].verdict], ['after-backup', 'admitted']);
+
+  const signIn = { email: 'olga@example.com', password: PASSWORD };
+  headers.authorization = `Bearer ${(await call('/auth/login', signIn)).token}`;
+  const [{ session, isLead }] = await call('/sessions');
+  const { tickets } = await call(`/sessions/${session.id}/snapshot`);
+  const [, lost, pass, unpaid] = tickets;
+  assert.deepEqual(
+    [isLead, lost.reason, unpaid.reason, pass.attention],
+    [true, 'replaced', 'unpaid', true],
+  );
+  assert.equal(
+    pass.log.reduce((sum, { folds }) => sum + (folds?.entries ?? 1), 0),
+    16,
   );
 });

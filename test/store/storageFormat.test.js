@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { whoIsInside } from '../../src/redux/list/roll.js';
 import { previewTicket } from '../../src/redux/scan/judge.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { STORAGE_FORMAT } from '../../src/redux/services/migrations.js';
@@ -33,7 +34,7 @@ async function assertOpensWhole(phone) {
   assert.equal(await phone.result('GUEST-4'), 'provisional');
 }
 
-for (const format of [1, 2, 3]) {
+for (const format of [1, 2, 3, 4]) {
   test(`what a phone stored in format ${format} opens whole`, async () => {
     await assertOpensWhole((await phoneWithFixture(format)).phone);
   });
@@ -44,6 +45,16 @@ test('format 3 keeps the language, and how many of a party a queued scan was for
   await phone.start();
   const { partySize, inside } = phone.call(previewTicket, 'FAMILY-1');
   assert.deepEqual([phone.state.account.language, partySize, inside], ['de', 4, 3]);
+});
+
+test('format 4 keeps receipts, finer statuses and who was inside at a closed door', async () => {
+  const { phone } = await phoneWithFixture(4);
+  await phone.start();
+  assert.ok(phone.rows[1].receipt && phone.rows[1].doorReceipt);
+  assert.equal(phone.call(previewTicket, 'UNPAID-1').ruling.reason, 'unpaid');
+  assert.equal(phone.call(previewTicket, 'STUDENT-1').attention, true);
+  const matinee = phone.state.sessions.assignments.find(({ event }) => event.name === 'Matinee');
+  assert.equal(phone.call(whoIsInside, matinee).guests[0].holderName, 'Mia Early');
 });
 
 const MISHAPS = {
