@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { findEvent } from '../../server/db/events.js';
 import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { countGuests as countOnServer } from '../../server/domain/reports/guestCounts.js';
+import { ticketPages } from '../../server/domain/reports/tickets.js';
 import { signOut } from '../../src/redux/account/leave.js';
 import { selectAssignments } from '../../src/redux/door/selectors.js';
 import { countGuests } from '../../src/redux/list/guests.js';
@@ -14,7 +15,7 @@ import { guests, openVenue } from '../support/venue.js';
 const HOUR = 3_600_000;
 const DAY = 24 * HOUR;
 
-test('a phone and the organizer have the same figures at 23:50, at 00:30 and next noon', async () => {
+test('a phone, the list and the export have the same figures at 23:50, at 00:30 and next noon', async () => {
   const { time } = await openVenue();
   const saturday = new Date(time.now()).setUTCHours(30, 0, 0, 0);
   const forDay = (n) => ({
@@ -56,6 +57,11 @@ test('a phone and the organizer have the same figures at 23:50, at 00:30 and nex
       { checkpoint: '', came, inside },
       ...(checkpoints.has('Lounge') ? [{ ...checkpoints.get('Lounge'), inside: null }] : []),
     ]);
+    const exported = { came: 0, inside: 0 };
+    for await (const page of ticketPages(venue.db, event, time.now()))
+      for (const row of page)
+        for (const column of ['came', 'inside']) exported[column] += row[column];
+    assert.deepEqual(exported, { came, inside });
     return { came, expected, inside, lounge: checkpoints.get('Lounge')?.came };
   }
 
