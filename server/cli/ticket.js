@@ -192,7 +192,7 @@ async function show(db, event, ticket) {
   const facts = [
     ['Code', ticket.code],
     ["The platform's id", ticket.ref],
-    ['Name', ticket.erased ? '(erased)' : ticket.holderName],
+    ['Name', ticket.erased ? 'Erased guest' : ticket.holderName],
     ['Buyer', ticket.buyerName],
     ['Order', ticket.order],
     [

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { renderSVG } from 'uqr';
 import { startServer } from '../support/server.js';
 
 const server = await startServer();
@@ -28,6 +29,11 @@ test("slips and their dates are in the language asked for, and the organizer's t
   assert.match(page, /<html lang="de">.*9\. Mai 2099/s);
   assert.ok(page.includes(de['slip.typeYourName']) && page.includes('<bdi>Main door</bdi>'));
   assert.doesNotMatch(page, /<Cake>|Type your name/);
+  const [, link] = /<code>(http\S+?)<\/code>/.exec(page);
+  assert.ok(
+    page.includes(renderSVG(`${link}&lang=de`, { ecc: 'M', border: 4 })),
+    'the app opens in it too',
+  );
 });
 
 test('so are tickets', async () => {

@@ -37,7 +37,7 @@ export async function attendanceOf(db, event, now) {
       const first = entries.find(({ direction }) => direction === 'in');
       guests.push({
         code: ticket.code,
-        name: ticket.erased ? '(erased)' : ticket.holderName,
+        name: ticket.erased ? 'Erased guest' : ticket.holderName,
         type: ticket.ticketType,
         seats: ticket.partySize,
         came,
