@@ -105,7 +105,7 @@ function addresses({ publicHost, fingerprint, greeting }, given, firstLink) {
       port = new URL(url).port;
       const address = given ?? known() ?? url.replace(/\/\/(0\.0\.0\.0|\[::\])/, '//localhost');
       return [
-        greeting?.(url) ?? `The doors:         ${address}`,
+        greeting ? `${greeting(url)}\n` : `The doors:         ${address}`,
         `Organizer's page:  ${address}${PAGE_PATH}`,
         ...(firstLink ? ['', 'To begin, open this link. It works once:', address + firstLink] : []),
       ].join('\n');

@@ -22,6 +22,20 @@ const LISTS = {
   },
 };
 
+/** @type {Record<string, string>} Why the server refuses a guest whom a door let in, by its verdict. */
+const OBJECTIONS = {
+  duplicate: 'the ticket had been used already',
+  refunded: 'the ticket was refunded',
+  revoked: 'the ticket was revoked or replaced',
+  session_closed: 'the door was closed, or its volunteer had been taken off it',
+};
+
+/** @param {Awaited<ReturnType<typeof openConflictsOf>>[number]} scan */
+const explain = ({ conflict, verdict }) =>
+  conflict === 'turned_away'
+    ? 'A valid guest may have been turned away.'
+    : `Let in, but ${OBJECTIONS[verdict ?? ''] ?? 'the ticket was not valid there and then'}.`;
+
 /** @param {import('./pages.js').Pages} pages */
 export function attendancePages({ get, page }) {
   page('/attendance', 'attendance', async ({ db, event, query, now }) => {
@@ -40,6 +54,7 @@ export function attendancePages({ get, page }) {
       rows: rows.slice(from, from + ROWS_A_PAGE),
       next: from + ROWS_A_PAGE < rows.length ? from + ROWS_A_PAGE : null,
       conflicts: await openConflictsOf(db, event.id),
+      explain,
       exports: Object.entries(EXPORTS),
     };
   });

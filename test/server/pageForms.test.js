@@ -148,6 +148,17 @@ test('a volunteer is invited, seen with their unsent scans, given all events and
   assert.equal((await accept(second)).body.code, 'invite_ended');
 });
 
+test("on a hall's network, slips lead to the laptop even if the page is open on localhost", async () => {
+  const doors = { known: () => 'https://192.168.1.20:8443', fingerprint: () => 'AB:CD' };
+  const hall = await startApp({ doors });
+  const { orgId, eventId, mainDoor } = await hall.night();
+  const { post } = await organizerOf(hall, orgId);
+  const form = { doors: mainDoor, count: 1, as: 'slips', language: 'de' };
+  const { html, text } = await post(`/organize/events/${eventId}/volunteers`, form);
+  assert.match(text, /192.168.1.20:8443\/trust.*AB:CD.*192.168.1.20:8443\/#invite=/);
+  assert.match(html, /<html lang="de/);
+});
+
 test('attendance names who came and who is inside, with conflicts and exports', async () => {
   const { get, base, main, side } = await night(undefined, { doors: { side: { exit: true } } });
   for (const [door, { code }] of [
@@ -168,7 +179,10 @@ test('attendance names who came and who is inside, with conflicts and exports', 
     ['Ada'],
     ['Cy'],
   ]);
-  assert.match((await get(`${base}/attendance`)).text, /Open conflicts Ada Lovelace Let in/);
+  assert.match(
+    (await get(`${base}/attendance`)).text,
+    /Open conflicts Ada Lovelace Let in, but the ticket had been used/,
+  );
   const file = await get(`${base}/exports/scans.csv`);
   assert.match(file.headers.get('content-disposition'), /Spring-Gala-scans.csv$/);
   assert.match(file.html, /TICKET-BOB/);
