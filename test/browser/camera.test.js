@@ -45,11 +45,10 @@ describeInBrowser('the camera in a browser', (venue) => {
     });
   }
 
-  it('decides two codes on one sheet when told to, each once and as exact text', async (t) => {
+  it('decides two tickets of different orders in one frame, each once and as exact text', async (t) => {
     const event = await importedEvent();
     const sheet = [`EV:${event.eventId}|${ZOE}`, CREW].map((text) => ({ format: 'qr', text }));
     const phone = await venue.door(event, await cameraOn(t, sheet));
-    await phone.tap('choice-all');
     await phone.cards(2);
     await phone.id('result-card').waitFor({ state: 'detached' });
     assert.deepEqual(
