@@ -17,6 +17,8 @@ const OPTIONS = {
 const BARS = { ...OPTIONS, formats: ['Code128', 'PDF417'], tryInvert: false, tryRotate: false };
 /** Turning blurs thin bars, unless they are drawn wider. Their height can spare some. */
 const STRETCH = { x: 1.5, y: 0.8 };
+/** In milliseconds. Looking in every frame would keep the next ticket waiting for the decoder. */
+const LOOK_BESIDE_EVERY = 250;
 
 const reportFailure = () => postMessage(null);
 
@@ -26,8 +28,10 @@ prepareZXingModule({ overrides: { locateFile: () => wasmUrl }, fireImmediately: 
 );
 
 const canvases = { plain: new OffscreenCanvas(1, 1), levelled: new OffscreenCanvas(1, 1) };
-/** @type {string[]} */
+/** @type {string[]} What the last frame gave. */
 let lastTexts = [];
+/** When bars were last looked for beside a code that reads as it is, with nothing more found. */
+let lookedAt = -Infinity;
 
 /**
  * A frame's pixels, turned back by `tilt` radians with none of it cut off.
@@ -72,10 +76,14 @@ async function read(frame) {
   const image = pixelsOf(canvases.plain, frame);
   const texts = await textsIn(image, OPTIONS);
   // A code that has just come into view does not wait for a second look at the frame.
-  const tilt = texts.every((text) => lastTexts.includes(text)) ? barTilt(image) : null;
+  const isNew = texts.some((text) => !lastTexts.includes(text));
+  const looks = texts.length === 0 || (!isNew && performance.now() - lookedAt > LOOK_BESIDE_EVERY);
+  const tilt = looks ? barTilt(image) : null;
   const more = tilt === null ? [] : await readLevelled(frame, tilt);
   frame.close();
-  return (lastTexts = [...new Set([...texts, ...more])]);
+  lastTexts = [...new Set([...texts, ...more])];
+  if (looks && texts.length > 0 && lastTexts.length === texts.length) lookedAt = performance.now();
+  return lastTexts;
 }
 
 addEventListener('message', ({ data }) =>
