@@ -133,10 +133,19 @@ test(`our verdict equals pretix's after each of ${STEPS} steps`, NEEDS_PRETIX, a
   const onPosition = (ticket, action, body) =>
     shop.api('POST', `orderpositions/${ticket.id}/${action}/`, body);
   const scanHere = async (ticket, door) => {
-    const said = lists[door] && (await shop.scan(ticket.secret, lists[door], { simulate: true }));
     const scan = doors[door].scan(ticket.secret);
     const { outcome, reason = outcome } = (await doors[door].validate(scan)).body;
-    if (said) expectSame(said, reason.replace('other_event', 'unknown'), `live at ${door}`);
+    if (lists[door]) {
+      const ours = reason.replace('other_event', 'unknown');
+      const ask = (datetime) => shop.scan(ticket.secret, lists[door], { simulate: true, datetime });
+      const [answeredAt, said] = [iso(Date.now()), await ask(scan.scannedAt)];
+      // A rule's time may have passed while the scan was on its way.
+      expectSame(
+        OURS_FOR[said].includes(ours) ? said : await ask(answeredAt),
+        ours,
+        `live at ${door}`,
+      );
+    }
     if (outcome === 'admitted') ticket.undo = () => doors[door].undo(scan);
   };
   const scanThere = async (ticket, door, type) => {
