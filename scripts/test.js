@@ -38,7 +38,7 @@ async function runInNode(suites) {
 
 /** Only the phone's screens need Jest's transforms. Its report is held back, so that two do not mix. */
 async function runInJest() {
-  const child = spawn(process.execPath, ['node_modules/jest/bin/jest.js', '--runInBand']);
+  const child = spawn(process.execPath, ['node_modules/jest/bin/jest.js', '--maxWorkers=2']);
   const [[status], ...report] = await Promise.all([
     once(child, 'close'),
     text(child.stdout),

@@ -55,13 +55,13 @@ describeInBrowser('what a card says', (venue) => {
     );
   });
 
-  it('calls a ticket of the organizer’s other event Wrong event, and names none of it', async () => {
+  it('calls a ticket of the organizer’s other event Wrong event, and does not name its guest', async () => {
     const event = await venue.addEvent();
     const tickets = [{ code: 'AUTUMN-1', holderName: 'Otto' }];
     await venue.addEvent({ orgId: event.orgId, name: 'Autumn Fair', tickets });
-    assert.equal(
+    assert.match(
       await read(await venue.door(event), 'AUTUMN-1'),
-      'red: Wrong event No entry. This door checks Spring Gala.',
+      /^red: Wrong event No entry\. It is for Autumn Fair, [\w ]+, [\d:]+\.$/,
     );
   });
 

@@ -23,7 +23,7 @@ test('each verdict has its own tone and its own pulses', () => {
   assert.deepEqual(device.heard, TONES);
   assert.deepEqual(
     device.felt.map((pulses) => pulses.map(({ time }) => time)),
-    [[0], [0, 200], [0, 140, 280], [0, 360], [0], [0, 100]],
+    [[0], [0, 120, 240, 360, 480], [0, 140, 280], [0, 360], [0], [0, 100]],
   );
 });
 

@@ -41,9 +41,10 @@ const CANNOT_WRITE = {
   READONLY: READ_ONLY,
 };
 
-/** @param {unknown} error */
+/** @param {any} error */
 function explain(error) {
-  if (!(error instanceof Sqlite.SqliteError)) return error;
+  // By its name, since the driver keeps the class of whoever first loaded it, as in a test runner.
+  if (error?.name !== 'SqliteError') return error;
   const kind = error.code.split('_')[1];
   if (kind === 'BUSY') return new DatabaseBusyError();
   return kind in CANNOT_WRITE ? new CannotWriteError(CANNOT_WRITE[kind], error) : error;

@@ -6,7 +6,7 @@
  */
 export const VIBRATIONS = {
   admit: [80],
-  attention: [80, 120, 400],
+  attention: [70, 50, 70, 50, 70, 50, 70, 50, 70],
   duplicate: [70, 70, 70, 70, 70],
   reject: [260, 100, 260],
   exit: [300],
