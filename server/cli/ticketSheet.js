@@ -5,7 +5,10 @@ import { printSlips } from '../domain/reports/slips.js';
 import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { checkOutput, writeOutput } from './outputFile.js';
-import { print } from './terminal.js';
+import { print, warn } from './terminal.js';
+
+/** About three seconds' work. */
+const PROGRESS_STEP = 5000;
 
 /** @param {import('commander').Command} group */
 export function addTicketSheetCommand(group) {
@@ -45,7 +48,14 @@ async function writeSheet(db, eventName, file, { code: codes, changed, yes, lang
     );
   }
   await checkOutput(file, /\.html?$/i);
-  const slips = await printSlips(db, event, { codes, changed, language });
+  const slips = await printSlips(db, event, {
+    codes,
+    changed,
+    language,
+    onProgress(done, total) {
+      if (done % PROGRESS_STEP === 0) warn(`Drew ${count(done)} of ${count(total)}`);
+    },
+  });
   if ((codes || changed) && !yes && existsSync(file)) {
     throw new Error(`${file} exists, and may have other slips. Give another name, or add --yes.`);
   }

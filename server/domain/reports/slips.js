@@ -59,10 +59,10 @@ async function namedSlips(db, event, codes) {
 /**
  * @param {Database} db
  * @param {Event} event
- * @param {{codes?: string[], changed?: boolean, language?: string}} which By default, all.
+ * @param {{codes?: string[], changed?: boolean, language?: string, onProgress?: (done: number, total: number) => void}} which By default, all.
  * @returns The slips count as printed once `html` has been read to its end.
  */
-export async function printSlips(db, event, { codes, changed, language }) {
+export async function printSlips(db, event, { codes, changed, language, onProgress }) {
   // These load slowly, and no other command needs them.
   const { wordsToPrint } = await import('../../pages/languages.js');
   const { ticketSheet } = await import('../../pages/ticketSheet.js');
@@ -72,7 +72,12 @@ export async function printSlips(db, event, { codes, changed, language }) {
 
   async function* html() {
     yield sheet.start;
-    for await (const page of inPages(tickets, SLIPS_A_STEP)) yield page.map(sheet.slipOf).join('');
+    let done = 0;
+    for await (const page of inPages(tickets, SLIPS_A_STEP)) {
+      yield page.map(sheet.slipOf).join('');
+      done += page.length;
+      onProgress?.(done, tickets.length);
+    }
     yield sheet.end;
     const ids = tickets.filter(({ printed }) => !printed).map(({ id }) => id);
     for await (const page of inPages(ids, 1000)) {
