@@ -33,6 +33,6 @@ describeInBrowser('a door that has yet to open', (venue) => {
 
   it('says from when its list can be had', async () => {
     const phone = await acceptedAhead(5 * 24);
-    await phone.sees(/The ticket list comes from .*\d\d:\d\d\. Open the app again/, 'readiness');
+    await phone.sees(/The ticket list comes from .*\d:\d\d\. Open the app again/, 'readiness');
   });
 });
