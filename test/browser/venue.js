@@ -1,6 +1,7 @@
 import { after, afterEach, before, describe } from 'node:test';
 import { endTokens } from '../../server/domain/people/tokens.js';
 import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
+import { runCheckin } from '../support/command.js';
 import { startServer } from '../support/server.js';
 import { openPhone } from './phone.js';
 
@@ -35,7 +36,7 @@ export function createVenue() {
     /** @param {Parameters<typeof launchBrowser>[0]} [camera] */
     async open(camera) {
       venue.browser = await launchBrowser(camera);
-      venue.server = await startServer();
+      venue.server = await startServer({ run: runCheckin });
     },
     close: () => Promise.all([venue.browser?.close(), venue.server?.stop()]),
     closePhones: () => Promise.all(phones.splice(0).map(({ context }) => context.close())),

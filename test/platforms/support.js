@@ -8,6 +8,7 @@ import { findEvent } from '../../server/db/events.js';
 import { buildApp } from '../../server/http/app.js';
 import { resolveConnection, sync } from '../../server/platforms/connections.js';
 import { client } from '../server/harness.js';
+import { runCheckin } from '../support/command.js';
 import * as support from '../support/server.js';
 
 /** Asks until the answer is true. The limit only ends a test that has failed. */
@@ -34,7 +35,7 @@ export async function openOffice(t, dir = support.makeTempDir()) {
   });
 
   /** Gives `{status, stdout, stderr}`. */
-  const run = (args, input) => support.spawnCheckin(['--data', dir, ...args], { input }).exited;
+  const run = (args, input) => runCheckin(['--data', dir, ...args], { input });
   async function checkin(...args) {
     const { status, stdout, stderr } = await run(args);
     if (status !== 0) throw new Error(stderr.trim());

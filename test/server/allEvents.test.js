@@ -11,7 +11,8 @@ import {
   invite,
   inviteToAllEvents,
 } from '../../server/domain/people/invitations.js';
-import { seedStaff, spawnCheckin } from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { seedStaff } from '../support/server.js';
 import { client, HOUR, startApp } from './harness.js';
 
 const DAY = 24 * HOUR;
@@ -76,7 +77,7 @@ test('a further invitation renews the sign-in', async () => {
 
 test('the command gives all events, and names the organizations that share a name', async () => {
   clock.time = Date.now();
-  const run = (...args) => spawnCheckin(['--data', dir, ...args]).exited;
+  const run = (...args) => runCheckin(['--data', dir, ...args]);
   const { orgId } = await night([], { name: 'Shared' });
   await night([], { name: 'Shared' });
   const user = await seedStaff(db, { orgId });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
+import { runCheckin } from '../support/command.js';
 import {
   makeTempDir,
   removeDir,
@@ -14,15 +15,12 @@ import { readEverything } from './platform.js';
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
-const server = await startServer();
+const server = await startServer({ run: runCheckin });
 const { checkin, url } = server;
 after(() => server.stop());
 
 const withPassword = (password, ...args) =>
-  spawnCheckin([...args, '--password-stdin'], {
-    input: password,
-    env: { CHECKIN_DATA: server.dataDir },
-  }).exited;
+  runCheckin([...args, '--password-stdin', '--data', server.dataDir], { input: password });
 
 async function openDoor(options) {
   const event = await server.addEvent({ tickets: [ADA], ...options });
@@ -151,7 +149,7 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     while (mistakes.length > 0) {
       const [line, message] = mistakes.pop();
       const args = [...line.split(' '), '--data', server.dataDir];
-      const { status, stdout, stderr } = await spawnCheckin(args, { input: 'short' }).exited;
+      const { status, stdout, stderr } = await runCheckin(args, { input: 'short' });
       assert.deepEqual([status, stdout, stderr.trim().split('\n').length], [1, '', 1], line);
       assert.match(stderr, message);
     }

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { makeTempDir, removeDir, spawnCheckin } from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { makeTempDir, removeDir } from '../support/server.js';
 
 const dir = makeTempDir();
 after(() => removeDir(dir));
 
 async function run(...args) {
-  const { status, stdout, stderr } = await spawnCheckin(['--data', dir, ...args]).exited;
+  const { status, stdout, stderr } = await runCheckin(['--data', dir, ...args]);
   assert.equal(status, 0, stderr);
   return { stdout, stderr };
 }

@@ -16,6 +16,7 @@ import { makeAuthority, makeServerCertificate, nameOf } from '../../server/tls/a
 import { localCertificate } from '../../server/tls/localCertificate.js';
 import { privateAddresses } from '../../server/tls/privateAddresses.js';
 import { trustPages } from '../../server/tls/trustPage.js';
+import { runCheckin } from '../support/command.js';
 import {
   makeTempDir,
   openTestDatabase,
@@ -111,7 +112,7 @@ describe('certificates', { concurrency: 3 }, () => {
     const { root } = await localCertificate(dir, ['192.168.1.20'], Date.now());
     async function slipFor(host) {
       const file = join(dir, `${host}.html`);
-      await spawnCheckin([
+      await runCheckin([
         '--data',
         dir,
         'invite',
@@ -120,7 +121,7 @@ describe('certificates', { concurrency: 3 }, () => {
         `${host}:8080`,
         '--sheet',
         file,
-      ]).exited;
+      ]);
       return readFileSync(file, 'utf8');
     }
     const [hall, hosted] = [await slipFor('192.168.1.20'), await slipFor('doors.example.org')];

@@ -8,13 +8,14 @@ import { afterSignIns, inTurn, QUEUE_LIMIT } from '../../server/domain/people/ha
 import { hashPassword } from '../../server/domain/people/passwords.js';
 import { HEARD_PRECISION, recentPhones } from '../../server/domain/people/phones.js';
 import { setPassword } from '../../server/domain/people/staff.js';
+import { runCheckin } from '../support/command.js';
 import { startServer } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
 import { connectPlatform } from './platform.js';
 
 const app = await startApp();
 const { db, now, clock, night, stranger } = app;
-const server = await startServer();
+const server = await startServer({ run: runCheckin });
 after(server.stop);
 const { checkin, url } = server;
 

@@ -6,13 +6,8 @@ import { findEvent } from '../../server/db/events.js';
 import { findSession } from '../../server/db/sessions.js';
 import { importTickets } from '../../server/domain/tickets/importing.js';
 import { startLittlePretix, TOKEN } from '../platforms/standIns.js';
-import {
-  makeTempDir,
-  PASSWORD,
-  removeDir,
-  spawnCheckin,
-  spawnListening,
-} from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { makeTempDir, PASSWORD, removeDir, spawnListening } from '../support/server.js';
 import { ADA, BOB, client, HOUR, startApp } from './harness.js';
 import { organizerOf, visitor } from './pageVisitor.js';
 
@@ -214,8 +209,7 @@ test("serve's first link makes the organization, and invitations use the given a
     /Again.*Main door/,
   );
 
-  const invited = await spawnCheckin(['--data', dir, 'invite', '--organizer', '--url', served.url])
-    .exited;
+  const invited = await runCheckin(['--data', dir, 'invite', '--organizer', '--url', served.url]);
   assert.match((await visitor(served.url).get(invited.stdout.trim())).text, /Organize for Choir/);
 });
 
@@ -223,9 +217,9 @@ test('a connected event shows its connection, and leaves its tickets to the plat
   const platform = await startLittlePretix(t, { size: 2 });
   const { orgId, get, post } = await night([]);
   const connecting = ['connect', ...platform.args.slice(0, 2), '--org', orgId, '--token-stdin'];
-  const { stdout, stderr } = await spawnCheckin(['--data', server.dir, ...connecting], {
+  const { stdout, stderr } = await runCheckin(['--data', server.dir, ...connecting], {
     input: TOKEN,
-  }).exited;
+  });
   const base = `/organize/events/${stdout.trim()}`;
   const { text } = await get(base);
   assert.match(text, /Connected to pretix/, stderr);

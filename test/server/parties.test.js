@@ -10,7 +10,8 @@ import { setSession } from '../../server/domain/events/sessions.js';
 import { addTickets } from '../../server/domain/tickets/tickets.js';
 import { withOwnScans } from '../../src/redux/scan/judge.js';
 import { asJudged } from '../../src/redux/services/tickets/listedTicket.js';
-import { seedDoor, spawnCheckin } from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { seedDoor } from '../support/server.js';
 import { ADA, BOB, HOUR, iso, MINUTE, startApp } from './harness.js';
 
 const { db, dir, clock, now, night, phone } = await startApp();
@@ -236,7 +237,7 @@ test('list counts the people who came and who are inside at each checkpoint, and
   await pass(event.main, FAMILY.code, 3);
   await pass(event.side, FAMILY.code, 1);
   await pass(tent, ADA.code);
-  const { stdout } = await spawnCheckin(['--data', dir, 'list']).exited;
+  const { stdout } = await runCheckin(['--data', dir, 'list']);
   const [text] = /Event {2}Counted[^]*?Staff/.exec(stdout);
   assert.match(
     text,

@@ -3,9 +3,10 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { renderSVG } from 'uqr';
+import { runCheckin } from '../support/command.js';
 import { startServer } from '../support/server.js';
 
-const server = await startServer();
+const server = await startServer({ run: runCheckin });
 after(server.stop);
 const [de, zh] = ['de', 'zh'].map((language) =>
   JSON.parse(readFileSync(`languages/${language}.json`, 'utf8')),

@@ -18,6 +18,7 @@ import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
 import { client, manyTickets } from './harness.js';
 import { connectPlatform } from './platform.js';
+import { runCheckin } from '../support/command.js';
 import * as support from '../support/server.js';
 
 const GUESTS = 6000;
@@ -113,7 +114,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
   }
 
   test("takes a deleted account's name, whoever deletes it", async (t) => {
-    const server = await support.startServer();
+    const server = await support.startServer({ run: runCheckin });
     t.after(() => server.stop());
     const { orgId } = await server.addEvent();
     const platform = await connectPlatform({ ...server, now: Date.now }, orgId);
@@ -154,7 +155,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
     test(`${command} delete, cut off after any commit, is finished by a retry or by a server`, async (t) => {
       const { dir, open } = newFolder(t);
       const db = await open();
-      const run = (...args) => support.spawnCheckin(['--data', dir, ...args]).exited;
+      const run = (...args) => runCheckin(['--data', dir, ...args]);
       for (let commits = 1; ; commits++) {
         const holderName = command === 'event' ? 'Erased-1' : 'Kept';
         const event = await support.seedEvent(db, { tickets: [{ code: 'TICKET', holderName }] });
@@ -212,7 +213,7 @@ describe('scrubbing', support.SQLITE_ONLY, () => {
   });
 
   test('goes on beside a server that is scanning, which loses nothing', async (t) => {
-    const server = await support.startServer();
+    const server = await support.startServer({ run: runCheckin });
     t.after(() => server.stop());
     const { db, dataDir } = server;
     const tickets = manyTickets(GUESTS);

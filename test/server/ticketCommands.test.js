@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { spawnCheckin } from '../support/server.js';
+import { runCheckin } from '../support/command.js';
 import { ADA, BOB, startApp } from './harness.js';
 
 const { dir, night } = await startApp();
-const run = (...args) => spawnCheckin(['--data', dir, 'ticket', ...args]).exited;
+const run = (...args) => runCheckin(['--data', dir, 'ticket', ...args]);
 
 async function ticketCommand(...args) {
   const { status, stdout, stderr } = await run(...args);

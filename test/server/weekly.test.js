@@ -3,21 +3,16 @@ import { spawnSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, describe, test } from 'node:test';
-import {
-  makeTempDir,
-  removeDir,
-  spawnCheckin,
-  SQLITE_ONLY,
-  startServer,
-} from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { makeTempDir, removeDir, SQLITE_ONLY, startServer } from '../support/server.js';
 import { ADA, BOB, client, connectSocket, CY, manyTickets } from './harness.js';
 
-const server = await startServer();
+const server = await startServer({ run: runCheckin });
 const { checkin, url, dataDir } = server;
 const folder = makeTempDir();
 after(() => server.stop().then(() => removeDir(folder)));
 
-const run = (...args) => spawnCheckin(['--data', dataDir, ...args]).exited;
+const run = (...args) => runCheckin(['--data', dataDir, ...args]);
 
 async function openDoor(options) {
   const event = await server.addEvent({ tickets: [ADA, BOB, CY], ...options });

@@ -67,9 +67,12 @@ export async function spawnListening(...command) {
 
 /**
  * Runs `checkin serve` on a free loopback port, with a data folder that `stop()` removes.
- * @param {{args?: string[]}} [options] Further arguments for `serve`.
+ * @param {object} [options]
+ * @param {string[]} [options.args] Further arguments for `serve`.
+ * @param {Function} [options.run] What runs its commands. `runCheckin` is quicker than the usual
+ *   process for each, but Jest cannot load it, and a benchmark must not use it.
  */
-export async function startServer({ args = [] } = {}) {
+export async function startServer({ args = [], run = (words) => spawnCheckin(words).exited } = {}) {
   const dataDir = makeTempDir();
   const db = await openTestDatabase(dataDir);
   const server = await spawnListening(['serve', '--port', '0', '--data', dataDir, ...args]);
@@ -82,7 +85,7 @@ export async function startServer({ args = [] } = {}) {
     process: server,
     /** Runs a command on the same data. It gives stdout, trimmed, or throws stderr. */
     async checkin(...command) {
-      const { status, stdout, stderr } = await spawnCheckin(['--data', dataDir, ...command]).exited;
+      const { status, stdout, stderr } = await run(['--data', dataDir, ...command]);
       if (status !== 0) throw new Error(stderr.trim());
       return stdout.trim();
     },

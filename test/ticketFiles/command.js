@@ -1,12 +1,12 @@
 import { join } from 'node:path';
 import { after } from 'node:test';
+import { runCheckin } from '../support/command.js';
 import {
   makeTempDir,
   openTestDatabase,
   readTickets,
   removeDir,
   seedEvent,
-  spawnCheckin,
 } from '../support/server.js';
 import { save } from './files.js';
 
@@ -19,7 +19,7 @@ let filesNamed = 0;
 export const newPath = (name) => join(dataDir, `${filesNamed++}-${name}`);
 
 export async function checkin(...args) {
-  const { status, stdout, stderr } = await spawnCheckin([...args, '--data', dataDir]).exited;
+  const { status, stdout, stderr } = await runCheckin([...args, '--data', dataDir]);
   if (status !== 0) throw new Error(stderr);
   return stdout;
 }
