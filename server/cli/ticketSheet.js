@@ -7,7 +7,7 @@ import { withDatabase } from './dataFolder.js';
 import { checkOutput, writeOutput } from './outputFile.js';
 import { print, warn } from './terminal.js';
 
-/** About three seconds' work. */
+/** About a second's work. */
 const PROGRESS_STEP = 5000;
 
 /** @param {import('commander').Command} group */

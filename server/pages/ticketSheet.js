@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
+import { cached } from '../cached.js';
 import { dayOfTicket } from '../domain/tickets/days.js';
 import { escapeHtml } from './html.js';
 import { isolated } from './languages.js';
-import { modulesOf } from './qr.js';
+import { qrPath } from './qr.js';
 import { SHEET_END, sheetStart } from './sheet.js';
 
 /** @import {Event} from '../db/events.js' */
@@ -23,19 +24,6 @@ const DENSE = 65;
 const LONGEST_TYPED_CODE = 48;
 
 /**
- * One stroke for each run of dark modules keeps a page of thousands of codes small.
- * @param {boolean[][]} rows
- */
-function pathOf(rows) {
-  const runs = rows.flatMap((row, y) =>
-    [...row.map(Number).join('').matchAll(/1+/g)].map(
-      (run) => `M${run.index} ${y}.5h${run[0].length}`,
-    ),
-  );
-  return runs.join('');
-}
-
-/**
  * A page to print and cut up, in pieces. Notes are for the door, and are not printed.
  * @param {Event} event
  * @param {import('../domain/tickets/days.js').Day[]} days The event's.
@@ -43,10 +31,13 @@ function pathOf(rows) {
  */
 export function ticketSheet({ name, venueLabel, startsAt, timezone }, days, words) {
   const { locale, t, plain } = words;
-  const timeOf = (/** @type {number} */ time) => words.timeOf(time, timezone);
-  const dateOf = (/** @type {number} */ time) =>
-    DateTime.fromMillis(time, { zone: timezone, locale }).toLocaleString(DateTime.DATE_HUGE);
+  const timeOf = cached((/** @type {number} */ time) => words.timeOf(time, timezone));
+  const dateOf = cached((/** @type {number} */ time) =>
+    DateTime.fromMillis(time, { zone: timezone, locale }).toLocaleString(DateTime.DATE_HUGE),
+  );
+  const admits = cached((/** @type {number} */ count) => t('ticketSheet.admitsCount', { count }));
   const start = timeOf(startsAt);
+  const qrLabel = plain('common.qrCode');
   const title = plain('ticketSheet.ticketsEvent', { event: name });
 
   /** @param {Ticket} ticket */
@@ -55,12 +46,11 @@ export function ticketSheet({ name, venueLabel, startsAt, timezone }, days, word
     const day = days.length > 1 ? dayOfTicket(ticket, days) : undefined;
     const date = day ? `<strong>${isolated(dateOf(day.validFrom))}</strong>` : isolated(start);
     const when = venueLabel ? `${date} · ${isolated(venueLabel)}` : date;
-    const modules = modulesOf(code);
-    const size = modules.length;
+    const { path, size } = qrPath(code);
     const details = [
       holderName && `<h2>${isolated(holderName)}</h2>`,
       ...[slipGroup, ticketType].map((text) => text && `<p>${isolated(text)}</p>`),
-      `<p class="party">${t('ticketSheet.admitsCount', { count: partySize })}</p>`,
+      `<p class="party">${admits(partySize)}</p>`,
       !day &&
         validFrom !== null &&
         `<p>${t('ticketSheet.validFromTime', { time: timeOf(validFrom) })}</p>`,
@@ -74,7 +64,7 @@ export function ticketSheet({ name, venueLabel, startsAt, timezone }, days, word
   <div${size > DENSE ? ' class="dense"' : ''}>
     <div>${details.filter(Boolean).join('')}</div>
     <figure>
-      <svg role="img" aria-label="${plain('common.qrCode')}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${pathOf(modules)}"/></svg>
+      <svg role="img" aria-label="${qrLabel}" viewBox="0 0 ${size} ${size}"><path stroke="#000" d="${path}"/></svg>
       ${code.length <= LONGEST_TYPED_CODE ? `<code>${escapeHtml(code)}</code>` : ''}
     </figure>
   </div>

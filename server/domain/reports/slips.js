@@ -9,8 +9,8 @@ import { compareNames, inPages, sortGently } from './sorting.js';
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Event} from '../../db/events.js' */
 
-/** A QR code takes about a millisecond to draw. */
-const SLIPS_A_STEP = 25;
+/** About 50 ms of work, after which doors are answered. */
+const SLIPS_A_STEP = 500;
 
 /** @type {(db: Database, eventId: string) => ReturnType<typeof countPrintable>} */
 export const countSlips = countPrintable;
