@@ -1,4 +1,5 @@
 /** SQL is plain, on cached statements, since a query builder would be most of a check-in's cost. */
+import { cached } from '../cached.js';
 
 /** @typedef {string | number | null} Value */
 
@@ -24,15 +25,16 @@ export const camelCase = (name) =>
 export const snakeCase = (name) => COLUMNS[name] ?? name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
 /**
- * @param {string[]} keys
- * @param {Value[]} cells
+ * Gives the function that turns a query's cells into a row. It is compiled, since V8 makes a slow
+ * dictionary of an object that gets this many fields one by one.
+ * @type {(columns: string) => (cells: Value[]) => any} The columns' names have commas between.
  */
-export function toRow(keys, cells) {
-  /** @type {Record<string, Value>} */
-  const row = {};
-  for (let index = 0; index < keys.length; index++) row[keys[index]] = cells[index];
-  return row;
-}
+export const rowMaker = cached((columns) => {
+  const fields = columns
+    .split(',')
+    .map((name, place) => `${JSON.stringify(camelCase(name))}: cells[${place}]`);
+  return /** @type {any} */ (new Function('cells', `return {${fields}};`));
+});
 
 /**
  * PostgreSQL's text cannot hold NUL, and would fail the statement even for a look-up.

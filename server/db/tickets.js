@@ -119,6 +119,11 @@ export const ALL_ENTRIES = { since: Number.MIN_SAFE_INTEGER, from: Number.MIN_SA
 /** @type {Scope} */
 export const NO_ENTRIES = { since: Number.MAX_SAFE_INTEGER, from: Number.MAX_SAFE_INTEGER };
 
+/** V8 copies an object much faster than it adds this many fields to a new one. */
+const EMPTY_TICKET = Object.fromEntries(
+  ['id', 'entries', 'foldedUntil', ...FIELDS].map((field) => [field, null]),
+);
+
 /**
  * A check-in leaves the ticket's row alone, which halves the pages that it writes. So a ticket's
  * version is the highest of its row's and its entries'.
@@ -131,44 +136,34 @@ function toTickets(rows, { since, from }) {
   for (const row of rows) {
     if (tickets.has(row.id)) continue;
     const { id, folded, foldedUntil } = row;
-    /** @type {Entry[]} */
-    const entries =
+    /** @type {any} */
+    const ticket = { ...EMPTY_TICKET };
+    for (const field of FIELDS) ticket[field] = row[field];
+    ticket.id = id;
+    ticket.foldedUntil = foldedUntil;
+    ticket.entries =
       folded && foldedUntil < from
         ? JSON.parse(folded).filter((/** @type {Entry} */ { at }) => at >= since)
         : [];
-    const ticket = /** @type {any} */ ({ id, entries, foldedUntil });
-    for (const field of FIELDS) ticket[field] = row[field];
-    tickets.set(row.id, ticket);
+    tickets.set(id, ticket);
   }
-  const entered = rows.filter(({ entryId }) => entryId !== null);
-  for (const row of entered.sort(
-    (a, b) => a.recordedAt - b.recordedAt || a.entryVersion - b.entryVersion,
-  )) {
+  const entered = rows
+    .filter(({ entryId }) => entryId !== null)
+    .sort((a, b) => a.recordedAt - b.recordedAt || a.entryVersion - b.entryVersion);
+  for (const row of entered) {
     const ticket = /** @type {Ticket} */ (tickets.get(row.id));
-    const {
-      entryId: id,
-      checkpoint,
-      direction,
-      people,
-      at,
-      sessionId,
-      doorLabel,
-      undoneAt,
-      recordedAt,
-    } = row;
     ticket.version = Math.max(ticket.version, row.entryVersion);
-    const reentry = row.reentry ? true : undefined;
     ticket.entries.push({
-      id,
-      reentry,
-      checkpoint,
-      direction,
-      people,
-      at,
-      sessionId,
-      doorLabel,
-      undoneAt,
-      recordedAt,
+      id: row.entryId,
+      reentry: row.reentry ? true : undefined,
+      checkpoint: row.checkpoint,
+      direction: row.direction,
+      people: row.people,
+      at: row.at,
+      sessionId: row.sessionId,
+      doorLabel: row.doorLabel,
+      undoneAt: row.undoneAt,
+      recordedAt: row.recordedAt,
     });
   }
   return [...tickets.values()];

@@ -27,8 +27,13 @@ export const plainText = (text) => text.replace(UNPRINTABLE, spelledOut);
  * @param {string} text
  * @param {string} kept Those that stay as they are, such as the line feed.
  */
-export const plainExcept = (text, kept) =>
-  text.replace(UNSAFE_TO_PRINT, (found) => (kept.includes(found) ? found : spelledOut(found)));
+export function plainExcept(text, kept) {
+  // Searching is much faster than replacing nothing, which an export of a million cells shows.
+  if (text.search(UNSAFE_TO_PRINT) === -1) return text;
+  return text.replace(UNSAFE_TO_PRINT, (found) =>
+    kept.includes(found) ? found : spelledOut(found),
+  );
+}
 
 /** @param {string} text */
 export const oneLine = (text) => text.replace(UNPRINTABLE_OR_BREAKS, ' ').trim();

@@ -72,8 +72,13 @@ export function wallClockShift(from, to, timezone) {
     onWall(time).plus(distance).setZone(timezone, { keepLocalTime: true }).toMillis();
 }
 
-/** @param {number} time Epoch milliseconds. */
-export const isoTime = (time) => new Date(time).toISOString();
+let lastWritten = { time: 0, text: new Date(0).toISOString() };
+
+/** @param {number} time Epoch milliseconds. A reply or an exported row has the same one several times. */
+export function isoTime(time) {
+  if (time !== lastWritten.time) lastWritten = { time, text: new Date(time).toISOString() };
+  return lastWritten.text;
+}
 
 /** @param {number | null} time */
 export const isoTimeOrNull = (time) => (time === null ? null : isoTime(time));

@@ -102,9 +102,11 @@ export function unguard(text) {
   return text.startsWith("'") && needsGuard(text.slice(1)) ? text.slice(1) : undefined;
 }
 
-/** @param {unknown} value */
+/** @param {unknown} value A number is a count, which needs no guard. */
 function toCell(value) {
-  if (value === null || value === undefined || value === '') return '';
+  // Papa passes over a null faster than over an empty text.
+  if (value === null || value === undefined || value === '') return null;
+  if (typeof value === 'number' || typeof value === 'boolean') return value;
   const text = plainExcept(String(value), '\t\n\r');
   return needsGuard(text) ? `'${text}` : text;
 }
@@ -123,11 +125,11 @@ export async function* csvChunks(columns, pages, headers = columns) {
 }
 
 /**
- * @param {string[][]} rows
+ * @param {unknown[][]} rows
  * @param {string} [delimiter]
  */
 export function csvLines(rows, delimiter = ',') {
   // Some spreadsheets split at other separators too, which could start a formula.
-  const quotes = (/** @type {string} */ cell) => /[,;\t]/.test(cell);
+  const quotes = (/** @type {unknown} */ cell) => typeof cell === 'string' && /[,;\t]/.test(cell);
   return Papa.unparse(rows, { delimiter, newline: NEWLINE, quotes }) + NEWLINE;
 }

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { camelCase, storable, toRow } from '../queries.js';
+import { rowMaker, storable } from '../queries.js';
 import {
   CannotWriteError,
   DatabaseBusyError,
@@ -109,8 +109,7 @@ export function postgresQueries(client, check) {
   /** @param {pg.QueryResult<any>} result */
   function toRows({ fields, rows }) {
     if (rows.length === 0) return rows;
-    const keys = fields.map(({ name }) => camelCase(name));
-    return rows.map((cells) => toRow(keys, cells));
+    return rows.map(rowMaker(fields.map(({ name }) => name).join()));
   }
 
   /** @param {string} text It may take any time, as a migration does. */

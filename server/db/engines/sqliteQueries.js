@@ -1,6 +1,5 @@
-import { camelCase, toRow } from '../queries.js';
-
-/** @import {Value} from '../queries.js' */
+import { cached } from '../../cached.js';
+import { rowMaker } from '../queries.js';
 
 /**
  * Statements are prepared once for a connection.
@@ -8,32 +7,24 @@ import { camelCase, toRow } from '../queries.js';
  * @returns {(check: () => void) => import('./engine.js').EngineQueries} `check` runs before each.
  */
 export function sqliteQueries(sqlite) {
-  /** @type {Map<string, {statement: import('better-sqlite3').Statement<Value[], any>, keys: string[]}>} */
-  const cache = new Map();
-
-  /** @param {string} sql */
-  function prepare(sql) {
-    let prepared = cache.get(sql);
-    if (!prepared) {
-      const statement = sqlite.prepare(sql);
-      const columns = statement.reader ? statement.raw().columns() : [];
-      prepared = { statement, keys: columns.map(({ name }) => camelCase(name)) };
-      cache.set(sql, prepared);
-    }
-    return prepared;
-  }
+  const prepare = cached((/** @type {string} */ sql) => {
+    /** @type {import('better-sqlite3').Statement<unknown[], any>} */
+    const statement = sqlite.prepare(sql);
+    const columns = statement.reader ? statement.raw().columns() : [];
+    return { statement, toRow: rowMaker(columns.map(({ name }) => name).join()) };
+  });
 
   return (check) => ({
     async get(sql, ...values) {
       check();
-      const { statement, keys } = prepare(sql);
+      const { statement, toRow } = prepare(sql);
       const cells = statement.get(...values);
-      return cells ? toRow(keys, cells) : null;
+      return cells ? toRow(cells) : null;
     },
     async all(sql, ...values) {
       check();
-      const { statement, keys } = prepare(sql);
-      return statement.all(...values).map((cells) => toRow(keys, cells));
+      const { statement, toRow } = prepare(sql);
+      return statement.all(...values).map(toRow);
     },
     async run(sql, ...values) {
       check();

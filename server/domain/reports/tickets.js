@@ -11,12 +11,14 @@ import { countingTime, isoTime, isoTimeOrNull } from '../times.js';
  */
 function reportTicket(ticket, { daily, timezone }, at) {
   const { inside, came } = partyAt(ticket, { daily, timezone }, at);
+  const { status, reason } = publicStatus(ticket.status);
   const main = firstWayIn(ticket.entries, '');
   return {
     code: ticket.code,
     holderName: ticket.holderName,
     ticketType: ticket.ticketType,
-    ...publicStatus(ticket.status),
+    status,
+    reason,
     checkedInAt: isoTimeOrNull(main?.at ?? null),
     doorLabel: main?.doorLabel ?? null,
     note: ticket.note,
@@ -48,8 +50,9 @@ function reportTicket(ticket, { daily, timezone }, at) {
  * @param {number} now
  */
 export async function* ticketPages(db, event, now) {
+  const at = countingTime(event, now);
   for await (const page of everyTicket(db, event.id)) {
-    yield page.map((ticket) => reportTicket(ticket, event, countingTime(event, now)));
+    yield page.map((ticket) => reportTicket(ticket, event, at));
   }
 }
 
