@@ -3,6 +3,8 @@
 const LONGEST_QUOTE = 60;
 export const LONGEST_LIST = 10;
 
+export const ERASED_GUEST = 'Erased guest';
+
 /** @type {Record<import('../rules/verdict.js').TicketStatus, string>} */
 export const STATUS_LABELS = {
   valid: 'Valid',

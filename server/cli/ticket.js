@@ -11,6 +11,7 @@ import { addGuest, changeGuest, findGuests, reissueTicket } from '../domain/tick
 import { inspectTicket, resolveTicket } from '../domain/tickets/tickets.js';
 import { GIVEN_STATUSES } from '../domain/tickets/ticketSource.js';
 import { formatTime } from '../domain/times.js';
+import { ERASED_GUEST } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
 import { print, warn, warnOfAll } from './terminal.js';
 import { addTicketSheetCommand } from './ticketSheet.js';
@@ -192,7 +193,7 @@ async function show(db, event, ticket) {
   const facts = [
     ['Code', ticket.code],
     ["The platform's id", ticket.ref],
-    ['Name', ticket.erased ? 'Erased guest' : ticket.holderName],
+    ['Name', ticket.erased ? ERASED_GUEST : ticket.holderName],
     ['Buyer', ticket.buyerName],
     ['Order', ticket.order],
     [

@@ -43,7 +43,7 @@ export function parseTime(text, timezone, now = Date.now(), stored = null) {
  * As `parseTime`, but a date alone means the end of that day.
  * @type {typeof parseTime}
  */
-export function parseDeadline(text, timezone, now, stored) {
+function parseDeadline(text, timezone, now, stored) {
   const time = parseTime(text, timezone, now, stored);
   if (!isBareDate(text)) return time;
   return DateTime.fromMillis(time, { zone: timezone }).endOf('day').toMillis();
@@ -56,6 +56,10 @@ export function parseDeadline(text, timezone, now, stored) {
 export function formatTime(time, timezone) {
   return DateTime.fromMillis(time, { zone: timezone }).toFormat('yyyy-MM-dd HH:mm');
 }
+
+/** @type {typeof formatTime} For the organizer's page and the attendance list: Sat 12 Jun 2027, 19:30. */
+export const readableTime = (time, zone) =>
+  DateTime.fromMillis(time, { zone, locale: 'en' }).toFormat('ccc d LLL yyyy, HH:mm');
 
 /**
  * Makes the function that moves any time as far, on the wall clock, as `from` is from `to`. So a

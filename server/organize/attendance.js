@@ -2,7 +2,6 @@
 import { attendanceOf } from '../domain/reports/attendance.js';
 import { exportCsv, EXPORTS } from '../domain/reports/exports.js';
 import { openConflictsOf } from '../domain/reports/organization.js';
-import { STATUS_LABELS } from '../wording.js';
 import { sendFile } from './pages.js';
 
 /** @typedef {Awaited<ReturnType<typeof attendanceOf>>[number]} Row */
@@ -16,8 +15,7 @@ const LISTS = {
   inside: { label: 'Inside', people: ({ inside }) => inside, none: 'Nobody is inside.' },
   missing: {
     label: 'Not arrived',
-    people: ({ seats, came, status }) =>
-      status === STATUS_LABELS.valid ? Math.max(seats - came, 0) : 0,
+    people: ({ missing, isForOtherDay }) => (isForOtherDay ? 0 : missing),
     none: 'Nobody else is expected.',
   },
 };
@@ -51,6 +49,7 @@ export function attendancePages({ get, page }) {
     return {
       lists,
       list,
+      onOtherDays: all.reduce((sum, row) => sum + (row.isForOtherDay ? row.missing : 0), 0),
       rows: rows.slice(from, from + ROWS_A_PAGE),
       next: from + ROWS_A_PAGE < rows.length ? from + ROWS_A_PAGE : null,
       conflicts: await openConflictsOf(db, event.id),

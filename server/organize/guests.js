@@ -5,7 +5,7 @@ import { undoEntries } from '../domain/checkIn/undo.js';
 import { eraseTicket } from '../domain/erasure/guests.js';
 import { findShutOutTypes } from '../domain/events/doorTraps.js';
 import { doorsOf } from '../domain/reports/organization.js';
-import { daysOf } from '../domain/tickets/days.js';
+import { daysOf, todayOf } from '../domain/tickets/days.js';
 import {
   addGuest,
   changeGuest,
@@ -16,7 +16,7 @@ import {
 import { formatTime } from '../domain/times.js';
 import { qrPicture } from '../pages/qr.js';
 import { Refusal } from '../refusal.js';
-import { STATUS_LABELS } from '../wording.js';
+import { ERASED_GUEST, STATUS_LABELS } from '../wording.js';
 import { requireOwnTickets } from './pages.js';
 
 /** @import {Pages, Visit} from './pages.js' */
@@ -35,7 +35,7 @@ const STATUS_CHANGES = /** @type {const} */ ({
 });
 
 /** @param {Pick<Guest, 'holderName' | 'erased'>} guest */
-const nameOf = ({ holderName, erased }) => (erased ? 'Erased guest' : holderName || 'No name');
+const nameOf = ({ holderName, erased }) => (erased ? ERASED_GUEST : holderName || 'No name');
 
 /** How the templates speak of a guest. */
 const WORDS = {
@@ -96,8 +96,12 @@ export function guestPages({ get, page, button, question }, uploads) {
     async (visit) => {
       requireOwnTickets(visit);
       const { event, query, now } = visit;
-      const today = daysOf(event).find((day) => day.validFrom <= now && now <= day.validUntil);
-      const values = { name: query.get('name'), seats: 1, paid: true, day: today?.date };
+      const values = {
+        name: query.get('name'),
+        seats: 1,
+        paid: true,
+        day: todayOf(event, now)?.date,
+      };
       return { ...(await choicesFor(visit)), values };
     },
     async (visit) => {

@@ -2,8 +2,8 @@
 import { Readable } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 import { Eta } from 'eta';
-import { DateTime } from 'luxon';
 import { PAGE_PATH } from '../domain/events/organizers.js';
+import { readableTime } from '../domain/times.js';
 import { statusOf } from '../http/errorReplies.js';
 import { Refusal } from '../refusal.js';
 import { count } from '../wording.js';
@@ -97,13 +97,9 @@ export function readField(visit, name, read) {
   }
 }
 
-/** @type {(time: number, zone: string) => string} */
-const formatTime = (time, zone) =>
-  DateTime.fromMillis(time, { zone, locale: 'en' }).toFormat('ccc d LLL yyyy, HH:mm');
-
 /** @type {(from: number, to: number, zone: string) => string} */
 function formatSpan(from, to, zone) {
-  const [start, end] = [from, to].map((time) => formatTime(time, zone).split(', '));
+  const [start, end] = [from, to].map((time) => readableTime(time, zone).split(', '));
   return `${start.join(', ')} to ${start[0] === end[0] ? end[1] : end.join(', ')}`;
 }
 
@@ -144,7 +140,7 @@ export function show(visit, template, data) {
   const html = eta.render(template, {
     ...{ organizer, event, base, now, count, root: PAGE_PATH, values: {} },
     isConnected: Boolean(platform?.isConnected),
-    time: (/** @type {number} */ time) => formatTime(time, event.timezone),
+    time: (/** @type {number} */ time) => readableTime(time, event.timezone),
     /** @type {(from: number, to: number, zone?: string) => string} */
     span: (from, to, zone = event.timezone) => formatSpan(from, to, zone),
     ...takeNews(visit),

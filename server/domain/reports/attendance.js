@@ -1,8 +1,10 @@
-import { DateTime } from 'luxon';
-import { STATUS_LABELS } from '../../wording.js';
+import { arrivalsAt } from '../../../rules/headcount.js';
+import { cached } from '../../cached.js';
+import { ERASED_GUEST, STATUS_LABELS } from '../../wording.js';
+import { todayOf } from '../tickets/days.js';
 import { presenceOf } from '../tickets/guests.js';
 import { everyTicket } from '../tickets/tickets.js';
-import { countingTime } from '../times.js';
+import { countingTime, readableTime } from '../times.js';
 import { compareNames, sortGently } from './sorting.js';
 
 const MINUTE = 60_000;
@@ -12,37 +14,36 @@ const MINUTE = 60_000;
  * @param {import('../../db/queries.js').Queries} db
  * @param {import('../../db/events.js').Event} event
  * @param {number} now
+ * @returns `missing` is how many of a party have not come. While the figures are of one day, which is on
+ *   each of an event's days and always in a daily event, the doors do not expect those `isForOtherDay`.
  */
 export async function attendanceOf(db, event, now) {
+  const { daily, timezone, startsAt } = event;
   const at = countingTime(event, now);
-  /** @type {Map<number, string>} Many guests share a minute, and a time is slow to write. */
-  const times = new Map();
-  /** @param {number} time */
-  function timeOf(time) {
-    const minute = time - (time % MINUTE);
-    const text =
-      times.get(minute) ??
-      DateTime.fromMillis(minute, { zone: event.timezone, locale: 'en' }).toFormat(
-        'ccc d LLL yyyy, HH:mm',
-      );
-    times.set(minute, text);
-    return text;
-  }
+  const isOneDay = daily || todayOf(event, now) !== undefined;
+  const timeOf = cached((/** @type {number} */ minute) => readableTime(minute, timezone));
 
   const guests = [];
   for await (const page of everyTicket(db, event.id)) {
     for (const ticket of page) {
       const { came, inside, entries } = presenceOf(ticket, event, at);
-      if (ticket.status !== 'valid' && came === 0) continue;
+      const isValid = ticket.status === 'valid';
+      if (!isValid && came === 0) continue;
       const first = entries.find(({ direction }) => direction === 'in');
+      const missing = isValid ? Math.max(ticket.partySize - came, 0) : 0;
       guests.push({
         code: ticket.code,
-        name: ticket.erased ? 'Erased guest' : ticket.holderName,
+        name: ticket.erased ? ERASED_GUEST : ticket.holderName,
         type: ticket.ticketType,
         seats: ticket.partySize,
         came,
         inside,
-        arrived: first ? timeOf(first.at) : '',
+        missing,
+        isForOtherDay:
+          isOneDay &&
+          missing > 0 &&
+          arrivalsAt(ticket, { daily, timezone }, Math.max(at, startsAt)).expected === 0,
+        arrived: first ? timeOf(first.at - (first.at % MINUTE)) : '',
         status: STATUS_LABELS[ticket.status],
       });
     }

@@ -29,3 +29,10 @@ export function daysOf({ startsAt, endsAt, timezone }) {
  */
 export const dayOfTicket = ({ validFrom, validUntil }, days) =>
   days.find((day) => day.validFrom === validFrom && day.validUntil === validUntil);
+
+/**
+ * The event's day that it is now, if it is any.
+ * @type {(event: Parameters<typeof daysOf>[0], now: number) => Day | undefined}
+ */
+export const todayOf = (event, now) =>
+  daysOf(event).find(({ validFrom, validUntil }) => validFrom <= now && now <= validUntil);
