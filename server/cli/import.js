@@ -5,19 +5,9 @@ import { buffer } from 'node:stream/consumers';
 import { InvalidArgumentError, Option } from 'commander';
 import { resolveEvent } from '../domain/events/lookUp.js';
 import { importTickets } from '../domain/tickets/importing.js';
-import {
-  asColumn,
-  asOnly,
-  asRow,
-  FIELDS,
-  MAKE_CODES,
-  OTHER_EVENT,
-  withAnswers,
-} from '../ticketFiles/answers.js';
-import { MEANINGS } from '../ticketFiles/cellWords.js';
-import { MAX_BYTES, tooLarge } from '../ticketFiles/limits.js';
-import { optionsText, shellWord } from '../ticketFiles/optionText.js';
-import { EVERY_DAY } from '../ticketFiles/validity.js';
+import * as answer from '../ticketFiles/answers.js';
+import { MAX_BYTES, pastLimit } from '../ticketFiles/limits.js';
+import { MEANINGS } from '../ticketFiles/statuses.js';
 import { wordKey } from '../ticketFiles/vocabulary.js';
 import { count } from '../wording.js';
 import { withDatabase } from './dataFolder.js';
@@ -37,110 +27,103 @@ const REASON_BY_ERROR = {
   EACCES: 'you have no permission to read it',
 };
 
+/** @type {<T extends string>(names: T[], text: string) => T | undefined} */
+const among = (names, text) => names.find((name) => wordKey(name) === wordKey(text));
+
+/**
+ * The options that may be repeated. Each has a pattern for its text, the answer that the parts of
+ * that give, and what to write where they give none.
+ * @type {{flags: string, help: string, pattern: RegExp, advice: string,
+ *   read: (...parts: string[]) => Answer | undefined}[]}
+ */
+const ANSWER_OPTIONS = [
+  {
+    flags: '--column <field=Header>',
+    help: `a field's column: ${answer.FIELDS.join(', ')}`,
+    pattern: /^\s*(\w+)\s*=(.*)$/s,
+    advice: `field=Header, with exactly one column for the code. The fields: ${answer.FIELDS.join(', ')}`,
+    read(name, header) {
+      const field = name === 'day' ? 'date' : among(answer.FIELDS, name);
+      return field && (header || field !== 'code') ? answer.asColumn(field, header) : undefined;
+    },
+  },
+  {
+    flags: '--ignore <Header>',
+    help: 'leave a column unread, or with "*", every other one',
+    pattern: /^(.*)$/s,
+    advice: 'a header',
+    read: (header) => answer.asColumn('nothing', header),
+  },
+  {
+    flags: '--value <[Header:]word=meaning>',
+    help: `a word's meaning: ${MEANING_LIST}`,
+    pattern: /^(.*)=(.*)$/s,
+    advice: `word=meaning. The meanings: ${MEANING_LIST}`,
+    read(word, name) {
+      const words = [...MEANINGS, answer.EVERY_DAY, answer.OTHER_EVENT];
+      const is = /^(\d+|\d{4}-\d\d-\d\d)$/.test(name) ? name : among(words, name);
+      return is ? { about: 'value', word, is } : undefined;
+    },
+  },
+  {
+    flags: '--only <Header=text>',
+    help: "take only these rows, as the others are another event's",
+    pattern: /^(.+?)=(.*)$/s,
+    advice: 'Header=text, as in "Event=Spring Gala"',
+    read: answer.asOnly,
+  },
+  {
+    flags: '--checkpoint <List=name>',
+    help: 'where check-ins were made: a checkpoint, main or none',
+    pattern: /^(.+)=(.*)$/s,
+    advice: 'List=checkpoint, as in "Day 1=Saturday"',
+    read: (of, is) => ({ about: 'checkpoint', of, is }),
+  },
+  {
+    flags: '--row <number=answer>',
+    help: 'what a row is: skip, guest, new, or the code that its guest has',
+    pattern: /^(?:(\*)=(new|same|guest)|0*(\d+)=(skip|guest|new|.{6,}))$/,
+    advice: '12=skip, 12=guest, 12=new or 12=G-7KQ2M9XB4C',
+    read: answer.asRow,
+  },
+];
+
 /** @param {import('commander').Command} program */
 export function addImportCommand(program) {
-  const missing = new Option('--missing <action>', 'for valid tickets that the file no longer has');
-  const dateOrder = new Option('--date-order <order>', 'for dates such as 03/04/2027');
-  program
+  const command = program
     .command('import <event> <file>')
     .description("add and update an event's tickets from a CSV, TSV or .xlsx file")
     .option('--dry-run', 'show what would be read and changed, and change nothing')
     .option('--make-codes', 'give a code to each guest who has none')
     .option('--out <file>', "write the file's rows again with their codes, as CSV or .xlsx")
-    .option('--images <folder>', "with --out, write a picture of each valid ticket's code")
-    .option('--column <field=Header>', `a field's column: ${FIELDS.join(', ')}`, each(parseColumn))
-    .option(
-      '--ignore <Header>',
-      'leave a column unread, or with "*", every other one',
-      each((header) => asColumn('nothing', header.trim())),
-    )
-    .option(
-      '--value <[Header:]word=meaning>',
-      `a word's meaning: ${MEANING_LIST}`,
-      each(parseValue),
-    )
-    .option(
-      '--only <Header=text>',
-      "take only these rows, as the others are another event's",
-      each(parseOnly),
-    )
-    .option(
-      '--checkpoint <List=name>',
-      'where check-ins were made: a checkpoint, main or none',
-      each(parseCheckpoint),
-    )
-    .option(
-      '--row <number=answer>',
-      'what a row is: skip, guest, new, or the code that its guest has',
-      each(parseRow),
-    )
+    .option('--images <folder>', "with --out, write a picture of each valid ticket's code");
+  for (const { flags, help, pattern, advice, read } of ANSWER_OPTIONS) {
+    command.option(flags, help, (text, /** @type {Answer[]} */ earlier = []) => {
+      const [, ...parts] = pattern.exec(text) ?? [];
+      const given = parts.length > 0 && read(...parts.flatMap((part) => part?.trim() ?? []));
+      if (!given) throw new InvalidArgumentError(`Write it as ${advice}.`);
+      return [...earlier, given];
+    });
+  }
+  const missing = new Option('--missing <action>', 'for valid tickets that the file no longer has');
+  const dateOrder = new Option('--date-order <order>', 'for dates such as 03/04/2027');
+  const help =
+    '\nOn a terminal the import asks where a file leaves doubt, so it needs none of the options.\n' +
+    'The event remembers the answers for files with the same headers.';
+  command
     .addOption(missing.choices(['keep', 'void']))
     .option('--yes', 'allow voiding more than a tenth of the tickets, or undoing the last import')
     .addOption(dateOrder.choices(['dmy', 'mdy']))
     .option('--sheet <name>', 'the sheet of a workbook that has several lists')
     .option('--encoding <name>', 'the encoding of a text file whose names come out garbled')
-    .addHelpText(
-      'after',
-      '\nOn a terminal the import asks where a file leaves doubt, so it needs none of the options.\n' +
-        'The event remembers the answers for files with the same headers.',
-    )
+    .addHelpText('after', help)
     .action(withDatabase(importFile));
-}
-
-/** @type {(parse: (text: string) => Answer) => (text: string, earlier?: Answer[]) => Answer[]} */
-const each =
-  (parse) =>
-  (text, earlier = []) => [...earlier, parse(text)];
-
-/** @param {string} text */
-function parseColumn(text) {
-  const [, name = '', header = ''] = /^\s*(\w+)\s*=(.*)$/s.exec(text) ?? [];
-  const field = name === 'day' ? 'date' : FIELDS.find((known) => wordKey(known) === wordKey(name));
-  if (!field)
-    throw new InvalidArgumentError(`Write it as field=Header. The fields: ${FIELDS.join(', ')}.`);
-  if (field === 'code' && !header.trim())
-    throw new InvalidArgumentError('Name exactly one column for the code.');
-  return asColumn(field, header.trim());
-}
-
-/** @type {(text: string) => Answer} */
-function parseValue(text) {
-  const [, word = '', name = ''] = /^(.*)=(.*)$/s.exec(text) ?? [];
-  const is =
-    [...MEANINGS, EVERY_DAY, OTHER_EVENT].find((known) => wordKey(known) === wordKey(name)) ??
-    /^(\d+|\d{4}-\d\d-\d\d)$/.exec(name.trim())?.[0];
-  if (is) return { about: 'value', word, is };
-  throw new InvalidArgumentError(`Write it as word=meaning. The meanings: ${MEANING_LIST}.`);
-}
-
-/** @param {string} text */
-function parseOnly(text) {
-  const [, header, word] = /^(.+?)=(.*)$/s.exec(text) ?? [];
-  if (header) return asOnly(header.trim(), word);
-  throw new InvalidArgumentError('Write it as Header=text, as in "Event=Spring Gala".');
-}
-
-/** @type {(text: string) => Answer} */
-function parseCheckpoint(text) {
-  const [, list, name] = /^(.+)=(.*)$/s.exec(text) ?? [];
-  if (list) return { about: 'checkpoint', of: list.trim(), is: name.trim() };
-  throw new InvalidArgumentError('Write it as List=checkpoint, as in "Day 1=Saturday".');
-}
-
-/** @param {string} text */
-function parseRow(text) {
-  const [, row, answer] =
-    /^(\*)=(new|same|guest)$/.exec(text) ?? /^0*(\d+)=(skip|guest|new|.{6,})$/.exec(text) ?? [];
-  if (row) return asRow(row, answer);
-  throw new InvalidArgumentError('Write it as 12=skip, 12=guest, 12=new or 12=G-7KQ2M9XB4C.');
 }
 
 /** @type {(options: Options) => Answer[]} */
 const answersOf = (options) => [
-  ...(options.makeCodes ? [MAKE_CODES] : []),
-  ...['column', 'ignore', 'value', 'only', 'checkpoint', 'row'].flatMap(
-    (name) => options[name] ?? [],
-  ),
+  ...(options.makeCodes ? [answer.MAKE_CODES] : []),
+  ...ANSWER_OPTIONS.flatMap(({ flags }) => options[flags.split(/\W+/)[1]] ?? []),
   ...['dateOrder', 'missing', 'sheet', 'encoding', 'yes'].flatMap((about) =>
     options[about] ? { about, is: String(options[about]) } : [],
   ),
@@ -164,7 +147,7 @@ async function importFile(db, eventName, file, options) {
 
   for (;;) {
     const answers = steps[steps.length - 1];
-    const isAnswered = steps.length > 1;
+    const [isAnswered, optionsText] = [steps.length > 1, answer.optionsText(answers)];
     const result = await importTickets(db, event, bytes, {
       ...{ ...output, answers, dryRun: options.dryRun, mayBlock: true },
       confirms: canAsk && !isAnswered && !options.column && !options.ignore,
@@ -176,18 +159,12 @@ async function importFile(db, eventName, file, options) {
     if (result.report) {
       print(result.text);
       if (result.output) await saveOutput(result.output, options);
-      if (!isAnswered) return;
-      const paths = ['out', 'images'].flatMap((name) =>
-        options[name] ? `--${name} ${shellWord(options[name])}` : [],
-      );
-      const command = [
-        'checkin import',
-        shellWord(eventName),
-        shellWord(file),
-        optionsText(answers),
-        ...paths,
-      ];
-      return print(`The same import with no questions:\n  ${command.join(' ')}`);
+      const words = [eventName, file].map(answer.shellWord).concat(optionsText);
+      for (const name of ['out', 'images'].filter((path) => options[path]))
+        words.push(`--${name} ${answer.shellWord(options[name])}`);
+      if (isAnswered)
+        print(`The same import with no questions:\n  checkin import ${words.join(' ')}`);
+      return;
     }
 
     const fault = result.questions.find(({ choices }) => choices.length === 0);
@@ -195,13 +172,10 @@ async function importFile(db, eventName, file, options) {
     const reply = await (result.asksColumns && !fault
       ? askColumns(result.columns)
       : askQuestion(fault ?? result.questions[0], isAnswered));
-    if (reply === 'stop') {
-      throw new Error(
-        `Nothing was imported.${isAnswered ? ` The answers so far: ${optionsText(answers)}` : ''}`,
-      );
-    }
+    const soFar = isAnswered ? ` The answers so far: ${optionsText}` : '';
+    if (reply === 'stop') throw new Error(`Nothing was imported.${soFar}`);
     if (reply === 'back') steps.pop();
-    else steps.push(withAnswers(answers, reply));
+    else steps.push(answer.withAnswers(answers, reply));
   }
 }
 
@@ -211,18 +185,17 @@ async function readBytes(path) {
     throw new Error(`Cannot read ${path}: ${REASON_BY_ERROR[error.code ?? ''] ?? error.message}.`);
   };
   const file = await stat(path).catch(explain);
-  if (file.size > MAX_BYTES) throw tooLarge();
+  if (file.size > MAX_BYTES) throw pastLimit('bytes');
   // A pipe has no size, so its read has a bound of its own. That way takes thrice the memory.
-  return (
-    file.isFile() ? readFile(path) : buffer(createReadStream(path, { end: MAX_BYTES }))
-  ).catch(explain);
+  const read = file.isFile() ? readFile(path) : buffer(createReadStream(path, { end: MAX_BYTES }));
+  return read.catch(explain);
 }
 
 /**
  * Throws unless `--out` and `--images` can be written, before anything is imported.
  * @param {string} file
  * @param {Options} options
- * @returns {Promise<Partial<import('../domain/tickets/importing.js').Job>>}
+ * @returns {Promise<Partial<import('../domain/tickets/importRun.js').Job>>}
  */
 async function prepareOutput(file, { out, images, dryRun }) {
   if (out === undefined && images !== undefined)
@@ -234,14 +207,12 @@ async function prepareOutput(file, { out, images, dryRun }) {
       throw new Error(`Cannot make the folder ${images}.`, { cause });
     });
   }
-  const [read, written] = await Promise.all(
-    [file, out].map((path) => stat(path).catch(() => null)),
-  );
+  const [read, written] = [await stat(file), await stat(out).catch(() => null)];
   return {
     output: /\.xlsx$/i.test(out) ? 'xlsx' : 'csv',
     // A mail merge needs whole paths.
     pictureFolder: images === undefined ? undefined : resolve(images),
-    replacesFile: written !== null && read?.ino === written.ino && read.dev === written.dev,
+    replacesFile: read.ino === written?.ino && read.dev === written.dev,
   };
 }
 
@@ -253,9 +224,6 @@ async function saveOutput({ bytes, rows, pictures }, { out = '', images }) {
   const { qrPicture } = await import('../pages/qr.js');
   for (const [path, code] of pictures) await writeFile(path, qrPicture(code), { mode: 0o600 });
   await writeOutput(out, bytes);
-  const drawn =
-    images === undefined
-      ? ''
-      : `, and ${count(pictures.size, 'picture')} of valid tickets to ${images}`;
-  print(`Wrote ${count(rows, 'row')} to ${out}${drawn}.`);
+  const drawn = `, and ${count(pictures.size, 'picture')} of valid tickets to ${images}`;
+  print(`Wrote ${count(rows, 'row')} to ${out}${images === undefined ? '' : drawn}.`);
 }

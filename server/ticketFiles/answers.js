@@ -43,6 +43,8 @@ export const ANY_DATE = '<date>';
 export const ANY_NUMBER = '<number>';
 /** The meaning of a word whose rows are left out. */
 export const OTHER_EVENT = 'otherEvent';
+/** The meaning of a word that limits a ticket to no day. It is also known as a word. */
+export const EVERY_DAY = 'everyDay';
 
 /** Forgetting one of these columns because another was named could admit a cancelled ticket, or lose a note. */
 const CUMULATIVE = ['status', 'checkedInAt', 'note', 'nothing'];
@@ -55,8 +57,9 @@ export const asValue = (of, word, is) => ({ about: 'value', of, word, is });
 export const asOnly = (of, word) => ({ about: 'only', of, word, is: 'yes' });
 /** @type {(row: number | string, answer: string) => Answer} */
 export const asRow = (row, is) => ({ about: 'row', of: String(row), is });
-/** @type {Answer} */
-export const MAKE_CODES = { about: 'makeCodes', is: 'yes' };
+/** @type {(about: Answer['about'], is?: string) => Answer} */
+export const asSetting = (about, is = 'yes') => ({ about, is });
+export const MAKE_CODES = asSetting('makeCodes');
 
 /** @type {(answers: Answer[], about: Answer['about']) => Required<Answer>[]} */
 export const allAbout = (answers, about) =>
@@ -122,29 +125,24 @@ export function columnAnswers(columns, uses) {
   return uses.includes('code') ? answers : [MAKE_CODES, ...answers];
 }
 
-/**
- * Formats 2 and 3 stored an object with a field for each option.
- * @param {any} stored
- * @returns {Answer[]}
- */
-export function storedAnswers(stored) {
-  if (Array.isArray(stored)) return stored;
-  const { named, ignored, values, only = [], checkpoints = {}, rows = {}, dateOrder } = stored;
-  return [
-    ...(stored.makeCodes ? [MAKE_CODES] : []),
-    ...Object.entries({ ...named, nothing: ignored }).flatMap(([is, headers]) =>
-      headers.map((/** @type {string} */ of) => ({ about: 'column', of, is })),
-    ),
-    // They kept an answer about "Paid 5/1" as a star, which would also let "not yet" in.
-    ...values.map((/** @type {any} */ { header, word, meaning }) =>
-      asValue(header, word === ANY && meaning === 'valid' ? ANY_NUMBER : word, meaning),
-    ),
-    ...only.flatMap((/** @type {any} */ { header, word }) => [
-      asOnly(header, word),
-      asValue(header, ANY, OTHER_EVENT),
-    ]),
-    ...Object.entries(checkpoints).map(([of, is]) => ({ about: 'checkpoint', of, is })),
-    ...Object.entries(rows).map(([of, is]) => ({ about: 'knownRow', of, is })),
-    ...(dateOrder ? [{ about: 'dateOrder', is: dateOrder }] : []),
-  ];
+/** @param {string} value It is quoted for a shell. Headers and words match without what this drops. */
+export function shellWord(value) {
+  const text = value.replace(/[\p{C}\p{Zl}\p{Zp}]/gu, ' ');
+  return /["$`!]|\\(\\|$)/.test(text) ? `'${text.replaceAll("'", `'\\''`)}'` : `"${text}"`;
 }
+
+/** @param {Answer} answer */
+function optionOf({ about, of, word, is }) {
+  const flag = `--${about.replace(/[A-Z]/, '-$&').toLowerCase()}`;
+  if (about === 'makeCodes' || about === 'yes') return flag;
+  if (about === 'missing' || about === 'dateOrder') return `${flag} ${is}`;
+  if (about === 'column' && is === 'nothing') return `--ignore ${shellWord(of ?? '')}`;
+  if (about === 'column') return `--column ${shellWord(`${is}=${of}`)}`;
+  if (about === 'only') return `--only ${shellWord(`${of}=${word}`)}`;
+  const subject = [of, word].filter((part) => part !== undefined).join(':');
+  return `${flag} ${shellWord(subject ? `${subject}=${is}` : is)}`;
+}
+
+/** @param {Answer[]} answers They are written as the command's options, to be pasted into a shell. */
+export const optionsText = (answers) =>
+  answers.flatMap((answer) => (answer.about === 'knownRow' ? [] : optionOf(answer))).join(' ');

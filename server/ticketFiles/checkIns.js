@@ -5,11 +5,10 @@ import { allAbout, asColumn } from './answers.js';
 import { dateReader, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { textAt } from './headers.js';
 import { choice, Problem } from './problems.js';
-import { answerOf, standingOf } from './statuses.js';
-import { wordKey } from './vocabulary.js';
+import { answerOf, remembering, standingOf, wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
-/** @import {Sheet} from './ticketRow.js' */
+/** @import {Sheet} from './readTicketFile.js' */
 /** @import {CheckIn} from '../domain/tickets/fileCheckIns.js' */
 /**
  * What one cell says of a check-in. `places` is the 4 of "1 of 4", also when nobody is in.
@@ -29,11 +28,7 @@ const FIVE_MINUTES = 5 * 60 * 1000;
 /** What `--checkpoint` takes besides a checkpoint's name. */
 const [MAIN, NONE] = ['main', 'none'];
 
-/**
- * @param {Column} column
- * @param {Sheet} sheet
- * @returns {import('./cellWords.js').WordReader}
- */
+/** @type {(column: Column, sheet: Sheet) => import('./statuses.js').WordReader} */
 export function checkInReader(column, { rows, event, now }) {
   const { header, role, named } = column;
   const inUtc = dateReader('utc');
@@ -52,11 +47,7 @@ export function checkInReader(column, { rows, event, now }) {
     inZone(textAt(row, column))[0]?.at % FIVE_MINUTES === 0;
   const isTimetable = maybeSlot && !named && rows.length > 1 && rows.every(isRound);
 
-  /**
-   * @param {string} text
-   * @param {typeof inZone} readDate
-   * @returns {Mark['at'] | Problem}
-   */
+  /** @type {(text: string, readDate: typeof inZone) => Mark['at'] | Problem} */
   function timeOf(text, readDate) {
     const moments = readDate(text);
     const days = moments.length > 0 ? moments : mentionedDates(text, readDate);
@@ -97,97 +88,73 @@ export function checkInReader(column, { rows, event, now }) {
 /**
  * Makes the function that gives a row's check-ins, one for each checkpoint.
  * @param {Sheet} sheet
- * @returns {(row: Row, readings: import('./cellWords.js').Reading[]) => CheckIn[]}
+ * @returns {(row: Row, readings: (import('./statuses.js').Reading | undefined)[]) => CheckIn[]}
  */
-export function checkInPlacer({
-  mapping,
-  answers,
-  checkpoints,
-  problems,
-  isOwnExport,
-  event,
-  now,
-}) {
+export function checkInPlacer(sheet) {
+  const { mapping, checkpoints, problems, event, now } = sheet;
   const columns = [...mapping.status, ...mapping.checkedInAt];
   const names = checkpoints.filter(Boolean);
   const hasMain = names.length === 0 || checkpoints.includes('');
   /** @type {Map<string, string | null>} Null is for a list that lets nobody in. */
-  const known = new Map([
-    [NONE, null],
-    [MAIN, ''],
-    ['', ''],
-  ]);
+  const known = new Map(Object.entries({ [NONE]: null, [MAIN]: '', '': '' }));
   for (const name of names) known.set(wordKey(name), name);
-  const given = new Map(allAbout(answers, 'checkpoint').map(({ of, is }) => [wordKey(of), is]));
+  const given = new Map(allAbout(sheet.answers, 'checkpoint').map((a) => [wordKey(a.of), a.is]));
   /** @type {(label: string, list: string, name: string) => import('./problems.js').Choice} */
   const madeAt = (label, of, is) => choice(label, { about: 'checkpoint', of, is });
 
-  /**
-   * @param {string} list
-   * @param {boolean} isHeader The file names no list, so the column stands for it.
-   */
-  function checkpointOf(list, isHeader) {
-    const key = wordKey(list);
-    const answer = given.get(key);
+  /** @param {boolean} isHeader The file names no list, so the column stands for it. */
+  const checkpointOf = (isHeader) => (/** @type {string} */ list) => {
+    const answer = given.get(wordKey(list));
     const place = known.get(wordKey(answer ?? list));
     if (place !== undefined) return place;
-    const isMain = isHeader ? isOwnExport || names.length === 0 : hasMain && MAIN_LIST.test(key);
+    const isMain = isHeader
+      ? sheet.isOwnExport || names.length === 0
+      : hasMain && MAIN_LIST.test(wordKey(list));
     if (isMain && answer === undefined) return '';
 
     const fault = answer === undefined ? '' : `The event has no checkpoint ${quote(answer)}. `;
-    return new Problem(
-      `${fault}Where were the check-ins ${isHeader ? 'under' : 'of the list'} ${quote(list)} made?`,
-      [
-        madeAt("At the event's main way in", list, MAIN),
-        ...names.map((name) => madeAt(`At the checkpoint ${quote(name)}`, list, name)),
-        madeAt('Somewhere else, such as a wristband desk, so the tickets are unused', list, NONE),
-      ],
-    );
-  }
-  /** @type {Map<string, ReturnType<typeof checkpointOf>>} */
-  const places = new Map();
+    const which = `${isHeader ? 'under' : 'of the list'} ${quote(list)}`;
+    return new Problem(`${fault}Where were the check-ins ${which} made?`, [
+      madeAt("At the event's main way in", list, MAIN),
+      ...names.map((name) => madeAt(`At the checkpoint ${quote(name)}`, list, name)),
+      madeAt('Somewhere else, such as a wristband desk, so the tickets are unused', list, NONE),
+    ]);
+  };
+  const [ofList, ofHeader] = [remembering(checkpointOf(false)), remembering(checkpointOf(true))];
 
   /** @param {string} list */
-  const whichDay = (list) =>
-    new Problem(
-      `The event counts each day apart, and check-ins under ${quote(list)} have no clear day.`,
-      [
-        ...names.map((name) => madeAt(`They are today's, at ${quote(name)}`, list, name)),
-        madeAt("They are today's, at the main way in", list, MAIN),
-        madeAt("They are an earlier day's", list, NONE),
-      ],
-    );
+  function whichDay(list) {
+    const text = `The event counts each day apart, and check-ins under ${quote(list)} have no clear day.`;
+    return new Problem(text, [
+      ...names.map((name) => madeAt(`They are today's, at ${quote(name)}`, list, name)),
+      madeAt("They are today's, at the main way in", list, MAIN),
+      madeAt("They are an earlier day's", list, NONE),
+    ]);
+  }
 
   /** @param {CheckIn['at']} at */
-  function dayOf(at) {
-    if (!event.daily) return undefined;
-    const { from, to } = dayAround(at === 'undated' ? now : Math.min(at, now), event.timezone);
-    return { from, to };
-  }
+  const dayOf = (at) =>
+    event.daily ? dayAround(at === 'undated' ? now : Math.min(at, now), event.timezone) : undefined;
 
   return (row, readings) => {
     /** @type {CheckIn[]} */
     const checkIns = [];
-    const isDated = readings.some(
-      (marks) => Array.isArray(marks) && marks.some(({ at }) => at !== 'undated'),
-    );
+    const isDated = readings.some((r) => Array.isArray(r) && r.some(({ at }) => at !== 'undated'));
     for (const [index, reading] of readings.entries()) {
       if (reading !== 'checkedIn' && !Array.isArray(reading)) continue;
       const column = columns[index];
       /** @type {Mark[]} */
       const marks = reading === 'checkedIn' ? [{ at: 'undated' }] : reading;
-      for (const { at, people, list: inCell } of marks.filter((mark) => mark.people !== 0)) {
+      for (const { at, people, list: inCell } of marks) {
+        const hasNoDay = event.daily && at === 'undated';
+        if (people === 0 || (hasNoDay && isDated)) continue;
         const list = inCell || (mapping.checkInList[0] && textAt(row, mapping.checkInList[0]));
         const name = list || column.header;
-        if (!places.has(name)) places.set(name, checkpointOf(name, !list));
-        const hasNoDay = event.daily && at === 'undated';
-        if (hasNoDay && isDated) continue;
         const checkpoint =
-          hasNoDay && !given.has(wordKey(name)) ? whichDay(name) : places.get(name);
+          hasNoDay && !given.has(wordKey(name)) ? whichDay(name) : (list ? ofList : ofHeader)(name);
         if (checkpoint instanceof Problem)
           problems.add(checkpoint, row.number, textAt(row, column));
-        else if (typeof checkpoint === 'string')
-          checkIns.push({ checkpoint, at, people, day: dayOf(at) });
+        else if (checkpoint !== null) checkIns.push({ checkpoint, at, people, day: dayOf(at) });
       }
     }
     return oneForEachCheckpoint(checkIns);

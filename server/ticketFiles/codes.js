@@ -1,5 +1,3 @@
-import { Problem } from './problems.js';
-
 const SPREADSHEET_DIGITS = 15;
 
 /** What spreadsheets make of a code that they take for a number, a date or a formula. */
@@ -14,11 +12,10 @@ const DESTROYED_FORMS = [
 ];
 const TEXT_FORMULA = /^="([^"]*)"$/;
 
-export const DESTROYED = new Problem(
+export const DESTROYED =
   'A spreadsheet has turned these codes into numbers, dates or errors, and they cannot be ' +
-    'recovered. Download the list again and import it without saving it from a spreadsheet, ' +
-    'or open it with the code column as Text. If a code really reads so, write it as ="code".',
-);
+  'recovered. Download the list again and import it without saving it from a spreadsheet, ' +
+  'or open it with the code column as Text. If a code really reads so, write it as ="code".';
 
 /** @param {string} text */
 export const looksDestroyed = (text) => DESTROYED_FORMS.some((form) => form.test(text));
@@ -34,7 +31,6 @@ export const unwrapFormula = (text) => TEXT_FORMULA.exec(text)?.[1];
  * Spreadsheets turn every digit past the fifteenth into 0. One such code may be chance, but not
  * all the long codes of a list.
  * @param {string[]} texts
- * @returns {Set<string>}
  */
 export function findRounded(texts) {
   const long = texts.filter((text) => text.length > SPREADSHEET_DIGITS && /^\d+$/.test(text));

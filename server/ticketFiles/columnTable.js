@@ -7,15 +7,16 @@ import { createRequire } from 'node:module';
 import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
 import { asColumn, FIELDS, USES } from './answers.js';
-import { MEANING_HINT, statusOptions } from './cellWords.js';
 import { dateReader, isDuring, mentionedDates, ZONE_SPREAD } from './dates.js';
-import { sampleOf, textAt } from './headers.js';
-import { choice, Problem } from './problems.js';
-import { answerOf, isRefusal, standingOf } from './statuses.js';
+import { sampleOf, textAt, textsOf } from './headers.js';
+import { choice } from './problems.js';
+import { statusOptions } from './statuses.js';
+import { answerOf, isBlank, REFUSALS, standingOf } from './vocabulary.js';
 
-/** @import {Use} from './answers.js' */
+/** @import {TableColumn, Use} from './answers.js' */
 /** @import {Column} from './headers.js' */
-/** @import {Sheet} from './ticketRow.js' */
+/** @import {Sheet} from './readTicketFile.js' */
+/** @typedef {ReturnType<typeof survey>} Survey */
 
 const FEW = 12;
 const SAMPLE_SIZE = 200;
@@ -46,6 +47,7 @@ const NAME_PART_HEADER =
 const BUYER_HEADER = /book|buyer|order|billing/i;
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/i;
 const GROUP_HEADER = /\b(class|grade|tutor|teacher|year group|klasse?|classe|clase|turma)\b/i;
+const TYPE_HEADER = /\b(produ[ck]t|produit|produto|tarif)/i;
 const NO_HEADCOUNT = /\b(id|age|year|row|room|paid|price|amount|fee)\b|^(#|no\.?)$/i;
 const COMPANIONS_HEADER = /guest|plus|extra|additional|bring/i;
 const ATTENDING_HEADER = /\b(attend|com(e|ing)\b|join|make it)/i;
@@ -54,26 +56,17 @@ const NOTE_HEADER = /access|needs|diet|allerg|wheelchair|note|comment/i;
 /** @type {Set<string> | undefined} */
 let englishWords;
 
-/** @param {string} text */
-const isSeveral = (text) => parseInt(text) > 1;
-/** @param {string[]} texts */
-const areHeadcounts = (texts) =>
-  texts.some(isSeveral) && texts.every((text) => SMALL_NUMBER.test(text));
+/** @type {<T>(items: T[], fits: (item: T) => unknown) => boolean} */
+const areMost = (items, fits) => items.filter(fits).length * 2 > items.length;
 
 /** @param {string} header */
 const wordsOf = (header) =>
-  header
-    .replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ')
-    .toLowerCase()
-    .match(/\p{L}+/gu) ?? [];
+  (header.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ').match(/\p{L}+/gu) ?? []).join(' ').toLowerCase();
 
-/**
- * Short words count for nothing: they are abbreviations, or are in many languages.
- * @param {Column} column
- */
+/** @param {Column} column Short words count for nothing: they are abbreviations, or in many languages. */
 function isForeign({ header, role }) {
-  const words = wordsOf(header).filter((word) => word.length > 3 || /[^a-z]/.test(word));
-  if (role || words.length === 0) return false;
+  const words = wordsOf(header).match(/\S{4,}|\S*[^a-z ]\S*/g);
+  if (role || !words) return false;
   englishWords ??= new Set(
     ['english', 'american', 'british'].flatMap((dialect) =>
       [10, 20, 35, 40, 50].flatMap((level) =>
@@ -81,230 +74,167 @@ function isForeign({ header, role }) {
       ),
     ),
   ).add('attendee');
-  return words.filter((word) => englishWords?.has(word)).length < words.length / 2;
+  return areMost(words, (word) => !englishWords?.has(word));
 }
 
 /**
  * Whether a column has the time at which a form was sent. No entry slot is exact to the second.
- * @param {Column} column
- * @param {import('./headers.js').Row[]} rows
+ * @type {(column: Column, rows: import('./headers.js').Row[]) => boolean}
  */
 export const isTimestamp = (column, rows) =>
   column.role === 'timestamp' ||
   (sampleOf(rows, column, FEW).some((text) => TO_THE_SECOND.test(text)) &&
     rows.every((row) => /\d:\d\d/.test(textAt(row, column))));
 
-/** @type {(column: Column, texts: string[]) => boolean} */
-function isContact({ role, header }, texts) {
-  const areMost = (/** @type {(text: string) => boolean} */ fits) =>
-    texts.filter(fits).length * 2 > texts.length;
-  return (
-    role === 'contact' ||
-    areMost((text) => !withoutAddresses(text) || PHONE_NUMBER.test(text)) ||
-    (PHONE_HEADER.test(header) && areMost((text) => /(\d\D{0,2}){3}/.test(text)))
-  );
-}
-
 /**
+ * An unread column, with what its cells show.
+ * @param {Column} column
  * @param {Sheet} sheet
- * @param {Column[]} mayHaveNames If no names were found.
- * @returns {import('./answers.js').TableColumn[]} The columns that have any cell.
  */
-export function columnTable(sheet, mayHaveNames) {
-  const { rows, mapping, problems, columns, event, isGuestList } = sheet;
+function survey(column, { rows, columns, event }) {
+  const all = textsOf(rows, column);
+  const filled = all.filter(Boolean);
+  const isFew = filled.length <= FEW;
+  const texts = filled.slice(0, SAMPLE_SIZE).filter((text) => !isBlank(text));
+  const refuses = (/** @type {string} */ text) =>
+    (REFUSING_TEXT.test(text) && !text.includes('@') && !isBlank(text)) ||
+    (isFew && [...REFUSALS, 'checkedIn'].includes(standingOf(text) ?? ''));
   const readDate = dateReader(event.timezone);
-  /** @type {boolean | undefined} */
-  let isForeignSheet;
-  // "Stand" is a German word too.
-  const cannotRead = (/** @type {Column} */ column) =>
-    !column.role &&
-    (isForeign(column) ||
-      (isForeignSheet ??= columns.filter(isForeign).length > columns.length / 2));
-
-  const named = mayHaveNames.filter(({ header }) => NAME_HEADER.test(header));
-  const first =
-    named.find(({ header }) => !BUYER_HEADER.test(header)) ?? named[0] ?? mayHaveNames[0];
-  const names = [
-    first,
-    named.find(({ index, header }) => index === first.index + 1 && NAME_PART_HEADER.test(header)),
-  ];
-
-  /**
-   * @param {Column} column An unread one.
-   * @returns {Use | undefined} Undefined if it needs no answer.
-   */
-  function proposalFor(column) {
-    const cells = survey(rows, column);
-    const { texts, refusing } = cells;
-    if (texts.length === 0) return undefined;
-    const dates = texts
-      .map((text) => mentionedDates(text, readDate))
-      .filter((moments) => moments.length > 0);
-    const isDate = mayGiveDate(column, cells, dates, sheet, cannotRead);
-    const isStatus =
-      refusing.length > 0 || mayGiveStatus(column, cells, dates.length > 0, cannotRead);
-    const isParty = mayGiveParty(column, cells, sheet, cannotRead);
-    const isAsked = isGuestList
-      ? refusing.length > 0 || !(isContact(column, texts) || isTimestamp(column, rows))
-      : isDate || isStatus || isParty;
-    if (!isAsked && !mayHaveNames.includes(column)) return undefined;
-
-    const { header, role } = column;
-    const areNumbers = texts.filter((text) => SMALL_NUMBER.test(text)).length * 2 > texts.length;
-    const areSeats = (isParty && role) || (isGuestList && areNumbers && !NO_HEADCOUNT.test(header));
-    const areOthers =
-      role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header));
-    const isDay = (/** @type {string} */ text) =>
-      WEEKDAY.test(text) || mentionedDates(text, readDate).some((at) => isDuring(at, event));
-    /** @type {[fits: unknown, use: Use][]} */
-    const guesses = [
-      [names.includes(column), 'holderName'],
-      [!isAsked, 'nothing'],
-      [GROUP_HEADER.test(header), 'slipGroup'],
-      [areSeats, areOthers ? 'companions' : 'partySize'],
-      [isDate || (cells.isFew && texts.every(isDay)), 'date'],
-      [isParty || (dates.length > 0 && !cells.hasBlanks), 'nothing'],
-      [NOTE_HEADER.test(header) && refusing.length === 0, 'note'],
-      [isStatus || ATTENDING_HEADER.test(header), 'status'],
-    ];
-    const use = guesses.find(([fits]) => fits)?.[1] ?? 'nothing';
-    if (isAsked) problems.ask(question(column, cells, dates.length > 0, use));
-    return use;
-  }
-
-  return columns.flatMap((column) => {
-    const cells = sampleOf(rows, column, 3);
-    const isIn = (/** @type {(Column | Column[])[]} */ some) =>
-      some.flat().some(({ index }) => index === column.index);
-    const proposal = isIn(mapping.unread) ? proposalFor(column) : undefined;
-    const use = proposal ?? FIELDS.find((field) => isIn(mapping[field])) ?? 'nothing';
-    return cells.length > 0 ? { header: column.header, cells, use, isOpen: Boolean(proposal) } : [];
-  });
-}
-
-/**
- * @param {Column} column
- * @param {Survey} cells
- * @param {Sheet} sheet
- * @param {(column: Column) => boolean} cannotRead
- */
-function mayGiveParty(column, { texts }, { mapping }, cannotRead) {
-  if (mapping.partySize.length + mapping.companions.length > 0) return false;
-  if (column.role === 'companions') return texts.some((text) => answerOf(text) !== false);
-  if (column.role === 'quantity') return texts.some(isSeveral);
-  const isId = wordsOf(column.header).some((word) => word === 'id');
-  return !isId && areHeadcounts(texts) && cannotRead(column);
-}
-
-/**
- * @param {import('./headers.js').Row[]} rows
- * @param {Column} column
- */
-function survey(rows, column) {
-  /** @type {Set<string>} */
-  const texts = new Set();
-  /** @type {Set<string>} */
-  const refusing = new Set();
-  let hasBlanks = false;
-  for (const row of rows) {
-    const text = textAt(row, column);
-    if (!text) hasBlanks = true;
-    else if (texts.size === SAMPLE_SIZE || !texts.has(text)) {
-      if (texts.size < SAMPLE_SIZE) texts.add(text);
-      if (refusing.size < FEW && REFUSING_TEXT.test(text) && !text.includes('@'))
-        refusing.add(text);
-    }
-  }
-  const isFew = texts.size <= FEW;
-  for (const text of isFew ? texts : []) {
-    if (isRefusal(standingOf(text)) || standingOf(text) === 'checkedIn') refusing.add(text);
-  }
-  const stated = [...texts].filter((text) => standingOf(text) !== 'unstated');
   return {
-    texts: stated,
-    refusing: [...refusing].filter((text) => standingOf(text) !== 'unstated'),
-    hasBlanks: hasBlanks || stated.length < texts.size,
-    isFew,
+    ...{ ...column, words: wordsOf(column.header), texts, isFew },
+    hasBlanks: all.includes('') || texts.length < Math.min(filled.length, SAMPLE_SIZE),
+    refusing: filled.filter(refuses).slice(0, FEW),
+    dates: texts.map((text) => mentionedDates(text, readDate)).filter((moments) => moments[0]),
+    isDay: (/** @type {string} */ text) =>
+      WEEKDAY.test(text) || mentionedDates(text, readDate).some((at) => isDuring(at, event)),
+    // Among foreign headers, "Stand" is no English word.
+    isUnreadable: () => !column.role && (isForeign(column) || areMost(columns, isForeign)),
   };
 }
 
-/** @typedef {ReturnType<typeof survey>} Survey */
+/** @param {Survey} column */
+const isContact = ({ role, header, texts }) =>
+  role === 'contact' ||
+  areMost(texts, (text) => !withoutAddresses(text) || PHONE_NUMBER.test(text)) ||
+  (PHONE_HEADER.test(header) && areMost(texts, (text) => /(\d\D{0,2}){3}/.test(text)));
 
-/**
- * @param {Column} column
- * @param {Survey} cells
- * @param {boolean} hasDates
- * @param {(column: Column) => boolean} cannotRead
- */
-function mayGiveStatus(column, { texts, hasBlanks, isFew }, hasDates, cannotRead) {
-  const areValid = texts.every((text) => standingOf(text) === 'valid');
-  if (
-    ['other', 'contact', 'timestamp', 'event'].includes(column.role ?? '') ||
-    (areValid && !hasBlanks)
-  )
-    return false;
-  const header = wordsOf(column.header).join(' ');
-  const areNumbers = texts.every((text) => /\d/.test(text) && !/^[01]$/.test(text));
-  if (STATUS_HEADER.test(header) && !NOT_ABOUT_STATUS.test(header)) {
-    if (texts.every((text) => /^\D*0[.,]0+\D*$/.test(text))) return false;
-    const areAmounts = texts.some((text) => /\d/.test(text) && answerOf(text) === undefined);
-    return !(AMOUNT_HEADER.test(header) && areAmounts && !(hasDates && hasBlanks));
-  }
-  if (hasDates) return (hasBlanks || texts.length === 1) && cannotRead(column);
-  if (areNumbers && texts.length === 1 && !hasBlanks) return false;
-  const isWord = (/** @type {string} */ text) =>
-    text.length <= LONGEST_WORD && !IDENTIFIER.test(text);
-  const areTimes = hasBlanks && texts.every((text) => /\d:\d\d/.test(text));
-  return (areTimes || (isFew && texts.some(isWord))) && cannotRead(column);
+/** @type {(column: Survey, sheet: Sheet) => boolean} */
+function mayGiveParty({ role, words, texts, isUnreadable }, { mapping }) {
+  if (mapping.partySize.length + mapping.companions.length > 0) return false;
+  if (role === 'companions') return texts.some((text) => answerOf(text) !== false);
+  const hasSeveral = texts.some((text) => parseInt(text) > 1);
+  if (role === 'quantity' || !hasSeveral) return hasSeveral;
+  return !/\bid\b/.test(words) && texts.every((text) => SMALL_NUMBER.test(text)) && isUnreadable();
 }
 
-/**
- * @param {Column} column
- * @param {Survey} cells
- * @param {import('./dates.js').Moment[][]} dates
- * @param {Sheet} sheet
- * @param {(column: Column) => boolean} cannotRead
- */
-function mayGiveDate(column, { isFew }, dates, { event, now }, cannotRead) {
+/** @type {(column: Survey, sheet: Sheet) => boolean} An order of three may say 3 in each of its three rows. */
+const countsOrders = (column, { rows }) =>
+  column.texts.every(
+    (text) => rows.filter((row) => textAt(row, column) === text).length % parseInt(text) === 0,
+  );
+
+/** @param {Survey} column */
+function mayGiveStatus({ role = '', words, texts, dates, hasBlanks, isFew, isUnreadable }) {
+  if (['other', 'contact', 'timestamp', 'event'].includes(role)) return false;
+  if (!hasBlanks && texts.every((text) => standingOf(text) === 'valid')) return false;
+  if (STATUS_HEADER.test(words) && !NOT_ABOUT_STATUS.test(words)) {
+    if (texts.every((text) => /^\D*0[.,]0+\D*$/.test(text))) return false;
+    const areAmounts = texts.some((text) => /\d/.test(text) && answerOf(text) === undefined);
+    return !(AMOUNT_HEADER.test(words) && areAmounts && !(dates.length > 0 && hasBlanks));
+  }
+  if (dates.length > 0) return (hasBlanks || texts.length === 1) && isUnreadable();
+  if (texts.length === 1 && !hasBlanks && /^(?![01]$).*\d/s.test(texts[0])) return false;
+  const hasWords = texts.some((text) => text.length <= LONGEST_WORD && !IDENTIFIER.test(text));
+  const areTimes = hasBlanks && texts.every((text) => /\d:\d\d/.test(text));
+  return (areTimes || (isFew && hasWords)) && isUnreadable();
+}
+
+/** @type {(column: Survey, sheet: Sheet) => boolean} */
+function mayGiveDate({ words, dates, isFew, isUnreadable }, { event, now }) {
   const outside = dates.filter((moments) => !moments.some((moment) => isDuring(moment, event)));
   const isAhead = outside.some((moments) => moments.every(({ at }) => at > now + ZONE_SPREAD));
   const isSeries = isFew && dates.length > 1 && outside.length < dates.length;
   if (!isAhead && !isSeries) return false;
-  const header = wordsOf(column.header).join(' ');
-  return (DATE_HEADER.test(header) && !NOT_A_TICKET_DATE.test(header)) || cannotRead(column);
+  return (DATE_HEADER.test(words) && !NOT_A_TICKET_DATE.test(words)) || isUnreadable();
+}
+
+/**
+ * Proposes a use for an unread column, and asks about it. Undefined is for one that needs no answer.
+ * @type {(column: Survey, sheet: Sheet, isName: boolean) => Use | undefined}
+ */
+function propose(column, sheet, isName) {
+  const { header, role, texts, refusing, dates, hasBlanks, isFew } = column;
+  const [isDate, isParty] = [mayGiveDate(column, sheet), mayGiveParty(column, sheet)];
+  const isStatus = refusing.length > 0 || mayGiveStatus(column);
+  const isAsked = sheet.isGuestList
+    ? refusing.length > 0 || !(isContact(column) || isTimestamp(column, sheet.rows))
+    : isDate || isStatus || isParty;
+  if (!isAsked) return isName ? 'holderName' : undefined;
+
+  const areCounts = areMost(texts, (text) => SMALL_NUMBER.test(text)) && !NO_HEADCOUNT.test(header);
+  const areOthers =
+    role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header));
+  /** @type {[fits: unknown, use: Use][]} */
+  const guesses = [
+    [isName, 'holderName'],
+    [GROUP_HEADER.test(header), 'slipGroup'],
+    [TYPE_HEADER.test(header) && !isParty && !sheet.mapping.ticketType[0], 'ticketType'],
+    [isParty && !sheet.isGuestList && countsOrders(column, sheet), 'nothing'],
+    [(isParty && role) || (sheet.isGuestList && areCounts), areOthers ? 'companions' : 'partySize'],
+    [isDate || (isFew && texts.every(column.isDay)), 'date'],
+    [isParty || (dates.length > 0 && !hasBlanks), 'nothing'],
+    [NOTE_HEADER.test(header) && refusing.length === 0, 'note'],
+    [isStatus || ATTENDING_HEADER.test(header), 'status'],
+  ];
+  const use = guesses.find(([fits]) => fits)?.[1] ?? 'nothing';
+  askAboutUse(column, use, sheet);
+  return use;
 }
 
 /**
  * For the command's refusal: the proposal, and each other use that the column's cells allow.
- * @param {Column} column
- * @param {Survey} cells
- * @param {boolean} hasDates
- * @param {Use} proposal
+ * @type {(column: Survey, proposal: Use, sheet: Sheet) => void}
  */
-function question(column, { texts, refusing, hasBlanks, isFew }, hasDates, proposal) {
-  const { header } = column;
+function askAboutUse(column, proposal, { problems }) {
+  const { header, texts, refusing, hasBlanks, isFew } = column;
+  const hasDates = column.dates.length > 0;
+  const uses = new Set([proposal]);
+  if (texts.some((text) => SMALL_NUMBER.test(text))) uses.add('partySize').add('companions');
+  if (hasDates) uses.add('date').add('validFrom').add('validUntil');
+  if (hasDates || texts.some((t) => answerOf(t) || /\d:\d\d/.test(t))) uses.add('checkedInAt');
   const shown = [...new Set([...refusing, ...texts])];
-  const areCounts = texts.some((text) => SMALL_NUMBER.test(text));
-  const areMarks = hasDates || texts.some((text) => answerOf(text) || /\d:\d\d/.test(text));
-  /** @type {Use[]} */
-  const others = [
-    ...(areCounts ? /** @type {const} */ (['partySize', 'companions']) : []),
-    ...(hasDates ? /** @type {const} */ (['date', 'validFrom', 'validUntil']) : []),
-    ...(areMarks ? /** @type {const} */ (['checkedInAt']) : []),
-  ];
-  const uses = new Set([proposal, ...others]).add('status').add('note').add('nothing');
-  const words = [
-    ...(isFew || hasDates ? shown : refusing).filter((text) => !standingOf(text)),
-    ...(hasBlanks ? [''] : []),
-  ];
-  const more =
-    words.length > 0 && (proposal === 'status' || hasDates)
-      ? `${statusOptions(column, words)}\n    ${MEANING_HINT}`
-      : '';
-  const choices = [...uses].map((use) => ({
+  const words = (isFew || hasDates ? shown : refusing).filter((text) => !standingOf(text));
+  if (hasBlanks) words.push('');
+  const needsWords = words.length > 0 && (proposal === 'status' || hasDates);
+  const choices = [...uses.add('status').add('note').add('nothing')].map((use) => ({
     ...choice(USES[use], asColumn(use, header)),
-    more: use === 'status' ? more : '',
+    more: use === 'status' && needsWords ? statusOptions(column, words) : '',
   }));
-  const holds = `${quote(header)} holds ${listSome(shown, quote, 4)}${hasBlanks ? ', or nothing' : ''}.`;
-  return new Problem(`${holds} What does it give?`, choices, { isInTable: true });
+  const holds = `${listSome(shown, quote, 4)}${hasBlanks ? ', or nothing' : ''}`;
+  problems.ask(`${quote(header)} holds ${holds}. What does it give?`, choices, { isInTable: true });
+}
+
+/**
+ * The columns that have any cell. `mayHaveNames` is for a file in which no names were found.
+ * @type {(sheet: Sheet, mayHaveNames: Column[]) => TableColumn[]}
+ */
+export function columnTable(sheet, mayHaveNames) {
+  const { rows, mapping, columns } = sheet;
+  const named = mayHaveNames.filter(({ header }) => NAME_HEADER.test(header));
+  const [first] = [...named.filter((c) => !BUYER_HEADER.test(c.header)), ...named, ...mayHaveNames];
+  const second = named.find((c) => c.index === first.index + 1 && NAME_PART_HEADER.test(c.header));
+
+  return columns.flatMap((column) => {
+    const cells = sampleOf(rows, column, 3);
+    if (cells.length === 0) return [];
+    const isIn = (/** @type {(Column | Column[])[]} */ some) =>
+      some.flat().some(({ index }) => index === column.index);
+    const unread = isIn(mapping.unread) ? survey(column, sheet) : undefined;
+    const proposal = unread?.texts.length
+      ? (propose(unread, sheet, column === first || column === second) ??
+        (isIn(mayHaveNames) ? 'nothing' : undefined))
+      : undefined;
+    const use = proposal ?? FIELDS.find((field) => isIn(mapping[field])) ?? 'nothing';
+    return { header: column.header, cells, use, isOpen: Boolean(proposal) };
+  });
 }

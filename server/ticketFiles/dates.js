@@ -1,4 +1,5 @@
 import { DateTime, Info } from 'luxon';
+import { remembering } from './vocabulary.js';
 
 /**
  * @typedef {object} Moment
@@ -8,9 +9,8 @@ import { DateTime, Info } from 'luxon';
  * @property {boolean} hasTime
  * @property {'dmy' | 'mdy'} [order] For a date such as 03/04/2027, the order that gives it.
  */
-/** @typedef {{midnight: number, order?: Moment['order']}} Day Its midnight is in UTC. */
 
-export const HOUR = 60 * 60 * 1000;
+const HOUR = 60 * 60 * 1000;
 const DAY = 24 * HOUR;
 /** No two clocks on Earth differ by more. */
 export const ZONE_SPREAD = 26 * HOUR;
@@ -36,22 +36,11 @@ const PARTS =
   /^(?<day>.+?)(?:(?<joint>T|,? (?:at |- )?)(?<clock>\d\d?(?:[:.h]\d[\d:.]*|(?= ?[ap]\.?m))(?: ?[ap]\.?m\.?)?)(?<zone> ?[A-Z+-].*)?)?$/i;
 const LONGEST_DATE_TEXT = 200;
 
-/**
- * @template T
- * @param {(text: string) => T} read
- * @returns {(text: string) => T}
- */
-function remembering(read) {
-  const known = new Map();
-  return (text) => (known.has(text) ? known : known.set(text, read(text))).get(text);
-}
+const parserOf = remembering((/** @type {string} */ format) =>
+  DateTime.buildFormatParser(format, WALL),
+);
 
-const parserOf = remembering((format) => DateTime.buildFormatParser(format, WALL));
-
-/**
- * @param {string} text
- * @param {string[]} formats
- */
+/** @type {(text: string, formats: string[]) => DateTime | undefined} */
 function parseWhole(text, formats) {
   for (const format of formats) {
     const time = DateTime.fromFormatParser(text, parserOf(format), WALL);
@@ -59,10 +48,7 @@ function parseWhole(text, formats) {
   }
 }
 
-/**
- * @param {string} text
- * @returns {Day[]}
- */
+/** @type {(text: string) => {midnight: number, order?: Moment['order']}[]} Midnights are in UTC. */
 function daysOf(text) {
   const bare = text.replace(/(?<=\d)(st|nd|rd|th)\b|(?<=[a-z])\.|,|(?<=sep)t\b/gi, '');
   const days = DAY_FORMATS.flatMap(([order, formats]) => {
@@ -72,10 +58,7 @@ function daysOf(text) {
   return days[1] && days[0].midnight === days[1].midnight ? [{ midnight: days[0].midnight }] : days;
 }
 
-/**
- * @param {string} text
- * @returns {number | undefined} Milliseconds since midnight.
- */
+/** @type {(text: string) => number | undefined} Milliseconds since midnight. */
 function clockOf(text) {
   const bare = text.replace(/ ?([ap])\.?m\.?$/i, '$1m');
   const time = parseWhole(bare, CLOCK_FORMATS);
@@ -111,7 +94,7 @@ export function dateReader(timezone) {
   const [readDays, readClock] = [remembering(daysOf), remembering(clockOf)];
   const readOffset = remembering(offsetOf);
   // Asking the zone is slow, and clocks change on the half hour.
-  const slotOf = (/** @type {number} */ time) => String(time - (time % (HOUR / 2)));
+  const slotOf = (/** @type {number} */ time) => time - (time % (HOUR / 2));
   const offsetIn = remembering((slot) => zone.offset(Number(slot)) * 60_000);
   const namesIn = remembering((slot) =>
     ['en-US', 'en-GB', 'en-AU'].map((locale) =>

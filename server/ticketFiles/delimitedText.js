@@ -5,29 +5,19 @@ import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { Refusal } from '../refusal.js';
 import { count, quote } from '../wording.js';
+import { settingOf } from './answers.js';
 import { findHeader } from './headers.js';
-import {
-  HEADER_SEARCH_ROWS,
-  MAX_CELLS,
-  MAX_COLUMNS,
-  MAX_ROW_LENGTH,
-  MAX_ROWS,
-  needMemory,
-  ROW_COST,
-  tooManyCells,
-  tooManyRows,
-  tooWide,
-} from './limits.js';
+import * as limits from './limits.js';
 
 /** @import {Row} from './headers.js' */
 
 const DELIMITERS = [',', ';', '\t', '|', ', ', '; '];
 const HAS_CONTENT = /[^\s,;|]/;
 /** A spreadsheet may pad a list with empty rows, and some programs double every line break. */
-const MAX_ROWS_WITH_EMPTY = 3 * MAX_ROWS;
+const MAX_ROWS_WITH_EMPTY = 3 * limits.MAX_ROWS;
 /** A spreadsheet pads each row out to its last formatted column, which may be the 16,384th. */
 const PADDING = new RegExp(
-  [...',;\t'].map((mark) => `${mark}(?<!${mark}{2})${mark}{${MAX_COLUMNS},}`).join('|'),
+  [...',;\t'].map((mark) => `${mark}(?<!${mark}{2})${mark}{${limits.MAX_COLUMNS},}`).join('|'),
   'g',
 );
 const SAMPLE_LENGTH = 100_000;
@@ -45,18 +35,17 @@ const ENCODINGS = [
 
 /**
  * @param {Buffer} bytes
- * @param {import('./readTable.js').ReadOptions} options
+ * @param {import('./readTable.js').ReadOptions} clues
  * @returns {Promise<import('./readTable.js').Table | null>} Null when the bytes are not text.
  */
-export async function readDelimitedText(bytes, { encoding: namedEncoding, ...clues }) {
+export async function readDelimitedText(bytes, clues) {
   const encoding =
-    namedEncoding ?? chardet.detect(tellingPart(bytes), { includeEncodings: ENCODINGS }).encoding;
+    settingOf(clues.given, 'encoding') ??
+    chardet.detect(tellingPart(bytes), { includeEncodings: ENCODINGS }).encoding;
   if (!encoding) return null;
   if (!iconv.encodingExists(encoding)) {
-    throw new Refusal(
-      'invalid',
-      `${quote(encoding)} is no known encoding. Try one such as windows-1250.`,
-    );
+    const unknown = `${quote(encoding)} is no known encoding. Try one such as windows-1250.`;
+    throw new Refusal('invalid', unknown);
   }
   const [sample = ''] = piecesOf(bytes, encoding);
   const delimiter = chooseDelimiter(sample.slice(0, SAMPLE_LENGTH), clues);
@@ -74,23 +63,18 @@ function* piecesOf(bytes, encoding) {
   let held = '';
   for (let start = 0; start < bytes.length; start += PIECE) {
     const isLast = start + PIECE >= bytes.length;
-    const text =
-      held +
-      decoder.write(bytes.subarray(start, start + PIECE)) +
-      ((isLast && decoder.end()) || '');
+    const piece = decoder.write(bytes.subarray(start, start + PIECE));
+    const text = held + piece + ((isLast && decoder.end()) || '');
     // The next piece may have the rest of a line end.
     held = isLast ? '' : (/\r+$/.exec(text.slice(-2))?.[0] ?? '');
     yield text
       .slice(0, text.length - held.length)
       .replace(/\r\r?\n|\r/g, '\n')
-      .replace(PADDING, (run) => run[0].repeat(MAX_COLUMNS));
+      .replace(PADDING, (run) => run[0].repeat(limits.MAX_COLUMNS));
   }
 }
 
-/**
- * A long list may have its first accent near its end.
- * @param {Buffer} bytes
- */
+/** @param {Buffer} bytes A long list may have its first accent near its end. */
 function tellingPart(bytes) {
   let start = 0;
   while (start < bytes.length && isAscii(bytes.subarray(start, start + SAMPLE_LENGTH))) {
@@ -101,8 +85,7 @@ function tellingPart(bytes) {
 
 /**
  * The one that gives the best header. Counting delimiters is misled by a title or a lone column.
- * @param {string} sample
- * @param {import('./headers.js').Clues} clues
+ * @type {(sample: string, clues: import('./headers.js').Clues) => string}
  */
 function chooseDelimiter(sample, clues) {
   const trials = DELIMITERS.map((delimiter) => {
@@ -122,22 +105,16 @@ function chooseDelimiter(sample, clues) {
   return trials[0].delimiter;
 }
 
-/**
- * @param {string[]} data
- * @param {number} number
- * @returns {Row | undefined} Nothing for an empty row.
- */
+/** @type {(data: string[], number: number) => Row | undefined} Nothing for an empty row. */
 function rowOf(data, number) {
   const cells = data.slice(0, data.findLastIndex((cell) => cell.trim()) + 1);
-  const width = Math.min(data.length, MAX_COLUMNS);
+  const width = Math.min(data.length, limits.MAX_COLUMNS);
   return cells.some((cell) => HAS_CONTENT.test(cell)) ? { number, cells, width } : undefined;
 }
 
 /**
  * Stops at the first row that is past a limit.
- * @param {Iterable<string>} pieces
- * @param {string} delimiter
- * @returns {Promise<Row[]>}
+ * @type {(pieces: Iterable<string>, delimiter: string) => Promise<Row[]>}
  */
 function parseRows(pieces, delimiter) {
   /** @type {Row[]} */
@@ -155,21 +132,25 @@ function parseRows(pieces, delimiter) {
           'Close or remove it. Inside a quoted cell, write it twice ("").',
       );
     }
-    if (number > MAX_ROWS_WITH_EMPTY) throw tooManyRows();
+    if (number > MAX_ROWS_WITH_EMPTY) throw limits.pastLimit('rows');
     if (!row) return;
-    if (row.cells.length > MAX_COLUMNS) throw tooWide(`row ${number}`);
-    if (rows.push(row) > MAX_ROWS + HEADER_SEARCH_ROWS) throw tooManyRows();
-    if ((cells += row.cells.length) > MAX_CELLS) throw tooManyCells();
-    memory += row.cells.reduce((sum, cell) => sum + (cell ? CELL_COST + cell.length : 8), ROW_COST);
-    needMemory(memory);
+    if (row.cells.length > limits.MAX_COLUMNS) throw limits.tooWide(`row ${number}`);
+    if (rows.push(row) > limits.MAX_ROWS + limits.HEADER_SEARCH_ROWS)
+      throw limits.pastLimit('rows');
+    if ((cells += row.cells.length) > limits.MAX_CELLS) throw limits.pastLimit('cells');
+    memory += row.cells.reduce(
+      (sum, cell) => sum + (cell ? CELL_COST + cell.length : 8),
+      limits.ROW_COST,
+    );
+    limits.needMemory(memory);
   }
 
   function* bounded() {
     for (const piece of pieces) {
-      if ((unparsed += piece.length) > MAX_ROW_LENGTH + PIECE) {
+      if ((unparsed += piece.length) > limits.MAX_ROW_LENGTH + PIECE) {
         throw new Refusal(
           'invalid',
-          `Row ${number + 1} is longer than ${count(MAX_ROW_LENGTH, 'character')}. ` +
+          `Row ${number + 1} is longer than ${count(limits.MAX_ROW_LENGTH, 'character')}. ` +
             'It may have a quotation mark (") that is never closed.',
         );
       }
@@ -180,12 +161,7 @@ function parseRows(pieces, delimiter) {
   const stream = Readable.from(bounded(), { highWaterMark: 0 });
   return new Promise((resolve, reject) => {
     stream.on('error', reject);
-    Papa.parse(stream, {
-      ...PARSING,
-      delimiter,
-      step,
-      complete: () => resolve(rows),
-      error: reject,
-    });
+    const complete = () => resolve(rows);
+    Papa.parse(stream, { ...PARSING, delimiter, step, complete, error: reject });
   }).finally(() => stream.destroy());
 }

@@ -1,44 +1,36 @@
 /** Chooses the rows that are this event's tickets, and asks about those that may not be. */
 import { listSome, LONGEST_LIST, quote } from '../wording.js';
 import { addressIndex } from './addresses.js';
-import {
-  allAbout,
-  ANY,
-  asColumn,
-  asOnly,
-  asRow,
-  asValue,
-  headersFor,
-  OTHER_EVENT,
-} from './answers.js';
+import { allAbout, ANY, asColumn, asOnly, asRow, asValue, OTHER_EVENT } from './answers.js';
 import { meaningsUnder } from './cellWords.js';
 import { columnsOf, sampleOf, textAt } from './headers.js';
 import { choice, Problem } from './problems.js';
 import { wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
-/** @import {Sheet} from './ticketRow.js' */
+/** @import {Sheet} from './readTicketFile.js' */
 
 const TOTAL = /^(grand |sub)?totals?(:.*)?$/i;
 const PROSE = /[\d:*©!]|(\S+ ){4}/;
 const LONGEST_FOOTNOTE = 3;
 
+/** @param {Row} row */
+const filledCells = ({ cells }) => cells.filter((cell) => cell.trim());
+
 /**
  * Leaves out totals, lines of prose and repeated headers, which reports and joined files have.
- * @param {Row[]} rows
- * @param {Row} header
- * @param {Column | undefined} codeColumn
- * @param {boolean} makeCodes
+ * @param {Sheet} sheet
  */
-export function withoutRemarks(rows, header, codeColumn, makeCodes) {
-  const key = codeColumn ?? columnsOf(header)[0];
+export function withoutRemarks({ rows, header, mapping, makesCodes }) {
+  const [code] = mapping.code;
+  const key = code ?? columnsOf(header)[0];
   const entries = rows.filter(
     (row) => !TOTAL.test(row.cells[0].trim()) && textAt(row, key) !== key.header,
   );
   const standsAlone = (/** @type {Row} */ { cells }) => header.width > 1 && cells.length === 1;
-  if (!codeColumn) return entries;
-  if (codeColumn.index > 0) return makeCodes ? entries : entries.filter((row) => !standsAlone(row));
-  const hasSpace = (/** @type {Row} */ row) => textAt(row, codeColumn).includes(' ');
+  if (!code) return entries;
+  if (code.index > 0) return makesCodes ? entries : entries.filter((row) => !standsAlone(row));
+  const hasSpace = (/** @type {Row} */ row) => textAt(row, code).includes(' ');
   const codesHaveSpaces = entries.some((row) => hasSpace(row) && !standsAlone(row));
   return codesHaveSpaces ? entries : entries.filter((row) => !(standsAlone(row) && hasSpace(row)));
 }
@@ -63,25 +55,19 @@ export function ofThisEvent(sheet) {
   if (!open && sheet.isGuestList) for (const column of sorting) askAboutNewWords(column, sheet);
   if (!open) return own;
 
-  const { header } = open;
-  const events = eventsUnder(open);
-  const ignored = [...new Set([open, ...mixed])].map((column) =>
-    asColumn('nothing', column.header),
-  );
-  problems.ask(
-    new Problem(`Column ${quote(header)} has ${listSome(events, quote, 4)}. Which is this event?`, [
-      ...events.map((name) => choice(`Only ${quote(name)}`, asOnly(header, name))),
-      choice('Every ticket is for this event', ...ignored),
-    ]),
-  );
+  const [{ header }, events] = [open, eventsUnder(open)];
+  const ignored = [...new Set([open, ...mixed])].map((one) => asColumn('nothing', one.header));
+  problems.ask(`Column ${quote(header)} has ${listSome(events, quote, 4)}. Which is this event?`, [
+    ...events.map((name) => choice(`Only ${quote(name)}`, asOnly(header, name))),
+    choice('Every ticket is for this event', ...ignored),
+  ]);
   return rows;
 }
 
 /**
  * Choosing this event's rows gives the words of that file to other events. A word that turns up
  * later may be this event's in another spelling, and its guest would then be in none.
- * @param {Column} column
- * @param {Sheet} sheet
+ * @type {(column: Column, sheet: Sheet) => void}
  */
 function askAboutNewWords(column, { rows, answers, earlier = [], learnt, problems }) {
   const { header } = column;
@@ -89,31 +75,23 @@ function askAboutNewWords(column, { rows, answers, earlier = [], learnt, problem
   const before = allAbout(earlier, 'only').filter(({ of }) => of === header);
   const others = meaningsUnder(answers, column, (is) => is === OTHER_EVENT);
   const isChosenNow = before.length === 0 || others.has(ANY);
-  const texts = new Map(rows.map((row) => [wordKey(textAt(row, column)), row]));
-  for (const [key, row] of texts) {
-    const text = textAt(row, column);
+  for (const [key, row] of new Map(rows.map((one) => [wordKey(textAt(one, column)), one]))) {
     if (others.has(key) || only.some(({ word }) => wordKey(word) === key)) continue;
-    const elsewhere = asValue(header, text, OTHER_EVENT);
-    if (isChosenNow || before.some(({ word }) => wordKey(word) === key)) learnt.push(elsewhere);
+    const text = textAt(row, column);
+    const no = choice('No, leave them out', asValue(header, text, OTHER_EVENT));
+    if (isChosenNow || before.some(({ word }) => wordKey(word) === key)) learnt.push(...no.answers);
     else {
-      const choices = [
-        choice('Yes', ...only, asOnly(header, text)),
-        choice('No, leave them out', elsewhere),
-      ];
       const question = `Are the rows with ${text ? quote(text) : 'nothing'} under ${quote(header)} for this event?`;
-      problems.add(new Problem(question, choices), row.number, filledCells(row).join(', '));
+      const yes = choice('Yes', ...only, asOnly(header, text));
+      problems.add(new Problem(question, [yes, no]), row.number, filledCells(row).join(', '));
     }
   }
 }
-
-/** @param {Row} row */
-const filledCells = ({ cells }) => cells.filter((cell) => cell.trim());
 
 /**
  * The rows that do not look like the guests around them. With made codes, only that tells a
  * footnote or a heading from a guest.
  * @param {Row[]} rows
- * @returns {Row[]}
  */
 function oddRows(rows) {
   const sizes = rows.map((row) => filledCells(row).length);
@@ -136,27 +114,26 @@ function oddRows(rows) {
   });
 }
 
+/** @type {(row: Row, sheet: Sheet) => boolean} */
+export const hasCode = (row, { mapping }) => mapping.code.some((column) => textAt(row, column));
+
 /**
  * Leaves out the rows that the organizer has said are no guests, and asks about other odd ones.
  * @param {Sheet} sheet
  */
 export function withoutFootnotes(sheet) {
-  const { rows, mapping, answers, makesCodes, problems, rowAnswers, saidOfRow } = sheet;
-  const [codeColumn] = mapping.code;
-  const mayMakeCodes = makesCodes || (!codeColumn && !headersFor(answers, 'code'));
-  const odd = new Set(mayMakeCodes ? oddRows(rows) : []);
+  const { rows, mapping, makesCodes, isGuestList, problems, rowMemory } = sheet;
+  const odd = new Set(makesCodes || (isGuestList && !mapping.code[0]) ? oddRows(rows) : []);
   return rows.filter((row) => {
-    const isOdd = odd.has(row) && !(codeColumn && textAt(row, codeColumn));
-    const answer = saidOfRow(row, isOdd && Boolean(rowAnswers['*=guest']));
+    const isOdd = odd.has(row) && !hasCode(row, sheet);
+    const answer = rowMemory.answerAbout(row, isOdd);
     if (answer || !isOdd) return answer !== 'skip';
-    const text = `Is row ${row.number} a guest? It has only ${listSome(filledCells(row), quote, 3)}.`;
-    problems.ask(
-      new Problem(text, [
-        choice('No, leave it out', asRow(row.number, 'skip')),
-        choice('Yes', asRow(row.number, 'guest')),
-        ...(odd.size > 1 ? [choice('Yes, as is every such row', asRow(ANY, 'guest'))] : []),
-      ]),
-    );
+    const has = listSome(filledCells(row), quote, 3);
+    problems.ask(`Is row ${row.number} a guest? It has only ${has}.`, [
+      choice('No, leave it out', asRow(row.number, 'skip')),
+      choice('Yes', asRow(row.number, 'guest')),
+      ...(odd.size > 1 ? [choice('Yes, as is every such row', asRow(ANY, 'guest'))] : []),
+    ]);
     return false;
   });
 }
@@ -167,83 +144,74 @@ export function withoutFootnotes(sheet) {
  * @param {Sheet} sheet
  * @param {boolean} isForm It has the time at which each row was sent.
  */
-export function askAboutRepeats({ rows, mapping, problems, rowAnswers, saidOfRow }, isForm) {
-  const hasSeats = mapping.partySize.length + mapping.companions.length > 0;
-  if (!isForm && !hasSeats) return;
-  const nameOf = (/** @type {Row} */ row) =>
-    mapping.holderName
-      .flat()
-      .map((column) => textAt(row, column))
-      .join(' ')
-      .trim();
+export function askAboutRepeats(sheet, isForm) {
+  const { holderName, partySize, companions, date, status, note } = sheet.mapping;
+  const hasSeats = partySize.length + companions.length > 0;
+  /** @type {(row: Row, ...columns: Column[][]) => string[]} */
+  const cellsOf = (row, ...columns) => columns.flat().flatMap((one) => textAt(row, one) || []);
+  const nameOf = (/** @type {Row} */ row) => cellsOf(row, ...holderName).join(' ');
   /** @type {Map<string, Row[]>} */
   const bySender = new Map();
-  for (const row of rows) {
+  for (const row of isForm || hasSeats ? sheet.rows : []) {
     const address = row.cells[addressIndex(row)]?.trim().toLowerCase() ?? '';
     const name = wordKey(nameOf(row));
     const sender = isForm && hasSeats && address ? address : `${name}\n${address}`;
     if (name && (isForm || address) && !bySender.get(sender)?.push(row))
       bySender.set(sender, [row]);
   }
-  const needsCode = (/** @type {Row} */ row) => !mapping.code.some((column) => textAt(row, column));
-  const repeats = [...bySender.values()].filter(
-    (same) =>
-      same.length > 1 &&
-      same.filter((row) => needsCode(row) && !saidOfRow(row, Boolean(rowAnswers['*=guest'])))
-        .length > 0,
-  );
-  const shown = [
-    mapping.partySize,
-    mapping.companions,
-    mapping.date,
-    mapping.status,
-    mapping.note,
-  ].flat();
+  const isOpen = (/** @type {Row} */ row) =>
+    !hasCode(row, sheet) && !sheet.rowMemory.answerAbout(row, true);
+  const repeats = [...bySender.values()].filter((same) => same[1] && same.filter(isOpen)[0]);
+
   for (const same of repeats.slice(0, 5 * LONGEST_LIST)) {
-    const keep = (/** @type {Row} */ kept) =>
-      choice(
-        `Keep only row ${kept.number}: ${listSome([nameOf(kept), ...shown.map((column) => textAt(kept, column))].filter(Boolean), quote)}`,
-        ...same.filter((row) => row !== kept).map((row) => asRow(row.number, 'skip')),
-      );
-    const text = `Rows ${listSome(same, ({ number }) => String(number))} may all be from ${quote(nameOf(same[0]))}. Which count?`;
-    problems.ask(
-      new Problem(text, [
-        ...same.slice(-LONGEST_LIST).reverse().map(keep),
-        choice('Each gets its own ticket', ...same.map((row) => asRow(row.number, 'guest'))),
-        ...(repeats.length > 1 ? [choice('So does every such row', asRow(ANY, 'guest'))] : []),
-      ]),
-    );
+    const keep = (/** @type {Row} */ kept) => {
+      const cells = [nameOf(kept), ...cellsOf(kept, partySize, companions, date, status, note)];
+      const skips = same.filter((row) => row !== kept).map((row) => asRow(row.number, 'skip'));
+      return choice(`Keep only row ${kept.number}: ${listSome(cells, quote)}`, ...skips);
+    };
+    const numbers = listSome(same.map(({ number }) => number));
+    sheet.problems.ask(`Rows ${numbers} may all be from ${quote(nameOf(same[0]))}. Which count?`, [
+      ...same.slice(-LONGEST_LIST).reverse().map(keep),
+      choice('Each gets its own ticket', ...same.map((row) => asRow(row.number, 'guest'))),
+      ...(repeats.length > 1 ? [choice('So does every such row', asRow(ANY, 'guest'))] : []),
+    ]);
   }
 }
 
 /**
- * Makes the function that gives the organizer's word on a row. It is remembered by the row's hash,
- * so it holds when the row moves.
- * @param {Pick<Sheet, 'rows' | 'answers' | 'rowAnswers' | 'rowHash' | 'learnt'>} sheet
- * @returns {Sheet['saidOfRow']}
+ * What the organizer says of single rows. "Skip" and "guest" are remembered by a hash of the row's
+ * cells, so they hold when the row moves or the columns are in another order.
+ * @param {{rows: Row[], header: Row, hash: (text: string) => string}
+ *   & Record<'answers' | 'learnt', import('./answers.js').Answer[]>} file
  */
-export function rowMemory({ rows, answers, rowAnswers, rowHash, learnt }) {
+export function rowMemory({ rows, header, hash, answers, learnt }) {
+  const all = allAbout(answers, 'row');
+  const given = new Map(all.map(({ of, is }) => [Number(of), is]));
+  const ofEveryRow = new Set(all.flatMap(({ of, is }) => (of === ANY ? is : [])));
   const known = new Map(allAbout(answers, 'knownRow').map(({ of, is }) => [of, is]));
-  if (known.size + Object.keys(rowAnswers).length === 0) return () => undefined;
-  // Rows that are alike in every cell are told apart by their order.
-  const seen = new Map();
-  const keys = new Map(
-    rows.map((row) => {
-      const hash = rowHash(row);
-      const before = seen.get(hash) ?? 0;
-      seen.set(hash, before + 1);
-      return [row, before ? `${hash}.${before}` : hash];
-    }),
+  const columns = columnsOf(header).sort((a, b) =>
+    wordKey(a.header) < wordKey(b.header) ? -1 : 1,
   );
-  return (row, isGuestUnlessKnown) => {
-    const [of = '', given] = [keys.get(row), rowAnswers[row.number]];
-    const is = given
-      ? given === 'skip'
-        ? given
-        : 'guest'
-      : (known.get(of) ?? (isGuestUnlessKnown ? 'guest' : undefined));
+  const hashOf = (/** @type {Row} */ row) =>
+    hash(columns.flatMap((column) => textAt(row, column) || []).join('\n'));
+
+  // Rows that are alike in every cell are told apart by their order.
+  const [keys, seen] = [new Map(), new Map()];
+  for (const row of known.size + all.length > 0 ? rows : []) {
+    const key = hashOf(row);
+    const before = seen.get(key) ?? 0;
+    seen.set(key, before + 1);
+    keys.set(row, before ? `${key}.${before}` : key);
+  }
+
+  /** @type {(row: Row, isInDoubt: boolean) => string | undefined} `guest` or `skip`. */
+  function answerAbout(row, isInDoubt) {
+    const [of, now] = [keys.get(row), given.get(row.number)];
+    const usual = isInDoubt && ofEveryRow.has('guest') ? 'guest' : undefined;
+    const is = now && now !== 'skip' ? 'guest' : (now ?? known.get(of) ?? usual);
     if (is && is !== known.get(of)) learnt.push({ about: 'knownRow', of, is });
     if (is) known.set(of, is);
     return is;
-  };
+  }
+  return { given, ofEveryRow, hashOf, answerAbout };
 }

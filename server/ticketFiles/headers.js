@@ -9,7 +9,7 @@ import { vocabulary, wordKey } from './vocabulary.js';
  * @typedef {{number: number, cells: string[], width: number}} Row
  */
 /** @typedef {{index: number, header: string, role?: string, named?: boolean}} Column */
-/** @typedef {{given: import('./answers.js').Answer[], knownHashes: Set<string>}} Clues */
+/** @typedef {Pick<import('./readTicketFile.js').Setting, 'given' | 'memory'>} Clues They help to find a header. */
 
 /**
  * English only: under other headers the import asks. An order's number or a row's id is never
@@ -71,20 +71,27 @@ const ROLE_BY_HEADER = vocabulary([
   ['timestamp', 'Timestamp, Completion time, Last modified time, Submitted at, Submission date'],
 ]);
 
-/**
- * @param {Row} row
- * @param {Column} column
- */
+/** @type {Record<string, string>} The columns of this command's export that other files do not have. */
+const OWN_ROLES = {
+  note: 'note',
+  othername: 'otherName',
+  entries: 'entries',
+  reason: 'reason',
+  attention: 'flag',
+};
+const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came'];
+
+/** @type {(row: Row, column: Column) => string} */
 export const textAt = ({ cells }, { index }) => cells[index]?.trim() ?? '';
+
+/** @type {(rows: Row[], column: Column) => string[]} Each different cell of a column. */
+export const textsOf = (rows, column) => [...new Set(rows.map((row) => textAt(row, column)))];
 
 /**
  * The first few different cells of a column that are not empty.
- * @param {Row[]} rows
- * @param {Column} column
- * @param {number} limit
+ * @type {(rows: Row[], column: Column, limit: number) => string[]}
  */
 export function sampleOf(rows, column, limit) {
-  /** @type {Set<string>} */
   const texts = new Set();
   for (const row of rows) {
     const text = textAt(row, column);
@@ -93,28 +100,38 @@ export function sampleOf(rows, column, limit) {
   return [...texts];
 }
 
-/**
- * @param {Row} row
- * @returns {Column[]}
- */
+/** @type {(header: Row) => Column[]} */
 export const columnsOf = ({ cells }) =>
   cells
     .map((cell, index) => ({ index, header: cell.trim(), role: ROLE_BY_HEADER.get(wordKey(cell)) }))
     .filter(({ header }) => header);
 
 /**
- * The same for the same headers, in any order or spelling.
- * @param {Column[]} columns
+ * With those that have no header, as someone may have written "cancelled" beside the list.
+ * @type {(header: Row, rows: Row[], isOwnExport: boolean) => Column[]}
  */
-export function hashOf(columns) {
-  const keys = columns.map(({ header }) => wordKey(header)).sort();
-  return createHash('sha256').update(keys.join('\n')).digest('base64url');
+export function allColumnsOf(header, rows, isOwnExport) {
+  if (isOwnExport) {
+    return columnsOf(header)
+      .filter((column) => !FOR_PEOPLE_ONLY.includes(wordKey(column.header)))
+      .map((column) => ({ ...column, role: OWN_ROLES[wordKey(column.header)] ?? column.role }));
+  }
+  const length = rows.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
+  const unheaded = Array.from({ length }, (_, index) => ({ index, header: `Column ${index + 1}` }))
+    .filter((column) => !textAt(header, column) && rows.some((row) => textAt(row, column)))
+    .map((column) => ({ ...column, role: 'other' }));
+  return [...columnsOf(header), ...unheaded];
 }
 
-/**
- * @param {Column[]} columns
- * @param {string} name
- */
+/** @param {string[]} headers */
+export const keysOf = (headers) =>
+  headers.flatMap((one) => (one.trim() ? wordKey(one) : [])).sort();
+
+/** @param {{cells: string[]}} header It is the same for the same headers, in any order or spelling. */
+export const hashOf = ({ cells }) =>
+  createHash('sha256').update(keysOf(cells).join('\n')).digest('base64url');
+
+/** @type {(columns: Column[], name: string) => Column[]} */
 export function headedBy(columns, name) {
   const exact = columns.filter(({ header }) => header === name);
   const key = wordKey(name);
@@ -123,17 +140,15 @@ export function headedBy(columns, name) {
 
 /**
  * The row that is most like a header. Titles and notes may come before it.
- * @param {Row[]} rows
- * @param {Clues} clues
- * @returns {{row: Row, hasCode: boolean, score: number} | undefined}
+ * @type {(rows: Row[], clues: Clues) => {row: Row, hasCode: boolean, score: number} | undefined}
  */
-export function findHeader(rows, { given, knownHashes }) {
+export function findHeader(rows, { given, memory }) {
   const code = headersFor(given, 'code');
   const wanted = code ?? headersFor(given, 'holderName') ?? [];
   const candidates = rows.slice(0, HEADER_SEARCH_ROWS).map((row) => {
     const columns = columnsOf(row);
     const isSettled =
-      knownHashes.has(hashOf(columns)) || wanted.some((name) => headedBy(columns, name).length > 0);
+      memory.lists.has(hashOf(row)) || wanted.some((name) => headedBy(columns, name).length > 0);
     const hasCode = isSettled || (!code && columns.some(({ role }) => role === 'code'));
     const known = new Set(columns.filter(({ role }) => role).map(({ header }) => header)).size;
     // Headers in an unread language have only this to show: many cells, and none with a digit.

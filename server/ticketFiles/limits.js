@@ -12,36 +12,26 @@ export const MAX_BYTES = 200 * 1024 * 1024;
 export const MAX_ROW_LENGTH = 2_000_000;
 /** The header is among the first rows that are not empty. */
 export const HEADER_SEARCH_ROWS = 50;
-
-const SPLIT = 'Split it, and import each part with --missing keep.';
-
-export const tooManyRows = () =>
-  new Refusal('invalid', `The file has more than ${count(MAX_ROWS, 'row')}. ${SPLIT}`);
-
-export const tooLarge = () =>
-  new Refusal(
-    'invalid',
-    `The file holds more than ${MAX_BYTES / 1024 / 1024} MB of data. ${SPLIT}`,
-  );
-
-export const tooManyCells = () =>
-  new Refusal('invalid', `The file has more than ${count(MAX_CELLS, 'cell')}. ${SPLIT}`);
-
 /** The bytes of memory that a whole import takes for a row, besides its cells. */
 export const ROW_COST = 1200;
-const HEAP_LIMIT = getHeapStatistics().heap_size_limit;
 
-/**
- * Node aborts when its heap is full, so a file that would fill it is refused first.
- * @param {number} bytes An estimate of what it takes.
- */
+const HEAP_LIMIT = getHeapStatistics().heap_size_limit;
+const SPLIT = 'Split it, and import each part with --missing keep.';
+const EXCESS = {
+  rows: `has more than ${count(MAX_ROWS, 'row')}. ${SPLIT}`,
+  cells: `has more than ${count(MAX_CELLS, 'cell')}. ${SPLIT}`,
+  bytes: `holds more than ${MAX_BYTES / 2 ** 20} MB of data. ${SPLIT}`,
+  memory:
+    `is too large for the ${count(Math.round(HEAP_LIMIT / 2 ** 20))} MB of memory that Node has here. ` +
+    `${SPLIT} Or give Node more, as with NODE_OPTIONS=--max-old-space-size=4096.`,
+};
+
+/** @param {keyof typeof EXCESS} limit */
+export const pastLimit = (limit) => new Refusal('invalid', `The file ${EXCESS[limit]}`);
+
+/** @param {number} bytes An estimate. Node aborts when its heap is full, so a file is refused first. */
 export function needMemory(bytes) {
-  if (bytes <= HEAP_LIMIT * 0.75) return;
-  throw new Refusal(
-    'invalid',
-    `The file is too large for the ${count(Math.round(HEAP_LIMIT / 2 ** 20))} MB of memory that Node has here. ` +
-      `${SPLIT} Or give Node more, as with NODE_OPTIONS=--max-old-space-size=4096.`,
-  );
+  if (bytes > HEAP_LIMIT * 0.75) throw pastLimit('memory');
 }
 
 /** @param {string} place */

@@ -1,4 +1,4 @@
-import { answerOf, standingOf } from './statuses.js';
+import { answerOf, isBlank, remembering } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 
@@ -19,36 +19,28 @@ const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
  */
 export function noteReader(columns, cellOf) {
   if (columns.length === 0) return () => undefined;
-  const inOrder = [...columns]
-    .sort((a, b) => a.index - b.index)
-    .map((column) => ({ column, lines: new Map([['', '']]) }));
+  const inOrder = columns.toSorted((a, b) => a.index - b.index);
+  const linesOf = inOrder.map((column) => remembering(lineOf.bind(null, column)));
   const wholeSeat = columns.find(({ role }) => role === 'seatName');
 
   return (row) => {
     const hasWholeSeat = wholeSeat && cellOf(row, wholeSeat);
-    return inOrder
-      .filter(({ column }) => column.named || column.role !== 'seat' || !hasWholeSeat)
-      .map(({ column, lines }) => {
-        const text = cellOf(row, column);
-        if (!lines.has(text))
-          lines.set(text, lineOf(column, text.replace(/\s+/g, ' ').replace(WHOLE_NUMBER_TAIL, '')));
-        return lines.get(text);
-      })
-      .filter(Boolean)
-      .join('\n');
+    const lines = inOrder.map((column, place) =>
+      hasWholeSeat && column.role === 'seat' && !column.named
+        ? ''
+        : linesOf[place](cellOf(row, column)),
+    );
+    return lines.filter(Boolean).join('\n');
   };
 }
 
-/**
- * @param {Column} column
- * @param {string} text
- */
-function lineOf({ header, role }, text) {
-  if (standingOf(text) === 'unstated') return '';
+/** @type {(column: Column, cell: string) => string} */
+function lineOf({ header, role }, cell) {
+  const text = cell.replace(/\s+/g, ' ').replace(WHOLE_NUMBER_TAIL, '');
+  if (isBlank(text)) return '';
   if (role === 'attention') return answerOf(text) === false ? '' : header;
   const label = header.replace(/\s+/g, ' ').replace(HEADER_TAIL, '');
-  if (BARE_HEADER.test(label) || ` ${text} `.toLowerCase().includes(` ${label.toLowerCase()} `)) {
-    return text;
-  }
+  const hasLabel = ` ${text} `.toLowerCase().includes(` ${label.toLowerCase()} `);
+  if (hasLabel || BARE_HEADER.test(label)) return text;
   return `${label}${PLACE.test(text) || label.endsWith('?') ? '' : ':'} ${text}`;
 }

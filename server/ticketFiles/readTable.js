@@ -1,5 +1,5 @@
 import { Refusal } from '../refusal.js';
-import { MAX_BYTES, tooLarge } from './limits.js';
+import { MAX_BYTES, pastLimit } from './limits.js';
 
 /**
  * @typedef {object} Table
@@ -7,17 +7,14 @@ import { MAX_BYTES, tooLarge } from './limits.js';
  * @property {string} source What was read, in words.
  * @property {string} [delimiter] For text, where cells can slip out of their columns.
  */
-/** @typedef {import('./headers.js').Clues & {sheet?: string, encoding?: string,
- *   problems: import('./problems.js').Problems}} ReadOptions */
+/** @typedef {Pick<import('./readTicketFile.js').Setting, 'given' | 'memory' | 'problems'>} ReadOptions */
 
 /**
  * Reads CSV, TSV or .xlsx. The content decides, since downloads are often misnamed.
- * @param {Buffer} bytes
- * @param {ReadOptions} options
- * @returns {Promise<Table>}
+ * @type {(bytes: Buffer, options: ReadOptions) => Promise<Table>}
  */
 export async function readTable(bytes, options) {
-  if (bytes.length > MAX_BYTES) throw tooLarge();
+  if (bytes.length > MAX_BYTES) throw pastLimit('bytes');
   if (bytes.length === 0) return { rows: [], source: 'nothing' };
 
   // The readers load slowly, and no other command needs them.

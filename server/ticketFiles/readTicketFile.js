@@ -1,178 +1,86 @@
+/** From a table and the organizer's answers to tickets, problems, and what the event will remember. */
 import { isDeepStrictEqual } from 'node:util';
 import { OWN_EXPORT } from '../domain/tickets/fileBlocks.js';
-import { Refusal } from '../refusal.js';
 import { isMadeCode } from '../domain/tickets/madeCodes.js';
-import { addressIndex } from './addresses.js';
-import {
-  allAbout,
-  ANY,
-  asColumn,
-  headersFor,
-  MAKE_CODES,
-  OTHER_EVENT,
-  settingOf,
-  withAnswers,
-} from './answers.js';
-import { isStatusMeaning } from './cellWords.js';
+import { Refusal } from '../refusal.js';
+import { ANY, asColumn, headersFor, MAKE_CODES, OTHER_EVENT, withAnswers } from './answers.js';
 import { oneForEachCheckpoint } from './checkIns.js';
 import { columnTable, isTimestamp } from './columnTable.js';
 import { askForNames, mapColumns, settleCode } from './columns.js';
 import { isTicketExport, refuseGarbledExport } from './csvExport.js';
-import {
-  askAboutRepeats,
-  ofThisEvent,
-  rowMemory,
-  withoutFootnotes,
-  withoutRemarks,
-} from './guestRows.js';
-import { columnsOf, findHeader, hashOf, headedBy, textAt } from './headers.js';
-import { MAX_ROWS, tooManyRows } from './limits.js';
-import { choice, Problem } from './problems.js';
-import { shapeChecker } from './rowShape.js';
+import * as guestRows from './guestRows.js';
+import { allColumnsOf, findHeader, hashOf, headedBy, keysOf, textAt } from './headers.js';
+import { MAX_ROWS, pastLimit } from './limits.js';
+import { choice } from './problems.js';
+import { withoutMisshapen } from './rowShape.js';
+import { isStatusMeaning } from './statuses.js';
 import { ticketReader } from './ticketRow.js';
-import { wordKey } from './vocabulary.js';
 
-/** @import {Column, Row} from './headers.js' */
 /** @import {Answer} from './answers.js' */
-/** @import {Sheet} from './ticketRow.js' */
-/** @import {ImportMemory, KnownList} from '../domain/tickets/importMemory.js' */
+/** @import {Table} from './readTable.js' */
 /** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
 
 /**
- * @typedef {Pick<Sheet, 'event' | 'checkpoints' | 'now' | 'memory' | 'problems'>
- *   & {given: Answer[], onProgress?: (checked: number, total: number) => void}} ReadOptions
+ * @typedef {object} Setting
+ * @property {Answer[]} given
+ * @property {import('../domain/tickets/importMemory.js').ImportMemory} memory
+ * @property {{id: string, timezone: string, startsAt: number, endsAt: number, daily: boolean}} event
+ * @property {string[]} checkpoints Those of the event's doors. Empty text is the main one.
+ * @property {number} now
+ * @property {import('./problems.js').Problems} problems
  */
+/** @typedef {ReturnType<typeof sheetOf>} Sheet */
 /** @typedef {ReturnType<typeof readTicketList>} TicketList */
 
-const REPEATED = new Problem(
+const REPEATED =
   'These codes are given more than once. Keep one row for each ticket or, if this is not the ' +
-    'column of ticket codes, choose the right one.',
-);
-/** @type {Record<string, string>} The columns of this command's export that other files do not have. */
-const OWN_ROLES = {
-  note: 'note',
-  othername: 'otherName',
-  entries: 'entries',
-  reason: 'reason',
-  attention: 'flag',
-};
-const FOR_PEOPLE_ONLY = ['doorlabel', 'checkpoints', 'inside', 'came'];
+  'column of ticket codes, choose the right one.';
 /** Answers about these hold for one import. */
 const NOT_REMEMBERED = ['row', 'missing', 'yes', 'sheet', 'encoding'];
 
 /**
- * What helps to find a file's header.
- * @param {Pick<ReadOptions, 'given' | 'memory'>} options
- * @returns {import('./headers.js').Clues}
+ * All that is known of a file before its rows are read.
+ * @param {Table} table
+ * @param {Setting} setting
  */
-export const cluesOf = ({ given, memory }) => ({
-  given,
-  knownHashes: new Set(memory.lists.keys()),
-});
-
-/**
- * Reads and checks a whole table. Its tickets may be used only if it has no `problems`.
- * @param {import('./readTable.js').Table} table
- * @param {ReadOptions} options
- */
-export function readTicketList(table, options) {
-  const { given, onProgress, ...setting } = options;
-  const { memory, problems } = setting;
-  const { rows, source, delimiter } = table;
-  const header = findHeader(rows, cluesOf(options))?.row;
+function sheetOf(table, setting) {
+  const { given, memory, problems } = setting;
+  const header = findHeader(table.rows, setting)?.row;
   if (!header) throw new Refusal('invalid', 'The file is empty. Export the ticket list again.');
-  const body = rows.slice(rows.indexOf(header) + 1);
-  if (body.length > MAX_ROWS) throw tooManyRows();
-
-  const headed = columnsOf(header);
-  const headersHash = hashOf(headed);
-  const earlier = memory.lists.get(headersHash)?.answers;
+  const rows = table.rows.slice(table.rows.indexOf(header) + 1);
+  if (rows.length > MAX_ROWS) throw pastLimit('rows');
   const isOwnExport = isTicketExport(header.cells);
   if (isOwnExport) refuseGarbledExport(table);
-  const columns = isOwnExport ? ownColumns(headed) : [...headed, ...unheaded(header, body)];
-  const answers = withAnswers(
-    earlier ?? [],
-    given.map((answer) => underHeader(answer, columns)),
-  );
-  const mapping = mapColumns(columns, answers, problems);
-  if (isOwnExport) mapping.holderName.length = Math.min(mapping.holderName.length, 1);
 
-  const makesCodes = Boolean(settingOf(answers, 'makeCodes'));
-  const rowAnswers = Object.fromEntries(
-    allAbout(answers, 'row').map(({ of, is }) => [of === ANY ? `${of}=${is}` : of, is]),
-  );
+  const columns = allColumnsOf(header, rows, isOwnExport);
+  const earlier = memory.lists.get(hashOf(header))?.answers;
+  const spelled = given.map((answer) => underHeader(answer, columns));
+  const answers = withAnswers(earlier ?? [], spelled);
+  const mapping = mapColumns(columns, answers, problems);
+  if (isOwnExport) mapping.holderName.splice(1);
+  const makesCodes = answers.some(({ about }) => about === 'makeCodes');
+  const [code] = mapping.code;
+  const codes = code && makesCodes ? rows.map((row) => textAt(row, code)) : [];
+  const ownCodes = codes.filter((text) => text && !isMadeCode(text)).length;
   /** @type {Answer[]} */
   const learnt = [];
-  const rowsSaid = { rows: body, answers, rowAnswers, learnt, rowHash: rowHasher(headed, memory) };
-  /** @type {Sheet} */
-  const sheet = {
-    ...{ ...setting, ...rowsSaid, columns, mapping, earlier, isOwnExport, makesCodes },
-    isGuestList: lacksOwnCodes(body, mapping, answers, makesCodes),
-    saidOfRow: rowMemory(rowsSaid),
-  };
-  const mayHaveCodes = settleCode(sheet);
-  const mayHaveNames = askForNames(sheet);
-  const [codeColumn] = mapping.code;
-  const hasCode = (/** @type {Row} */ row) => Boolean(codeColumn && textAt(row, codeColumn));
-
-  if (!isOwnExport) sheet.rows = withoutRemarks(body, header, codeColumn, makesCodes);
-  const entries = (sheet.rows = withoutFootnotes(sheet));
-  const ownRows = (sheet.rows = ofThisEvent(sheet));
-  if (codeColumn && !makesCodes) sheet.rows = ownRows.filter(hasCode);
-  const known = knownList(sheet, headed);
-  const { width } = header;
-  const checkShape = delimiter ? shapeChecker(entries, { width, delimiter, mapping }) : undefined;
-  const { ticketOf, values } = ticketReader(sheet, known.list);
-
-  const isOwn = new Uint8Array((body.at(-1)?.number ?? 0) + 1);
-  for (const { number } of ownRows) isOwn[number] = 1;
-  const gathered = gatherer(sheet);
-  /** @type {Map<number, SourceTicket>} */
-  const ticketByRow = new Map();
-  const narrowRows = [];
-  let hasAllCodes = Boolean(codeColumn || makesCodes);
-  for (const [index, row] of entries.entries()) {
-    onProgress?.(index + 1, entries.length);
-    const misshapen = checkShape?.(row);
-    if (misshapen) problems.add(misshapen, row.number, row.cells.join(delimiter));
-    else if (!isOwn[row.number] || (codeColumn && !makesCodes && !hasCode(row))) continue;
-    const ticket = misshapen ? null : ticketOf(row);
-    hasAllCodes &&= ticket !== null;
-    if (!ticket || !(ticket.code || (makesCodes && ticket.guest))) continue;
-    ticketByRow.set(row.number, gathered.add(ticket));
-    if (delimiter && row.width < width) narrowRows.push(row.number);
-  }
-  const tickets = gathered.finish();
-  const tableColumns = columnTable(sheet, mayHaveNames);
-  const isForm =
-    sheet.isGuestList &&
-    [...mapping.unread, ...mapping.ignored].some((column) => isTimestamp(column, ownRows));
-  if (sheet.isGuestList) askAboutRepeats(sheet, isForm);
-  if (tickets.length === 0 && problems.isEmpty) problems.ask(noTickets(makesCodes, body));
-
-  const otherEventRows = new Set(entries.filter((row) => !isOwn[row.number]));
-  const kept = otherEventRows.size > 0 ? body.filter((row) => !otherEventRows.has(row)) : body;
-  const addressed =
-    tickets.some(({ guest }) => guest) && ownRows.find((row) => addressIndex(row) >= 0);
   return {
-    ...{ source, mapping, earlier, problems, tickets, narrowRows, ticketByRow },
-    ...{ table, header, rows: kept, isOwnExport, makesCodes, tableColumns, mayHaveCodes },
-    isGuestList: sheet.isGuestList,
-    known: { ...known, answers: toRemember(sheet, values) },
-    hasAllCodes: hasAllCodes && tickets.length > 0,
-    skippedRows: kept.filter((row) => !ticketByRow.has(row.number)).map((row) => row.number),
-    otherEventRows: otherEventRows.size,
-    addressColumn: addressed
-      ? columns.find(({ index }) => index === addressIndex(addressed))
-      : undefined,
+    ...{ ...setting, table, header, columns, mapping, answers, makesCodes, isOwnExport },
+    /** All that may be tickets: some cells are judged by the rest of their column. */
+    rows,
+    /** The answers about the last file with these headers. */
+    earlier,
+    /** What follows from the answers and this file, to be remembered with them. */
+    learnt,
+    /** It has no codes of its own. */
+    isGuestList: code ? makesCodes && ownCodes * 2 <= rows.length : !headersFor(answers, 'code'),
+    rowMemory: guestRows.rowMemory({ rows, header, hash: memory.hash, answers, learnt }),
   };
 }
 
 /**
  * Gives an answer its header as the file spells it. In "Header:word", both may have colons of their own.
- * @param {Answer} answer
- * @param {Column[]} columns
- * @returns {Answer}
+ * @type {(answer: Answer, columns: import('./headers.js').Column[]) => Answer}
  */
 function underHeader(answer, columns) {
   const { about, of, word = '' } = answer;
@@ -185,96 +93,119 @@ function underHeader(answer, columns) {
 }
 
 /**
- * @param {Row[]} rows
- * @param {import('./columns.js').Mapping} mapping
- * @param {Answer[]} answers
- * @param {boolean} makesCodes
+ * Reads and checks a whole table. Its tickets may be used only if it has no `problems`.
+ * @param {Table} table
+ * @param {Setting} setting
+ * @param {(checked: number, total: number) => void} [onProgress]
  */
-function lacksOwnCodes(rows, { code: [column] }, answers, makesCodes) {
-  if (!column) return !headersFor(answers, 'code');
-  const isOwn = (/** @type {string} */ code) => code && !isMadeCode(code);
-  return makesCodes && rows.filter((row) => isOwn(textAt(row, column))).length * 2 <= rows.length;
+export function readTicketList(table, setting, onProgress) {
+  const sheet = sheetOf(table, setting);
+  const { rows: body, mapping, makesCodes, isGuestList, problems } = sheet;
+  const mayHaveCodes = settleCode(sheet);
+  const mayHaveNames = askForNames(sheet);
+  const hasCodes = mapping.code.length > 0;
+
+  if (!sheet.isOwnExport) sheet.rows = guestRows.withoutRemarks(sheet);
+  const entries = (sheet.rows = guestRows.withoutFootnotes(sheet));
+  if (table.delimiter) sheet.rows = withoutMisshapen(sheet, table.delimiter);
+  const ofOtherEvents = new Set(sheet.rows);
+  sheet.rows = guestRows.ofThisEvent(sheet);
+  for (const row of sheet.rows) ofOtherEvents.delete(row);
+  const areWellShaped = sheet.rows.length + ofOtherEvents.size === entries.length;
+  if (hasCodes && !makesCodes) sheet.rows = sheet.rows.filter((r) => guestRows.hasCode(r, sheet));
+
+  const known = knownList(sheet);
+  const ticketOf = ticketReader(sheet, known.list);
+  const read = sheet.rows.map((row, index) => {
+    onProgress?.(index + 1, sheet.rows.length);
+    return ticketOf(row);
+  });
+  const ticketByRow = mergeRepeats(read, sheet);
+  const tickets = [...new Set(ticketByRow.values())];
+  const tableColumns = columnTable(sheet, mayHaveNames);
+  if (isGuestList) {
+    const isForm = [...mapping.unread, ...mapping.ignored].some((c) => isTimestamp(c, sheet.rows));
+    guestRows.askAboutRepeats(sheet, isForm);
+  }
+  if (tickets.length === 0 && problems.isEmpty) {
+    if (body.length === 0) problems.ask('The file has no tickets below its header.');
+    else if (makesCodes) problems.ask('The file has no tickets: a guest needs a name.');
+    else {
+      const makeThem = choice('Give each guest one', MAKE_CODES);
+      problems.ask('The file has no tickets: no row has a code.', [makeThem]);
+    }
+  }
+  return {
+    ...{ ...sheet, tickets, ticketByRow, tableColumns, mayHaveCodes },
+    /** All below the header, but for other events'. */
+    rows: body.filter((row) => !ofOtherEvents.has(row)),
+    otherEventRows: ofOtherEvents.size,
+    known: { ...known, answers: toRemember(sheet) },
+    /** Only then is it known which tickets the file lacks. */
+    hasAllCodes: tickets.length > 0 && areWellShaped && !read.includes(null),
+  };
+}
+
+/**
+ * A file with a row for each scan has several rows for a guest who is in, which agree in all but
+ * their check-ins. They become one ticket, and any other repeated code is a fault.
+ * @type {(read: (SourceTicket | null)[], sheet: Sheet) => Map<number, SourceTicket>} By row.
+ */
+function mergeRepeats(read, { problems }) {
+  const [byCode, byRow] = [new Map(), new Map()];
+  const repeats = [];
+  for (const ticket of read) {
+    if (!ticket?.code && !ticket?.guest) continue;
+    const first = byCode.get(ticket.code) ?? ticket;
+    if (ticket.code) byCode.set(ticket.code, first);
+    byRow.set(ticket.row, first);
+    if (first === ticket) continue;
+    repeats.push([first, ticket]);
+    if (ticket.checkIns)
+      first.checkIns = oneForEachCheckpoint([...(first.checkIns ?? []), ...ticket.checkIns]);
+  }
+  for (const pair of repeats) {
+    const [a, b] = pair.map((t) => ({ ...t, row: 0, checkIns: 0, status: t.status ?? 'valid' }));
+    const [first, again] = pair;
+    if (first.checkIns && isDeepStrictEqual(a, b)) continue;
+    problems.add(REPEATED, again.row, again.code, `as in row ${first.row}`);
+  }
+  // The usual check-in has a short form, which is also what earlier formats remembered.
+  for (const ticket of byRow.values()) {
+    const [only, other] = ticket.checkIns ?? [];
+    if (!only || other || only.checkpoint || only.people || only.day) continue;
+    Object.assign(ticket, { checkedInAt: only.at, checkIns: undefined });
+  }
+  return byRow;
 }
 
 /**
  * A star for "all other columns" or "all other events" is kept as those that this file has. One
  * that is filled only later is then still asked about.
  * @param {Sheet} sheet
- * @param {Answer[]} statuses Its words' meanings, each with its header.
  */
-function toRemember({ answers, learnt, mapping, rows }, statuses) {
+function toRemember({ answers, learnt, mapping, rows }) {
   const filled = () => mapping.ignored.filter((column) => rows.some((row) => textAt(row, column)));
   const kept = answers.flatMap((answer) => {
     const { about, of, word, is } = answer;
-    if (about === 'column' && of === ANY)
-      return filled().map(({ header }) => asColumn('nothing', header));
-    const isReplaced =
+    if (about === 'column' && of === ANY) return filled().map((c) => asColumn('nothing', c.header));
+    const isLearnt =
       about === 'value' && (isStatusMeaning(is) || (word === ANY && is === OTHER_EVENT));
-    return isReplaced || NOT_REMEMBERED.includes(about) ? [] : answer;
+    return isLearnt || NOT_REMEMBERED.includes(about) ? [] : answer;
   });
   const subjectOf = (/** @type {Answer} */ { about, of, word, is }) =>
     [about, of, word, about === 'column' ? is : ''].join('\n');
-  const all = [...kept, ...statuses, ...learnt];
-  return [...new Map(all.map((answer) => [subjectOf(answer), answer])).values()];
-}
-
-/**
- * Collects each ticket once. A file with a row for each scan has several rows for a guest who is
- * in, which agree in all but their check-ins.
- * @param {Sheet} sheet
- */
-function gatherer({ problems }) {
-  /** @type {SourceTicket[]} */
-  const tickets = [];
-  /** @type {Map<string, SourceTicket>} */
-  const byCode = new Map();
-  /** @type {[first: SourceTicket, again: SourceTicket][]} */
-  const repeats = [];
-  const withoutScan = (/** @type {SourceTicket} */ ticket) => ({
-    ...ticket,
-    ...{ row: 0, checkIns: null, status: ticket.status ?? 'valid' },
-  });
-
-  return {
-    add(/** @type {SourceTicket} */ ticket) {
-      const first = byCode.get(ticket.code);
-      if (!first) {
-        if (ticket.code) byCode.set(ticket.code, ticket);
-        tickets.push(ticket);
-        return ticket;
-      }
-      repeats.push([first, ticket]);
-      if (ticket.checkIns)
-        first.checkIns = oneForEachCheckpoint([...(first.checkIns ?? []), ...ticket.checkIns]);
-      return first;
-    },
-    finish() {
-      for (const [first, again] of repeats) {
-        if (first.checkIns && isDeepStrictEqual(withoutScan(first), withoutScan(again))) continue;
-        problems.add(REPEATED, again.row ?? 0, again.code, `as in row ${first.row}`);
-      }
-      // The usual check-in has a short form, which is also what earlier versions remembered.
-      for (const ticket of tickets) {
-        const [only, other] = ticket.checkIns ?? [];
-        if (!only || other || only.checkpoint || only.people || only.day) continue;
-        Object.assign(ticket, { checkedInAt: only.at, checkIns: undefined });
-      }
-      return tickets;
-    },
-  };
+  return [...new Map([...kept, ...learnt].map((answer) => [subjectOf(answer), answer])).values()];
 }
 
 /**
  * Files are one list if they have the same headers, or if they have the same columns of statuses
  * and one only has more columns than the other.
  * @param {Sheet} sheet
- * @param {Column[]} headed
- * @returns {Omit<KnownList, 'answers'>}
  */
-function knownList({ memory, mapping, isOwnExport }, headed) {
-  const keysOf = (/** @type {Column[]} */ some) => some.map(({ header }) => wordKey(header)).sort();
-  const [all, status] = [keysOf(headed), keysOf(mapping.status)];
-  const headersHash = hashOf(headed);
+function knownList({ memory, header, mapping, isOwnExport }) {
+  const [all, status] = [keysOf(header.cells), keysOf(mapping.status.map((c) => c.header))];
+  const headersHash = hashOf(header);
   const same = memory.lists.get(headersHash);
   const kin = [...memory.lists.values()].find(
     ({ headers, list }) =>
@@ -286,51 +217,4 @@ function knownList({ memory, mapping, isOwnExport }, headed) {
   );
   const list = isOwnExport ? OWN_EXPORT : ((same ?? kin)?.list ?? headersHash.slice(0, 8));
   return { headersHash, list, headers: { all, status }, changes: same?.changes ?? null };
-}
-
-/**
- * The hash is the same for the same cells, in any order of columns.
- * @param {Column[]} headed
- * @param {ImportMemory} memory
- */
-function rowHasher(headed, { hash }) {
-  const inOrder = headed.toSorted((a, b) => (wordKey(a.header) < wordKey(b.header) ? -1 : 1));
-  return (/** @type {Row} */ row) =>
-    hash(
-      inOrder
-        .map((column) => textAt(row, column))
-        .filter(Boolean)
-        .join('\n'),
-    );
-}
-
-/**
- * @param {boolean} makesCodes
- * @param {Row[]} body
- */
-function noTickets(makesCodes, body) {
-  if (body.length === 0) return new Problem('The file has no tickets below its header.');
-  if (makesCodes) return new Problem('The file has no tickets: a guest needs a name.');
-  return new Problem('The file has no tickets: no row has a code.', [
-    choice('Give each guest one', MAKE_CODES),
-  ]);
-}
-
-/** @param {Column[]} columns */
-const ownColumns = (columns) =>
-  columns
-    .filter(({ header }) => !FOR_PEOPLE_ONLY.includes(wordKey(header)))
-    .map((column) => ({ ...column, role: OWN_ROLES[wordKey(column.header)] ?? column.role }));
-
-/**
- * Someone may have written "cancelled" beside the list.
- * @param {Row} header
- * @param {Row[]} body
- * @returns {Column[]}
- */
-function unheaded(header, body) {
-  const width = body.reduce((widest, { cells }) => Math.max(widest, cells.length), 0);
-  return Array.from({ length: width }, (_, index) => ({ index, header: `Column ${index + 1}` }))
-    .filter((column) => !textAt(header, column) && body.some((row) => textAt(row, column)))
-    .map((column) => ({ ...column, role: 'other' }));
 }

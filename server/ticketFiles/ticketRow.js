@@ -1,9 +1,9 @@
+/** Reads one row as a ticket. */
 import { createHash } from 'node:crypto';
 import { PARTY_LIMIT } from '../../rules/limits.js';
 import { publicStatus } from '../../rules/verdict.js';
 import { checkTicket, withoutInvisible } from '../domain/tickets/ticketSource.js';
 import { addressIndex, withoutAddresses } from './addresses.js';
-import { readWords } from './cellWords.js';
 import { checkInPlacer } from './checkIns.js';
 import { DESTROYED, findRounded, looksDestroyed, unwrapFormula } from './codes.js';
 import { unguard } from './csvExport.js';
@@ -11,33 +11,12 @@ import { textAt } from './headers.js';
 import { noteReader, WHOLE_NUMBER_TAIL } from './notes.js';
 import { partyReader } from './party.js';
 import { Problem } from './problems.js';
-import { answerOf, isRefusal, standingOf, statusFrom } from './statuses.js';
+import { statusReaders } from './statuses.js';
 import { validityReader } from './validity.js';
+import { answerOf, isBlank, REFUSALS } from './vocabulary.js';
 
-/** @import {Answer} from './answers.js' */
 /** @import {Column, Row} from './headers.js' */
 /** @import {SourceTicket} from '../domain/tickets/ticketNews.js' */
-
-/**
- * @typedef {object} Sheet
- * @property {Row[]} rows All that may be tickets: some cells are judged by their column.
- * @property {Column[]} columns
- * @property {import('./columns.js').Mapping} mapping
- * @property {Answer[]} answers
- * @property {Answer[]} [earlier] Those of the last file with these headers.
- * @property {Answer[]} learnt What follows from the answers and this file, to be remembered with them.
- * @property {boolean} makesCodes
- * @property {boolean} isGuestList It has no codes of its own.
- * @property {(row: Row, isGuestUnlessKnown: boolean) => string | undefined} saidOfRow `guest` or `skip`.
- * @property {Record<string, string>} rowAnswers What `--row` says, by the row's number, or whole if it has a star.
- * @property {(row: Row) => string} rowHash
- * @property {import('../domain/tickets/importMemory.js').ImportMemory} memory
- * @property {{id: string, timezone: string, startsAt: number, endsAt: number, daily: boolean}} event
- * @property {string[]} checkpoints Those of the event's doors. Empty text is the main one.
- * @property {number} now
- * @property {boolean} isOwnExport
- * @property {import('./problems.js').Problems} problems
- */
 
 /** Lets the rest of a row be checked before its code is made. */
 const CODE_TO_COME = 'to-come';
@@ -48,11 +27,15 @@ const NO_ADDRESSES = 'These codes are e-mail addresses, which must not go to pho
 const ADDRESS_AS_CODE = new Problem(NO_ADDRESSES, [], {
   listed: `${NO_ADDRESSES} Name another column with --column "code=Header", or leave this one out with --ignore and add --make-codes.`,
 });
+const NO_ENTRY =
+  'Under "entries", write each on a line of its own, as in 2027-06-12T19:30:00Z in 2.';
+
 /** @param {string} text */
-const isTicked = (text) => standingOf(text) !== 'unstated' && answerOf(text) !== false;
-const NO_ENTRY = new Problem(
-  'Under "entries", write each on a line of its own, as in 2027-06-12T19:30:00Z in 2.',
-);
+const isTicked = (text) => !isBlank(text) && answerOf(text) !== false;
+
+/** @param {string} address Format 2 stored this with no key. It is still taken first, to find those guests. */
+const digestOf = (address) =>
+  createHash('sha256').update(address.trim().toLowerCase()).digest('base64url').slice(0, 12);
 
 /**
  * The text that an exporter has kept a spreadsheet from running or changing. pretix also guards a
@@ -66,12 +49,14 @@ function unescaped(text) {
 }
 
 /**
- * Makes the function that reads one row. It adds what is wrong to the sheet's problems.
- * @param {Sheet} sheet
+ * Makes the function that reads one row. A row with no code gets an empty one, and a row with a
+ * fault gives null and adds it to the sheet's problems.
+ * @param {import('./readTicketFile.js').Sheet} sheet
  * @param {string} list Which of the event's lists the file is.
+ * @returns {(row: Row) => SourceTicket | null}
  */
 export function ticketReader(sheet, list) {
-  const { rows, mapping, event, isOwnExport, problems, makesCodes, rowAnswers } = sheet;
+  const { rows, mapping, event, isOwnExport, problems, makesCodes, rowMemory } = sheet;
   const [codeColumn] = mapping.code;
   const rounded = findRounded(codeColumn ? rows.map((row) => textAt(row, codeColumn)) : []);
   const exactText = isOwnExport ? unguard : unescaped;
@@ -84,14 +69,11 @@ export function ticketReader(sheet, list) {
   /** @type {(row: Row, choices: Column[][]) => string | undefined} */
   const labelOf = (row, choices) => {
     for (const parts of choices) {
-      const label =
-        parts.length === 1
-          ? cellOf(row, parts[0])
-          : parts.map((column) => cellOf(row, column)).join(' ');
+      const label = parts.map((column) => cellOf(row, column)).join(' ');
       if (label.trim()) return label;
     }
   };
-  const { readingsOf, values } = readWords(sheet);
+  const readers = statusReaders(sheet);
   const checkInsOf = checkInPlacer(sheet);
   const partyOf = partyReader(sheet);
   const validityOf = validityReader(sheet);
@@ -100,21 +82,15 @@ export function ticketReader(sheet, list) {
       ? (/** @type {Row} */ row) => cellOf(row, mapping.note[0])
       : noteReader(mapping.note, cellOf);
 
-  /**
-   * @param {Row} row
-   * @returns {string | null} Empty when the row has none, and null when it is destroyed.
-   */
+  /** @type {(row: Row) => string | null} Null when it cannot be used. */
   function codeOf(row) {
     const cell = codeColumn ? textAt(row, codeColumn) : '';
     const text = isOwnExport ? cell : withoutInvisible(cell).trim();
-    if (withoutAddresses(text) === '' && text) {
-      problems.add(ADDRESS_AS_CODE, row.number, text);
-      return null;
-    }
     const exact = exactText(text);
-    if (exact !== undefined || !(looksDestroyed(text) || rounded.has(text))) return exact ?? text;
-    problems.add(DESTROYED, row.number, text);
-    return null;
+    const isDestroyed = exact === undefined && (looksDestroyed(text) || rounded.has(text));
+    const fault = text && !withoutAddresses(text) ? ADDRESS_AS_CODE : isDestroyed && DESTROYED;
+    if (fault) problems.add(fault, row.number, text);
+    return fault ? null : (exact ?? text);
   }
 
   /** @param {Row} row */
@@ -125,10 +101,7 @@ export function ticketReader(sheet, list) {
     return /^\d[.,]\d+E\+\d+$/i.test(whole) ? undefined : whole;
   }
 
-  /**
-   * @param {Row} row
-   * @returns {import('../domain/tickets/fileCheckIns.js').CheckIn[]}
-   */
+  /** @type {(row: Row) => import('../domain/tickets/fileCheckIns.js').CheckIn[]} */
   function ownEntriesOf(row) {
     const lines = mapping.entries.flatMap((column) => textAt(row, column).split('\n'));
     return lines.filter(Boolean).flatMap((line) => {
@@ -144,53 +117,46 @@ export function ticketReader(sheet, list) {
 
   /**
    * What lets a later import find this row's guest again, and what the organizer has said of them.
-   * @param {Row} row
-   * @returns {Partial<SourceTicket>}
+   * @type {(row: Row) => Partial<SourceTicket>}
    */
   function guestOf(row) {
     const isNamed = mapping.holderName.flat().some((column) => textAt(row, column));
     if (!isNamed || !makesCodes) return { code: '' };
     const address = row.cells[addressIndex(row)];
-    const said = rowAnswers[row.number];
+    const answer = rowMemory.given.get(row.number);
     return {
-      code: said && !ROW_WORDS.includes(said) ? said : '',
-      guest: `${address ? sheet.memory.hash(digestOf(address)) : ''}.${sheet.rowHash(row)}`,
-      isNew: said === 'new' ? 'surely' : rowAnswers['*=new'] ? 'unlessKnown' : undefined,
+      code: answer && !ROW_WORDS.includes(answer) ? answer : '',
+      guest: `${address ? sheet.memory.hash(digestOf(address)) : ''}.${rowMemory.hashOf(row)}`,
+      isNew:
+        answer === 'new' ? 'surely' : rowMemory.ofEveryRow.has('new') ? 'unlessKnown' : undefined,
     };
   }
 
-  /**
-   * @param {Row} row
-   * @returns {SourceTicket | null} With an empty code when the row has none.
-   */
-  function ticketOf(row) {
+  return (row) => {
     const code = codeOf(row);
-    const readings = readingsOf(row);
+    const readings = readers.map((read) => read(row));
     const entries = ownEntriesOf(row);
     const checkIns = entries.some(({ checkpoint }) => !checkpoint)
       ? entries
       : [...entries, ...checkInsOf(row, readings)];
     const places = readings.flatMap((marks) => (Array.isArray(marks) && marks[0].places) || [])[0];
     const { validFrom, validUntil } = validityOf(row);
-    const status = statusFrom(readings, mapping.status.length);
-    const isRefused = isRefusal(status);
-    const people = partyOf(
-      row,
-      isRefused || readings.some((reading) => reading instanceof Problem),
-    );
+    // A refusal in any column outweighs the others.
+    const refusal = REFUSALS.find((status) => readings.includes(status));
+    const statuses = readings.slice(0, mapping.status.length);
+    const isValid = statuses.includes('valid') || statuses.includes('checkedIn');
+    const people = partyOf(row, Boolean(refusal) || readings.includes(undefined));
     /** @type {SourceTicket} */
-    const said = {
+    const listed = {
       code: code || CODE_TO_COME,
       list,
       row: row.number,
       holderName: labelOf(row, mapping.holderName),
       ticketType: labelOf(row, mapping.ticketType),
-      status: people === 0 && !isRefused ? 'void' : status,
+      status: refusal ?? (people === 0 ? 'void' : isValid ? 'valid' : undefined),
       isCleared:
         readings.includes('cleared') &&
-        !mapping.status.some(
-          ({ role }, index) => role === 'status' && readings[index] === 'unstated',
-        ),
+        !statuses.some((is, place) => is === 'unstated' && mapping.status[place].role === 'status'),
       checkIns: checkIns.length > 0 ? checkIns : undefined,
       note: noteOf(row),
       validFrom,
@@ -202,23 +168,15 @@ export function ticketReader(sheet, list) {
       slipGroup: labelOf(row, [mapping.slipGroup]),
       attention: mapping.attention[0] && Number(isTicked(textAt(row, mapping.attention[0]))),
     };
-    const ticket = checkTicket(said, event.id);
+    const ticket = checkTicket(listed, event.id);
     if (typeof ticket === 'string') {
-      problems.add(new Problem(ticket), row.number, code || (said.holderName ?? ''));
+      problems.add(ticket, row.number, code || (listed.holderName ?? ''));
       return null;
     }
     const reason = mapping.reason[0] && textAt(row, mapping.reason[0]);
-    if ((reason === 'unpaid' || reason === 'replaced') && publicStatus(reason).status === status)
+    if ((reason === 'unpaid' || reason === 'replaced') && publicStatus(reason).status === refusal)
       ticket.status = reason;
     if (code === '') return Object.assign(ticket, guestOf(row));
     return code === null ? null : ticket;
-  }
-  return { ticketOf, values };
+  };
 }
-
-/**
- * Format 2 stored this with no key. It is still taken first, so that those guests are found again.
- * @param {string} address
- */
-const digestOf = (address) =>
-  createHash('sha256').update(address.trim().toLowerCase()).digest('base64url').slice(0, 12);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
-import { shellWord } from '../../server/ticketFiles/optionText.js';
+import { shellWord } from '../../server/ticketFiles/answers.js';
 import { assertRefused, listWith, read, readList } from './files.js';
 
 const DOUBTFUL = {

@@ -2,10 +2,16 @@ import assert from 'node:assert/strict';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { after } from 'node:test';
-import { asColumn, asOnly, asRow, MAKE_CODES } from '../../server/ticketFiles/answers.js';
+import {
+  asColumn,
+  asOnly,
+  asRow,
+  asSetting,
+  MAKE_CODES,
+} from '../../server/ticketFiles/answers.js';
 import { Problems } from '../../server/ticketFiles/problems.js';
 import { readTable } from '../../server/ticketFiles/readTable.js';
-import { cluesOf, readTicketList } from '../../server/ticketFiles/readTicketFile.js';
+import { readTicketList } from '../../server/ticketFiles/readTicketFile.js';
 import { makeTempDir, removeDir } from '../support/server.js';
 
 export const EVENT = {
@@ -42,15 +48,15 @@ export async function readList(content, options = {}) {
     ...Object.entries(places ?? {}).map(([of, is]) => ({ about: 'checkpoint', of, is })),
     ...Object.entries(rowAnswers).map(([row, is]) => asRow(row, is)),
     ...(makeCodes ? [MAKE_CODES] : []),
-    ...(dateOrder ? [{ about: 'dateOrder', is: dateOrder }] : []),
+    ...Object.entries({ dateOrder, sheet, encoding }).flatMap(([about, is]) =>
+      is ? asSetting(about, is) : [],
+    ),
   ];
   const [memory, problems] = [{ lists: new Map(), hash: (text) => text }, new Problems()];
-  const clues = { ...cluesOf({ given, memory }), sheet, encoding, problems };
-  const table = await readTable(Buffer.from(content), clues);
-  const list =
-    problems.isEmpty &&
-    readTicketList(table, { event, now: NOW, memory, given, checkpoints, problems });
-  if (!problems.isEmpty) throw new Error(problems.refusal());
+  const setting = { event, now: NOW, memory, given, checkpoints, problems };
+  const table = await readTable(Buffer.from(content), setting);
+  const list = problems.isEmpty && readTicketList(table, setting);
+  if (!problems.isEmpty) throw new Error(problems.advice.join('\n\n'));
   return list;
 }
 

@@ -132,6 +132,15 @@ test('a column that looks like codes is asked about before any table can make ne
   assert.deepEqual(await rows('code'), [['Ann Lee', 'A-10021']]);
 });
 
+test("the size of an order is not proposed as each of its tickets' seats", async () => {
+  const { attempt } = await concert();
+  const proposed = async (...rows) =>
+    (await attempt(['Code,Name,Quantity,Produkt', ...rows])).columns.slice(2).map(({ use }) => use);
+  const rows = ['ABC121,Ann,2,Normal', 'ABC122,Bo,1,Kind'];
+  assert.deepEqual(await proposed(...rows), ['partySize', 'ticketType']);
+  assert.deepEqual(await proposed(...rows, 'ABC123,Cy,2,Kind'), ['nothing', 'ticketType']);
+});
+
 test('a response below an emptied row is no footnote', async () => {
   const { upload, rows } = await concert();
   await upload([HEADER, ANN, CY, ',,,,,,,,', BO], WORDS);
@@ -203,6 +212,15 @@ test('a sentence that declines, or no seat, gives no valid ticket, and 0 and 1 a
   ]);
 });
 
+test('"None" under the seats is asked about, and an empty cell is one seat', async () => {
+  const { upload, rows } = await concert();
+  await upload(['Name,Party size', 'Ann Lee,', 'Bo Ek,None'], [[/"None" mean/, /Nobody/]]);
+  assert.deepEqual(await rows('partySize', 'status'), [
+    ['Ann Lee', 1, 'valid'],
+    ['Bo Ek', 1, 'void'],
+  ]);
+});
+
 test('a form that was sent twice gives the ticket that the organizer picks, once asked', async () => {
   const again = ANN.replace('08:01:17', '09:30:41').replace(',4,', ',5,');
   for (const [rowsSent, answer, seats] of [
@@ -214,7 +232,8 @@ test('a form that was sent twice gives the ticket that the organizer picks, once
     const { upload, rows, guest } = await concert();
     await upload([HEADER, ANN]);
     const { code } = await guest('Ann Lee');
-    await upload([HEADER, ...rowsSent], [[/Rows 2, 3 .*"Ann Lee"/, answer]]);
+    const { text } = await upload([HEADER, ...rowsSent], [[/Rows 2, 3 .*"Ann Lee"/, answer]]);
+    assert.equal(/or a repeated response: row \d/.test(text), seats.length === 1);
     await upload([HEADER, BO.replace('Paid 3/12', 'Yes'), ...rowsSent]);
     const anns = (await rows('partySize', 'code')).filter(([name]) => name === 'Ann Lee');
     assert.deepEqual(anns.map(([, size]) => size).sort(), seats);

@@ -157,7 +157,7 @@ test('a check-in or a revocation made while an import runs outlasts it', async (
   const list = await readList('Code,Name,Status\nABC121,Ann,checked in\nABC122,Bo,valid');
   const now = Date.now();
   const memory = await recallImports(server.db, event.eventId);
-  const plan = await planImport(server.db, { id: event.eventId }, list, { now, memory });
+  const plan = await planImport(server.db, { ...list, event: { id: event.eventId }, now, memory });
 
   const { ticket } = await scan(event, 'ABC121');
   await server.checkin('ticket', 'set', event.eventId, 'ABC122', '--status', 'revoked');

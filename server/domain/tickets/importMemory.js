@@ -1,19 +1,16 @@
 /** What an event keeps from one import to the next, and the lock that lets one run at a time. */
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
-import {
-  addHashKey,
-  findHashKey,
-  listImportAnswers,
-  listSourceWords,
-  putImportAnswers,
-  releaseImport,
-  renewImport,
-  saveSourceWords,
-  takeImport,
-} from '../../db/ticketImport.js';
+import * as table from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
-import { OTHER_EVENT, storedAnswers } from '../../ticketFiles/answers.js';
+import {
+  ANY,
+  ANY_NUMBER,
+  asOnly,
+  asValue,
+  MAKE_CODES,
+  OTHER_EVENT,
+} from '../../ticketFiles/answers.js';
 import { erasedGuest } from './madeCodes.js';
 import { nextWord, readWord } from './sourceWords.js';
 import { erasedFields } from './tickets.js';
@@ -22,19 +19,14 @@ import { erasedFields } from './tickets.js';
 /** @import {Database, Transaction} from '../../db/connection.js' */
 
 /**
- * What an import did to tickets' statuses.
- * @typedef {object} Changes
- * @property {Record<string, string>} before By code, the earlier status, or `new`.
- * @property {boolean} [isFirst] The event had no ticket of a file yet, so only refunds are noted.
- */
-/**
  * What is known of the files that have one set of headers.
  * @typedef {object} KnownList
  * @property {string} headersHash
  * @property {string} list The source that they are. Only it takes its own refusals back.
  * @property {import('../../ticketFiles/answers.js').Answer[]} answers
  * @property {{all: string[], status: string[]} | null} headers
- * @property {Changes | null} changes Those of the last import that made any.
+ * @property {{before: Record<string, string>, isFirst?: boolean} | null} changes By code, the status
+ *   before the last import that changed any, or `new`. A first import notes only its refunds.
  */
 /** @typedef {(text: string) => string} KeyedHash */
 /** @typedef {{lists: Map<string, KnownList>, hash: KeyedHash}} ImportMemory By the hash of the headers. */
@@ -45,62 +37,66 @@ const RETRY = 200;
 
 const newKey = () => randomBytes(32).toString('base64url');
 
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @returns {Promise<KeyedHash>}
- */
+/** @type {(db: Queries, eventId: string) => Promise<KeyedHash>} */
 async function keyedHash(db, eventId) {
-  const key = (await findHashKey(db, eventId)) ?? newKey();
+  const key = (await table.findHashKey(db, eventId)) ?? newKey();
   return (text) => createHmac('sha256', key).update(text).digest('base64url').slice(0, 11);
 }
 
-/**
- * @param {Queries} db
- * @param {string} eventId
- * @returns {Promise<ImportMemory>}
- */
+/** @type {(stored: any) => KnownList['answers']} Formats 2 and 3 stored a field for each option. */
+function storedAnswers(stored) {
+  if (Array.isArray(stored)) return stored;
+  const { named, ignored, values, only = [], checkpoints = {}, rows = {}, dateOrder } = stored;
+  return [
+    ...(stored.makeCodes ? [MAKE_CODES] : []),
+    ...Object.entries({ ...named, nothing: ignored }).flatMap(([is, headers]) =>
+      headers.map((/** @type {string} */ of) => ({ about: 'column', of, is })),
+    ),
+    // They kept an answer about "Paid 5/1" as a star, which would also let "not yet" in.
+    ...values.map((/** @type {any} */ { header, word, meaning }) =>
+      asValue(header, word === ANY && meaning === 'valid' ? ANY_NUMBER : word, meaning),
+    ),
+    ...only.flatMap((/** @type {any} */ { header, word }) => [
+      asOnly(header, word),
+      asValue(header, ANY, OTHER_EVENT),
+    ]),
+    ...Object.entries(checkpoints).map(([of, is]) => ({ about: 'checkpoint', of, is })),
+    ...Object.entries(rows).map(([of, is]) => ({ about: 'knownRow', of, is })),
+    ...(dateOrder ? [{ about: 'dateOrder', is: dateOrder }] : []),
+  ];
+}
+
+/** @type {(db: Queries, eventId: string) => Promise<ImportMemory>} */
 export async function recallImports(db, eventId) {
-  const lists = (await listImportAnswers(db, eventId)).map((row) => ({
+  const lists = (await table.listImportAnswers(db, eventId)).map((row) => ({
     ...row,
     answers: storedAnswers(JSON.parse(row.answers)),
     headers: JSON.parse(row.headers ?? 'null'),
     changes: JSON.parse(row.changes ?? 'null'),
   }));
-  return {
-    lists: new Map(lists.map((list) => [list.headersHash, list])),
-    hash: await keyedHash(db, eventId),
-  };
+  const hash = await keyedHash(db, eventId);
+  return { lists: new Map(lists.map((list) => [list.headersHash, list])), hash };
 }
 
-/**
- * @param {Transaction} tx
- * @param {string} eventId
- * @param {KnownList[]} lists
- */
+/** @type {(tx: Transaction, eventId: string, lists: KnownList[]) => Promise<unknown>} */
 export function rememberLists(tx, eventId, lists) {
   const rows = lists.map(({ headersHash, list, answers, headers, changes }) => ({
     ...{ eventId, headersHash, list, answers: JSON.stringify(answers) },
     ...{ headers: JSON.stringify(headers), changes: JSON.stringify(changes) },
   }));
-  return putImportAnswers(tx, rows);
+  return table.putImportAnswers(tx, rows);
 }
 
 /**
  * Gives a copy of an event the answers about its kinds of file, but none about particular rows.
- * @param {Transaction} tx
- * @param {string} fromEventId
- * @param {string} toEventId
+ * @type {(tx: Transaction, fromEventId: string, toEventId: string) => Promise<unknown>}
  */
 export async function copyImportAnswers(tx, fromEventId, toEventId) {
-  const copies = [...(await recallImports(tx, fromEventId)).lists.values()].map((known) => ({
-    ...known,
-    answers: known.answers.filter(
-      ({ about, is }) => !['only', 'knownRow'].includes(about) && is !== OTHER_EVENT,
-    ),
-    changes: null,
-  }));
-  await rememberLists(tx, toEventId, copies);
+  const copies = [...(await recallImports(tx, fromEventId)).lists.values()].map((known) => {
+    const general = known.answers.filter(({ about }) => !['only', 'knownRow'].includes(about));
+    return { ...known, answers: general.filter(({ is }) => is !== OTHER_EVENT), changes: null };
+  });
+  return rememberLists(tx, toEventId, copies);
 }
 
 /**
@@ -111,19 +107,16 @@ export async function copyImportAnswers(tx, fromEventId, toEventId) {
  * @param {import('./tickets.js').TicketValues[]} tickets
  */
 export async function eraseSourceWords(tx, eventId, tickets) {
-  await addHashKey(tx, eventId, newKey());
+  await table.addHashKey(tx, eventId, newKey());
   const hash = await keyedHash(tx, eventId);
   const byId = new Map(tickets.map((ticket) => [ticket.id, ticket]));
-  const words = (await listSourceWords(tx, [...byId.keys()])).map(({ ticketId, source, said }) => {
-    const ticket = byId.get(ticketId);
-    const guest = ticket?.erased ? erasedGuest(readWord(said), hash) : undefined;
-    return {
-      ticketId,
-      source,
-      said: JSON.stringify(nextWord({ ...erasedFields(ticket), guest }, readWord(said))),
-    };
-  });
-  await saveSourceWords(tx, words);
+  const words = await table.listSourceWords(tx, [...byId.keys()]);
+  for (const word of words) {
+    const [ticket, last] = [byId.get(word.ticketId), readWord(word.said)];
+    const guest = ticket?.erased ? erasedGuest(last, hash) : undefined;
+    word.said = JSON.stringify(nextWord({ ...erasedFields(ticket), guest }, last));
+  }
+  await table.saveSourceWords(tx, words);
 }
 
 /**
@@ -136,8 +129,8 @@ export function importLock(db, eventId) {
   const lease = () => ({ eventId, holder, now: Date.now(), until: Date.now() + LEASE });
   const tryToTake = () =>
     db.transaction(async (tx) => {
-      await addHashKey(tx, eventId, newKey());
-      return takeImport(tx, lease());
+      await table.addHashKey(tx, eventId, newKey());
+      return table.takeImport(tx, lease());
     });
   let isTaken = false;
   return {
@@ -151,12 +144,13 @@ export function importLock(db, eventId) {
     },
     /** Comes before each write. */
     async renew() {
-      if (await db.transaction((tx) => renewImport(tx, lease()))) return;
+      if (await db.transaction((tx) => table.renewImport(tx, lease()))) return;
       throw new Refusal('conflict', 'Another import of this event has begun.');
     },
     /** If the database has failed, the lease runs out by itself. */
     async release() {
-      if (isTaken) await db.transaction((tx) => releaseImport(tx, eventId, holder)).catch(() => {});
+      if (isTaken)
+        await db.transaction((tx) => table.releaseImport(tx, eventId, holder)).catch(() => {});
     },
   };
 }

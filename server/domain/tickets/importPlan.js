@@ -1,5 +1,7 @@
+/** Works out what a file would change in an event, and writes nothing. */
 import { fileWordPages, findSourcedTickets } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
+import { settingOf } from '../../ticketFiles/answers.js';
 import { blocksOf, OWN_EXPORT, wasMissing } from './fileBlocks.js';
 import { giveCodes, isMadeCode } from './madeCodes.js';
 import { readWord } from './sourceWords.js';
@@ -7,11 +9,10 @@ import { isRepeated, newsOf, staysRefused } from './ticketNews.js';
 import { isSameSlip } from './tickets.js';
 
 /** @import {FileWord} from '../../db/ticketImport.js' */
-/** @import {Changes, ImportMemory, KnownList} from './importMemory.js' */
 /** @import {SourceTicket} from './ticketNews.js' */
-
 /** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'status' | 'partySize' | 'note' | 'validFrom' | 'validUntil' | 'checkedInAt'>} Shown */
 /** @typedef {{code: string, is: Shown, was?: Shown}} Affected A guest whom the report names. */
+/** @typedef {Map<string, {from: string, to: string}>} Moves The statuses that change, by code. */
 /** @typedef {Awaited<ReturnType<typeof planImport>>} ImportPlan */
 
 const MASS_VOID_SHARE = 0.1;
@@ -19,34 +20,25 @@ const MASS_VOID_TICKETS = 20;
 
 /**
  * A list that still has a lost ticket's code speaks of the one that replaced it.
- * @param {SourceTicket[]} tickets
- * @param {Map<string, FileWord>} stored
- * @returns {Set<string>} The codes that it has put in.
+ * @type {(tickets: SourceTicket[], stored: Map<string, FileWord>) => Set<string>} The codes put in.
  */
 function followReissues(tickets, stored) {
-  const replaced = tickets.filter(
-    ({ code, list }) => list !== OWN_EXPORT && stored.get(code)?.replacedBy,
-  );
+  const replaced = tickets.filter((t) => t.list !== OWN_EXPORT && stored.get(t.code)?.replacedBy);
   const listed = new Set(replaced.length > 0 ? tickets.map(({ code }) => code) : []);
   const followed = new Set();
   for (const ticket of replaced) {
     let { code } = ticket;
     for (let next; (next = stored.get(code)?.replacedBy);) code = next;
-    if (listed.has(code) || followed.has(code)) continue;
-    followed.add((ticket.code = code));
+    if (!listed.has(code) && !followed.has(code)) followed.add((ticket.code = code));
   }
   return followed;
 }
 
 /**
- * Works out what a file would change, and writes nothing. It fills in the tickets' empty codes.
  * @param {import('../../db/queries.js').Queries} db
- * @param {{id: string}} event
- * @param {{tickets: SourceTicket[], known: KnownList}} file
- * @param {{now: number, memory: ImportMemory, missing?: string, trustsNames?: boolean}} options
+ * @param {import('../../ticketFiles/readTicketFile.js').TicketList} list Its empty codes are filled in.
  */
-export async function planImport(db, event, { tickets, known }, options) {
-  const { now, memory } = options;
+export async function planImport(db, { tickets, known, event, now, memory, answers, rowMemory }) {
   /** @type {Map<string, FileWord>} */
   const unlisted = new Map();
   for await (const page of fileWordPages(db, event.id)) {
@@ -54,147 +46,104 @@ export async function planImport(db, event, { tickets, known }, options) {
   }
   const total = unlisted.size;
   const isFirst = ![...unlisted.values()].some(({ said }) => said);
-  const keepsMissing = options.missing === 'keep';
-  const stranger = tickets.find(({ code, guest }) => code && guest && !unlisted.has(code));
-  if (stranger) {
-    throw new Refusal(
-      'invalid',
-      `Row ${stranger.row} is given a code that the event does not have.`,
-    );
-  }
+  const ifMissing = settingOf(answers, 'missing');
+  const { row } = tickets.find(({ code, guest }) => code && guest && !unlisted.has(code)) ?? {};
+  if (row) throw new Refusal('invalid', `Row ${row} is given a code that the event does not have.`);
   const reissued = followReissues(tickets, unlisted);
-  const { made, doubts } = giveCodes(tickets, unlisted, {
-    hash: memory.hash,
-    mayBePart: keepsMissing && !options.trustsNames,
-  });
+  const mayBePart = ifMissing === 'keep' && !rowMemory.ofEveryRow.has('same');
+  const { made, doubts } = giveCodes(tickets, unlisted, { hash: memory.hash, mayBePart });
 
-  /** @type {Record<'added' | 'changed' | 'refused' | 'validAgain' | 'stillRefused' | 'needTicket', Affected[]>} */
-  const guests = {
-    added: [],
-    changed: [],
-    refused: [],
-    validAgain: [],
-    stillRefused: [],
-    needTicket: [],
-  };
-  const counts = { added: 0, changed: 0, undated: 0 };
-  /** @type {Record<'refusals' | 'others', SourceTicket[]>} */
-  const writes = { refusals: [], others: [] };
-  let voided = 0;
-  /** @type {Map<string, {from: string, to: string}>} The statuses that change, by code. */
+  /** @type {Affected[][]} */
+  const [added, changed, refused, validAgain, stillRefused, needTicket] = [[], [], [], [], [], []];
+  /** @type {SourceTicket[][]} */
+  const [refusals, others] = [[], []];
+  /** @type {Moves} */
   const moves = new Map();
+  let undated = 0;
 
   // Most of a file that is imported again says what it said before, and needs no closer look.
   /** @type {string[]} */
   const toFetch = [];
-  const unsettled = tickets.filter((said) => {
-    const word = unlisted.get(said.code);
-    if (!word) return true;
-    unlisted.delete(said.code);
-    if (!isRepeated(word, said)) return toFetch.push(said.code) > 0;
-    if (staysRefused(word.status, said))
-      guests.stillRefused.push({ code: said.code, is: { ...said, status: word.status } });
+  const unsettled = tickets.filter((listed) => {
+    const { code } = listed;
+    const last = unlisted.get(code);
+    if (!last) return true;
+    unlisted.delete(code);
+    if (!isRepeated(last, listed)) return toFetch.push(code) > 0;
+    const { status } = last;
+    if (staysRefused(status, listed)) stillRefused.push({ code, is: { ...listed, status } });
     return false;
   });
   const fetched = await findSourcedTickets(db, event.id, toFetch);
   const storedByCode = new Map(fetched.map((ticket) => [ticket.code, ticket]));
 
-  for (const said of unsettled) {
-    const { code } = said;
-    const stored = storedByCode.get(code);
-    if (!stored && !isFirst) moves.set(code, { from: 'new', to: said.status ?? 'valid' });
-    if (isFirst && said.status === 'refunded') moves.set(code, { from: 'valid', to: said.status });
-    if (!stored) {
-      const guest = { code, is: said };
-      guests.added.push(guest);
-      if (made.has(code) && (said.status ?? 'valid') === 'valid') guests.needTicket.push(guest);
-    }
-    if (!stored && said.checkedInAt === undefined && !said.checkIns) {
-      counts.added++;
-      writes.others.push(said);
+  for (const listed of unsettled) {
+    const { code, status = 'valid' } = listed;
+    const was = storedByCode.get(code);
+    if (isFirst ? status === 'refunded' : !was)
+      moves.set(code, { from: isFirst ? 'valid' : 'new', to: status });
+    const news = (was || listed.checkedInAt || listed.checkIns) && newsOf(was, listed, 'file', now);
+    if (news && news.entries.some(({ at }) => at === now)) undated++;
+    if (!was || !news) {
+      others.push(listed);
+      added.push({ code, is: listed });
+      if (made.has(code) && status === 'valid') needTicket.push({ code, is: listed });
       continue;
     }
-    const news = newsOf(stored, said, 'file', now);
     const { values } = news;
-    const isRefused = stored?.status === 'valid' && values.status !== 'valid';
-    if (news.isWritten) writes[isRefused ? 'refusals' : 'others'].push(said);
-    if (news.isChanged) counts[stored ? 'changed' : 'added']++;
-    if (news.entries.some(({ at }) => at === now)) counts.undated++;
-    if (stored && stored.status !== values.status) {
-      moves.set(code, { from: stored.status, to: values.status });
-    }
-    if (isRefused && ['void', 'unpaid'].includes(values.status)) voided++;
-    if (!stored) continue;
-
-    const guest = { code, is: { ...values, checkedInAt: news.entries[0]?.at }, was: stored };
-    const isValidAgain = stored.status !== 'valid' && values.status === 'valid';
-    if (news.isChanged)
-      guests[isRefused ? 'refused' : isValidAgain ? 'validAgain' : 'changed'].push(guest);
-    if (news.isStillRefused) guests.stillRefused.push(guest);
-    const isOutdated = !isSameSlip(stored, values) || (isValidAgain && !stored.printed);
-    if (isOutdated && values.status === 'valid' && isMadeCode(code))
-      guests.needTicket.push({ code, is: values });
+    const [wasValid, isValid] = [was.status === 'valid', values.status === 'valid'];
+    const group = wasValid === isValid ? changed : isValid ? validAgain : refused;
+    const guest = { code, is: { ...values, checkedInAt: news.entries[0]?.at }, was };
+    if (news.isWritten) (group === refused ? refusals : others).push(listed);
+    if (news.isChanged) group.push(guest);
+    if (news.isStillRefused) stillRefused.push(guest);
+    if (was.status !== values.status) moves.set(code, { from: was.status, to: values.status });
+    const isOutdated = !isSameSlip(was, values) || (group === validAgain && !was.printed);
+    if (isOutdated && isValid && isMadeCode(code)) needTicket.push({ code, is: values });
   }
 
-  /** @type {Shown['status']} */
-  const missingStatus = options.missing === 'void' ? 'void' : 'valid';
+  const status = /** @type {Shown['status']} */ (ifMissing === 'void' ? 'void' : 'valid');
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
     .filter((t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(readWord(t.said))))
-    .map(({ code, said }) => ({ code, is: { ...readWord(said), status: missingStatus } }));
+    .map(({ code, said }) => ({ code, is: { ...readWord(said), status } }));
+  const [gone, kept] = status === 'void' ? [missing, []] : [[], missing];
   /** @type {SourceTicket[]} */
-  const absent =
-    options.missing === 'void'
-      ? missing.map(({ code }) => ({ code, status: 'absent', list: known.list }))
-      : [];
-  voided += absent.length;
-  const isMany = (/** @type {number} */ tickets) =>
-    tickets > MASS_VOID_TICKETS && tickets > total * MASS_VOID_SHARE;
+  const absent = gone.map(({ code }) => ({ code, status: 'absent', list: known.list }));
+  const cancelled = refused.filter(({ is }) => is.status === 'void' || is.status === 'unpaid');
+  const isMany = (/** @type {number} */ n) => n > MASS_VOID_TICKETS && n > total * MASS_VOID_SHARE;
   // In the order of the index, each transaction touches few pages of it. Made codes keep theirs.
-  const others =
-    made.size === 0 ? writes.others.sort((a, b) => (a.code < b.code ? -1 : 1)) : writes.others;
+  if (made.size === 0) others.sort((a, b) => (a.code < b.code ? -1 : 1));
+  const before = Object.fromEntries([...moves].map(([code, { from }]) => [code, from]));
 
   return {
-    ...counts,
-    ...{ total, made, reissued, doubts, voided },
-    guests: { ...guests, missing },
-    undoes: undoneImport(
-      memory,
-      moves,
-      keepsMissing ? [] : missing.map(({ code }) => code),
-      counts.added,
-    ),
-    /** @type {Changes | null} */
-    changes:
-      moves.size > 0
-        ? {
-            before: Object.fromEntries([...moves].map(([code, { from }]) => [code, from])),
-            isFirst,
-          }
-        : known.changes,
-    isMassVoid: isMany(voided),
-    isManyMissing: isMany(voided + missing.length),
-    writes: [...absent, ...writes.refusals, ...others],
+    ...{ total, made, reissued, doubts, undated, added: added.length },
+    changed: changed.length + refused.length + validAgain.length,
+    voided: cancelled.length + gone.length,
+    guests: { added, changed, voided: gone, kept, refused, validAgain, stillRefused, needTicket },
+    undoes: undoneImport(memory, moves, ifMissing === 'keep' ? [] : missing, added.length),
+    changes: moves.size > 0 ? { before, isFirst } : known.changes,
+    isMassVoid: isMany(cancelled.length + gone.length),
+    isManyMissing: isMany(cancelled.length + missing.length),
+    writes: [...absent, ...refusals, ...others],
   };
 }
 
 /**
  * Whether a file looks older than the last import of one of the event's lists: it takes back much
  * of what that one did, and brings little that is new. One ticket is an ordinary correction.
- * @param {ImportMemory} memory
- * @param {Map<string, {from: string, to: string}>} moves
- * @param {string[]} voided For being missing.
+ * @param {import('./importMemory.js').ImportMemory} memory
+ * @param {Moves} moves
+ * @param {Affected[]} missing
  * @param {number} added
  * @returns {{sales: string[], statuses: string[]} | undefined} The codes of what it takes back.
  */
-function undoneImport({ lists }, moves, voided, added) {
+function undoneImport({ lists }, moves, missing, added) {
   for (const { changes } of lists.values()) {
     if (!changes) continue;
     const { before, isFirst } = changes;
-    const sales = voided.filter((code) => isFirst || before[code] === 'new');
-    const statuses = [...moves]
-      .filter(([code, { to }]) => before[code] === to)
-      .map(([code]) => code);
+    const sales = missing.flatMap(({ code }) => (isFirst || before[code] === 'new' ? code : []));
+    const statuses = [...moves].flatMap(([code, { to }]) => (before[code] === to ? code : []));
     if (isFirst && statuses.length === 0) continue;
     const undone = sales.length + statuses.length;
     const isMuch = undone > MASS_VOID_TICKETS || undone * 2 > Object.keys(before).length;

@@ -4,6 +4,7 @@ import { blocksOf, wasMissing } from './fileBlocks.js';
 import { readWord } from './sourceWords.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
+/** @import {FileWord} from '../../db/ticketImport.js' */
 /** @import {KeyedHash} from './importMemory.js' */
 
 /**
@@ -11,7 +12,6 @@ import { readWord } from './sourceWords.js';
  * @typedef {{name: string, address: string, row: string, details: string, status: string}} Guest
  */
 /** @typedef {Guest & {code: string, id: string, label: string, erasedName: string, isGone: boolean}} Stored */
-/** @typedef {Guest & {ticket: SourceTicket}} Listed */
 /** @typedef {{ticket: SourceTicket, candidates: {code: string, label: string}[], isInPart: boolean}} Doubt */
 
 /** No two look alike, and with no vowels they spell nothing. */
@@ -33,20 +33,15 @@ const nameOf = ({ holderName }) =>
 /**
  * A word's `guest` is "address.row", and ".name" after that once the guest is erased. Format 2 had
  * only the address, hashed with no key, and the keyed hash is taken of that hash.
- * @param {string} guest
- * @param {KeyedHash} hash
+ * @type {(guest: string, hash: KeyedHash) => {address: string, row: string, name: string}}
  */
 function hashesOf(guest, hash) {
-  const [address, row = '', name = ''] = guest.includes('.')
-    ? guest.split('.')
-    : [guest && hash(guest)];
+  if (!guest.includes('.')) return { address: guest && hash(guest), row: '', name: '' };
+  const [address, row, name = ''] = guest.split('.');
   return { address, row, name };
 }
 
-/**
- * @param {import('./sourceWords.js').Word} word
- * @param {KeyedHash} hash
- */
+/** @type {(word: import('./sourceWords.js').Word, hash: KeyedHash) => string | undefined} */
 export function erasedGuest(word, hash) {
   if (word.guest === undefined) return undefined;
   const { address, row, name } = hashesOf(word.guest, hash);
@@ -83,13 +78,8 @@ const MATCHES = [
   [(g) => g.name, (a, b) => a.length + b.length === 2 && !(a[0].address && b[0].address)],
 ];
 
-/**
- * @template T
- * @param {T[]} items
- * @param {(item: T) => string[]} keysOf
- */
+/** @type {<T>(items: T[], keysOf: (item: T) => string[]) => Map<string, T[]>} */
 function indexBy(items, keysOf) {
-  /** @type {Map<string, T[]>} */
   const index = new Map();
   for (const item of items) {
     for (const key of keysOf(item)) if (key && !index.get(key)?.push(item)) index.set(key, [item]);
@@ -105,20 +95,14 @@ const sureSigns = ({ name, address }) => [address && `@${address}`, name && `=${
  * @param {Guest} guest
  */
 function faintSigns({ name }) {
-  const words =
-    name
-      .normalize('NFD')
-      .replace(/\p{M}/gu, '')
-      .match(/\p{L}+/gu) ?? [];
+  const plain = name.normalize('NFD').replace(/\p{M}/gu, '');
+  const words = plain.match(/\p{L}+/gu) ?? [];
   return [`.${words.map((word) => word[0]).join('')}`, ...words];
 }
 
 /**
  * The event's guests who have a made code that the file does not give.
- * @param {Map<string, import('../../db/ticketImport.js').FileWord>} stored
- * @param {Set<string>} taken
- * @param {KeyedHash} hash
- * @returns {Stored[]}
+ * @type {(stored: Map<string, FileWord>, taken: Set<string>, hash: KeyedHash) => Stored[]}
  */
 function storedGuests(stored, taken, hash) {
   const guests = [...stored.values()].flatMap(({ code, id, said }) => {
@@ -136,22 +120,20 @@ function storedGuests(stored, taken, hash) {
 /**
  * Fills in each empty code: with the one that was made for that guest before, else a new one.
  * @param {SourceTicket[]} tickets
- * @param {Map<string, import('../../db/ticketImport.js').FileWord>} stored By code.
+ * @param {Map<string, FileWord>} stored By code.
  * @param {{hash: KeyedHash, mayBePart?: boolean}} options
  * @returns {{made: Set<string>, doubts: Doubt[]}} A doubt is a new guest who may be a stored one.
  */
 export function giveCodes(tickets, stored, { hash, mayBePart }) {
-  /** @type {Listed[]} */
-  let waiting = tickets
+  const all = tickets
     .filter(({ code }) => !code)
     .map((ticket) => ({ ...guestOf(ticket, hashesOf(ticket.guest ?? '', hash)), ticket }));
   for (const ticket of tickets.filter(({ code, guest }) => code && guest)) {
     const { name } = hashesOf(readWord(stored.get(ticket.code)?.said).guest ?? '', hash);
     if (name) ticket.guest += `.${hash(nameOf(ticket))}`;
   }
-  if (waiting.length === 0) return { made: new Set(), doubts: [] };
-  const all = waiting;
-  waiting = waiting.filter(({ ticket }) => ticket.isNew !== 'surely');
+  if (all.length === 0) return { made: new Set(), doubts: [] };
+  let waiting = all.filter(({ ticket }) => ticket.isNew !== 'surely');
   let free = storedGuests(stored, new Set(tickets.map(({ code }) => code)), hash);
 
   if (free.some(({ erasedName }) => erasedName)) {
@@ -165,13 +147,12 @@ export function giveCodes(tickets, stored, { hash, mayBePart }) {
     for (const [key, listed] of indexBy(waiting, (guest) => [keyOf(guest)])) {
       const earlier = storedByKey.get(key);
       if (!earlier || !areSame(earlier, listed)) continue;
-      for (const [place, { code, erasedName, address }] of earlier
-        .slice(0, listed.length)
-        .entries()) {
+      for (const [place, { ticket, address }] of listed.entries()) {
+        const same = earlier[place];
         // In a list of late guests, a name alone may be a namesake's.
-        if (isPart && !(address && listed[place].address)) continue;
-        listed[place].ticket.code = code;
-        if (erasedName) listed[place].ticket.guest += `.${erasedName}`;
+        if (!same || (isPart && !(address && same.address))) continue;
+        ticket.code = same.code;
+        if (same.erasedName) ticket.guest += `.${same.erasedName}`;
       }
     }
     const given = new Set(waiting.map(({ ticket }) => ticket.code));
@@ -191,9 +172,8 @@ export function giveCodes(tickets, stored, { hash, mayBePart }) {
       .sort((a, b) => a.length - b.length)
       .flatMap((guests) => guests.slice(0, MOST_CANDIDATES));
     const candidates = [...new Set(alike)].slice(0, MOST_CANDIDATES);
-    return candidates.length > 0 && !guest.ticket.isNew
-      ? { ticket: guest.ticket, candidates, isInPart: isPart }
-      : [];
+    const { ticket } = guest;
+    return candidates[0] && !ticket.isNew ? { ticket, candidates, isInPart: isPart } : [];
   });
   const lacking = all.filter(({ ticket }) => !ticket.code);
   return { made: new Set(lacking.map(({ ticket }) => (ticket.code = newCode()))), doubts };
