@@ -12,14 +12,14 @@ export const useAppSelector = useSelector;
  * The guests who match, kept up to date as the list and this phone's scans change.
  * @param {import('./list/guests.js').GuestQuery} request
  */
-export function useGuests({ query, filter, limit }) {
+export function useGuests({ query, filter, limit, exempt }) {
   const store = useAppStore();
   const revision = useAppSelector(selectSearchRevision);
   const now = useAppSelector(selectNow);
   return useMemo(
-    () => findGuests(store, { query, filter, limit }),
+    () => findGuests(store, { query, filter, limit, exempt }),
     // eslint-disable-next-line react-hooks/exhaustive-deps -- The tickets are outside Redux; these say when they may read differently.
-    [store, query, filter, limit, revision, now],
+    [store, query, filter, limit, exempt, revision, now],
   );
 }
 

@@ -68,3 +68,33 @@ test('a guest found by name is admitted, and that can be undone', async () => {
   await phone.shows('sheet', /Undone.*Synced/);
   expect((await event.server.ticket(event.eventId, 'VALID-1')).checkedInAt).toBeNull();
 });
+
+test.each([
+  ['not-arrived', 'mainDoor', /Not arrived/],
+  ['inside', 'sideDoor', /In since/],
+])('under the filter %s, a scanned row keeps its Undo', async (filter, door, before) => {
+  const checkedInAt = filter === 'inside' ? Date.now() - 60_000 : undefined;
+  const event = await addEvent({
+    tickets: [{ code: 'VALID-1', holderName: 'Ada Okafor', checkedInAt }],
+    doors: { side: { exit: true } },
+  });
+  const phone = await atDoor(event, { door: event[door] });
+  async function pressOnceEnabled(testID) {
+    await waitFor(() => expect(phone.ui.getByTestId(testID)).toBeEnabled());
+    await phone.press(testID);
+  }
+  async function scanFromRow() {
+    await pressOnceEnabled('guest-admit');
+    await phone.takeCard();
+    await phone.shows('guest-count', /^(1 of 1 in|0 inside)$/);
+  }
+  await phone.press('find-guest');
+  await phone.press(`filter-${filter}`);
+  await scanFromRow();
+  await pressOnceEnabled('guest-undo');
+  await phone.shows('guest-row', before);
+
+  await scanFromRow();
+  await phone.fill('guest-search', 'ada');
+  await phone.ui.findByText('Nobody found');
+});

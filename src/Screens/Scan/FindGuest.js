@@ -41,6 +41,8 @@ export function FindGuest({ onClose }) {
     query: '',
     filter: /** @type {GuestFilter} */ ('everyone'),
     limit: PAGE,
+    // Those who were scanned from this search. A filter would take their rows away, and Undo with them.
+    exempt: /** @type {string[]} */ ([]),
   });
   const { query, filter, limit } = search;
   const { ready, guests, more } = useGuests(search);
@@ -49,7 +51,7 @@ export function FindGuest({ onClose }) {
 
   /** @param {Partial<typeof search>} change */
   function changeSearch(change) {
-    setSearch({ ...search, ...change, limit: PAGE });
+    setSearch({ ...search, ...change, limit: PAGE, exempt: [] });
     store.dispatch(searchChanged());
   }
 
@@ -62,6 +64,7 @@ export function FindGuest({ onClose }) {
   function admit(code) {
     // The search stays open for the rest of a family, and the card needs the keyboard's room.
     Keyboard.dismiss();
+    setSearch((now) => ({ ...now, exempt: [...now.exempt, code] }));
     admitGuest(store, code);
   }
 

@@ -18,7 +18,7 @@ import { searchDropped, searchUpdated } from './state.js';
 /** @import {Assignment, ListedTicket} from '../../../rules/api.js' */
 /** @import {DoorRules, JudgedTicket} from '../../../rules/verdict.js' */
 /** @import {GuestFilter, GuestSearch, Standing} from '../services/tickets/guestSearch.js' */
-/** @typedef {{query: string, filter?: GuestFilter, limit: number}} GuestQuery */
+/** @typedef {{query: string, filter?: GuestFilter, limit: number, exempt?: string[]}} GuestQuery */
 
 /**
  * @typedef {object} Guest
@@ -132,12 +132,12 @@ export const countGuests = ({ getState, runtime: { search } }) =>
  */
 export function findGuests(
   { getState, runtime: { search }, serverClock, ticketList },
-  { query, filter = 'everyone', limit },
+  { query, filter = 'everyone', limit, exempt },
 ) {
   const assignment = selectAssignment(getState());
   if (!search || !assignment || selectSearchRevision(getState()) === 0) return NOT_READY;
   const [eventId, door, now] = [assignment.event.id, doorRulesOf(assignment), serverClock.now()];
-  const codes = search.find({ query, filter, limit: limit + 1 });
+  const codes = search.find({ query, filter, limit: limit + 1, exempt });
   const guests = codes.slice(0, limit).flatMap((code) => {
     const listed = ticketList.get(eventId, code);
     if (!listed) return [];

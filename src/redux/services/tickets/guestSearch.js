@@ -104,11 +104,16 @@ export function createGuestSearch({ ticketList, clock }, eventId, standingOf, on
     count: () => ({ ...totals, checkpoints: new Map(checkpoints) }),
 
     /**
-     * @param {{query: string, filter: GuestFilter, limit: number}} request
+     * @param {{query: string, filter: GuestFilter, limit: number, exempt?: string[]}} request The
+     *   filter does not hide the guests whose codes are in `exempt`.
      * @returns {string[]} Codes, the best match first.
      */
-    find: ({ query, filter, limit }) =>
-      bestMatches(guests, query, limit, FILTERS[filter]).map(({ code }) => code),
+    find({ query, filter, limit, exempt = [] }) {
+      const passes = FILTERS[filter];
+      const isWanted =
+        passes && ((/** @type {Guest} */ guest) => passes(guest) || exempt.includes(guest.code));
+      return bestMatches(guests, query, limit, isWanted).map(({ code }) => code);
+    },
 
     close() {
       unsubscribe();
