@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setOrgActive } from '../../server/domain/events/orgs.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
+import { selectConnection } from '../../src/redux/list/selectors.js';
 import { dismissConflicts } from '../../src/redux/scan/history.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import {
@@ -226,4 +227,14 @@ test('100,000 tickets and a full queue save, reload and sync', async () => {
   assert.equal((await checkedIn(venue)).length, 5001);
   await phone.start();
   assert.equal(phone.queueSize, 0);
+});
+
+test('the state of the connection is not kept in memory for every sync there has been', async () => {
+  const venue = await openVenue();
+  const phone = await venue.openDoor();
+  const [earlier, first] = [phone.state, selectConnection(phone.state)];
+  await venue.time.advance(1000);
+  await phone.reconnect();
+  assert.ok(selectConnection(phone.state).lastSyncAt > first.lastSyncAt);
+  assert.notEqual(selectConnection(earlier), first);
 });

@@ -117,5 +117,5 @@ export const selectNow = (state) => state.connection.now;
  */
 export const selectIsOtherDatabase = (state) => state.connection.failure === 'other_database';
 
-/** For a selector that takes the time. By default it would keep a result for every tick of the clock. */
+/** For a selector that takes a time. By default it would keep a result for every time that it is given. */
 export const LAST_RESULT_ONLY = { memoize: lruMemoize, argsMemoize: lruMemoize };

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
 import { statusOf } from './selectors.js';
 
@@ -90,7 +90,7 @@ function newer(state, heard, askedAt) {
   const held = find(state, id);
   if (askedAt < state.askedAt[id]) return held;
   state.askedAt[id] = askedAt;
-  return held && JSON.stringify(held) === JSON.stringify(heard) ? held : heard;
+  return held && JSON.stringify(original(held)) === JSON.stringify(heard) ? held : heard;
 }
 
 /** @typedef {{assignments: Assignment[], eventId?: string, askedAt: number, now: number}} Heard All of the user's, or of one event. */

@@ -135,4 +135,5 @@ export const selectConnection = createSelector(
       failure: isUnsteady ? /** @type {const} */ ('unsteady') : failure,
     };
   },
+  LAST_RESULT_ONLY,
 );

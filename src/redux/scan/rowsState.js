@@ -30,8 +30,11 @@ export function bucketOf(text) {
 export const findRow = ({ buckets }, { id, code }) =>
   buckets[bucketOf(code || id)].find((row) => row.id === id);
 
-/** @type {ScansState} */
-const initialState = { buckets: Array.from({ length: BUCKETS }, () => []), refused: [] };
+/**
+ * Each store gets its own buckets, since selectors keep results for as long as a bucket lives.
+ * @returns {ScansState}
+ */
+const initialState = () => ({ buckets: Array.from({ length: BUCKETS }, () => []), refused: [] });
 
 export const scans = createSlice({
   name: 'scans',
