@@ -104,7 +104,7 @@ test('acceptance 8: offline conflict', async () => {
   a.setAirplaneMode(false);
   await a.shows(
     'conflict-banner',
-    /Ada Okafor.*Let in here at \d.*, then scanned again at \d.* at Side door/,
+    /Ada Okafor.*Let in here at .*\d:\d\d.*, then scanned again at .*\d:\d\d.* at Side door/,
   );
   await a.press('conflict-banner');
   await a.shows('scan-row', /Ada Okafor.*Conflict/);

@@ -8,6 +8,8 @@ import { overflowOf } from './nightOracle.js';
 
 /** Such as `NIGHTS=1-1000`, or `NIGHTS=17` for one seed. */
 const [first, last = first] = (process.env.NIGHTS ?? '1-40').split('-').map(Number);
+/** The rarest hard case comes in about one night of forty, so fewer fresh nights can miss it by chance. */
+const NIGHTS_FOR_EVERY_CASE = 1000;
 
 /** Every green is a standing entry, unless it was undone or its maker's access had been revoked. */
 function checkGreens({ cards, rows }, onServer, seen) {
@@ -127,7 +129,7 @@ async function check({ venue, oracle, phones, doors }, seen) {
   }
 }
 
-test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`, async () => {
+test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`, async (t) => {
   const seen = new Set();
   const failures = [];
   for (let seed = first; seed <= last; seed += 1) {
@@ -136,7 +138,6 @@ test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`,
       .catch((error) => failures.push(`Night ${seed}: ${error.message.replace(/\s+/g, ' ')}`));
   }
   assert.ok(failures.length === 0, failures.join('\n'));
-  if (last - first < 39) return;
   // The nights prove something only if they reach the hard cases.
   const missing = [
     ...['admitted', 'provisional', 'undone', 'delivered', 'checkpoint', 'empty server'],
@@ -148,5 +149,7 @@ test(`no guest and no scan is lost in the simulated nights ${first} to ${last}`,
       (card) => `offline ${card}`,
     ),
   ].filter((kind) => !seen.has(kind));
-  assert.deepEqual(missing, []);
+  const mustReachAll = !process.env.NIGHTS || last - first + 1 >= NIGHTS_FOR_EVERY_CASE;
+  if (mustReachAll) assert.deepEqual(missing, []);
+  else if (missing.length > 0) t.diagnostic(`Not reached in these nights: ${missing.join(', ')}`);
 });

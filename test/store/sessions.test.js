@@ -192,6 +192,7 @@ test("a lead's counts are seconds old, also after the door has closed", async ()
   assert.deepEqual([selectAssignment(lead.state), shown().admitted], [null, 2]);
   assert.equal(selectCountedAssignment(phone.state), null);
 
+  phone.kill();
   await venue.time.advance(2 * HOUR);
   lead.requests.length = 0;
   await venue.closeAt(venue.sideDoor, venue.time.now() - 2 * HOUR);
