@@ -296,7 +296,7 @@ const FIRST_SCAN = object(
 
 /** How a scan stands in the record. It names nobody. */
 const STANDING = {
-  /** It goes with the verdict. */
+  /** The reason for the verdict. */
   reason: REASON,
   undoneAt: TIME,
   /** When its conflict was settled. */
@@ -314,7 +314,7 @@ export const ANSWER = object(
     ...STANDING,
     /** The scan was made at an exit. */
     direction: oneOf(['out']),
-    /** As the ticket's. */
+    /** The ticket's `attention`. */
     attention: BOOLEAN,
     /** For a party's green: how many it was for. */
     people: INTEGER,
@@ -336,7 +336,7 @@ const SCAN_RESULT = named(
   object(
     {
       scanId: /** @type {typeof STRING} */ ({ description: 'As it was sent.' }),
-      /** It echoes a door's rejection. */
+      /** The server's verdict or, if the door rejected the scan, the door's own outcome again. */
       serverOutcome: VERDICT,
     },
     {

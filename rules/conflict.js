@@ -18,7 +18,7 @@ import { isGreen } from './verdict.js';
  * @param {boolean | number} [scan.unconfirmed] The app died between saving a green and showing it.
  * @param {'in' | 'out'} [scan.direction] An exit refuses nobody, so there is nothing to disagree on.
  * @param {unknown} [scan.undoneAt]
- * @param {unknown} [scan.settledAt] When the guest got in after all, or the conflict's cause went.
+ * @param {unknown} [scan.settledAt] When it was settled, as when the guest got in after all.
  * @returns {Conflict | null}
  */
 export function conflictOf({ outcome, verdict, unconfirmed, direction, undoneAt, settledAt }) {

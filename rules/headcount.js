@@ -41,7 +41,7 @@ export function arrivalsAt(ticket, door, at) {
 /**
  * A ticket's people at each checkpoint that any of them came to.
  * @param {JudgedTicket} ticket
- * @param {DoorRules} event Only how it counts its days is read.
+ * @param {DoorRules} event Only its rules for days are used.
  * @param {number} at
  * @returns {Headcount[]}
  */

@@ -4,7 +4,7 @@ import { failureOf, platformFactsOf } from './policy.js';
 
 export const TICKET_STATUSES = /** @type {const} */ (['valid', 'refunded', 'revoked', 'void']);
 
-/** A ticket's own status may also be one of these. Outside, each is one of the spec's, with itself as the reason. */
+/** A ticket's own status may also be one of these. The APIs and exports give the status on the right, with this one as its reason. */
 const FINER_STATUSES = /** @type {const} */ ({ unpaid: 'void', replaced: 'revoked' });
 
 export const OUTCOMES = /** @type {const} */ ([

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Provider } from 'react-redux';
 import { TapShield } from './component/base/TapShield.js';
-import { Speaking } from './component/language/language.js';
+import { LanguageProvider } from './component/language/language.js';
 import { INK } from './component/theme/theme.js';
 import { Themed } from './component/theme/Themed.js';
 import { RootStack } from './Navigation/RootStack.js';
@@ -32,7 +32,7 @@ export function App({ store }) {
 /** @param {import('react').PropsWithChildren} props */
 function InChosenLanguage({ children }) {
   const chosen = useAppSelector((state) => selectAccount(state).language);
-  return <Speaking chosen={chosen}>{children}</Speaking>;
+  return <LanguageProvider chosen={chosen}>{children}</LanguageProvider>;
 }
 
 const styles = StyleSheet.create({ app: { flex: 1, backgroundColor: INK } });

@@ -10,7 +10,7 @@ const SOURCE = new URL('./serviceWorker.js', import.meta.url);
  * @param {string} dir
  * @param {string[]} names
  */
-export async function writeServiceWorker(dir, names) {
+async function writeServiceWorker(dir, names) {
   const files = [];
   for (const name of names.toSorted()) {
     const hash = createHash('sha256').update(await readFile(join(dir, name)));

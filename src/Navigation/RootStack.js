@@ -32,7 +32,7 @@ function Screens() {
   const { user, expired } = useAppSelector(selectAccount);
   const invitation = useInvitation();
 
-  // Offered again after a sign-in has run out, but not to whoever follows a sign-out.
+  // The e-mail address is filled in again after a sign-in has expired, but not after a sign-out.
   const [lastEmail, setLastEmail] = useState('');
   const email = user && expired && !user.invited ? user.email : '';
   if (user && email !== lastEmail) setLastEmail(email);

@@ -56,7 +56,7 @@ function TabPage({ name, children }) {
     // A browser only stacks the tabs, which would leave the lower ones in reach of the Tab key.
     <View style={current ? styles.page : styles.hidden}>
       <View style={styles.card}>{current && name !== 'Scan' && <CurrentResult compact />}</View>
-      {/* Begun afresh in a new language, so that no row or form keeps its old words. */}
+      {/* The key mounts the page again in a new language, so that no row or form keeps its old words. */}
       <View key={language} style={styles.page}>
         {children}
       </View>

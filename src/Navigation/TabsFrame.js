@@ -8,7 +8,7 @@ import { ReaderContext } from '../component/entry/useBurst.js';
 import { useSoftKeyboard } from '../component/entry/useSoftKeyboard.js';
 import { useLanguage } from '../component/language/language.js';
 import { DoorBar } from '../component/scan/DoorBar.js';
-import { EXIT_GROUND, INK, INK_LINE, useRoom } from '../component/theme/theme.js';
+import { EXIT_GROUND, INK, INK_LINE, useWindowSpace } from '../component/theme/theme.js';
 import { OnInk } from '../component/theme/Themed.js';
 import { selectOnline } from '../redux/connection/state.js';
 import { selectAccount } from '../redux/connection/user.js';
@@ -31,9 +31,9 @@ export function TabsFrame({ navigation, children }) {
   const keyboardUp = useSoftKeyboard();
   const sessionId = useAppSelector((state) => selectAssignment(state)?.session.id);
   const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
-  const { short, small } = useRoom();
+  const { short, small } = useWindowSpace();
   const makesRoom = useAppSelector((state) => small && !short && selectChoice(state) !== null);
-  // Not in Find, whose rows would move under a finger that is about to admit the next guest.
+  // On a small screen a card hides the banners. In Find it does not, or the rows would move under a finger.
   const cardNeedsRoom = useAppSelector(
     (state) => small && selectCard(state) !== null && state.scanner.current?.source !== 'search',
   );

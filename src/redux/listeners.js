@@ -14,7 +14,7 @@ import { shallowEqual } from 'react-redux';
 export function onChange({ dispatch, getState }, select, effect) {
   let last = select(getState());
   const run = () => void effect((last = select(getState())));
-  // Against the last value seen: an effect that dispatches makes the previous state out of date.
+  // It compares with the last value seen, since an effect that dispatches makes Redux's previous state out of date.
   dispatch(addListener({ predicate: () => !shallowEqual(select(getState()), last), effect: run }));
   run();
 }

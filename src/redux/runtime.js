@@ -8,7 +8,7 @@ import { createLoop } from './services/loop.js';
  * @param {import('./services/clock.js').Clock} clock
  */
 export function createRuntime(clock) {
-  /** @type {Map<string, Loop>} The sync's, and each event's under its id. */
+  /** @type {Map<string, Loop>} The sync loop under `sync`, and each event's loop under the event's id. */
   const loops = new Map();
   return {
     started: false,
@@ -27,10 +27,10 @@ export function createRuntime(clock) {
     /** @type {Set<string>} The events whose whole list is to be fetched again. */
     downloadsWanted: new Set(),
     /** @type {Map<string, number>} By event: the version up to which scans and conflicts have been heard of. */
-    known: new Map(),
+    knownVersions: new Map(),
     restore: {
-      /** Goes up when a restore is noticed, and again once it is dealt with. */
-      steps: 0,
+      /** Goes up when a restore is noticed, and again once it is dealt with. Replies from before either are dropped. */
+      generation: 0,
       isUnderWay: false,
       /** @type {(eventIds: string[]) => void} */
       recover: () => {},

@@ -18,10 +18,10 @@ const LOGOUT_RETRY = 60_000;
 const TIDY_INTERVAL = 60 * 60_000;
 
 /**
- * With nobody signed in, a sync sets no timer of its own.
+ * Ends the tokens of users who have signed out. It also syncs if nobody is signed in, since the sync then has no timer.
  * @param {Store} store
  */
-function tidyUp(store) {
+function retrySignedOutWork(store) {
   const { link } = store;
   endRetiredTokens(store);
   if (!link.api) syncNow(store);
@@ -45,7 +45,7 @@ function followDevice(store) {
   every(CLOCK_TICK, readClock);
   every(TIDY_INTERVAL, leaveSessionIfOver);
   every(TIDY_INTERVAL, purgeOldScans);
-  every(LOGOUT_RETRY, tidyUp);
+  every(LOGOUT_RETRY, retrySignedOutWork);
   watchRadio((connected) => {
     if (!connected) return void dispatch(connectionLost('no_network'));
     retryNow(store);

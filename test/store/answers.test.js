@@ -4,7 +4,7 @@ import { conflictOf } from '../../rules/conflict.js';
 import { setOrgActive } from '../../server/domain/events/orgs.js';
 import { setPassword } from '../../server/domain/people/staff.js';
 import { applyTickets } from '../../server/domain/tickets/ticketSource.js';
-import { isPending, LIFE } from '../../src/redux/scan/life.js';
+import { isPending, TRANSITIONS } from '../../src/redux/scan/life.js';
 import { closeCard, codeTyped } from '../../src/redux/scan/pacing.js';
 import { syncStateOf } from '../../src/redux/scan/row.js';
 import { selectCard } from '../../src/redux/scan/selectors.js';
@@ -12,9 +12,9 @@ import { FAULTS } from '../support/fakeDevice.js';
 import { openVenue } from '../support/venue.js';
 
 test('every move leads to a state, and only its event’s deletion deletes a pending scan', () => {
-  for (const [state, moves] of Object.entries(LIFE)) {
+  for (const [state, moves] of Object.entries(TRANSITIONS)) {
     for (const [move, next] of Object.entries(moves)) {
-      assert.ok(next in LIFE);
+      assert.ok(next in TRANSITIONS);
       assert.ok(next !== 'gone' || !isPending({ state }) || move === 'eventDeleted');
     }
   }

@@ -5,14 +5,16 @@ import { deleteAccount } from '../../server/domain/erasure/erasures.js';
 import { eraseTicket } from '../../server/domain/erasure/guests.js';
 import { refreshSessions } from '../../src/redux/door/sessions.js';
 import {
-  conflictsOpened,
   dismissConflicts,
-  historyFiltered,
-  historySearched,
   selectHistoryMixesDoors,
   selectListedHistory,
   selectListedOthers,
 } from '../../src/redux/scan/history.js';
+import {
+  conflictsOpened,
+  historyFiltered,
+  historySearched,
+} from '../../src/redux/scan/historyState.js';
 import {
   selectOthersConflicts,
   selectOthersProgress,

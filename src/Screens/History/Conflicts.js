@@ -19,8 +19,6 @@ import { othersRow, ownRow } from './rows.js';
 /** @param {import('./rows.js').Row} row */
 const urgencyOf = ({ conflict }) => (conflict === 'turned_away' ? 1 : 0);
 
-const othersMissing = () => t('history.otherPhonesConflicts');
-
 /** @param {import('../shared/routes.js').ScreenProps} props */
 export function Conflicts({ navigation }) {
   const store = useAppStore();
@@ -54,7 +52,7 @@ export function Conflicts({ navigation }) {
         <Message
           icon="cloud-off-outline"
           title={t('history.noneOnPhone')}
-          detail={othersMissing()}
+          detail={t('history.otherPhonesConflicts')}
         />
       );
     }
@@ -70,7 +68,7 @@ export function Conflicts({ navigation }) {
   // At the foot, so that the banner is not cleared before its conflicts have been in view.
   const footer = (
     <>
-      {progress === 'failed' && <Text tone="muted">{othersMissing()}</Text>}
+      {progress === 'failed' && <Text tone="muted">{t('history.otherPhonesConflicts')}</Text>}
       {onBanner.length > 0 && (
         <Button
           testID="dismiss-conflicts"

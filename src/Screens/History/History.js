@@ -5,13 +5,12 @@ import { SearchField } from '../../component/base/SearchField.js';
 import { t } from '../../component/language/language.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import {
-  historyFiltered,
-  historySearched,
   selectHistoryHasExits,
   selectHistoryMixesDoors,
   selectHistoryView,
   selectListedHistory,
 } from '../../redux/scan/history.js';
+import { historyFiltered, historySearched } from '../../redux/scan/historyState.js';
 import { useIsCurrentTab } from '../shared/routes.js';
 import { Conflicts } from './Conflicts.js';
 import { ownRow } from './rows.js';

@@ -74,7 +74,7 @@ function useOffer({ server, invite }, round) {
 function Acceptance({ invitation }) {
   const store = useAppStore();
   const account = useAppSelector(selectAccount);
-  // Whoever was here when it opened: a new account's own sign-in must not change the page.
+  // The user at the time the screen opened, so that signing in to the new account does not change the page.
   const [{ user }] = useState(account);
   const [failure, setFailure] = useState(/** @type {Problem | null} */ (null));
   const { offer, refusal } = useOffer(invitation, failure === 'invite_ended');
@@ -152,7 +152,7 @@ function Added({ openSessionId }) {
   /** @param {NonNullable<typeof door>} assignment */
   async function moveTo(assignment) {
     setMoving(true);
-    // Or the next guest would be scanned at the door that the user is leaving.
+    // Wait for the move, or the next guest would be scanned at the door that the user is leaving.
     await chooseSession(store, assignment);
     store.dispatch(invitationHeld(null));
   }

@@ -13,13 +13,13 @@ const keep = (link) => history.replaceState({ link }, '', location.pathname + lo
  * Takes the secret out of the address bar, and so out of bookmarks and shared links.
  * @returns {string}
  */
-function linkInHand() {
+function takeLinkFromAddress() {
   if (mentionsInvitation(location.hash)) keep(`${location.origin}/${location.hash}`);
   return history.state?.link ?? '';
 }
 
-// At once, since the app itself may have to wait for another tab to close.
-linkInHand();
+// This runs on import, since the app itself may have to wait for another tab to close.
+takeLinkFromAddress();
 
 /** The invitation on offer: the link that opened this page, or one opened or read in it since. */
 export function useInvitation() {
@@ -27,7 +27,7 @@ export function useInvitation() {
   const { invitation } = useAppSelector(selectAccount);
   useLayoutEffect(() => {
     function take() {
-      const link = linkInHand();
+      const link = takeLinkFromAddress();
       keep(null);
       offerInvitation(store, link);
     }

@@ -3,7 +3,7 @@ import { Button } from '../../component/base/Button.js';
 import { formatTime } from '../../component/base/format.js';
 import { Tag } from '../../component/base/Tag.js';
 import { Text } from '../../component/base/Text.js';
-import { useSettled } from '../../component/base/useSettled.js';
+import { useIsStable } from '../../component/base/useIsStable.js';
 import { t } from '../../component/language/language.js';
 import { lookOf, noteLine } from '../../component/scan/results.js';
 import { GUTTER, themedStyles } from '../../component/theme/theme.js';
@@ -28,7 +28,7 @@ export function GuestRow({ guest, onAdmit }) {
   const { code, codeEnd, holderName, ticketType, buyerName, order, note, erased } = guest;
   const undoes = useAppSelector((state) => selectSearchUndo(state, code));
   // Another door's check-in can move a different guest under the finger, and Undo takes Admit's place.
-  const settled = useSettled(`${code} ${undoes}`, { atFirst: true });
+  const isStable = useIsStable(`${code} ${undoes}`, { atFirst: true });
   const name = guestName({ holderName, erased });
   const action = actionFor(guest, door, name);
 
@@ -59,7 +59,7 @@ export function GuestRow({ guest, onAdmit }) {
           testID="guest-undo"
           label={t('common.undo')}
           spoken={t('choice.undoName', { name })}
-          disabled={!settled}
+          disabled={!isStable}
           onPress={() => undoScan(store, undoes)}
         />
       )}
@@ -67,7 +67,7 @@ export function GuestRow({ guest, onAdmit }) {
         <Button
           testID="guest-admit"
           {...action}
-          disabled={!settled}
+          disabled={!isStable}
           onPress={() => onAdmit(code)}
         />
       )}

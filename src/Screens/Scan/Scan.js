@@ -6,7 +6,7 @@ import { Message } from '../../component/base/Message.js';
 import { ManualEntry } from '../../component/entry/ManualEntry.js';
 import { ReaderContext } from '../../component/entry/useBurst.js';
 import { t } from '../../component/language/language.js';
-import { SIGNALS, useRoom } from '../../component/theme/theme.js';
+import { SIGNALS, useWindowSpace } from '../../component/theme/theme.js';
 import { OnInk } from '../../component/theme/Themed.js';
 import { selectAssignment } from '../../redux/door/selectors.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
@@ -31,7 +31,7 @@ export function Scan({ navigation }) {
   const uncovered = useIsFocused();
   const atDoor = useAppSelector((state) => selectAssignment(state) !== null);
   const exit = useAppSelector((state) => !!selectAssignment(state)?.session.exit);
-  const sideways = useRoom().sideways && atDoor;
+  const sideways = useWindowSpace().sideways && atDoor;
   const needsTap = useAwake(current && atDoor);
   const [compact, setCompact] = useState(false);
   const [finding, setFinding] = useState(false);

@@ -15,7 +15,6 @@ const whyNoList = () => ({
   unreachable: t('sessions.phoneNoTicket'),
   not_saved: t('sessions.phoneCouldNot'),
 });
-const appComing = () => t('sessions.browserStillStoring');
 const TRUST_PAGE = OWN_SERVER && trustPageOf(OWN_SERVER);
 const appMissing = () =>
   TRUST_PAGE
@@ -35,7 +34,7 @@ export function Readiness({ assignment, now }) {
     list === 'too_early'
       ? t('sessions.ticketListComes', { time: from })
       : list !== 'stored' && whyNoList()[list],
-    !appStored && (appStored === null ? appComing() : appMissing()),
+    !appStored && (appStored === null ? t('sessions.browserStillStoring') : appMissing()),
   ].filter((words) => words !== false);
 
   return (

@@ -8,8 +8,8 @@ import { t } from '../../component/language/language.js';
 import { GUTTER } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector, useAppStore } from '../../redux/hooks.js';
-import { selectRecentDoors, whoIsInside } from '../../redux/list/roll.js';
-import { selectListOf } from '../../redux/list/selectors.js';
+import { whoIsInside } from '../../redux/list/roll.js';
+import { selectListOf, selectRecentDoors } from '../../redux/list/selectors.js';
 import { guestName } from '../shared/scanWords.js';
 
 /** @typedef {{assignment: import('../../../rules/api.js').Assignment}} Props */

@@ -17,7 +17,7 @@ import { OWN_SERVER } from '../shared/ownServer';
 
 /** @typedef {import('react-native').TextInput | null} Input */
 
-const farewells = () => ({
+const removalNotices = () => ({
   account_deleted: {
     title: t('signIn.accountDeleted'),
     detail: t('signIn.dataRemovedFrom'),
@@ -69,7 +69,7 @@ export function SignIn({ navigation, lastEmail }) {
       detail={t('signIn.useSigninFrom')}
       showEnd={problem !== null}
     >
-      {farewell && <Notice tone="good" {...farewells()[farewell]} />}
+      {farewell && <Notice tone="good" {...removalNotices()[farewell]} />}
       <StrandedNotice />
       {!OWN_SERVER && (
         <Field

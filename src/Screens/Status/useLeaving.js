@@ -26,7 +26,7 @@ export function useLeaving() {
   const cost = user?.invited ? signOutCosts().invited : !online && signOutCosts().offline;
   const signOutCost = (!expired && cost) || null;
 
-  // A question lapses when its tab is left. How a deletion ended waits to be read.
+  // Leaving the tab closes an open question. A failed deletion's message stays, so that it is read.
   useFocusEffect(
     useCallback(
       () => () =>

@@ -12,7 +12,7 @@ import {
   selectList,
   selectListIsStale,
 } from '../../redux/list/selectors.js';
-import { conflictsOpened } from '../../redux/scan/history.js';
+import { conflictsOpened } from '../../redux/scan/historyState.js';
 import {
   selectTurnedAwayElsewhere,
   selectTurnedAwayUnnamed,
@@ -49,7 +49,7 @@ export function Banners({ open }) {
     useDownloadBanner(),
     // A full queue stops the door, and a conflict can wait.
     ...(isFull ? [queue, conflict] : [conflict, queue]),
-    // A lost door takes its list with it, and no retry brings that back.
+    // When a door is lost its list is erased, and a retry would not bring it back.
     lost ? null : list,
     usePlatformBanner(),
     useLimitsBanner(),
@@ -195,7 +195,8 @@ function useListBanner() {
 }
 
 /**
- * Offline the phone hears of no sale anyway, and may not know that the platform is back.
+ * Warns that the ticketing platform is not answering. It is not shown offline, where the phone hears of no
+ * sale anyway and may not know that the platform is back.
  * @returns {Banner | null}
  */
 function usePlatformBanner() {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSettled } from '../../component/base/useSettled.js';
+import { useIsStable } from '../../component/base/useIsStable.js';
 import { Checking } from '../../component/scan/Checking.js';
 import { PageChoice, PartyChoice } from '../../component/scan/ChoiceCard.js';
 import { ResultCard, ResultStrip } from '../../component/scan/ResultCard.js';
-import { useRoom } from '../../component/theme/theme.js';
+import { useWindowSpace } from '../../component/theme/theme.js';
 import { selectNow } from '../../redux/connection/state.js';
 import { useAppStore, useAppSelector } from '../../redux/hooks.js';
 import {
@@ -26,13 +26,13 @@ import { undoScan } from '../../redux/scan/writer.js';
  * @param {{compact: boolean}} props
  */
 export function CurrentResult({ compact }) {
-  return !useRoom().short && <Result compact={compact} />;
+  return !useWindowSpace().short && <Result compact={compact} />;
 }
 
 /** In a short window it lies over the door bar instead, and a long choice over the tabs too. */
 export function ResultOverBars() {
   const insets = useSafeAreaInsets();
-  const { short, sideways } = useRoom();
+  const { short, sideways } = useWindowSpace();
   const besideTools = useAppSelector((state) => sideways && selectChoice(state) === null);
   return (
     short && (
@@ -72,8 +72,8 @@ function Result({ compact }) {
  */
 function CardPlace({ children }) {
   const [height, setHeight] = useState(0);
-  const settled = useSettled(children ? 'card' : '', { atFirst: true });
-  const edge = useRoom().short ? { top: 0 } : { bottom: 0 };
+  const isStable = useIsStable(children ? 'card' : '', { atFirst: true });
+  const edge = useWindowSpace().short ? { top: 0 } : { bottom: 0 };
   if (children) {
     return (
       <View
@@ -85,7 +85,7 @@ function CardPlace({ children }) {
     );
   }
   const style = [styles.shield, edge, { height }];
-  return !settled && <Pressable testID="card-shield" aria-hidden tabIndex={-1} style={style} />;
+  return !isStable && <Pressable testID="card-shield" aria-hidden tabIndex={-1} style={style} />;
 }
 
 /** @param {{choice: import('../../redux/scan/scannerState.js').Choice, verdict: import('react').ReactNode}} props */

@@ -2,7 +2,7 @@ import { Button } from '../../component/base/Button.js';
 import { Facts } from '../../component/base/Facts.js';
 import { formatNumber, t } from '../../component/language/language.js';
 import { useAppStore } from '../../redux/hooks.js';
-import { conflictsOpened } from '../../redux/scan/history.js';
+import { conflictsOpened } from '../../redux/scan/historyState.js';
 
 /** @param {number} count */
 const people = (count) => t('common.countPeople', { count });

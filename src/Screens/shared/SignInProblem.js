@@ -6,7 +6,8 @@ import { t } from '../../component/language/language.js';
 import { signInProblems } from './accountWords.js';
 
 /**
- * A laptop whose certificate the phone does not trust looks like one that is not there.
+ * A server whose certificate the phone does not trust seems unreachable, so for a private address this also
+ * offers the page that says how to trust it.
  * @param {{problem: keyof ReturnType<typeof signInProblems>, server: string | null}} props
  */
 export function SignInProblem({ problem, server }) {

@@ -20,7 +20,6 @@ export function WelcomePage({ title, detail, showEnd, children }) {
       <OnInk style={{ height: insets.top }} />
       <ScrollView
         ref={page}
-
         contentContainerStyle={styles.page}
         keyboardShouldPersistTaps="handled"
       >

@@ -54,7 +54,7 @@ export function BannerStrip({ banners }) {
 /** @param {Banner & {alone: boolean}} props */
 function OpenBanner({ signal, icon, title, detail, testID, progress, onPress, alone }) {
   const { fill, on } = SIGNALS[signal];
-  // A banner with nothing to do is progress, which would be read out at every step.
+  // A banner with no action is not announced, since a download's would be read out at every step.
   const [Frame, Body] = onPress ? [Announced, Touchable] : [View, View];
   return (
     <Frame text={`${title}. ${detail}`} style={styles.open}>

@@ -5,7 +5,7 @@ import { Announced } from './Announced';
 import { Button } from './Button.js';
 import { liftNeeded } from './TapShield.js';
 import { Text } from './Text.js';
-import { useSettled } from './useSettled.js';
+import { useIsStable } from './useIsStable.js';
 
 /** Room for the question and the start of what it says, with large text too. */
 const LEAST_WORDS = 150;
@@ -81,8 +81,8 @@ function Dock({ title, detail, final, children }) {
 
 /** @param {Final} props */
 function FinalAnswer(props) {
-  const settled = useSettled(props.label, { atFirst: false });
-  return <Button kind="danger" disabled={!settled} {...props} />;
+  const isStable = useIsStable(props.label, { atFirst: false });
+  return <Button kind="danger" disabled={!isStable} {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -4,10 +4,11 @@ import { currentLocale } from '../language/language.js';
 import { TYPE, useColors } from '../theme/theme.js';
 
 /** With one of these, a name could turn round the words that follow it. */
-const TURNS_TEXT = /[\u202a-\u202e\u2066\u2067]/g;
+const DIRECTION_MARKS = /[\u202a-\u202e\u2066\u2067]/g;
 
 /** @param {import('react').ReactNode} child */
-const straight = (child) => (typeof child === 'string' ? child.replace(TURNS_TEXT, '') : child);
+const withoutDirectionMarks = (child) =>
+  typeof child === 'string' ? child.replace(DIRECTION_MARKS, '') : child;
 
 const fonts = StyleSheet.create(
   Object.fromEntries(
@@ -33,7 +34,9 @@ export function Text({ variant = 'body', tone = 'text', color, style, children, 
       style={[fonts[variant], { color: color ?? colors[tone] }, style]}
       {...props}
     >
-      {Array.isArray(children) ? Children.map(children, straight) : straight(children)}
+      {Array.isArray(children)
+        ? Children.map(children, withoutDirectionMarks)
+        : withoutDirectionMarks(children)}
     </NativeText>
   );
 }

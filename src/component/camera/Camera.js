@@ -18,7 +18,7 @@ import { Viewfinder } from './Viewfinder.js';
 const FORMATS = ['qr-code', 'code-128', 'pdf-417', 'aztec', 'data-matrix'];
 
 /** The device is undefined while cameras are being listed, and for good if there is none. */
-const DEVICE_PATIENCE = 5000;
+const DEVICE_TIMEOUT = 5000;
 /** The reader reports errors frame by frame, and only a run of them means that it is broken. */
 const BAD_FRAMES_ALLOWED = 30;
 
@@ -34,7 +34,7 @@ const useCameraChoice = createCameraChoice(/** @type {'back' | 'front'} */ ('bac
  */
 
 /**
- * Reads codes. The library reads the permission again on each return.
+ * Reads codes. The library checks the permission again whenever the app returns to the foreground.
  * @param {CameraProps} props
  */
 export function Camera(props) {
@@ -77,7 +77,7 @@ function Preview({ active, onCodes, onNothing, onRunning, onFailed, ...words }) 
     barcodeFormats: FORMATS,
     onBarcodeScanned(codes) {
       badFrames.current = 0;
-      // Frames prove that it is over, also where leaving the app meant that no end was reported.
+      // A frame proves that the interruption is over. Its end is not reported if the user left the app meanwhile.
       if (paused) setPaused(false);
       // A code that holds no text is still answered, as an unknown ticket.
       if (codes.length > 0) onCodes(codes.map((code) => code.rawValue ?? ''));
@@ -91,7 +91,7 @@ function Preview({ active, onCodes, onNothing, onRunning, onFailed, ...words }) 
 
   useEffect(() => {
     if (device) return;
-    const timer = setTimeout(() => onFailed(true), DEVICE_PATIENCE);
+    const timer = setTimeout(() => onFailed(true), DEVICE_TIMEOUT);
     return () => clearTimeout(timer);
   }, [device, onFailed]);
 

@@ -5,9 +5,6 @@ import { CameraHelp } from './CameraHelp.js';
 import { Preview } from './Preview.web.js';
 import { useForeground } from './useForeground.js';
 
-/** A page cannot open the browser's settings, so the button says where they are. */
-const settingsSteps = () => t('camera.tapIconBeside');
-
 /** @import {CameraProps} from './Camera.js' */
 
 /**
@@ -23,6 +20,7 @@ function CameraInView(props) {
   const [problem, setProblem] = useState(
     /** @type {import('./CameraHelp.js').CameraProblem | null} */ (null),
   );
+  // A page cannot open the browser's settings, so the button says where they are.
   const [showSteps, setShowSteps] = useState(false);
 
   useEffect(() => {
@@ -45,7 +43,7 @@ function CameraInView(props) {
     <CameraHelp
       problem={problem}
       subject={props.subject}
-      steps={showSteps ? settingsSteps() : undefined}
+      steps={showSteps ? t('camera.tapIconBeside') : undefined}
     >
       {!showSteps && (
         <Button

@@ -9,14 +9,11 @@ const titles = () => ({
   paused: t('camera.cameraPaused'),
 });
 
-const forTickets = () => t('camera.cameraNeededRead');
 const whyNeeded = () => ({
-  ticket: forTickets(),
-  exit: forTickets(),
+  ticket: t('camera.cameraNeededRead'),
+  exit: t('camera.cameraNeededRead'),
   invitation: t('camera.cameraNeededReadInvitation'),
 });
-
-const pausedHelp = () => t('camera.callAnotherApp');
 
 /** @typedef {keyof ReturnType<typeof titles>} CameraProblem */
 /** @typedef {keyof ReturnType<typeof whyNeeded>} Subject */
@@ -32,7 +29,7 @@ export function CameraHelp({ problem, subject = 'ticket', steps, children }) {
       <Message
         icon="camera-off-outline"
         title={titles()[problem]}
-        detail={steps ?? (problem === 'paused' ? pausedHelp() : whyNeeded()[subject])}
+        detail={steps ?? (problem === 'paused' ? t('camera.callAnotherApp') : whyNeeded()[subject])}
       >
         {children}
       </Message>

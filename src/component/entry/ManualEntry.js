@@ -40,7 +40,7 @@ export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }
   });
   const burst = useBurst(submit);
 
-  const makeWayForCard = useEffectEvent(() => {
+  const clearForCard = useEffectEvent(() => {
     form.setErrors({});
     const typed = form.values.code.trim().toLowerCase();
     if (!typed || !burst.isQuiet() || !cardCode?.toLowerCase().includes(typed)) return;
@@ -49,7 +49,7 @@ export function ManualEntry({ schema, onCode, onScan, active, cardId, cardCode }
     form.resetForm();
   });
   useEffect(() => {
-    if (cardId) makeWayForCard();
+    if (cardId) clearForCard();
   }, [cardId]);
 
   // Formik's own submit is asynchronous, and a reader's next keystrokes would get in before it.

@@ -42,7 +42,7 @@ export const currentLocale = () => current.locale;
 const LanguageContext = createContext(current.language);
 
 /** @param {import('react').PropsWithChildren<{chosen: string | null}>} props With no choice, it follows the phone. */
-export function Speaking({ chosen, children }) {
+export function LanguageProvider({ chosen, children }) {
   // Not in an effect: the children must find the new words in this very render.
   const { language } = useMemo(() => (current = translatorFor(chosen)), [chosen]);
   return <LanguageContext value={language}>{children}</LanguageContext>;

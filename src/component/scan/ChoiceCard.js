@@ -5,7 +5,7 @@ import { IconButton } from '../base/Button.js';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
-import { useSettled } from '../base/useSettled.js';
+import { useIsStable } from '../base/useIsStable.js';
 import { t } from '../language/language.js';
 import {
   BAR_SCALE,
@@ -16,7 +16,7 @@ import {
   SIGNALS,
   themedStyles,
   TOUCH,
-  useRoom,
+  useWindowSpace,
   WHITE,
 } from '../theme/theme.js';
 import { OnPaper } from '../theme/Themed.js';
@@ -65,7 +65,9 @@ const partyLine = ({ inside, partySize }) =>
  */
 export function PageChoice({ options, exit, verdict, onChooseAll, onClose, ...answers }) {
   // A code that is read late adds a row, and an answered question shrinks one. Both move the others.
-  const settled = useSettled(options.map(({ key, asks }) => key + asks).join(), { atFirst: true });
+  const isStable = useIsStable(options.map(({ key, asks }) => key + asks).join(), {
+    atFirst: true,
+  });
   const open = options.filter(({ status }) => status === 'open');
   const people = open.reduce((sum, { everyone }) => sum + everyone, 0);
   const who = exit ? t('choice.whoIsLeaving') : t('choice.whoComingIn');
@@ -85,7 +87,7 @@ export function PageChoice({ options, exit, verdict, onChooseAll, onClose, ...an
             testID="choice-all"
             size="large"
             label={allLabel(people, open.length === options.length, exit)}
-            disabled={!settled}
+            disabled={!isStable}
             onPress={onChooseAll}
           />
         ) : (
@@ -104,7 +106,7 @@ export function PageChoice({ options, exit, verdict, onChooseAll, onClose, ...an
         <Row
           key={option.key}
           hasNamesake={hasNamesake(option)}
-          {...{ option, exit, settled }}
+          {...{ option, exit, isStable }}
           {...answers}
         />
       ))}
@@ -144,14 +146,14 @@ function stateOf(option, exit) {
 }
 
 /**
- * @param {{option: Option, exit: boolean, settled: boolean, hasNamesake: boolean} &
+ * @param {{option: Option, exit: boolean, isStable: boolean, hasNamesake: boolean} &
  *   Pick<Parameters<typeof PageChoice>[0], 'onChoose' | 'onKeep' | 'onUndo'>} props
  */
-function Row({ option, exit, settled, hasNamesake, onChoose, onKeep, onUndo }) {
+function Row({ option, exit, isStable, hasNamesake, onChoose, onKeep, onUndo }) {
   const styles = useStyles();
   const { key, status, ticketType, note, undoes, isSpent, codeEnd } = option;
   // Undo takes the place of Admit.
-  const canUndo = useSettled(undoes ?? '', { atFirst: true }) && settled;
+  const canUndo = useIsStable(undoes ?? '', { atFirst: true }) && isStable;
   const asks = option.asks && !!undoes;
   const end = hasNamesake ? `…${codeEnd}` : '';
   const name = `${nameOf(option)} ${end}`.trim();
@@ -215,7 +217,7 @@ function Row({ option, exit, settled, hasNamesake, onChoose, onKeep, onUndo }) {
             plain={status === 'refused'}
             label={label}
             spoken={spoken}
-            disabled={!settled || status === 'checking'}
+            disabled={!isStable || status === 'checking'}
             onPress={() => onChoose(key)}
           />
         )}
@@ -230,13 +232,13 @@ export function PartyChoice({ option, exit, onChoose, onClose }) {
   const { key, ticketType, note } = option;
   // Another door may let the last of them in meanwhile. The answer then gets its amber card.
   const everyone = Math.max(option.everyone, 1);
-  const settled = useSettled(`${key} ${everyone}`, { atFirst: true });
+  const isStable = useIsStable(`${key} ${everyone}`, { atFirst: true });
   const others = Array.from({ length: option.most }, (_, index) => index + 1).filter(
     (people) => people !== everyone,
   );
   const keyFor = (/** @type {number} */ people) => ({
     testID: `party-${people}`,
-    disabled: !settled,
+    disabled: !isStable,
     onPress: () => onChoose(people),
   });
   return (
@@ -275,7 +277,7 @@ export function PartyChoice({ option, exit, onChoose, onClose }) {
  *   verdict?: import('react').ReactNode, foot: import('react').ReactNode, onClose?: () => void}>} props
  */
 function Frame({ exit, title, detail, verdict, foot, onClose, children }) {
-  const { height } = useRoom();
+  const { height } = useWindowSpace();
   const { fill } = SIGNALS[exit ? 'exit' : 'neutral'];
   return (
     <OnPaper testID="choice-card" style={[frame.card, { maxHeight: height }]}>
@@ -312,7 +314,7 @@ function Frame({ exit, title, detail, verdict, foot, onClose, children }) {
  *   disabled?: boolean, testID: string, onPress: () => void}} props
  */
 function Key({ label, spoken, size = 'row', plain, disabled, ...press }) {
-  const { short, small } = useRoom();
+  const { short, small } = useWindowSpace();
   const tall = !short && size === 'large';
   return (
     <Touchable

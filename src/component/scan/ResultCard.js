@@ -24,8 +24,8 @@ function fitted(verdict, variant) {
   return { fontSize: TYPE[variant].fontSize * Math.min(1, LETTERS_ACROSS / longest) };
 }
 
-/** A small jump on arrival, so that two equal cards in a row are seen as two. */
-function useArrival() {
+/** A small jump on popIn, so that two equal cards in a row are seen as two. */
+function usePopIn() {
   const [scale] = useState(() => new Animated.Value(0.95));
   useEffect(() => {
     const useNativeDriver = Platform.OS !== 'web';
@@ -43,7 +43,7 @@ function useArrival() {
 export function ResultCard({ card, now, compact, onClose }) {
   const look = lookFor(card);
   const { fill, on } = SIGNALS[look.signal];
-  // With a reason, the code was read rightly and belongs elsewhere.
+  // Typed text is quoted so that a typing error shows. A card with a reason has found the ticket, so there is none.
   const typed = card.typedText && !card.reason ? t('card.typedText', { text: card.typedText }) : '';
   const name = card.holderName || typed;
   const { ticketType } = card;
@@ -51,12 +51,14 @@ export function ResultCard({ card, now, compact, onClose }) {
   const advice = look.advice?.(card, now);
   const spoken = [titleOf(look), name, ticketType, note, advice].filter(Boolean).join('. ');
   const variant = compact ? 'verdictSmall' : 'verdict';
-  const arrival = useArrival();
+  const popIn = usePopIn();
   const scale = compact ? COMPACT_SCALE : BAR_SCALE;
+  /** @type {Parameters<typeof Text>[0]} */
+  const line = { variant: compact ? 'strong' : 'heading', color: on, maxFontSizeMultiplier: scale };
 
   return (
     <Announced text={spoken} style={styles.slot}>
-      <Surface mode="flat" elevation={0} style={arrival}>
+      <Surface mode="flat" elevation={0} style={popIn}>
         <Touchable
           testID="result-card"
           accessibilityHint={t('card.closesTheCard')}
@@ -82,21 +84,15 @@ export function ResultCard({ card, now, compact, onClose }) {
             <View>
               {!!name && (
                 <Text
+                  {...line}
                   variant={compact ? 'heading' : 'title'}
-                  color={on}
-                  maxFontSizeMultiplier={scale}
                   numberOfLines={compact && advice && note ? 1 : 2}
                 >
                   {name}
                 </Text>
               )}
               {!!ticketType && (
-                <Text
-                  variant={compact ? 'strong' : 'heading'}
-                  color={on}
-                  maxFontSizeMultiplier={scale}
-                  numberOfLines={1}
-                >
+                <Text {...line} numberOfLines={1}>
                   {ticketType}
                 </Text>
               )}
@@ -105,9 +101,8 @@ export function ResultCard({ card, now, compact, onClose }) {
           {!!note && (
             <View style={[styles.note, look.isFlagged && styles.flaggedNote]}>
               <Text
-                variant={compact ? 'strong' : 'heading'}
+                {...line}
                 color={INK}
-                maxFontSizeMultiplier={scale}
                 numberOfLines={look.isFlagged ? 5 : compact && advice ? 1 : 3}
               >
                 {note}
@@ -116,12 +111,7 @@ export function ResultCard({ card, now, compact, onClose }) {
           )}
           {!!advice && (
             <View style={!compact && [styles.stub, { borderColor: on }]}>
-              <Text
-                variant={compact ? 'strong' : 'heading'}
-                color={on}
-                maxFontSizeMultiplier={scale}
-                numberOfLines={5}
-              >
+              <Text {...line} numberOfLines={5}>
                 {advice}
               </Text>
             </View>

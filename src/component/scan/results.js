@@ -148,18 +148,9 @@ const RESULTS = {
       ),
   },
   session_closed: closed('card.sessionClosed', 'card.cannotScanHere'),
-  not_saved: {
-    ...NO_VERDICT,
-    advice: () => t('card.notSaved'),
-  },
-  no_list: {
-    ...NO_VERDICT,
-    advice: () => t('card.noList'),
-  },
-  queue_full: {
-    ...NO_VERDICT,
-    advice: () => t('card.queueFullReconnect'),
-  },
+  not_saved: { ...NO_VERDICT, advice: () => t('card.notSaved') },
+  no_list: { ...NO_VERDICT, advice: () => t('card.noList') },
+  queue_full: { ...NO_VERDICT, advice: () => t('card.queueFullReconnect') },
 };
 
 /** @type {Record<import('../../../rules/policy.js').Failure['kind'], () => string>} */
@@ -194,13 +185,13 @@ const REASONS = {
   },
   replaced: { ...REJECT, word: () => t('card.replaced'), advice: () => t('card.askForNewTicket') },
   wrong_door: {
-    signal: 'reject',
+    ...REJECT,
     icon: 'sign-direction',
     word: () => t('card.wrongDoor'),
     advice: () => t('card.sendGuestDoor'),
   },
   not_yet_valid: {
-    signal: 'reject',
+    ...REJECT,
     icon: 'clock-alert-outline',
     word: () => t('card.notValidYet'),
     advice: (card, now) =>
@@ -212,7 +203,7 @@ const REASONS = {
       ),
   },
   expired: {
-    signal: 'reject',
+    ...REJECT,
     icon: 'clock-alert-outline',
     word: () => t('card.expired'),
     advice: (card, now) =>
@@ -224,12 +215,12 @@ const REASONS = {
       ),
   },
   rule: {
-    signal: 'reject',
+    ...REJECT,
     icon: 'hand-back-left',
     word: () => t('card.notAllowed'),
     advice({ failure, timezone }, now) {
       if (failure?.at === undefined) return FAILURES[failure?.kind ?? 'other']();
-      const time = formatTime(new Date(failure.at).toISOString(), timezone, now);
+      const time = formatTime(failure.at, timezone, now);
       return failure.at > now
         ? t('card.entryFromTime', { time })
         : t('card.entryWasUntil', { time });
@@ -239,10 +230,7 @@ const REASONS = {
   access_revoked: closed('card.sessionClosed', 'card.organizerTookOff'),
   signed_out: closed('card.signinEnded', 'card.signInAgain'),
   organizer_inactive: closed('card.organizerInactive', 'card.nobodyCanScan'),
-  door_changed: {
-    ...NO_VERDICT,
-    advice: () => t('card.leftDoorBefore'),
-  },
+  door_changed: { ...NO_VERDICT, advice: () => t('card.leftDoorBefore') },
 };
 
 /**

@@ -105,7 +105,7 @@ export const PAPER_THEMES = {
  * How much room the window has between its bars. It is `short` on a phone on its side and in a
  * browser above its keyboard, and `sideways` when it is short but wide enough for two columns.
  */
-export function useRoom() {
+export function useWindowSpace() {
   const { width, height } = useWindowDimensions();
   const short = height < 520;
   return { height, short, sideways: short && width >= 560, small: height < 600 };

@@ -8,7 +8,7 @@ import { oldestFirst } from '../scan/row.js';
 import { selectAllScans, selectSyncableCount } from '../scan/selectors.js';
 import { syncNow } from '../sync/loop.js';
 import { scannerIdle } from './leave.js';
-import { enter, problemOf } from './signIn.js';
+import { problemOf, signInWith } from './signIn.js';
 
 /** @import {Invitation} from '../connection/invitation.js' */
 /** @import {Offer} from '../../../rules/api.js' */
@@ -39,7 +39,7 @@ export async function lookAtInvitation(store, { server, invite }) {
   const offer = reply.data;
   if (offer.state === 'open') return offer;
   if (offer.state !== 'yours') return PROBLEMS[offer.state];
-  await arrive(store, invite, { sessionIds: [] });
+  await openInvitedDoors(store, invite, { sessionIds: [] });
   return null;
 }
 
@@ -55,10 +55,10 @@ export async function acceptInvitation(store, { server, invite, displayName = ''
   const offer = link.api ? await lookAtInvitation(store, { server, invite }) : undefined;
   if (offer === null || typeof offer === 'string') return offer;
   const problem = await (offer?.joins
-    ? join(store, invite)
-    : enterAsNew(store, { server, invite }, displayName.trim()));
+    ? addToAccount(store, invite)
+    : signInAsNew(store, { server, invite }, displayName.trim()));
   const sessionIds = offer?.doors.map(({ sessionId }) => sessionId);
-  if (!problem) await arrive(store, invite, { sessionIds, hasJoined: offer?.joins });
+  if (!problem) await openInvitedDoors(store, invite, { sessionIds, hasJoined: offer?.joins });
   return problem;
 }
 
@@ -67,37 +67,38 @@ export async function acceptInvitation(store, { server, invite, displayName = ''
  * @param {string} invite
  * @returns {Promise<SignInProblem | null>}
  */
-async function join(store, invite) {
+async function addToAccount(store, invite) {
   const reply = await ask(store, (api) => api.invite({ invite }), { isProbe: false });
   if (reply.ok) return null;
   return reply.failure === 'unauthorized' ? 'unreachable' : problemOf(reply);
 }
 
 /**
- * Whoever is signed in here is of another organizer, so the new account could not deliver their scans.
+ * Makes a new account and signs in to it. Anyone who is signed in here works for another organizer, so their
+ * scans must be sent first: the new account could not deliver them.
  * @param {Store} store
  * @param {Invitation} invitation
  * @param {string} displayName
  * @returns {Promise<SignInProblem | null>}
  */
-async function enterAsNew(store, { server, invite }, displayName) {
+async function signInAsNew(store, { server, invite }, displayName) {
   const { getState, link } = store;
   const hasQueue = () => link.api !== null && selectSyncableCount(getState()) > 0;
   await scannerIdle(store);
   if (hasQueue()) await syncNow(store);
   if (hasQueue()) return 'unsent_scans';
   const doorReceipt = selectAllScans(store.getState()).sort(oldestFirst).at(-1)?.doorReceipt;
-  return enter(store, server, (api) => api.invite({ invite, displayName, doorReceipt }));
+  return signInWith(store, server, (api) => api.invite({ invite, displayName, doorReceipt }));
 }
 
 /**
  * Fetches the new doors and their lists. If just one of them is open, that is where the user goes, unless
- * they are scanning at another. Whoever has added doors and goes nowhere is told that it worked.
+ * they are scanning at another. A user who has added doors and is not moved to one gets a confirmation.
  * @param {Store} store
  * @param {string} invite
  * @param {{sessionIds?: string[], hasJoined?: boolean}} taken With no ids, all of the account's doors.
  */
-async function arrive(store, invite, { sessionIds, hasJoined }) {
+async function openInvitedDoors(store, invite, { sessionIds, hasJoined }) {
   const { dispatch, getState, tokens } = store;
   await Promise.all([tokens.noteTaken(invite), refreshSessions(store)]);
   const open = (selectAssignments(getState()) ?? []).filter(

@@ -18,8 +18,8 @@ import { writeScans } from '../scan/writer.js';
 export const scannerIdle = (store) => until(store, (state) => !selectScannerBusy(state));
 
 /**
- * Whether the user may leave. Scans that a sync can deliver hold everyone back but a lead who has
- * confirmed.
+ * Whether the user may leave. While there are scans that a sync can deliver, only a lead who has
+ * confirmed may.
  * @param {Store} store
  * @param {boolean} confirmed
  * @returns {Promise<boolean>}
@@ -106,7 +106,8 @@ async function wipeUser(store, farewell) {
 }
 
 /**
- * Only the server's own word that the account is deleted wipes the phone, never a plain 401.
+ * Drops a token that has expired. The phone is wiped only if the server says that the account is deleted, and
+ * never on a plain 401.
  * @param {Store} store
  */
 export function followToken(store) {

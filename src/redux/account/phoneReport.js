@@ -3,7 +3,7 @@ import { selectQueueSize, selectStrandedCount } from '../scan/selectors.js';
 /** @import {Store} from '../store.js' */
 
 /**
- * Has the phone's calls say how many scans it holds, an earlier user's too.
+ * Makes the phone's calls report how many unsent scans it holds, including those of earlier users.
  * @param {Store} store
  */
 export const reportPhone = ({ getState, link }) =>

@@ -3,6 +3,7 @@ import { readClock } from '../connection/ask.js';
 import { signedIn } from '../connection/user.js';
 import { until } from '../listeners.js';
 import { selectScannerBusy } from '../scan/selectors.js';
+import { sleep } from '../services/clock.js';
 import { retryNow } from '../sync/loop.js';
 import { endRetiredTokens } from './leave.js';
 
@@ -48,14 +49,14 @@ const LONGEST_BUSY_WAIT = 10;
  * @param {(api: Api) => ReturnType<Api['login']>} call
  * @returns {Promise<SignInProblem | null>}
  */
-export async function enter(store, address, call) {
+export async function signInWith(store, address, call) {
   const { dispatch, clock, link, serverClock, tokens } = store;
   const server = serverOrigin(address);
   if (!server) return 'insecure';
   let reply = await call(link.to({ server }));
   for (let tries = 0; tries < BUSY_RETRIES && !reply.ok && reply.code === 'busy'; tries += 1) {
     const seconds = Math.min(reply.retryAfter ?? 1, LONGEST_BUSY_WAIT);
-    await new Promise((resolve) => clock.after(seconds * 1000, () => resolve(null)));
+    await sleep(clock, seconds * 1000);
     reply = await call(link.to({ server }));
   }
   if (!reply.ok) return problemOf(reply);
@@ -69,7 +70,7 @@ export async function enter(store, address, call) {
   );
   if (!kept) return 'not_saved';
   link.open({ server, token, orgId: user.orgId });
-  store.runtime.known.clear();
+  store.runtime.knownVersions.clear();
   readClock(store);
   dispatch(signedIn({ server, user }));
   retryNow(store);
@@ -82,4 +83,4 @@ export async function enter(store, address, call) {
  * @param {{server: string, email: string, password: string}} form
  */
 export const signIn = (store, { server, email, password }) =>
-  enter(store, server, (api) => api.login({ email: email.trim(), password }));
+  signInWith(store, server, (api) => api.login({ email: email.trim(), password }));

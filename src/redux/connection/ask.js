@@ -3,7 +3,7 @@ import { clockRead, connectionLost, serverAnswered } from './state.js';
 import { tokenExpired } from './user.js';
 
 /** @import {Store} from '../store.js' */
-/** @import {Reply} from '../services/api.js' */
+/** @import {Reply} from '../services/http.js' */
 
 const STOPS_EVERY_CALL = ['cannot_write', 'other_database'];
 
@@ -31,11 +31,11 @@ const cursorsIn = (data) => [data, ...(data?.results ?? [])].map((answer) => ans
 export async function ask(store, call, { isProbe = true, needsSignIn = true } = {}) {
   const { dispatch, clock, link, runtime, seenCursors } = store;
   const { server } = store.getState().account;
-  const [signedIn, restoreSteps, sentAt] = [link.api, runtime.restore.steps, clock.monotonic()];
+  const [signedIn, generation, sentAt] = [link.api, runtime.restore.generation, clock.monotonic()];
   const api = signedIn ?? (needsSignIn || !server ? null : link.to({ server }));
   const reply = api && (await call(api));
-  // A reply that outlives its sign-in, or the timeline that it is of, says nothing of the present.
-  if (!reply || signedIn !== link.api || restoreSteps !== runtime.restore.steps) {
+  // Drop the reply if the sign-in has changed, or a restore was noticed, while it was on its way.
+  if (!reply || signedIn !== link.api || generation !== runtime.restore.generation) {
     return { ok: false, failure: 'unreachable' };
   }
 

@@ -15,7 +15,7 @@ const MARK = '#invite=';
 // Messengers add a query to the links that they pass on, and people put them in sentences.
 const LINK = /(https?:\/\/[^/?#\s]+|^[^/?#\s]+)\/*(?:\?[^#\s]*)?#invite=([\w-]+)/i;
 
-/** A slip that was printed in another language than English names it. */
+/** The link of an invitation that was printed in another language than English names that language. */
 const LANGUAGE = /#invite=[\w-]+&lang=([a-z]{2})\b/;
 
 /**
@@ -40,13 +40,11 @@ export function parseInvitation(text) {
  * already taken changes nothing.
  * @param {Store} store
  * @param {string} text
- * @returns {boolean} Whether the text mentions an invitation.
  */
 export function offerInvitation({ dispatch, getState, tokens }, text) {
-  if (!mentionsInvitation(text)) return false;
+  if (!mentionsInvitation(text)) return;
   const [, language] = LANGUAGE.exec(text) ?? [];
   if (language && !getState().account.language) dispatch(languageChosen(language));
   const invitation = parseInvitation(text) ?? { server: '', invite: '' };
   if (!tokens.hasTaken(invitation.invite)) dispatch(invitationHeld(invitation));
-  return true;
 }

@@ -8,10 +8,10 @@ import { signedIn } from './user.js';
  * @typedef {object} ConnectionState
  * @property {boolean} online The last call got this server's reply in time, the radio has stayed
  *   up, and the server can write.
- * @property {boolean} serverCannotWrite Its reads still work, so only its health check ends this.
+ * @property {boolean} serverCannotWrite Such a server still answers reads, so only a good health check clears this.
  * @property {boolean} syncing
  * @property {number} backoffs How many waits there have been since the last good sync.
- * @property {boolean} patient Calls wait longer, or a network that is always slow would never drain.
+ * @property {boolean} patient Calls get a longer timeout, so that the queue also empties on a network that is always slow.
  * @property {Cause | 'unanswered' | null} failure What went wrong since the last good sync.
  * @property {number | null} lastSyncAt When the server last had every scan.
  * @property {number} now The server's time, a few seconds old at most.
@@ -48,7 +48,7 @@ export const connection = createSlice({
       state.failure = action.payload;
       state.serverCannotWrite ||= action.payload === 'cannot_write';
     },
-    /** The server is there, so an earlier failure is no longer why scans wait. */
+    /** The server was reached, but left scans unanswered. This replaces any earlier failure. */
     scansUnanswered(state) {
       state.failure = 'unanswered';
     },

@@ -1,10 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 /** @import {StaffUser} from '../../../rules/api.js' */
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 /** @typedef {'account_deleted' | 'data_removed'} Farewell */
 
 /**

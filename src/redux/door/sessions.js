@@ -62,7 +62,7 @@ export function loseAccess(store, sessionIds, why = null) {
   const { active, opening } = getState().sessions;
   const chosen = sessionIds.filter((id) => [active, opening].some((one) => one?.session.id === id));
   if (chosen.length === 0) return;
-  // By the phone's clock alone, the list is kept: the door's hours may have been extended.
+  // A door that has closed only by the phone's clock keeps its list, since its hours may have been extended.
   leaveSessionIfOver(store);
   for (const sessionId of chosen) {
     if (getState().sessions.lost?.sessionId === sessionId) continue;

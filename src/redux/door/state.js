@@ -3,10 +3,7 @@ import { signedIn, signedOut, tokenExpired } from '../connection/user.js';
 import { statusOf } from './selectors.js';
 
 /** @import {Assignment} from '../../../rules/api.js' */
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 
 /** @typedef {import('./lostAccess.js').WhyLost | null} WhyLost */
 /** @typedef {{sessionId: string, eventId?: string, doorLabel: string, why: WhyLost, isDeleted?: boolean}} LostSession */
@@ -60,7 +57,7 @@ function noteLoss(state, sessionId, why) {
 /**
  * Brings the chosen sessions into line with the assignments.
  * @param {SessionsState} state
- * @param {number} now A door has opened by this clock, whatever a slow reply says.
+ * @param {number} now A door that is open at this time counts as open, even if a slow reply has it as scheduled.
  */
 function reconcile(state, now) {
   for (const id of [state.lost?.sessionId, state.opening?.session.id, state.active?.session.id]) {
@@ -80,7 +77,8 @@ function leaveIfLost(state) {
 }
 
 /**
- * The later of an assignment just heard and the one in hand, which also stands if nothing changed.
+ * Picks the newer of an assignment in a reply and the one in the state. If they are equal it keeps the state's,
+ * so that nothing is drawn again.
  * @param {SessionsState} state
  * @param {Assignment} heard
  * @param {number} askedAt
@@ -93,7 +91,7 @@ function newer(state, heard, askedAt) {
   return held && JSON.stringify(original(held)) === JSON.stringify(heard) ? held : heard;
 }
 
-/** @typedef {{assignments: Assignment[], eventId?: string, askedAt: number, now: number}} Heard All of the user's, or of one event. */
+/** @typedef {{assignments: Assignment[], eventId?: string, askedAt: number, now: number}} Heard All of the user's assignments, or only those of `eventId`. */
 
 /** @param {Assignment} assignment */
 const sortKey = ({ session, event }) =>
@@ -165,7 +163,7 @@ export const sessions = createSlice({
       const lastSessionId = action.payload.session.id;
       Object.assign(state, { active: action.payload, opening: null, lost: null, lastSessionId });
     },
-    /** @param {Action<{sessionId: string, why: WhyLost, askedAt: number}>} action The server's word. */
+    /** @param {Action<{sessionId: string, why: WhyLost, askedAt: number}>} action The server has refused a call for this session. */
     accessRefused(state, action) {
       const { sessionId, why, askedAt } = action.payload;
       const held = find(state, sessionId);
@@ -177,7 +175,7 @@ export const sessions = createSlice({
         state.assignments &&= state.assignments.filter((one) => one !== held);
       else if (held) held.session.status = 'closed';
     },
-    /** @param {Action<string>} action The session's id. By the clock alone. */
+    /** @param {Action<string>} action The session's id. Only the clock says so, and not the server. */
     closingTimePassed(state, action) {
       noteLoss(state, action.payload, 'door_closed');
     },

@@ -15,9 +15,15 @@ import { takeRevisions } from '../scan/answers.js';
 import { takeConflicts } from '../scan/othersConflicts.js';
 import { selectDeciding, selectScansOfCode } from '../scan/selectors.js';
 import { forgetErasedNames } from '../scan/writer.js';
-import { selectFollowed, selectFollowedEvent, selectKeptEventIds } from './selectors.js';
+import { sleep } from '../services/clock.js';
+import { keepRoll } from './roll.js';
+import {
+  selectFollowed,
+  selectFollowedEvent,
+  selectKeptEventIds,
+  selectRecentDoors,
+} from './selectors.js';
 import { catchUpEnded, downloadEnded, downloadProgressed, listsChanged } from './state.js';
-import { keepRoll, selectRecentDoors } from './roll.js';
 
 /** @import {Failed} from '../services/http.js' */
 /** @import {EventList} from '../services/tickets/eventList.js' */
@@ -65,7 +71,7 @@ async function pull(store, { eventId, sessionId, list, signal }, patient) {
   const { dispatch, clock, runtime, serverClock } = store;
   while (!signal.aborted) {
     const after = list?.contents.cursor ?? undefined;
-    const known = runtime.known.get(eventId) ?? 0;
+    const known = runtime.knownVersions.get(eventId) ?? 0;
     const askedAt = clock.monotonic();
     const reply = await ask(
       store,
@@ -78,13 +84,13 @@ async function pull(store, { eventId, sessionId, list, signal }, patient) {
     const { assignments, scans = [], conflicts, more } = reply.data;
     if (after) list?.advance(reply.data);
     const tookAll = takeRevisions(store, scans);
-    if (tookAll) runtime.known.set(eventId, reply.data.known ?? known);
+    if (tookAll) runtime.knownVersions.set(eventId, reply.data.known ?? known);
     if (conflicts) takeConflicts(store, eventId, conflicts);
     dispatch(eventDoorsHeard({ eventId, assignments, askedAt, now: serverClock.now() }));
     if (!more || (!tookAll && reply.data.tickets.length === 0)) break;
 
     patient = true;
-    await new Promise((resolve) => clock.after(PAGE_GAP, () => resolve(null)));
+    await sleep(clock, PAGE_GAP);
     // A guest who is waiting for a card goes before the next page of an import.
     await until(store, (state) => !selectDeciding(state));
   }
@@ -158,8 +164,8 @@ export const catchUp = (store, eventId) => loopOf(store, eventId).run();
 
 /**
  * @param {Store} store
- * @param {{afresh?: boolean}} [options] Whether a request under way may be hanging on a network
- *   that has gone. A download is left to its own timer.
+ * @param {{afresh?: boolean}} [options] With `afresh`, requests under way are aborted first, since
+ *   they may be hanging on a network that has gone. A download is left to its own timer.
  */
 export async function catchUpAll(store, { afresh = false } = {}) {
   const state = store.getState();
@@ -177,7 +183,7 @@ export async function catchUpAll(store, { afresh = false } = {}) {
  * @param {string} eventId
  * @param {import('../../../rules/api.js').ChangesEvent} push
  */
-export async function hearPush(store, eventId, push) {
+export async function applyPush(store, eventId, push) {
   const { runtime, seenCursors, ticketList } = store;
   runtime.serverHeard();
   const list = ticketList.of(eventId);
@@ -193,7 +199,7 @@ export async function hearPush(store, eventId, push) {
     return loopOf(store, eventId).after(POLL_INTERVAL, () => poll(store, eventId));
   }
   await catchUp(store, eventId);
-  // The server's last word to a socket that it puts out of the room has this cursor.
+  // A push with version 0 means that the server has put the socket out of the room, so join again.
   if (versionAt(push.cursor) === 0) runtime.room?.join();
 }
 

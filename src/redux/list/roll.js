@@ -1,22 +1,11 @@
 /** Who is still inside at a door that has closed, as for a fire drill. It needs no network. */
-import { createSelector } from '@reduxjs/toolkit';
 import { headcountsOf } from '../../../rules/headcount.js';
-import { LIST_RETENTION } from '../../../rules/limits.js';
 import { doorRulesOf } from '../../../rules/verdict.js';
-import { LAST_RESULT_ONLY, selectNow } from '../connection/state.js';
-import { selectAssignments } from '../door/selectors.js';
 import { ticketAsKnown } from './guests.js';
+import { selectRecentDoors } from './selectors.js';
 
 /** @import {Assignment} from '../../../rules/api.js' */
 /** @import {Store} from '../store.js' */
-
-/** The doors whose guests the phone may name: until a day after each has closed. */
-export const selectRecentDoors = createSelector(
-  [selectAssignments, selectNow],
-  (held, now) =>
-    (held ?? []).filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION),
-  LAST_RESULT_ONLY,
-);
 
 /**
  * @param {Store} store

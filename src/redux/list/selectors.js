@@ -8,19 +8,20 @@ import { selectAssignment, selectAssignments, statusOf } from '../door/selectors
 /** @param {State} state */
 const selectChosen = ({ sessions }) => sessions.opening ?? sessions.active;
 
-/** The events whose tickets the phone may hold. With no word from the server, closing is by the clock. */
-export const selectKeptEventIds = createSelector(
+/** The doors whose guests the phone may name: until a day after each has closed. */
+export const selectRecentDoors = createSelector(
   [selectAssignments, selectNow],
-  (held, now) => [
-    ...new Set(
-      (held ?? [])
-        .filter(({ session }) => session.status !== 'closed')
-        .filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION)
-        .map(({ event }) => event.id),
-    ),
-  ],
+  (held, now) =>
+    (held ?? []).filter(({ session }) => now < Date.parse(session.closesAt) + LIST_RETENTION),
   LAST_RESULT_ONLY,
 );
+
+/** The events whose tickets the phone may hold: those with a recent door that the server has not called closed. */
+export const selectKeptEventIds = createSelector([selectRecentDoors], (doors) => [
+  ...new Set(
+    doors.filter(({ session }) => session.status !== 'closed').map(({ event }) => event.id),
+  ),
+]);
 
 /** For this long after closing time, hours may well be extended, and late uploads still come in. */
 const JUST_CLOSED = 60 * 60_000;
@@ -97,7 +98,7 @@ export function selectListIsStale(state) {
   return list !== null && selectNow(state) - Date.parse(list.takenAt) > SNAPSHOT_STALE_AFTER;
 }
 
-/** The download for the chosen session. Those for other events go unmentioned. */
+/** The download for the chosen session. Downloads for other events are not shown. */
 export const selectDownload = createSelector(
   [
     (/** @type {State} */ state) => selectChosen(state)?.session.id,

@@ -1,4 +1,4 @@
-/** Takes the server's word on scans into their rows, whichever way it has come. */
+/** Writes the server's answers into scan rows, whether they came with an upload, a receipt or a poll. */
 import { versionAt } from '../../../rules/cursor.js';
 import { isPending } from './life.js';
 import { awaitsHandBack, factsOf } from './row.js';
@@ -39,7 +39,7 @@ export function takeAnswers(store, answers) {
  * Takes the news that some of this phone's scans have been disputed, settled or undone.
  * @param {Store} store
  * @param {ScanResult[]} results
- * @returns {boolean} False if any must come again, since its receipt is still to be handed back.
+ * @returns {boolean} False if some must be fetched again, because their rows have receipts to hand back first.
  */
 export function takeRevisions(store, results) {
   if (results.length === 0) return true;

@@ -20,8 +20,8 @@ import { factsOf } from './row.js';
  * @property {string} [typedText] On an Unknown, so that Caps Lock or a keyboard layout shows.
  * @property {boolean} [mayBeLayout] That text came from a reader whose keys are not known.
  */
-/** @typedef {'reason' | 'failure' | 'otherEvent' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} Told */
-/** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, Told>} Card */
+/** @typedef {'reason' | 'failure' | 'otherEvent' | 'firstScan' | 'listTakenAt' | 'people' | 'inside' | 'previous' | 'wasOutside'} CardDetail */
+/** @typedef {CardHead & import('./row.js').TicketFacts & Pick<Scan, CardDetail>} Card */
 
 /**
  * @param {string} id

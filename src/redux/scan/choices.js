@@ -3,7 +3,7 @@ import { selectAssignment } from '../door/selectors.js';
 import { optionOf, selectChoice } from './options.js';
 import { advance, closeCard, closePages } from './pacing.js';
 import { choiceClosed, choiceMade, offerKept } from './scannerState.js';
-import { selectDeciding } from './selectors.js';
+import { selectScannerBusy } from './selectors.js';
 
 /** @import {Option} from './options.js' */
 /** @import {Presentation} from './presentation.js' */
@@ -30,7 +30,7 @@ function choose(store, pick) {
   });
   const assignment = selectAssignment(getState());
   if (!assignment || !chosen?.length) return;
-  const isIdle = !selectDeciding(getState()) && getState().scanner.waiting.length === 0;
+  const isIdle = !selectScannerBusy(getState());
   // The door's rules may have changed while the choice was up.
   dispatch(choiceMade(chosen.map((presentation) => ({ ...presentation, assignment }))));
   // Whoever taps has seen the last card, so it need not have the rest of its time.

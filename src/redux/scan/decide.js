@@ -15,7 +15,7 @@ import { writeScans } from './writer.js';
 /** @import {Presentation} from './presentation.js' */
 /** @import {Store} from '../store.js' */
 /**
- * What the card will say. With a problem there is a row only if the server may have one.
+ * What the card will say. If the result is a problem, `scan` is there only when the server may have recorded it.
  * @typedef {{result: import('./card.js').Card['result'], reason?: Scan['reason'], scan?: Scan}} Decision
  */
 
@@ -71,7 +71,7 @@ function newScan(store, { text, parsed, source, people, assignment, userId }) {
  * @param {import('./card.js').Problem} problem
  * @returns {Decision}
  */
-function giveUp(store, scan, problem) {
+function endWithoutVerdict(store, scan, problem) {
   if (scan.state === 'new') return { result: problem };
   writeScans(store, [{ scan, move: 'decided', facts: NO_VERDICT }]);
   return { result: problem, scan };
@@ -85,7 +85,7 @@ function giveUp(store, scan, problem) {
  * @param {Partial<Scan> & {outcome: import('../../../rules/verdict.js').Outcome}} facts
  * @returns {Promise<Decision>}
  */
-async function conclude(store, scan, move, facts) {
+async function saveVerdict(store, scan, move, facts) {
   const saved = await writeScans(store, [{ scan, move, facts }]);
   const written = { ...scan, ...facts, state: /** @type {const} */ ('showing') };
   if (saved || !isGreen(facts.outcome)) {
@@ -109,18 +109,18 @@ function decideOnPhone(store, scan) {
     const reason = whyNotChecked(state, scan, serverClock.now());
     if (!asked && reason === 'door_changed') return { result: 'session_closed', reason };
     const move = asked ? 'decided' : 'turnedDown';
-    return conclude(store, scan, move, { mode: 'offline', outcome: 'session_closed', reason });
+    return saveVerdict(store, scan, move, { mode: 'offline', outcome: 'session_closed', reason });
   }
   const judged = judge(store, scan);
   if (judged.outcome === 'unknown') {
     judged.listTakenAt = ticketList.takenAt(scan.eventId);
-    if (!judged.listTakenAt) return giveUp(store, scan, 'no_list');
+    if (!judged.listTakenAt) return endWithoutVerdict(store, scan, 'no_list');
   }
   if (selectQueueLevel(state) === 'full' && (asked || !selectOnline(state))) {
-    return giveUp(store, scan, 'queue_full');
+    return endWithoutVerdict(store, scan, 'queue_full');
   }
   const move = isGreen(judged.outcome) ? 'greenSaved' : 'decided';
-  return conclude(store, scan, move, { ...judged, mode: 'offline' });
+  return saveVerdict(store, scan, move, { ...judged, mode: 'offline' });
 }
 
 /**
@@ -134,14 +134,15 @@ async function decideOnServer(store, scan) {
   if (!reply.ok) {
     const reason = whyLostBy(reply);
     if (!reason) return decideOnPhone(store, scan);
-    return conclude(store, scan, 'turnedDown', { outcome: 'session_closed', reason });
+    return saveVerdict(store, scan, 'turnedDown', { outcome: 'session_closed', reason });
   }
   const { outcome, reason, listed } = reply.data;
   ticketList.learn(scan.eventId, listed);
-  // The entry in the way may be this phone's own, for a guest whom a lost reply turned away.
+  // The duplicate may be caused by this phone's earlier scan, whose reply was lost and whose guest was
+  // turned away. Then the guest may enter.
   const own = outcome === 'duplicate' && listed && judge(store, scan, listed);
   if (own && isGreen(own.outcome)) {
-    return conclude(store, scan, 'greenSaved', { ...own, mode: 'offline' });
+    return saveVerdict(store, scan, 'greenSaved', { ...own, mode: 'offline' });
   }
   const answer = fromAnswer({ ...reply.data, serverOutcome: outcome, verdict: outcome });
   const why = reason ?? (outcome === 'session_closed' ? 'door_closed' : undefined);
@@ -154,7 +155,7 @@ async function decideOnServer(store, scan) {
   const party = known && partyFacts(known.ticket, known.door, scan, isGreen(outcome));
   // The door may have turned into an exit, or back, since this phone last heard.
   const { direction } = reply.data;
-  return conclude(store, scan, move, {
+  return saveVerdict(store, scan, move, {
     ...answer,
     ...place,
     ...party,
@@ -172,7 +173,7 @@ async function decideOnServer(store, scan) {
  * @param {Scan} scan
  * @returns {boolean}
  */
-function phoneKnowsBetter(store, scan) {
+function serverMayLackEntries(store, scan) {
   const { getState, ticketList } = store;
   const isAhead = selectScansOfTicket(getState(), scan).some(isUnsentEntry);
   if (!isAhead && !ticketList.isOutdated(scan.eventId)) return false;
@@ -191,10 +192,10 @@ export async function decide(store, presentation) {
   const { parsed } = presentation;
   const scan = newScan(store, presentation);
   if (!parsed || namesOtherEvent(parsed, scan.eventId)) {
-    return conclude(store, scan, 'turnedDown', { outcome: parsed ? 'wrong_event' : 'unknown' });
+    return saveVerdict(store, scan, 'turnedDown', { outcome: parsed ? 'wrong_event' : 'unknown' });
   }
   const atDoor = selectAssignment(getState())?.session.id === scan.sessionId;
-  if (!atDoor || scan.mode === 'offline' || phoneKnowsBetter(store, scan)) {
+  if (!atDoor || scan.mode === 'offline' || serverMayLackEntries(store, scan)) {
     return decideOnPhone(store, scan);
   }
   dispatch(checkStarted());

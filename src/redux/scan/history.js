@@ -15,8 +15,6 @@ import {
 } from './selectors.js';
 import { writeScans } from './writer.js';
 
-export { conflictsOpened, historyFiltered, historySearched } from './historyState.js';
-
 /** @import {State, Store} from '../store.js' */
 
 /** @param {State} state */

@@ -15,9 +15,9 @@ import { sessionEntered } from '../door/state.js';
  */
 
 /** @type {Omit<HistoryState, 'others'>} */
-const WHOLE_VIEW = { filter: 'all', query: '' };
+const UNFILTERED = { filter: 'all', query: '' };
 /** @type {HistoryState} */
-const initialState = { ...WHOLE_VIEW, others: {} };
+const initialState = { ...UNFILTERED, others: {} };
 
 /** What History is narrowed to outlives a change of tab, but not of door or user. */
 export const history = createSlice({
@@ -46,7 +46,7 @@ export const history = createSlice({
     builder
       .addCase(signedIn, () => initialState)
       .addCase(signedOut, () => initialState)
-      .addCase(sessionEntered, (state) => ({ ...state, ...WHOLE_VIEW })),
+      .addCase(sessionEntered, (state) => ({ ...state, ...UNFILTERED })),
 });
 
 export const { historyFiltered, historySearched, conflictsOpened, othersConflictsHeard } =

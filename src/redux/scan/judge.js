@@ -14,16 +14,13 @@ import { isPending } from './life.js';
 import { factsOf, holdsEntry } from './row.js';
 import { selectScansOfCode } from './selectors.js';
 
-/** @import {Store} from '../store.js' */
-
-/** @import {Scan} from './row.js' */
 /** @import {ListedTicket} from '../../../rules/api.js' */
-/** @import {JudgedTicket} from '../../../rules/verdict.js' */
-
-/** @import {DoorRules, Ruling} from '../../../rules/verdict.js' */
+/** @import {DoorRules, JudgedTicket, Ruling} from '../../../rules/verdict.js' */
+/** @import {Store} from '../store.js' */
+/** @import {Scan} from './row.js' */
 /** @typedef {import('./row.js').TicketFacts & ReturnType<typeof partyAt> & {ruling: Ruling}} Preview */
 
-const PASSAGES_TOLD = 4;
+const PASSAGES_SHOWN = 4;
 
 /**
  * A ticket with the entries that the server will have once it has this phone's scans. Each green is
@@ -53,7 +50,7 @@ export function withOwnScans(ticket, scans) {
         });
       entries.set(id, { ...entry, undoneAt: entry.undoneAt ?? parseTime(scan.undoneAt) });
     } else if (isPending(scan) || !scan.settledAt) {
-      // An older list may know of a guest's later green only as the entry of their first scan.
+      // A settled scan keeps its entry: a list that is behind may have nothing else for the guest's later green.
       entries.delete(id);
     }
   }
@@ -80,7 +77,7 @@ export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
     wasOutside: (door.exit && inside === 0) || undefined,
     previous: entries
       .filter(({ folds }) => !folds)
-      .slice(-PASSAGES_TOLD)
+      .slice(-PASSAGES_SHOWN)
       .map(({ direction, people, at, doorLabel }) => ({
         ...{ direction, people, doorLabel },
         at: new Date(at).toISOString(),

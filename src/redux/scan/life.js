@@ -1,8 +1,8 @@
 /**
  * A scan's life: for each state, the moves that it allows and the state that each leads to.
- * A pending scan is deleted only with its event, so one that the server needs never is.
+ * A pending scan can be deleted only with its event, so no scan that the server still needs is lost.
  */
-export const LIFE = /** @type {const} */ ({
+export const TRANSITIONS = /** @type {const} */ ({
   // A code has just been read.
   new: { asked: 'asking', greenSaved: 'showing', decided: 'queued', turnedDown: 'noted' },
   // It is going to disk, and then to the server, while the guest waits.
@@ -34,16 +34,16 @@ export const LIFE = /** @type {const} */ ({
   },
   // Pending again, since a restore may have lost it. Its receipt is all that the server needs.
   lost: { answered: 'answered', undone: 'resending', eventDeleted: 'gone' },
-  // It goes up with a later sync. No ticket depends on it, so it holds nobody back.
+  // It goes up with a later sync. No ticket depends on it, so it does not block leaving.
   noted: { answered: 'answered', removed: 'gone', eventDeleted: 'gone' },
   // The server has it.
   answered: { undone: 'resending', serverRestored: 'lost', removed: 'gone', eventDeleted: 'gone' },
   gone: {},
 });
 
-/** @typedef {keyof typeof LIFE} ScanState */
-/** @typedef {{[S in ScanState]: keyof (typeof LIFE)[S]}[ScanState]} Move */
-/** @typedef {{state: ScanState}} Living */
+/** @typedef {keyof typeof TRANSITIONS} ScanState */
+/** @typedef {{[S in ScanState]: keyof (typeof TRANSITIONS)[S]}[ScanState]} Move */
+/** @typedef {{state: ScanState}} WithState */
 
 /**
  * @param {ScanState} state
@@ -51,23 +51,23 @@ export const LIFE = /** @type {const} */ ({
  * @returns {ScanState | undefined} Nothing when the state does not allow the move.
  */
 export const stateAfter = (state, move) =>
-  /** @type {Partial<Record<Move, ScanState>>} */ (LIFE[state])[move];
+  /** @type {Partial<Record<Move, ScanState>>} */ (TRANSITIONS[state])[move];
 
 /**
  * Its card is not up yet, so it is in no list or count.
- * @param {Living} scan
+ * @param {WithState} scan
  */
-export const isUnderWay = ({ state }) => 'interrupted' in LIFE[state];
+export const isUnderWay = ({ state }) => 'interrupted' in TRANSITIONS[state];
 
 /**
  * It counts as queued, and blocks leaving.
- * @param {Living} scan
+ * @param {WithState} scan
  */
 export const isPending = ({ state }) =>
   state === 'queued' || state === 'resending' || state === 'lost';
 
 /**
  * The next upload takes it.
- * @param {Living} scan
+ * @param {WithState} scan
  */
 export const isUnsent = (scan) => isPending(scan) || scan.state === 'noted';

@@ -11,7 +11,7 @@ import { selectOwnScans } from './selectors.js';
 /** @typedef {SessionConflict & {doorLabel: string, timezone: string, isDoorClosed: boolean}} OthersConflict */
 
 /** @param {State} state */
-const selectHeard = (state) => state.history.others;
+const selectOthersByEvent = (state) => state.history.others;
 
 const selectLed = createSelector([selectAssignments], (held) =>
   (held ?? []).filter(({ isLead }) => isLead),
@@ -31,7 +31,7 @@ export function takeConflicts({ dispatch, getState }, eventId, all) {
 
 /** Within a door, guests who may have been turned away come first, and then the newest. */
 export const selectOthersConflicts = createSelector(
-  [selectLed, selectHeard],
+  [selectLed, selectOthersByEvent],
   /** @returns {OthersConflict[]} */
   (led, heard) =>
     led.flatMap(({ session: { id, doorLabel, status }, event }) =>
@@ -54,13 +54,13 @@ export function selectOthersProgress(state) {
   const led = selectLed(state);
   if (led.some(({ event }) => !selectOnline(state) || state.lists.failures[event.id]))
     return 'failed';
-  return led.some(({ event, counts }) => counts?.conflict && !selectHeard(state)[event.id])
+  return led.some(({ event, counts }) => counts?.conflict && !selectOthersByEvent(state)[event.id])
     ? 'loading'
     : 'current';
 }
 
 /**
- * Whether the server has stopped listing a conflict. Losing its door says nothing either way.
+ * Whether the server has stopped listing a conflict. False if the user no longer leads its door, and so cannot know.
  * @param {State} state
  * @param {OthersConflict} conflict
  */
@@ -80,7 +80,8 @@ export const selectTurnedAwayElsewhere = createSelector([selectOthersConflicts],
 export function selectTurnedAwayUnnamed(state) {
   let count = 0;
   for (const { session, event, turnedAway } of selectLed(state)) {
-    if (!turnedAway || session.status === 'closed' || selectHeard(state)[event.id]) continue;
+    if (!turnedAway || session.status === 'closed' || selectOthersByEvent(state)[event.id])
+      continue;
     const own = selectOwnScans(state).filter(
       (scan) => scan.sessionId === session.id && conflictOf(scan) === 'turned_away',
     );

@@ -14,13 +14,13 @@ import {
   cardClosed,
   cardShown,
   choiceClosed,
-  codeLinedUp,
+  codeAddedToWaiting,
   decisionStarted,
   holdEnded,
   offerOf,
   pageOffered,
   partyAsked,
-  signsChanged,
+  hintsChanged,
 } from './scannerState.js';
 import { selectDeciding } from './selectors.js';
 import { noteShown } from './writer.js';
@@ -36,7 +36,7 @@ const LOOK_EVERY = 100;
 const MOVED_ON_AFTER = 10_000;
 
 /**
- * Starts the next turn if one is due, and keeps the screen's signs true. Every frame, typed code,
+ * Starts the next turn if one is due, and keeps the screen's hints true. Every frame, typed code,
  * tap and timer ends here.
  * @param {Store} store
  */
@@ -47,10 +47,10 @@ export function advance(store) {
   startNextTurn(store);
 
   const { current, inView, cue } = getState().scanner;
-  const signs = scanner.view.signs(selectDeciding(getState()) ? undefined : current?.key);
-  if (signs.inView !== inView || signs.cue !== cue) dispatch(signsChanged(signs));
+  const hints = scanner.view.hints(selectDeciding(getState()) ? undefined : current?.key);
+  if (hints.inView !== inView || hints.cue !== cue) dispatch(hintsChanged(hints));
   scanner.cancelNextLook();
-  if (scanner.view.hasOwed() || signs.inView || signs.cue) {
+  if (scanner.view.hasCodeWithoutTurn() || hints.inView || hints.cue) {
     scanner.cancelNextLook = clock.after(LOOK_EVERY, () => advance(store));
   }
 }
@@ -63,11 +63,11 @@ function forgetOldCodes({ getState, runtime }) {
 }
 
 /**
- * The page on whose list a code is.
+ * The page choice that lists a code, if there is one.
  * @param {Store} store
  * @param {Presentation} presentation
  */
-const listWith = ({ getState }, presentation) =>
+const pageChoiceWith = ({ getState }, presentation) =>
   getState().scanner.choices.find((one) => one.kind === 'page' && offerOf(one, presentation));
 
 /** @param {Store} store */
@@ -75,7 +75,7 @@ function startNextTurn(store) {
   const { view } = store.runtime.scanner;
   const { phase, waiting, current, card } = store.getState().scanner;
   if (waiting.length > 0 && phase === 'ready') {
-    // A green never gives way to a duplicate of its own.
+    // While a code's green is up, the same code waits, or its Duplicate would replace the green.
     const isOwn = waiting[0].key === current?.key && isGreenCard(card);
     if (!isOwn) return giveTurn(store, waiting[0]);
   }
@@ -90,14 +90,14 @@ function startNextTurn(store) {
 
   const [{ presentation, isOffered }] = next;
   if (!presentation.isListed) {
-    // It never cuts a green short.
-    if (!card) (presentation.isInvitation ? offerSlip : giveTurn)(store, presentation);
-  } else if (!isOffered && !listWith(store, presentation)) {
+    // An unlisted code waits until no card is up, so it never cuts a green short.
+    if (!card) (presentation.isInvitation ? showInvitation : giveTurn)(store, presentation);
+  } else if (!isOffered && !pageChoiceWith(store, presentation)) {
     giveTurn(store, presentation, { unasked: true });
   } else if (optionOf(store, { presentation }).status === 'refused') {
     giveTurn(store, presentation);
   } else {
-    // A page that is moved shows its tickets one by one, and that is no choice.
+    // A moving page shows its tickets one by one, which does not mean that one was chosen. Offer the page.
     view.noteTurn(presentation);
     offerPage(store, view.pageOf(next[0]));
   }
@@ -119,7 +119,7 @@ export function closePages(store, statuses, spared = []) {
 }
 
 /**
- * The next guests have come. A list that has nobody left to decide on makes way for them.
+ * Notes that the next guests have come, and closes the pages that have nobody left to decide on.
  * @param {Store} store
  * @param {Presentation[]} tickets
  */
@@ -129,11 +129,12 @@ function noteNewGuests(store, tickets) {
 }
 
 /**
- * An invitation is no scan. Its repeat window keeps it from coming up again as soon as it is left.
+ * An invitation makes no scan row. It gets a repeat window, so that it does not come up again as soon as its
+ * screen is left.
  * @param {Store} store
  * @param {Presentation} presentation
  */
-function offerSlip(store, presentation) {
+function showInvitation(store, presentation) {
   store.runtime.scanner.view.noteTurn(presentation);
   offerInvitation(store, presentation.text);
 }
@@ -204,12 +205,12 @@ async function showVerdict(store, presentation) {
   const { scan, result, reason } = decision;
   const card = cardFor(newId(), presentation, decision);
   const green = isGreenCard(card);
-  const shutOut = result === 'session_closed' && reason !== 'door_changed';
+  const hasLostAccess = result === 'session_closed' && reason !== 'door_changed';
   // The repeat window runs from the card, however long the answer took.
   view.noteTurn(presentation, { card });
   // A closed door's card has no timer, so that it can be read on Sessions.
   // One that needs attention has none either, and holds up the next guest until it is tapped.
-  if (!shutOut && !card.attention) {
+  if (!hasLostAccess && !card.attention) {
     cardTimers.push(clock.after(CARD_DURATION, () => timeCardOut(store)));
     if (green) cardTimers.push(clock.after(GREEN_CARD_HOLD, () => endHold(store)));
   }
@@ -217,7 +218,7 @@ async function showVerdict(store, presentation) {
   if (green && scan) noteShown(store, scan);
   store.dispatch(cardShown({ card, last: scan ? { id: scan.id, code: scan.code } : null }));
   sound(store, toneOf(card));
-  if (shutOut) {
+  if (hasLostAccess) {
     const why = /** @type {import('../door/lostAccess.js').WhyLost | undefined} */ (reason);
     loseAccess(store, [presentation.assignment.session.id], why);
     endHold(store);
@@ -275,7 +276,7 @@ export function closeCard(store) {
 export function codesRead(store, texts) {
   const frame = texts.flatMap((text) => presentationOf(store, text, 'camera') ?? []);
   forgetOldCodes(store);
-  store.runtime.scanner.view.see(frame, (presentation) => !!listWith(store, presentation));
+  store.runtime.scanner.view.see(frame, (presentation) => !!pageChoiceWith(store, presentation));
   advance(store);
 }
 
@@ -288,15 +289,16 @@ export const cameraRuns = ({ runtime: { scanner } }, running) =>
   running ? scanner.view.start() : scanner.view.stop();
 
 /**
- * Takes a code that someone gave on purpose, which waits its turn. While its own answer is awaited,
- * the same code again is that one scan.
+ * Takes a code that someone gave on purpose, which waits its turn. A code whose answer is
+ * still awaited is not added again.
  * @param {Store} store
  * @param {Presentation | null} presentation
  */
-function lineUp(store, presentation) {
+function addToWaiting(store, presentation) {
   const { dispatch, getState } = store;
-  if (presentation?.isInvitation) return offerSlip(store, presentation);
-  if (presentation && !isAwaited(getState(), presentation)) dispatch(codeLinedUp(presentation));
+  if (presentation?.isInvitation) return showInvitation(store, presentation);
+  if (presentation && !isAwaited(getState(), presentation))
+    dispatch(codeAddedToWaiting(presentation));
   advance(store);
 }
 
@@ -305,7 +307,7 @@ function lineUp(store, presentation) {
  * @param {Store} store
  * @param {string} text
  */
-export const codeTyped = (store, text) => lineUp(store, presentationOf(store, text, 'typed'));
+export const codeTyped = (store, text) => addToWaiting(store, presentationOf(store, text, 'typed'));
 
 /**
  * A reader's scan keeps the repeat window, since triggers get pulled twice.
@@ -318,12 +320,12 @@ export const codeTyped = (store, text) => lineUp(store, presentationOf(store, te
 export function readerScanned(store, text, line = text, spelled) {
   const code = [line, text, spelled].find((one) => one && isRecognised(store, one)) ?? text;
   const presentation = presentationOf(store, code, 'typed');
-  const isNew = presentation && !store.runtime.scanner.view.absorbs(presentation);
-  lineUp(store, isNew ? { ...presentation, mayBeLayout: !spelled } : null);
+  const isNew = presentation && !store.runtime.scanner.view.noteIfRepeat(presentation);
+  addToWaiting(store, isNew ? { ...presentation, mayBeLayout: !spelled } : null);
 }
 
 /**
- * The camera is off in the search, but a code that it sees after a long one may be a copy.
+ * After a long search the volunteer is with another guest, so a code that the camera then sees again may be a copy.
  * @param {Store} store
  * @returns {() => void} To be called when the search is left.
  */
@@ -335,4 +337,5 @@ export const searchOpened = ({ clock, runtime }) =>
  * @param {Store} store
  * @param {string} code
  */
-export const admitGuest = (store, code) => lineUp(store, presentationOf(store, code, 'search'));
+export const admitGuest = (store, code) =>
+  addToWaiting(store, presentationOf(store, code, 'search'));

@@ -74,7 +74,7 @@ import { isPending } from './life.js';
 
 /**
  * What has happened since.
- * @typedef {object} Sequel
+ * @typedef {object} LaterFacts
  * @property {string} [undoneAt]
  * @property {string} [settledAt] When its conflict was settled.
  * @property {boolean} [dismissed] Its conflict has left the banner.
@@ -83,7 +83,7 @@ import { isPending } from './life.js';
 
 /**
  * One presentation of a ticket. The queue, History and the conflicts are all views of these rows.
- * @typedef {import('./life.js').Living & Reading & Shown & TicketFacts & Answered & Sequel} Scan
+ * @typedef {import('./life.js').WithState & Reading & Shown & TicketFacts & Answered & LaterFacts} Scan
  */
 
 /** @typedef {'local' | 'pending' | 'synced' | 'conflict'} SyncState */

@@ -1,10 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 
 /** @import {Scan} from './row.js' */
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 
 /**
  * Rows are spread over buckets by their code. A scan then copies and searches one short bucket,

@@ -5,10 +5,7 @@ import { isGreenCard } from './card.js';
 
 /** @import {Card} from './card.js' */
 /** @import {Presentation} from './presentation.js' */
-/**
- * @template T
- * @typedef {import('@reduxjs/toolkit').PayloadAction<T>} Action
- */
+/** @import {PayloadAction as Action} from '@reduxjs/toolkit' */
 
 /**
  * A ticket on a choice.
@@ -37,7 +34,7 @@ import { isGreenCard } from './card.js';
  * @property {{id: string, code: string} | null} last Names the row behind the last card.
  * @property {Choice[]} choices The last is on screen. The others come back, so none is lost.
  */
-/** @typedef {Turns & import('./view.js').Signs} ScannerState */
+/** @typedef {Turns & import('./view.js').Hints} ScannerState */
 
 /** @type {ScannerState} */
 const initialState = {
@@ -80,7 +77,7 @@ export const scanner = createSlice({
   initialState,
   reducers: {
     /** @param {Action<Presentation>} action */
-    codeLinedUp(state, action) {
+    codeAddedToWaiting(state, action) {
       state.waiting.push(action.payload);
     },
     /** @param {Action<Presentation>} action */
@@ -113,7 +110,7 @@ export const scanner = createSlice({
       state.card = null;
       if (state.phase === 'holding') state.phase = 'ready';
     },
-    /** @param {Action<{id: string, offers: Offer[]}>} action It takes in the choices that it overlaps. */
+    /** @param {Action<{id: string, offers: Offer[]}>} action Choices that share a ticket with the page are merged into it. */
     pageOffered(state, action) {
       const page = { ...action.payload, kind: /** @type {const} */ ('page') };
       const overlaps = (/** @type {Choice} */ choice) =>
@@ -145,7 +142,8 @@ export const scanner = createSlice({
       if (state.choices.at(-1)?.kind === 'party') state.choices.pop();
       state.waiting.push(...action.payload);
     },
-    /** "How many?" must not stay under another family's rows. A reader's keys change the search too. */
+    /** Closes "How many?", which must not stay under another family's rows. One that came from a reader stays,
+     * since a reader's keys change the search too. */
     searchChanged(state) {
       state.choices = state.choices.filter(
         ({ kind, offers }) => kind === 'page' || offers[0].presentation.source === 'typed',
@@ -155,8 +153,8 @@ export const scanner = createSlice({
     choiceClosed(state, action) {
       state.choices = state.choices.filter(({ id }) => id !== action.payload);
     },
-    /** @param {Action<import('./view.js').Signs>} action */
-    signsChanged: (state, action) => ({ ...state, ...action.payload }),
+    /** @param {Action<import('./view.js').Hints>} action */
+    hintsChanged: (state, action) => ({ ...state, ...action.payload }),
   },
   extraReducers: (builder) =>
     builder
@@ -170,7 +168,7 @@ export const scanner = createSlice({
 });
 
 export const {
-  codeLinedUp,
+  codeAddedToWaiting,
   decisionStarted,
   checkStarted,
   cardShown,
@@ -182,5 +180,5 @@ export const {
   choiceMade,
   searchChanged,
   choiceClosed,
-  signsChanged,
+  hintsChanged,
 } = scanner.actions;

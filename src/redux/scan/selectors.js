@@ -121,7 +121,7 @@ export const selectQueueSize = (state) =>
   selectTotals(state).queued + selectTotals(state).resending;
 
 /**
- * Scans that are sent again take no new room, so they never stop a door.
+ * Scans that are only being sent again do not count towards the limit, so they never stop a door.
  * @param {State} state
  * @returns {'ok' | 'nearly_full' | 'full'}
  */

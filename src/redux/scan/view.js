@@ -9,7 +9,7 @@ import { REPEAT_WINDOW } from '../../../rules/limits.js';
 
 /** Decoders miss a code at times. One that is read again within this time never left. */
 const LEFT_AFTER = 300;
-/** How long an unlisted code waits for a ticket to show up beside it, and any code for its sign. */
+/** How long an unlisted code waits for a ticket to show up beside it, and any code before it gets a hint. */
 const GRACE = 500;
 /** A code that is alone this long is held up on purpose, and one that is away this long is lowered. */
 const ON_PURPOSE = 800;
@@ -28,7 +28,7 @@ const NEVER = -Infinity;
  * @property {number} since When it came into view.
  * @property {number} seenAt
  * @property {number} frame The number of the frame that it was last read in.
- * @property {boolean} [isFaint] The decoder has missed it while it was in view.
+ * @property {boolean} [wasMissed] The decoder has missed it while it was in view.
  * @property {number} aloneSince When another ticket was last in view with it, or it came into view.
  * @property {number} alone Its longest time in view with no other ticket.
  * @property {number} needsAlone How long that must be before it gets a card.
@@ -51,7 +51,7 @@ const NEVER = -Infinity;
 
 /**
  * What the screen says of the codes that have no card.
- * @typedef {object} Signs
+ * @typedef {object} Hints
  * @property {'still' | 'again' | null} inView The last card's code is in front of the camera.
  * @property {'waiting' | 'missed' | null} cue Another code awaits its turn, or left without one.
  */
@@ -127,7 +127,7 @@ export function createView(clock) {
     const now = clock.monotonic();
     const { turn, seenAt, frame, windowFrom } = sighting;
     const hasStayed = ago(seenAt) < LEFT_AFTER;
-    if (hasStayed && frame < frames - 1) sighting.isFaint = true;
+    if (hasStayed && frame < frames - 1) sighting.wasMissed = true;
     if (ago(seenAt) >= ON_PURPOSE) sighting.aloneSince = now;
     if (turn) turn.overtaken = false;
     if (turn && (turn.againAt !== undefined || ago(windowFrom) >= ON_PURPOSE)) turn.againAt = now;
@@ -139,13 +139,13 @@ export function createView(clock) {
       if (other === sighting || other.frame <= (hasStayed ? frame : frames - 1)) continue;
       const { group } = other;
       for (const member of all()) if (member.group === group) member.group = sighting.group;
-      if (isTicket(other)) noteCompany(sighting);
-      if (isTicket(sighting)) noteCompany(other);
+      if (isTicket(other)) noteSeenWithTicket(sighting);
+      if (isTicket(sighting)) noteSeenWithTicket(other);
     }
   }
 
   /** @param {Sighting} sighting One that is in view with another code, which is a ticket. */
-  function noteCompany(sighting) {
+  function noteSeenWithTicket(sighting) {
     sighting.aloneSince = clock.monotonic();
     if (!isTicket(sighting)) sighting.needsAlone = UNLISTED_ALONE;
   }
@@ -155,15 +155,15 @@ export function createView(clock) {
    * One that was read in every frame has gone, unless it is known to be from a page or the same order.
    * @param {Sighting} ticket
    */
-  function mayHaveCompany(ticket) {
+  function mayBePartOfPage(ticket) {
     const { order } = ticket.presentation;
     return all().some(
-      ({ group, seenAt, isFaint }) =>
+      ({ group, seenAt, wasMissed }) =>
         group !== ticket.group &&
         ago(seenAt) < LEFT_AFTER &&
         pageOf(ticket, group)
           .filter(isTicket)
-          .some((other) => isFaint || other.isOffered || (order && other.presentation.order)),
+          .some((other) => wasMissed || other.isOffered || (order && other.presentation.order)),
     );
   }
 
@@ -213,7 +213,7 @@ export function createView(clock) {
       Object.assign(sighting, facts, { turn: { at }, windowFrom: at, lostTurn: false });
     },
 
-    /** @param {Sighting[]} page From now on none of it gets a card for being glimpsed alone. */
+    /** @param {Sighting[]} page From now on, none of its codes gets a card for being seen alone briefly. */
     noteOffered(page) {
       for (const one of page.filter(({ isOffered }) => !isOffered)) {
         const needsAlone = isTicket(one) ? ON_PURPOSE : UNLISTED_ALONE;
@@ -224,7 +224,7 @@ export function createView(clock) {
     },
 
     /**
-     * Another guest has come. A ticket that is still in view says so in the next frames.
+     * Another guest has come. The next frames take the mark off any ticket that is still in view.
      * @param {string} [key] Their code, if it is known.
      */
     noteNewGuest(key = '') {
@@ -240,7 +240,7 @@ export function createView(clock) {
      * Whether a reader's scan repeats what has just had its turn. If so, the screen will say so.
      * @param {Presentation} presentation
      */
-    absorbs({ key }) {
+    noteIfRepeat({ key }) {
       const { turn, windowFrom, isOffered, card } = sightings.get(key) ?? {};
       if (!turn || turn.overtaken || ago(windowFrom) >= REPEAT_WINDOW) return false;
       if (isOffered && !card) return false;
@@ -252,7 +252,7 @@ export function createView(clock) {
 
     /**
      * The next guest: a page that has a row still to be offered, or one code.
-     * @param {string} [busyKey] Only those count that belong with this code, which has the screen.
+     * @param {string} [busyKey] The code whose card is awaited or up. Only codes of its group are considered.
      * @returns {Sighting[]}
      */
     next(busyKey) {
@@ -262,7 +262,7 @@ export function createView(clock) {
         if (page.filter(isTicket).length > 1 && page.some((row) => !row.isOffered)) return page;
         if (!isDue(one) || ago(one.notBefore) < 0) continue;
         if (!isTicket(one) && (busyKey || ago(one.since) < GRACE)) continue;
-        if (ago(one.seenAt) < KEEPS_TURN) return isTicket(one) && mayHaveCompany(one) ? [] : [one];
+        if (ago(one.seenAt) < KEEPS_TURN) return isTicket(one) && mayBePartOfPage(one) ? [] : [one];
         if (!busyKey) Object.assign(one, { lostTurn: true, windowFrom: clock.monotonic() });
       }
       return [];
@@ -270,21 +270,21 @@ export function createView(clock) {
 
     /**
      * @param {string} [lastKey] The last card's code.
-     * @returns {Signs}
+     * @returns {Hints}
      */
-    signs(lastKey = '') {
+    hints(lastKey = '') {
       const isFresh = (time = NEVER) => ago(time) < ON_PURPOSE;
       const { turn, seenAt = NEVER } = sightings.get(lastKey) ?? {};
       const isStill = turn && isFresh(seenAt) && seenAt > turn.at;
 
-      const owed = all().filter((one) => !one.turn && (!one.isOffered || isDue(one)));
+      const withoutTurn = all().filter((one) => !one.turn && (!one.isOffered || isDue(one)));
       const isWaiting = (/** @type {Sighting} */ one) =>
         isDue(one) || (isFresh(one.seenAt) && (isTicket(one) || one.alone >= GRACE));
       // Most tickets wait a moment for the last green, and a flash before each would tire the eye.
-      const waits = owed.some(
+      const waits = withoutTurn.some(
         (one) => isWaiting(one) && (ago(one.since) >= GRACE || one.notBefore),
       );
-      const missed = owed.some(
+      const missed = withoutTurn.some(
         (one) => !isWaiting(one) && (one.lostTurn || one.alone >= ON_PURPOSE),
       );
       return {
@@ -293,7 +293,7 @@ export function createView(clock) {
       };
     },
 
-    /** Whether time alone can change whose turn it is. */
-    hasOwed: () => all().some(({ turn }) => !turn),
+    /** Whether some code has had no turn yet. If so, time alone can change whose turn it is. */
+    hasCodeWithoutTurn: () => all().some(({ turn }) => !turn),
   };
 }

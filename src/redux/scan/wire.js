@@ -5,7 +5,7 @@ import { factsOf } from './row.js';
 /** @import {Scan} from './row.js' */
 
 /**
- * A code that the phone has found a ticket for goes bare, so a change of the event's barcode
+ * If the phone has found the ticket, its bare code is sent, so a change of the event's barcode
  * template cannot lose its check-in.
  * @param {Scan} scan
  * @returns {import('../../../rules/api.js').ScanRequest}
@@ -17,7 +17,7 @@ export const toRequest = (scan) => ({
   deviceId: scan.deviceId,
   scannedAt: scan.scannedAt,
   source: scan.source,
-  // Always named, or a party that is newer than the list would be spent whole.
+  // Always sent. Without it, a ticket that has become a party's since the list was fetched would be used up whole.
   people: scan.people ?? 1,
 });
 

@@ -3,7 +3,7 @@ import { conflictOf } from '../../../rules/conflict.js';
 import { isInUndoWindow } from '../../../rules/limits.js';
 import { isGreen } from '../../../rules/verdict.js';
 import { SAVE_RETRY } from '../services/storage.js';
-import { isUnderWay, LIFE, stateAfter } from './life.js';
+import { isUnderWay, TRANSITIONS, stateAfter } from './life.js';
 import { holdsEntry, isBlanked, NO_NAMES } from './row.js';
 import { findRow, scansWritten } from './rowsState.js';
 import { selectAllScans, selectScan, selectScansOfTicket } from './selectors.js';
@@ -86,7 +86,7 @@ export function forgetErasedNames(store, scans) {
 }
 
 /**
- * Also settles the ticket's earlier rejections at once, since their guest is now in.
+ * Records that a green was shown. It also settles the ticket's earlier rejections, since the guest is now in.
  * @param {Store} store
  * @param {Scan} scan A green whose card is up.
  * @returns {Promise<boolean>}
@@ -103,7 +103,8 @@ export function noteShown(store, scan) {
  * @param {Scan} scan
  */
 const isWhole = (scan) =>
-  scan?.state in LIFE && [scan.id, scan.code, scan.scannedAt].every((x) => typeof x === 'string');
+  scan?.state in TRANSITIONS &&
+  [scan.id, scan.code, scan.scannedAt].every((x) => typeof x === 'string');
 
 /**
  * Loads the stored rows, and queues those that the app was deciding when it died.

@@ -5,10 +5,7 @@ import { createCaller } from './http.js';
 /** @typedef {import('./http.js').CallOptions} CallOptions */
 /** @import * as Wire from '../../../rules/api.js' */
 /** @import {AxiosResponse as Response} from 'axios' */
-/**
- * @template T
- * @typedef {import('./http.js').Reply<T>} Reply
- */
+/** @import {Reply} from './http.js' */
 
 /** @param {any} value */
 const isOutcome = (value) => OUTCOMES.includes(value);

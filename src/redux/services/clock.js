@@ -20,6 +20,9 @@ export const systemClock = {
   },
 };
 
+/** @type {(clock: Clock, delay: number) => Promise<void>} */
+export const sleep = (clock, delay) => new Promise((resolve) => clock.after(delay, resolve));
+
 /**
  * The server's time as last heard. It runs on the monotonic clock, so a change of the phone's
  * date does not move it; only time spent asleep or switched off is taken from the phone's date.
@@ -49,7 +52,7 @@ export function createServerClock(clock) {
     load: (savedOffset, heard) => set(Math.max(clock.wall() + savedOffset, ...heard)),
     /**
      * @param {number} time The time on a reply.
-     * @param {number} roundTrip The reply is at most this old, so a reading in that range stands.
+     * @param {number} roundTrip The reply is at most this old, so the clock is left alone if it is within that range.
      */
     heard(time, roundTrip) {
       if (now() < time || now() > time + roundTrip) set(time);

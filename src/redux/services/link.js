@@ -3,8 +3,8 @@ import { createApi } from './api.js';
 /** @typedef {{server: string, token?: string, orgId?: string}} Target */
 
 /**
- * The one owner of the connection to the server. `api` is a new object for each sign-in, by which
- * a flow that has outlived its own knows not to use the next user's.
+ * The one owner of the connection to the server. `api` is a new object for each sign-in, so
+ * a flow can tell by comparing it that the user has changed meanwhile.
  * @param {Omit<Parameters<typeof createApi>[0], keyof Target | 'report'>} services
  */
 export function createLink(services) {

@@ -10,7 +10,7 @@ const KEY = 'seen';
  * @param {import('./storage.js').Storage} storage
  */
 export function createSeenCursors(storage) {
-  /** @type {Map<string, {cursor: string, version: number}>} By event, the last heard of last. */
+  /** @type {Map<string, {cursor: string, version: number}>} By event, with the most recently changed at the end. */
   const newest = new Map();
   let unsaved = false;
 

@@ -119,7 +119,7 @@ export function retryNow(store) {
  * Wakes an idle loop for a new scan or a lost connection. One that is backing off keeps its pace.
  * @param {Store} store
  */
-export function syncSoon(store) {
+function syncSoon(store) {
   const loop = syncLoop(store);
   if (loop.isBusy() || store.getState().connection.backoffs > 0) return;
   if (selectOnline(store.getState())) loop.after(0);
@@ -140,7 +140,7 @@ export function followSync(store) {
     () => store.dispatch(accessChanged()),
   );
   onChange(store, selectHasUnsent, wake);
-  // A door that has gone may have gone with its event.
+  // A door may have been lost because its event was deleted, so ask.
   onChange(
     store,
     ({ sessions }) => sessions.lost?.why === 'access_revoked',

@@ -6,6 +6,7 @@
 import { stateAfter } from '../scan/life.js';
 import { selectAllScans } from '../scan/selectors.js';
 import { writeScans } from '../scan/writer.js';
+import { sleep } from '../services/clock.js';
 import { SAVE_RETRY } from '../services/storage.js';
 import { retryNow } from './loop.js';
 
@@ -20,11 +21,9 @@ import { retryNow } from './loop.js';
 async function recover(store, eventIds) {
   const { runtime, seenCursors } = store;
   for (const eventId of eventIds) runtime.loops.get(eventId)?.abort();
-  while (!(await markLost(store, eventIds))) {
-    await new Promise((resolve) => store.clock.after(SAVE_RETRY, () => resolve(null)));
-  }
+  while (!(await markLost(store, eventIds))) await sleep(store.clock, SAVE_RETRY);
   seenCursors.forget(eventIds);
-  runtime.known.clear();
+  runtime.knownVersions.clear();
 }
 
 /**
@@ -53,10 +52,10 @@ export function followRestores(store) {
   restore.recover = async (eventIds) => {
     if (restore.isUnderWay) return;
     restore.isUnderWay = true;
-    restore.steps += 1;
+    restore.generation += 1;
     await recover(store, eventIds);
     restore.isUnderWay = false;
-    restore.steps += 1;
+    restore.generation += 1;
     retryNow(store);
   };
 }

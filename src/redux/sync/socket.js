@@ -1,6 +1,6 @@
 /** The socket makes news fast, and shows when the network is back. Nothing depends on it. */
 import { selectOnline } from '../connection/state.js';
-import { catchUp, hearPush } from '../list/follow.js';
+import { catchUp, applyPush } from '../list/follow.js';
 import { selectFollowed } from '../list/selectors.js';
 import { onChange } from '../listeners.js';
 import { syncNow } from './loop.js';
@@ -25,7 +25,7 @@ function openSocket(store) {
       if (!selectOnline(getState())) syncNow(store);
       else if (!getState().lists.downloads[eventId]) catchUp(store, eventId);
     },
-    onChanges: (push) => hearPush(store, eventId, push),
+    onChanges: (push) => applyPush(store, eventId, push),
   });
 }
 
@@ -39,7 +39,7 @@ export function followSocket(store) {
     (state) => selectFollowed(state).find(({ hasList }) => hasList)?.sessionId,
     () => openSocket(store),
   );
-  // A socket can outlast an outage unawares. A new one tells when the network is back.
+  // A socket may not notice an outage. A new one reports its connection as soon as the network is back.
   onChange(
     store,
     ({ connection }) => !connection.online && connection.backoffs > 1,

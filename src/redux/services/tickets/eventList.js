@@ -1,4 +1,5 @@
 import { versionAt } from '../../../../rules/cursor.js';
+import { sleep } from '../clock.js';
 import { createListWriter } from './listWriter.js';
 import { NO_VERSION } from './pages.js';
 
@@ -26,7 +27,7 @@ const SLICE = 2000;
 export function createEventList(services, stored, onChange) {
   /** @type {Map<string, ListedTicket>} */
   const tickets = new Map();
-  /** @type {Set<string>} Tickets of another timeline, which serve until the new list has come. */
+  /** @type {Set<string>} Codes of tickets from before a server's restore, which are used until the new list has come. */
   let outdated = new Set();
   const { cursor, takenAt, from, outdatedBefore, tail } = stored.head;
   [...stored.pages, tail].forEach((page, index) => {
@@ -103,7 +104,7 @@ export function createEventList(services, stored, onChange) {
      */
     async takeSnapshot(snapshot, signal) {
       for (let start = 0; start < snapshot.tickets.length; start += SLICE) {
-        if (start > 0) await new Promise((resolve) => services.clock.after(0, () => resolve(null)));
+        if (start > 0) await sleep(services.clock, 0);
         if (signal.aborted) return;
         onChange(takeNewer(snapshot.tickets.slice(start, start + SLICE)));
       }
@@ -114,12 +115,12 @@ export function createEventList(services, stored, onChange) {
       advance({ ...snapshot, tickets: [] });
     },
 
-    /** The server has another timeline. Resolves to whether a restart will know that too. */
+    /** Marks every ticket as outdated after a server's restore. Resolves to whether that is on disk. */
     async outdate() {
       outdated = new Set(tickets.keys());
       contents.cursor = null;
       contents.restores += 1;
-      return (await writer.saveNow()) || writer.disown();
+      return (await writer.saveNow()) || writer.removeHead();
     },
 
     erase: writer.erase,

@@ -10,7 +10,7 @@ const TAIL_SIZE = 32;
 const WASTE_SHARE = 0.3;
 const WASTE_FLOOR = 250;
 /** How many tickets one round of compaction looks at. */
-const SWEEP_SIZE = 2000;
+const COMPACTION_SIZE = 2000;
 /** A list that has only been found to be still current is not saved more often than this. */
 const QUIET_INTERVAL = 30_000;
 
@@ -38,13 +38,13 @@ export function createListWriter(
   let failures = 0;
   let erased = false;
   /** Whether a page may hold an earlier copy of a ticket whose guest or buyer has since been erased. */
-  let mustScrub = [...pages, head.tail].some((page) => page.some(erasureOf));
+  let hasErasedCopies = [...pages, head.tail].some((page) => page.some(erasureOf));
   /** @type {(() => void) | null} */
   let cancelRetry = null;
   /** @type {((share: number) => void) | undefined} */
   let onProgress;
 
-  const mustSweep = () =>
+  const mustCompact = () =>
     list.cursor !== null &&
     pages.length > 0 &&
     (head.from < head.outdatedBefore ||
@@ -52,24 +52,24 @@ export function createListWriter(
 
   const isBehind = () =>
     unsaved.size > 0 ||
-    mustScrub ||
+    hasErasedCopies ||
     storedRestores !== list.restores ||
     head.cursor !== list.cursor ||
     Date.parse(list.takenAt ?? '') - Date.parse(head.takenAt ?? '') >= QUIET_INTERVAL;
 
   /** The oldest pages, when they are due to go. */
-  function pagesToSweep() {
-    if (storedRestores !== list.restores || !mustSweep()) return [];
+  function pagesToCompact() {
+    if (storedRestores !== list.restores || !mustCompact()) return [];
     let count = 0;
-    for (let seen = 0; count < pages.length && seen < SWEEP_SIZE; count += 1) {
+    for (let seen = 0; count < pages.length && seen < COMPACTION_SIZE; count += 1) {
       seen += pages[count].length;
     }
     return pages.slice(0, count);
   }
 
-  /** Replaces those copies where they lie, since compaction might not reach them for days. */
-  async function scrub() {
-    mustScrub = false;
+  /** Overwrites the pages that hold erased names, since compaction might not reach them for days. */
+  async function replaceErasedCopies() {
+    hasErasedCopies = false;
     let isClean = true;
     for (const [index, page] of pages.entries()) {
       const isStale = (/** @type {ListedTicket} */ old) =>
@@ -80,7 +80,7 @@ export function createListWriter(
       if (await storage.write([[key, clean]])) pages[index] = clean;
       else isClean = false;
     }
-    mustScrub ||= !isClean;
+    hasErasedCopies ||= !isClean;
     return isClean;
   }
 
@@ -88,9 +88,9 @@ export function createListWriter(
     const { cursor, takenAt, restores } = list;
     const codes = unsaved;
     unsaved = new Set();
-    const swept = pagesToSweep();
+    const compacted = pagesToCompact();
     for (const { code } of head.tail) codes.add(code);
-    for (const page of swept) {
+    for (const page of compacted) {
       for (const ticket of page)
         if (list.tickets.get(ticket.code) === ticket) codes.add(ticket.code);
     }
@@ -98,7 +98,14 @@ export function createListWriter(
     const tail = tickets.length > TAIL_SIZE ? [] : tickets;
     const added = tail === tickets ? [] : inPages(tickets);
     const outdatedBefore = restores === storedRestores ? head.outdatedBefore : head.to;
-    const next = { ...head, from: head.from + swept.length, tail, outdatedBefore, cursor, takenAt };
+    const next = {
+      ...head,
+      from: head.from + compacted.length,
+      tail,
+      outdatedBefore,
+      cursor,
+      takenAt,
+    };
     const saved = await appendPages(storage, eventId, { head: next, pages: added }, (share) => {
       onProgress?.(share);
       return !erased;
@@ -107,20 +114,20 @@ export function createListWriter(
       for (const code of codes) unsaved.add(code);
       return false;
     }
-    if (swept.length > 0 && !erased) storage.remove(pageKeys(eventId, head.from, saved.from));
+    if (compacted.length > 0 && !erased) storage.remove(pageKeys(eventId, head.from, saved.from));
     for (const page of added) storedCount += page.length;
-    for (const page of swept) storedCount -= page.length;
-    pages = pages.slice(swept.length).concat(added);
+    for (const page of compacted) storedCount -= page.length;
+    pages = pages.slice(compacted.length).concat(added);
     head = saved;
     storedRestores = restores;
-    return !mustScrub || scrub();
+    return !hasErasedCopies || replaceErasedCopies();
   }
 
   async function saveAll() {
     if (erased || !isBehind()) return !erased;
     let saved;
     do saved = await saveOnce();
-    while (saved && (isBehind() || mustSweep()));
+    while (saved && (isBehind() || mustCompact()));
     if (!saved && !erased) {
       cancelRetry?.();
       cancelRetry = clock.after(backoffDelay(failures), save);
@@ -145,7 +152,7 @@ export function createListWriter(
     /** @param {ListedTicket} ticket */
     noteChange(ticket) {
       unsaved.add(ticket.code);
-      mustScrub ||= erasureOf(ticket) > 0;
+      hasErasedCopies ||= erasureOf(ticket) > 0;
     },
     /** After a failed save this waits for the retry, so that a full disk is left to the scans. */
     saveSoon: () => void (cancelRetry ?? save()),
@@ -155,7 +162,7 @@ export function createListWriter(
       return save().finally(() => (onProgress = undefined));
     },
     /** Makes sure that a restart does not find the list as it was before the last failed save. */
-    disown: () => storage.remove([headKey(eventId)]),
+    removeHead: () => storage.remove([headKey(eventId)]),
     erase() {
       erased = true;
       cancelRetry?.();

@@ -18,7 +18,7 @@
  */
 
 export const LIST_PREFIX = 'list:';
-/** The version of a ticket that any word from the server replaces. */
+/** The version of an outdated ticket. It is below all others, so any copy from the server replaces it. */
 export const NO_VERSION = -1;
 /** @type {Head} */
 export const EMPTY_HEAD = {

@@ -1,8 +1,8 @@
 import { inChunks } from '../storage.js';
 
-/** @typedef {{ticketId: string, holderName: string, ticketType: string, inside: Record<string, number>}} Present
+/** @typedef {{ticketId: string, holderName: string, ticketType: string, inside: Record<string, number>}} GuestInside
  *   `inside` counts a ticket's people by checkpoint. */
-/** @typedef {{takenAt: string, guests: Present[]}} Roll */
+/** @typedef {{takenAt: string, guests: GuestInside[]}} Roll */
 
 const PREFIX = 'roll:';
 /** Android cannot read back a value of over 2 MB. */
@@ -49,7 +49,8 @@ export function createRolls(storage) {
 
     /** @param {Set<string>} erased Ticket ids. Those guests still count, with no name. */
     forgetNames(erased) {
-      const isNamed = (/** @type {Present} */ one) => one.holderName && erased.has(one.ticketId);
+      const isNamed = (/** @type {GuestInside} */ one) =>
+        one.holderName && erased.has(one.ticketId);
       for (const [eventId, { takenAt, guests }] of [...rolls]) {
         if (!guests.some(isNamed)) continue;
         const left = guests.map((one) => (isNamed(one) ? { ...one, holderName: '' } : one));
