@@ -23,5 +23,3 @@ export class Refusal extends Error {
 
 export const organizerInactive = () =>
   new Refusal('forbidden', 'Organizer account inactive', { code: 'organizer_inactive' });
-
-export const eventGone = () => new Refusal('not_found', 'The event no longer exists.');

@@ -1,4 +1,3 @@
-import { open, rm } from 'node:fs/promises';
 import { InvalidArgumentError, Option } from 'commander';
 import { isSecure } from '../../rules/loopback.js';
 import { trustPageOf } from '../../rules/privateAddress.js';
@@ -13,6 +12,7 @@ import {
 } from '../domain/people/invitations.js';
 import { count as countOf } from '../wording.js';
 import { dataFolder, withDatabase } from './dataFolder.js';
+import { writeNewFile } from './outputFile.js';
 import { eventOption } from './session.js';
 import { warn } from './terminal.js';
 
@@ -138,27 +138,6 @@ async function inviteVolunteers(db, names, options, command) {
   await writeNewFile(sheet, async () =>
     invitationSheet(org ?? doors, await printLinks(), { isLead, trust }, words),
   );
-}
-
-/**
- * Makes the file before its text, so that a bad name leaves no invitations behind.
- * @param {string} name
- * @param {() => Promise<string>} makeText
- */
-async function writeNewFile(name, makeText) {
-  const file = await open(name, 'wx', 0o600).catch((error) => {
-    const reason =
-      error.code === 'EEXIST' ? 'it already exists' : 'its folder is missing or not writable';
-    throw new Error(`Cannot write ${name}: ${reason}.`, { cause: error });
-  });
-  try {
-    await file.writeFile(await makeText());
-  } catch (error) {
-    await rm(name);
-    throw error;
-  } finally {
-    await file.close();
-  }
 }
 
 /** @param {string} text */

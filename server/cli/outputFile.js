@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { rename, rm, stat, writeFile } from 'node:fs/promises';
+import { open, rename, rm, stat, writeFile } from 'node:fs/promises';
+
+/** @type {Record<string, string>} */
+const REASONS = { EEXIST: 'it already exists', ENOSPC: 'the disk is full' };
 
 /** @param {string} path */
 const draftOf = (path) => `${path}.${randomUUID().slice(0, 8)}.part`;
@@ -10,15 +13,14 @@ const draftOf = (path) => `${path}.${randomUUID().slice(0, 8)}.part`;
  */
 const explain = (path) => (error) => {
   if (!error.syscall) throw error;
-  const reason =
-    error.code === 'ENOSPC' ? 'the disk is full' : 'its folder is missing or not writable';
+  const reason = REASONS[error.code ?? ''] ?? 'its folder is missing or not writable';
   throw new Error(`Cannot write ${path}: ${reason}.`, { cause: error });
 };
 
 /**
  * Throws unless a file can be put there, so that a bad name is known before any work is done.
  * @param {string} path
- * @param {RegExp} replaceable The names that an existing file may have. Others are taken for a slip.
+ * @param {RegExp} replaceable The names that an existing file may have. Any other is taken for a typing mistake.
  */
 export async function checkOutput(path, replaceable) {
   const existing = await stat(path).catch(() => null);
@@ -44,5 +46,22 @@ export async function writeOutput(path, content) {
     });
   } finally {
     await rm(draft, { force: true });
+  }
+}
+
+/**
+ * Makes the file before its text, so that a bad name leaves nothing behind that the text would have made.
+ * @param {string} path
+ * @param {() => Promise<string>} makeText
+ */
+export async function writeNewFile(path, makeText) {
+  const file = await open(path, 'wx', 0o600).catch(explain(path));
+  try {
+    await file.writeFile(await makeText());
+  } catch (error) {
+    await rm(path);
+    throw error;
+  } finally {
+    await file.close();
   }
 }

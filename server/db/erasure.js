@@ -85,14 +85,14 @@ export const noteDeletion = (tx, id) =>
  * @returns {Promise<string[]>} Those that are deleted, and the erased tickets of those events.
  */
 export async function findErased(db, ids) {
-  const slices = await inSlices(ids, (slice) =>
+  const rows = await inSlices(ids, (slice) =>
     db.all(
       `SELECT id FROM deletions WHERE id IN (${marks(slice.length)})
        UNION ALL SELECT id FROM tickets WHERE erased = 1 AND event_id IN (${marks(slice.length)})`,
       ...[...slice, ...slice],
     ),
   );
-  return slices.flat().map(({ id }) => id);
+  return rows.map(({ id }) => id);
 }
 
 /**
@@ -124,15 +124,14 @@ export const reversionScans = (tx, scans) =>
  * @param {string[]} ticketIds
  * @returns {Promise<{id: string}[]>} It reads all of the event's scans.
  */
-export async function listScansOfTickets(db, eventId, ticketIds) {
-  const slices = await inSlices(ticketIds, (slice) =>
+export function listScansOfTickets(db, eventId, ticketIds) {
+  return inSlices(ticketIds, (slice) =>
     db.all(
       `SELECT id FROM scans WHERE event_id = ? AND ticket_id IN (${marks(slice.length)})`,
       eventId,
       ...slice,
     ),
   );
-  return slices.flat();
 }
 
 /** @typedef {{id: string, kind: 'event' | 'account' | 'vacuum'}} Erasure */

@@ -19,6 +19,7 @@ const FIELDS = /** @type {const} */ ([
   'daily',
 ]);
 const COLUMNS = `id, ${FIELDS.map(snakeCase)}`;
+const IN_ORDER = 'ORDER BY starts_at, name, id';
 const putEvents = inserter('events', ['id', ...FIELDS], replacing('id', FIELDS));
 
 /**
@@ -56,24 +57,13 @@ export function findEventByRef(db, orgId, ref) {
     .then(toEvent);
 }
 
-/**
- * @param {Queries} db
- * @returns {Promise<Event[]>}
- */
-export function listEvents(db) {
-  return db
-    .all(`SELECT ${COLUMNS} FROM events ORDER BY starts_at, name, id`)
-    .then((rows) => rows.map(toEvent));
-}
+/** @type {(db: Queries) => Promise<Event[]>} Of every organization. */
+export const listEvents = async (db) =>
+  (await db.all(`SELECT ${COLUMNS} FROM events ${IN_ORDER}`)).map(toEvent);
 
-/**
- * @param {Queries} db
- * @param {string} orgId
- * @returns {Promise<string[]>}
- */
-export async function listEventIdsOfOrg(db, orgId) {
-  return (await db.all('SELECT id FROM events WHERE org_id = ?', orgId)).map(({ id }) => id);
-}
+/** @type {(db: Queries, orgId: string) => Promise<Event[]>} */
+export const listEventsOf = async (db, orgId) =>
+  (await db.all(`SELECT ${COLUMNS} FROM events WHERE org_id = ? ${IN_ORDER}`, orgId)).map(toEvent);
 
 /**
  * Deletes the assignments and invitations of an event's doors.

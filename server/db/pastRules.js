@@ -19,13 +19,12 @@ export const addPastRules = inserter(
  * @param {string[]} recordIds Of tickets and sessions.
  * @returns {Promise<PastRules[]>} Each record's, oldest first.
  */
-export async function findPastRules(db, eventId, recordIds) {
-  const slices = await inSlices([...new Set(recordIds)], (slice) =>
+export function findPastRules(db, eventId, recordIds) {
+  return inSlices([...new Set(recordIds)], (slice) =>
     db.all(
       `SELECT record_id, until, rules FROM past_rules
        WHERE event_id = ? AND record_id IN (${marks(slice.length)}) ORDER BY record_id, until`,
       ...[eventId, ...slice],
     ),
   );
-  return slices.flat();
 }

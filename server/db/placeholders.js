@@ -18,17 +18,18 @@ const rowMarks = (rows, width) =>
     .join(', ');
 
 /**
- * Runs one query for each slice of a list, and none for an empty list.
+ * Runs one query for each slice of a list, and none for an empty list. It gives all their rows.
  * @template Item, Result
  * @param {Item[]} items
- * @param {(slice: Item[]) => Promise<Result>} query
+ * @param {(slice: Item[]) => Promise<Result[] | Result>} query
+ * @returns {Promise<Result[]>}
  */
-export function inSlices(items, query) {
+export async function inSlices(items, query) {
   const results = [];
   for (let start = 0; start < items.length; start += SLICE) {
     results.push(query(items.slice(start, start + SLICE)));
   }
-  return Promise.all(results);
+  return /** @type {Result[]} */ ((await Promise.all(results)).flat());
 }
 
 /**

@@ -31,7 +31,7 @@ const UNSENT = 'e.event_id = ? AND e.version > ? AND e.session_id IS NOT NULL';
  * @param {string[]} refs
  */
 export async function findLinkedTickets(db, eventId, refs) {
-  const slices = await inSlices(refs, (slice) =>
+  const rows = await inSlices(refs, (slice) =>
     db.all(
       `SELECT ${ENTRY} FROM tickets t LEFT JOIN entries e ON e.ticket_id = t.id
        WHERE t.event_id = ? AND t.ref IN (${marks(slice.length)})`,
@@ -40,7 +40,7 @@ export async function findLinkedTickets(db, eventId, refs) {
   );
   /** @type {Map<string, {code: string, entries: LinkedEntry[]}>} */
   const tickets = new Map();
-  for (const entry of slices.flat()) {
+  for (const entry of rows) {
     if (!tickets.has(entry.ref)) tickets.set(entry.ref, { code: entry.code, entries: [] });
     if (entry.id !== null) tickets.get(entry.ref)?.entries.push(entry);
   }
@@ -122,13 +122,13 @@ export const makeRetriesDue = (tx, eventId) =>
  * @returns {Promise<Map<string, Problem>>}
  */
 export async function findProblems(db, eventId, ids) {
-  const slices = await inSlices(ids, (slice) =>
+  const rows = await inSlices(ids, (slice) =>
     db.all(
       `SELECT * FROM platform_problems WHERE event_id = ? AND id IN (${marks(slice.length)})`,
       ...[eventId, ...slice],
     ),
   );
-  return new Map(slices.flat().map((problem) => [problem.id, problem]));
+  return new Map(rows.map((problem) => [problem.id, problem]));
 }
 
 /**
@@ -159,15 +159,14 @@ export const listProblems = (db, eventId) =>
  * @param {string[]} refs
  * @returns {Promise<{eventId: string, ref: string, code: string}[]>}
  */
-export async function findHolders(db, connectionId, refs) {
-  const slices = await inSlices(refs, (slice) =>
+export function findHolders(db, connectionId, refs) {
+  return inSlices(refs, (slice) =>
     db.all(
       `SELECT t.event_id, t.ref, t.code FROM platform_events l JOIN tickets t ON t.event_id = l.event_id
        WHERE l.connection_id = ? AND t.ref IS NOT NULL AND t.ref IN (${marks(slice.length)})`,
       ...[connectionId, ...slice],
     ),
   );
-  return slices.flat();
 }
 
 /**

@@ -50,10 +50,10 @@ export async function listScanIds(db, eventId) {
  * @returns {Promise<NamedScan[]>} In the order of the ids.
  */
 export async function findNamedScans(db, ids) {
-  const slices = await inSlices(ids, (slice) =>
+  const rows = await inSlices(ids, (slice) =>
     db.all(`${NAMED_SCANS} WHERE s.id IN (${marks(slice.length)})`, ...slice),
   );
-  const byId = new Map(slices.flat().map((scan) => [scan.id, scan]));
+  const byId = new Map(rows.map((scan) => [scan.id, scan]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }
 

@@ -89,11 +89,10 @@ export async function saveScans(tx, scans, replaced) {
  * @param {string[]} ids
  * @returns {Promise<Scan[]>}
  */
-export async function findScans(db, ids) {
-  const slices = await inSlices([...new Set(ids)], (slice) =>
+export function findScans(db, ids) {
+  return inSlices([...new Set(ids)], (slice) =>
     db.all(`SELECT * FROM scans WHERE id IN (${marks(slice.length)})`, ...slice),
   );
-  return slices.flat();
 }
 
 /** The condition of their index. */
@@ -109,15 +108,14 @@ const UNSETTLED =
  * @param {{onlyTurnedAway?: boolean}} [which]
  * @returns {Promise<Scan[]>}
  */
-export async function findUnsettledScans(db, eventId, codes, { onlyTurnedAway } = {}) {
+export function findUnsettledScans(db, eventId, codes, { onlyTurnedAway } = {}) {
   const kind = onlyTurnedAway ? "AND conflict = 'turned_away'" : '';
-  const slices = await inSlices([...new Set(codes)], (slice) =>
+  return inSlices([...new Set(codes)], (slice) =>
     db.all(
       `SELECT * FROM scans WHERE event_id = ? AND code IN (${marks(slice.length)}) AND ${UNSETTLED} ${kind}`,
       ...[eventId, ...slice],
     ),
   );
-  return slices.flat();
 }
 
 /**

@@ -176,13 +176,13 @@ function toTickets(rows, { since, from }) {
  * @param {{by?: 'code' | 'ref', scope?: Scope}} [options]
  */
 export async function findTickets(db, eventId, keys, { by = 'code', scope = ALL_ENTRIES } = {}) {
-  const slices = await inSlices([...new Set(keys)], (slice) =>
+  const rows = await inSlices([...new Set(keys)], (slice) =>
     db.all(
       `${WHOLE_TICKETS} WHERE t.event_id = ? AND t.${by} IS NOT NULL AND t.${by} IN (${marks(slice.length)})`,
       ...[...valuesOf(scope), eventId, ...slice],
     ),
   );
-  return toTickets(slices.flat(), scope);
+  return toTickets(rows, scope);
 }
 
 /**
@@ -225,15 +225,14 @@ export async function listChangedTickets(db, eventId, { after, upTo, limit, scop
  * @param {string[]} codes
  * @returns {Promise<{code: string, name: string, startsAt: number, timezone: string}[]>} With each such event.
  */
-export async function findCodesElsewhere(db, { orgId, eventId }, codes) {
-  const slices = await inSlices(codes, (slice) =>
+export function findCodesElsewhere(db, { orgId, eventId }, codes) {
+  return inSlices(codes, (slice) =>
     db.all(
       `SELECT t.code, e.name, e.starts_at, e.timezone FROM tickets t JOIN events e ON e.id = t.event_id
        WHERE t.code IN (${marks(slice.length)}) AND e.org_id = ? AND e.id <> ?`,
       ...[...slice, orgId, eventId],
     ),
   );
-  return slices.flat();
 }
 
 /**

@@ -4,7 +4,7 @@ import { PAGE_PATH } from '../domain/events/organizers.js';
 import { isoTime } from '../domain/times.js';
 import { organizePage } from '../organize/index.js';
 import { Refusal } from '../refusal.js';
-import { errorReplies } from './errorReplies.js';
+import { errorReplies, refuseUnknownAddress } from './errorReplies.js';
 import { createFeed } from './feed.js';
 import { attachLive } from './live.js';
 import { createSparseLog } from './log.js';
@@ -81,9 +81,7 @@ export function buildApp(options) {
     })
   );
   app.setErrorHandler(replyWithError.toRequest);
-  app.setNotFoundHandler(() => {
-    throw new Refusal('not_found', 'There is nothing at this address.');
-  });
+  app.setNotFoundHandler(refuseUnknownAddress);
 
   app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header(SERVER_TIME_HEADER, isoTime(now()));

@@ -22,6 +22,14 @@ const STATUS_BY_REFUSAL = {
 export const statusOf = (error) =>
   error instanceof Refusal ? STATUS_BY_REFUSAL[error.kind] : (error.statusCode ?? 500);
 
+/** @param {Error & {statusCode?: number}} error A fault's own message may quote a name or a code. */
+export const messageOf = (error) =>
+  statusOf(error) === 500 ? 'Something went wrong on the server.' : error.message;
+
+export function refuseUnknownAddress() {
+  throw new Refusal('not_found', 'There is nothing at this address.');
+}
+
 /**
  * Every failure, at whatever depth, is answered as JSON with a message and the server's time.
  * @param {() => number} now
@@ -48,10 +56,7 @@ export function errorReplies(now, { onError, note }) {
         .code(status)
         .removeHeader('content-encoding')
         .headers({ [SERVER_TIME_HEADER]: isoTime(now()), 'cache-control': 'no-store' })
-        .send({
-          message: status === 500 ? 'Something went wrong on the server.' : error.message,
-          ...details,
-        });
+        .send({ message: messageOf(error), ...details });
     },
 
     /**

@@ -6,7 +6,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import { identifyOrganizer, PAGE_PATH } from '../domain/events/organizers.js';
 import { eventOf } from '../domain/organizerApi/setUp.js';
-import { statusOf } from '../http/errorReplies.js';
+import { messageOf, refuseUnknownAddress, statusOf } from '../http/errorReplies.js';
 import { readPlatformStatus } from '../platforms/status.js';
 import { Refusal } from '../refusal.js';
 import { attendancePages } from './attendance.js';
@@ -83,14 +83,11 @@ export async function organizePage(site, { context, onError, doors = {} }) {
   site.setErrorHandler((/** @type {Error} */ error, request, reply) => {
     const status = statusOf(error);
     if (status >= 500) onError(error);
-    const message = status === 500 ? 'Something went wrong on the server.' : error.message;
     if (!visitOf(request)) beginVisit(context, request, reply);
     reply.code(status).removeHeader('content-disposition');
-    return show(visitOf(request), 'problem', { message });
+    return show(visitOf(request), 'problem', { message: messageOf(error) });
   });
-  site.all('/*', () => {
-    throw new Refusal('not_found', 'There is nothing at this address.');
-  });
+  site.all('/*', refuseUnknownAddress);
 
   entrancePages(pagesOf(site));
   await site.register(async (own) => {

@@ -13,7 +13,7 @@ import { resolveEvent } from '../domain/events/lookUp.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { REAL_CLOCK } from './client.js';
-import { exchange, tellAllDoors } from './exchange.js';
+import { exchange, notConnected, tellAllDoors } from './exchange.js';
 import { childrenOf } from './following.js';
 
 /** @import {Database} from '../db/connection.js' */
@@ -42,7 +42,7 @@ export async function resolveConnection(db, name) {
   const event = await findLinkedEvent(db, (await resolveEvent(db, name)).id);
   const connection = event && (await findConnection(db, event.connectionId));
   if (connection) return connection;
-  throw new Refusal('not_found', 'That event is not connected to a platform.');
+  throw notConnected();
 }
 
 /** @type {(db: Queries, id: string) => Promise<string[]>} A connection's id, and those of an organizer's events. */

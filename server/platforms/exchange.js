@@ -51,6 +51,9 @@ const THOROUGH_EVERY = 60_000;
  */
 export const isHeld = ({ heldUntil }, now) => heldUntil > now && heldUntil <= now + 10 * HOLD;
 
+export const notConnected = () =>
+  new Refusal('not_found', 'That event is not connected to a platform.');
+
 /**
  * Any other error's message might quote a name or a code.
  * @param {any} error
@@ -71,7 +74,7 @@ export async function exchange(db, id, options = {}) {
   const holder = randomUUID();
   const connection = await db.transaction(async (tx) => {
     const [found, now] = [await findConnection(tx, id), clock.now()];
-    if (!found?.token) throw new Refusal('not_found', 'That event is not connected to a platform.');
+    if (!found?.token) throw notConnected();
     if (isHeld(found, now) || !isWanted(found)) return null;
     await updateConnection(tx, id, { holder, heldUntil: now + HOLD, triedAt: now });
     return found;

@@ -2,7 +2,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { PAST_AFTER } from '../../rules/limits.js';
-import { insertOrg, listOrgs } from '../db/orgs.js';
 import { isInUse } from '../db/platformRecords.js';
 import {
   deleteConnection,
@@ -17,7 +16,7 @@ import {
 import { deleteEvent } from '../domain/erasure/erasures.js';
 import { createEvent } from '../domain/events/events.js';
 import { resolveOrg } from '../domain/events/lookUp.js';
-import { checkLabel } from '../domain/text.js';
+import { createOrg, hasOrgs } from '../domain/events/orgs.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
@@ -61,7 +60,9 @@ export async function connect(db, { platform, place: located, token, parentId },
 
   const connection = await db.transaction(async (tx) => {
     const [known, now] = [await findConnectionAt(tx, address), clock.now()];
-    const orgId = known?.orgId ?? (await chooseOrg(tx, org, orgName));
+    const orgId =
+      known?.orgId ??
+      ((await hasOrgs(tx)) ? (await resolveOrg(tx, org)).id : await createOrg(tx, org ?? orgName));
     if (org !== undefined && (await resolveOrg(tx, org)).id !== orgId)
       throw new Refusal('conflict', 'That event is already connected for another organization.');
     const whole = (await listConnections(tx)).find(
@@ -114,27 +115,6 @@ export async function connect(db, { platform, place: located, token, parentId },
     await followOrganizer(db, connection, { ...options, client, saveMade });
   }
   return connection;
-}
-
-/**
- * @param {Transaction} tx
- * @param {string | undefined} wanted
- * @param {string} platformName What the platform calls the organizer.
- */
-async function chooseOrg(tx, wanted, platformName) {
-  const orgs = await listOrgs(tx);
-  if (orgs.length === 0) {
-    const org = {
-      id: randomUUID(),
-      name: checkLabel(wanted ?? platformName, "An organization's name"),
-    };
-    await insertOrg(tx, org);
-    return org.id;
-  }
-  if (wanted !== undefined) return (await resolveOrg(tx, wanted)).id;
-  if (orgs.length === 1) return orgs[0].id;
-  const names = orgs.map(({ name }) => name).join(', ');
-  throw new Refusal('invalid', `There are several organizations. Name one with --org: ${names}.`);
 }
 
 /**

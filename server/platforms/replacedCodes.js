@@ -2,7 +2,7 @@
 import { backdateChange, moveEntry } from '../db/platformRecords.js';
 import { findTickets } from '../db/tickets.js';
 import { openLedger } from '../domain/ledger/ledger.js';
-import { writeTickets } from '../domain/tickets/tickets.js';
+import { rewriteTickets } from '../domain/tickets/tickets.js';
 
 /**
  * A new code has taken all of a ticket's entries over. But whoever showed the old one after the platform
@@ -21,8 +21,7 @@ export async function keepLateScans(tx, eventId, { oldCode, code, at, lateIds },
   if (lateIds.length === 0) return;
 
   for (const id of lateIds) await moveEntry(tx, { id, ticketId: successor.id }, old);
-  const changes = both.map((ticket) => ({ before: ticket, after: ticket }));
-  await writeTickets(tx, eventId, changes, now);
+  await rewriteTickets(tx, eventId, both, now);
   const ledger = await openLedger(tx, eventId, { scanIds: lateIds, now });
   for (const scan of lateIds.flatMap((id) => ledger.scan(id) ?? [])) {
     if (scan.direction === 'in') ledger.write({ ...scan, verdict: 'revoked', reason: 'replaced' });

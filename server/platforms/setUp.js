@@ -12,7 +12,7 @@ import { usualHours, writeSession } from '../domain/events/sessions.js';
 import { spellCheckpoint } from '../domain/ledger/checkpoints.js';
 import { policyId } from '../domain/ledger/pastRules.js';
 import { oneLine } from '../domain/text.js';
-import { writeTickets } from '../domain/tickets/tickets.js';
+import { rewriteTickets } from '../domain/tickets/tickets.js';
 import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
 
 /** @import {Transaction} from '../db/connection.js' */
@@ -93,12 +93,7 @@ async function changePolicy(tx, eventId, before, policy) {
   await tellDoors(tx, [eventId]);
   // A summary keeps only what the rules count, so writing its ticket makes it anew.
   const folded = await findTickets(tx, eventId, await listFoldedCodes(tx, eventId));
-  await writeTickets(
-    tx,
-    eventId,
-    folded.map((ticket) => ({ before: ticket, after: ticket })),
-    now,
-  );
+  await rewriteTickets(tx, eventId, folded, now);
 }
 
 /**

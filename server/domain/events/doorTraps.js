@@ -1,12 +1,10 @@
 /** Set-ups that are allowed, but that would most likely turn valid guests away. */
 import { dayAround } from '../../../rules/days.js';
 import { admitsType, isSameLabel } from '../../../rules/verdict.js';
-import { findEvent } from '../../db/events.js';
 import { listSessionsOf, listTicketTypes } from '../../db/sessions.js';
 import { listSome, quote } from '../../wording.js';
 import { formatTime } from '../times.js';
 import { overlaps, usualHours } from './sessions.js';
-import { existing } from '../timeline/setUpChanges.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 /** @import {Event} from '../../db/events.js' */
@@ -87,12 +85,11 @@ export async function findShutOutTypes(db, eventId, types) {
 /**
  * Doors whose hours lie outside their event's, as after a change of its times.
  * @param {Queries} db
- * @param {string} eventId
+ * @param {Event} event
  */
-export async function findStrayDoors(db, eventId) {
-  const event = existing(await findEvent(db, eventId), 'event');
+async function findStrayDoors(db, event) {
   const at = (/** @type {number} */ time) => formatTime(time, event.timezone);
-  return (await listSessionsOf(db, eventId))
+  return (await listSessionsOf(db, event.id))
     .filter((door) => !overlaps(door, usualHours(event)))
     .map(
       ({ doorLabel, opensAt, closesAt }) =>
@@ -108,7 +105,7 @@ export async function findStrayDoors(db, eventId) {
  */
 export async function findEventTraps(db, before, after, now) {
   const isMoved = before.startsAt !== after.startsAt || before.endsAt !== after.endsAt;
-  const traps = isMoved ? await findStrayDoors(db, after.id) : [];
+  const traps = isMoved ? await findStrayDoors(db, after) : [];
   const isUnderWay = [before, after].some((event) =>
     overlaps(usualHours(event), { opensAt: now, closesAt: now + 1 }),
   );

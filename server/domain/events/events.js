@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DateTime } from 'luxon';
 import { templateProblem } from '../../../rules/barcodeTemplate.js';
+import { cached } from '../../cached.js';
 import { listAssignmentsAt } from '../../db/assignments.js';
 import { listDatedCodes, saveEvent } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
@@ -11,7 +12,7 @@ import { grant } from '../people/assignments.js';
 import { checkLabel, isPrintable } from '../text.js';
 import { dayOfTicket, daysOf } from '../tickets/days.js';
 import { copyImportAnswers } from '../tickets/importMemory.js';
-import { writeTickets } from '../tickets/tickets.js';
+import { rewriteTickets, writeTickets } from '../tickets/tickets.js';
 import { dayOfDate, wallClockShift } from '../times.js';
 import { followEventTimes, usualHours, writeSession } from './sessions.js';
 import { requireEvent, saveIfChanged, withChanges } from '../timeline/setUpChanges.js';
@@ -67,13 +68,7 @@ export async function changeEvent(tx, id, changes) {
       timezone: after.timezone,
     });
     // Phones have only the entries that counted so far, and now others do.
-    const entered = await listEnteredTickets(tx, id);
-    await writeTickets(
-      tx,
-      id,
-      entered.map((ticket) => ({ before: ticket, after: ticket })),
-      Date.now(),
-    );
+    await rewriteTickets(tx, id, await listEnteredTickets(tx, id), Date.now());
   }
   if (before.daily !== after.daily) await moveWholeDays(tx, before, after);
   return saved;
@@ -94,31 +89,27 @@ async function moveWholeDays(tx, before, after) {
       : { from: date.startOf('day').toMillis(), to: date.endOf('day').toMillis() + 1 };
     return { validFrom: from, validUntil: to - 1 };
   };
-  /** @type {Map<string, number>} Most tickets share a few days, and zones are slow to work in. */
-  const known = new Map();
-  /** @type {(bound: 'validFrom' | 'validUntil', time: number | null) => number | null} */
-  const move = (bound, time) => {
-    if (time === null) return null;
-    const key = `${bound} ${time}`;
-    if (!known.has(key)) {
+  /** @param {'validFrom' | 'validUntil'} bound */
+  const mover = (bound) =>
+    cached((/** @type {number | null} */ time) => {
+      if (time === null) return null;
       const day = DateTime.fromMillis(time, { zone: before.timezone });
       const date = [day, day.minus({ days: 1 })].find(
         (one) => boundsOf(one, before.daily)[bound] === time,
       );
-      known.set(key, date ? boundsOf(date, after.daily)[bound] : time);
-    }
-    return known.get(key) ?? time;
-  };
+      return date ? boundsOf(date, after.daily)[bound] : time;
+    });
+  const [moveStart, moveEnd] = [mover('validFrom'), mover('validUntil')];
 
   const tickets = await findTickets(tx, after.id, await listDatedCodes(tx, after.id));
   const days = daysOf(before);
   const changes = tickets.flatMap((ticket) => {
     // A ticket for one of the event's days runs from 06:00 to 06:00 in any event.
     if (dayOfTicket(ticket, days)) return [];
-    const validUntil = move('validUntil', ticket.validUntil);
+    const validUntil = moveEnd(ticket.validUntil);
     // A slot such as 06:00 to 08:00 only happens to start when a day does.
     if (validUntil !== null && validUntil === ticket.validUntil) return [];
-    const validFrom = move('validFrom', ticket.validFrom);
+    const validFrom = moveStart(ticket.validFrom);
     return { before: ticket, after: { ...ticket, validFrom, validUntil } };
   });
   await writeTickets(tx, after.id, changes, Date.now());

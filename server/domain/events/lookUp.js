@@ -1,6 +1,6 @@
 /** Finds records by what an organizer types: a name or an id. */
 import { listPostsOf, listUserIdsOnDuty } from '../../db/assignments.js';
-import { listEvents } from '../../db/events.js';
+import { listEvents, listEventsOf } from '../../db/events.js';
 import { listOrgs } from '../../db/orgs.js';
 import { listSessions } from '../../db/sessions.js';
 import { listUsers } from '../../db/users.js';
@@ -41,7 +41,7 @@ export async function resolveEvent(db, nameOrId) {
  * @returns {Promise<import('../../db/sessions.js').Session & {event: Event}>}
  */
 export async function resolveSession(db, nameOrId, { orgId, event: eventName } = {}) {
-  const ofOrg = (await listEvents(db)).filter((event) => !orgId || event.orgId === orgId);
+  const ofOrg = await (orgId ? listEventsOf(db, orgId) : listEvents(db));
   const events = eventName === undefined ? ofOrg : [await pickEvent(db, eventName, ofOrg)];
   const eventById = new Map(events.map((event) => [event.id, event]));
   const sessions = (await listSessions(db)).flatMap((session) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { listEventIdsOfOrg } from '../../db/events.js';
+import { listEventsOf } from '../../db/events.js';
 import { findOrg, insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
 import { tellDoors } from '../timeline/setUpChanges.js';
@@ -33,11 +33,13 @@ export async function createOrg(tx, name) {
  */
 export function setOrgActive(db, id, active) {
   return db.transaction(async (tx) => {
-    if (await updateOrgActive(tx, id, active)) await tellDoors(tx, await listEventIdsOfOrg(tx, id));
+    if (!(await updateOrgActive(tx, id, active))) return;
+    const eventIds = (await listEventsOf(tx, id)).map((event) => event.id);
+    await tellDoors(tx, eventIds);
   });
 }
 
-/** @param {Database} db */
+/** @param {import('../../db/queries.js').Queries} db */
 export const hasOrgs = async (db) => (await listOrgs(db)).length > 0;
 
 /** @type {(db: Database, id: string) => Promise<boolean>} */

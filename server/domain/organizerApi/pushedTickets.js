@@ -1,4 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
+import { cached } from '../../cached.js';
 import { findTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { checkLabel } from '../text.js';
@@ -111,7 +112,7 @@ function ticketReader(event, now) {
     /** @param {{item: PushedTicket | Refusal, index: number}} place */
     read({ item, index }) {
       if (item instanceof Refusal) throw item;
-      const said = {
+      const given = {
         code: item.code,
         // A ticket that was read from here may be sent back as it is.
         status: item.status === 'void' && item.reason === 'unpaid' ? item.reason : item.status,
@@ -124,7 +125,7 @@ function ticketReader(event, now) {
         partySize: item.partySize === null ? 1 : item.partySize,
         entries: item.entries?.map(readEntry),
       };
-      const ticket = requireWellFormed(said, eventId);
+      const ticket = requireWellFormed(given, eventId);
       const earlier = places.get(ticket.code);
       if (earlier !== undefined)
         throw new Refusal('invalid', `Its code is also that of tickets[${earlier}].`);
@@ -156,14 +157,12 @@ const emptyIfNull = (text) => (text === null ? '' : text);
  * @param {(text: string, stored?: number | null) => number} parse
  */
 function timeReader(parse) {
-  /** @type {Map<string, number>} */
-  const known = new Map();
+  const parseOnce = cached((/** @type {string} */ text) => parse(text));
   return (
     /** @type {string | null | undefined} */ text,
     /** @type {number | null} */ stored = null,
   ) => {
     if (!text) return text === undefined ? undefined : null;
-    if (isNow(text)) return parse(text, stored);
-    return known.get(text) ?? known.set(text, parse(text)).get(text);
+    return isNow(text) ? parse(text, stored) : parseOnce(text);
   };
 }

@@ -1,7 +1,6 @@
 /** What an organization's platform reads back, to compare it with its own records. */
 import { setImmediate } from 'node:timers/promises';
 import { listAssignmentsAt } from '../../db/assignments.js';
-import { listEvents } from '../../db/events.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { listChangedTickets } from '../../db/tickets.js';
 import { cursorAt, headOf, versionOf } from '../timeline/cursors.js';
@@ -12,18 +11,11 @@ import { scanChanges } from '../reports/scans.js';
 export const PAGE_LIMIT = 1000;
 
 /**
- * @param {Queries} db
- * @param {string} orgId
- */
-export const eventsOf = async (db, orgId) =>
-  (await listEvents(db)).filter((event) => event.orgId === orgId);
-
-/**
  * An event's doors, and those who are or were assigned to them.
  * @param {Queries} db
  * @param {string} eventId
  */
-export const doorsOf = async (db, eventId) => ({
+export const doorsAndStaffOf = async (db, eventId) => ({
   sessions: await listSessionsOf(db, eventId),
   assignments: await listAssignmentsAt(db, eventId),
 });

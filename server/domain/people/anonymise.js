@@ -19,12 +19,13 @@ const SCANS_PER_TRANSACTION = 500;
  */
 async function anonymiseSome(tx, userId) {
   const scans = await listScansNaming(tx, userId, SCANS_PER_TRANSACTION);
+  const eventIds = scans.map(({ eventId }) => eventId);
   const changes = [];
   for (const { id, eventId } of scans) {
     changes.push({ id, version: (await timelineOf(tx, eventId)).nextVersion() });
   }
   // A lead's phone has the name on any conflict.
-  await tellDoors(tx, [...new Set(scans.map(({ eventId }) => eventId))]);
+  await tellDoors(tx, eventIds);
   await Promise.all(changes.map((scan) => anonymiseScan(tx, scan, userId)));
   return scans.length === SCANS_PER_TRANSACTION;
 }

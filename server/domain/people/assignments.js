@@ -125,7 +125,8 @@ export const shutOut = (db, userId, now) =>
   db.transaction(async (tx) => {
     const posts = (await listPostsOf(tx, userId)).filter(({ revokedAt }) => revokedAt === null);
     await Promise.all(posts.map((post) => saveAssignment(tx, { ...post, revokedAt: now })));
-    await tellDoors(tx, [...new Set(posts.map(({ eventId }) => eventId))]);
+    const eventIds = posts.map(({ eventId }) => eventId);
+    await tellDoors(tx, eventIds);
     await updateAllEvents(tx, userId, null);
     await updateIsOrganizer(tx, userId, false);
     await endTokens(tx, userId);

@@ -1,6 +1,5 @@
 /** What an organizer sees of their own organization. */
 import { listAssignmentsAt } from '../../db/assignments.js';
-import { listEvents } from '../../db/events.js';
 import { countUnspentInvitations } from '../../db/invitations.js';
 import { CONFLICT_LIMIT, listConflicts } from '../../db/scanReports.js';
 import { listSessionsOf } from '../../db/sessions.js';
@@ -11,11 +10,8 @@ import { existing } from '../timeline/setUpChanges.js';
 /** @import {Event} from '../../db/events.js' */
 /** @import {Queries} from '../../db/queries.js' */
 
+export { listEventsOf as eventsOf } from '../../db/events.js';
 export { listSessionsOf as doorsOf, listTicketTypes as ticketTypesOf } from '../../db/sessions.js';
-
-/** @type {(db: Queries, orgId: string) => Promise<Event[]>} */
-export const eventsOf = async (db, orgId) =>
-  (await listEvents(db)).filter((event) => event.orgId === orgId);
 
 /** @type {(db: Queries, orgId: string) => ReturnType<typeof listRegulars>} */
 export const organizersOf = async (db, orgId) =>

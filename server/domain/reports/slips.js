@@ -12,8 +12,7 @@ import { compareNames, inPages, sortGently } from './sorting.js';
 /** About 50 ms of work, after which doors are answered. */
 const SLIPS_A_STEP = 500;
 
-/** @type {(db: Database, eventId: string) => ReturnType<typeof countPrintable>} */
-export const countSlips = countPrintable;
+export { countPrintable as countSlips };
 
 /**
  * The valid tickets whose guest is not erased, by their groups and names.

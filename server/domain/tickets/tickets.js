@@ -197,6 +197,18 @@ export async function writeTickets(tx, eventId, changes, now) {
 }
 
 /**
+ * Writes tickets as they are. Phones then get them again, and their summaries are made anew.
+ * @param {import('../../db/connection.js').Transaction} tx
+ * @param {string} eventId
+ * @param {Ticket[]} tickets
+ * @param {number} now
+ */
+export function rewriteTickets(tx, eventId, tickets, now) {
+  const changes = tickets.map((ticket) => ({ before: ticket, after: ticket }));
+  return writeTickets(tx, eventId, changes, now);
+}
+
+/**
  * Adds tickets that are known to be well formed, and gives their ids.
  * @param {Database} db
  * @param {string} eventId

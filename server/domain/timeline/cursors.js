@@ -2,7 +2,7 @@
 import { formatCursor, parseCursor } from '../../../rules/cursor.js';
 import { SEEN_LIMIT } from '../../../rules/headers.js';
 import { findHead, findStamp } from '../../db/versions.js';
-import { eventGone, Refusal } from '../../refusal.js';
+import { Refusal } from '../../refusal.js';
 
 /** @import {Queries} from '../../db/queries.js' */
 
@@ -35,7 +35,7 @@ export async function isInTimeline(db, place) {
  */
 export async function headOf(db, eventId) {
   const head = await findHead(db, eventId);
-  if (!head) throw eventGone();
+  if (!head) throw new Refusal('not_found', 'The event no longer exists.');
   return head;
 }
 

@@ -45,12 +45,12 @@ export async function saveIfChanged(tx, eventId, { before, after, save }) {
 }
 
 /**
- * Tells the doors of several events that access has changed.
+ * Tells the doors of several events that access has changed. An id may come more than once.
  * @param {Transaction} tx
  * @param {string[]} eventIds
  */
 export async function tellDoors(tx, eventIds) {
-  for (const eventId of eventIds) (await timelineOf(tx, eventId)).announce();
+  for (const eventId of new Set(eventIds)) (await timelineOf(tx, eventId)).announce();
 }
 
 /**

@@ -63,13 +63,3 @@ export function requireSignIn({ db, now }, leniency) {
  * @returns {Caller}
  */
 export const callerOf = (request) => request.getDecorator('caller');
-
-/**
- * The key's organization, and whichever of the others the route's path has.
- * @param {Request} request
- * @returns {{orgId: string, eventRef: string, sessionRef: string, email: string}}
- */
-export const addressOf = (request) => ({
-  .../** @type {any} */ (request.params),
-  orgId: callerOf(request).orgId,
-});

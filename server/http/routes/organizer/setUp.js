@@ -1,9 +1,8 @@
 import { sessionStatus } from '../../../../rules/sessionStatus.js';
 import { deleteAccount, deleteEvent } from '../../../domain/erasure/erasures.js';
 import { parseTimezone } from '../../../domain/events/timezones.js';
-import { doorsOf, eventsOf } from '../../../domain/organizerApi/reading.js';
+import { doorsAndStaffOf } from '../../../domain/organizerApi/reading.js';
 import {
-  eventOf,
   putAssignment,
   putEvent,
   putSession,
@@ -12,11 +11,12 @@ import {
   sessionOf,
   staffOf,
 } from '../../../domain/organizerApi/setUp.js';
-import { cancelInvitations, invite } from '../../../domain/people/invitations.js';
+import { cancelInvitations, invitationLink, invite } from '../../../domain/people/invitations.js';
+import { eventsOf } from '../../../domain/reports/organization.js';
 import { isoTime, parseTime } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
-import { addressOf } from '../caller.js';
 import { ignoreBodies } from '../noBody.js';
+import { addressOf, eventIn } from './path.js';
 import { unknownField } from './unknownFields.js';
 import * as schemas from './schemas.js';
 
@@ -70,12 +70,9 @@ const toSession = (session, now) => ({
 
 /** @type {import('../../app.js').Routes} */
 export function setUpRoutes(api, { db, now }) {
-  /** @type {(request: Request) => ReturnType<typeof eventOf>} */
-  const eventIn = (request) => eventOf(db, addressOf(request).orgId, addressOf(request).eventRef);
-
   /** @type {(request: Request) => ReturnType<typeof sessionOf>} */
   const sessionIn = async (request) =>
-    sessionOf(db, (await eventIn(request)).id, addressOf(request).sessionRef);
+    sessionOf(db, (await eventIn(db, request)).id, addressOf(request).sessionRef);
 
   /** @type {(request: Request) => ReturnType<typeof staffOf>} */
   const staffIn = (request) => staffOf(db, addressOf(request).orgId, addressOf(request).email);
@@ -91,8 +88,8 @@ export function setUpRoutes(api, { db, now }) {
   }));
 
   api.get(EVENT, { schema: schemas.GET_EVENT }, async (request) => {
-    const event = await eventIn(request);
-    const { sessions, assignments } = await doorsOf(db, event.id);
+    const event = await eventIn(db, request);
+    const { sessions, assignments } = await doorsAndStaffOf(db, event.id);
     return {
       ...toEvent(event),
       sessions: sessions.map((session) => toSession(session, now())),
@@ -109,7 +106,7 @@ export function setUpRoutes(api, { db, now }) {
     const body = /** @type {any} */ (request.body);
     const { name, venueLabel, barcode, daily } = body;
     const timezone = parseTimezone(body.timezone);
-    const stored = await ifStored(eventIn(request));
+    const stored = await ifStored(eventIn(db, request));
     const startsAt = parseTime(body.startsAt, timezone, now(), stored?.startsAt);
     const endsAt = parseTime(body.endsAt, timezone, now(), stored?.endsAt);
     const fields = { name, venueLabel, barcode, daily, timezone, startsAt, endsAt };
@@ -120,7 +117,7 @@ export function setUpRoutes(api, { db, now }) {
     const { sessionRef } = addressOf(request);
     const body = /** @type {any} */ (request.body);
     const { doorLabel, admits, checkpoint, exit, reentry } = body;
-    const event = await eventIn(request);
+    const event = await eventIn(db, request);
     const stored = await ifStored(sessionOf(db, event.id, sessionRef));
     const time = now();
     const [opensAt, closesAt] = /** @type {const} */ (['opensAt', 'closesAt']).map((field) =>
@@ -154,12 +151,12 @@ export function setUpRoutes(api, { db, now }) {
 
   api.post(`${EVENT}/invitations`, strictly(schemas.POST_INVITATIONS), async (request) => {
     const { sessions, count, isLead } = /** @type {any} */ (request.body);
-    const event = await eventIn(request);
+    const event = await eventIn(db, request);
     const sessionIds = [];
     for (const ref of sessions) sessionIds.push((await sessionOf(db, event.id, ref)).id);
     const secrets = await invite(db, { sessionIds, count, isLead }, now());
     return {
-      invitations: secrets.map((secret) => ({ invite: secret, path: `/#invite=${secret}` })),
+      invitations: secrets.map((secret) => ({ invite: secret, path: invitationLink('', secret) })),
     };
   });
 
@@ -182,7 +179,7 @@ export function setUpRoutes(api, { db, now }) {
       deleteAccount(db, (await staffIn(request)).id),
     );
     addDelete(EVENT, schemas.DELETE_EVENT, async (request) =>
-      deleteEvent(db, (await eventIn(request)).id),
+      deleteEvent(db, (await eventIn(db, request)).id),
     );
   });
 }

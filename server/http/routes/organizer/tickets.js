@@ -6,12 +6,11 @@ import {
   pushTickets,
 } from '../../../domain/organizerApi/pushedTickets.js';
 import { readScansAfter, readTicketsAfter } from '../../../domain/organizerApi/reading.js';
-import { eventOf } from '../../../domain/organizerApi/setUp.js';
 import { resolveTicket } from '../../../domain/tickets/tickets.js';
 import { isoTime, isoTimeOrNull } from '../../../domain/times.js';
 import { Refusal } from '../../../refusal.js';
-import { addressOf } from '../caller.js';
 import { limitValues, takeTurns } from './largeBodies.js';
+import { eventIn } from './path.js';
 import {
   ENTRY,
   ERASE_GUEST,
@@ -39,19 +38,13 @@ const cursorIn = (request) => /** @type {{after?: string}} */ (request.query).af
 
 /** @type {import('../../app.js').Routes} */
 export function ticketRoutes(api, { db, now }) {
-  /** @param {Request} request */
-  function eventIn(request) {
-    const { orgId, eventRef } = addressOf(request);
-    return eventOf(db, orgId, eventRef);
-  }
-
   api.register(async (pushing) => {
     takeTurns(pushing);
     limitValues(pushing, PUSH_VALUE_LIMIT, TOO_MANY);
     // The schema stops at the first bad item, and a refusal is to name them all.
     const push = { schema: PUSH_TICKETS, attachValidation: true, bodyLimit: PUSH_BODY_LIMIT };
     pushing.post(TICKETS, push, async (request) => {
-      const event = await eventIn(request);
+      const event = await eventIn(db, request);
       const tickets = /** @type {any} */ (request.body)?.tickets;
       if (!Array.isArray(tickets) || tickets.length > PUSH_LIMIT) throw request.validationError;
       if (tickets.flatMap((item) => item?.entries ?? []).length > PUSH_ENTRY_LIMIT) {
@@ -64,13 +57,13 @@ export function ticketRoutes(api, { db, now }) {
   });
 
   api.get(TICKETS, { schema: GET_TICKETS }, async (request) => {
-    const page = await readTicketsAfter(db, (await eventIn(request)).id, cursorIn(request));
+    const page = await readTicketsAfter(db, (await eventIn(db, request)).id, cursorIn(request));
     return { ...page, tickets: page.tickets.map(toTicket) };
   });
 
   // The code is in the body, since proxies log addresses.
   api.post(`${TICKETS}/erase`, { schema: ERASE_GUEST }, async (request, reply) => {
-    const event = await eventIn(request);
+    const event = await eventIn(db, request);
     const { code } = await resolveTicket(
       db,
       event,
@@ -81,7 +74,7 @@ export function ticketRoutes(api, { db, now }) {
   });
 
   api.get('/events/:eventRef/scans', { schema: GET_SCANS }, async (request) =>
-    readScansAfter(db, (await eventIn(request)).id, cursorIn(request)),
+    readScansAfter(db, (await eventIn(db, request)).id, cursorIn(request)),
   );
 }
 
