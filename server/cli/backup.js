@@ -18,7 +18,7 @@ export function addBackupCommand(program) {
     .action(
       withDatabase(
         async (db, name) => {
-          // By way of an exit, which removes the unfinished copy.
+          // A signal would skip the exit handler that removes the unfinished copy.
           for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
             process.once(signal, () => process.exit(128 + constants.signals[signal]));
           }

@@ -4,7 +4,7 @@ import { countGuests } from '../domain/reports/guestCounts.js';
 import { formatTime } from '../domain/times.js';
 import { ADAPTERS } from '../platforms/adapters.js';
 import { disconnect, eventsOf, resolveConnection, sync } from '../platforms/connections.js';
-import { wordsFor } from '../platforms/exchange.js';
+import { describeFailure } from '../platforms/exchange.js';
 import { connect } from '../platforms/following.js';
 import { describeLimits, readPlatformStatus } from '../platforms/status.js';
 import { count, listSome } from '../wording.js';
@@ -86,7 +86,7 @@ async function connectAndReport(db, wanted, options) {
   const { id, place } = await connect(db, wanted, options);
   await syncWithProgress(db, id, { isThorough: false }).catch((error) => {
     throw new Error(
-      `It is connected, but its first exchange stopped part-way. ${wordsFor(error)} Run this again to finish, or leave it to "checkin serve".`,
+      `It is connected, but its first exchange stopped part-way. ${describeFailure(error)} Run this again to finish, or leave it to "checkin serve".`,
       { cause: error },
     );
   });

@@ -1,6 +1,11 @@
 import { text } from 'node:stream/consumers';
 import { deleteAccount } from '../domain/erasure/erasures.js';
-import { resolveNewPost, resolveOrg, resolvePost, resolveUser } from '../domain/events/lookUp.js';
+import {
+  resolveNewAssignment,
+  resolveOrg,
+  resolveAssignment,
+  resolveUser,
+} from '../domain/events/lookUp.js';
 import {
   assign,
   assignAllEvents,
@@ -75,7 +80,11 @@ export function addStaffCommands(program) {
           const { id } = await resolveUser(db, person, Date.now());
           return assignAllEvents(db, { userId: id, isLead: lead }, Date.now());
         }
-        const { user, sessionId } = await resolveNewPost(db, { person, door, event }, Date.now());
+        const { user, sessionId } = await resolveNewAssignment(
+          db,
+          { person, door, event },
+          Date.now(),
+        );
         await assign(db, { userId: user.id, sessionId, isLead: lead }, Date.now());
       }),
     );
@@ -118,7 +127,7 @@ async function revokeAll(db, person, event) {
  */
 async function revokeDoor(db, names) {
   const now = Date.now();
-  const { user, sessionId } = await resolvePost(db, names, now);
+  const { user, sessionId } = await resolveAssignment(db, names, now);
   if (!(await revoke(db, { userId: user.id, sessionId }, now))) {
     throw new Error(`${names.person} is not assigned to "${names.door}".`);
   }

@@ -84,15 +84,15 @@ export async function listEventIdsOfUser(db, userId) {
 }
 
 /**
- * @typedef {Assignment & {doorLabel: string, closesAt: number, eventId: string, eventName: string}} Post
+ * @typedef {Assignment & {doorLabel: string, closesAt: number, eventId: string, eventName: string}} AssignmentAtDoor
  */
 
 /**
  * @param {Queries} db
  * @param {string} userId
- * @returns {Promise<Post[]>} Every assignment that the user holds or held, with its door.
+ * @returns {Promise<AssignmentAtDoor[]>} Every assignment that the user holds or held, with its door.
  */
-export function listPostsOf(db, userId) {
+export function listAssignmentsOf(db, userId) {
   return db.all(
     `SELECT a.id, a.user_id, a.session_id, a.is_lead, a.revoked_at, s.door_label, s.closes_at,
        s.event_id, e.name AS event_name
@@ -105,7 +105,7 @@ export function listPostsOf(db, userId) {
 /**
  * @param {Queries} db
  * @param {string} id An assignment's.
- * @returns {Promise<number | null>} Null unless the platform's last word was to give this door.
+ * @returns {Promise<number | null>} The role that the platform last gave, or null if it has not given this door.
  */
 export async function findPlatformIsLead(db, id) {
   return (await db.get('SELECT platform_is_lead FROM assignments WHERE id = ?', id)).platformIsLead;

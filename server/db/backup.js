@@ -43,7 +43,7 @@ async function writeCopy(db, file) {
 }
 
 /**
- * Makes a copy under a passing name beside `file`, and hands it over once it is whole and on disk.
+ * Makes a copy under a temporary name beside `file`, and calls `publish` once it is whole and on disk.
  * @param {Database} db
  * @param {string} file
  * @param {(draft: string, format: number) => void} publish
@@ -97,7 +97,7 @@ export async function backUp(db, file) {
 }
 
 /**
- * Keeps the way back from a migration, in place of the copy from an earlier try.
+ * Copies the database before a migration. It replaces the copy from an earlier try.
  * @param {Database} db
  * @param {string} file
  * @param {number} format If another process migrates meanwhile, that process's copy stays.

@@ -52,8 +52,9 @@ export function groupCommits(write) {
       for (const job of group) job.resolve(results.get(job));
     } catch (error) {
       // A commit whose connection was lost may have gone through, so it is not run again.
-      const isEngines = error instanceof CannotWriteError || error instanceof DatabaseBusyError;
-      if (isEngines || group.length === 1) group.forEach((job) => job.reject(error));
+      const isEngineFailure =
+        error instanceof CannotWriteError || error instanceof DatabaseBusyError;
+      if (isEngineFailure || group.length === 1) group.forEach((job) => job.reject(error));
       else for (const job of group) await commit([job]);
     }
   }

@@ -35,7 +35,7 @@ import { watchWrites } from './writeHealth.js';
 
 /** @typedef {Queries & Transactions & Upkeep} Database */
 
-/** Tells the calls that a transaction's own work makes, which would wait for it for ever. */
+/** Refuses a call on `db` from inside a transaction, since it would wait for that transaction for ever. */
 function createNestingGuard() {
   /** @type {AsyncLocalStorage<{isOpen: boolean}>} */
   const current = new AsyncLocalStorage();
@@ -53,7 +53,7 @@ function createNestingGuard() {
           return await current.run(transaction, work, tx);
         } finally {
           transaction.isOpen = false;
-          // While it is on, every promise in the process pays for it.
+          // While the storage is enabled, it slows every promise in the process.
           if (--open === 0) current.disable();
         }
       }),

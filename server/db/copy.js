@@ -63,7 +63,7 @@ export async function copyRecords(source, target) {
     throw new Refusal('conflict', 'That database already has records. Name an empty one.');
   }
 
-  // Before the load too, which would hold up the doors of a database that is in use.
+  // Checked before the load too, since a load would hold up the doors of a database that is in use.
   await requireEmpty(target);
   return source.readTransaction((from) =>
     target.engine.load(async (to) => {

@@ -50,8 +50,8 @@ export function listUndoers(db, ticketId) {
  */
 
 /**
- * The ways in that doors made between two versions, and that still stand. A second green for one
- * place checks nothing in.
+ * The ways in that doors made between two versions, and that still stand. A green that the server
+ * found to be a duplicate is left out.
  * @param {Queries} db
  * @param {string} eventId
  * @param {{after: number, upTo: number}} versions

@@ -144,7 +144,10 @@ export const addUnfinished = (tx, { id, kind }) =>
     kind,
   );
 
-/** @param {Queries} tx The one that deletes the text, so that no interruption comes between. */
+/**
+ * Records that deleted text still has to be vacuumed out of the files.
+ * @param {Queries} tx The one that deletes the text, so that an interruption cannot lose the record.
+ */
 export const oweVacuum = (tx) => addUnfinished(tx, { id: randomUUID(), kind: 'vacuum' });
 
 /** @type {(db: Queries) => Promise<Erasure[]>} */

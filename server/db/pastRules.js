@@ -4,7 +4,7 @@ import { inserter, inSlices, marks } from './placeholders.js';
 /** @typedef {{recordId: string, until: number, rules: string}} PastRules `rules` is JSON. */
 
 /**
- * Of two changes at one instant, what held before the first is kept.
+ * If a record changes twice in one millisecond, its rules from before the first change are kept.
  * @type {(tx: Queries, rows: (PastRules & {eventId: string})[]) => Promise<number>}
  */
 export const addPastRules = inserter(

@@ -3,20 +3,20 @@ import { inserter, replacing } from './placeholders.js';
 /** @import {Queries} from './queries.js' */
 /** @typedef {{orgId: string, id: string, userId: string, heardAt: number, unsent: number}} Phone */
 
-const NEWS = /** @type {const} */ (['userId', 'heardAt', 'unsent']);
+const CHANGING = /** @type {const} */ (['userId', 'heardAt', 'unsent']);
 
 /** @type {ReturnType<typeof inserter<Phone>>} */
 export const savePhones = inserter(
   'phones',
-  ['orgId', 'id', ...NEWS],
-  replacing('org_id, id', NEWS),
+  ['orgId', 'id', ...CHANGING],
+  replacing('org_id, id', CHANGING),
 );
 
 /**
  * @param {Queries} db
  * @param {string} orgId
  * @param {string} id
- * @returns {Promise<Pick<Phone, (typeof NEWS)[number]> | null>}
+ * @returns {Promise<Pick<Phone, (typeof CHANGING)[number]> | null>}
  */
 export function findPhone(db, orgId, id) {
   return db.get(

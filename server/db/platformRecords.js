@@ -17,7 +17,7 @@ import { inserter, inSlices, marks, replacing } from './placeholders.js';
  * @property {string} reason
  * @property {string | null} ref
  * @property {number} [failures] How many times it has been set aside.
- * @property {number | null} [retryAt] When to send it again. Without it, the platform's no is final.
+ * @property {number | null} [retryAt] When to send it again. Without it, the platform's refusal is final.
  */
 
 const ENTRY =
@@ -70,11 +70,11 @@ export const listUnsentEntries = (db, eventId, { after, limit }) =>
 export const countUnsentEntries = async (db, eventId, after) =>
   (await db.get(`SELECT COUNT(*) AS unsent FROM entries e WHERE ${UNSENT}`, eventId, after)).unsent;
 
-const PROBLEM_NEWS = ['kind', 'reason', 'failures', 'retryAt'];
+const PROBLEM_CHANGING = ['kind', 'reason', 'failures', 'retryAt'];
 const putProblems = inserter(
   'platform_problems',
-  ['eventId', 'id', 'ref', ...PROBLEM_NEWS],
-  replacing('event_id, id', PROBLEM_NEWS),
+  ['eventId', 'id', 'ref', ...PROBLEM_CHANGING],
+  replacing('event_id, id', PROBLEM_CHANGING),
 );
 
 /** @type {(tx: Queries, problems: (Problem & {eventId: string})[]) => Promise<number>} */

@@ -20,10 +20,10 @@ import { snakeCase } from './queries.js';
  * @property {string[]} made The dates or events that it has made here. One that is deleted here stays so.
  * @property {number} triedAt When the last exchange began.
  * @property {number} heardAt When the platform's changes were last read to their end.
- * @property {number | null} silentSince What doors are told.
+ * @property {number | null} silentSince Since when doors are told that the platform has not answered.
  * @property {number} failures How many reads in a row have failed.
  * @property {string | null} failure Why the last exchange failed.
- * @property {string | null} holder The one exchange that may run.
+ * @property {string | null} holder The id of the exchange that has locked the connection.
  * @property {number} heldUntil
  */
 
@@ -148,7 +148,7 @@ export async function listSchedules(db, now) {
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {Promise<number | null>} Since when the event has had no word from its platform.
+ * @returns {Promise<number | null>} Since when the event's platform has not answered.
  */
 export async function platformSilentSince(db, eventId) {
   const sql = `SELECT silent_since FROM platform_events l

@@ -24,17 +24,20 @@ export const camelCase = (name) =>
 /** @param {string} name */
 export const snakeCase = (name) => COLUMNS[name] ?? name.replace(/[A-Z]/g, '_$&').toLowerCase();
 
+const compileRowMaker = cached((/** @type {string} */ json) => {
+  const fields = /** @type {string[]} */ (JSON.parse(json)).map(
+    (name, place) => `${JSON.stringify(camelCase(name))}: cells[${place}]`,
+  );
+  return /** @type {(cells: Value[]) => any} */ (new Function('cells', `return {${fields}};`));
+});
+
 /**
  * Gives the function that turns a query's cells into a row. It is compiled, since V8 makes a slow
- * dictionary of an object that gets this many fields one by one.
- * @type {(columns: string) => (cells: Value[]) => any} The columns' names have commas between.
+ * dictionary of an object that gets a ticket's many fields one by one.
+ * @param {{name: string}[]} columns
  */
-export const rowMaker = cached((columns) => {
-  const fields = columns
-    .split(',')
-    .map((name, place) => `${JSON.stringify(camelCase(name))}: cells[${place}]`);
-  return /** @type {any} */ (new Function('cells', `return {${fields}};`));
-});
+export const rowMaker = (columns) =>
+  compileRowMaker(JSON.stringify(columns.map(({ name }) => name)));
 
 /**
  * PostgreSQL's text cannot hold NUL, and would fail the statement even for a look-up.

@@ -95,7 +95,7 @@ export function findScans(db, ids) {
   );
 }
 
-/** The condition of their index. */
+/** It repeats the condition of the index `unsettled_scans`, so that the index is used. */
 const UNSETTLED =
   "(conflict IS NOT NULL OR (ticket_id IS NULL AND outcome IN ('admitted', 'provisional')))";
 

@@ -74,10 +74,11 @@ export async function deleteExpiredTokens(tx, userId, { before, spared }) {
 }
 
 /**
+ * Keeps the hashes of the tokens of an account that is being deleted, so that its phones can be told why.
  * @param {Queries} tx
  * @param {string} userId
  */
-export async function addBuriedTokens(tx, userId) {
+export async function keepTokensOfDeleted(tx, userId) {
   await tx.run('INSERT INTO buried_tokens SELECT hash FROM tokens WHERE user_id = ?', userId);
 }
 
@@ -85,6 +86,6 @@ export async function addBuriedTokens(tx, userId) {
  * @param {Queries} db
  * @param {string} hash
  */
-export async function isBuried(db, hash) {
+export async function isOfDeletedAccount(db, hash) {
   return (await db.get('SELECT hash FROM buried_tokens WHERE hash = ?', hash)) !== null;
 }

@@ -3,7 +3,7 @@ import { oneAtATime } from '../../rules/oneAtATime.js';
 import { CannotWriteError } from './engines/engine.js';
 
 const RECENT = 1000;
-const PROBE_PATIENCE = 1000;
+const PROBE_TIMEOUT = 1000;
 /** A full disk may still have room for a page, so a database recovers by writing more than a scan. */
 const BALLAST = 'x'.repeat(256 * 1024);
 
@@ -29,7 +29,7 @@ export function watchWrites(engine, transaction) {
 
   /** Waiting for another program's lock is no failure, as long as the database answers. */
   async function failIfWriteHangs() {
-    await setTimeout(PROBE_PATIENCE, null, { ref: false });
+    await setTimeout(PROBE_TIMEOUT, null, { ref: false });
     if (failure) throw failure;
     if (probes.isBusy()) await engine.get('SELECT 1');
   }

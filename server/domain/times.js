@@ -91,7 +91,7 @@ export const isoTimeOrNull = (time) => (time === null ? null : isoTime(time));
 const OLDEST_BELIEVABLE = 365 * 24 * 60 * 60 * 1000;
 
 /**
- * @param {string} claimed A phone's word for when something happened.
+ * @param {string} claimed When a phone says that something happened.
  * @param {number} now
  */
 export function believableTime(claimed, now) {

@@ -39,7 +39,7 @@ import { webRoutes } from './routes/web.js';
 
 const API_ROUTES = [accountRoutes, sessionRoutes, scanRoutes, organizerRoutes];
 const BODY_LIMIT = 64 * 1024;
-const REQUEST_PATIENCE = 30_000;
+const RECEIVE_TIMEOUT = 30_000;
 /** Longer than a request may wait for the database. */
 const STALL_LIMIT = 40_000;
 
@@ -68,7 +68,7 @@ export function buildApp(options) {
     Fastify({
       https: tls ?? null,
       bodyLimit: BODY_LIMIT,
-      requestTimeout: REQUEST_PATIENCE,
+      requestTimeout: RECEIVE_TIMEOUT,
       connectionTimeout: options.stallLimit ?? STALL_LIMIT,
       // E-mail addresses and a platform's own ids are parts of paths.
       routerOptions: { maxParamLength: 1024 },

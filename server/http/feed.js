@@ -10,7 +10,7 @@ import { toCheckinEvent, toListedTicket } from './wire.js';
 /** @import {ChangesEvent} from '../../rules/api.js' */
 /** @typedef {{topic: Topic, hear: (messages: any[]) => unknown, onBreak?: () => void}} Follower */
 
-/** Beyond this, as in an import, phones ask for the rest at their own pace. */
+/** Beyond this many pages, as in an import, phones ask for the rest at their own pace. */
 const PAGES_PUSHED = 3;
 
 /**
@@ -79,7 +79,7 @@ export function createFeed({ db, now }) {
 }
 
 /**
- * A push with no facts, which sends a phone to ask why it hears no more.
+ * An empty push for a phone that is dropped from its room. It makes the phone ask, and so learn why.
  * @param {string} eventId
  * @param {number} now
  * @returns {ChangesEvent}

@@ -9,7 +9,7 @@ import { createSparseLog } from './log.js';
 
 const WEB_ROOT = fileURLToPath(new URL('../../dist', import.meta.url));
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
-const STOP_PATIENCE = 5000;
+const STOP_TIMEOUT = 5000;
 
 /** @type {Record<string, string>} */
 const LISTEN_ADVICE = {
@@ -70,8 +70,8 @@ export async function serveUntilStopped(settings) {
   const stopErasing = keepFinishingErasures(options.db, log.onError);
   const signal = await stopped;
   stopErasing();
-  // A phone that has lost its network never finishes its request or its goodbye.
-  setTimeout(() => connections.forEach((socket) => socket.destroy()), STOP_PATIENCE).unref();
+  // A phone that has lost its network never finishes its request or closes its socket.
+  setTimeout(() => connections.forEach((socket) => socket.destroy()), STOP_TIMEOUT).unref();
   // Node closes only the connections that are idle when it stops, not those that become so.
   const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
   await app.close().finally(() => clearInterval(sweep));

@@ -1,4 +1,4 @@
-import { whoMayHear } from '../domain/checkIn/listeners.js';
+import { listenerFilter } from '../domain/checkIn/listeners.js';
 import { lastPush } from './feed.js';
 
 /** @import {Socket} from 'socket.io' */
@@ -47,7 +47,7 @@ export function createRooms(io, feed, { db, now }) {
     /** @param {object[]} messages */
     async function hear(messages) {
       if (messages.length === 0) return;
-      keepOnly(room, await whoMayHear(db, eventId, now()));
+      keepOnly(room, await listenerFilter(db, eventId, now()));
       for (const message of messages) io.to(name).emit(topic, message);
     }
     const onBreak = () => keepOnly(room, () => false);

@@ -121,7 +121,7 @@ export function toValidateReply(answered, receipts) {
  * @returns {import('../../rules/api.js').ScanResult}
  */
 export function toBatchResult(sentId, answered, receipts) {
-  // An object could be nested too deeply to write back.
+  // An id that is an object is not sent back, since it could be nested too deeply to serialize.
   const scanId = sentId === undefined || typeof sentId === 'object' ? null : sentId;
   if (!answered) return { scanId, serverOutcome: 'unknown', refused: true };
   const { serverOutcome, verdict, conflict } = answered.scan;

@@ -28,10 +28,10 @@ const OTHER_TIMES = 'other';
 
 /** The buttons that change a status, each with the statuses that it is offered for. */
 const STATUS_CHANGES = /** @type {const} */ ({
-  paid: { from: ['unpaid'], status: 'valid', said: 'is marked paid' },
-  unpaid: { from: ['valid'], status: 'unpaid', said: 'is marked unpaid' },
-  cancel: { from: ['valid', 'unpaid'], status: 'void', said: 'is cancelled' },
-  restore: { from: ['void', 'refunded', 'revoked'], status: 'valid', said: 'is valid again' },
+  paid: { from: ['unpaid'], status: 'valid', notice: 'is marked paid' },
+  unpaid: { from: ['valid'], status: 'unpaid', notice: 'is marked unpaid' },
+  cancel: { from: ['valid', 'unpaid'], status: 'void', notice: 'is cancelled' },
+  restore: { from: ['void', 'refunded', 'revoked'], status: 'valid', notice: 'is valid again' },
 });
 
 /** @param {Pick<Guest, 'holderName' | 'erased'>} guest */
@@ -163,7 +163,7 @@ export function guestPages({ get, page, button, question }, uploads) {
     visit.form.has('search')
       ? `${visit.base}/guests?${new URLSearchParams({ search: visit.text('search') })}`
       : pathOf(visit);
-  for (const [name, { from, status, said }] of Object.entries(STATUS_CHANGES)) {
+  for (const [name, { from, status, notice }] of Object.entries(STATUS_CHANGES)) {
     button(`/guest/${name}`, back, async (visit) => {
       requireOwnTickets(visit);
       const guest = await guestOf(visit);
@@ -172,7 +172,7 @@ export function guestPages({ get, page, button, question }, uploads) {
         throw new Refusal('conflict', message);
       }
       await changeGuest(visit.db, visit.event, guest.code, { status }, visit.now);
-      return { to: back(visit), notice: `${nameOf(guest)} ${said}.` };
+      return { to: back(visit), notice: `${nameOf(guest)} ${notice}.` };
     });
   }
 

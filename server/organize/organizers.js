@@ -1,4 +1,4 @@
-/** Getting in and out, and who else may. */
+/** Signing in and out, and inviting and removing other organizers. */
 import { TOKEN_LIFETIME } from '../../rules/limits.js';
 import {
   acceptOrganizerLink,

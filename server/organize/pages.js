@@ -32,9 +32,9 @@ import { count } from '../wording.js';
 /** @typedef {(visit: Visit) => object | Promise<object>} Load A template's data. `values` fills its form. */
 /** @typedef {ReturnType<typeof pagesOf>} Pages */
 
-const NEWS_COOKIE = 'news';
+const MESSAGES_COOKIE = 'news';
 /** A cookie holds 4,096 bytes. */
-const NEWS_LIMIT = 3800;
+const MESSAGES_LIMIT = 3800;
 
 const eta = new Eta({
   views: fileURLToPath(new URL('templates', import.meta.url)),
@@ -104,15 +104,19 @@ function formatSpan(from, to, zone) {
 }
 
 /**
- * What the last action left to be said. It is said once.
+ * The notice, error and warnings of the last action. They are shown once.
  * @param {Visit} visit
  */
-function takeNews({ request, reply }) {
-  const text = request.cookies?.[NEWS_COOKIE];
+function takeMessages({ request, reply }) {
+  const text = request.cookies?.[MESSAGES_COOKIE];
   if (!text) return {};
-  reply.clearCookie(NEWS_COOKIE, { path: PAGE_PATH });
-  const news = new URLSearchParams(text);
-  return { notice: news.get('notice'), error: news.get('error'), warnings: news.getAll('warning') };
+  reply.clearCookie(MESSAGES_COOKIE, { path: PAGE_PATH });
+  const messages = new URLSearchParams(text);
+  return {
+    notice: messages.get('notice'),
+    error: messages.get('error'),
+    warnings: messages.getAll('warning'),
+  };
 }
 
 /**
@@ -120,13 +124,14 @@ function takeNews({ request, reply }) {
  * @param {Done} done
  */
 function goOn(visit, { to, notice = '', error = '', warnings = [] }) {
-  const news = new URLSearchParams({ notice, error });
-  const fits = () => encodeURIComponent(String(news)).length <= NEWS_LIMIT;
+  const messages = new URLSearchParams({ notice, error });
+  const fits = () => encodeURIComponent(String(messages)).length <= MESSAGES_LIMIT;
   for (const warning of warnings) {
-    news.append('warning', warning);
-    if (!fits()) news.delete('warning', warning);
+    messages.append('warning', warning);
+    if (!fits()) messages.delete('warning', warning);
   }
-  if (notice || error || warnings.length > 0) setCookie(visit, NEWS_COOKIE, String(news), 60);
+  if (notice || error || warnings.length > 0)
+    setCookie(visit, MESSAGES_COOKIE, String(messages), 60);
   return visit.reply.redirect(to, 303);
 }
 
@@ -143,7 +148,7 @@ export function show(visit, template, data) {
     time: (/** @type {number} */ time) => readableTime(time, event.timezone),
     /** @type {(from: number, to: number, zone?: string) => string} */
     span: (from, to, zone = event.timezone) => formatSpan(from, to, zone),
-    ...takeNews(visit),
+    ...takeMessages(visit),
     ...data,
   });
   return reply.type('text/html; charset=utf-8').send(html);

@@ -42,7 +42,7 @@ export function addressFor(visit, { given, known }) {
 }
 
 /**
- * Whom the address names. Nobody shuts themselves out, so an organization keeps an organizer.
+ * The person whose id is in the path. Nobody shuts themselves out, so an organization keeps an organizer.
  * @param {Visit} visit
  */
 export async function colleagueOf({ db, organizer, params }) {

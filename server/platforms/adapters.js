@@ -99,7 +99,7 @@ import { pretix } from './pretix/index.js';
  * @property {{calls: number, per: number, burst: number}} allowance Our half of the platform's.
  * @property {number} pollEvery While a door is near.
  * @property {number} overlap How far before the last answer each read of changes begins.
- * @property {number} [sweepEvery] How often all tickets are read, where changes may be incomplete.
+ * @property {number} [readAllEvery] How often all tickets are read, where changes may be incomplete.
  * @property {(client: Client, place: any, options: any) => Promise<{place: Place, address: string, orgName: string, asOf: number}>} inspect
  *   Checks the event and the token's rights, and refuses with the cause.
  * @property {(client: Client, place: any, terms?: any) => Promise<{shop: Shop, events: SetUp[]}>} readSetUp

@@ -12,7 +12,7 @@ import { Refusal } from '../refusal.js';
 
 const CALL_TIMEOUT = 20_000;
 /** A pause up to this long is waited out, so that a read of many pages need not begin again. */
-const PATIENCE = 60_000;
+const LONGEST_AWAITED_PAUSE = 60_000;
 const LONGEST_PAUSE = 24 * 60 * 60_000;
 
 /** The platform gave no usable answer. Its message holds nothing that the platform said. */
@@ -47,7 +47,9 @@ function pauseOf(header, now) {
   const pause = /^\d+(\.\d+)?$/.test(header ?? '')
     ? Number(header) * 1000
     : Date.parse(header ?? '') - now;
-  return Number.isNaN(pause) ? PATIENCE : Math.ceil(Math.min(Math.max(pause, 0), LONGEST_PAUSE));
+  return Number.isNaN(pause)
+    ? LONGEST_AWAITED_PAUSE
+    : Math.ceil(Math.min(Math.max(pause, 0), LONGEST_PAUSE));
 }
 
 /**
@@ -74,11 +76,11 @@ export async function hasCallsToSpare(db, adapter, account, now) {
 /**
  * @param {import('../db/connection.js').Database} db
  * @param {Adapter} adapter
- * @param {{place: Place, token: string, signal?: AbortSignal, clock?: Clock, patience?: number}} options A
- *   call that would wait longer than `patience` for its turn is not made.
+ * @param {{place: Place, token: string, signal?: AbortSignal, clock?: Clock, longestWait?: number}} options A
+ *   call that would wait longer than `longestWait` for its turn is not made.
  */
 export function createClient(db, adapter, options) {
-  const { place, token, signal, clock = REAL_CLOCK, patience = Infinity } = options;
+  const { place, token, signal, clock = REAL_CLOCK, longestWait = Infinity } = options;
   const { title, tokenScheme, allowance } = adapter;
   const account = adapter.accountOf(place, token);
   const { host } = new URL(place.api);
@@ -100,13 +102,13 @@ export function createClient(db, adapter, options) {
   async function awaitAllowance() {
     const stored = await findAllowance(db, account);
     const pause = (stored?.pausedUntil ?? 0) - clock.now();
-    if (stored && pause > PATIENCE) {
+    if (stored && pause > LONGEST_AWAITED_PAUSE) {
       throw new PlatformFailure(
         `${title} asked for no calls until ${isoTime(stored.pausedUntil)}.`,
       );
     }
     const turn = (stored?.spentUntil ?? 0) - (allowance.burst - 1) * spacing - clock.now();
-    if (Math.max(pause, turn) > patience) throw new PlatformFailure(explain(429));
+    if (Math.max(pause, turn) > longestWait) throw new PlatformFailure(explain(429));
     if (pause > 0) await clock.sleep(pause, signal);
     if (!stored && !place.isMetered) return;
 

@@ -13,7 +13,7 @@ import { resolveEvent } from '../domain/events/lookUp.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { REAL_CLOCK } from './client.js';
-import { exchange, notConnected, tellAllDoors } from './exchange.js';
+import { exchange, notConnected, notifyDoorsOfConnection } from './exchange.js';
 import { childrenOf } from './following.js';
 
 /** @import {Database} from '../db/connection.js' */
@@ -112,7 +112,7 @@ export async function disconnect(db, id) {
     const atRest = { silentSince: null, failure: null, failures: 0 };
     for (const one of await withChildren(tx, id)) {
       await updateConnection(tx, one, { token: null, holder: null, ...atRest });
-      await tellAllDoors(tx, one);
+      await notifyDoorsOfConnection(tx, one);
     }
     await oweVacuum(tx);
     const { platform = '', parentId } = (await findConnection(tx, id)) ?? {};

@@ -193,7 +193,7 @@ export const eventbrite = {
   // Eventbrite says that a change can take five minutes to appear.
   overlap: 6 * 60_000,
   // Eventbrite does not say that every transfer and check-in counts as a change.
-  sweepEvery: 2 * HOUR,
+  readAllEvery: 2 * HOUR,
   inspect,
   readSetUp,
   readPage,

@@ -2,12 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { listDueEvents } from '../db/platformRecords.js';
 import { findConnection, listLinkedEvents, updateConnection } from '../db/platforms.js';
-import { tellDoors } from '../domain/timeline/setUpChanges.js';
+import { notifyDoors } from '../domain/timeline/setUpChanges.js';
 import { Refusal } from '../refusal.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient, PlatformFailure, REAL_CLOCK } from './client.js';
-import { dropDeletedDates, followOrganizer, followShop, isAsKnown } from './following.js';
-import { dealOut, takeTickets } from './pull.js';
+import { dropDeletedDates, followOrganizer, followShop, isUnchanged } from './following.js';
+import { splitByEvent, takeTickets } from './pull.js';
 import { sendEntries } from './sending.js';
 
 /** @import {Database, Transaction} from '../db/connection.js' */
@@ -58,7 +58,7 @@ export const notConnected = () =>
  * Any other error's message might quote a name or a code.
  * @param {any} error
  */
-export const wordsFor = (error) =>
+export const describeFailure = (error) =>
   error instanceof PlatformFailure || error instanceof Refusal
     ? error.message
     : `The exchange failed on this server (${error.code ?? error.name}).`;
@@ -106,7 +106,7 @@ export async function exchange(db, id, options = {}) {
     await steps.readChanges();
     outcome = { failures: 0, heardAt: clock.now(), silentSince: null };
     // A platform that takes no entries must not keep the rest of its tickets from the doors.
-    await steps.send().finally(steps.sweep);
+    await steps.send().finally(steps.readAll);
     outcome.failure = null;
     return steps.done;
   } catch (error) {
@@ -114,7 +114,7 @@ export async function exchange(db, id, options = {}) {
       outcome = {};
       throw ended.signal.reason;
     }
-    outcome.failure = wordsFor(error);
+    outcome.failure = describeFailure(error);
     throw error;
   } finally {
     clearInterval(renewal);
@@ -123,14 +123,14 @@ export async function exchange(db, id, options = {}) {
       const wasSilent = (await findConnection(tx, id))?.silentSince;
       const fields = { ...outcome, holder: null, heldUntil: 0 };
       const isSaved = await updateConnection(tx, id, fields, holder);
-      if (isSaved && wasSilent && outcome.heardAt) await tellAllDoors(tx, id);
+      if (isSaved && wasSilent && outcome.heardAt) await notifyDoorsOfConnection(tx, id);
     });
   }
 }
 
 /** @type {(tx: Transaction, connectionId: string) => Promise<void>} */
-export const tellAllDoors = async (tx, connectionId) =>
-  tellDoors(
+export const notifyDoorsOfConnection = async (tx, connectionId) =>
+  notifyDoors(
     tx,
     (await listLinkedEvents(tx, connectionId)).map(({ eventId }) => eventId),
   );
@@ -172,7 +172,7 @@ function exchangeSteps(db, connection, save, options) {
         signal,
         saveMade: (made) => save({ made }),
       });
-    return { readChanges, send: nothing, sweep: nothing, done };
+    return { readChanges, send: nothing, readAll: nothing, done };
   }
 
   /** @type {LinkedEvent[]} */
@@ -181,10 +181,10 @@ function exchangeSteps(db, connection, save, options) {
   const link = { client, place, memory, shop: () => connection.shop, refresh };
 
   async function refresh() {
-    const said = await adapter.readSetUp(client, place, connection.shop.terms);
-    if (await isAsKnown(db, connection, events, said, now())) return;
-    await save({}, (tx) => followShop(tx, connection, said, now()));
-    // A step that is under way keeps its own event, so that must see the news too.
+    const reported = await adapter.readSetUp(client, place, connection.shop.terms);
+    if (await isUnchanged(db, connection, events, reported, now())) return;
+    await save({}, (tx) => followShop(tx, connection, reported, now()));
+    // A step that is under way keeps its own event, so that must see the changes too.
     events = (await listLinkedEvents(db, connection.id)).map((event) =>
       Object.assign(events.find(({ eventId }) => eventId === event.eventId) ?? {}, event),
     );
@@ -213,12 +213,13 @@ function exchangeSteps(db, connection, save, options) {
 
   /** @param {PlatformTicket[]} page */
   async function take(page) {
-    for (const { event, tickets } of await dealOut(db, events, page)) await takeFor(event, tickets);
+    for (const { event, tickets } of await splitByEvent(db, events, page))
+      await takeFor(event, tickets);
   }
 
   /**
    * A long transaction at the platform, such as an import, can commit orders that are older than any
-   * read of changes looks back. Their number gives them away, and starts a read of all tickets.
+   * read of changes looks back. Their count then differs, which starts a read of all tickets.
    * @param {number} before Where the next thorough read will begin.
    */
   async function checkCount(before) {
@@ -226,8 +227,8 @@ function exchangeSteps(db, connection, save, options) {
     const next = await adapter.countOrders?.(client, place, before);
     const last = reading().counted;
     const again = last && (await adapter.countOrders?.(client, place, last.before));
-    const isExplained = !next || (again && again.count === last.count);
-    if (!isExplained) await save(readingWith({ sweep: { next: null }, counted: next }));
+    const isCountAsExpected = !next || (again && again.count === last.count);
+    if (!isCountAsExpected) await save(readingWith({ sweep: { next: null }, counted: next }));
     return next;
   }
 
@@ -258,8 +259,8 @@ function exchangeSteps(db, connection, save, options) {
     deadline = Math.max(deadline, now() + adapter.pollEvery / 2);
   }
 
-  async function sweep() {
-    if (!reading().sweep && now() - reading().sweptAt >= (adapter.sweepEvery ?? Infinity))
+  async function readAll() {
+    if (!reading().sweep && now() - reading().sweptAt >= (adapter.readAllEvery ?? Infinity))
       await save(readingWith({ sweep: { next: null } }));
 
     for (let begun; (begun = reading().sweep);) {
@@ -291,5 +292,5 @@ function exchangeSteps(db, connection, save, options) {
     }
   }
 
-  return { readChanges, send, sweep, done };
+  return { readChanges, send, readAll, done };
 }

@@ -26,11 +26,11 @@ import { eventFields, followSetUp } from './setUp.js';
 /** @import {Queries} from '../db/queries.js' */
 /** @import {Connection, LinkedEvent} from '../db/platforms.js' */
 /** @import {Adapter, Place, SetUp} from './adapters.js' */
-/** @typedef {Awaited<ReturnType<Adapter['readSetUp']>>} Said */
+/** @typedef {Awaited<ReturnType<Adapter['readSetUp']>>} Reported */
 /** @typedef {{org?: string, clock?: import('./client.js').Clock, signal?: AbortSignal}} Options With the adapter's own. */
 
 const TOKEN = /^[!-~]{1,512}$/;
-/** @type {Said} An organizer has no tickets or doors of its own. */
+/** @type {Reported} An organizer has no tickets or doors of its own. */
 const NOTHING = { shop: { terms: {}, leftOut: [] }, events: [] };
 
 /** @type {(endsAt: number, now: number) => boolean} Such an event is not made, and no longer read. */
@@ -53,7 +53,7 @@ export async function connect(db, { platform, place: located, token, parentId },
   const { place, address, orgName, asOf } = await adapter.inspect(client, located, options);
   const isOrganizer = place.whole === 'organizer';
   const terms = (await findConnectionAt(db, address))?.shop.terms;
-  const said = isOrganizer ? NOTHING : await adapter.readSetUp(client, place, terms);
+  const reported = isOrganizer ? NOTHING : await adapter.readSetUp(client, place, terms);
   const counted = isOrganizer
     ? undefined
     : await adapter.countOrders?.(client, place, asOf - adapter.overlap);
@@ -76,7 +76,9 @@ export async function connect(db, { platform, place: located, token, parentId },
     }
 
     const event =
-      !known && !place.whole && (await createEvent(tx, { orgId, ...eventFields(said.events[0]) }));
+      !known &&
+      !place.whole &&
+      (await createEvent(tx, { orgId, ...eventFields(reported.events[0]) }));
     const id = known?.id ?? (event ? event.id : randomUUID());
     const begun = {
       counted,
@@ -88,7 +90,7 @@ export async function connect(db, { platform, place: located, token, parentId },
     };
     const reading = { ...(known?.reading ?? begun), sweep: isOrganizer ? null : { next: null } };
     // With no holder, an exchange that is under way with the old token ends at its next step.
-    const fields = { token, place, shop: said.shop, reading, made: [], holder: null };
+    const fields = { token, place, shop: reported.shop, reading, made: [], holder: null };
     const eventId = place.whole ? null : id;
     if (known) await updateConnection(tx, id, fields);
     else
@@ -103,7 +105,7 @@ export async function connect(db, { platform, place: located, token, parentId },
         ...fields,
       });
     const stored = /** @type {Connection} */ (await findConnectionAt(tx, address));
-    await updateConnection(tx, id, await followShop(tx, stored, said, now));
+    await updateConnection(tx, id, await followShop(tx, stored, reported, now));
     return stored;
   });
 
@@ -123,60 +125,66 @@ export async function connect(db, { platform, place: located, token, parentId },
  * @param {Queries} db
  * @param {Connection} connection
  * @param {LinkedEvent[]} events
- * @param {Said} said
+ * @param {Reported} reported
  * @param {number} now
  */
-async function newsOf(db, { place, made }, events, said, now) {
-  /** @type {{said: SetUp, event?: LinkedEvent}[]} */
-  const news = [];
-  for (const setUp of said.events) {
+async function changedEvents(db, { place, made }, events, reported, now) {
+  /** @type {{reported: SetUp, event?: LinkedEvent}[]} */
+  const changed = [];
+  for (const setUp of reported.events) {
     const { dateId = '', address = '', lists } = setUp;
     const event = events.find((one) => one.dateId === dateId);
-    const isNews = event
+    const isChanged = event
       ? !isDeepStrictEqual({ ...setUp, places: event.setUp.places }, event.setUp)
       : !place.whole ||
         (!made.includes(dateId) &&
           !isLongPast(eventFields(setUp).endsAt, now) &&
           (dateId ? !(await findConnectionAt(db, address)) : lists.length > 0));
-    if (isNews) news.push({ said: setUp, event });
+    if (isChanged) changed.push({ reported: setUp, event });
   }
-  return news;
+  return changed;
 }
 
-/** @type {(...args: Parameters<typeof newsOf>) => Promise<boolean>} */
-export const isAsKnown = async (db, connection, events, said, now) =>
-  isDeepStrictEqual(said.shop, connection.shop) &&
-  (await newsOf(db, connection, events, said, now)).length === 0;
+/** @type {(...args: Parameters<typeof changedEvents>) => Promise<boolean>} */
+export const isUnchanged = async (db, connection, events, reported, now) =>
+  isDeepStrictEqual(reported.shop, connection.shop) &&
+  (await changedEvents(db, connection, events, reported, now)).length === 0;
 
 /**
  * @param {Transaction} tx
  * @param {Connection} connection
- * @param {Said} said
+ * @param {Reported} reported
  * @param {number} now
  * @returns {Promise<Partial<Connection>>} What to store with it.
  */
-export async function followShop(tx, connection, said, now) {
+export async function followShop(tx, connection, reported, now) {
   const { id: connectionId, orgId, shop: last, reading } = connection;
   const events = await listLinkedEvents(tx, connectionId);
   const made = new Set([...connection.made, ...events.map(({ dateId }) => dateId)]);
-  let needsSweep = !isDeepStrictEqual(said.shop.terms, last.terms);
-  for (const { said: next, event } of await newsOf(tx, connection, events, said, now)) {
+  let needsFullRead = !isDeepStrictEqual(reported.shop.terms, last.terms);
+  for (const { reported: next, event } of await changedEvents(
+    tx,
+    connection,
+    events,
+    reported,
+    now,
+  )) {
     const { dateId = '' } = next;
     const eventId =
       event?.eventId ??
       connection.eventId ??
       (await createEvent(tx, { orgId, ...eventFields(next) })).id;
-    const setUp = await followSetUp(tx, eventId, { last: event?.setUp ?? null, said: next });
+    const setUp = await followSetUp(tx, eventId, { last: event?.setUp ?? null, reported: next });
     if (event) await updateLinkedEvent(tx, eventId, { setUp });
     else await insertLinkedEvent(tx, { eventId, connectionId, dateId, setUp });
     made.add(dateId);
     // The tickets of a date that is new all come as changes. Those of an older one have been passed over.
-    needsSweep ||= !event && (!dateId || last.dateIds.includes(dateId));
+    needsFullRead ||= !event && (!dateId || last.dateIds.includes(dateId));
   }
   return {
-    shop: said.shop,
+    shop: reported.shop,
     made: [...made],
-    reading: needsSweep ? { ...reading, sweep: { next: null } } : reading,
+    reading: needsFullRead ? { ...reading, sweep: { next: null } } : reading,
   };
 }
 

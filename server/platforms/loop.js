@@ -2,7 +2,7 @@
 import { findConnection, listSchedules, updateConnection } from '../db/platforms.js';
 import { ADAPTERS } from './adapters.js';
 import { hasCallsToSpare, REAL_CLOCK } from './client.js';
-import { exchange, isHeld, tellAllDoors, wordsFor } from './exchange.js';
+import { exchange, isHeld, notifyDoorsOfConnection, describeFailure } from './exchange.js';
 import { isLongPast } from './following.js';
 
 /** @import {Database} from '../db/connection.js' */
@@ -72,7 +72,7 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
       .then(
         (done) => void (done && report(null)),
         async (error) => {
-          report(wordsFor(error));
+          report(describeFailure(error));
           // Where the database itself has failed, nothing is stored that would space the tries out.
           await clock.sleep(TICK_WITH_NO_PLATFORM, signal).catch(() => {});
         },
@@ -94,12 +94,12 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
   }
 
   /** @param {string} id */
-  const tellDoorsOfSilence = (id) =>
+  const markSilent = (id) =>
     db.transaction(async (tx) => {
       const connection = await findConnection(tx, id);
       if (!connection?.token || !isNewlySilent(connection, clock.now())) return;
       await updateConnection(tx, id, { silentSince: connection.heardAt });
-      await tellAllDoors(tx, id);
+      await notifyDoorsOfConnection(tx, id);
     });
 
   async function tick() {
@@ -111,7 +111,7 @@ export function followPlatforms(db, { log, clock = REAL_CLOCK }) {
         if (isLive(schedule, now)) begin(schedule);
         else await beginInBackground(schedule, now);
       }
-      if (isNewlySilent(schedule, now)) await tellDoorsOfSilence(schedule.id);
+      if (isNewlySilent(schedule, now)) await markSilent(schedule.id);
     }
     return schedules.length > 0 ? TICK : TICK_WITH_NO_PLATFORM;
   }

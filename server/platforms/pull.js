@@ -1,7 +1,7 @@
 /**
- * Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. A ticket's
- * absence means nothing, since no platform deletes a real one. A check-in's does, since pretix deletes one
- * that is taken back.
+ * Takes a page of the platform's tickets in, with its ways in and out but not the echoes of ours. A ticket
+ * that is missing there stays as it is, since no platform deletes a real one. A check-in that is missing is
+ * undone, since pretix deletes one that is taken back.
  */
 import { LISTED_CODE_MAX_LENGTH, NOTE_MAX_LENGTH } from '../../rules/limits.js';
 import {
@@ -26,13 +26,13 @@ import { asLabel, cut } from './setUp.js';
 const UNREADABLE = `its code is not 1 to ${LISTED_CODE_MAX_LENGTH} printable characters, or is another ticket's`;
 
 /**
- * Deals a page out to a connection's events.
+ * Splits a page of tickets among a connection's events.
  * @param {import('../db/queries.js').Queries} db
  * @param {LinkedEvent[]} events
  * @param {PlatformTicket[]} page
  * @returns Each event that it bears on, with its `tickets` and the codes that it `has` for them.
  */
-export async function dealOut(db, events, page) {
+export async function splitByEvent(db, events, page) {
   if (events.length === 0 || page.length === 0) return [];
   const holders = await findHolders(
     db,
@@ -74,19 +74,21 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
   const tickets = new Map();
   /** @type {string[]} */
   const unreadable = [];
-  for (const { passages, changedAt, ...said } of byRef.values()) {
-    const known = stored.get(said.ref);
-    const code = said.code ?? known?.code;
+  for (const { passages, changedAt, ...reported } of byRef.values()) {
+    const known = stored.get(reported.ref);
+    const code = reported.code ?? known?.code;
     if (code === undefined) continue;
     const entries =
-      passages && entryNews(passages, known?.entries ?? [], { adapter, setUp, wasThere });
-    const ticket = checkTicket(fitted({ ...said, code, entries }), eventId, { anyLength: true });
+      passages && entryChanges(passages, known?.entries ?? [], { adapter, setUp, wasThere });
+    const ticket = checkTicket(withinLimits({ ...reported, code, entries }), eventId, {
+      anyLength: true,
+    });
     if (typeof ticket !== 'string' && !tickets.has(ticket.code)) tickets.set(ticket.code, ticket);
     else {
-      unreadable.push(said.ref);
+      unreadable.push(reported.ref);
       // Its earlier code has been replaced, and must not go on working.
       if (known && !tickets.has(known.code))
-        tickets.set(known.code, { code: known.code, ref: said.ref, status: 'revoked' });
+        tickets.set(known.code, { code: known.code, ref: reported.ref, status: 'revoked' });
     }
   }
 
@@ -122,12 +124,12 @@ export async function takeTickets(db, page, { readSetUpAgain, ...context }) {
     await db.transaction((tx) => disputeDoubles(tx, eventId, codes, now()));
   }
 
-  const mended = [...byRef.keys()].filter(
+  const nowReadable = [...byRef.keys()].filter(
     (ref) => problems.has(ticketKey(ref)) && !unreadable.includes(ref),
   );
-  if (unreadable.length + mended.length > 0) {
+  if (unreadable.length + nowReadable.length > 0) {
     await db.transaction(async (tx) => {
-      for (const ref of mended) await deleteProblem(tx, eventId, ticketKey(ref));
+      for (const ref of nowReadable) await deleteProblem(tx, eventId, ticketKey(ref));
       await saveProblems(
         tx,
         unreadable.map((ref) => ({
@@ -150,7 +152,7 @@ const ticketKey = (ref) => `ticket ${ref}`;
  * @param {SourceTicket} ticket
  * @returns {SourceTicket}
  */
-function fitted(ticket) {
+function withinLimits(ticket) {
   const label = (/** @type {string | null | undefined} */ text) =>
     typeof text === 'string' ? asLabel(text) : undefined;
   return {
@@ -171,7 +173,7 @@ function fitted(ticket) {
  * @param {{adapter: Adapter, setUp: KnownSetUp, wasThere: (entry: LinkedEntry) => boolean}} context
  * @returns {SourceEntry[]}
  */
-function entryNews(passages, entries, { adapter, setUp, wasThere }) {
+function entryChanges(passages, entries, { adapter, setUp, wasThere }) {
   const checkpoints = new Map(setUp.lists.map(({ id }) => [id, setUp.places[id].checkpoint]));
   const unpaired = new Set(passages.filter(({ list }) => checkpoints.has(list)));
   const absent = new Set(entries);

@@ -131,7 +131,7 @@ export async function sendEntries(db, exchange) {
     }
     // Nothing changes at the platform when a restore makes us repeat ourselves, so no read of
     // changes would put the ticket right.
-    if (answer.isWithdrawn || (await hasStrayEcho(entry))) {
+    if (answer.isWithdrawn || (await hasUnpairedEcho(entry))) {
       const passages = await readPassages(link, ref);
       await take([{ ref, passages }], answer.reason ? event.written : written);
     }
@@ -142,7 +142,7 @@ export async function sendEntries(db, exchange) {
    * Whether an entry's echo was read while the entry itself was lost, and taken for the platform's own.
    * @param {LinkedEntry & {ref: string}} entry
    */
-  async function hasStrayEcho(entry) {
+  async function hasUnpairedEcho(entry) {
     const { entries = [] } =
       (await findLinkedTickets(db, eventId, [entry.ref])).get(entry.ref) ?? {};
     return entries.some(

@@ -1,4 +1,4 @@
-/** Keeps an event and its doors in line with the platform's. Only news is applied, so the organizer's own changes stay. */
+/** Keeps an event and its doors in line with the platform's. Only what changed there is applied, so the organizer's own changes stay. */
 import { isDeepStrictEqual } from 'node:util';
 import { DateTime, IANAZone } from 'luxon';
 import { LABEL_MAX_LENGTH } from '../../rules/limits.js';
@@ -13,7 +13,7 @@ import { spellCheckpoint } from '../domain/ledger/checkpoints.js';
 import { policyId } from '../domain/ledger/pastRules.js';
 import { oneLine } from '../domain/text.js';
 import { rewriteTickets } from '../domain/tickets/tickets.js';
-import { requireEvent, tellDoors } from '../domain/timeline/setUpChanges.js';
+import { requireEvent, notifyDoors } from '../domain/timeline/setUpChanges.js';
 
 /** @import {Transaction} from '../db/connection.js' */
 /** @import {Policy} from '../../rules/policy.js' */
@@ -70,7 +70,7 @@ const doorFields = ({ admissionAt }, { name, admits, reentry }, event) => ({
  * @param {T} before
  * @param {T} after
  */
-const newsIn = (before, after) =>
+const changedFields = (before, after) =>
   /** @type {Partial<T>} */ (
     Object.fromEntries(
       Object.entries(after).filter(([name, value]) => !isDeepStrictEqual(value, before[name])),
@@ -90,7 +90,7 @@ async function changePolicy(tx, eventId, before, policy) {
     await addPastRules(tx, [{ eventId, recordId: policyId(checkpoint), until: now, rules }]);
   }
   await savePolicies(tx, [{ eventId, checkpoint, policy: JSON.stringify(policy) }]);
-  await tellDoors(tx, [eventId]);
+  await notifyDoors(tx, [eventId]);
   // A summary keeps only what the rules count, so writing its ticket makes it anew.
   const folded = await findTickets(tx, eventId, await listFoldedCodes(tx, eventId));
   await rewriteTickets(tx, eventId, folded, now);
@@ -99,24 +99,24 @@ async function changePolicy(tx, eventId, before, policy) {
 /**
  * @param {Transaction} tx
  * @param {string} eventId
- * @param {{last: KnownSetUp | null, said: SetUp}} setUps
+ * @param {{last: KnownSetUp | null, reported: SetUp}} setUps
  * @returns {Promise<KnownSetUp>}
  */
-export async function followSetUp(tx, eventId, { last, said }) {
+export async function followSetUp(tx, eventId, { last, reported }) {
   let event = await requireEvent(tx, eventId);
-  const news = last ? newsIn(eventFields(last), eventFields(said)) : {};
-  if (Object.keys(news).length > 0) {
-    const { startsAt, endsAt } = eventFields(said);
-    const isInOrder = (news.startsAt ?? event.startsAt) < (news.endsAt ?? event.endsAt);
-    event = await changeEvent(tx, eventId, isInOrder ? news : { ...news, startsAt, endsAt });
+  const changed = last ? changedFields(eventFields(last), eventFields(reported)) : {};
+  if (Object.keys(changed).length > 0) {
+    const { startsAt, endsAt } = eventFields(reported);
+    const isInOrder = (changed.startsAt ?? event.startsAt) < (changed.endsAt ?? event.endsAt);
+    event = await changeEvent(tx, eventId, isInOrder ? changed : { ...changed, startsAt, endsAt });
   }
 
   const places = structuredClone(last?.places ?? {});
   // The event's own counts follow its first list for every ticket.
   const main =
     Object.keys(places).length === 0 &&
-    (said.lists.find(({ admits }) => admits.length === 0) ?? said.lists[0]);
-  for (const list of said.lists) {
+    (reported.lists.find(({ admits }) => admits.length === 0) ?? reported.lists[0]);
+  for (const list of reported.lists) {
     if (!places[list.id]) {
       const isTaken = Object.values(places).some(({ checkpoint }) =>
         isSameLabel(checkpoint, list.name),
@@ -126,19 +126,20 @@ export async function followSetUp(tx, eventId, { last, said }) {
       places[list.id] = { checkpoint, sessionId: null };
     }
     const place = places[list.id];
-    const fields = doorFields(said, list, event);
+    const fields = doorFields(reported, list, event);
     const session = place.sessionId ? await findSession(tx, place.sessionId) : null;
     const lastList = last?.lists.find(({ id }) => id === list.id);
     const policy = list.policy && {
       ...list.policy,
-      ...(place.checkpoint === '' && said.lists.length > 1 && { exitsFollow: true }),
+      ...(place.checkpoint === '' && reported.lists.length > 1 && { exitsFollow: true }),
     };
     if (!isDeepStrictEqual(policy, place.policy)) {
       await changePolicy(tx, eventId, place, policy ?? {});
       place.policy = policy;
     }
     if (session) {
-      const changes = last && lastList ? newsIn(doorFields(last, lastList, event), fields) : fields;
+      const changes =
+        last && lastList ? changedFields(doorFields(last, lastList, event), fields) : fields;
       if (session.exit) delete changes.reentry;
       if ((changes.opensAt ?? -Infinity) >= session.closesAt) delete changes.opensAt;
       if (Object.keys(changes).length > 0) await writeSession(tx, { event, session }, changes);
@@ -147,5 +148,5 @@ export async function followSetUp(tx, eventId, { last, said }) {
       place.sessionId = (await writeSession(tx, { event, session: null }, door)).id;
     }
   }
-  return { ...said, places };
+  return { ...reported, places };
 }

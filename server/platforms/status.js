@@ -7,7 +7,7 @@ import { ADAPTERS } from './adapters.js';
 
 /** @typedef {Awaited<ReturnType<typeof readPlatformStatus>>} PlatformStatus */
 
-const FATES = {
+const PROBLEM_WORDS = {
   entry: ['check-in', 'not recorded there'],
   undo: ['undo', 'not recorded there'],
   ticket: ['ticket', 'left out'],
@@ -37,7 +37,7 @@ export async function readPlatformStatus(db, eventId) {
     isTestMode,
     isDate: event.dateId !== '',
     isConnected: connection.token !== null,
-    isSweeping: connection.reading.sweep !== null,
+    isReadingAll: connection.reading.sweep !== null,
     unsent: writing ? await countUnsentEntries(db, eventId, event.written) : null,
     problems: await listProblems(db, eventId),
     lists: lists.map(({ name, differences = [] }) => ({ name, differences })),
@@ -57,7 +57,7 @@ export function describePlatform(status, timezone) {
       ? `Last read at ${formatTime(heardAt, timezone)}`
       : `No word from ${title} since ${formatTime(silentSince, timezone)}`,
     failure && `The last try failed. ${failure}`,
-    status.isSweeping && 'Not all tickets have been read yet',
+    status.isReadingAll && 'Not all tickets have been read yet',
     unsent === null && `Check-ins do not go back to ${title}`,
     unsent && `Waiting to be sent: ${count(unsent, 'check-in')}`,
     ...describeLimits(status),
@@ -94,7 +94,7 @@ export function describeLimits({ title, lists, leftOut, isTestMode, isDate, prob
     (groups.get(key) ?? groups.set(key, []).get(key))?.push(problem);
   }
   for (const group of groups.values()) {
-    const [noun, fate] = FATES[group[0].kind];
+    const [noun, fate] = PROBLEM_WORDS[group[0].kind];
     const names = group.flatMap(({ order, ref }) =>
       order ? `order ${order}` : ref ? `id ${ref}` : [],
     );

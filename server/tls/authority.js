@@ -16,7 +16,7 @@ const DAY = 24 * 60 * 60 * 1000;
 const AUTHORITY_DAYS = 10 * 365;
 /** Apple's devices refuse a server certificate that lasts much longer. */
 const SERVER_DAYS = 365;
-/** With no internet, no clock gets corrected. */
+/** Certificates start in the past, since with no internet a phone's clock may be behind. */
 const BACKDATED_DAYS = 30;
 
 /** A kind of name that has no constraint is allowed, so host names get one that none can meet. */

@@ -25,7 +25,7 @@ import { Refusal } from '../../refusal.js';
  * @property {() => Promise<void>} close
  */
 
-export const LOCK_PATIENCE = 30_000;
+export const LOCK_TIMEOUT = 30_000;
 
 export class DatabaseBusyError extends Refusal {
   constructor() {

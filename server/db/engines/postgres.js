@@ -18,7 +18,7 @@ const selectForeignKeys = (ownTables) => `
   WHERE contype = 'f'`;
 
 /** @param {string} problem */
-const notOurs = (problem) =>
+const nameTaken = (problem) =>
   new Error(
     `Another application uses a name that checkin needs: ${problem}. Give checkin a database or a schema of its own.`,
   );
@@ -73,7 +73,7 @@ export async function postgresEngine(url) {
         await tx.exec(expectLargeEvents(ownTables));
         return result;
       }).catch((error) => {
-        throw error.code === NAME_TAKEN ? notOurs(error.message) : error;
+        throw error.code === NAME_TAKEN ? nameTaken(error.message) : error;
       }),
     emptyLog: async () => {},
     vacuumBytes: async () => 0,
@@ -96,7 +96,7 @@ async function requireUnicode(tx) {
 async function requireOwnMigrations(tx) {
   const { isForeign } = await tx.get(`SELECT to_regclass('migrations') IS NOT NULL
     AND to_regclass('past_revocations') IS NULL AS is_foreign`);
-  if (isForeign) throw notOurs('relation "migrations" already exists');
+  if (isForeign) throw nameTaken('relation "migrations" already exists');
 }
 
 /** @param {string} schema Its text then sorts as in SQLite, whatever the database's locale. */

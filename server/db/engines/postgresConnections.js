@@ -4,9 +4,9 @@ import { CannotWriteError } from './engine.js';
 import { PLAN_BY_INDEX } from './postgresPlans.js';
 import { NEEDS_SESSIONS, unreachable } from './postgresQueries.js';
 
-const CONNECT_PATIENCE = 10_000;
+const CONNECT_TIMEOUT = 10_000;
 /** A full pooler lets a client in, and then keeps its first statement waiting. Doors wait 3 s. */
-const FIRST_REPLY_PATIENCE = 2000;
+const FIRST_REPLY_TIMEOUT = 2000;
 
 /** A later schema of the path may be another application's, with tables of the same names. */
 const OWN_SCHEMA_ONLY = `
@@ -54,8 +54,8 @@ const settingsOf = (url) => ({
   ),
   pipeline: true,
   keepAlive: true,
-  keepAliveInitialDelayMillis: CONNECT_PATIENCE,
-  connectionTimeoutMillis: CONNECT_PATIENCE,
+  keepAliveInitialDelayMillis: CONNECT_TIMEOUT,
+  connectionTimeoutMillis: CONNECT_TIMEOUT,
   fallback_application_name: 'checkin',
 });
 
@@ -63,8 +63,8 @@ const settingsOf = (url) => ({
  * @param {pg.ClientBase} client
  * @param {string} text
  */
-function askFirst(client, text) {
-  const query = { text, query_timeout: FIRST_REPLY_PATIENCE };
+function firstQuery(client, text) {
+  const query = { text, query_timeout: FIRST_REPLY_TIMEOUT };
   return client.query(query).catch((error) => {
     throw error.message === 'Query read timeout' ? new PoolerFullError() : error;
   });
@@ -84,9 +84,9 @@ export function createPool(url, max) {
     types,
     idleTimeoutMillis: 60_000,
     async onConnect(client) {
-      // A lost connection fails its queries and leaves the pool. Unheard, it would end the process.
+      // A lost connection fails its queries and leaves the pool. With no listener, its error would end the process.
       client.on('error', () => lost.add(client));
-      await askFirst(client, `${PLAN_BY_INDEX}; ${OWN_SCHEMA_ONLY}`);
+      await firstQuery(client, `${PLAN_BY_INDEX}; ${OWN_SCHEMA_ONLY}`);
     },
   });
   return pool.on('error', () => {});
@@ -104,12 +104,12 @@ export async function requireOwnSessions(url) {
     const client = new pg.Client(settingsOf(url)).on('error', () => {});
     clients.push(client);
     await client.connect();
-    return async () => (await askFirst(client, 'SELECT pg_backend_pid() AS pid')).rows[0].pid;
+    return async () => (await firstQuery(client, 'SELECT pg_backend_pid() AS pid')).rows[0].pid;
   }
 
   try {
     const [first, second] = await Promise.all([open(), open()]);
-    // A pooler that takes its connections in turn fails the repeat, and one that reuses the last fails the other.
+    // A pooler that rotates its connections changes the first client's pid. One that reuses the last gives both the same.
     const [own, again, other] = [await first(), await first(), await second()];
     if (own !== again || own === other) throw new Error(NEEDS_SESSIONS);
   } catch (error) {

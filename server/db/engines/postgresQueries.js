@@ -5,14 +5,14 @@ import {
   DatabaseBusyError,
   DISK_FAILING,
   DISK_FULL,
-  LOCK_PATIENCE,
+  LOCK_TIMEOUT,
   READ_ONLY,
 } from './engine.js';
 
 /** @import {Value} from '../queries.js' */
 
 /** A database that is silent for this long has gone without closing its connections. */
-export const REPLY_PATIENCE = LOCK_PATIENCE + 10_000;
+export const REPLY_TIMEOUT = LOCK_TIMEOUT + 10_000;
 /** Bulk writes come in too many sizes for the database to keep a plan of each. */
 const MOST_PREPARED_VALUES = 200;
 const LOCK_NOT_AVAILABLE = '55P03';
@@ -102,15 +102,12 @@ export function postgresQueries(client, check) {
       name,
       values: cells,
       rowMode: 'array',
-      query_timeout: REPLY_PATIENCE,
+      query_timeout: REPLY_TIMEOUT,
     });
   }
 
   /** @param {pg.QueryResult<any>} result */
-  function toRows({ fields, rows }) {
-    if (rows.length === 0) return rows;
-    return rows.map(rowMaker(fields.map(({ name }) => name).join()));
-  }
+  const toRows = ({ fields, rows }) => (rows.length === 0 ? rows : rows.map(rowMaker(fields)));
 
   /** @param {string} text It may take any time, as a migration does. */
   function script(text) {

@@ -1,15 +1,15 @@
-import { CannotWriteError, LOCK_PATIENCE, transactionOver } from './engine.js';
+import { CannotWriteError, LOCK_TIMEOUT, transactionOver } from './engine.js';
 import { connectionFailure, lost, PoolerFullError } from './postgresConnections.js';
-import { postgresQueries, REPLY_PATIENCE, send } from './postgresQueries.js';
+import { postgresQueries, REPLY_TIMEOUT, send } from './postgresQueries.js';
 
 /** @import pg from 'pg' */
 /** @import {EngineQueries} from './engine.js' */
 
 /** A server that freezes or vanishes in mid-commit keeps the others waiting only this long. */
-const SILENT_WRITER = 2000;
-/** One that comes back to try again is only slow. */
-const SLOW_WRITER = 20_000;
-const CUT_FOR_SILENCE = '25P03';
+const IDLE_WRITE_TIMEOUT = 2000;
+/** A server that retries its write has shown that it is alive, so it gets longer. */
+const IDLE_RETRY_TIMEOUT = 20_000;
+const IDLE_TOO_LONG = '25P03';
 
 export const BEGIN_READ = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
 
@@ -17,11 +17,11 @@ export const BEGIN_READ = 'BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY';
  * One lock for all writes gives the rules what SQLite gives them, and leaves nothing to deadlock.
  * A lock for each event would gain little: a shared commit holds every event that is busy.
  * At this isolation level, what is read after the lock includes the previous holder's commit.
- * @param {number} silence How long the writer may say nothing. 0 is for ever.
+ * @param {number} silence How long the transaction may be idle. 0 is for ever.
  */
 export const beginWrite = (silence) => `
   BEGIN ISOLATION LEVEL READ COMMITTED;
-  SET LOCAL lock_timeout = ${LOCK_PATIENCE};
+  SET LOCAL lock_timeout = ${LOCK_TIMEOUT};
   SET LOCAL idle_in_transaction_session_timeout = ${silence};
   SELECT set_config('synchronous_commit', 'on', true)
     WHERE current_setting('synchronous_commit') = 'off';
@@ -54,7 +54,7 @@ export async function borrow(pool, use) {
 
 /** @param {pg.PoolClient} client */
 const rollBack = (client) =>
-  send(client, { text: 'ROLLBACK', query_timeout: REPLY_PATIENCE }).then(
+  send(client, { text: 'ROLLBACK', query_timeout: REPLY_TIMEOUT }).then(
     () => true,
     () => false,
   );
@@ -68,12 +68,12 @@ const rollBack = (client) =>
  */
 export const transact = (pool, begin, work, onDoubt) =>
   borrow(pool, async (tx, client) => {
-    await send(client, { text: begin, query_timeout: REPLY_PATIENCE });
+    await send(client, { text: begin, query_timeout: REPLY_TIMEOUT });
     const result = await work(tx);
     const wasConnected = !lost.has(client);
-    const commit = send(client, { text: 'COMMIT', query_timeout: REPLY_PATIENCE });
+    const commit = send(client, { text: 'COMMIT', query_timeout: REPLY_TIMEOUT });
     const { command } = await commit.catch((error) => {
-      if (wasConnected && error.cause?.code !== CUT_FOR_SILENCE) onDoubt?.();
+      if (wasConnected && error.cause?.code !== IDLE_TOO_LONG) onDoubt?.();
       throw error;
     });
     if (command !== 'COMMIT') throw new Error('A transaction went on after a statement failed.');
@@ -90,11 +90,11 @@ export const transact = (pool, begin, work, onDoubt) =>
 export async function write(pool, work) {
   let isInDoubt = false;
   try {
-    return await transact(pool, beginWrite(SILENT_WRITER), work, () => (isInDoubt = true));
+    return await transact(pool, beginWrite(IDLE_WRITE_TIMEOUT), work, () => (isInDoubt = true));
   } catch (error) {
     const isWorthRetrying =
       error instanceof CannotWriteError && !(error instanceof PoolerFullError);
     if (isInDoubt || !isWorthRetrying) throw error;
-    return transact(pool, beginWrite(SLOW_WRITER), work);
+    return transact(pool, beginWrite(IDLE_RETRY_TIMEOUT), work);
   }
 }

@@ -7,7 +7,7 @@ import {
   DatabaseBusyError,
   DISK_FAILING,
   DISK_FULL,
-  LOCK_PATIENCE,
+  LOCK_TIMEOUT,
   READ_ONLY,
   transactionOver,
 } from './engine.js';
@@ -29,7 +29,7 @@ const SETTINGS = [
   // Check-ins touch pages all over a big event. Keep those in memory, and copy them back seldom.
   'cache_size = -48000',
   'wal_autocheckpoint = 10000',
-  // Or each write of many rows would spill its statement journal to a file.
+  // Otherwise each write of many rows would spill its statement journal to a file.
   'temp_store = MEMORY',
 ];
 
@@ -43,7 +43,7 @@ const CANNOT_WRITE = {
 
 /** @param {any} error */
 function explain(error) {
-  // By its name, since the driver keeps the class of whoever first loaded it, as in a test runner.
+  // The error is known by its name, since the driver keeps the class of whoever first loaded it, as in a test runner.
   if (error?.name !== 'SqliteError') return error;
   const kind = error.code.split('_')[1];
   if (kind === 'BUSY') return new DatabaseBusyError();
@@ -55,7 +55,7 @@ function explain(error) {
  * @param {() => Promise<T>} attempt
  */
 async function whenUnlocked(attempt) {
-  for (const deadline = performance.now() + LOCK_PATIENCE; ; await setTimeout(LOCK_RETRY)) {
+  for (const deadline = performance.now() + LOCK_TIMEOUT; ; await setTimeout(LOCK_RETRY)) {
     try {
       return await attempt();
     } catch (thrown) {
@@ -158,7 +158,7 @@ export function sqliteEngine(file) {
     return work().finally(() => whenFree(() => alone.exec('PRAGMA temp_store = MEMORY')));
   }
 
-  /** Unless it is in use. Only the second step holds the write lock, with little left to copy. */
+  /** It fails while the log is in use. Only the second step holds the write lock, with little left to copy. */
   const tryEmptyingLog = () =>
     withoutWaiting(() => {
       sqlite.pragma('wal_checkpoint(PASSIVE)');

@@ -11,7 +11,7 @@ export function sqliteQueries(sqlite) {
     /** @type {import('better-sqlite3').Statement<unknown[], any>} */
     const statement = sqlite.prepare(sql);
     const columns = statement.reader ? statement.raw().columns() : [];
-    return { statement, toRow: rowMaker(columns.map(({ name }) => name).join()) };
+    return { statement, toRow: rowMaker(columns) };
   });
 
   return (check) => ({

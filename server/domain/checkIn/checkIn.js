@@ -1,4 +1,4 @@
-/** The one check-in, for a guest who is waiting and for an upload alike. */
+/** Decides and records scans. A live scan and an uploaded one go through the same steps. */
 import { isInUndoWindow } from '../../../rules/limits.js';
 import { addOnFor, checkpointFor } from '../../../rules/policy.js';
 import { namesOtherEvent, pickCode, readingsOf } from '../../../rules/ticketCode.js';
@@ -62,7 +62,7 @@ import { reviewScans } from '../ledger/review.js';
  * @param {Transaction} tx
  * @param {Presentation[]} presentations Those of one event are decided in this order.
  * @param {number} now
- * @returns {Promise<Map<Presentation, Recorded>>} It lacks any whose scan id is another user's, and any that waits.
+ * @returns {Promise<Map<Presentation, Recorded>>} It lacks any whose scan id is another user's, and any left out by `mayWait`.
  */
 export async function recordScans(tx, presentations, now) {
   const records = [];
@@ -119,7 +119,7 @@ async function recordAtEvent(tx, presentations, now) {
 }
 
 /**
- * Saves a ledger, reviews the scans that it bears on, and gives some of its own as they then are.
+ * Saves a ledger, reviews the earlier scans that it affects, and gives the wanted scans as they then are.
  * @param {Transaction} tx
  * @param {string} eventId
  * @param {Ledger} ledger
@@ -150,8 +150,8 @@ function recordedIn(ledger, scanId) {
 }
 
 /**
- * A colleague speaks for a stored scan only from the phone that made it. A deleted account's scan no
- * longer says which that was, so `isFromItsPhone` guards it instead.
+ * A colleague may send a stored scan again only from the phone that made it. A deleted account's scan no
+ * longer names its phone, so `isFromItsPhone` guards it instead.
  * @param {Scan} scan
  * @param {Presentation} presentation
  */
@@ -323,8 +323,7 @@ function recordAgain(ledger, known, presentation, found) {
 
 /**
  * A scan that the server has is undone only by its maker or from its phone, and only in time.
- * With a scan that is new, any
- * undo is taken: its sender could as well have left the scan out.
+ * With a scan that is new, any undo is accepted, since its sender could as well have left the scan out.
  * @param {Ledger} ledger
  * @param {Presentation} presentation
  * @param {Scan} [known]

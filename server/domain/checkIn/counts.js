@@ -60,7 +60,7 @@ export async function conflictsAt(db, access, now) {
   return scans.map((scan) => {
     const door = { ...access, checkpoint: scan.checkpoint };
     const ticket = tickets.get(scan.ticketId ?? '');
-    // Or a lead could upload any code with an earlier time, to learn whose it is.
+    // Otherwise a lead could upload any code with an earlier time, to learn whose it is.
     const isNamed = scan.mayShowGuestName === 1 || mayFetchList(access, now);
     return {
       scan: isNamed ? scan : { ...scan, holderName: null, ticketType: null },

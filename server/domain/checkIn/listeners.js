@@ -36,7 +36,7 @@ export async function eventToHear(db, { tokenHash, sessionId, topic, seen }, now
  * @param {number} now
  * @returns {Promise<(listener: Listener) => boolean>}
  */
-export async function whoMayHear(db, eventId, now) {
+export async function listenerFilter(db, eventId, now) {
   const rows = await listAccessByToken(db, eventId, now);
   const byToken = new Map(rows.map((access) => [access.tokenHash + access.sessionId, access]));
   return ({ tokenHash, sessionId, topic }) => {

@@ -17,17 +17,17 @@ import { recordScans } from './checkIn.js';
 
 /**
  * @param {{db: import('../../db/connection.js').Database, now: () => number}} context
- * @param {(connectionId: string) => Promise<void>} awaitSales Gives a platform a moment to tell of new tickets.
+ * @param {(connectionId: string) => Promise<void>} readNewTickets Gives a platform a moment to tell of new tickets.
  * @returns {(scan: LiveScan) => Promise<Answered>} It resolves once the scan is on disk.
  */
-export function createValidator({ db, now }, awaitSales) {
+export function createValidator({ db, now }, readNewTickets) {
   /** @type {(tx: Transaction, scans: LiveScan[]) => ReturnType<typeof decide>} */
   const decideNow = (tx, scans) => decide(tx, scans, now());
   return async function validate(scan) {
     const result = await db.together(decideNow, scan);
     if (result instanceof Refusal) throw result;
     if (!('waitsFor' in result)) return result;
-    await awaitSales(result.waitsFor);
+    await readNewTickets(result.waitsFor);
     return validate({ ...scan, hasWaited: true });
   };
 }
@@ -64,7 +64,7 @@ async function decide(tx, scans, now) {
 
 /**
  * @param {Transaction} tx
- * @param {LiveScan[]} scans Those that ask alike share one reading.
+ * @param {LiveScan[]} scans Those with the same token, cursors and door share one look-up.
  * @param {number} now
  */
 function accessesOf(tx, scans, now) {

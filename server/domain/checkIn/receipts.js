@@ -1,6 +1,6 @@
 /**
  * A receipt is a fact that the server has sealed, and that a phone keeps. Nobody else can read, alter or make
- * one, so a server that a restore has set back takes it at its word. It is encrypted and not only signed,
+ * one, so a server that a restore has set back can trust it. It is encrypted and not only signed,
  * since it holds a code or an e-mail address, and stays on a phone after the ticket list has gone.
  */
 import { createCipheriv, createDecipheriv, createHmac, hash } from 'node:crypto';

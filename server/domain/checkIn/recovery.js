@@ -26,7 +26,7 @@ import { receiptsOf } from './receipts.js';
  * @param {() => number} now
  * @returns {Promise<(import('./checkIn.js').Recorded | null)[]>} Null where nothing could be stored.
  */
-export async function takeBack(db, items, now) {
+export async function recoverScans(db, items, now) {
   const receipts = await receiptsOf(db);
   const facts = items.map(({ receipt, doorReceipt }) => {
     const [fact, door] = [receipts.openScan(receipt), receipts.openDoor(doorReceipt)];
@@ -99,7 +99,7 @@ function recordFact(ledger, { scan, at }) {
     return true;
   }
 
-  // A scan only moves forward, so an old receipt takes nothing back.
+  // An older receipt must not remove an undo, a settlement or a report that is stored.
   const isReport = known.mode === 'online' && fact.mode === 'offline';
   const { userId, deviceId } = known;
   const merged = {

@@ -20,7 +20,7 @@ import { findLiveEvent, recoverDoor } from './recovery.js';
 /** @import {Answered} from './liveScans.js' */
 
 /**
- * Who made some scans at a session, and the spells in which their access was revoked.
+ * Who made some scans at a session, and the periods in which their access was revoked.
  * @typedef {object} Origin
  * @property {Presentation['session']} session
  * @property {string | null} userId
@@ -131,15 +131,15 @@ async function findOrigin(tx, item, { userId: callerId, orgId, held, receipts, n
 /**
  * @param {Transaction} tx
  * @param {Access} access
- * @param {number | null} [grantedAt] By a receipt, which may know of a return that a restore has lost.
+ * @param {number | null} [grantedAt] From a receipt. It may show that access was given back, where a restore has lost that.
  */
 async function revocationsOf(tx, { id, revokedAt }, grantedAt) {
   const past = await listPastRevocations(tx, id);
   const all = revokedAt === null ? past : [...past, { revokedAt, restoredAt: Infinity }];
-  return all.map((spell) =>
-    grantedAt && spell.revokedAt < grantedAt && grantedAt < spell.restoredAt
-      ? { ...spell, restoredAt: grantedAt }
-      : spell,
+  return all.map((period) =>
+    grantedAt && period.revokedAt < grantedAt && grantedAt < period.restoredAt
+      ? { ...period, restoredAt: grantedAt }
+      : period,
   );
 }
 
@@ -194,8 +194,8 @@ function present(item, origin, now) {
 }
 
 /**
- * A phone's clock alone never refuses a scan, so the door's hours count only to bear out a phone
- * that itself said that the door was closed.
+ * A phone's clock alone never refuses a scan, so the door's hours are checked only when the
+ * phone itself said that the door was closed.
  * @param {BatchItem} item
  * @param {Origin} origin
  * @param {number} now

@@ -11,7 +11,7 @@ import { clearFiles, vacuumIfOwed } from './files.js';
 /** @import {Database} from '../../db/connection.js' */
 /** @typedef {{id: string, kind: keyof typeof STEPS}} Erasure */
 
-/** Each is harmless to repeat, also beside itself. */
+/** Each is harmless to repeat, and to run in two processes at once. */
 const STEPS = { event: eraseEventInSteps, account: eraseAccountInSteps };
 
 const LOOK_EVERY = 5000;

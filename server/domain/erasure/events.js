@@ -9,7 +9,7 @@ import {
 import { deleteDoorAccess, deleteEventRows, findEvent } from '../../db/events.js';
 import { findUserById, listRecoveredUserIds } from '../../db/users.js';
 import { eraseAccountInSteps } from '../people/staff.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
+import { notifyDoors } from '../timeline/setUpChanges.js';
 import { pauseForDoors } from '../timeline/versions.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -26,7 +26,7 @@ export async function eraseEventInSteps(db, id) {
     for (const userId of await listOwnAccounts(db, id)) await eraseAccountInSteps(db, userId);
     isShut = await db.transaction(async (tx) => {
       if ((await listOwnAccounts(tx, id)).length > 0) return false;
-      if (await findEvent(tx, id)) await tellDoors(tx, [id]);
+      if (await findEvent(tx, id)) await notifyDoors(tx, [id]);
       await deleteDoorAccess(tx, id);
       await noteDeletion(tx, id);
       return true;

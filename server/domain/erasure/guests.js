@@ -14,7 +14,7 @@ import { findTickets } from '../../db/tickets.js';
 import { plainText } from '../text.js';
 import { eraseSourceWords } from '../tickets/importMemory.js';
 import { requireTicket, writeTickets } from '../tickets/tickets.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
+import { notifyDoors } from '../timeline/setUpChanges.js';
 import { timelineOf } from '../timeline/versions.js';
 import { clearFiles } from './files.js';
 
@@ -70,7 +70,7 @@ async function eraseInEvent(db, { eventId, code }, now) {
       scans.map((scan) => ({ ...scan, version: nextVersion() })),
     );
     // A lead's phone has the name on any conflict.
-    await tellDoors(tx, [eventId]);
+    await notifyDoors(tx, [eventId]);
     await oweVacuum(tx);
   });
   await clearFiles(db, now);

@@ -1,5 +1,5 @@
 /** Finds records by what an organizer types: a name or an id. */
-import { listPostsOf, listUserIdsOnDuty } from '../../db/assignments.js';
+import { listAssignmentsOf, listUserIdsOnDuty } from '../../db/assignments.js';
 import { listEvents, listEventsOf } from '../../db/events.js';
 import { listOrgs } from '../../db/orgs.js';
 import { listSessions } from '../../db/sessions.js';
@@ -76,7 +76,7 @@ export const resolveUser = async (db, person, now) =>
 async function pickUser(db, person, users, now) {
   const onDuty = new Set(now === undefined ? [] : await listUserIdsOnDuty(db, now));
   return pickOne(db, person, users, {
-    ...personWords(person),
+    ...personLookUp(person),
     prefer: (user) => onDuty.has(user.id),
   });
 }
@@ -89,30 +89,30 @@ async function pickUser(db, person, users, now) {
  * @param {number} now
  * @returns {Promise<{user: Staff, sessionId: string}>}
  */
-export async function resolvePost(db, { person, door, event }, now) {
-  const words = personWords(person);
+export async function resolveAssignment(db, { person, door, event }, now) {
+  const words = personLookUp(person);
   const users = matching(person, await listUsers(db), words.nameOf);
-  const posts = (await Promise.all(users.map(({ id }) => listPostsOf(db, id)))).flat();
+  const assignments = (await Promise.all(users.map(({ id }) => listAssignmentsOf(db, id)))).flat();
   const ofEvent =
     event === undefined
-      ? posts
+      ? assignments
       : matching(
           event,
-          posts,
-          (post) => post.eventName,
-          (post) => post.eventId,
+          assignments,
+          (one) => one.eventName,
+          (one) => one.eventId,
         );
   const held = matching(
     door,
     ofEvent,
-    (post) => post.doorLabel,
-    (post) => post.sessionId,
+    (one) => one.doorLabel,
+    (one) => one.sessionId,
   );
   const standing = held.filter(({ revokedAt }) => revokedAt === null);
   const best = [standing.filter(({ closesAt }) => now < closesAt), standing, held].find(
     (some) => some.length > 0,
   );
-  if (!best) return resolveNewPost(db, { person, door, event }, now);
+  if (!best) return resolveNewAssignment(db, { person, door, event }, now);
 
   const user = await pickOne(
     db,
@@ -140,8 +140,8 @@ export async function resolvePost(db, { person, door, event }, now) {
  * @param {{person: string, door: string, event?: string}} names
  * @param {number} now
  */
-export async function resolveNewPost(db, { person, door, event }, now) {
-  const users = matching(person, await listUsers(db), personWords(person).nameOf);
+export async function resolveNewAssignment(db, { person, door, event }, now) {
+  const users = matching(person, await listUsers(db), personLookUp(person).nameOf);
   const doors = matching(door, await listSessions(db), (session) => session.doorLabel);
   const eventIds = new Set(doors.map(({ eventId }) => eventId));
   const orgIds = new Set(
@@ -153,7 +153,7 @@ export async function resolveNewPost(db, { person, door, event }, now) {
 }
 
 /** @param {string} person */
-const personWords = (person) => ({
+const personLookUp = (person) => ({
   kind: 'staff account',
   nameOf: (/** @type {Staff} */ user) => (person.includes('@') ? user.email : user.displayName),
   hint: (/** @type {Staff} */ user) => user.email,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { listEventsOf } from '../../db/events.js';
 import { findOrg, insertOrg, listOrgs, updateOrgActive } from '../../db/orgs.js';
 import { checkLabel } from '../text.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
+import { notifyDoors } from '../timeline/setUpChanges.js';
 
 /** @import {Database} from '../../db/connection.js' */
 
@@ -35,7 +35,7 @@ export function setOrgActive(db, id, active) {
   return db.transaction(async (tx) => {
     if (!(await updateOrgActive(tx, id, active))) return;
     const eventIds = (await listEventsOf(tx, id)).map((event) => event.id);
-    await tellDoors(tx, eventIds);
+    await notifyDoors(tx, eventIds);
   });
 }
 

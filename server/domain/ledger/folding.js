@@ -1,5 +1,5 @@
 /**
- * A pass costs a door the same however often it has been used. The record keeps every entry, but
+ * Folding keeps a scan equally fast however often its ticket has been used. The record keeps every entry, but
  * doors read only the newest few, and one summary of the older ones at each checkpoint.
  */
 import { dayAround } from '../../../rules/days.js';

@@ -22,13 +22,13 @@ import { policyId, readPastRules } from './pastRules.js';
 /** @typedef {Awaited<ReturnType<typeof openLedger>>} Ledger */
 
 /**
- * The entries that can leave a scan with no room. Of two greens for one place the later commit is
+ * The entries that compete with a scan for its ticket's places. Of two greens for one place the later commit is
  * the conflict, so doors' ways in that were committed after the scan's own are left out. A platform's
  * has no scan that could be the conflict, so it counts whenever it arrives.
  * @param {Ticket} ticket
  * @param {Scan} scan
  */
-export function rivalsOf({ entries }, scan) {
+export function competingEntries({ entries }, scan) {
   const own = entries.findIndex(({ id, undoneAt }) => id === scan.id && undoneAt === null);
   return entries.filter(
     ({ id, direction, sessionId }, place) =>
@@ -193,14 +193,14 @@ export async function openLedger(tx, eventId, wanted) {
   }
 
   /**
-   * The server's verdict on what a door decided alone. The door is right if the ticket bears it out
-   * either as it is now or as it was at the scan.
+   * The server's verdict on what a door decided alone. The door is right if the ticket gives
+   * the same answer either as it is now or as it was at the scan.
    * @param {Scan} scan
    * @param {Ticket} ticket
    */
   function review(scan, ticket) {
     const { scannedAt: at, outcome, people } = scan;
-    const [door, entries] = [doorOf(scan), rivalsOf(ticket, scan)];
+    const [door, entries] = [doorOf(scan), competingEntries(ticket, scan)];
     const present = judgeTicket({ ...ticket, entries }, door, at, people);
     if (isGreen(present.outcome) === isGreen(outcome)) return present;
     const stoodThen = (/** @type {Entry} */ entry) =>

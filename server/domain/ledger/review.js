@@ -9,7 +9,7 @@ import { findDuplicates, findUnsettledScans } from '../../db/scans.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
 import { countEntries, scopeAt } from './folding.js';
-import { openLedger, rivalsOf } from './ledger.js';
+import { openLedger, competingEntries } from './ledger.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
 /** @import {Scan} from '../../db/scans.js' */
@@ -25,7 +25,7 @@ import { openLedger, rivalsOf } from './ledger.js';
  * @property {{code: string, at: number}[]} [recovered] An entry of that time is back after a restore.
  */
 
-/** Of one ticket at a time, so that a code which is abused holds no other door up. */
+/** The most scans of one ticket that are reviewed at a time, so that a code which is abused holds no other door up. */
 const MOST_REVIEWED = 100;
 
 /**
@@ -53,7 +53,7 @@ export async function reviewScans(tx, eventId, causes, now) {
 
   const ledger = await openLedger(tx, eventId, { scans, now });
   for (const scan of scans.toSorted((a, b) => a.recordedAt - b.recordedAt)) {
-    // As after a restore has lost the sale, and the organizer has repeated it.
+    // A green may be older than its ticket, as when a restore lost the ticket and it was added again.
     const ticket = !scan.ticketId && ledger.ticket(scan.code ?? '');
     if (ticket && makesEntry(scan.outcome, scan.reason))
       ledger.write({ ...scan, ticketId: ticket.id });
@@ -97,7 +97,11 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
     );
     if (entry.reentry || countEntries(earlier, door, entry.at) <= (scan.entriesKnown ?? Infinity))
       return [];
-    return hasRoom(entriesAt(rivalsOf(ticket, scan), door, entry.at), ticket.partySize, entry)
+    return hasRoom(
+      entriesAt(competingEntries(ticket, scan), door, entry.at),
+      ticket.partySize,
+      entry,
+    )
       ? []
       : scan;
   });

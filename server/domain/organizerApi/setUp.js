@@ -85,18 +85,19 @@ export function putSession(db, { eventId, ref }, changes, now) {
  */
 export async function putStaff(db, { orgId, email }, { displayName, password }) {
   const before = await findOwnStaff(db, orgId, email);
-  const said = password === undefined ? null : await hashIfNews(checkPassword(password), before);
+  const newHash =
+    password === undefined ? null : await hashIfChanged(checkPassword(password), before);
   return db.transaction(async (tx) => {
     const user = await findOwnStaff(tx, orgId, email);
-    const passwordHash = said && said !== user?.passwordHash ? said : undefined;
+    const passwordHash = newHash && newHash !== user?.passwordHash ? newHash : undefined;
     const id = await writeStaff(tx, user, { orgId, email, displayName, passwordHash });
-    if (said) await updatePlatformPassword(tx, id, said);
+    if (newHash) await updatePlatformPassword(tx, id, newHash);
     return staffOf(tx, orgId, email);
   });
 }
 
 /**
- * Only what differs from the platform's last word applies, so a revocation by the command stands
+ * Only what differs from the platform's last call applies, so a revocation by the command stands
  * until the platform has removed the assignment and given it again.
  * @param {Database} db
  * @param {{userId: string, sessionId: string, isLead?: boolean}} assignment
@@ -105,15 +106,15 @@ export async function putStaff(db, { orgId, email }, { displayName, password }) 
 export function putAssignment(db, { isLead = false, ...pair }, now) {
   return db.transaction(async (tx) => {
     let held = await findAssignment(tx, pair);
-    const said = held && (await findPlatformIsLead(tx, held.id));
-    if (!held || said === null) {
+    const lastGiven = held && (await findPlatformIsLead(tx, held.id));
+    if (!held || lastGiven === null) {
       held = await writeAssignment(tx, { ...pair, isLead }, now);
-    } else if (said !== Number(isLead)) {
+    } else if (lastGiven !== Number(isLead)) {
       const { event } = await requireSession(tx, pair.sessionId);
       const after = { ...held, isLead: Number(isLead) };
       held = await saveIfChanged(tx, event.id, { before: held, after, save: saveAssignment });
     }
-    if (said !== Number(isLead)) await savePlatformIsLead(tx, pair, Number(isLead));
+    if (lastGiven !== Number(isLead)) await savePlatformIsLead(tx, pair, Number(isLead));
     return { id: held.id, isLead: held.isLead === 1, revoked: held.revokedAt !== null };
   });
 }
@@ -157,11 +158,11 @@ async function findOwnStaff(db, orgId, email) {
  * @returns {Promise<string | null>} The account's own hash if it has this password already, and
  *   null if the platform gave it last time.
  */
-const hashIfNews = (password, user) =>
+const hashIfChanged = (password, user) =>
   afterSignIns(async () => {
-    const { passwordHash: own, platformPasswordHash: said } = user ?? {};
-    if (said && (await verifyPassword(password, said))) return null;
-    return own && own !== said && (await verifyPassword(password, own))
+    const { passwordHash: own, platformPasswordHash: lastGiven } = user ?? {};
+    if (lastGiven && (await verifyPassword(password, lastGiven))) return null;
+    return own && own !== lastGiven && (await verifyPassword(password, own))
       ? own
       : hashPassword(password);
   });

@@ -4,7 +4,7 @@ import {
   listScansNaming,
   noteDeletion,
 } from '../../db/erasure.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
+import { notifyDoors } from '../timeline/setUpChanges.js';
 import { pauseForDoors, timelineOf } from '../timeline/versions.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -25,7 +25,7 @@ async function anonymiseSome(tx, userId) {
     changes.push({ id, version: (await timelineOf(tx, eventId)).nextVersion() });
   }
   // A lead's phone has the name on any conflict.
-  await tellDoors(tx, eventIds);
+  await notifyDoors(tx, eventIds);
   await Promise.all(changes.map((scan) => anonymiseScan(tx, scan, userId)));
   return scans.length === SCANS_PER_TRANSACTION;
 }

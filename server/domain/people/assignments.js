@@ -3,11 +3,11 @@ import {
   findAssignment,
   insertPastRevocation,
   listOpenSessionIds,
-  listPostsOf,
+  listAssignmentsOf,
   saveAssignment,
 } from '../../db/assignments.js';
 import { findUserById, listRegulars, updateAllEvents, updateIsOrganizer } from '../../db/users.js';
-import { existing, requireSession, saveIfChanged, tellDoors } from '../timeline/setUpChanges.js';
+import { existing, requireSession, saveIfChanged, notifyDoors } from '../timeline/setUpChanges.js';
 import { endTokens } from './tokens.js';
 
 /** @import {Database, Transaction} from '../../db/connection.js' */
@@ -123,10 +123,12 @@ export async function writeRevocation(tx, pair, now) {
  */
 export const shutOut = (db, userId, now) =>
   db.transaction(async (tx) => {
-    const posts = (await listPostsOf(tx, userId)).filter(({ revokedAt }) => revokedAt === null);
-    await Promise.all(posts.map((post) => saveAssignment(tx, { ...post, revokedAt: now })));
-    const eventIds = posts.map(({ eventId }) => eventId);
-    await tellDoors(tx, eventIds);
+    const held = (await listAssignmentsOf(tx, userId)).filter(
+      ({ revokedAt }) => revokedAt === null,
+    );
+    await Promise.all(held.map((one) => saveAssignment(tx, { ...one, revokedAt: now })));
+    const eventIds = held.map(({ eventId }) => eventId);
+    await notifyDoors(tx, eventIds);
     await updateAllEvents(tx, userId, null);
     await updateIsOrganizer(tx, userId, false);
     await endTokens(tx, userId);
@@ -139,6 +141,6 @@ export const shutOut = (db, userId, now) =>
  * @param {number} now
  */
 export const doorsLeftTo = async (db, userId, now) =>
-  (await listPostsOf(db, userId)).filter(
+  (await listAssignmentsOf(db, userId)).filter(
     ({ revokedAt, closesAt }) => revokedAt === null && now < closesAt,
   );

@@ -9,7 +9,7 @@ export const QUEUE_PATIENCE = 7000;
 /** Three of Node's four worker threads, so that a rush of sign-ins leaves one to compress snapshots. */
 const hashing = new PQueue({ concurrency: 3 });
 
-/** Where platforms' passwords wait. They take no sign-in's place, and leave it a thread. */
+/** Passwords that platforms set wait here, so that they never fill the sign-ins' queue or all their threads. */
 const settingUp = new PQueue({ concurrency: 2 });
 
 /**

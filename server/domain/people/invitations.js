@@ -1,7 +1,7 @@
 /**
  * An invitation is a secret that gives some doors, or all events, to one account: the one that is signed in, or a
  * new one. Until a new account's token is first used, accepting again hands the same account over,
- * so a lost reply spends nothing.
+ * so a lost reply does not use the invitation up.
  */
 import { randomBytes, randomUUID } from 'node:crypto';
 import { isSameLabel } from '../../../rules/verdict.js';
@@ -245,7 +245,7 @@ export async function acceptInvitation(db, { invite: secret, displayName, token,
       ? await openAccount(tx, found, checkDisplayName(displayName ?? ''), former)
       : existing(caller, 'account').userId;
     const user = existing(await findUserById(tx, userId), 'account');
-    if (found.state === 'open') await handOver(tx, { ...found, hash }, user, now);
+    if (found.state === 'open') await grantInvitedDoors(tx, { ...found, hash }, user, now);
     if (found.state === 'open' && caller && !isNew) await renewToken(tx, caller.tokenHash, now);
     return { token: isNew ? await issueToken(tx, userId, now) : token, user };
   });
@@ -283,7 +283,7 @@ async function openAccount(tx, { org, holderId }, displayName, former) {
  * @param {import('../../db/users.js').User} user
  * @param {number} now
  */
-async function handOver(tx, { hash, doors, isForAll, isLead, holderId }, user, now) {
+async function grantInvitedDoors(tx, { hash, doors, isForAll, isLead, holderId }, user, now) {
   const { id: userId, leadsAllEvents } = user;
   if (isForAll) await updateAllEvents(tx, userId, Number(isLead || leadsAllEvents === 1));
   if (holderId !== null && holderId !== userId) await eraseAccount(tx, holderId);

@@ -10,7 +10,7 @@ import { issueToken } from './tokens.js';
 /** @import {Database} from '../../db/connection.js' */
 /** @typedef {{token: string | null, user: import('../../db/users.js').User}} SignedIn */
 
-/** Expiry alone does not remove a token: a clock that runs ahead for a while would end live ones. */
+/** An account's newest tokens are kept even if expired, since a clock that runs ahead for a while would delete live ones. */
 export const TOKENS_SPARED = 1000;
 
 /**

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { listEventIdsOfUser } from '../../db/assignments.js';
 import { oweVacuum } from '../../db/erasure.js';
-import { addBuriedTokens } from '../../db/tokens.js';
+import { keepTokensOfDeleted } from '../../db/tokens.js';
 import {
   deleteUserRow,
   findUser,
@@ -11,7 +11,7 @@ import {
 } from '../../db/users.js';
 import { Refusal } from '../../refusal.js';
 import { checkLabel, isPrintable } from '../text.js';
-import { tellDoors } from '../timeline/setUpChanges.js';
+import { notifyDoors } from '../timeline/setUpChanges.js';
 import { anonymiseAhead, anonymiseScans } from './anonymise.js';
 import { PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './passwords.js';
 import { endTokens } from './tokens.js';
@@ -105,7 +105,7 @@ export const setPassword = (db, id, passwordHash) =>
  * @param {string} passwordHash
  */
 async function replacePassword(tx, id, passwordHash) {
-  await tellDoors(tx, await listEventIdsOfUser(tx, id));
+  await notifyDoors(tx, await listEventIdsOfUser(tx, id));
   await updatePassword(tx, id, passwordHash);
   await endTokens(tx, id);
 }
@@ -126,9 +126,8 @@ export async function eraseAccountInSteps(db, id) {
  * @param {string} id
  */
 export async function eraseAccount(tx, id) {
-  await tellDoors(tx, await listEventIdsOfUser(tx, id));
-  // So that the holders of its tokens can be told why they have ended.
-  await addBuriedTokens(tx, id);
+  await notifyDoors(tx, await listEventIdsOfUser(tx, id));
+  await keepTokensOfDeleted(tx, id);
   await anonymiseScans(tx, id);
   await deleteUserRow(tx, id);
   await oweVacuum(tx);

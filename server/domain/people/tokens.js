@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { TOKEN_LIFETIME } from '../../../rules/limits.js';
 import { spendInvitation } from '../../db/invitations.js';
-import { deleteTokensOf, findLiveToken, insertToken, isBuried } from '../../db/tokens.js';
+import { deleteTokensOf, findLiveToken, insertToken, isOfDeletedAccount } from '../../db/tokens.js';
 import { organizerInactive, Refusal } from '../../refusal.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -34,7 +34,7 @@ export async function issueToken(tx, userId, from, hashOf = hashToken) {
  */
 export async function identify(db, tokenHash, now, leniency) {
   const token = await findLiveToken(db, tokenHash, now);
-  if (!token && (await isBuried(db, tokenHash))) {
+  if (!token && (await isOfDeletedAccount(db, tokenHash))) {
     return new Refusal('unauthorized', 'This account has been deleted.', {
       code: 'account_deleted',
     });

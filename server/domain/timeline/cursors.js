@@ -80,7 +80,7 @@ export async function findLostEvents(db, seen, orgId) {
 }
 
 /**
- * Such a phone holds scans that must come back before it may rely on the server again.
+ * Refuses a phone that has seen commits which this database lacks. It must hand its scans back first.
  * @param {Queries} db
  * @param {string} orgId The caller's.
  * @param {string | string[]} [seen]

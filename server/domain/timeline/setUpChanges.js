@@ -49,7 +49,7 @@ export async function saveIfChanged(tx, eventId, { before, after, save }) {
  * @param {Transaction} tx
  * @param {string[]} eventIds
  */
-export async function tellDoors(tx, eventIds) {
+export async function notifyDoors(tx, eventIds) {
   for (const eventId of new Set(eventIds)) (await timelineOf(tx, eventId)).announce();
 }
 

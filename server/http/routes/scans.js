@@ -14,12 +14,12 @@ import { listOf, object } from '../../../rules/schema.js';
 import { markSettled } from '../../domain/checkIn/counts.js';
 import { createValidator } from '../../domain/checkIn/liveScans.js';
 import { receiptsOf } from '../../domain/checkIn/receipts.js';
-import { takeBack } from '../../domain/checkIn/recovery.js';
+import { recoverScans } from '../../domain/checkIn/recovery.js';
 import { undoScan } from '../../domain/checkIn/undo.js';
 import { uploadScans } from '../../domain/checkIn/uploads.js';
 import { findErasures } from '../../domain/erasure/guests.js';
 import { findLostEvents } from '../../domain/timeline/cursors.js';
-import { createBoxOffice } from '../../platforms/boxOffice.js';
+import { createNewTicketReader } from '../../platforms/newTickets.js';
 import { toAnswer, toBatchResult, toScanResult, toValidateReply } from '../scanReplies.js';
 import { callerOf, explainRefusal, requireSignIn, seenBy, tokenHashOf } from './caller.js';
 
@@ -74,7 +74,7 @@ const idIn = (request) => /** @type {{id: string}} */ (request.params).id;
 /** @type {import('../app.js').Routes} */
 export function scanRoutes(api, context) {
   const { db, now } = context;
-  const validate = createValidator(context, createBoxOffice(db));
+  const validate = createValidator(context, createNewTicketReader(db));
   const onRequest = requireSignIn(context);
 
   // The token is checked inside the shared transaction: a read of its own costs a tenth of the rate.
@@ -125,7 +125,7 @@ export function scanRoutes(api, context) {
         request.body
       );
       const receipts = await receiptsOf(db);
-      const results = (await takeBack(db, scans, now)).map((recorded) =>
+      const results = (await recoverScans(db, scans, now)).map((recorded) =>
         recorded
           ? { ...toScanResult(recorded, receipts), madeBy: recorded.scan.userId ?? undefined }
           : toBatchResult(null, null, receipts),

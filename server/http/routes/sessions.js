@@ -50,7 +50,7 @@ const GET_CONFLICTS = {
 };
 
 /** @param {Request} request */
-const postIn = (request) => ({
+const userAndDoorIn = (request) => ({
   userId: callerOf(request).userId,
   sessionId: /** @type {{id: string}} */ (request.params).id,
 });
@@ -79,12 +79,12 @@ export function sessionRoutes(api, context) {
     '/sessions/:id/conflicts',
     { onRequest: requireSignIn(context), schema: GET_CONFLICTS },
     async (request) => ({
-      conflicts: (await sessionConflicts(db, postIn(request), now())).map(toSessionConflict),
+      conflicts: (await sessionConflicts(db, userAndDoorIn(request), now())).map(toSessionConflict),
     }),
   );
 
   api.get('/sessions/:id/snapshot', { onRequest, schema: GET_SNAPSHOT }, async (request, reply) => {
-    const { userId, sessionId } = postIn(request);
+    const { userId, sessionId } = userAndDoorIn(request);
     const gzipped = await snapshotOf(
       (await requireListAccess(db, userId, sessionId, now())).eventId,
     );
@@ -97,7 +97,7 @@ export function sessionRoutes(api, context) {
     const takenAt = isoTime(now());
     const { after, known } = /** @type {{after?: string, known?: string}} */ (request.query);
     const asked = {
-      ...postIn(request),
+      ...userAndDoorIn(request),
       after,
       known: known === undefined ? known : Number(known),
       deviceId: phoneOf(request)?.deviceId,

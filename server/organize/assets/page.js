@@ -23,7 +23,7 @@ if (zones && !zones.value) {
   zones.value = timeZone;
 }
 
-// What cannot be undone never appears under a finger.
+// A button for what cannot be undone starts disabled, so that a double tap on the page before misses it.
 for (const button of all('.danger')) {
   button.toggleAttribute('disabled', true);
   setTimeout(() => button.removeAttribute('disabled'), 500);
@@ -35,7 +35,7 @@ for (const field of all('.fields :is([type=text], textarea)'))
   field.oninput = () => (isTyped = true);
 addEventListener('beforeunload', (event) => isTyped && event.preventDefault());
 
-// A double tap is one tap. A download leaves the page where it is, so the form is soon free again.
+// A double tap sends a form once. A download leaves the page where it is, so the form is soon free again.
 const DOUBLE_TAP = 3000;
 addEventListener('submit', (event) => {
   const form = /** @type {HTMLFormElement} */ (event.target);

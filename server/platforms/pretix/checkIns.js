@@ -65,7 +65,7 @@ async function isAnnulled(link, entry, list) {
 }
 
 /**
- * Redeems or annuls on one list. pretix faults a list both when it is deleted and when the token has
+ * Redeems or annuls on one list. pretix reports an error for a list both when it is deleted and when the token has
  * lost its right to it, and only the first is final.
  * @param {Link} link
  * @param {'redeem' | 'annul'} action
@@ -115,7 +115,7 @@ async function redeem(link, entry, list) {
     questions_supported: false,
   });
   if (status < 300 || reason) return { reason };
-  // An error page is a proxy's, and no word of pretix on this entry.
+  // An error page comes from a proxy, and is not pretix's answer about this entry.
   link.client.expect(Object.keys(body).length > 0);
   if (status === 400) return { reason: `pretix answered "${asLabel(body.reason ?? 'error')}"` };
 
@@ -131,11 +131,11 @@ async function annul(link, entry, list) {
     nonce: entry.id,
     datetime: isoTime(entry.undoneAt ?? entry.at),
   });
-  const said = JSON.stringify(body);
+  const answer = JSON.stringify(body);
   // Unless it is annulled now, pretix never had it, has annulled it already, or has deleted its list.
-  if (status < 300 || reason || /No check-in found|unsuccessful/.test(said)) return {};
+  if (status < 300 || reason || /No check-in found|unsuccessful/.test(answer)) return {};
   if (status === 404) return { reason: 'this pretix is too old to take an undo' };
-  const isLate = said.includes('15 minutes');
+  const isLate = answer.includes('15 minutes');
   return {
     reason: isLate ? 'pretix takes an undo only within 15 minutes' : 'pretix cannot annul it',
   };

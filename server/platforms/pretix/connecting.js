@@ -82,7 +82,7 @@ export async function inspect(client, located, options) {
   };
   const [list] = await readLists(client, place);
   if (list) {
-    // With no secret this records nothing, and the answer faults the list only if it is forbidden.
+    // With no secret this records nothing, and the answer has an error for the list only if that is forbidden.
     const probe = await client.call(`${place.organizer}/checkinrpc/redeem/`, {
       body: { lists: [list.id] },
       allow: [400, 403, 404],

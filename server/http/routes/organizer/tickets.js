@@ -41,7 +41,7 @@ export function ticketRoutes(api, { db, now }) {
   api.register(async (pushing) => {
     takeTurns(pushing);
     limitValues(pushing, PUSH_VALUE_LIMIT, TOO_MANY);
-    // The schema stops at the first bad item, and a refusal is to name them all.
+    // The schema stops at the first bad item, but a refusal must name them all.
     const push = { schema: PUSH_TICKETS, attachValidation: true, bodyLimit: PUSH_BODY_LIMIT };
     pushing.post(TICKETS, push, async (request) => {
       const event = await eventIn(db, request);

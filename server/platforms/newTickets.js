@@ -4,7 +4,7 @@ import { oneAtATime } from '../../rules/oneAtATime.js';
 import { findConnection, listLinkedEvents } from '../db/platforms.js';
 import { ADAPTERS } from './adapters.js';
 import { createClient } from './client.js';
-import { dealOut, takeTickets } from './pull.js';
+import { splitByEvent, takeTickets } from './pull.js';
 
 /** @import {Database} from '../db/connection.js' */
 
@@ -15,7 +15,7 @@ const LONGEST_WAIT = 1000;
  * @returns {(connectionId: string) => Promise<void>} It ends with the read, or after a second. Scans that
  *   wait together share one read.
  */
-export function createBoxOffice(db) {
+export function createNewTicketReader(db) {
   /** @type {Map<string, ReturnType<typeof oneAtATime>>} */
   const readers = new Map();
   return async (id) => {
@@ -38,10 +38,10 @@ async function readNewTickets(db, id) {
   const { place, token, shop, reading } = connection;
   const adapter = ADAPTERS[connection.platform];
   const signal = AbortSignal.timeout(LONGEST_WAIT);
-  const client = createClient(db, adapter, { place, token, signal, patience: LONGEST_WAIT / 2 });
+  const client = createClient(db, adapter, { place, token, signal, longestWait: LONGEST_WAIT / 2 });
   const link = { client, place, memory: {}, shop: () => shop, refresh: async () => {} };
   const page = await adapter.readPage(link, reading.asOf - adapter.overlap, null);
-  for (const { event, tickets, has } of await dealOut(db, events, page.tickets)) {
+  for (const { event, tickets, has } of await splitByEvent(db, events, page.tickets)) {
     const unknown = tickets.filter(({ code }) => code && !has.includes(code));
     const context = {
       eventId: event.eventId,
