@@ -5,6 +5,7 @@ const DESTROYED_FORMS = [
   /^-?\d([.,]\d+E[+-]?|E\+)\d+$/i,
   /^\d+[.,]00?$/,
   /^\d{1,3}(,\d{3})+(\.00)?$/,
+  /^\d{1,3}([.'’\u00a0\u202f]\d{3}){2,}(,00)?$/,
   /^\d\d?\/\d\d?\/\d\d(\d\d)?( \d\d?:.*)?$/,
   /^(\d{4}-\d\d-\d\d[ T])?\d\d:\d\d:\d\d$/,
   /^(?=.*\d)(\d\d?-)?(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)(-\d\d(\d\d)?)?$/,

@@ -48,6 +48,7 @@ const BUYER_HEADER = /book|buyer|order|billing/i;
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/i;
 const GROUP_HEADER = /\b(class|grade|tutor|teacher|year group|klasse?|classe|clase|turma)\b/i;
 const TYPE_HEADER = /\b(produ[ck]t|produit|produto|tarif)/i;
+const SEATS_HEADER = /how many|number of|\b(seats|tickets|places|people|person[aens]+|plätze)\b/i;
 const NO_HEADCOUNT = /\b(id|age|year|row|room|paid|price|amount|fee)\b|^(#|no\.?)$/i;
 const COMPANIONS_HEADER = /guest|plus|extra|additional|bring/i;
 const ATTENDING_HEADER = /\b(attend|com(e|ing)\b|join|make it)/i;
@@ -171,9 +172,12 @@ function propose(column, sheet, isName) {
     : isDate || isStatus || isParty;
   if (!isAsked) return isName ? 'holderName' : undefined;
 
-  const areCounts = areMost(texts, (text) => SMALL_NUMBER.test(text)) && !NO_HEADCOUNT.test(header);
-  const areOthers =
-    role === 'companions' || (texts.includes('0') && COMPANIONS_HEADER.test(header));
+  const asksForSeats = SEATS_HEADER.test(header) && !NAME_HEADER.test(header);
+  const areCounts =
+    (asksForSeats || areMost(texts, (text) => SMALL_NUMBER.test(text))) &&
+    !NO_HEADCOUNT.test(header);
+  const hasNone = texts.some((text) => answerOf(text) === false);
+  const areOthers = role === 'companions' || (hasNone && COMPANIONS_HEADER.test(header));
   /** @type {[fits: unknown, use: Use][]} */
   const guesses = [
     [isName, 'holderName'],
@@ -222,7 +226,8 @@ export function columnTable(sheet, mayHaveNames) {
   const { rows, mapping, columns } = sheet;
   const named = mayHaveNames.filter(({ header }) => NAME_HEADER.test(header));
   const [first] = [...named.filter((c) => !BUYER_HEADER.test(c.header)), ...named, ...mayHaveNames];
-  const second = named.find((c) => c.index === first.index + 1 && NAME_PART_HEADER.test(c.header));
+  const isNamePart = (/** @type {Column} */ { header }) => NAME_PART_HEADER.test(header);
+  const second = named.find((c) => c.index === first.index + 1 && [first, c].some(isNamePart));
 
   return columns.flatMap((column) => {
     const cells = sampleOf(rows, column, 3);

@@ -32,6 +32,7 @@ describe('codes', () => {
   });
 
   const destroyed = ['1.23E+17', '"1,23E+17"', '1.2345e17', '1E+21', '#NAME?', '#N/A', 'Err:509'];
+  destroyed.push('1.234.567', '1\u00a0234\u00a0567');
   for (const code of [...destroyed, '123456.0', '"1,234,567"', '1/2/2027', '12-Mar', '########']) {
     test(`${code} is refused as a spreadsheet's damage`, () =>
       assertRefused(codeList(['ABC123', code]), /spreadsheet has turned.*\n {2}row 3: /));

@@ -141,6 +141,16 @@ test("the size of an order is not proposed as each of its tickets' seats", async
   assert.deepEqual(await proposed(...rows, 'ABC123,Cy,2,Kind'), ['nothing', 'ticketType']);
 });
 
+test('seats in words are proposed as seats, and a surname may come first', async () => {
+  const { upload, rows } = await concert();
+  const list = ['Apellidos,Nombre,How many seats?', 'Gil,Ana,two', 'Paz,Luis,3 people'];
+  await upload(list, [WORDS[1]]);
+  assert.deepEqual(await rows('partySize'), [
+    ['Gil Ana', 2],
+    ['Paz Luis', 3],
+  ]);
+});
+
 test('a response below an emptied row is no footnote', async () => {
   const { upload, rows } = await concert();
   await upload([HEADER, ANN, CY, ',,,,,,,,', BO], WORDS);
