@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { eventbrite } from '../../server/platforms/eventbrite.js';
 import { HOUR } from '../server/harness.js';
+import { DAYTIME_ZONE } from '../support/daytime.js';
 import { SQLITE_ONLY } from '../support/server.js';
 import { startEventbrite, TOKEN } from './standIns.js';
 import { openOffice, skippingClock } from './support.js';
@@ -17,7 +18,10 @@ async function night(t, size = 2) {
 
 test('connecting makes the organization, the event and a door, and pulls every page', async (t) => {
   const { office, event, phone, sold } = await night(t, 120);
-  assert.match(event.report, /Reading tickets \[#{30}\] 100%\nSpring Gala, .* America\/Chicago./);
+  assert.match(
+    event.report,
+    new RegExp(`Reading tickets \\[#{30}\\] 100%\nSpring Gala, .* ${DAYTIME_ZONE}.`),
+  );
   assert.match(event.report, /Tickets: 120, of which 120 valid.\nDoors: "Main door"./);
   assert.match(
     event.report,

@@ -313,7 +313,10 @@ test("the platform's news of the event and its lists is followed, and the organi
   const { platform, office, event, sync } = await night(t);
   await office.checkin('session', 'set', 'Entrance', '--name', 'North gate');
   await office.checkin('event', 'set', 'Ball', '--venue', 'Ballroom');
-  platform.event.date_from = '2099-06-12T19:30:00+02:00';
+  Object.assign(platform.event, {
+    timezone: 'Europe/Berlin',
+    date_from: '2099-06-12T19:30:00+02:00',
+  });
   platform.lists[0].allow_multiple_entries = true;
   platform.lists.push({ id: 2, name: 'Bar', all_products: false, limit_products: [] });
   await sync();

@@ -159,7 +159,7 @@ describeWithPretix('lists, series and organizers', ({ pretix, night }) => {
 
   test('a whole series follows its dates as they are added, moved and deleted', async (t) => {
     const [shop, office] = [
-      await openShop(pretix.url, { has_subevents: true }),
+      await openShop(pretix.url, { has_subevents: true, timezone: 'Europe/Berlin' }),
       await openOffice(t),
     ];
     await shop.api('DELETE', `checkinlists/${shop.list}/`);

@@ -49,7 +49,7 @@ describeWithPretix('connecting and reading', ({ pretix, night }) => {
 
   test('a date that is connected alone admits other dates only at a list for all dates', async (t) => {
     const [shop, office] = [
-      await openShop(pretix.url, { has_subevents: true }),
+      await openShop(pretix.url, { has_subevents: true, timezone: 'Europe/Berlin' }),
       await openOffice(t),
     ];
     const tonight = await shop.addDate(Date.now());

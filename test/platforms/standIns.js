@@ -2,6 +2,7 @@
  * Platforms for `npm test`. They agree with what we believe of each API, so they show how the loop
  * behaves, and not that its calls are right.
  */
+import { DAYTIME_ZONE } from '../support/daytime.js';
 import { startLoopback } from './support.js';
 
 const HOUR = 60 * 60 * 1000;
@@ -17,8 +18,8 @@ export async function startEventbrite(t, { now = Date.now, startsAt = now() } = 
   const event = {
     id: '4242',
     name: { text: 'Spring Gala' },
-    start: { timezone: 'America/Chicago', utc: toSecond(startsAt) },
-    end: { timezone: 'America/Chicago', utc: toSecond(startsAt + 6 * HOUR) },
+    start: { timezone: DAYTIME_ZONE, utc: toSecond(startsAt) },
+    end: { timezone: DAYTIME_ZONE, utc: toSecond(startsAt + 6 * HOUR) },
     is_series_parent: false,
   };
   const expansions = { organizer: { name: 'Gala Society' }, venue: { name: 'Opera House' } };
@@ -108,7 +109,7 @@ export async function startLittlePretix(t, { now = Date.now, size = 1 } = {}) {
       { id: index + 1, secret: `secret-${index}`, item: 1, subevent: null, checkins: [] },
     ],
   }));
-  const event = { name: { de: 'Ball' }, timezone: 'Europe/Berlin', date_from: iso(now()) };
+  const event = { name: { de: 'Ball' }, timezone: DAYTIME_ZONE, date_from: iso(now()) };
   const lists = [{ id: 1, name: 'Entrance', all_products: true }];
   const dates = [];
 

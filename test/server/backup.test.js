@@ -10,6 +10,7 @@ import { sqliteEngine } from '../../server/db/engines/sqlite.js';
 import { formatOf, migrate, MIGRATIONS } from '../../server/db/migrate.js';
 import { openDatabase } from '../../server/db/open.js';
 import { databaseUrl } from '../support/engines.js';
+import { runCheckin } from '../support/command.js';
 import { makeTempDir, removeDir, spawnCheckin } from '../support/server.js';
 import { ADA, BOB, manyTickets, startApp } from './harness.js';
 
@@ -24,7 +25,8 @@ function newFolder(name) {
   return join(root, name);
 }
 
-const backUp = (file, dir = server.dir) => spawnCheckin(['--data', dir, 'backup', file]);
+const backUp = (file, dir = server.dir) => runCheckin(['--data', dir, 'backup', file]);
+const spawnBackup = (file) => spawnCheckin(['--data', server.dir, 'backup', file]);
 
 async function assertWhole(dir) {
   const copy = await openDatabase(dir);
@@ -37,7 +39,7 @@ async function assertWhole(dir) {
 
 test('a backup is one private file with every record', async () => {
   const dir = newFolder('whole');
-  assert.equal((await backUp(join(dir, 'checkin.db')).exited).status, 0);
+  assert.equal((await backUp(join(dir, 'checkin.db'))).status, 0);
   assert.deepEqual(readdirSync(dir), ['checkin.db']);
   assert.equal(statSync(join(dir, 'checkin.db')).mode & 0o777, 0o600);
   await assertWhole(dir);
@@ -47,15 +49,15 @@ test('a backup replaces no file, even one whose name differs by a trailing space
   const dir = newFolder('taken');
   const old = join(dir, 'old.db');
   writeFileSync(old, 'last week');
-  assert.match((await backUp(old).exited).stderr, /already exists/);
-  assert.equal((await backUp(`${old} `).exited).status, 0);
+  assert.match((await backUp(old)).stderr, /already exists/);
+  assert.equal((await backUp(`${old} `)).status, 0);
   assert.deepEqual(readdirSync(dir), ['old.db', 'old.db ']);
   assert.equal(readFileSync(old, 'utf8'), 'last week');
 });
 
 test('of two backups to one name at once, one is made', async () => {
   const dir = newFolder('twice');
-  const ends = await Promise.all([1, 2].map(() => backUp(join(dir, 'checkin.db')).exited));
+  const ends = await Promise.all([1, 2].map(() => spawnBackup(join(dir, 'checkin.db')).exited));
   assert.deepEqual(ends.map(({ status }) => status).sort(), [0, 1]);
   assert.deepEqual(readdirSync(dir), ['checkin.db']);
 });
@@ -64,7 +66,7 @@ for (const signal of ['SIGINT', 'SIGKILL']) {
   test(`after ${signal} there is a whole backup or none`, async () => {
     const dir = newFolder(signal);
     const watcher = watch(dir);
-    const { child, exited } = backUp(join(dir, 'checkin.db'));
+    const { child, exited } = spawnBackup(join(dir, 'checkin.db'));
     await once(watcher, 'change');
     child.kill(signal);
     watcher.close();
@@ -80,13 +82,13 @@ for (const signal of ['SIGINT', 'SIGKILL']) {
 test('damaged data gives an error, and no backup', async () => {
   const [damaged, dir] = [newFolder('damaged'), newFolder('none')];
   const file = join(damaged, 'checkin.db');
-  await backUp(file).exited;
+  await backUp(file);
   const bytes = readFileSync(file);
   bytes.write('NAMY', bytes.indexOf('MANY-1010000'));
   writeFileSync(file, bytes);
 
   const args = ['--data', damaged, 'backup', join(dir, 'copy.db')];
-  assert.match((await spawnCheckin(args).exited).stderr, /The data is damaged/);
+  assert.match((await runCheckin(args)).stderr, /The data is damaged/);
   assert.deepEqual(readdirSync(dir), []);
 });
 
@@ -105,10 +107,10 @@ test('an older database is backed up as it is, and is kept as it was when it is 
   }
 
   const backup = join(root, 'older.db');
-  assert.equal((await backUp(backup, dir).exited).stderr, '');
+  assert.equal((await backUp(backup, dir)).stderr, '');
   assert.deepEqual([await formatOf(db), contentsOf(backup)], [1, [1, 'Choir']]);
 
-  const { stderr } = await spawnCheckin(['--data', dir, 'list']).exited;
+  const { stderr } = await runCheckin(['--data', dir, 'list']);
   const [, kept] = /kept as it was in (.*): delete/.exec(stderr);
   assert.deepEqual([await formatOf(db), contentsOf(kept)], [MIGRATIONS.length, [1, 'Choir']]);
   await db.close();

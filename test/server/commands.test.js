@@ -35,9 +35,9 @@ describe('while the server runs', { concurrency: 3 }, () => {
       ...['event', 'add', 'parish choir', 'Sommerfest', '--venue', 'St Mary’s'],
       ...[
         '--starts',
-        '2040-06-12T19:30',
+        '2099-06-12T19:30',
         '--ends',
-        '2040-06-12T23:00',
+        '2099-06-12T23:00',
         '--timezone',
         'Europe/Berlin',
       ],
@@ -62,9 +62,9 @@ describe('while the server runs', { concurrency: 3 }, () => {
       [
         true,
         'St Mary’s',
-        '2040-06-12T15:30:00.000Z',
-        '2040-06-12T17:30:00.000Z',
-        '2040-06-12T21:00:00.000Z',
+        '2099-06-12T15:30:00.000Z',
+        '2099-06-12T17:30:00.000Z',
+        '2099-06-12T21:00:00.000Z',
       ],
     );
 
@@ -115,7 +115,7 @@ test('a mistake gets one line on stderr, and changes nothing', async () => {
     [`org set ${orgId}`, /either --active or --inactive/],
     [event('now', '2099-01-01', 'Mars/Olympus'), /not a time zone/],
     [event('now', '2099-01-01', 'BST'), /Did you mean Europe\/London/],
-    [event('12/06/2040', '2099-01-01', 'UTC'), /not a time\./],
+    [event('12/06/2099', '2099-01-01', 'UTC'), /not a time\./],
     [event('2099-01-01', 'now', 'UTC'), /end after it starts/],
     [`event add ${orgId} Fete`, /required option '--starts/],
     ['session add Twin Gate', new RegExp(`More than one event.*${other.eventId}`)],

@@ -7,10 +7,12 @@ import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 import { startLittlePretix, TOKEN } from '../platforms/standIns.js';
 import { eventually } from '../platforms/support.js';
-import { makeTempDir, removeDir, spawnCheckin, startServer } from '../support/server.js';
+import { runCheckin } from '../support/command.js';
+import { DAYTIME_ZONE } from '../support/daytime.js';
+import { makeTempDir, removeDir, startServer } from '../support/server.js';
 import { client } from './harness.js';
 
-const server = await startServer();
+const server = await startServer({ run: runCheckin });
 const { checkin, url } = server;
 const folder = makeTempDir();
 after(() => server.stop().then(() => removeDir(folder)));
@@ -29,17 +31,21 @@ async function follow(heading, { files = {}, platform } = {}) {
     .replaceAll('\\\n', '')
     .replace(/ +#.*/, '')
     .replace(/--starts \S+ --ends \S+/, '--starts now --ends 2099-01-01')
+    .replace(/--timezone \S+/, `--timezone ${DAYTIME_ZONE}`)
     .replace(/https:\/\/pretix\S+/, `${platform?.args[1]} --token-stdin`)
     .replace(/https:\S+/, url)
     .split('\n');
   assert.match(lines.pop(), /^checkin serve /);
-  const cwd = mkdtempSync(join(folder, 'recipe-'));
-  for (const [name, text] of Object.entries(files)) writeFileSync(join(cwd, name), text);
+  const home = mkdtempSync(join(folder, 'recipe-'));
+  for (const [name, text] of Object.entries(files)) writeFileSync(join(home, name), text);
 
   let printed;
   for (const line of lines) {
-    const [, ...args] = line.match(/"[^"]*"|\S+/g).map((word) => word.replaceAll('"', ''));
-    printed = await spawnCheckin(['--data', server.dataDir, ...args], { cwd, input: TOKEN }).exited;
+    const [, ...args] = line
+      .match(/"[^"]*"|\S+/g)
+      .map((word) => word.replaceAll('"', ''))
+      .map((word) => (/\.(csv|html)$/.test(word) ? join(home, word) : word));
+    printed = await runCheckin(['--data', server.dataDir, ...args], { input: TOKEN });
     assert.equal(printed.status, 0, printed.stderr);
   }
   const volunteers = printed.stdout
@@ -59,7 +65,7 @@ async function follow(heading, { files = {}, platform } = {}) {
     });
   return {
     volunteers: await Promise.all(volunteers),
-    read: (name) => readFileSync(join(cwd, name), 'utf8'),
+    read: (name) => readFileSync(join(home, name), 'utf8'),
   };
 }
 

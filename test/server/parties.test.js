@@ -11,6 +11,7 @@ import { addTickets } from '../../server/domain/tickets/tickets.js';
 import { withOwnScans } from '../../src/redux/scan/judge.js';
 import { asJudged } from '../../src/redux/services/tickets/listedTicket.js';
 import { runCheckin } from '../support/command.js';
+import { DAYTIME_ZONE } from '../support/daytime.js';
 import { seedDoor } from '../support/server.js';
 import { ADA, BOB, HOUR, iso, MINUTE, startApp } from './harness.js';
 
@@ -229,7 +230,11 @@ test('the reports say how many passed, which way, and whether anyone was let in'
 test('list counts the people who came and who are inside at each checkpoint, and those that each door expects', async () => {
   clock.time = Date.now();
   const tomorrow = { ...BOB, validFrom: now() + 25 * HOUR };
-  const event = await night([FAMILY, ADA, tomorrow], { name: 'Counted', ...WITH_EXIT });
+  const event = await night([FAMILY, ADA, tomorrow], {
+    name: 'Counted',
+    timezone: DAYTIME_ZONE,
+    ...WITH_EXIT,
+  });
   const tent = await phone(
     event.lead,
     await seedDoor(db, event, { doorLabel: 'Tent', checkpoint: 'Tent', admits: ['VIP'] }),

@@ -14,6 +14,7 @@ const [de, zh] = ['de', 'zh'].map((language) =>
 
 const event = await server.addEvent({
   name: 'Tea & <Cake>',
+  timezone: 'UTC',
   now: Date.parse('2099-05-09T12:00Z'),
   tickets: [{ code: 'FAMILY-1', holderName: 'عبد الرحمن', partySize: 4 }],
 });

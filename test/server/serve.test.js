@@ -9,6 +9,7 @@ import { after, describe, test } from 'node:test';
 import selfsigned from 'selfsigned';
 import { requireEncryption } from '../../server/cli/serve.js';
 import { GUESS_LIMIT } from '../../server/domain/people/throttle.js';
+import { runCheckin } from '../support/command.js';
 import {
   makeTempDir,
   PASSWORD,
@@ -32,7 +33,7 @@ writeFileSync(certFile, pem.cert);
 writeFileSync(keyFile, pem.private);
 
 async function openDoor(t, { tickets = [ADA, BOB], args } = {}) {
-  const server = await startServer({ args });
+  const server = await startServer({ args, run: runCheckin });
   t.after(() => server.stop());
   const event = await server.addEvent({ tickets });
   const token = await server.token(event.scanner);

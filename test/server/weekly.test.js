@@ -64,7 +64,7 @@ describe('from week to week', { concurrency: 3 }, () => {
       'Week 1',
       'Week 2',
       '--starts',
-      '2040-01-01T19:00',
+      '2099-01-01T19:00',
     );
     await assert.rejects(checkin('revoke', scanner.email, 'Main door'), /Add --event.*Week 2/);
     await checkin('revoke', scanner.email, 'Main door', '--event', 'week 2');

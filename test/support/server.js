@@ -6,6 +6,7 @@ import { spawn } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
+import { DAYTIME_ZONE } from './daytime.js';
 import { databaseUrl, dropSchemas, openTestDatabase } from './engines.js';
 import { mintToken, readScans, readTicket, readTickets, seedEvent } from './seed.js';
 
@@ -90,7 +91,7 @@ export async function startServer({ args = [], run = (words) => spawnCheckin(wor
       return stdout.trim();
     },
     /** @param {Parameters<typeof seedEvent>[1]} [options] */
-    addEvent: (options) => seedEvent(db, options),
+    addEvent: (options) => seedEvent(db, { timezone: DAYTIME_ZONE, ...options }),
     token: (user) => mintToken(db, user),
     ticket: (eventId, code) => readTicket(db, eventId, code),
     tickets: (eventId) => readTickets(db, eventId),

@@ -1,5 +1,6 @@
 /** What an organizer does in pretix, through its own API and back office. */
 import { randomUUID } from 'node:crypto';
+import { DAYTIME_ZONE } from '../../support/daytime.js';
 
 const HOUR = 60 * 60 * 1000;
 const iso = (time) => new Date(time).toISOString();
@@ -36,7 +37,7 @@ export async function openShop(url, fields) {
     name: { en: `Gala ${slug}` },
     slug,
     currency: 'EUR',
-    timezone: 'Europe/Berlin',
+    timezone: DAYTIME_ZONE,
     location: { en: 'Town Hall\n1 Market Square' },
     date_from: iso(Date.now()),
     date_to: iso(Date.now() + 6 * HOUR),
