@@ -1,3 +1,4 @@
+import { SWEEP } from '../support/sweep.js';
 import { handCamera } from './hand.js';
 import { describeInBrowser, TICKETS } from './venue.js';
 
@@ -12,26 +13,29 @@ const tickets = [
 export const colours = async (phone, count) =>
   (await phone.cards(count)).map(({ colour }) => colour);
 
-/** A suite that runs online, and again offline after a restart. Its phones have `handCamera`. */
+/** A suite that runs online and, as a sweep, offline after a restart. Its phones have `handCamera`. */
 export function describeAtDoor(name, defineTests) {
   for (const offline of [false, true]) {
-    describeInBrowser(`${name}, ${offline ? 'offline after a restart' : 'online'}`, (venue) =>
-      defineTests(async function atDoor(options) {
-        const event = await venue.addEvent({ tickets, ...options });
-        const phone = await venue.door(event, { prepare: handCamera });
-        if (offline) {
-          await phone.isInstalled();
-          await phone.setOnline(false);
-          await phone.page.reload();
-          await phone.id('code-input').waitFor();
-        }
-        async function checkedIn() {
-          await phone.setOnline(true);
-          await phone.hasQueued(0);
-          return venue.checkedIn(event);
-        }
-        return { event, phone, checkedIn };
-      }),
+    describeInBrowser(
+      `${name}, ${offline ? 'offline after a restart' : 'online'}`,
+      (venue) =>
+        defineTests(async function atDoor(options) {
+          const event = await venue.addEvent({ tickets, ...options });
+          const phone = await venue.door(event, { prepare: handCamera });
+          if (offline) {
+            await phone.isInstalled();
+            await phone.setOnline(false);
+            await phone.page.reload();
+            await phone.id('code-input').waitFor();
+          }
+          async function checkedIn() {
+            await phone.setOnline(true);
+            await phone.hasQueued(0);
+            return venue.checkedIn(event);
+          }
+          return { event, phone, checkedIn };
+        }),
+      offline ? SWEEP : {},
     );
   }
 }

@@ -3,6 +3,8 @@ import { join } from 'node:path';
 import { it } from 'node:test';
 import { launchBrowser } from '../support/browser.js';
 import { makeTempDir, removeDir } from '../support/server.js';
+import { SWEEP } from '../support/sweep.js';
+import { handCamera, hold } from './hand.js';
 import { describeInBrowser, eventTime } from './venue.js';
 import { FORMATS, writeVideo } from './video.js';
 
@@ -27,22 +29,36 @@ describeInBrowser('the camera in a browser', (venue) => {
     return event;
   }
 
-  for (const format of FORMATS) {
-    it(`reads an imported ticket as ${format}: green, then amber at a second door`, async (t) => {
-      const event = await importedEvent();
-      const camera = await cameraOn(t, [{ format, text: ZOE }]);
-      const main = await venue.door(event, camera);
-      const [first] = await main.cards(1);
-      assert.equal(first.colour, 'green');
-      assert.match(first.text, /Admit\s+Zoë Lindqvist\s+Standard/);
-      await main.context.close();
+  it('reads a ticket in each format', async () => {
+    const tickets = FORMATS.map((format) => ({ code: `TICKET-${format}`, holderName: format }));
+    const phone = await venue.door(await venue.addEvent({ tickets }), { prepare: handCamera });
+    for (const [n, format] of FORMATS.entries()) {
+      await hold(phone, [[{ format, text: tickets[n].code }]]);
+      assert.match((await phone.cards(n + 1))[n].text, new RegExp(`Admit\\s+${format}`));
+    }
+  });
 
-      const side = await venue.door(event, { ...camera, sessionId: event.sideDoor });
-      const [second] = await side.cards(1);
-      const { checkedInAt } = await venue.server.ticket(event.eventId, ZOE);
-      assert.equal(second.colour, 'amber');
-      assert.ok(second.text.includes(`${eventTime(checkedInAt)} at Main door`), second.text);
-    });
+  for (const format of FORMATS) {
+    const options = format === 'qr' ? {} : SWEEP;
+    it(
+      `reads an imported ticket as ${format}: green, then amber at a second door`,
+      options,
+      async (t) => {
+        const event = await importedEvent();
+        const camera = await cameraOn(t, [{ format, text: ZOE }]);
+        const main = await venue.door(event, camera);
+        const [first] = await main.cards(1);
+        assert.equal(first.colour, 'green');
+        assert.match(first.text, /Admit\s+Zoë Lindqvist\s+Standard/);
+        await main.context.close();
+
+        const side = await venue.door(event, { ...camera, sessionId: event.sideDoor });
+        const [second] = await side.cards(1);
+        const { checkedInAt } = await venue.server.ticket(event.eventId, ZOE);
+        assert.equal(second.colour, 'amber');
+        assert.ok(second.text.includes(`${eventTime(checkedInAt)} at Main door`), second.text);
+      },
+    );
   }
 
   it('decides two tickets of different orders in one frame, each once and as exact text', async (t) => {
@@ -64,12 +80,13 @@ describeInBrowser('the camera in a browser', (venue) => {
   });
 
   const ticket = { format: 'qr', text: 'ADA-0001' };
-  for (const [name, sheet] of Object.entries({
-    'an order’s barcode': [{ format: 'code128', text: 'ORDER-55120' }, ticket],
-    'an advert on its left': [{ format: 'qr', text: 'https://example.org/beer' }, ticket],
-    'an advert on its right': [ticket, { format: 'qr', text: 'https://example.org/beer' }],
-  })) {
-    it(`shows green only for a ticket beside ${name}`, async (t) => {
+  const advert = { format: 'qr', text: 'https://example.org/beer' };
+  for (const [name, sheet, options] of [
+    ['an order’s barcode', [{ format: 'code128', text: 'ORDER-55120' }, ticket]],
+    ['an advert on its left', [advert, ticket], SWEEP],
+    ['an advert on its right', [ticket, advert], SWEEP],
+  ]) {
+    it(`shows green only for a ticket beside ${name}`, options, async (t) => {
       const event = await venue.addEvent();
       const phone = await venue.door(event, await cameraOn(t, sheet));
       await phone.cards(1);

@@ -10,7 +10,7 @@ describeInBrowser('what a card says', (venue) => {
   /** Scans a code, and taps its card away. */
   async function read(phone, code) {
     const card = await phone.scan(code);
-    await phone.id('result-card').evaluateAll((cards) => cards.forEach((shown) => shown.click()));
+    await phone.closeCard();
     return `${card.colour}: ${card.text.replace(/[^\p{L}\p{N}\p{P}]+/gu, ' ').trim()}`;
   }
 

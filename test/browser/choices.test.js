@@ -59,7 +59,7 @@ describeAtDoor('pages, parties and exits', (atDoor) => {
       wordsOf(await phone.scan('FAMILY-4')),
       /^Duplicate .*All 4 are in\.( 2 came at \d+:\d\d\.){2}$/,
     );
-    await phone.tap('result-card');
+    await phone.closeCard();
 
     await goTo(event.sideDoor, 1);
     await type();

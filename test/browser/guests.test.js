@@ -177,7 +177,6 @@ describeInBrowser('finding a guest', (venue) => {
   it('lists who has not arrived, and disables a button whose guest has just changed', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event);
-    const side = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
     await find(phone, '');
     await phone.tap('filter-not-arrived');
     await phone.sees('Ada Okafor', 'guest-row');
@@ -188,7 +187,7 @@ describeInBrowser('finding a guest', (venue) => {
         const watch = new MutationObserver(() => (window.disabledAtOnce ??= button.disabled));
         watch.observe(button, { attributeFilter: ['aria-label'] });
       });
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await phone.sees('1 of 3 in', 'guest-count');
     assert.equal(await phone.page.evaluate(() => window.disabledAtOnce), true);
     assert.match((await phone.id('guest-row').allTextContents()).join('\n'), /^Ben.*\nCleo.*$/);

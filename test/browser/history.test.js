@@ -219,9 +219,8 @@ describeInBrowser('History and conflicts', (venue) => {
   it('tells two admissions in the order in which they happened', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event);
-    const side = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
     await phone.setOnline(false);
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await phone.page.waitForTimeout(1000);
     await phone.scan('ADA-0001');
     await phone.setOnline(true);

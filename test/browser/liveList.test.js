@@ -38,21 +38,20 @@ async function assertCard(phone, code, colour, text) {
 }
 
 describeInBrowser('an offline door knows what happened while it was online', (venue) => {
-  /** A phone on a network of its own, and another at the side door. */
-  async function twoDoors(t, settings, url = venue.server.url) {
+  /** A phone on a network of its own. */
+  async function ownNetwork(t, settings, url = venue.server.url) {
     const event = await venue.addEvent();
     const network = Object.assign(await openNetwork(url), settings);
     t.after(network.close);
-    const side = await venue.door(event, { sessionId: event.sideDoor });
-    return { event, network, side, phone: await venue.door(event, { url: network.url }) };
+    return { event, network, phone: await venue.door(event, { url: network.url }) };
   }
 
   it('is online again after a portal has answered the API with pages that may be cached', async (t) => {
-    const { event, network, side, phone } = await twoDoors(t);
+    const { event, network, phone } = await ownNetwork(t);
     network.portal = /^\/(sessions|health)/;
     await phone.sees('Offline', 'connection-badge');
     network.portal = null;
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await venue.server.checkin('ticket', 'set', event.eventId, 'BEN-0002', '--status', 'refunded');
     await phone.page.reload();
     await hears(phone, ['Side door', '"status":"refunded","holderName":"Ben']);
@@ -98,9 +97,9 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
   });
 
   it('an admission just after a dropout', async (t) => {
-    const { network, phone, side } = await twoDoors(t);
+    const { event, network, phone } = await ownNetwork(t);
     network.cut();
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await assertDuplicateOffline(phone);
   });
 
@@ -108,30 +107,30 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
     const serve = () => spawnListening(['serve', '--port', '0', '--data', venue.server.dataDir]);
     let server = await serve();
     t.after(() => server.stop());
-    const { network, phone, side } = await twoDoors(t, {}, server.url);
+    const { event, network, phone } = await ownNetwork(t, {}, server.url);
     await server.stop();
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     server = await serve();
     network.target = server.url;
     await assertDuplicateOffline(phone);
   });
 
   it('an admission while the app restarts', async (t) => {
-    const { network, phone, side } = await twoDoors(t);
+    const { event, network, phone } = await ownNetwork(t);
     await phone.page.goto('about:blank');
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await phone.page.goto(network.url);
     await assertDuplicateOffline(phone);
   });
 
   it("another door's queue, uploaded first when the Wi-Fi came back", async (t) => {
-    const { network, phone, side } = await twoDoors(t);
+    const { event, network, phone } = await ownNetwork(t);
+    const side = await venue.door(event, { sessionId: event.sideDoor });
     network.down = true;
     network.cut();
     await side.setOnline(false);
     await phone.sees('Offline', 'connection-badge');
-    await side.scan('ADA-0001');
-    await side.scan('BEN-0002');
+    for (const code of ['ADA-0001', 'BEN-0002']) await side.scan(code);
     await side.setOnline(true);
     await side.hasQueued(0);
     network.down = false;
@@ -140,15 +139,15 @@ describeInBrowser('an offline door knows what happened while it was online', (ve
   });
 
   it('an admission while the socket is silently dead', async (t) => {
-    const { network, phone, side } = await twoDoors(t);
+    const { event, network, phone } = await ownNetwork(t);
     network.swallowsSockets = true;
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await assertDuplicateOffline(phone);
   });
 
   it('an admission on a network that swallows the upgrade', async (t) => {
-    const { phone, side } = await twoDoors(t, { swallowsSockets: true });
-    await side.scan('ADA-0001');
+    const { event, phone } = await ownNetwork(t, { swallowsSockets: true });
+    await venue.admitAtSide(event, 'ADA-0001');
     await assertDuplicateOffline(phone);
   });
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { SWEEP } from '../support/sweep.js';
 import { handCamera, hold } from './hand.js';
 import { describeInBrowser, SMALL } from './venue.js';
 
@@ -61,18 +62,24 @@ describeInBrowser('pages and queues that move', (venue) => {
     assert.deepEqual(await checkedIn(), ['GUEST-1', A, B]);
   });
 
-  it('gives each guest of a queue a card, and a red one its time', async () => {
-    const { phone } = await atDoor();
-    const isFalse = (n) => [3, 8, 9, 15].includes(n);
-    const queue = Array.from({ length: 20 }, (_, n) => (isFalse(n) ? `FORGED-${n}` : `GUEST-${n}`));
-    await hold(phone, ...queue.map((code) => [[code], 1400]));
-    assert.deepEqual(
-      await colours(phone, 20),
-      queue.map((_, n) => (isFalse(n) ? 'red' : 'green')),
+  for (const [length, options] of [[5], [20, SWEEP]]) {
+    it(
+      `gives each guest of a queue of ${length} a card, and a red one its time`,
+      options,
+      async () => {
+        const { phone } = await atDoor();
+        const isFalse = (n) => [3, 8, 9, 15].includes(n);
+        const queue = Array.from({ length }, (_, n) => (isFalse(n) ? `FORGED-${n}` : `GUEST-${n}`));
+        await hold(phone, ...queue.map((code) => [[code], 1400]));
+        assert.deepEqual(
+          await colours(phone, length),
+          queue.map((_, n) => (isFalse(n) ? 'red' : 'green')),
+        );
+        const cards = await phone.cards();
+        assert.ok(cards[4].drawnAt - cards[3].drawnAt > 1500);
+      },
     );
-    const cards = await phone.cards();
-    assert.ok(cards[4].drawnAt - cards[3].drawnAt > 1500);
-  });
+  }
 
   it('calls a copy a duplicate after a long time in Find', async () => {
     const { phone } = await atDoor();

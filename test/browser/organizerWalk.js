@@ -1,12 +1,12 @@
 /** A school's concert, from an empty folder to its deletion, with `serve` as the only command. */
 import assert from 'node:assert/strict';
 import { DateTime } from 'luxon';
+import { DAYTIME_ZONE } from '../support/daytime.js';
 import { makeTempDir, PASSWORD, removeDir, spawnListening } from '../support/server.js';
 import { decode } from '../ticketFiles/decode.js';
 import { openPhone } from './phone.js';
 
-const ZONE = 'Europe/London';
-const start = DateTime.now().setZone(ZONE).minus({ minutes: 5 });
+const start = DateTime.now().setZone(DAYTIME_ZONE).minus({ minutes: 5 });
 const [TONIGHT, TOMORROW] = [start, start.plus({ days: 1 })].map((day) =>
   day.toFormat('cccc d LLLL', { locale: 'en' }),
 );
@@ -28,7 +28,7 @@ export async function walk(browser, look) {
   try {
     const [link] = /http\S+\/join\/\S+/.exec(server.output.stdout);
     // The app's service worker is in charge of this browser, and must leave the page alone.
-    const laptop = await openPhone(browser, server.url, { timezoneId: ZONE });
+    const laptop = await openPhone(browser, server.url, { timezoneId: DAYTIME_ZONE });
     await laptop.isInstalled();
     await laptop.page.goto(link);
     await organize(laptop.page, look, (invitation) => openPhone(browser, invitation));
@@ -72,7 +72,7 @@ async function organize(page, look, openInvitation) {
   });
   await press('Create event');
   await sees('must end after it starts', 'event-form');
-  assert.equal(await page.getByLabel('Time zone').inputValue(), ZONE);
+  assert.equal(await page.getByLabel('Time zone').inputValue(), DAYTIME_ZONE);
   await fill({ Ends: fieldTime(start.plus({ days: 1, hours: 3 })) });
   await press('Create event');
   await sees('The event is made', 'new-event');
@@ -129,7 +129,7 @@ async function organize(page, look, openInvitation) {
   await door.id('code-input').fill(amara);
   await door.id('code-input').press('Enter');
   await door.tap('party-3');
-  await door.sees('Admit', 'result-card');
+  assert.match((await door.cards(2))[1].text, /Admit/);
 
   await open('Guests');
   await sees('3 of 3 inside', 'guests');

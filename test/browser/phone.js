@@ -22,6 +22,16 @@ function noteCards() {
   }).observe(document, { childList: true, subtree: true });
 }
 
+/** Runs in the page. Keeps the service worker from storing the app until `install` is called. */
+function putInstallOff() {
+  const asked = new Promise((install) => Object.assign(window, { install }));
+  if (!isSecureContext) return;
+  const { register } = ServiceWorkerContainer.prototype;
+  ServiceWorkerContainer.prototype.register = function (...args) {
+    return asked.then(() => register.apply(this, args));
+  };
+}
+
 /** Names a fill as a person would, whatever the theme's exact values. */
 export function colourOf(fill) {
   const [red, green, blue] = fill.match(/\d+/g).map(Number);
@@ -36,18 +46,21 @@ export function colourOf(fill) {
  * One member of staff's browser, with storage of its own. The camera is refused unless permitted.
  * @param {import('playwright-core').Browser} browser
  * @param {string} url
- * @param {import('playwright-core').BrowserContextOptions & {prepare?: () => void}} [options]
- *   `prepare` runs in the page before the app.
+ * @param {import('playwright-core').BrowserContextOptions &
+ *   {prepare?: () => void, installsWhenAsked?: boolean}} [options] `prepare` runs in the page before
+ *   the app. With `installsWhenAsked`, the app is stored only for a test that calls `isInstalled`.
  */
-export async function openPhone(browser, url, { prepare, ...options } = {}) {
+export async function openPhone(browser, url, { prepare, installsWhenAsked, ...options } = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 760 },
     locale: 'en-GB',
-    timezoneId: 'America/Los_Angeles',
+    // Half an hour off any event's zone, so that a time shown in the wrong one is noticed.
+    timezoneId: 'Asia/Kolkata',
     ...options,
   });
   context.setDefaultTimeout(PATIENCE);
   await context.addInitScript(noteCards);
+  if (installsWhenAsked) await context.addInitScript(putInstallOff);
   if (prepare) await context.addInitScript(prepare);
 
   const requests = [];
@@ -102,7 +115,10 @@ export async function openPhone(browser, url, { prepare, ...options } = {}) {
       await phone.sees(online ? 'Online' : 'Offline', 'connection-badge');
     },
     /** Resolves once the app can open with no network. */
-    isInstalled: () => page.waitForFunction(() => navigator.serviceWorker.controller !== null),
+    async isInstalled() {
+      await page.evaluate(() => window.install?.());
+      await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+    },
 
     /** Every card since the page loaded, once there have been `count`. */
     async cards(count = 0) {
@@ -110,6 +126,9 @@ export async function openPhone(browser, url, { prepare, ...options } = {}) {
       const cards = await page.evaluate(() => window.cards);
       return cards.map((card) => ({ ...card, colour: colourOf(card.fill) }));
     },
+    /** Taps the card away, unless its time has already run out. */
+    closeCard: () =>
+      id('result-card').evaluateAll((cards) => cards.forEach((card) => card.click())),
     /** Types a code and gives its card. */
     async scan(code) {
       const before = (await phone.cards()).length;

@@ -74,7 +74,7 @@ describeInBrowser('what a door is told', (venue) => {
     const event = await venue.addEvent({ doors: { side: { exit: true } } });
     const phone = await venue.door(event, { sessionId: event.sideDoor });
     await phone.scan('ADA-0001');
-    await phone.tap('result-card');
+    await phone.closeCard();
     await phone.tap('last-scan');
     await phone.tap('undo');
     await phone.sees('counts as inside again', 'prompt');

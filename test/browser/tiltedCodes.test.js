@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { SWEEP } from '../support/sweep.js';
 import { handCamera, hold } from './hand.js';
 import { describeInBrowser } from './venue.js';
 
@@ -22,15 +23,19 @@ describeInBrowser('codes that the decoder cannot read as they are', (venue) => {
     return venue.door(await venue.addEvent({ tickets }), { prepare: handCamera });
   }
 
+  async function readsEach(kinds) {
+    const codes = kinds.map((code, n) => ({ ...code, text: `${code.text}-${n}` }));
+    const phone = await doorFor(codes);
+    for (const [n, code] of codes.entries()) {
+      await hold(phone, [[code]]);
+      assert.ok((await phone.cards(n + 1))[n].text.includes(`Guest ${n}.`));
+    }
+  }
+
+  it('reads one of each kind', () => readsEach(Object.values(KINDS).map((kinds) => kinds.at(-1))));
+
   for (const [name, kinds] of Object.entries(KINDS)) {
-    it(`reads ${name}`, async () => {
-      const codes = kinds.map((code, n) => ({ ...code, text: `${code.text}-${n}` }));
-      const phone = await doorFor(codes);
-      for (const [n, code] of codes.entries()) {
-        await hold(phone, [[code]]);
-        assert.ok((await phone.cards(n + 1))[n].text.includes(`Guest ${n}.`));
-      }
-    });
+    it(`reads ${name}, at many angles`, SWEEP, () => readsEach(kinds));
   }
 
   it('reads a tilted ticket beside a code that reads as it is', async () => {

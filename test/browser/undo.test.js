@@ -81,9 +81,8 @@ describeInBrowser('taking a scan back', (venue) => {
   it('leaves another door’s check-in alone, when its own green turns out the second', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event);
-    const side = await venue.door(event, { staff: event.lead, sessionId: event.sideDoor });
     await phone.setOnline(false);
-    await side.scan('ADA-0001');
+    await venue.admitAtSide(event, 'ADA-0001');
     await phone.scan('ADA-0001');
     await askToUndo(phone);
     await phone.setOnline(true);

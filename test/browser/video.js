@@ -3,6 +3,7 @@ import bwipjs from 'bwip-js';
 
 export const WIDTH = 1280;
 export const HEIGHT = 720;
+export const FULL_SIZE = { width: WIDTH, height: HEIGHT };
 const [INK, PAPER, TABLE] = [40, 215, 90];
 const MARGIN = 40;
 
@@ -30,16 +31,17 @@ function modulesOf({ format, text }) {
  * The brightness of each pixel: printed codes side by side, with a sensor's grain. A code may have a
  * `tilt` in degrees, a `scale` in pixels for each module, and be `inverted`, as on a dark screen.
  */
-export function picture(codes) {
-  const luma = Buffer.alloc(WIDTH * HEIGHT, TABLE);
+export function picture(codes, frame = FULL_SIZE) {
+  const luma = Buffer.alloc(frame.width * frame.height, TABLE);
   for (const [place, code] of codes.entries()) {
     const { tilt = 0, scale = ENCODINGS[code.format][1], inverted = false } = code;
     const modules = modulesOf(code);
     const [width, height] = [modules[0].length * scale, modules.length * scale];
-    const centre = Math.round((WIDTH * (place + 0.5)) / codes.length);
+    const centre = Math.round((frame.width * (place + 0.5)) / codes.length);
     const [sin, cos] = [Math.sin, Math.cos].map((of) => of((tilt * Math.PI) / 180));
     for (let pixel = 0; pixel < luma.length; pixel += 1) {
-      const [right, down] = [(pixel % WIDTH) - centre, Math.floor(pixel / WIDTH) - HEIGHT / 2];
+      const right = (pixel % frame.width) - centre;
+      const down = Math.floor(pixel / frame.width) - frame.height / 2;
       const x = right * cos + down * sin + width / 2;
       const y = down * cos - right * sin + height / 2;
       if (x < -MARGIN || x >= width + MARGIN || y < -MARGIN || y >= height + MARGIN) continue;

@@ -28,6 +28,27 @@ const NO_BROWSER = CHROME_PATH
   ? `CHROME_PATH names ${CHROME_PATH}, which does not exist.`
   : 'Neither Chrome nor Chromium was found. Install one, or set CHROME_PATH.';
 
+/**
+ * Chrome gives each new window a spare process and two hidden pages for its address bar, which cost
+ * half as much as the app. Naming those replaces Playwright's own list, so the rest is from there.
+ */
+const UNUSED_FEATURES = [
+  ...['SpareRendererForSitePerProcess', 'WebUIOmniboxAimPopup', 'WebUIOmniboxPopup'],
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
 /** The path of Chrome or Chromium, or null. CHROME_PATH, when set, is the only place looked. */
 function findBrowser() {
   const suffix = process.platform === 'win32' ? '.exe' : '';
@@ -52,7 +73,12 @@ export function launchBrowser({ video } = {}) {
   const executablePath = findBrowser();
   if (!executablePath) throw new Error(NO_BROWSER);
   if (!existsSync('dist/index.html')) throw new Error('The app is not built. Run npm run build.');
-  const args = ['--use-fake-device-for-media-stream', '--deny-permission-prompts'];
+  const args = [
+    // Without a video it shows no code, so more frames would only keep the decoder busy.
+    '--use-fake-device-for-media-stream=fps=5',
+    '--deny-permission-prompts',
+    `--disable-features=${UNUSED_FEATURES}`,
+  ];
   if (video) args.push(`--use-file-for-fake-video-capture=${video}`);
   return chromium.launch({ executablePath, args });
 }
