@@ -1,11 +1,12 @@
 /** Reads the check-ins that a ticketing platform made, and finds the checkpoint of each. */
 import { dayAround } from '../../rules/days.js';
+import { cached } from '../cached.js';
 import { quote } from '../wording.js';
 import { allAbout, asColumn } from './answers.js';
 import { dateReader, mentionedDates, ZONE_SPREAD } from './dates.js';
 import { textAt } from './headers.js';
 import { choice, Problem } from './problems.js';
-import { answerOf, remembering, standingOf, wordKey } from './vocabulary.js';
+import { answerOf, standingOf, wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Sheet} from './readTicketFile.js' */
@@ -120,7 +121,7 @@ export function checkInPlacer(sheet) {
       madeAt('Somewhere else, such as a wristband desk, so the tickets are unused', list, NONE),
     ]);
   };
-  const [ofList, ofHeader] = [remembering(checkpointOf(false)), remembering(checkpointOf(true))];
+  const [ofList, ofHeader] = [cached(checkpointOf(false)), cached(checkpointOf(true))];
 
   /** @param {string} list */
   function whichDay(list) {

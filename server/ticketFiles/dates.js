@@ -1,5 +1,5 @@
 import { DateTime, Info } from 'luxon';
-import { remembering } from './vocabulary.js';
+import { cached } from '../cached.js';
 
 /**
  * @typedef {object} Moment
@@ -36,7 +36,7 @@ const PARTS =
   /^(?<day>.+?)(?:(?<joint>T|,? (?:at |- )?)(?<clock>\d\d?(?:[:.h]\d[\d:.]*|(?= ?[ap]\.?m))(?: ?[ap]\.?m\.?)?)(?<zone> ?[A-Z+-].*)?)?$/i;
 const LONGEST_DATE_TEXT = 200;
 
-const parserOf = remembering((/** @type {string} */ format) =>
+const parserOf = cached((/** @type {string} */ format) =>
   DateTime.buildFormatParser(format, WALL),
 );
 
@@ -91,12 +91,12 @@ const mayBeRange = ({ joint, clock, zone }) =>
  */
 export function dateReader(timezone) {
   const zone = Info.normalizeZone(timezone);
-  const [readDays, readClock] = [remembering(daysOf), remembering(clockOf)];
-  const readOffset = remembering(offsetOf);
+  const [readDays, readClock] = [cached(daysOf), cached(clockOf)];
+  const readOffset = cached(offsetOf);
   // Asking the zone is slow, and clocks change on the half hour.
   const slotOf = (/** @type {number} */ time) => time - (time % (HOUR / 2));
-  const offsetIn = remembering((slot) => zone.offset(Number(slot)) * 60_000);
-  const namesIn = remembering((slot) =>
+  const offsetIn = cached((slot) => zone.offset(Number(slot)) * 60_000);
+  const namesIn = cached((slot) =>
     ['en-US', 'en-GB', 'en-AU'].map((locale) =>
       zone.offsetName(Number(slot), { format: 'short', locale }),
     ),

@@ -1,4 +1,5 @@
-import { answerOf, isBlank, remembering } from './vocabulary.js';
+import { cached } from '../cached.js';
+import { answerOf, isBlank } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 
@@ -20,7 +21,7 @@ const PLACE = /^(\p{Lu}{0,2}-?\d+\p{L}?|\p{Lu})$/u;
 export function noteReader(columns, cellOf) {
   if (columns.length === 0) return () => undefined;
   const inOrder = columns.toSorted((a, b) => a.index - b.index);
-  const linesOf = inOrder.map((column) => remembering(lineOf.bind(null, column)));
+  const linesOf = inOrder.map((column) => cached(lineOf.bind(null, column)));
   const wholeSeat = columns.find(({ role }) => role === 'seatName');
 
   return (row) => {

@@ -1,4 +1,5 @@
 /** Reads the columns of statuses and of check-ins, either of which may refuse a ticket. */
+import { cached } from '../cached.js';
 import { GIVEN_STATUSES } from '../domain/tickets/ticketSource.js';
 import { quote } from '../wording.js';
 import { ANY, ANY_DATE, ANY_NUMBER, asValue, keyOfWord, optionsText } from './answers.js';
@@ -6,7 +7,7 @@ import { cellReader, meaningsUnder, valueOptions } from './cellWords.js';
 import { checkInReader } from './checkIns.js';
 import { dateReader } from './dates.js';
 import { textsOf } from './headers.js';
-import { answerOf, isBlank, ONLY_ZEROS, remembering, standingOf, wordKey } from './vocabulary.js';
+import { answerOf, isBlank, ONLY_ZEROS, standingOf, wordKey } from './vocabulary.js';
 
 /** @import {Answer} from './answers.js' */
 /** @import {Column} from './headers.js' */
@@ -73,7 +74,7 @@ export function statusReaders(sheet) {
   const { rows, mapping, answers, learnt } = sheet;
   const all = [...mapping.status, ...mapping.checkedInAt].map((column) => {
     const isCheckIn = mapping.checkedInAt.includes(column);
-    const known = remembering(isCheckIn ? checkInReader(column, sheet) : statusReader(column));
+    const known = cached(isCheckIn ? checkInReader(column, sheet) : statusReader(column));
     return { column, isCheckIn, texts: textsOf(rows, column), known };
   });
   const values = answers

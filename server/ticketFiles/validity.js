@@ -1,5 +1,6 @@
 /** Reads from when and until when a ticket is valid, and the day that it is for. */
 import { dayAround } from '../../rules/days.js';
+import { cached } from '../cached.js';
 import { daysOf } from '../domain/tickets/days.js';
 import { dayOfDate } from '../domain/times.js';
 import { listSome, quote } from '../wording.js';
@@ -8,7 +9,7 @@ import { cellReader, meaningsUnder } from './cellWords.js';
 import { dateReader, isDuring } from './dates.js';
 import { textAt, textsOf } from './headers.js';
 import { choice, Problem } from './problems.js';
-import { isBlank, remembering, wordKey } from './vocabulary.js';
+import { isBlank, wordKey } from './vocabulary.js';
 
 /** @import {Column, Row} from './headers.js' */
 /** @import {Moment} from './dates.js' */
@@ -39,7 +40,7 @@ function narrowest(pick, times) {
 export function validityReader(sheet) {
   const { event, mapping, problems } = sheet;
   const [ofDate, around] = [dayOfDate, dayAround].map((find) =>
-    remembering((/** @type {number} */ at) => find(at, event.timezone)),
+    cached((/** @type {number} */ at) => find(at, event.timezone)),
   );
   /** @type {DayOf} */
   function dayOf({ at, dayStart }) {

@@ -25,15 +25,6 @@ export function wordKey(text) {
 export const vocabulary = (table) =>
   new Map(table.flatMap(([is, words]) => words.split(',').map((word) => [wordKey(word), is])));
 
-/**
- * A column repeats its texts, so each is read only once.
- * @type {<Key, T>(read: (key: Key) => T) => (key: Key) => T}
- */
-export function remembering(read) {
-  const known = new Map();
-  return (key) => (known.has(key) ? known : known.set(key, read(key))).get(key);
-}
-
 /** @type {Map<string, Standing>} */
 const STANDING_BY_WORD = vocabulary([
   ['valid', 'valid, active, paid, confirmed, complete, completed, attending, going, registered'],
