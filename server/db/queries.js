@@ -14,7 +14,12 @@ import { cached } from '../cached.js';
  */
 
 /** @type {Record<string, string | undefined>} The columns of fields that are not named after them. */
-const COLUMNS = { order: 'order_number', exit: 'is_exit', mayShowGuestName: 'may_name' };
+const COLUMNS = {
+  order: 'order_number',
+  exit: 'is_exit',
+  mayShowGuestName: 'may_name',
+  imported: 'said',
+};
 
 /** @param {string} name */
 export const camelCase = (name) =>

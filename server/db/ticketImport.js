@@ -3,8 +3,8 @@ import { findTickets } from './tickets.js';
 
 /** @import {Queries} from './queries.js' */
 /** @typedef {'file' | 'platform'} Source */
-/** @typedef {import('./tickets.js').Ticket & {said: Partial<Record<Source, string>>}} SourcedTicket */
-/** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status' | 'replacedBy'> & {said: string | null}} FileWord */
+/** @typedef {import('./tickets.js').Ticket & {imported: Partial<Record<Source, string>>}} SourcedTicket */
+/** @typedef {Pick<SourcedTicket, 'id' | 'code' | 'status' | 'replacedBy'> & {imported: string | null}} LastImport */
 
 /**
  * @typedef {{eventId: string, headersHash: string, list: string, answers: string,
@@ -23,9 +23,11 @@ const PAGE_SIZE = 2000;
  */
 export async function findSourcedTickets(db, eventId, codes) {
   const tickets = await findTickets(db, eventId, codes);
-  const byId = new Map(tickets.map((ticket) => [ticket.id, Object.assign(ticket, { said: {} })]));
-  for (const { ticketId, source, said } of await listSourceWords(db, [...byId.keys()])) {
-    Object.assign(byId.get(ticketId)?.said ?? {}, { [source]: said });
+  const byId = new Map(
+    tickets.map((ticket) => [ticket.id, Object.assign(ticket, { imported: {} })]),
+  );
+  for (const { ticketId, source, imported } of await listImportedValues(db, [...byId.keys()])) {
+    Object.assign(byId.get(ticketId)?.imported ?? {}, { [source]: imported });
   }
   return [...byId.values()];
 }
@@ -33,35 +35,35 @@ export async function findSourcedTickets(db, eventId, codes) {
 /**
  * @param {Queries} db
  * @param {string[]} ticketIds
- * @returns {Promise<{ticketId: string, source: Source, said: string}[]>}
+ * @returns {Promise<{ticketId: string, source: Source, imported: string}[]>}
  */
-export async function listSourceWords(db, ticketIds) {
+export async function listImportedValues(db, ticketIds) {
   const slices = await inSlices(ticketIds, (ids) =>
     db.all(`SELECT * FROM ticket_sources WHERE ticket_id IN (${marks(ids.length)})`, ...ids),
   );
   return slices.flat();
 }
 
-/** @type {(tx: Queries, words: {ticketId: string, source: Source, said: string}[]) => Promise<number>} */
-export const saveSourceWords = inserter(
+/** @type {(tx: Queries, values: {ticketId: string, source: Source, imported: string}[]) => Promise<number>} */
+export const saveImportedValues = inserter(
   'ticket_sources',
-  ['ticketId', 'source', 'said'],
-  replacing('ticket_id, source', ['said']),
+  ['ticketId', 'source', 'imported'],
+  replacing('ticket_id, source', ['imported']),
 );
 
 /**
  * @param {Queries} tx
  * @param {string} ticketId
  */
-export const removeSourceWords = (tx, ticketId) =>
+export const removeImportedValues = (tx, ticketId) =>
   tx.run('DELETE FROM ticket_sources WHERE ticket_id = ?', ticketId);
 
 /**
  * @param {Queries} db
  * @param {string} eventId
- * @returns {AsyncGenerator<FileWord[]>}
+ * @returns {AsyncGenerator<LastImport[]>}
  */
-export async function* fileWordPages(db, eventId) {
+export async function* lastImportPages(db, eventId) {
   const sql = `SELECT t.id, t.code, t.status, t.replaced_by, w.said FROM tickets t
     LEFT JOIN ticket_sources w ON w.ticket_id = t.id AND w.source = 'file'
     WHERE t.event_id = ? AND t.code > ? ORDER BY t.code LIMIT ${PAGE_SIZE}`;

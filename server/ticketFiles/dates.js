@@ -36,9 +36,7 @@ const PARTS =
   /^(?<day>.+?)(?:(?<joint>T|,? (?:at |- )?)(?<clock>\d\d?(?:[:.h]\d[\d:.]*|(?= ?[ap]\.?m))(?: ?[ap]\.?m\.?)?)(?<zone> ?[A-Z+-].*)?)?$/i;
 const LONGEST_DATE_TEXT = 200;
 
-const parserOf = cached((/** @type {string} */ format) =>
-  DateTime.buildFormatParser(format, WALL),
-);
+const parserOf = cached((/** @type {string} */ format) => DateTime.buildFormatParser(format, WALL));
 
 /** @type {(text: string, formats: string[]) => DateTime | undefined} */
 function parseWhole(text, formats) {

@@ -143,7 +143,7 @@ function dayReader(sheet, dayOf) {
   const days = new Set(during.map(({ dayStart }) => dayStart)).size;
   // A platform writes a festival's first day on every ticket. A guest who names a day means it.
   const isWholeEvent = days === 1 && !(sheet.isGuestList && daysOf(event).length > 1);
-  const readWord = column.named ? dayWordReader(column, sheet) : undefined;
+  const readDayWord = column.named ? dayWordReader(column, sheet) : undefined;
 
   if (!column.named && starts.moments.length > 0 && !isWholeEvent) {
     const { header } = column;
@@ -155,7 +155,7 @@ function dayReader(sheet, dayOf) {
   }
 
   return (row) => {
-    const word = readWord ? readWord(row) : 'date';
+    const word = readDayWord ? readDayWord(row) : 'date';
     if (word !== 'date') return word ?? {};
     const start = starts.momentOf(row);
     if (!start || (isWholeEvent && isDuring(start, event))) return {};

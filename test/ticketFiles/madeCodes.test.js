@@ -10,7 +10,7 @@ const MAKE = '--make-codes';
 const wordsOf = async ({ eventId }) => {
   const sql =
     'SELECT said FROM ticket_sources JOIN tickets t ON t.id = ticket_id WHERE event_id = ?';
-  return (await db.all(sql, eventId)).map(({ said }) => said);
+  return (await db.all(sql, eventId)).map(({ imported }) => imported);
 };
 
 describe('a made code', { concurrency: 3 }, () => {

@@ -12,7 +12,7 @@ import { findLinkedEvent } from '../../db/platforms.js';
 import { findSourcedTickets } from '../../db/ticketImport.js';
 import { findTickets } from '../../db/tickets.js';
 import { plainText } from '../text.js';
-import { eraseSourceWords } from '../tickets/importMemory.js';
+import { eraseImportedValues } from '../tickets/importMemory.js';
 import { requireTicket, writeTickets } from '../tickets/tickets.js';
 import { notifyDoors } from '../timeline/setUpChanges.js';
 import { timelineOf } from '../timeline/versions.js';
@@ -59,7 +59,7 @@ async function eraseInEvent(db, { eventId, code }, now) {
       },
     }));
     await writeTickets(tx, eventId, changes, now);
-    await eraseSourceWords(
+    await eraseImportedValues(
       tx,
       eventId,
       changes.map(({ after }) => after),

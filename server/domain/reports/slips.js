@@ -9,8 +9,8 @@ import { compareNames, inPages, sortGently } from './sorting.js';
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Event} from '../../db/events.js' */
 
-/** About 50 ms of work, after which doors are answered. */
-const SLIPS_A_STEP = 500;
+/** At most about 50 ms of work, with the longest codes. Then doors are answered. */
+const SLIPS_A_STEP = 150;
 
 export { countPrintable as countSlips };
 

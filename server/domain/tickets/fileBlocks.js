@@ -9,7 +9,7 @@ import { publicStatus } from '../../../rules/verdict.js';
 /**
  * What each list last said against a ticket, oldest first. One that does not hold was overruled,
  * or only repeated another's.
- * @typedef {[list: string, said: TicketStatus | 'absent', holds: boolean][]} Blocks
+ * @typedef {[list: string, reason: TicketStatus | 'absent', holds: boolean][]} Blocks
  */
 
 export const OWN_EXPORT = 'export';
@@ -18,8 +18,8 @@ const NO_FILE = '*';
 /** Has the blocks that were stored before lists were told apart. */
 const ANY_LIST = '';
 
-/** @param {TicketStatus | 'absent'} said */
-const statusOf = (said) => (said === 'absent' ? 'void' : said);
+/** @param {TicketStatus | 'absent'} reason */
+const statusOf = (reason) => (reason === 'absent' ? 'void' : reason);
 /**
  * Earlier versions read an unpaid ticket as void, so that this change is no news.
  * @type {(before: unknown, now: unknown) => boolean}
@@ -29,26 +29,26 @@ export const isFiner = (before, now) => before === 'void' && now === 'unpaid';
 export const topOf = (blocks) => blocks.findLast(([, , holds]) => holds)?.[1];
 
 /**
- * @param {{status?: TicketStatus | 'absent', blocks?: Blocks}} word
+ * @param {{status?: TicketStatus | 'absent', blocks?: Blocks}} values
  * @returns {Blocks}
  */
 export const blocksOf = ({ status, blocks }) =>
   blocks ?? (status && status !== 'valid' ? [[ANY_LIST, status, true]] : []);
 
 /**
- * The block that files alone have made, which a platform's newer word may lift.
+ * The block that files alone have made, which a platform may lift.
  * @param {Blocks} blocks
  */
 export const filesOwnBlock = (blocks) =>
   blocks.some(([list]) => list === NO_FILE) ? undefined : topOf(blocks);
 
 /** @param {Blocks} blocks */
-export const wasMissing = (blocks) => blocks.some(([, said]) => said === 'absent');
+export const wasMissing = (blocks) => blocks.some(([, reason]) => reason === 'absent');
 
 /**
  * @param {TicketStatus | undefined} current Undefined for a new ticket.
  * @param {Blocks} blocks
- * @param {import('./ticketNews.js').SourceTicket} said
+ * @param {import('./ticketNews.js').SourceTicket} given
  * @param {string | undefined} origin The list that first had the ticket.
  * @returns {{status: TicketStatus, blocks: Blocks}}
  */
@@ -60,8 +60,8 @@ export function afterFile(current, blocks, { status, isCleared, list = ANY_LIST 
 
   if (status && status !== 'valid') {
     const same = blocks.find(
-      ([by, said]) =>
-        (said === status || isFiner(said, status)) && (by === list || by === ANY_LIST),
+      ([by, reason]) =>
+        (reason === status || isFiner(reason, status)) && (by === list || by === ANY_LIST),
     );
     if (same?.[1] === status) return unchanged;
     if (same) {
@@ -72,7 +72,7 @@ export function afterFile(current, blocks, { status, isCleared, list = ANY_LIST 
     /** @type {Blocks} */
     const others = blocks
       .filter(([by]) => by !== list && (isFilesDoing || by !== NO_FILE))
-      .map(([by, said, holds]) => [by, said, holds && isFilesDoing]);
+      .map(([by, reason, holds]) => [by, reason, holds && isFilesDoing]);
     const isEcho =
       status === 'absent'
         ? before !== 'valid'
@@ -87,10 +87,10 @@ export function afterFile(current, blocks, { status, isCleared, list = ANY_LIST 
     return { status: statusOf(status), blocks: [...others, [list, status, true]] };
   }
 
-  const isTakenBack = (/** @type {Blocks[0]} */ [by, said]) => {
-    if (by === list) return said === 'absent' || status === 'valid' || Boolean(isCleared);
+  const isTakenBack = (/** @type {Blocks[0]} */ [by, reason]) => {
+    if (by === list) return reason === 'absent' || status === 'valid' || Boolean(isCleared);
     if (status !== 'valid' || list === OWN_EXPORT) return false;
-    return by === ANY_LIST || (said === 'absent' && list === origin);
+    return by === ANY_LIST || (reason === 'absent' && list === origin);
   };
   if (!blocks.some(isTakenBack)) return unchanged;
   const left = blocks.filter((block) => !isTakenBack(block));

@@ -1,13 +1,13 @@
 /** What an organizer does with one guest, from the command or the page. */
 import { partyAt } from '../../../rules/verdict.js';
-import { findSourcedTickets, removeSourceWords } from '../../db/ticketImport.js';
+import { findSourcedTickets, removeImportedValues } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
 import { listSome } from '../../wording.js';
 import { countingTime, parseValidFrom, parseValidUntil } from '../times.js';
 import { dayOfTicket, daysOf } from './days.js';
 import { searchCodes } from './guestSearch.js';
 import { newCode } from './madeCodes.js';
-import { notesOf } from './sourceWords.js';
+import { notesOf } from './importedValues.js';
 import { addTickets, requireTicket, setTicket } from './tickets.js';
 import { checkTicket, handOver, requireWellFormed } from './ticketSource.js';
 
@@ -50,11 +50,11 @@ async function guestsOf(db, event, codes, now) {
   const tickets = await findSourcedTickets(db, event.id, codes);
   return tickets
     .sort((a, b) => codes.indexOf(a.code) - codes.indexOf(b.code))
-    .map(({ said, ...ticket }) => {
+    .map(({ imported, ...ticket }) => {
       const { came, inside } = presenceOf(ticket, event, at);
       const isLimited = ticket.validFrom !== null || ticket.validUntil !== null;
       const day = isLimited ? (dayOfTicket(ticket, days)?.date ?? null) : '';
-      return { ...ticket, ...notesOf(ticket.note, Object.values(said)), came, inside, day };
+      return { ...ticket, ...notesOf(ticket.note, Object.values(imported)), came, inside, day };
     });
 }
 
@@ -150,14 +150,14 @@ export async function reissueTicket(db, { id: eventId }, oldCode, now) {
       const by = old.replacedBy ? `, by ${old.replacedBy}` : '';
       throw new Refusal('conflict', `This ticket has been replaced already${by}.`);
     }
-    if (old.said.platform) {
+    if (old.imported.platform) {
       throw new Refusal(
         'conflict',
         'This ticket comes from a ticketing platform. Reissue it there.',
       );
     }
     await handOver(tx, eventId, { old, code, left: { replacedBy: code } }, now);
-    await removeSourceWords(tx, old.id);
+    await removeImportedValues(tx, old.id);
   });
   return code;
 }

@@ -12,7 +12,7 @@ import {
   OTHER_EVENT,
 } from '../../ticketFiles/answers.js';
 import { erasedGuest } from './madeCodes.js';
-import { nextWord, readWord } from './sourceWords.js';
+import { mergeValues, lastImportedValues } from './importedValues.js';
 import { erasedFields } from './tickets.js';
 
 /** @import {Queries} from '../../db/queries.js' */
@@ -106,17 +106,17 @@ export async function copyImportAnswers(tx, fromEventId, toEventId) {
  * @param {string} eventId
  * @param {import('./tickets.js').TicketValues[]} tickets
  */
-export async function eraseSourceWords(tx, eventId, tickets) {
+export async function eraseImportedValues(tx, eventId, tickets) {
   await table.addHashKey(tx, eventId, newKey());
   const hash = await keyedHash(tx, eventId);
   const byId = new Map(tickets.map((ticket) => [ticket.id, ticket]));
-  const words = await table.listSourceWords(tx, [...byId.keys()]);
-  for (const word of words) {
-    const [ticket, last] = [byId.get(word.ticketId), readWord(word.said)];
+  const rows = await table.listImportedValues(tx, [...byId.keys()]);
+  for (const row of rows) {
+    const [ticket, last] = [byId.get(row.ticketId), lastImportedValues(row.imported)];
     const guest = ticket?.erased ? erasedGuest(last, hash) : undefined;
-    word.said = JSON.stringify(nextWord({ ...erasedFields(ticket), guest }, last));
+    row.imported = JSON.stringify(mergeValues({ ...erasedFields(ticket), guest }, last));
   }
-  await table.saveSourceWords(tx, words);
+  await table.saveImportedValues(tx, rows);
 }
 
 /**

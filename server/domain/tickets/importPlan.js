@@ -1,14 +1,14 @@
 /** Works out what a file would change in an event, and writes nothing. */
-import { fileWordPages, findSourcedTickets } from '../../db/ticketImport.js';
+import { lastImportPages, findSourcedTickets } from '../../db/ticketImport.js';
 import { Refusal } from '../../refusal.js';
 import { settingOf } from '../../ticketFiles/answers.js';
 import { blocksOf, OWN_EXPORT, wasMissing } from './fileBlocks.js';
 import { giveCodes, isMadeCode } from './madeCodes.js';
-import { readWord } from './sourceWords.js';
+import { lastImportedValues } from './importedValues.js';
 import { isRepeated, newsOf, staysRefused } from './ticketNews.js';
 import { isSameSlip } from './tickets.js';
 
-/** @import {FileWord} from '../../db/ticketImport.js' */
+/** @import {LastImport} from '../../db/ticketImport.js' */
 /** @import {SourceTicket} from './ticketNews.js' */
 /** @typedef {Pick<SourceTicket, 'holderName' | 'ticketType' | 'status' | 'partySize' | 'note' | 'validFrom' | 'validUntil' | 'checkedInAt'>} Shown */
 /** @typedef {{code: string, is: Shown, was?: Shown}} Affected A guest whom the report names. */
@@ -20,7 +20,7 @@ const MASS_VOID_TICKETS = 20;
 
 /**
  * A list that still has a lost ticket's code speaks of the one that replaced it.
- * @type {(tickets: SourceTicket[], stored: Map<string, FileWord>) => Set<string>} The codes put in.
+ * @type {(tickets: SourceTicket[], stored: Map<string, LastImport>) => Set<string>} The codes put in.
  */
 function followReissues(tickets, stored) {
   const replaced = tickets.filter((t) => t.list !== OWN_EXPORT && stored.get(t.code)?.replacedBy);
@@ -39,13 +39,13 @@ function followReissues(tickets, stored) {
  * @param {import('../../ticketFiles/readTicketFile.js').TicketList} list Its empty codes are filled in.
  */
 export async function planImport(db, { tickets, known, event, now, memory, answers, rowMemory }) {
-  /** @type {Map<string, FileWord>} */
+  /** @type {Map<string, LastImport>} */
   const unlisted = new Map();
-  for await (const page of fileWordPages(db, event.id)) {
+  for await (const page of lastImportPages(db, event.id)) {
     for (const ticket of page) unlisted.set(ticket.code, ticket);
   }
   const total = unlisted.size;
-  const isFirst = ![...unlisted.values()].some(({ said }) => said);
+  const isFirst = ![...unlisted.values()].some(({ imported }) => imported);
   const ifMissing = settingOf(answers, 'missing');
   const { row } = tickets.find(({ code, guest }) => code && guest && !unlisted.has(code)) ?? {};
   if (row) throw new Refusal('invalid', `Row ${row} is given a code that the event does not have.`);
@@ -105,8 +105,11 @@ export async function planImport(db, { tickets, known, event, now, memory, answe
   const status = /** @type {Shown['status']} */ (ifMissing === 'void' ? 'void' : 'valid');
   // A ticket that no file has listed, or that was made valid after it went missing, is left alone.
   const missing = [...unlisted.values()]
-    .filter((t) => t.status === 'valid' && t.said && !wasMissing(blocksOf(readWord(t.said))))
-    .map(({ code, said }) => ({ code, is: { ...readWord(said), status } }));
+    .filter(
+      (t) =>
+        t.status === 'valid' && t.imported && !wasMissing(blocksOf(lastImportedValues(t.imported))),
+    )
+    .map(({ code, imported }) => ({ code, is: { ...lastImportedValues(imported), status } }));
   const [gone, kept] = status === 'void' ? [missing, []] : [[], missing];
   /** @type {SourceTicket[]} */
   const absent = gone.map(({ code }) => ({ code, status: 'absent', list: known.list }));

@@ -1,10 +1,10 @@
 /** Keeps each made code with its guest from one import to the next, and asks where it cannot tell. */
 import { randomInt } from 'node:crypto';
 import { blocksOf, wasMissing } from './fileBlocks.js';
-import { readWord } from './sourceWords.js';
+import { lastImportedValues } from './importedValues.js';
 
 /** @import {SourceTicket} from './ticketNews.js' */
-/** @import {FileWord} from '../../db/ticketImport.js' */
+/** @import {LastImport} from '../../db/ticketImport.js' */
 /** @import {KeyedHash} from './importMemory.js' */
 
 /**
@@ -31,7 +31,7 @@ const nameOf = ({ holderName }) =>
   (holderName ?? '').normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
 
 /**
- * A word's `guest` is "address.row", and ".name" after that once the guest is erased. Format 2 had
+ * A stored `guest` is "address.row", and ".name" after that once the guest is erased. Format 2 had
  * only the address, hashed with no key, and the keyed hash is taken of that hash.
  * @type {(guest: string, hash: KeyedHash) => {address: string, row: string, name: string}}
  */
@@ -41,11 +41,11 @@ function hashesOf(guest, hash) {
   return { address, row, name };
 }
 
-/** @type {(word: import('./sourceWords.js').Word, hash: KeyedHash) => string | undefined} */
-export function erasedGuest(word, hash) {
-  if (word.guest === undefined) return undefined;
-  const { address, row, name } = hashesOf(word.guest, hash);
-  return [address, row, name || hash(nameOf(word))].join('.');
+/** @type {(values: import('./importedValues.js').ImportedValues, hash: KeyedHash) => string | undefined} */
+export function erasedGuest(values, hash) {
+  if (values.guest === undefined) return undefined;
+  const { address, row, name } = hashesOf(values.guest, hash);
+  return [address, row, name || hash(nameOf(values))].join('.');
 }
 
 /**
@@ -102,16 +102,16 @@ function faintSigns({ name }) {
 
 /**
  * The event's guests who have a made code that the file does not give.
- * @type {(stored: Map<string, FileWord>, taken: Set<string>, hash: KeyedHash) => Stored[]}
+ * @type {(stored: Map<string, LastImport>, taken: Set<string>, hash: KeyedHash) => Stored[]}
  */
 function storedGuests(stored, taken, hash) {
-  const guests = [...stored.values()].flatMap(({ code, id, said }) => {
-    const word = readWord(said);
-    if (word.guest === undefined || taken.has(code)) return [];
-    const hashes = hashesOf(word.guest, hash);
-    const label = [word.holderName, word.ticketType, word.note].filter(Boolean).join(', ');
-    const isGone = wasMissing(blocksOf(word));
-    return { ...guestOf(word, hashes), code, id, label, erasedName: hashes.name, isGone };
+  const guests = [...stored.values()].flatMap(({ code, id, imported }) => {
+    const values = lastImportedValues(imported);
+    if (values.guest === undefined || taken.has(code)) return [];
+    const hashes = hashesOf(values.guest, hash);
+    const label = [values.holderName, values.ticketType, values.note].filter(Boolean).join(', ');
+    const isGone = wasMissing(blocksOf(values));
+    return { ...guestOf(values, hashes), code, id, label, erasedName: hashes.name, isGone };
   });
   // Ids count up, so namesakes who are otherwise alike keep their order.
   return guests.sort((a, b) => (a.id < b.id ? -1 : 1));
@@ -120,7 +120,7 @@ function storedGuests(stored, taken, hash) {
 /**
  * Fills in each empty code: with the one that was made for that guest before, else a new one.
  * @param {SourceTicket[]} tickets
- * @param {Map<string, FileWord>} stored By code.
+ * @param {Map<string, LastImport>} stored By code.
  * @param {{hash: KeyedHash, mayBePart?: boolean}} options
  * @returns {{made: Set<string>, doubts: Doubt[]}} A doubt is a new guest who may be a stored one.
  */
@@ -129,7 +129,10 @@ export function giveCodes(tickets, stored, { hash, mayBePart }) {
     .filter(({ code }) => !code)
     .map((ticket) => ({ ...guestOf(ticket, hashesOf(ticket.guest ?? '', hash)), ticket }));
   for (const ticket of tickets.filter(({ code, guest }) => code && guest)) {
-    const { name } = hashesOf(readWord(stored.get(ticket.code)?.said).guest ?? '', hash);
+    const { name } = hashesOf(
+      lastImportedValues(stored.get(ticket.code)?.imported).guest ?? '',
+      hash,
+    );
     if (name) ticket.guest += `.${hash(nameOf(ticket))}`;
   }
   if (all.length === 0) return { made: new Set(), doubts: [] };

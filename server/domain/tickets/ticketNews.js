@@ -1,8 +1,15 @@
-/** What is new in a source's word on a ticket. Only that is applied, so repeating it undoes nothing. */
+/** What is new in the values that a source gives a ticket. Only that is applied, so a repeat undoes nothing. */
 import { NOTE_MAX_LENGTH } from '../../../rules/limits.js';
 import { afterFile, blocksOf, filesOwnBlock, isFiner, OWN_EXPORT, topOf } from './fileBlocks.js';
 import { lackingEntries } from './fileCheckIns.js';
-import { checkInsText, DETAILS, joinNotes, nextWord, notesOf, readWord } from './sourceWords.js';
+import {
+  checkInsText,
+  DETAILS,
+  joinNotes,
+  mergeValues,
+  notesOf,
+  lastImportedValues,
+} from './importedValues.js';
 import { BLANK_ROW, BLANK_TICKET, erasedFields } from './tickets.js';
 
 /** @import {TicketStatus} from '../../../rules/verdict.js' */
@@ -33,14 +40,14 @@ import { BLANK_ROW, BLANK_TICKET, erasedFields } from './tickets.js';
  * @property {import('./fileCheckIns.js').CheckIn[]} [checkIns] Any others.
  * @property {import('./ticketSource.js').SourceEntry[]} [entries] A platform's own, by their ids.
  * @property {string} [guest] Tells the guests of one name apart, for a code that the import made.
- * @property {'surely' | 'unlessKnown'} [isNew] The organizer's word on a guest who has no code.
+ * @property {'surely' | 'unlessKnown'} [isNew] The organizer's answer about a guest who has no code.
  * @property {number} [row] Its number in the file.
  */
 
 /**
  * @typedef {object} News
  * @property {typeof BLANK_TICKET} values The ticket from now on.
- * @property {string} word What its source has now said of it, to be stored.
+ * @property {string} imported The values that its source has now given it, as they are stored.
  * @property {boolean} isChanged Doors must hear of it.
  * @property {boolean} isWritten It is changed, or the memory of its source is.
  * @property {boolean} isStillRefused The source does not refuse it, yet it is not valid.
@@ -48,19 +55,19 @@ import { BLANK_ROW, BLANK_TICKET, erasedFields } from './tickets.js';
  */
 
 /**
- * A ticket's status once a file has spoken, and the word that keeps who blocks it.
+ * A ticket's status after a file's import, and the values to store, which keep who blocks it.
  * @param {TicketStatus | undefined} current
- * @param {import('./sourceWords.js').Word | undefined} stored
- * @param {SourceTicket} said
+ * @param {import('./importedValues.js').ImportedValues | undefined} stored
+ * @param {SourceTicket} given
  */
-function mergeFileStatus(current, stored, said) {
+function mergeFileStatus(current, stored, given) {
   const last = stored ?? {};
-  const origin = stored ? last.origin : said.list;
-  const { status, blocks } = afterFile(current, blocksOf(last), said, origin);
+  const origin = stored ? last.origin : given.list;
+  const { status, blocks } = afterFile(current, blocksOf(last), given, origin);
   const own = topOf(blocks) ?? 'valid';
   return {
     status,
-    word: nextWord(said, last, {
+    imported: mergeValues(given, last, {
       origin,
       status: own,
       blocks: blocks.length ? blocks : undefined,
@@ -69,71 +76,75 @@ function mergeFileStatus(current, stored, said) {
 }
 
 /**
- * A platform's refund, block or void always applies. Its "valid" lifts its own or a file's, as its
- * word is newer than any file, but never the organizer's.
+ * A platform's refund, block or void always applies. Its "valid" lifts its own or a file's, as it
+ * is newer than any file, but never the organizer's.
  * @param {SourcedTicket | undefined} stored
- * @param {SourceTicket} said
+ * @param {SourceTicket} given
  */
-function mergePlatformStatus(stored, said) {
-  const last = readWord(stored?.said.platform);
+function mergePlatformStatus(stored, given) {
+  const last = lastImportedValues(stored?.imported.platform);
   const current = stored?.status ?? 'valid';
-  const told = said.status ?? (stored ? last.status : 'valid');
-  const word = nextWord(said, last, { status: told });
-  if (!told || told === last.status) return { status: current, word };
-  if (isFiner(last.status, told)) return { status: current === 'void' ? 'unpaid' : current, word };
-  if (told === 'absent') return { status: current === 'valid' ? 'void' : current, word };
-  if (told !== 'valid') return { status: told, word };
-  const liftable = [last.status, filesOwnBlock(blocksOf(readWord(stored?.said.file)))];
+  const told = given.status ?? (stored ? last.status : 'valid');
+  const imported = mergeValues(given, last, { status: told });
+  if (!told || told === last.status) return { status: current, imported };
+  if (isFiner(last.status, told))
+    return { status: current === 'void' ? 'unpaid' : current, imported };
+  if (told === 'absent') return { status: current === 'valid' ? 'void' : current, imported };
+  if (told !== 'valid') return { status: told, imported };
+  const liftable = [
+    last.status,
+    filesOwnBlock(blocksOf(lastImportedValues(stored?.imported.file))),
+  ];
   const isOwn = liftable.some((status) => (status === 'absent' ? 'void' : status) === current);
-  return { status: isOwn ? 'valid' : current, word };
+  return { status: isOwn ? 'valid' : current, imported };
 }
 
 /**
  * Whether a file says of a ticket only what files last did, so that it has no news.
- * @param {import('../../db/ticketImport.js').FileWord} stored
- * @param {SourceTicket} said
+ * @param {import('../../db/ticketImport.js').LastImport} stored
+ * @param {SourceTicket} given
  */
-export function isRepeated(stored, said) {
-  if (!stored.said) return false;
-  const last = readWord(stored.said);
-  const { word } = mergeFileStatus(stored.status, last, said);
-  for (const key in word) if (Object(word)[key] !== Object(last)[key]) return false;
+export function isRepeated(stored, given) {
+  if (!stored.imported) return false;
+  const last = lastImportedValues(stored.imported);
+  const { imported } = mergeFileStatus(stored.status, last, given);
+  for (const key in imported) if (Object(imported)[key] !== Object(last)[key]) return false;
   return true;
 }
 
 /**
  * @param {TicketStatus} status
- * @param {SourceTicket} said
+ * @param {SourceTicket} given
  */
-export const staysRefused = (status, said) =>
-  status !== 'valid' && (said.status ?? 'valid') === 'valid';
+export const staysRefused = (status, given) =>
+  status !== 'valid' && (given.status ?? 'valid') === 'valid';
 
 /**
  * @param {SourcedTicket | undefined} stored
- * @param {SourceTicket} given
+ * @param {SourceTicket} input
  * @param {Source} source
  * @param {number} now
  * @returns {News}
  */
-export function newsOf(stored, given, source, now) {
+export function newsOf(stored, input, source, now) {
   const blanks = erasedFields(stored);
   // The program's own export has the organizer's lines too, which must not become a file's.
-  const isEcho = given.list === OWN_EXPORT && given.note === stored?.note;
-  const said =
-    blanks || isEcho ? { ...given, ...(isEcho && { note: undefined }), ...blanks } : given;
+  const isEcho = input.list === OWN_EXPORT && input.note === stored?.note;
+  const given =
+    blanks || isEcho ? { ...input, ...(isEcho && { note: undefined }), ...blanks } : input;
   const before = stored ?? BLANK_ROW;
-  const last = readWord(stored?.said[source]);
+  const last = lastImportedValues(stored?.imported[source]);
   const isFile = source === 'file';
-  const { status, word: next } = isFile
-    ? mergeFileStatus(stored?.status, stored?.said.file ? last : undefined, said)
-    : mergePlatformStatus(stored, said);
-  const word = JSON.stringify(next);
+  const { status, imported: next } = isFile
+    ? mergeFileStatus(stored?.status, stored?.imported.file ? last : undefined, given)
+    : mergePlatformStatus(stored, given);
+  const imported = JSON.stringify(next);
 
-  const { platformFacts = before.platformFacts } = said;
+  const { platformFacts = before.platformFacts } = given;
   const values = Object.assign(
     { ...before },
     { status, platformFacts },
-    said.ref ? { ref: said.ref, formerRef: null } : {},
+    given.ref ? { ref: given.ref, formerRef: null } : {},
   );
   let isChanged =
     !stored ||
@@ -141,10 +152,10 @@ export function newsOf(stored, given, source, now) {
     values.ref !== before.ref ||
     platformFacts !== before.platformFacts;
   for (const field of DETAILS) {
-    let value = said[field];
+    let value = given[field];
     if (value === undefined || (isFile && value === (last[field] ?? BLANK_TICKET[field]))) continue;
     if (field === 'note' && before.note) {
-      const { ownNote } = notesOf(before.note, [stored?.said[source]]);
+      const { ownNote } = notesOf(before.note, [stored?.imported[source]]);
       if (ownNote) value = joinNotes(String(value), ownNote).slice(0, NOTE_MAX_LENGTH);
     }
     if (value === before[field]) continue;
@@ -152,19 +163,19 @@ export function newsOf(stored, given, source, now) {
     isChanged = true;
   }
 
-  const { checkedInAt: at } = said;
+  const { checkedInAt: at } = given;
   const checkIns = [
     ...(at === undefined || at === last.checkedInAt ? [] : [{ checkpoint: '', at }]),
-    ...(said.checkIns && checkInsText(said) !== last.checkIns ? said.checkIns : []),
+    ...(given.checkIns && checkInsText(given) !== last.checkIns ? given.checkIns : []),
   ];
   const entries = lackingEntries(stored?.entries ?? [], checkIns, values.partySize, now);
   isChanged ||= entries.length > 0;
   return {
     values,
-    word,
+    imported,
     isChanged,
-    isWritten: isChanged || word !== stored?.said[source],
-    isStillRefused: staysRefused(values.status, said),
+    isWritten: isChanged || imported !== stored?.imported[source],
+    isStillRefused: staysRefused(values.status, given),
     entries,
   };
 }

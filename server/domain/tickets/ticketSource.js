@@ -3,7 +3,7 @@ import { LABEL_MAX_LENGTH, NOTE_MAX_LENGTH, PARTY_LIMIT } from '../../../rules/l
 import { CODE_RULE, namesOtherEvent, parseCode } from '../../../rules/ticketCode.js';
 import { TICKET_STATUSES } from '../../../rules/verdict.js';
 import { moveEntries } from '../../db/entries.js';
-import { findSourcedTickets, saveSourceWords } from '../../db/ticketImport.js';
+import { findSourcedTickets, saveImportedValues } from '../../db/ticketImport.js';
 import { findTickets, newTicketId } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
 import { spellCheckpoint } from '../ledger/checkpoints.js';
@@ -134,18 +134,18 @@ async function applySlice(tx, eventId, tickets, source, now) {
 
   /** @type {Parameters<typeof writeTickets>[2]} */
   const changes = [];
-  /** @type {Parameters<typeof saveSourceWords>[1]} */
-  const words = [];
+  /** @type {Parameters<typeof saveImportedValues>[1]} */
+  const toStore = [];
   /** @type {Parameters<typeof undoByOrganizer>[2]} */
   const undos = [];
-  const effects = tickets.map((said) => {
-    const { code } = said;
+  const effects = tickets.map((given) => {
+    const { code } = given;
     const before = storedByCode.get(code);
-    const news = newsOf(before, said, source, now);
-    const { values, word, isStillRefused } = news;
+    const news = newsOf(before, given, source, now);
+    const { values, imported, isStillRefused } = news;
     const { added, undone } = entryNews(
       before?.entries ?? [],
-      said.entries ?? [],
+      given.entries ?? [],
       values.partySize,
       now,
     );
@@ -157,7 +157,7 @@ async function applySlice(tx, eventId, tickets, source, now) {
         after: Object.assign(values, { id, code }),
         entries: [...news.entries, ...added],
       });
-    if (word !== before?.said[source]) words.push({ ticketId: id, source, said: word });
+    if (imported !== before?.imported[source]) toStore.push({ ticketId: id, source, imported });
     undos.push(...undone.map((entry) => ({ ...entry, code })));
     /** @type {'added' | 'changed' | 'unchanged'} */
     const effect = !before ? 'added' : isChanged ? 'changed' : 'unchanged';
@@ -170,19 +170,19 @@ async function applySlice(tx, eventId, tickets, source, now) {
     for (const entry of entries) if (entry.checkpoint === name) entry.checkpoint = spelled;
   }
   await writeTickets(tx, eventId, changes, now);
-  await saveSourceWords(tx, words);
+  await saveImportedValues(tx, toStore);
   await undoByOrganizer(tx, eventId, undos, now);
   return effects;
 }
 
 /**
  * @param {import('../../db/entries.js').Entry[]} stored
- * @param {SourceEntry[]} said
+ * @param {SourceEntry[]} given
  * @param {number} partySize
  * @param {number} now
  */
-function entryNews(stored, said, partySize, now) {
-  const byId = new Map(said.map((entry) => [entry.id, entry]));
+function entryNews(stored, given, partySize, now) {
+  const byId = new Map(given.map((entry) => [entry.id, entry]));
   const undone = stored.filter(({ id, undoneAt }) => undoneAt === null && byId.get(id)?.isUndone);
   for (const { id } of stored) byId.delete(id);
   const added = Array.from(
@@ -235,9 +235,9 @@ export async function handOver(tx, eventId, { old, code, before, left }, now) {
     now,
   );
   await writeTickets(tx, eventId, [{ before, after }], now);
-  const sources = /** @type {[Source, string][]} */ (Object.entries(old.said));
-  await saveSourceWords(
+  const sources = /** @type {[Source, string][]} */ (Object.entries(old.imported));
+  await saveImportedValues(
     tx,
-    sources.map(([source, said]) => ({ ticketId: after.id, source, said })),
+    sources.map(([source, imported]) => ({ ticketId: after.id, source, imported })),
   );
 }

@@ -7,7 +7,7 @@ import { CODE_RULE, namesOtherEvent, pickCode, readingsOf } from '../../../rules
 import { judgeTicket } from '../../../rules/verdict.js';
 import { listUndoers, saveEntries } from '../../db/entries.js';
 import { listSessionsOf } from '../../db/sessions.js';
-import { listSourceWords } from '../../db/ticketImport.js';
+import { listImportedValues } from '../../db/ticketImport.js';
 import {
   ALL_ENTRIES,
   findTickets,
@@ -21,7 +21,7 @@ import { foldEntries, needsFolding } from '../ledger/folding.js';
 import { keepPastRules } from '../ledger/pastRules.js';
 import { reviewScans } from '../ledger/review.js';
 import { withChanges } from '../timeline/setUpChanges.js';
-import { joinNotes, notesOf } from './sourceWords.js';
+import { joinNotes, notesOf } from './importedValues.js';
 
 /** @import {Database} from '../../db/connection.js' */
 /** @import {Queries} from '../../db/queries.js' */
@@ -255,8 +255,8 @@ export function setTicket(db, { eventId, ...changes }, now) {
     }
     const after = withChanges(before, changes);
     if (changes.note !== undefined) {
-      const words = (await listSourceWords(tx, [before.id])).map(({ said }) => said);
-      after.note = joinNotes(notesOf(before.note, words).listNote, changes.note);
+      const stored = (await listImportedValues(tx, [before.id])).map(({ imported }) => imported);
+      after.note = joinNotes(notesOf(before.note, stored).listNote, changes.note);
       if (after.note.length > NOTE_MAX_LENGTH) throw new Refusal('invalid', NOTE_RULE);
     }
     if (!isDeepStrictEqual(before, after))
