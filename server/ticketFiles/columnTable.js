@@ -4,6 +4,7 @@
  * another date or is for several people.
  */
 import { createRequire } from 'node:module';
+import { daysOf } from '../domain/tickets/days.js';
 import { listSome, quote } from '../wording.js';
 import { withoutAddresses } from './addresses.js';
 import { asColumn, FIELDS, USES } from './answers.js';
@@ -46,13 +47,16 @@ const NAME_PART_HEADER =
   /(first|last|sur|vor|nach|family) ?name|naam|prénom|famille|^nom$|apellido|cognome/i;
 const BUYER_HEADER = /book|buyer|order|billing/i;
 const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs)?|fri|sat(ur)?|sun)(day)?\b/i;
+const DAY_HEADER =
+  /\b(night|evening|day|performance|abend|tag|soir|jour|noche|d[ií]a|noite|avond|dag)\b/i;
 const GROUP_HEADER = /\b(class|grade|tutor|teacher|year group|klasse?|classe|clase|turma)\b/i;
 const TYPE_HEADER = /\b(produ[ck]t|produit|produto|tarif)/i;
 const SEATS_HEADER = /how many|number of|\b(seats|tickets|places|people|person[aens]+|plätze)\b/i;
 const NO_HEADCOUNT = /\b(id|age|year|row|room|paid|price|amount|fee)\b|^(#|no\.?)$/i;
 const COMPANIONS_HEADER = /guest|plus|extra|additional|bring/i;
+const BRINGS_HEADER = /bring\w* (any|some|a )|plus.?(one|1)|\+1/i;
 const ATTENDING_HEADER = /\b(attend|com(e|ing)\b|join|make it)/i;
-const NOTE_HEADER = /access|needs|diet|allerg|wheelchair|note|comment/i;
+const NOTE_HEADER = /access|needs|diet|allerg|wheelchair|note|comment|merk|remarq|observ/i;
 
 /** @type {Set<string> | undefined} */
 let englishWords;
@@ -176,6 +180,7 @@ function propose(column, sheet, isName) {
   const areCounts =
     (asksForSeats || areMost(texts, (text) => SMALL_NUMBER.test(text))) &&
     !NO_HEADCOUNT.test(header);
+  const asksForDay = sheet.isGuestList && DAY_HEADER.test(header) && daysOf(sheet.event).length > 1;
   const hasNone = texts.some((text) => answerOf(text) === false);
   const areOthers = role === 'companions' || (hasNone && COMPANIONS_HEADER.test(header));
   /** @type {[fits: unknown, use: Use][]} */
@@ -185,7 +190,8 @@ function propose(column, sheet, isName) {
     [TYPE_HEADER.test(header) && !isParty && !sheet.mapping.ticketType[0], 'ticketType'],
     [isParty && !sheet.isGuestList && countsOrders(column, sheet), 'nothing'],
     [(isParty && role) || (sheet.isGuestList && areCounts), areOthers ? 'companions' : 'partySize'],
-    [isDate || (isFew && texts.every(column.isDay)), 'date'],
+    [isFew && BRINGS_HEADER.test(header) && !NAME_HEADER.test(header), 'companions'],
+    [isDate || (isFew && (asksForDay || texts.every(column.isDay))), 'date'],
     [isParty || (dates.length > 0 && !hasBlanks), 'nothing'],
     [NOTE_HEADER.test(header) && refusing.length === 0, 'note'],
     [isStatus || ATTENDING_HEADER.test(header), 'status'],

@@ -151,6 +151,16 @@ test('seats in words are proposed as seats, and a surname may come first', async
   ]);
 });
 
+test('a night with no weekday, and a guest who is brought, are proposed by their questions', async () => {
+  const { upload, rows } = await concert();
+  const list = ['Name,Night,Are you bringing anyone?', 'Ann Lee,10 Jan,My son', 'Bo Ek,11 Jan,No'];
+  await upload(list, [[/"My son" mean/, /^1$/]]);
+  assert.deepEqual(await rows('day', 'partySize'), [
+    ['Ann Lee', '2031-01-10', 2],
+    ['Bo Ek', '2031-01-11', 1],
+  ]);
+});
+
 test('a response below an emptied row is no footnote', async () => {
   const { upload, rows } = await concert();
   await upload([HEADER, ANN, CY, ',,,,,,,,', BO], WORDS);
