@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { SWEEP } from '../support/sweep.js';
 import { ADA, BEN, colours, describeAtDoor, REFUNDED } from './atDoor.js';
 import { handCamera, hold } from './hand.js';
 import { holdStill } from './tour/holdStill.js';
@@ -65,25 +66,29 @@ describeInBrowser('codes held up', (venue) => {
     assert.deepEqual([await phone.cards(), await venue.server.scans(event.eventId)], [[], []]);
   });
 
-  for (const viewport of [
-    { width: 740, height: 310 },
-    { width: 360, height: 300 },
+  for (const [viewport, options] of [
+    [{ width: 740, height: 310 }, SWEEP],
+    [{ width: 360, height: 300 }],
   ]) {
-    it(`shows the name and the reason at ${viewport.width} by ${viewport.height}`, async () => {
-      const phone = await venue.door(await venue.addEvent(), { viewport, prepare: holdStill });
-      await phone.scan(REFUNDED);
-      for (const words of ['Refunded', 'Dev Rao', 'paid back']) {
-        const isWhole = await phone
-          .id('result-card')
-          .getByText(words)
-          .evaluate((line) => {
-            const { left, top, bottom } = line.getBoundingClientRect();
-            return [top + 2, bottom - 2].every((y) =>
-              line.contains(document.elementFromPoint(left + 4, y)),
-            );
-          });
-        assert.ok(isWhole, words);
-      }
-    });
+    it(
+      `shows the name and the reason at ${viewport.width} by ${viewport.height}`,
+      options,
+      async () => {
+        const phone = await venue.door(await venue.addEvent(), { viewport, prepare: holdStill });
+        await phone.scan(REFUNDED);
+        for (const words of ['Refunded', 'Dev Rao', 'paid back']) {
+          const isWhole = await phone
+            .id('result-card')
+            .getByText(words)
+            .evaluate((line) => {
+              const { left, top, bottom } = line.getBoundingClientRect();
+              return [top + 2, bottom - 2].every((y) =>
+                line.contains(document.elementFromPoint(left + 4, y)),
+              );
+            });
+          assert.ok(isWhole, words);
+        }
+      },
+    );
   }
 });

@@ -5,6 +5,7 @@ import { after, before, it } from 'node:test';
 import { generateSW } from 'workbox-build';
 import { launchBrowser } from '../support/browser.js';
 import { makeTempDir, removeDir } from '../support/server.js';
+import { SWEEP } from '../support/sweep.js';
 import { openNetwork } from './network.js';
 import { openPhone } from './phone.js';
 import { describeInBrowser } from './venue.js';
@@ -83,12 +84,12 @@ describeInBrowser('the installed copy', (venue) => {
     return { event, network, phone };
   }
 
-  for (const [name, portal] of Object.entries({
-    'the decoder': /\.wasm$/,
-    'the decoder’s worker': /decoderWorker/,
-    'a tone or the icons': /\.(wav|woff2)$/,
-  })) {
-    it(`never keeps a portal’s page as ${name}, and installs once past it`, async (t) => {
+  for (const [name, portal, options] of [
+    ['the decoder', /\.wasm$/],
+    ['the decoder’s worker', /decoderWorker/, SWEEP],
+    ['a tone or the icons', /\.(wav|woff2)$/, SWEEP],
+  ]) {
+    it(`never keeps a portal’s page as ${name}, and installs once past it`, options, async (t) => {
       const { network, phone } = await arrive(t, { portal }, {});
       assert.equal(await phone.page.evaluate(tryInstalling), 'redundant');
       assert.equal(await phone.page.evaluate(holdsPortalPage), false);

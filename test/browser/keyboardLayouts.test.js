@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
+import { SWEEP } from '../support/sweep.js';
 import { read } from './reader.js';
 import { describeInBrowser } from './venue.js';
 
@@ -47,7 +48,8 @@ describeInBrowser('a reader that is set to US', (venue) => {
   const tickets = CODES.map((code, n) => ({ code, holderName: `Guest ${n}` }));
 
   for (const [name, layout] of Object.entries(LAYOUTS)) {
-    it(`reads tickets on a ${name} layout, on Scan, in Find and on Status`, async () => {
+    const options = name === 'German' ? {} : SWEEP;
+    it(`reads tickets on a ${name} layout, on Scan, in Find and on Status`, options, async () => {
       const event = await venue.addEvent({ tickets });
       const phone = await venue.door(event);
       async function scan(n, end) {

@@ -2,7 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import axe from 'axe-core';
 import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
+import { SWEEP } from '../support/sweep.js';
 import { walk } from './organizerWalk.js';
+
+const SCHEMES = SWEEP.skip ? ['light'] : ['dark', 'light'];
 
 /** Runs in the page. */
 async function findings() {
@@ -25,7 +28,7 @@ test(
     await walk(browser, async (name, page) => {
       await page.setViewportSize({ width: 320, height: 568 });
       await page.evaluate(axe.source);
-      for (const colorScheme of ['dark', 'light']) {
+      for (const colorScheme of SCHEMES) {
         await page.emulateMedia({ colorScheme });
         found.push(
           ...(await page.evaluate(findings)).map((one) => `${name}, ${colorScheme}: ${one}`),
