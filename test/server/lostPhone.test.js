@@ -8,6 +8,7 @@ import { afterSignIns, inTurn, QUEUE_LIMIT } from '../../server/domain/people/ha
 import { hashPassword } from '../../server/domain/people/passwords.js';
 import { HEARD_PRECISION, recentPhones } from '../../server/domain/people/phones.js';
 import { setPassword } from '../../server/domain/people/staff.js';
+import { eventually } from '../platforms/support.js';
 import { runCheckin } from '../support/command.js';
 import { startServer } from '../support/server.js';
 import { ADA, BOB, client, startApp } from './harness.js';
@@ -69,6 +70,8 @@ describe('the commands for people', { concurrency: 3 }, () => {
     const { mainDoor } = await server.addEvent();
     const phone = (await volunteer('Rae Lost', mainDoor)).at(mainDoor);
     await phone.call('GET', '/sessions', undefined, { [PHONE_HEADER]: 'raes-phone 12' });
+    // The reply does not wait for the report to be saved.
+    await eventually(async () => (await checkin('list')).includes('raes-phone'));
     await checkin('revoke', 'Rae Lost');
     assert.match(
       await checkin('list'),

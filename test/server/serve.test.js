@@ -138,6 +138,7 @@ describe('checkin serve', { concurrency: 3 }, () => {
     const side = await connectSocket(t, server.url, await server.token(event.lead));
     await side.join(event.sideDoor);
     await main.validate(ADA.code);
+    await side.hear(1);
     await server.checkin('revoke', event.lead.email, 'Side door');
     await main.validate(BOB.code);
     assert.deepEqual(
