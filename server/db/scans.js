@@ -146,3 +146,11 @@ export const listRevisedScans = (db, eventId, { deviceId, after, upTo, limit }) 
      ORDER BY version LIMIT ?`,
     ...[eventId, after, upTo, deviceId, limit],
   );
+
+/**
+ * For when an event's days change: what its open conflicts counted by the old ones no longer compares.
+ * @param {Queries} tx
+ * @param {string} eventId
+ */
+export const forgetEntriesKnown = (tx, eventId) =>
+  tx.run(`UPDATE scans SET entries_known = NULL WHERE event_id = ? AND ${UNSETTLED}`, eventId);

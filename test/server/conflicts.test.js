@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { conflictOf } from '../../rules/conflict.js';
+import { setEvent } from '../../server/domain/events/events.js';
 import { scanChanges } from '../../server/domain/reports/scans.js';
 import { revoke } from '../../server/domain/people/assignments.js';
 import { ADA, BOB, CY, HOUR, MINUTE, startApp } from './harness.js';
@@ -204,4 +205,14 @@ test('a lead is told who made the first scan of a duplicate, and a scanner is no
   assert.equal((await side.upload(side.scan(ADA.code)))[0].firstScan.staff, 'Sam Scanner');
   assert.equal((await main.validate(ADA.code)).body.firstScan.staff, undefined);
   assert.equal((await main.upload(main.scan(ADA.code)))[0].firstScan.staff, undefined);
+});
+
+test("a second day's green is no conflict once the event is made daily", async () => {
+  const event = await night([ADA], { closesAt: now() + 48 * HOUR });
+  await event.main.validate(ADA.code);
+  clock.time += 24 * HOUR;
+  await event.main.upload(event.main.scan(ADA.code));
+  assert.deepEqual(await conflictsAt(event), ['Ada Lovelace: let_in']);
+  await setEvent(db, event.eventId, { daily: true });
+  assert.deepEqual(await conflictsAt(event), []);
 });

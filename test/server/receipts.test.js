@@ -122,6 +122,23 @@ test('a green that the restored server has given meanwhile is the conflict', asy
   );
 });
 
+test('a conflict that comes back before the green that caused it stays a conflict', async (t) => {
+  const { main, side, restored, show } = await withBackup(t, [ADA], {
+    doors: { side: { exit: true } },
+  });
+  const first = await show(main, ADA.code);
+  clock.time += MINUTE;
+  const second = main.scan(ADA.code);
+  const wayOut = await show(side, ADA.code);
+  const [conflict] = await main.upload(second);
+  for (const answer of [conflict, wayOut, first]) await restored.handBack(answer);
+  const conflicts = (await restored.scans()).filter((scan) => scan.conflict);
+  assert.deepEqual(
+    conflicts.map(({ id }) => id),
+    [second.scanId],
+  );
+});
+
 for (const [way, sell] of Object.entries({
   platform: (to, eventId) => applyTickets(to, eventId, [ADA, BOB], { source: 'platform', now }),
   command: (to, eventId) => addTickets(to, eventId, [ADA, BOB], now()),

@@ -4,6 +4,7 @@ import { templateProblem } from '../../../rules/barcodeTemplate.js';
 import { cached } from '../../cached.js';
 import { listAssignmentsAt } from '../../db/assignments.js';
 import { listDatedCodes, saveEvent } from '../../db/events.js';
+import { forgetEntriesKnown } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets, listEnteredTickets } from '../../db/tickets.js';
 import { Refusal } from '../../refusal.js';
@@ -67,6 +68,7 @@ export async function changeEvent(tx, id, changes) {
       daily: after.daily,
       timezone: after.timezone,
     });
+    await forgetEntriesKnown(tx, id);
     // Phones have only the entries that counted so far, and now others do.
     await rewriteTickets(tx, id, await listEnteredTickets(tx, id), Date.now());
   }

@@ -88,3 +88,14 @@ export const countEntries = (entries, door, at) =>
     door,
     at,
   ).reduce((sum, { folds }) => sum + (folds?.entries ?? 1), 0);
+
+/**
+ * How many entries of its checkpoint and day were in the record when one was made.
+ * @param {Pick<Ticket, 'entries'>} ticket
+ * @param {Pick<Entry, 'id' | 'at' | 'recordedAt'>} entry
+ * @param {import('../../../rules/verdict.js').DoorRules} door
+ */
+export function countRecordedBefore({ entries }, { id, at, recordedAt = Infinity }, door) {
+  const earlier = entries.filter((one) => one.id !== id && (one.recordedAt ?? 0) <= recordedAt);
+  return countEntries(earlier, door, at);
+}

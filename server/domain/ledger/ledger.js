@@ -11,7 +11,13 @@ import { findScans, saveScans } from '../../db/scans.js';
 import { listSessionsOf } from '../../db/sessions.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
-import { countEntries, foldEntries, needsFolding, presentScope, scopeAt } from './folding.js';
+import {
+  countRecordedBefore,
+  foldEntries,
+  needsFolding,
+  presentScope,
+  scopeAt,
+} from './folding.js';
 import { policyId, readPastRules } from './pastRules.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
@@ -150,16 +156,12 @@ export async function openLedger(tx, eventId, wanted) {
     );
     if (ticket && !entry && wentIn) {
       const { id, checkpoint, direction, people, sessionId, recordedAt } = scan;
-      scan.entriesKnown ??= countEntries(
-        ticket.entries,
-        { ...timeline.days, checkpoint },
-        passage.at,
-      );
       entry = {
         ...newEntry({ id, checkpoint, direction, people, reentry: scan.reentry === 1, ...passage }),
         sessionId,
         recordedAt,
       };
+      scan.entriesKnown ??= countRecordedBefore(ticket, entry, { ...timeline.days, checkpoint });
       ticket.entries.push(entry);
       noteEntry(ticket, entry, null);
     }

@@ -8,7 +8,7 @@ import { entriesAt, makesEntry } from '../../../rules/verdict.js';
 import { findDuplicates, findUnsettledScans } from '../../db/scans.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
-import { countEntries, scopeAt } from './folding.js';
+import { countEntries, countRecordedBefore, scopeAt } from './folding.js';
 import { openLedger, competingEntries } from './ledger.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
@@ -172,6 +172,10 @@ function newestOfEach(scans) {
 function revise(ledger, scan, now) {
   const ticket = ledger.ticketOf(scan);
   if (!ticket || !(scan.conflict || scan.outcome === 'duplicate')) return;
+  // After a restore, the entry that made this green a conflict may still be on its way back.
+  const own = ticket.entries.find(({ id }) => id === scan.id);
+  if (own && countRecordedBefore(ticket, own, ledger.doorOf(scan)) < (scan.entriesKnown ?? 0))
+    return;
   const { outcome: verdict, reason = null } = ledger.review(scan, ticket);
   const conflict = conflictOf({ ...scan, verdict });
   const isOpen =
