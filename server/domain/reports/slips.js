@@ -10,7 +10,7 @@ import { compareNames, inPages, sortGently } from './sorting.js';
 /** @import {Event} from '../../db/events.js' */
 
 /** At most about 50 ms of work, with the longest codes. Then doors are answered. */
-const SLIPS_A_STEP = 150;
+const SLIPS_A_STEP = 125;
 
 export { countPrintable as countSlips };
 
