@@ -31,7 +31,9 @@ const SLOW = ['sweeps', 'engines'];
  */
 const GROUPED = ['browser', 'server'];
 
-const CORES = availableParallelism();
+/** The same on every machine, so that the same files run together. */
+const GROUPS = 4;
+
 const scratch = mkdtempSync(join(tmpdir(), 'checkin-groups-'));
 process.once('exit', () => rmSync(scratch, { recursive: true }));
 
@@ -55,11 +57,10 @@ function filesOf(suite) {
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => resolve('test', suite, file));
   if (!GROUPED.includes(suite)) return files;
-  const count = Math.min(CORES, files.length);
-  return Array.from({ length: count }, (_, group) =>
+  return Array.from({ length: GROUPS }, (_, group) =>
     writeGroup(
       `${suite}-${group + 1}`,
-      files.filter((file, index) => index % count === group),
+      files.filter((file, index) => index % GROUPS === group),
     ),
   );
 }
@@ -72,7 +73,7 @@ function filesOf(suite) {
 async function runInNode(suites) {
   if (suites.length === 0) return true;
   let hasPassed = true;
-  const events = run({ files: suites.flatMap(filesOf), concurrency: CORES });
+  const events = run({ files: suites.flatMap(filesOf), concurrency: availableParallelism() });
   events.on('test:fail', () => (hasPassed = false));
   await pipeline(events, new spec(), process.stdout, { end: false });
   return hasPassed;

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { SERVER_TIME_HEADER } from '../../rules/headers.js';
 import { createFakeSocket } from './fakeSocket.js';
 
-const never = new Promise(() => {});
+/** A new promise each time: a shared one would keep all that waits on it in memory. */
+const never = () => new Promise(() => {});
 
 /** What the network can do to one request. A phone's `network` function picks one, or nothing. */
 export const FAULTS = {
@@ -33,12 +34,12 @@ export function createFakeDevice(phone, venue, run) {
   async function deviceCall(name, effect) {
     await time.sleep(phone.latency());
     phone.onStep(name);
-    if (!run.alive) return never;
+    if (!run.alive) return never();
     const outcome = effect();
     await outcome.catch(() => {});
     await time.sleep(phone.latency());
     phone.onStep(`${name} done`);
-    return run.alive ? outcome : never;
+    return run.alive ? outcome : never();
   }
 
   const diskCall = (method) => (argument) =>
@@ -52,14 +53,14 @@ export function createFakeDevice(phone, venue, run) {
     phone.requests.push({ ...request, authorization: headers.Authorization, headers });
     const fault = (phone.radio ? phone.network(request) : FAULTS.noRoute) ?? {};
     if (fault.lose === 'at once') throw new Error('Network Error');
-    if (fault.lose === 'request') return never;
+    if (fault.lose === 'request') return never();
     await time.sleep(fault.requestDelay);
     if (fault.reply) {
       const stamp = fault.isOurs && { [SERVER_TIME_HEADER]: new Date(time.now()).toISOString() };
       return { headers: { ...stamp }, ...fault.reply };
     }
     const reply = await venue.inject({ method, url, headers: headers.toJSON(), payload: data });
-    if (fault.lose === 'reply') return never;
+    if (fault.lose === 'reply') return never();
     await time.sleep(fault.replyDelay);
     if (fault.replaceReply) return { headers: {}, ...fault.replaceReply };
     const body = fault.edit ? JSON.stringify(fault.edit(reply.json())) : reply.body;
