@@ -101,7 +101,7 @@ const wanted = SUITES.filter(
   (suite) => isAll || (names.length > 0 ? names.includes(suite) : !SLOW.includes(suite)),
 );
 // See test/support/sweep.js.
-if (isAll) process.env.CHECKIN_TEST_SWEEPS = 'true';
+if (names.length > 0) process.env.CHECKIN_TEST_SWEEPS = 'true';
 
 setUp();
 const [hasNodePassed, jest] = await Promise.all([

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { describeInBrowser } from './venue.js';
+import { describeAgainInBrowser } from './venue.js';
 
 const HINT = 'Hold a ticket’s code in view';
 
@@ -37,7 +37,7 @@ const PHONE = [
 ];
 const LAPTOP = [{ deviceId: 'lid', facingMode: 'user' }, { deviceId: 'usb' }];
 
-describeInBrowser('the camera’s controls in a browser', (venue) => {
+describeAgainInBrowser('the camera’s controls in a browser', (venue) => {
   async function doorWith(cameras) {
     const phone = await venue.door(await venue.addEvent(), {
       permissions: ['camera'],

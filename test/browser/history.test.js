@@ -4,11 +4,11 @@ import { findEvent } from '../../server/db/events.js';
 import { insertConnection, insertLinkedEvent } from '../../server/db/platforms.js';
 import { seedTickets } from '../support/server.js';
 import { addScans } from './storage.js';
-import { describeInBrowser, eventTime, SMALL } from './venue.js';
+import { describeAgainInBrowser, eventTime, SMALL } from './venue.js';
 
 const rowsOf = (phone) => phone.id('scan-row').allTextContents();
 
-describeInBrowser('History and conflicts', (venue) => {
+describeAgainInBrowser('History and conflicts', (venue) => {
   it('draws only the rows in view, yet one fling reaches the real end', async () => {
     const phone = await venue.door(await venue.addEvent());
     await phone.scan('ADA-0001');

@@ -4,7 +4,7 @@ import { SWEEP } from '../support/sweep.js';
 import { ADA, BEN, colours, describeAtDoor, REFUNDED } from './atDoor.js';
 import { handCamera, hold } from './hand.js';
 import { holdStill } from './tour/holdStill.js';
-import { describeInBrowser } from './venue.js';
+import { describeAgainInBrowser } from './venue.js';
 
 describeAtDoor('codes held up', (atDoor) => {
   it('does not spend a ticket again that stays in view over its sheet and its undo', async () => {
@@ -53,7 +53,7 @@ describeAtDoor('codes held up', (atDoor) => {
   });
 });
 
-describeInBrowser('codes held up', (venue) => {
+describeAgainInBrowser('codes held up', (venue) => {
   it('offers an invitation once while it stays in view, and records no scan', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event, { prepare: handCamera });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
-import { describeInBrowser } from './venue.js';
+import { describeAgainInBrowser } from './venue.js';
 
-describeInBrowser('leaving a door or an account', (venue) => {
+describeAgainInBrowser('leaving a door or an account', (venue) => {
   async function leaveWithAScan(event, way) {
     const phone = await venue.door(event, { staff: event.lead });
     await phone.setOnline(false);

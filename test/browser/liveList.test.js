@@ -5,7 +5,7 @@ import { setSession } from '../../server/domain/events/sessions.js';
 import { spawnListening } from '../support/server.js';
 import { openNetwork } from './network.js';
 import { passTime } from './storage.js';
-import { describeInBrowser } from './venue.js';
+import { describeAgainInBrowser } from './venue.js';
 
 const MINUTE = 60_000;
 
@@ -37,7 +37,7 @@ async function assertCard(phone, code, colour, text) {
   assert.match(card.text, text);
 }
 
-describeInBrowser('an offline door knows what happened while it was online', (venue) => {
+describeAgainInBrowser('an offline door knows what happened while it was online', (venue) => {
   /** A phone on a network of its own. */
   async function ownNetwork(t, settings, url = venue.server.url) {
     const event = await venue.addEvent();

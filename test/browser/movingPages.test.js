@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { SWEEP } from '../support/sweep.js';
 import { handCamera, hold } from './hand.js';
-import { describeInBrowser, SMALL } from './venue.js';
+import { describeAgainInBrowser, SMALL } from './venue.js';
 
 const FAMILY = ['7KQ2', '9XW4', '3MD8'].map((end) => `OKAFOR-${end}`);
 const [A, B, C] = FAMILY;
@@ -14,7 +14,7 @@ const tickets = [
 const rowOf = (phone, code) => phone.id('choice-row').filter({ hasText: `…${code.slice(-4)}` });
 const colours = async (phone, count) => (await phone.cards(count)).map(({ colour }) => colour);
 
-describeInBrowser('pages and queues that move', (venue) => {
+describeAgainInBrowser('pages and queues that move', (venue) => {
   async function atDoor(options) {
     const event = await venue.addEvent({ tickets });
     const phone = await venue.door(event, { prepare: handCamera, ...options });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 import { UNDO_WINDOW } from '../../rules/limits.js';
-import { describeInBrowser } from './venue.js';
+import { describeAgainInBrowser } from './venue.js';
 
-describeInBrowser('taking a scan back', (venue) => {
+describeAgainInBrowser('taking a scan back', (venue) => {
   it('undoes a check-in from the last scan’s sheet, behind a confirmation', async () => {
     const event = await venue.addEvent();
     const phone = await venue.door(event);

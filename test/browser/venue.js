@@ -6,6 +6,7 @@ import { launchBrowser, skipWithoutBrowser } from '../support/browser.js';
 import { runCheckin } from '../support/command.js';
 import { DAYTIME_ZONE } from '../support/daytime.js';
 import { startServer } from '../support/server.js';
+import { SWEEP } from '../support/sweep.js';
 import { openPhone } from './phone.js';
 
 export const TICKETS = [
@@ -103,3 +104,10 @@ export function describeInBrowser(name, defineTests, { skip } = {}) {
     defineTests(venue);
   });
 }
+
+/**
+ * A suite that repeats in a browser what the store's tests or Jest's check in `npm test`.
+ * @type {typeof describeInBrowser}
+ */
+export const describeAgainInBrowser = (name, defineTests) =>
+  describeInBrowser(name, defineTests, SWEEP);
