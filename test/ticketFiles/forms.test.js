@@ -2,104 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { resolveEvent } from '../../server/domain/events/lookUp.js';
 import { exportCsv } from '../../server/domain/reports/exports.js';
 import { printSlips } from '../../server/domain/reports/slips.js';
-import { changeGuest, findGuests, reissueTicket } from '../../server/domain/tickets/guests.js';
-import { importTickets } from '../../server/domain/tickets/importing.js';
-import {
-  ANY,
-  asColumn,
-  asOnly,
-  columnAnswers,
-  MAKE_CODES,
-  withAnswers,
-} from '../../server/ticketFiles/answers.js';
-import { db, newEvent } from './command.js';
+import { reissueTicket } from '../../server/domain/tickets/guests.js';
+import { ANY, asColumn, asOnly } from '../../server/ticketFiles/answers.js';
+import { db } from './command.js';
 import { decode } from './decode.js';
-
-const now = Date.now();
-const TWO_NIGHTS = {
-  timezone: 'Europe/London',
-  startsAt: Date.parse('2031-01-10T19:00Z'),
-  endsAt: Date.parse('2031-01-11T22:00Z'),
-};
-const HEADER =
-  'Timestamp,Email address,Your name,Class,Which night?,Tickets required,Paid?,Access needs,Mobile';
-const [ANN, BO, CY] = [
-  '02/12/2030 08:01:17,ann@example.org,Ann Lee,4C,Friday 10 January,4,Yes,N/A,07700 900001',
-  '02/12/2030 08:44:03,bo@example.org,Bo Ek,2A,Saturday 11 January,3,Paid 3/12,Step-free,',
-  '03/12/2030 21:15:59,cy@example.org,Cy Oh,2A,Friday 10 January,two,No,None,07700 900003',
-];
-const WORDS = [
-  [/"Paid 3\/12" mean/, /is valid/],
-  [/"two" mean/, /^2$/],
-];
-
-/** An event of two nights, whose organizer confirms each table as it is proposed. */
-async function concert() {
-  const event = { ...(await resolveEvent(db, (await newEvent()).eventId)), ...TWO_NIGHTS };
-  const attempt = (lines, options) =>
-    importTickets(db, event, Buffer.from(lines.join('\n')), { mayBlock: true, ...options });
-  const guests = () => findGuests(db, event, '', { now });
-  const guest = async (name) => (await guests()).find(({ holderName }) => holderName === name);
-
-  /** `dialogue` has each question that must come, with the answer to it. */
-  async function upload(lines, dialogue = [], { answers = [], ...options } = {}) {
-    const left = [...dialogue];
-    for (let round = 0; round < 10; round++) {
-      const result = await attempt(lines, { ...options, answers, confirms: round === 0 });
-      if (result.isImported) {
-        assert.deepEqual(left, []);
-        return result;
-      }
-      const { asksColumns, columns, questions } = result;
-      const given = asksColumns
-        ? columnAnswers(
-            columns,
-            columns.map(({ use }) => use),
-          )
-        : questions.flatMap(({ text, choices }) => {
-            const place = left.findIndex(([question]) => question.test(text));
-            assert.ok(place >= 0, text);
-            const [[, answer]] = left.splice(place, 1);
-            return choices.find(({ label }) => answer.test(label)).answers;
-          });
-      answers = withAnswers(answers, given);
-    }
-    assert.fail('The questions do not end.');
-  }
-  return {
-    ...{ event, attempt, upload, guest },
-    change: async (name, details) => changeGuest(db, event, (await guest(name)).code, details, now),
-    rows: async (...fields) =>
-      (await guests())
-        .filter(({ holderName }) => holderName)
-        .map((one) => [one.holderName, ...fields.map((field) => one[field])]),
-  };
-}
-const namesIn = ({ report }, title) =>
-  report.groups.find((group) => group.title.startsWith(title))?.guests.map(({ name }) => name);
-
-test("a form's table proposes a use for each question, and needs none for its time, addresses and phones", async () => {
-  const { attempt, rows } = await concert();
-  const { asksColumns, columns, text } = await attempt([HEADER, ANN, BO, CY], {
-    answers: [MAKE_CODES],
-  });
-  assert.ok(asksColumns);
-  assert.deepEqual(
-    columns.filter(({ isOpen }) => isOpen).map(({ header, use }) => `${header}=${use}`),
-    [
-      'Your name=holderName',
-      'Class=slipGroup',
-      'Which night?=date',
-      'Tickets required=partySize',
-      'Access needs=note',
-    ],
-  );
-  assert.match(text, /"date=Which night\?".*"partySize=Tickets required".*--ignore "\*"/s);
-  assert.deepEqual(await rows(), []);
-});
+import { ANN, BO, concert, CY, HEADER, namesIn, now, WORDS } from './concert.js';
 
 test('a confirmed form gives seats, days, payment and notes, and slips by class', async () => {
   const { event, upload, rows } = await concert();
@@ -115,64 +24,10 @@ test('a confirmed form gives seats, days, payment and notes, and slips by class'
   assert.match(html, /Saturday.*Bo Ek.*2A.*Friday.*Ann Lee.*4C/s);
 });
 
-test('a list whose columns are all known is still confirmed once, where someone can', async () => {
-  const { attempt } = await concert();
-  const [list, answers] = [['Name,Party size', 'Ann Lee,2'], [MAKE_CODES]];
-  assert.equal((await attempt(list, { answers, confirms: true })).asksColumns, true);
-  assert.equal((await attempt(list, { answers })).isImported, true);
-  assert.equal((await attempt(list, { confirms: true })).isImported, true);
-});
-
-test('a column that looks like codes is asked about before any table can make new ones', async () => {
-  const { upload, attempt, rows } = await concert();
-  const list = ['Réf,Nom', 'A-10021,Ann Lee'];
-  const { asksColumns, questions } = await attempt(list, { confirms: true });
-  assert.deepEqual([asksColumns, questions.length], [false, 1]);
-  await upload(list, [[/barcodes/, /"Réf"/]]);
-  assert.deepEqual(await rows('code'), [['Ann Lee', 'A-10021']]);
-});
-
-test("the size of an order is not proposed as each of its tickets' seats", async () => {
-  const { attempt } = await concert();
-  const proposed = async (...rows) =>
-    (await attempt(['Code,Name,Quantity,Produkt', ...rows])).columns.slice(2).map(({ use }) => use);
-  const rows = ['ABC121,Ann,2,Normal', 'ABC122,Bo,1,Kind'];
-  assert.deepEqual(await proposed(...rows), ['partySize', 'ticketType']);
-  assert.deepEqual(await proposed(...rows, 'ABC123,Cy,2,Kind'), ['nothing', 'ticketType']);
-});
-
-test('seats in words are proposed as seats, and a surname may come first', async () => {
-  const { upload, rows } = await concert();
-  const list = ['Apellidos,Nombre,How many seats?', 'Gil,Ana,two', 'Paz,Luis,3 people'];
-  await upload(list, [WORDS[1]]);
-  assert.deepEqual(await rows('partySize'), [
-    ['Gil Ana', 2],
-    ['Paz Luis', 3],
-  ]);
-});
-
-test('a night with no weekday, and a guest who is brought, are proposed by their questions', async () => {
-  const { upload, rows } = await concert();
-  const list = ['Name,Night,Are you bringing anyone?', 'Ann Lee,10 Jan,My son', 'Bo Ek,11 Jan,No'];
-  await upload(list, [[/"My son" mean/, /^1$/]]);
-  assert.deepEqual(await rows('day', 'partySize'), [
-    ['Ann Lee', '2031-01-10', 2],
-    ['Bo Ek', '2031-01-11', 1],
-  ]);
-});
-
 test('a response below an emptied row is no footnote', async () => {
   const { upload, rows } = await concert();
   await upload([HEADER, ANN, CY, ',,,,,,,,', BO], WORDS);
   assert.equal((await rows()).length, 3);
-});
-
-test('a column that the table turns to another use is no longer read as before', async () => {
-  const { attempt, rows } = await concert();
-  const list = ['First name,Sippe,Paid', 'Ann,Lee,No'];
-  const { columns } = await attempt(list);
-  await attempt(list, { answers: columnAnswers(columns, ['holderName', 'holderName', 'note']) });
-  assert.deepEqual(await rows('status', 'note'), [['Ann Lee', 'valid', 'Paid: No']]);
 });
 
 test('a new word is asked about, and a family that switches nights keeps its code', async () => {
@@ -268,32 +123,6 @@ test('with only some rows chosen, a word that is new is asked about', async () =
   await upload([...list, 'Cy Oh,Eve'], [[/"Eve" under "Show"/, /Yes/]]);
   await upload([...list, 'Cy Oh,Eve', 'Di Wu,Matinee']);
   assert.deepEqual(await rows(), [['Bo Ek'], ['Cy Oh']]);
-});
-
-test('leaving all other columns unread does not cover one that is filled later', async () => {
-  const { attempt } = await concert();
-  const answers = [MAKE_CODES, asColumn('nothing', ANY)];
-  assert.equal(
-    (await attempt(['Name,House,Bringing', 'Ann Lee,Red,'], { answers })).isImported,
-    true,
-  );
-  const { columns } = await attempt(['Name,House,Bringing', 'Ann Lee,Red,3']);
-  assert.deepEqual(
-    columns.map(({ isOpen }) => isOpen),
-    [false, false, true],
-  );
-});
-
-test('names under an unknown header, or beside an empty "Name", are asked for', async () => {
-  for (const list of [
-    ['Code,Who', 'ABC121,Ann Lee'],
-    ['Name,Name2', ',Ann Lee'],
-  ]) {
-    const { attempt, upload, rows } = await concert();
-    assert.match((await attempt(list)).text, /holderName=/);
-    await upload(list);
-    assert.deepEqual(await rows(), [['Ann Lee']]);
-  }
 });
 
 test('what was changed by hand outlasts the next import, and is in the mail merge', async () => {
