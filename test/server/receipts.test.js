@@ -139,6 +139,28 @@ test('a conflict that comes back before the green that caused it stays a conflic
   );
 });
 
+test('a settled green is a conflict again when it turns out to be the second', async (t) => {
+  const { main, eventId, restored, show } = await withBackup(t);
+  const first = await show(main, ADA.code);
+  const setStatus = (status) => setTicket(restored.db, { eventId, code: ADA.code, status }, now());
+  await setStatus('refunded');
+  clock.time += MINUTE;
+  const second = restored.side.scan(ADA.code);
+  await restored.side.upload(second);
+  await setStatus('valid');
+  const [settled] = await restored.side.upload(second);
+  assert.ok(settled.settledAt);
+
+  for (const answer of [first, settled]) {
+    await restored.handBack(answer);
+    const conflicts = (await restored.scans()).filter(({ conflict }) => conflict);
+    assert.deepEqual(
+      conflicts.map(({ id, verdict }) => [id, verdict]),
+      [[second.scanId, 'duplicate']],
+    );
+  }
+});
+
 for (const [way, sell] of Object.entries({
   platform: (to, eventId) => applyTickets(to, eventId, [ADA, BOB], { source: 'platform', now }),
   command: (to, eventId) => addTickets(to, eventId, [ADA, BOB], now()),

@@ -101,11 +101,13 @@ function recordFact(ledger, { scan, at }) {
 
   // An older receipt must not remove an undo, a settlement or a report that is stored.
   const isReport = known.mode === 'online' && fact.mode === 'offline';
+  // Nor may it settle a conflict that was raised since, over an entry that its server lacked.
+  const isOutdated = (fact.entriesKnown ?? 0) < (known.entriesKnown ?? 0);
   const { userId, deviceId } = known;
   const merged = {
     ...(isReport ? { ...fact, userId, deviceId } : known),
     unconfirmed: known.unconfirmed || fact.unconfirmed,
-    settledAt: known.settledAt ?? fact.settledAt,
+    settledAt: known.settledAt ?? (isOutdated ? null : fact.settledAt),
     undoneAt: known.undoneAt ?? fact.undoneAt,
     undoneBy: (known.undoneAt === null ? fact : known).undoneBy,
   };

@@ -8,7 +8,7 @@ import { entriesAt, makesEntry } from '../../../rules/verdict.js';
 import { findDuplicates, findUnsettledScans } from '../../db/scans.js';
 import { findTickets } from '../../db/tickets.js';
 import { timelineOf } from '../timeline/versions.js';
-import { countEntries, countRecordedBefore, scopeAt } from './folding.js';
+import { countRecordedBefore, scopeAt } from './folding.js';
 import { openLedger, competingEntries } from './ledger.js';
 
 /** @import {Transaction} from '../../db/connection.js' */
@@ -69,7 +69,8 @@ export async function reviewScans(tx, eventId, causes, now) {
 
 /**
  * A restored server may have admitted a ticket that it had admitted before. The green that was recorded
- * later is then the conflict. One whose server knew of all the earlier entries is left as it is.
+ * later is then the conflict, even if another conflict of it has been settled. One whose server knew of all
+ * the earlier entries is left as it is.
  * @param {Transaction} tx
  * @param {string} eventId
  * @param {{code: string, at: number}[]} recovered
@@ -88,24 +89,15 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
   const ledger = await openLedger(tx, eventId, { scanIds: waysIn.map(({ id }) => id), now });
   const doubles = waysIn.flatMap((entry) => {
     const scan = ledger.scan(entry.id);
-    const ticket = scan?.verdict === 'admitted' && !scan.settledAt && ledger.ticketOf(scan);
-    if (!scan || !ticket) return [];
+    const ticket = scan && scan.conflict !== 'let_in' && ledger.ticketOf(scan);
+    if (!scan || !ticket || entry.reentry) return [];
     const door = ledger.doorOf(scan);
-    const earlier = ticket.entries.slice(
-      0,
-      ticket.entries.findIndex(({ id }) => id === scan.id),
-    );
-    if (entry.reentry || countEntries(earlier, door, entry.at) <= (scan.entriesKnown ?? Infinity))
-      return [];
-    return hasRoom(
-      entriesAt(competingEntries(ticket, scan), door, entry.at),
-      ticket.partySize,
-      entry,
-    )
-      ? []
-      : scan;
+    const entriesKnown = countRecordedBefore(ticket, entry, door);
+    if (entriesKnown <= (scan.entriesKnown ?? Infinity)) return [];
+    const rivals = entriesAt(competingEntries(ticket, scan), door, entry.at);
+    return hasRoom(rivals, ticket.partySize, entry) ? [] : { ...scan, entriesKnown };
   });
-  for (const scan of doubles) ledger.write({ ...scan, verdict: 'duplicate' });
+  for (const scan of doubles) ledger.write({ ...scan, verdict: 'duplicate', settledAt: null });
   await ledger.save();
   return doubles.length > 0;
 }
