@@ -81,6 +81,19 @@ test('with no list a door scans online only, until a download gets through', asy
 const assignmentAt = (phone, sessionId) =>
   phone.state.sessions.assignments.find(({ session }) => session.id === sessionId);
 
+test('with no list, a ticket that this phone has let in still expires', async () => {
+  const venue = await openVenue({ tickets: [] });
+  await venue.sell({ code: 'SLOT-01', validUntil: venue.time.now() + 60_000 });
+  const phone = await venue.openDoor({ network: failSnapshot });
+  assert.equal(await phone.result('SLOT-01'), 'admitted');
+  await phone.do(signOut, { confirmed: true });
+  await phone.signIn(venue.scanner);
+  await phone.do(chooseSession, assignmentAt(phone, venue.mainDoor));
+  phone.setRadio(false);
+  await venue.time.advance(2 * MINUTE);
+  assert.equal(await phone.result('SLOT-01'), 'wrong_event');
+});
+
 test('another door of the event opens at once, however the network hangs', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();

@@ -105,15 +105,13 @@ export function lookUp({ getState, ticketList }, { id, eventId, code, checkpoint
   );
   const known = listed ?? green;
   if (!known) return null;
-  const { ticketType, partySize } = known;
-  const { entries, ...ticket } = withOwnScans(
-    listed ? asJudged(listed) : { status: 'valid', ticketType, partySize, entries: [] },
-    scans,
-  );
+  const facts = factsOf(known);
+  const asKnown = listed ?? /** @type {ListedTicket} */ ({ ...facts, status: 'valid' });
+  const { entries, ...ticket } = withOwnScans(asJudged(asKnown), scans);
   return {
     ticket: { ...ticket, entries: entries.filter((entry) => entry.id !== id) },
     door,
-    facts: factsOf(known),
+    facts,
   };
 }
 
