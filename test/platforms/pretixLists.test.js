@@ -132,6 +132,11 @@ describeWithPretix('lists, series and organizers', ({ pretix, night }) => {
     await shop.annul('first', shop.list);
     await event.sync();
     assert.deepEqual(await conflicts(), [sold[1].secret]);
+
+    // A further one, as from a pretixSCAN that was offline, raises the settled green again.
+    await shop.scan(sold[0].secret, shop.list, { force: true });
+    await event.sync();
+    assert.deepEqual(await conflicts(), [sold[0].secret, sold[1].secret].sort());
   });
 
   test("the seller's copy is a conflict, also when it is shown before we hear of the resale", async (t) => {

@@ -104,7 +104,7 @@ async function disputeSecondGreens(tx, eventId, recovered, now) {
 
 /**
  * A platform's own scanner may have admitted a ticket that a door admitted too, before either heard of
- * the other. The door's green is then the conflict.
+ * the other. The door's green is then the conflict, even if an earlier conflict of it has been settled.
  * @param {Transaction} tx
  * @param {string} eventId
  * @param {string[]} codes Of tickets that have a new way in from the platform.
@@ -117,7 +117,7 @@ export async function disputeDoubles(tx, eventId, codes, now) {
   const ledger = await openLedger(tx, eventId, { scanIds, now });
   for (const id of scanIds) {
     const scan = ledger.scan(id);
-    const ticket = scan?.verdict === 'admitted' && !scan.settledAt && ledger.ticketOf(scan);
+    const ticket = scan && scan.conflict !== 'let_in' && ledger.ticketOf(scan);
     if (!scan || !ticket) continue;
     const { outcome: verdict, reason = null } = ledger.review(scan, ticket);
     const entries = ticket.entries.filter(({ sessionId }) => sessionId !== null);
@@ -125,7 +125,7 @@ export async function disputeDoubles(tx, eventId, codes, now) {
       verdict !== 'admitted' &&
       ledger.review(scan, { ...ticket, entries }).outcome === 'admitted'
     )
-      ledger.write({ ...scan, verdict, reason });
+      ledger.write({ ...scan, verdict, reason, settledAt: null });
   }
   await ledger.save();
 }
