@@ -80,7 +80,6 @@ export const ACCEPTANCE = object(INVITE_SECRET, {
   doorReceipt: RECEIPT,
 });
 
-/** @typedef {Static<typeof OFFERED_DOOR>} OfferedDoor */
 const OFFERED_DOOR = object({
   sessionId: STRING,
   doorLabel: STRING,
@@ -97,6 +96,8 @@ export const OFFER = object(
   {
     organizer: STRING,
     isLead: BOOLEAN,
+    /** It gives the organizer's future doors too. */
+    allEvents: BOOLEAN,
     /** Its doors would go to the account that is signed in. */
     joins: BOOLEAN,
     doors: listOf(OFFERED_DOOR),

@@ -4,22 +4,29 @@ import { atDoor, switchOn, withServer } from './phone.js';
 
 const addEvent = withServer([{ code: 'VALID-1', holderName: 'Ada Okafor' }]);
 
-async function withPastedLink() {
+async function withPastedLink(scopeOf = ({ mainDoor }) => [mainDoor]) {
   const event = await addEvent();
-  const link = await event.server.checkin('invite', event.mainDoor, '--url', event.server.url);
+  const link = await event.server.checkin('invite', ...scopeOf(event), '--url', event.server.url);
   const phone = await switchOn(event);
   await phone.press('scan-invitation');
   await phone.fill('invitation-link', `Here is yours: ${link}. See you!`);
-  await phone.shows('invited-door', /Main door.*Spring Gala/);
+  await phone.ui.findAllByTestId('invited-door');
   return phone;
 }
 
 test('a pasted link names its organizer and door, and leads there', async () => {
   const phone = await withPastedLink();
+  await phone.shows('invited-door', /Main door.*Spring Gala/);
   expect(phone.ui.getByText(/^Organizer \w+ asks you/)).toBeTruthy();
+  expect(phone.ui.queryByTestId('invited-to-all')).toBeNull();
   await phone.fill('display-name', 'Vera Volunteer');
   await phone.press('accept-invitation');
   await phone.ui.findByTestId('code-input');
+});
+
+test('an invitation to all events says so', async () => {
+  const phone = await withPastedLink(({ orgId }) => ['--all-events', '--org', orgId]);
+  await phone.shows('invited-to-all', /all their events/);
 });
 
 test('someone who is signed in pastes a further link from Sessions', async () => {

@@ -35,7 +35,7 @@ const DELETION = { operationId: 'deleteOwnAccount', summary: "Delete the caller'
 /** @param {Awaited<ReturnType<typeof lookAtInvitation>>} found */
 function toOffer(found) {
   if (found.state !== 'open') return found;
-  const { state, org, isLead, joins } = found;
+  const { state, org, isLead, isForAll, joins } = found;
   const doors = found.doors.map(({ session, event }) => ({
     sessionId: session.id,
     doorLabel: session.doorLabel,
@@ -44,7 +44,7 @@ function toOffer(found) {
     closesAt: isoTime(session.closesAt),
     timezone: event.timezone,
   }));
-  return { state, organizer: org.name, isLead, joins, doors };
+  return { state, organizer: org.name, isLead, allEvents: isForAll, joins, doors };
 }
 
 /** @type {import('../app.js').Routes} */

@@ -13,7 +13,7 @@ const DOORS_SHOWN = 2;
 
 /**
  * @param {object} props
- * @param {{doors: import('../../../rules/api.js').OfferedDoor[], isLead: boolean} | null} props.offer
+ * @param {import('../../../rules/api.js').OpenOffer | null} props.offer
  * @param {string | null} props.server Named where no address bar shows it.
  */
 export function OfferedDoors({ offer, server }) {
@@ -32,6 +32,7 @@ export function OfferedDoors({ offer, server }) {
     )) ?? [];
   return (
     <>
+      {offer?.allEvents && <Text testID="invited-to-all">{t('invitation.allEvents')}</Text>}
       {doors.slice(0, DOORS_SHOWN)}
       {doors.length > DOORS_SHOWN && (
         <Fold
