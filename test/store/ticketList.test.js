@@ -94,6 +94,20 @@ test('with no list, a ticket that this phone has let in still expires', async ()
   assert.equal(await phone.result('SLOT-01'), 'wrong_event');
 });
 
+test('with no list, a pass that this phone has let in stays refunded once the server has said so', async () => {
+  const venue = await openVenue({ doors: { main: { reentry: true } } });
+  const phone = await venue.openDoor({ network: failSnapshot });
+  assert.equal(await phone.result('GUEST-1'), 'admitted');
+  await venue.setStatus('GUEST-1', 'refunded');
+  await venue.time.advance(MINUTE);
+  assert.equal(await phone.result('GUEST-1'), 'refunded');
+  await phone.do(signOut, { confirmed: true });
+  await phone.signIn(venue.scanner);
+  await phone.do(chooseSession, assignmentAt(phone, venue.mainDoor));
+  phone.setRadio(false);
+  assert.equal(await phone.result('GUEST-1'), 'refunded');
+});
+
 test('another door of the event opens at once, however the network hangs', async () => {
   const venue = await openVenue();
   const phone = await venue.openDoor();

@@ -11,7 +11,7 @@ import {
 import { selectAssignment } from '../door/selectors.js';
 import { asJudged, parseTime } from '../services/tickets/listedTicket.js';
 import { isPending } from './life.js';
-import { factsOf, holdsEntry } from './row.js';
+import { factsOf, holdsEntry, oldestFirst } from './row.js';
 import { selectScansOfCode } from './selectors.js';
 
 /** @import {ListedTicket} from '../../../rules/api.js' */
@@ -86,6 +86,20 @@ export function partyFacts(ticket, door, { scannedAt, people = 1 }, passes) {
 }
 
 /**
+ * A ticket's status, by what the server last said of it at an entrance.
+ * @param {Scan[]} scans This phone's scans of it.
+ */
+function lastStatus(scans) {
+  const answered = scans.filter(
+    ({ verdict, direction }) => verdict && verdict !== 'session_closed' && direction !== 'out',
+  );
+  const { verdict, verdictReason: reason } = answered.sort(oldestFirst).pop() ?? {};
+  return verdict === 'refunded' || verdict === 'revoked'
+    ? { status: verdict, reason }
+    : { status: 'valid' };
+}
+
+/**
  * A ticket as this phone knows it, with the rules of the active door.
  * @param {Store} store
  * @param {Pick<Scan, 'eventId' | 'code' | 'checkpoint'> & {id?: string}} scan Its own entry is left out.
@@ -106,7 +120,7 @@ export function lookUp({ getState, ticketList }, { id, eventId, code, checkpoint
   const known = listed ?? green;
   if (!known) return null;
   const facts = factsOf(known);
-  const asKnown = listed ?? /** @type {ListedTicket} */ ({ ...facts, status: 'valid' });
+  const asKnown = listed ?? /** @type {ListedTicket} */ ({ ...facts, ...lastStatus(scans) });
   const { entries, ...ticket } = withOwnScans(asJudged(asKnown), scans);
   return {
     ticket: { ...ticket, entries: entries.filter((entry) => entry.id !== id) },
