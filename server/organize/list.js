@@ -1,7 +1,13 @@
 /** From an uploaded file to tickets: its columns, its questions, what will change, and the mail merge. */
 import multipart from '@fastify/multipart';
 import { Refusal } from '../refusal.js';
-import { columnAnswers, TABLE_ADVICE, USES, withAnswers } from '../ticketFiles/answers.js';
+import {
+  columnAnswers,
+  MAKE_CODES,
+  TABLE_ADVICE,
+  USES,
+  withAnswers,
+} from '../ticketFiles/answers.js';
 import { MAX_BYTES } from '../ticketFiles/limits.js';
 import { pagesOf, requireOwnTickets, sendFile, show } from './pages.js';
 
@@ -110,6 +116,11 @@ export async function listPages(site, { uploads }) {
         choices.find((_, place) => String(place) === text(`choice${index}`))?.answers ?? [],
     );
     upload.answers = withAnswers(upload.answers, chosen);
+    return uploads.run(event, upload, DRY_RUN);
+  });
+
+  step('make-codes', ({ event }, upload) => {
+    upload.answers = withAnswers(upload.answers, [MAKE_CODES]);
     return uploads.run(event, upload, DRY_RUN);
   });
 

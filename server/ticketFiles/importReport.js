@@ -103,6 +103,8 @@ export function reportOf(list, plan, dryRun) {
       : `Added ${added}, changed ${changed}, unchanged ${unchanged}, skipped ${skipped}.`,
     added: plan.added,
     changed: plan.changed,
+    /** How many rows are left out for having no code. */
+    codeless: list.makesCodes ? 0 : skippedRows.length,
     groups: Object.entries(GROUP_TITLES).flatMap(([key, title]) => {
       const all = plan.guests[/** @type {keyof typeof GROUP_TITLES} */ (key)];
       return all[0]

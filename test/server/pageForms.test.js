@@ -91,6 +91,23 @@ test('a list changes nothing until it is applied, and only as its preview said',
   assert.match((await get(`${base}/list`)).text, /Upload the list/);
 });
 
+test('rows with no code among rows with one can be given codes, which they keep', async () => {
+  const { upload, step, base, tickets } = await night([]);
+  const file = 'Name,Code\nAnn Ash,CODE-ANN\nBo Birch,\nCy Cedar,\n';
+  const offer = /Give these rows new codes/;
+  const partial = await upload(base, file);
+  assert.match(partial.text, /Would add 1.*row 3, row 4/);
+  assert.match(partial.text, offer);
+  const preview = await step(await step(partial, 'make-codes'), 'columns');
+  assert.doesNotMatch(preview.text, offer);
+  await step(preview, 'apply');
+
+  const codes = Object.fromEntries((await tickets()).map((one) => [one.holderName, one.code]));
+  assert.deepEqual(Object.keys(codes).sort(), ['Ann Ash', 'Bo Birch', 'Cy Cedar']);
+  assert.equal(codes['Ann Ash'], 'CODE-ANN');
+  assert.match((await upload(base, file)).text, /Would add 0, change 0, leave 3, skip 0/);
+});
+
 test('a mail merge has the codes of now, and undoes no later import', async () => {
   const { upload, step, get, post, at, base, eventId, tickets } = await night([]);
   const preview = await step(await upload(base, 'Name,Seats\nAnn Ash,2\n'), 'columns');
