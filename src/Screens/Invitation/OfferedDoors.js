@@ -8,7 +8,7 @@ import { selectNow } from '../../redux/connection/state.js';
 import { useAppSelector } from '../../redux/hooks.js';
 import { Fold } from '../../component/base/Fold.js';
 
-/** More would push the name field off a small screen. */
+/** More would push the name field off a small screen. The line about all events takes the room of one. */
 const DOORS_SHOWN = 2;
 
 /**
@@ -30,16 +30,17 @@ export function OfferedDoors({ offer, server }) {
         {offer.isLead && <Tag label={t('common.lead')} icon="flag-outline" tone="muted" />}
       </View>
     )) ?? [];
+  const shown = offer?.allEvents ? DOORS_SHOWN - 1 : DOORS_SHOWN;
   return (
     <>
       {offer?.allEvents && <Text testID="invited-to-all">{t('invitation.allEvents')}</Text>}
-      {doors.slice(0, DOORS_SHOWN)}
-      {doors.length > DOORS_SHOWN && (
+      {doors.slice(0, shown)}
+      {doors.length > shown && (
         <Fold
           testID="more-doors"
-          label={t('invitation.moreDoors', { doors: doors.length - DOORS_SHOWN })}
+          label={t('invitation.moreDoors', { doors: doors.length - shown })}
         >
-          {doors.slice(DOORS_SHOWN)}
+          {doors.slice(shown)}
         </Fold>
       )}
       {server && (
