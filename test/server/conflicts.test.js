@@ -70,9 +70,9 @@ test('nobody learns a name by uploading a code after their access has ended', as
   const heard = async (door, scans) =>
     JSON.stringify([await door.upload(...scans), (await door.validate(scans[1])).body]);
 
-  assert.doesNotMatch(await heard(main, made[0]), /Ada|listed/);
+  assert.doesNotMatch(await heard(main, made[0]), /Lovelace|"listed"/);
   clock.time += HOUR;
-  assert.doesNotMatch(await heard(side, made[1]), /Ada|listed/);
+  assert.doesNotMatch(await heard(side, made[1]), /Lovelace|"listed"/);
 });
 
 test('"Session closed" is a conflict only if the door was in fact open', async () => {

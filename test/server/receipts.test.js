@@ -194,7 +194,7 @@ test('a receipt cannot be read, altered or made up, and a claim without one is j
   ]);
   const { receipt } = await show(main, ADA.code);
   const bytes = Buffer.from(receipt, 'base64url');
-  assert.doesNotMatch(bytes + Buffer.from(doorReceipt, 'base64url'), /TICKET|Sam|example/);
+  assert.doesNotMatch(bytes + Buffer.from(doorReceipt, 'base64url'), /TICKET|Scanner|example/);
   const altered = [0, 20, bytes.length - 1].map((at) =>
     bytes.map((byte, n) => (n === at ? byte ^ 1 : byte)).toString('base64url'),
   );
@@ -214,7 +214,7 @@ test('a receipt brings back no deleted account or event, and its answer names no
   const { main, scanner, eventId, restored, show } = await withBackup(t);
   const answers = [await show(main, ADA.code), await show(main, BOB.code)];
   await deleteAccount(restored.db, scanner.id);
-  assert.doesNotMatch(JSON.stringify(await restored.handBack(answers[0])), /Ada|TICKET/);
+  assert.doesNotMatch(JSON.stringify(await restored.handBack(answers[0])), /Lovelace|TICKET/);
   const [{ userId, deviceId, checkedIn }] = await restored.scans();
   assert.deepEqual(
     [userId, deviceId, checkedIn, await findUserById(restored.db, scanner.id)],
